@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+];
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+    testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  // The first screen test of a cold run also waits for Babel to transform the libraries.
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'unit',
+      setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
