@@ -1,0 +1,19 @@
+export type TabName = 'Lab' | 'Prism' | 'Calculator' | 'Materials' | 'Learn';
+
+export type TabParamList = Record<TabName, undefined>;
+
+export type RootStackParamList = {
+  Tabs: { screen: TabName } | undefined;
+  BoundaryPresentation: undefined;
+  ExperimentPresentation: undefined;
+  PrismPresentation: undefined;
+  MysteryMaterial: undefined;
+  SavedSetups: undefined;
+  MaterialDetail: { materialId: string };
+  /** `materialId` is null for a new material. */
+  MaterialEditor: { materialId: string | null };
+  Lesson: { lessonId: string };
+  /** `topicId` is null for a round of mixed topics. */
+  PracticeRound: { topicId: string | null };
+  Settings: undefined;
+};

@@ -1,0 +1,105 @@
+import type { AngleReference, CalculatorInputs, FormulaId, SnellVariableId } from './calculator';
+import type { CustomMaterial, MediumSnapshot } from './material';
+import type { TabName } from './navigation';
+import type { BoundaryOptions, Polarization, PrismOptions, TracedExperimentId } from './simulation';
+
+export interface RecordIdentity {
+  id: string;
+  /** ISO 8601 timestamp. */
+  createdAt: string;
+}
+
+export interface BoundarySetupState {
+  type: 'lab';
+  experimentId: 'boundary';
+  topMaterialId: string | null;
+  topMaterialName: string | null;
+  n1: number;
+  topCauchyB: number;
+  bottomMaterialId: string | null;
+  bottomMaterialName: string | null;
+  n2: number;
+  bottomCauchyB: number;
+  incidenceDeg: number;
+  wavelengthNm: number;
+  polarization: Polarization;
+  options: BoundaryOptions;
+}
+
+export interface ExperimentSetupState {
+  type: 'lab';
+  experimentId: TracedExperimentId;
+  values: Record<string, number>;
+  media: Record<string, MediumSnapshot>;
+}
+
+export interface PrismSetupState {
+  type: 'prism';
+  materialId: string | null;
+  materialName: string | null;
+  nD: number;
+  cauchyB: number;
+  apexDeg: number;
+  entryDeg: number;
+  options: PrismOptions;
+}
+
+/** The part of a set-up that a screen provides. */
+export type SetupState = BoundarySetupState | ExperimentSetupState | PrismSetupState;
+
+export type Setup = SetupState & RecordIdentity & { name: string };
+
+export interface SnellCalculation extends RecordIdentity {
+  formulaId: 'snell';
+  n1: number | null;
+  theta1: number | null;
+  n2: number | null;
+  theta2: number | null;
+  solveFor: SnellVariableId;
+  angleReference: AngleReference;
+  result: number | null;
+  tir: boolean;
+}
+
+export interface FormulaCalculation extends RecordIdentity, CalculatorInputs {
+  formulaId: Exclude<FormulaId, 'snell'>;
+}
+
+export type Calculation = SnellCalculation | FormulaCalculation;
+
+export interface LessonProgress {
+  lessonId: string;
+  readAt: string;
+}
+
+export interface PracticeProgress {
+  topicId: string;
+  answerCount: number;
+  correctCount: number;
+}
+
+/** The number of decimals of an angle in the Lab and the Prism. */
+export type AnglePrecision = 1 | 2;
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface Settings {
+  showLaunchFact: boolean;
+  precision: AnglePrecision;
+  theme: ThemePreference;
+  /** The fact with which the previous launch card opened. */
+  openingFactId: string | null;
+  /** The fact that the previous launch card showed last. */
+  lastFactId: string | null;
+  lastTab: TabName;
+}
+
+/** Everything that the app stores. Each property has its own storage key. */
+export interface StoredData {
+  customMaterials: CustomMaterial[];
+  setups: Setup[];
+  calculations: Calculation[];
+  lessonProgress: LessonProgress[];
+  practiceProgress: PracticeProgress[];
+  settings: Settings;
+}

@@ -1,0 +1,48 @@
+import type { Material, Medium, MediumSnapshot } from '../types/material';
+import { formatIndex } from './numbers/formatting';
+import { DEFAULT_CAUCHY_B } from './optics/dispersion';
+
+export function createMaterialMedium(material: Material): Medium {
+  return {
+    materialId: material.id,
+    name: material.name,
+    refractiveIndex: material.nD,
+    cauchyB: material.cauchyB,
+    category: material.category,
+    transmissionClass: material.category === 'Custom' ? 'visible' : material.transmissionClass,
+  };
+}
+
+/** Creates the medium of an index that the user entered without a material. */
+export function createIndexMedium(refractiveIndex: number): Medium {
+  return {
+    materialId: null,
+    name: null,
+    refractiveIndex,
+    cauchyB: DEFAULT_CAUCHY_B,
+    category: null,
+    transmissionClass: 'visible',
+  };
+}
+
+export function isInfrared(medium: Medium): boolean {
+  return medium.transmissionClass === 'opaque';
+}
+
+/** Returns the material's name, or "n = 1.450" for an entered index. */
+export function getMediumName(medium: MediumSnapshot): string {
+  return medium.name ?? `n = ${formatIndex(medium.refractiveIndex)}`;
+}
+
+/** Returns `getMediumName`, marked when the index is for infrared light. */
+export function getMediumLabel(medium: Medium): string {
+  return isInfrared(medium) ? `${getMediumName(medium)} (infrared)` : getMediumName(medium);
+}
+
+/** Names `medium` inside a sentence: "water", "BK7 optical glass", "a medium of index 1.450". */
+export function describeMedium(medium: Medium): string {
+  if (medium.name === null) {
+    return `a medium of index ${formatIndex(medium.refractiveIndex)}`;
+  }
+  return getMediumLabel(medium).replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+}

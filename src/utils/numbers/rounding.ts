@@ -1,0 +1,33 @@
+import type { SliderRange } from '../../types/simulation';
+
+/** Drops the binary representation error of `value`: 1333.4999999999998 becomes 1333.5. */
+function removeBinaryError(value: number): number {
+  return Number(value.toPrecision(14));
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Rounds half away from zero, in decimal. `decimalCount` may be negative. Never returns -0. */
+export function roundToDecimals(value: number, decimalCount: number): number {
+  const scaledMagnitude = Math.round(removeBinaryError(Math.abs(value) * 10 ** decimalCount));
+  const magnitude =
+    decimalCount < 0 ? scaledMagnitude * 10 ** -decimalCount : scaledMagnitude / 10 ** decimalCount;
+  return value < 0 && magnitude > 0 ? -magnitude : magnitude;
+}
+
+/** Returns the number of decimals, possibly negative, at which `value` has `figureCount` figures. */
+export function countSignificantDecimals(value: number, figureCount: number): number {
+  const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
+  return figureCount - 1 - exponent;
+}
+
+export function roundToSignificant(value: number, figureCount: number): number {
+  return roundToDecimals(value, countSignificantDecimals(value, figureCount));
+}
+
+/** Returns the multiple of `step` nearest to `value`, limited to [`min`, `max`]. */
+export function snapToRange(value: number, { min, max, step }: SliderRange): number {
+  return clampValue(removeBinaryError(Math.round(value / step) * step), min, max);
+}

@@ -1,0 +1,27 @@
+import type { Polarization } from '../../types/simulation';
+import { atan2Deg, cosDeg } from '../geometry/angles';
+import { refractRay } from './snell';
+
+/** Returns the reflected fraction of the incident power, in [0, 1], by the Fresnel equations. */
+export function computeReflectance(
+  n1: number,
+  n2: number,
+  incidenceDeg: number,
+  polarization: Polarization = 'unpolarized',
+): number {
+  const refraction = refractRay(n1, n2, incidenceDeg);
+  if (refraction.kind === 'totalInternalReflection') {
+    return 1;
+  }
+  const cos1 = cosDeg(incidenceDeg);
+  const cos2 = cosDeg(refraction.refractionDeg);
+  const s = ((n1 * cos1 - n2 * cos2) / (n1 * cos1 + n2 * cos2)) ** 2;
+  const p = ((n2 * cos1 - n1 * cos2) / (n2 * cos1 + n1 * cos2)) ** 2;
+  const reflectanceByPolarization = { s, p, unpolarized: (s + p) / 2 };
+  return reflectanceByPolarization[polarization];
+}
+
+/** Returns the angle of incidence at which no p-polarized light is reflected. */
+export function computeBrewsterAngle(n1: number, n2: number): number {
+  return atan2Deg(n2, n1);
+}
