@@ -1,0 +1,12 @@
+import { findBuiltInMaterial } from '../api/builtInMaterials';
+import type { Medium } from '../types/material';
+import { createMaterialMedium } from '../utils/media';
+
+/** Returns the medium for a `materialId` that the app's own code or bundled data names. */
+export function getBuiltInMedium(materialId: string): Medium {
+  const material = findBuiltInMaterial(materialId);
+  if (material === undefined) {
+    throw new Error(`Unknown built-in materialId "${materialId}"`);
+  }
+  return createMaterialMedium(material);
+}
