@@ -24,6 +24,8 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
+    // A memoized component repeats its name in its function expression, for React's developer tools.
+    '@typescript-eslint/no-shadow': 'off',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
       'error',

@@ -1,3 +1,5 @@
+import type { ThemePreference } from './records';
+
 export interface KeyValueStorage {
   /** Resolves to null when `key` is absent. */
   getItem(key: string): Promise<string | null>;
@@ -13,5 +15,7 @@ export interface AppDependencies {
   generateId(): string;
   /** Returns a number in [0, 1). */
   generateRandom(): number;
+  /** Applies the theme to the system's own views, such as the keyboard and the navigation bar. */
+  setSystemTheme(preference: ThemePreference): void;
   hideLaunchScreen(): void;
 }

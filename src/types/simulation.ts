@@ -55,3 +55,9 @@ export interface ExperimentInputs {
   values: Record<string, number>;
   media: Record<string, Medium>;
 }
+
+/** A complete state of the Lab or the Prism, as a set-up, a lesson or a diagram describes one. */
+export type Simulation =
+  | { kind: 'boundary'; inputs: BoundaryInputs }
+  | { kind: 'prism'; inputs: PrismInputs }
+  | { kind: 'experiment'; experimentId: TracedExperimentId; inputs: ExperimentInputs };

@@ -1,9 +1,12 @@
-import { countSignificantDecimals, roundToDecimals, roundToSignificant } from './rounding';
+import {
+  countDecimals,
+  countSignificantDecimals,
+  roundToDecimals,
+  roundToSignificant,
+} from './rounding';
 
 export const SIGNIFICANT_FIGURE_COUNT = 4;
 
-/** The most decimals with which an input is shown. */
-const MAX_INPUT_DECIMAL_COUNT = 10;
 /** The largest argument that `Number.prototype.toFixed` accepts. */
 const MAX_FIXED_DECIMAL_COUNT = 100;
 
@@ -16,14 +19,9 @@ export function formatFixed(value: number, decimalCount: number): string {
 export function formatDecimal(
   value: number,
   minDecimalCount = 0,
-  maxDecimalCount = MAX_INPUT_DECIMAL_COUNT,
+  maxDecimalCount?: number,
 ): string {
-  const shownValue = roundToDecimals(value, maxDecimalCount);
-  let decimalCount = minDecimalCount;
-  while (decimalCount < maxDecimalCount && roundToDecimals(value, decimalCount) !== shownValue) {
-    decimalCount += 1;
-  }
-  return formatFixed(value, decimalCount);
+  return formatFixed(value, Math.max(minDecimalCount, countDecimals(value, maxDecimalCount)));
 }
 
 /** Formats `value` without an exponent and keeps trailing zeros: 1.000, 48.59, 42970. */

@@ -17,6 +17,16 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
+/** Returns the number of decimals that `value` has after rounding to `maxDecimalCount`. */
+export function countDecimals(value: number, maxDecimalCount = 10): number {
+  const roundedValue = roundToDecimals(value, maxDecimalCount);
+  let decimalCount = 0;
+  while (roundToDecimals(value, decimalCount) !== roundedValue && decimalCount < maxDecimalCount) {
+    decimalCount += 1;
+  }
+  return decimalCount;
+}
+
 /** Returns the number of decimals, possibly negative, at which `value` has `figureCount` figures. */
 export function countSignificantDecimals(value: number, figureCount: number): number {
   const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { MaterialCategory } from '../../types/material';
+import { AppText } from '../text/AppText';
+import { ColorDot } from '../text/ColorDot';
+import { Icon } from '../text/Icon';
+import { getCategoryColor } from '../theme/colors';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
+import { Touchable } from './Touchable';
+
+interface MediumButtonProps {
+  /** The medium's role, such as "Top". */
+  label: string;
+  mediumName: string;
+  category: MaterialCategory | null;
+  /** Names the action at the end of the button, where there is room for it. */
+  actionLabel?: string;
+  testID?: string;
+  onPress(): void;
+}
+
+/** Shows a medium and opens its picker. */
+export function MediumButton({
+  label,
+  mediumName,
+  category,
+  actionLabel,
+  testID,
+  onPress,
+}: MediumButtonProps): ReactElement {
+  const styles = useStyles();
+  const summary = `${label}: ${mediumName}`;
+  return (
+    <Touchable
+      aria-label={actionLabel === undefined ? summary : `${actionLabel}. ${summary}`}
+      accessibilityHint="Opens the list of materials"
+      testID={testID}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <ColorDot color={getCategoryColor(category)} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {mediumName}
+        </AppText>
+      </View>
+      {actionLabel !== undefined && (
+        <AppText
+          variant="footnoteStrong"
+          color="accentText"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {actionLabel}
+        </AppText>
+      )}
+      <Icon name="chevron-down" size={18} color={actionLabel ? 'accentText' : 'textMuted'} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  text: { flex: 1 },
+}));

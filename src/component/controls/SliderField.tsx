@@ -1,0 +1,144 @@
+import { memo, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
+import { useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import type { NumberRule } from '../../utils/forms/numberRules';
+import { snapToRange } from '../../utils/numbers/rounding';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { AppText } from '../text/AppText';
+import { ErrorText } from '../text/ErrorText';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { FONTS, SPACING } from '../theme/tokens';
+import { AppTextInput, DECIMAL_INPUT_PROPS } from './AppTextInput';
+import { IconButton } from './IconButton';
+import { Slider, type SliderProps } from './Slider';
+import { useTypedNumber } from './useTypedNumber';
+
+const INPUT_WIDTH = 80;
+const LEADING_NUMBER = /^[−\d.]+\s*/;
+
+interface SliderFieldProps extends SliderProps {
+  /** Validates a typed value. It must keep its identity between renders. */
+  rule: NumberRule;
+  /** `stacked` has the label above the slider, and step buttons. `inline` is a single row. */
+  layout?: 'stacked' | 'inline';
+  /** The text input's ID is `<testID>-input` and the slider's is `<testID>-slider`. */
+  testID: string;
+}
+
+const SliderFieldContent = memo(function SliderFieldContent({
+  rule,
+  layout = 'stacked',
+  testID,
+  ...sliderProps
+}: SliderFieldProps): ReactElement {
+  const { label, value, valueText, range, onCommit } = sliderProps;
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useWindowLayout();
+  const unit = valueText.replace(LEADING_NUMBER, '');
+  const { typedText, error, handleChangeText, handleBlur } = useTypedNumber({
+    value,
+    unit,
+    rule,
+    onCommit,
+  });
+  const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
+  const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
+
+  const slider = <Slider {...sliderProps} testID={`${testID}-slider`} />;
+  const input = (
+    <View style={{ width: INPUT_WIDTH * fontScale }}>
+      <View style={[styles.inputBackground, error !== null && styles.invalid]} />
+      <AppTextInput
+        {...DECIMAL_INPUT_PROPS}
+        // The decimal pad of iOS has no minus sign.
+        keyboardType={range.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+        aria-label={`${label}, exact value`}
+        testID={`${testID}-input`}
+        value={typedText ?? valueText}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
+        style={styles.input}
+      />
+    </View>
+  );
+
+  if (layout === 'inline' && !hasLargeText) {
+    return (
+      <View style={styles.field}>
+        <View style={styles.row}>
+          <AppText color="textMuted" style={styles.inlineLabel}>
+            {label}
+          </AppText>
+          {slider}
+          {input}
+        </View>
+        {error !== null && <ErrorText message={error} />}
+      </View>
+    );
+  }
+  return (
+    <View>
+      <View style={[styles.row, styles.field]}>
+        <View style={styles.stackedLabel}>
+          {error === null ? (
+            <AppText color="textMuted">{label}</AppText>
+          ) : (
+            <ErrorText message={error} />
+          )}
+        </View>
+        {input}
+      </View>
+      <View style={styles.row}>
+        <IconButton
+          icon="minus"
+          label={`Decrease ${label.toLowerCase()}`}
+          isFilled
+          disabled={value <= range.min}
+          onPress={decreaseValue}
+        />
+        {slider}
+        <IconButton
+          icon="plus"
+          label={`Increase ${label.toLowerCase()}`}
+          isFilled
+          disabled={value >= range.max}
+          onPress={increaseValue}
+        />
+      </View>
+    </View>
+  );
+}, isEqual);
+
+/** A slider with a text field for an exact value. It does not re-render for new callbacks. */
+export function SliderField({ onPreview, onCommit, ...props }: SliderFieldProps): ReactElement {
+  const handlePreview = useLatestCallback(onPreview);
+  const handleCommit = useLatestCallback(onCommit);
+  return <SliderFieldContent {...props} onPreview={handlePreview} onCommit={handleCommit} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  inlineLabel: { width: 92 },
+  stackedLabel: { flex: 1 },
+  inputBackground: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderRadius: 10,
+    backgroundColor: colors.surfaceRaised,
+  },
+  invalid: { borderWidth: 1, borderColor: colors.danger },
+  input: {
+    position: 'relative',
+    paddingVertical: SPACING.sm,
+    textAlign: 'center',
+    fontFamily: FONTS.semiBold,
+    fontSize: 17,
+    fontVariant: ['tabular-nums'],
+  },
+}));

@@ -1,0 +1,93 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, TEXT_VARIANTS } from '../text/AppText';
+import { ErrorText } from '../text/ErrorText';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { FONTS, RADII, SPACING } from '../theme/tokens';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+
+interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+  label: string;
+  /** Replaces the visible label with one line of custom content. `label` is still spoken. */
+  labelContent?: ReactNode;
+  error?: string;
+  /** Shown at the end of the field: a unit, a counter or a button. */
+  accessory?: ReactNode;
+}
+
+/** A framed input with its label inside and its error underneath. */
+export function TextField({
+  label,
+  labelContent,
+  error,
+  accessory,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [isFocused, setIsFocused] = useState(false);
+  // The input extends behind the label, so that a tap anywhere in the frame focuses it.
+  const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * fontScale;
+
+  return (
+    <View style={styles.field}>
+      <View
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        <View aria-hidden style={styles.label}>
+          {labelContent ?? (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {label}
+            </AppText>
+          )}
+        </View>
+        <AppTextInput
+          aria-label={label}
+          accessibilityHint={error}
+          style={[
+            styles.input,
+            inputProps.multiline ? styles.multiline : styles.singleLine,
+            { paddingTop },
+          ]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
+      </View>
+      {error !== undefined && <ErrorText message={error} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: SPACING.xs },
+  frame: {
+    flexDirection: 'row',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.danger },
+  label: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.md,
+    right: SPACING.xs,
+    pointerEvents: 'none',
+  },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  singleLine: { minHeight: 60, fontFamily: FONTS.semiBold, fontSize: 21 },
+  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  accessory: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
+}));

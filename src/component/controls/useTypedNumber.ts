@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { validateNumberText, type NumberRule } from '../../utils/forms/numberRules';
+import { removeSuffix } from '../../utils/text';
+
+interface Edit {
+  text: string;
+  error: string | null;
+  /** The value before the user started typing. */
+  initialValue: number;
+  /** The value that this edit last committed. */
+  committedValue: number;
+}
+
+interface TypedNumberOptions {
+  value: number;
+  /** The unit that the field shows after the number. Edited text may still end with it. */
+  unit: string;
+  rule: NumberRule;
+  onCommit(value: number): void;
+}
+
+export interface TypedNumber {
+  /** What the user typed, or null while the field shows the formatted value. */
+  typedText: string | null;
+  error: string | null;
+  handleChangeText(text: string): void;
+  handleBlur(): void;
+}
+
+/**
+ * The state of a field that commits `value` on every valid keystroke. Invalid text stays in the
+ * field and restores the initial value, so that "95" does not leave the result for "9".
+ */
+export function useTypedNumber({ value, unit, rule, onCommit }: TypedNumberOptions): TypedNumber {
+  const [edit, setEdit] = useState<Edit | null>(null);
+  if (edit !== null && edit.committedValue !== value) {
+    // Another control changed the value.
+    setEdit(null);
+  }
+
+  function handleChangeText(text: string): void {
+    const validation = validateNumberText(removeSuffix(text.trim(), unit), rule);
+    const initialValue = edit?.initialValue ?? value;
+    const committedValue = validation.kind === 'valid' ? validation.value : initialValue;
+    const error = validation.kind === 'valid' ? null : validation.message;
+    setEdit({ text, error, initialValue, committedValue });
+    if (committedValue !== value) {
+      onCommit(committedValue);
+    }
+  }
+
+  function handleBlur(): void {
+    if (edit?.error === null) {
+      setEdit(null);
+    }
+  }
+
+  return {
+    typedText: edit?.text ?? null,
+    error: edit?.error ?? null,
+    handleChangeText,
+    handleBlur,
+  };
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../controls/IconButton';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { AppText } from '../text/AppText';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/tokens';
+
+interface ScreenProps {
+  title: string;
+  /** Shown directly after the title. */
+  titleAccessory?: ReactNode;
+  /** Shown at the end of the header. */
+  actions?: ReactNode;
+  /** Given for a screen above the tabs, which has a back button and a small title. */
+  onBack?(): void;
+  children: ReactNode;
+}
+
+/** The background, safe area and header of a screen. */
+export function Screen({
+  title,
+  titleAccessory,
+  actions,
+  onBack,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isShort } = useWindowLayout();
+  const isTab = onBack === undefined;
+  // The tab bar covers the inset on its own side: the left in a short window, otherwise the bottom.
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingLeft: isTab && isShort ? 0 : insets.left,
+    paddingBottom: isTab && !isShort ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <View style={[styles.header, !isTab && styles.stackHeader]}>
+        {!isTab && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
+        <AppText
+          role="heading"
+          variant={isTab ? 'titleLarge' : 'heading'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isTab ? 1 : MAX_BAR_FONT_SCALE}
+          style={isTab ? styles.tabTitle : styles.stackTitle}
+        >
+          {title}
+        </AppText>
+        <View style={styles.titleAccessory}>{titleAccessory}</View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    height: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+  },
+  stackHeader: { paddingLeft: SPACING.xs },
+  tabTitle: { flexShrink: 0, marginRight: SPACING.sm },
+  stackTitle: { flexShrink: 1 },
+  titleAccessory: { flex: 1, flexDirection: 'row' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from 'react-native-keyboard-controller';
+import { KEYBOARD_CLEARANCE, MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+
+/** Leaves room for the error under the focused field. */
+const FIELD_ERROR_HEIGHT = 40;
+
+/** A scrolling column of readable width that keeps the focused field above the keyboard. */
+export function ScrollPage({
+  contentContainerStyle,
+  ...scrollViewProps
+}: KeyboardAwareScrollViewProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE + FIELD_ERROR_HEIGHT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+});

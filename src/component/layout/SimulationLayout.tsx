@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
+import { ScrollPage } from './ScrollPage';
+
+interface SimulationLayoutProps {
+  canvas: ReactNode;
+  /**
+   * The height that the controls need in portrait. The canvas takes the rest. It is a constant, not
+   * a measurement, so that a note that appears during a drag moves neither canvas nor slider.
+   */
+  controlsHeight: number;
+  /** The controls and the readout. */
+  children: ReactNode;
+}
+
+/** A fixed canvas above its scrolling controls, or beside them in a wide window. */
+export function SimulationLayout({
+  canvas,
+  controlsHeight,
+  children,
+}: SimulationLayoutProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  return (
+    <KeyboardAvoidingView
+      // In portrait the keyboard would cover all the controls, so the whole layout moves up.
+      enabled={!isWide}
+      behavior="position"
+      automaticOffset
+      keyboardVerticalOffset={KEYBOARD_CLEARANCE}
+      style={styles.container}
+      contentContainerStyle={isWide ? styles.row : styles.column}
+    >
+      <View style={isWide ? styles.sideCanvas : styles.topCanvas}>{canvas}</View>
+      <View
+        style={isWide ? styles.sideControls : [styles.bottomControls, { height: controlsHeight }]}
+      >
+        <ScrollPage enabled={isWide} contentContainerStyle={styles.controls}>
+          {children}
+        </ScrollPage>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  column: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  topCanvas: { flex: 1, minHeight: '47%', paddingHorizontal: SPACING.md },
+  sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
+  bottomControls: { flexShrink: 1 },
+  sideControls: { width: '48%', minWidth: 280, maxWidth: 360 },
+  controls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+});

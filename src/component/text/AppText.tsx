@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import { FONTS } from '../theme/tokens';
+
+export const TEXT_VARIANTS = StyleSheet.create({
+  caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+  footnote: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  footnoteStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
+  bodyMedium: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 21 },
+  reading: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 27 },
+  heading: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 23 },
+  number: {
+    fontFamily: FONTS.semiBold,
+    fontSize: 15,
+    lineHeight: 21,
+    fontVariant: ['tabular-nums'],
+  },
+  numberLarge: {
+    fontFamily: FONTS.semiBold,
+    fontSize: 21,
+    lineHeight: 26,
+    fontVariant: ['tabular-nums'],
+  },
+  symbol: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 24 },
+  title: { fontFamily: FONTS.serifSemiBold, fontSize: 24, lineHeight: 30 },
+  titleLarge: { fontFamily: FONTS.serifSemiBold, fontSize: 32, lineHeight: 40 },
+});
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return <Text style={[TEXT_VARIANTS[variant], { color: colors[color] }, style]} {...textProps} />;
+}

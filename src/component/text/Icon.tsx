@@ -1,0 +1,21 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative glyph. The control around it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { expandUnits } from '../../utils/speech';
+import type { ColorName } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { ColorDot } from './ColorDot';
+
+interface StatisticLabelProps {
+  label: string;
+  /** A `#RRGGBB` color for a dot before the label. */
+  dotColor?: string;
+}
+
+const StatisticLabel = memo(function StatisticLabel({
+  label,
+  dotColor,
+}: StatisticLabelProps): ReactElement {
+  return (
+    <View style={styles.label}>
+      {dotColor !== undefined && <ColorDot color={dotColor} />}
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+interface StatisticProps extends StatisticLabelProps {
+  value: string;
+  variant?: 'number' | 'numberLarge';
+  color?: ColorName;
+  /** False inside a button, which is then the one accessibility element. */
+  isAccessible?: boolean;
+  valueTestID?: string;
+}
+
+/** A value under its label. */
+export const Statistic = memo(function Statistic({
+  label,
+  dotColor,
+  value,
+  variant = 'numberLarge',
+  color,
+  isAccessible = true,
+  valueTestID,
+}: StatisticProps): ReactElement {
+  return (
+    <View
+      accessible={isAccessible}
+      aria-label={isAccessible ? expandUnits(`${label}: ${value}`) : undefined}
+    >
+      <StatisticLabel label={label} dotColor={dotColor} />
+      <AppText variant={variant} color={color} testID={valueTestID}>
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,84 @@
+import type { MaterialCategory } from '../../types/material';
+import { mixColors } from '../../utils/colors';
+
+const ACCENT = '#FFC53D';
+
+const DARK_PALETTE = {
+  background: '#0D111B',
+  surface: '#161C2A',
+  surfaceRaised: '#212939',
+  border: '#2C3548',
+  text: '#F2F5FA',
+  textMuted: '#9BA7BB',
+  accentText: ACCENT,
+  refractionAngle: '#6EDCFF',
+  danger: '#FF8A7A',
+  success: '#5BDB97',
+};
+
+type Palette = typeof DARK_PALETTE;
+
+const LIGHT_PALETTE: Palette = {
+  background: '#F6F5F1',
+  surface: '#FFFFFF',
+  surfaceRaised: '#ECEAE3',
+  border: '#DDDAD1',
+  text: '#141925',
+  textMuted: '#596274',
+  accentText: '#855A00',
+  refractionAngle: '#046C94',
+  danger: '#B92A1E',
+  success: '#17784A',
+};
+
+export interface ThemeColors extends Palette {
+  accent: string;
+  onAccent: string;
+  incidenceAngle: string;
+  /** Tinted backgrounds for text in `accentText`, `danger` and `success`. */
+  accentSurface: string;
+  dangerSurface: string;
+  successSurface: string;
+}
+
+export type ColorName = keyof ThemeColors;
+
+function createThemeColors(palette: Palette, tintFraction: number): ThemeColors {
+  return {
+    ...palette,
+    accent: ACCENT,
+    onAccent: '#1A1300',
+    incidenceAngle: palette.accentText,
+    accentSurface: mixColors(palette.background, ACCENT, 0.17),
+    dangerSurface: mixColors(palette.background, palette.danger, tintFraction),
+    successSurface: mixColors(palette.background, palette.success, tintFraction),
+  };
+}
+
+export const DARK_COLORS = createThemeColors(DARK_PALETTE, 0.14);
+export const LIGHT_COLORS = createThemeColors(LIGHT_PALETTE, 0.07);
+
+/** A canvas is dark in both themes. */
+export const CANVAS_COLORS = {
+  background: '#070A12',
+  neutral: '#C3CCDB',
+  incidence: DARK_COLORS.incidenceAngle,
+  refraction: DARK_COLORS.refractionAngle,
+  danger: DARK_COLORS.danger,
+  success: DARK_COLORS.success,
+};
+
+const CATEGORY_COLORS: Record<MaterialCategory, string> = {
+  Gas: '#9AA7BD',
+  Liquid: '#4DB5FF',
+  Glass: '#4FD6C4',
+  Crystal: '#B79BFF',
+  Semiconductor: '#FF9F6B',
+  Polymer: '#FF8FC2',
+  Custom: '#B6E05C',
+};
+
+/** A medium with no `category`, such as an entered index or a hidden material, is neutral grey. */
+export function getCategoryColor(category: MaterialCategory | null): string {
+  return CATEGORY_COLORS[category ?? 'Gas'];
+}

@@ -1,0 +1,26 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const RADII = { control: 12, card: 18, canvas: 20, sheet: 28, pill: 999 } as const;
+
+/** Font families by PostScript name. A weight is selected by family, never by `fontWeight`. */
+export const FONTS = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  serif: 'STIXTwoText-Regular',
+  serifItalic: 'STIXTwoText-Italic',
+  serifSemiBold: 'STIXTwoText-SemiBold',
+} as const;
+
+export const MIN_TOUCH_SIZE = 44;
+
+/** The widest that a column of text or a list grows on a tablet. */
+export const MAX_CONTENT_WIDTH = 640;
+
+export const TRANSITION_DURATION_MS = 220;
+
+/** The font scale limit of text in a bar or a button row, which cannot scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** The space that the keyboard's toolbar and a margin need above the keyboard. */
+export const KEYBOARD_CLEARANCE = 56;

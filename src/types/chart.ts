@@ -1,0 +1,26 @@
+import type { Point } from './geometry';
+import type { NumberRange } from './simulation';
+
+export interface AxisTick {
+  value: number;
+  label: string;
+}
+
+export interface ChartAxis extends NumberRange {
+  ticks: readonly AxisTick[];
+}
+
+export interface ChartSeries {
+  id: string;
+  /** In data coordinates. */
+  points: readonly Point[];
+  /** `spectrum` colors the line by x, which must be a wavelength in nm. */
+  color: 'accentText' | 'refractionAngle' | 'textMuted' | 'spectrum';
+  style: 'solid' | 'dashed' | 'dots';
+}
+
+export interface ChartData {
+  xAxis: ChartAxis;
+  yAxis: ChartAxis;
+  series: readonly ChartSeries[];
+}
