@@ -1,4 +1,4 @@
-import type { Point } from '../../types/geometry';
+import type { Point, Segment } from '../../types/geometry';
 import { atan2Deg, cosDeg, sinDeg } from './angles';
 
 /** Returns the unit vector at `headingDeg`, clockwise on the screen from the positive x axis. */
@@ -55,4 +55,18 @@ export function rotateVector(vector: Point, angleDeg: number): Point {
   const cosine = cosDeg(angleDeg);
   const sine = sinDeg(angleDeg);
   return { x: vector.x * cosine - vector.y * sine, y: vector.x * sine + vector.y * cosine };
+}
+
+export interface SegmentMeasures {
+  midpoint: Point;
+  length: number;
+  headingDeg: number;
+}
+
+export function measureSegment({ start, end }: Segment): SegmentMeasures {
+  return {
+    midpoint: interpolatePoints(start, end, 0.5),
+    length: computeDistance(start, end),
+    headingDeg: computeHeading(subtractPoints(end, start)),
+  };
 }

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Simulation } from '../../types/simulation';
+import { buildFigureScene, describeFigure } from '../../utils/figures';
+import { Canvas, useViewport } from './Canvas';
+import { SceneView } from './SceneView';
+
+interface FigureDrawingProps {
+  simulation: Simulation;
+  /** An extra layer under the rays, such as wavefronts. */
+  children?: ReactNode;
+}
+
+function FigureDrawing({ simulation, children }: FigureDrawingProps): ReactElement {
+  return <SceneView scene={buildFigureScene(simulation, useViewport())}>{children}</SceneView>;
+}
+
+interface FigureProps extends FigureDrawingProps {
+  height: number;
+  isRounded?: boolean;
+}
+
+/** A labelled drawing of `simulation` that has no controls of its own. */
+export function Figure({ simulation, height, isRounded, children }: FigureProps): ReactElement {
+  return (
+    <Canvas description={describeFigure(simulation)} height={height} isRounded={isRounded}>
+      <FigureDrawing simulation={simulation}>{children}</FigureDrawing>
+    </Canvas>
+  );
+}

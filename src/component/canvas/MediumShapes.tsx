@@ -1,0 +1,39 @@
+import { Fragment, useId, type ReactElement } from 'react';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import type { MediumTint, SceneBody } from '../../types/scene';
+import { mixColors } from '../../utils/colors';
+import { CANVAS_COLORS, getCategoryColor } from '../theme/colors';
+
+const MAX_TINT_FRACTION = 0.5;
+const WEAK_EDGE_RATIO = 0.42;
+
+/** The tint is 0 for an index of 1 and approaches `MAX_TINT_FRACTION` as the index rises. */
+function computeTintColor({ category, refractiveIndex }: MediumTint, ratio: number): string {
+  const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - refractiveIndex ** -3.5);
+  return mixColors(CANVAS_COLORS.background, getCategoryColor(category), fraction * ratio);
+}
+
+/** SVG elements for `bodies`. The parent provides the `Svg`. */
+export function MediumShapes({ bodies }: { bodies: readonly SceneBody[] }): ReactElement[] {
+  const idPrefix = useId();
+  return bodies.map(({ id, path, tint, strongEdge, hasOutline }) => {
+    const [y1, y2] = strongEdge === 'top' ? ['0', '1'] : ['1', '0'];
+    return (
+      <Fragment key={id}>
+        <Defs>
+          <LinearGradient id={idPrefix + id} x1="0" x2="0" y1={y1} y2={y2}>
+            <Stop offset="0" stopColor={computeTintColor(tint, 1)} />
+            <Stop offset="1" stopColor={computeTintColor(tint, WEAK_EDGE_RATIO)} />
+          </LinearGradient>
+        </Defs>
+        <Path
+          d={path}
+          fill={`url(#${idPrefix + id})`}
+          stroke={hasOutline ? CANVAS_COLORS.neutral : 'none'}
+          strokeOpacity={0.6}
+          strokeLinejoin="round"
+        />
+      </Fragment>
+    );
+  });
+}

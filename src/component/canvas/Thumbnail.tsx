@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { Size } from '../../types/geometry';
+import type { Simulation } from '../../types/simulation';
+import { buildFigureScene } from '../../utils/figures';
+import { createPolylinePath } from '../../utils/geometry/paths';
+import { createViewport } from '../../utils/geometry/viewport';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { CANVAS_COLORS } from '../theme/colors';
+import { RADII } from '../theme/tokens';
+import { MediumShapes } from './MediumShapes';
+import { RayStrokes } from './RayStrokes';
+
+/** A fainter ray is left out. */
+const MIN_BRIGHTNESS = 0.5;
+/** From this height, rays have the width that they have on a canvas. */
+const LARGE_MIN_HEIGHT = 100;
+
+interface ThumbnailDrawingProps {
+  size: Size;
+  simulation: Simulation;
+}
+
+function ThumbnailDrawing({ size, simulation }: ThumbnailDrawingProps): ReactElement {
+  const viewport = createViewport(size, size.height < LARGE_MIN_HEIGHT ? 'thumbnail' : 'standard');
+  const { bodies, rays } = buildFigureScene(simulation, viewport);
+  return (
+    <Svg width={Math.ceil(size.width)} height={size.height}>
+      <MediumShapes bodies={bodies} />
+      {rays
+        .filter(ray => ray.brightness >= MIN_BRIGHTNESS)
+        .map(({ id, start, end, color, isThin }) => (
+          <RayStrokes
+            key={id}
+            path={createPolylinePath([start, end])}
+            color={color}
+            rayWidth={viewport.rayWidth}
+            isThin={isThin}
+          />
+        ))}
+    </Svg>
+  );
+}
+
+interface ThumbnailProps {
+  /** Without a width the thumbnail is as wide as its parent. */
+  width?: number;
+  height: number;
+  isRounded?: boolean;
+  simulation: Simulation;
+}
+
+/** A decorative picture of a simulation's media and rays, in a single `Svg`. */
+export function Thumbnail({
+  width,
+  height,
+  isRounded = true,
+  simulation,
+}: ThumbnailProps): ReactElement {
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const size = width === undefined ? measuredSize : { width, height };
+  return (
+    <View
+      aria-hidden
+      onLayout={width === undefined ? handleLayout : undefined}
+      style={[styles.frame, isRounded && styles.rounded, { width, height }]}
+    >
+      {size !== null && <ThumbnailDrawing size={size} simulation={simulation} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: CANVAS_COLORS.background },
+  rounded: { borderRadius: RADII.control },
+});

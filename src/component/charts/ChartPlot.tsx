@@ -1,0 +1,119 @@
+import { Fragment, memo, useId, type ReactElement } from 'react';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import type { ChartData, ChartSeries } from '../../types/chart';
+import type { Point, Rectangle, Size } from '../../types/geometry';
+import { projectPoint } from '../../utils/geometry/chart';
+import { createPolylinePath } from '../../utils/geometry/paths';
+import { SPECTRUM } from '../../utils/optics/spectrum';
+import { useTheme } from '../theme/ThemeProvider';
+import { FONTS } from '../theme/tokens';
+
+const TICK_FONT_SIZE = 12;
+const TICK_CHARACTER_WIDTH = 7.5;
+const TICK_GAP = 10;
+const PLOT_MARGIN = { top: 12, right: 10, bottom: 24 };
+
+export function computePlotArea({ yAxis }: ChartData, { width, height }: Size): Rectangle {
+  const characterCount = Math.max(...yAxis.ticks.map(tick => tick.label.length));
+  const x = (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
+  return {
+    x,
+    y: PLOT_MARGIN.top,
+    width: width - x - PLOT_MARGIN.right,
+    height: height - PLOT_MARGIN.top - PLOT_MARGIN.bottom,
+  };
+}
+
+interface ChartPlotProps {
+  data: ChartData;
+  size: Size;
+}
+
+/** The part of a chart that does not move: grid, ticks and series. */
+export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps): ReactElement {
+  const { xAxis, yAxis } = data;
+  const { colors } = useTheme();
+  const spectrumId = useId();
+  const plotArea = computePlotArea(data, size);
+  const plotRight = plotArea.x + plotArea.width;
+  const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: TICK_FONT_SIZE };
+
+  function getPosition(point: Point): Point {
+    return projectPoint(point, data, plotArea);
+  }
+
+  function renderSeries({ id, points, color, style }: ChartSeries): ReactElement {
+    const positions = points.map(getPosition);
+    const stroke = color === 'spectrum' ? `url(#${spectrumId})` : colors[color];
+    return style === 'dots' ? (
+      <Fragment key={id}>
+        {positions.map(({ x, y }, index) => (
+          <Circle key={index} cx={x} cy={y} r={5} fill={colors.accent} stroke={stroke} />
+        ))}
+      </Fragment>
+    ) : (
+      <Path
+        key={id}
+        d={createPolylinePath(positions)}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={style === 'dashed' ? 2 : 3}
+        strokeDasharray={style === 'dashed' ? [4, 6] : undefined}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    );
+  }
+
+  return (
+    <Svg {...size}>
+      {data.series.some(series => series.color === 'spectrum') && (
+        <Defs>
+          <LinearGradient
+            id={spectrumId}
+            gradientUnits="userSpaceOnUse"
+            x1={plotArea.x}
+            x2={plotRight}
+            y1={0}
+            y2={0}
+          >
+            {[...SPECTRUM].reverse().map(({ wavelengthNm, color }) => (
+              <Stop
+                key={color}
+                offset={(wavelengthNm - xAxis.min) / (xAxis.max - xAxis.min)}
+                stopColor={color}
+              />
+            ))}
+          </LinearGradient>
+        </Defs>
+      )}
+      {yAxis.ticks.map(({ value, label }) => {
+        const { x, y } = getPosition({ x: xAxis.min, y: value });
+        return (
+          <Fragment key={value}>
+            <Path d={`M${x} ${y}H${plotRight}`} stroke={colors.border} />
+            <Text {...tickStyle} x={x - TICK_GAP} y={y + TICK_FONT_SIZE / 3} textAnchor="end">
+              {label}
+            </Text>
+          </Fragment>
+        );
+      })}
+      {xAxis.ticks.map(({ value, label }) => {
+        const isLast = value === xAxis.max;
+        const x = isLast ? size.width : getPosition({ x: value, y: yAxis.min }).x;
+        return (
+          <Text
+            key={value}
+            {...tickStyle}
+            x={x}
+            y={size.height - 4}
+            textAnchor={isLast ? 'end' : 'middle'}
+          >
+            {label}
+          </Text>
+        );
+      })}
+      {data.series.map(renderSeries)}
+    </Svg>
+  );
+});

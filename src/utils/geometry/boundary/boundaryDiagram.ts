@@ -1,0 +1,32 @@
+import type { MediumTint } from '../../../types/scene';
+import type { BoundaryResult } from '../../optics/boundary';
+
+export interface DiagramMedium extends MediumTint {
+  label: string;
+}
+
+/** A dashed line at a notable angle of incidence. */
+export interface AngleMark {
+  angleDeg: number;
+  name: 'critical' | 'Brewster';
+  tone: 'danger' | 'success';
+}
+
+/** What a drawing of one boundary shows. */
+export interface BoundaryDiagram {
+  result: BoundaryResult;
+  top: DiagramMedium;
+  bottom: DiagramMedium;
+  /** The number of decimals of the angle labels. */
+  precision: number;
+  /** Decides the ray's color. The default is 589. */
+  wavelengthNm?: number;
+  marks?: readonly AngleMark[];
+  /** Starts the incident ray at a handle, not at the edge. */
+  hasSource?: boolean;
+  hasProtractor?: boolean;
+  hasReflectionBanner?: boolean;
+  hidesPartialReflection?: boolean;
+  /** Draws only the incident ray. */
+  hidesOutcome?: boolean;
+}

@@ -1,0 +1,75 @@
+import type { Point, Rectangle, Segment, Size, Viewport } from '../../types/geometry';
+import type { SceneLabel, TextAlignment } from '../../types/scene';
+import { estimateLabelSize } from './labelSize';
+import {
+  containsRectangle,
+  createSquare,
+  crossesRectangle,
+  expandRectangle,
+  overlapsRectangle,
+} from './rectangles';
+
+/** The radius of the visible part of a scene's handle. */
+export const HANDLE_RADIUS = 20;
+
+/** `y` is the label's vertical center. `x` is its left edge, center or right edge. */
+export interface LabelAnchor extends Point {
+  alignment: TextAlignment;
+}
+
+export interface LabelRequest extends Omit<SceneLabel, 'frame' | 'alignment'> {
+  /** Possible positions, in order of preference. */
+  anchors: readonly LabelAnchor[];
+  /** Longer text ends in an ellipsis. */
+  maxWidth?: number;
+}
+
+export interface LabelObstacles {
+  segments: readonly Segment[];
+  handle: Point | null;
+  rectangles?: readonly Rectangle[];
+}
+
+const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+
+function createFrame({ x, y, alignment }: LabelAnchor, size: Size): Rectangle {
+  return { x: x - size.width * ALIGNMENT_FRACTIONS[alignment], y: y - size.height / 2, ...size };
+}
+
+/**
+ * Gives each request its first anchor at which it is inside `viewport` and clear of `obstacles`,
+ * the buttons and the earlier labels. A request with no such anchor is omitted.
+ */
+export function layOutLabels(
+  requests: readonly LabelRequest[],
+  { segments, handle, rectangles = [] }: LabelObstacles,
+  viewport: Viewport,
+): SceneLabel[] {
+  const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
+  const occupiedAreas = [...viewport.buttonAreas, ...rectangles];
+  if (handle !== null) {
+    occupiedAreas.push(createSquare(handle, HANDLE_RADIUS));
+  }
+
+  function isFrameFree(frame: Rectangle): boolean {
+    const clearedArea = expandRectangle(frame, viewport.rayWidth);
+    return (
+      containsRectangle(canvasArea, clearedArea) &&
+      !occupiedAreas.some(area => overlapsRectangle(area, frame)) &&
+      !segments.some(segment => crossesRectangle(segment, clearedArea))
+    );
+  }
+
+  const labels: SceneLabel[] = [];
+  for (const { anchors, maxWidth = Infinity, ...content } of requests) {
+    const { width, height } = estimateLabelSize(content.text, content.variant, viewport);
+    const size = { width: Math.min(width, maxWidth), height };
+    const anchor = anchors.find(candidate => isFrameFree(createFrame(candidate, size)));
+    if (anchor !== undefined) {
+      const frame = createFrame(anchor, size);
+      occupiedAreas.push(frame);
+      labels.push({ ...content, frame, alignment: anchor.alignment });
+    }
+  }
+  return labels;
+}

@@ -1,0 +1,38 @@
+import type { Size, Viewport } from '../../types/geometry';
+import type { LabelVariant } from '../../types/scene';
+
+const LINE_HEIGHT_EM = 1.3;
+const VALUE_FONT_RATIO = 15 / 13;
+/** The space around a banner's text, including its icon. */
+const BANNER_PADDING_EM: Size = { width: 3.2, height: 1.1 };
+
+/** Upper bounds of the advance widths of Inter SemiBold, in em. The first match applies. */
+const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
+  [/[ .,:ijlI]/, 0.3],
+  [/[frt()°₁₂]/, 0.47],
+  [/[mwMW%]/, 1.03],
+  [/[a-z]/, 0.62],
+  [/[\dθ=−×]/, 0.68],
+  [/[ -\u04FF]/, 0.78],
+];
+/** Emoji and ideographs. */
+const WIDE_CHARACTER_WIDTH = 1.4;
+
+export function getLabelFontSize(variant: LabelVariant, { labelFontSize }: Viewport): number {
+  return variant === 'value' ? Math.round(labelFontSize * VALUE_FONT_RATIO) : labelFontSize;
+}
+
+/** Estimates a label's size, because a native measurement would arrive a frame too late. */
+export function estimateLabelSize(text: string, variant: LabelVariant, viewport: Viewport): Size {
+  const padding = variant === 'banner' ? BANNER_PADDING_EM : { width: 0, height: 0 };
+  let widthEm = padding.width;
+  for (const character of text) {
+    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+    widthEm += match?.[1] ?? WIDE_CHARACTER_WIDTH;
+  }
+  const fontSize = getLabelFontSize(variant, viewport);
+  return {
+    width: Math.ceil(widthEm * fontSize),
+    height: Math.ceil((LINE_HEIGHT_EM + padding.height) * fontSize),
+  };
+}

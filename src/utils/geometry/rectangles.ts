@@ -1,0 +1,58 @@
+import type { Point, Rectangle, Segment } from '../../types/geometry';
+import { computeCrossProduct, subtractPoints } from './vectors';
+
+export function createSquare(center: Point, halfSide: number): Rectangle {
+  return expandRectangle({ ...center, width: 0, height: 0 }, halfSide);
+}
+
+export function expandRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** Returns the corners clockwise from the top left. */
+export function getCorners({ x, y, width, height }: Rectangle): Point[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function computeBounds(points: readonly Point[]): Rectangle {
+  const x = Math.min(...points.map(point => point.x));
+  const y = Math.min(...points.map(point => point.y));
+  const right = Math.max(...points.map(point => point.x));
+  const bottom = Math.max(...points.map(point => point.y));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+export function overlapsRectangle(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}
+
+/** A segment crosses a rectangle when their bounds overlap and it has corners on both sides. */
+export function crossesRectangle({ start, end }: Segment, rectangle: Rectangle): boolean {
+  if (!overlapsRectangle(computeBounds([start, end]), rectangle)) {
+    return false;
+  }
+  const direction = subtractPoints(end, start);
+  const sides = getCorners(rectangle).map(corner =>
+    computeCrossProduct(direction, subtractPoints(corner, start)),
+  );
+  return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
+}
