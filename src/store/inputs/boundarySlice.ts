@@ -1,29 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BoundaryInputs, BoundaryOptions } from '../../types/simulation';
-import { REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
+import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
 import { getBuiltInMedium } from '../builtInMedia';
 
-export const DEFAULT_BOUNDARY_INPUTS: BoundaryInputs = {
-  topMedium: getBuiltInMedium('air'),
-  bottomMedium: getBuiltInMedium('water'),
-  incidenceDeg: 45,
-  wavelengthNm: REFERENCE_WAVELENGTH_NM,
-  polarization: 'unpolarized',
-  options: {
-    showProtractor: false,
-    showWavelengthControl: false,
-    showWavefronts: false,
-    showPolarizationControl: false,
-    showRefractionChart: false,
-    showReflectanceChart: false,
-    hidePartialReflection: false,
-    hideAnswers: false,
-  },
-};
+const initialState = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 45);
 
 export const boundarySlice = createSlice({
   name: 'boundary',
-  initialState: DEFAULT_BOUNDARY_INPUTS,
+  initialState,
   reducers: {
     /** A control of the Lab changed. */
     boundaryChanged(state, { payload }: PayloadAction<Partial<BoundaryInputs>>) {
@@ -40,10 +24,10 @@ export const boundarySlice = createSlice({
       Object.assign(state.options, payload);
       // A hidden control must not affect the results.
       if (!state.options.showWavelengthControl) {
-        state.wavelengthNm = DEFAULT_BOUNDARY_INPUTS.wavelengthNm;
+        state.wavelengthNm = initialState.wavelengthNm;
       }
       if (!state.options.showPolarizationControl) {
-        state.polarization = DEFAULT_BOUNDARY_INPUTS.polarization;
+        state.polarization = initialState.polarization;
       }
     },
   },

@@ -1,17 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PrismInputs } from '../../types/simulation';
 import { createIndexMedium } from '../../utils/media';
-
-export const DEFAULT_PRISM_INPUTS: PrismInputs = {
-  medium: createIndexMedium(1.52),
-  apexDeg: 60,
-  entryDeg: 50,
-  options: { showColorTable: false, showDeviationChart: false },
-};
+import { createPrismInputs } from '../../utils/prism/prismInputs';
 
 export const prismSlice = createSlice({
   name: 'prism',
-  initialState: DEFAULT_PRISM_INPUTS,
+  initialState: createPrismInputs(createIndexMedium(1.52), 60, 50),
   reducers: {
     prismChanged(state, { payload }: PayloadAction<Partial<PrismInputs>>) {
       Object.assign(state, payload);

@@ -1,0 +1,23 @@
+import { Appearance, AppRegistry } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import uuid from 'react-native-uuid';
+import { name as appName } from './app.json';
+import { createDeviceStorage } from './src/api/deviceStorage';
+import { App } from './src/App';
+
+/** @type {import('./src/types/dependencies').AppDependencies} */
+const dependencies = {
+  storage: createDeviceStorage(),
+  getCurrentDate: () => new Date(),
+  generateId: () => uuid.v4(),
+  generateRandom: Math.random,
+  setSystemTheme: preference =>
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+  hideLaunchScreen: () => BootSplash.hide({ fade: true }),
+};
+
+function PhoneApp() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { SystemBars } from './component/layout/SystemBars';
+import { SheetQueueProvider } from './component/overlays/SheetQueue';
+import { ToastProvider } from './component/overlays/ToastProvider';
+import { ThemeProvider } from './component/theme/ThemeProvider';
+import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
+import { RootNavigator } from './screens/navigation/RootNavigator';
+import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
+import { createAppStore } from './store/createAppStore';
+import { useAppSelector } from './store/hooks';
+import { selectThemePreference } from './store/records/settingsSlice';
+import type { AppDependencies } from './types/dependencies';
+
+function ThemedApp(): ReactElement {
+  const { hideLaunchScreen, setSystemTheme } = useDependencies();
+  const themePreference = useAppSelector(selectThemePreference);
+  useEffect(() => {
+    setSystemTheme(themePreference);
+  }, [setSystemTheme, themePreference]);
+  useEffect(() => {
+    hideLaunchScreen();
+  }, [hideLaunchScreen]);
+
+  return (
+    <ThemeProvider preference={themePreference}>
+      <ToastProvider>
+        <SheetQueueProvider>
+          <RootNavigator />
+          <LaunchFactSheet />
+        </SheetQueueProvider>
+      </ToastProvider>
+      <SystemBars />
+    </ThemeProvider>
+  );
+}
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
+  const [store] = useState(() => createAppStore());
+  return (
+    <DependenciesContext value={dependencies}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemedApp />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </DependenciesContext>
+  );
+}

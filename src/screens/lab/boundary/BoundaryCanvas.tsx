@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Canvas, useViewport, type CanvasButton } from '../../../component/canvas/Canvas';
+import { Protractor } from '../../../component/canvas/Protractor';
+import { SceneView } from '../../../component/canvas/SceneView';
+import { Wavefronts } from '../../../component/canvas/Wavefronts';
+import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrecision } from '../../../store/records/settingsSlice';
+import type { Point } from '../../../types/geometry';
+import { INCIDENCE_RANGE } from '../../../utils/boundary/boundaryControls';
+import { createLabDiagram } from '../../../utils/boundary/boundaryModel';
+import { describeBoundaryInputs } from '../../../utils/boundary/describeBoundary';
+import { computeDraggedIncidence } from '../../../utils/geometry/boundary/boundaryLayout';
+import { buildBoundaryScene } from '../../../utils/geometry/boundary/boundaryScene';
+import { snapToRange } from '../../../utils/numbers/rounding';
+import type { BoundaryDraftProps } from './useBoundaryDraft';
+
+interface BoundaryDrawingProps extends BoundaryDraftProps {
+  areWavesPaused: boolean;
+  sourceTestID: string;
+}
+
+function BoundaryDrawing({
+  draft,
+  areWavesPaused,
+  sourceTestID,
+}: BoundaryDrawingProps): ReactElement {
+  const viewport = useViewport();
+  const inputs = useDraftValues(draft);
+  const diagram = createLabDiagram(inputs, useAppSelector(selectPrecision));
+
+  function handleDragMove(point: Point): void {
+    const incidenceDeg = computeDraggedIncidence(point, viewport);
+    if (incidenceDeg !== null) {
+      draft.previewChanges({ incidenceDeg: snapToRange(incidenceDeg, INCIDENCE_RANGE) });
+    }
+  }
+
+  return (
+    <SceneView
+      scene={buildBoundaryScene(diagram, viewport)}
+      dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
+      handleTestID={sourceTestID}
+    >
+      {inputs.options.showProtractor && <Protractor />}
+      {inputs.options.showWavefronts && (
+        <Wavefronts
+          diagram={diagram}
+          periodWavelengthNm={draft.committedValues.wavelengthNm}
+          isPaused={areWavesPaused}
+        />
+      )}
+    </SceneView>
+  );
+}
+
+interface BoundaryCanvasProps extends BoundaryDraftProps {
+  variant: 'standard' | 'presentation';
+  buttons?: readonly CanvasButton[];
+}
+
+export function BoundaryCanvas({
+  draft,
+  variant,
+  buttons = [],
+}: BoundaryCanvasProps): ReactElement {
+  const isFocused = useIsFocused();
+  const [areWavesPaused, setAreWavesPaused] = useState(false);
+  const { options } = draft.committedValues;
+  const testID = variant === 'standard' ? 'lab' : 'presentation';
+
+  const allButtons = [...buttons];
+  if (options.showWavefronts) {
+    allButtons.push({
+      icon: areWavesPaused ? 'play' : 'pause',
+      label: areWavesPaused ? 'Play wavefronts' : 'Pause wavefronts',
+      onPress: () => setAreWavesPaused(!areWavesPaused),
+    });
+  }
+
+  return (
+    <Canvas
+      variant={variant}
+      description={describeBoundaryInputs(draft.committedValues)}
+      buttons={allButtons}
+      testID={`${testID}-canvas`}
+    >
+      <BoundaryDrawing
+        draft={draft}
+        areWavesPaused={areWavesPaused || !isFocused}
+        sourceTestID={`${testID}-source`}
+      />
+    </Canvas>
+  );
+}

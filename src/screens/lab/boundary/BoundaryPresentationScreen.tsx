@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { CanvasButton } from '../../../component/canvas/Canvas';
+import { Slider } from '../../../component/controls/Slider';
+import { PresentationLayout } from '../../../component/layout/PresentationLayout';
+import { useAppDispatch } from '../../../store/hooks';
+import { boundaryOptionsChanged } from '../../../store/inputs/boundarySlice';
+import type { RootScreenProps } from '../../navigation/useAppNavigation';
+import { BoundaryCanvas } from './BoundaryCanvas';
+import { useBoundaryDraft, type BoundaryDraftProps } from './useBoundaryDraft';
+import { useIncidenceSlider } from './useIncidenceSlider';
+
+function IncidenceSlider({ draft }: BoundaryDraftProps): ReactElement {
+  return <Slider {...useIncidenceSlider(draft)} testID="presentation-slider" />;
+}
+
+export function BoundaryPresentationScreen({
+  navigation,
+}: RootScreenProps<'BoundaryPresentation'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const draft = useBoundaryDraft();
+  const { hideAnswers } = draft.committedValues.options;
+  const answersButton: CanvasButton = {
+    icon: 'eye-off-outline',
+    label: 'Hide answers',
+    isChecked: hideAnswers,
+    onPress: () => dispatch(boundaryOptionsChanged({ hideAnswers: !hideAnswers })),
+  };
+  return (
+    <PresentationLayout
+      canvas={<BoundaryCanvas draft={draft} variant="presentation" buttons={[answersButton]} />}
+      slider={<IncidenceSlider draft={draft} />}
+      onClose={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../../../component/controls/Touchable';
+import { useDraftValues } from '../../../component/hooks/useDraft';
+import { Columns } from '../../../component/layout/Columns';
+import { Icon } from '../../../component/text/Icon';
+import { Statistic } from '../../../component/text/Statistic';
+import { createThemedStyles } from '../../../component/theme/createThemedStyles';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrecision } from '../../../store/records/settingsSlice';
+import {
+  getAngleMarks,
+  hasInfraredMedium,
+  solveBoundaryInputs,
+} from '../../../utils/boundary/boundaryModel';
+import { formatBoundaryReadout } from '../../../utils/boundary/boundaryReadout';
+import type { AngleMark } from '../../../utils/geometry/boundary/boundaryDiagram';
+import { formatAngle } from '../../../utils/numbers/formatting';
+import { expandUnits } from '../../../utils/speech';
+import { MediumValues } from './MediumValues';
+import type { BoundaryDraftProps } from './useBoundaryDraft';
+
+const MARK_LABELS = { critical: 'Critical angle', Brewster: 'Brewster’s angle' };
+
+interface MarkButtonProps extends BoundaryDraftProps, AngleMark {
+  precision: number;
+}
+
+/** Shows a notable angle, and sets the angle of incidence to exactly that value. */
+const MarkButton = memo(function MarkButton({
+  draft,
+  name,
+  angleDeg,
+  tone,
+  precision,
+}: MarkButtonProps): ReactElement {
+  const styles = useStyles();
+  const value = formatAngle(angleDeg, precision);
+  return (
+    <Touchable
+      aria-label={expandUnits(`${MARK_LABELS[name]}: ${value}`)}
+      accessibilityHint="Sets the angle of incidence to exactly this angle"
+      onPress={() => draft.commitChanges({ incidenceDeg: angleDeg })}
+      style={styles.markButton}
+    >
+      <Statistic
+        variant="number"
+        label={MARK_LABELS[name]}
+        value={value}
+        color={tone}
+        isAccessible={false}
+        valueTestID={`lab-${name.toLowerCase()}-angle`}
+      />
+      <Icon name="target" color={tone} size={18} />
+    </Touchable>
+  );
+});
+
+export function BoundaryReadout({ draft }: BoundaryDraftProps): ReactElement {
+  const styles = useStyles();
+  const inputs = useDraftValues(draft);
+  const precision = useAppSelector(selectPrecision);
+  const result = solveBoundaryInputs(inputs);
+  const readout = formatBoundaryReadout(inputs, result, precision);
+  const { showWavefronts, showWavelengthControl } = inputs.options;
+  const showsWave = (showWavefronts || showWavelengthControl) && !hasInfraredMedium(inputs);
+
+  return (
+    <>
+      <Columns>
+        <MediumValues side="top" showsWave={showsWave} {...readout.top} />
+        <MediumValues side="bottom" showsWave={showsWave} {...readout.bottom} />
+      </Columns>
+      <View style={styles.footer}>
+        <Statistic
+          variant="number"
+          label="Reflected"
+          value={readout.reflected}
+          valueTestID="lab-reflectance"
+        />
+        <Statistic
+          variant="number"
+          label="Transmitted"
+          value={readout.transmitted}
+          valueTestID="lab-transmittance"
+        />
+        {getAngleMarks(inputs, result).map(mark => (
+          <MarkButton key={mark.name} draft={draft} precision={precision} {...mark} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  footer: {
+    minHeight: 52,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.lg,
+    marginTop: SPACING.xs,
+    marginHorizontal: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  markButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

@@ -1,0 +1,23 @@
+import type { SliderProps } from '../../../component/controls/Slider';
+import { useDraftValues, type Draft } from '../../../component/hooks/useDraft';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrecision } from '../../../store/records/settingsSlice';
+import type { BoundaryInputs } from '../../../types/simulation';
+import { INCIDENCE_RANGE } from '../../../utils/boundary/boundaryControls';
+import { getAngleMarks, solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
+import { formatInputAngle } from '../../../utils/numbers/formatting';
+
+export function useIncidenceSlider(draft: Draft<BoundaryInputs>): SliderProps {
+  const inputs = useDraftValues(draft);
+  const precision = useAppSelector(selectPrecision);
+  const marks = getAngleMarks(inputs, solveBoundaryInputs(inputs));
+  return {
+    label: 'Angle of incidence',
+    value: inputs.incidenceDeg,
+    valueText: formatInputAngle(inputs.incidenceDeg, precision),
+    range: INCIDENCE_RANGE,
+    marks: marks.map(mark => ({ value: mark.angleDeg, color: mark.tone })),
+    onPreview: incidenceDeg => draft.previewChanges({ incidenceDeg }),
+    onCommit: incidenceDeg => draft.commitChanges({ incidenceDeg }),
+  };
+}

@@ -1,0 +1,3 @@
+export function ExperimentPresentationScreen(): null {
+  return null;
+}

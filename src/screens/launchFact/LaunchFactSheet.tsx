@@ -1,0 +1,3 @@
+export function LaunchFactSheet(): null {
+  return null;
+}

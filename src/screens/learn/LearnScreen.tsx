@@ -1,0 +1,3 @@
+export function LearnScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LessonScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MaterialDetailScreen(): null {
+  return null;
+}

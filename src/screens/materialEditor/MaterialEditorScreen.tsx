@@ -1,0 +1,3 @@
+export function MaterialEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MaterialsScreen(): null {
+  return null;
+}

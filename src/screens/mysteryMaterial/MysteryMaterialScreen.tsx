@@ -1,0 +1,3 @@
+export function MysteryMaterialScreen(): null {
+  return null;
+}

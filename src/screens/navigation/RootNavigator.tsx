@@ -1,0 +1,66 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useMemo, type ReactElement } from 'react';
+import { useReduceMotion } from '../../component/hooks/useReduceMotion';
+import { useTheme } from '../../component/theme/ThemeProvider';
+import { TRANSITION_DURATION_MS } from '../../component/theme/tokens';
+import type { RootStackParamList } from '../../types/navigation';
+import { BoundaryPresentationScreen } from '../lab/boundary/BoundaryPresentationScreen';
+import { ExperimentPresentationScreen } from '../lab/experiment/ExperimentPresentationScreen';
+import { LessonScreen } from '../lesson/LessonScreen';
+import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
+import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
+import { MysteryMaterialScreen } from '../mysteryMaterial/MysteryMaterialScreen';
+import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
+import { PrismPresentationScreen } from '../prism/PrismPresentationScreen';
+import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+const TRANSITION = { animation: 'timing', config: { duration: TRANSITION_DURATION_MS } } as const;
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  transitionSpec: { open: TRANSITION, close: TRANSITION },
+};
+
+export function RootNavigator(): ReactElement {
+  const { scheme, colors } = useTheme();
+  const reducesMotion = useReduceMotion();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  // Metro inlines imports at their first use, so `getComponent` loads a screen when it first opens.
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator
+        screenOptions={{ ...SCREEN_OPTIONS, animation: reducesMotion ? 'none' : undefined }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen
+            name="BoundaryPresentation"
+            getComponent={() => BoundaryPresentationScreen}
+          />
+          <Stack.Screen
+            name="ExperimentPresentation"
+            getComponent={() => ExperimentPresentationScreen}
+          />
+          <Stack.Screen name="PrismPresentation" getComponent={() => PrismPresentationScreen} />
+        </Stack.Group>
+        <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
+        <Stack.Screen name="SavedSetups" getComponent={() => SavedSetupsScreen} />
+        <Stack.Screen name="MaterialDetail" getComponent={() => MaterialDetailScreen} />
+        <Stack.Screen name="MaterialEditor" getComponent={() => MaterialEditorScreen} />
+        <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+        <Stack.Screen name="PracticeRound" getComponent={() => PracticeRoundScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { useAppStore } from '../../store/hooks';
+import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
+import type { TabParamList } from '../../types/navigation';
+import { CalculatorScreen } from '../calculator/CalculatorScreen';
+import { LabScreen } from '../lab/LabScreen';
+import { LearnScreen } from '../learn/LearnScreen';
+import { MaterialsScreen } from '../materials/MaterialsScreen';
+import { PrismScreen } from '../prism/PrismScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  const store = useAppStore();
+  const { isShort } = useWindowLayout();
+  const [initialTab] = useState(() => selectSettings(store.getState()).lastTab);
+  return (
+    <Tab.Navigator
+      initialRouteName={initialTab}
+      backBehavior="history"
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, tabBarPosition: isShort ? 'left' : 'bottom' }}
+      screenListeners={({ route }) => ({
+        focus: () => store.dispatch(settingsChanged({ lastTab: route.name })),
+      })}
+    >
+      <Tab.Screen name="Lab" getComponent={() => LabScreen} />
+      <Tab.Screen name="Prism" getComponent={() => PrismScreen} />
+      <Tab.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+      <Tab.Screen name="Materials" getComponent={() => MaterialsScreen} />
+      <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
+    </Tab.Navigator>
+  );
+}

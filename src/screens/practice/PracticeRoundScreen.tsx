@@ -1,0 +1,3 @@
+export function PracticeRoundScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PracticeSection(): null {
+  return null;
+}

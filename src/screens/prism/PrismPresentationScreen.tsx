@@ -1,0 +1,3 @@
+export function PrismPresentationScreen(): null {
+  return null;
+}

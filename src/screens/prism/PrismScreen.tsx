@@ -1,0 +1,3 @@
+export function PrismScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SavedSetupsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SetupActions(_props: { setupType: 'lab' | 'prism' }): null {
+  return null;
+}

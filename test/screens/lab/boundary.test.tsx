@@ -1,0 +1,188 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushUpdates, getAnnouncements, setWindow } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
+import { dragHandle, pressButton, slideTo, typeText } from '../../support/userActions';
+
+function typeIncidence(text: string): Promise<void> {
+  return typeText('lab-incidence-input', text);
+}
+
+beforeEach(() => renderApp());
+
+describe('a fresh install', () => {
+  test('shows air over water at 45°', () => {
+    expect(screen.getByRole('button', { name: 'Top: Air' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Bottom: Water' })).toBeOnTheScreen();
+    expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue('45.0°');
+  });
+
+  test.each([
+    ['lab-n1', '1.000'],
+    ['lab-n2', '1.333'],
+    ['lab-speed1', '2.998'],
+    ['lab-speed2', '2.249'],
+    ['lab-reflectance', '2.8%'],
+    ['lab-transmittance', '97.2%'],
+  ])('%s reads %s', (testID, expectedText) => {
+    expect(screen.getByTestId(testID)).toHaveTextContent(expectedText);
+  });
+
+  test('shows no critical angle', () => {
+    expect(screen.queryByTestId('lab-critical-angle')).toBeNull();
+  });
+});
+
+describe('air over water at 30°', () => {
+  beforeEach(() => typeIncidence('30'));
+
+  test('acceptance check 1: θ2 reads 22.0°', () => {
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('22.0°');
+  });
+
+  test('the canvas describes the bend toward the normal', () => {
+    expect(screen.getByTestId('lab-canvas')).toHaveAccessibleName(
+      'Light passes from air into water at 30 degrees and bends toward the normal, to 22 degrees.',
+    );
+  });
+});
+
+describe('water over air', () => {
+  beforeEach(() => pressButton('Swap media'));
+
+  test('acceptance check 2: 50° is total internal reflection', async () => {
+    await typeIncidence('50');
+
+    expect(screen.getByText('Total internal reflection')).toBeOnTheScreen();
+    expect(screen.queryByTestId('ray-refracted')).toBeNull();
+    expect(screen.getByTestId('lab-critical-angle')).toHaveTextContent('48.6°');
+  });
+
+  test('the value, arc and label of θ2 disappear with the refracted ray', async () => {
+    await typeIncidence('30');
+    await typeIncidence('50');
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('None');
+    expect(screen.queryByTestId('arc-theta2')).toBeNull();
+    expect(screen.queryByText(/^θ₂ \d/)).toBeNull();
+  });
+
+  test('the banner disappears below the critical angle', async () => {
+    await typeIncidence('50');
+    await typeIncidence('40');
+
+    expect(screen.queryByText('Total internal reflection')).toBeNull();
+  });
+
+  test('total internal reflection is announced once', async () => {
+    await typeIncidence('50');
+    await typeIncidence('60');
+
+    expect(getAnnouncements()).toEqual(['Total internal reflection']);
+  });
+
+  test('tapping the critical angle sends the ray along the boundary', async () => {
+    await pressButton(/^Critical angle/);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('48.607°');
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('90.0°');
+  });
+
+  test('a typed 48.6° gives 89.2°', async () => {
+    await typeIncidence('48.6');
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('89.2°');
+  });
+});
+
+describe('the typed angle', () => {
+  test.each(['30,0', ' 30° ', '３０'])('%p is read as 30°', async text => {
+    await typeIncidence(text);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('30.0°');
+  });
+
+  test.each([
+    ['abc', 'Enter a number'],
+    ['', 'Enter a number'],
+    ['90', 'Angle must be from 0° to 89.9°'],
+    ['−5', 'Angle must be from 0° to 89.9°'],
+  ])('%p stays in the field with the message %p', async (text, expectedMessage) => {
+    await typeIncidence(text);
+    fireEvent(screen.getByTestId('lab-incidence-input'), 'blur');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(text);
+  });
+
+  test('a refused angle does not leave the result of its first digit', async () => {
+    await typeIncidence('9');
+    await typeIncidence('95');
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('45.0°');
+  });
+
+  test('the slider replaces refused text', async () => {
+    await typeIncidence('95');
+    await slideTo('lab-incidence-slider', 20);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue('20.0°');
+  });
+});
+
+describe('the slider', () => {
+  test('rounds a native value to its step', async () => {
+    await slideTo('lab-incidence-slider', 33.3400015);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('33.3°');
+  });
+
+  test('ignores a change event outside a slide', () => {
+    const event = { nativeEvent: { value: 10 } };
+    fireEvent(screen.getByTestId('lab-incidence-slider'), 'onRNCSliderValueChange', event);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('45.0°');
+  });
+
+  test('is adjustable by a screen reader and speaks its unit', () => {
+    const slider = screen.getByRole('adjustable', { name: 'Angle of incidence' });
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(slider).toHaveAccessibilityValue({ text: '46.0 degrees' });
+  });
+
+  test.each([
+    ['Increase angle of incidence', '45.1°'],
+    ['Decrease angle of incidence', '44.9°'],
+  ])('"%s" gives %s', async (buttonName, expectedAngle) => {
+    await pressButton(buttonName);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent(expectedAngle);
+  });
+});
+
+describe('dragging the source', () => {
+  test.each([
+    ['past the normal', { x: 150, y: 0 }, '0.0°'],
+    ['past the boundary', { x: 0, y: 150 }, '89.9°'],
+    ['off the canvas along the ray', { x: -500, y: -500 }, '45.0°'],
+  ])('%s', async (_description, translation, expectedAngle) => {
+    await dragHandle('lab-source', translation);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent(expectedAngle);
+  });
+
+  test('does not jump when the finger continues into the opposite quadrant', async () => {
+    await dragHandle('lab-source', { x: 0, y: 150 }, { x: 200, y: 150 });
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('89.9°');
+  });
+});
+
+test('a simulated rotation keeps the typed text', async () => {
+  await typeIncidence('12,5');
+  setWindow({ width: 844, height: 390 });
+  await flushUpdates();
+
+  expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue('12,5');
+});

@@ -1,0 +1,191 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { pressAndroidBack } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressElement,
+  selectOption,
+  slideTo,
+  typeText,
+} from '../../support/userActions';
+
+async function enableInstrument(name: string): Promise<void> {
+  await pressButton('Instruments');
+  await pressElement(screen.getByText(name));
+  await pressButton('Close');
+}
+
+beforeEach(() => renderApp());
+
+test('the canvas button shows the protractor', async () => {
+  await pressElement(screen.getByRole('switch', { name: 'Protractor', checked: false }));
+
+  expect(screen.getByTestId('protractor')).toBeOnTheScreen();
+});
+
+describe('wavelength', () => {
+  beforeEach(() => enableInstrument('Wavelength'));
+
+  test.each([
+    ['660', '46.5°'],
+    ['410', '46.0°'],
+    ['410 nm', '46.0°'],
+  ])('air into water at 75° and %p gives %s', async (wavelengthText, expectedAngle) => {
+    await typeText('lab-incidence-input', '75');
+    await typeText('lab-wavelength-input', wavelengthText);
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent(expectedAngle);
+  });
+
+  test('returns to 589 nm when its control is switched off', async () => {
+    await slideTo('lab-wavelength-slider', 410);
+    await pressButton('Instruments');
+    await pressElement(screen.getByRole('switch', { name: 'Wavelength' }));
+
+    expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.333');
+  });
+});
+
+describe('wavefronts', () => {
+  test('the wavelength shortens in water and the frequency does not change', async () => {
+    await enableInstrument('Wavefronts');
+
+    expect(screen.getByTestId('lab-wavelength2')).toHaveTextContent('442');
+    expect(screen.getByTestId('lab-frequency1')).toHaveTextContent('509');
+    expect(screen.getByTestId('lab-frequency2')).toHaveTextContent('509');
+  });
+
+  describe('animation', () => {
+    let isRunning: boolean;
+    let timingSpy: jest.SpyInstance;
+
+    function showWavefronts(): Promise<void> {
+      return pressElement(screen.getByRole('switch', { name: 'Wavefronts' }));
+    }
+
+    beforeEach(() => {
+      const createTiming = Animated.timing;
+      const waveAnimation = {
+        start: () => (isRunning = true),
+        stop: () => (isRunning = false),
+        reset: jest.fn(),
+      };
+      isRunning = false;
+      // Only the waves run for more than a second.
+      timingSpy = jest
+        .spyOn(Animated, 'timing')
+        .mockImplementation((value, config) =>
+          Number(config.duration) > 1000 ? waveAnimation : createTiming(value, config),
+        );
+    });
+    afterEach(() => timingSpy.mockRestore());
+
+    test('runs on the native driver', async () => {
+      await showWavefronts();
+
+      expect(isRunning).toBe(true);
+      expect(timingSpy.mock.lastCall[1]).toMatchObject({ useNativeDriver: true });
+    });
+
+    test('stops when paused', async () => {
+      await showWavefronts();
+      await pressButton('Pause wavefronts');
+
+      expect(isRunning).toBe(false);
+    });
+
+    test('stops off screen', async () => {
+      await showWavefronts();
+      await openTab('Calculator');
+
+      expect(isRunning).toBe(false);
+    });
+
+    test('is still under Reduce Motion', async () => {
+      jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+      await showWavefronts();
+
+      expect(isRunning).toBe(false);
+    });
+  });
+});
+
+describe('polarisation', () => {
+  beforeEach(() => enableInstrument('Polarisation'));
+
+  test('Brewster’s angle from air to water reads 53.1°', () => {
+    expect(screen.getByTestId('lab-brewster-angle')).toHaveTextContent('53.1°');
+  });
+
+  test('the reflected p ray vanishes at Brewster’s angle', async () => {
+    await selectOption('p-polarised');
+    await pressButton(/^Brewster’s angle/);
+
+    expect(screen.getByTestId('lab-reflectance')).toHaveTextContent(/^0(\.0)?%$/);
+    expect(screen.queryByTestId('ray-reflected')).toBeNull();
+  });
+});
+
+test.each([
+  ['Angle chart', /45 degrees gives 32 degrees/],
+  ['Reflectance chart', /45 degrees gives 2\.8%/],
+])('the %s describes its marker', async (instrumentName, expectedDescription) => {
+  await enableInstrument(instrumentName);
+
+  expect(screen.getByRole('img', { name: expectedDescription })).toBeOnTheScreen();
+});
+
+describe('with the partial reflection hidden', () => {
+  beforeEach(() => enableInstrument('Hide partial reflection'));
+
+  test('no reflected ray is drawn', () => {
+    expect(screen.queryByTestId('ray-reflected')).toBeNull();
+  });
+
+  test('a totally reflected ray is still drawn', async () => {
+    await pressButton('Swap media');
+    await typeText('lab-incidence-input', '60');
+
+    expect(screen.getByTestId('ray-reflected')).toBeOnTheScreen();
+  });
+});
+
+describe('with the answers hidden', () => {
+  beforeEach(() => enableInstrument('Hide answers'));
+
+  test('θ2 appears in no text and no accessible name', () => {
+    expect(screen.queryByText(/32/)).toBeNull();
+    expect(screen.queryByLabelText(/32/)).toBeNull();
+  });
+
+  test('"Reveal answers" shows θ2', async () => {
+    await pressButton('Reveal answers');
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('32.0°');
+  });
+});
+
+describe('presentation mode', () => {
+  beforeEach(() => pressButton('Presentation mode'));
+
+  test('has labels of 20 pt', () => {
+    expect(screen.getByText('Water')).toHaveStyle({ fontSize: 20 });
+  });
+
+  test('its slider sets the angle of the Lab', async () => {
+    await slideTo('presentation-slider', 30);
+    await pressButton('Leave presentation');
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('22.0°');
+  });
+
+  if (Platform.OS === 'android') {
+    test('a simulated back button leaves it', async () => {
+      await pressAndroidBack();
+
+      expect(screen.getByTestId('lab-canvas')).toBeOnTheScreen();
+    });
+  }
+});

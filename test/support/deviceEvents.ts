@@ -1,0 +1,53 @@
+// Simulations of what a phone does: time, layout, rotation, font scale and the back button.
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, type ScaledSize } from 'react-native';
+
+export const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 2, fontScale: 1 };
+export const CANVAS_SIZE = { width: 366, height: 320 };
+
+const TIMER_STEP_MS = 250;
+/** Enough for one sheet to close and the next to open, and shorter than a toast. */
+const TIMER_STEP_COUNT = 4;
+
+const measuredDrawings = new WeakSet<object>();
+
+/** Gives each new canvas and chart its size, as the native layout pass would. */
+function layOutDrawings(): void {
+  const drawings = screen.UNSAFE_root.findAll(
+    node => node.props.role === 'img' && node.props.onLayout !== undefined,
+  );
+  for (const { props } of drawings) {
+    if (!measuredDrawings.has(props.onLayout)) {
+      measuredDrawings.add(props.onLayout);
+      props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...CANVAS_SIZE } } });
+    }
+  }
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Advances one second, so that storage, transitions, announcements and layout complete. */
+export async function flushUpdates(): Promise<void> {
+  for (let stepIndex = 0; stepIndex < TIMER_STEP_COUNT; stepIndex++) {
+    await advanceTime(TIMER_STEP_MS);
+  }
+  await act(async () => layOutDrawings());
+}
+
+export function setWindow(metrics: Partial<ScaledSize>): void {
+  const size = { ...PHONE_WINDOW, ...metrics };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+/** Has no effect on iOS. */
+export async function pressAndroidBack(): Promise<void> {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await flushUpdates();
+}
+
+/** Returns everything that the app has announced to screen readers during this test. */
+export function getAnnouncements(): string[] {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
+}

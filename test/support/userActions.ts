@@ -1,0 +1,55 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import type { ReactTestInstance } from 'react-test-renderer';
+import type { Point } from '../../src/types/geometry';
+import type { TabName } from '../../src/types/navigation';
+import { flushUpdates } from './deviceEvents';
+
+export async function pressElement(element: ReactTestInstance): Promise<void> {
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressElement(screen.getByRole('button', { name }));
+}
+
+export function selectOption(name: string | RegExp): Promise<void> {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export function openTab(name: TabName): Promise<void> {
+  return pressElement(screen.getByRole('tab', { name }));
+}
+
+export async function typeText(testID: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByTestId(testID), text);
+  await flushUpdates();
+}
+
+/** Sends the native events of a slide that ends at `value`. */
+export async function slideTo(testID: string, value: number): Promise<void> {
+  for (const eventName of ['SlidingStart', 'ValueChange', 'SlidingComplete']) {
+    fireEvent(screen.getByTestId(testID), `onRNCSlider${eventName}`, { nativeEvent: { value } });
+  }
+  await flushUpdates();
+}
+
+/** Drags the handle `testID` through `translations`, each measured from the start of the drag. */
+export async function dragHandle(testID: string, ...translations: Point[]): Promise<void> {
+  const moves = translations.map(({ x, y }) => ({ translationX: x, translationY: y }));
+  act(() => fireGestureHandler(getByGestureTestId(testID), [{ state: State.ACTIVE }, ...moves]));
+  await flushUpdates();
+}
+
+/** Opens the picker `pickerTestID`, searches for `searchText` and picks `materialId`. */
+export async function pickMaterial(
+  pickerTestID: string,
+  materialId: string,
+  searchText = materialId.replaceAll('-', ' '),
+): Promise<void> {
+  await pressElement(screen.getByTestId(pickerTestID));
+  await typeText('materials-search', searchText);
+  await pressElement(screen.getByTestId(`material-row-${materialId}`));
+}
