@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { LINE_HEIGHT_EM, type Face, type Span } from '../../utils/notation/typesetNotation';
+import { FONTS } from '../theme/tokens';
+
+export interface MathStyle {
+  /** Includes the user's font scale, so that rules and radicals scale exactly with the text. */
+  fontSize: number;
+  color: string;
+  resultColor: string;
+}
+
+const FONT_FAMILIES: Record<Face, string> = {
+  upright: FONTS.serif,
+  italic: FONTS.serifItalic,
+  result: FONTS.serifSemiBold,
+  fallback: FONTS.regular,
+};
+
+const POSITIONS = {
+  text: { scale: 1, offsetEm: 0 },
+  subscript: { scale: 0.72, offsetEm: 0.28 },
+  superscript: { scale: 0.72, offsetEm: -0.28 },
+};
+
+interface MathTextProps {
+  spans: readonly Span[];
+  position?: keyof typeof POSITIONS;
+  mathStyle: MathStyle;
+}
+
+export function MathText({ spans, position = 'text', mathStyle }: MathTextProps): ReactElement {
+  const { color, resultColor } = mathStyle;
+  const { scale, offsetEm } = POSITIONS[position];
+  const fontSize = mathStyle.fontSize * scale;
+  const top = mathStyle.fontSize * offsetEm;
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.text, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, top }]}
+    >
+      {spans.map(({ text, face }, index) =>
+        face === 'upright' ? (
+          text
+        ) : (
+          <Text
+            key={index}
+            style={{
+              fontFamily: FONT_FAMILIES[face],
+              color: face === 'result' ? resultColor : color,
+            }}
+          >
+            {text}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontFamily: FONT_FAMILIES.upright, includeFontPadding: false },
+});

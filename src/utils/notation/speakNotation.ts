@@ -1,0 +1,77 @@
+import { joinText, parseNotation, type NotationNode } from './parseNotation';
+
+const SPOKEN_SYMBOLS: Record<string, string> = {
+  α: 'alpha',
+  δ: 'delta',
+  Δ: 'delta',
+  θ: 'theta',
+  λ: 'lambda',
+  φ: 'phi',
+  sin: 'sine',
+  cos: 'cosine',
+  tan: 'tangent',
+  '=': 'equals',
+  '≈': 'is approximately',
+  '<': 'is less than',
+  '>': 'is greater than',
+  '≤': 'is at most',
+  '≥': 'is at least',
+  '→': 'gives',
+  '+': 'plus',
+  '−': 'minus',
+  '·': 'times',
+  '×': 'times',
+  '/': 'divided by',
+  '°': 'degrees',
+  '′': 'prime',
+};
+
+const SPOKEN_UNITS: Record<string, string> = {
+  km: 'kilometres',
+  m: 'metres',
+  cm: 'centimetres',
+  mm: 'millimetres',
+  nm: 'nanometres',
+  s: 'seconds',
+  ms: 'milliseconds',
+  µs: 'microseconds',
+  ns: 'nanoseconds',
+  'm/s': 'metres per second',
+  THz: 'terahertz',
+};
+
+function speakNode(node: NotationNode): string {
+  switch (node.kind) {
+    case 'subscript':
+    case 'result':
+      return speakNodes(node.children);
+    case 'superscript':
+      return joinText(node.children) === '2'
+        ? 'squared'
+        : `to the power ${speakNodes(node.children)}`;
+    case 'radical':
+      return `the square root of ${speakNodes(node.children)}, end of root,`;
+    case 'parentheses':
+      return node.children.length === 1
+        ? speakNodes(node.children)
+        : `open bracket ${speakNodes(node.children)} close bracket`;
+    case 'fraction':
+      return `the fraction ${speakNodes(node.numerator)} over ${speakNodes(node.denominator)},`;
+    case 'words':
+      return SPOKEN_UNITS[node.text.trim()] ?? node.text;
+    default:
+      return SPOKEN_SYMBOLS[node.text] ?? node.text;
+  }
+}
+
+function speakNodes(nodes: readonly NotationNode[]): string {
+  return nodes.map(speakNode).join(' ');
+}
+
+/** Returns `notation` in words, for screen readers: "theta 2 equals inverse sine of 0.75". */
+export function speakNotation(notation: string): string {
+  return speakNodes(parseNotation(notation))
+    .replace(/\s+/g, ' ')
+    .replace(/(cosine|sine|tangent) to the power minus 1/g, 'inverse $1 of')
+    .replace(/[, ]+$/, '');
+}
