@@ -1,0 +1,77 @@
+import type { Viewport } from '../../../types/geometry';
+import type { Scene, SceneArc, SceneGuide } from '../../../types/scene';
+import { getPrismVertices } from '../../optics/prism';
+import { layOutLabels, type LabelRequest } from '../labelLayout';
+import { createPolygonPath } from '../paths';
+import { createSquare } from '../rectangles';
+import { getPolarPoint } from '../vectors';
+import { computeNormalHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
+import { requestApexLabel, requestEntryLabel } from './prismLabels';
+import { createPrismRays } from './prismRays';
+
+/** Further elements of a scene, which its labels keep clear of. */
+export interface PrismAnnotations extends Partial<Pick<Scene, 'guides' | 'markers'>> {
+  labelRequests?: LabelRequest[];
+}
+
+function createEntryArc({ inputs, spectrum, placement }: PrismDiagram): SceneArc {
+  return {
+    id: 'entry',
+    tone: 'incidence',
+    center: projectPrismPoint(spectrum.red.entryPoint, placement),
+    radius: Math.round(placement.faceLength * 0.22),
+    startDeg: computeNormalHeading(inputs.apexDeg),
+    sweepDeg: -inputs.entryDeg,
+  };
+}
+
+function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
+  return {
+    id: 'entry-normal',
+    start: getPolarPoint(center, startDeg, radius * 1.5),
+    end: getPolarPoint(center, startDeg, -radius * 0.6),
+    tone: 'neutral',
+    isDashed: true,
+  };
+}
+
+export function buildPrismScene(
+  diagram: PrismDiagram,
+  viewport: Viewport,
+  { guides = [], markers = [], labelRequests = [] }: PrismAnnotations = {},
+): Scene {
+  const { inputs, placement, source } = diagram;
+  const corners = getPrismVertices(inputs.apexDeg).map(vertex =>
+    projectPrismPoint(vertex, placement),
+  );
+  const faces = corners.map((start, index) => ({
+    start,
+    end: corners[index + 1] ?? placement.apex,
+  }));
+  const arc = createEntryArc(diagram);
+  const allGuides = [createNormal(arc), ...guides];
+  const rays = createPrismRays(diagram, viewport);
+  const labels = layOutLabels(
+    [
+      requestEntryLabel(diagram, arc, viewport),
+      requestApexLabel(diagram, viewport),
+      ...labelRequests,
+    ],
+    {
+      segments: [...rays, ...allGuides, ...faces],
+      handle: source,
+      rectangles: markers.map(marker => createSquare(marker.center, marker.radius)),
+    },
+    viewport,
+  );
+  const path = createPolygonPath(corners);
+  return {
+    bodies: [{ id: 'prism', path, tint: inputs.medium, strongEdge: 'top', hasOutline: true }],
+    guides: allGuides,
+    arcs: [arc],
+    rays,
+    markers,
+    labels,
+    handle: source,
+  };
+}

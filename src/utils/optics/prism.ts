@@ -1,0 +1,123 @@
+// A prism stands in air with its apex at the origin, its base below and faces of length 1.
+// Light enters the left face (the first) and is bent toward the base at the right one (the second).
+import type { Point } from '../../types/geometry';
+import { cosDeg } from '../geometry/angles';
+import { computeAngleBetween, createDirection, movePoint, scaleVector } from '../geometry/vectors';
+import { AIR_INDEX, computeCriticalAngle, refractRay, solveIndex } from './snell';
+import type { Surface } from './surfaces';
+import { traceRay, type RayTrace } from './traceRay';
+
+/** The entry and at most four reflections. */
+const MAX_HIT_COUNT = 5;
+
+interface PrismPassage {
+  entryPoint: Point;
+  trace: RayTrace;
+  firstRefractionDeg: number;
+  /** Negative when `firstRefractionDeg` exceeds the apex angle. */
+  secondIncidenceDeg: number;
+}
+
+export interface ExitedPrismRay extends PrismPassage {
+  kind: 'exited';
+  /** From the second face's normal: positive toward the base, negative toward the apex. */
+  exitDeg: number;
+  deviationDeg: number;
+}
+
+export type PrismRay =
+  | ExitedPrismRay
+  | (PrismPassage & { kind: 'totalInternalReflection' })
+  // Possible only for an apex angle of 90° or more.
+  | (PrismPassage & { kind: 'missesSecondFace' });
+
+export type MinimumDeviation =
+  | { kind: 'exited'; entryDeg: number; deviationDeg: number }
+  // No entry angle lets a ray exit unless the apex angle is below `maxApexDeg`.
+  | { kind: 'totalInternalReflection'; maxApexDeg: number };
+
+export function getPrismVertices(apexDeg: number): [apex: Point, right: Point, left: Point] {
+  return [{ x: 0, y: 0 }, createDirection(90 - apexDeg / 2), createDirection(90 + apexDeg / 2)];
+}
+
+/** Returns the distance from the apex at which a ray must enter to reach the second face. */
+export function computeEntryFraction(
+  refractiveIndex: number,
+  apexDeg: number,
+  entryDeg: number,
+): number {
+  const refraction = refractRay(AIR_INDEX, refractiveIndex, entryDeg);
+  const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+  const cornerFraction = cosDeg(apexDeg - refractionDeg) / cosDeg(refractionDeg);
+  return apexDeg - refractionDeg < 90 ? Math.min(0.5, 0.9 * cornerFraction) : 0.5;
+}
+
+/** Traces one wavelength. `apexDeg` is in (0, 180) and `entryDeg` in [0, 90). */
+export function tracePrism(
+  refractiveIndex: number,
+  apexDeg: number,
+  entryDeg: number,
+  entryFraction = computeEntryFraction(refractiveIndex, apexDeg, entryDeg),
+): PrismRay {
+  const [apex, right, left] = getPrismVertices(apexDeg);
+  const face = { kind: 'flat', insideIndex: refractiveIndex, outsideIndex: AIR_INDEX } as const;
+  const surfaces: Surface[] = [
+    { ...face, id: 'first', start: left, end: apex },
+    { ...face, id: 'second', start: apex, end: right },
+    { ...face, id: 'base', start: right, end: left },
+  ];
+  const entryPoint = scaleVector(left, entryFraction);
+  const direction = createDirection(apexDeg / 2 - entryDeg);
+  const sourceRay = { origin: movePoint(entryPoint, direction, -1), direction };
+  const trace = traceRay(sourceRay, surfaces, { maxHitCount: MAX_HIT_COUNT });
+
+  const [firstHit, secondHit] = trace.hits;
+  const firstRefractionDeg = firstHit?.outgoingDeg ?? entryDeg;
+  const secondIncidenceDeg = apexDeg - firstRefractionDeg;
+  const passage = { entryPoint, trace, firstRefractionDeg, secondIncidenceDeg };
+  if (secondHit?.surfaceId !== 'second') {
+    return { ...passage, kind: 'missesSecondFace' };
+  }
+  if (secondHit.kind !== 'refracted') {
+    return { ...passage, kind: 'totalInternalReflection' };
+  }
+  return {
+    ...passage,
+    kind: 'exited',
+    exitDeg: computeAngleBetween(secondHit.forwardNormal, secondHit.outgoingDirection),
+    deviationDeg: computeAngleBetween(direction, secondHit.outgoingDirection),
+  };
+}
+
+/** The deviation is least when the ray crosses the prism symmetrically. */
+export function computeMinimumDeviation(
+  refractiveIndex: number,
+  apexDeg: number,
+  ambientIndex = AIR_INDEX,
+): MinimumDeviation {
+  const refraction = refractRay(refractiveIndex, ambientIndex, apexDeg / 2);
+  if (refraction.kind === 'totalInternalReflection') {
+    return { kind: 'totalInternalReflection', maxApexDeg: 2 * refraction.criticalAngleDeg };
+  }
+  const entryDeg = refraction.refractionDeg;
+  return { kind: 'exited', entryDeg, deviationDeg: 2 * entryDeg - apexDeg };
+}
+
+/** Inverts `computeMinimumDeviation`. Returns null when the entry angle is not in (0, 90]. */
+export function solveIndexFromMinimumDeviation(
+  deviationDeg: number,
+  apexDeg: number,
+  ambientIndex = AIR_INDEX,
+): number | null {
+  const entryDeg = (apexDeg + deviationDeg) / 2;
+  const solution = solveIndex(ambientIndex, entryDeg, apexDeg / 2);
+  const isPossible = solution.kind === 'solved' && entryDeg > 0 && entryDeg <= 90;
+  return isPossible ? solution.refractiveIndex : null;
+}
+
+/** Returns the least entry angle at which a ray exits the second face, or null when none does. */
+export function computeMinimumEntryAngle(refractiveIndex: number, apexDeg: number): number | null {
+  const criticalAngleDeg = computeCriticalAngle(refractiveIndex, AIR_INDEX) ?? 90;
+  const reversed = refractRay(refractiveIndex, AIR_INDEX, Math.max(0, apexDeg - criticalAngleDeg));
+  return reversed.kind === 'refracted' ? reversed.refractionDeg : null;
+}
