@@ -10,8 +10,11 @@ import { ThemeProvider } from './component/theme/ThemeProvider';
 import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
+import { WriteFailureToast } from './screens/storage/WriteFailureToast';
 import { createAppStore } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
+import { loadStoredData } from './store/persistence/persistenceThunks';
+import { selectIsHydrated } from './store/persistence/storageStatusSlice';
 import { selectThemePreference } from './store/records/settingsSlice';
 import type { AppDependencies } from './types/dependencies';
 
@@ -32,21 +35,31 @@ function ThemedApp(): ReactElement {
           <RootNavigator />
           <LaunchFactSheet />
         </SheetQueueProvider>
+        <WriteFailureToast />
       </ToastProvider>
       <SystemBars />
     </ThemeProvider>
   );
 }
 
+/** The launch screen covers the app until the stored data has loaded or has failed to load. */
+function HydratedApp(): ReactElement | null {
+  return useAppSelector(selectIsHydrated) ? <ThemedApp /> : null;
+}
+
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
-  const [store] = useState(() => createAppStore());
+  const [store] = useState(() => createAppStore(dependencies.storage));
+  useEffect(() => {
+    store.dispatch(loadStoredData());
+  }, [store]);
+
   return (
     <DependenciesContext value={dependencies}>
       <StoreProvider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ThemedApp />
+              <HydratedApp />
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

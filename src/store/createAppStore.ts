@@ -1,21 +1,41 @@
-import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
-import { boundarySlice } from './inputs/boundarySlice';
-import { calculatorSlice } from './inputs/calculatorSlice';
-import { experimentsSlice } from './inputs/experimentsSlice';
-import { prismSlice } from './inputs/prismSlice';
-import { settingsSlice } from './records/settingsSlice';
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../types/dependencies';
+import { createPersistence, type Persistence } from './persistence/createPersistence';
+import { persistAction } from './persistence/persistAction';
+import { rootReducer, type RootState } from './rootReducer';
 
-const rootReducer = combineSlices(
-  boundarySlice,
-  calculatorSlice,
-  experimentsSlice,
-  prismSlice,
-  settingsSlice,
-);
+export type { RootState };
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppStore = EnhancedStore<RootState>;
+export interface AppStore extends Store<RootState> {
+  dispatch: ThunkDispatch<RootState, Persistence, UnknownAction>;
+}
 
-export function createAppStore(): AppStore {
-  return configureStore({ reducer: rootReducer });
+/** Creates a store with initial data. Dispatch `loadStoredData` to hydrate it from `storage`. */
+export function createAppStore(storage: KeyValueStorage): AppStore {
+  const persistence = createPersistence(storage, {
+    dispatch: action => store.dispatch(action),
+    getState: () => store.getState(),
+  });
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    predicate: () => true,
+    effect: (action, { dispatch }) => persistAction(action, persistence, dispatch),
+  });
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: persistence },
+        // These development checks visit every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listener.middleware),
+  });
+  return store;
 }

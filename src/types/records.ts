@@ -47,7 +47,11 @@ export interface PrismSetupState {
 /** The part of a set-up that a screen provides. */
 export type SetupState = BoundarySetupState | ExperimentSetupState | PrismSetupState;
 
-export type Setup = SetupState & RecordIdentity & { name: string };
+export interface SetupIdentity extends RecordIdentity {
+  name: string;
+}
+
+export type Setup = SetupState & SetupIdentity;
 
 export interface SnellCalculation extends RecordIdentity {
   formulaId: 'snell';
@@ -103,3 +107,14 @@ export interface StoredData {
   practiceProgress: PracticeProgress[];
   settings: Settings;
 }
+
+export type CollectionName = keyof StoredData;
+
+/**
+ * Why a collection did not load intact. `reset` and `repaired` follow corruption. The key of an
+ * `unreadable` or `newerVersion` collection is left as it is.
+ */
+export type StorageProblem = 'reset' | 'repaired' | 'unreadable' | 'newerVersion';
+
+/** A collection that loaded intact is absent or null. */
+export type StorageProblems = Partial<Record<CollectionName, StorageProblem | null>>;

@@ -1,13 +1,54 @@
 import type { KeyValueStorage } from '../../src/types/dependencies';
 
-export function createMemoryStorage(): KeyValueStorage {
-  const entries = new Map<string, string>();
+export interface StorageFaults {
+  /** True rejects every read. A list rejects the reads of those keys. */
+  failReads: boolean | string[];
+  /** Rejects every write and removal. */
+  failWrites: boolean;
+  /** The duration of each operation. */
+  delayMs: number;
+}
+
+export interface MemoryStorage extends KeyValueStorage {
+  /** The raw text by key. Set invalid JSON here to simulate corruption. */
+  entries: Map<string, string>;
+  /** Mutable at any time. */
+  faults: StorageFaults;
+}
+
+export function createMemoryStorage(initialEntries: Record<string, string> = {}): MemoryStorage {
+  const entries = new Map(Object.entries(initialEntries));
+  const faults: StorageFaults = { failReads: false, failWrites: false, delayMs: 0 };
+
+  async function applyFaults(operation: string, shouldFail: boolean): Promise<void> {
+    if (faults.delayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, faults.delayMs));
+    }
+    if (shouldFail) {
+      throw new Error(`Injected failure of ${operation}`);
+    }
+  }
+
   return {
-    getItem: async key => entries.get(key) ?? null,
-    setItem: async (key, value) => {
+    entries,
+    faults,
+    async getItem(key) {
+      const { failReads } = faults;
+      const shouldFail = Array.isArray(failReads) ? failReads.includes(key) : failReads;
+      await applyFaults(`getItem("${key}")`, shouldFail);
+      return entries.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      await applyFaults(`setItem("${key}")`, faults.failWrites);
       entries.set(key, value);
     },
-    getAllKeys: async () => [...entries.keys()],
-    removeMany: async keys => keys.forEach(key => entries.delete(key)),
+    async getAllKeys() {
+      await applyFaults('getAllKeys()', faults.failReads === true);
+      return [...entries.keys()];
+    },
+    async removeMany(keys) {
+      await applyFaults('removeMany()', faults.failWrites);
+      keys.forEach(key => entries.delete(key));
+    },
   };
 }

@@ -1,18 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Settings } from '../../types/records';
-
-const initialState: Settings = {
-  showLaunchFact: true,
-  precision: 1,
-  theme: 'system',
-  openingFactId: null,
-  lastFactId: null,
-  lastTab: 'Lab',
-};
+import { INITIAL_DATA } from '../../utils/collections';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState,
+  initialState: INITIAL_DATA.settings,
   reducers: {
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state, payload);

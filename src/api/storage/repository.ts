@@ -1,0 +1,57 @@
+// The storage key of a collection is its name.
+import type { KeyValueStorage } from '../../types/dependencies';
+import type { CollectionName, StoredData } from '../../types/records';
+import { INITIAL_DATA } from '../../utils/collections';
+import { parseCollection, serializeCollection, type ParsedCollection } from './collectionFormat';
+
+/** When `data` is null, the content of the key is unknown and must not be overwritten. */
+type ReadResult<Data> = ParsedCollection<Data> | { data: null; problem: 'unreadable' };
+
+async function writeBackup(
+  storage: KeyValueStorage,
+  name: CollectionName,
+  text: string,
+): Promise<void> {
+  const keyPrefix = `${name}.backup.`;
+  const keys = await storage.getAllKeys();
+  let backupNumber = 1;
+  while (keys.includes(`${keyPrefix}${backupNumber}`)) {
+    backupNumber += 1;
+  }
+  await storage.setItem(`${keyPrefix}${backupNumber}`, text);
+}
+
+export function writeCollection<Name extends CollectionName>(
+  storage: KeyValueStorage,
+  name: Name,
+  data: StoredData[Name],
+): Promise<void> {
+  return storage.setItem(name, serializeCollection(data));
+}
+
+/** Never rejects. Corrupt text is backed up and then replaced with its valid records. */
+export async function readCollection<Name extends CollectionName>(
+  storage: KeyValueStorage,
+  name: Name,
+): Promise<ReadResult<StoredData[Name]>> {
+  try {
+    const text = await storage.getItem(name);
+    if (text === null) {
+      return { data: INITIAL_DATA[name], problem: null };
+    }
+    const result = parseCollection(name, text);
+    if (result.problem === 'reset' || result.problem === 'repaired') {
+      await writeBackup(storage, name, text);
+      await writeCollection(storage, name, result.data);
+    }
+    return result;
+  } catch {
+    // This includes a failed backup: the corrupt text is then the only copy.
+    return { data: null, problem: 'unreadable' };
+  }
+}
+
+/** Removes every key, including backups. */
+export async function removeAllKeys(storage: KeyValueStorage): Promise<void> {
+  await storage.removeMany(await storage.getAllKeys());
+}

@@ -1,0 +1,28 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { useAppDispatch } from '../../store/hooks';
+import { storeChange } from '../../store/persistence/persistenceThunks';
+
+export const WRITE_FAILURE_MESSAGE = 'Could not save. Try again';
+
+type StoreChange = (action: UnknownAction, successMessage?: string) => Promise<boolean>;
+
+/**
+ * Returns a function that dispatches `action` and resolves to whether the change was stored.
+ * Only then does it show `successMessage`. `WriteFailureToast` reports a failure.
+ */
+export function useStoreChange(): StoreChange {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  return useCallback(
+    async (action, successMessage) => {
+      const isStored = await dispatch(storeChange(action));
+      if (isStored && successMessage !== undefined) {
+        showToast(successMessage);
+      }
+      return isStored;
+    },
+    [dispatch, showToast],
+  );
+}

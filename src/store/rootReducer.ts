@@ -1,0 +1,63 @@
+import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { INITIAL_DATA } from '../utils/collections';
+import { boundarySlice } from './inputs/boundarySlice';
+import { calculatorSlice } from './inputs/calculatorSlice';
+import { experimentsSlice } from './inputs/experimentsSlice';
+import { prismSlice } from './inputs/prismSlice';
+import { collectionRead, storageStatusSlice } from './persistence/storageStatusSlice';
+import { calculationsSlice } from './records/calculationsSlice';
+import { customMaterialsSlice } from './records/customMaterialsSlice';
+import { lessonProgressSlice } from './records/lessonProgressSlice';
+import { practiceProgressSlice } from './records/practiceProgressSlice';
+import { settingsSlice } from './records/settingsSlice';
+import { setupsSlice } from './records/setupsSlice';
+
+// The slice of a stored collection has the name of that collection.
+const reduceSlices = combineSlices(
+  boundarySlice,
+  calculatorSlice,
+  experimentsSlice,
+  prismSlice,
+  customMaterialsSlice,
+  setupsSlice,
+  calculationsSlice,
+  lessonProgressSlice,
+  practiceProgressSlice,
+  settingsSlice,
+  storageStatusSlice,
+);
+
+export type RootState = ReturnType<typeof reduceSlices>;
+
+/** Returns the Lab, the Prism and the Calculator to their initial inputs. */
+export const inputsReset = createAction('inputsReset');
+
+/** Returns every collection in memory to its initial data, without a write. */
+export const collectionsReset = createAction('collectionsReset');
+
+export function rootReducer(
+  previousState: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  const state = reduceSlices(previousState, action);
+  if (collectionRead.match(action)) {
+    return { ...state, [action.payload.name]: action.payload.data };
+  }
+  if (collectionsReset.match(action)) {
+    return { ...state, ...INITIAL_DATA };
+  }
+  if (inputsReset.match(action)) {
+    return {
+      ...state,
+      boundary: boundarySlice.getInitialState(),
+      experiments: experimentsSlice.getInitialState(),
+      prism: prismSlice.getInitialState(),
+      // The Calculator's form discards its typed text when `loadCount` changes.
+      calculator: {
+        ...calculatorSlice.getInitialState(),
+        loadCount: state.calculator.loadCount + 1,
+      },
+    };
+  }
+  return state;
+}
