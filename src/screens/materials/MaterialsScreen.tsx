@@ -1,3 +1,58 @@
-export function MaterialsScreen(): null {
-  return null;
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { PillButton } from '../../component/controls/PillButton';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Screen } from '../../component/layout/Screen';
+import type { Material } from '../../types/material';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { MaterialList } from './MaterialList';
+import { MaterialRow } from './MaterialRow';
+import { useMaterialSearch } from './useMaterialSearch';
+
+/** Holds the search state, so that a keystroke does not re-render the screen's header. */
+function MaterialLibrary({ onAddMaterial }: { onAddMaterial(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const search = useMaterialSearch();
+  const { hasLargeText } = useWindowLayout();
+  const openMaterial = useCallback(
+    (material: Material) => navigation.navigate('MaterialDetail', { materialId: material.id }),
+    [navigation],
+  );
+  const renderRow = useCallback<ListRenderItem<Material>>(
+    ({ item }) => (
+      <MaterialRow
+        material={item}
+        mode="browse"
+        isSelected={false}
+        unavailableReason={null}
+        hasLargeText={hasLargeText}
+        onSelect={openMaterial}
+      />
+    ),
+    [hasLargeText, openMaterial],
+  );
+  return <MaterialList search={search} renderRow={renderRow} onAddMaterial={onAddMaterial} />;
+}
+
+export function MaterialsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { isNarrow } = useWindowLayout();
+
+  function openEditor(): void {
+    navigation.navigate('MaterialEditor', { materialId: null });
+  }
+
+  const addButton = (
+    <PillButton
+      icon="plus"
+      label={isNarrow ? 'Add' : 'Add material'}
+      spokenLabel="Add material"
+      onPress={openEditor}
+    />
+  );
+  return (
+    <Screen title="Materials" actions={addButton}>
+      <MaterialLibrary onAddMaterial={openEditor} />
+    </Screen>
+  );
 }

@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../../component/controls/Touchable';
+import { AppText } from '../../component/text/AppText';
+import { Icon, type IconName } from '../../component/text/Icon';
+import { createThemedStyles } from '../../component/theme/createThemedStyles';
+import { SPACING } from '../../component/theme/tokens';
+import type { Material } from '../../types/material';
+import { hasInfraredIndex } from '../../utils/materials/materialGroups';
+import { formatIndex } from '../../utils/numbers/formatting';
+import { CategoryChip } from './CategoryChip';
+import { MaterialThumbnail } from './MaterialThumbnail';
+
+interface MaterialRowProps {
+  material: Material;
+  /** In `browse` mode a row opens the material, and in `pick` mode it selects the material. */
+  mode: 'browse' | 'pick';
+  isSelected: boolean;
+  unavailableReason: string | null;
+  /** Moves the index under the name. */
+  hasLargeText: boolean;
+  onSelect(material: Material): void;
+}
+
+function getTrailingIcon({ mode, isSelected, unavailableReason }: MaterialRowProps): IconName {
+  if (mode === 'browse') {
+    return 'chevron-right';
+  }
+  if (unavailableReason !== null) {
+    return 'cancel';
+  }
+  return isSelected ? 'check-circle' : 'circle-outline';
+}
+
+export const MaterialRow = memo(function MaterialRow(props: MaterialRowProps): ReactElement {
+  const { material, isSelected, unavailableReason, hasLargeText, onSelect } = props;
+  const { id, name, category, nD } = material;
+  const styles = useStyles();
+  const isInfrared = hasInfraredIndex(material);
+  const indexText = formatIndex(nD);
+  const label = `${name}, ${category}, ${isInfrared ? 'infrared index' : 'index'} ${indexText}`;
+  const rowProps = { testID: `material-row-${id}`, style: styles.row };
+
+  const content = (
+    <>
+      <MaterialThumbnail category={category} refractiveIndex={nD} />
+      <View style={hasLargeText ? styles.stackedBody : styles.body}>
+        <View style={styles.identity}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <CategoryChip category={category} />
+          {unavailableReason !== null && (
+            <AppText variant="footnote" color="textMuted">
+              {unavailableReason}
+            </AppText>
+          )}
+        </View>
+        <View style={!hasLargeText && styles.index}>
+          <AppText variant="number">{indexText}</AppText>
+          {isInfrared && (
+            <AppText variant="caption" color="textMuted">
+              infrared
+            </AppText>
+          )}
+        </View>
+      </View>
+      <Icon
+        name={getTrailingIcon(props)}
+        size={20}
+        color={isSelected ? 'accentText' : 'textMuted'}
+      />
+    </>
+  );
+
+  // A disabled `Touchable` would fade the reason below a readable contrast.
+  return unavailableReason === null ? (
+    <Touchable
+      {...rowProps}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(material)}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View
+      {...rowProps}
+      accessible
+      role="button"
+      aria-disabled
+      aria-label={`${label}. ${unavailableReason}`}
+    >
+      {content}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedBody: { flex: 1, gap: SPACING.xs },
+  identity: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  index: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,21 @@
+import { getCategoryColor } from '../../component/theme/colors';
+import type { Theme } from '../../component/theme/ThemeProvider';
+import type { MaterialCategory } from '../../types/material';
+import { mixColors } from '../../utils/colors';
+
+const BLACK = '#000000';
+const BACKGROUND_TINT_FRACTION = 0.18;
+const LIGHT_THEME_BLACK_FRACTION = 0.55;
+
+interface ChipColors {
+  text: string;
+  background: string;
+}
+
+export function getChipColors(category: MaterialCategory, { scheme, colors }: Theme): ChipColors {
+  const color = getCategoryColor(category);
+  return {
+    text: scheme === 'light' ? mixColors(color, BLACK, LIGHT_THEME_BLACK_FRACTION) : color,
+    background: mixColors(colors.background, color, BACKGROUND_TINT_FRACTION),
+  };
+}

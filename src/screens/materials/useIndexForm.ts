@@ -1,0 +1,41 @@
+import { useFormik } from 'formik';
+import type { TextInputProps } from 'react-native';
+import { object } from 'yup';
+import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
+import { createNumberSchema } from '../../utils/forms/fieldSchemas';
+import { validateIndex } from '../../utils/forms/numberRules';
+import { parseDecimal } from '../../utils/numbers/parseDecimal';
+
+const indexFormSchema = object({ refractiveIndex: createNumberSchema(validateIndex) });
+
+interface IndexForm {
+  /** The props of the form's `TextField`. */
+  fieldProps: TextInputProps & { label: string; error?: string };
+  submitForm(): void;
+}
+
+/** A form whose only field is a refractive index. */
+export function useIndexForm(onSubmit: (refractiveIndex: number) => void): IndexForm {
+  const { values, errors, handleChange, submitForm } = useFormik({
+    initialValues: { refractiveIndex: '' },
+    validationSchema: indexFormSchema,
+    onSubmit: async submittedValues => {
+      const refractiveIndex = parseDecimal(submittedValues.refractiveIndex);
+      if (refractiveIndex !== null) {
+        onSubmit(refractiveIndex);
+      }
+    },
+  });
+  return {
+    fieldProps: {
+      ...DECIMAL_INPUT_PROPS,
+      label: 'Refractive index',
+      autoFocus: true,
+      value: values.refractiveIndex,
+      error: errors.refractiveIndex,
+      onChangeText: handleChange('refractiveIndex'),
+      onSubmitEditing: submitForm,
+    },
+    submitForm,
+  };
+}

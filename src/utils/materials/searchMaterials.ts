@@ -1,0 +1,81 @@
+import type { Material, MaterialCategory } from '../../types/material';
+import { parseDecimal } from '../numbers/parseDecimal';
+import { roundToDecimals } from '../numbers/rounding';
+import { normalizeSearchText, type SearchEntry, type SearchIndex } from './searchIndex';
+
+export type SortOrder = 'relevance' | 'name' | 'refractiveIndex';
+
+export interface MaterialQuery {
+  text: string;
+  /** Null matches every category. */
+  category: MaterialCategory | null;
+  sortOrder: SortOrder;
+}
+
+type Matcher = (entry: SearchEntry) => boolean;
+
+/** Captures the digits after the decimal mark, in any script. */
+const FRACTION_DIGITS = /\p{Nd}\P{Nd}(\p{Nd}{0,10})/u;
+
+/** "1.33" matches an index that starts with those digits (1.339) or rounds to them (1.328). */
+function createIndexMatchers(text: string): Matcher[] {
+  const value = parseDecimal(text);
+  if (value === null) {
+    return [];
+  }
+  const decimalCount = FRACTION_DIGITS.exec(text)?.[1]?.length ?? 0;
+  const lastDigitUnit = 10 ** -decimalCount;
+  const lowerBound = roundToDecimals(value - lastDigitUnit / 2, decimalCount + 1);
+  const upperBound = roundToDecimals(value + lastDigitUnit, decimalCount);
+  return [
+    ({ material }) => material.nD === value,
+    ({ material }) => material.nD > value && material.nD < upperBound,
+    ({ material }) => material.nD >= lowerBound && material.nD < value,
+  ];
+}
+
+function createTextMatchers(text: string): Matcher[] {
+  const phrase = normalizeSearchText(text);
+  if (phrase === '') {
+    // The text is blank, or it has only punctuation.
+    return [({ material }) => material.name.includes(text.trim())];
+  }
+  const words = phrase.split(' ');
+  const joinedPhrase = words.join('');
+  return [
+    ({ name }) => name === phrase,
+    ({ synonyms }) => synonyms.includes(phrase),
+    ({ name }) => name.startsWith(phrase),
+    ({ name }) => name.includes(` ${phrase}`),
+    ({ fullText }) => fullText.includes(` ${phrase}`),
+    ({ joinedName }) => joinedName.includes(joinedPhrase),
+    ({ fullText }) => words.every(word => fullText.includes(` ${word}`)),
+  ];
+}
+
+/** Groups `entries` by the first of `matchers` that each satisfies, common materials first. */
+function sortByRelevance(entries: readonly SearchEntry[], matchers: Matcher[]): SearchEntry[] {
+  return entries
+    .map(entry => ({ entry, rank: matchers.findIndex(isMatch => isMatch(entry)) }))
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || Number(second.entry.isCommon) - Number(first.entry.isCommon),
+    )
+    .map(({ entry }) => entry);
+}
+
+/** Returns the materials whose name, alias, formula or refractive index matches `text`. */
+export function searchMaterials(
+  searchIndex: SearchIndex,
+  { text, category, sortOrder }: MaterialQuery,
+): Material[] {
+  // The matchers are in order of descending relevance.
+  const matchers = [...createIndexMatchers(text), ...createTextMatchers(text)];
+  const entries =
+    sortOrder === 'refractiveIndex' ? searchIndex.byRefractiveIndex : searchIndex.byName;
+  const matches = entries
+    .filter(({ material }) => category === null || material.category === category)
+    .filter(entry => matchers.some(isMatch => isMatch(entry)));
+  const sortedMatches = sortOrder === 'relevance' ? sortByRelevance(matches, matchers) : matches;
+  return sortedMatches.map(({ material }) => material);
+}
