@@ -4,10 +4,29 @@ import uuid from 'react-native-uuid';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import type { AppDependencies } from '../src/types/dependencies';
-import { createMemoryStorage } from '../test/support/memoryStorage';
+import { createBrowserStorage } from './scenarios/browserStorage';
+import { SCENARIOS } from './scenarios/scenarios';
 
-const dependencies: AppDependencies = {
-  storage: createMemoryStorage(),
+const pageUrl = new URL(location.href);
+const scenarioName = pageUrl.searchParams.get('scenario') ?? 'default';
+const scenario = SCENARIOS[scenarioName];
+if (scenario === undefined) {
+  const message = `Unknown scenario "${scenarioName}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`;
+  document.getElementById('build-status')?.replaceChildren(message);
+  throw new Error(message);
+}
+
+// The `reset` parameter applies once, so that a reload keeps the user's changes.
+const shouldReset = pageUrl.searchParams.has('reset');
+pageUrl.searchParams.delete('reset');
+history.replaceState(null, '', pageUrl);
+
+const browserDependencies: AppDependencies = {
+  storage: createBrowserStorage({
+    namespace: scenarioName,
+    shouldReset,
+    createEntries: scenario.createEntries,
+  }),
   getCurrentDate: () => new Date(),
   generateId: () => uuid.v4(),
   generateRandom: Math.random,
@@ -17,6 +36,7 @@ const dependencies: AppDependencies = {
   },
   hideLaunchScreen: () => document.getElementById('build-status')?.remove(),
 };
+const dependencies = { ...browserDependencies, ...scenario.createFaults?.(browserDependencies) };
 
 // A browser has no font scale. The screenshot script simulates one through this attribute.
 Dimensions.addEventListener('change', dimensions => {

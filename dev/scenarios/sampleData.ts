@@ -1,0 +1,65 @@
+import { getBuiltInMedium } from '../../src/store/builtInMedia';
+import { createMaterialMedium } from '../../src/utils/media';
+import {
+  createBoundarySimulation,
+  createCalculation,
+  createCustomMaterial,
+  createPrismSimulation,
+  createSetup,
+} from '../../test/support/recordFactories';
+import type { SeedData } from '../../test/support/seededStorage';
+
+const HOUR_MS = 3_600_000;
+
+function createPastTimestamp(hourCount: number): string {
+  return new Date(Date.now() - hourCount * HOUR_MS).toISOString();
+}
+
+/** A teacher's records, which cover every kind of set-up and every mark of a material. */
+export function createSampleData(): SeedData {
+  const air = getBuiltInMedium('air');
+  const syrup = createCustomMaterial({
+    id: 'sugar-syrup',
+    name: 'Sugar syrup',
+    nD: 1.42,
+    description: 'Equal masses of sugar and water, measured in the half-disc tank.',
+  });
+  const jelly = createCustomMaterial({ id: 'clear-jelly', name: 'Clear jelly', nD: 1.35 });
+  const removedResin = createMaterialMedium(createCustomMaterial());
+  const changedSyrup = createMaterialMedium({ ...syrup, nD: 1.4 });
+  const simulationsByName = {
+    'Demo 1': createBoundarySimulation(),
+    'Year 10 dispersion': createPrismSimulation(),
+    'Resin puzzle': createBoundarySimulation(removedResin, air, 55),
+    'Why the pool looks shallow from the side': {
+      kind: 'experiment',
+      experimentId: 'depth',
+      inputs: {
+        values: { depthCm: 60, viewingDeg: 40 },
+        media: { liquid: getBuiltInMedium('water') },
+      },
+    },
+    'Syrup tank': createBoundarySimulation(air, changedSyrup, 50),
+    'Thermal camera lens': createBoundarySimulation(air, getBuiltInMedium('germanium'), 60),
+  } as const;
+
+  return {
+    customMaterials: [syrup, jelly],
+    setups: Object.entries(simulationsByName).map(([name, simulation], index) =>
+      createSetup(
+        { id: `setup-${index}`, name, createdAt: createPastTimestamp(index * 21.3) },
+        simulation,
+      ),
+    ),
+    calculations: [
+      createCalculation({ createdAt: createPastTimestamp(1) }),
+      createCalculation({
+        id: 'calculation-2',
+        theta1: 45,
+        result: null,
+        tir: true,
+        createdAt: createPastTimestamp(26),
+      }),
+    ],
+  };
+}

@@ -1,0 +1,108 @@
+// Also used by the preview's scenarios, so nothing here may depend on Jest.
+import { getBuiltInMedium } from '../../src/store/builtInMedia';
+import type { CustomMaterial } from '../../src/types/material';
+import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
+import type { Simulation } from '../../src/types/simulation';
+import { createBoundaryInputs } from '../../src/utils/boundary/boundaryInputs';
+import { createMaterialMedium } from '../../src/utils/media';
+import { createPrismInputs } from '../../src/utils/prism/prismInputs';
+import {
+  MAX_CALCULATION_COUNT,
+  MAX_CUSTOM_MATERIAL_COUNT,
+  MAX_SETUP_COUNT,
+} from '../../src/utils/recordLimits';
+import { createSetupState } from '../../src/utils/setups/setupState';
+import type { SeedData } from './seededStorage';
+
+/** 7 January 2027, 14:05 local time. */
+const CREATED_AT = new Date(2027, 0, 7, 14, 5).toISOString();
+
+export function createCustomMaterial(overrides?: Partial<CustomMaterial>): CustomMaterial {
+  return {
+    id: 'test-resin',
+    name: 'Test resin',
+    nD: 1.56,
+    cauchyB: 0.0042,
+    category: 'Custom',
+    description: '',
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function createBoundarySimulation(
+  topMedium = getBuiltInMedium('air'),
+  bottomMedium = getBuiltInMedium('water'),
+  incidenceDeg = 30,
+): Simulation {
+  return { kind: 'boundary', inputs: createBoundaryInputs(topMedium, bottomMedium, incidenceDeg) };
+}
+
+export function createPrismSimulation(
+  medium = getBuiltInMedium('dense-flint-glass'),
+  entryDeg = 55,
+): Simulation {
+  return { kind: 'prism', inputs: createPrismInputs(medium, 60, entryDeg) };
+}
+
+export function createSetup(
+  identity?: Partial<SetupIdentity>,
+  simulation = createBoundarySimulation(),
+): Setup {
+  return {
+    ...createSetupState(simulation),
+    id: 'demo-1',
+    name: 'Demo 1',
+    createdAt: CREATED_AT,
+    ...identity,
+  };
+}
+
+export function createCalculation(overrides?: Partial<SnellCalculation>): SnellCalculation {
+  return {
+    id: 'calculation-1',
+    formulaId: 'snell',
+    n1: 1.5,
+    theta1: 30,
+    n2: 1,
+    theta2: null,
+    solveFor: 'theta2',
+    angleReference: 'normal',
+    result: 48.590377890729144,
+    tir: false,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+/** Creates the fraction `scale` of the greatest number of records that the app accepts. */
+export function createLargeData(scale = 1): SeedData {
+  function createList<Item>(maxCount: number, createItem: (itemNumber: number) => Item): Item[] {
+    return Array.from({ length: Math.ceil(maxCount * scale) }, (_, index) => createItem(index + 1));
+  }
+
+  const customMaterials = createList(MAX_CUSTOM_MATERIAL_COUNT, itemNumber =>
+    createCustomMaterial({
+      id: `resin-${itemNumber}`,
+      name: `Resin batch ${itemNumber}`,
+      nD: (1300 + itemNumber) / 1000,
+      description: 'A clear casting resin, measured with a ray box and a protractor.',
+    }),
+  );
+  const setups = createList(MAX_SETUP_COUNT, itemNumber => {
+    const medium = createMaterialMedium(
+      createCustomMaterial(customMaterials[itemNumber % customMaterials.length]),
+    );
+    const angleDeg = (itemNumber * 17) % 90;
+    const simulation =
+      itemNumber % 3 === 0
+        ? createPrismSimulation(medium, angleDeg)
+        : createBoundarySimulation(getBuiltInMedium('air'), medium, angleDeg);
+    return createSetup({ id: `setup-${itemNumber}`, name: `Demo ${itemNumber}` }, simulation);
+  });
+  const calculations = createList(MAX_CALCULATION_COUNT, itemNumber =>
+    createCalculation({ id: `calculation-${itemNumber}` }),
+  );
+  return { customMaterials, setups, calculations };
+}
