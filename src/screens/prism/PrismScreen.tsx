@@ -1,3 +1,95 @@
-export function PrismScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CanvasButton } from '../../component/canvas/Canvas';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Screen } from '../../component/layout/Screen';
+import { SimulationLayout } from '../../component/layout/SimulationLayout';
+import { OptionsSheet, type OptionDefinition } from '../../component/overlays/OptionsSheet';
+import { SPACING } from '../../component/theme/tokens';
+import type { PrismOptions } from '../../types/simulation';
+import { getPrismUnavailableReason } from '../../utils/prism/prismControls';
+import { MediumPicker } from '../materials/MediumPicker';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { SetupActions } from '../savedSetups/SetupActions';
+import { ColorTable } from './ColorTable';
+import { DeviationChart } from './DeviationChart';
+import { PrismCanvas } from './PrismCanvas';
+import { PrismControls } from './PrismControls';
+import { PrismNotes } from './PrismNotes';
+import { PrismReadout } from './PrismReadout';
+import { usePrismAnnouncement } from './usePrismAnnouncement';
+import { usePrismDraft } from './usePrismDraft';
+
+/** Includes the room for one note under the sliders. */
+const CONTROLS_HEIGHT = 352;
+
+const OPTION_DEFINITIONS: readonly OptionDefinition<keyof PrismOptions>[] = [
+  {
+    name: 'showDeviationChart',
+    icon: 'chart-line',
+    label: 'Deviation chart',
+    description: 'Plots every entry angle and finds the minimum deviation',
+  },
+  {
+    name: 'showColorTable',
+    icon: 'table',
+    label: 'Angles by colour',
+    description: 'Both faces, exit and deviation for all seven',
+  },
+];
+
+export function PrismScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const draft = usePrismDraft();
+  const { isWide } = useWindowLayout();
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const { medium, options } = draft.committedValues;
+  usePrismAnnouncement(draft.committedValues);
+
+  const buttons: CanvasButton[] = [
+    { icon: 'tune-variant', label: 'Instruments', onPress: () => setAreOptionsOpen(true) },
+    {
+      icon: 'arrow-expand',
+      label: 'Presentation mode',
+      onPress: () => navigation.navigate('PrismPresentation'),
+    },
+  ];
+
+  return (
+    <Screen title="Prism" actions={<SetupActions setupType="prism" />}>
+      <SimulationLayout
+        canvas={<PrismCanvas draft={draft} variant="standard" buttons={buttons} />}
+        controlsHeight={CONTROLS_HEIGHT}
+      >
+        <View style={!isWide && styles.underCanvas}>
+          <PrismReadout draft={draft} />
+        </View>
+        <MediumPicker
+          label="Material"
+          sheetTitle="Prism material"
+          medium={medium}
+          mediumName={medium.name ?? 'Index set by hand'}
+          actionLabel="Use material"
+          getUnavailableReason={getPrismUnavailableReason}
+          testID="prism-material-picker"
+          onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
+        />
+        <PrismControls draft={draft} />
+        <PrismNotes draft={draft} />
+        {options.showDeviationChart && <DeviationChart draft={draft} />}
+        {options.showColorTable && <ColorTable draft={draft} />}
+      </SimulationLayout>
+      <OptionsSheet
+        isVisible={areOptionsOpen}
+        definitions={OPTION_DEFINITIONS}
+        values={options}
+        onChange={changedOptions => draft.commitChanges({ options: changedOptions })}
+        onClose={() => setAreOptionsOpen(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  underCanvas: { marginTop: SPACING.sm },
+});

@@ -1,7 +1,7 @@
-import type { Viewport } from '../../../types/geometry';
+import type { Rectangle, Viewport } from '../../../types/geometry';
 import type { Scene, SceneArc, SceneGuide } from '../../../types/scene';
 import { getPrismVertices } from '../../optics/prism';
-import { layOutLabels, type LabelRequest } from '../labelLayout';
+import { layOutLabels } from '../labelLayout';
 import { createPolygonPath } from '../paths';
 import { createSquare } from '../rectangles';
 import { getPolarPoint } from '../vectors';
@@ -11,7 +11,7 @@ import { createPrismRays } from './prismRays';
 
 /** Further elements of a scene, which its labels keep clear of. */
 export interface PrismAnnotations extends Partial<Pick<Scene, 'guides' | 'markers'>> {
-  labelRequests?: LabelRequest[];
+  coveredAreas?: Rectangle[];
 }
 
 function createEntryArc({ inputs, spectrum, placement }: PrismDiagram): SceneArc {
@@ -38,7 +38,7 @@ function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
 export function buildPrismScene(
   diagram: PrismDiagram,
   viewport: Viewport,
-  { guides = [], markers = [], labelRequests = [] }: PrismAnnotations = {},
+  { guides = [], markers = [], coveredAreas = [] }: PrismAnnotations = {},
 ): Scene {
   const { inputs, placement, source } = diagram;
   const corners = getPrismVertices(inputs.apexDeg).map(vertex =>
@@ -52,15 +52,14 @@ export function buildPrismScene(
   const allGuides = [createNormal(arc), ...guides];
   const rays = createPrismRays(diagram, viewport);
   const labels = layOutLabels(
-    [
-      requestEntryLabel(diagram, arc, viewport),
-      requestApexLabel(diagram, viewport),
-      ...labelRequests,
-    ],
+    [requestEntryLabel(diagram, arc, viewport), requestApexLabel(diagram, viewport)],
     {
       segments: [...rays, ...allGuides, ...faces],
       handle: source,
-      rectangles: markers.map(marker => createSquare(marker.center, marker.radius)),
+      rectangles: [
+        ...coveredAreas,
+        ...markers.map(({ center, radius }) => createSquare(center, radius)),
+      ],
     },
     viewport,
   );

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import {
+  closeSheet,
+  openPreview,
+  pickMaterial,
+  pressButton,
+} from '../../../test/browser/previewActions';
+import { captureScene } from '../captureScene';
+
+interface PrismState {
+  materialId?: string;
+  values?: Partial<Record<'index' | 'apex' | 'entry', string>>;
+  instruments?: string[];
+}
+
+async function openPrism(page: Page, state: PrismState = {}): Promise<void> {
+  await openPreview(page);
+  await page.getByTestId('tab-prism').click();
+  if (state.materialId) {
+    await pickMaterial(page, 'prism-material-picker', state.materialId);
+  }
+  if (state.instruments) {
+    await pressButton(page, 'Instruments');
+    for (const name of state.instruments) {
+      await page.getByRole('dialog').getByRole('switch', { name }).click();
+    }
+    await closeSheet(page);
+  }
+  for (const [control, text] of Object.entries(state.values ?? {})) {
+    await page.getByTestId(`prism-${control}-input`).fill(text);
+    await page.getByTestId(`prism-${control}-input`).blur();
+  }
+}
+
+const PRISM_STATES: Record<string, PrismState> = {
+  default: {},
+  'no-bending': { values: { index: '1' } },
+  'partial-reflection': { values: { entry: '30' } },
+  'widest-apex': { values: { apex: '80', entry: '0' } },
+  'grazing-entry': { values: { apex: '20', entry: '89' } },
+  'invalid-index': { values: { index: '0.8' } },
+  diamond: { materialId: 'diamond' },
+  'absorbs-blue': { materialId: 'gallium-phosphide', values: { apex: '25' } },
+};
+
+for (const [name, state] of Object.entries(PRISM_STATES)) {
+  captureScene(`prism-${name}`, page => openPrism(page, state));
+}
+
+captureScene('prism-color-table', async page => {
+  await openPrism(page, { instruments: ['Angles by colour'], values: { entry: '30' } });
+  return page.getByText('Green', { exact: true });
+});
+
+captureScene('prism-minimum-deviation', async page => {
+  await openPrism(page, { instruments: ['Deviation chart'] });
+  await pressButton(page, 'Go to minimum deviation');
+  return page.getByRole('button', { name: 'Go to minimum deviation' });
+});
+
+captureScene('prism-no-minimum', async page => {
+  await openPrism(page, { instruments: ['Deviation chart'], values: { index: '2.4' } });
+  return page.getByRole('button', { name: 'Go to minimum deviation' });
+});
+
+captureScene('prism-opaque-material', async page => {
+  await openPrism(page);
+  await page.getByTestId('prism-material-picker').click();
+  await page.getByRole('dialog').getByTestId('materials-search').fill('silicon');
+});
+
+captureScene('prism-options', async page => {
+  await openPrism(page);
+  await pressButton(page, 'Instruments');
+});
+
+captureScene('prism-presentation', async page => {
+  await openPrism(page);
+  await pressButton(page, 'Presentation mode');
+});

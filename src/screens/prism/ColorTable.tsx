@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { AppText } from '../../component/text/AppText';
+import { ColorDot } from '../../component/text/ColorDot';
+import { SPACING } from '../../component/theme/tokens';
+import type { SpectralRay } from '../../utils/optics/prismSpectrum';
+import type { SpectralLine } from '../../utils/optics/spectrum';
+import {
+  describeRayAngles,
+  formatRayAngles,
+  RAY_ANGLE_NAMES,
+} from '../../utils/prism/prismReadout';
+import { capitalizeFirstLetter } from '../../utils/text';
+import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+
+/** With large text the table keeps this width, scaled, and scrolls sideways. */
+const MIN_TABLE_WIDTH = 270;
+
+const ColorCell = memo(function ColorCell({ line }: { line: SpectralLine }): ReactElement {
+  return (
+    <View style={styles.colorCell}>
+      <ColorDot color={line.color} />
+      <View>
+        <AppText variant="footnoteStrong">{capitalizeFirstLetter(line.name)}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {`${line.wavelengthNm} nm`}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+function ColorRow({ ray, precision }: { ray: SpectralRay; precision: number }): ReactElement {
+  return (
+    <View accessible aria-label={describeRayAngles(ray, precision)} style={styles.row}>
+      <ColorCell line={ray.line} />
+      {formatRayAngles(ray, precision).map((angle, index) => (
+        <AppText key={index} variant="footnote" style={styles.angleCell}>
+          {angle}
+        </AppText>
+      ))}
+      {ray.kind !== 'exited' && (
+        <AppText variant="footnoteStrong" color="danger" style={styles.reflectedCell}>
+          Reflected
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function ColorRows({ draft }: PrismDraftProps): ReactElement[] {
+  const { spectrum, precision } = useTracedPrism(draft);
+  return spectrum.rays.map(ray => <ColorRow key={ray.line.name} ray={ray} precision={precision} />);
+}
+
+export function ColorTable({ draft }: PrismDraftProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card>
+      <AppText variant="bodyStrong" role="heading">
+        Angles by colour
+      </AppText>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
+        <View style={[styles.fill, { width: MIN_TABLE_WIDTH * fontScale }]}>
+          <View aria-hidden style={[styles.row, styles.header]}>
+            <View style={styles.colorCell} />
+            {RAY_ANGLE_NAMES.map(name => (
+              <AppText key={name} variant="caption" color="textMuted" style={styles.angleCell}>
+                {name}
+              </AppText>
+            ))}
+          </View>
+          <Divider />
+          <ColorRows draft={draft} />
+        </View>
+      </ScrollView>
+      <AppText variant="caption" color="textMuted">
+        The face angles are inside the prism, from the normal. A negative angle is on the other side
+        of the normal, so that ray bends toward the apex as it exits.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs },
+  header: { paddingTop: 0, paddingBottom: SPACING.xs },
+  colorCell: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  angleCell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  reflectedCell: { flex: 2, textAlign: 'right' },
+});

@@ -1,0 +1,65 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { ChartCard } from '../../component/charts/ChartCard';
+import { Button } from '../../component/controls/Button';
+import { useDraftValues } from '../../component/hooks/useDraft';
+import { Notice } from '../../component/text/Notice';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrecision } from '../../store/records/settingsSlice';
+import { formatSpokenAngle } from '../../utils/numbers/formatting';
+import { tracePrism } from '../../utils/optics/prism';
+import { createDeviationChart, findMinimumDeviationTarget } from '../../utils/prism/deviationChart';
+import { formatDeviation } from '../../utils/prism/prismReadout';
+import type { PrismDraftProps } from './usePrismDraft';
+
+interface MinimumButtonProps extends PrismDraftProps {
+  entryDeg: number | null;
+}
+
+const MinimumButton = memo(function MinimumButton({
+  draft,
+  entryDeg,
+}: MinimumButtonProps): ReactElement {
+  return (
+    <Button
+      label="Go to minimum deviation"
+      variant="secondary"
+      trailingIcon="target"
+      disabled={entryDeg === null}
+      onPress={() => entryDeg !== null && draft.commitChanges({ entryDeg })}
+    />
+  );
+});
+
+export function DeviationChart({ draft }: PrismDraftProps): ReactElement {
+  const { medium, apexDeg, entryDeg } = useDraftValues(draft);
+  const { refractiveIndex } = medium;
+  const precision = useAppSelector(selectPrecision);
+  const { data, minimum } = useMemo(
+    () => ({
+      data: createDeviationChart(refractiveIndex, apexDeg),
+      minimum: findMinimumDeviationTarget(refractiveIndex, apexDeg),
+    }),
+    [refractiveIndex, apexDeg],
+  );
+  const ray = tracePrism(refractiveIndex, apexDeg, entryDeg);
+  const marker = ray.kind === 'exited' ? { x: entryDeg, y: ray.deviationDeg } : null;
+  const outcome = marker === null ? 'no exit ray' : formatSpokenAngle(marker.y);
+
+  return (
+    <>
+      {data === null ? (
+        <Notice tone="info" title="No deviation to chart" message={minimum.explanation} />
+      ) : (
+        <ChartCard
+          title="Deviation against entry"
+          detail={formatDeviation(ray, precision)}
+          caption={minimum.explanation}
+          description={`Chart of the deviation against the entry angle: ${formatSpokenAngle(entryDeg)} gives ${outcome}.`}
+          data={data}
+          marker={marker}
+        />
+      )}
+      <MinimumButton draft={draft} entryDeg={minimum.entryDeg} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SliderField } from '../../component/controls/SliderField';
+import { useDraftValues } from '../../component/hooks/useDraft';
+import { validateIndex } from '../../utils/forms/numberRules';
+import { createIndexMedium } from '../../utils/media';
+import { formatIndex, formatInputAngle } from '../../utils/numbers/formatting';
+import {
+  APEX_RANGE,
+  INDEX_SLIDER_RANGE,
+  validateApex,
+  validateEntry,
+} from '../../utils/prism/prismControls';
+import { useEntrySlider } from './useEntrySlider';
+import type { PrismDraftProps } from './usePrismDraft';
+
+export function PrismControls({ draft }: PrismDraftProps): ReactElement {
+  const inputs = useDraftValues(draft);
+  const entrySlider = useEntrySlider(draft);
+  return (
+    <View>
+      <SliderField
+        layout="inline"
+        label="Index"
+        value={inputs.medium.refractiveIndex}
+        valueText={formatIndex(inputs.medium.refractiveIndex)}
+        range={INDEX_SLIDER_RANGE}
+        rule={validateIndex}
+        testID="prism-index"
+        onPreview={value => draft.previewChanges({ medium: createIndexMedium(value) })}
+        onCommit={value => draft.commitChanges({ medium: createIndexMedium(value) })}
+      />
+      <SliderField
+        layout="inline"
+        label="Apex angle"
+        value={inputs.apexDeg}
+        valueText={formatInputAngle(inputs.apexDeg, 0)}
+        range={APEX_RANGE}
+        rule={validateApex}
+        testID="prism-apex"
+        onPreview={apexDeg => draft.previewChanges({ apexDeg })}
+        onCommit={apexDeg => draft.commitChanges({ apexDeg })}
+      />
+      <SliderField {...entrySlider} layout="inline" rule={validateEntry} testID="prism-entry" />
+    </View>
+  );
+}

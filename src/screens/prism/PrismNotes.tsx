@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../component/text/Notice';
+import { createPrismNotes } from '../../utils/prism/prismNotes';
+import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+
+export function PrismNotes({ draft }: PrismDraftProps): ReactElement[] {
+  const { inputs, spectrum } = useTracedPrism(draft);
+  return createPrismNotes(inputs, spectrum).map(({ id, tone, message }) => (
+    <Notice key={id} tone={tone} message={message} />
+  ));
+}

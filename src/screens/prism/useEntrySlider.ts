@@ -1,0 +1,20 @@
+import type { SliderProps } from '../../component/controls/Slider';
+import { useDraftValues, type Draft } from '../../component/hooks/useDraft';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrecision } from '../../store/records/settingsSlice';
+import type { PrismInputs } from '../../types/simulation';
+import { formatInputAngle } from '../../utils/numbers/formatting';
+import { ENTRY_RANGE } from '../../utils/prism/prismControls';
+
+export function useEntrySlider(draft: Draft<PrismInputs>): SliderProps {
+  const inputs = useDraftValues(draft);
+  const precision = useAppSelector(selectPrecision);
+  return {
+    label: 'Entry angle',
+    value: inputs.entryDeg,
+    valueText: formatInputAngle(inputs.entryDeg, precision),
+    range: ENTRY_RANGE,
+    onPreview: entryDeg => draft.previewChanges({ entryDeg }),
+    onCommit: entryDeg => draft.commitChanges({ entryDeg }),
+  };
+}

@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import type { PrismInputs } from '../../types/simulation';
+import { describePrismOutcome } from '../../utils/prism/describePrismPassage';
+import { capitalizeFirstLetter } from '../../utils/text';
+
+/** Announces what becomes of the light, while the calling screen is in front. */
+export function usePrismAnnouncement(inputs: PrismInputs): void {
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? capitalizeFirstLetter(describePrismOutcome(inputs)) : null);
+}

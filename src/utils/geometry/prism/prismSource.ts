@@ -1,0 +1,39 @@
+import type { Point, Size } from '../../../types/geometry';
+import type { PrismInputs } from '../../../types/simulation';
+import { atan2Deg } from '../angles';
+import { HANDLE_RADIUS } from '../labelLayout';
+import { createDirection, movePoint, rotateVector, subtractPoints } from '../vectors';
+import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
+import { computeDistanceToEdge } from './prismLayout';
+
+/** Keeps the handle out of the system's back-swipe area at the edge of the screen. */
+const HANDLE_SIDE_MARGIN = 20;
+/** The beam's length where the stage has room for it, as a fraction of the stage's width. */
+const BEAM_LENGTH_FRACTION = 0.3;
+
+/** Returns the handle's position. The beam is shortened so that the handle stays on `stage`. */
+export function computeSourcePosition(inputs: PrismInputs, entryPoint: Point, stage: Size): Point {
+  const direction = createDirection(computeSourceHeading(inputs));
+  const availableLength = computeDistanceToEdge(
+    { origin: entryPoint, direction },
+    { x: HANDLE_SIDE_MARGIN + HANDLE_RADIUS, y: HANDLE_RADIUS },
+    { x: stage.width, y: stage.height - HANDLE_RADIUS },
+  );
+  const length = Math.min(availableLength, stage.width * BEAM_LENGTH_FRACTION);
+  return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
+}
+
+/**
+ * Returns the entry angle, in [0, 90], for a source dragged to `point`. Returns null past both the
+ * normal and the face, where the angle must stay at whichever limit it reached.
+ */
+export function computeDraggedEntry(
+  point: Point,
+  entryPoint: Point,
+  apexDeg: number,
+): number | null {
+  const offset = rotateVector(subtractPoints(point, entryPoint), -computeNormalHeading(apexDeg));
+  const normalDistance = Math.max(0, offset.x);
+  const faceDistance = Math.max(0, -offset.y);
+  return normalDistance === 0 && faceDistance === 0 ? null : atan2Deg(faceDistance, normalDistance);
+}
