@@ -26,6 +26,8 @@ export interface SceneBody extends SceneElement {
 export interface SceneGuide extends SceneElement, Segment {
   tone: SceneTone;
   isDashed: boolean;
+  /** Marks the backward extension of a ray, which a thumbnail also draws. */
+  isVirtualRay?: boolean;
 }
 
 /** The mark of an angle. `sweepDeg` is in [-180, 180]. */
@@ -45,7 +47,7 @@ export interface SceneRay extends SceneElement, Segment {
 }
 
 export interface SceneMarker extends SceneElement {
-  shape: 'glow' | 'dot' | 'ring';
+  shape: 'glow' | 'dot' | 'ring' | 'coin' | 'coinImage' | 'eye';
   center: Point;
   radius: number;
   /** `#RRGGBB`. */

@@ -1,39 +1,21 @@
-import { memo, useId, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import type { SceneMarker } from '../../types/scene';
+import { MarkerShape } from './MarkerShape';
 import { Positioned } from './Positioned';
 
-type MarkerShapeProps = Pick<SceneMarker, 'shape' | 'radius' | 'color'>;
+type MarkerImageProps = Pick<SceneMarker, 'shape' | 'radius' | 'color'>;
 
 function getMarkerSide(radius: number): number {
   return 2 * Math.ceil(radius + 1);
 }
 
-const MarkerShape = memo(function MarkerShape({
-  shape,
-  radius,
-  color,
-}: MarkerShapeProps): ReactElement {
-  const gradientId = useId();
-  const side = getMarkerSide(radius);
-  const circle = { cx: side / 2, cy: side / 2, r: radius };
+const MarkerImage = memo(function MarkerImage(props: MarkerImageProps): ReactElement {
+  const side = getMarkerSide(props.radius);
   return (
     <Svg width={side} height={side}>
-      {shape === 'dot' && <Circle {...circle} fill={color} />}
-      {shape === 'ring' && <Circle {...circle} fill="none" stroke={color} strokeOpacity={0.7} />}
-      {shape === 'glow' && (
-        <>
-          <Defs>
-            <RadialGradient id={gradientId}>
-              <Stop offset="0" stopColor="#FFFFFF" stopOpacity={0.9} />
-              <Stop offset="0.2" stopColor={color} stopOpacity={0.45} />
-              <Stop offset="1" stopColor={color} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Circle {...circle} fill={`url(#${gradientId})`} />
-        </>
-      )}
+      <MarkerShape {...props} center={{ x: side / 2, y: side / 2 }} />
     </Svg>
   );
 });
@@ -47,7 +29,7 @@ export const MarkerView = memo(function MarkerView({
   const side = getMarkerSide(radius);
   return (
     <Positioned center={center} size={{ width: side, height: side }}>
-      <MarkerShape shape={shape} radius={radius} color={color} />
+      <MarkerImage shape={shape} radius={radius} color={color} />
     </Positioned>
   );
 }, isEqual);

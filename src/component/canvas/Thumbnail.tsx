@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import type { Size } from '../../types/geometry';
+import type { SceneMarker } from '../../types/scene';
 import type { Simulation } from '../../types/simulation';
 import { buildFigureScene } from '../../utils/figures';
 import { createPolylinePath } from '../../utils/geometry/paths';
@@ -9,6 +10,7 @@ import { createViewport } from '../../utils/geometry/viewport';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { CANVAS_COLORS } from '../theme/colors';
 import { RADII } from '../theme/tokens';
+import { MarkerShape } from './MarkerShape';
 import { MediumShapes } from './MediumShapes';
 import { RayStrokes } from './RayStrokes';
 
@@ -16,6 +18,8 @@ import { RayStrokes } from './RayStrokes';
 const MIN_BRIGHTNESS = 0.5;
 /** From this height, rays have the width that they have on a canvas. */
 const LARGE_MIN_HEIGHT = 100;
+/** The other markers are annotations, which are left out. */
+const OBJECT_SHAPES: readonly SceneMarker['shape'][] = ['coin', 'coinImage', 'eye'];
 
 interface ThumbnailDrawingProps {
   size: Size;
@@ -24,10 +28,21 @@ interface ThumbnailDrawingProps {
 
 function ThumbnailDrawing({ size, simulation }: ThumbnailDrawingProps): ReactElement {
   const viewport = createViewport(size, size.height < LARGE_MIN_HEIGHT ? 'thumbnail' : 'standard');
-  const { bodies, rays } = buildFigureScene(simulation, viewport);
+  const { bodies, guides, rays, markers } = buildFigureScene(simulation, viewport);
   return (
     <Svg width={Math.ceil(size.width)} height={size.height}>
       <MediumShapes bodies={bodies} />
+      {guides
+        .filter(guide => guide.isVirtualRay)
+        .map(({ id, start, end }) => (
+          <Path
+            key={id}
+            d={createPolylinePath([start, end])}
+            stroke={CANVAS_COLORS.refraction}
+            strokeOpacity={0.7}
+            strokeDasharray={[3, 3]}
+          />
+        ))}
       {rays
         .filter(ray => ray.brightness >= MIN_BRIGHTNESS)
         .map(({ id, start, end, color, isThin }) => (
@@ -38,6 +53,11 @@ function ThumbnailDrawing({ size, simulation }: ThumbnailDrawingProps): ReactEle
             rayWidth={viewport.rayWidth}
             isThin={isThin}
           />
+        ))}
+      {markers
+        .filter(marker => OBJECT_SHAPES.includes(marker.shape))
+        .map(({ id, ...marker }) => (
+          <MarkerShape key={id} {...marker} />
         ))}
     </Svg>
   );

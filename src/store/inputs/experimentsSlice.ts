@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExperimentId, ExperimentInputs, TracedExperimentId } from '../../types/simulation';
+import { EXPERIMENTS } from '../../utils/experiments/experiments';
 import { boundaryLoaded } from './boundarySlice';
 
 interface ExperimentsState {
@@ -22,10 +23,15 @@ export const experimentsSlice = createSlice({
     experimentSelected(state, { payload }: PayloadAction<ExperimentId>) {
       state.activeId = payload;
     },
+    /** A control of the Lab changed. */
+    experimentChanged(state, { payload }: PayloadAction<ExperimentPayload>) {
+      state.inputsById[payload.experimentId] = payload.inputs;
+    },
     /** Another screen sent inputs to the Lab, which also switches to that experiment. */
     experimentLoaded(state, { payload }: PayloadAction<ExperimentPayload>) {
-      state.activeId = payload.experimentId;
-      state.inputsById[payload.experimentId] = payload.inputs;
+      const { experimentId, inputs } = payload;
+      state.activeId = experimentId;
+      state.inputsById[experimentId] = EXPERIMENTS[experimentId].completeInputs(inputs);
     },
   },
   extraReducers: builder => {
@@ -35,8 +41,10 @@ export const experimentsSlice = createSlice({
   },
   selectors: {
     selectActiveExperimentId: state => state.activeId,
+    selectExperimentInputs: (state, experimentId: TracedExperimentId) =>
+      state.inputsById[experimentId] ?? EXPERIMENTS[experimentId].defaultInputs,
   },
 });
 
-export const { experimentSelected, experimentLoaded } = experimentsSlice.actions;
-export const { selectActiveExperimentId } = experimentsSlice.selectors;
+export const { experimentSelected, experimentChanged, experimentLoaded } = experimentsSlice.actions;
+export const { selectActiveExperimentId, selectExperimentInputs } = experimentsSlice.selectors;

@@ -1,18 +1,22 @@
 import type { Viewport } from '../../types/geometry';
 import type { Scene } from '../../types/scene';
 import type { ExperimentInputs, TracedExperimentId } from '../../types/simulation';
+import { EXPERIMENTS } from './experiments';
+
+const FIGURE_PRECISION = 1;
 
 export function buildExperimentFigure(
-  _experimentId: TracedExperimentId,
-  _inputs: ExperimentInputs,
-  _viewport: Viewport,
+  experimentId: TracedExperimentId,
+  inputs: ExperimentInputs,
+  viewport: Viewport,
 ): Scene {
-  return { bodies: [], guides: [], arcs: [], rays: [], markers: [], labels: [], handle: null };
+  const result = EXPERIMENTS[experimentId].traceInputs(inputs);
+  return result.buildScene({ viewport, precision: FIGURE_PRECISION, hasHandle: false });
 }
 
 export function describeExperiment(
-  _experimentId: TracedExperimentId,
-  _inputs: ExperimentInputs,
+  experimentId: TracedExperimentId,
+  inputs: ExperimentInputs,
 ): string {
-  return '';
+  return EXPERIMENTS[experimentId].traceInputs(inputs).describeOutcome();
 }

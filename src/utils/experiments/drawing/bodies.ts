@@ -1,0 +1,36 @@
+import type { Point, Rectangle } from '../../../types/geometry';
+import type { MediumTint } from '../../../types/scene';
+import { createPolygonPath, formatPoint } from '../../geometry/paths';
+import { getCorners } from '../../geometry/rectangles';
+import { createChords, type ScenePart } from './composeScene';
+
+/** Fills `area` with a medium that has no edge of its own, such as the surroundings. */
+export function drawRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+  const path = createPolygonPath(getCorners(area));
+  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: false }] };
+}
+
+/** Draws an outlined body from SVG path data. */
+export function drawBody(id: string, path: string, tint: MediumTint): ScenePart {
+  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true }] };
+}
+
+export function drawRectangularBody(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+  const corners = getCorners(area);
+  const outlines = corners.map((start, index) => ({ start, end: corners[index + 1] ?? area }));
+  return { ...drawBody(id, createPolygonPath(corners), tint), outlines };
+}
+
+export function drawCircularBody(
+  id: string,
+  center: Point,
+  radius: number,
+  tint: MediumTint,
+): ScenePart {
+  const left = formatPoint({ x: center.x - radius, y: center.y });
+  const right = formatPoint({ x: center.x + radius, y: center.y });
+  // SVG enlarges a radius that is too small for its chord, which gives an exact semicircle.
+  const path = `M${left}A1 1 0 0 1 ${right}A1 1 0 0 1 ${left}Z`;
+  const outlines = createChords({ center, radius, startDeg: 0, sweepDeg: 360 });
+  return { ...drawBody(id, path, tint), outlines };
+}

@@ -1,0 +1,55 @@
+import type { DrawingOptions } from '../../../types/experiment';
+import type { Point, Rectangle, Size } from '../../../types/geometry';
+import type { NumberRange } from '../../../types/simulation';
+import { HANDLE_RADIUS } from '../../geometry/labelLayout';
+import { movePoint } from '../../geometry/vectors';
+import { clampValue } from '../../numbers/rounding';
+import type { Ray } from '../../optics/surfaces';
+
+/** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
+export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
+
+const MAX_CONTENT_ASPECT_RATIO = 1.2;
+
+/** Returns the area for the apparatus: the whole canvas, or the middle of a tall one. */
+export function computeContentArea({ width, height }: Size): Rectangle {
+  const contentHeight = Math.min(height, width * MAX_CONTENT_ASPECT_RATIO);
+  return { x: 0, y: (height - contentHeight) / 2, width, height: contentHeight };
+}
+
+/** Returns the largest distance from `center` at which a handle fits above it and to its left. */
+export function computeSourceRadius(center: Point): number {
+  return Math.max(HANDLE_RADIUS, Math.min(center.x - HANDLE_INSET.x, center.y - HANDLE_INSET.y));
+}
+
+export function computeArcRadius(size: Size): number {
+  return Math.round(clampValue(computeContentArea(size).height * 0.115, 22, 64));
+}
+
+/** Returns the position of `value` in `range`, limited to [0, 1]. */
+export function computeRangeFraction(value: number, { min, max }: NumberRange): number {
+  return clampValue((value - min) / (max - min), 0, 1);
+}
+
+/** Returns the distance after which `ray` has left the canvas for good. */
+export function computeEdgeDistance({ origin, direction }: Ray, { width, height }: Size): number {
+  const xDistance =
+    direction.x === 0 ? Infinity : ((direction.x > 0 ? width : 0) - origin.x) / direction.x;
+  const yDistance =
+    direction.y === 0 ? Infinity : ((direction.y > 0 ? height : 0) - origin.y) / direction.y;
+  return Math.max(0, Math.min(xDistance, yDistance));
+}
+
+/** Returns where light that reaches `target` along `direction` starts: at the handle or the edge. */
+export function locateSource(
+  target: Point,
+  direction: Point,
+  { viewport, hasHandle }: DrawingOptions,
+): Point {
+  const backward = { x: -direction.x, y: -direction.y };
+  const distance = hasHandle
+    ? computeSourceRadius(target)
+    : computeEdgeDistance({ origin: target, direction: backward }, viewport) +
+      viewport.rayWidth * 3;
+  return movePoint(target, backward, distance);
+}

@@ -1,0 +1,56 @@
+import type { Arc, Point, Rectangle, Segment, Viewport } from '../../../types/geometry';
+import type { Scene, SceneMarker } from '../../../types/scene';
+import { layOutLabels, type LabelRequest } from '../../geometry/labelLayout';
+import { getPolarPoint } from '../../geometry/vectors';
+
+const MAX_CHORD_DEG = 30;
+/** The height of each marker that labels avoid, as a fraction of its width. */
+const MARKER_ASPECT_RATIOS = { dot: 1, ring: 1, coin: 0.4, coinImage: 0.4, eye: 0.6 };
+
+/** Some elements of a scene, whose labels have no position yet. */
+export interface ScenePart extends Partial<Omit<Scene, 'labels' | 'handle'>> {
+  labels?: LabelRequest[];
+  /** The edges of bodies, which labels avoid. */
+  outlines?: Segment[];
+}
+
+/** Approximates `arc` by chords. */
+export function createChords({ center, radius, startDeg, sweepDeg }: Arc): Segment[] {
+  const chordCount = Math.ceil(Math.abs(sweepDeg) / MAX_CHORD_DEG);
+  return Array.from({ length: chordCount }, (_, index) => ({
+    start: getPolarPoint(center, startDeg + (sweepDeg * index) / chordCount, radius),
+    end: getPolarPoint(center, startDeg + (sweepDeg * (index + 1)) / chordCount, radius),
+  }));
+}
+
+function getMarkerAreas({ shape, center, radius }: SceneMarker): Rectangle[] {
+  if (shape === 'glow') {
+    return [];
+  }
+  const halfHeight = radius * MARKER_ASPECT_RATIOS[shape];
+  return [
+    { x: center.x - radius, y: center.y - halfHeight, width: 2 * radius, height: 2 * halfHeight },
+  ];
+}
+
+/** Joins `parts` and lays out their labels, of which the earlier have priority. */
+export function composeScene(
+  parts: readonly ScenePart[],
+  handle: Point | null,
+  viewport: Viewport,
+): Scene {
+  const bodies = parts.flatMap(part => part.bodies ?? []);
+  const guides = parts.flatMap(part => part.guides ?? []);
+  const arcs = parts.flatMap(part => part.arcs ?? []);
+  const rays = parts.flatMap(part => part.rays ?? []);
+  const markers = parts.flatMap(part => part.markers ?? []);
+  const outlines = parts.flatMap(part => part.outlines ?? []);
+  const obstacles = {
+    segments: [...rays, ...guides, ...outlines, ...arcs.flatMap(createChords)],
+    rectangles: markers.flatMap(getMarkerAreas),
+    handle,
+  };
+  const requests = parts.flatMap(part => part.labels ?? []);
+  const labels = layOutLabels(requests, obstacles, viewport);
+  return { bodies, guides, arcs, rays, markers, labels, handle };
+}
