@@ -1,3 +1,89 @@
-export function MaterialDetailScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { ActionRow } from '../../component/controls/ActionRow';
+import { PillButton } from '../../component/controls/PillButton';
+import { Card } from '../../component/layout/Card';
+import { Screen } from '../../component/layout/Screen';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { Notice } from '../../component/text/Notice';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import { useAppSelector } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialSelectors';
+import { customMaterialDeleted } from '../../store/records/customMaterialsSlice';
+import type { Material } from '../../types/material';
+import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
+import { getTransmissionNotice } from '../../utils/materials/materialProperties';
+import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { useStoreChange } from '../shared/useStoreChange';
+import { DispersionChart } from './DispersionChart';
+import { MaterialActions } from './MaterialActions';
+import { MaterialProperties } from './MaterialProperties';
+import { MaterialSummary } from './MaterialSummary';
+
+export function MaterialDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MaterialDetail'>): ReactElement {
+  const { materialId } = route.params;
+  const storeChange = useStoreChange();
+  const storedMaterial = useAppSelector(state => selectMaterialsById(state).get(materialId));
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // A deleted material stays visible while the screen closes.
+  const [deletedMaterial, setDeletedMaterial] = useState<Material>();
+  const material = storedMaterial ?? deletedMaterial;
+  if (material === undefined) {
+    throw new Error(`Unknown materialId "${materialId}"`);
+  }
+  const transmissionNotice = getTransmissionNotice(material);
+  const isEditable = !isBuiltIn(material);
+
+  function deleteMaterial(): void {
+    // The sheet still accepts a second tap while it closes.
+    if (storedMaterial !== undefined) {
+      setDeletedMaterial(storedMaterial);
+      setIsConfirmingDeletion(false);
+      storeChange(customMaterialDeleted(materialId), 'Material deleted');
+      navigation.goBack();
+    }
+  }
+
+  const editButton = isEditable && (
+    <PillButton
+      icon="pencil-outline"
+      label="Edit"
+      spokenLabel="Edit material"
+      onPress={() => navigation.navigate('MaterialEditor', { materialId })}
+    />
+  );
+  return (
+    <Screen title="Materials" actions={editButton} onBack={navigation.goBack}>
+      <ScrollPage>
+        <MaterialSummary material={material} />
+        {transmissionNotice !== null && <Notice tone="warning" {...transmissionNotice} />}
+        {!hasInfraredIndex(material) && <DispersionChart material={material} />}
+        <SectionHeading title="Use this material" />
+        <MaterialActions material={material} />
+        <SectionHeading title="Details" />
+        <MaterialProperties material={material} />
+        {isEditable && (
+          <Card padding="rows">
+            <ActionRow
+              icon="trash-can-outline"
+              label="Delete material"
+              isDestructive
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          </Card>
+        )}
+      </ScrollPage>
+      <ConfirmSheet
+        isVisible={isConfirmingDeletion}
+        title="Delete this material?"
+        message={`“${material.name}” will be removed from your library. Saved set-ups that use it keep their numbers.`}
+        confirmLabel="Delete"
+        onConfirm={deleteMaterial}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
 }

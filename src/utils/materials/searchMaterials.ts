@@ -27,10 +27,13 @@ function createIndexMatchers(text: string): Matcher[] {
   const lastDigitUnit = 10 ** -decimalCount;
   const lowerBound = roundToDecimals(value - lastDigitUnit / 2, decimalCount + 1);
   const upperBound = roundToDecimals(value + lastDigitUnit, decimalCount);
+  const isInRange: Matcher = ({ material }) =>
+    material.nD >= lowerBound && material.nD < upperBound;
   return [
+    // A textbook's 1.49 or 2.42 means acrylic or diamond, even where another index is closer.
+    entry => entry.isCommon && isInRange(entry),
     ({ material }) => material.nD === value,
-    ({ material }) => material.nD > value && material.nD < upperBound,
-    ({ material }) => material.nD >= lowerBound && material.nD < value,
+    isInRange,
   ];
 }
 

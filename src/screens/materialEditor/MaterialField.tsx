@@ -1,0 +1,44 @@
+import type { FormikProps } from 'formik';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '../../component/controls/TextField';
+import { AppText } from '../../component/text/AppText';
+import { SPACING } from '../../component/theme/tokens';
+import type { MaterialFormValues } from '../../utils/materials/materialForm';
+
+interface MaterialFieldProps extends ComponentProps<typeof TextField> {
+  form: FormikProps<MaterialFormValues>;
+  name: keyof MaterialFormValues;
+  /** Shown under the field until an error replaces it. */
+  hint: string;
+}
+
+export function MaterialField({
+  form,
+  name,
+  hint,
+  ...fieldProps
+}: MaterialFieldProps): ReactElement {
+  const value = form.values[name];
+  const error = value !== '' || form.touched[name] ? form.errors[name] : undefined;
+  return (
+    <View style={styles.field}>
+      <TextField
+        {...fieldProps}
+        value={value}
+        error={error}
+        onChangeText={form.handleChange(name)}
+        onBlur={() => form.setFieldTouched(name)}
+      />
+      {error === undefined && (
+        <AppText variant="footnote" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});

@@ -1,0 +1,64 @@
+import { useFormik, type FormikProps } from 'formik';
+import { useState } from 'react';
+import isEqual from 'react-fast-compare';
+import { useAppSelector } from '../../store/hooks';
+import {
+  customMaterialSaved,
+  selectCustomMaterials,
+} from '../../store/records/customMaterialsSlice';
+import {
+  createMaterialFormValues,
+  materialFormSchema,
+  parseMaterialForm,
+  type MaterialFormValues,
+} from '../../utils/materials/materialForm';
+import { MAX_CUSTOM_MATERIAL_COUNT } from '../../utils/recordLimits';
+import { useDependencies } from '../shared/DependenciesContext';
+import { useStoreChange } from '../shared/useStoreChange';
+
+interface MaterialEditor {
+  form: FormikProps<MaterialFormValues>;
+  hasUnsavedEdits: boolean;
+  /** The library has no room for another material. */
+  isAtLimit: boolean;
+  isStored: boolean;
+}
+
+/** `editedMaterialId` is null for a new material. */
+export function useMaterialEditor(editedMaterialId: string | null): MaterialEditor {
+  const { generateId, getCurrentDate } = useDependencies();
+  const storeChange = useStoreChange();
+  const customMaterials = useAppSelector(selectCustomMaterials);
+  // Every save uses one ID, so that neither a retry nor a double tap creates a duplicate.
+  const [id] = useState(() => editedMaterialId ?? generateId());
+  const material = customMaterials.find(candidate => candidate.id === id);
+  const [savedValues, setSavedValues] = useState(() => createMaterialFormValues(material));
+  const [isStored, setIsStored] = useState(false);
+
+  async function saveMaterial(values: MaterialFormValues): Promise<void> {
+    const timestamp = getCurrentDate().toISOString();
+    const action = customMaterialSaved({
+      ...parseMaterialForm(values),
+      id,
+      category: 'Custom',
+      createdAt: material?.createdAt ?? timestamp,
+      updatedAt: timestamp,
+    });
+    // The store keeps the material even when the write fails, so nothing is left to discard.
+    setSavedValues(values);
+    setIsStored(false);
+    setIsStored(await storeChange(action, 'Material saved'));
+  }
+
+  const form = useFormik({
+    initialValues: savedValues,
+    validationSchema: materialFormSchema,
+    onSubmit: saveMaterial,
+  });
+  return {
+    form,
+    hasUnsavedEdits: !isEqual(form.values, savedValues),
+    isAtLimit: material === undefined && customMaterials.length >= MAX_CUSTOM_MATERIAL_COUNT,
+    isStored,
+  };
+}

@@ -1,0 +1,91 @@
+import type { ChartAxis, ChartData, ChartSeries } from '../../types/chart';
+import type { Material } from '../../types/material';
+import type { NumberRange } from '../../types/simulation';
+import { createAxis, fitAxis, sampleCurve } from '../geometry/chart';
+import { createMaterialMedium } from '../media';
+import { formatFixed } from '../numbers/formatting';
+import { countDecimals } from '../numbers/rounding';
+import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from '../optics/dispersion';
+import { RED_LINE, VIOLET_LINE } from '../optics/spectrum';
+import { isBuiltIn } from './materialGroups';
+
+const VISIBLE_RANGE: NumberRange = { min: VIOLET_LINE.wavelengthNm, max: RED_LINE.wavelengthNm };
+/** Resolves the dispersion of a gas. */
+const MIN_INDEX_STEP = 1e-6;
+const CONSTANT_INDEX_STEP = 0.001;
+
+function hasConstantIndex({ nD, cauchyB }: Material): boolean {
+  return nD === 1 || cauchyB === 0;
+}
+
+function computeIndex(material: Material, wavelengthNm: number): number {
+  return computeIndexAtWavelength(createMaterialMedium(material), wavelengthNm);
+}
+
+function createWavelengthAxis(): ChartAxis {
+  const axis = createAxis(VISIBLE_RANGE, 100);
+  const ticks = axis.ticks.map(tick =>
+    tick.value === axis.max ? { ...tick, label: `${tick.label} nm` } : tick,
+  );
+  return { ...axis, ticks };
+}
+
+type CurveSection = NumberRange & Pick<ChartSeries, 'id' | 'style'>;
+
+function getCurveSections(material: Material): CurveSection[] {
+  const fitRange = isBuiltIn(material) ? material.fitRangeNm : null;
+  if (fitRange === null) {
+    return [{ id: 'estimate', style: 'dashed', ...VISIBLE_RANGE }];
+  }
+  const sections: CurveSection[] = [
+    { id: 'shortEstimate', style: 'dashed', min: VISIBLE_RANGE.min, max: fitRange.min },
+    { id: 'fit', style: 'solid', ...fitRange },
+    { id: 'longEstimate', style: 'dashed', min: fitRange.max, max: VISIBLE_RANGE.max },
+  ];
+  return sections.filter(({ min, max }) => min < max);
+}
+
+/** Plots index against wavelength: solid where fitted to measurements, dashed where estimated. */
+export function createDispersionChart(material: Material): ChartData {
+  const series = getCurveSections(material).map(({ id, style, ...range }): ChartSeries => ({
+    id,
+    style,
+    color: 'spectrum',
+    points: sampleCurve(range, wavelengthNm => computeIndex(material, wavelengthNm)),
+  }));
+  const indices = series.flatMap(({ points }) => points.map(point => point.y));
+  const minStep = hasConstantIndex(material) ? CONSTANT_INDEX_STEP : MIN_INDEX_STEP;
+  return { xAxis: createWavelengthAxis(), yAxis: fitAxis(indices, minStep), series };
+}
+
+/** Says how far the curve can be trusted. */
+export function describeDispersionBasis(material: Material): string {
+  if (hasConstantIndex(material)) {
+    return 'The same index is used for every colour.';
+  }
+  if (!isBuiltIn(material)) {
+    return material.cauchyB === DEFAULT_CAUCHY_B
+      ? 'An estimate that uses the dispersion of ordinary glass.'
+      : 'An estimate from the dispersion (B) that you entered.';
+  }
+  const { dispersionBasis, fitRangeNm } = material;
+  if (fitRangeNm === null) {
+    return dispersionBasis === 'fromAbbe'
+      ? 'An estimate from the Abbe number.'
+      : 'An estimate that uses the dispersion of ordinary glass, because the source gives only one index.';
+  }
+  const { min, max } = fitRangeNm;
+  return min > VISIBLE_RANGE.min || max < VISIBLE_RANGE.max
+    ? `Fitted to measurements from ${min} to ${max} nm. The dashed line is an estimate.`
+    : 'Fitted to measurements across the visible spectrum.';
+}
+
+/** Describes the chart in a sentence for screen readers. */
+export function describeDispersionChart(material: Material): string {
+  const decimalCount = Math.max(3, countDecimals(material.nD));
+  const [violetEnd, redEnd] = [VIOLET_LINE, RED_LINE].map(
+    ({ name, wavelengthNm }) =>
+      `${formatFixed(computeIndex(material, wavelengthNm), decimalCount)} for ${name} light`,
+  );
+  return `Chart of the index against wavelength: ${violetEnd} and ${redEnd}.`;
+}
