@@ -1,3 +1,112 @@
-export function MysteryMaterialScreen(): null {
-  return null;
+import { useReducer, useState, type ReactElement } from 'react';
+import { Button } from '../../component/controls/Button';
+import { PillButton } from '../../component/controls/PillButton';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Columns } from '../../component/layout/Columns';
+import { Screen } from '../../component/layout/Screen';
+import { SimulationLayout } from '../../component/layout/SimulationLayout';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { getBuiltInMedium } from '../../store/builtInMedia';
+import type { Medium } from '../../types/material';
+import { createRound, pickMysteryMaterialId, reduceRound } from '../../utils/mystery/mysteryRound';
+import { fitSlope } from '../../utils/mystery/readings';
+import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { useDependencies } from '../shared/DependenciesContext';
+import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
+import { AnswerSheet } from './AnswerSheet';
+import { DiscardReadingsSheet } from './DiscardReadingsSheet';
+import { MysteryCanvas } from './MysteryCanvas';
+import { IncidenceField, RecordButton } from './MysteryControls';
+import { NewRoundSheets } from './NewRoundSheets';
+import { ReadingsChart } from './ReadingsChart';
+import { ReadingsTable } from './ReadingsTable';
+import { ResultCard } from './ResultCard';
+import { useIncidenceDraft } from './useIncidenceDraft';
+
+/** Shows the top of the table under the chart, so that the user sees that the controls scroll. */
+const CONTROLS_HEIGHT = 440;
+
+export function MysteryMaterialScreen({
+  navigation,
+}: RootScreenProps<'MysteryMaterial'>): ReactElement {
+  const { generateRandom } = useDependencies();
+  const { isNarrow } = useWindowLayout();
+  const showToast = useToast();
+  const draft = useIncidenceDraft();
+  const [round, dispatch] = useReducer(reduceRound, null, () =>
+    createRound(pickRandomMedium(null)),
+  );
+  const [openSheet, setOpenSheet] = useState<'answer' | 'newRound' | null>(null);
+  const { medium, readings, answer } = round;
+  const hasReadings = readings.length > 0;
+  const leaveConfirmation = useLeaveConfirmation(hasReadings);
+
+  function pickRandomMedium(previousMaterialId: string | null): Medium {
+    return getBuiltInMedium(pickMysteryMaterialId(generateRandom(), previousMaterialId));
+  }
+
+  function startRound(newMedium: Medium): void {
+    dispatch({ type: 'started', medium: newMedium });
+    showToast('A new material is hidden');
+  }
+
+  const newRoundButton = (
+    <PillButton
+      label={isNarrow ? 'New' : 'New round'}
+      spokenLabel="New round"
+      onPress={() => setOpenSheet('newRound')}
+    />
+  );
+  return (
+    <Screen title="Mystery material" actions={newRoundButton} onBack={navigation.goBack}>
+      <SimulationLayout
+        canvas={<MysteryCanvas round={round} draft={draft} />}
+        controlsHeight={CONTROLS_HEIGHT}
+      >
+        {answer !== null && (
+          <ResultCard
+            medium={medium}
+            answer={answer}
+            slope={fitSlope(readings)}
+            onNextRound={() => setOpenSheet('newRound')}
+          />
+        )}
+        <IncidenceField draft={draft} />
+        {answer === null && (
+          <Columns>
+            <Button
+              label="Enter my answer"
+              variant="secondary"
+              onPress={() => setOpenSheet('answer')}
+            />
+            <RecordButton
+              round={round}
+              incidenceDeg={draft.committedValues.incidenceDeg}
+              onRecord={reading => dispatch({ type: 'readingRecorded', reading })}
+            />
+          </Columns>
+        )}
+        <ReadingsChart readings={readings} />
+        {hasReadings && (
+          <ReadingsTable
+            readings={readings}
+            onRemove={reading => dispatch({ type: 'readingRemoved', reading })}
+          />
+        )}
+      </SimulationLayout>
+      <AnswerSheet
+        isVisible={openSheet === 'answer'}
+        onSubmit={refractiveIndex => dispatch({ type: 'answered', refractiveIndex })}
+        onClose={() => setOpenSheet(null)}
+      />
+      <NewRoundSheets
+        isMenuOpen={openSheet === 'newRound'}
+        needsConfirmation={hasReadings && answer === null}
+        pickRandomMedium={() => pickRandomMedium(medium.materialId)}
+        onStart={startRound}
+        onCloseMenu={() => setOpenSheet(null)}
+      />
+      <DiscardReadingsSheet {...leaveConfirmation} />
+    </Screen>
+  );
 }

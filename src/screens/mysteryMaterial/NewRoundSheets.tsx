@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionRow } from '../../component/controls/ActionRow';
+import { Divider } from '../../component/layout/Divider';
+import { Sheet } from '../../component/overlays/Sheet';
+import type { Medium } from '../../types/material';
+import { MaterialPickerSheet } from '../materials/MaterialPickerSheet';
+import { DiscardReadingsSheet } from './DiscardReadingsSheet';
+
+interface NewRoundSheetsProps {
+  isMenuOpen: boolean;
+  /** Asks before a new round replaces the readings. */
+  needsConfirmation: boolean;
+  pickRandomMedium(): Medium;
+  onStart(medium: Medium): void;
+  onCloseMenu(): void;
+}
+
+/** The steps that start a round: the menu, the teacher's picker and the confirmation. */
+export function NewRoundSheets({
+  isMenuOpen,
+  needsConfirmation,
+  pickRandomMedium,
+  onStart,
+  onCloseMenu,
+}: NewRoundSheetsProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [pendingMedium, setPendingMedium] = useState<Medium | null>(null);
+  const requestRound = needsConfirmation ? setPendingMedium : onStart;
+
+  function requestRandomRound(): void {
+    onCloseMenu();
+    requestRound(pickRandomMedium());
+  }
+
+  function openPicker(): void {
+    onCloseMenu();
+    setIsPickerOpen(true);
+  }
+
+  function startPendingRound(): void {
+    if (pendingMedium !== null) {
+      onStart(pendingMedium);
+      setPendingMedium(null);
+    }
+  }
+
+  return (
+    <>
+      <Sheet isVisible={isMenuOpen} title="New round" onClose={onCloseMenu}>
+        <View>
+          <ActionRow
+            icon="dice-5-outline"
+            label="Random material"
+            description="The app hides a clear liquid or solid"
+            onPress={requestRandomRound}
+          />
+          <Divider />
+          <ActionRow
+            icon="school-outline"
+            label="Choose a material"
+            description="For teachers: pick any, then hand over"
+            onPress={openPicker}
+          />
+        </View>
+      </Sheet>
+      {/* No material is marked as selected, because that would reveal the hidden one. */}
+      <MaterialPickerSheet
+        isVisible={isPickerOpen}
+        title="Material to hide"
+        allowsEnteredIndex
+        onPick={requestRound}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      <DiscardReadingsSheet
+        isVisible={pendingMedium !== null}
+        onConfirm={startPendingRound}
+        onCancel={() => setPendingMedium(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useMemo, type ReactElement } from 'react';
+import { ChartCard } from '../../component/charts/ChartCard';
+import { createReadingsChart, type Reading } from '../../utils/mystery/readings';
+import { formatCount } from '../../utils/text';
+
+export function ReadingsChart({ readings }: { readings: readonly Reading[] }): ReactElement {
+  const data = useMemo(() => createReadingsChart(readings), [readings]);
+  const countText = formatCount(readings.length, 'reading');
+  return (
+    <ChartCard
+      title="sin θ₁ against sin θ₂"
+      detail={countText}
+      caption={
+        readings.length < 2
+          ? 'Record readings at several angles to find the index.'
+          : 'The slope of this line is the refractive index.'
+      }
+      description={`Chart of the sine of the angle of incidence against the sine of the angle of refraction, with ${countText}.`}
+      data={data}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { View, type TextStyle } from 'react-native';
+import { IconButton } from '../../component/controls/IconButton';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Card } from '../../component/layout/Card';
+import { AppText } from '../../component/text/AppText';
+import { createThemedStyles } from '../../component/theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrecision } from '../../store/records/settingsSlice';
+import { computeSines, type Reading } from '../../utils/mystery/readings';
+import { formatAngle, formatFixed, formatInputAngle } from '../../utils/numbers/formatting';
+import { expandUnits } from '../../utils/speech';
+
+const COLUMN_HEADINGS = ['θ₁', 'θ₂', 'sin θ₁', 'sin θ₂'];
+const SINE_DECIMAL_COUNT = 3;
+
+/** With large text, the sines wrap to a second line under their angles. */
+function useCellStyle(): TextStyle {
+  const styles = useStyles();
+  return useWindowLayout().hasLargeText ? styles.halfCell : styles.quarterCell;
+}
+
+interface ReadingRowProps {
+  reading: Reading;
+  onRemove(reading: Reading): void;
+}
+
+function ReadingRow({ reading, onRemove }: ReadingRowProps): ReactElement {
+  const styles = useStyles();
+  const cellStyle = useCellStyle();
+  const precision = useAppSelector(selectPrecision);
+  const sines = computeSines(reading);
+  const incidence = formatInputAngle(reading.incidenceDeg, precision);
+  const refraction = formatAngle(reading.refractionDeg, precision);
+  const incidenceSine = formatFixed(sines.y, SINE_DECIMAL_COUNT);
+  const refractionSine = formatFixed(sines.x, SINE_DECIMAL_COUNT);
+  const summary = `Incidence ${incidence}, sine ${incidenceSine}. Refraction ${refraction}, sine ${refractionSine}.`;
+
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        aria-label={expandUnits(summary)}
+        testID="mystery-reading"
+        style={styles.cells}
+      >
+        <AppText variant="number" color="incidenceAngle" style={cellStyle}>
+          {incidence}
+        </AppText>
+        <AppText variant="number" color="refractionAngle" style={cellStyle}>
+          {refraction}
+        </AppText>
+        <AppText variant="number" style={cellStyle}>
+          {incidenceSine}
+        </AppText>
+        <AppText variant="number" style={cellStyle}>
+          {refractionSine}
+        </AppText>
+      </View>
+      <IconButton
+        icon="minus-circle-outline"
+        color="textMuted"
+        label={expandUnits(`Remove the reading at ${incidence}`)}
+        onPress={() => onRemove(reading)}
+      />
+    </View>
+  );
+}
+
+interface ReadingsTableProps extends Pick<ReadingRowProps, 'onRemove'> {
+  readings: readonly Reading[];
+}
+
+export function ReadingsTable({ readings, onRemove }: ReadingsTableProps): ReactElement {
+  const styles = useStyles();
+  const cellStyle = useCellStyle();
+  return (
+    <Card padding="none">
+      <View aria-hidden style={styles.headings}>
+        {COLUMN_HEADINGS.map(heading => (
+          <AppText key={heading} variant="footnoteStrong" color="textMuted" style={cellStyle}>
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      {readings.map(reading => (
+        <ReadingRow key={reading.incidenceDeg} reading={reading} onRemove={onRemove} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  headings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: SPACING.md,
+    marginRight: MIN_TOUCH_SIZE + SPACING.md,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  quarterCell: { width: '25%', textAlign: 'right' },
+  halfCell: { width: '50%', textAlign: 'right' },
+}));
