@@ -1,8 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../types/dependencies';
+import { createChunkedStorage } from './storage/chunkedStorage';
 
 const DATABASE_NAME = 'snellscope';
 
 export function createDeviceStorage(): KeyValueStorage {
-  return createAsyncStorage(DATABASE_NAME);
+  return createChunkedStorage(createAsyncStorage(DATABASE_NAME));
 }

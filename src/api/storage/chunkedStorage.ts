@@ -1,0 +1,56 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from '../../types/dependencies';
+
+/** In UTF-16 code units, each of which takes at most 3 bytes of UTF-8. */
+const CHUNK_LENGTH = 600_000;
+
+const MAX_CODE_UNIT = 0xffff;
+
+type BatchStorage = Pick<AsyncStorage, 'getItem' | 'setMany' | 'getAllKeys' | 'removeMany'>;
+
+function getContinuationPrefix(key: string): string {
+  return `${key}.chunk.`;
+}
+
+function getChunkKey(key: string, chunkIndex: number): string {
+  return chunkIndex === 0 ? key : `${getContinuationPrefix(key)}${chunkIndex}`;
+}
+
+/** Only the last chunk is shorter than CHUNK_LENGTH. It may be empty. */
+function splitValue(value: string): string[] {
+  if (value.length < CHUNK_LENGTH) {
+    return [value];
+  }
+  // Half of a surrogate pair does not survive the conversion to UTF-8.
+  const endsInsidePair = (value.codePointAt(CHUNK_LENGTH - 1) ?? 0) > MAX_CODE_UNIT;
+  const endIndex = endsInsidePair ? CHUNK_LENGTH + 1 : CHUNK_LENGTH;
+  return [value.slice(0, endIndex), ...splitValue(value.slice(endIndex))];
+}
+
+/** Stores a long value in several rows, because Android cannot read a row of over 2 MB. */
+export function createChunkedStorage(storage: BatchStorage): KeyValueStorage {
+  async function readChunks(key: string, chunkIndex: number): Promise<string | null> {
+    const chunk = await storage.getItem(getChunkKey(key, chunkIndex));
+    if (chunk === null || chunk.length < CHUNK_LENGTH) {
+      return chunk;
+    }
+    return chunk + ((await readChunks(key, chunkIndex + 1)) ?? '');
+  }
+
+  return {
+    getItem: key => readChunks(key, 0),
+    async setItem(key, value) {
+      const keys = await storage.getAllKeys();
+      const previousChunkKeys = keys.filter(name => name.startsWith(getContinuationPrefix(key)));
+      // One batch writes the new chunks and empties those that the value no longer needs.
+      await storage.setMany(
+        Object.fromEntries([
+          ...previousChunkKeys.map(chunkKey => [chunkKey, '']),
+          ...splitValue(value).map((chunk, chunkIndex) => [getChunkKey(key, chunkIndex), chunk]),
+        ]),
+      );
+    },
+    getAllKeys: () => storage.getAllKeys(),
+    removeMany: keys => storage.removeMany(keys),
+  };
+}
