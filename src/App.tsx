@@ -10,6 +10,8 @@ import { ThemeProvider } from './component/theme/ThemeProvider';
 import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
+import { ErrorBoundary } from './screens/storage/ErrorBoundary';
+import { StorageNoticeSheet } from './screens/storage/StorageNoticeSheet';
 import { WriteFailureToast } from './screens/storage/WriteFailureToast';
 import { createAppStore } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
@@ -18,12 +20,26 @@ import { selectIsHydrated } from './store/persistence/storageStatusSlice';
 import { selectThemePreference } from './store/records/settingsSlice';
 import type { AppDependencies } from './types/dependencies';
 
-function ThemedApp(): ReactElement {
-  const { hideLaunchScreen, setSystemTheme } = useDependencies();
+function AppContent(): ReactElement {
+  const { setSystemTheme } = useDependencies();
   const themePreference = useAppSelector(selectThemePreference);
   useEffect(() => {
     setSystemTheme(themePreference);
   }, [setSystemTheme, themePreference]);
+
+  // Sheets that open together are presented in this order.
+  return (
+    <SheetQueueProvider>
+      <RootNavigator />
+      <StorageNoticeSheet />
+      <LaunchFactSheet />
+    </SheetQueueProvider>
+  );
+}
+
+function ThemedApp(): ReactElement {
+  const { hideLaunchScreen } = useDependencies();
+  const themePreference = useAppSelector(selectThemePreference);
   useEffect(() => {
     hideLaunchScreen();
   }, [hideLaunchScreen]);
@@ -31,10 +47,9 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeProvider preference={themePreference}>
       <ToastProvider>
-        <SheetQueueProvider>
-          <RootNavigator />
-          <LaunchFactSheet />
-        </SheetQueueProvider>
+        <ErrorBoundary>
+          <AppContent />
+        </ErrorBoundary>
         <WriteFailureToast />
       </ToastProvider>
       <SystemBars />

@@ -1,3 +1,65 @@
-export function SavedSetupsScreen(): null {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../component/layout/Screen';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialSelectors';
+import { selectSetups } from '../../store/records/setupsSlice';
+import type { Setup } from '../../types/records';
+import { restoreSimulation } from '../../utils/setups/setupState';
+import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { useOpenSimulation } from '../navigation/useOpenSimulation';
+import { UnloadedDataCard } from '../storage/UnloadedDataCard';
+import { NoSetups } from './NoSetups';
+import { SetupRow } from './SetupRow';
+import { SetupSheets, type SetupSheetName } from './SetupSheets';
+
+export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>): ReactElement {
+  const setups = useAppSelector(selectSetups);
+  const materialsById = useAppSelector(selectMaterialsById);
+  const openSimulation = useOpenSimulation();
+  // The selection outlasts its sheet, which shows the set-up's name while it closes.
+  const [selectedSetup, setSelectedSetup] = useState<Setup | null>(null);
+  const [openSheet, setOpenSheet] = useState<SetupSheetName | null>(null);
+
+  const loadSetup = useCallback(
+    (setup: Setup) => openSimulation(restoreSimulation(setup, materialsById)),
+    [openSimulation, materialsById],
+  );
+  const openMenu = useCallback((setup: Setup) => {
+    setSelectedSetup(setup);
+    setOpenSheet('menu');
+  }, []);
+
+  return (
+    <Screen title="Saved set-ups" onBack={navigation.goBack}>
+      <View style={styles.column}>
+        <FlashList
+          data={setups}
+          keyExtractor={setup => setup.id}
+          renderItem={({ item }) => (
+            <SetupRow setup={item} onLoad={loadSetup} onOpenMenu={openMenu} />
+          )}
+          ListHeaderComponent={UnloadedDataCard}
+          ListEmptyComponent={NoSetups}
+          contentContainerStyle={styles.list}
+        />
+      </View>
+      {selectedSetup !== null && (
+        <SetupSheets
+          key={selectedSetup.id}
+          setup={selectedSetup}
+          openSheet={openSheet}
+          onChangeSheet={setOpenSheet}
+          onLoad={loadSetup}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
+});

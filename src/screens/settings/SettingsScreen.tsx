@@ -1,3 +1,24 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { Screen } from '../../component/layout/Screen';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { UnloadedDataCard } from '../storage/UnloadedDataCard';
+import { AboutCard } from './AboutCard';
+import { DataCard } from './DataCard';
+import { PreferencesCard } from './PreferencesCard';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <ScrollPage>
+        <UnloadedDataCard />
+        <PreferencesCard />
+        <SectionHeading title="Your data" />
+        <DataCard />
+        <SectionHeading title="About" />
+        <AboutCard />
+      </ScrollPage>
+    </Screen>
+  );
 }

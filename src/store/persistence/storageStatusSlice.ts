@@ -5,6 +5,7 @@ import type {
   StorageProblems,
   StoredData,
 } from '../../types/records';
+import { isUnloaded } from '../../utils/storageProblems';
 
 interface StorageStatus {
   isHydrated: boolean;
@@ -54,6 +55,7 @@ export const storageStatusSlice = createSlice({
   selectors: {
     selectIsHydrated: state => state.isHydrated,
     selectStorageProblems: state => state.problems,
+    selectHasUnloadedData: state => Object.values(state.problems).some(isUnloaded),
     selectIsStorageNoticeOpen: state => state.isNoticeOpen,
     selectWriteFailureCount: state => state.writeFailureCount,
   },
@@ -64,6 +66,7 @@ export const { collectionRead, hydrationEnded, writeFailed, allKeysRemoved, stor
 export const {
   selectIsHydrated,
   selectStorageProblems,
+  selectHasUnloadedData,
   selectIsStorageNoticeOpen,
   selectWriteFailureCount,
 } = storageStatusSlice.selectors;

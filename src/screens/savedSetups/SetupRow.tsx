@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Thumbnail } from '../../component/canvas/Thumbnail';
+import { IconButton } from '../../component/controls/IconButton';
+import { Touchable } from '../../component/controls/Touchable';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { AppText } from '../../component/text/AppText';
+import { createThemedStyles } from '../../component/theme/createThemedStyles';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialSelectors';
+import { selectPrecision } from '../../store/records/settingsSlice';
+import type { Setup } from '../../types/records';
+import { formatRecordDate } from '../../utils/dates';
+import { restoreSimulation } from '../../utils/setups/setupState';
+import { formatSpokenSummary, summarizeSimulation } from '../../utils/setups/setupSummary';
+import { useDependencies } from '../shared/DependenciesContext';
+
+interface SetupRowProps {
+  setup: Setup;
+  onLoad(setup: Setup): void;
+  onOpenMenu(setup: Setup): void;
+}
+
+export const SetupRow = memo(function SetupRow({
+  setup,
+  onLoad,
+  onOpenMenu,
+}: SetupRowProps): ReactElement {
+  const styles = useStyles();
+  const { hasLargeText } = useWindowLayout();
+  const { getCurrentDate } = useDependencies();
+  const materialsById = useAppSelector(selectMaterialsById);
+  const precision = useAppSelector(selectPrecision);
+  const simulation = restoreSimulation(setup, materialsById);
+  const summary = summarizeSimulation(simulation, materialsById, precision);
+  const date = formatRecordDate(setup.createdAt, getCurrentDate());
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${setup.name}, ${formatSpokenSummary(summary)}, ${date}`}
+        accessibilityHint="Loads this set-up"
+        testID={`setup-row-${setup.id}`}
+        onPress={() => onLoad(setup)}
+        style={[styles.content, !hasLargeText && styles.sideBySide]}
+      >
+        <Thumbnail width={64} height={52} simulation={simulation} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{setup.name}</AppText>
+          <AppText variant="footnote" color="textMuted">
+            {summary}
+          </AppText>
+          <AppText variant="footnote" color="textMuted">
+            {date}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="dots-vertical"
+        label={`Options for ${setup.name}`}
+        color="textMuted"
+        onPress={() => onOpenMenu(setup)}
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  content: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionRow } from '../../component/controls/ActionRow';
+import { Divider } from '../../component/layout/Divider';
+import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { Sheet } from '../../component/overlays/Sheet';
+import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
+import type { Setup } from '../../types/records';
+import { useStoreChange } from '../shared/useStoreChange';
+import { SetupNameSheet } from './SetupNameSheet';
+
+export type SetupSheetName = 'menu' | 'rename' | 'delete';
+
+interface SetupSheetsProps {
+  setup: Setup;
+  openSheet: SetupSheetName | null;
+  onChangeSheet(sheetName: SetupSheetName | null): void;
+  onLoad(setup: Setup): void;
+}
+
+/** The menu of a saved set-up and the sheets that it leads to. */
+export function SetupSheets({
+  setup,
+  openSheet,
+  onChangeSheet,
+  onLoad,
+}: SetupSheetsProps): ReactElement {
+  const storeChange = useStoreChange();
+  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
+
+  function closeSheet(): void {
+    onChangeSheet(null);
+  }
+
+  function loadSetup(): void {
+    closeSheet();
+    onLoad(setup);
+  }
+
+  async function deleteSetup(): Promise<void> {
+    const isStored = await storeChange(setupDeleted(setup.id), 'Set-up deleted');
+    setHasDeletionFailed(!isStored);
+    if (isStored) {
+      closeSheet();
+    }
+  }
+
+  return (
+    <>
+      <Sheet isVisible={openSheet === 'menu'} title={setup.name} onClose={closeSheet}>
+        <View>
+          <ActionRow icon="play-circle-outline" label="Load" onPress={loadSetup} />
+          <Divider />
+          <ActionRow icon="pencil-outline" label="Rename" onPress={() => onChangeSheet('rename')} />
+          <Divider />
+          <ActionRow
+            icon="trash-can-outline"
+            label="Delete"
+            isDestructive
+            onPress={() => onChangeSheet('delete')}
+          />
+        </View>
+      </Sheet>
+      <SetupNameSheet
+        isVisible={openSheet === 'rename'}
+        title="Rename set-up"
+        initialName={setup.name}
+        onSave={name => storeChange(setupSaved({ ...setup, name }), 'Set-up renamed')}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isVisible={openSheet === 'delete'}
+        title="Delete this set-up?"
+        message={`“${setup.name}” will be removed from this device. This cannot be undone.`}
+        confirmLabel="Delete"
+        error={hasDeletionFailed ? 'Could not delete the set-up. Try again' : undefined}
+        onConfirm={deleteSetup}
+        onCancel={closeSheet}
+      />
+    </>
+  );
+}

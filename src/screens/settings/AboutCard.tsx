@@ -1,0 +1,75 @@
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { version } from '../../../package.json';
+import { Thumbnail } from '../../component/canvas/Thumbnail';
+import { RowContent } from '../../component/controls/RowContent';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { AppText } from '../../component/text/AppText';
+import { SPACING } from '../../component/theme/tokens';
+import { getBuiltInMedium } from '../../store/builtInMedia';
+import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
+
+const LOGO_SIZE = 56;
+
+const ABOUT_ROWS: ComponentProps<typeof RowContent>[] = [
+  {
+    icon: 'shield-check-outline',
+    label: 'Privacy',
+    description:
+      'Snellscope collects no data and shares none. It has no account and never uses the network. Everything you save stays on this device.',
+  },
+  {
+    icon: 'database-outline',
+    label: 'Material data',
+    description:
+      'Most figures derive from the refractiveindex.info database (CC0). Each material’s page cites its source.',
+  },
+  {
+    icon: 'format-font',
+    label: 'Fonts',
+    description:
+      'Inter, by the Inter Project Authors, and STIX Two Text, by the STIX Fonts Project Authors (SIL Open Font License 1.1).',
+  },
+  {
+    icon: 'shape-outline',
+    label: 'Icons',
+    description: 'Material Design Icons, by Pictogrammers (Apache License 2.0).',
+  },
+];
+
+export function AboutCard(): ReactElement {
+  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 55);
+  return (
+    <Card padding="rows">
+      <View accessible style={styles.identity}>
+        <Thumbnail width={LOGO_SIZE} height={LOGO_SIZE} simulation={{ kind: 'boundary', inputs }} />
+        <View style={styles.name}>
+          <AppText variant="title">Snellscope</AppText>
+          <AppText variant="footnote" color="textMuted">
+            Version {version}
+          </AppText>
+        </View>
+      </View>
+      {ABOUT_ROWS.map(row => (
+        <Fragment key={row.label}>
+          <Divider />
+          <View accessible style={styles.row}>
+            <RowContent {...row} />
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  name: { flex: 1 },
+  row: { paddingVertical: SPACING.xs },
+});

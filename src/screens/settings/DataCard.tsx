@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { ActionRow } from '../../component/controls/ActionRow';
+import { RowContent } from '../../component/controls/RowContent';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deleteAllData } from '../../store/persistence/persistenceThunks';
+import { selectCalculations } from '../../store/records/calculationsSlice';
+import { selectCustomMaterials } from '../../store/records/customMaterialsSlice';
+import { selectSetups } from '../../store/records/setupsSlice';
+import { formatCount, joinWithAnd } from '../../utils/text';
+
+export function DataCard(): ReactElement {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const recordCounts = [
+    formatCount(useAppSelector(selectSetups).length, 'set-up'),
+    formatCount(useAppSelector(selectCustomMaterials).length, 'custom material'),
+    formatCount(useAppSelector(selectCalculations).length, 'calculation'),
+  ];
+
+  async function deleteData(): Promise<void> {
+    // Clears the error of a previous attempt, so that another failure is announced again.
+    setHasFailed(false);
+    const isDeleted = await dispatch(deleteAllData());
+    setHasFailed(!isDeleted);
+    if (isDeleted) {
+      setIsConfirming(false);
+      showToast('All your data has been deleted');
+    }
+  }
+
+  return (
+    <Card padding="rows">
+      <RowContent icon="cellphone" label="On this device" description={joinWithAnd(recordCounts)} />
+      <Divider />
+      <ActionRow
+        icon="trash-can-outline"
+        label="Delete all my data"
+        isDestructive
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Delete all your data?"
+        message="This removes your custom materials, saved set-ups, calculations, progress and settings from this device. It cannot be undone."
+        confirmLabel="Delete all"
+        error={hasFailed ? 'Could not delete all your data. Try again' : undefined}
+        onConfirm={deleteData}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}
