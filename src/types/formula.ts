@@ -1,0 +1,96 @@
+import type { FormulaId } from './calculator';
+import type { Medium } from './material';
+import type { Simulation } from './simulation';
+
+/** Selected option IDs by choice ID. */
+export type Choices = Readonly<Record<string, string>>;
+
+export interface ChoiceOption {
+  id: string;
+  label: string;
+  /** Names the selection without the choice's title: "Length in km". */
+  summary: string;
+}
+
+/** A setting that changes what a formula's numbers mean, such as a unit. */
+export interface Choice<Option extends ChoiceOption = ChoiceOption> {
+  id: string;
+  title: string;
+  options: readonly Option[];
+  defaultOption: Option;
+}
+
+export interface Quantity<Id extends string = string> {
+  id: Id;
+  /** In formula notation. */
+  symbol: string;
+  /** Lower case, to follow the symbol: "first index". */
+  name: string;
+  /** Empty for a pure number. */
+  unit: string;
+}
+
+/** A quantity that can be typed. */
+export interface Variable<Id extends string = string> extends Quantity<Id> {
+  /** An `index` can be filled from a material. A `magnitude` can be a thousand or more. */
+  kind: 'index' | 'angle' | 'speed' | 'magnitude';
+  defaultValue?: number;
+  /** Returns the message for a `value` that is refused, or null for one that is accepted. */
+  validate(value: number): string | null;
+}
+
+export interface Step {
+  label: string;
+  notation: string;
+}
+
+export interface Remark {
+  tone: 'info' | 'warning' | 'danger';
+  title: string;
+  message: string;
+}
+
+interface Working {
+  /** The unrounded results by quantity ID, in the selected units. One without a value is absent. */
+  results: Readonly<Record<string, number>>;
+  steps: readonly Step[];
+  diagram?: Simulation;
+}
+
+export type Solution =
+  | (Working & {
+      kind: 'solved';
+      remark?: Remark;
+      /** Replaces the name of the unknown in a special case: "critical angle". */
+      resultName?: string;
+    })
+  | (Working & { kind: 'totalInternalReflection' | 'noSolution'; remark: Remark });
+
+export interface SolverContext {
+  choices: Choices;
+  /** Returns the medium that a diagram shows for `refractiveIndex`. */
+  createMedium(refractiveIndex: number): Medium;
+}
+
+export type Solver<KnownId extends string = string> = (
+  knownValues: Readonly<Record<KnownId, number>>,
+  context: SolverContext,
+) => Solution;
+
+interface FormulaFields<Id extends string> {
+  id: FormulaId;
+  name: string;
+  description: string;
+  /** The relation, in formula notation. */
+  equation: string;
+  choices?: readonly Choice[];
+  /** A problem with the default choices. Its `solveFor` is also the default unknown. */
+  example: { question: string; solveFor: Id | null; values: Record<string, number> };
+  getVariables(choices: Choices): Variable<Id>[];
+  /** Returns the quantities that are always computed. */
+  getOutputs?(choices: Choices): Quantity[];
+}
+
+/** A formula has either a solver for each possible unknown, or one solver for fixed outputs. */
+export type FormulaDefinition<Id extends string = string> = FormulaFields<Id> &
+  ({ solvers: { [Unknown in Id]?: Solver<Exclude<Id, Unknown>> } } | { solve: Solver<Id> });

@@ -1,0 +1,58 @@
+import { SPEED_UNIT } from '../../numbers/formatting';
+import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
+import { roundCarried } from '../carriedValues';
+import { defineFormula } from '../defineFormula';
+import { createSpeedIndexSolution } from '../solutions';
+import { createSteps, formatTex, markResult } from '../steps';
+import { createMagnitudeRule, REFRACTIVE_INDEX } from '../variables';
+
+/** The size of `SPEED_UNIT` in m/s. */
+const SPEED_UNIT_FACTOR = 1e8;
+
+const EQUATION = formatTex`v = \frac{c}{n}`;
+
+export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
+  id: 'lightSpeed',
+  name: 'Speed of light',
+  description: 'How fast light travels in a medium',
+  equation: EQUATION,
+  example: {
+    question: 'How fast does light travel in water, of index 1.333?',
+    solveFor: 'lightSpeed',
+    values: { refractiveIndex: 1.333 },
+  },
+  getVariables: () => [
+    REFRACTIVE_INDEX,
+    {
+      id: 'lightSpeed',
+      symbol: 'v',
+      name: 'speed',
+      unit: SPEED_UNIT,
+      kind: 'speed',
+      validate: createMagnitudeRule('Speed'),
+    },
+  ],
+  solvers: {
+    refractiveIndex(knownValues) {
+      const speedMPerS = knownValues.lightSpeed * SPEED_UNIT_FACTOR;
+      const refractiveIndex = SPEED_OF_LIGHT / speedMPerS;
+      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, refractiveIndex, c => c / speedMPerS);
+      const steps = createSteps(
+        formatTex`n = \frac{c}{v}`,
+        formatTex`\frac{${vacuumSpeed} \text{m/s}}{${speedMPerS} \text{m/s}}`,
+        formatTex`n = ${markResult(refractiveIndex)}`,
+      );
+      return createSpeedIndexSolution(refractiveIndex, steps);
+    },
+    lightSpeed({ refractiveIndex }) {
+      const speedMPerS = computeLightSpeed(refractiveIndex);
+      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, speedMPerS, c => c / refractiveIndex);
+      const steps = createSteps(
+        EQUATION,
+        formatTex`\frac{${vacuumSpeed} \text{m/s}}{${refractiveIndex}}`,
+        formatTex`v = ${markResult(speedMPerS, 'm/s')}`,
+      );
+      return { kind: 'solved', results: { lightSpeed: speedMPerS / SPEED_UNIT_FACTOR }, steps };
+    },
+  },
+});

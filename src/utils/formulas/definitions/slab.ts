@@ -1,0 +1,89 @@
+import type { Step } from '../../../types/formula';
+import { cosDeg, sinDeg } from '../../geometry/angles';
+import { roundCarried } from '../carriedValues';
+import { DEPTH_UNIT, getSelectedOption } from '../choices';
+import { defineFormula } from '../defineFormula';
+import { createSlabSimulation } from '../diagrams';
+import { createNoSolution } from '../solutions';
+import { formatTex, markResult } from '../steps';
+import { createIndexVariable, createMagnitudeVariable, INCIDENCE_ANGLE } from '../variables';
+import { solveRefraction } from './snellSolvers';
+
+const EQUATION = formatTex`d = t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`;
+
+/** Returns the perpendicular distance between the incident ray's line and the emerging ray. */
+function computeLateralShift(
+  thickness: number,
+  incidenceDeg: number,
+  refractionDeg: number,
+): number {
+  return (thickness * sinDeg(Math.abs(incidenceDeg - refractionDeg))) / cosDeg(refractionDeg);
+}
+
+export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
+  id: 'slab',
+  name: 'Slab',
+  description: 'The sideways shift through a parallel block',
+  equation: EQUATION,
+  choices: [DEPTH_UNIT],
+  example: {
+    question: 'A ray meets a glass block 6 cm thick at 45°. How far is it shifted sideways?',
+    solveFor: null,
+    values: { n1: 1, n2: 1.5, theta1: 45, slabThickness: 6 },
+  },
+  getVariables(choices) {
+    const unit = getSelectedOption(DEPTH_UNIT, choices).id;
+    return [
+      createIndexVariable('n1', 'n_1', 'surroundings'),
+      INCIDENCE_ANGLE,
+      createIndexVariable('n2', 'n_2', 'slab index'),
+      createMagnitudeVariable(
+        { id: 'slabThickness', symbol: 't', name: 'thickness', unit },
+        'Thickness',
+      ),
+    ];
+  },
+  getOutputs: choices => [
+    {
+      id: 'lateralShift',
+      symbol: 'd',
+      name: 'lateral shift',
+      unit: getSelectedOption(DEPTH_UNIT, choices).id,
+    },
+    { id: 'theta2', symbol: 'θ_2', name: 'refraction', unit: '°' },
+  ],
+  solve(values, context) {
+    const { theta1, slabThickness } = values;
+    const entry = solveRefraction(values, context);
+    const { theta2 } = entry.results;
+    if (theta2 === undefined) {
+      return entry;
+    }
+    if (theta2 === 90) {
+      return createNoSolution(
+        'The ray does not cross the slab',
+        'At the critical angle it runs along the first face and never reaches the second.',
+        entry.steps,
+      );
+    }
+
+    const unit = getSelectedOption(DEPTH_UNIT, context.choices).id;
+    const lateralShift = computeLateralShift(slabThickness, theta1, theta2);
+    const carriedDeg = roundCarried(theta2, lateralShift, angleDeg =>
+      computeLateralShift(slabThickness, theta1, angleDeg),
+    );
+    const ratio = formatTex`\frac{\sin |${theta1}° − ${carriedDeg}°|}{\cos ${carriedDeg}°}`;
+    const steps: Step[] = [
+      ...entry.steps,
+      { label: 'Shift', notation: EQUATION },
+      { label: 'Substitute', notation: formatTex`${slabThickness} \text{${unit}} · ${ratio}` },
+      { label: 'Solve', notation: formatTex`d = ${markResult(lateralShift, unit)}` },
+    ];
+    return {
+      kind: 'solved',
+      results: { lateralShift, theta2 },
+      steps,
+      diagram: createSlabSimulation(values, context),
+    };
+  },
+});

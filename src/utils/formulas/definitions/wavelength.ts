@@ -1,0 +1,104 @@
+import type { Solution, Step } from '../../../types/formula';
+import { computeFrequency, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
+import { roundCarried } from '../carriedValues';
+import { defineFormula } from '../defineFormula';
+import { createSteps, formatTex, markResult } from '../steps';
+import { createMagnitudeVariable, FIRST_INDEX, SECOND_INDEX } from '../variables';
+
+/** The medium whose index and wavelength are both given. `side` is their subscript. */
+interface KnownMedium {
+  side: 1 | 2;
+  refractiveIndex: number;
+  wavelengthNm: number;
+}
+
+const HZ_PER_THZ = 1e12;
+
+function createSolution(
+  results: Record<string, number>,
+  steps: Step[],
+  known: KnownMedium,
+): Solution {
+  const { side, refractiveIndex, wavelengthNm } = known;
+  const frequencyTHz = computeFrequency(refractiveIndex * wavelengthNm) / HZ_PER_THZ;
+  const vacuumSpeed = roundCarried(
+    SPEED_OF_LIGHT,
+    frequencyTHz,
+    c => (frequencyTHz * c) / SPEED_OF_LIGHT,
+  );
+  const substitution = formatTex`\frac{${vacuumSpeed} \text{m/s}}{${refractiveIndex} · ${wavelengthNm} \text{nm}}`;
+  const notation = formatTex`f = \frac{c}{n_${side} · λ_${side}} = ${substitution} = ${markResult(frequencyTHz, 'THz')}`;
+  return {
+    kind: 'solved',
+    results: { ...results, frequencyTHz },
+    steps: [...steps, { label: 'Frequency', notation }],
+  };
+}
+
+function solveWavelength(ownIndex: number, known: KnownMedium): Solution {
+  const side = 3 - known.side;
+  const wavelengthNm = computeWavelengthInMedium(
+    known.refractiveIndex * known.wavelengthNm,
+    ownIndex,
+  );
+  const steps = createSteps(
+    formatTex`λ_${side} = \frac{n_${known.side} · λ_${known.side}}{n_${side}}`,
+    formatTex`${known.refractiveIndex} · ${known.wavelengthNm} \text{nm} / ${ownIndex}`,
+    formatTex`λ_${side} = ${markResult(wavelengthNm, 'nm')}`,
+  );
+  return createSolution({ [`wavelength${side}Nm`]: wavelengthNm }, steps, known);
+}
+
+function solveMediumIndex(ownWavelengthNm: number, known: KnownMedium): Solution {
+  const side = 3 - known.side;
+  const refractiveIndex = (known.refractiveIndex * known.wavelengthNm) / ownWavelengthNm;
+  const steps = createSteps(
+    formatTex`n_${side} = \frac{n_${known.side} · λ_${known.side}}{λ_${side}}`,
+    formatTex`${known.refractiveIndex} · ${known.wavelengthNm} \text{nm} / ${ownWavelengthNm} \text{nm}`,
+    formatTex`n_${side} = ${markResult(refractiveIndex)}`,
+  );
+  return createSolution({ [`n${side}`]: refractiveIndex }, steps, known);
+}
+
+export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelength2Nm'>({
+  id: 'wavelength',
+  name: 'Wavelength',
+  description: 'Wavelength and frequency in two media',
+  equation: formatTex`n_1 · λ_1 = n_2 · λ_2`,
+  example: {
+    question: 'Sodium light has a wavelength of 589 nm in air. What is it in water?',
+    solveFor: 'wavelength2Nm',
+    values: { n1: 1, wavelength1Nm: 589, n2: 1.333 },
+  },
+  getVariables: () => [
+    FIRST_INDEX,
+    createMagnitudeVariable(
+      { id: 'wavelength1Nm', symbol: 'λ_1', name: 'wavelength', unit: 'nm' },
+      'Wavelength',
+    ),
+    SECOND_INDEX,
+    createMagnitudeVariable(
+      { id: 'wavelength2Nm', symbol: 'λ_2', name: 'wavelength', unit: 'nm' },
+      'Wavelength',
+    ),
+  ],
+  getOutputs: () => [{ id: 'frequencyTHz', symbol: 'f', name: 'frequency', unit: 'THz' }],
+  solvers: {
+    n1: ({ wavelength1Nm, n2, wavelength2Nm }) =>
+      solveMediumIndex(wavelength1Nm, {
+        side: 2,
+        refractiveIndex: n2,
+        wavelengthNm: wavelength2Nm,
+      }),
+    wavelength1Nm: ({ n1, n2, wavelength2Nm }) =>
+      solveWavelength(n1, { side: 2, refractiveIndex: n2, wavelengthNm: wavelength2Nm }),
+    n2: ({ n1, wavelength1Nm, wavelength2Nm }) =>
+      solveMediumIndex(wavelength2Nm, {
+        side: 1,
+        refractiveIndex: n1,
+        wavelengthNm: wavelength1Nm,
+      }),
+    wavelength2Nm: ({ n1, wavelength1Nm, n2 }) =>
+      solveWavelength(n2, { side: 1, refractiveIndex: n1, wavelengthNm: wavelength1Nm }),
+  },
+});

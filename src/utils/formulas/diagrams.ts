@@ -1,0 +1,83 @@
+// Each function returns undefined for values that its canvas cannot draw truthfully.
+import type { SolverContext } from '../../types/formula';
+import type { Simulation } from '../../types/simulation';
+import { createBoundaryInputs } from '../boundary/boundaryInputs';
+import { validateIndex } from '../forms/numberRules';
+import { AIR_INDEX } from '../optics/snell';
+import { createPrismInputs } from '../prism/prismInputs';
+import { roundResult } from './carriedValues';
+import { DEPTH_UNIT, getSelectedOption } from './choices';
+
+const CM_PER_M = 100;
+
+function isDrawableIndex(refractiveIndex: number | undefined): refractiveIndex is number {
+  return refractiveIndex !== undefined && validateIndex(roundResult(refractiveIndex)) === null;
+}
+
+function convertToCm(depth: number, { choices }: SolverContext): number {
+  return depth * getSelectedOption(DEPTH_UNIT, choices).siFactor * CM_PER_M;
+}
+
+/** An undefined argument is an unknown that has no solution. */
+export function createBoundarySimulation(
+  n1: number | undefined,
+  n2: number | undefined,
+  incidenceDeg: number | undefined,
+  { createMedium }: SolverContext,
+): Simulation | undefined {
+  if (!isDrawableIndex(n1) || !isDrawableIndex(n2) || incidenceDeg === undefined) {
+    return undefined;
+  }
+  return {
+    kind: 'boundary',
+    inputs: createBoundaryInputs(createMedium(n1), createMedium(n2), incidenceDeg),
+  };
+}
+
+export function createPrismSimulation(
+  values: Record<'refractiveIndex' | 'ambientIndex' | 'apexDeg' | 'entryDeg', number>,
+  { createMedium }: SolverContext,
+): Simulation | undefined {
+  const { refractiveIndex, ambientIndex, apexDeg, entryDeg } = values;
+  if (!isDrawableIndex(refractiveIndex) || ambientIndex !== AIR_INDEX || entryDeg >= 90) {
+    return undefined;
+  }
+  // A formula's index is for one wavelength, so the prism has no dispersion.
+  const medium = { ...createMedium(refractiveIndex), cauchyB: 0 };
+  return { kind: 'prism', inputs: createPrismInputs(medium, apexDeg, entryDeg) };
+}
+
+export function createDepthSimulation(
+  refractiveIndex: number,
+  realDepth: number,
+  context: SolverContext,
+): Simulation | undefined {
+  if (!isDrawableIndex(refractiveIndex)) {
+    return undefined;
+  }
+  const values = { depthCm: convertToCm(realDepth, context), viewingDeg: 0 };
+  const media = { liquid: context.createMedium(refractiveIndex) };
+  return { kind: 'experiment', experimentId: 'depth', inputs: { values, media } };
+}
+
+export function createSlabSimulation(
+  { n1, n2, theta1, slabThickness }: Record<'n1' | 'n2' | 'theta1' | 'slabThickness', number>,
+  context: SolverContext,
+): Simulation | undefined {
+  const surroundings = context.createMedium(n1);
+  const values = { incidenceDeg: theta1, thicknessCm: convertToCm(slabThickness, context) };
+  const media = { above: surroundings, block: context.createMedium(n2), below: surroundings };
+  return { kind: 'experiment', experimentId: 'block', inputs: { values, media } };
+}
+
+export function createFiberSimulation(
+  coreIndex: number,
+  claddingIndex: number,
+  acceptanceDeg: number,
+  { createMedium }: SolverContext,
+): Simulation {
+  // At the acceptance angle itself the ray would run along the cladding.
+  const values = { entryDeg: Math.ceil(acceptanceDeg) - 1 };
+  const media = { core: createMedium(coreIndex), cladding: createMedium(claddingIndex) };
+  return { kind: 'experiment', experimentId: 'fibre', inputs: { values, media } };
+}

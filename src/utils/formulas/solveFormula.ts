@@ -1,0 +1,81 @@
+import type { CalculatorInputs } from '../../types/calculator';
+import type {
+  Quantity,
+  Remark,
+  Solution,
+  Solver,
+  SolverContext,
+  Variable,
+} from '../../types/formula';
+import { validateIndex } from '../forms/numberRules';
+import { createIndexMedium } from '../media';
+import { roundResult } from './carriedValues';
+import { FORMULAS } from './formulas';
+
+/** The part of the inputs that decides which quantities are given and which are computed. */
+export type ProblemSetting = Omit<CalculatorInputs, 'values'>;
+
+const INDEX_RANGE_REMARK: Remark = {
+  tone: 'warning',
+  title: 'Outside the range of known materials',
+  message: 'Transparent materials have an index from 1 to 5. Check whether two values are swapped.',
+};
+
+export function getVariables({ formulaId, choices }: ProblemSetting): Variable[] {
+  return FORMULAS[formulaId].getVariables(choices);
+}
+
+export function getKnownVariables(setting: ProblemSetting): Variable[] {
+  return getVariables(setting).filter(({ id }) => id !== setting.solveFor);
+}
+
+/** Returns the variables that "Solve for" offers: none for a formula with fixed outputs. */
+export function getSolvableVariables(setting: ProblemSetting): Variable[] {
+  const formula = FORMULAS[setting.formulaId];
+  return getVariables(setting).filter(({ id }) => 'solvers' in formula && id in formula.solvers);
+}
+
+export function getOutputs({ formulaId, choices }: ProblemSetting): Quantity[] {
+  return FORMULAS[formulaId].getOutputs?.(choices) ?? [];
+}
+
+/** Returns the computed quantities. The first is the main result. */
+export function getResultQuantities(setting: ProblemSetting): Quantity[] {
+  const unknowns = getVariables(setting).filter(({ id }) => id === setting.solveFor);
+  return [...unknowns, ...getOutputs(setting)];
+}
+
+/** Returns the unknown's value when it is a refractive index, otherwise undefined. */
+export function getSolvedIndex(setting: ProblemSetting, { results }: Solution): number | undefined {
+  const unknown = getVariables(setting).find(({ id }) => id === setting.solveFor);
+  return unknown?.kind === 'index' ? results[unknown.id] : undefined;
+}
+
+function findSolver({ formulaId, solveFor }: ProblemSetting): Solver | undefined {
+  const formula = FORMULAS[formulaId];
+  return 'solve' in formula ? formula.solve : formula.solvers[solveFor ?? ''];
+}
+
+/** Returns null when a known value is missing or refused, or `solveFor` cannot be solved for. */
+export function solveFormula(
+  inputs: CalculatorInputs,
+  createMedium: SolverContext['createMedium'] = createIndexMedium,
+): Solution | null {
+  const knownValues: Record<string, number> = {};
+  for (const { id, defaultValue, validate } of getKnownVariables(inputs)) {
+    const value = inputs.values[id] ?? defaultValue;
+    if (value === undefined || validate(value) !== null) {
+      return null;
+    }
+    knownValues[id] = value;
+  }
+
+  const solution = findSolver(inputs)?.(knownValues, { choices: inputs.choices, createMedium });
+  if (solution === undefined) {
+    return null;
+  }
+  const solvedIndex = getSolvedIndex(inputs, solution);
+  const isOutOfRange =
+    solvedIndex !== undefined && validateIndex(roundResult(solvedIndex)) !== null;
+  return isOutOfRange ? { ...solution, remark: INDEX_RANGE_REMARK } : solution;
+}
