@@ -1,5 +1,6 @@
 import type { ExperimentControls, SliderControl } from '../../types/experiment';
 import type { ExperimentInputs, NumberRange } from '../../types/simulation';
+import { createRangeRule, type NumberRule } from '../forms/numberRules';
 import { formatDecimal } from '../numbers/formatting';
 import { clampValue } from '../numbers/rounding';
 
@@ -16,6 +17,10 @@ export function formatControlValue(
   precision: number,
 ): string {
   return formatDecimal(value, control.decimalCount ?? precision, MAX_DECIMAL_COUNT) + control.unit;
+}
+
+export function createControlRule({ label, range, unit }: SliderControl): NumberRule {
+  return createRangeRule(unit === '°' ? 'Angle' : label, range, unit);
 }
 
 /** Returns the entries of `values` that have a control, each limited to what that control accepts. */

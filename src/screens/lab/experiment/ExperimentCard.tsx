@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { Card } from '../../../component/layout/Card';
+import { Columns } from '../../../component/layout/Columns';
+import { Statistic } from '../../../component/text/Statistic';
+import type { ColorName } from '../../../component/theme/colors';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrecision } from '../../../store/records/settingsSlice';
+import type { MediumControl } from '../../../types/experiment';
+import type { SceneTone } from '../../../types/scene';
+import { formatIndex } from '../../../utils/numbers/formatting';
+import { MediumPicker } from '../../materials/MediumPicker';
+import { useExperimentResult } from './ExperimentResultProvider';
+import type { ExperimentDraftProps } from './useExperimentDraft';
+
+const TONE_COLORS: Record<SceneTone, ColorName> = {
+  neutral: 'text',
+  incidence: 'incidenceAngle',
+  refraction: 'refractionAngle',
+  danger: 'danger',
+  success: 'success',
+};
+
+function ExperimentReadouts(): ReactElement {
+  const { isNarrow } = useWindowLayout();
+  const readouts = useExperimentResult().formatReadouts(useAppSelector(selectPrecision));
+  return (
+    <View style={styles.readouts}>
+      {readouts.map(({ id, tone, ...readout }) => (
+        <Statistic
+          key={id}
+          {...readout}
+          variant={isNarrow ? 'number' : 'numberLarge'}
+          color={TONE_COLORS[tone]}
+          valueTestID={`experiment-${id}`}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The media of an experiment and its results. */
+export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
+  const { mediumControls, defaultInputs } = draft.experiment;
+
+  function renderPicker({
+    key,
+    label,
+    sheetTitle,
+    isHiddenAtDefault,
+  }: MediumControl): ReactElement | null {
+    const medium = draft.committedValues.media[key];
+    const isDefault = medium?.refractiveIndex === defaultInputs.media[key]?.refractiveIndex;
+    if (medium === undefined || (isHiddenAtDefault && isDefault)) {
+      return null;
+    }
+    return (
+      <MediumPicker
+        key={key}
+        // An entered index is already the medium's name.
+        label={medium.name === null ? label : `${label} · ${formatIndex(medium.refractiveIndex)}`}
+        sheetTitle={sheetTitle}
+        medium={medium}
+        allowsEnteredIndex
+        testID={`experiment-${key}-picker`}
+        onPick={pickedMedium => draft.commitMedium(key, pickedMedium)}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      {mediumControls.filter(control => control.isHiddenAtDefault).map(renderPicker)}
+      <Columns>
+        {mediumControls.filter(control => !control.isHiddenAtDefault).map(renderPicker)}
+      </Columns>
+      <ExperimentReadouts />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.sm },
+  readouts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: 2,
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Thumbnail } from '../../../component/canvas/Thumbnail';
+import { Touchable } from '../../../component/controls/Touchable';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { AppText } from '../../../component/text/AppText';
+import { createThemedStyles } from '../../../component/theme/createThemedStyles';
+import { RADII, SPACING } from '../../../component/theme/tokens';
+import type { ExperimentEntry } from '../../../utils/experiments/experimentCatalog';
+
+const THUMBNAIL_HEIGHT = 100;
+
+interface ExperimentTileProps extends ExperimentEntry {
+  isSelected: boolean;
+  testID: string;
+  onPress(): void;
+  /** Drawn in the bottom left corner of the thumbnail. */
+  children?: ReactNode;
+}
+
+export function ExperimentTile({
+  name,
+  summary,
+  simulation,
+  isSelected,
+  testID,
+  onPress,
+  children,
+}: ExperimentTileProps): ReactElement {
+  const styles = useStyles();
+  const { isWide, hasLargeText } = useWindowLayout();
+  return (
+    <Touchable
+      aria-label={`${name}: ${summary}`}
+      aria-selected={isSelected}
+      testID={testID}
+      onPress={() => onPress()}
+      style={[styles.tile, isWide && !hasLargeText ? styles.quarterWidth : styles.halfWidth]}
+    >
+      <View style={styles.picture}>
+        <Thumbnail height={THUMBNAIL_HEIGHT} simulation={simulation} />
+        <View style={[styles.frame, isSelected && styles.selectedFrame]}>{children}</View>
+      </View>
+      <AppText variant="bodyStrong">{name}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {summary}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: { paddingHorizontal: SPACING.xs },
+  halfWidth: { width: '50%' },
+  quarterWidth: { width: '25%' },
+  picture: { marginBottom: SPACING.xs },
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    padding: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedFrame: { borderWidth: 2.5, borderColor: colors.accent },
+}));
