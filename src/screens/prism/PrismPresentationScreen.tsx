@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Slider } from '../../component/controls/Slider';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { PresentationLayout } from '../../component/layout/PresentationLayout';
 import { AppText } from '../../component/text/AppText';
 import { ColorDot } from '../../component/text/ColorDot';
 import { SPACING } from '../../component/theme/tokens';
-import { formatDeviation } from '../../utils/prism/prismReadout';
-import { capitalizeFirstLetter } from '../../utils/text';
+import { formatRayOutcome } from '../../utils/prism/prismReadout';
 import type { RootScreenProps } from '../navigation/useAppNavigation';
 import { PrismCanvas } from './PrismCanvas';
 import { useEntrySlider } from './useEntrySlider';
 import { usePrismAnnouncement } from './usePrismAnnouncement';
 import { usePrismDraft, useTracedPrism, type PrismDraftProps } from './usePrismDraft';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 
 function EntrySlider({ draft }: PrismDraftProps): ReactElement {
   return <Slider {...useEntrySlider(draft)} testID="presentation-slider" />;
@@ -28,7 +27,7 @@ function Deviations({ draft }: PrismDraftProps): ReactElement {
         <View key={ray.line.name} style={styles.deviation}>
           <ColorDot color={ray.line.color} />
           <AppText variant="numberLarge" allowFontScaling={false} numberOfLines={1}>
-            {`${capitalizeFirstLetter(ray.line.name)}${ray.kind === 'exited' ? ' deviation' : ':'} ${formatDeviation(ray, precision)}`}
+            {formatRayOutcome(ray, precision)}
           </AppText>
         </View>
       ))}

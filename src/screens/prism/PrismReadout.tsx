@@ -8,40 +8,58 @@ import { formatDeviation, formatSpread } from '../../utils/prism/prismReadout';
 import { capitalizeFirstLetter } from '../../utils/text';
 import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
 
-export function PrismReadout({ draft }: PrismDraftProps): ReactElement {
+interface ValueProps extends PrismDraftProps {
+  variant: 'number' | 'numberLarge';
+}
+
+function Deviation({
+  draft,
+  variant,
+  name,
+}: ValueProps & { name: 'red' | 'violet' }): ReactElement {
   const { spectrum, precision } = useTracedPrism(draft);
-  const { isNarrow, hasLargeText } = useWindowLayout();
-  const variant = isNarrow ? 'number' : 'numberLarge';
+  const ray = spectrum[name];
   return (
-    <Card style={[styles.card, !hasLargeText && styles.row]}>
-      {[spectrum.red, spectrum.violet].map(ray => (
-        <View key={ray.line.name} style={!hasLargeText && styles.deviation}>
-          <Statistic
-            label={`${capitalizeFirstLetter(ray.line.name)} deviation`}
-            dotColor={ray.line.color}
-            value={formatDeviation(ray, precision)}
-            variant={variant}
-            color={ray.kind === 'exited' ? 'text' : 'danger'}
-            valueTestID={`prism-${ray.line.name}-deviation`}
-          />
-        </View>
-      ))}
+    <Statistic
+      label={`${capitalizeFirstLetter(name)} deviation`}
+      dotColor={ray.line.color}
+      value={formatDeviation(ray, precision)}
+      variant={variant}
+      color={ray.kind === 'exited' ? 'text' : 'danger'}
+      valueTestID={`prism-${name}-deviation`}
+    />
+  );
+}
+
+function Spread({ draft, variant }: ValueProps): ReactElement {
+  const { spectrum, precision } = useTracedPrism(draft);
+  const value = formatSpread(spectrum, precision);
+  return <Statistic label="Spread" value={value} variant={variant} valueTestID="prism-spread" />;
+}
+
+export function PrismReadout({ draft }: PrismDraftProps): ReactElement {
+  const { isWide, isNarrow, isShort, hasLargeText } = useWindowLayout();
+  const variant = isNarrow || isShort ? 'number' : 'numberLarge';
+  return (
+    <Card style={[!isWide && styles.underCanvas, !hasLargeText && styles.row]}>
+      <View style={!hasLargeText && styles.red}>
+        <Deviation draft={draft} variant={variant} name="red" />
+      </View>
+      <View style={!hasLargeText && styles.violet}>
+        <Deviation draft={draft} variant={variant} name="violet" />
+      </View>
       <View style={!hasLargeText && styles.spread}>
-        <Statistic
-          label="Spread"
-          value={formatSpread(spectrum, precision)}
-          variant={variant}
-          valueTestID="prism-spread"
-        />
+        <Spread draft={draft} variant={variant} />
       </View>
     </Card>
   );
 }
 
-// The columns have fixed proportions, so a longer value cannot wrap the row and move the sliders.
 const styles = StyleSheet.create({
-  card: { columnGap: SPACING.xs },
-  row: { flexDirection: 'row' },
-  deviation: { flex: 2 },
-  spread: { flex: 1 },
+  underCanvas: { marginTop: SPACING.sm },
+  // The columns have fixed proportions, so a longer value cannot wrap the row and move the sliders.
+  row: { flexDirection: 'row', gap: 0 },
+  red: { flex: 36 },
+  violet: { flex: 43 },
+  spread: { flex: 21 },
 });

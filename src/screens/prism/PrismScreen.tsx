@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { CanvasButton } from '../../component/canvas/Canvas';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { OptionsSheet, type OptionDefinition } from '../../component/overlays/OptionsSheet';
-import { SPACING } from '../../component/theme/tokens';
 import type { PrismOptions } from '../../types/simulation';
 import { getPrismUnavailableReason } from '../../utils/prism/prismControls';
 import { MediumPicker } from '../materials/MediumPicker';
@@ -21,7 +19,7 @@ import { usePrismAnnouncement } from './usePrismAnnouncement';
 import { usePrismDraft } from './usePrismDraft';
 
 /** Includes the room for one note under the sliders. */
-const CONTROLS_HEIGHT = 352;
+const CONTROLS_HEIGHT = 358;
 
 const OPTION_DEFINITIONS: readonly OptionDefinition<keyof PrismOptions>[] = [
   {
@@ -41,7 +39,7 @@ const OPTION_DEFINITIONS: readonly OptionDefinition<keyof PrismOptions>[] = [
 export function PrismScreen(): ReactElement {
   const navigation = useAppNavigation();
   const draft = usePrismDraft();
-  const { isWide } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { medium, options } = draft.committedValues;
   usePrismAnnouncement(draft.committedValues);
@@ -61,15 +59,13 @@ export function PrismScreen(): ReactElement {
         canvas={<PrismCanvas draft={draft} variant="standard" buttons={buttons} />}
         controlsHeight={CONTROLS_HEIGHT}
       >
-        <View style={!isWide && styles.underCanvas}>
-          <PrismReadout draft={draft} />
-        </View>
+        <PrismReadout draft={draft} />
         <MediumPicker
-          label="Material"
+          label={hasLargeText ? 'Use material' : 'Material'}
           sheetTitle="Prism material"
           medium={medium}
           mediumName={medium.name ?? 'Index set by hand'}
-          actionLabel="Use material"
+          actionLabel={hasLargeText ? undefined : 'Use material'}
           getUnavailableReason={getPrismUnavailableReason}
           testID="prism-material-picker"
           onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
@@ -89,7 +85,3 @@ export function PrismScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  underCanvas: { marginTop: SPACING.sm },
-});

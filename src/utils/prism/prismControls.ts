@@ -1,7 +1,7 @@
 import type { Material } from '../../types/material';
 import type { SliderRange } from '../../types/simulation';
 import { createRangeRule } from '../forms/numberRules';
-import { createMaterialMedium, isInfrared } from '../media';
+import { hasInfraredIndex } from '../materials/materialGroups';
 
 /** A material or a typed index may exceed this range. */
 export const INDEX_SLIDER_RANGE: SliderRange = { min: 1, max: 2.5, step: 0.01 };
@@ -13,7 +13,5 @@ export const validateEntry = createRangeRule('Entry angle', ENTRY_RANGE, '°');
 
 /** Returns why a prism cannot be made of `material`, or null when it can. */
 export function getPrismUnavailableReason(material: Material): string | null {
-  return isInfrared(createMaterialMedium(material))
-    ? 'Opaque to visible light, so it makes no spectrum'
-    : null;
+  return hasInfraredIndex(material) ? 'Opaque to visible light, so it makes no spectrum' : null;
 }

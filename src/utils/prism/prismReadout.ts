@@ -8,6 +8,13 @@ export function formatDeviation(ray: PrismRay, precision: number): string {
   return ray.kind === 'exited' ? formatAngle(ray.deviationDeg, precision) : 'Reflected';
 }
 
+/** Returns "Red deviation 38.6°" or "Violet is reflected". */
+export function formatRayOutcome(ray: SpectralRay, precision: number): string {
+  const outcome =
+    ray.kind === 'exited' ? `deviation ${formatDeviation(ray, precision)}` : 'is reflected';
+  return `${capitalizeFirstLetter(ray.line.name)} ${outcome}`;
+}
+
 export function formatSpread({ spreadDeg }: PrismSpectrum, precision: number): string {
   return spreadDeg === null ? '—' : formatAngle(spreadDeg, precision);
 }

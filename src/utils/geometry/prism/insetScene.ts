@@ -9,6 +9,7 @@ import { hasCoincidentColors } from './prismRays';
 const MAGNIFICATIONS = [100, 50, 30, 20, 15, 10, 5, 3, 2];
 /** A wider fan no longer looks like rays that leave in nearly one direction. */
 const MAX_MAGNIFIED_SPREAD_DEG = 50;
+const MIN_FAN_WIDTH_FRACTION = 0.85;
 
 // These lengths are multiples of the label font size.
 const PADDING_EM = 0.85;
@@ -29,10 +30,18 @@ function computeFanSize({ width, height, labelFontSize: em }: Viewport): Size {
   };
 }
 
-function chooseMagnification(spreadDeg: number, { width, height }: Size): number {
+/** A fan of `angleDeg` that is too tall at its full width is shortened. */
+function computeFanWidth(angleDeg: number, { width, height }: Size): number {
+  return Math.min(width, height / (2 * tanDeg(angleDeg / 2)));
+}
+
+function chooseMagnification(spreadDeg: number, fanSize: Size): number {
   function fitsFan(magnification: number): boolean {
     const angleDeg = spreadDeg * magnification;
-    return angleDeg <= MAX_MAGNIFIED_SPREAD_DEG && 2 * width * tanDeg(angleDeg / 2) <= height;
+    return (
+      angleDeg <= MAX_MAGNIFIED_SPREAD_DEG &&
+      computeFanWidth(angleDeg, fanSize) >= fanSize.width * MIN_FAN_WIDTH_FRACTION
+    );
   }
   return spreadDeg === 0 ? 1 : (MAGNIFICATIONS.find(fitsFan) ?? 1);
 }
@@ -75,8 +84,7 @@ function buildFanScene(exitedRays: readonly ExitedSpectralRay[], viewport: Viewp
   const middleDeg = Math.min(...deviationsDeg) + spreadDeg / 2;
   const fanSize = computeFanSize(viewport);
   const magnification = chooseMagnification(spreadDeg, fanSize);
-  // A fan that is too tall without magnification is shortened.
-  const fanWidth = Math.min(fanSize.width, fanSize.height / (2 * tanDeg(spreadDeg / 2)));
+  const fanWidth = computeFanWidth(spreadDeg * magnification, fanSize);
   const endX = em * PADDING_EM + fanSize.width;
   const start = { x: endX - fanWidth, y: em * FAN_TOP_EM + fanSize.height / 2 };
 

@@ -1,6 +1,5 @@
-import type { Point, Rectangle, Size, Viewport } from '../../../types/geometry';
+import type { Rectangle, Size, Viewport } from '../../../types/geometry';
 import { clampValue } from '../../numbers/rounding';
-import type { Ray } from '../../optics/surfaces';
 import { cosDeg } from '../angles';
 import type { PrismPlacement } from './prismDiagram';
 
@@ -20,11 +19,11 @@ export interface PrismLayout {
 
 function computeSideLayout({ width, height, labelFontSize, buttonAreas }: Viewport): PrismLayout {
   const insetWidth = Math.min(width * 0.4, labelFontSize * 20);
-  const insetHeight = Math.min(height * 0.66, insetWidth);
+  const insetHeight = Math.min(height * 0.6, insetWidth);
   const x = width - INSET_MARGIN - insetWidth;
   return {
     stage: { width: x, height: buttonAreas[0]?.y ?? height },
-    inset: { x, y: height - INSET_MARGIN - insetHeight, width: insetWidth, height: insetHeight },
+    inset: { x, y: INSET_MARGIN, width: insetWidth, height: insetHeight },
   };
 }
 
@@ -60,13 +59,4 @@ export function computeStagePlacement(apexDeg: number, { width, height }: Size):
   const faceLength = Math.max(1, Math.min(height - 2 * PRISM_MARGIN, width * MAX_FACE_FRACTION));
   const baseY = (height + faceLength * 0.96) / 2;
   return { apex: { x: width * 0.47, y: baseY - faceLength * cosDeg(apexDeg / 2) }, faceLength };
-}
-
-/** Returns the distance along `ray` to the edge of the rectangle with the given corners. */
-export function computeDistanceToEdge(ray: Ray, topLeft: Point, bottomRight: Point): number {
-  const distances = (['x', 'y'] as const).map(axis => {
-    const limit = ray.direction[axis] < 0 ? topLeft[axis] : bottomRight[axis];
-    return ray.direction[axis] === 0 ? Infinity : (limit - ray.origin[axis]) / ray.direction[axis];
-  });
-  return Math.min(...distances);
 }

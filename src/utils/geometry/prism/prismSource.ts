@@ -4,7 +4,7 @@ import { atan2Deg } from '../angles';
 import { HANDLE_RADIUS } from '../labelLayout';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../vectors';
 import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
-import { computeDistanceToEdge } from './prismLayout';
+import { computeDistanceToEdge } from './rayLimits';
 
 /** Keeps the handle out of the system's back-swipe area at the edge of the screen. */
 const HANDLE_SIDE_MARGIN = 20;

@@ -3,20 +3,19 @@ import type { Scene } from '../../../types/scene';
 import type { PrismInputs } from '../../../types/simulation';
 import { clampValue } from '../../numbers/rounding';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
+import { expandRectangle } from '../rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../vectors';
 import { projectPrismPoint, WHITE_LIGHT_COLOR, type PrismDiagram } from './prismDiagram';
-import {
-  computeDistanceToEdge,
-  computePrismLayout,
-  computeStagePlacement,
-  type PrismLayout,
-} from './prismLayout';
+import { computePrismLayout, computeStagePlacement, type PrismLayout } from './prismLayout';
 import { buildPrismScene, type PrismAnnotations } from './prismScene';
 import { computeSourcePosition } from './prismSource';
+import { computeDistanceToEdge, findVisibleEnd } from './rayLimits';
 
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;
 const RING_MARGIN = 6;
+/** A ray ends this far under the inset, so that it does not come out on the other side. */
+const INSET_OVERLAP = 6;
 
 /** Returns a ring around the exit rays and a line from it to the inset, where they have room. */
 function createInsetCallout(
@@ -78,8 +77,13 @@ export function buildStageScene(
     beamColor: WHITE_LIGHT_COLOR,
     source: computeSourcePosition(inputs, entryPoint, layout.stage),
   };
-  return buildPrismScene(diagram, viewport, {
+  const scene = buildPrismScene(diagram, viewport, {
     ...createInsetCallout(diagram, layout),
     coveredAreas: [layout.inset],
   });
+  const hiddenArea = expandRectangle(layout.inset, -INSET_OVERLAP);
+  return {
+    ...scene,
+    rays: scene.rays.map(ray => ({ ...ray, end: findVisibleEnd(ray, hiddenArea) })),
+  };
 }

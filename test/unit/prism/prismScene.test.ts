@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import type { Viewport } from '../../../src/types/geometry';
+import type { Scene } from '../../../src/types/scene';
+import type { PrismInputs } from '../../../src/types/simulation';
+import { buildInsetScene } from '../../../src/utils/geometry/prism/insetScene';
+import { computePrismLayout } from '../../../src/utils/geometry/prism/prismLayout';
+import { computeDraggedEntry } from '../../../src/utils/geometry/prism/prismSource';
+import {
+  buildStageScene,
+  computeEntryPosition,
+} from '../../../src/utils/geometry/prism/stageScene';
+import {
+  containsRectangle,
+  createSquare,
+  crossesRectangle,
+  overlapsRectangle,
+} from '../../../src/utils/geometry/rectangles';
+import { measureSegment } from '../../../src/utils/geometry/vectors';
+import { createViewport } from '../../../src/utils/geometry/viewport';
+import { buildPrismFigure } from '../../../src/utils/prism/prismFigure';
+import { anyPrismInputs, createIndexPrism, traceInputs } from './prismSupport';
+
+const PHONE = createViewport({ width: 366, height: 300 }, 'standard', 2);
+const VIEWPORTS: [string, Viewport][] = [
+  ['a phone', PHONE],
+  ['a small phone', createViewport({ width: 296, height: 205 }, 'standard', 2)],
+  ['a phone in landscape', createViewport({ width: 320, height: 287 }, 'standard', 2)],
+  ['a tablet', createViewport({ width: 448, height: 1010 }, 'standard', 2)],
+  ['a small presentation', createViewport({ width: 320, height: 440 }, 'presentation')],
+  ['a presentation in landscape', createViewport({ width: 750, height: 272 }, 'presentation')],
+];
+const DEFAULT_INPUTS = createIndexPrism(1.52, 60, 50);
+
+function buildStage(inputs: PrismInputs, viewport = PHONE): Scene {
+  return buildStageScene(inputs, traceInputs(inputs), 2, viewport);
+}
+
+function buildInset(inputs: PrismInputs, viewport = PHONE): Scene {
+  const { width, height } = computePrismLayout(viewport).inset;
+  return buildInsetScene(traceInputs(inputs), { ...viewport, width, height, buttonAreas: [] });
+}
+
+function measureHeading({ rays }: Scene, rayId: string): number {
+  const ray = rays.find(candidate => candidate.id === rayId);
+  return ray === undefined ? NaN : measureSegment(ray).headingDeg;
+}
+
+function hasFiniteCoordinates(scene: Scene): boolean {
+  const text = JSON.stringify(scene, (_, value) =>
+    typeof value === 'number' ? `${value}` : value,
+  );
+  return !/NaN|Infinity/.test(text);
+}
+
+function assertForAnyInputs(predicate: (inputs: PrismInputs) => boolean | void): void {
+  fc.assert(fc.property(anyPrismInputs, predicate));
+}
+
+describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport) => {
+  test('all coordinates are finite', () => {
+    assertForAnyInputs(inputs =>
+      [buildStage(inputs, viewport), buildInset(inputs, viewport)].every(hasFiniteCoordinates),
+    );
+  });
+
+  test('the handle is on the stage and clear of the back-swipe edge', () => {
+    const { width, height } = computePrismLayout(viewport).stage;
+    const allowedArea = { x: 20, y: 0, width: width - 20, height };
+
+    assertForAnyInputs(inputs => {
+      const { handle } = buildStage(inputs, viewport);
+      return handle !== null && containsRectangle(allowedArea, createSquare(handle, 19.9));
+    });
+  });
+
+  test('a drag to where the handle already is keeps the entry angle', () => {
+    assertForAnyInputs(inputs => {
+      const { handle } = buildStage(inputs, viewport);
+      const entryPoint = computeEntryPosition(inputs.apexDeg, traceInputs(inputs), viewport);
+
+      expect(handle && computeDraggedEntry(handle, entryPoint, inputs.apexDeg)).toBeCloseTo(
+        inputs.entryDeg,
+        6,
+      );
+    });
+  });
+
+  test('the entry and apex angles are labelled', () => {
+    assertForAnyInputs(inputs => {
+      expect(buildStage(inputs, viewport).labels.map(label => label.id)).toEqual(['entry', 'apex']);
+    });
+  });
+
+  test('no label overlaps a ray, a button or the inset', () => {
+    const areas = [...viewport.buttonAreas, computePrismLayout(viewport).inset];
+
+    assertForAnyInputs(inputs => {
+      const { labels, rays } = buildStage(inputs, viewport);
+      return !labels.some(
+        ({ frame }) =>
+          rays.some(ray => crossesRectangle(ray, frame)) ||
+          areas.some(area => overlapsRectangle(area, frame)),
+      );
+    });
+  });
+
+  test('the inset has exactly one title', () => {
+    assertForAnyInputs(inputs => {
+      expect(buildInset(inputs, viewport).labels.filter(({ id }) => id === 'title')).toHaveLength(
+        1,
+      );
+    });
+  });
+});
+
+describe('the stage', () => {
+  test.each([
+    ['exit-red', 38.62],
+    ['exit-violet', 40.18],
+  ])('draws %s at its true deviation', (rayId, expectedDeg) => {
+    const scene = buildStage(DEFAULT_INPUTS);
+
+    expect(measureHeading(scene, rayId) - measureHeading(scene, 'beam')).toBeCloseTo(
+      expectedDeg,
+      2,
+    );
+  });
+
+  test('draws a reflection at full strength and its later path faintly', () => {
+    const { rays } = buildStage(createIndexPrism(1.5, 60, 0));
+
+    expect(rays.map(ray => ray.brightness)).toEqual([1, 1, 1, 0.3]);
+  });
+});
+
+describe('the inset', () => {
+  test('magnifies the spread by the factor that it states', () => {
+    const scene = buildInset(DEFAULT_INPUTS);
+    const statedFactor = Number(scene.labels[0]?.text.split('×')[1]);
+    const drawnDeg = measureHeading(scene, 'inset-violet') - measureHeading(scene, 'inset-red');
+
+    expect(drawnDeg / statedFactor).toBeCloseTo(40.18 - 38.62, 1);
+  });
+
+  test('says why it is empty when no color exits', () => {
+    const { labels } = buildInset(createIndexPrism(2.4, 60, 50));
+
+    expect(labels.map(label => label.text)).toEqual(['No exit rays', 'Total internal reflection']);
+  });
+});
+
+describe('a figure', () => {
+  const thumbnail = createViewport({ width: 64, height: 52 }, 'thumbnail');
+
+  test('has finite coordinates as a thumbnail', () => {
+    assertForAnyInputs(inputs => hasFiniteCoordinates(buildPrismFigure(inputs, thumbnail)));
+  });
+
+  test('has one yellow ray for a medium without dispersion', () => {
+    const medium = { ...DEFAULT_INPUTS.medium, cauchyB: 0 };
+    const { rays } = buildPrismFigure({ ...DEFAULT_INPUTS, medium }, thumbnail);
+
+    expect(rays.map(ray => ray.color)).toEqual(Array(3).fill('#FFC82E'));
+  });
+});
