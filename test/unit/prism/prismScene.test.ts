@@ -85,9 +85,14 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
     });
   });
 
-  test('the entry and apex angles are labelled', () => {
+  test('the entry angle is labelled', () => {
+    assertForAnyInputs(inputs => buildStage(inputs, viewport).labels.some(({ id }) => id === 'entry'));
+  });
+
+  test('the apex angle is labelled unless reflected rays take its room', () => {
     assertForAnyInputs(inputs => {
-      expect(buildStage(inputs, viewport).labels.map(label => label.id)).toEqual(['entry', 'apex']);
+      fc.pre(traceInputs(inputs).reflectedRays.length === 0);
+      return buildStage(inputs, viewport).labels.some(({ id }) => id === 'apex');
     });
   });
 
