@@ -53,6 +53,8 @@ export function requestApexLabel(
     { x: apex.x + sideOffset, y: apex.y + height / 3, alignment: 'left' },
     { x: apex.x, y: apex.y - height / 2 - clearance, alignment: 'center' },
     { x: apex.x - sideOffset, y: apex.y + height / 3, alignment: 'right' },
+    { x: apex.x + sideOffset + width, y: apex.y + height / 3, alignment: 'left' },
+    { x: apex.x + sideOffset + 2 * width, y: apex.y + height / 3, alignment: 'left' },
   ];
   if (depth < (faceLength * cosDeg(apexDeg / 2)) / 2) {
     anchors.unshift({ x: apex.x, y: apex.y + depth, alignment: 'center' });
