@@ -3,6 +3,7 @@ const SPOKEN_UNITS: readonly [RegExp, string][] = [
   [/×10⁸ m\/s/g, 'times ten to the eighth metres per second'],
   [/\bnm\b/g, 'nanometres'],
   [/\bcm\b/g, 'centimetres'],
+  [/ \/m\b/g, ' per metre'],
   [/\bTHz\b/g, 'terahertz'],
 ];
 

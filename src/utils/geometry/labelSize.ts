@@ -9,7 +9,7 @@ const BANNER_PADDING_EM: Size = { width: 3.2, height: 1.1 };
 /** Upper bounds of the advance widths of Inter SemiBold, in em. The first match applies. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[ .,:ijlI]/, 0.3],
-  [/[frt()°₁₂]/, 0.47],
+  [/[frt()°₁₂₃]/, 0.47],
   [/[mwMW%]/, 1.03],
   [/[a-z]/, 0.62],
   [/[\dθ=−×]/, 0.68],

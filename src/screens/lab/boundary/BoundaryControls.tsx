@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SegmentedControl, type SegmentOption } from '../../../component/controls/SegmentedControl';
 import { SliderField } from '../../../component/controls/SliderField';
-import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { Notice } from '../../../component/text/Notice';
 import type { Polarization } from '../../../types/simulation';
 import {
@@ -27,7 +27,7 @@ function IncidenceField({ draft }: BoundaryDraftProps): ReactElement {
 }
 
 function WavelengthField({ draft }: BoundaryDraftProps): ReactElement {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   if (hasInfraredMedium(inputs)) {
     const message = 'One medium passes only infrared light, so the wavelength cannot be changed.';
     return <Notice tone="info" message={message} />;

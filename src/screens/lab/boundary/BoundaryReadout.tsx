@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../component/controls/Touchable';
-import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { Columns } from '../../../component/layout/Columns';
 import { Icon } from '../../../component/text/Icon';
 import { Statistic } from '../../../component/text/Statistic';
@@ -59,7 +59,7 @@ const MarkButton = memo(function MarkButton({
 
 export function BoundaryReadout({ draft }: BoundaryDraftProps): ReactElement {
   const styles = useStyles();
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   const result = solveBoundaryInputs(inputs);
   const readout = formatBoundaryReadout(inputs, result, precision);

@@ -1,5 +1,5 @@
 import type { SliderProps } from '../../../component/controls/Slider';
-import { useDraftValues, type Draft } from '../../../component/hooks/useDraft';
+import { useThrottledDraftValues, type Draft } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { BoundaryInputs } from '../../../types/simulation';
@@ -8,7 +8,7 @@ import { getAngleMarks, solveBoundaryInputs } from '../../../utils/boundary/boun
 import { formatInputAngle } from '../../../utils/numbers/formatting';
 
 export function useIncidenceSlider(draft: Draft<BoundaryInputs>): SliderProps {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   const marks = getAngleMarks(inputs, solveBoundaryInputs(inputs));
   return {
