@@ -1,19 +1,32 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../component/canvas/Thumbnail';
 import { EmptyState } from '../../component/layout/EmptyState';
+import { ScrollPage } from '../../component/layout/ScrollPage';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
 import { useOpenTab } from '../navigation/useAppNavigation';
+import { UnloadedDataCard } from '../storage/UnloadedDataCard';
 
 export function NoSetups(): ReactElement {
   const openTab = useOpenTab();
   const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 55);
   return (
-    <EmptyState
-      drawing={<Thumbnail width={176} height={120} simulation={{ kind: 'boundary', inputs }} />}
-      message="No saved set-ups yet. Use Save in the Lab or Prism."
-      actionLabel="Open the Lab"
-      onAction={() => openTab('Lab')}
-    />
+    <ScrollPage contentContainerStyle={styles.page}>
+      <UnloadedDataCard />
+      <View style={styles.centered}>
+        <EmptyState
+          drawing={<Thumbnail width={176} height={120} simulation={{ kind: 'boundary', inputs }} />}
+          message="No saved set-ups yet. Use Save in the Lab or Prism."
+          actionLabel="Open the Lab"
+          onAction={() => openTab('Lab')}
+        />
+      </View>
+    </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

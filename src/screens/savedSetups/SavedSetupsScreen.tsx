@@ -34,18 +34,21 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
 
   return (
     <Screen title="Saved set-ups" onBack={navigation.goBack}>
-      <View style={styles.column}>
-        <FlashList
-          data={setups}
-          keyExtractor={setup => setup.id}
-          renderItem={({ item }) => (
-            <SetupRow setup={item} onLoad={loadSetup} onOpenMenu={openMenu} />
-          )}
-          ListHeaderComponent={UnloadedDataCard}
-          ListEmptyComponent={NoSetups}
-          contentContainerStyle={styles.list}
-        />
-      </View>
+      {setups.length === 0 ? (
+        <NoSetups />
+      ) : (
+        <View style={styles.column}>
+          <FlashList
+            data={setups}
+            keyExtractor={setup => setup.id}
+            renderItem={({ item }) => (
+              <SetupRow setup={item} onLoad={loadSetup} onOpenMenu={openMenu} />
+            )}
+            ListHeaderComponent={UnloadedDataCard}
+            contentContainerStyle={styles.list}
+          />
+        </View>
+      )}
       {selectedSetup !== null && (
         <SetupSheets
           key={selectedSetup.id}

@@ -1,16 +1,12 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { Button } from '../../component/controls/Button';
-import { TextField } from '../../component/controls/TextField';
 import { Columns } from '../../component/layout/Columns';
 import { Sheet } from '../../component/overlays/Sheet';
-import { AppText } from '../../component/text/AppText';
 import { ErrorText } from '../../component/text/ErrorText';
-import { SPACING } from '../../component/theme/tokens';
-import { MAX_NAME_LENGTH, nameSchema } from '../../utils/forms/fieldSchemas';
-import { countCodePoints } from '../../utils/text';
+import { nameSchema } from '../../utils/forms/fieldSchemas';
+import { SetupNameField } from './SetupNameField';
 
 const validationSchema = object({ name: nameSchema });
 
@@ -43,8 +39,6 @@ export function SetupNameSheet({
       }
     },
   });
-  const nameLength = countCodePoints(form.values.name.trim());
-  const isTooLong = nameLength > MAX_NAME_LENGTH;
 
   function cancelEdit(): void {
     form.resetForm({ values: { name: initialName } });
@@ -53,27 +47,7 @@ export function SetupNameSheet({
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
-      <TextField
-        label="Name"
-        testID="setup-name-input"
-        autoFocus
-        returnKeyType="done"
-        submitBehavior="submit"
-        value={form.values.name}
-        error={form.submitCount > 0 || isTooLong ? form.errors.name : undefined}
-        accessory={
-          <AppText
-            variant="caption"
-            color={isTooLong ? 'danger' : 'textMuted'}
-            aria-label={`${nameLength} of ${MAX_NAME_LENGTH} characters`}
-            style={styles.counter}
-          >
-            {nameLength}/{MAX_NAME_LENGTH}
-          </AppText>
-        }
-        onChangeText={form.handleChange('name')}
-        onSubmitEditing={form.submitForm}
-      />
+      <SetupNameField form={form} />
       {form.status === 'writeFailed' && (
         <ErrorText message="Not saved yet. Check that the device has free space, then try again." />
       )}
@@ -84,7 +58,3 @@ export function SetupNameSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  counter: { paddingRight: SPACING.md },
-});

@@ -1,7 +1,7 @@
 import type { Setup } from '../../types/records';
 import type { Simulation } from '../../types/simulation';
 import { selectBoundaryInputs } from '../inputs/boundarySlice';
-import { selectActiveExperimentId } from '../inputs/experimentsSlice';
+import { selectActiveExperimentId, selectExperimentInputs } from '../inputs/experimentsSlice';
 import { selectPrismInputs } from '../inputs/prismSlice';
 import type { RootState } from '../rootReducer';
 
@@ -13,9 +13,5 @@ export function selectCurrentSimulation(state: RootState, setupType: Setup['type
   const experimentId = selectActiveExperimentId(state);
   return experimentId === 'boundary'
     ? { kind: 'boundary', inputs: selectBoundaryInputs(state) }
-    : {
-        kind: 'experiment',
-        experimentId,
-        inputs: state.experiments.inputsById[experimentId] ?? { values: {}, media: {} },
-      };
+    : { kind: 'experiment', experimentId, inputs: selectExperimentInputs(state, experimentId) };
 }

@@ -1,9 +1,11 @@
 import type { Medium } from '../../types/material';
 import type { AnglePrecision } from '../../types/records';
 import type { Simulation } from '../../types/simulation';
+import { EXPERIMENTS } from '../experiments/experiments';
 import { getMediumLabel } from '../media';
 import { formatIndex, formatInputAngle } from '../numbers/formatting';
 import { expandUnits } from '../speech';
+import { joinWithAnd } from '../text';
 import type { MaterialsById } from './setupState';
 
 const PART_SEPARATOR = ' · ';
@@ -40,7 +42,8 @@ function listSummaryParts(
     }
     case 'experiment': {
       const media = Object.values(simulation.inputs.media);
-      return ['Lab', ...new Set(media.map(medium => summarizeMedium(medium, materialsById)))];
+      const labels = new Set(media.map(medium => summarizeMedium(medium, materialsById)));
+      return ['Lab', EXPERIMENTS[simulation.experimentId].name, joinWithAnd([...labels])];
     }
   }
 }
