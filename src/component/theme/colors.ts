@@ -1,4 +1,5 @@
 import type { MaterialCategory } from '../../types/material';
+import type { MediumTint } from '../../types/scene';
 import { mixColors } from '../../utils/colors';
 
 const ACCENT = '#FFC53D';
@@ -64,7 +65,7 @@ export const CANVAS_COLORS = {
   neutral: '#C3CCDB',
   incidence: DARK_COLORS.incidenceAngle,
   refraction: DARK_COLORS.refractionAngle,
-  danger: DARK_COLORS.danger,
+  danger: '#FFB8AD',
   success: DARK_COLORS.success,
 };
 
@@ -81,4 +82,13 @@ const CATEGORY_COLORS: Record<MaterialCategory, string> = {
 /** A medium with no `category`, such as an entered index or a hidden material, is neutral grey. */
 export function getCategoryColor(category: MaterialCategory | null): string {
   return CATEGORY_COLORS[category ?? 'Gas'];
+}
+
+/** Any stronger, and labels on the brightest category fall below a contrast of 4.5. */
+const MAX_TINT_FRACTION = 0.36;
+
+/** Returns a medium's color on a canvas. It has no tint at an index of 1. `strength` is in [0, 1]. */
+export function computeTintColor({ category, refractiveIndex }: MediumTint, strength = 1): string {
+  const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - refractiveIndex ** -6);
+  return mixColors(CANVAS_COLORS.background, getCategoryColor(category), fraction * strength);
 }

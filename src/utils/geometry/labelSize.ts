@@ -4,7 +4,7 @@ import type { LabelVariant } from '../../types/scene';
 const LINE_HEIGHT_EM = 1.3;
 const VALUE_FONT_RATIO = 15 / 13;
 /** The space around a banner's text, including its icon. */
-const BANNER_PADDING_EM: Size = { width: 3.2, height: 1.1 };
+const BANNER_PADDING_EM: Size = { width: 2.7, height: 1.1 };
 
 /** Upper bounds of the advance widths of Inter SemiBold, in em. The first match applies. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [

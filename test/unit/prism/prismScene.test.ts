@@ -86,7 +86,9 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
   });
 
   test('the entry angle is labelled', () => {
-    assertForAnyInputs(inputs => buildStage(inputs, viewport).labels.some(({ id }) => id === 'entry'));
+    assertForAnyInputs(inputs =>
+      buildStage(inputs, viewport).labels.some(({ id }) => id === 'entry'),
+    );
   });
 
   test('the apex angle is labelled unless reflected rays take its room', () => {

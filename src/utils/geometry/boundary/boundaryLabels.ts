@@ -1,7 +1,7 @@
 import type { Viewport } from '../../../types/geometry';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import { tanDeg } from '../angles';
-import type { LabelAnchor, LabelRequest } from '../labelLayout';
+import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayout';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
@@ -28,7 +28,8 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
       { x: center.x - arcRadius - LINE_GAP * 2, y: center.y - em, alignment: 'right' },
       { x: center.x + NORMAL_GAP, y: em * 1.1, alignment: 'left' },
       { x: center.x, y: aboveArcY, alignment: 'center' },
-      { x: EDGE_MARGIN, y: center.y - em, alignment: 'left' },
+      { x: center.x, y: em * 1.1, alignment: 'center' },
+      ...createEdgeAnchors(center.y - em, viewport),
     ],
   };
 }
@@ -46,9 +47,10 @@ function requestRefractionLabel(text: string, viewport: Viewport): LabelRequest 
 
 function requestReflectionBanner(viewport: Viewport): LabelRequest {
   const { center } = computeBoundaryLayout(viewport);
-  const anchors = [1.42, 1.38, 1.2].map((factor): LabelAnchor => ({
+  const underHandleY = center.y + HANDLE_RADIUS + viewport.labelFontSize * 1.3;
+  const anchors = [center.y * 1.42, underHandleY, center.y * 1.2].map((y): LabelAnchor => ({
     x: center.x,
-    y: center.y * factor,
+    y,
     alignment: 'center',
   }));
   const text = 'Total internal reflection';

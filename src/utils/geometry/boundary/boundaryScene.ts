@@ -71,11 +71,10 @@ function createArcs({ result, hidesOutcome }: BoundaryDiagram, viewport: Viewpor
 export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport): Scene {
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const rays = createBoundaryRays(diagram, viewport);
-  const markGuides = createMarkGuides(diagram, viewport);
   const source = getPolarPoint(center, UP_DEG - diagram.result.incidenceDeg, sourceRadius);
   const handle = diagram.hasSource ? source : null;
 
-  const obstacles = { segments: [...rays, ...markGuides], handle };
+  const obstacles = { segments: rays, handle };
   const labels = layOutLabels(requestBoundaryLabels(diagram, viewport), obstacles, viewport);
   if (diagram.hasProtractor) {
     // Rays may cross the scale's numbers.
@@ -86,7 +85,7 @@ export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport)
   const glow = { center, radius: viewport.rayWidth * 11, color: getRayColor(diagram) };
   return {
     bodies: createBodies(diagram, viewport),
-    guides: [...createAxes(viewport), ...markGuides],
+    guides: [...createAxes(viewport), ...createMarkGuides(diagram, viewport)],
     arcs: createArcs(diagram, viewport),
     rays,
     markers: [{ id: 'incidence', shape: 'glow', ...glow }],
