@@ -23,7 +23,7 @@ function getEffectiveWavelength(inputs: BoundaryInputs): number {
 }
 
 /** Rounds the dispersed index to the digits of the readout, so the index shown is the one used. */
-function computeShownIndex(medium: Medium, wavelengthNm: number): number {
+export function computeShownIndex(medium: Medium, wavelengthNm: number): number {
   const decimalCount = Math.max(
     DISPERSED_INDEX_DECIMAL_COUNT,
     countDecimals(medium.refractiveIndex),
