@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { Point } from '../../src/types/geometry';
+import { movePoint } from '../../src/utils/geometry/vectors';
 
 /** Opens the preview with the stored data of `scenario`. The launch card stays open. */
 export async function launchPreview(page: Page, scenario?: string): Promise<void> {
@@ -37,4 +39,17 @@ export async function pickMaterial(
   await sheet.getByTestId('materials-search').fill(searchText);
   await sheet.getByTestId(`material-row-${materialId}`).click();
   await sheet.waitFor({ state: 'detached' });
+}
+
+/** Drags a finger from the center of `testID` by `translation`, with trusted touch events. */
+export async function dragTouch(page: Page, testID: string, translation: Point): Promise<void> {
+  const { x, y, width, height } = (await page.getByTestId(testID).boundingBox())!;
+  const start = { x: x + width / 2, y: y + height / 2 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
+    const touchPoints = [movePoint(start, translation, fraction)];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

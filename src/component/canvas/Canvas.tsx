@@ -36,7 +36,7 @@ export function Canvas({
   description,
   variant = 'standard',
   height,
-  isRounded = variant === 'standard',
+  isRounded = true,
   buttons = [],
   testID,
   children,

@@ -1,7 +1,9 @@
 import type { Viewport } from '../../../types/geometry';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
+import { clampValue } from '../../numbers/rounding';
 import { tanDeg } from '../angles';
 import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayout';
+import { estimateLabelSize } from '../labelSize';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
@@ -9,29 +11,29 @@ const EDGE_MARGIN = 14;
 const LINE_GAP = 9;
 const NORMAL_GAP = 6;
 
+/** Prefers the side of the normal, so that the angle is not read as one from the surface. */
 function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): LabelRequest {
   const { incidenceDeg } = diagram.result;
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
+  const { center, arcRadius, sourceRadius } = computeBoundaryLayout(viewport);
+  const text = `θ₁ ${formatInputAngle(incidenceDeg, diagram.precision)}`;
   const em = viewport.labelFontSize;
-  const aboveArcY = Math.max(em * 1.1, center.y - arcRadius - em * 1.9);
+  const raySlope = tanDeg(incidenceDeg);
+
+  const labelWidth = estimateLabelSize(text, 'value', viewport).width;
+  const reflectedRayHeight = (labelWidth + 2 * NORMAL_GAP) / raySlope;
+  const besideNormalY =
+    center.y - clampValue(reflectedRayHeight + em, arcRadius + em, sourceRadius + em);
   const besideRayHeight = arcRadius * 0.9;
-  const besideRayOffset = (besideRayHeight + em) * tanDeg(incidenceDeg) + LINE_GAP;
-  return {
-    id: 'theta1',
-    text: `θ₁ ${formatInputAngle(incidenceDeg, diagram.precision)}`,
-    tone: 'incidence',
-    variant: 'value',
-    anchors: [
-      { x: center.x + NORMAL_GAP, y: aboveArcY, alignment: 'left' },
-      { x: center.x + NORMAL_GAP, y: aboveArcY - em, alignment: 'left' },
-      { x: center.x - besideRayOffset, y: center.y - besideRayHeight, alignment: 'right' },
-      { x: center.x - arcRadius - LINE_GAP * 2, y: center.y - em, alignment: 'right' },
-      { x: center.x + NORMAL_GAP, y: em * 1.1, alignment: 'left' },
-      { x: center.x, y: aboveArcY, alignment: 'center' },
-      { x: center.x, y: em * 1.1, alignment: 'center' },
-      ...createEdgeAnchors(center.y - em, viewport),
-    ],
-  };
+  const besideRayOffset = (besideRayHeight + em) * raySlope + LINE_GAP;
+  const anchors: LabelAnchor[] = [
+    { x: center.x + NORMAL_GAP, y: besideNormalY, alignment: 'left' },
+    { x: center.x - besideRayOffset, y: center.y - besideRayHeight, alignment: 'right' },
+    { x: center.x - arcRadius - 2 * LINE_GAP, y: center.y - em, alignment: 'right' },
+    { x: center.x, y: besideNormalY, alignment: 'center' },
+    { x: center.x, y: em * 1.1, alignment: 'center' },
+    ...createEdgeAnchors(center.y - em, viewport),
+  ];
+  return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
 
 function requestRefractionLabel(text: string, viewport: Viewport): LabelRequest {

@@ -30,11 +30,11 @@ export function createBoundaryRays(diagram: BoundaryDiagram, viewport: Viewport)
   const color = getRayColor(diagram);
   const edgeDistance = computeDiagonal(viewport) / 2;
   const incidentLength = diagram.hasSource ? sourceRadius : edgeDistance;
-  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.64);
+  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.62);
 
   function createOutgoingRay(id: string, headingDeg: number, brightness: number): SceneRay {
     const end = getPolarPoint(center, headingDeg, edgeDistance);
-    return { id, start: center, end, color, brightness, arrowDistance: arrowRadius * 1.3 };
+    return { id, start: center, end, color, brightness, arrowDistance: arrowRadius };
   }
 
   const rays: SceneRay[] = [
