@@ -1,3 +1,72 @@
-export function LaunchFactSheet(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/controls/Button';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Columns } from '../../component/layout/Columns';
+import { Sheet } from '../../component/overlays/Sheet';
+import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
+import { FONTS, SPACING } from '../../component/theme/tokens';
+import { useAppStore } from '../../store/hooks';
+import { selectSettings } from '../../store/records/settingsSlice';
+import { PrismArtwork } from './PrismArtwork';
+import { useLaunchFact } from './useLaunchFact';
+
+/** The text is already a display size, and the longest fact must fit a phone's window. */
+const MAX_FACT_FONT_SCALE = 1.5;
+
+function FactSheet(): ReactElement {
+  const { isWide } = useWindowLayout();
+  const [isVisible, setIsVisible] = useState(true);
+  const { fact, showNextFact } = useLaunchFact();
+  // Reserves the lines of the longest fact, so that the sheet keeps its height between facts.
+  const minHeight = (isWide ? 3 : 5) * TEXT_VARIANTS.title.lineHeight;
+
+  function closeSheet(): void {
+    setIsVisible(false);
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      footer={
+        <Columns>
+          <Button label="Next fact" variant="secondary" onPress={showNextFact} />
+          <Button label="Close" testID="fact-close" onPress={closeSheet} />
+        </Columns>
+      }
+    >
+      <PrismArtwork />
+      <View style={styles.content}>
+        <AppText variant="footnoteStrong" color="accentText" role="heading">
+          Did you know?
+        </AppText>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}
+          testID="fact-text"
+          style={[styles.fact, { minHeight }]}
+        >
+          {fact.text}
+        </AppText>
+      </View>
+    </Sheet>
+  );
 }
+
+/** Mount it once per cold start. A later change of the setting applies to the next one. */
+export function LaunchFactSheet(): ReactElement | null {
+  const store = useAppStore();
+  const [isEnabled] = useState(() => selectSettings(store.getState()).showLaunchFact);
+  return isEnabled ? <FactSheet /> : null;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  fact: { fontFamily: FONTS.serif },
+});

@@ -1,3 +1,45 @@
-export function LessonScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../component/layout/Screen';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { AppText } from '../../component/text/AppText';
+import { SPACING } from '../../component/theme/tokens';
+import { getLesson, selectLessons } from '../../store/lessonSelectors';
+import { splitSections } from '../../utils/lessons/lessonText';
+import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
+import { NextLessonLink } from './NextLessonLink';
+import { TryItSection } from './TryItSection';
+import { useEndReached } from './useEndReached';
+import { useMarkLessonRead } from './useMarkLessonRead';
+
+export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactElement {
+  const lessons = selectLessons();
+  const { id, order, title, body, tryIt } = getLesson(route.params.lessonId);
+  const markLessonRead = useMarkLessonRead(id);
+  const scrollProps = useEndReached(markLessonRead);
+  return (
+    <Screen title={`Lesson ${order} of ${lessons.length}`} onBack={navigation.goBack}>
+      <ScrollPage {...scrollProps} testID="lesson-page" contentContainerStyle={styles.content}>
+        <AppText
+          variant="titleLarge"
+          role="heading"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {splitSections(body).map(section => (
+          <LessonSectionView key={section.title} {...section} />
+        ))}
+        <TryItSection tryIt={tryIt} onOpen={markLessonRead} />
+        <NextLessonLink lesson={lessons.find(lesson => lesson.order === order + 1)} />
+      </ScrollPage>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl, paddingHorizontal: SPACING.lg },
+  title: { marginBottom: -SPACING.md },
+});

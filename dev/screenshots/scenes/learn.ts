@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import { LESSONS } from '../../../src/api/lessons';
+import { launchPreview, openPreview, pressButton } from '../../../test/browser/previewActions';
+import { captureScene } from '../captureScene';
+
+async function openLearn(page: Page, scenario?: string): Promise<void> {
+  await openPreview(page, scenario);
+  await page.getByTestId('tab-learn').click();
+}
+
+async function openLesson(page: Page, order: number): Promise<void> {
+  await openLearn(page);
+  await pressButton(page, /^Up next/);
+  for (const { title } of LESSONS.slice(1, order)) {
+    await pressButton(page, `Next lesson: ${title}`);
+  }
+}
+
+captureScene('launch-fact', async page => {
+  await launchPreview(page);
+  await page.getByTestId('fact-text').waitFor();
+});
+
+captureScene('learn-lessons', page => openLearn(page));
+
+captureScene('learn-progress', async page => {
+  await openLesson(page, 5);
+  await pressButton(page, 'Back');
+});
+
+captureScene('learn-all-read', async page => {
+  await openLesson(page, LESSONS.length);
+  await pressButton(page, 'Back to all lessons');
+});
+
+captureScene('learn-facts', async page => {
+  await openLearn(page);
+  await page.getByRole('radio', { name: 'Facts' }).click();
+});
+
+captureScene('lesson-start', page => openLesson(page, 2));
+
+for (const [name, text] of [
+  ['worked-example', 'In water:'],
+  ['common-mistake', 'A ball that rolls'],
+  ['end', 'Next lesson'],
+] as const) {
+  captureScene(`lesson-${name}`, async page => {
+    await openLesson(page, 1);
+    return page.getByText(text);
+  });
+}
+
+for (const { order, body } of LESSONS) {
+  [...body.matchAll(/```figure\n(\w+)/g)].forEach(([, figureId], figureIndex) => {
+    captureScene(`lesson-figure-${figureId}`, async page => {
+      await openLesson(page, order);
+      return page.getByTestId('lesson-figure').nth(figureIndex);
+    });
+  });
+}

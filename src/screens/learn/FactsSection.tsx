@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PillButton } from '../../component/controls/PillButton';
+import { SPACING } from '../../component/theme/tokens';
+import { selectFacts } from '../../store/factSelectors';
+import type { FactTopic } from '../../types/fact';
+import { FactCard } from './FactCard';
+
+type TopicFilter = FactTopic | 'All';
+
+export function FactsSection(): ReactElement {
+  const [selectedFilter, setSelectedFilter] = useState<TopicFilter>('All');
+  const allFacts = selectFacts();
+  const filters: TopicFilter[] = ['All', ...new Set(allFacts.map(fact => fact.topic))];
+  const facts = allFacts.filter(fact => selectedFilter === 'All' || fact.topic === selectedFilter);
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}
+      >
+        {filters.map(filter => (
+          <PillButton
+            key={filter}
+            label={filter}
+            spokenLabel={`${filter} facts`}
+            variant={filter === selectedFilter ? 'selected' : 'neutral'}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ScrollView>
+      {/* The key returns the list to its top when the filter changes. */}
+      <FlashList
+        key={selectedFilter}
+        data={facts}
+        keyExtractor={fact => fact.id}
+        renderItem={({ item, index }) => (
+          <FactCard fact={item} positionText={`${index + 1} of ${facts.length}`} />
+        )}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filterBar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg },
+});

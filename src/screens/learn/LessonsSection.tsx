@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../component/layout/Divider';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectLessonEntries } from '../../store/lessonSelectors';
+import type { PrismPreset } from '../../types/lesson';
+import { estimateReadingMinutes } from '../../utils/lessons/lessonText';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { LessonProgressBar } from './LessonProgressBar';
+import { LessonRow } from './LessonRow';
+import { NextStepCard } from './NextStepCard';
+
+const ALL_READ_ARTWORK: PrismPreset = {
+  kind: 'prism',
+  materialId: 'sf11-glass',
+  apexDeg: 60,
+  entryDeg: 60,
+};
+
+export function LessonsSection({ onPractice }: { onPractice(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const entries = useAppSelector(selectLessonEntries);
+  const readCount = entries.filter(entry => entry.isRead).length;
+  const nextLesson = entries.find(entry => !entry.isRead)?.lesson;
+  const openLesson = useCallback(
+    (lessonId: string) => navigation.navigate('Lesson', { lessonId }),
+    [navigation],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {nextLesson === undefined ? (
+        <NextStepCard
+          artwork={ALL_READ_ARTWORK}
+          overline="You have read every lesson"
+          title="Put it to the test"
+          actionLabel="Practise"
+          onPress={onPractice}
+        />
+      ) : (
+        <NextStepCard
+          artwork={nextLesson.thumbnail}
+          overline={`Up next · Lesson ${nextLesson.order} · ${estimateReadingMinutes(nextLesson.body)} min`}
+          title={nextLesson.title}
+          actionLabel="Read"
+          onPress={() => openLesson(nextLesson.id)}
+        />
+      )}
+      <SectionHeading title="All lessons" detail={`${readCount} of ${entries.length} read`} />
+      <LessonProgressBar entries={entries} />
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ lesson }) => lesson.id}
+      renderItem={({ item }) => <LessonRow {...item} onOpen={openLesson} />}
+      ListHeaderComponent={header}
+      ItemSeparatorComponent={Divider}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,81 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Canvas, useViewport, type CanvasButton } from '../../component/canvas/Canvas';
+import { Figure } from '../../component/canvas/Figure';
+import { SceneView } from '../../component/canvas/SceneView';
+import { Wavefronts } from '../../component/canvas/Wavefronts';
+import { ChartCard } from '../../component/charts/ChartCard';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { getBuiltInMedium } from '../../store/builtInMedia';
+import type { ChartDrawing, LessonDrawing, SceneDrawing } from '../../types/lessonFigure';
+import type { BoundaryInputs } from '../../types/simulation';
+import { createBoundaryDiagram } from '../../utils/boundary/boundaryModel';
+import { describeBoundaryInputs } from '../../utils/boundary/describeBoundary';
+import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
+
+const PHONE_CANVAS_HEIGHT = 240;
+const TABLET_CANVAS_HEIGHT = 320;
+
+function BuiltScene({ buildScene }: Pick<SceneDrawing, 'buildScene'>): ReactElement {
+  return <SceneView scene={buildScene(useViewport())} />;
+}
+
+function WaveScene({
+  inputs,
+  isPaused,
+}: {
+  inputs: BoundaryInputs;
+  isPaused: boolean;
+}): ReactElement {
+  const diagram = { ...createBoundaryDiagram(inputs), hidesPartialReflection: true };
+  return (
+    <SceneView scene={buildBoundaryScene(diagram, useViewport())}>
+      <Wavefronts diagram={diagram} periodWavelengthNm={inputs.wavelengthNm} isPaused={isPaused} />
+    </SceneView>
+  );
+}
+
+function WaveCanvas({ inputs, height }: { inputs: BoundaryInputs; height: number }): ReactElement {
+  const [isPaused, setIsPaused] = useState(false);
+  const pauseButton: CanvasButton = {
+    icon: isPaused ? 'play' : 'pause',
+    label: isPaused ? 'Play wavefronts' : 'Pause wavefronts',
+    onPress: () => setIsPaused(!isPaused),
+  };
+  return (
+    <Canvas description={describeBoundaryInputs(inputs)} height={height} buttons={[pauseButton]}>
+      <WaveScene inputs={inputs} isPaused={isPaused} />
+    </Canvas>
+  );
+}
+
+function Chart({ title, legend, description, createData, marker }: ChartDrawing): ReactElement {
+  const data = useMemo(() => createData(getBuiltInMedium), [createData]);
+  return (
+    <ChartCard
+      title={title}
+      caption={legend}
+      description={description}
+      data={data}
+      marker={marker}
+    />
+  );
+}
+
+export function LessonDrawingView({ drawing }: { drawing: LessonDrawing }): ReactElement {
+  const { isWide, isShort } = useWindowLayout();
+  const height = isWide && !isShort ? TABLET_CANVAS_HEIGHT : PHONE_CANVAS_HEIGHT;
+  switch (drawing.kind) {
+    case 'simulation':
+      return <Figure simulation={drawing.simulation} height={height} />;
+    case 'wavefronts':
+      return <WaveCanvas inputs={drawing.inputs} height={height} />;
+    case 'scene':
+      return (
+        <Canvas description={drawing.description} height={height}>
+          <BuiltScene buildScene={drawing.buildScene} />
+        </Canvas>
+      );
+    case 'chart':
+      return <Chart {...drawing} />;
+  }
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/controls/Button';
+import { Touchable } from '../../component/controls/Touchable';
+import { Card } from '../../component/layout/Card';
+import { AppText } from '../../component/text/AppText';
+import { Icon } from '../../component/text/Icon';
+import { SPACING } from '../../component/theme/tokens';
+import type { Lesson } from '../../types/lesson';
+import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../learn/PresetThumbnail';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
+/** Leads to `lesson`, or back to the list when no lesson follows. */
+export function NextLessonLink({ lesson }: { lesson: Lesson | undefined }): ReactElement {
+  const navigation = useAppNavigation();
+  if (lesson === undefined) {
+    return <Button label="Back to all lessons" variant="secondary" onPress={navigation.goBack} />;
+  }
+  return (
+    <Touchable
+      aria-label={`Next lesson: ${lesson.title}`}
+      onPress={() => navigation.replace('Lesson', { lessonId: lesson.id })}
+    >
+      <Card style={styles.card}>
+        <PresetThumbnail preset={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />
+        <View style={styles.text}>
+          <AppText variant="caption" color="textMuted">
+            Next lesson
+          </AppText>
+          <AppText variant="heading">{lesson.title}</AppText>
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import { FACTS } from '../api/facts';
+import type { Fact } from '../types/fact';
+
+export function selectFacts(): readonly Fact[] {
+  return FACTS;
+}

@@ -1,0 +1,79 @@
+import type { ChartData } from '../../../types/chart';
+import type { LessonFigure, MediumLookup } from '../../../types/lessonFigure';
+import { createReflectanceChart } from '../../boundary/boundaryCharts';
+import { WAVELENGTH_RANGE } from '../../boundary/boundaryControls';
+import { createAxis, fitAxis, sampleCurve } from '../../geometry/chart';
+import { formatFixed, formatPercent, formatSpeed, SPEED_UNIT } from '../../numbers/formatting';
+import { computeIndexAtWavelength, REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
+import { computeReflectance } from '../../optics/fresnel';
+import { AIR_INDEX } from '../../optics/snell';
+import { computeLightSpeed } from '../../optics/waves';
+import { INCIDENCE_SLIDER } from './boundaryFigures';
+
+function createPolarizationChart(getMedium: MediumLookup): ChartData {
+  const { refractiveIndex } = getMedium('water');
+  const sChart = createReflectanceChart(AIR_INDEX, refractiveIndex, 's');
+  const pChart = createReflectanceChart(AIR_INDEX, refractiveIndex, 'p');
+  const sSeries = sChart.series.map(
+    series => ({ ...series, id: 's', color: 'refractionAngle', style: 'dashed' }) as const,
+  );
+  return { ...pChart, series: [...sSeries, ...pChart.series] };
+}
+
+export const REFLECTANCE_FIGURE: LessonFigure = {
+  slider: { ...INCIDENCE_SLIDER, max: 89, initialValue: 75 },
+  computeContent(incidenceDeg, getMedium) {
+    const { refractiveIndex } = getMedium('water');
+    const sReflectance = computeReflectance(AIR_INDEX, refractiveIndex, incidenceDeg, 's');
+    const pReflectance = computeReflectance(AIR_INDEX, refractiveIndex, incidenceDeg, 'p');
+    return {
+      drawing: {
+        kind: 'chart',
+        title: 'Reflectance of water',
+        legend: 'Dashed: s-polarised. Solid: p-polarised.',
+        description:
+          'Chart of reflectance against the angle of incidence. The s curve rises all the way. The p curve falls to zero at Brewster’s angle before it rises.',
+        createData: createPolarizationChart,
+        marker: { x: incidenceDeg, y: 100 * pReflectance },
+      },
+      caption: `The water reflects ${formatPercent(sReflectance)} of the s-polarised light and ${formatPercent(pReflectance)} of the p-polarised light.`,
+    };
+  },
+};
+
+function createFlintIndexChart(getMedium: MediumLookup): ChartData {
+  const medium = getMedium('flint-glass');
+  const points = sampleCurve(WAVELENGTH_RANGE, wavelengthNm =>
+    computeIndexAtWavelength(medium, wavelengthNm),
+  );
+  const indices = points.map(point => point.y);
+  return {
+    xAxis: createAxis(WAVELENGTH_RANGE, 100, ' nm'),
+    yAxis: fitAxis(indices, 0.01),
+    series: [{ id: 'index', points, color: 'spectrum', style: 'solid' }],
+  };
+}
+
+export const DISPERSION_CURVE_FIGURE: LessonFigure = {
+  slider: {
+    ...WAVELENGTH_RANGE,
+    label: 'Wavelength',
+    unit: ' nm',
+    initialValue: REFERENCE_WAVELENGTH_NM,
+  },
+  computeContent(wavelengthNm, getMedium) {
+    const refractiveIndex = computeIndexAtWavelength(getMedium('flint-glass'), wavelengthNm);
+    const speed = formatSpeed(computeLightSpeed(refractiveIndex));
+    return {
+      drawing: {
+        kind: 'chart',
+        title: 'Index of flint glass',
+        legend: 'From violet on the left to red on the right.',
+        description: 'Chart of the index against wavelength. It falls from violet to red.',
+        createData: createFlintIndexChart,
+        marker: { x: wavelengthNm, y: refractiveIndex },
+      },
+      caption: `For this colour the index is ${formatFixed(refractiveIndex, 3)}, so it crosses the glass at ${speed} ${SPEED_UNIT}.`,
+    };
+  },
+};

@@ -1,0 +1,112 @@
+import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
+import type { ExperimentInputs, TracedExperimentId } from '../../../types/simulation';
+import { traceBlock } from '../../experiments/block/blockModel';
+import { traceDepth } from '../../experiments/depth/depthModel';
+import { traceFibre, type FibreOutcome } from '../../experiments/fibre/fibreModel';
+import { CURVATURE_RANGE, traceLens, type LensFocus } from '../../experiments/lens/lensModel';
+import { traceRaindrop } from '../../experiments/raindrop/raindropModel';
+import { formatInputLength, formatLength } from '../../experiments/readouts';
+import { formatAngle } from '../../numbers/formatting';
+import { INCIDENCE_SLIDER } from './boundaryFigures';
+
+const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
+  axial: 'The ray runs straight down the middle and never meets the wall.',
+  guided:
+    'The ray meets the wall beyond the critical angle, so it stays in the core. How steep can you make it?',
+  grazing: 'The ray meets the wall at exactly the critical angle.',
+  leaking:
+    'Too steep. The ray meets the wall at less than the critical angle and leaks into the cladding.',
+};
+
+function createDrawing(experimentId: TracedExperimentId, inputs: ExperimentInputs): LessonDrawing {
+  return { kind: 'simulation', simulation: { kind: 'experiment', experimentId, inputs } };
+}
+
+function describeFocus(focus: LensFocus | null): string {
+  if (focus === null) {
+    return 'Flat: the rays stay parallel, as they do through a window.';
+  }
+  const distance = formatLength(Math.abs(focus.focalLengthCm));
+  return focus.kind === 'real'
+    ? `Convex: the focal length is ${distance}. Slide left to flatten the lens, then hollow it out.`
+    : `Concave: the rays seem to spread from a virtual focus ${distance} in front of the lens.`;
+}
+
+export const APPARENT_DEPTH_FIGURE: LessonFigure = {
+  slider: { label: 'Viewing angle', unit: '°', min: 0, max: 60, step: 1, initialValue: 30 },
+  computeContent(viewingDeg, getMedium) {
+    const inputs = { values: { viewingDeg, depthCm: 40 }, media: { liquid: getMedium('water') } };
+    const realDepth = formatInputLength(inputs.values.depthCm);
+    const apparentDepth = formatLength(traceDepth(inputs).apparentDepthCm);
+    return {
+      drawing: createDrawing('depth', inputs),
+      caption: `The coin lies ${realDepth} down, but the dashed lines meet at a depth of only ${apparentDepth}.`,
+    };
+  },
+};
+
+export const LATERAL_SHIFT_FIGURE: LessonFigure = {
+  slider: { ...INCIDENCE_SLIDER, max: 80, initialValue: 50 },
+  computeContent(incidenceDeg, getMedium) {
+    const inputs = {
+      values: { incidenceDeg, thicknessCm: 10 },
+      media: { above: getMedium('air'), block: getMedium('crown-glass'), below: getMedium('air') },
+    };
+    const { exit } = traceBlock(inputs);
+    const shift = formatLength(exit?.kind === 'parallel' ? exit.shiftCm : 0);
+    return {
+      drawing: createDrawing('block', inputs),
+      caption: `This block is ${formatInputLength(inputs.values.thicknessCm)} thick. The ray comes out ${shift} to the side of its original path.`,
+    };
+  },
+};
+
+export const FIBRE_FIGURE: LessonFigure = {
+  slider: { label: 'Entry angle', unit: '°', min: 0, max: 60, step: 1, initialValue: 30 },
+  computeContent(entryDeg, getMedium) {
+    const media = { core: getMedium('flint-glass'), cladding: getMedium('crown-glass') };
+    const inputs = { values: { entryDeg }, media };
+    return {
+      drawing: createDrawing('fibre', inputs),
+      caption: FIBRE_CAPTIONS[traceFibre(inputs).outcome],
+    };
+  },
+};
+
+export const LENS_FIGURE: LessonFigure = {
+  slider: {
+    ...CURVATURE_RANGE,
+    label: 'Curvature (1 ÷ radius)',
+    unit: ' /m',
+    step: 1,
+    initialValue: 15,
+  },
+  computeContent(curvature, getMedium) {
+    const media = { lens: getMedium('crown-glass'), surroundings: getMedium('air') };
+    const inputs = { values: { curvature }, media };
+    return {
+      drawing: createDrawing('lens', inputs),
+      caption: describeFocus(traceLens(inputs).focus),
+    };
+  },
+};
+
+export const RAINDROP_FIGURE: LessonFigure = {
+  slider: {
+    label: 'From the middle to the edge',
+    unit: '%',
+    min: 0,
+    max: 99,
+    step: 1,
+    initialValue: 70,
+  },
+  computeContent(entryHeightPercent, getMedium) {
+    const values = { entryHeight: entryHeightPercent / 100, reflectionCount: 1 };
+    const inputs = { values, media: { drop: getMedium('water') } };
+    const { returnDeg } = traceRaindrop(inputs).referenceRay;
+    return {
+      drawing: createDrawing('raindrop', inputs),
+      caption: `Yellow light comes back at ${formatAngle(returnDeg, 1)}. What is the largest angle that you can reach?`,
+    };
+  },
+};
