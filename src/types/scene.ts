@@ -20,6 +20,8 @@ export interface SceneBody extends SceneElement {
   /** The side on which the gradient is strongest. */
   strongEdge: 'top' | 'bottom';
   hasOutline: boolean;
+  /** Weakens the tint, to separate the body from a neighbor of similar color. */
+  isFaint?: boolean;
 }
 
 /** A construction line, such as a normal. */

@@ -6,6 +6,7 @@ import { CANVAS_COLORS, getCategoryColor } from '../theme/colors';
 
 const MAX_TINT_FRACTION = 0.5;
 const WEAK_EDGE_RATIO = 0.42;
+const FAINT_RATIO = 0.45;
 
 /** The tint is 0 for an index of 1 and approaches `MAX_TINT_FRACTION` as the index rises. */
 function computeTintColor({ category, refractiveIndex }: MediumTint, ratio: number): string {
@@ -16,14 +17,15 @@ function computeTintColor({ category, refractiveIndex }: MediumTint, ratio: numb
 /** SVG elements for `bodies`. The parent provides the `Svg`. */
 export function MediumShapes({ bodies }: { bodies: readonly SceneBody[] }): ReactElement[] {
   const idPrefix = useId();
-  return bodies.map(({ id, path, tint, strongEdge, hasOutline }) => {
+  return bodies.map(({ id, path, tint, strongEdge, hasOutline, isFaint }) => {
     const [y1, y2] = strongEdge === 'top' ? ['0', '1'] : ['1', '0'];
+    const strength = isFaint ? FAINT_RATIO : 1;
     return (
       <Fragment key={id}>
         <Defs>
           <LinearGradient id={idPrefix + id} x1="0" x2="0" y1={y1} y2={y2}>
-            <Stop offset="0" stopColor={computeTintColor(tint, 1)} />
-            <Stop offset="1" stopColor={computeTintColor(tint, WEAK_EDGE_RATIO)} />
+            <Stop offset="0" stopColor={computeTintColor(tint, strength)} />
+            <Stop offset="1" stopColor={computeTintColor(tint, strength * WEAK_EDGE_RATIO)} />
           </LinearGradient>
         </Defs>
         <Path

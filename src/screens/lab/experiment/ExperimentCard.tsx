@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { Columns } from '../../../component/layout/Columns';
+import { Divider } from '../../../component/layout/Divider';
+import { AppText } from '../../../component/text/AppText';
 import { Statistic } from '../../../component/text/Statistic';
 import type { ColorName } from '../../../component/theme/colors';
 import { SPACING } from '../../../component/theme/tokens';
@@ -41,6 +43,24 @@ function ExperimentReadouts(): ReactElement {
   );
 }
 
+function IndexRow({
+  label,
+  refractiveIndex,
+}: {
+  label: string;
+  refractiveIndex: number;
+}): ReactElement {
+  const index = formatIndex(refractiveIndex);
+  return (
+    <View accessible aria-label={`${label}, refractive index: ${index}`} style={styles.indexRow}>
+      <AppText variant="symbol" color="textMuted">
+        n
+      </AppText>
+      <AppText variant="number">{index}</AppText>
+    </View>
+  );
+}
+
 /** The media of an experiment and its results. */
 export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
   const { mediumControls, defaultInputs } = draft.experiment;
@@ -57,16 +77,17 @@ export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
       return null;
     }
     return (
-      <MediumPicker
-        key={key}
-        // An entered index is already the medium's name.
-        label={medium.name === null ? label : `${label} · ${formatIndex(medium.refractiveIndex)}`}
-        sheetTitle={sheetTitle}
-        medium={medium}
-        allowsEnteredIndex
-        testID={`experiment-${key}-picker`}
-        onPick={pickedMedium => draft.commitMedium(key, pickedMedium)}
-      />
+      <View key={key}>
+        <MediumPicker
+          label={label}
+          sheetTitle={sheetTitle}
+          medium={medium}
+          allowsEnteredIndex
+          testID={`experiment-${key}-picker`}
+          onPick={pickedMedium => draft.commitMedium(key, pickedMedium)}
+        />
+        <IndexRow label={label} refractiveIndex={medium.refractiveIndex} />
+      </View>
     );
   }
 
@@ -76,19 +97,25 @@ export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
       <Columns>
         {mediumControls.filter(control => !control.isHiddenAtDefault).map(renderPicker)}
       </Columns>
+      <Divider />
       <ExperimentReadouts />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm },
+  card: { padding: SPACING.sm, gap: SPACING.xs },
+  indexRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+  },
   readouts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
-    paddingBottom: 2,
   },
 });

@@ -15,7 +15,7 @@ import { ExperimentResultProvider } from './ExperimentResultProvider';
 import { useExperimentDraft } from './useExperimentDraft';
 
 /** The height of the first slider, the card and the suggestion. */
-const BASE_CONTROLS_HEIGHT = 272;
+const BASE_CONTROLS_HEIGHT = 292;
 
 function computeControlsHeight({ sliders, choice }: Experiment): number {
   const extraRowCount = sliders.length - 1 + (choice === undefined ? 0 : 1);

@@ -3,12 +3,11 @@ import type { Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import {
   computeDotProduct,
-  measureSegment,
+  computeHeading,
   movePoint,
   subtractPoints,
 } from '../../geometry/vectors';
 import { computeDiagonal } from '../../geometry/viewport';
-import { getMediumLabel } from '../../media';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import type { RayTrace } from '../../optics/traceRay';
 import {
@@ -18,59 +17,15 @@ import {
   drawNormal,
   drawRefractedAngle,
 } from '../drawing/annotations';
-import { drawRectangularBody, drawRegion } from '../drawing/bodies';
 import { computeArcRadius, computeEdgeDistance, locateSource } from '../drawing/canvasLayout';
 import { composeScene, type ScenePart } from '../drawing/composeScene';
-import { drawBanner, drawLabelAround, drawRegionName } from '../drawing/labels';
+import { drawBanner, drawLabelAround } from '../drawing/labels';
 import { projectTrace, type Projection } from '../drawing/projection';
 import { drawGlow, drawTrace } from '../drawing/rays';
-import { formatInputLength, formatLength } from '../readouts';
+import { formatLength } from '../readouts';
 import { computeBlockProjection } from './blockLayout';
+import { drawBlockMedia } from './blockMedia';
 import type { BlockModel } from './blockModel';
-
-function drawMedia(
-  { media, values }: BlockModel,
-  trace: RayTrace,
-  { origin, scale }: Projection,
-  viewport: Viewport,
-): ScenePart[] {
-  const { width, height, labelFontSize } = viewport;
-  const inset = width * 0.05;
-  const [topY, middleY, bottomY] = [origin.y, origin.y + scale / 2, origin.y + scale];
-  const rowOffset = labelFontSize * 1.15;
-  // The traced block has no ends, so the drawn one continues off the canvas when the ray does.
-  const isRayContained = trace.hits.every(hit => hit.point.x < width - inset);
-  const blockArea = {
-    x: inset,
-    y: topY,
-    width: isRayContained ? width - 2 * inset : width,
-    height: scale,
-  };
-  const thicknessX = inset + labelFontSize * 0.8;
-  const thicknessLine = { start: { x: thicknessX, y: bottomY }, end: { x: thicknessX, y: topY } };
-  const thickness = formatInputLength(values.thicknessCm);
-  return [
-    drawRegion('above', { x: 0, y: 0, width, height: bottomY }, media.above),
-    drawRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
-    drawRectangularBody('block', blockArea, media.block),
-    drawDimension(thicknessLine, { id: 'thickness', tone: 'neutral', text: thickness }, viewport),
-    drawRegionName(
-      'block',
-      getMediumLabel(media.block),
-      [Math.min(middleY, topY + rowOffset), middleY],
-      viewport,
-      inset,
-    ),
-    drawRegionName('above', getMediumLabel(media.above), [topY - rowOffset], viewport, inset),
-    drawRegionName(
-      'below',
-      getMediumLabel(media.below),
-      [bottomY + rowOffset, height - rowOffset],
-      viewport,
-      inset,
-    ),
-  ];
-}
 
 function drawAngles(
   model: BlockModel,
@@ -127,16 +82,16 @@ function drawShift(
   const start = movePoint(
     finalRay.origin,
     sourceDirection,
-    computeEdgeDistance(finalRay, viewport) * 0.5,
+    computeEdgeDistance(finalRay, viewport) * 0.55,
   );
   const distance = computeDotProduct(subtractPoints(start, origin), sourceDirection);
   const end = movePoint(origin, sourceDirection, distance);
-  const pathHeadingDeg = measureSegment({ start: origin, end }).headingDeg;
-  const target = {
-    center: end.x > start.x ? end : start,
-    radius: 2,
-    headingDeg: pathHeadingDeg - 65,
-  };
+  const pathHeadingDeg = computeHeading(sourceDirection);
+  // There is room to the right of a steep path, and under a shallow one.
+  const target =
+    pathHeadingDeg > 55
+      ? { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 }
+      : { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [
     drawDimension({ start, end }, { id: 'shift', tone: 'success' }, viewport),
@@ -160,7 +115,7 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
       : drawDashedLine('undeviated', entry, undeviatedEnd),
     ...drawAngles(model, trace, projection.scale, options),
     ...drawShift(model, trace, projection, viewport),
-    ...drawMedia(model, trace, projection, viewport),
+    ...drawBlockMedia(model, trace, projection, viewport),
   ];
   return composeScene(parts, hasHandle ? source : null, viewport);
 }

@@ -56,7 +56,7 @@ export const depthExperiment = defineExperiment<DepthInputs, DepthModel>({
   summary: 'Why pools look shallow',
   suggestion:
     'Drag the eye straight above the coin. Real depth ÷ apparent depth is then the index.',
-  defaultInputs: { values: { viewingDeg: 25, depthCm: 40 }, media: { liquid: WATER } },
+  defaultInputs: { values: { viewingDeg: 45, depthCm: 40 }, media: { liquid: WATER } },
   sliders: [
     { key: 'viewingDeg', label: 'Viewing angle', unit: '°', range: VIEWING_RANGE },
     {

@@ -26,16 +26,12 @@ export function computeDepthLayout(
   const { y, width, height } = computeContentArea(viewport);
   const airHeight = height * 0.38;
   const origin = {
-    x: clampValue(
-      viewport.labelFontSize * DEPTH_SCALE_WIDTH_EM,
-      width * (hasHandle ? 0.3 : 0.4),
-      width * 0.42,
-    ),
+    x: clampValue(viewport.labelFontSize * DEPTH_SCALE_WIDTH_EM, width * 0.33, width * 0.42),
     y: y + airHeight,
   };
   const inset = hasHandle ? HANDLE_INSET : { x: width * 0.12, y: height * 0.1 };
   const availableWidth = Math.max(1, width - inset.x - origin.x);
-  const depthFraction = hasHandle ? 0.2 + 0.32 * computeRangeFraction(depthCm, DEPTH_RANGE) : 0.5;
+  const depthFraction = hasHandle ? 0.24 + 0.3 * computeRangeFraction(depthCm, DEPTH_RANGE) : 0.5;
   // A very oblique view is drawn smaller, so that the eye stays on the canvas.
   const scale = Math.min(
     height * depthFraction,

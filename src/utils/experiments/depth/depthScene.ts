@@ -70,7 +70,11 @@ function drawObject(
   layout: DepthLayout,
   viewport: Viewport,
 ): ScenePart[] {
-  const radius = clampValue(computeContentArea(viewport).height * 0.09, 6, viewport.rayWidth * 8);
+  const radius = clampValue(
+    computeContentArea(viewport).height * 0.09,
+    6,
+    viewport.labelFontSize * 1.35,
+  );
   const center = projectPoint(position, layout);
   const scalePoint = { x: layout.origin.x - radius - SCALE_GAP, y: center.y };
   const scaleLine = { start: { x: scalePoint.x, y: layout.origin.y }, end: scalePoint };
@@ -86,7 +90,7 @@ function drawObject(
     ),
     drawLabelAround(
       { id: shape, text: name, tone, variant: 'name' },
-      { center, radius: radius * 0.4, headingDeg: shape === 'coin' ? 75 : -95 },
+      { center, radius: radius * 0.4, headingDeg: shape === 'coin' ? 90 : -95 },
       viewport,
     ),
   ];
@@ -113,7 +117,9 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
   const parts: ScenePart[] = [
     ...drawLight(model, layout, viewport),
     ...drawObject(coin, layout, viewport),
-    ...drawObject(image, layout, viewport),
+    ...(model.media.liquid.refractiveIndex === AIR.refractiveIndex
+      ? []
+      : drawObject(image, layout, viewport)),
     {
       markers: [
         { id: 'eye', shape: 'eye', center: layout.eye, radius: eyeRadius, color: RAY_COLOR },

@@ -14,7 +14,7 @@ import { drawLabelAround } from './labels';
 
 /** The label of a narrower angle does not fit between its arms, and goes beside the first arm. */
 const MIN_ENCLOSING_ANGLE_DEG = 62;
-const BESIDE_ARM_DEG = 25;
+const BESIDE_ARM_DEG = 12;
 const TICK_HALF_LENGTH = 4;
 
 interface Annotation {
@@ -65,7 +65,7 @@ export function drawAngle(
   }
   const besideArmDeg = sweepDeg > 0 ? -BESIDE_ARM_DEG : BESIDE_ARM_DEG;
   const turnDeg = Math.abs(sweepDeg) < MIN_ENCLOSING_ANGLE_DEG ? besideArmDeg : sweepDeg / 2;
-  const target = { center: vertex, radius, headingDeg: startDeg + turnDeg };
+  const target = { center: vertex, radius, headingDeg: startDeg + turnDeg, side: from };
   return { arcs, ...drawLabelAround({ id, text, tone, variant: 'value' }, target, viewport) };
 }
 

@@ -1,8 +1,10 @@
 import type { Point, Rectangle } from '../../../types/geometry';
-import type { MediumTint } from '../../../types/scene';
+import type { MediumTint, SceneBody } from '../../../types/scene';
 import { createPolygonPath, formatPoint } from '../../geometry/paths';
 import { getCorners } from '../../geometry/rectangles';
 import { createChords, type ScenePart } from './composeScene';
+
+type BodyStyle = Pick<SceneBody, 'isFaint'>;
 
 /** Fills `area` with a medium that has no edge of its own, such as the surroundings. */
 export function drawRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
@@ -11,14 +13,19 @@ export function drawRegion(id: string, area: Rectangle, tint: MediumTint): Scene
 }
 
 /** Draws an outlined body from SVG path data. */
-export function drawBody(id: string, path: string, tint: MediumTint): ScenePart {
-  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true }] };
+export function drawBody(id: string, path: string, tint: MediumTint, style?: BodyStyle): ScenePart {
+  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true, ...style }] };
 }
 
-export function drawRectangularBody(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+export function drawRectangularBody(
+  id: string,
+  area: Rectangle,
+  tint: MediumTint,
+  style?: BodyStyle,
+): ScenePart {
   const corners = getCorners(area);
   const outlines = corners.map((start, index) => ({ start, end: corners[index + 1] ?? area }));
-  return { ...drawBody(id, createPolygonPath(corners), tint), outlines };
+  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines };
 }
 
 export function drawCircularBody(
@@ -29,8 +36,8 @@ export function drawCircularBody(
 ): ScenePart {
   const left = formatPoint({ x: center.x - radius, y: center.y });
   const right = formatPoint({ x: center.x + radius, y: center.y });
-  // SVG enlarges a radius that is too small for its chord, which gives an exact semicircle.
-  const path = `M${left}A1 1 0 0 1 ${right}A1 1 0 0 1 ${left}Z`;
+  const halfTurn = `A${radius} ${radius} 0 0 1 `;
+  const path = `M${left}${halfTurn}${right}${halfTurn}${left}Z`;
   const outlines = createChords({ center, radius, startDeg: 0, sweepDeg: 360 });
   return { ...drawBody(id, path, tint), outlines };
 }

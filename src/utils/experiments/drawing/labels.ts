@@ -2,44 +2,55 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneTone } from '../../../types/scene';
 import type { LabelAnchor, LabelRequest } from '../../geometry/labelLayout';
 import { estimateLabelSize } from '../../geometry/labelSize';
-import { createDirection } from '../../geometry/vectors';
+import {
+  computeDotProduct,
+  createDirection,
+  movePoint,
+  subtractPoints,
+} from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
 import type { ScenePart } from './composeScene';
 
 const EDGE_MARGIN = 14;
 const LABEL_GAP = 5;
-/** Turns from the preferred heading, in order of preference. */
-const TURNS_DEG = [0, 25, -25, 50, -50, 75, -75, 100, -100];
-/** Extra distances at each heading, in em. */
-const EXTRA_DISTANCES_EM = [0, 1, 2.2];
+const X_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.4, 3.4, -5, 5];
+const Y_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.2, 3.2];
+/** Offsets from a label's preferred position, the nearest first. */
+const OFFSETS_EM = X_OFFSETS_EM.flatMap(x => Y_OFFSETS_EM.map(y => ({ x, y }))).sort(
+  (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+);
 
-export type LabelContent = Omit<LabelRequest, 'anchors'>;
+type LabelContent = Omit<LabelRequest, 'anchors'>;
 
-export interface LabelTarget {
+interface LabelTarget {
   center: Point;
-  /** The label stays outside this distance from `center`. */
+  /** The distance from `center` to the near edge of the label. */
   radius: number;
   /** The preferred side. */
   headingDeg: number;
+  /** Keeps the label on the side of `center` to which this vector points. */
+  side?: Point;
 }
 
-/** Labels a point from its preferred side, or from the nearest free one. */
+/** Labels a point at the preferred position, or at the nearest free one. */
 export function drawLabelAround(
   content: LabelContent,
-  { center, radius, headingDeg }: LabelTarget,
+  { center, radius, headingDeg, side }: LabelTarget,
   viewport: Viewport,
 ): ScenePart {
   const { width, height } = estimateLabelSize(content.text, content.variant, viewport);
-  const anchors = TURNS_DEG.flatMap(turnDeg => {
-    const direction = createDirection(headingDeg + turnDeg);
-    // The label touches the circle with the edge or the corner that faces the center.
-    const x = center.x + (clampValue(direction.x * 2.5, -1, 1) * width) / 2;
-    const y = center.y + (direction.y * height) / 2;
-    return EXTRA_DISTANCES_EM.map((extraEm): LabelAnchor => {
-      const distance = radius + LABEL_GAP + extraEm * viewport.labelFontSize;
-      return { x: x + direction.x * distance, y: y + direction.y * distance, alignment: 'center' };
-    });
-  });
+  const direction = createDirection(headingDeg);
+  const nearPoint = movePoint(center, direction, radius + LABEL_GAP);
+  // The edge or corner of the label that faces the center is at `nearPoint`.
+  const x = nearPoint.x + (clampValue(direction.x * 5, -1, 1) * width) / 2;
+  const y = nearPoint.y + (direction.y * height) / 2;
+  const anchors = OFFSETS_EM.map((offset): LabelAnchor => ({
+    x: x + offset.x * viewport.labelFontSize,
+    y: y + offset.y * viewport.labelFontSize,
+    alignment: 'center',
+  })).filter(
+    anchor => side === undefined || computeDotProduct(subtractPoints(anchor, center), side) > 0,
+  );
   return { labels: [{ ...content, anchors }] };
 }
 

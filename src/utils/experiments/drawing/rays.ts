@@ -11,13 +11,12 @@ import { computeEdgeDistance } from './canvasLayout';
 import type { ScenePart } from './composeScene';
 
 export const RAY_COLOR = getWavelengthColor(REFERENCE_WAVELENGTH_NM);
-export const WHITE_LIGHT_COLOR = '#FFFFFF';
 
 /** A ray that is visible for fewer ray widths has no arrowhead. */
 const MIN_ARROW_LENGTH_RATIO = 26;
 const GLOW_RADIUS_RATIO = 8;
 
-export interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin'> {
+interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin'> {
   hasArrow: boolean;
 }
 

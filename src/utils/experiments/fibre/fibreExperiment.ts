@@ -5,8 +5,9 @@ import { formatSpokenAngle } from '../../numbers/formatting';
 import { FLINT_GLASS, FUSED_SILICA } from '../defaultMedia';
 import { defineExperiment } from '../defineExperiment';
 import { createAngleReadout } from '../readouts';
+import { computeDraggedEntry } from './fibreLayout';
 import { traceFibre, type FibreInputs, type FibreModel, type FibreOutcome } from './fibreModel';
-import { buildFibreScene, computeDraggedEntry } from './fibreScene';
+import { buildFibreScene } from './fibreScene';
 
 const OUTCOME_READOUTS: Record<FibreOutcome, Pick<Readout, 'value' | 'tone'>> = {
   axial: { value: 'Straight', tone: 'neutral' },

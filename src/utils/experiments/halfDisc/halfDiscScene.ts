@@ -98,7 +98,7 @@ function drawAngles(
   const hasBanner = hasHandle && hit.kind === 'totalInternalReflection';
   return [
     hasBanner ? drawBanner('Total internal reflection', 'danger', viewport) : {},
-    drawNormal(hit, scale * 0.9),
+    drawNormal(hit, radius * 1.5),
     drawIncomingAngle(
       hit,
       sourceDirection,

@@ -61,7 +61,7 @@ export const lensExperiment = defineExperiment<LensInputs, LensModel>({
   ],
   mediumControls: [
     { key: 'lens', label: 'Lens', sheetTitle: 'Lens material' },
-    { key: 'surroundings', label: 'Around it', sheetTitle: 'Surrounding medium' },
+    { key: 'surroundings', label: 'Outside', sheetTitle: 'Surrounding medium' },
   ],
   traceModel: traceLens,
   formatReadouts,

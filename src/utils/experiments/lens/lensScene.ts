@@ -6,23 +6,21 @@ import { formatPoint } from '../../geometry/paths';
 import { computeDistance, interpolatePoints, movePoint } from '../../geometry/vectors';
 import { getMediumLabel } from '../../media';
 import type { RayTrace } from '../../optics/traceRay';
-import { drawDashedLine, drawDimension } from '../drawing/annotations';
+import { drawDimension } from '../drawing/annotations';
 import { drawBody, drawRegion } from '../drawing/bodies';
 import { computeRangeFraction } from '../drawing/canvasLayout';
 import { composeScene, type ScenePart } from '../drawing/composeScene';
-import { drawLabelAround, drawRegionName } from '../drawing/labels';
+import { drawRegionName } from '../drawing/labels';
 import { projectPoint, projectTrace, type Projection } from '../drawing/projection';
 import {
   DEFAULT_RAY_STYLE,
-  drawGlow,
   drawOutgoingRay,
   drawRayPath,
   drawVirtualRay,
   getHitPoints,
-  WHITE_LIGHT_COLOR,
 } from '../drawing/rays';
-import { formatLength } from '../readouts';
-import { computeHandleTrack, computeLensProjection } from './lensLayout';
+import { drawFocus } from './lensFocus';
+import { computeFigureProjection, computeHandleTrack, computeLabProjection } from './lensLayout';
 import { CURVATURE_RANGE, findAxisCrossing, type LensModel } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
 
@@ -58,10 +56,17 @@ function drawLensRay(
   const trace = projectTrace(modelTrace, projection);
   const { origin: exit, direction } = trace.finalRay;
   const source = { x: 0, y: (trace.hits[0]?.point ?? exit).y };
-  const parts = [drawRayPath(id, [source, ...getHitPoints(trace)], viewport)];
-  if (trace.kind === 'escaped') {
-    parts.push(drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE));
+  // A lens's rim is ground and blackened, so a ray that reflects onto it ends there.
+  const rimIndex = trace.hits.findIndex(hit => hit.surfaceId === 'rim');
+  if (rimIndex >= 0) {
+    return [drawRayPath(id, [source, ...getHitPoints(trace).slice(0, rimIndex + 1)], viewport)];
   }
+  const parts = [
+    drawRayPath(id, [source, ...getHitPoints(trace)], viewport),
+    trace.kind === 'escaped'
+      ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
+      : {},
+  ];
   const crossing = findAxisCrossing(modelTrace);
   const passesBothFaces = trace.hits.length === 2 && trace.hits[1]?.surfaceId === 'back';
   if (passesBothFaces && crossing !== null && crossing.x < 0) {
@@ -72,52 +77,6 @@ function drawLensRay(
     parts.push(drawVirtualRay(`${id}-virtual`, exit, movePoint(exit, direction, -length)));
   }
   return parts;
-}
-
-function drawFocus({ focus }: LensModel, projection: Projection, viewport: Viewport): ScenePart[] {
-  if (focus === null) {
-    return [];
-  }
-  const { origin, scale } = projection;
-  const center = projectPoint(focus.position, projection);
-  const name = focus.kind === 'real' ? 'Real focus' : 'Virtual focus';
-  const label = { id: 'focus', tone: 'refraction', variant: 'name' } as const;
-  const lineY = origin.y + LENS_HALF_HEIGHT_CM * scale + 8;
-  if (center.x < 0 || center.x > viewport.width) {
-    const [text, headingDeg] = center.x < 0 ? [`← ${name}`, 180] : [`${name} →`, 0];
-    const target = { center: { x: origin.x, y: lineY }, radius: scale, headingDeg };
-    return [drawLabelAround({ ...label, text }, target, viewport)];
-  }
-  const principalX = center.x - focus.focalLengthCm * scale;
-  const line = {
-    start: { x: Math.min(principalX, center.x), y: lineY },
-    end: { x: Math.max(principalX, center.x), y: lineY },
-  };
-  return [
-    focus.kind === 'real' ? drawGlow('focus-glow', center, viewport) : {},
-    {
-      markers: [
-        {
-          id: 'focus',
-          shape: 'dot',
-          center,
-          radius: viewport.rayWidth * 1.6,
-          color: WHITE_LIGHT_COLOR,
-        },
-      ],
-    },
-    drawDashedLine('focal-plane', center, { x: center.x, y: lineY }),
-    drawDimension(
-      line,
-      { id: 'focal-length', tone: 'refraction', text: `f = ${formatLength(focus.focalLengthCm)}` },
-      viewport,
-    ),
-    drawLabelAround(
-      { ...label, text: name },
-      { center, radius: scale * 1.4, headingDeg: -90 },
-      viewport,
-    ),
-  ];
 }
 
 function drawHandleTrack(track: Segment, viewport: Viewport): ScenePart {
@@ -146,7 +105,9 @@ function drawHandleTrack(track: Segment, viewport: Viewport): ScenePart {
 export function buildLensScene(model: LensModel, { viewport, hasHandle }: DrawingOptions): Scene {
   const { width, height, labelFontSize } = viewport;
   const { surroundings } = model.media;
-  const projection = computeLensProjection(viewport, hasHandle);
+  const projection = hasHandle
+    ? computeLabProjection(viewport)
+    : computeFigureProjection(viewport, model.focus);
   const track = computeHandleTrack(viewport);
   const handle = interpolatePoints(
     track.start,

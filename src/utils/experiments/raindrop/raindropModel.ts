@@ -21,7 +21,7 @@ interface DropRay {
   returnDeg: number;
 }
 
-export interface ColoredDropRay extends DropRay {
+interface ColoredDropRay extends DropRay {
   line: SpectralLine;
 }
 

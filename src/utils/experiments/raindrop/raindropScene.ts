@@ -2,14 +2,20 @@ import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
+import { WHITE_LIGHT_COLOR } from '../../geometry/prism/prismDiagram';
 import { movePoint } from '../../geometry/vectors';
-import { CANVAS_BUTTON_MARGIN, CANVAS_BUTTON_SIZE } from '../../geometry/viewport';
 import { getMediumLabel } from '../../media';
 import { formatAngle } from '../../numbers/formatting';
+import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
 import type { Ray } from '../../optics/surfaces';
 import { drawAngle, drawDashedLine } from '../drawing/annotations';
 import { drawCircularBody } from '../drawing/bodies';
-import { computeArcRadius, computeContentArea, computeEdgeDistance } from '../drawing/canvasLayout';
+import {
+  computeArcRadius,
+  computeContentArea,
+  computeEdgeDistance,
+  HANDLE_INSET,
+} from '../drawing/canvasLayout';
 import { composeScene, type ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';
 import { projectTrace, type Projection } from '../drawing/projection';
@@ -19,22 +25,29 @@ import {
   drawOutgoingRay,
   drawRayPath,
   getHitPoints,
-  WHITE_LIGHT_COLOR,
 } from '../drawing/rays';
 import { LEFT } from '../modelGeometry';
-import { getEntrySide, type ColoredDropRay, type RaindropModel } from './raindropModel';
+import { getEntrySide, type RaindropModel } from './raindropModel';
 import { drawSpectrumInset } from './spectrumInset';
 
 const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
-/** Inside the drop the spectrum is about two ray widths wide, so these colors cover the others. */
-const INSIDE_COLOR_NAMES = ['red', 'green', 'violet'];
-/** Keeps the handle to the right of the canvas's button. */
-const MIN_HANDLE_X = CANVAS_BUTTON_MARGIN + CANVAS_BUTTON_SIZE + HANDLE_RADIUS;
+const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
+/** A smaller angle between two colors is a rounding error. */
+const MIN_DISPERSION_DEG = 1e-9;
 
 function computeProjection(viewport: Viewport): Projection {
   const { y, width, height } = computeContentArea(viewport);
-  const scale = Math.min(height * 0.29, width * 0.27);
-  return { origin: { x: width / 2 + scale * 0.5, y: y + height * 0.42 }, scale };
+  const scale = Math.min(height * 0.29, width * 0.26);
+  const x = Math.min(width - scale * 1.15, width / 2 + scale);
+  return { origin: { x, y: y + height * 0.42 }, scale };
+}
+
+/** The handle moves down to the level of the drop's bottom, to the right of any button there. */
+function computeHandleX({ origin, scale }: Projection, { buttonAreas }: Viewport): number {
+  const buttonLimits = buttonAreas
+    .filter(area => area.y < origin.y + scale + HANDLE_RADIUS)
+    .map(area => area.x + area.width + HANDLE_RADIUS);
+  return Math.max(HANDLE_INSET.x, origin.x - scale * 2.8, ...buttonLimits);
 }
 
 export function computeDraggedEntryHeight(
@@ -46,39 +59,36 @@ export function computeDraggedEntryHeight(
   return (getEntrySide(values.reflectionCount) * (point.y - origin.y)) / scale;
 }
 
-function drawColoredRay(
-  { line, trace: modelTrace }: ColoredDropRay,
-  projection: Projection,
-  viewport: Viewport,
-): ScenePart[] {
-  const trace = projectTrace(modelTrace, projection);
-  const style = { color: line.color, brightness: 1, isThin: true, hasArrow: false };
-  return [
-    INSIDE_COLOR_NAMES.includes(line.name)
-      ? drawRayPath(line.name, getHitPoints(trace), viewport, style)
-      : {},
-    drawOutgoingRay(`${line.name}-exit`, trace.finalRay, viewport, style),
-  ];
-}
-
-/** Draws the light from where it enters the drop. Without dispersion it stays one white ray. */
+/**
+ * Draws the light from where it enters the drop. Inside, the colors still overlap: they are drawn as
+ * a white ray with a red and a violet edge.
+ */
 function drawRefractedLight(
   model: RaindropModel,
   projection: Projection,
   viewport: Viewport,
 ): ScenePart[] {
   const { referenceRay, coloredRays } = model;
-  if (coloredRays.some(ray => Math.abs(ray.returnDeg - referenceRay.returnDeg) > 1e-9)) {
+  const whiteTrace = projectTrace(referenceRay.trace, projection);
+  const whitePath = drawRayPath('white', getHitPoints(whiteTrace), viewport, THIN_RAY_STYLE);
+  if (
+    coloredRays.every(ray => Math.abs(ray.returnDeg - referenceRay.returnDeg) < MIN_DISPERSION_DEG)
+  ) {
     return [
-      ...coloredRays.flatMap(ray => drawColoredRay(ray, projection, viewport)),
-      ...drawSpectrumInset(model, viewport),
+      whitePath,
+      drawOutgoingRay('white-exit', whiteTrace.finalRay, viewport, THIN_RAY_STYLE),
     ];
   }
-  const trace = projectTrace(referenceRay.trace, projection);
-  return [
-    drawRayPath('white', getHitPoints(trace), viewport, WHITE_RAY_STYLE),
-    drawOutgoingRay('white-exit', trace.finalRay, viewport, WHITE_RAY_STYLE),
-  ];
+  const coloredParts = coloredRays.flatMap(({ line, trace: modelTrace }) => {
+    const trace = projectTrace(modelTrace, projection);
+    const style = { ...THIN_RAY_STYLE, color: line.color };
+    const isEdgeColor = line === RED_LINE || line === VIOLET_LINE;
+    return [
+      isEdgeColor ? drawRayPath(line.name, getHitPoints(trace), viewport, style) : {},
+      drawOutgoingRay(`${line.name}-exit`, trace.finalRay, viewport, style),
+    ];
+  });
+  return [...coloredParts, whitePath, ...drawSpectrumInset(model, viewport)];
 }
 
 /** Marks the angle between `exitRay` and a line parallel to the sunlight. */
@@ -119,7 +129,7 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
   const { origin: center, scale: radius } = projection;
   const { hits, finalRay } = projectTrace(model.referenceRay.trace, projection);
   const entry = hits[0]?.point ?? finalRay.origin;
-  const source = { x: hasHandle ? Math.max(MIN_HANDLE_X, center.x - radius * 2.4) : 0, y: entry.y };
+  const source = { x: hasHandle ? computeHandleX(projection, viewport) : 0, y: entry.y };
   const text = getMediumLabel(model.media.drop);
   const parts = [
     drawCircularBody('drop', center, radius, model.media.drop),
@@ -129,7 +139,7 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
     ...drawRefractedLight(model, projection, viewport),
     drawLabelAround(
       { id: 'drop', text, tone: 'neutral', variant: 'name' },
-      { center, radius, headingDeg: -55 },
+      { center, radius, headingDeg: -65 },
       viewport,
     ),
   ];

@@ -1,4 +1,4 @@
-import type { Viewport } from '../../../types/geometry';
+import type { Point, Rectangle, Viewport } from '../../../types/geometry';
 import type { SceneRay } from '../../../types/scene';
 import { cosDeg } from '../../geometry/angles';
 import { computeAngleBetween, computeHeading, getPolarPoint } from '../../geometry/vectors';
@@ -7,28 +7,32 @@ import { drawCircularBody } from '../drawing/bodies';
 import { computeContentArea } from '../drawing/canvasLayout';
 import type { ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';
-import type { RaindropModel } from './raindropModel';
+import { getEntrySide, type RaindropModel } from './raindropModel';
 
 const MAGNIFICATIONS = [20, 10, 5, 2];
 const MAX_FAN_DEG = 52;
-const INSET_MARGIN = 10;
-/** A smaller inset, as on a thumbnail, is left out. */
-const MIN_INSET_RADIUS = 20;
+
+/** The inset is in the bottom right corner, unless the exit rays head that way. */
+function locateInset(
+  { referenceRay, values }: RaindropModel,
+  radius: number,
+  area: Rectangle,
+): Point {
+  const inset = radius * 1.2;
+  const bottomY = area.y + area.height - inset;
+  if (referenceRay.trace.finalRay.direction.x < -0.3) {
+    return { x: Math.min(area.width - inset, area.width / 2 + radius * 6), y: bottomY };
+  }
+  const entersTopHalf = getEntrySide(values.reflectionCount) < 0;
+  return entersTopHalf ? { x: area.width * 0.34, y: bottomY } : { x: inset, y: area.y + inset };
+}
 
 /** Draws the exit rays in a circle, with the angles between them magnified by a stated factor. */
-export function drawSpectrumInset(
-  { referenceRay, coloredRays }: RaindropModel,
-  viewport: Viewport,
-): ScenePart[] {
+export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): ScenePart[] {
+  const { referenceRay, coloredRays } = model;
   const area = computeContentArea(viewport);
   const radius = Math.min(area.height * 0.135, area.width * 0.125);
-  if (radius < MIN_INSET_RADIUS) {
-    return [];
-  }
-  const center = {
-    x: Math.min(area.width - INSET_MARGIN - radius, area.width / 2 + radius * 5),
-    y: area.y + area.height - INSET_MARGIN - radius,
-  };
+  const center = locateInset(model, radius, area);
   const { direction } = referenceRay.trace.finalRay;
   const offsets = coloredRays.map(({ line, trace }) => ({
     line,
@@ -45,13 +49,13 @@ export function drawSpectrumInset(
     const end = getPolarPoint(start, headingDeg + turnDeg, 2 * radius * cosDeg(turnDeg));
     return { id: `inset-${line.name}`, start, end, color: line.color, brightness: 1 };
   });
-  const text = `spread ×${magnification}`;
+  const text = `×${magnification}`;
   return [
     drawCircularBody('inset', center, radius, AIR),
     { rays },
     drawLabelAround(
       { id: 'inset', text, tone: 'neutral', variant: 'name' },
-      { center, radius, headingDeg: 150 },
+      { center, radius, headingDeg: center.x > area.width / 2 ? 150 : -20 },
       viewport,
     ),
   ];

@@ -1,0 +1,22 @@
+import type { Point, Viewport } from '../../../types/geometry';
+import { atan2Deg } from '../../geometry/angles';
+import { computeContentArea } from '../drawing/canvasLayout';
+import type { Projection } from '../drawing/projection';
+import { MIN_TRACED_LENGTH } from './fibreModel';
+
+export function computeFibreProjection(viewport: Viewport, hasHandle: boolean): Projection {
+  const { width, height } = computeContentArea(viewport);
+  const coreRadius = Math.min(height * 0.125, width * 0.075);
+  return {
+    origin: { x: width * (hasHandle ? 0.37 : 0.28), y: viewport.height / 2 },
+    scale: Math.max(coreRadius, width / MIN_TRACED_LENGTH),
+  };
+}
+
+/** Returns null past both the axis and the end face, where the angle stays at its limit. */
+export function computeDraggedEntry(point: Point, viewport: Viewport): number | null {
+  const { origin } = computeFibreProjection(viewport, true);
+  return point.x >= origin.x && point.y >= origin.y
+    ? null
+    : atan2Deg(origin.y - point.y, origin.x - point.x);
+}

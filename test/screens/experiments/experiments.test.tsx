@@ -1,0 +1,138 @@
+import { screen } from '@testing-library/react-native';
+import type { ExperimentId } from '../../../src/types/simulation';
+import { getAnnouncements } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import {
+  dragHandle,
+  pickMaterial,
+  pressButton,
+  pressElement,
+  selectOption,
+  slideTo,
+  typeText,
+} from '../../support/userActions';
+
+async function selectExperiment(experimentId: ExperimentId | 'mystery'): Promise<void> {
+  await pressElement(screen.getByTestId('lab-experiment-picker'));
+  await pressElement(screen.getByTestId(`lab-experiment-${experimentId}`));
+}
+
+async function renderExperiment(experimentId: ExperimentId): Promise<void> {
+  await renderApp();
+  await selectExperiment(experimentId);
+}
+
+describe('the picker', () => {
+  test('starts at the Boundary', async () => {
+    await renderApp();
+    await pressButton('Experiment: Boundary');
+
+    expect(screen.getByTestId('lab-experiment-boundary')).toBeSelected();
+  });
+
+  test('keeps the inputs of an experiment while another is shown', async () => {
+    await renderExperiment('block');
+    await typeText('experiment-thicknessCm-input', '4');
+
+    await selectExperiment('lens');
+    await selectExperiment('block');
+
+    expect(screen.getByTestId('experiment-thicknessCm-input')).toHaveDisplayValue('4.0 cm');
+  });
+
+  test('leaves the Lab for Mystery material', async () => {
+    await renderApp();
+
+    await selectExperiment('mystery');
+
+    expect(screen.queryByTestId('lab-canvas')).toBeNull();
+  });
+});
+
+test.each([
+  [
+    'block',
+    'Light in air meets a block of crown glass at 45 degrees, crosses it at 27.7 degrees and leaves into air at 45 degrees, shifted sideways by 3.36 centimetres.',
+  ],
+  ['halfDisc', /flat face of a half disc of acrylic at 40 degrees, continues at 25.5 degrees/],
+  ['depth', /a coin 40 centimetres deep in water appears 17.42 centimetres deep/],
+  ['fibre', /at 40 degrees and is guided by total internal reflection/],
+  ['lens', /convex lens of crown glass and meet at a real focus/],
+  ['raindrop', /The rainbow angle is 42.1 degrees/],
+] as const)('the canvas of %s describes its state', async (experimentId, expectedName) => {
+  await renderExperiment(experimentId);
+
+  expect(screen.getByTestId('experiment-canvas')).toHaveAccessibleName(expectedName);
+});
+
+describe('the block', () => {
+  beforeEach(() => renderExperiment('block'));
+
+  test('accepts a thickness with a decimal comma and its unit', async () => {
+    await typeText('experiment-thicknessCm-input', '5,0 cm');
+
+    expect(screen.getByTestId('experiment-shift')).toHaveTextContent('1.68 cm');
+  });
+
+  test('names the range for a thickness outside it', async () => {
+    await typeText('experiment-thicknessCm-input', '99');
+
+    expect(screen.getByText('Thickness must be from 2 cm to 15 cm')).toBeOnTheScreen();
+  });
+
+  test('refracts into the medium picked for below', async () => {
+    await pickMaterial('experiment-below-picker', 'water');
+    await slideTo('experiment-incidenceDeg-slider', 40);
+
+    expect(screen.getByTestId('experiment-exit-angle')).toHaveTextContent('28.8°');
+  });
+
+  test('stops a drag past the normal at 0°', async () => {
+    await dragHandle('experiment-source', { x: 10, y: 0 }, { x: 300, y: 0 });
+
+    expect(screen.getByTestId('experiment-incidenceDeg-input')).toHaveDisplayValue('0.0°');
+  });
+});
+
+test('a fibre that starts to leak is announced', async () => {
+  await renderExperiment('fibre');
+
+  await typeText('experiment-entryDeg-input', '60');
+
+  expect(getAnnouncements().at(-1)).toMatch(/leaks into the cladding/);
+});
+
+test('a negative curvature gives the lens a virtual focus', async () => {
+  await renderExperiment('lens');
+
+  await typeText('experiment-curvature-input', '-12');
+
+  expect(screen.getByTestId('experiment-focus')).toHaveTextContent('Virtual');
+});
+
+test('two reflections give the secondary rainbow', async () => {
+  await renderExperiment('raindrop');
+
+  await selectOption('Two reflections');
+
+  expect(screen.getByTestId('experiment-rainbow-angle')).toHaveTextContent('50.9°');
+});
+
+test('angles have the precision of the settings', async () => {
+  await renderApp({ storage: createSeededStorage({ settings: { precision: 2 } }) });
+
+  await selectExperiment('halfDisc');
+
+  expect(screen.getByTestId('experiment-critical-angle')).toHaveTextContent('42.12°');
+});
+
+test('a change in presentation mode remains in the Lab', async () => {
+  await renderExperiment('depth');
+  await pressButton('Presentation mode');
+
+  await slideTo('presentation-slider', 0);
+  await pressButton('Leave presentation');
+
+  expect(screen.getByTestId('experiment-apparent-depth')).toHaveTextContent('30.01 cm');
+});

@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
+import type { Experiment } from '../../../src/types/experiment';
+import type { ExperimentInputs, NumberRange } from '../../../src/types/simulation';
+import { createIndexMedium, createMaterialMedium } from '../../../src/utils/media';
+
+/** Generates the ends and quarter points of `range`, and any value with three decimals. */
+export function generateValue({ min, max }: NumberRange): fc.Arbitrary<number> {
+  return fc.oneof(
+    fc.constantFrom(0, 0.25, 0.5, 0.75, 1).map(fraction => min + (max - min) * fraction),
+    fc
+      .integer({ min: Math.round(min * 1000), max: Math.round(max * 1000) })
+      .map(thousandths => thousandths / 1000),
+  );
+}
+
+export const ANY_MEDIUM = fc.oneof(
+  fc.constantFrom(...BUILT_IN_MATERIALS).map(createMaterialMedium),
+  generateValue({ min: 1, max: 5 }).map(createIndexMedium),
+);
+
+export function generateInputs({
+  sliders,
+  choice,
+  mediumControls,
+}: Experiment): fc.Arbitrary<ExperimentInputs> {
+  const values = Object.fromEntries(sliders.map(({ key, range }) => [key, generateValue(range)]));
+  if (choice !== undefined) {
+    values[choice.key] = fc.constantFrom(...choice.options.map(option => option.value));
+  }
+  const media = Object.fromEntries(mediumControls.map(({ key }) => [key, ANY_MEDIUM]));
+  return fc.record({ values: fc.record(values), media: fc.record(media) });
+}

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import type { Point, Rectangle, Viewport } from '../../../src/types/geometry';
+import type { Scene } from '../../../src/types/scene';
+import type { ExperimentInputs } from '../../../src/types/simulation';
+import { buildExperimentFigure } from '../../../src/utils/experiments/experimentFigure';
+import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
+import { normalizeAngle } from '../../../src/utils/geometry/angles';
+import { HANDLE_RADIUS } from '../../../src/utils/geometry/labelLayout';
+import {
+  containsRectangle,
+  createSquare,
+  crossesRectangle,
+  overlapsRectangle,
+} from '../../../src/utils/geometry/rectangles';
+import { createViewport } from '../../../src/utils/geometry/viewport';
+import { generateInputs } from './arbitraries';
+
+const LAB_VIEWPORTS = [
+  createViewport({ width: 366, height: 308 }, 'standard', 1),
+  createViewport({ width: 366, height: 360 }, 'standard', 1),
+  createViewport({ width: 296, height: 205 }, 'standard', 1),
+  createViewport({ width: 338, height: 303 }, 'standard', 1),
+  createViewport({ width: 448, height: 1010 }, 'standard', 1),
+  createViewport({ width: 390, height: 710 }, 'presentation'),
+  createViewport({ width: 750, height: 317 }, 'presentation'),
+];
+
+const FIGURE_VIEWPORTS = [
+  createViewport({ width: 64, height: 52 }, 'thumbnail'),
+  createViewport({ width: 140, height: 100 }, 'standard'),
+  createViewport({ width: 296, height: 180 }, 'standard'),
+  createViewport({ width: 640, height: 240 }, 'standard'),
+];
+
+const MAIN_LABEL_IDS = {
+  block: ['theta1', 'theta2', 'theta3', 'shift', 'thickness'],
+  halfDisc: ['theta1', 'theta2', 'disc'],
+  depth: ['coin', 'coin-depth', 'coinImage', 'coinImage-depth'],
+  fibre: ['entry', 'wall', 'cone', 'Core', 'Cladding'],
+  lens: ['focus', 'focal-length', 'concave', 'convex'],
+  raindrop: ['return', 'inset', 'drop'],
+};
+
+const NON_FINITE_TEXT = /NaN|Infinity|undefined/;
+
+// Label layout makes a scene far slower to build than a trace.
+fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 60 });
+
+function serializeScene(scene: Scene): string {
+  return JSON.stringify(scene, (_, value) => (typeof value === 'number' ? String(value) : value));
+}
+
+function getHandle({ handle }: Scene): Point {
+  if (handle === null) {
+    throw new Error('scene.handle is null');
+  }
+  return handle;
+}
+
+describe.each(TRACED_EXPERIMENT_IDS)('%s', experimentId => {
+  const experiment = EXPERIMENTS[experimentId];
+  const anyInputs = generateInputs(experiment);
+  const anyLabViewport = fc.constantFrom(...LAB_VIEWPORTS);
+
+  function buildLabScene(inputs: ExperimentInputs, viewport: Viewport): Scene {
+    return experiment.traceInputs(inputs).buildScene({ viewport, precision: 1, hasHandle: true });
+  }
+
+  test('every coordinate in the Lab is finite', () => {
+    fc.assert(
+      fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
+        expect(serializeScene(buildLabScene(inputs, viewport))).not.toMatch(NON_FINITE_TEXT);
+      }),
+    );
+  });
+
+  test('every coordinate of a figure is finite', () => {
+    fc.assert(
+      fc.property(anyInputs, fc.constantFrom(...FIGURE_VIEWPORTS), (inputs, viewport) => {
+        const scene = buildExperimentFigure(experimentId, inputs, viewport);
+
+        expect(serializeScene(scene)).not.toMatch(NON_FINITE_TEXT);
+      }),
+    );
+  });
+
+  test('the readouts and the description contain no non-finite number', () => {
+    fc.assert(
+      fc.property(anyInputs, inputs => {
+        const result = experiment.traceInputs(inputs);
+        const texts = [
+          result.describeOutcome(),
+          ...result.formatReadouts(1).map(({ value }) => value),
+        ];
+
+        expect(texts.join(' ')).not.toMatch(NON_FINITE_TEXT);
+      }),
+    );
+  });
+
+  test('the handle stays on the canvas and clear of the buttons', () => {
+    fc.assert(
+      fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
+        const handleArea = createSquare(getHandle(buildLabScene(inputs, viewport)), HANDLE_RADIUS);
+
+        expect(containsRectangle({ x: 0, y: 0, ...viewport }, handleArea)).toBe(true);
+        expect(viewport.buttonAreas.filter(area => overlapsRectangle(area, handleArea))).toEqual(
+          [],
+        );
+      }),
+    );
+  });
+
+  test('a drag to the handle’s own position keeps the value', () => {
+    const { key, range } = experiment.sliders[0];
+    fc.assert(
+      fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
+        const handle = getHandle(buildLabScene(inputs, viewport));
+
+        const draggedValue = experiment.traceInputs(inputs).computeDraggedValue(handle, viewport);
+
+        // The half disc's 0° and 360° are one position.
+        const difference = normalizeAngle(Number(draggedValue) - Number(inputs.values[key]));
+        expect(Math.abs(difference)).toBeLessThan(range.step);
+      }),
+    );
+  });
+
+  test('no label overlaps a ray, a button or another label', () => {
+    fc.assert(
+      fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
+        const { labels, rays } = buildLabScene(inputs, viewport);
+        const areas: Rectangle[] = [...viewport.buttonAreas, ...labels.map(label => label.frame)];
+
+        const overlappingLabels = labels.filter(
+          ({ frame }) =>
+            rays.some(ray => crossesRectangle(ray, frame)) ||
+            areas.some(area => area !== frame && overlapsRectangle(area, frame)),
+        );
+
+        expect(overlappingLabels).toEqual([]);
+      }),
+    );
+  });
+
+  test.each(LAB_VIEWPORTS)('the default scene has its main labels at $width×$height', viewport => {
+    const { labels } = buildLabScene(experiment.defaultInputs, viewport);
+
+    expect(labels.map(label => label.id)).toEqual(
+      expect.arrayContaining(MAIN_LABEL_IDS[experimentId]),
+    );
+  });
+});
