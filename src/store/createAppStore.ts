@@ -1,13 +1,12 @@
 import {
   configureStore,
-  createListenerMiddleware,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../types/dependencies';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
-import { persistAction } from './persistence/persistAction';
+import { createPersistenceListener } from './persistence/createPersistenceListener';
 import { rootReducer, type RootState } from './rootReducer';
 
 export type { RootState };
@@ -22,11 +21,6 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),
   });
-  const listener = createListenerMiddleware();
-  listener.startListening({
-    predicate: () => true,
-    effect: (action, { dispatch }) => persistAction(action, persistence, dispatch),
-  });
   const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
@@ -35,7 +29,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         // These development checks visit every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(listener.middleware),
+      }).concat(createPersistenceListener(persistence)),
   });
   return store;
 }

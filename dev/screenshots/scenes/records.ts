@@ -86,5 +86,5 @@ captureScene('storage-crash', async page => {
   await page.goto('/preview?scenario=crash');
   await page.getByText('Something went wrong').waitFor();
   // The unmounted web navigator leaves the page fixed at its last height.
-  await page.evaluate(() => document.documentElement.style.removeProperty('--vh'));
+  await page.evaluate(() => document.body.style.setProperty('height', '100%'));
 });

@@ -12,6 +12,7 @@ export function loadStoredData(): PersistenceThunk {
 /** Dispatches the `action` of a collection's slice and resolves to whether it was stored. */
 export function storeChange(action: UnknownAction): PersistenceThunk {
   return (dispatch, _getState, persistence) => {
+    // The persistence listener queues its save before `dispatch` returns.
     dispatch(action);
     return persistence.waitForLatestSave();
   };

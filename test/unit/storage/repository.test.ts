@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { readCollection } from '../../../src/api/storage/repository';
 import { COLLECTION_NAMES, INITIAL_DATA } from '../../../src/utils/collections';
+import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
+import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import { createIndexMedium } from '../../../src/utils/media';
 import storageVersion1 from '../../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -45,6 +47,23 @@ test('accepts any name, index and angle that the user can enter', async () => {
     }),
   );
 });
+
+test.each(TRACED_EXPERIMENT_IDS)('accepts a set-up of the experiment %s', async experimentId => {
+  const inputs = EXPERIMENTS[experimentId].defaultInputs;
+  const setups = [createSetup({}, { kind: 'experiment', experimentId, inputs })];
+
+  expect((await readCollection(createSeededStorage({ setups }), 'setups')).data).toEqual(setups);
+});
+
+test.each(Object.keys(FORMULAS).filter(formulaId => formulaId !== 'snell'))(
+  'accepts a calculation of the formula %s',
+  async formulaId => {
+    const data = [{ ...storageVersion1.calculations.data[1], formulaId }];
+    const storage = createMemoryStorage({ calculations: JSON.stringify({ version: 1, data }) });
+
+    expect((await readCollection(storage, 'calculations')).data).toEqual(data);
+  },
+);
 
 describe.each(['{"version":1,"da', '', 'null', '{}', '[]', '7', '{"version":1,"data":{}}'])(
   'the corrupt text %p',
