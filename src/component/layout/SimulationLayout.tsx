@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
 import { ScrollPage } from './ScrollPage';
+
+// In portrait the canvas keeps the smaller of these two heights, and the controls scroll.
+const MIN_CANVAS_HEIGHT = 250;
+const MIN_CANVAS_FRACTION = 0.362;
 
 interface SimulationLayoutProps {
   canvas: ReactNode;
@@ -23,6 +27,8 @@ export function SimulationLayout({
   children,
 }: SimulationLayoutProps): ReactElement {
   const { isWide } = useWindowLayout();
+  const { height } = useWindowDimensions();
+  const minHeight = Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
   return (
     <KeyboardAvoidingView
       // In portrait the keyboard would cover all the controls, so the whole layout moves up.
@@ -33,7 +39,7 @@ export function SimulationLayout({
       style={styles.container}
       contentContainerStyle={isWide ? styles.row : styles.column}
     >
-      <View style={isWide ? styles.sideCanvas : styles.topCanvas}>{canvas}</View>
+      <View style={isWide ? styles.sideCanvas : [styles.topCanvas, { minHeight }]}>{canvas}</View>
       <View
         style={isWide ? styles.sideControls : [styles.bottomControls, { height: controlsHeight }]}
       >
@@ -49,7 +55,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   column: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  topCanvas: { flex: 1, minHeight: '47%', paddingHorizontal: SPACING.md },
+  topCanvas: { flex: 1, paddingHorizontal: SPACING.md },
   sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
   bottomControls: { flexShrink: 1 },
   sideControls: { width: '48%', minWidth: 280, maxWidth: 360 },
