@@ -47,7 +47,13 @@ export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
 
 /** A segment crosses a rectangle when their bounds overlap and it has corners on both sides. */
 export function crossesRectangle({ start, end }: Segment, rectangle: Rectangle): boolean {
-  if (!overlapsRectangle(computeBounds([start, end]), rectangle)) {
+  const segmentBounds = {
+    x: Math.min(start.x, end.x),
+    y: Math.min(start.y, end.y),
+    width: Math.abs(end.x - start.x),
+    height: Math.abs(end.y - start.y),
+  };
+  if (!overlapsRectangle(segmentBounds, rectangle)) {
     return false;
   }
   const direction = subtractPoints(end, start);
