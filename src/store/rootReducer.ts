@@ -3,6 +3,7 @@ import { INITIAL_DATA } from '../utils/collections';
 import { boundarySlice } from './inputs/boundarySlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { experimentsSlice } from './inputs/experimentsSlice';
+import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { prismSlice } from './inputs/prismSlice';
 import { collectionRead, storageStatusSlice } from './persistence/storageStatusSlice';
 import { calculationsSlice } from './records/calculationsSlice';
@@ -17,6 +18,7 @@ const reduceSlices = combineSlices(
   boundarySlice,
   calculatorSlice,
   experimentsSlice,
+  practiceRoundsSlice,
   prismSlice,
   customMaterialsSlice,
   setupsSlice,
@@ -29,7 +31,7 @@ const reduceSlices = combineSlices(
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
-/** Returns the Lab, the Prism and the Calculator to their initial inputs. */
+/** Returns the Lab, the Prism, the Calculator and Practice to their initial inputs. */
 export const inputsReset = createAction('inputsReset');
 
 /** Returns every collection in memory to its initial data, without a write. */
@@ -51,6 +53,7 @@ export function rootReducer(
       ...state,
       boundary: boundarySlice.getInitialState(),
       experiments: experimentsSlice.getInitialState(),
+      practiceRounds: practiceRoundsSlice.getInitialState(),
       prism: prismSlice.getInitialState(),
       // The Calculator's form discards its typed text when `loadCount` changes.
       calculator: {
