@@ -1,18 +1,10 @@
 import { Fragment, useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import type { MediumTint, SceneBody } from '../../types/scene';
-import { mixColors } from '../../utils/colors';
-import { CANVAS_COLORS, getCategoryColor } from '../theme/colors';
+import type { SceneBody } from '../../types/scene';
+import { CANVAS_COLORS, computeTintColor } from '../theme/colors';
 
-const MAX_TINT_FRACTION = 0.5;
 const WEAK_EDGE_RATIO = 0.42;
 const FAINT_RATIO = 0.45;
-
-/** The tint is 0 for an index of 1 and approaches `MAX_TINT_FRACTION` as the index rises. */
-function computeTintColor({ category, refractiveIndex }: MediumTint, ratio: number): string {
-  const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - refractiveIndex ** -3.5);
-  return mixColors(CANVAS_COLORS.background, getCategoryColor(category), fraction * ratio);
-}
 
 /** SVG elements for `bodies`. The parent provides the `Svg`. */
 export function MediumShapes({ bodies }: { bodies: readonly SceneBody[] }): ReactElement[] {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Canvas, useViewport, type CanvasButton } from '../../../component/canvas/Canvas';
 import { SceneView } from '../../../component/canvas/SceneView';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
+import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { Point } from '../../../types/geometry';
-import { useExperimentResult } from './ExperimentResultProvider';
 import type { ExperimentDraftProps } from './useExperimentDraft';
 
 interface ExperimentDrawingProps extends ExperimentDraftProps {
@@ -15,7 +15,7 @@ interface ExperimentDrawingProps extends ExperimentDraftProps {
 
 function ExperimentDrawing({ draft, sourceTestID }: ExperimentDrawingProps): ReactElement {
   const viewport = useViewport();
-  const result = useExperimentResult();
+  const result = draft.experiment.traceInputs(useDraftValues(draft));
   const precision = useAppSelector(selectPrecision);
   const { key } = draft.experiment.sliders[0];
 

@@ -1,47 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { Columns } from '../../../component/layout/Columns';
 import { Divider } from '../../../component/layout/Divider';
 import { AppText } from '../../../component/text/AppText';
-import { Statistic } from '../../../component/text/Statistic';
-import type { ColorName } from '../../../component/theme/colors';
 import { SPACING } from '../../../component/theme/tokens';
-import { useAppSelector } from '../../../store/hooks';
-import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { MediumControl } from '../../../types/experiment';
-import type { SceneTone } from '../../../types/scene';
 import { formatIndex } from '../../../utils/numbers/formatting';
 import { MediumPicker } from '../../materials/MediumPicker';
-import { useExperimentResult } from './ExperimentResultProvider';
+import { ExperimentReadouts } from './ExperimentReadouts';
 import type { ExperimentDraftProps } from './useExperimentDraft';
-
-const TONE_COLORS: Record<SceneTone, ColorName> = {
-  neutral: 'text',
-  incidence: 'incidenceAngle',
-  refraction: 'refractionAngle',
-  danger: 'danger',
-  success: 'success',
-};
-
-function ExperimentReadouts(): ReactElement {
-  const { isNarrow } = useWindowLayout();
-  const readouts = useExperimentResult().formatReadouts(useAppSelector(selectPrecision));
-  return (
-    <View style={styles.readouts}>
-      {readouts.map(({ id, tone, ...readout }) => (
-        <Statistic
-          key={id}
-          {...readout}
-          variant={isNarrow ? 'number' : 'numberLarge'}
-          color={TONE_COLORS[tone]}
-          valueTestID={`experiment-${id}`}
-        />
-      ))}
-    </View>
-  );
-}
 
 function IndexRow({
   label,
@@ -98,7 +66,7 @@ export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
         {mediumControls.filter(control => !control.isHiddenAtDefault).map(renderPicker)}
       </Columns>
       <Divider />
-      <ExperimentReadouts />
+      <ExperimentReadouts draft={draft} />
     </Card>
   );
 }
@@ -109,13 +77,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.xs,
-  },
-  readouts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
 });

@@ -6,7 +6,6 @@ import { selectActiveExperimentId } from '../../../store/inputs/experimentsSlice
 import type { TracedExperimentId } from '../../../types/simulation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
-import { ExperimentResultProvider } from './ExperimentResultProvider';
 import { useExperimentDraft, type ExperimentDraftProps } from './useExperimentDraft';
 import { useExperimentSlider } from './useExperimentSlider';
 
@@ -27,13 +26,11 @@ function ExperimentPresentation({
   const navigation = useAppNavigation();
   const draft = useExperimentDraft(experimentId);
   return (
-    <ExperimentResultProvider draft={draft}>
-      <PresentationLayout
-        canvas={<ExperimentCanvas draft={draft} variant="presentation" />}
-        slider={<FirstSlider draft={draft} />}
-        onClose={navigation.goBack}
-      />
-    </ExperimentResultProvider>
+    <PresentationLayout
+      canvas={<ExperimentCanvas draft={draft} variant="presentation" />}
+      slider={<FirstSlider draft={draft} />}
+      onClose={navigation.goBack}
+    />
   );
 }
 

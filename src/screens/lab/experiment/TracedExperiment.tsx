@@ -11,7 +11,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
 import { ExperimentCard } from './ExperimentCard';
 import { ExperimentFields } from './ExperimentFields';
-import { ExperimentResultProvider } from './ExperimentResultProvider';
 import { useExperimentDraft } from './useExperimentDraft';
 
 /** The height of the first slider, the card and the suggestion. */
@@ -35,23 +34,19 @@ export function TracedExperiment({
     onPress: () => navigation.navigate('ExperimentPresentation'),
   };
   return (
-    <ExperimentResultProvider draft={draft}>
-      <SimulationLayout
-        canvas={
-          <ExperimentCanvas draft={draft} variant="standard" buttons={[presentationButton]} />
-        }
-        controlsHeight={computeControlsHeight(draft.experiment)}
-      >
-        <ExperimentFields draft={draft} />
-        <ExperimentCard draft={draft} />
-        <View style={styles.suggestion}>
-          <Icon name="lightbulb-on-outline" color="accentText" size={20} />
-          <AppText variant="footnote" color="textMuted" style={styles.suggestionText}>
-            {draft.experiment.suggestion}
-          </AppText>
-        </View>
-      </SimulationLayout>
-    </ExperimentResultProvider>
+    <SimulationLayout
+      canvas={<ExperimentCanvas draft={draft} variant="standard" buttons={[presentationButton]} />}
+      controlsHeight={computeControlsHeight(draft.experiment)}
+    >
+      <ExperimentFields draft={draft} />
+      <ExperimentCard draft={draft} />
+      <View style={styles.suggestion}>
+        <Icon name="lightbulb-on-outline" color="accentText" size={20} />
+        <AppText variant="footnote" color="textMuted" style={styles.suggestionText}>
+          {draft.experiment.suggestion}
+        </AppText>
+      </View>
+    </SimulationLayout>
   );
 }
 

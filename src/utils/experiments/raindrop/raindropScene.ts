@@ -2,11 +2,9 @@ import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
-import { WHITE_LIGHT_COLOR } from '../../geometry/prism/prismDiagram';
 import { movePoint } from '../../geometry/vectors';
 import { getMediumLabel } from '../../media';
 import { formatAngle } from '../../numbers/formatting';
-import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
 import type { Ray } from '../../optics/surfaces';
 import { drawAngle, drawDashedLine } from '../drawing/annotations';
 import { drawCircularBody } from '../drawing/bodies';
@@ -19,21 +17,9 @@ import {
 import { composeScene, type ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';
 import { projectTrace, type Projection } from '../drawing/projection';
-import {
-  DEFAULT_RAY_STYLE,
-  drawGlow,
-  drawOutgoingRay,
-  drawRayPath,
-  getHitPoints,
-} from '../drawing/rays';
 import { LEFT } from '../modelGeometry';
 import { getEntrySide, type RaindropModel } from './raindropModel';
-import { drawSpectrumInset } from './spectrumInset';
-
-const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
-const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
-/** A smaller angle between two colors is a rounding error. */
-const MIN_DISPERSION_DEG = 1e-9;
+import { drawSunlight } from './raindropRays';
 
 function computeProjection(viewport: Viewport): Projection {
   const { y, width, height } = computeContentArea(viewport);
@@ -57,38 +43,6 @@ export function computeDraggedEntryHeight(
 ): number {
   const { origin, scale } = computeProjection(viewport);
   return (getEntrySide(values.reflectionCount) * (point.y - origin.y)) / scale;
-}
-
-/**
- * Draws the light from where it enters the drop. Inside, the colors still overlap: they are drawn as
- * a white ray with a red and a violet edge.
- */
-function drawRefractedLight(
-  model: RaindropModel,
-  projection: Projection,
-  viewport: Viewport,
-): ScenePart[] {
-  const { referenceRay, coloredRays } = model;
-  const whiteTrace = projectTrace(referenceRay.trace, projection);
-  const whitePath = drawRayPath('white', getHitPoints(whiteTrace), viewport, THIN_RAY_STYLE);
-  if (
-    coloredRays.every(ray => Math.abs(ray.returnDeg - referenceRay.returnDeg) < MIN_DISPERSION_DEG)
-  ) {
-    return [
-      whitePath,
-      drawOutgoingRay('white-exit', whiteTrace.finalRay, viewport, THIN_RAY_STYLE),
-    ];
-  }
-  const coloredParts = coloredRays.flatMap(({ line, trace: modelTrace }) => {
-    const trace = projectTrace(modelTrace, projection);
-    const style = { ...THIN_RAY_STYLE, color: line.color };
-    const isEdgeColor = line === RED_LINE || line === VIOLET_LINE;
-    return [
-      isEdgeColor ? drawRayPath(line.name, getHitPoints(trace), viewport, style) : {},
-      drawOutgoingRay(`${line.name}-exit`, trace.finalRay, viewport, style),
-    ];
-  });
-  return [...coloredParts, whitePath, ...drawSpectrumInset(model, viewport)];
 }
 
 /** Marks the angle between `exitRay` and a line parallel to the sunlight. */
@@ -133,10 +87,8 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
   const text = getMediumLabel(model.media.drop);
   const parts = [
     drawCircularBody('drop', center, radius, model.media.drop),
-    drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
-    drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
     ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options),
-    ...drawRefractedLight(model, projection, viewport),
+    ...drawSunlight(model, source, projection, viewport),
     drawLabelAround(
       { id: 'drop', text, tone: 'neutral', variant: 'name' },
       { center, radius, headingDeg: -65 },

@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+import { TRACED_EXPERIMENT_IDS, EXPERIMENTS } from '../../src/utils/experiments/experiments';
+import { selectExperiment } from './experimentActions';
+import { dragTouch, openPreview } from './previewActions';
+
+test.beforeEach(({ page }) => openPreview(page));
+
+test('a touch drag round the half disc reaches total internal reflection', async ({ page }) => {
+  await selectExperiment(page, 'halfDisc');
+
+  await dragTouch(page, 'experiment-source', { x: -30, y: 180 });
+
+  await expect(page.getByText('Total internal reflection')).toBeVisible();
+  await expect(page.getByTestId('experiment-refraction')).toHaveText('None');
+});
+
+test('a touch drag takes the eye to straight above the coin', async ({ page }) => {
+  await selectExperiment(page, 'depth');
+
+  await dragTouch(page, 'experiment-source', { x: -220, y: 0 });
+
+  await expect(page.getByTestId('experiment-apparent-depth')).toHaveText('30.01 cm');
+});
+
+test('every experiment fits a 390×844 phone without scrolling', async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+
+  for (const experimentId of TRACED_EXPERIMENT_IDS) {
+    await selectExperiment(page, experimentId);
+
+    await expect(page.getByText(EXPERIMENTS[experimentId].suggestion)).toBeInViewport({ ratio: 1 });
+  }
+});
