@@ -35,6 +35,8 @@ export interface Variable<Id extends string = string> extends Quantity<Id> {
   /** An `index` can be filled from a material. A `magnitude` can be a thousand or more. */
   kind: 'index' | 'angle' | 'speed' | 'magnitude';
   defaultValue?: number;
+  /** Given for an index that is for one color, not for the tabulated wavelength. */
+  wavelengthNm?: number;
   /** Returns the message for a `value` that is refused, or null for one that is accepted. */
   validate(value: number): string | null;
 }

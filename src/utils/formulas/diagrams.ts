@@ -1,7 +1,8 @@
 // Each function returns undefined for values that its canvas cannot draw truthfully.
 import type { SolverContext } from '../../types/formula';
-import type { Simulation } from '../../types/simulation';
+import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../types/simulation';
 import { createBoundaryInputs } from '../boundary/boundaryInputs';
+import { EXPERIMENTS } from '../experiments/experiments';
 import { validateIndex } from '../forms/numberRules';
 import { AIR_INDEX } from '../optics/snell';
 import { createPrismInputs } from '../prism/prismInputs';
@@ -16,6 +17,18 @@ function isDrawableIndex(refractiveIndex: number | undefined): refractiveIndex i
 
 function convertToCm(depth: number, { choices }: SolverContext): number {
   return depth * getSelectedOption(DEPTH_UNIT, choices).siFactor * CM_PER_M;
+}
+
+function createExperimentSimulation(
+  experimentId: TracedExperimentId,
+  inputs: ExperimentInputs,
+): Simulation | undefined {
+  // An experiment replaces a value outside its limits with a default.
+  const { values } = EXPERIMENTS[experimentId].completeInputs(inputs);
+  const isWithinLimits = Object.entries(inputs.values).every(
+    ([key, value]) => values[key] === value,
+  );
+  return isWithinLimits ? { kind: 'experiment', experimentId, inputs } : undefined;
 }
 
 /** An undefined argument is an unknown that has no solution. */
@@ -57,7 +70,7 @@ export function createDepthSimulation(
   }
   const values = { depthCm: convertToCm(realDepth, context), viewingDeg: 0 };
   const media = { liquid: context.createMedium(refractiveIndex) };
-  return { kind: 'experiment', experimentId: 'depth', inputs: { values, media } };
+  return createExperimentSimulation('depth', { values, media });
 }
 
 export function createSlabSimulation(
@@ -67,17 +80,17 @@ export function createSlabSimulation(
   const surroundings = context.createMedium(n1);
   const values = { incidenceDeg: theta1, thicknessCm: convertToCm(slabThickness, context) };
   const media = { above: surroundings, block: context.createMedium(n2), below: surroundings };
-  return { kind: 'experiment', experimentId: 'block', inputs: { values, media } };
+  return createExperimentSimulation('block', { values, media });
 }
 
-export function createFiberSimulation(
+export function createFibreSimulation(
   coreIndex: number,
   claddingIndex: number,
   acceptanceDeg: number,
   { createMedium }: SolverContext,
-): Simulation {
+): Simulation | undefined {
   // At the acceptance angle itself the ray would run along the cladding.
   const values = { entryDeg: Math.ceil(acceptanceDeg) - 1 };
   const media = { core: createMedium(coreIndex), cladding: createMedium(claddingIndex) };
-  return { kind: 'experiment', experimentId: 'fibre', inputs: { values, media } };
+  return createExperimentSimulation('fibre', { values, media });
 }

@@ -12,3 +12,12 @@ export function convertToScriptGlyphs(text: string, position: ScriptPosition): s
     '',
   );
 }
+
+/** Converts the notation of a symbol, such as `θ_1`. Returns null when plain text cannot show it. */
+export function convertToPlainSymbol(symbol: string): string | null {
+  const text = symbol.replace(
+    /_(\d+)/,
+    (_, digits) => convertToScriptGlyphs(digits, 'subscript') ?? '',
+  );
+  return /[_^\\]/.test(text) ? null : text;
+}

@@ -1,3 +1,4 @@
+import { expandUnits } from '../speech';
 import { joinText, parseNotation, type NotationNode } from './parseNotation';
 
 const SPOKEN_SYMBOLS: Record<string, string> = {
@@ -26,18 +27,16 @@ const SPOKEN_SYMBOLS: Record<string, string> = {
   '′': 'prime',
 };
 
+/** Symbols that are units only as the whole argument of `\text`. `expandUnits` has the others. */
 const SPOKEN_UNITS: Record<string, string> = {
   km: 'kilometres',
   m: 'metres',
-  cm: 'centimetres',
   mm: 'millimetres',
-  nm: 'nanometres',
   s: 'seconds',
   ms: 'milliseconds',
   µs: 'microseconds',
   ns: 'nanoseconds',
   'm/s': 'metres per second',
-  THz: 'terahertz',
 };
 
 function speakNode(node: NotationNode): string {
@@ -58,7 +57,7 @@ function speakNode(node: NotationNode): string {
     case 'fraction':
       return `the fraction ${speakNodes(node.numerator)} over ${speakNodes(node.denominator)},`;
     case 'words':
-      return SPOKEN_UNITS[node.text.trim()] ?? node.text;
+      return SPOKEN_UNITS[node.text.trim()] ?? expandUnits(node.text);
     default:
       return SPOKEN_SYMBOLS[node.text] ?? node.text;
   }
@@ -73,5 +72,5 @@ export function speakNotation(notation: string): string {
   return speakNodes(parseNotation(notation))
     .replace(/\s+/g, ' ')
     .replace(/(cosine|sine|tangent) to the power minus 1/g, 'inverse $1 of')
-    .replace(/[, ]+$/, '');
+    .replace(/^ |[, ]+$/g, '');
 }

@@ -2,7 +2,7 @@ import type { Remark, Step } from '../../../types/formula';
 import { asinDeg } from '../../geometry/angles';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
-import { createFiberSimulation } from '../diagrams';
+import { createFibreSimulation } from '../diagrams';
 import { createNoSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createIndexVariable } from '../variables';
@@ -64,7 +64,7 @@ export const fibre = defineFormula<'coreIndex' | 'claddingIndex'>({
       results: { acceptanceDeg, numericalAperture },
       steps: [...steps, createAcceptanceStep(numericalAperture, acceptanceDeg)],
       remark: numericalAperture >= 1 ? FULL_ACCEPTANCE_REMARK : undefined,
-      diagram: createFiberSimulation(coreIndex, claddingIndex, acceptanceDeg, context),
+      diagram: createFibreSimulation(coreIndex, claddingIndex, acceptanceDeg, context),
     };
   },
 });

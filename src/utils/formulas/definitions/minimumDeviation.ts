@@ -99,7 +99,7 @@ export const minimumDeviation = defineFormula<VariableId>({
         steps: createSteps(
           ENTRY_FORMULA,
           formatTex`${refractiveIndex} · \sin ${apexDeg / 2}° / ${ambientIndex} = ${sine}`,
-          formatTex`δ_{min} = 2θ_1 − A = 2 \sin^{-1}(${sine}) − ${apexDeg}° = ${markResult(deviationDeg, '°')}`,
+          formatTex`δ_{min} = 2θ_1 − A = 2 · \sin^{-1}(${sine}) − ${apexDeg}° = ${markResult(deviationDeg, '°')}`,
         ),
         remark: deviationDeg < 0 ? LOW_INDEX_REMARK : undefined,
         diagram: createPrismSimulation(

@@ -1,5 +1,6 @@
 import type { Choice, Solution, Step } from '../../../types/formula';
 import { AIR_INDEX } from '../../optics/snell';
+import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
 import { capitalizeFirstLetter } from '../../text';
 import { roundDifference } from '../carriedValues';
 import { getSelectedOption } from '../choices';
@@ -66,8 +67,11 @@ export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'vi
     values: { theta1: 45, redIndex: 1.512, violetIndex: 1.53 },
   },
   getVariables: () => [
-    createIndexVariable('redIndex', 'n_r', 'red index'),
-    createIndexVariable('violetIndex', 'n_v', 'violet index'),
+    { ...createIndexVariable('redIndex', 'n_r', 'red index'), wavelengthNm: RED_LINE.wavelengthNm },
+    {
+      ...createIndexVariable('violetIndex', 'n_v', 'violet index'),
+      wavelengthNm: VIOLET_LINE.wavelengthNm,
+    },
     INCIDENCE_ANGLE,
   ],
   getOutputs: () => [

@@ -1,0 +1,29 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Formula } from '../../../component/math/Formula';
+import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
+import { SPACING } from '../../../component/theme/tokens';
+import type { Quantity } from '../../../types/formula';
+
+/** A typeset symbol and a name. The field around it carries the accessible name. */
+export const QuantityLabel = memo(function QuantityLabel({
+  symbol,
+  name,
+}: Pick<Quantity, 'symbol' | 'name'>): ReactElement {
+  return (
+    <View aria-hidden style={styles.row}>
+      <View>
+        <Formula notation={symbol} size={TEXT_VARIANTS.body.fontSize} color="textMuted" />
+      </View>
+      <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The margin gives the row the height of a caption, although the symbol's line is taller.
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginVertical: -2 },
+  name: { flexShrink: 1 },
+});

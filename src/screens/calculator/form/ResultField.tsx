@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../component/text/AppText';
+import { createThemedStyles } from '../../../component/theme/createThemedStyles';
+import { RADII, SPACING } from '../../../component/theme/tokens';
+import type { Quantity } from '../../../types/formula';
+import { speakResult } from '../../../utils/formulas/spokenText';
+import { getResultQuantities } from '../../../utils/formulas/solveFormula';
+import { formatResult } from '../../../utils/formulas/valueText';
+import { useCalculator } from '../CalculatorProvider';
+import { QuantityLabel } from './QuantityLabel';
+
+export function ResultField({ quantity }: { quantity: Quantity }): ReactElement {
+  const styles = useStyles();
+  const { form, solution } = useCalculator();
+  const { id, symbol, unit } = quantity;
+  const isMainResult = getResultQuantities(form)[0]?.id === id;
+  const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;
+  const name = specialName ?? quantity.name;
+  const value = solution?.results[id];
+  const placeholder = solution === null ? '?' : 'None';
+
+  return (
+    <View
+      accessible
+      aria-label={speakResult({ ...quantity, name }, value)}
+      style={[styles.frame, isMainResult && styles.main]}
+    >
+      <QuantityLabel symbol={symbol} name={name} />
+      <AppText
+        variant="numberLarge"
+        color={value === undefined ? 'textMuted' : 'text'}
+        testID={isMainResult ? 'calculator-result' : `calculator-result-${id}`}
+      >
+        {value === undefined ? placeholder : formatResult(value, unit)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm + 1,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.accentSurface,
+    backgroundColor: colors.accentSurface,
+  },
+  main: { borderColor: colors.accent },
+}));

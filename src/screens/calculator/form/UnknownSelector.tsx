@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl, type SegmentOption } from '../../../component/controls/SegmentedControl';
+import { Formula } from '../../../component/math/Formula';
+import { AppText } from '../../../component/text/AppText';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
+import type { Variable } from '../../../types/formula';
+import { speakQuantity } from '../../../utils/formulas/spokenText';
+import { changeUnknown } from '../../../utils/formulas/form/changeUnknown';
+import { getSolvableVariables } from '../../../utils/formulas/solveFormula';
+import { useCalculator } from '../CalculatorProvider';
+
+function createOption(variable: Variable): SegmentOption<string> {
+  return {
+    value: variable.id,
+    label: speakQuantity(variable),
+    testID: `calculator-solve-${variable.id}`,
+    renderLabel: color => (
+      <View aria-hidden>
+        <Formula notation={variable.symbol} color={color} maxFontScale={MAX_BAR_FONT_SCALE} />
+      </View>
+    ),
+  };
+}
+
+/** "Solve for". A formula with fixed outputs has none. */
+export function UnknownSelector(): ReactElement | null {
+  const { form, updateForm } = useCalculator();
+  if (form.solveFor === null) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <AppText color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        Solve for
+      </AppText>
+      <View style={styles.control}>
+        <SegmentedControl
+          label="Solve for"
+          options={getSolvableVariables(form).map(createOption)}
+          value={form.solveFor}
+          onChange={solveFor => updateForm(current => changeUnknown(current, solveFor))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.xs },
+  control: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../../component/layout/Divider';
+import { ScrollPage } from '../../../component/layout/ScrollPage';
+import { AppText } from '../../../component/text/AppText';
+import { SectionHeading } from '../../../component/text/SectionHeading';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
+import { selectCalculations } from '../../../store/records/calculationsSlice';
+import type { Calculation } from '../../../types/records';
+import { MAX_CALCULATION_COUNT } from '../../../utils/recordLimits';
+import { HistoryRow } from './HistoryRow';
+
+/** Anchoring the rows would move the fields whenever the working changes its height. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+function renderRow({ item }: ListRenderItemInfo<Calculation>): ReactElement {
+  return <HistoryRow calculation={item} />;
+}
+
+function getRowKey({ id }: Calculation): string {
+  return id;
+}
+
+/** The saved calculations, which scroll together with the `children` above them. */
+export function HistoryList({ children }: { children: ReactNode }): ReactElement {
+  const calculations = useAppSelector(selectCalculations);
+  const { loadCount } = useAppSelector(selectCalculatorState);
+  const listRef = useRef<FlashListRef<Calculation>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [loadCount]);
+
+  const isEmpty = calculations.length === 0;
+  return (
+    <FlashList
+      ref={listRef}
+      data={calculations}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      renderScrollComponent={ScrollPage}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Divider}
+      // An element, not an inline component, which would remount the form and lose its focus.
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          <SectionHeading
+            title="History"
+            detail={isEmpty ? undefined : `${calculations.length} of ${MAX_CALCULATION_COUNT}`}
+          />
+        </View>
+      }
+      ListFooterComponent={
+        <AppText variant={isEmpty ? 'body' : 'footnote'} color="textMuted" style={styles.note}>
+          {isEmpty ? 'Calculations you save appear here.' : 'Tap to reload. Swipe left to delete.'}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  header: { gap: SPACING.sm },
+  note: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
+});

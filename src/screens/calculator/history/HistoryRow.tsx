@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Touchable } from '../../../component/controls/Touchable';
+import { Formula } from '../../../component/math/Formula';
+import { AppText } from '../../../component/text/AppText';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppDispatch } from '../../../store/hooks';
+import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
+import { calculationDeleted } from '../../../store/records/calculationsSlice';
+import type { Calculation } from '../../../types/records';
+import { formatRecordDate } from '../../../utils/dates';
+import { getCalculationInputs } from '../../../utils/formulas/calculations';
+import { summarizeProblem } from '../../../utils/formulas/summarizeProblem';
+import { useDependencies } from '../../shared/DependenciesContext';
+import { useStoreChange } from '../../shared/useStoreChange';
+import { SwipeToDelete } from './SwipeToDelete';
+
+const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+
+export const HistoryRow = memo(function HistoryRow({
+  calculation,
+}: {
+  calculation: Calculation;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const storeChange = useStoreChange();
+  const { getCurrentDate } = useDependencies();
+  const inputs = getCalculationInputs(calculation);
+  const { symbol, outcome, givens, spokenSummary } = summarizeProblem(inputs);
+  const date = formatRecordDate(calculation.createdAt, getCurrentDate());
+
+  function deleteCalculation(): void {
+    storeChange(calculationDeleted(calculation.id), 'Calculation deleted');
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === DELETE_ACTION.name) {
+      deleteCalculation();
+    }
+  }
+
+  return (
+    // The key keeps a recycled row from inheriting the swipe of the calculation that it showed.
+    <SwipeToDelete key={calculation.id} onDelete={deleteCalculation}>
+      <Touchable
+        aria-label={`${spokenSummary}. ${date}`}
+        accessibilityHint="Reloads the calculation"
+        accessibilityActions={[DELETE_ACTION]}
+        onAccessibilityAction={handleAccessibilityAction}
+        testID="calculator-history-row"
+        onPress={() => dispatch(calculatorLoaded(inputs))}
+        style={styles.row}
+      >
+        <View aria-hidden style={styles.line}>
+          {symbol !== null && <Formula notation={symbol} />}
+          <AppText
+            variant="number"
+            color={symbol === null ? 'danger' : 'text'}
+            style={styles.outcome}
+          >
+            {outcome}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {date}
+          </AppText>
+        </View>
+        <AppText variant="footnote" color="textMuted">
+          {givens}
+        </AppText>
+      </Touchable>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  outcome: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../../component/text/Notice';
+import { getSolvedIndex } from '../../../utils/formulas/solveFormula';
+import { useCalculator } from '../CalculatorProvider';
+import { NearestMaterials } from './NearestMaterials';
+
+/** Explains a special result, or names the materials that have a solved index. */
+export function SolutionRemark(): ReactElement | null {
+  const { form, solution } = useCalculator();
+  if (solution === null) {
+    return null;
+  }
+  if (solution.remark !== undefined) {
+    return <Notice {...solution.remark} />;
+  }
+  const solvedIndex = getSolvedIndex(form, solution);
+  return solvedIndex === undefined ? null : <NearestMaterials refractiveIndex={solvedIndex} />;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../../component/canvas/Figure';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { Card } from '../../../component/layout/Card';
+import { StepList } from '../../../component/math/StepList';
+import { SPACING } from '../../../component/theme/tokens';
+import { useCalculator } from '../CalculatorProvider';
+import { HintCard } from './HintCard';
+
+const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190 };
+const TABLET_DIAGRAM_HEIGHT = 280;
+
+/** The diagram and the steps of the solution, or a hint until there is one. */
+export function WorkingCard(): ReactElement | null {
+  const { form, solution } = useCalculator();
+  const { isWide, isShort } = useWindowLayout();
+  if (solution === null) {
+    return <HintCard />;
+  }
+  const { diagram, steps } = solution;
+  if (steps.length === 0) {
+    return null;
+  }
+  return (
+    <Card padding="none">
+      {diagram !== undefined && (
+        <Figure
+          simulation={diagram}
+          height={isWide && !isShort ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]}
+          isRounded={false}
+        />
+      )}
+      <View style={styles.steps}>
+        <StepList
+          steps={steps}
+          resultColor={form.solveFor === 'theta1' ? 'incidenceAngle' : 'refractionAngle'}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { padding: SPACING.md },
+});

@@ -1,0 +1,65 @@
+// Conversions between the Calculator's inputs and the records of its history.
+import type { CalculatorInputs, SnellVariableId } from '../../types/calculator';
+import type { Solution } from '../../types/formula';
+import type { Calculation, RecordIdentity } from '../../types/records';
+import { getSelectedOption } from './choices';
+import { getAngleReference } from './definitions/snell';
+import { FORMULAS } from './formulas';
+import { getKnownVariables } from './solveFormula';
+
+const SNELL_VARIABLE_IDS: readonly SnellVariableId[] = ['n1', 'theta1', 'n2', 'theta2'];
+
+export function createCalculation(
+  inputs: CalculatorInputs,
+  solution: Solution,
+  identity: RecordIdentity,
+): Calculation {
+  const { formulaId, values } = inputs;
+  if (formulaId !== 'snell') {
+    return { ...identity, ...inputs, formulaId };
+  }
+  const solveFor = SNELL_VARIABLE_IDS.find(id => id === inputs.solveFor);
+  if (solveFor === undefined) {
+    throw new Error(`Unsupported solveFor "${inputs.solveFor}" for formulaId "snell"`);
+  }
+  return {
+    ...identity,
+    formulaId,
+    n1: values.n1 ?? null,
+    theta1: values.theta1 ?? null,
+    n2: values.n2 ?? null,
+    theta2: values.theta2 ?? null,
+    solveFor,
+    angleReference: getAngleReference(inputs.choices),
+    result: solution.results[solveFor] ?? null,
+    tir: solution.kind === 'totalInternalReflection',
+  };
+}
+
+export function getCalculationInputs(calculation: Calculation): CalculatorInputs {
+  const { formulaId, solveFor } = calculation;
+  if (calculation.formulaId !== 'snell') {
+    return { formulaId, solveFor, values: calculation.values, choices: calculation.choices };
+  }
+  const values: CalculatorInputs['values'] = {};
+  for (const id of SNELL_VARIABLE_IDS) {
+    const value = calculation[id];
+    if (value !== null) {
+      values[id] = value;
+    }
+  }
+  return { formulaId, solveFor, values, choices: { angleReference: calculation.angleReference } };
+}
+
+export function isSameProblem(first: CalculatorInputs, second: CalculatorInputs): boolean {
+  const { choices = [] } = FORMULAS[first.formulaId];
+  return (
+    first.formulaId === second.formulaId &&
+    first.solveFor === second.solveFor &&
+    getKnownVariables(first).every(({ id }) => first.values[id] === second.values[id]) &&
+    choices.every(
+      choice =>
+        getSelectedOption(choice, first.choices) === getSelectedOption(choice, second.choices),
+    )
+  );
+}
