@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+import type { FormulaId } from '../../../src/types/calculator';
+import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import {
+  fillFields,
+  openCalculator,
+  selectChoice,
+  selectFormula,
+} from '../../../test/browser/calculatorActions';
+import { pickMaterial, pressButton } from '../../../test/browser/previewActions';
+import { captureScene } from '../captureScene';
+
+async function showExample(page: Page, formulaId: FormulaId): Promise<void> {
+  await selectFormula(page, formulaId);
+  await pressButton(page, 'Try this example');
+}
+
+const SNELL_STATES: Record<string, Record<string, string>> = {
+  empty: {},
+  incomplete: { n1: '1.5' },
+  invalid: { n1: '0.8', theta1: '4/3', n2: '1' },
+  solved: { n1: '1.5', theta1: '30', n2: '1' },
+  reflection: { n1: '1.5', theta1: '45', n2: '1' },
+};
+
+for (const [name, texts] of Object.entries(SNELL_STATES)) {
+  captureScene(`calculator-${name}`, async page => {
+    await openCalculator(page);
+    await fillFields(page, texts);
+  });
+}
+
+for (const { id } of Object.values(FORMULAS)) {
+  captureScene(`calculator-example-${id}`, async page => {
+    await openCalculator(page);
+    await showExample(page, id);
+    return page.getByLabel(/^Step 2/);
+  });
+}
+
+captureScene('calculator-formulas', async page => {
+  await openCalculator(page);
+  await page.getByTestId('calculator-formula-picker').click();
+});
+
+captureScene('calculator-nearest-materials', async page => {
+  await openCalculator(page);
+  await page.getByTestId('calculator-solve-n2').click();
+  await pickMaterial(page, 'calculator-fill-n1', 'silicon');
+  await fillFields(page, { theta1: '10', theta2: '27' });
+});
+
+captureScene('calculator-range-warning', async page => {
+  await openCalculator(page);
+  await page.getByTestId('calculator-solve-n2').click();
+  await fillFields(page, { n1: '1.33', theta1: '10', theta2: '14.9' });
+});
+
+captureScene('calculator-from-surface', async page => {
+  await openCalculator(page);
+  await selectChoice(page, 'angleReference', 'From the surface');
+  await fillFields(page, { n1: '1', theta1: '20', n2: '1.333' });
+});
+
+captureScene('calculator-large-result', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'travelTime');
+  await selectChoice(page, 'lengthUnit', 'Kilometres');
+  await fillFields(page, { refractiveIndex: '1', pathLength: '384000' });
+});
+
+captureScene('calculator-units', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'travelTime');
+  await page.getByTestId('calculator-choice-timeUnit').click();
+});
+
+captureScene('calculator-no-solution', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'lightSpeed');
+  await page.getByTestId('calculator-solve-refractiveIndex').click();
+  await fillFields(page, { lightSpeed: '3.125' });
+});
+
+captureScene('calculator-history', async page => {
+  await openCalculator(page, 'sample');
+  await showExample(page, 'apparentDepth');
+  await pressButton(page, 'Save calculation');
+  return page.getByText('Tap to reload. Swipe left to delete.');
+});

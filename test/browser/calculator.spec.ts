@@ -1,0 +1,79 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import { fillFields, openCalculator } from './calculatorActions';
+import { pressButton } from './previewActions';
+
+async function swipeLeft(page: Page, row: Locator, distance: number): Promise<void> {
+  await row.hover();
+  const { x, y } = await row.evaluate(element => {
+    const { right, top, height } = element.getBoundingClientRect();
+    return { x: right - 30, y: top + height / 2 };
+  });
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - distance, y, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('acceptance check 3: 1.5, 30° and 1 give 48.59°, with the substitution', async ({ page }) => {
+  await openCalculator(page);
+  await fillFields(page, { n1: '1.5', theta1: '30', n2: '1' });
+
+  await expect(page.getByTestId('calculator-result')).toHaveText('48.59°');
+  await expect(page.getByText('1.5 · sin 30° / 1 = 0.75')).toBeVisible();
+});
+
+test('acceptance check 4: 1.5, 45° and 1 give an alert, a toast and no angle', async ({ page }) => {
+  await openCalculator(page);
+  await fillFields(page, { n1: '1.5', theta1: '45', n2: '1' });
+
+  await expect(page.getByText('Total internal reflection', { exact: true })).toHaveCount(2);
+  await expect(page.getByRole('alert')).toContainText('critical angle of 41.81°');
+  await expect(page.getByTestId('calculator-result')).toHaveText('None');
+});
+
+test('acceptance check 5: an index of 0.8 gives an inline error and no result', async ({
+  page,
+}) => {
+  await openCalculator(page);
+  await fillFields(page, { n1: '0.8', theta1: '30', n2: '1' });
+
+  await expect(page.getByRole('alert')).toContainText('n ≥ 1 for real media');
+  await expect(page.getByTestId('calculator-result')).not.toHaveText(/\d/);
+});
+
+test('a field keeps its focus while the working appears above the history', async ({ page }) => {
+  await openCalculator(page, 'sample');
+  await fillFields(page, { n1: '1.5', n2: '1' });
+
+  await page.getByTestId('calculator-input-theta1').click();
+  await page.keyboard.type('45.25');
+
+  await expect(page.getByTestId('calculator-input-theta1')).toHaveValue('45.25');
+});
+
+test.describe('with two saved calculations', () => {
+  test.beforeEach(async ({ page }) => {
+    await openCalculator(page);
+    for (const theta1 of ['20', '30']) {
+      await fillFields(page, { n1: '1.5', theta1, n2: '1' });
+      await pressButton(page, 'Save calculation');
+    }
+    await fillFields(page, { theta1: '10' });
+  });
+
+  test('a swipe deletes one row and leaves the next one closed', async ({ page }) => {
+    const rows = page.getByTestId('calculator-history-row');
+
+    await swipeLeft(page, rows.filter({ hasText: '48.59°' }), 200);
+
+    await expect(rows).toHaveText([/30\.87°/]);
+    await expect(rows.getByText('= 30.87°')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a swipe does not reload its row', async ({ page }) => {
+    await swipeLeft(page, page.getByTestId('calculator-history-row').first(), 200);
+
+    await expect(page.getByText('1 of 50')).toBeVisible();
+    await expect(page.getByTestId('calculator-input-theta1')).toHaveValue('10');
+  });
+});

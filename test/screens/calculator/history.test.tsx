@@ -1,0 +1,148 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+import type { Calculation } from '../../../src/types/records';
+import { flushUpdates } from '../../support/deviceEvents';
+import type { MemoryStorage } from '../../support/memoryStorage';
+import { createCalculation } from '../../support/recordFactories';
+import { renderApp } from '../../support/renderApp';
+import { createSeededStorage, getStoredCollection } from '../../support/seededStorage';
+import { openTab, pressButton, pressElement, selectOption } from '../../support/userActions';
+import { fillFields, getField, getResult, GLASS_TO_AIR, selectFormula } from './calculatorActions';
+
+let storage: MemoryStorage;
+
+async function openCalculator(calculations: Calculation[] = []): Promise<void> {
+  storage = createSeededStorage({ calculations });
+  await renderApp({ storage });
+  await openTab('Calculator');
+}
+
+function getStoredCalculations(): Calculation[] {
+  return getStoredCollection(storage, 'calculations') ?? [];
+}
+
+function getOnlyRow(): ReactTestInstance {
+  return screen.getByTestId('calculator-history-row');
+}
+
+describe('saving', () => {
+  beforeEach(async () => {
+    await openCalculator();
+    await fillFields(GLASS_TO_AIR);
+  });
+
+  test('stores the inputs and the result', async () => {
+    await pressButton('Save calculation');
+
+    expect(getStoredCalculations()).toMatchObject([
+      {
+        formulaId: 'snell',
+        n1: 1.5,
+        theta1: 30,
+        n2: 1,
+        theta2: null,
+        solveFor: 'theta2',
+        result: expect.closeTo(48.59, 2),
+        tir: false,
+      },
+    ]);
+  });
+
+  test('is allowed for total internal reflection', async () => {
+    await fillFields({ theta1: '45' });
+    await pressButton('Save calculation');
+
+    expect(getStoredCalculations()).toMatchObject([{ result: null, tir: true }]);
+  });
+
+  test('is unavailable for invalid input', async () => {
+    await fillFields({ n1: '0.8' });
+
+    expect(screen.getByRole('button', { name: 'Save calculation' })).toBeDisabled();
+  });
+
+  test('adds one record for a double tap', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save calculation' }));
+    await pressButton('Save calculation');
+
+    expect(getStoredCalculations()).toHaveLength(1);
+  });
+
+  test('keeps the same numbers apart when their angles are from the surface', async () => {
+    await pressButton('Save calculation');
+    await pressButton('Angles from the normal');
+    await selectOption('From the surface');
+    await pressButton('Save calculation');
+
+    expect(getStoredCalculations()).toHaveLength(2);
+  });
+
+  test('reports a failed write instead of success', async () => {
+    storage.faults.failWrites = true;
+    await pressButton('Save calculation');
+
+    expect(screen.getByText('Could not save. Try again')).toBeOnTheScreen();
+    expect(screen.queryByText('Calculation saved')).toBeNull();
+  });
+
+  test('adds one record for a retry after a failed write', async () => {
+    storage.faults.failWrites = true;
+    await pressButton('Save calculation');
+    storage.faults.failWrites = false;
+    await pressButton('Save calculation');
+
+    expect(getStoredCalculations()).toHaveLength(1);
+  });
+});
+
+describe('a saved calculation', () => {
+  beforeEach(() => openCalculator([createCalculation()]));
+
+  test('shows its result and its inputs', () => {
+    expect(getOnlyRow()).toHaveTextContent(/= 48\.59°.*n₁ 1\.5 · θ₁ 30° · n₂ 1/);
+  });
+
+  test('is reloaded by each tap', async () => {
+    await pressElement(getOnlyRow());
+    await fillFields({ theta1: '10' });
+    await pressElement(getOnlyRow());
+
+    expect(getField('theta1')).toHaveDisplayValue('30');
+  });
+
+  test('is deleted by its accessibility action', async () => {
+    fireEvent(getOnlyRow(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await flushUpdates();
+
+    expect(getStoredCalculations()).toEqual([]);
+    expect(screen.getByText('Calculations you save appear here.')).toBeOnTheScreen();
+  });
+});
+
+test('the 51st calculation drops the oldest', async () => {
+  await openCalculator(
+    Array.from({ length: 50 }, (_, index) =>
+      createCalculation({ id: `old-${index}`, n2: 2, theta1: index }),
+    ),
+  );
+  await fillFields(GLASS_TO_AIR);
+  await pressButton('Save calculation');
+
+  expect(getStoredCalculations()).toHaveLength(50);
+  expect(getStoredCalculations().at(-1)?.id).toBe('old-48');
+});
+
+test('another formula reloads with its units after a restart', async () => {
+  await openCalculator();
+  await selectFormula('travelTime');
+  await fillFields({ refractiveIndex: '1.5', pathLength: '1000' });
+  await pressButton('Time in ns');
+  await selectOption('Microseconds (µs)');
+  await pressButton('Save calculation');
+
+  screen.unmount();
+  await openCalculator(getStoredCalculations());
+  await pressElement(getOnlyRow());
+
+  expect(getResult()).toHaveTextContent('5.003 µs');
+});
