@@ -37,6 +37,8 @@ const SPOKEN_UNITS: Record<string, string> = {
   µs: 'microseconds',
   ns: 'nanoseconds',
   'm/s': 'metres per second',
+  Hz: 'hertz',
+  D: 'dioptres',
 };
 
 function speakNode(node: NotationNode): string {
