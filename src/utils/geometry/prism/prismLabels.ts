@@ -45,6 +45,7 @@ export function requestApexLabel(
 ): LabelRequest {
   const text = formatInputAngle(apexDeg, 0);
   const { width, height } = estimateLabelSize(text, 'name', viewport);
+  const prismHeight = faceLength * cosDeg(apexDeg / 2);
   const clearance = viewport.rayWidth + 1;
   // The depth below the apex at which the prism is as wide as the label.
   const depth = (width / 2 + clearance) / tanDeg(apexDeg / 2) + height / 2 + clearance;
@@ -54,9 +55,9 @@ export function requestApexLabel(
     { x: apex.x, y: apex.y - height / 2 - clearance, alignment: 'center' },
     { x: apex.x - sideOffset, y: apex.y + height / 3, alignment: 'right' },
     { x: apex.x + sideOffset + width, y: apex.y + height / 3, alignment: 'left' },
-    { x: apex.x + sideOffset + 2 * width, y: apex.y + height / 3, alignment: 'left' },
+    { x: apex.x, y: apex.y + prismHeight - height / 2 - clearance, alignment: 'center' },
   ];
-  if (depth < (faceLength * cosDeg(apexDeg / 2)) / 2) {
+  if (depth < prismHeight / 2) {
     anchors.unshift({ x: apex.x, y: apex.y + depth, alignment: 'center' });
   }
   return { id: 'apex', text, tone: 'neutral', variant: 'name', anchors };

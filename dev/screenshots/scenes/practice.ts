@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+import { openPreview, pressButton } from '../../../test/browser/previewActions';
+import { captureScene } from '../captureScene';
+
+async function openPractice(page: Page, scenario?: string): Promise<void> {
+  await openPreview(page, scenario);
+  await page.getByTestId('tab-learn').click();
+  await page.getByRole('radio', { name: 'Practice' }).click();
+}
+
+async function startRound(page: Page, topicId: string, scenario?: string): Promise<void> {
+  await openPractice(page, scenario);
+  await page.getByTestId(`practice-topic-${topicId}`).click();
+}
+
+captureScene('practice-topics', page => openPractice(page));
+
+captureScene('practice-continue', async page => {
+  await startRound(page, 'snell', 'sample');
+  await pressButton(page, 'Show solution');
+  await pressButton(page, 'Back');
+});
+
+captureScene('practice-progress', async page => {
+  await openPractice(page, 'sample');
+  return page.getByTestId('practice-topic-fibre');
+});
+
+captureScene('practice-hint', async page => {
+  await startRound(page, 'lightSpeed');
+  await pressButton(page, 'Show hint');
+});
+
+captureScene('practice-wrong-answer', async page => {
+  await startRound(page, 'snell');
+  await page.getByTestId('practice-answer').fill('0.6');
+  await pressButton(page, 'Check answer');
+});
+
+captureScene('practice-solution', async page => {
+  await startRound(page, 'minimumDeviation');
+  await pressButton(page, 'Show solution');
+  return page.getByRole('button', { name: 'Open in Calculator' });
+});
+
+captureScene('practice-summary', async page => {
+  await startRound(page, 'apparentDepth');
+  for (let problemIndex = 0; problemIndex < 5; problemIndex++) {
+    await pressButton(page, 'Show solution');
+    await pressButton(page, /Next problem|See results/);
+  }
+});

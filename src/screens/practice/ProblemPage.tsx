@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/controls/Button';
+import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { AppText } from '../../component/text/AppText';
+import { Icon } from '../../component/text/Icon';
+import { Notice } from '../../component/text/Notice';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import type { PracticeRound, RoundEntry } from '../../types/practice';
+import { formatAnswer } from '../../utils/practice/gradeAnswer';
+import { describePosition } from '../../utils/practice/practiceRound';
+import { expandUnits } from '../../utils/speech';
+import { AnswerForm } from './AnswerForm';
+import { OUTCOME_STYLES } from './outcomeStyles';
+import { QuestionCard } from './QuestionCard';
+import { useEntryActions } from './usePracticeRound';
+import { WorkedSolution } from './WorkedSolution';
+
+function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
+  const position = describePosition(round);
+  useAnnouncement(position);
+  return (
+    <View style={styles.progress}>
+      <AppText variant="title" role="heading">
+        {position}
+      </AppText>
+      <View style={styles.outcomes}>
+        {round.entries.map(({ outcome }, index) => {
+          const { icon, color } = OUTCOME_STYLES[outcome ?? 'open'];
+          return <Icon key={index} name={icon} color={color} size={18} />;
+        })}
+      </View>
+    </View>
+  );
+}
+
+function Verdict({ entry: { problem, outcome } }: { entry: RoundEntry }): ReactElement {
+  const title = outcome === 'revealed' ? 'Solution' : 'Correct';
+  const message = `The answer is ${formatAnswer(problem)}.`;
+  useAnnouncement(expandUnits(`${title}. ${message}`));
+  return (
+    <Notice tone={outcome === 'revealed' ? 'info' : 'success'} title={title} message={message} />
+  );
+}
+
+interface ProblemPageProps {
+  round: PracticeRound;
+  /** The current entry of `round`. */
+  entry: RoundEntry;
+}
+
+export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
+  const actions = useEntryActions(round.topicId, entry);
+  const isLast = round.currentIndex === round.entries.length - 1;
+  return (
+    <>
+      <ScrollPage>
+        <RoundProgress round={round} />
+        <QuestionCard problem={entry.problem} />
+        {entry.outcome === null ? (
+          <AnswerForm entry={entry} actions={actions} />
+        ) : (
+          <>
+            <Verdict entry={entry} />
+            <WorkedSolution problem={entry.problem} />
+          </>
+        )}
+      </ScrollPage>
+      {entry.outcome !== null && (
+        <View style={styles.footer}>
+          <Button
+            label={isLast ? 'See results' : 'Next problem'}
+            trailingIcon="arrow-right"
+            onPress={actions.showNextProblem}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+  },
+  outcomes: { flexDirection: 'row', gap: SPACING.xs },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+});

@@ -1,0 +1,31 @@
+// Mistakes that several topics share. Each function takes the answer to which the mistake leads.
+import type { KnownMistake } from '../../types/practice';
+
+export function defineMistake(title: string, message: string): (value: number) => KnownMistake {
+  return value => ({ value, title, message });
+}
+
+export const swapIndices = defineMistake(
+  'The indices are swapped',
+  'n₁ belongs to the medium that the light starts in, and n₂ to the medium beyond the boundary. Check which one went on top of your fraction.',
+);
+
+export const measureFromSurface = defineMistake(
+  'An angle was taken from the surface',
+  'The formula uses angles from the normal, the line at right angles to the surface. The two kinds of angle add up to a right angle.',
+);
+
+export const calculateInRadians = defineMistake(
+  'Your calculator is in radians mode',
+  'These angles are in degrees. Switch from RAD to DEG and work it through again.',
+);
+
+export const omitInverse = defineMistake(
+  'One step is missing',
+  'That is a trigonometric ratio, not yet an angle. Apply the inverse function to it.',
+);
+
+export const invertIndex = defineMistake(
+  'The fraction is upside down',
+  'Light is never faster in a material than in a vacuum, so an index cannot be below 1.',
+);

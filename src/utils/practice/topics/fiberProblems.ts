@@ -1,0 +1,90 @@
+import { asinDeg } from '../../geometry/angles';
+import { formatIndex } from '../../numbers/formatting';
+import { roundToDecimals } from '../../numbers/rounding';
+import { calculateInRadians, defineMistake } from '../mistakes';
+import {
+  describeWithIndex,
+  SOLID_IDS,
+  type ProblemSource,
+  type ProblemStatement,
+  type ProblemTemplate,
+} from '../problemSource';
+
+const giveCriticalAngle = defineMistake(
+  'That is the critical angle',
+  'It applies at the wall of the core. The question asks for the angle in the air, at the end of the fibre.',
+);
+
+const giveInternalAngle = defineMistake(
+  'That is the angle inside the core',
+  'The ray is also refracted as it enters the end of the fibre, so the angle in the air is larger.',
+);
+
+const omitSquareRoot = defineMistake(
+  'The square root is missing',
+  'The difference of the squared indices is the square of the numerical aperture.',
+);
+
+const omitSquares = defineMistake(
+  'The indices were not squared',
+  'Square each index before you subtract, and take the square root last.',
+);
+
+interface Fiber extends Pick<ProblemStatement, 'media'> {
+  description: string;
+  values: { coreIndex: number; claddingIndex: number };
+}
+
+function pickFiber({ pickMedium, pickNumber }: ProblemSource): Fiber {
+  const core = pickMedium(SOLID_IDS);
+  const claddingIndex = roundToDecimals(core.refractiveIndex - pickNumber(0.02, 0.09, 0.01), 2);
+  return {
+    description: `An optical fibre has a core of ${describeWithIndex(core)} and a cladding of index ${formatIndex(claddingIndex)}.`,
+    values: { coreIndex: core.refractiveIndex, claddingIndex },
+    media: [core],
+  };
+}
+
+const askAcceptanceAngle: ProblemTemplate = source => {
+  const { description, values, media } = pickFiber(source);
+  const { coreIndex, claddingIndex } = values;
+  const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
+  const squaredAperture = coreIndex ** 2 - claddingIndex ** 2;
+  return {
+    question: source.pickItem([
+      `${description} Find its acceptance angle in air, measured from the axis.`,
+      `${description} Up to what angle from the axis can light enter from the air and still be guided?`,
+    ]),
+    hint: 'Find the numerical aperture from the two indices. In air, it is the sine of the acceptance angle.',
+    unknownId: 'acceptanceDeg',
+    values,
+    media,
+    mistakes: [
+      giveCriticalAngle(criticalAngleDeg),
+      giveInternalAngle(90 - criticalAngleDeg),
+      omitSquareRoot(asinDeg(squaredAperture)),
+      calculateInRadians(Math.asin(Math.sqrt(squaredAperture))),
+    ],
+  };
+};
+
+const askNumericalAperture: ProblemTemplate = source => {
+  const { description, values, media } = pickFiber(source);
+  const { coreIndex, claddingIndex } = values;
+  return {
+    question: source.pickItem([
+      `${description} What is its numerical aperture?`,
+      `${description} Find the numerical aperture that its data sheet should give.`,
+    ]),
+    hint: 'The numerical aperture is the sine of the acceptance angle, so you need no angle at all.',
+    unknownId: 'numericalAperture',
+    values,
+    media,
+    mistakes: [
+      omitSquareRoot(coreIndex ** 2 - claddingIndex ** 2),
+      omitSquares(Math.sqrt(coreIndex - claddingIndex)),
+    ],
+  };
+};
+
+export const FIBER_TEMPLATES = [askAcceptanceAngle, askNumericalAperture];

@@ -1,0 +1,53 @@
+import { formatFixed } from '../../numbers/formatting';
+import { roundToDecimals } from '../../numbers/rounding';
+import { SPEED_OF_LIGHT } from '../../optics/waves';
+import { defineMistake, invertIndex } from '../mistakes';
+import { describeWithIndex, MATERIAL_IDS, type ProblemTemplate } from '../problemSource';
+
+/** In the formula's unit of 10⁸ m/s. */
+const VACUUM_SPEED = SPEED_OF_LIGHT / 1e8;
+
+const multiplyByIndex = defineMistake(
+  'You multiplied c by n',
+  'That is faster than light in a vacuum. A material slows light down, so a higher index must give a lower speed.',
+);
+
+const giveVacuumSpeed = defineMistake(
+  'That is the speed in a vacuum',
+  'Inside a material light is slower, by the factor that the index gives.',
+);
+
+const askSpeed: ProblemTemplate = ({ pickItem, pickMedium }) => {
+  const medium = pickMedium(MATERIAL_IDS);
+  const { refractiveIndex } = medium;
+  return {
+    question: pickItem([
+      `How fast does yellow light travel in ${describeWithIndex(medium)}?`,
+      `Light from a sodium lamp passes from the air into ${describeWithIndex(medium)}. To what speed does it slow?`,
+      `Find the speed at which the crests of a light wave move through ${describeWithIndex(medium)}.`,
+    ]),
+    hint: 'The index says how many times slower light is in the material than in a vacuum.',
+    unknownId: 'lightSpeed',
+    values: { refractiveIndex },
+    media: [medium],
+    mistakes: [multiplyByIndex(VACUUM_SPEED * refractiveIndex), giveVacuumSpeed(VACUUM_SPEED)],
+  };
+};
+
+const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
+  const lightSpeed = roundToDecimals(VACUUM_SPEED / pickMedium(MATERIAL_IDS).refractiveIndex, 2);
+  const speed = `${formatFixed(lightSpeed, 2)} × 10⁸ m/s`;
+  return {
+    question: pickItem([
+      `Light travels through a transparent sample at ${speed}. What is the sample’s refractive index?`,
+      `On entering an unknown material, a laser beam slows to ${speed}. Find the material’s refractive index.`,
+    ]),
+    hint: 'The index compares the speed in a vacuum with the speed in the material. The powers of ten cancel.',
+    unknownId: 'refractiveIndex',
+    values: { lightSpeed },
+    media: [],
+    mistakes: [invertIndex(lightSpeed / VACUUM_SPEED)],
+  };
+};
+
+export const LIGHT_SPEED_TEMPLATES = [askSpeed, askIndex];

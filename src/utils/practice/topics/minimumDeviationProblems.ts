@@ -1,0 +1,79 @@
+import { asinDeg, sinDeg } from '../../geometry/angles';
+import { formatAngle } from '../../numbers/formatting';
+import { roundToDecimals } from '../../numbers/rounding';
+import { computeMinimumDeviation } from '../../optics/prism';
+import { AIR_INDEX } from '../../optics/snell';
+import { calculateInRadians, defineMistake, invertIndex } from '../mistakes';
+import { describeWithIndex, SOLID_IDS, type ProblemTemplate } from '../problemSource';
+
+const assumeThinPrism = defineMistake(
+  'That is the thin-prism formula',
+  'δ = (n − 1)·A holds only for an apex of a few degrees. This prism needs the sines.',
+);
+
+const giveEntryAngle = defineMistake(
+  'That is the entry angle',
+  'You are one step short. The ray is bent equally at both faces, and the deviation is the sum of the two bends.',
+);
+
+const countOneFace = defineMistake(
+  'That is the bend at one face',
+  'The ray is bent again, by the same amount, when it leaves the prism.',
+);
+
+const omitHalves = defineMistake(
+  'The angles were not halved',
+  'Each face takes half of the apex angle and half of the deviation. The halves are inside the sines, so they do not cancel.',
+);
+
+const askDeviation: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+  const medium = pickMedium(SOLID_IDS);
+  const { refractiveIndex } = medium;
+  const apexDeg = pickNumber(30, 60, 5);
+  const entryDeg = asinDeg(refractiveIndex * sinDeg(apexDeg / 2));
+  return {
+    question: pickItem([
+      `A prism of ${describeWithIndex(medium)} has an apex angle of ${apexDeg}°. Find its angle of minimum deviation in air.`,
+      `Sodium light passes symmetrically through a prism of ${describeWithIndex(medium)} whose faces meet at ${apexDeg}°. Through what angle is the ray turned in all?`,
+    ]),
+    hint: 'Inside the prism, the ray meets each face at half the apex angle. Use Snell’s law to find the angle outside, then add the bends at both faces.',
+    unknownId: 'deviationDeg',
+    values: { refractiveIndex, apexDeg, ambientIndex: AIR_INDEX },
+    media: [medium],
+    mistakes: [
+      assumeThinPrism((refractiveIndex - 1) * apexDeg),
+      giveEntryAngle(entryDeg),
+      countOneFace(entryDeg - apexDeg / 2),
+      calculateInRadians(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
+    ],
+  };
+};
+
+const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+  const apexDeg = pickNumber(30, 60, 5);
+  const minimum = computeMinimumDeviation(pickMedium(SOLID_IDS).refractiveIndex, apexDeg);
+  if (minimum.kind !== 'exited') {
+    return null;
+  }
+  const deviationDeg = roundToDecimals(minimum.deviationDeg, 1);
+  const deviation = formatAngle(deviationDeg, 1);
+  const sumDeg = apexDeg + deviationDeg;
+  return {
+    question: pickItem([
+      `On a spectrometer, a prism with an apex angle of ${apexDeg}° gives a minimum deviation of ${deviation}. Find its refractive index.`,
+      `However a student turns a prism with an apex angle of ${apexDeg}°, a beam is never bent by less than ${deviation}. What is the prism’s refractive index?`,
+    ]),
+    hint: 'At minimum deviation, the angle outside each face is (A + δ)/2 and the angle inside is A/2. Apply Snell’s law to one face.',
+    unknownId: 'refractiveIndex',
+    values: { deviationDeg, apexDeg, ambientIndex: AIR_INDEX },
+    media: [],
+    mistakes: [
+      assumeThinPrism(sumDeg / apexDeg),
+      omitHalves(sinDeg(sumDeg) / sinDeg(apexDeg)),
+      invertIndex(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
+      calculateInRadians(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
+    ],
+  };
+};
+
+export const MINIMUM_DEVIATION_TEMPLATES = [askDeviation, askIndex];
