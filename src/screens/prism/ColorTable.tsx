@@ -1,10 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { AppText } from '../../component/text/AppText';
 import { ColorDot } from '../../component/text/ColorDot';
 import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrecision } from '../../store/records/settingsSlice';
 import type { SpectralRay } from '../../utils/optics/prismSpectrum';
 import type { SpectralLine } from '../../utils/optics/spectrum';
 import {
@@ -15,8 +24,12 @@ import {
 import { capitalizeFirstLetter } from '../../utils/text';
 import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
 
-/** With large text the table keeps this width, scaled, and scrolls sideways. */
-const MIN_TABLE_WIDTH = 270;
+/** With less room than this, times the font scale, the table scrolls sideways. */
+const MIN_WIDTH_BY_PRECISION = { 1: 270, 2: 310 };
+
+function getAngleCellStyle(columnIndex: number): StyleProp<TextStyle> {
+  return [styles.angleCell, columnIndex === RAY_ANGLE_NAMES.length - 1 && styles.deviationCell];
+}
 
 const ColorCell = memo(function ColorCell({ line }: { line: SpectralLine }): ReactElement {
   return (
@@ -37,7 +50,7 @@ function ColorRow({ ray, precision }: { ray: SpectralRay; precision: number }): 
     <View accessible aria-label={describeRayAngles(ray, precision)} style={styles.row}>
       <ColorCell line={ray.line} />
       {formatRayAngles(ray, precision).map((angle, index) => (
-        <AppText key={index} variant="footnote" style={styles.angleCell}>
+        <AppText key={index} variant="footnote" style={getAngleCellStyle(index)}>
           {angle}
         </AppText>
       ))}
@@ -57,17 +70,23 @@ function ColorRows({ draft }: PrismDraftProps): ReactElement[] {
 
 export function ColorTable({ draft }: PrismDraftProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const precision = useAppSelector(selectPrecision);
   return (
     <Card>
       <AppText variant="bodyStrong" role="heading">
         Angles by colour
       </AppText>
       <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
-        <View style={[styles.fill, { width: MIN_TABLE_WIDTH * fontScale }]}>
+        <View style={[styles.fill, { width: MIN_WIDTH_BY_PRECISION[precision] * fontScale }]}>
           <View aria-hidden style={[styles.row, styles.header]}>
             <View style={styles.colorCell} />
-            {RAY_ANGLE_NAMES.map(name => (
-              <AppText key={name} variant="caption" color="textMuted" style={styles.angleCell}>
+            {RAY_ANGLE_NAMES.map((name, index) => (
+              <AppText
+                key={name}
+                variant="caption"
+                color="textMuted"
+                style={getAngleCellStyle(index)}
+              >
                 {name}
               </AppText>
             ))}
@@ -88,7 +107,8 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs },
   header: { paddingTop: 0, paddingBottom: SPACING.xs },
-  colorCell: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  colorCell: { flex: 1.15, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   angleCell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  reflectedCell: { flex: 2, textAlign: 'right' },
+  deviationCell: { flex: 1.3 },
+  reflectedCell: { flex: 2.3, textAlign: 'right' },
 });

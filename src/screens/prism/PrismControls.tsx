@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SliderField } from '../../component/controls/SliderField';
 import { useDraftValues } from '../../component/hooks/useDraft';
+import { SPACING } from '../../component/theme/tokens';
 import { validateIndex } from '../../utils/forms/numberRules';
 import { createIndexMedium } from '../../utils/media';
 import { formatIndex, formatInputAngle } from '../../utils/numbers/formatting';
@@ -18,7 +19,7 @@ export function PrismControls({ draft }: PrismDraftProps): ReactElement {
   const inputs = useDraftValues(draft);
   const entrySlider = useEntrySlider(draft);
   return (
-    <View>
+    <View style={styles.fields}>
       <SliderField
         layout="inline"
         label="Index"
@@ -45,3 +46,8 @@ export function PrismControls({ draft }: PrismDraftProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each field's touch target already has space above and below what it draws.
+  fields: { marginVertical: -SPACING.xs },
+});

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   underCanvas: { marginTop: SPACING.sm },
   // The columns have fixed proportions, so a longer value cannot wrap the row and move the sliders.
   row: { flexDirection: 'row', gap: 0 },
-  red: { flex: 36 },
-  violet: { flex: 43 },
-  spread: { flex: 21 },
+  red: { flex: 38 },
+  violet: { flex: 42 },
+  spread: { flex: 22 },
 });

@@ -19,7 +19,7 @@ import { usePrismAnnouncement } from './usePrismAnnouncement';
 import { usePrismDraft } from './usePrismDraft';
 
 /** Includes the room for one note under the sliders. */
-const CONTROLS_HEIGHT = 358;
+const CONTROLS_HEIGHT = 344;
 
 const OPTION_DEFINITIONS: readonly OptionDefinition<keyof PrismOptions>[] = [
   {
@@ -71,8 +71,9 @@ export function PrismScreen(): ReactElement {
           onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
         />
         <PrismControls draft={draft} />
-        <PrismNotes draft={draft} />
         {options.showDeviationChart && <DeviationChart draft={draft} />}
+        {/* Notes come and go during a drag, so they are under every control. */}
+        <PrismNotes draft={draft} />
         {options.showColorTable && <ColorTable draft={draft} />}
       </SimulationLayout>
       <OptionsSheet
