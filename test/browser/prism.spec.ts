@@ -1,24 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
-import type { Point } from '../../src/types/geometry';
-import { openPreview } from './previewActions';
-
-const MOVE_COUNT = 10;
-
-/** Drags the source by `offset` with touch events. */
-async function dragSource(page: Page, offset: Point): Promise<void> {
-  const box = await page.getByTestId('prism-source').boundingBox();
-  if (box === null) {
-    throw new Error('Element "prism-source" is not visible');
-  }
-  const cdpSession = await page.context().newCDPSession(page);
-  for (let moveIndex = 0; moveIndex <= MOVE_COUNT; moveIndex++) {
-    const x = box.x + box.width / 2 + (offset.x * moveIndex) / MOVE_COUNT;
-    const y = box.y + box.height / 2 + (offset.y * moveIndex) / MOVE_COUNT;
-    const type = moveIndex === 0 ? 'touchStart' : 'touchMove';
-    await cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-  }
-  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
+import { expect, test } from '@playwright/test';
+import { dragTouch, openPreview } from './previewActions';
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page);
@@ -45,13 +26,13 @@ test('acceptance check 7: an index of 1.00 bends nothing and shows the note', as
 });
 
 test('a touch drag of the source toward the base raises the entry angle', async ({ page }) => {
-  await dragSource(page, { x: 20, y: 40 });
+  await dragTouch(page, 'prism-source', { x: 20, y: 40 });
 
   await expect(page.getByTestId('prism-entry-input')).toHaveValue(/^7\d\.0°$/);
 });
 
 test('a touch drag past the normal stops at 0°', async ({ page }) => {
-  await dragSource(page, { x: 60, y: -150 });
+  await dragTouch(page, 'prism-source', { x: 60, y: -150 });
 
   await expect(page.getByTestId('prism-entry-input')).toHaveValue('0.0°');
 });
