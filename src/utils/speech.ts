@@ -1,9 +1,11 @@
 const SPOKEN_UNITS: readonly [RegExp, string][] = [
+  [/°C/g, 'degrees Celsius'],
   [/°/g, ' degrees'],
   [/×10⁸ m\/s/g, 'times ten to the eighth metres per second'],
   [/\bnm\b/g, 'nanometres'],
   [/\bcm\b/g, 'centimetres'],
   [/ \/m\b/g, ' per metre'],
+  [/\bns\b/g, 'nanoseconds'],
   [/\bTHz\b/g, 'terahertz'],
 ];
 
