@@ -41,7 +41,7 @@ captureScene('learn-facts', async page => {
 captureScene('lesson-start', page => openLesson(page, 2));
 
 for (const [name, text] of [
-  ['worked-example', 'In water:'],
+  ['worked-example', 'For the one under water'],
   ['common-mistake', 'A ball that rolls'],
   ['end', 'Next lesson'],
 ] as const) {

@@ -1,51 +1,32 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
-import { Icon, type IconName } from '../../component/text/Icon';
 import { FONTS, SPACING } from '../../component/theme/tokens';
-import type { Fact, FactTopic } from '../../types/fact';
-
-const TOPIC_ICONS: Record<FactTopic, IconName> = {
-  Sky: 'weather-sunset',
-  Materials: 'diamond-stone',
-  Life: 'eye-outline',
-  History: 'feather',
-  Technology: 'lightbulb-on-outline',
-};
 
 interface FactCardProps {
-  fact: Fact;
-  positionText: string;
+  text: string;
+  factNumber: number;
 }
 
-export const FactCard = memo(function FactCard({
-  fact,
-  positionText,
-}: FactCardProps): ReactElement {
+export const FactCard = memo(function FactCard({ text, factNumber }: FactCardProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View accessible>
-      <Card style={styles.card}>
-        <View style={styles.header}>
-          <Icon name={TOPIC_ICONS[fact.topic]} color="accentText" size={18} />
-          <AppText variant="footnoteStrong" color="accentText" style={styles.topic}>
-            {fact.topic}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {positionText}
-          </AppText>
-        </View>
-        <AppText variant="symbol" style={styles.text}>
-          {fact.text}
-        </AppText>
-      </Card>
-    </View>
+    <Card style={[styles.card, !hasLargeText && styles.row]}>
+      <AppText aria-hidden variant="symbol" color="accentText" style={styles.number}>
+        {factNumber}
+      </AppText>
+      <AppText variant="symbol" style={styles.text}>
+        {text}
+      </AppText>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, marginBottom: SPACING.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  topic: { flexGrow: 1 },
-  text: { fontFamily: FONTS.serif },
+  row: { flexDirection: 'row' },
+  number: { minWidth: SPACING.xl, fontFamily: FONTS.serifSemiBold },
+  text: { flexShrink: 1, fontFamily: FONTS.serif },
 });

@@ -6,6 +6,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { selectFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
 import { FactCard } from './FactCard';
+import { FactTopicHeader } from './FactTopicHeader';
 
 type TopicFilter = FactTopic | 'All';
 
@@ -25,7 +26,7 @@ export function FactsSection(): ReactElement {
         {filters.map(filter => (
           <PillButton
             key={filter}
-            label={filter}
+            label={filter === 'All' ? `All ${allFacts.length}` : filter}
             spokenLabel={`${filter} facts`}
             variant={filter === selectedFilter ? 'selected' : 'neutral'}
             onPress={() => setSelectedFilter(filter)}
@@ -38,7 +39,10 @@ export function FactsSection(): ReactElement {
         data={facts}
         keyExtractor={fact => fact.id}
         renderItem={({ item, index }) => (
-          <FactCard fact={item} positionText={`${index + 1} of ${facts.length}`} />
+          <>
+            {item.topic !== facts[index - 1]?.topic && <FactTopicHeader topic={item.topic} />}
+            <FactCard text={item.text} factNumber={allFacts.indexOf(item) + 1} />
+          </>
         )}
         contentContainerStyle={styles.list}
       />

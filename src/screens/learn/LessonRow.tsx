@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../component/controls/Touchable';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
@@ -17,6 +18,7 @@ export const LessonRow = memo(function LessonRow({
   onOpen,
 }: LessonRowProps): ReactElement {
   const { id, order, title, subtitle, thumbnail } = lesson;
+  const { hasLargeText } = useWindowLayout();
   return (
     <Touchable
       aria-label={`Lesson ${order}: ${title}, ${isRead ? 'read' : 'unread'}`}
@@ -25,7 +27,7 @@ export const LessonRow = memo(function LessonRow({
       onPress={() => onOpen(id)}
       style={styles.row}
     >
-      <PresetThumbnail preset={thumbnail} {...ROW_THUMBNAIL_SIZE} />
+      {!hasLargeText && <PresetThumbnail preset={thumbnail} {...ROW_THUMBNAIL_SIZE} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="footnote" color="textMuted">

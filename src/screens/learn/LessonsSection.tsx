@@ -6,19 +6,12 @@ import { SectionHeading } from '../../component/text/SectionHeading';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonEntries } from '../../store/lessonSelectors';
-import type { PrismPreset } from '../../types/lesson';
+import { SPECTRUM_ARTWORK } from '../../utils/facts/artwork';
 import { estimateReadingMinutes } from '../../utils/lessons/lessonText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { LessonProgressBar } from './LessonProgressBar';
 import { LessonRow } from './LessonRow';
 import { NextStepCard } from './NextStepCard';
-
-const ALL_READ_ARTWORK: PrismPreset = {
-  kind: 'prism',
-  materialId: 'sf11-glass',
-  apexDeg: 60,
-  entryDeg: 60,
-};
 
 export function LessonsSection({ onPractice }: { onPractice(): void }): ReactElement {
   const navigation = useAppNavigation();
@@ -34,7 +27,7 @@ export function LessonsSection({ onPractice }: { onPractice(): void }): ReactEle
     <View style={styles.header}>
       {nextLesson === undefined ? (
         <NextStepCard
-          artwork={ALL_READ_ARTWORK}
+          artwork={SPECTRUM_ARTWORK}
           overline="You have read every lesson"
           title="Put it to the test"
           actionLabel="Practise"

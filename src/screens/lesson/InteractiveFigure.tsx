@@ -7,6 +7,7 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { LessonFigure } from '../../types/lessonFigure';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
 import { formatFixed } from '../../utils/numbers/formatting';
 import { countDecimals } from '../../utils/numbers/rounding';
 import { expandUnits } from '../../utils/speech';
@@ -46,7 +47,7 @@ export function InteractiveFigure({ figure }: { figure: LessonFigure }): ReactEl
           onCommit={setSelectedValue}
         />
         <AppText color="textMuted" testID="figure-caption" style={styles.caption}>
-          {caption}
+          {preventUnitBreaks(caption)}
         </AppText>
       </View>
     </View>

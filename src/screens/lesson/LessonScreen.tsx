@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
@@ -18,6 +18,11 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
   const { id, order, title, body, tryIt } = getLesson(route.params.lessonId);
   const markLessonRead = useMarkLessonRead(id);
   const scrollProps = useEndReached(markLessonRead);
+  useLayoutEffect(() => {
+    // The default back-swipe area of iOS covers the left end of a figure's slider.
+    navigation.setOptions({ gestureResponseDistance: SPACING.xl });
+  }, [navigation]);
+
   return (
     <Screen title={`Lesson ${order} of ${lessons.length}`} onBack={navigation.goBack}>
       <ScrollPage {...scrollProps} testID="lesson-page" contentContainerStyle={styles.content}>

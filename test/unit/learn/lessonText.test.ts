@@ -1,4 +1,8 @@
-import { countWords, splitSections } from '../../../src/utils/lessons/lessonText';
+import {
+  countWords,
+  preventUnitBreaks,
+  splitSections,
+} from '../../../src/utils/lessons/lessonText';
 
 test('the text before the first heading is a section without a title', () => {
   expect(splitSections('Look.\n\n## Why\n\nBecause.')).toEqual([
@@ -18,4 +22,8 @@ test.each([
 
 test('countWords ignores fenced blocks and markdown punctuation', () => {
   expect(countWords('## One two\n\n```formula\nn = c\n```\n\n- three **four**')).toBe(4);
+});
+
+test('preventUnitBreaks changes only the spaces before units', () => {
+  expect(preventUnitBreaks('8.7 cm more')).toBe('8.7\u00A0cm more');
 });

@@ -12,10 +12,9 @@ import { INCIDENCE_SLIDER } from './boundaryFigures';
 const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
   axial: 'The ray runs straight down the middle and never meets the wall.',
   guided:
-    'The ray meets the wall beyond the critical angle, so it stays in the core. How steep can you make it?',
+    'The ray meets the wall beyond the critical angle, so it stays in the core. Find where it starts to leak.',
   grazing: 'The ray meets the wall at exactly the critical angle.',
-  leaking:
-    'Too steep. The ray meets the wall at less than the critical angle and leaks into the cladding.',
+  leaking: 'The ray meets the wall at less than the critical angle and leaks into the cladding.',
 };
 
 function createDrawing(experimentId: TracedExperimentId, inputs: ExperimentInputs): LessonDrawing {

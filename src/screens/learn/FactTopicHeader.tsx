@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { AppText } from '../../component/text/AppText';
+import { SPACING } from '../../component/theme/tokens';
+import { selectFacts } from '../../store/factSelectors';
+import type { FactTopic } from '../../types/fact';
+import { TOPIC_ARTWORK } from '../../utils/facts/artwork';
+import { formatCount } from '../../utils/text';
+import { PresetThumbnail } from './PresetThumbnail';
+
+const ARTWORK_SIZE = { width: 104, height: 72 };
+
+const TOPIC_TITLES: Record<FactTopic, string> = {
+  Sky: 'In the sky',
+  Materials: 'Water and glass',
+  Life: 'Living things',
+  History: 'Discoveries',
+  Technology: 'Light at work',
+};
+
+export const FactTopicHeader = memo(function FactTopicHeader({
+  topic,
+}: {
+  topic: FactTopic;
+}): ReactElement {
+  const { hasLargeText } = useWindowLayout();
+  const factCount = selectFacts().filter(fact => fact.topic === topic).length;
+  return (
+    <View style={styles.header}>
+      {!hasLargeText && <PresetThumbnail preset={TOPIC_ARTWORK[topic]} {...ARTWORK_SIZE} />}
+      <View style={styles.text}>
+        <AppText variant="title" role="heading">
+          {TOPIC_TITLES[topic]}
+        </AppText>
+        <AppText variant="footnote" color="textMuted">
+          {formatCount(factCount, 'fact')}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,167 @@
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet, Text } from 'react-native';
+import { FACTS } from '../../../src/api/facts';
+import { LESSONS } from '../../../src/api/lessons';
+import { LessonMarkdown } from '../../../src/screens/lesson/LessonMarkdown';
+import { flushUpdates, getAnnouncements } from '../../support/deviceEvents';
+import { renderApp, restartApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import { TEST_DATE } from '../../support/testDependencies';
+import {
+  openTab,
+  pressButton,
+  pressElement,
+  selectOption,
+  slideTo,
+} from '../../support/userActions';
+
+async function openLearn(readLessonIds: string[] = []): ReturnType<typeof renderApp> {
+  const lessonProgress = readLessonIds.map(lessonId => ({
+    lessonId,
+    readAt: TEST_DATE.toISOString(),
+  }));
+  const storage = createSeededStorage({
+    lessonProgress,
+    settings: { lastTab: 'Learn', showLaunchFact: false },
+  });
+  return renderApp({ storage });
+}
+
+/** Lays out a lesson 3,000 pt high in a viewport of `viewportHeight`, and scrolls it to `offset`. */
+async function scrollLesson(viewportHeight: number, offset?: number): Promise<void> {
+  const page = screen.getByTestId('lesson-page');
+  fireEvent(page, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
+  fireEvent(page, 'contentSizeChange', 390, 3000);
+  if (offset !== undefined) {
+    fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: offset } } });
+  }
+  await flushUpdates();
+}
+
+describe('the lesson list', () => {
+  test('starts with no lesson read', async () => {
+    await openLearn();
+
+    expect(screen.getByText('0 of 12 read')).toBeOnTheScreen();
+  });
+
+  test('offers the first unread lesson', async () => {
+    await openLearn(['speed-of-light', 'snells-law']);
+
+    await pressButton(/^Up next/);
+
+    expect(screen.getByText('Lesson 2 of 12')).toBeOnTheScreen();
+  });
+
+  test('does not count progress for an unknown lesson', async () => {
+    await openLearn(['speed-of-light', 'removed-lesson']);
+
+    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+  });
+
+  test('leads to Practice when every lesson is read', async () => {
+    await openLearn(LESSONS.map(lesson => lesson.id));
+
+    await pressButton(/You have read every lesson/);
+
+    expect(screen.getByRole('radio', { name: 'Practice' })).toBeChecked();
+  });
+
+  test('keeps a read mark after a restart', async () => {
+    const dependencies = await openLearn();
+    await pressButton(/^Up next/);
+    await scrollLesson(800, 2200);
+
+    await restartApp(dependencies);
+
+    expect(screen.getByLabelText('Lesson 1: The speed of light, read')).toBeOnTheScreen();
+  });
+});
+
+describe('a lesson', () => {
+  beforeEach(async () => {
+    await openLearn();
+    await pressElement(screen.getByTestId('lesson-row-refractive-index'));
+  });
+
+  test('stays unread until its end is reached', async () => {
+    await scrollLesson(800, 1500);
+    await pressButton('Back');
+
+    expect(screen.getByText('0 of 12 read')).toBeOnTheScreen();
+  });
+
+  test('is read when it fits the window without scrolling', async () => {
+    await scrollLesson(3200);
+    await pressButton('Back');
+
+    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+  });
+
+  test('is read when "Try it" is pressed', async () => {
+    await pressButton('Try it');
+    await openTab('Learn');
+
+    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+  });
+
+  test('leads to the next lesson', async () => {
+    await pressButton('Next lesson: Snell’s law');
+
+    expect(screen.getByText('Lesson 3 of 12')).toBeOnTheScreen();
+  });
+
+  test('redraws its figure when the slider moves', async () => {
+    await slideTo('figure-slider', 1);
+
+    expect(screen.getByRole('img', { name: /without bending/ })).toBeOnTheScreen();
+  });
+
+  test('announces the caption when the slider moves', async () => {
+    await slideTo('figure-slider', 2);
+
+    expect(getAnnouncements().at(-1)).toContain('The ray turns by 34.3 degrees');
+  });
+
+  test('selects fonts by family alone', () => {
+    const styleNames = screen
+      .UNSAFE_getAllByType(Text)
+      .filter(text => !text.props['aria-hidden'])
+      .flatMap(text => Object.keys(StyleSheet.flatten(text.props.style) ?? {}));
+
+    expect(styleNames.filter(name => /^font(Weight|Style)$/.test(name))).toEqual([]);
+  });
+});
+
+describe('the facts list', () => {
+  beforeEach(async () => {
+    await openLearn();
+    await selectOption('Facts');
+  });
+
+  test('lists all the facts', () => {
+    expect(screen.UNSAFE_getByType(FlashList).props.data).toEqual(FACTS);
+  });
+
+  test('filters by topic', async () => {
+    await pressButton('History facts');
+
+    expect(screen.getByText(/Ibn Sahl/)).toBeOnTheScreen();
+    expect(screen.queryByText(/setting Sun/)).toBeNull();
+  });
+});
+
+test('the gear opens Settings', async () => {
+  await openLearn();
+
+  await pressButton('Settings');
+
+  expect(screen.getByText('Delete all my data')).toBeOnTheScreen();
+});
+
+test('markdown leaves "sin(r)" and "(c)" unchanged', () => {
+  render(<LessonMarkdown markdown="sin(r) and (c)" />);
+
+  expect(screen.getByText('sin(r) and (c)')).toBeOnTheScreen();
+});

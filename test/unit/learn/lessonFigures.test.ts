@@ -1,0 +1,72 @@
+import { getBuiltInMedium } from '../../../src/store/builtInMedia';
+import type { FigureSlider, LessonDrawing } from '../../../src/types/lessonFigure';
+import { buildFigureScene } from '../../../src/utils/figures';
+import { createViewport } from '../../../src/utils/geometry/viewport';
+import { getLessonFigure, LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
+import { snapToRange } from '../../../src/utils/numbers/rounding';
+
+const SMALL_VIEWPORT = createViewport({ width: 288, height: 240 }, 'standard');
+const INVALID_VALUE = /NaN|Infinity/;
+
+function listSliderValues(slider: FigureSlider): number[] {
+  const length = Math.round((slider.max - slider.min) / slider.step) + 1;
+  return Array.from({ length }, (_, index) =>
+    snapToRange(slider.min + index * slider.step, slider),
+  );
+}
+
+function computeGeometry(drawing: LessonDrawing): object {
+  switch (drawing.kind) {
+    case 'simulation':
+      return buildFigureScene(drawing.simulation, SMALL_VIEWPORT);
+    case 'wavefronts':
+      return buildFigureScene({ kind: 'boundary', inputs: drawing.inputs }, SMALL_VIEWPORT);
+    case 'scene':
+      return drawing.buildScene(SMALL_VIEWPORT);
+    case 'chart':
+      return drawing.marker;
+  }
+}
+
+describe.each(Object.entries(LESSON_FIGURES))('%s', (_figureId, { slider, computeContent }) => {
+  test('starts on a step of its slider', () => {
+    expect(listSliderValues(slider)).toContain(slider.initialValue);
+  });
+
+  test('has finite geometry and caption values at every step', () => {
+    for (const value of listSliderValues(slider)) {
+      const { drawing, caption } = computeContent(value, getBuiltInMedium);
+      const geometryText = JSON.stringify(computeGeometry(drawing), (_key, field) =>
+        typeof field === 'number' ? String(field) : field,
+      );
+
+      expect(caption + geometryText).not.toMatch(INVALID_VALUE);
+    }
+  });
+});
+
+test.each([
+  ['lightRace', 1, '30.0 cm of empty space'],
+  ['indexAndBend', 1, 'turns by 0.0°'],
+  ['sineRatio', 5, 'stays at 1.333'],
+  ['sineRatio', 85, 'stays at 1.333'],
+  ['wavefronts', 1.5, '393 nm apart below'],
+  ['criticalAngle', 48.5, 'of the light escapes'],
+  ['criticalAngle', 49, 'No light escapes'],
+  ['reflectance', 53, '0.0% of the p-polarised'],
+  ['dispersionCurve', 589, 'index is 1.620'],
+  ['prismDeviation', 49.5, 'deviation is 39.1°'],
+  ['prismDeviation', 25, 'totally reflected'],
+  ['apparentDepth', 0, 'only 30.01 cm'],
+  ['lateralShift', 45, '3.36 cm to the side'],
+  ['fibre', 33, 'stays in the core'],
+  ['fibre', 34, 'leaks'],
+  ['lens', -10, 'virtual focus'],
+  ['lens', 0, 'stay parallel'],
+  ['raindrop', 86, '42.1°'],
+  ['mirage', 40, 'sky on the ground'],
+])('the caption of %s at %d contains "%s"', (figureId, value, expectedText) => {
+  const { caption } = getLessonFigure(figureId).computeContent(value, getBuiltInMedium);
+
+  expect(caption).toContain(expectedText);
+});
