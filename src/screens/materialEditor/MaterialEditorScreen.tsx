@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
+import { PillButton } from '../../component/controls/PillButton';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
@@ -28,6 +29,7 @@ export function MaterialEditorScreen({
   return (
     <Screen
       title={materialId === null ? 'Add material' : 'Edit material'}
+      actions={!isAtLimit && <PillButton label="Save" onPress={form.submitForm} />}
       onBack={navigation.goBack}
     >
       {isAtLimit ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { SliderField } from '../../component/controls/SliderField';
 import { announceMessage } from '../../component/hooks/useAnnouncement';
-import { useDraftValues } from '../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import { INCIDENCE_RANGE, validateIncidence } from '../../utils/boundary/boundaryControls';
@@ -12,7 +12,7 @@ import { formatInputAngle, formatSpokenAngle } from '../../utils/numbers/formatt
 import type { IncidenceDraft } from './useIncidenceDraft';
 
 export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactElement {
-  const values = useDraftValues(draft);
+  const values = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   return (
     <SliderField

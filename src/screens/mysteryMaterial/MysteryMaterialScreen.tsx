@@ -6,6 +6,7 @@ import { Columns } from '../../component/layout/Columns';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { useToast } from '../../component/overlays/ToastProvider';
+import { Notice } from '../../component/text/Notice';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { Medium } from '../../types/material';
 import { createRound, pickMysteryMaterialId, reduceRound } from '../../utils/mystery/mysteryRound';
@@ -23,8 +24,9 @@ import { ReadingsTable } from './ReadingsTable';
 import { ResultCard } from './ResultCard';
 import { useIncidenceDraft } from './useIncidenceDraft';
 
-/** Shows the top of the table under the chart, so that the user sees that the controls scroll. */
-const CONTROLS_HEIGHT = 440;
+const CONTROLS_HEIGHT = 420;
+const INSTRUCTIONS =
+  'Record readings at several angles. They are plotted here as sin θ₁ against sin θ₂, and the slope of the line is your answer.';
 
 export function MysteryMaterialScreen({
   navigation,
@@ -75,7 +77,7 @@ export function MysteryMaterialScreen({
         {answer === null && (
           <Columns>
             <Button
-              label="Enter my answer"
+              label={isNarrow ? 'My answer' : 'Enter my answer'}
               variant="secondary"
               onPress={() => setOpenSheet('answer')}
             />
@@ -86,7 +88,10 @@ export function MysteryMaterialScreen({
             />
           </Columns>
         )}
-        <ReadingsChart readings={readings} />
+        {hasReadings && <ReadingsChart readings={readings} />}
+        {!hasReadings && answer === null && (
+          <Notice tone="info" title="Find the refractive index" message={INSTRUCTIONS} />
+        )}
         {hasReadings && (
           <ReadingsTable
             readings={readings}
@@ -101,7 +106,7 @@ export function MysteryMaterialScreen({
       />
       <NewRoundSheets
         isMenuOpen={openSheet === 'newRound'}
-        needsConfirmation={hasReadings && answer === null}
+        needsConfirmation={hasReadings}
         pickRandomMedium={() => pickRandomMedium(medium.materialId)}
         onStart={startRound}
         onCloseMenu={() => setOpenSheet(null)}

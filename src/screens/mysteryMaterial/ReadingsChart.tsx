@@ -12,7 +12,7 @@ export function ReadingsChart({ readings }: { readings: readonly Reading[] }): R
       detail={countText}
       caption={
         readings.length < 2
-          ? 'Record readings at several angles to find the index.'
+          ? 'Change the angle and record another reading.'
           : 'The slope of this line is the refractive index.'
       }
       description={`Chart of the sine of the angle of incidence against the sine of the angle of refraction, with ${countText}.`}

@@ -1,0 +1,188 @@
+import { screen, within } from '@testing-library/react-native';
+import { getAnnouncements } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
+import {
+  openTab,
+  pickMaterial,
+  pressButton,
+  pressElement,
+  typeText,
+} from '../../support/userActions';
+
+function getRowIds(): string[] {
+  return screen
+    .queryAllByTestId(/^material-row-/)
+    .map(row => row.props.testID.replace('material-row-', ''));
+}
+
+async function openDetail(materialId: string): Promise<void> {
+  await typeText('materials-search', materialId);
+  await pressElement(screen.getByTestId(`material-row-${materialId}`));
+}
+
+beforeEach(() => renderApp());
+
+describe('the Materials tab', () => {
+  beforeEach(() => openTab('Materials'));
+
+  test('starts sorted by name', () => {
+    expect(getRowIds().slice(0, 3)).toEqual(['acetone', 'acrylic', 'air']);
+  });
+
+  test('sorts by index', async () => {
+    await pressButton('Sort order: By name');
+
+    expect(getRowIds()).toContain('vacuum');
+    expect(getRowIds()).not.toContain('acetone');
+  });
+
+  test('filters a search by category', async () => {
+    await typeText('materials-search', 'water');
+    await pressElement(screen.getByLabelText('Crystal'));
+
+    expect(getRowIds()).toEqual(['ice']);
+  });
+
+  test('announces the number of matches', async () => {
+    await typeText('materials-search', 'perspex');
+
+    expect(getAnnouncements()).toContain('1 material found');
+  });
+
+  test('marks an infrared index', async () => {
+    await typeText('materials-search', 'germanium');
+    const row = screen.getByRole('button', {
+      name: 'Germanium, Semiconductor, infrared index 4.004',
+    });
+
+    expect(within(row).getByText('infrared')).toBeOnTheScreen();
+  });
+
+  test('says when no material matches', async () => {
+    await typeText('materials-search', 'unobtainium');
+
+    expect(screen.getByText('No material matches')).toBeOnTheScreen();
+  });
+
+  test('"Clear search" restores the list', async () => {
+    await typeText('materials-search', 'unobtainium');
+    await pressButton('Clear search');
+
+    expect(getRowIds()).toContain('acetone');
+  });
+
+  test('the empty Custom category leads to the editor', async () => {
+    await pressButton('Custom');
+    await pressButton('Add your first material');
+
+    expect(screen.getByRole('button', { name: 'Save material' })).toBeOnTheScreen();
+  });
+});
+
+describe('the detail screen', () => {
+  beforeEach(() => openTab('Materials'));
+
+  test('gives the figures of diamond', async () => {
+    await openDetail('diamond');
+
+    expect(screen.getByTestId('material-index')).toHaveTextContent('2.417');
+    expect(screen.getByTestId('material-critical-angle')).toHaveTextContent('24.4°');
+    expect(screen.getByTestId('material-speed')).toHaveTextContent('1.240');
+  });
+
+  test('offers no edit or deletion of a built-in material', async () => {
+    await openDetail('diamond');
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Delete) material/ })).toBeNull();
+  });
+
+  test.each([
+    ['Set as Lab top medium', 'lab-n1'],
+    ['Set as Lab bottom medium', 'lab-n2'],
+  ])('"%s" opens the Lab with the material', async (buttonName, testID) => {
+    await openDetail('diamond');
+    await pressButton(buttonName);
+
+    expect(screen.getByTestId(testID)).toHaveTextContent('2.417');
+  });
+
+  test('"Set as prism material" opens the Prism with the material', async () => {
+    await openDetail('water');
+    await pressButton('Set as prism material');
+
+    expect(screen.getByTestId('prism-index-input')).toHaveDisplayValue('1.333');
+  });
+
+  test('says why an opaque material is not a prism material', async () => {
+    await openDetail('germanium');
+
+    expect(screen.getByRole('button', { name: 'Set as prism material' })).toBeDisabled();
+    expect(screen.getByText('Not available as a prism')).toBeOnTheScreen();
+  });
+});
+
+describe('the Lab’s picker', () => {
+  beforeEach(() => pressButton('Bottom: Water'));
+
+  test.each(['Air', 'Crown glass', 'Acrylic', 'Diamond'])('picks %s with one tap', async name => {
+    await pressElement(screen.getByLabelText(name));
+
+    expect(screen.getByRole('button', { name: `Bottom: ${name}` })).toBeOnTheScreen();
+  });
+
+  test('marks the selected material', async () => {
+    await typeText('materials-search', 'water');
+
+    expect(screen.getByTestId('material-row-water')).toBeSelected();
+    expect(screen.getByTestId('material-row-heavy-water')).not.toBeSelected();
+  });
+
+  test('accepts an entered index', async () => {
+    await pressButton('Enter an index');
+    await typeText('entered-index-input', '1,45');
+    await pressButton('Use index');
+
+    expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.450');
+  });
+
+  test('refuses an entered index below 1', async () => {
+    await pressButton('Enter an index');
+    await typeText('entered-index-input', '0.8');
+    await pressButton('Use index');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/n ≥ 1 for real media/);
+  });
+
+  test('offers an index that was typed as a search', async () => {
+    await typeText('materials-search', '1.9');
+    await pressButton('Use index 1.900');
+
+    expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.900');
+  });
+});
+
+test('the Prism’s picker lists an opaque material as unavailable, with the reason', async () => {
+  await openTab('Prism');
+  await pressButton(/^Use material/);
+  await typeText('materials-search', 'germanium');
+
+  expect(screen.getByTestId('material-row-germanium')).toBeDisabled();
+  expect(screen.getByTestId('material-row-germanium')).toHaveAccessibleName(/Opaque/);
+});
+
+describe('an infrared material in the Lab', () => {
+  beforeEach(() => pickMaterial('lab-bottom-picker', 'silicon'));
+
+  test('is marked', () => {
+    expect(screen.getByRole('button', { name: 'Bottom (infrared): Silicon' })).toBeOnTheScreen();
+  });
+
+  test('has no wavelength control', async () => {
+    await pressButton('Instruments');
+    await pressElement(screen.getByRole('switch', { name: 'Wavelength' }));
+    await pressButton('Close');
+
+    expect(screen.getByText(/the wavelength cannot be changed/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('lab-wavelength-input')).toBeNull();
+  });
+});

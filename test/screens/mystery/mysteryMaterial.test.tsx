@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { getAnnouncements } from '../../support/deviceEvents';
+import { createCustomMaterial } from '../../support/recordFactories';
+import { renderApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import { dragHandle, pressButton, pressElement, typeText } from '../../support/userActions';
+
+const RESIN_NAME_OR_INDEX = /resin|1\.56/i;
+
+async function hideResin(): Promise<void> {
+  await pressButton('New round');
+  await pressButton('Choose a material');
+  await typeText('materials-search', 'test resin');
+  await pressElement(screen.getByTestId('material-row-test-resin'));
+}
+
+async function recordReading(angleText: string): Promise<void> {
+  await typeText('mystery-incidence-input', angleText);
+  await pressButton('Record reading');
+}
+
+async function enterAnswer(indexText: string): Promise<void> {
+  await pressButton('Enter my answer');
+  await typeText('mystery-answer-input', indexText);
+  await pressButton('Reveal the material');
+}
+
+beforeEach(async () => {
+  const storage = createSeededStorage({ customMaterials: [createCustomMaterial()] });
+  // A random value of 0 hides ice, and then water.
+  await renderApp({ storage, generateRandom: () => 0 });
+  await pressElement(screen.getByTestId('lab-experiment-picker'));
+  await pressElement(screen.getByTestId('lab-experiment-mystery'));
+});
+
+test('the source can be dragged', async () => {
+  await dragHandle('mystery-source', { x: 150, y: 0 });
+
+  expect(screen.getByTestId('mystery-incidence-input')).toHaveDisplayValue('0.0°');
+});
+
+test('the teacher’s picker does not mark the hidden material', async () => {
+  await pressButton('New round');
+  await pressButton('Choose a material');
+  await typeText('materials-search', 'ice');
+
+  expect(screen.getByTestId('material-row-ice')).not.toBeSelected();
+});
+
+test('an invalid answer reveals nothing', async () => {
+  await enterAnswer('0.76');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/at least 1/);
+  expect(screen.queryByTestId('mystery-material', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the next round hides another material', async () => {
+  await enterAnswer('1.31');
+  await pressButton('Next round');
+  await pressButton('Random material');
+  await enterAnswer('1.31');
+
+  expect(screen.getByTestId('mystery-material')).toHaveTextContent('Water');
+});
+
+describe('a reading of ice at 30°', () => {
+  beforeEach(() => recordReading('30'));
+
+  test('is listed with its sines', () => {
+    expect(screen.getByTestId('mystery-reading')).toHaveAccessibleName(
+      'Incidence 30.0 degrees, sine 0.500. Refraction 22.4 degrees, sine 0.381.',
+    );
+  });
+
+  test('cannot be recorded twice', () => {
+    expect(screen.getByRole('button', { name: 'Recorded' })).toBeDisabled();
+  });
+
+  test('can be removed', async () => {
+    await pressButton('Remove the reading at 30.0 degrees');
+
+    expect(screen.getByText('0 readings')).toBeOnTheScreen();
+  });
+
+  test('is kept when the user declines to leave', async () => {
+    await pressButton('Back');
+    await pressButton('Keep them');
+
+    expect(screen.getByText('1 reading')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Keep them', '1 reading'],
+    ['Discard', '0 readings'],
+  ])('"%s" before a new round leaves %s', async (buttonName, expectedText) => {
+    await pressButton('New round');
+    await pressButton('Random material');
+    await pressButton(buttonName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('a custom material that a teacher hid', () => {
+  beforeEach(async () => {
+    await hideResin();
+    await recordReading('60');
+  });
+
+  test('has its name and index in no text, label or announcement', () => {
+    const options = { includeHiddenElements: true };
+
+    expect(screen.queryByText(RESIN_NAME_OR_INDEX, options)).toBeNull();
+    expect(screen.queryByLabelText(RESIN_NAME_OR_INDEX, options)).toBeNull();
+    expect(getAnnouncements().join(' ')).not.toMatch(RESIN_NAME_OR_INDEX);
+  });
+
+  test('is revealed by an answer, with the percentage error', async () => {
+    await enterAnswer('1,5');
+
+    expect(screen.getByTestId('mystery-material')).toHaveTextContent('Test resin');
+    expect(screen.getByTestId('mystery-index')).toHaveTextContent('1.560');
+    expect(screen.getByTestId('mystery-error')).toHaveTextContent('3.8%');
+  });
+
+  test('is announced after an answer', async () => {
+    await enterAnswer('1.5');
+
+    expect(getAnnouncements()).toContain(
+      'The material was Test resin, index 1.560. Your error is 3.8%.',
+    );
+  });
+});
