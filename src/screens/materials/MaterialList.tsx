@@ -15,6 +15,8 @@ import type { MaterialSearch } from './useMaterialSearch';
 
 /** FlashList otherwise follows the first visible row to its position among the new results. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** A keystroke also redraws the rows beyond the screen, so their number is kept small. */
+const DRAW_DISTANCE = 100;
 
 function getMaterialId(material: Material): string {
   return material.id;
@@ -63,6 +65,7 @@ export function MaterialList({
         data={results}
         renderItem={renderRow}
         keyExtractor={getMaterialId}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -11,6 +11,9 @@ import { formatIndex } from '../../utils/numbers/formatting';
 import { CategoryChip } from './CategoryChip';
 import { MaterialThumbnail } from './MaterialThumbnail';
 
+// A recycled row usually keeps its icon.
+const MemoizedIcon = memo(Icon);
+
 interface MaterialRowProps {
   material: Material;
   /** In `browse` mode a row opens the material, and in `pick` mode it selects the material. */
@@ -63,7 +66,7 @@ export const MaterialRow = memo(function MaterialRow(props: MaterialRowProps): R
           )}
         </View>
       </View>
-      <Icon
+      <MemoizedIcon
         name={getTrailingIcon(props)}
         size={20}
         color={isSelected ? 'accentText' : 'textMuted'}

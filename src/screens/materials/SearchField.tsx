@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppTextInput } from '../../component/controls/AppTextInput';
 import { IconButton } from '../../component/controls/IconButton';
@@ -13,6 +13,7 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="textMuted" size={20} />
@@ -31,12 +32,7 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElem
         style={styles.input}
       />
       {text !== '' && (
-        <IconButton
-          icon="close-circle"
-          label="Clear text"
-          color="textMuted"
-          onPress={() => onChangeText('')}
-        />
+        <IconButton icon="close-circle" label="Clear text" color="textMuted" onPress={clearText} />
       )}
     </View>
   );

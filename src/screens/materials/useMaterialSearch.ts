@@ -37,12 +37,12 @@ export function useMaterialSearch(): MaterialSearch {
     [searchIndex, text, category, sortOrder],
   );
 
-  function changeText(newText: string): void {
+  const changeText = useLatestCallback((newText: string) => {
     if (!hasText) {
       setSearchOrder('relevance');
     }
     setText(newText);
-  }
+  });
 
   const cycleSortOrder = useLatestCallback(() => {
     if (hasText) {
