@@ -1,9 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewProps,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { KEYBOARD_CLEARANCE, MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 
 /** Leaves room for the error under the focused field. */
@@ -13,7 +10,7 @@ const FIELD_ERROR_HEIGHT = 40;
 export function ScrollPage({
   contentContainerStyle,
   ...scrollViewProps
-}: KeyboardAwareScrollViewProps): ReactElement {
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE + FIELD_ERROR_HEIGHT}
