@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import {
-  computeRowHeight,
-  LINE_HEIGHT_EM,
-  RADICAL_GAP_EM,
-  type Box,
-} from '../../utils/notation/typesetNotation';
+import { computeRowHeight, RADICAL_GAP_EM, type Box } from '../../utils/notation/typesetNotation';
 import { MathText, type MathStyle } from './MathText';
 import { RadicalSign } from './RadicalSign';
 
 const RULE_WIDTH_EM = 0.056;
 const RULE_OVERHANG_EM = 0.15;
+const PARENTHESIS_HEIGHT_EM = 1.1;
 
 interface BoxRowProps {
   boxes: readonly Box[];
@@ -66,7 +62,10 @@ function Radical({ boxes, mathStyle }: BoxRowProps): ReactElement {
 }
 
 function TallParentheses({ boxes, mathStyle }: BoxRowProps): ReactElement {
-  const stretched = { transform: [{ scaleY: (1.2 * computeRowHeight(boxes)) / LINE_HEIGHT_EM }] };
+  const stretched = {
+    marginHorizontal: getRuleWidth(mathStyle),
+    transform: [{ scaleY: computeRowHeight(boxes) / PARENTHESIS_HEIGHT_EM }],
+  };
   return (
     <>
       <View style={stretched}>

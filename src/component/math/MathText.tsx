@@ -33,12 +33,10 @@ export function MathText({ spans, position = 'text', mathStyle }: MathTextProps)
   const { color, resultColor } = mathStyle;
   const { scale, offsetEm } = POSITIONS[position];
   const fontSize = mathStyle.fontSize * scale;
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
   const top = mathStyle.fontSize * offsetEm;
   return (
-    <Text
-      allowFontScaling={false}
-      style={[styles.text, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, top }]}
-    >
+    <Text allowFontScaling={false} style={[styles.text, { color, fontSize, lineHeight, top }]}>
       {spans.map(({ text, face }, index) =>
         face === 'upright' ? (
           text

@@ -2,9 +2,10 @@
 import type { SolverContext } from '../../types/formula';
 import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../types/simulation';
 import { createBoundaryInputs } from '../boundary/boundaryInputs';
+import { solveBoundaryInputs } from '../boundary/boundaryModel';
 import { EXPERIMENTS } from '../experiments/experiments';
 import { validateIndex } from '../forms/numberRules';
-import { AIR_INDEX } from '../optics/snell';
+import { AIR_INDEX, refractRay } from '../optics/snell';
 import { createPrismInputs } from '../prism/prismInputs';
 import { roundResult } from './carriedValues';
 import { DEPTH_UNIT, getSelectedOption } from './choices';
@@ -41,10 +42,16 @@ export function createBoundarySimulation(
   if (!isDrawableIndex(n1) || !isDrawableIndex(n2) || incidenceDeg === undefined) {
     return undefined;
   }
-  return {
-    kind: 'boundary',
-    inputs: createBoundaryInputs(createMedium(n1), createMedium(n2), incidenceDeg),
-  };
+  const inputs = createBoundaryInputs(createMedium(n1), createMedium(n2), incidenceDeg);
+  const drawnRefraction = solveBoundaryInputs(inputs).refraction;
+  // The canvas rounds a solved index, which must not turn a grazing ray into a total reflection.
+  if (
+    drawnRefraction.kind !== 'refracted' &&
+    refractRay(n1, n2, incidenceDeg).kind === 'refracted'
+  ) {
+    inputs.incidenceDeg = drawnRefraction.criticalAngleDeg;
+  }
+  return { kind: 'boundary', inputs };
 }
 
 export function createPrismSimulation(

@@ -7,8 +7,10 @@ import type {
   SolverContext,
   Variable,
 } from '../../types/formula';
+import type { Medium } from '../../types/material';
 import { validateIndex } from '../forms/numberRules';
 import { createIndexMedium } from '../media';
+import { formatSignificant } from '../numbers/formatting';
 import { roundResult } from './carriedValues';
 import { FORMULAS } from './formulas';
 
@@ -51,6 +53,14 @@ export function getSolvedIndex(setting: ProblemSetting, { results }: Solution): 
   return unknown?.kind === 'index' ? results[unknown.id] : undefined;
 }
 
+/** Names the medium by the rounded result, while a diagram traces the exact one. */
+function createSolvedMedium(refractiveIndex: number): Medium {
+  return {
+    ...createIndexMedium(refractiveIndex),
+    name: `n = ${formatSignificant(refractiveIndex)}`,
+  };
+}
+
 function findSolver({ formulaId, solveFor }: ProblemSetting): Solver | undefined {
   const formula = FORMULAS[formulaId];
   return 'solve' in formula ? formula.solve : formula.solvers[solveFor ?? ''];
@@ -59,7 +69,7 @@ function findSolver({ formulaId, solveFor }: ProblemSetting): Solver | undefined
 /** Returns null when a known value is missing or refused, or `solveFor` cannot be solved for. */
 export function solveFormula(
   inputs: CalculatorInputs,
-  createMedium: SolverContext['createMedium'] = createIndexMedium,
+  createKnownMedium: SolverContext['createMedium'] = createIndexMedium,
 ): Solution | null {
   const knownValues: Record<string, number> = {};
   for (const { id, defaultValue, validate } of getKnownVariables(inputs)) {
@@ -68,6 +78,11 @@ export function solveFormula(
       return null;
     }
     knownValues[id] = value;
+  }
+
+  function createMedium(refractiveIndex: number): Medium {
+    const isKnown = Object.values(knownValues).includes(refractiveIndex);
+    return isKnown ? createKnownMedium(refractiveIndex) : createSolvedMedium(refractiveIndex);
   }
 
   const solution = findSolver(inputs)?.(knownValues, { choices: inputs.choices, createMedium });

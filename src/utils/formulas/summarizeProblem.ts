@@ -64,5 +64,5 @@ export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
 /** Says what to do next while `inputs` lacks a value. */
 export function describeMissingValues(inputs: CalculatorInputs): string {
   const missingVariables = getKnownVariables(inputs).filter(({ id }) => !(id in inputs.values));
-  return `Enter ${joinWithAnd(missingVariables.map(getPlainLabel))} to see the result and its working.`;
+  return `Enter ${joinWithAnd(missingVariables.map(getPlainLabel))} to see the working.`;
 }

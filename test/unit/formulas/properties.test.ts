@@ -131,8 +131,8 @@ test.each(SETTINGS.filter(setting => setting.solveFor !== null))(
           // A result outside the limits of its field cannot be entered again.
           fc.pre(inverse !== null);
           const expectedValue = values[id] ?? NaN;
-const error = Math.abs((inverse.results[id] ?? NaN) - expectedValue);
-expect(error).toBeLessThanOrEqual(1e-6 * expectedValue);
+          const error = Math.abs((inverse.results[id] ?? NaN) - expectedValue);
+          expect(error).toBeLessThanOrEqual(1e-6 * expectedValue);
         }
       }),
     );

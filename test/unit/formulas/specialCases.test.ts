@@ -1,3 +1,4 @@
+import { describeFigure } from '../../../src/utils/figures';
 import { formatResult } from '../../../src/utils/formulas/valueText';
 import { getNotations, solveProblem } from './problems';
 
@@ -86,6 +87,20 @@ test('red keeps its angle when only violet is totally reflected', () => {
   const { results } = solveProblem('twoWavelengthRefraction', null, values, { direction: 'outOf' });
 
   expect(results).toEqual({ redAngleDeg: expect.closeTo(79.77, 1) });
+});
+
+test('the diagram for an index solved from a critical angle shows a ray along the boundary', () => {
+  for (let criticalAngleDeg = 20; criticalAngleDeg < 90; criticalAngleDeg++) {
+    const { diagram } = solveProblem('criticalAngle', 'n1', { n2: 1, criticalAngleDeg });
+
+    expect(diagram && describeFigure(diagram)).toContain('to 90 degrees');
+  }
+});
+
+test('a diagram names a solved index as the result shows it', () => {
+  const { diagram } = solveProblem('snell', 'n1', { theta1: 30, n2: 1, theta2: 48.59 });
+
+  expect(diagram).toMatchObject({ inputs: { topMedium: { name: 'n = 1.500' } } });
 });
 
 test('a length in km is converted in a step', () => {

@@ -16,14 +16,16 @@ import { VariableField } from './VariableField';
 export function CalculatorForm(): ReactElement {
   const { form, errors, updateForm } = useCalculator();
   const { hasLargeText } = useWindowLayout();
-  const cellStyle = hasLargeText ? styles.fullCell : styles.halfCell;
+  const variables = getVariables(form);
+  const hasLongUnit = variables.some(({ kind }) => kind === 'speed');
+  const cellStyle = hasLargeText || hasLongUnit ? styles.fullCell : styles.halfCell;
   useSolutionAlerts();
 
   return (
     <View key={form.formulaId} style={styles.form}>
       <UnknownSelector />
       <View style={styles.fields}>
-        {getVariables(form).map(variable => (
+        {variables.map(variable => (
           <View key={variable.id} style={cellStyle}>
             {variable.id === form.solveFor ? (
               <ResultField quantity={variable} />

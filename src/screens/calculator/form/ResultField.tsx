@@ -41,7 +41,8 @@ export function ResultField({ quantity }: { quantity: Quantity }): ReactElement 
 const useStyles = createThemedStyles(colors => ({
   frame: {
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm + 1,
+    paddingVertical: SPACING.sm,
+    gap: SPACING.xs / 2,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.accentSurface,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../component/canvas/Figure';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
+import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
 import { useCalculator } from '../CalculatorProvider';
@@ -25,11 +26,16 @@ export function WorkingCard(): ReactElement | null {
   return (
     <Card padding="none">
       {diagram !== undefined && (
-        <Figure
-          simulation={diagram}
-          height={isWide && !isShort ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]}
-          isRounded={false}
-        />
+        <>
+          <Figure
+            simulation={diagram}
+            height={
+              isWide && !isShort ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]
+            }
+            isRounded={false}
+          />
+          <Divider />
+        </>
       )}
       <View style={styles.steps}>
         <StepList

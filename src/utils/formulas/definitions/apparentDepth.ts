@@ -21,7 +21,7 @@ function createSolution(
 export const apparentDepth = defineFormula<VariableId>({
   id: 'apparentDepth',
   name: 'Apparent depth',
-  description: 'How deep things look from straight above',
+  description: 'Seen from straight above',
   equation: EQUATION,
   choices: [DEPTH_UNIT],
   example: {

@@ -26,7 +26,7 @@ function createSolution(
 export const brewster = defineFormula<VariableId>({
   id: 'brewster',
   name: 'Brewster’s angle',
-  description: 'Where a reflection is fully polarised',
+  description: 'A fully polarised reflection',
   equation: formatTex`\tan θ_B = \frac{n_2}{n_1}`,
   example: {
     question: 'At what angle is sunlight fully polarised when it reflects off a lake?',

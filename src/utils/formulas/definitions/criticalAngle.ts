@@ -30,7 +30,7 @@ function createSolution(
 export const criticalAngle = defineFormula<VariableId>({
   id: 'criticalAngle',
   name: 'Critical angle',
-  description: 'Where total internal reflection begins',
+  description: 'Onset of total reflection',
   equation: formatTex`\sin θ_c = \frac{n_2}{n_1}`,
   example: {
     question: 'Beyond what angle is light in water totally reflected at the surface?',

@@ -29,7 +29,7 @@ function createAcceptanceStep(numericalAperture: number, acceptanceDeg: number):
 export const fibre = defineFormula<'coreIndex' | 'claddingIndex'>({
   id: 'fibre',
   name: 'Optical fibre',
-  description: 'Acceptance angle and numerical aperture',
+  description: 'Acceptance angle',
   equation: formatTex`\sin θ_a = \sqrt{n_1^2 − n_2^2}`,
   example: {
     question:
@@ -38,8 +38,8 @@ export const fibre = defineFormula<'coreIndex' | 'claddingIndex'>({
     values: { coreIndex: 1.48, claddingIndex: 1.46 },
   },
   getVariables: () => [
-    createIndexVariable('coreIndex', 'n_1', 'core index'),
-    createIndexVariable('claddingIndex', 'n_2', 'cladding index'),
+    createIndexVariable('coreIndex', 'n_1', 'core'),
+    createIndexVariable('claddingIndex', 'n_2', 'cladding'),
   ],
   getOutputs: () => [
     { id: 'acceptanceDeg', symbol: 'θ_a', name: 'acceptance', unit: '°' },

@@ -14,7 +14,7 @@ const EQUATION = formatTex`v = \frac{c}{n}`;
 export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
   id: 'lightSpeed',
   name: 'Speed of light',
-  description: 'How fast light travels in a medium',
+  description: 'How fast it crosses a medium',
   equation: EQUATION,
   example: {
     question: 'How fast does light travel in water, of index 1.333?',

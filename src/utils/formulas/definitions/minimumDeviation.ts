@@ -24,7 +24,7 @@ const LOW_INDEX_REMARK: Remark = {
 export const minimumDeviation = defineFormula<VariableId>({
   id: 'minimumDeviation',
   name: 'Minimum deviation',
-  description: 'The least that a prism bends light',
+  description: 'For a prism',
   equation: formatTex`n · \sin \frac{A}{2} = n_0 · \sin \frac{A + δ_{min}}{2}`,
   example: {
     question: 'What is the least deviation of a 60° glass prism of index 1.52?',
@@ -96,11 +96,18 @@ export const minimumDeviation = defineFormula<VariableId>({
       return {
         kind: 'solved',
         results: { deviationDeg },
-        steps: createSteps(
-          ENTRY_FORMULA,
-          formatTex`${refractiveIndex} · \sin ${apexDeg / 2}° / ${ambientIndex} = ${sine}`,
-          formatTex`δ_{min} = 2θ_1 − A = 2 · \sin^{-1}(${sine}) − ${apexDeg}° = ${markResult(deviationDeg, '°')}`,
-        ),
+        steps: [
+          { label: 'Formula', notation: formatTex`δ_{min} = 2θ_1 − A` },
+          { label: 'Entry', notation: ENTRY_FORMULA },
+          {
+            label: 'Substitute',
+            notation: formatTex`${refractiveIndex} · \sin ${apexDeg / 2}° / ${ambientIndex} = ${sine}`,
+          },
+          {
+            label: 'Solve',
+            notation: formatTex`δ_{min} = 2 · \sin^{-1}(${sine}) − ${apexDeg}° = ${markResult(deviationDeg, '°')}`,
+          },
+        ],
         remark: deviationDeg < 0 ? LOW_INDEX_REMARK : undefined,
         diagram: createPrismSimulation(
           { refractiveIndex, ambientIndex, apexDeg, entryDeg },

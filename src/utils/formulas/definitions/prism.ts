@@ -96,7 +96,7 @@ function solvePassage(values: PrismValues): Solution {
 export const prism = defineFormula<VariableId>({
   id: 'prism',
   name: 'Prism',
-  description: 'Exit angle and deviation, face by face',
+  description: 'Exit angle and deviation',
   equation: EQUATION,
   example: {
     question: 'A ray enters a 60° prism of index 1.52 at 50°. How far is it turned?',

@@ -23,7 +23,7 @@ function computeLateralShift(
 export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
   id: 'slab',
   name: 'Slab',
-  description: 'The sideways shift through a parallel block',
+  description: 'Sideways shift',
   equation: EQUATION,
   choices: [DEPTH_UNIT],
   example: {

@@ -92,7 +92,7 @@ function allowSurfaceAngles<KnownId extends string>(solve: Solver<KnownId>): Sol
 export const snell = defineFormula<SnellVariableId>({
   id: 'snell',
   name: 'Snell’s law',
-  description: 'An angle or an index at one boundary',
+  description: 'An angle or an index',
   equation: formatTex`n_1 · \sin θ_1 = n_2 · \sin θ_2`,
   choices: [ANGLE_REFERENCE],
   example: {

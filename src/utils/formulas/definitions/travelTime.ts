@@ -32,7 +32,7 @@ function markConvertedResult(siValue: number, siUnit: SiUnit, unit: UnitOption):
 export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'travelTime'>({
   id: 'travelTime',
   name: 'Travel time',
-  description: 'How long light takes to cross a medium',
+  description: 'Time to cross a medium',
   equation: EQUATION,
   choices: [PATH_LENGTH_UNIT, TIME_UNIT],
   example: {

@@ -57,7 +57,7 @@ function solveColor(
 export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'violetIndex'>({
   id: 'twoWavelengthRefraction',
   name: 'Two colours',
-  description: 'How far red and violet separate at a surface',
+  description: 'Spread of red and violet',
   equation: formatTex`Δθ = |θ_r − θ_v|`,
   choices: [DIRECTION],
   example: {

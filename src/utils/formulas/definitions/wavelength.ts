@@ -63,7 +63,7 @@ function solveMediumIndex(ownWavelengthNm: number, known: KnownMedium): Solution
 export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelength2Nm'>({
   id: 'wavelength',
   name: 'Wavelength',
-  description: 'Wavelength and frequency in two media',
+  description: 'Also the frequency',
   equation: formatTex`n_1 · λ_1 = n_2 · λ_2`,
   example: {
     question: 'Sodium light has a wavelength of 589 nm in air. What is it in water?',
