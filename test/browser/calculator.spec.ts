@@ -1,17 +1,13 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { fillFields, openCalculator } from './calculatorActions';
-import { pressButton } from './previewActions';
+import { dragTouch, pressButton } from './previewActions';
 
-async function swipeLeft(page: Page, row: Locator, distance: number): Promise<void> {
-  await row.hover();
-  const { x, y } = await row.evaluate(element => {
-    const { right, top, height } = element.getBoundingClientRect();
-    return { x: right - 30, y: top + height / 2 };
-  });
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x - distance, y, { steps: 20 });
-  await page.mouse.up();
+const HISTORY_ROW_ID = /^calculator-history-row-/;
+
+async function swipeNewestRow(page: Page, distance: number): Promise<void> {
+  const row = page.getByTestId(HISTORY_ROW_ID).filter({ hasText: '48.59°' });
+  await row.scrollIntoViewIfNeeded();
+  await dragTouch(page, String(await row.getAttribute('data-testid')), { x: -distance, y: 0 });
 }
 
 test('acceptance check 3: 1.5, 30° and 1 give 48.59°, with the substitution', async ({ page }) => {
@@ -62,16 +58,16 @@ test.describe('with two saved calculations', () => {
   });
 
   test('a swipe deletes one row and leaves the next one closed', async ({ page }) => {
-    const rows = page.getByTestId('calculator-history-row');
+    const rows = page.getByTestId(HISTORY_ROW_ID);
 
-    await swipeLeft(page, rows.filter({ hasText: '48.59°' }), 200);
+    await swipeNewestRow(page, 180);
 
     await expect(rows).toHaveText([/30\.87°/]);
     await expect(rows.getByText('= 30.87°')).toBeInViewport({ ratio: 1 });
   });
 
   test('a swipe does not reload its row', async ({ page }) => {
-    await swipeLeft(page, page.getByTestId('calculator-history-row').first(), 200);
+    await swipeNewestRow(page, 180);
 
     await expect(page.getByText('1 of 50')).toBeVisible();
     await expect(page.getByTestId('calculator-input-theta1')).toHaveValue('10');

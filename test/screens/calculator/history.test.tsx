@@ -22,7 +22,7 @@ function getStoredCalculations(): Calculation[] {
 }
 
 function getOnlyRow(): ReactTestInstance {
-  return screen.getByTestId('calculator-history-row');
+  return screen.getByTestId(/^calculator-history-row-/);
 }
 
 describe('saving', () => {

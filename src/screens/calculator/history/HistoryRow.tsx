@@ -47,7 +47,7 @@ export const HistoryRow = memo(function HistoryRow({
         accessibilityHint="Reloads the calculation"
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={handleAccessibilityAction}
-        testID="calculator-history-row"
+        testID={`calculator-history-row-${calculation.id}`}
         onPress={() => dispatch(calculatorLoaded(inputs))}
         style={styles.row}
       >
