@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import {
   createContext,
   useContext,
+  useEffectEvent,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -64,7 +65,7 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
     }
   });
 
-  const showLoadedInputs = useLatestCallback(() => {
+  const showLoadedInputs = useEffectEvent(() => {
     const loadedForm = createFormValues(loadedInputs);
     replaceForm(loadedForm);
     // "Delete all my data" loads empty inputs, and must leave nothing under another formula.
@@ -72,7 +73,7 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
       inactiveForms.current = {};
     }
   });
-  useLayoutEffect(showLoadedInputs, [showLoadedInputs, loadCount]);
+  useLayoutEffect(() => showLoadedInputs(), [loadCount]);
 
   const solution = useMemo(() => solveForm(form), [form]);
   const calculator = useMemo(

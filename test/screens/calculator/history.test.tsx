@@ -99,10 +99,16 @@ describe('a saved calculation', () => {
   beforeEach(() => openCalculator([createCalculation()]));
 
   test('shows its result and its inputs', () => {
-    expect(getOnlyRow()).toHaveTextContent(/= 48\.59°.*n₁ 1\.5 · θ₁ 30° · n₂ 1/);
+    expect(getOnlyRow()).toHaveTextContent(/θ₂= 48\.59°.*n₁ 1\.5 · θ₁ 30° · n₂ 1/);
   });
 
-  test('is reloaded by each tap', async () => {
+  test('is reloaded by a tap', async () => {
+    await pressElement(getOnlyRow());
+
+    expect(getResult()).toHaveTextContent('48.59°');
+  });
+
+  test('is reloaded again after an edit', async () => {
     await pressElement(getOnlyRow());
     await fillFields({ theta1: '10' });
     await pressElement(getOnlyRow());

@@ -91,6 +91,7 @@ describe.each(SETTINGS)('$formulaId solved for $solveFor', setting => {
 
         expect(serializeNonFinite(output)).not.toMatch(/^null$|NaN|Infinity|undefined|\de[+−]\d/);
       }),
+      { numRuns: 100 },
     );
   });
 
