@@ -2,28 +2,23 @@ import type { Page } from '@playwright/test';
 import { openPreview, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
-async function openPractice(page: Page, scenario?: string): Promise<void> {
-  await openPreview(page, scenario);
+async function openPractice(page: Page): Promise<void> {
+  await openPreview(page);
   await page.getByTestId('tab-learn').click();
   await page.getByRole('radio', { name: 'Practice' }).click();
 }
 
-async function startRound(page: Page, topicId: string, scenario?: string): Promise<void> {
-  await openPractice(page, scenario);
+async function startRound(page: Page, topicId: string): Promise<void> {
+  await openPractice(page);
   await page.getByTestId(`practice-topic-${topicId}`).click();
 }
 
 captureScene('practice-topics', page => openPractice(page));
 
 captureScene('practice-continue', async page => {
-  await startRound(page, 'snell', 'sample');
+  await startRound(page, 'snell');
   await pressButton(page, 'Show solution');
   await pressButton(page, 'Back');
-});
-
-captureScene('practice-progress', async page => {
-  await openPractice(page, 'sample');
-  return page.getByTestId('practice-topic-fibre');
 });
 
 captureScene('practice-hint', async page => {
@@ -34,6 +29,15 @@ captureScene('practice-hint', async page => {
 captureScene('practice-wrong-answer', async page => {
   await startRound(page, 'snell');
   await page.getByTestId('practice-answer').fill('0.6');
+  await pressButton(page, 'Check answer');
+});
+
+captureScene('practice-correct', async page => {
+  await startRound(page, 'lightSpeed');
+  // Whether the question gives an index or a speed, the answer is c divided by that number.
+  const question = await page.getByTestId('practice-question').innerText();
+  const givenValue = Number(question.match(/\d\.\d+/)?.[0]);
+  await page.getByTestId('practice-answer').fill((2.998 / givenValue).toFixed(2));
   await pressButton(page, 'Check answer');
 });
 

@@ -33,7 +33,7 @@ export const QuestionCard = memo(function QuestionCard({
         >
           {problem.question}
         </AppText>
-        <AppText variant="footnote" color="textMuted">
+        <AppText variant="footnote" color="textMuted" aria-label={expandUnits(problem.instruction)}>
           {problem.instruction}
         </AppText>
       </View>

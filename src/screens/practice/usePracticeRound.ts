@@ -4,6 +4,7 @@ import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
   currentEntryChanged,
   nextProblemRequested,
+  roundResumed,
   roundStarted,
   selectPracticeRound,
 } from '../../store/inputs/practiceRoundsSlice';
@@ -28,6 +29,8 @@ export function usePracticeRound(topicId: string | null): [PracticeRound | undef
     const latestRound = selectPracticeRound(store.getState(), topicId);
     if (latestRound === undefined || isFinished(latestRound)) {
       startRound();
+    } else {
+      store.dispatch(roundResumed({ topicId }));
     }
   }, [store, topicId, startRound]);
 

@@ -3,7 +3,7 @@ import type { PracticeProblem, PracticeRound, RoundEntry } from '../../types/pra
 
 type RoundAction<Fields = unknown> = PayloadAction<Pick<PracticeRound, 'topicId'> & Fields>;
 
-/** The latest round of each topic. A round outlives its screen but is not stored. */
+/** One round per topic, the last opened first. A round outlives its screen but is not stored. */
 const initialState: PracticeRound[] = [];
 
 function findRound(rounds: PracticeRound[], topicId: string | null): PracticeRound | undefined {
@@ -27,6 +27,11 @@ export const practiceRoundsSlice = createSlice({
         ...state.filter(round => round.topicId !== topicId),
       ];
     },
+    roundResumed(state, { payload: { topicId } }: RoundAction) {
+      state.sort(
+        (first, second) => Number(second.topicId === topicId) - Number(first.topicId === topicId),
+      );
+    },
     currentEntryChanged(state, { payload }: RoundAction<{ changes: Partial<RoundEntry> }>) {
       const round = findRound(state, payload.topicId);
       const entry = round?.entries[round.currentIndex];
@@ -48,6 +53,6 @@ export const practiceRoundsSlice = createSlice({
   },
 });
 
-export const { roundStarted, currentEntryChanged, nextProblemRequested } =
+export const { roundStarted, roundResumed, currentEntryChanged, nextProblemRequested } =
   practiceRoundsSlice.actions;
 export const { selectPracticeRounds, selectPracticeRound } = practiceRoundsSlice.selectors;

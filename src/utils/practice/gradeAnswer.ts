@@ -8,7 +8,7 @@ const RELATIVE_TOLERANCE = 0.005;
 /** Accepts an answer that is exactly one tolerance away in decimal. */
 const BINARY_ERROR = 1e-9;
 /** An answer within this many tolerances is called close. */
-const NEAR_MISS_FACTOR = 4;
+const NEAR_MISS_FACTOR = 5;
 
 // An answer that is rounded to these digits is always within the tolerance.
 const ANGLE_DECIMAL_COUNT = 1;

@@ -1,6 +1,6 @@
 import type { FormulaId } from '../../types/calculator';
 import type { SimulationPreset } from '../../types/lesson';
-import type { Simulation, TracedExperimentId } from '../../types/simulation';
+import type { TracedExperimentId } from '../../types/simulation';
 import { FORMULAS } from '../formulas/formulas';
 import type { ProblemTemplate } from './problemSource';
 import { APPARENT_DEPTH_TEMPLATES } from './topics/apparentDepthProblems';
@@ -16,13 +16,8 @@ import { WAVELENGTH_TEMPLATES } from './topics/wavelengthProblems';
 export interface PracticeTopic {
   id: FormulaId;
   templates: readonly ProblemTemplate[];
-  /** The constant that the topic's questions leave out, as a sentence. */
-  constant: string;
   artwork: SimulationPreset;
 }
-
-const AIR_CONSTANT = 'Air has an index of 1.000.';
-const SPEED_CONSTANT = 'Take c as 2.998 × 10⁸ m/s.';
 
 function createBoundaryArtwork(
   topMaterialId: string,
@@ -40,55 +35,46 @@ export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
   {
     id: 'snell',
     templates: SNELL_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createBoundaryArtwork('air', 'water', 55),
   },
   {
     id: 'criticalAngle',
     templates: CRITICAL_ANGLE_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createBoundaryArtwork('water', 'air', 55),
   },
   {
     id: 'lightSpeed',
     templates: LIGHT_SPEED_TEMPLATES,
-    constant: SPEED_CONSTANT,
     artwork: createBoundaryArtwork('air', 'diamond', 60),
   },
   {
     id: 'wavelength',
     templates: WAVELENGTH_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createBoundaryArtwork('water', 'acrylic', 40),
   },
   {
     id: 'travelTime',
     templates: TRAVEL_TIME_TEMPLATES,
-    constant: SPEED_CONSTANT,
     artwork: createExperimentArtwork('block'),
   },
   {
     id: 'apparentDepth',
     templates: APPARENT_DEPTH_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createExperimentArtwork('depth'),
   },
   {
     id: 'brewster',
     templates: BREWSTER_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createBoundaryArtwork('air', 'crown-glass', 56.7),
   },
   {
     id: 'minimumDeviation',
     templates: MINIMUM_DEVIATION_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: { kind: 'prism', materialId: 'flint-glass', apexDeg: 60, entryDeg: 54 },
   },
   {
     id: 'fibre',
     templates: FIBER_TEMPLATES,
-    constant: AIR_CONSTANT,
     artwork: createExperimentArtwork('fibre'),
   },
 ];

@@ -126,6 +126,18 @@ describe('a round on Snell’s law', () => {
     expect(screen.getByText('The answer is 19.2°.')).toBeOnTheScreen();
   });
 
+  test('is the round on offer when it was opened after another', async () => {
+    await submitAnswer('5');
+    await pressButton('Back');
+    await pressButton('Mixed round');
+    await pressButton('Show solution');
+    await pressButton('Back');
+    await pressElement(screen.getByTestId('practice-topic-snell'));
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Snell’s law. Continue$/ })).toBeOnTheScreen();
+  });
+
   test('ends with a summary', async () => {
     await finishRoundWithOneCorrect();
 

@@ -1,4 +1,4 @@
-import { formatFixed } from '../../numbers/formatting';
+import { formatFixed, SPEED_UNIT } from '../../numbers/formatting';
 import { roundToDecimals } from '../../numbers/rounding';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
 import { defineMistake, invertIndex } from '../mistakes';
@@ -36,7 +36,7 @@ const askSpeed: ProblemTemplate = ({ pickItem, pickMedium }) => {
 
 const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
   const lightSpeed = roundToDecimals(VACUUM_SPEED / pickMedium(MATERIAL_IDS).refractiveIndex, 2);
-  const speed = `${formatFixed(lightSpeed, 2)} × 10⁸ m/s`;
+  const speed = `${formatFixed(lightSpeed, 2)} ${SPEED_UNIT}`;
   return {
     question: pickItem([
       `Light travels through a transparent sample at ${speed}. What is the sample’s refractive index?`,

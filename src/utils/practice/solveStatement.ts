@@ -1,0 +1,76 @@
+import type { CalculatorInputs, FormulaId } from '../../types/calculator';
+import type { Medium } from '../../types/material';
+import type { PracticeProblem } from '../../types/practice';
+import type { Simulation } from '../../types/simulation';
+import { createBoundaryInputs } from '../boundary/boundaryInputs';
+import { FORMULAS } from '../formulas/formulas';
+import { getResultQuantities, solveFormula } from '../formulas/solveFormula';
+import { createIndexMedium } from '../media';
+import { formatIndex, formatSignificant, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
+import { AIR_INDEX } from '../optics/snell';
+import { SPEED_OF_LIGHT } from '../optics/waves';
+import { describePrecision, hasAcceptableMistake } from './gradeAnswer';
+import type { ProblemStatement } from './problemSource';
+
+const ILLUSTRATION_INCIDENCE_DEG = 55;
+
+/** Shows a ray that enters the last of `media`, for a formula that has no diagram. */
+function createIllustration(media: readonly Medium[], air: Medium, unnamed: Medium): Simulation {
+  const inputs = createBoundaryInputs(
+    media.at(-2) ?? air,
+    media.at(-1) ?? unnamed,
+    ILLUSTRATION_INCIDENCE_DEG,
+  );
+  return { kind: 'boundary', inputs };
+}
+
+/** Returns a sentence for each constant that the solution uses and the question leaves out. */
+function listConstants({ formulaId, values }: CalculatorInputs): string[] {
+  if (formulaId === 'lightSpeed' || formulaId === 'travelTime') {
+    return [`Take c as ${formatSpeed(SPEED_OF_LIGHT)} ${SPEED_UNIT}.`];
+  }
+  const usesAir = Object.values(values).includes(AIR_INDEX);
+  return usesAir ? [`Air has an index of ${formatIndex(AIR_INDEX)}.`] : [];
+}
+
+/** Returns null when `statement` has no plain solution, or a mistake would be accepted. */
+export function solveStatement(
+  formulaId: FormulaId,
+  { question, hint, unknownId, values, choices = {}, media, mistakes }: ProblemStatement,
+  air: Medium,
+): PracticeProblem | null {
+  function getMedium(refractiveIndex: number): Medium {
+    const named = [...media, air].find(medium => medium.refractiveIndex === refractiveIndex);
+    return (
+      named ?? {
+        ...createIndexMedium(refractiveIndex),
+        name: `n = ${formatSignificant(refractiveIndex)}`,
+      }
+    );
+  }
+
+  const solveFor = 'solvers' in FORMULAS[formulaId] ? unknownId : null;
+  const inputs: CalculatorInputs = { formulaId, solveFor, values, choices };
+  const solution = solveFormula(inputs, getMedium);
+  const quantity = getResultQuantities(inputs).find(({ id }) => id === unknownId);
+  const answer = solution?.results[unknownId];
+  if (solution?.kind !== 'solved' || solution.remark || !quantity || answer === undefined) {
+    return null;
+  }
+  const { id, symbol, name, unit } = quantity;
+  const problem: PracticeProblem = {
+    question,
+    instruction: [...listConstants(inputs), describePrecision(quantity)].join(' '),
+    hint,
+    inputs,
+    unknown: { id, symbol, name, unit },
+    answer,
+    // A mistake can lead to the inverse sine of more than 1, which gives no answer to type.
+    mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
+    steps: [...solution.steps],
+    diagram: solution.diagram ?? null,
+    // A problem that names no material asks for an index.
+    illustration: solution.diagram ?? createIllustration(media, air, getMedium(answer)),
+  };
+  return hasAcceptableMistake(problem) ? null : problem;
+}
