@@ -33,9 +33,11 @@ function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {
 interface AnswerFormProps {
   entry: RoundEntry;
   actions: EntryActions;
+  /** Called when a diagnosis or a hint is laid out, which may be below the visible area. */
+  onAdviceLayout(): void;
 }
 
-export function AnswerForm({ entry, actions }: AnswerFormProps): ReactElement {
+export function AnswerForm({ entry, actions, onAdviceLayout }: AnswerFormProps): ReactElement {
   const { problem, answerText, lastWrongAnswer } = entry;
   const { unit } = problem.unknown;
   const [error, setError] = useState<string>();
@@ -82,7 +84,9 @@ export function AnswerForm({ entry, actions }: AnswerFormProps): ReactElement {
       />
       <Button label="Check answer" onPress={handleSubmit} />
       {diagnosis !== null && (
-        <Notice tone="warning" title={diagnosis.title} message={diagnosis.message} />
+        <View onLayout={onAdviceLayout}>
+          <Notice tone="warning" title={diagnosis.title} message={diagnosis.message} />
+        </View>
       )}
       <View style={styles.aids}>
         <PillButton
@@ -98,7 +102,11 @@ export function AnswerForm({ entry, actions }: AnswerFormProps): ReactElement {
           onPress={actions.revealSolution}
         />
       </View>
-      {isHintShown && <HintCard problem={problem} />}
+      {isHintShown && (
+        <View onLayout={onAdviceLayout}>
+          <HintCard problem={problem} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
@@ -52,14 +54,20 @@ interface ProblemPageProps {
 
 export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
   const actions = useEntryActions(round.topicId, entry);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const reducesMotion = useReduceMotion();
   const isLast = round.currentIndex === round.entries.length - 1;
   return (
     <>
-      <ScrollPage>
+      <ScrollPage ref={scrollRef}>
         <RoundProgress round={round} />
         <QuestionCard problem={entry.problem} />
         {entry.outcome === null ? (
-          <AnswerForm entry={entry} actions={actions} />
+          <AnswerForm
+            entry={entry}
+            actions={actions}
+            onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
+          />
         ) : (
           <>
             <Verdict entry={entry} />

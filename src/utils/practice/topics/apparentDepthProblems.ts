@@ -60,7 +60,7 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   return {
     question: pickItem([
       `A clear block ${realDepth} cm thick rests on a newspaper. From above, the print seems to be ${seenDepth} below the top face. Find the block’s refractive index.`,
-      `A travelling microscope is focused on the top of a ${realDepth} cm slab, then lowered by ${seenDepth} to focus on a mark underneath it. What is the slab’s refractive index?`,
+      `A travelling microscope is focused on the top of a slab ${realDepth} cm thick, then lowered by ${seenDepth} to focus on a mark underneath it. What is the slab’s refractive index?`,
     ]),
     hint: 'The thickness is the real depth, and the other distance is the apparent depth.',
     unknownId: 'refractiveIndex',
