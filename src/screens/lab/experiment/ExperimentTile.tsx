@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../../component/theme/createThemedStyles'
 import { RADII, SPACING } from '../../../component/theme/tokens';
 import type { ExperimentEntry } from '../../../utils/experiments/experimentCatalog';
 
-const THUMBNAIL_HEIGHT = 100;
+const THUMBNAIL_HEIGHT = 96;
 
 interface ExperimentTileProps extends ExperimentEntry {
   isSelected: boolean;

@@ -87,15 +87,14 @@ function drawShift(
   const distance = computeDotProduct(subtractPoints(start, origin), sourceDirection);
   const end = movePoint(origin, sourceDirection, distance);
   const pathHeadingDeg = computeHeading(sourceDirection);
-  // There is room to the right of a steep path, and under a shallow one.
-  const target =
-    pathHeadingDeg > 55
-      ? { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 }
-      : { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
+  const rightTarget = { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 };
+  const leftTarget = { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
+  // There is most room to the right of a steep path, and under a shallow one.
+  const targets = pathHeadingDeg > 55 ? [rightTarget, leftTarget] : [leftTarget, rightTarget];
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [
     drawDimension({ start, end }, { id: 'shift', tone: 'success' }, viewport),
-    drawLabelAround({ id: 'shift', text, tone: 'success', variant: 'name' }, target, viewport),
+    drawLabelAround({ id: 'shift', text, tone: 'success', variant: 'name' }, targets, viewport),
   ];
 }
 

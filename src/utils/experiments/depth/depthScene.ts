@@ -17,7 +17,7 @@ import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type DepthModel } from './depthModel';
 
 /** The eye is drawn around the handle, which forms its iris. */
-const HANDLE_EYE_RADIUS = 28;
+const MIN_HANDLE_EYE_RADIUS = 28;
 const SCALE_GAP = 10;
 
 /** The coin or its image. */
@@ -85,7 +85,11 @@ function drawObject(
     drawDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
     drawLabelAround(
       { id: depthId, text: depthText, tone, variant: 'value' },
-      { center: scalePoint, radius: 4, headingDeg: 180 },
+      [
+        { center: scalePoint, radius: 4, headingDeg: 180 },
+        { center, radius, headingDeg: 0 },
+        { center: scaleLine.start, radius: 4, headingDeg: -90 },
+      ],
       viewport,
     ),
     drawLabelAround(
@@ -99,7 +103,10 @@ function drawObject(
 export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: DrawingOptions): Scene {
   const { centralTrace, values, imagePosition, apparentDepthCm } = model;
   const layout = computeDepthLayout(centralTrace.finalRay, values.depthCm, viewport, hasHandle);
-  const eyeRadius = hasHandle ? HANDLE_EYE_RADIUS : Math.min(viewport.height * 0.12, 22);
+  const { height } = computeContentArea(viewport);
+  const eyeRadius = hasHandle
+    ? Math.max(MIN_HANDLE_EYE_RADIUS, height * 0.065)
+    : Math.min(height * 0.12, 22);
   const coin: DepthObject = {
     shape: 'coin',
     name: 'Coin',

@@ -1,9 +1,11 @@
 import type { Arc, Point, Rectangle, Segment, Viewport } from '../../../types/geometry';
-import type { Scene, SceneMarker } from '../../../types/scene';
+import type { Scene, SceneMarker, SceneRay } from '../../../types/scene';
 import { layOutLabels, type LabelRequest } from '../../geometry/labelLayout';
-import { getPolarPoint } from '../../geometry/vectors';
+import { createSquare } from '../../geometry/rectangles';
+import { getPolarPoint, measureSegment } from '../../geometry/vectors';
 
 const MAX_CHORD_DEG = 30;
+const ARROW_RADIUS_RATIO = 2.5;
 /** The height of each marker that labels avoid, as a fraction of its width. */
 const MARKER_ASPECT_RATIOS = { dot: 1, ring: 1, coin: 0.4, coinImage: 0.4, eye: 0.6 };
 
@@ -33,6 +35,14 @@ function getMarkerAreas({ shape, center, radius }: SceneMarker): Rectangle[] {
   ];
 }
 
+function getArrowAreas(ray: SceneRay, { rayWidth }: Viewport): Rectangle[] {
+  if (ray.arrowDistance === undefined) {
+    return [];
+  }
+  const center = getPolarPoint(ray.start, measureSegment(ray).headingDeg, ray.arrowDistance);
+  return [createSquare(center, rayWidth * ARROW_RADIUS_RATIO)];
+}
+
 /** Joins `parts` and lays out their labels, of which the earlier have priority. */
 export function composeScene(
   parts: readonly ScenePart[],
@@ -47,7 +57,10 @@ export function composeScene(
   const outlines = parts.flatMap(part => part.outlines ?? []);
   const obstacles = {
     segments: [...rays, ...guides, ...outlines, ...arcs.flatMap(createChords)],
-    rectangles: markers.flatMap(getMarkerAreas),
+    rectangles: [
+      ...markers.flatMap(getMarkerAreas),
+      ...rays.flatMap(ray => getArrowAreas(ray, viewport)),
+    ],
     handle,
   };
   const requests = parts.flatMap(part => part.labels ?? []);

@@ -1,4 +1,4 @@
-import type { Point, Viewport } from '../../../types/geometry';
+import type { Point, Size, Viewport } from '../../../types/geometry';
 import type { SceneTone } from '../../../types/scene';
 import type { LabelAnchor, LabelRequest } from '../../geometry/labelLayout';
 import { estimateLabelSize } from '../../geometry/labelSize';
@@ -9,6 +9,7 @@ import {
   subtractPoints,
 } from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
+import { computeContentArea } from './canvasLayout';
 import type { ScenePart } from './composeScene';
 
 const EDGE_MARGIN = 14;
@@ -32,25 +33,37 @@ interface LabelTarget {
   side?: Point;
 }
 
-/** Labels a point at the preferred position, or at the nearest free one. */
-export function drawLabelAround(
-  content: LabelContent,
+function createAnchors(
   { center, radius, headingDeg, side }: LabelTarget,
-  viewport: Viewport,
-): ScenePart {
-  const { width, height } = estimateLabelSize(content.text, content.variant, viewport);
+  { width, height }: Size,
+  em: number,
+): LabelAnchor[] {
   const direction = createDirection(headingDeg);
   const nearPoint = movePoint(center, direction, radius + LABEL_GAP);
   // The edge or corner of the label that faces the center is at `nearPoint`.
   const x = nearPoint.x + (clampValue(direction.x * 5, -1, 1) * width) / 2;
   const y = nearPoint.y + (direction.y * height) / 2;
   const anchors = OFFSETS_EM.map((offset): LabelAnchor => ({
-    x: x + offset.x * viewport.labelFontSize,
-    y: y + offset.y * viewport.labelFontSize,
+    x: x + offset.x * em,
+    y: y + offset.y * em,
     alignment: 'center',
-  })).filter(
-    anchor => side === undefined || computeDotProduct(subtractPoints(anchor, center), side) > 0,
-  );
+  }));
+  return side === undefined
+    ? anchors
+    : anchors.filter(anchor => computeDotProduct(subtractPoints(anchor, center), side) > 0);
+}
+
+/** Puts a label at the free position nearest to a target. Later `targets` are fallbacks. */
+export function drawLabelAround(
+  content: LabelContent,
+  targets: LabelTarget | LabelTarget[],
+  viewport: Viewport,
+): ScenePart {
+  const size = estimateLabelSize(content.text, content.variant, viewport);
+  const anchors: LabelAnchor[] = [];
+  for (const target of [targets].flat()) {
+    anchors.push(...createAnchors(target, size, viewport.labelFontSize));
+  }
   return { labels: [{ ...content, anchors }] };
 }
 
@@ -71,10 +84,11 @@ export function drawRegionName(
   return { labels: [{ id, text, tone: 'neutral', variant: 'name', maxWidth, anchors }] };
 }
 
-/** States an outcome at the top of the canvas, or at the bottom when the top is occupied. */
+/** States an outcome above the apparatus, or below it when there is no room above. */
 export function drawBanner(text: string, tone: SceneTone, viewport: Viewport): ScenePart {
   const inset = viewport.labelFontSize * 1.9;
-  const anchors = [inset, viewport.height - inset].flatMap((y): LabelAnchor[] => [
+  const area = computeContentArea(viewport);
+  const anchors = [area.y + inset, area.y + area.height - inset].flatMap((y): LabelAnchor[] => [
     { x: viewport.width / 2, y, alignment: 'center' },
     { x: viewport.width - EDGE_MARGIN, y, alignment: 'right' },
   ]);

@@ -16,7 +16,7 @@ export const RAY_COLOR = getWavelengthColor(REFERENCE_WAVELENGTH_NM);
 const MIN_ARROW_LENGTH_RATIO = 26;
 const GLOW_RADIUS_RATIO = 8;
 
-interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin'> {
+interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin' | 'arrowDistance'> {
   hasArrow: boolean;
 }
 
@@ -41,7 +41,7 @@ export function drawRayPath(
     }
     const length = computeDistance(start, end);
     const showsArrow = hasArrow && index === 0 && fitsArrow(length, viewport);
-    const arrowDistance = showsArrow ? length * 0.44 : undefined;
+    const arrowDistance = showsArrow ? (style.arrowDistance ?? length * 0.44) : undefined;
     return [{ ...style, id: `${id}-${index}`, start, end, arrowDistance }];
   });
   return { rays };

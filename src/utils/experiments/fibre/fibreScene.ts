@@ -84,7 +84,10 @@ function drawWallAngle(
   }
   const angle = { id: 'wall', tone: 'refraction' } as const;
   const text = formatAngle(wallHit.incidenceDeg, precision);
-  const target = { center: wallHit.point, radius: coreRadius * 0.85, headingDeg: -75, side: RIGHT };
+  const targets = [
+    { center: wallHit.point, radius: coreRadius * 0.85, headingDeg: -75, side: RIGHT },
+    { center: wallHit.point, radius: coreRadius * 0.25, headingDeg: 50 },
+  ];
   return [
     drawNormal(wallHit, coreRadius * 1.15),
     drawIncomingAngle(
@@ -93,7 +96,7 @@ function drawWallAngle(
       { ...angle, radius: coreRadius * 0.85 },
       viewport,
     ),
-    drawLabelAround({ ...angle, text, variant: 'value' }, target, viewport),
+    drawLabelAround({ ...angle, text, variant: 'value' }, targets, viewport),
   ];
 }
 

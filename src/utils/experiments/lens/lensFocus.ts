@@ -54,7 +54,7 @@ export function drawFocus(
     ),
     drawLabelAround(
       { ...label, text: name },
-      { center, radius: scale * 1.4, headingDeg: -90 },
+      { center, radius: scale * 1.6, headingDeg: -90 },
       viewport,
     ),
   ];

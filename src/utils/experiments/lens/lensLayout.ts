@@ -35,7 +35,7 @@ export function computeFigureProjection(
 export function computeHandleTrack(viewport: Viewport): Segment {
   const { origin, scale } = computeLabProjection(viewport);
   const y = Math.max(HANDLE_INSET.y, origin.y - LENS_HALF_HEIGHT_CM * scale - TRACK_GAP);
-  const halfLength = viewport.width * 0.19;
+  const halfLength = viewport.width * 0.18;
   return { start: { x: origin.x - halfLength, y }, end: { x: origin.x + halfLength, y } };
 }
 

@@ -24,6 +24,8 @@ import { computeFigureProjection, computeHandleTrack, computeLabProjection } fro
 import { CURVATURE_RANGE, findAxisCrossing, type LensModel } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
 
+/** The arrowheads are at the edge of the canvas, away from a virtual focus. */
+const ENTRY_RAY_STYLE = { ...DEFAULT_RAY_STYLE, arrowDistance: 18 };
 const EXIT_RAY_STYLE = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
 function drawLens({ shape, media }: LensModel, projection: Projection): ScenePart {
@@ -59,10 +61,17 @@ function drawLensRay(
   // A lens's rim is ground and blackened, so a ray that reflects onto it ends there.
   const rimIndex = trace.hits.findIndex(hit => hit.surfaceId === 'rim');
   if (rimIndex >= 0) {
-    return [drawRayPath(id, [source, ...getHitPoints(trace).slice(0, rimIndex + 1)], viewport)];
+    return [
+      drawRayPath(
+        id,
+        [source, ...getHitPoints(trace).slice(0, rimIndex + 1)],
+        viewport,
+        ENTRY_RAY_STYLE,
+      ),
+    ];
   }
   const parts = [
-    drawRayPath(id, [source, ...getHitPoints(trace)], viewport),
+    drawRayPath(id, [source, ...getHitPoints(trace)], viewport, ENTRY_RAY_STYLE),
     trace.kind === 'escaped'
       ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
       : {},
@@ -82,7 +91,7 @@ function drawLensRay(
 function drawHandleTrack(track: Segment, viewport: Viewport): ScenePart {
   const { start, end } = track;
   const style = { tone: 'neutral', variant: 'name' } as const;
-  const gap = HANDLE_RADIUS + 1;
+  const gap = HANDLE_RADIUS + 3;
   return {
     ...drawDimension(track, { id: 'track', tone: 'neutral' }, viewport),
     labels: [

@@ -23,9 +23,9 @@ import { drawSunlight } from './raindropRays';
 
 function computeProjection(viewport: Viewport): Projection {
   const { y, width, height } = computeContentArea(viewport);
-  const scale = Math.min(height * 0.29, width * 0.26);
-  const x = Math.min(width - scale * 1.15, width / 2 + scale);
-  return { origin: { x, y: y + height * 0.42 }, scale };
+  const scale = Math.min(height * 0.275, width * 0.26);
+  const x = Math.min(width - scale * 1.15, width / 2 + scale * 0.85);
+  return { origin: { x, y: y + height * 0.39 }, scale };
 }
 
 /** The handle moves down to the level of the drop's bottom, to the right of any button there. */

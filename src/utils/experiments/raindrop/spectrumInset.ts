@@ -11,6 +11,8 @@ import { getEntrySide, type RaindropModel } from './raindropModel';
 
 const MAGNIFICATIONS = [20, 10, 5, 2];
 const MAX_FAN_DEG = 52;
+/** A smaller inset, as on a thumbnail, is left out. */
+const MIN_INSET_RADIUS = 20;
 
 /** The inset is in the bottom right corner, unless the exit rays head that way. */
 function locateInset(
@@ -32,6 +34,9 @@ export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): Sce
   const { referenceRay, coloredRays } = model;
   const area = computeContentArea(viewport);
   const radius = Math.min(area.height * 0.135, area.width * 0.125);
+  if (radius < MIN_INSET_RADIUS) {
+    return [];
+  }
   const center = locateInset(model, radius, area);
   const { direction } = referenceRay.trace.finalRay;
   const offsets = coloredRays.map(({ line, trace }) => ({
