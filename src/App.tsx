@@ -20,7 +20,7 @@ import { selectIsHydrated } from './store/persistence/storageStatusSlice';
 import { selectThemePreference } from './store/records/settingsSlice';
 import type { AppDependencies } from './types/dependencies';
 
-function AppContent(): ReactElement {
+function AppContent({ isColdStart }: { isColdStart: boolean }): ReactElement {
   const { setSystemTheme } = useDependencies();
   const themePreference = useAppSelector(selectThemePreference);
   useEffect(() => {
@@ -32,7 +32,7 @@ function AppContent(): ReactElement {
     <SheetQueueProvider>
       <RootNavigator />
       <StorageNoticeSheet />
-      <LaunchFactSheet />
+      {isColdStart && <LaunchFactSheet />}
     </SheetQueueProvider>
   );
 }
@@ -40,6 +40,7 @@ function AppContent(): ReactElement {
 function ThemedApp(): ReactElement {
   const { hideLaunchScreen } = useDependencies();
   const themePreference = useAppSelector(selectThemePreference);
+  const [isColdStart, setIsColdStart] = useState(true);
   useEffect(() => {
     hideLaunchScreen();
   }, [hideLaunchScreen]);
@@ -47,8 +48,8 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeProvider preference={themePreference}>
       <ToastProvider>
-        <ErrorBoundary>
-          <AppContent />
+        <ErrorBoundary onRestart={() => setIsColdStart(false)}>
+          <AppContent isColdStart={isColdStart} />
         </ErrorBoundary>
         <WriteFailureToast />
       </ToastProvider>

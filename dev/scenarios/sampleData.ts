@@ -61,5 +61,9 @@ export function createSampleData(): SeedData {
         createdAt: createPastTimestamp(26),
       }),
     ],
+    practiceProgress: [
+      { topicId: 'snell', answerCount: 10, correctCount: 8 },
+      { topicId: 'criticalAngle', answerCount: 5, correctCount: 3 },
+    ],
   };
 }

@@ -7,18 +7,20 @@ import { parseCollection, serializeCollection, type ParsedCollection } from './c
 /** When `data` is null, the content of the key is unknown and must not be overwritten. */
 type ReadResult<Data> = ParsedCollection<Data> | { data: null; problem: 'unreadable' };
 
+/** Uses the first backup key that is free or already holds `text`. */
 async function writeBackup(
   storage: KeyValueStorage,
   name: CollectionName,
   text: string,
+  backupNumber = 1,
 ): Promise<void> {
-  const keyPrefix = `${name}.backup.`;
-  const keys = await storage.getAllKeys();
-  let backupNumber = 1;
-  while (keys.includes(`${keyPrefix}${backupNumber}`)) {
-    backupNumber += 1;
+  const backupKey = `${name}.backup.${backupNumber}`;
+  const backupText = await storage.getItem(backupKey);
+  if (backupText === null) {
+    await storage.setItem(backupKey, text);
+  } else if (backupText !== text) {
+    await writeBackup(storage, name, text, backupNumber + 1);
   }
-  await storage.setItem(`${keyPrefix}${backupNumber}`, text);
 }
 
 export function writeCollection<Name extends CollectionName>(

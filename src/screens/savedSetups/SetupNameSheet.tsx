@@ -49,7 +49,7 @@ export function SetupNameSheet({
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <SetupNameField form={form} />
       {form.status === 'writeFailed' && (
-        <ErrorText message="Not saved yet. Check that the device has free space, then try again." />
+        <ErrorText message="This is not stored yet. Tap Save to try again." />
       )}
       <Columns>
         <Button label="Cancel" variant="secondary" onPress={cancelEdit} />

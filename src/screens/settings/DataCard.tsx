@@ -36,7 +36,11 @@ export function DataCard(): ReactElement {
 
   return (
     <Card padding="rows">
-      <RowContent icon="cellphone" label="On this device" description={joinWithAnd(recordCounts)} />
+      <RowContent
+        icon="bookmark-multiple-outline"
+        label="In your lists"
+        description={joinWithAnd(recordCounts)}
+      />
       <Divider />
       <ActionRow
         icon="trash-can-outline"

@@ -4,8 +4,6 @@ import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppDispatch } from '../../store/hooks';
 import { storeChange } from '../../store/persistence/persistenceThunks';
 
-export const WRITE_FAILURE_MESSAGE = 'Could not save. Try again';
-
 type StoreChange = (action: UnknownAction, successMessage?: string) => Promise<boolean>;
 
 /**

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectWriteFailureCount } from '../../store/persistence/storageStatusSlice';
-import { WRITE_FAILURE_MESSAGE } from '../shared/useStoreChange';
 
 /** Shows a toast whenever a change is not stored. */
 export function WriteFailureToast(): null {
@@ -10,7 +9,7 @@ export function WriteFailureToast(): null {
   const writeFailureCount = useAppSelector(selectWriteFailureCount);
   useEffect(() => {
     if (writeFailureCount > 0) {
-      showToast(WRITE_FAILURE_MESSAGE);
+      showToast('Could not save. Try again');
     }
   }, [showToast, writeFailureCount]);
   return null;

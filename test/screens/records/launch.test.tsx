@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { flushUpdates } from '../../support/deviceEvents';
+import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
+import { createSetup } from '../../support/recordFactories';
+import { launchApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import { pressButton } from '../../support/userActions';
+
+const hideLaunchScreen = jest.fn();
+let storage: MemoryStorage;
+
+beforeEach(() => {
+  storage = createSeededStorage({ setups: [createSetup()], settings: { showLaunchFact: false } });
+});
+
+test('the launch screen stays until hydration ends', async () => {
+  storage.faults.delayMs = 1500;
+  await launchApp({ storage, hideLaunchScreen });
+  expect(hideLaunchScreen).not.toHaveBeenCalled();
+
+  await flushUpdates();
+
+  expect(hideLaunchScreen).toHaveBeenCalledTimes(1);
+});
+
+test('the storage notice comes before the launch fact', async () => {
+  await launchApp({ storage: createMemoryStorage({ setups: '{' }) });
+  expect(screen.queryByTestId('fact-text')).toBeNull();
+
+  await pressButton('Continue');
+
+  expect(screen.getByTestId('fact-text')).toBeOnTheScreen();
+});
+
+describe('with one corrupt key', () => {
+  beforeEach(async () => {
+    storage.entries.set('calculations', '{');
+    await launchApp({ storage });
+  });
+
+  test('the notice names the records that were reset', () => {
+    expect(screen.getByText(/^Your calculation history could not be recovered/)).toBeOnTheScreen();
+  });
+
+  test('the other records are kept', async () => {
+    await pressButton('Continue');
+    await pressButton('Saved set-ups');
+
+    expect(screen.getByText('Demo 1')).toBeOnTheScreen();
+  });
+});
+
+describe('when a read fails', () => {
+  beforeEach(async () => {
+    storage.faults.failReads = ['setups'];
+    await launchApp({ storage, hideLaunchScreen });
+  });
+
+  test('the launch screen hides', () => {
+    expect(hideLaunchScreen).toHaveBeenCalled();
+  });
+
+  test('a failed retry is reported', async () => {
+    await pressButton('Try again');
+
+    expect(screen.getByText(/^That did not work/)).toBeOnTheScreen();
+  });
+
+  test('a later retry from the list loads the records', async () => {
+    await pressButton('Not now');
+    await pressButton('Saved set-ups');
+    storage.faults.failReads = false;
+
+    await pressButton('Some saved data has not loaded');
+    await pressButton('Try again');
+    await pressButton('Continue');
+
+    expect(screen.getByText('Demo 1')).toBeOnTheScreen();
+  });
+});
+
+describe('when a component throws', () => {
+  beforeEach(async () => {
+    // React logs every error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const setSystemTheme = jest.fn().mockImplementationOnce(() => {
+      throw new Error('Injected failure of setSystemTheme');
+    });
+    storage = createSeededStorage({ setups: [createSetup()] });
+    await launchApp({ storage, hideLaunchScreen, setSystemTheme });
+    consoleError.mockRestore();
+  });
+
+  test('the recovery screen replaces the launch screen', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(hideLaunchScreen).toHaveBeenCalled();
+  });
+
+  test('starting again shows no launch fact', async () => {
+    await pressButton('Start again');
+
+    expect(screen.queryByTestId('fact-text')).toBeNull();
+  });
+
+  test('starting again keeps the records', async () => {
+    await pressButton('Start again');
+    await pressButton('Saved set-ups');
+
+    expect(screen.getByText('Demo 1')).toBeOnTheScreen();
+  });
+});
