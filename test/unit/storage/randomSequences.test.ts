@@ -11,13 +11,13 @@ import {
   customMaterialSaved,
 } from '../../../src/store/records/customMaterialsSlice';
 import { setupDeleted, setupSaved } from '../../../src/store/records/setupsSlice';
-import { createHydratedStore } from '../../support/hydratedStore';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import {
   createCalculation,
   createCustomMaterial,
   createSetup,
 } from '../../support/recordFactories';
+import { getStoredCollection } from '../../support/seededStorage';
 import { StorageModel } from './storageModel';
 
 const SEQUENCE_COUNT = 1000;
@@ -109,11 +109,10 @@ function runCommand(store: AppStore, model: StorageModel, step: Step, stepIndex:
   }
 }
 
-/** Starts a second store on a copy of `storage` and returns the records that break the model. */
-async function findViolations(storage: MemoryStorage, model: StorageModel): Promise<string[]> {
-  const store = await createHydratedStore(createMemoryStorage(Object.fromEntries(storage.entries)));
+/** Returns the IDs of the records whose stored revision the model does not allow. */
+function findViolations(storage: MemoryStorage, model: StorageModel): string[] {
   const records = COLLECTIONS.flatMap(
-    (collection): Revision[] => store.getState()[collection.name],
+    ({ name }): Revision[] => getStoredCollection(storage, name) ?? [],
   );
   return model.getRecordIds().filter(id => {
     const revision = records.find(record => record.id === id)?.createdAt ?? null;
@@ -140,7 +139,7 @@ test('no acknowledged record is lost and no deleted one returns', async () => {
           }
           await appProcess.completeCalls(step.completedCallCount);
 
-          expect(await findViolations(storage, model)).toEqual([]);
+          expect(findViolations(storage, model)).toEqual([]);
         }
       },
     ),
