@@ -3,19 +3,33 @@ import { Button } from '../../component/controls/Button';
 import { TextField } from '../../component/controls/TextField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
+import { formatSine, type Reading } from '../../utils/mystery/readings';
 import { useIndexForm } from '../materials/useIndexForm';
 
+const METHOD_HINT = 'Divide sin θ₁ by sin θ₂.';
+
+/** Repeats the last row of the table, which the sheet covers. */
+function formatHint(readings: readonly Reading[]): string {
+  const reading = readings.at(-1);
+  if (reading === undefined) {
+    return METHOD_HINT;
+  }
+  const sines = `${formatSine(reading.incidenceDeg)} and ${formatSine(reading.refractionDeg)}`;
+  return `${METHOD_HINT} At your largest angle they are ${sines}.`;
+}
+
 interface AnswerFormProps {
+  readings: readonly Reading[];
   onSubmit(refractiveIndex: number): void;
 }
 
-function AnswerForm({ onSubmit }: AnswerFormProps): ReactElement {
+function AnswerForm({ readings, onSubmit }: AnswerFormProps): ReactElement {
   const { fieldProps, submitForm } = useIndexForm(onSubmit);
   return (
     <>
       <TextField {...fieldProps} testID="mystery-answer-input" />
       <AppText variant="footnote" color="textMuted">
-        Choose a point on your line and divide sin θ₁ by sin θ₂.
+        {formatHint(readings)}
       </AppText>
       <Button label="Reveal the material" onPress={submitForm} />
     </>
@@ -27,7 +41,12 @@ interface AnswerSheetProps extends AnswerFormProps {
   onClose(): void;
 }
 
-export function AnswerSheet({ isVisible, onSubmit, onClose }: AnswerSheetProps): ReactElement {
+export function AnswerSheet({
+  isVisible,
+  readings,
+  onSubmit,
+  onClose,
+}: AnswerSheetProps): ReactElement {
   function handleSubmit(refractiveIndex: number): void {
     onSubmit(refractiveIndex);
     onClose();
@@ -35,7 +54,7 @@ export function AnswerSheet({ isVisible, onSubmit, onClose }: AnswerSheetProps):
 
   return (
     <Sheet isVisible={isVisible} title="Your answer" onClose={onClose}>
-      <AnswerForm onSubmit={handleSubmit} />
+      <AnswerForm readings={readings} onSubmit={handleSubmit} />
     </Sheet>
   );
 }

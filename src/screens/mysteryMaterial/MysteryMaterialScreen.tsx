@@ -24,7 +24,8 @@ import { ReadingsTable } from './ReadingsTable';
 import { ResultCard } from './ResultCard';
 import { useIncidenceDraft } from './useIncidenceDraft';
 
-const CONTROLS_HEIGHT = 420;
+/** Includes the headings of the table, which show that there is more to scroll to. */
+const CONTROLS_HEIGHT = 444;
 const INSTRUCTIONS =
   'Record readings at several angles. They are plotted here as sin θ₁ against sin θ₂, and the slope of the line is your answer.';
 
@@ -101,6 +102,7 @@ export function MysteryMaterialScreen({
       </SimulationLayout>
       <AnswerSheet
         isVisible={openSheet === 'answer'}
+        readings={readings}
         onSubmit={refractiveIndex => dispatch({ type: 'answered', refractiveIndex })}
         onClose={() => setOpenSheet(null)}
       />

@@ -8,12 +8,11 @@ import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { computeSines, type Reading } from '../../utils/mystery/readings';
-import { formatAngle, formatFixed, formatInputAngle } from '../../utils/numbers/formatting';
+import { formatSine, type Reading } from '../../utils/mystery/readings';
+import { formatAngle, formatInputAngle } from '../../utils/numbers/formatting';
 import { expandUnits } from '../../utils/speech';
 
 const COLUMN_HEADINGS = ['θ₁', 'θ₂', 'sin θ₁', 'sin θ₂'];
-const SINE_DECIMAL_COUNT = 3;
 
 /** With large text, the sines wrap to a second line under their angles. */
 function useCellStyle(): TextStyle {
@@ -30,11 +29,10 @@ function ReadingRow({ reading, onRemove }: ReadingRowProps): ReactElement {
   const styles = useStyles();
   const cellStyle = useCellStyle();
   const precision = useAppSelector(selectPrecision);
-  const sines = computeSines(reading);
   const incidence = formatInputAngle(reading.incidenceDeg, precision);
   const refraction = formatAngle(reading.refractionDeg, precision);
-  const incidenceSine = formatFixed(sines.y, SINE_DECIMAL_COUNT);
-  const refractionSine = formatFixed(sines.x, SINE_DECIMAL_COUNT);
+  const incidenceSine = formatSine(reading.incidenceDeg);
+  const refractionSine = formatSine(reading.refractionDeg);
   const summary = `Incidence ${incidence}, sine ${incidenceSine}. Refraction ${refraction}, sine ${refractionSine}.`;
 
   return (

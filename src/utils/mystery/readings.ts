@@ -2,11 +2,13 @@ import type { ChartData, ChartSeries } from '../../types/chart';
 import type { Point } from '../../types/geometry';
 import { sinDeg } from '../geometry/angles';
 import { createAxis } from '../geometry/chart';
+import { formatFixed } from '../numbers/formatting';
 import { roundToDecimals } from '../numbers/rounding';
 import { AIR_INDEX, refractRay } from '../optics/snell';
 
 /** The most decimals that `formatInputAngle` shows. */
 const INCIDENCE_DECIMAL_COUNT = 3;
+const SINE_DECIMAL_COUNT = 3;
 /** The axis grows with the readings only, because a range fitted to the index would reveal it. */
 const MIN_REFRACTION_SINE_EXTENT = 0.6;
 
@@ -31,8 +33,12 @@ export function takeReading(
   };
 }
 
+export function formatSine(angleDeg: number): string {
+  return formatFixed(sinDeg(angleDeg), SINE_DECIMAL_COUNT);
+}
+
 /** Returns sin θ2 as x and sin θ1 as y, so that the slope is the refractive index. */
-export function computeSines({ incidenceDeg, refractionDeg }: Reading): Point {
+function computeSines({ incidenceDeg, refractionDeg }: Reading): Point {
   return { x: sinDeg(refractionDeg), y: sinDeg(incidenceDeg) };
 }
 

@@ -72,6 +72,12 @@ describe('a reading of ice at 30°', () => {
     );
   });
 
+  test('has its sines repeated in the answer sheet', async () => {
+    await pressButton('Enter my answer');
+
+    expect(screen.getByText(/0\.500 and 0\.381/)).toBeOnTheScreen();
+  });
+
   test('cannot be recorded twice', () => {
     expect(screen.getByRole('button', { name: 'Recorded' })).toBeDisabled();
   });
