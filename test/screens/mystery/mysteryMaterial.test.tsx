@@ -85,7 +85,7 @@ describe('a reading of ice at 30°', () => {
   test('can be removed', async () => {
     await pressButton('Remove the reading at 30.0 degrees');
 
-    expect(screen.getByText('0 readings')).toBeOnTheScreen();
+    expect(screen.queryByTestId('mystery-reading')).toBeNull();
   });
 
   test('is kept when the user declines to leave', async () => {
@@ -97,8 +97,8 @@ describe('a reading of ice at 30°', () => {
 
   test.each([
     ['Keep them', '1 reading'],
-    ['Discard', '0 readings'],
-  ])('"%s" before a new round leaves %s', async (buttonName, expectedText) => {
+    ['Discard', 'Find the refractive index'],
+  ])('"%s" before a new round shows "%s"', async (buttonName, expectedText) => {
     await pressButton('New round');
     await pressButton('Random material');
     await pressButton(buttonName);
