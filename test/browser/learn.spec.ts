@@ -69,9 +69,7 @@ test('scrolling to the end of a lesson marks it as read', async ({ page }) => {
   await page.getByTestId('tab-learn').click();
   await pressButton(page, /^Up next/);
 
-  await pressButton(page, 'Next lesson: Refractive index');
-  await page.getByText('Lesson 1 of 12').waitFor({ state: 'detached' });
-  await pressButton(page, 'Back');
+  await page.getByText('Next lesson').scrollIntoViewIfNeeded();
 
-  await expect(page.getByText('1 of 12 read')).toBeVisible();
+  await expect(page.getByText('1 of 12 read')).toBeAttached();
 });

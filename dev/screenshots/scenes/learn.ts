@@ -3,8 +3,8 @@ import { LESSONS } from '../../../src/api/lessons';
 import { launchPreview, openPreview, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
-async function openLearn(page: Page, scenario?: string): Promise<void> {
-  await openPreview(page, scenario);
+async function openLearn(page: Page): Promise<void> {
+  await openPreview(page);
   await page.getByTestId('tab-learn').click();
 }
 

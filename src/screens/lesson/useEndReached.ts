@@ -30,6 +30,11 @@ export function useEndReached(
   return {
     onLayout: ({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height }),
     onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
-    onScroll: ({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y }),
+    onScroll: ({ nativeEvent }) =>
+      updateMetrics({
+        offset: nativeEvent.contentOffset.y,
+        viewportHeight: nativeEvent.layoutMeasurement.height,
+        contentHeight: nativeEvent.contentSize.height,
+      }),
   };
 }

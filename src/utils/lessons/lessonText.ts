@@ -4,7 +4,7 @@ const WORDS_PER_MINUTE = 100;
 const FENCED_BLOCK = /^```[\s\S]*?^```$/gm;
 const SECTION_HEADING = /^## (?:(Worked example|Common mistake): )?(.+)\n/;
 
-export type SectionKind = 'text' | 'workedExample' | 'commonMistake';
+type SectionKind = 'text' | 'workedExample' | 'commonMistake';
 
 const KINDS_BY_PREFIX: Record<string, SectionKind> = {
   'Worked example': 'workedExample',

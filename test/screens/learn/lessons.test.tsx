@@ -16,6 +16,9 @@ import {
   slideTo,
 } from '../../support/userActions';
 
+const LESSON_HEIGHT = 3000;
+const VIEWPORT_HEIGHT = 800;
+
 async function openLearn(readLessonIds: string[] = []): ReturnType<typeof renderApp> {
   const lessonProgress = readLessonIds.map(lessonId => ({
     lessonId,
@@ -28,14 +31,21 @@ async function openLearn(readLessonIds: string[] = []): ReturnType<typeof render
   return renderApp({ storage });
 }
 
-/** Lays out a lesson 3,000 pt high in a viewport of `viewportHeight`, and scrolls it to `offset`. */
-async function scrollLesson(viewportHeight: number, offset?: number): Promise<void> {
+async function layOutLesson(viewportHeight: number): Promise<void> {
   const page = screen.getByTestId('lesson-page');
   fireEvent(page, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
-  fireEvent(page, 'contentSizeChange', 390, 3000);
-  if (offset !== undefined) {
-    fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: offset } } });
-  }
+  fireEvent(page, 'contentSizeChange', 390, LESSON_HEIGHT);
+  await flushUpdates();
+}
+
+async function scrollLesson(offset: number): Promise<void> {
+  fireEvent.scroll(screen.getByTestId('lesson-page'), {
+    nativeEvent: {
+      contentOffset: { y: offset },
+      contentSize: { height: LESSON_HEIGHT },
+      layoutMeasurement: { height: VIEWPORT_HEIGHT },
+    },
+  });
   await flushUpdates();
 }
 
@@ -71,7 +81,7 @@ describe('the lesson list', () => {
   test('keeps a read mark after a restart', async () => {
     const dependencies = await openLearn();
     await pressButton(/^Up next/);
-    await scrollLesson(800, 2200);
+    await scrollLesson(LESSON_HEIGHT - VIEWPORT_HEIGHT);
 
     await restartApp(dependencies);
 
@@ -86,14 +96,15 @@ describe('a lesson', () => {
   });
 
   test('stays unread until its end is reached', async () => {
-    await scrollLesson(800, 1500);
+    await layOutLesson(VIEWPORT_HEIGHT);
+    await scrollLesson(LESSON_HEIGHT / 2);
     await pressButton('Back');
 
     expect(screen.getByText('0 of 12 read')).toBeOnTheScreen();
   });
 
   test('is read when it fits the window without scrolling', async () => {
-    await scrollLesson(3200);
+    await layOutLesson(LESSON_HEIGHT);
     await pressButton('Back');
 
     expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
