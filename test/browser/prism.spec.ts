@@ -53,3 +53,17 @@ for (const size of [
     expect(await input.boundingBox()).toEqual(initialBox);
   });
 }
+
+test('a note that disappears from the end of a scrolled page moves no slider', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const input = page.getByTestId('prism-entry-input');
+  const note = page.getByText(/does not exit through the second face/);
+  await input.fill('10');
+  await note.scrollIntoViewIfNeeded();
+  const initialBox = await input.boundingBox();
+
+  await input.fill('50');
+
+  await expect(note).toBeHidden();
+  expect(await input.boundingBox()).toEqual(initialBox);
+});

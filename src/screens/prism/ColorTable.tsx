@@ -45,14 +45,25 @@ const ColorCell = memo(function ColorCell({ line }: { line: SpectralLine }): Rea
   );
 });
 
+interface AngleCellProps {
+  columnIndex: number;
+  angle: string;
+}
+
+const AngleCell = memo(function AngleCell({ columnIndex, angle }: AngleCellProps): ReactElement {
+  return (
+    <AppText variant="footnote" style={getAngleCellStyle(columnIndex)}>
+      {angle}
+    </AppText>
+  );
+});
+
 function ColorRow({ ray, precision }: { ray: SpectralRay; precision: number }): ReactElement {
   return (
     <View accessible aria-label={describeRayAngles(ray, precision)} style={styles.row}>
       <ColorCell line={ray.line} />
       {formatRayAngles(ray, precision).map((angle, index) => (
-        <AppText key={index} variant="footnote" style={getAngleCellStyle(index)}>
-          {angle}
-        </AppText>
+        <AngleCell key={index} columnIndex={index} angle={angle} />
       ))}
       {ray.kind !== 'exited' && (
         <AppText variant="footnoteStrong" color="danger" style={styles.reflectedCell}>

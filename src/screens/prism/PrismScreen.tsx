@@ -11,6 +11,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { SetupActions } from '../savedSetups/SetupActions';
 import { ColorTable } from './ColorTable';
 import { DeviationChart } from './DeviationChart';
+import { NonShrinkingColumn } from './NonShrinkingColumn';
 import { PrismCanvas } from './PrismCanvas';
 import { PrismControls } from './PrismControls';
 import { PrismNotes } from './PrismNotes';
@@ -71,10 +72,12 @@ export function PrismScreen(): ReactElement {
           onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
         />
         <PrismControls draft={draft} />
-        {options.showDeviationChart && <DeviationChart draft={draft} />}
-        {/* Notes come and go during a drag, so they are under every control. */}
-        <PrismNotes draft={draft} />
-        {options.showColorTable && <ColorTable draft={draft} />}
+        <NonShrinkingColumn key={JSON.stringify(options)}>
+          {options.showDeviationChart && <DeviationChart draft={draft} />}
+          {/* Notes come and go during a drag, so they are under every control. */}
+          <PrismNotes draft={draft} />
+          {options.showColorTable && <ColorTable draft={draft} />}
+        </NonShrinkingColumn>
       </SimulationLayout>
       <OptionsSheet
         isVisible={areOptionsOpen}

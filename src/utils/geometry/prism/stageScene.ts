@@ -14,7 +14,7 @@ import { computeDistanceToEdge, findVisibleEnd } from './rayLimits';
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;
 const RING_MARGIN = 6;
-/** A ray ends this far under the inset, so that it does not come out on the other side. */
+/** A line that meets the inset ends this far under it, which clears its rounded corners. */
 const INSET_OVERLAP = 6;
 
 /** Returns a ring around the exit rays and a line from it to the inset, where they have room. */
@@ -39,10 +39,8 @@ function createInsetCallout(
   }
   const distance = Math.min(availableDistance, placement.faceLength * 0.7);
   const center = movePoint(origin, finalRay.direction, distance);
-  const end = {
-    x: clampValue(center.x, inset.x, inset.x + inset.width),
-    y: clampValue(center.y, inset.y, inset.y + inset.height),
-  };
+  const { x, y, width, height } = expandRectangle(inset, -INSET_OVERLAP);
+  const end = { x: clampValue(center.x, x, x + width), y: clampValue(center.y, y, y + height) };
   const start = interpolatePoints(center, end, radius / computeDistance(center, end));
   return {
     guides: [{ id: 'callout', start, end, tone: 'neutral', isDashed: false }],
