@@ -86,6 +86,8 @@ interface FormulaFields<Id extends string> {
   /** The relation, in formula notation. */
   equation: string;
   choices?: readonly Choice[];
+  /** Typical values, with their units, need fields of full width. */
+  hasLongValues?: boolean;
   /** A problem with the default choices. Its `solveFor` is also the default unknown. */
   example: { question: string; solveFor: Id | null; values: Record<string, number> };
   getVariables(choices: Choices): Variable<Id>[];

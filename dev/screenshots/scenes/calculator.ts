@@ -20,6 +20,7 @@ const SNELL_STATES: Record<string, Record<string, string>> = {
   incomplete: { n1: '1.5' },
   invalid: { n1: '0.8', theta1: '4/3', n2: '1' },
   solved: { n1: '1.5', theta1: '30', n2: '1' },
+  'long-values': { n1: '1.5', theta1: '41.8103148', n2: '1.000293' },
   reflection: { n1: '1.5', theta1: '45', n2: '1' },
 };
 

@@ -125,6 +125,20 @@ describe('1.5, 30° and 1', () => {
     expect(getResult()).toHaveTextContent('48.59°');
   });
 
+  test('"Delete all my data" leaves no numbers under another formula', async () => {
+    await selectFormula('criticalAngle');
+    await fillFields({ n1: '2' });
+    await openTab('Learn');
+    await pressButton('Settings');
+    await pressButton('Delete all my data');
+    await pressButton('Delete all');
+    await pressButton('Back');
+    await openTab('Calculator');
+    await selectFormula('criticalAngle');
+
+    expect(getField('n1')).toHaveDisplayValue('');
+  });
+
   test('rotation keeps the working', async () => {
     setWindow({ width: 844, height: 390 });
     await flushUpdates();

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { useWindowLayout, type WindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SPACING } from '../../../component/theme/tokens';
-import { createEmptyForm, hasTypedText } from '../../../utils/formulas/form/formValues';
+import {
+  createEmptyForm,
+  hasTypedText,
+  type FormValues,
+} from '../../../utils/formulas/form/formValues';
 import { FORMULAS } from '../../../utils/formulas/formulas';
-import { getOutputs, getVariables } from '../../../utils/formulas/solveFormula';
+import { getKnownVariables, getOutputs, getVariables } from '../../../utils/formulas/solveFormula';
 import { useCalculator } from '../CalculatorProvider';
 import { ChoicePicker } from './ChoicePicker';
 import { ResultField } from './ResultField';
@@ -13,19 +17,32 @@ import { UnknownSelector } from './UnknownSelector';
 import { useSolutionAlerts } from './useSolutionAlerts';
 import { VariableField } from './VariableField';
 
+/** The number of characters that a field of half width shows. */
+const HALF_WIDTH_TEXT_LENGTH = { compact: 5, regular: 7 };
+
+/** A clipped number reads as a different number, so a long one puts the fields in one column. */
+function needsFullWidth(
+  form: FormValues,
+  { hasLargeText, isNarrow, isShort }: WindowLayout,
+): boolean {
+  const maxLength = HALF_WIDTH_TEXT_LENGTH[isNarrow || isShort ? 'compact' : 'regular'];
+  return (
+    hasLargeText ||
+    FORMULAS[form.formulaId].hasLongValues ||
+    getKnownVariables(form).some(({ id }) => (form.texts[id] ?? '').length > maxLength)
+  );
+}
+
 export function CalculatorForm(): ReactElement {
   const { form, errors, updateForm } = useCalculator();
-  const { hasLargeText } = useWindowLayout();
-  const variables = getVariables(form);
-  const hasLongUnit = variables.some(({ kind }) => kind === 'speed');
-  const cellStyle = hasLargeText || hasLongUnit ? styles.fullCell : styles.halfCell;
+  const cellStyle = needsFullWidth(form, useWindowLayout()) ? styles.fullCell : styles.halfCell;
   useSolutionAlerts();
 
   return (
     <View key={form.formulaId} style={styles.form}>
       <UnknownSelector />
       <View style={styles.fields}>
-        {variables.map(variable => (
+        {getVariables(form).map(variable => (
           <View key={variable.id} style={cellStyle}>
             {variable.id === form.solveFor ? (
               <ResultField quantity={variable} />

@@ -16,6 +16,7 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
   name: 'Speed of light',
   description: 'How fast it crosses a medium',
   equation: EQUATION,
+  hasLongValues: true,
   example: {
     question: 'How fast does light travel in water, of index 1.333?',
     solveFor: 'lightSpeed',

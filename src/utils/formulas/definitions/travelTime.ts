@@ -35,6 +35,7 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
   description: 'Time to cross a medium',
   equation: EQUATION,
   choices: [PATH_LENGTH_UNIT, TIME_UNIT],
+  hasLongValues: true,
   example: {
     question: 'How long does light take to cross 50 m of water, of index 1.333?',
     solveFor: 'travelTime',
