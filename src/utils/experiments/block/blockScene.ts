@@ -12,7 +12,6 @@ import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import type { RayTrace } from '../../optics/traceRay';
 import {
   drawDashedLine,
-  drawDimension,
   drawIncomingAngle,
   drawNormal,
   drawRefractedAngle,
@@ -93,7 +92,7 @@ function drawShift(
   const targets = pathHeadingDeg > 55 ? [rightTarget, leftTarget] : [leftTarget, rightTarget];
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [
-    drawDimension({ start, end }, { id: 'shift', tone: 'success' }, viewport),
+    { guides: [{ id: 'shift', start, end, tone: 'success', isDashed: false }] },
     drawLabelAround({ id: 'shift', text, tone: 'success', variant: 'name' }, targets, viewport),
   ];
 }

@@ -2,12 +2,17 @@ import type { Point, Rectangle } from '../../../types/geometry';
 import type { MediumTint, SceneBody } from '../../../types/scene';
 import { createPolygonPath, formatPoint } from '../../geometry/paths';
 import { getCorners } from '../../geometry/rectangles';
+import { AIR_INDEX } from '../../optics/snell';
 import { createChords, type ScenePart } from './composeScene';
 
 type BodyStyle = Pick<SceneBody, 'isFaint'>;
 
 /** Fills `area` with a medium that has no edge of its own, such as the surroundings. */
 export function drawRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+  if (tint.refractiveIndex === AIR_INDEX) {
+    // Air has the canvas's own color.
+    return {};
+  }
   const path = createPolygonPath(getCorners(area));
   return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: false }] };
 }

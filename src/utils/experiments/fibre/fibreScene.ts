@@ -1,5 +1,5 @@
 import type { DrawingOptions } from '../../../types/experiment';
-import type { Point, Viewport } from '../../../types/geometry';
+import type { Point } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { getPolarPoint, movePoint } from '../../geometry/vectors';
@@ -9,7 +9,7 @@ import { drawDashedLine, drawIncomingAngle, drawNormal } from '../drawing/annota
 import { computeArcRadius, computeSourceRadius, locateSource } from '../drawing/canvasLayout';
 import { composeScene, type ScenePart } from '../drawing/composeScene';
 import { drawBanner, drawLabelAround } from '../drawing/labels';
-import { projectTrace, type Projection } from '../drawing/projection';
+import { projectTrace } from '../drawing/projection';
 import { drawGlow, drawRayPath, drawTrace, getHitPoints } from '../drawing/rays';
 import { RIGHT } from '../modelGeometry';
 import { drawFibreLayers } from './fibreLayers';

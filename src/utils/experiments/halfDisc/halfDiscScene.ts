@@ -85,13 +85,13 @@ function drawLight(
 
 function drawAngles(
   { centerHit, sourceDirection }: HalfDiscModel,
-  { origin, scale }: Projection,
+  center: Point,
   { viewport, precision, hasHandle }: DrawingOptions,
 ): ScenePart[] {
   if (centerHit === null) {
     return [];
   }
-  const hit = { ...centerHit, point: origin };
+  const hit = { ...centerHit, point: center };
   const radius = computeArcRadius(viewport);
   const theta1 = `θ₁ ${formatAngle(hit.incidenceDeg, precision)}`;
   const theta2 = `θ₂ ${formatAngle(hit.outgoingDeg, precision)}`;
@@ -137,7 +137,7 @@ export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions
   const source = locateSource(projection.origin, model.sourceDirection, options);
   const parts = [
     ...drawLight(model, source, projection.origin, viewport),
-    ...drawAngles(model, projection, options),
+    ...drawAngles(model, projection.origin, options),
     ...drawCriticalAngle(model, projection, options),
     ...drawDisc(model, projection, viewport),
   ];
