@@ -1,6 +1,6 @@
 import { FACTS } from '../api/facts';
 import type { Fact } from '../types/fact';
 
-export function selectFacts(): readonly Fact[] {
+export function getFacts(): readonly Fact[] {
   return FACTS;
 }

@@ -9,7 +9,7 @@ export interface LessonEntry {
 }
 
 /** Returns the lessons in reading order. */
-export function selectLessons(): readonly Lesson[] {
+export function getLessons(): readonly Lesson[] {
   return LESSONS;
 }
 

@@ -1,6 +1,9 @@
 import type { Material, Medium, MediumSnapshot } from '../types/material';
 import { formatIndex } from './numbers/formatting';
-import { DEFAULT_CAUCHY_B } from './optics/dispersion';
+import { countDecimals, roundToDecimals } from './numbers/rounding';
+import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from './optics/dispersion';
+
+const DISPERSED_INDEX_DECIMAL_COUNT = 4;
 
 export function createMaterialMedium(material: Material): Medium {
   return {
@@ -27,6 +30,15 @@ export function createIndexMedium(refractiveIndex: number): Medium {
 
 export function isInfrared(medium: Medium): boolean {
   return medium.transmissionClass === 'opaque';
+}
+
+/** Rounds the dispersed index to the digits of the readout, so the index shown is the one used. */
+export function computeShownIndex(medium: Medium, wavelengthNm: number): number {
+  const decimalCount = Math.max(
+    DISPERSED_INDEX_DECIMAL_COUNT,
+    countDecimals(medium.refractiveIndex),
+  );
+  return roundToDecimals(computeIndexAtWavelength(medium, wavelengthNm), decimalCount);
 }
 
 /** Returns the material's name, or "n = 1.450" for an entered index. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ChartData } from '../../types/chart';
 import type { Point } from '../../types/geometry';
-import { projectPoint } from '../../utils/geometry/chart';
+import { projectChartPoint } from '../../utils/geometry/chart';
 import { Positioned } from '../canvas/Positioned';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { Card } from '../layout/Card';
@@ -57,7 +57,7 @@ export function ChartCard({
         {size !== null && <ChartPlot data={data} size={size} />}
         {size !== null && marker !== null && (
           <Positioned
-            center={projectPoint(marker, data, computePlotArea(data, size))}
+            center={projectChartPoint(marker, data, computePlotArea(data, size))}
             size={MARKER_SIZE}
             testID="chart-marker"
           >

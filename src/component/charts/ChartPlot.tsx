@@ -2,7 +2,7 @@ import { Fragment, memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import type { ChartData, ChartSeries } from '../../types/chart';
 import type { Point, Rectangle, Size } from '../../types/geometry';
-import { projectPoint } from '../../utils/geometry/chart';
+import { projectChartPoint } from '../../utils/geometry/chart';
 import { createPolylinePath } from '../../utils/geometry/paths';
 import { SPECTRUM } from '../../utils/optics/spectrum';
 import { useTheme } from '../theme/ThemeProvider';
@@ -39,7 +39,7 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
   const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: TICK_FONT_SIZE };
 
   function getPosition(point: Point): Point {
-    return projectPoint(point, data, plotArea);
+    return projectChartPoint(point, data, plotArea);
   }
 
   function renderSeries({ id, points, color, style }: ChartSeries): ReactElement {

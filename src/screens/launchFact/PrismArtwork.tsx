@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SPECTRUM_ARTWORK } from '../../utils/facts/artwork';
 import { clampValue } from '../../utils/numbers/rounding';
-import { PresetThumbnail } from '../learn/PresetThumbnail';
+import { PresetThumbnail } from '../shared/PresetThumbnail';
 
 const WINDOW_HEIGHT_FRACTION = 0.23;
 const MIN_HEIGHT = 120;

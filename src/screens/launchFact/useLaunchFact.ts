@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { announceMessage } from '../../component/hooks/useAnnouncement';
-import { selectFacts } from '../../store/factSelectors';
+import { getFacts } from '../../store/factSelectors';
 import { useAppStore } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
 import type { Fact } from '../../types/fact';
@@ -19,7 +19,7 @@ export function useLaunchFact(): LaunchFact {
   const [{ fact, openingFactId, earlierIds }, setState] = useState(() => {
     const settings = selectSettings(store.getState());
     const previousLaunchIds = [settings.openingFactId, settings.lastFactId];
-    const openingFact = chooseFact(selectFacts(), previousLaunchIds, generateRandom());
+    const openingFact = chooseFact(getFacts(), previousLaunchIds, generateRandom());
     return { fact: openingFact, openingFactId: openingFact.id, earlierIds: previousLaunchIds };
   });
 
@@ -29,7 +29,7 @@ export function useLaunchFact(): LaunchFact {
 
   function showNextFact(): void {
     const seenIds = [...earlierIds, fact.id];
-    const nextFact = chooseFact(selectFacts(), seenIds, generateRandom());
+    const nextFact = chooseFact(getFacts(), seenIds, generateRandom());
     setState({ fact: nextFact, openingFactId, earlierIds: seenIds });
     announceMessage(nextFact.text);
   }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
-import { selectFacts } from '../../store/factSelectors';
+import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
 import { TOPIC_ARTWORK } from '../../utils/facts/artwork';
 import { formatCount } from '../../utils/text';
-import { PresetThumbnail } from './PresetThumbnail';
+import { PresetThumbnail } from '../shared/PresetThumbnail';
 
 const ARTWORK_SIZE = { width: 104, height: 72 };
 
@@ -25,7 +25,7 @@ export const FactTopicHeader = memo(function FactTopicHeader({
   topic: FactTopic;
 }): ReactElement {
   const { hasLargeText } = useWindowLayout();
-  const factCount = selectFacts().filter(fact => fact.topic === topic).length;
+  const factCount = getFacts().filter(fact => fact.topic === topic).length;
   return (
     <View style={styles.header}>
       {!hasLargeText && <PresetThumbnail preset={TOPIC_ARTWORK[topic]} {...ARTWORK_SIZE} />}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { SPACING } from '../../component/theme/tokens';
-import { selectFacts } from '../../store/factSelectors';
+import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
 import { FactCard } from './FactCard';
 import { FactTopicHeader } from './FactTopicHeader';
@@ -12,7 +12,7 @@ type TopicFilter = FactTopic | 'All';
 
 export function FactsSection(): ReactElement {
   const [selectedFilter, setSelectedFilter] = useState<TopicFilter>('All');
-  const allFacts = selectFacts();
+  const allFacts = getFacts();
   const filters: TopicFilter[] = ['All', ...new Set(allFacts.map(fact => fact.topic))];
   const facts = allFacts.filter(fact => selectedFilter === 'All' || fact.topic === selectedFilter);
   return (

@@ -6,7 +6,7 @@ import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { LessonEntry } from '../../store/lessonSelectors';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from './PresetThumbnail';
+import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/PresetThumbnail';
 
 interface LessonRowProps extends LessonEntry {
   onOpen(lessonId: string): void;

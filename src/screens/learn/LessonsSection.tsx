@@ -9,9 +9,9 @@ import { selectLessonEntries } from '../../store/lessonSelectors';
 import { SPECTRUM_ARTWORK } from '../../utils/facts/artwork';
 import { estimateReadingMinutes } from '../../utils/lessons/lessonText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { NextStepCard } from '../shared/NextStepCard';
 import { LessonProgressBar } from './LessonProgressBar';
 import { LessonRow } from './LessonRow';
-import { NextStepCard } from './NextStepCard';
 
 export function LessonsSection({ onPractice }: { onPractice(): void }): ReactElement {
   const navigation = useAppNavigation();

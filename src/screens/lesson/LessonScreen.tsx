@@ -4,7 +4,7 @@ import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
-import { getLesson, selectLessons } from '../../store/lessonSelectors';
+import { getLesson, getLessons } from '../../store/lessonSelectors';
 import { splitSections } from '../../utils/lessons/lessonText';
 import type { RootScreenProps } from '../navigation/useAppNavigation';
 import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
@@ -14,7 +14,7 @@ import { useEndReached } from './useEndReached';
 import { useMarkLessonRead } from './useMarkLessonRead';
 
 export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactElement {
-  const lessons = selectLessons();
+  const lessons = getLessons();
   const { id, order, title, body, tryIt } = getLesson(route.params.lessonId);
   const markLessonRead = useMarkLessonRead(id);
   const scrollProps = useEndReached(markLessonRead);

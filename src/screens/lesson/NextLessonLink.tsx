@@ -7,8 +7,8 @@ import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { Lesson } from '../../types/lesson';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../learn/PresetThumbnail';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/PresetThumbnail';
 
 /** Leads to `lesson`, or back to the list when no lesson follows. */
 export function NextLessonLink({ lesson }: { lesson: Lesson | undefined }): ReactElement {

@@ -10,7 +10,7 @@ import type { Material } from '../../types/material';
 import type { BoundaryInputs } from '../../types/simulation';
 import { createMaterialMedium } from '../../utils/media';
 import { getPrismUnavailableReason } from '../../utils/prism/prismControls';
-import { useOpenTab } from '../navigation/useAppNavigation';
+import { useOpenTab } from '../navigation/useOpenTab';
 
 export function MaterialActions({ material }: { material: Material }): ReactElement {
   const dispatch = useAppDispatch();

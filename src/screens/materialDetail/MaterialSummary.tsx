@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatisticsCard } from '../../component/layout/StatisticsCard';
+import { CategoryChip } from '../../component/materials/CategoryChip';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
@@ -10,7 +11,6 @@ import { formatAngle, formatIndex, formatSpeed, SPEED_UNIT } from '../../utils/n
 import { REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 import { AIR_INDEX, computeCriticalAngle } from '../../utils/optics/snell';
 import { computeLightSpeed } from '../../utils/optics/waves';
-import { CategoryChip } from '../materials/CategoryChip';
 
 export function MaterialSummary({ material }: { material: Material }): ReactElement {
   const { name, category, description, nD } = material;

@@ -2,6 +2,8 @@ import type { FormikProps } from 'formik';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
+import { CategoryChip } from '../../component/materials/CategoryChip';
+import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { MAX_NAME_LENGTH } from '../../utils/forms/fieldSchemas';
@@ -13,14 +15,12 @@ import {
 } from '../../utils/materials/materialForm';
 import { DEFAULT_CAUCHY_B, REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 import { countCodePoints } from '../../utils/text';
-import { CategoryChip } from '../materials/CategoryChip';
-import { MaterialThumbnail } from '../materials/MaterialThumbnail';
 import { MaterialField } from './MaterialField';
 
 const INDEX_HINT = `From ${INDEX_RANGE.min} to ${INDEX_RANGE.max}, for yellow light of ${REFERENCE_WAVELENGTH_NM} nm.`;
 const CAUCHY_B_HINT = `How far the colours spread, from ${CAUCHY_B_RANGE.min} to ${CAUCHY_B_RANGE.max}. Leave it blank for ${DEFAULT_CAUCHY_B}, as in ordinary glass.`;
 
-function formatLength(text: string, maxLength: number): string {
+function formatCharacterCount(text: string, maxLength: number): string {
   return `${countCodePoints(text.trim())} of ${maxLength} characters`;
 }
 
@@ -40,7 +40,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         form={form}
         name="name"
         label="Name"
-        hint={formatLength(values.name, MAX_NAME_LENGTH)}
+        hint={formatCharacterCount(values.name, MAX_NAME_LENGTH)}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => indexInputRef.current?.focus()}
@@ -73,7 +73,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         form={form}
         name="description"
         label="Description, optional"
-        hint={formatLength(values.description, MAX_DESCRIPTION_LENGTH)}
+        hint={formatCharacterCount(values.description, MAX_DESCRIPTION_LENGTH)}
         multiline
         testID="material-description-input"
       />

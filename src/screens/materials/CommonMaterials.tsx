@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Touchable } from '../../component/controls/Touchable';
+import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectCommonMaterials } from '../../store/materialSelectors';
 import type { Material } from '../../types/material';
-import { MaterialThumbnail } from './MaterialThumbnail';
 
 interface CommonMaterialsProps {
   selectedMaterialId?: string | null;

@@ -6,7 +6,7 @@ import { Columns } from '../../component/layout/Columns';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { INDEX_RANGE } from '../../utils/forms/numberRules';
-import { useIndexForm } from './useIndexForm';
+import { useIndexForm } from '../shared/useIndexForm';
 
 interface IndexEntryProps {
   onSubmit(refractiveIndex: number): void;

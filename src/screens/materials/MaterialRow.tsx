@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../component/controls/Touchable';
+import { CategoryChip } from '../../component/materials/CategoryChip';
+import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
 import { Icon, type IconName } from '../../component/text/Icon';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
@@ -8,8 +10,6 @@ import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { hasInfraredIndex } from '../../utils/materials/materialGroups';
 import { formatIndex } from '../../utils/numbers/formatting';
-import { CategoryChip } from './CategoryChip';
-import { MaterialThumbnail } from './MaterialThumbnail';
 
 // A recycled row usually keeps its icon.
 const MemoizedIcon = memo(Icon);

@@ -4,7 +4,7 @@ import { TextField } from '../../component/controls/TextField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
 import { formatSine, type Reading } from '../../utils/mystery/readings';
-import { useIndexForm } from '../materials/useIndexForm';
+import { useIndexForm } from '../shared/useIndexForm';
 
 const METHOD_HINT = 'Divide sin θ₁ by sin θ₂.';
 

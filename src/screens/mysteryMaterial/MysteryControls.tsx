@@ -5,7 +5,7 @@ import { announceMessage } from '../../component/hooks/useAnnouncement';
 import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { INCIDENCE_RANGE, validateIncidence } from '../../utils/boundary/boundaryControls';
+import { INCIDENCE_RANGE, validateSliderIncidence } from '../../utils/boundary/boundaryControls';
 import type { MysteryRound } from '../../utils/mystery/mysteryRound';
 import { takeReading, type Reading } from '../../utils/mystery/readings';
 import { formatInputAngle, formatSpokenAngle } from '../../utils/numbers/formatting';
@@ -20,7 +20,7 @@ export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactEleme
       value={values.incidenceDeg}
       valueText={formatInputAngle(values.incidenceDeg, precision)}
       range={INCIDENCE_RANGE}
-      rule={validateIncidence}
+      rule={validateSliderIncidence}
       testID="mystery-incidence"
       onPreview={incidenceDeg => draft.previewChanges({ incidenceDeg })}
       onCommit={incidenceDeg => draft.commitChanges({ incidenceDeg })}

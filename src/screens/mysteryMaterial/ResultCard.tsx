@@ -4,6 +4,7 @@ import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
+import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
 import type { ColorName } from '../../component/theme/colors';
@@ -12,7 +13,6 @@ import type { Medium } from '../../types/material';
 import { getMediumLabel } from '../../utils/media';
 import { gradeAnswer, type Accuracy } from '../../utils/mystery/gradeAnswer';
 import { formatFixed, formatIndex } from '../../utils/numbers/formatting';
-import { MaterialThumbnail } from '../materials/MaterialThumbnail';
 
 const FEEDBACK: Record<Accuracy, { message: string; color: ColorName }> = {
   excellent: { message: 'An excellent measurement.', color: 'success' },

@@ -5,7 +5,7 @@ import { boundaryLoaded } from '../../store/inputs/boundarySlice';
 import { experimentLoaded } from '../../store/inputs/experimentsSlice';
 import { prismChanged } from '../../store/inputs/prismSlice';
 import type { Simulation } from '../../types/simulation';
-import { useOpenTab } from './useAppNavigation';
+import { useOpenTab } from './useOpenTab';
 
 function createLoadAction(simulation: Simulation): UnknownAction {
   switch (simulation.kind) {

@@ -16,7 +16,7 @@ import { FORMULAS } from '../../utils/formulas/formulas';
 import { diagnoseAnswer } from '../../utils/practice/gradeAnswer';
 import { expandUnits } from '../../utils/speech';
 import { removeSuffix } from '../../utils/text';
-import type { EntryActions } from './usePracticeRound';
+import type { EntryActions } from './useEntryActions';
 
 function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {
   useAnnouncement(problem.hint);

@@ -10,8 +10,8 @@ import { selectPracticeRounds } from '../../store/inputs/practiceRoundsSlice';
 import type { SimulationPreset } from '../../types/lesson';
 import { describePosition, isInProgress } from '../../utils/practice/practiceRound';
 import { findTopic, getRoundTitle, PRACTICE_TOPICS } from '../../utils/practice/practiceTopics';
-import { NextStepCard } from '../learn/NextStepCard';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { NextStepCard } from '../shared/NextStepCard';
 import { TopicRow } from './TopicRow';
 
 const MIXED_ARTWORK: SimulationPreset = {

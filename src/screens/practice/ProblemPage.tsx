@@ -16,7 +16,7 @@ import { expandUnits } from '../../utils/speech';
 import { AnswerForm } from './AnswerForm';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { QuestionCard } from './QuestionCard';
-import { useEntryActions } from './usePracticeRound';
+import { useEntryActions } from './useEntryActions';
 import { WorkedSolution } from './WorkedSolution';
 
 function RoundProgress({ round }: { round: PracticeRound }): ReactElement {

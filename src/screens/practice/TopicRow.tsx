@@ -11,8 +11,8 @@ import type { PracticeProgress } from '../../types/records';
 import { FORMULAS } from '../../utils/formulas/formulas';
 import { describeScore } from '../../utils/practice/practiceRound';
 import type { PracticeTopic } from '../../utils/practice/practiceTopics';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../learn/PresetThumbnail';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/PresetThumbnail';
 
 function ScoreBar({ correctCount, answerCount }: PracticeProgress): ReactElement {
   const styles = useStyles();

@@ -2,16 +2,13 @@ import { useCallback, useLayoutEffect } from 'react';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
-  currentEntryChanged,
-  nextProblemRequested,
   roundResumed,
   roundStarted,
   selectPracticeRound,
 } from '../../store/inputs/practiceRoundsSlice';
-import { practiceAnswered } from '../../store/records/practiceProgressSlice';
-import type { PracticeRound, RoundEntry } from '../../types/practice';
+import type { PracticeRound } from '../../types/practice';
 import { generateRoundProblems } from '../../utils/practice/generateProblems';
-import { applyAnswer, isAttempted, isFinished } from '../../utils/practice/practiceRound';
+import { isFinished } from '../../utils/practice/practiceRound';
 import { createProblemSource } from '../../utils/practice/problemSource';
 import { useDependencies } from '../shared/DependenciesContext';
 
@@ -35,32 +32,4 @@ export function usePracticeRound(topicId: string | null): [PracticeRound | undef
   }, [store, topicId, startRound]);
 
   return [useAppSelector(state => selectPracticeRound(state, topicId)), startRound];
-}
-
-export interface EntryActions {
-  changeAnswerText(answerText: string): void;
-  submitAnswer(value: number): void;
-  revealSolution(): void;
-  showNextProblem(): void;
-}
-
-/** `entry` is the current entry of the round of `topicId`. */
-export function useEntryActions(topicId: string | null, entry: RoundEntry): EntryActions {
-  const { dispatch } = useAppStore();
-
-  function recordAttempt(changes: Partial<RoundEntry>): void {
-    if (!isAttempted(entry)) {
-      const isCorrect = changes.outcome === 'correct';
-      dispatch(practiceAnswered({ topicId: entry.problem.inputs.formulaId, isCorrect }));
-    }
-    dispatch(currentEntryChanged({ topicId, changes }));
-  }
-
-  return {
-    changeAnswerText: answerText =>
-      dispatch(currentEntryChanged({ topicId, changes: { answerText } })),
-    submitAnswer: value => recordAttempt(applyAnswer(entry, value)),
-    revealSolution: () => recordAttempt({ outcome: 'revealed' }),
-    showNextProblem: () => dispatch(nextProblemRequested({ topicId })),
-  };
 }

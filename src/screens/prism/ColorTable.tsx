@@ -22,7 +22,8 @@ import {
   RAY_ANGLE_NAMES,
 } from '../../utils/prism/prismReadout';
 import { capitalizeFirstLetter } from '../../utils/text';
-import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+import type { PrismDraftProps } from './usePrismDraft';
+import { useTracedPrism } from './useTracedPrism';
 
 /** With less room than this, times the font scale, the table scrolls sideways. */
 const MIN_WIDTH_BY_PRECISION = { 1: 270, 2: 310 };

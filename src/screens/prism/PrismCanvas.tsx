@@ -8,7 +8,8 @@ import { snapToRange } from '../../utils/numbers/rounding';
 import { describePrismPassage } from '../../utils/prism/describePrismPassage';
 import { ENTRY_RANGE } from '../../utils/prism/prismControls';
 import { SpectrumInset } from './SpectrumInset';
-import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+import type { PrismDraftProps } from './usePrismDraft';
+import { useTracedPrism } from './useTracedPrism';
 
 interface PrismDrawingProps extends PrismDraftProps {
   sourceTestID: string;

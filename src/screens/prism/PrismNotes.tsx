@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../component/text/Notice';
 import { createPrismNotes } from '../../utils/prism/prismNotes';
-import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+import type { PrismDraftProps } from './usePrismDraft';
+import { useTracedPrism } from './useTracedPrism';
 
 export function PrismNotes({ draft }: PrismDraftProps): ReactElement[] {
   const { inputs, spectrum } = useTracedPrism(draft);

@@ -11,7 +11,8 @@ import type { RootScreenProps } from '../navigation/useAppNavigation';
 import { PrismCanvas } from './PrismCanvas';
 import { useEntrySlider } from './useEntrySlider';
 import { usePrismAnnouncement } from './usePrismAnnouncement';
-import { usePrismDraft, useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+import { usePrismDraft, type PrismDraftProps } from './usePrismDraft';
+import { useTracedPrism } from './useTracedPrism';
 
 function EntrySlider({ draft }: PrismDraftProps): ReactElement {
   return <Slider {...useEntrySlider(draft)} testID="presentation-slider" />;

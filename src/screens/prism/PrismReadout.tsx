@@ -6,7 +6,8 @@ import { Statistic } from '../../component/text/Statistic';
 import { SPACING } from '../../component/theme/tokens';
 import { formatDeviation, formatSpread } from '../../utils/prism/prismReadout';
 import { capitalizeFirstLetter } from '../../utils/text';
-import { useTracedPrism, type PrismDraftProps } from './usePrismDraft';
+import type { PrismDraftProps } from './usePrismDraft';
+import { useTracedPrism } from './useTracedPrism';
 
 interface ValueProps extends PrismDraftProps {
   variant: 'number' | 'numberLarge';

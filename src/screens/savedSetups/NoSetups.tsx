@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectStorageProblems } from '../../store/persistence/storageStatusSlice';
 import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
 import { isUnloaded } from '../../utils/storageProblems';
-import { useOpenTab } from '../navigation/useAppNavigation';
+import { useOpenTab } from '../navigation/useOpenTab';
 import { UnloadedDataCard } from '../storage/UnloadedDataCard';
 
 export function NoSetups(): ReactElement {

@@ -5,13 +5,10 @@ import type {
   BoundaryDiagram,
   DiagramMedium,
 } from '../geometry/boundary/boundaryDiagram';
-import { getMediumLabel, isInfrared } from '../media';
-import { countDecimals, roundToDecimals } from '../numbers/rounding';
+import { computeShownIndex, getMediumLabel, isInfrared } from '../media';
 import { solveBoundary, type BoundaryResult } from '../optics/boundary';
-import { computeIndexAtWavelength, REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
+import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { computeBrewsterAngle } from '../optics/fresnel';
-
-const DISPERSED_INDEX_DECIMAL_COUNT = 4;
 
 /** A visible wavelength does not apply when either index is for infrared light. */
 export function hasInfraredMedium({ topMedium, bottomMedium }: BoundaryInputs): boolean {
@@ -20,15 +17,6 @@ export function hasInfraredMedium({ topMedium, bottomMedium }: BoundaryInputs): 
 
 function getEffectiveWavelength(inputs: BoundaryInputs): number {
   return hasInfraredMedium(inputs) ? REFERENCE_WAVELENGTH_NM : inputs.wavelengthNm;
-}
-
-/** Rounds the dispersed index to the digits of the readout, so the index shown is the one used. */
-export function computeShownIndex(medium: Medium, wavelengthNm: number): number {
-  const decimalCount = Math.max(
-    DISPERSED_INDEX_DECIMAL_COUNT,
-    countDecimals(medium.refractiveIndex),
-  );
-  return roundToDecimals(computeIndexAtWavelength(medium, wavelengthNm), decimalCount);
 }
 
 export function solveBoundaryInputs(inputs: BoundaryInputs): BoundaryResult {

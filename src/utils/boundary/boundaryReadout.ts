@@ -18,7 +18,7 @@ export interface MediumReadout {
   angle: string;
   speed: string;
   wavelengthNm: string;
-  frequencyThz: string;
+  frequencyTHz: string;
 }
 
 export interface BoundaryReadout {
@@ -45,7 +45,7 @@ export function formatBoundaryReadout(
       wavelengthNm: maskAnswer(
         formatFixed(computeWavelengthInMedium(wavelengthNm, refractiveIndex), 0),
       ),
-      frequencyThz: maskAnswer(formatFixed(computeFrequency(wavelengthNm) / 1e12, 0)),
+      frequencyTHz: maskAnswer(formatFixed(computeFrequency(wavelengthNm) / 1e12, 0)),
     };
   }
 

@@ -1,8 +1,12 @@
+/** The vertical headings on a canvas, whose y axis points down. */
+export const UP_DEG = -90;
+export const DOWN_DEG = 90;
+
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
 
-export function toDegrees(angleRad: number): number {
+function toDegrees(angleRad: number): number {
   return (angleRad * 180) / Math.PI;
 }
 

@@ -39,7 +39,7 @@ export function sampleCurve(
 }
 
 /** Converts `point` from data coordinates to a position in `plotArea`. */
-export function projectPoint(
+export function projectChartPoint(
   point: Point,
   { xAxis, yAxis }: ChartData,
   plotArea: Rectangle,

@@ -11,6 +11,8 @@ import {
 
 /** The radius of the visible part of a scene's handle. */
 export const HANDLE_RADIUS = 20;
+/** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
+export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
 
 /** `y` is the label's vertical center. `x` is its left edge, center or right edge. */
 export interface LabelAnchor extends Point {

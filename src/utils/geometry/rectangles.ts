@@ -1,4 +1,5 @@
 import type { Point, Rectangle, Segment } from '../../types/geometry';
+import type { Ray } from '../optics/surfaces';
 import { computeCrossProduct, subtractPoints } from './vectors';
 
 export function createSquare(center: Point, halfSide: number): Rectangle {
@@ -17,14 +18,6 @@ export function getCorners({ x, y, width, height }: Rectangle): Point[] {
     { x: x + width, y: y + height },
     { x, y: y + height },
   ];
-}
-
-export function computeBounds(points: readonly Point[]): Rectangle {
-  const x = Math.min(...points.map(point => point.x));
-  const y = Math.min(...points.map(point => point.y));
-  const right = Math.max(...points.map(point => point.x));
-  const bottom = Math.max(...points.map(point => point.y));
-  return { x, y, width: right - x, height: bottom - y };
 }
 
 export function overlapsRectangle(first: Rectangle, second: Rectangle): boolean {
@@ -61,4 +54,13 @@ export function crossesRectangle({ start, end }: Segment, rectangle: Rectangle):
     computeCrossProduct(direction, subtractPoints(corner, start)),
   );
   return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
+}
+
+/** Returns the multiple of `ray.direction` at which `ray` leaves the rectangle with these corners. */
+export function computeDistanceToEdge(ray: Ray, topLeft: Point, bottomRight: Point): number {
+  const distances = (['x', 'y'] as const).map(axis => {
+    const limit = ray.direction[axis] < 0 ? topLeft[axis] : bottomRight[axis];
+    return ray.direction[axis] === 0 ? Infinity : (limit - ray.origin[axis]) / ray.direction[axis];
+  });
+  return Math.min(...distances);
 }

@@ -1,4 +1,5 @@
 import { mixColors } from '../colors';
+import { REFERENCE_WAVELENGTH_NM } from './dispersion';
 
 export interface SpectralLine {
   wavelengthNm: number;
@@ -32,3 +33,7 @@ export function getWavelengthColor(wavelengthNm: number): string {
     (wavelengthNm - shorter.wavelengthNm) / (longer.wavelengthNm - shorter.wavelengthNm);
   return mixColors(shorter.color, longer.color, fraction);
 }
+
+/** The color of a ray whose wavelength is not specified. */
+export const RAY_COLOR = getWavelengthColor(REFERENCE_WAVELENGTH_NM);
+export const WHITE_LIGHT_COLOR = '#FFFFFF';

@@ -6,7 +6,7 @@ import type { ProblemTemplate } from './problemSource';
 import { APPARENT_DEPTH_TEMPLATES } from './topics/apparentDepthProblems';
 import { BREWSTER_TEMPLATES } from './topics/brewsterProblems';
 import { CRITICAL_ANGLE_TEMPLATES } from './topics/criticalAngleProblems';
-import { FIBER_TEMPLATES } from './topics/fiberProblems';
+import { FIBRE_TEMPLATES } from './topics/fibreProblems';
 import { LIGHT_SPEED_TEMPLATES } from './topics/lightSpeedProblems';
 import { MINIMUM_DEVIATION_TEMPLATES } from './topics/minimumDeviationProblems';
 import { SNELL_TEMPLATES } from './topics/snellProblems';
@@ -74,7 +74,7 @@ export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
   },
   {
     id: 'fibre',
-    templates: FIBER_TEMPLATES,
+    templates: FIBRE_TEMPLATES,
     artwork: createExperimentArtwork('fibre'),
   },
 ];

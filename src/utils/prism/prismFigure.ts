@@ -3,11 +3,10 @@ import type { Medium } from '../../types/material';
 import type { Scene } from '../../types/scene';
 import type { PrismInputs } from '../../types/simulation';
 import { cosDeg, sinDeg } from '../geometry/angles';
-import { WHITE_LIGHT_COLOR, type PrismPlacement } from '../geometry/prism/prismDiagram';
+import type { PrismPlacement } from '../geometry/prism/prismDiagram';
 import { buildPrismScene } from '../geometry/prism/prismScene';
-import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { traceSpectrum } from '../optics/prismSpectrum';
-import { getWavelengthColor } from '../optics/spectrum';
+import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import { describePrismPassage } from './describePrismPassage';
 
 /** The largest fractions of a figure's height and width that the prism covers. */
@@ -31,9 +30,7 @@ function computePlacement(apexDeg: number, { width, height }: Size): PrismPlacem
 
 export function buildPrismFigure(inputs: PrismInputs, viewport: Viewport): Scene {
   const { medium, apexDeg, entryDeg } = inputs;
-  const beamColor = isMonochromatic(medium)
-    ? getWavelengthColor(REFERENCE_WAVELENGTH_NM)
-    : WHITE_LIGHT_COLOR;
+  const beamColor = isMonochromatic(medium) ? RAY_COLOR : WHITE_LIGHT_COLOR;
   const spectrum = traceSpectrum(medium, apexDeg, entryDeg);
   const placement = computePlacement(apexDeg, viewport);
   return buildPrismScene(

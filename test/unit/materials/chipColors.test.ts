@@ -1,5 +1,5 @@
+import { getChipColors } from '../../../src/component/materials/chipColors';
 import { DARK_COLORS, LIGHT_COLORS } from '../../../src/component/theme/colors';
-import { getChipColors } from '../../../src/screens/materials/chipColors';
 import { MATERIAL_CATEGORIES } from '../../../src/utils/materials/materialGroups';
 import { computeContrastRatio } from '../../support/contrast';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { BUILT_IN_MATERIALS, findBuiltInMaterial } from '../../../src/api/builtInMaterials';
 import type { Material } from '../../../src/types/material';
-import { projectPoint } from '../../../src/utils/geometry/chart';
+import { projectChartPoint } from '../../../src/utils/geometry/chart';
 import {
   createDispersionChart,
   describeDispersionBasis,
@@ -25,7 +25,7 @@ function isCurveInsidePlot(material: Material): boolean {
   const chart = createDispersionChart(material);
   return chart.series
     .flatMap(series => series.points)
-    .map(point => projectPoint(point, chart, { x: 0, y: 0, width: 1, height: 1 }))
+    .map(point => projectChartPoint(point, chart, { x: 0, y: 0, width: 1, height: 1 }))
     .every(({ y }) => y > -1e-6 && y < 1 + 1e-6);
 }
 

@@ -17,7 +17,7 @@ function generateRounds(topicId: string | null, roundCount: number): PracticePro
 }
 
 /** Rounds `value` as the problem's instruction asks. */
-function roundAsAsked({ instruction }: PracticeProblem, value: number): number {
+function roundToRequestedPrecision({ instruction }: PracticeProblem, value: number): number {
   return Number(instruction.includes('1 decimal place') ? value.toFixed(1) : value.toPrecision(3));
 }
 
@@ -62,7 +62,9 @@ describe('1,000 seeded problems', () => {
 
   test('accept the answer at the precision that they ask for', () => {
     expect(
-      findViolations(problem => isCorrectAnswer(problem, roundAsAsked(problem, problem.answer))),
+      findViolations(problem =>
+        isCorrectAnswer(problem, roundToRequestedPrecision(problem, problem.answer)),
+      ),
     ).toEqual([]);
   });
 
@@ -70,7 +72,7 @@ describe('1,000 seeded problems', () => {
     expect(
       findViolations(problem =>
         problem.mistakes
-          .flatMap(({ value }) => [value, roundAsAsked(problem, value)])
+          .flatMap(({ value }) => [value, roundToRequestedPrecision(problem, value)])
           .every(value => !isCorrectAnswer(problem, value)),
       ),
     ).toEqual([]);
@@ -81,7 +83,7 @@ describe('1,000 seeded problems', () => {
       findViolations(problem => {
         const titles = problem.mistakes.map(mistake => mistake.title);
         return problem.mistakes.every(({ value }) =>
-          titles.includes(diagnoseAnswer(problem, roundAsAsked(problem, value)).title),
+          titles.includes(diagnoseAnswer(problem, roundToRequestedPrecision(problem, value)).title),
         );
       }),
     ).toEqual([]);

@@ -8,7 +8,7 @@ import { createProblemSource } from '../../../src/utils/practice/problemSource';
 import { solveStatement } from '../../../src/utils/practice/solveStatement';
 
 /** Runs the first template of `topicId` for light from air into an index of 1.5. */
-function tryGlassProblem(topicId: FormulaId, angleDeg: number): PracticeProblem | null {
+function solveGlassStatement(topicId: FormulaId, angleDeg: number): PracticeProblem | null {
   const source = createProblemSource(
     () => 0,
     () => createIndexMedium(1.5),
@@ -21,7 +21,7 @@ function tryGlassProblem(topicId: FormulaId, angleDeg: number): PracticeProblem 
 }
 
 function createGlassProblem(topicId: FormulaId): PracticeProblem {
-  const problem = tryGlassProblem(topicId, 30);
+  const problem = solveGlassStatement(topicId, 30);
   if (problem === null) {
     throw new Error(`The problem for topicId "${topicId}" was discarded`);
   }
@@ -56,7 +56,7 @@ describe('air into 1.5 at 30°, which gives 19.47°', () => {
 });
 
 test('a problem at 45° is discarded, because the angle from the surface gives the same answer', () => {
-  expect(tryGlassProblem('snell', 45)).toBeNull();
+  expect(solveGlassStatement('snell', 45)).toBeNull();
 });
 
 describe('the speed in an index of 1.5, which is 1.9986 × 10⁸ m/s', () => {

@@ -5,7 +5,7 @@ import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { Notice } from '../../../component/text/Notice';
 import type { Polarization } from '../../../types/simulation';
 import {
-  validateIncidence,
+  validateSliderIncidence,
   validateWavelength,
   WAVELENGTH_RANGE,
 } from '../../../utils/boundary/boundaryControls';
@@ -22,7 +22,11 @@ const POLARIZATION_OPTIONS: readonly SegmentOption<Polarization>[] = [
 
 function IncidenceField({ draft }: BoundaryDraftProps): ReactElement {
   return (
-    <SliderField {...useIncidenceSlider(draft)} rule={validateIncidence} testID="lab-incidence" />
+    <SliderField
+      {...useIncidenceSlider(draft)}
+      rule={validateSliderIncidence}
+      testID="lab-incidence"
+    />
   );
 }
 

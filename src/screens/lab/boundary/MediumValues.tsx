@@ -98,7 +98,7 @@ export function MediumValues({ side, showsWave, ...values }: MediumValuesProps):
           <ValueRow
             symbol={`f${subscript}`}
             name={`Frequency ${location}`}
-            value={values.frequencyThz}
+            value={values.frequencyTHz}
             unit="THz"
             testID={`lab-frequency${number}`}
           />

@@ -1,9 +1,10 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import { atan2Deg } from '../../geometry/angles';
+import { HANDLE_INSET } from '../../geometry/labelLayout';
 import { movePoint } from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
 import type { Ray } from '../../optics/surfaces';
-import { computeContentArea, computeRangeFraction, HANDLE_INSET } from '../drawing/canvasLayout';
+import { computeContentArea, computeRangeFraction } from '../drawing/canvasLayout';
 import { projectPoint, type Projection } from '../drawing/projection';
 import { DEPTH_RANGE, traceCoinRay, VIEWING_RANGE, type DepthModel } from './depthModel';
 

@@ -1,13 +1,12 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Rectangle, Size } from '../../../types/geometry';
 import type { NumberRange } from '../../../types/simulation';
-import { HANDLE_RADIUS } from '../../geometry/labelLayout';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../../geometry/labelLayout';
+import { computeDistanceToEdge } from '../../geometry/rectangles';
 import { movePoint } from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
 import type { Ray } from '../../optics/surfaces';
-
-/** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
-export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
+import { ORIGIN } from '../modelGeometry';
 
 const MAX_CONTENT_ASPECT_RATIO = 1.2;
 
@@ -32,12 +31,8 @@ export function computeRangeFraction(value: number, { min, max }: NumberRange): 
 }
 
 /** Returns the distance after which `ray` has left the canvas for good. */
-export function computeEdgeDistance({ origin, direction }: Ray, { width, height }: Size): number {
-  const xDistance =
-    direction.x === 0 ? Infinity : ((direction.x > 0 ? width : 0) - origin.x) / direction.x;
-  const yDistance =
-    direction.y === 0 ? Infinity : ((direction.y > 0 ? height : 0) - origin.y) / direction.y;
-  return Math.max(0, Math.min(xDistance, yDistance));
+export function computeEdgeDistance(ray: Ray, { width, height }: Size): number {
+  return Math.max(0, computeDistanceToEdge(ray, ORIGIN, { x: width, y: height }));
 }
 
 /** Returns where light that reaches `target` along `direction` starts: at the handle or the edge. */

@@ -3,14 +3,11 @@ import type { SceneRay } from '../../../types/scene';
 import { crossesRectangle } from '../../geometry/rectangles';
 import { computeDistance, movePoint } from '../../geometry/vectors';
 import { computeDiagonal } from '../../geometry/viewport';
-import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
-import { getWavelengthColor } from '../../optics/spectrum';
+import { RAY_COLOR } from '../../optics/spectrum';
 import type { Ray } from '../../optics/surfaces';
 import type { RayTrace } from '../../optics/traceRay';
 import { computeEdgeDistance } from './canvasLayout';
 import type { ScenePart } from './composeScene';
-
-export const RAY_COLOR = getWavelengthColor(REFERENCE_WAVELENGTH_NM);
 
 /** A ray that is visible for fewer ray widths has no arrowhead. */
 const MIN_ARROW_LENGTH_RATIO = 26;

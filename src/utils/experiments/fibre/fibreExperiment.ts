@@ -5,7 +5,7 @@ import { formatSpokenAngle } from '../../numbers/formatting';
 import { FLINT_GLASS, FUSED_SILICA } from '../defaultMedia';
 import { defineExperiment } from '../defineExperiment';
 import { createAngleReadout } from '../readouts';
-import { computeDraggedEntry } from './fibreLayout';
+import { computeDraggedFibreEntry } from './fibreLayout';
 import { traceFibre, type FibreInputs, type FibreModel, type FibreOutcome } from './fibreModel';
 import { buildFibreScene } from './fibreScene';
 
@@ -73,5 +73,5 @@ export const fibreExperiment = defineExperiment<FibreInputs, FibreModel>({
   formatReadouts,
   describeOutcome,
   buildScene: buildFibreScene,
-  computeDraggedValue: computeDraggedEntry,
+  computeDraggedValue: computeDraggedFibreEntry,
 });

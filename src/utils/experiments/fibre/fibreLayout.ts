@@ -14,7 +14,7 @@ export function computeFibreProjection(viewport: Viewport, hasHandle: boolean): 
 }
 
 /** Returns null past both the axis and the end face, where the angle stays at its limit. */
-export function computeDraggedEntry(point: Point, viewport: Viewport): number | null {
+export function computeDraggedFibreEntry(point: Point, viewport: Viewport): number | null {
   const { origin } = computeFibreProjection(viewport, true);
   return point.x >= origin.x && point.y >= origin.y
     ? null

@@ -1,8 +1,7 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
-import { atan2Deg } from '../../geometry/angles';
-import { UP_DEG } from '../../geometry/boundary/boundaryLayout';
+import { atan2Deg, UP_DEG } from '../../geometry/angles';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { createArcPath } from '../../geometry/paths';
 import { getPolarPoint } from '../../geometry/vectors';

@@ -1,5 +1,5 @@
 import type { Viewport } from '../../../types/geometry';
-import { WHITE_LIGHT_COLOR } from '../../geometry/prism/prismDiagram';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { drawDashedLine, drawDimension } from '../drawing/annotations';
 import type { ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';

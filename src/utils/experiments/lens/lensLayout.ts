@@ -1,6 +1,5 @@
 import type { Point, Segment, Viewport } from '../../../types/geometry';
-import { HANDLE_RADIUS } from '../../geometry/labelLayout';
-import { HANDLE_INSET } from '../drawing/canvasLayout';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../../geometry/labelLayout';
 import type { Projection } from '../drawing/projection';
 import { CURVATURE_RANGE, type LensFocus } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';

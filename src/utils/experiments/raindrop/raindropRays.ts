@@ -1,6 +1,6 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import { WHITE_LIGHT_COLOR } from '../../geometry/prism/prismDiagram';
 import { computeAngleBetween, movePoint, rotateVector } from '../../geometry/vectors';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import type { ScenePart } from '../drawing/composeScene';
 import { projectTrace, type Projection } from '../drawing/projection';
 import {

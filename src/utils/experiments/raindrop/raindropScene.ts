@@ -1,19 +1,14 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
-import { HANDLE_RADIUS } from '../../geometry/labelLayout';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { movePoint } from '../../geometry/vectors';
 import { getMediumLabel } from '../../media';
 import { formatAngle } from '../../numbers/formatting';
 import type { Ray } from '../../optics/surfaces';
 import { drawAngle, drawDashedLine } from '../drawing/annotations';
 import { drawCircularBody } from '../drawing/bodies';
-import {
-  computeArcRadius,
-  computeContentArea,
-  computeEdgeDistance,
-  HANDLE_INSET,
-} from '../drawing/canvasLayout';
+import { computeArcRadius, computeContentArea, computeEdgeDistance } from '../drawing/canvasLayout';
 import { composeScene, type ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';
 import { projectTrace, type Projection } from '../drawing/projection';

@@ -1,8 +1,7 @@
 import type { CalculatorInputs, FormulaId } from '../../../types/calculator';
 import type { Solution, Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
-import { computeShownIndex } from '../../boundary/boundaryModel';
-import { createIndexMedium } from '../../media';
+import { computeShownIndex, createIndexMedium } from '../../media';
 import { formatIndex } from '../../numbers/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { FORMULAS } from '../formulas';

@@ -1,15 +1,7 @@
 import type { Point, Size } from '../../../types/geometry';
 import { clampValue } from '../../numbers/rounding';
 import { atan2Deg } from '../angles';
-import { HANDLE_RADIUS } from '../labelLayout';
-
-/** The headings of the normal's two halves. */
-export const UP_DEG = -90;
-export const DOWN_DEG = 90;
-
-/** Keeps the handle out of the system's back-swipe area at the edge of the screen. */
-const HANDLE_SIDE_MARGIN = 20;
-const HANDLE_TOP_MARGIN = 6;
+import { HANDLE_INSET, HANDLE_RADIUS } from '../labelLayout';
 
 export interface BoundaryLayout {
   /** The point of incidence. */
@@ -21,8 +13,8 @@ export interface BoundaryLayout {
 
 export function computeBoundaryLayout({ width, height }: Size): BoundaryLayout {
   const center = { x: width / 2, y: height / 2 };
-  const availableRadius = Math.min(center.x - HANDLE_SIDE_MARGIN, center.y - HANDLE_TOP_MARGIN);
-  const sourceRadius = Math.max(HANDLE_RADIUS, availableRadius - HANDLE_RADIUS);
+  const availableRadius = Math.min(center.x - HANDLE_INSET.x, center.y - HANDLE_INSET.y);
+  const sourceRadius = Math.max(HANDLE_RADIUS, availableRadius);
   return {
     center,
     sourceRadius,

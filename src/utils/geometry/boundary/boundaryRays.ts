@@ -2,10 +2,11 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneRay } from '../../../types/scene';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { getWavelengthColor } from '../../optics/spectrum';
+import { DOWN_DEG, UP_DEG } from '../angles';
 import { getPolarPoint } from '../vectors';
 import { computeDiagonal } from '../viewport';
 import type { BoundaryDiagram } from './boundaryDiagram';
-import { computeBoundaryLayout, DOWN_DEG, UP_DEG } from './boundaryLayout';
+import { computeBoundaryLayout } from './boundaryLayout';
 
 /** A weaker reflection is still drawn this bright, so that it is visible. */
 const MIN_REFLECTION_BRIGHTNESS = 0.1;

@@ -1,12 +1,13 @@
 import type { Viewport } from '../../../types/geometry';
 import type { Scene, SceneArc, SceneBody, SceneGuide } from '../../../types/scene';
+import { DOWN_DEG, UP_DEG } from '../angles';
 import { layOutLabels } from '../labelLayout';
 import { createPolygonPath } from '../paths';
 import { getCorners } from '../rectangles';
 import { getPolarPoint } from '../vectors';
 import type { BoundaryDiagram } from './boundaryDiagram';
 import { requestBoundaryLabels } from './boundaryLabels';
-import { computeBoundaryLayout, DOWN_DEG, UP_DEG } from './boundaryLayout';
+import { computeBoundaryLayout } from './boundaryLayout';
 import { createBoundaryRays, getRayColor } from './boundaryRays';
 import { requestProtractorLabels } from './protractor';
 

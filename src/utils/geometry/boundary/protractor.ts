@@ -1,8 +1,9 @@
 import type { Size } from '../../../types/geometry';
+import { DOWN_DEG, UP_DEG } from '../angles';
 import type { LabelRequest } from '../labelLayout';
 import { createPolylinePath } from '../paths';
 import { getPolarPoint } from '../vectors';
-import { computeBoundaryLayout, DOWN_DEG, UP_DEG } from './boundaryLayout';
+import { computeBoundaryLayout } from './boundaryLayout';
 
 /** Below this radius, ticks 1° apart would merge. */
 const MIN_FINE_SCALE_RADIUS = 120;

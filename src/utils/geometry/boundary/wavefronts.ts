@@ -1,10 +1,10 @@
 import type { Size } from '../../../types/geometry';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { computeWavelengthInMedium } from '../../optics/waves';
-import { cosDeg } from '../angles';
+import { cosDeg, DOWN_DEG, UP_DEG } from '../angles';
 import { computeDiagonal } from '../viewport';
 import type { BoundaryDiagram } from './boundaryDiagram';
-import { computeBoundaryLayout, DOWN_DEG, UP_DEG } from './boundaryLayout';
+import { computeBoundaryLayout } from './boundaryLayout';
 
 /** The distance between drawn crests of 589 nm light in a vacuum, as a fraction of `sourceRadius`. */
 const REFERENCE_SPACING_FRACTION = 0.17;

@@ -1,9 +1,9 @@
 import type { Size, Viewport } from '../../../types/geometry';
 import type { Scene, SceneRay } from '../../../types/scene';
 import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectrum';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { tanDeg } from '../angles';
 import { layOutLabels, type LabelRequest } from '../labelLayout';
-import { WHITE_LIGHT_COLOR } from './prismDiagram';
 import { hasCoincidentColors } from './prismRays';
 
 const MAGNIFICATIONS = [100, 50, 30, 20, 15, 10, 5, 3, 2];

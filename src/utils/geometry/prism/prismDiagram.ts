@@ -3,8 +3,6 @@ import type { PrismInputs } from '../../../types/simulation';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import { movePoint } from '../vectors';
 
-export const WHITE_LIGHT_COLOR = '#FFFFFF';
-
 /** Where a prism is on a canvas, and how large. */
 export interface PrismPlacement {
   apex: Point;

@@ -1,13 +1,11 @@
 import type { Point, Size } from '../../../types/geometry';
 import type { PrismInputs } from '../../../types/simulation';
 import { atan2Deg } from '../angles';
-import { HANDLE_RADIUS } from '../labelLayout';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../labelLayout';
+import { computeDistanceToEdge } from '../rectangles';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../vectors';
 import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
-import { computeDistanceToEdge } from './rayLimits';
 
-/** Keeps the handle out of the system's back-swipe area at the edge of the screen. */
-const HANDLE_SIDE_MARGIN = 20;
 /** The beam's length where the stage has room for it, as a fraction of the stage's width. */
 const BEAM_LENGTH_FRACTION = 0.3;
 
@@ -16,7 +14,7 @@ export function computeSourcePosition(inputs: PrismInputs, entryPoint: Point, st
   const direction = createDirection(computeSourceHeading(inputs));
   const availableLength = computeDistanceToEdge(
     { origin: entryPoint, direction },
-    { x: HANDLE_SIDE_MARGIN + HANDLE_RADIUS, y: HANDLE_RADIUS },
+    { x: HANDLE_INSET.x, y: HANDLE_RADIUS },
     { x: stage.width, y: stage.height - HANDLE_RADIUS },
   );
   const length = Math.min(availableLength, stage.width * BEAM_LENGTH_FRACTION);

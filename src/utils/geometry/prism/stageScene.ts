@@ -3,13 +3,14 @@ import type { Scene } from '../../../types/scene';
 import type { PrismInputs } from '../../../types/simulation';
 import { clampValue } from '../../numbers/rounding';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
-import { expandRectangle } from '../rectangles';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
+import { computeDistanceToEdge, expandRectangle } from '../rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../vectors';
-import { projectPrismPoint, WHITE_LIGHT_COLOR, type PrismDiagram } from './prismDiagram';
+import { projectPrismPoint, type PrismDiagram } from './prismDiagram';
 import { computePrismLayout, computeStagePlacement, type PrismLayout } from './prismLayout';
 import { buildPrismScene, type PrismAnnotations } from './prismScene';
 import { computeSourcePosition } from './prismSource';
-import { computeDistanceToEdge, findVisibleEnd } from './rayLimits';
+import { findVisibleEnd } from './rayLimits';
 
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;

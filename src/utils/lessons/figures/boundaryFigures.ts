@@ -84,7 +84,7 @@ export const WAVEFRONTS_FIGURE: LessonFigure = {
     const { top, bottom } = formatBoundaryReadout(inputs, solveBoundaryInputs(inputs), 1);
     return {
       drawing: { kind: 'wavefronts', inputs },
-      caption: `The crests are ${top.wavelengthNm} nm apart above the surface and ${bottom.wavelengthNm} nm apart below it. On both sides, ${top.frequencyThz} trillion of them pass each second.`,
+      caption: `The crests are ${top.wavelengthNm} nm apart above the surface and ${bottom.wavelengthNm} nm apart below it. On both sides, ${top.frequencyTHz} trillion of them pass each second.`,
     };
   },
 };

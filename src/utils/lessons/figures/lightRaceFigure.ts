@@ -7,8 +7,7 @@ import { createPolygonPath } from '../../geometry/paths';
 import { getCorners } from '../../geometry/rectangles';
 import { describeMedium, getMediumName } from '../../media';
 import { formatFixed } from '../../numbers/formatting';
-import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
-import { getWavelengthColor } from '../../optics/spectrum';
+import { RAY_COLOR } from '../../optics/spectrum';
 import { computeLightSpeed } from '../../optics/waves';
 import { expandUnits } from '../../speech';
 import { joinWithAnd } from '../../text';
@@ -30,7 +29,7 @@ function buildRaceScene(media: readonly Medium[], timeNs: number, viewport: View
   const { width } = viewport;
   const height = viewport.height / media.length;
   const pointsPerCm = (width - 2 * TRACK_MARGIN) / computeDistanceCm(1, MAX_TIME_NS);
-  const color = getWavelengthColor(REFERENCE_WAVELENGTH_NM);
+  const color = RAY_COLOR;
   const lanes = media.map((medium, index) => {
     const y = index * height;
     const start = { x: TRACK_MARGIN, y: y + height * 0.7 };

@@ -4,7 +4,6 @@ import type { MediumTint, Scene, SceneRay, SceneTone } from '../../../types/scen
 import { tanDeg } from '../../geometry/angles';
 import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../geometry/labelLayout';
 import { createPolygonPath } from '../../geometry/paths';
-import { WHITE_LIGHT_COLOR } from '../../geometry/prism/prismDiagram';
 import { getCorners } from '../../geometry/rectangles';
 import {
   AMBIENT_TEMPERATURE_C,
@@ -15,7 +14,7 @@ import {
   type SightLine,
   type SightLinePoint,
 } from '../../optics/mirage';
-import { getWavelengthColor } from '../../optics/spectrum';
+import { getWavelengthColor, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 
 const SKY_WAVELENGTH_NM = 470;
 const ROAD_HEIGHT = 40;

@@ -33,7 +33,7 @@ const askTimeInWater: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) =
   };
 };
 
-const askTimeInFiber: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const askTimeInFibre: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const glass = pickMedium(['fused-silica']);
   const { refractiveIndex } = glass;
   const pathLength = pickNumber(4, 90, 2);
@@ -70,4 +70,4 @@ const askDistance: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   };
 };
 
-export const TRAVEL_TIME_TEMPLATES = [askTimeInWater, askTimeInFiber, askDistance];
+export const TRAVEL_TIME_TEMPLATES = [askTimeInWater, askTimeInFibre, askDistance];

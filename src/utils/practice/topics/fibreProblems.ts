@@ -30,12 +30,12 @@ const omitSquares = defineMistake(
   'Square each index before you subtract, and take the square root last.',
 );
 
-interface Fiber extends Pick<ProblemStatement, 'media'> {
+interface Fibre extends Pick<ProblemStatement, 'media'> {
   description: string;
   values: { coreIndex: number; claddingIndex: number };
 }
 
-function pickFiber({ pickMedium, pickNumber }: ProblemSource): Fiber {
+function pickFibre({ pickMedium, pickNumber }: ProblemSource): Fibre {
   const core = pickMedium(SOLID_IDS);
   const claddingIndex = roundToDecimals(core.refractiveIndex - pickNumber(0.02, 0.09, 0.01), 2);
   return {
@@ -46,7 +46,7 @@ function pickFiber({ pickMedium, pickNumber }: ProblemSource): Fiber {
 }
 
 const askAcceptanceAngle: ProblemTemplate = source => {
-  const { description, values, media } = pickFiber(source);
+  const { description, values, media } = pickFibre(source);
   const { coreIndex, claddingIndex } = values;
   const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
   const squaredAperture = coreIndex ** 2 - claddingIndex ** 2;
@@ -69,7 +69,7 @@ const askAcceptanceAngle: ProblemTemplate = source => {
 };
 
 const askNumericalAperture: ProblemTemplate = source => {
-  const { description, values, media } = pickFiber(source);
+  const { description, values, media } = pickFibre(source);
   const { coreIndex, claddingIndex } = values;
   return {
     question: source.pickItem([
@@ -87,4 +87,4 @@ const askNumericalAperture: ProblemTemplate = source => {
   };
 };
 
-export const FIBER_TEMPLATES = [askAcceptanceAngle, askNumericalAperture];
+export const FIBRE_TEMPLATES = [askAcceptanceAngle, askNumericalAperture];

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CANVAS_COLORS, getCategoryColor } from '../../component/theme/colors';
-import { RADII } from '../../component/theme/tokens';
 import type { MediumTint } from '../../types/scene';
 import { applyOpacity } from '../../utils/colors';
 import { AIR_INDEX, refractRay } from '../../utils/optics/snell';
+import { CANVAS_COLORS, getCategoryColor } from '../theme/colors';
+import { RADII } from '../theme/tokens';
 
 const SIZE = 44;
 const RAY_WIDTH = 2;

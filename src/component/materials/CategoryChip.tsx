@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../component/text/AppText';
-import { useTheme } from '../../component/theme/ThemeProvider';
-import { RADII, SPACING } from '../../component/theme/tokens';
 import type { MaterialCategory } from '../../types/material';
+import { AppText } from '../text/AppText';
+import { useTheme } from '../theme/ThemeProvider';
+import { RADII, SPACING } from '../theme/tokens';
 import { getChipColors } from './chipColors';
 
 interface CategoryChipProps {

@@ -1,7 +1,7 @@
-import { getCategoryColor } from '../../component/theme/colors';
-import type { Theme } from '../../component/theme/ThemeProvider';
 import type { MaterialCategory } from '../../types/material';
 import { mixColors } from '../../utils/colors';
+import { getCategoryColor } from '../theme/colors';
+import type { Theme } from '../theme/ThemeProvider';
 
 const BLACK = '#000000';
 const BACKGROUND_TINT_FRACTION = 0.18;
