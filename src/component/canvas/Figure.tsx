@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { Simulation } from '../../types/simulation';
 import { buildFigureScene, describeFigure } from '../../utils/figures';
 import { Canvas, useViewport } from './Canvas';
@@ -6,12 +6,10 @@ import { SceneView } from './SceneView';
 
 interface FigureDrawingProps {
   simulation: Simulation;
-  /** An extra layer under the rays, such as wavefronts. */
-  children?: ReactNode;
 }
 
-function FigureDrawing({ simulation, children }: FigureDrawingProps): ReactElement {
-  return <SceneView scene={buildFigureScene(simulation, useViewport())}>{children}</SceneView>;
+function FigureDrawing({ simulation }: FigureDrawingProps): ReactElement {
+  return <SceneView scene={buildFigureScene(simulation, useViewport())} />;
 }
 
 interface FigureProps extends FigureDrawingProps {
@@ -20,10 +18,10 @@ interface FigureProps extends FigureDrawingProps {
 }
 
 /** A labelled drawing of `simulation` that has no controls of its own. */
-export function Figure({ simulation, height, isRounded, children }: FigureProps): ReactElement {
+export function Figure({ simulation, height, isRounded }: FigureProps): ReactElement {
   return (
     <Canvas description={describeFigure(simulation)} height={height} isRounded={isRounded}>
-      <FigureDrawing simulation={simulation}>{children}</FigureDrawing>
+      <FigureDrawing simulation={simulation} />
     </Canvas>
   );
 }

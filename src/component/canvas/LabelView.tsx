@@ -19,7 +19,8 @@ export const LabelView = memo(function LabelView({ label }: { label: SceneLabel 
   const textProps = { allowFontScaling: false, numberOfLines: 1, selectable: false };
 
   if (variant !== 'banner') {
-    const frameStyle = { width, lineHeight: height, transform, fontSize, color };
+    // With both dimensions fixed, new text needs no measurement.
+    const frameStyle = { width, height, lineHeight: height, transform, fontSize, color };
     return (
       <Text {...textProps} style={[styles.origin, styles[variant], styles[alignment], frameStyle]}>
         {text}

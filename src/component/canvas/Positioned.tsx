@@ -4,11 +4,11 @@ import type { Point, Size } from '../../types/geometry';
 
 interface PositionedProps {
   center: Point;
-  /** The size of `children`. */
   size: Size;
   rotationDeg?: number;
   scaleX?: number;
   opacity?: number;
+  clipsChildren?: boolean;
   testID?: string;
   children: ReactNode;
 }
@@ -23,6 +23,7 @@ export function Positioned({
   rotationDeg = 0,
   scaleX = 1,
   opacity,
+  clipsChildren = false,
   testID,
   children,
 }: PositionedProps): ReactElement {
@@ -33,7 +34,13 @@ export function Positioned({
     { scaleX },
   ];
   return (
-    <View testID={testID} style={[styles.origin, { transform, opacity }]}>
+    <View
+      testID={testID}
+      style={[
+        clipsChildren ? styles.clippedOrigin : styles.origin,
+        { ...size, transform, opacity },
+      ]}
+    >
       {children}
     </View>
   );
@@ -41,4 +48,5 @@ export function Positioned({
 
 const styles = StyleSheet.create({
   origin: { position: 'absolute', left: 0, top: 0 },
+  clippedOrigin: { position: 'absolute', left: 0, top: 0, overflow: 'hidden' },
 });
