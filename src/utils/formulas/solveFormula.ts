@@ -31,6 +31,10 @@ export function getKnownVariables(setting: ProblemSetting): Variable[] {
   return getVariables(setting).filter(({ id }) => id !== setting.solveFor);
 }
 
+export function getMissingVariables(inputs: CalculatorInputs): Variable[] {
+  return getKnownVariables(inputs).filter(({ id }) => !(id in inputs.values));
+}
+
 /** Returns the variables that "Solve for" offers: none for a formula with fixed outputs. */
 export function getSolvableVariables(setting: ProblemSetting): Variable[] {
   const formula = FORMULAS[setting.formulaId];

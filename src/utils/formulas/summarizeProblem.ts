@@ -5,7 +5,12 @@ import { expandUnits } from '../speech';
 import { joinWithAnd } from '../text';
 import { getSelectedOption } from './choices';
 import { FORMULAS } from './formulas';
-import { getKnownVariables, getResultQuantities, solveFormula } from './solveFormula';
+import {
+  getKnownVariables,
+  getMissingVariables,
+  getResultQuantities,
+  solveFormula,
+} from './solveFormula';
 import { speakResult } from './spokenText';
 import { appendUnit, formatInputValue, formatResult } from './valueText';
 
@@ -63,6 +68,6 @@ export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
 
 /** Says what to do next while `inputs` lacks a value. */
 export function describeMissingValues(inputs: CalculatorInputs): string {
-  const missingVariables = getKnownVariables(inputs).filter(({ id }) => !(id in inputs.values));
+  const missingVariables = getMissingVariables(inputs);
   return `Enter ${joinWithAnd(missingVariables.map(getPlainLabel))} to see the working.`;
 }

@@ -8,6 +8,7 @@ import {
   createExampleInputs,
   createFormValues,
   fillFromMaterial,
+  setFieldText,
   solveForm,
   type FormValues,
 } from '../../../src/utils/formulas/form/formValues';
@@ -166,4 +167,21 @@ test.each([
   const { texts } = fillFromMaterial(form, variable, getBuiltInMedium('water'));
 
   expect(Math.abs(Number(texts[variableId]) - expectedIndex)).toBeLessThan(0.001);
+});
+
+test.each(['0.5', '13.3', '1,33x', ''])(
+  'a surroundings index of "%s" is not replaced with its default',
+  text => {
+    const form = createFormValues(createExampleInputs('minimumDeviation'));
+
+    expect(solveForm(setFieldText(form, 'ambientIndex', text))).toBeNull();
+  },
+);
+
+test('an unknown without a result becomes an empty field, not an earlier result', () => {
+  const form = createSnellForm('theta2', { n1: 1.5, theta1: 30, n2: 1 });
+  const revisitedForm = changeUnknown(changeUnknown(form, 'n1'), 'theta2');
+  const totalReflectionForm = setFieldText(revisitedForm, 'theta1', '60');
+
+  expect(changeUnknown(totalReflectionForm, 'n1').texts.theta2).toBeUndefined();
 });

@@ -106,4 +106,28 @@ describe('with angles from the surface', () => {
       theta2FromNormal: expect.closeTo(48.59, 2),
     });
   });
+
+  test('the complement of the critical angle is not named the critical angle', () => {
+    const grazingValues = { n1: 1.5, n2: 1, theta2: 0 };
+
+    const grazingSolution = solveProblem('snell', 'theta1', grazingValues, {
+      angleReference: 'surface',
+    });
+
+    expect(grazingSolution).toMatchObject({ kind: 'solved', resultName: undefined });
+  });
+
+  test.each([
+    ['total internal reflection', 'theta2', { n1: 1.5, theta1: 30, n2: 1 }],
+    ['a ray along the normal', 'n2', { n1: 1.5, theta1: 90, theta2: 45 }],
+  ])(
+    'the remark on %s states that its angles are from the normal',
+    (_name, solveFor, knownValues) => {
+      const { remark } = solveProblem('snell', solveFor, knownValues, {
+        angleReference: 'surface',
+      });
+
+      expect(remark?.message).toContain('These angles are from the normal.');
+    },
+  );
 });

@@ -1,5 +1,5 @@
 import type { AngleReference, SnellVariableId } from '../../../types/calculator';
-import type { Choice, ChoiceOption, Choices, Solver, Step } from '../../../types/formula';
+import type { Choice, ChoiceOption, Choices, Solution, Solver, Step } from '../../../types/formula';
 import { removeAngleNoise, roundCarried } from '../carriedValues';
 import { getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
@@ -45,6 +45,18 @@ function computeComplement(angleDeg: number): number {
   return removeAngleNoise(90 - angleDeg);
 }
 
+/** Adapts the texts of `solution`, which assume angles from the normal, to surface angles. */
+function clarifyAngleReference(solution: Solution): Solution {
+  if (solution.kind === 'solved') {
+    // `resultName` names the angle from the normal, not its complement.
+    return { ...solution, resultName: undefined };
+  }
+  const { remark } = solution;
+  const quotesAngle = remark.title.includes('°') || remark.message.includes('°');
+  const message = `${remark.message} These angles are from the normal.`;
+  return quotesAngle ? { ...solution, remark: { ...remark, message } } : solution;
+}
+
 /** Wraps `solve` so that it also takes and gives angles from the surface, converted as steps. */
 function allowSurfaceAngles<KnownId extends string>(solve: Solver<KnownId>): Solver<KnownId> {
   return (knownValues, context) => {
@@ -85,7 +97,11 @@ function allowSurfaceAngles<KnownId extends string>(solve: Solver<KnownId>): Sol
         });
       }
     }
-    return { ...solution, results: { ...solution.results, ...results }, steps };
+    return {
+      ...clarifyAngleReference(solution),
+      results: { ...solution.results, ...results },
+      steps,
+    };
   };
 }
 

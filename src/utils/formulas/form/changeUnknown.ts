@@ -1,7 +1,7 @@
 import { countSignificantDecimals, roundToSignificant } from '../../numbers/rounding';
 import { findFigureCount, roundResult } from '../carriedValues';
 import { formatInputValue } from '../valueText';
-import { readInputs, setFieldText, solveForm, type FormValues } from './formValues';
+import { readInputs, resetField, setFieldText, solveForm, type FormValues } from './formValues';
 
 function isSameResult(first: number | undefined, second: number | undefined): boolean {
   return first !== undefined && second !== undefined && roundResult(first) === roundResult(second);
@@ -32,9 +32,14 @@ function enterRoundedValue(
 export function changeUnknown(form: FormValues, solveFor: string): FormValues {
   const changedForm = { ...form, solveFor };
   const previousId = form.solveFor ?? solveFor;
-  const previousResult = solveForm(form)?.results[previousId];
-  if (previousId === solveFor || previousResult === undefined) {
+  const previousSolution = solveForm(form);
+  if (previousId === solveFor || previousSolution === null) {
     return changedForm;
+  }
+  const previousResult = previousSolution.results[previousId];
+  if (previousResult === undefined) {
+    // The field may still hold a result that was carried from other inputs.
+    return resetField(changedForm, previousId);
   }
 
   const expectedValue = readInputs(form).values[solveFor];

@@ -5,7 +5,12 @@ import { computeShownIndex, createIndexMedium } from '../../media';
 import { formatIndex } from '../../numbers/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { FORMULAS } from '../formulas';
-import { getKnownVariables, solveFormula, type ProblemSetting } from '../solveFormula';
+import {
+  getKnownVariables,
+  getMissingVariables,
+  solveFormula,
+  type ProblemSetting,
+} from '../solveFormula';
 import { formatInputValue } from '../valueText';
 import { validateFieldText } from './fieldValidation';
 
@@ -59,6 +64,13 @@ export function setFieldText(form: FormValues, variableId: string, text: string)
   };
 }
 
+/** Returns `form` with the field `variableId` empty and untouched. */
+export function resetField(form: FormValues, variableId: string): FormValues {
+  const texts = { ...form.texts };
+  delete texts[variableId];
+  return { ...form, texts, media: { ...form.media, [variableId]: undefined } };
+}
+
 export function fillFromMaterial(form: FormValues, variable: Variable, medium: Medium): FormValues {
   const { id, wavelengthNm = REFERENCE_WAVELENGTH_NM } = variable;
   const text = formatIndex(computeShownIndex(medium, wavelengthNm));
@@ -79,9 +91,14 @@ export function readInputs(form: FormValues): CalculatorInputs {
 
 /** Returns null while a field is empty or invalid. */
 export function solveForm(form: FormValues): Solution | null {
+  const inputs = readInputs(form);
+  // `solveFormula` would replace a missing value with its variable's `defaultValue`.
+  if (getMissingVariables(inputs).length > 0) {
+    return null;
+  }
   const media = Object.values(form.media);
   return solveFormula(
-    readInputs(form),
+    inputs,
     refractiveIndex =>
       media.find(medium => medium?.refractiveIndex === refractiveIndex) ??
       createIndexMedium(refractiveIndex),
