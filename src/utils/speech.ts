@@ -1,4 +1,4 @@
-const SPOKEN_UNITS: readonly [RegExp, string][] = [
+const UNIT_PATTERNS: readonly [RegExp, string][] = [
   [/°C/g, 'degrees Celsius'],
   [/°/g, ' degrees'],
   [/×10⁸ m\/s/g, 'times ten to the eighth metres per second'],
@@ -9,7 +9,25 @@ const SPOKEN_UNITS: readonly [RegExp, string][] = [
   [/\bTHz\b/g, 'terahertz'],
 ];
 
+/** Symbols that running text can also contain as variables or words. */
+const STANDALONE_UNITS: Record<string, string> = {
+  km: 'kilometres',
+  m: 'metres',
+  mm: 'millimetres',
+  s: 'seconds',
+  ms: 'milliseconds',
+  µs: 'microseconds',
+  'm/s': 'metres per second',
+  Hz: 'hertz',
+  D: 'dioptres',
+};
+
 /** Replaces the unit symbols in `text` with words, which screen readers pronounce reliably. */
 export function expandUnits(text: string): string {
-  return SPOKEN_UNITS.reduce((result, [symbol, words]) => result.replace(symbol, words), text);
+  return UNIT_PATTERNS.reduce((result, [symbol, words]) => result.replace(symbol, words), text);
+}
+
+/** Returns `unit` in words. Any other text is passed to `expandUnits`. */
+export function speakUnit(unit: string): string {
+  return STANDALONE_UNITS[unit.trim()] ?? expandUnits(unit).trim();
 }

@@ -14,7 +14,7 @@ import type { PracticeProblem, RoundEntry } from '../../types/practice';
 import { validateNumberText } from '../../utils/forms/numberRules';
 import { FORMULAS } from '../../utils/formulas/formulas';
 import { diagnoseAnswer } from '../../utils/practice/gradeAnswer';
-import { expandUnits } from '../../utils/speech';
+import { speakUnit } from '../../utils/speech';
 import { removeSuffix } from '../../utils/text';
 import type { EntryActions } from './useEntryActions';
 
@@ -70,7 +70,7 @@ export function AnswerForm({ entry, actions, onAdviceLayout }: AnswerFormProps):
       <TextField
         {...DECIMAL_INPUT_PROPS}
         label="Your answer"
-        aria-label={unit === '' ? 'Your answer' : `Your answer, in ${expandUnits(unit).trim()}`}
+        aria-label={unit === '' ? 'Your answer' : `Your answer, in ${speakUnit(unit)}`}
         testID="practice-answer"
         value={answerText}
         error={error}

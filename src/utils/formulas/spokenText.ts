@@ -1,9 +1,9 @@
 // The Calculator's quantities and results in words, for screen readers.
 import type { Quantity, Solution } from '../../types/formula';
 import { speakNotation } from '../notation/speakNotation';
-import { expandUnits } from '../speech';
+import { expandUnits, speakUnit } from '../speech';
 import { getResultQuantities, type ProblemSetting } from './solveFormula';
-import { formatTex, markResult } from './steps';
+import { markResult } from './steps';
 
 /** Returns "theta 1, incidence". */
 export function speakQuantity({ symbol, name }: Quantity): string {
@@ -12,7 +12,7 @@ export function speakQuantity({ symbol, name }: Quantity): string {
 
 /** Returns "theta 1, incidence, in degrees". */
 export function speakVariable(variable: Quantity): string {
-  const spokenUnit = speakNotation(formatTex`\text{${variable.unit}}`);
+  const spokenUnit = speakUnit(variable.unit);
   return spokenUnit === ''
     ? speakQuantity(variable)
     : `${speakQuantity(variable)}, in ${spokenUnit}`;

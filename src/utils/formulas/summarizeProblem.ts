@@ -1,7 +1,7 @@
 import type { CalculatorInputs } from '../../types/calculator';
 import type { Quantity } from '../../types/formula';
 import { convertToPlainSymbol } from '../notation/scriptGlyphs';
-import { expandUnits } from '../speech';
+import { expandUnits, speakUnit } from '../speech';
 import { joinWithAnd } from '../text';
 import { getSelectedOption } from './choices';
 import { FORMULAS } from './formulas';
@@ -29,14 +29,14 @@ function getPlainLabel({ symbol, name }: Quantity): string {
 }
 
 /** Lists the formula, the known values, and the choices that are neither a unit nor a default. */
-function listGivens(inputs: CalculatorInputs): string[] {
+function listGivens(inputs: CalculatorInputs, formatUnit: (unit: string) => string): string[] {
   const { name, choices = [] } = FORMULAS[inputs.formulaId];
   const variables = getKnownVariables(inputs);
   const valueTexts = variables.flatMap(variable => {
     const value = inputs.values[variable.id];
     return value === undefined
       ? []
-      : `${getPlainLabel(variable)} ${appendUnit(formatInputValue(value), variable.unit)}`;
+      : `${getPlainLabel(variable)} ${appendUnit(formatInputValue(value), formatUnit(variable.unit))}`;
   });
   const choiceTexts = choices.flatMap(choice => {
     const option = getSelectedOption(choice, inputs.choices);
@@ -51,9 +51,8 @@ export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
   const solution = solveFormula(inputs);
   const [quantity] = getResultQuantities(inputs);
   const value = quantity && solution?.results[quantity.id];
-  const givenTexts = listGivens(inputs);
-  const givens = givenTexts.join(' · ');
-  const spokenGivens = expandUnits(givenTexts.join(', '));
+  const givens = listGivens(inputs, unit => unit).join(' · ');
+  const spokenGivens = expandUnits(listGivens(inputs, speakUnit).join(', '));
   if (quantity === undefined || value === undefined) {
     const outcome = solution?.remark?.title ?? 'No result';
     return { symbol: null, outcome, givens, spokenSummary: `${outcome}. ${spokenGivens}` };

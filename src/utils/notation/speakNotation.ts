@@ -1,4 +1,4 @@
-import { expandUnits } from '../speech';
+import { speakUnit } from '../speech';
 import { joinText, parseNotation, type NotationNode } from './parseNotation';
 
 const SPOKEN_SYMBOLS: Record<string, string> = {
@@ -27,20 +27,6 @@ const SPOKEN_SYMBOLS: Record<string, string> = {
   '′': 'prime',
 };
 
-/** Symbols that are units only as the whole argument of `\text`. `expandUnits` has the others. */
-const SPOKEN_UNITS: Record<string, string> = {
-  km: 'kilometres',
-  m: 'metres',
-  mm: 'millimetres',
-  s: 'seconds',
-  ms: 'milliseconds',
-  µs: 'microseconds',
-  ns: 'nanoseconds',
-  'm/s': 'metres per second',
-  Hz: 'hertz',
-  D: 'dioptres',
-};
-
 function speakNode(node: NotationNode): string {
   switch (node.kind) {
     case 'subscript':
@@ -59,7 +45,7 @@ function speakNode(node: NotationNode): string {
     case 'fraction':
       return `the fraction ${speakNodes(node.numerator)} over ${speakNodes(node.denominator)},`;
     case 'words':
-      return SPOKEN_UNITS[node.text.trim()] ?? expandUnits(node.text);
+      return speakUnit(node.text);
     default:
       return SPOKEN_SYMBOLS[node.text] ?? node.text;
   }
