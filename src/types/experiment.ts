@@ -1,4 +1,5 @@
 import type { Point, Viewport } from './geometry';
+import type { Material } from './material';
 import type { Scene, SceneTone } from './scene';
 import type { ExperimentInputs, NumberRange, SliderRange } from './simulation';
 
@@ -26,6 +27,8 @@ export interface MediumControl<Key = string> {
   sheetTitle: string;
   /** The picker appears only while loaded inputs have changed this medium's index. */
   isHiddenAtDefault?: boolean;
+  /** Returns why `material` cannot be picked, or null when it can. */
+  getUnavailableReason?(material: Material): string | null;
 }
 
 export interface ExperimentControls<ValueKey = string, MediumKey = string> {

@@ -8,15 +8,15 @@ import { boundaryLoaded } from '../../store/inputs/boundarySlice';
 import { prismChanged } from '../../store/inputs/prismSlice';
 import type { Material } from '../../types/material';
 import type { BoundaryInputs } from '../../types/simulation';
+import { getSpectrumUnavailableReason } from '../../utils/materials/materialGroups';
 import { createMaterialMedium } from '../../utils/media';
-import { getPrismUnavailableReason } from '../../utils/prism/prismControls';
 import { useOpenTab } from '../navigation/useOpenTab';
 
 export function MaterialActions({ material }: { material: Material }): ReactElement {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const medium = createMaterialMedium(material);
-  const prismUnavailableReason = getPrismUnavailableReason(material);
+  const prismUnavailableReason = getSpectrumUnavailableReason(material);
 
   function openLab(changes: Partial<BoundaryInputs>): void {
     dispatch(boundaryLoaded(changes));

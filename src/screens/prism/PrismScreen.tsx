@@ -5,7 +5,7 @@ import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { OptionsSheet, type OptionDefinition } from '../../component/overlays/OptionsSheet';
 import type { PrismOptions } from '../../types/simulation';
-import { getPrismUnavailableReason } from '../../utils/prism/prismControls';
+import { getSpectrumUnavailableReason } from '../../utils/materials/materialGroups';
 import { MediumPicker } from '../materials/MediumPicker';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { SetupActions } from '../savedSetups/SetupActions';
@@ -67,7 +67,7 @@ export function PrismScreen(): ReactElement {
           medium={medium}
           mediumName={medium.name ?? 'Index set by hand'}
           actionLabel={hasLargeText ? undefined : 'Use material'}
-          getUnavailableReason={getPrismUnavailableReason}
+          getUnavailableReason={getSpectrumUnavailableReason}
           testID="prism-material-picker"
           onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
         />

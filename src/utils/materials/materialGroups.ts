@@ -27,3 +27,8 @@ export function isBuiltIn(material: Material): material is BuiltInMaterial {
 export function hasInfraredIndex(material: Material): boolean {
   return isBuiltIn(material) && material.transmissionClass === 'opaque';
 }
+
+/** Returns why `material` cannot disperse white light, or null when it can. */
+export function getSpectrumUnavailableReason(material: Material): string | null {
+  return hasInfraredIndex(material) ? 'Opaque to visible light, so it makes no spectrum' : null;
+}

@@ -1,7 +1,5 @@
-import type { Material } from '../../types/material';
 import type { SliderRange } from '../../types/simulation';
 import { createRangeRule } from '../forms/numberRules';
-import { hasInfraredIndex } from '../materials/materialGroups';
 
 /** A material or a typed index may exceed this range. */
 export const INDEX_SLIDER_RANGE: SliderRange = { min: 1, max: 2.5, step: 0.01 };
@@ -10,8 +8,3 @@ export const ENTRY_RANGE: SliderRange = { min: 0, max: 89, step: 1 };
 
 export const validateApex = createRangeRule('Apex angle', APEX_RANGE, '°');
 export const validateEntry = createRangeRule('Entry angle', ENTRY_RANGE, '°');
-
-/** Returns why a prism cannot be made of `material`, or null when it can. */
-export function getPrismUnavailableReason(material: Material): string | null {
-  return hasInfraredIndex(material) ? 'Opaque to visible light, so it makes no spectrum' : null;
-}

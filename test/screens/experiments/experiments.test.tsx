@@ -136,3 +136,11 @@ test('a change in presentation mode remains in the Lab', async () => {
 
   expect(screen.getByTestId('experiment-apparent-depth')).toHaveTextContent('30.01 cm');
 });
+
+test('an opaque material is unavailable as the raindrop', async () => {
+  await renderExperiment('raindrop');
+  await pressElement(screen.getByTestId('experiment-drop-picker'));
+  await typeText('materials-search', 'silicon');
+
+  expect(screen.getByTestId('material-row-silicon')).toBeDisabled();
+});

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../component/controls/IconButton';
 import type { Variable } from '../../../types/formula';
 import { fillFromMaterial } from '../../../utils/formulas/form/formValues';
-import { getPrismUnavailableReason } from '../../../utils/prism/prismControls';
+import { getSpectrumUnavailableReason } from '../../../utils/materials/materialGroups';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { MaterialPickerSheet } from '../../materials/MaterialPickerSheet';
 import { useCalculator } from '../CalculatorProvider';
@@ -24,7 +24,7 @@ export function FillFromMaterialButton({ variable }: { variable: Variable }): Re
         title={capitalizeFirstLetter(variable.name)}
         selectedMaterialId={form.media[variable.id]?.materialId}
         getUnavailableReason={
-          variable.wavelengthNm === undefined ? undefined : getPrismUnavailableReason
+          variable.wavelengthNm === undefined ? undefined : getSpectrumUnavailableReason
         }
         onPick={medium => updateForm(current => fillFromMaterial(current, variable, medium))}
         onClose={() => setIsOpen(false)}

@@ -38,6 +38,7 @@ export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
     label,
     sheetTitle,
     isHiddenAtDefault,
+    getUnavailableReason,
   }: MediumControl): ReactElement | null {
     const medium = draft.committedValues.media[key];
     const isDefault = medium?.refractiveIndex === defaultInputs.media[key]?.refractiveIndex;
@@ -51,6 +52,7 @@ export function ExperimentCard({ draft }: ExperimentDraftProps): ReactElement {
           sheetTitle={sheetTitle}
           medium={medium}
           allowsEnteredIndex
+          getUnavailableReason={getUnavailableReason}
           testID={`experiment-${key}-picker`}
           onPick={pickedMedium => draft.commitMedium(key, pickedMedium)}
         />

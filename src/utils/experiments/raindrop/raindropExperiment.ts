@@ -1,4 +1,5 @@
 import type { ControlMark, Readout } from '../../../types/experiment';
+import { getSpectrumUnavailableReason } from '../../materials/materialGroups';
 import { describeMedium } from '../../media';
 import { formatAngle, formatSpokenAngle } from '../../numbers/formatting';
 import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
@@ -14,16 +15,14 @@ function getMarks({ rainbow }: RaindropModel): ControlMark[] {
 }
 
 function formatReadouts({ coloredRays, rainbow }: RaindropModel, precision: number): Readout[] {
-  const colorReadouts = [RED_LINE, VIOLET_LINE].map((line): Readout => {
-    const ray = coloredRays.find(candidate => candidate.line === line);
-    return {
-      id: `${line.name}-angle`,
-      label: capitalizeFirstLetter(line.name),
-      value: ray === undefined ? 'Blocked' : formatAngle(ray.returnDeg, precision),
-      tone: 'neutral',
-      dotColor: line.color,
-    };
-  });
+  const edgeRays = coloredRays.filter(({ line }) => line === RED_LINE || line === VIOLET_LINE);
+  const colorReadouts = edgeRays.map(({ line, returnDeg }): Readout => ({
+    id: `${line.name}-angle`,
+    label: capitalizeFirstLetter(line.name),
+    value: formatAngle(returnDeg, precision),
+    tone: 'neutral',
+    dotColor: line.color,
+  }));
   return [
     ...colorReadouts,
     createAngleReadout(
@@ -69,7 +68,14 @@ export const raindropExperiment = defineExperiment<RaindropInputs, RaindropModel
       { value: 2, label: 'Two reflections' },
     ],
   },
-  mediumControls: [{ key: 'drop', label: 'Drop', sheetTitle: 'Drop material' }],
+  mediumControls: [
+    {
+      key: 'drop',
+      label: 'Drop',
+      sheetTitle: 'Drop material',
+      getUnavailableReason: getSpectrumUnavailableReason,
+    },
+  ],
   traceModel: traceRaindrop,
   getMarks,
   formatReadouts,

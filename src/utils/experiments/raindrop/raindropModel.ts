@@ -1,6 +1,5 @@
 import type { Medium } from '../../../types/material';
 import { computeAngleBetween } from '../../geometry/vectors';
-import { isInfrared } from '../../media';
 import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { computeRainbowEntryHeight } from '../../optics/rainbow';
 import { AIR_INDEX } from '../../optics/snell';
@@ -29,7 +28,6 @@ interface ColoredDropRay extends DropRay {
 export interface RaindropModel extends RaindropInputs {
   /** The ray at the wavelength of the material's listed index. */
   referenceRay: DropRay;
-  /** Empty for a material that passes no visible light. */
   coloredRays: ColoredDropRay[];
   rainbow: { entryHeight: number; angleDeg: number } | null;
 }
@@ -68,7 +66,7 @@ function traceRainbow(dropIndex: number, reflectionCount: number): RaindropModel
 export function traceRaindrop(inputs: RaindropInputs): RaindropModel {
   const { entryHeight, reflectionCount } = inputs.values;
   const { drop } = inputs.media;
-  const coloredRays = (isInfrared(drop) ? [] : SPECTRUM).map(line => {
+  const coloredRays = SPECTRUM.map(line => {
     const dropIndex = computeIndexAtWavelength(drop, line.wavelengthNm);
     return { line, ...traceDropRay(dropIndex, entryHeight, reflectionCount) };
   });
