@@ -15,33 +15,45 @@ import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
 
 const INPUT_WIDTH = 80;
-const LEADING_NUMBER = /^[−\d.]+\s*/;
 
 interface SliderFieldProps extends SliderProps {
+  /** The unit at the end of `valueText`, without a space. Typed text may end with it. */
+  unit: string;
   /** Validates a typed value. It must keep its identity between renders. */
   rule: NumberRule;
   /** `stacked` has the label above the slider, and step buttons. `inline` is a single row. */
   layout?: 'stacked' | 'inline';
   /** The text input's ID is `<testID>-input` and the slider's is `<testID>-slider`. */
   testID: string;
+  /**
+   * Returns a function that restores the current state when typed text becomes invalid. Needed
+   * where `onCommit` changes more than `value`. The default commits the current `value` again.
+   */
+  createUndo?(): () => void;
+}
+
+interface SliderFieldContentProps extends SliderFieldProps {
+  createUndo(): () => void;
 }
 
 const SliderFieldContent = memo(function SliderFieldContent({
+  unit,
   rule,
   layout = 'stacked',
   testID,
+  createUndo,
   ...sliderProps
-}: SliderFieldProps): ReactElement {
+}: SliderFieldContentProps): ReactElement {
   const { label, value, valueText, range, onCommit } = sliderProps;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { hasLargeText } = useWindowLayout();
-  const unit = valueText.replace(LEADING_NUMBER, '');
   const { typedText, error, handleChangeText, handleBlur } = useTypedNumber({
     value,
     unit,
     rule,
     onCommit,
+    createUndo,
   });
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
@@ -112,10 +124,28 @@ const SliderFieldContent = memo(function SliderFieldContent({
 }, isEqual);
 
 /** A slider with a text field for an exact value. It does not re-render for new callbacks. */
-export function SliderField({ onPreview, onCommit, ...props }: SliderFieldProps): ReactElement {
+export function SliderField({
+  onPreview,
+  onCommit,
+  createUndo,
+  ...props
+}: SliderFieldProps): ReactElement {
   const handlePreview = useLatestCallback(onPreview);
   const handleCommit = useLatestCallback(onCommit);
-  return <SliderFieldContent {...props} onPreview={handlePreview} onCommit={handleCommit} />;
+
+  function createValueUndo(): () => void {
+    return () => handleCommit(props.value);
+  }
+
+  const createLatestUndo = useLatestCallback(createUndo ?? createValueUndo);
+  return (
+    <SliderFieldContent
+      {...props}
+      createUndo={createLatestUndo}
+      onPreview={handlePreview}
+      onCommit={handleCommit}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -9,6 +9,8 @@ interface Edit {
   initialValue: number;
   /** The value that this edit last committed. */
   committedValue: number;
+  /** Reverts everything that this edit has committed. */
+  undoCommits(): void;
 }
 
 interface TypedNumberOptions {
@@ -17,6 +19,8 @@ interface TypedNumberOptions {
   unit: string;
   rule: NumberRule;
   onCommit(value: number): void;
+  /** Called before an edit's first commit. Returns a function that restores the current state. */
+  createUndo(): () => void;
 }
 
 export interface TypedNumber {
@@ -31,7 +35,13 @@ export interface TypedNumber {
  * The state of a field that commits `value` on every valid keystroke. Invalid text stays in the
  * field and restores the initial value, so that "95" does not leave the result for "9".
  */
-export function useTypedNumber({ value, unit, rule, onCommit }: TypedNumberOptions): TypedNumber {
+export function useTypedNumber({
+  value,
+  unit,
+  rule,
+  onCommit,
+  createUndo,
+}: TypedNumberOptions): TypedNumber {
   const [edit, setEdit] = useState<Edit | null>(null);
   if (edit !== null && edit.committedValue !== value) {
     // Another control changed the value.
@@ -41,11 +51,18 @@ export function useTypedNumber({ value, unit, rule, onCommit }: TypedNumberOptio
   function handleChangeText(text: string): void {
     const validation = validateNumberText(removeSuffix(text.trim(), unit), rule);
     const initialValue = edit?.initialValue ?? value;
-    const committedValue = validation.kind === 'valid' ? validation.value : initialValue;
-    const error = validation.kind === 'valid' ? null : validation.message;
-    setEdit({ text, error, initialValue, committedValue });
-    if (committedValue !== value) {
-      onCommit(committedValue);
+    const undoCommits = edit?.undoCommits ?? createUndo();
+    const nextEdit = { text, initialValue, undoCommits };
+    if (validation.kind === 'valid') {
+      setEdit({ ...nextEdit, error: null, committedValue: validation.value });
+      if (validation.value !== value) {
+        onCommit(validation.value);
+      }
+    } else {
+      setEdit({ ...nextEdit, error: validation.message, committedValue: initialValue });
+      if (edit?.error === null) {
+        undoCommits();
+      }
     }
   }
 

@@ -20,6 +20,7 @@ export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactEleme
       value={values.incidenceDeg}
       valueText={formatInputAngle(values.incidenceDeg, precision)}
       range={INCIDENCE_RANGE}
+      unit="°"
       rule={validateSliderIncidence}
       testID="mystery-incidence"
       onPreview={incidenceDeg => draft.previewChanges({ incidenceDeg })}

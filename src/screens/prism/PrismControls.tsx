@@ -18,6 +18,13 @@ import type { PrismDraftProps } from './usePrismDraft';
 export function PrismControls({ draft }: PrismDraftProps): ReactElement {
   const inputs = useDraftValues(draft);
   const entrySlider = useEntrySlider(draft);
+
+  /** A typed index clears the material, which the earlier index alone would not restore. */
+  function createMediumUndo(): () => void {
+    const { medium } = inputs;
+    return () => draft.commitChanges({ medium });
+  }
+
   return (
     <View style={styles.fields}>
       <SliderField
@@ -26,7 +33,9 @@ export function PrismControls({ draft }: PrismDraftProps): ReactElement {
         value={inputs.medium.refractiveIndex}
         valueText={formatIndex(inputs.medium.refractiveIndex)}
         range={INDEX_SLIDER_RANGE}
+        unit=""
         rule={validateIndex}
+        createUndo={createMediumUndo}
         testID="prism-index"
         onPreview={value => draft.previewChanges({ medium: createIndexMedium(value) })}
         onCommit={value => draft.commitChanges({ medium: createIndexMedium(value) })}
@@ -37,12 +46,19 @@ export function PrismControls({ draft }: PrismDraftProps): ReactElement {
         value={inputs.apexDeg}
         valueText={formatInputAngle(inputs.apexDeg, 0)}
         range={APEX_RANGE}
+        unit="°"
         rule={validateApex}
         testID="prism-apex"
         onPreview={apexDeg => draft.previewChanges({ apexDeg })}
         onCommit={apexDeg => draft.commitChanges({ apexDeg })}
       />
-      <SliderField {...entrySlider} layout="inline" rule={validateEntry} testID="prism-entry" />
+      <SliderField
+        {...entrySlider}
+        layout="inline"
+        unit="°"
+        rule={validateEntry}
+        testID="prism-entry"
+      />
     </View>
   );
 }

@@ -145,6 +145,15 @@ describe('Use material', () => {
     expect(screen.getByTestId('prism-spread')).toHaveTextContent('1.6°');
   });
 
+  test('a refused index restores the material', async () => {
+    await pickPrismMaterial('moissanite');
+
+    await typeText('prism-index-input', '1');
+    await typeText('prism-index-input', '17');
+
+    expect(screen.getByTestId('prism-material-picker')).toHaveTextContent(/Moissanite/);
+  });
+
   test('an opaque material is unavailable, with the reason', async () => {
     await pressElement(screen.getByTestId('prism-material-picker'));
     await typeText('materials-search', 'germanium');

@@ -24,6 +24,7 @@ function IncidenceField({ draft }: BoundaryDraftProps): ReactElement {
   return (
     <SliderField
       {...useIncidenceSlider(draft)}
+      unit="°"
       rule={validateSliderIncidence}
       testID="lab-incidence"
     />
@@ -43,6 +44,7 @@ function WavelengthField({ draft }: BoundaryDraftProps): ReactElement {
       value={inputs.wavelengthNm}
       valueText={`${formatDecimal(inputs.wavelengthNm)} nm`}
       range={WAVELENGTH_RANGE}
+      unit="nm"
       rule={validateWavelength}
       testID="lab-wavelength"
       onPreview={wavelengthNm => draft.previewChanges({ wavelengthNm })}

@@ -16,6 +16,7 @@ function ControlField({ draft, control, layout }: ControlFieldProps): ReactEleme
   return (
     <SliderField
       {...useExperimentSlider(draft, control)}
+      unit={control.unit.trim()}
       rule={rule}
       layout={layout}
       testID={`experiment-${control.key}`}
