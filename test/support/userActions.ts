@@ -28,11 +28,19 @@ export async function typeText(testID: string, text: string): Promise<void> {
   await flushUpdates();
 }
 
+export function fireSliderEvent(
+  testID: string,
+  eventName: 'SlidingStart' | 'ValueChange' | 'SlidingComplete',
+  value: number,
+): void {
+  fireEvent(screen.getByTestId(testID), `onRNCSlider${eventName}`, { nativeEvent: { value } });
+}
+
 /** Sends the native events of a slide that ends at `value`. */
 export async function slideTo(testID: string, value: number): Promise<void> {
-  for (const eventName of ['SlidingStart', 'ValueChange', 'SlidingComplete']) {
-    fireEvent(screen.getByTestId(testID), `onRNCSlider${eventName}`, { nativeEvent: { value } });
-  }
+  fireSliderEvent(testID, 'SlidingStart', value);
+  fireSliderEvent(testID, 'ValueChange', value);
+  fireSliderEvent(testID, 'SlidingComplete', value);
   await flushUpdates();
 }
 

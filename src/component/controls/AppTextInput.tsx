@@ -12,7 +12,6 @@ export const DECIMAL_INPUT_PROPS: TextInputProps = {
   keyboardType: 'decimal-pad',
   autoCorrect: false,
   autoComplete: 'off',
-  selectTextOnFocus: true,
 };
 
 /** A text input in the theme's colors, without a frame or a label. */

@@ -44,7 +44,11 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              // Android loses the border radius of a flattened view that later gains a background.
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               {option.renderLabel?.(color) ?? (
                 <AppText
                   variant="footnoteStrong"

@@ -54,10 +54,9 @@ export function Slider({
 
   const handleSlidingStart = useLatestCallback(() => setSlideStartValue(value));
   const handleValueChange = useLatestCallback((nativeValue: number) => {
-    // Android also reports a value that was set in code.
-    if (slideStartValue !== null) {
-      onPreview(snapToRange(nativeValue, range));
-    }
+    // iOS can report a completed slide in mid-drag, so a change also starts one.
+    setSlideStartValue(startValue => startValue ?? value);
+    onPreview(snapToRange(nativeValue, range));
   });
   const handleSlidingComplete = useLatestCallback((nativeValue: number) => {
     setSlideStartValue(null);
@@ -114,7 +113,14 @@ export function Slider({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, height: MIN_TOUCH_SIZE },
-  slider: { position: 'absolute', left: 0, right: 0, height: MIN_TOUCH_SIZE },
+  slider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MIN_TOUCH_SIZE,
+    // The library styles only its wrapper. In a row, Android's SeekBar stretches to its height.
+    flexDirection: Platform.select({ android: 'row', default: 'column' }),
+  },
   markTrack: { flex: 1, justifyContent: 'center', marginHorizontal: TRACK_INSET },
   mark: { position: 'absolute', width: 2, height: 16, marginLeft: -1, borderRadius: 1 },
 });

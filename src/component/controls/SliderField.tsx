@@ -66,6 +66,8 @@ const SliderFieldContent = memo(function SliderFieldContent({
         {...DECIMAL_INPUT_PROPS}
         // The decimal pad of iOS has no minus sign.
         keyboardType={range.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+        // Safe only at a fixed size: Android also selects all when a focused input is laid out.
+        selectTextOnFocus
         aria-label={`${label}, exact value`}
         testID={`${testID}-input`}
         value={typedText ?? valueText}

@@ -5,7 +5,7 @@ import { IconButton } from '../controls/IconButton';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE, SPACING } from '../theme/tokens';
 
 interface ScreenProps {
   title: string;
@@ -62,7 +62,7 @@ export function Screen({
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
-    height: 54,
+    height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,

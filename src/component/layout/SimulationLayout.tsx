@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import { KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
 import { ScrollPage } from './ScrollPage';
 
 // In portrait the canvas keeps the smaller of these two heights, and the controls scroll.
@@ -20,6 +21,17 @@ interface SimulationLayoutProps {
   children: ReactNode;
 }
 
+/** Returns the height between the screen's header and the keyboard, or undefined without one. */
+function useHeightAboveKeyboard(): number | undefined {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  if (keyboardHeight === 0) {
+    return undefined;
+  }
+  return height - insets.top - HEADER_HEIGHT - KEYBOARD_CLEARANCE - keyboardHeight;
+}
+
 /** A fixed canvas above its scrolling controls, or beside them in a wide window. */
 export function SimulationLayout({
   canvas,
@@ -29,19 +41,25 @@ export function SimulationLayout({
   const { isWide } = useWindowLayout();
   const { height } = useWindowDimensions();
   const minHeight = Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
+  const maxHeight = useHeightAboveKeyboard();
   return (
     <KeyboardAvoidingView
       // In portrait the keyboard would cover all the controls, so the whole layout moves up.
-      enabled={!isWide}
       behavior="position"
       automaticOffset
-      keyboardVerticalOffset={KEYBOARD_CLEARANCE}
+      // The negative offset cancels the move. `enabled={false}` would keep it after a rotation.
+      keyboardVerticalOffset={isWide ? -height : KEYBOARD_CLEARANCE}
       style={styles.container}
       contentContainerStyle={isWide ? styles.row : styles.column}
     >
       <View style={isWide ? styles.sideCanvas : [styles.topCanvas, { minHeight }]}>{canvas}</View>
       <View
-        style={isWide ? styles.sideControls : [styles.bottomControls, { height: controlsHeight }]}
+        testID="simulation-controls"
+        style={
+          isWide
+            ? styles.sideControls
+            : [styles.bottomControls, { height: controlsHeight, maxHeight }]
+        }
       >
         <ScrollPage enabled={isWide} contentContainerStyle={styles.controls}>
           {children}

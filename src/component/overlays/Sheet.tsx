@@ -48,6 +48,11 @@ export function Sheet({
     return null;
   }
 
+  const safeArea = {
+    paddingTop: insets.top + SPACING.md,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       isVisible={isVisible}
@@ -71,7 +76,8 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+        testID="sheet-area"
+        style={[styles.container, safeArea]}
       >
         <View
           accessibilityViewIsModal

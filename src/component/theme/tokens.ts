@@ -14,6 +14,8 @@ export const FONTS = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const HEADER_HEIGHT = 54;
+
 /** The widest that a column of text or a list grows on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -41,7 +41,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isShort ? styles.railTab : styles.barTab]}
           >
-            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+            <View
+              // Android loses the border radius of a flattened view that later gains a background.
+              collapsable={false}
+              style={[styles.icon, isSelected && styles.selectedIcon]}
+            >
               <Icon name={icon} color={color} />
             </View>
             <AppText variant="caption" color={color} allowFontScaling={false} style={styles.label}>

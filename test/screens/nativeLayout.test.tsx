@@ -1,0 +1,50 @@
+// Jest runs no native layout, so these tests check the props that the native views receive.
+import { screen } from '@testing-library/react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { setWindow } from '../support/deviceEvents';
+import { launchApp, renderApp } from '../support/renderApp';
+import { openTab } from '../support/userActions';
+
+function setInsets(insets: Partial<EdgeInsets>): void {
+  jest
+    .mocked(useSafeAreaInsets)
+    .mockReturnValue({ top: 0, bottom: 0, left: 0, right: 0, ...insets });
+}
+
+function setKeyboardHeight(height: number): void {
+  const state = { ...KeyboardController.state(), height, isVisible: height > 0 };
+  jest.mocked(useKeyboardState).mockImplementation(selector => selector?.(state));
+}
+
+beforeEach(() => {
+  setInsets({});
+  setKeyboardHeight(0);
+});
+
+test('the controls are limited to the space between the header and the keyboard’s toolbar', async () => {
+  setInsets({ top: 20 });
+  setKeyboardHeight(216);
+  await renderApp();
+
+  setWindow({ width: 375, height: 667 });
+
+  // The header is 54 high, and the toolbar needs 56.
+  expect(screen.getByTestId('simulation-controls')).toHaveStyle({ maxHeight: 321 });
+});
+
+test('a sheet stays inside the left and right insets', async () => {
+  setInsets({ left: 30, right: 48 });
+
+  await launchApp();
+
+  expect(screen.getByTestId('sheet-area')).toHaveStyle({ paddingLeft: 30, paddingRight: 48 });
+});
+
+test('a field of variable size does not select its text, which Android repeats on layout', async () => {
+  await renderApp();
+
+  await openTab('Calculator');
+
+  expect(screen.getByTestId('calculator-input-n1')).not.toHaveProp('selectTextOnFocus', true);
+});
