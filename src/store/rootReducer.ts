@@ -55,10 +55,10 @@ export function rootReducer(
       experiments: experimentsSlice.getInitialState(),
       practiceRounds: practiceRoundsSlice.getInitialState(),
       prism: prismSlice.getInitialState(),
-      // The Calculator's form discards its typed text when `loadCount` changes.
+      // The Calculator's form discards its typed text when `resetCount` changes.
       calculator: {
         ...calculatorSlice.getInitialState(),
-        loadCount: state.calculator.loadCount + 1,
+        resetCount: state.calculator.resetCount + 1,
       },
     };
   }

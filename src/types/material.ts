@@ -51,7 +51,8 @@ export interface Dispersion {
 }
 
 /**
- * A copy of a material's figures, which outlives an edit or a deletion of that material.
+ * A copy of a material's index and Cauchy coefficient, which outlives an edit or a deletion of that
+ * material.
  * `materialId` and `name` are null for an index that the user entered.
  */
 export interface MediumSnapshot extends Dispersion {

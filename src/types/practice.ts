@@ -2,7 +2,7 @@ import type { CalculatorInputs } from './calculator';
 import type { Quantity, Step } from './formula';
 import type { Simulation } from './simulation';
 
-/** What a wrong answer is told. It never contains the right answer. */
+/** Feedback for a wrong answer. It never contains the right answer. */
 export interface Diagnosis {
   title: string;
   message: string;

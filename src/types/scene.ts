@@ -58,7 +58,7 @@ export interface SceneMarker extends SceneElement {
 
 export type TextAlignment = 'left' | 'center' | 'right';
 
-/** `name` is quiet, `value` is larger and bold, and `banner` is a framed message. */
+/** `name` has the base font size, `value` is larger and bold, and `banner` is a framed message. */
 export type LabelVariant = 'name' | 'value' | 'banner';
 
 export interface SceneLabel extends SceneElement {

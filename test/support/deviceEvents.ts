@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Dimensions, type ScaledSize } from 'react-native';
 
 export const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 2, fontScale: 1 };
-export const CANVAS_SIZE = { width: 366, height: 320 };
+const CANVAS_SIZE = { width: 366, height: 320 };
 
 const TIMER_STEP_MS = 250;
 /** Enough for one sheet to close and the next to open, and shorter than a toast. */
@@ -24,7 +24,7 @@ function layOutDrawings(): void {
   }
 }
 
-export async function advanceTime(durationMs: number): Promise<void> {
+async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

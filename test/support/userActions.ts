@@ -61,3 +61,10 @@ export async function pickMaterial(
   await typeText('materials-search', searchText);
   await pressElement(screen.getByTestId(`material-row-${materialId}`));
 }
+
+export async function enableInstrument(name: string): Promise<void> {
+  await pressButton('Instruments');
+  // A switch on the canvas can have the same role and name, but has no visible text.
+  await pressElement(screen.getByText(name));
+  await pressButton('Close');
+}

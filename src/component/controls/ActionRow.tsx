@@ -9,7 +9,6 @@ interface ActionRowProps {
   description?: string;
   isDestructive?: boolean;
   disabled?: boolean;
-  testID?: string;
   onPress(): void;
 }
 
@@ -20,7 +19,6 @@ export function ActionRow({
   description,
   isDestructive = false,
   disabled,
-  testID,
   onPress,
 }: ActionRowProps): ReactElement {
   return (
@@ -28,7 +26,6 @@ export function ActionRow({
       aria-label={label}
       accessibilityHint={description}
       disabled={disabled}
-      testID={testID}
       onPress={() => onPress()}
     >
       <RowContent icon={icon} label={label} description={description} isDestructive={isDestructive}>

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { KEYBOARD_CLEARANCE, MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { KEYBOARD_CLEARANCE, READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
 /** Leaves room for the error under the focused field. */
 const FIELD_ERROR_HEIGHT = 40;
@@ -23,9 +23,7 @@ export function ScrollPage({
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...READABLE_WIDTH_STYLE,
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.xl,

@@ -9,8 +9,8 @@ import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import {
   MAX_BAR_FONT_SCALE,
-  MAX_CONTENT_WIDTH,
   RADII,
+  READABLE_WIDTH_STYLE,
   SPACING,
   TRANSITION_DURATION_MS,
 } from '../theme/tokens';
@@ -121,10 +121,9 @@ export function Sheet({
 
 const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...READABLE_WIDTH_STYLE,
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: RADII.sheet,

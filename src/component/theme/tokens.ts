@@ -16,8 +16,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const HEADER_HEIGHT = 54;
 
-/** The widest that a column of text or a list grows on a tablet. */
-export const MAX_CONTENT_WIDTH = 640;
+/** A centered column of text or a list, whose width is limited on a tablet. */
+export const READABLE_WIDTH_STYLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const TRANSITION_DURATION_MS = 220;
 

@@ -20,7 +20,6 @@ import {
   createEmptyForm,
   createExampleInputs,
   createFormValues,
-  hasTypedText,
   solveForm,
   type FormValues,
 } from '../../utils/formulas/form/formValues';
@@ -65,14 +64,7 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
     }
   });
 
-  const showLoadedInputs = useEffectEvent(() => {
-    const loadedForm = createFormValues(loadedInputs);
-    replaceForm(loadedForm);
-    // "Delete all my data" loads empty inputs, and must leave nothing under another formula.
-    if (!hasTypedText(loadedForm)) {
-      inactiveForms.current = {};
-    }
-  });
+  const showLoadedInputs = useEffectEvent(() => replaceForm(createFormValues(loadedInputs)));
   useLayoutEffect(() => showLoadedInputs(), [loadCount]);
 
   const solution = useMemo(() => solveForm(form), [form]);

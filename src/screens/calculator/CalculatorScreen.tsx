@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
+import { useAppSelector } from '../../store/hooks';
+import { selectCalculatorResetCount } from '../../store/inputs/calculatorSlice';
 import { CalculatorProvider } from './CalculatorProvider';
 import { CalculatorForm } from './form/CalculatorForm';
 import { FormulaPicker } from './form/FormulaPicker';
@@ -14,6 +16,7 @@ import { WorkingCard } from './working/WorkingCard';
 const TWO_COLUMN_MIN_WIDTH = 740;
 
 export function CalculatorScreen(): ReactElement {
+  const resetCount = useAppSelector(selectCalculatorResetCount);
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const working = (
@@ -24,7 +27,7 @@ export function CalculatorScreen(): ReactElement {
   );
 
   return (
-    <CalculatorProvider>
+    <CalculatorProvider key={resetCount}>
       <Screen title="Calculator" titleAccessory={<FormulaPicker />}>
         <View style={styles.columns}>
           <View style={styles.column}>

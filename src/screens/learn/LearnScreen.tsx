@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../component/controls/IconButton';
 import { SegmentedControl, type SegmentOption } from '../../component/controls/SegmentedControl';
 import { Screen } from '../../component/layout/Screen';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { PracticeSection } from '../practice/PracticeSection';
 import { FactsSection } from './FactsSection';
@@ -49,6 +49,6 @@ export function LearnScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
   sectionControl: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

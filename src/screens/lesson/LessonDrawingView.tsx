@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Canvas, useViewport, type CanvasButton } from '../../component/canvas/Canvas';
+import { Canvas, useViewport } from '../../component/canvas/Canvas';
 import { Figure } from '../../component/canvas/Figure';
 import { SceneView } from '../../component/canvas/SceneView';
 import { Wavefronts } from '../../component/canvas/Wavefronts';
@@ -11,6 +11,7 @@ import type { BoundaryInputs } from '../../types/simulation';
 import { createBoundaryDiagram } from '../../utils/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../utils/boundary/describeBoundary';
 import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
+import { createPauseButton } from '../shared/pauseButton';
 
 const PHONE_CANVAS_HEIGHT = 240;
 const TABLET_CANVAS_HEIGHT = 320;
@@ -36,11 +37,7 @@ function WaveScene({
 
 function WaveCanvas({ inputs, height }: { inputs: BoundaryInputs; height: number }): ReactElement {
   const [isPaused, setIsPaused] = useState(false);
-  const pauseButton: CanvasButton = {
-    icon: isPaused ? 'play' : 'pause',
-    label: isPaused ? 'Play wavefronts' : 'Pause wavefronts',
-    onPress: () => setIsPaused(!isPaused),
-  };
+  const pauseButton = createPauseButton(isPaused, () => setIsPaused(!isPaused));
   return (
     <Canvas description={describeBoundaryInputs(inputs)} height={height} buttons={[pauseButton]}>
       <WaveScene inputs={inputs} isPaused={isPaused} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { formatCount } from '../../utils/text';
 import { CategoryFilter } from './CategoryFilter';
@@ -83,7 +83,7 @@ export function MaterialList({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  container: { ...READABLE_WIDTH_STYLE, flex: 1 },
   toolbarColumn: { gap: SPACING.xs },
   toolbarRow: { flexDirection: 'row' },
   topSearch: { paddingHorizontal: SPACING.md },

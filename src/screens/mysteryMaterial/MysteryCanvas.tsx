@@ -4,13 +4,10 @@ import { SceneView } from '../../component/canvas/SceneView';
 import { useDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import type { Point } from '../../types/geometry';
-import { INCIDENCE_RANGE } from '../../utils/boundary/boundaryControls';
-import { computeDraggedIncidence } from '../../utils/geometry/boundary/boundaryLayout';
 import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
 import { createMysteryDiagram, describeMystery } from '../../utils/mystery/mysteryDiagram';
 import type { MysteryRound } from '../../utils/mystery/mysteryRound';
-import { snapToRange } from '../../utils/numbers/rounding';
+import { createIncidenceDragHandlers } from '../shared/incidenceDrag';
 import type { IncidenceDraft } from './useIncidenceDraft';
 
 interface MysteryCanvasProps {
@@ -23,17 +20,10 @@ function MysteryDrawing({ round, draft }: MysteryCanvasProps): ReactElement {
   const { incidenceDeg } = useDraftValues(draft);
   const diagram = createMysteryDiagram(round, incidenceDeg, useAppSelector(selectPrecision));
 
-  function handleDragMove(point: Point): void {
-    const draggedDeg = computeDraggedIncidence(point, viewport);
-    if (draggedDeg !== null) {
-      draft.previewChanges({ incidenceDeg: snapToRange(draggedDeg, INCIDENCE_RANGE) });
-    }
-  }
-
   return (
     <SceneView
       scene={buildBoundaryScene(diagram, viewport)}
-      dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
+      dragHandlers={createIncidenceDragHandlers(draft, viewport)}
       handleTestID="mystery-source"
     />
   );

@@ -8,7 +8,7 @@ import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { Notice } from '../../component/text/Notice';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import type { PracticeRound, RoundEntry } from '../../types/practice';
 import { formatAnswer } from '../../utils/practice/gradeAnswer';
 import { describePosition } from '../../utils/practice/practiceRound';
@@ -98,9 +98,7 @@ const styles = StyleSheet.create({
   },
   outcomes: { flexDirection: 'row', gap: SPACING.xs },
   footer: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...READABLE_WIDTH_STYLE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },

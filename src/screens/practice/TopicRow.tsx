@@ -1,7 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../../component/controls/Touchable';
-import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../component/theme/tokens';
@@ -12,7 +10,7 @@ import { FORMULAS } from '../../utils/formulas/formulas';
 import { describeScore } from '../../utils/practice/practiceRound';
 import type { PracticeTopic } from '../../utils/practice/practiceTopics';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/PresetThumbnail';
+import { ThumbnailRow } from '../shared/ThumbnailRow';
 
 function ScoreBar({ correctCount, answerCount }: PracticeProgress): ReactElement {
   const styles = useStyles();
@@ -25,7 +23,6 @@ function ScoreBar({ correctCount, answerCount }: PracticeProgress): ReactElement
 }
 
 export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic }): ReactElement {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const progress = useAppSelector(state =>
     selectPracticeProgress(state).find(entry => entry.topicId === topic.id),
@@ -33,35 +30,22 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
   const { name, description } = FORMULAS[topic.id];
   const detail = progress === undefined ? description : describeScore(progress);
   return (
-    <Touchable
+    <ThumbnailRow
+      preset={topic.artwork}
+      title={name}
+      subtitle={detail}
+      accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
       aria-label={`${name}. ${detail}`}
       accessibilityHint="Opens a round of five problems"
       testID={`practice-topic-${topic.id}`}
       onPress={() => navigation.navigate('PracticeRound', { topicId: topic.id })}
-      style={styles.row}
     >
-      <PresetThumbnail preset={topic.artwork} {...ROW_THUMBNAIL_SIZE} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="footnote" color="textMuted">
-          {detail}
-        </AppText>
-        {progress !== undefined && <ScoreBar {...progress} />}
-      </View>
-      <Icon name="chevron-right" color="textMuted" size={20} />
-    </Touchable>
+      {progress !== undefined && <ScoreBar {...progress} />}
+    </ThumbnailRow>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
-  },
-  text: { flex: 1 },
   bar: {
     height: 4,
     flexDirection: 'row',

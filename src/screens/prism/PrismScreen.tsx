@@ -74,7 +74,7 @@ export function PrismScreen(): ReactElement {
         <PrismControls draft={draft} />
         <NonShrinkingColumn key={JSON.stringify(options)}>
           {options.showDeviationChart && <DeviationChart draft={draft} />}
-          {/* Notes come and go during a drag, so they are under every control. */}
+          {/* Notes mount and unmount during a drag, so they are under every control. */}
           <PrismNotes draft={draft} />
           {options.showColorTable && <ColorTable draft={draft} />}
         </NonShrinkingColumn>

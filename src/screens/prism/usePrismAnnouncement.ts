@@ -4,7 +4,7 @@ import type { PrismInputs } from '../../types/simulation';
 import { describePrismOutcome } from '../../utils/prism/describePrismPassage';
 import { capitalizeFirstLetter } from '../../utils/text';
 
-/** Announces what becomes of the light, while the calling screen is in front. */
+/** Announces the outcome while the calling screen is focused. */
 export function usePrismAnnouncement(inputs: PrismInputs): void {
   const isFocused = useIsFocused();
   useAnnouncement(isFocused ? capitalizeFirstLetter(describePrismOutcome(inputs)) : null);

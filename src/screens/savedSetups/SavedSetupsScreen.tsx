@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../component/layout/Screen';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../component/theme/tokens';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { selectSetups } from '../../store/records/setupsSlice';
@@ -63,6 +63,6 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
   list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
 });

@@ -4,7 +4,7 @@ import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppDispatch } from '../../store/hooks';
 import { storeChange } from '../../store/persistence/persistenceThunks';
 
-type StoreChange = (action: UnknownAction, successMessage?: string) => Promise<boolean>;
+type StoreChange = (action: UnknownAction, successMessage: string) => Promise<boolean>;
 
 /**
  * Returns a function that dispatches `action` and resolves to whether the change was stored.
@@ -16,7 +16,7 @@ export function useStoreChange(): StoreChange {
   return useCallback(
     async (action, successMessage) => {
       const isStored = await dispatch(storeChange(action));
-      if (isStored && successMessage !== undefined) {
+      if (isStored) {
         showToast(successMessage);
       }
       return isStored;

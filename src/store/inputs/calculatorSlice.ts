@@ -6,11 +6,14 @@ interface CalculatorState {
   loadedInputs: CalculatorInputs;
   /** Increases with every load, so that loading equal inputs again also resets the form. */
   loadCount: number;
+  /** Increases with every `inputsReset`, which discards the typed text of all formulas. */
+  resetCount: number;
 }
 
 const initialState: CalculatorState = {
   loadedInputs: { formulaId: 'snell', solveFor: 'theta2', values: {}, choices: {} },
   loadCount: 0,
+  resetCount: 0,
 };
 
 export const calculatorSlice = createSlice({
@@ -24,8 +27,9 @@ export const calculatorSlice = createSlice({
   },
   selectors: {
     selectCalculatorState: state => state,
+    selectCalculatorResetCount: state => state.resetCount,
   },
 });
 
 export const { calculatorLoaded } = calculatorSlice.actions;
-export const { selectCalculatorState } = calculatorSlice.selectors;
+export const { selectCalculatorState, selectCalculatorResetCount } = calculatorSlice.selectors;

@@ -24,10 +24,13 @@ function findCollectionName(action: UnknownAction): CollectionName | undefined {
 export function createPersistenceListener(persistence: Persistence): Middleware {
   const listener = createListenerMiddleware();
   listener.startListening({
-    predicate: action => findCollectionName(action) !== undefined,
+    predicate: () => true,
     async effect(action, { dispatch }) {
       const name = findCollectionName(action);
-      const isStored = name === undefined || (await persistence.saveChanges(name));
+      if (name === undefined) {
+        return;
+      }
+      const isStored = await persistence.saveChanges(name);
       if (!isStored && !isAutomaticChange(action)) {
         dispatch(writeFailed());
       }

@@ -1,4 +1,4 @@
-// Each function returns undefined for values that its canvas cannot draw truthfully.
+// Each function returns undefined for values that are outside its canvas's range.
 import type { SolverContext } from '../../types/formula';
 import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../types/simulation';
 import { createBoundaryInputs } from '../boundary/boundaryInputs';
@@ -24,7 +24,7 @@ function createExperimentSimulation(
   experimentId: TracedExperimentId,
   inputs: ExperimentInputs,
 ): Simulation | undefined {
-  // An experiment replaces a value outside its limits with a default.
+  // `completeInputs` clamps a value outside its control's limits.
   const { values } = EXPERIMENTS[experimentId].completeInputs(inputs);
   const isWithinLimits = Object.entries(inputs.values).every(
     ([key, value]) => values[key] === value,

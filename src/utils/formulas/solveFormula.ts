@@ -58,7 +58,7 @@ export function getSolvedIndex(setting: ProblemSetting, { results }: Solution): 
 }
 
 /** Names the medium by the rounded result, while a diagram traces the exact one. */
-function createSolvedMedium(refractiveIndex: number): Medium {
+export function createSolvedMedium(refractiveIndex: number): Medium {
   return {
     ...createIndexMedium(refractiveIndex),
     name: `n = ${formatSignificant(refractiveIndex)}`,

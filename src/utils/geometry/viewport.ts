@@ -8,7 +8,7 @@ const METRICS_BY_VARIANT = {
   presentation: { labelFontSize: 20, rayWidth: 4 },
 };
 
-export const CANVAS_BUTTON_SIZE = 44;
+const CANVAS_BUTTON_SIZE = 44;
 export const CANVAS_BUTTON_MARGIN = 4;
 
 /** `buttonCount` buttons stand in a row in the canvas's bottom left corner. */

@@ -1,9 +1,9 @@
 import type { BuiltInMaterial, Material } from '../../types/material';
+import { convertToScriptGlyphs } from '../notation/scriptGlyphs';
 import { formatDecimal } from '../numbers/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { hasInfraredIndex, isBuiltIn } from './materialGroups';
 
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 /** Enough for the four significant figures of helium's B. */
 const MAX_CAUCHY_B_DECIMAL_COUNT = 11;
 
@@ -20,7 +20,7 @@ export interface TransmissionNotice {
 /** Converts "(C2H4)n" to "(C₂H₄)ₙ". */
 function formatChemicalFormula(formula: string): string {
   return formula
-    .replace(/\d/g, digit => SUBSCRIPT_DIGITS.charAt(Number(digit)))
+    .replace(/\d/g, digit => convertToScriptGlyphs(digit, 'subscript') ?? digit)
     .replace(/\)n$/, ')ₙ');
 }
 

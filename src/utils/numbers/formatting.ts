@@ -58,8 +58,10 @@ export function formatPercent(fraction: number): string {
 }
 
 export const SPEED_UNIT = '×10⁸ m/s';
+/** The size of `SPEED_UNIT` in m/s. */
+export const SPEED_UNIT_FACTOR = 1e8;
 
 /** Formats a speed in m/s as a multiple of `SPEED_UNIT`, without the unit. */
 export function formatSpeed(speedMPerS: number): string {
-  return formatSignificant(speedMPerS / 1e8);
+  return formatSignificant(speedMPerS / SPEED_UNIT_FACTOR);
 }

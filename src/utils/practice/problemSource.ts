@@ -23,7 +23,7 @@ export interface ProblemStatement extends Pick<PracticeProblem, 'question' | 'hi
   media: Medium[];
 }
 
-/** Returns null when its random choices give no sensible problem. */
+/** Returns null when its random choices give no solvable problem. */
 export type ProblemTemplate = (source: ProblemSource) => ProblemStatement | null;
 
 export const LIQUID_IDS = ['water', 'sea-water', 'ethanol', 'glycerol', 'olive-oil', 'turpentine'];

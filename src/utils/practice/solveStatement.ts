@@ -4,9 +4,8 @@ import type { PracticeProblem } from '../../types/practice';
 import type { Simulation } from '../../types/simulation';
 import { createBoundaryInputs } from '../boundary/boundaryInputs';
 import { FORMULAS } from '../formulas/formulas';
-import { getResultQuantities, solveFormula } from '../formulas/solveFormula';
-import { createIndexMedium } from '../media';
-import { formatIndex, formatSignificant, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
+import { createSolvedMedium, getResultQuantities, solveFormula } from '../formulas/solveFormula';
+import { formatIndex, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
 import { AIR_INDEX } from '../optics/snell';
 import { SPEED_OF_LIGHT } from '../optics/waves';
 import { describePrecision, hasAcceptableMistake } from './gradeAnswer';
@@ -41,12 +40,7 @@ export function solveStatement(
 ): PracticeProblem | null {
   function getMedium(refractiveIndex: number): Medium {
     const named = [...media, air].find(medium => medium.refractiveIndex === refractiveIndex);
-    return (
-      named ?? {
-        ...createIndexMedium(refractiveIndex),
-        name: `n = ${formatSignificant(refractiveIndex)}`,
-      }
-    );
+    return named ?? createSolvedMedium(refractiveIndex);
   }
 
   const solveFor = 'solvers' in FORMULAS[formulaId] ? unknownId : null;

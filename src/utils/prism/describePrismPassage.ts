@@ -16,7 +16,7 @@ function describeRay(ray: SpectralRay): string {
   }
 }
 
-/** Says what becomes of the light, as a clause: "red is deviated by 38.6 degrees and …". */
+/** Describes the outcome as a clause: "red is deviated by 38.6 degrees and …". */
 export function describePrismOutcome({ medium, apexDeg, entryDeg }: PrismInputs): string {
   if (medium.refractiveIndex === AIR_INDEX) {
     return 'the beam passes straight through';

@@ -103,7 +103,7 @@ describe('1.5, 30° and 1', () => {
     expect(getResult()).toHaveTextContent('1.500');
   });
 
-  test('an error goes when its field becomes the unknown', async () => {
+  test('an error is cleared when its field becomes the unknown', async () => {
     await fillFields({ n1: '0.8' });
     await selectUnknown('n1');
 

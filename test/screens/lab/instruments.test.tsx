@@ -3,6 +3,7 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { pressAndroidBack } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import {
+  enableInstrument,
   openTab,
   pressButton,
   pressElement,
@@ -10,12 +11,6 @@ import {
   slideTo,
   typeText,
 } from '../../support/userActions';
-
-async function enableInstrument(name: string): Promise<void> {
-  await pressButton('Instruments');
-  await pressElement(screen.getByText(name));
-  await pressButton('Close');
-}
 
 beforeEach(() => renderApp());
 

@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 import { pressAndroidBack } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { openTab, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
-
-async function turnOnInstrument(name: string): Promise<void> {
-  await pressButton('Instruments');
-  await pressElement(screen.getByRole('switch', { name }));
-  await pressButton('Close');
-}
+import {
+  enableInstrument,
+  openTab,
+  pressButton,
+  slideTo,
+  typeText,
+} from '../../support/userActions';
 
 beforeEach(async () => {
   await renderApp({ storage: createSeededStorage({ settings: { precision: 2 } }) });
@@ -22,7 +22,7 @@ test('no instrument is on at first', () => {
 });
 
 describe('the color table', () => {
-  beforeEach(() => turnOnInstrument('Angles by colour'));
+  beforeEach(() => enableInstrument('Angles by colour'));
 
   test('has a row for each of the seven colors', () => {
     expect(screen.getAllByLabelText(/nanometres\. Face 1/)).toHaveLength(7);
@@ -45,7 +45,7 @@ describe('the color table', () => {
 });
 
 describe('the deviation chart', () => {
-  beforeEach(() => turnOnInstrument('Deviation chart'));
+  beforeEach(() => enableInstrument('Deviation chart'));
 
   test('"Go to minimum deviation" gives 38.93° at an entry of 49.46°', async () => {
     await slideTo('prism-entry-slider', 70);

@@ -86,7 +86,7 @@ test('About shows the version of the package', async () => {
 describe('Delete all my data', () => {
   test.each([
     ['saved set-ups', 'Lab', /^setup-row-/, () => pressButton('Saved set-ups')],
-    ['history', 'Calculator', 'calculator-history-row', flushUpdates],
+    ['history', 'Calculator', /^calculator-history-row-/, flushUpdates],
     [
       'custom materials',
       'Materials',

@@ -17,7 +17,7 @@ export function traceInputs({ medium, apexDeg, entryDeg }: PrismInputs): PrismSp
 }
 
 /** Generates the multiples of 0.01 in [`min`, `max`]. */
-export function generateHundredths(min: number, max: number): fc.Arbitrary<number> {
+function generateHundredths(min: number, max: number): fc.Arbitrary<number> {
   return fc.integer({ min: min * 100, max: max * 100 }).map(hundredths => hundredths / 100);
 }
 

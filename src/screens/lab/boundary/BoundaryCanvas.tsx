@@ -7,13 +7,11 @@ import { Wavefronts } from '../../../component/canvas/Wavefronts';
 import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
-import type { Point } from '../../../types/geometry';
-import { INCIDENCE_RANGE } from '../../../utils/boundary/boundaryControls';
 import { createLabDiagram } from '../../../utils/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../../utils/boundary/describeBoundary';
-import { computeDraggedIncidence } from '../../../utils/geometry/boundary/boundaryLayout';
 import { buildBoundaryScene } from '../../../utils/geometry/boundary/boundaryScene';
-import { snapToRange } from '../../../utils/numbers/rounding';
+import { createIncidenceDragHandlers } from '../../shared/incidenceDrag';
+import { createPauseButton } from '../../shared/pauseButton';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 interface BoundaryDrawingProps extends BoundaryDraftProps {
@@ -30,17 +28,10 @@ function BoundaryDrawing({
   const inputs = useDraftValues(draft);
   const diagram = createLabDiagram(inputs, useAppSelector(selectPrecision));
 
-  function handleDragMove(point: Point): void {
-    const incidenceDeg = computeDraggedIncidence(point, viewport);
-    if (incidenceDeg !== null) {
-      draft.previewChanges({ incidenceDeg: snapToRange(incidenceDeg, INCIDENCE_RANGE) });
-    }
-  }
-
   return (
     <SceneView
       scene={buildBoundaryScene(diagram, viewport)}
-      dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
+      dragHandlers={createIncidenceDragHandlers(draft, viewport)}
       handleTestID={sourceTestID}
     >
       {inputs.options.showProtractor && <Protractor />}
@@ -72,11 +63,7 @@ export function BoundaryCanvas({
 
   const allButtons = [...buttons];
   if (options.showWavefronts) {
-    allButtons.push({
-      icon: areWavesPaused ? 'play' : 'pause',
-      label: areWavesPaused ? 'Play wavefronts' : 'Pause wavefronts',
-      onPress: () => setAreWavesPaused(!areWavesPaused),
-    });
+    allButtons.push(createPauseButton(areWavesPaused, () => setAreWavesPaused(!areWavesPaused)));
   }
 
   return (

@@ -2,6 +2,7 @@ import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { atan2Deg, UP_DEG } from '../../geometry/angles';
+import { MIN_REFLECTION_BRIGHTNESS } from '../../geometry/boundary/boundaryRays';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { createArcPath } from '../../geometry/paths';
 import { getPolarPoint } from '../../geometry/vectors';
@@ -21,8 +22,6 @@ import { projectPoint, type Projection } from '../drawing/projection';
 import { DEFAULT_RAY_STYLE, drawGlow, drawOutgoingRay, drawRayPath } from '../drawing/rays';
 import { LEFT, RIGHT } from '../modelGeometry';
 import { getCriticalSourceDeg, type HalfDiscModel } from './halfDiscModel';
-
-const MIN_REFLECTION_BRIGHTNESS = 0.1;
 
 function computeProjection({ width, height }: Viewport, hasHandle: boolean): Projection {
   if (!hasHandle) {

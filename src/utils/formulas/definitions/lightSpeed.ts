@@ -1,13 +1,10 @@
-import { SPEED_UNIT } from '../../numbers/formatting';
+import { SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../numbers/formatting';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createSpeedIndexSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createMagnitudeRule, REFRACTIVE_INDEX } from '../variables';
-
-/** The size of `SPEED_UNIT` in m/s. */
-const SPEED_UNIT_FACTOR = 1e8;
 
 const EQUATION = formatTex`v = \frac{c}{n}`;
 

@@ -9,7 +9,7 @@ import type { BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
 /** A weaker reflection is still drawn this bright, so that it is visible. */
-const MIN_REFLECTION_BRIGHTNESS = 0.1;
+export const MIN_REFLECTION_BRIGHTNESS = 0.1;
 const MIN_REFRACTION_BRIGHTNESS = 0.5;
 /** A smaller reflectance is the rounding error of 0: equal media, or p light at Brewster's angle. */
 const ZERO_REFLECTANCE = 1e-24;

@@ -29,7 +29,6 @@ function buildRaceScene(media: readonly Medium[], timeNs: number, viewport: View
   const { width } = viewport;
   const height = viewport.height / media.length;
   const pointsPerCm = (width - 2 * TRACK_MARGIN) / computeDistanceCm(1, MAX_TIME_NS);
-  const color = RAY_COLOR;
   const lanes = media.map((medium, index) => {
     const y = index * height;
     const start = { x: TRACK_MARGIN, y: y + height * 0.7 };
@@ -63,8 +62,14 @@ function buildRaceScene(media: readonly Medium[], timeNs: number, viewport: View
     })),
     guides: [],
     arcs: [],
-    rays: lanes.map(({ id, start, end }) => ({ id, start, end, color, brightness: 1 })),
-    markers: lanes.map(({ id, end }) => ({ id, shape: 'glow', center: end, radius: 16, color })),
+    rays: lanes.map(({ id, start, end }) => ({ id, start, end, color: RAY_COLOR, brightness: 1 })),
+    markers: lanes.map(({ id, end }) => ({
+      id,
+      shape: 'glow',
+      center: end,
+      radius: 16,
+      color: RAY_COLOR,
+    })),
     labels: layOutLabels(labelRequests, { segments: [], handle: null }, viewport),
     handle: null,
   };

@@ -1,11 +1,11 @@
-import { formatFixed, SPEED_UNIT } from '../../numbers/formatting';
+import { formatFixed, SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../numbers/formatting';
 import { roundToDecimals } from '../../numbers/rounding';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
 import { defineMistake, invertIndex } from '../mistakes';
 import { describeWithIndex, MATERIAL_IDS, type ProblemTemplate } from '../problemSource';
 
 /** In the formula's unit of 10⁸ m/s. */
-const VACUUM_SPEED = SPEED_OF_LIGHT / 1e8;
+const VACUUM_SPEED = SPEED_OF_LIGHT / SPEED_UNIT_FACTOR;
 
 const multiplyByIndex = defineMistake(
   'You multiplied c by n',

@@ -1,0 +1,22 @@
+import type { DragHandlers } from '../../component/canvas/SourceHandle';
+import type { Draft } from '../../component/hooks/useDraft';
+import type { Viewport } from '../../types/geometry';
+import { INCIDENCE_RANGE } from '../../utils/boundary/boundaryControls';
+import { computeDraggedIncidence } from '../../utils/geometry/boundary/boundaryLayout';
+import { snapToRange } from '../../utils/numbers/rounding';
+
+/** Creates the handlers with which the source of a boundary scene sets `incidenceDeg`. */
+export function createIncidenceDragHandlers(
+  draft: Draft<{ incidenceDeg: number }>,
+  viewport: Viewport,
+): DragHandlers {
+  return {
+    onDragMove(point) {
+      const incidenceDeg = computeDraggedIncidence(point, viewport);
+      if (incidenceDeg !== null) {
+        draft.previewChanges({ incidenceDeg: snapToRange(incidenceDeg, INCIDENCE_RANGE) });
+      }
+    },
+    onDragEnd: draft.commitChanges,
+  };
+}
