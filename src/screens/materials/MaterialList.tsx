@@ -27,7 +27,7 @@ interface MaterialListProps {
   /** Memoize it: every row re-renders when its identity changes. */
   renderRow: ListRenderItem<Material>;
   /** Shown above the rows, and scrolls with them. */
-  shortcuts?: ReactNode;
+  header?: ReactNode;
   onAddMaterial?(): void;
 }
 
@@ -35,7 +35,7 @@ interface MaterialListProps {
 export function MaterialList({
   search,
   renderRow,
-  shortcuts,
+  header,
   onAddMaterial,
 }: MaterialListProps): ReactElement {
   const { text, category, sortOrder, hasText, results } = search;
@@ -71,7 +71,7 @@ export function MaterialList({
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <>
-            {shortcuts}
+            {header}
             {hasSortBar && <SortBar sortOrder={sortOrder} onCycle={search.cycleSortOrder} />}
           </>
         }

@@ -72,7 +72,7 @@ function MaterialPicker({
       )}
     </>
   );
-  return <MaterialList search={search} renderRow={renderRow} shortcuts={shortcuts} />;
+  return <MaterialList search={search} renderRow={renderRow} header={shortcuts} />;
 }
 
 export interface MaterialPickerSheetProps extends MaterialPickerProps {

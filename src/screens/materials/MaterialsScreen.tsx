@@ -1,10 +1,13 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
+import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { UnloadedDataCard } from '../storage/UnloadedDataCard';
 import { MaterialList } from './MaterialList';
 import { MaterialRow } from './MaterialRow';
 import { useMaterialSearch } from './useMaterialSearch';
@@ -31,7 +34,14 @@ function MaterialLibrary({ onAddMaterial }: { onAddMaterial(): void }): ReactEle
     ),
     [hasLargeText, openMaterial],
   );
-  return <MaterialList search={search} renderRow={renderRow} onAddMaterial={onAddMaterial} />;
+  return (
+    <MaterialList
+      search={search}
+      renderRow={renderRow}
+      header={<UnloadedDataCard collectionName="customMaterials" style={styles.notice} />}
+      onAddMaterial={onAddMaterial}
+    />
+  );
 }
 
 export function MaterialsScreen(): ReactElement {
@@ -56,3 +66,7 @@ export function MaterialsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.md, marginTop: SPACING.xs },
+});

@@ -56,6 +56,7 @@ export const storageStatusSlice = createSlice({
     selectIsHydrated: state => state.isHydrated,
     selectStorageProblems: state => state.problems,
     selectHasUnloadedData: state => Object.values(state.problems).some(isUnloaded),
+    selectIsCollectionUnloaded: (state, name: CollectionName) => isUnloaded(state.problems[name]),
     selectIsStorageNoticeOpen: state => state.isNoticeOpen,
     selectWriteFailureCount: state => state.writeFailureCount,
   },
@@ -67,6 +68,7 @@ export const {
   selectIsHydrated,
   selectStorageProblems,
   selectHasUnloadedData,
+  selectIsCollectionUnloaded,
   selectIsStorageNoticeOpen,
   selectWriteFailureCount,
 } = storageStatusSlice.selectors;

@@ -4,7 +4,7 @@ import { createMemoryStorage, type MemoryStorage } from '../../support/memorySto
 import { createSetup } from '../../support/recordFactories';
 import { launchApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { pressButton } from '../../support/userActions';
+import { openTab, pressButton } from '../../support/userActions';
 
 const hideLaunchScreen = jest.fn();
 let storage: MemoryStorage;
@@ -76,6 +76,32 @@ describe('when a read fails', () => {
     await pressButton('Continue');
 
     expect(screen.getByText('Demo 1')).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['Materials', 'customMaterials'],
+  ['Calculator', 'calculations'],
+] as const)('the %s tab', (tabName, collectionName) => {
+  async function openTabAfterFailedRead(key: string): Promise<void> {
+    storage.faults.failReads = [key];
+    await launchApp({ storage });
+    await pressButton('Not now');
+    await openTab(tabName);
+  }
+
+  test('reports that its records have not loaded', async () => {
+    await openTabAfterFailedRead(collectionName);
+
+    expect(
+      screen.getByRole('button', { name: 'Some saved data has not loaded' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not report the failure of another collection', async () => {
+    await openTabAfterFailedRead('setups');
+
+    expect(screen.queryByRole('button', { name: 'Some saved data has not loaded' })).toBeNull();
   });
 });
 

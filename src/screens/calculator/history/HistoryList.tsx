@@ -11,6 +11,7 @@ import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
 import { selectCalculations } from '../../../store/records/calculationsSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/recordLimits';
+import { UnloadedDataCard } from '../../storage/UnloadedDataCard';
 import { HistoryRow } from './HistoryRow';
 
 /** Anchoring the rows would move the fields whenever the working changes its height. */
@@ -52,6 +53,7 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
             title="History"
             detail={isEmpty ? undefined : `${calculations.length} of ${MAX_CALCULATION_COUNT}`}
           />
+          <UnloadedDataCard collectionName="calculations" />
         </View>
       }
       ListFooterComponent={
