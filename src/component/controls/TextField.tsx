@@ -1,16 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, TEXT_VARIANTS } from '../text/AppText';
 import { ErrorText } from '../text/ErrorText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONTS, RADII, SPACING } from '../theme/tokens';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
+const VALUE_FONT = { fontFamily: FONTS.semiBold, fontSize: 21 };
+
 interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   label: string;
   /** Replaces the visible label with one line of custom content. `label` is still spoken. */
   labelContent?: ReactNode;
   error?: string;
+  /** Drawn directly after a single-line `value`, without being part of it. */
+  suffix?: string;
   /** Shown at the end of the field: a unit, a counter or a button. */
   accessory?: ReactNode;
 }
@@ -20,6 +24,7 @@ export function TextField({
   label,
   labelContent,
   error,
+  suffix,
   accessory,
   onFocus,
   onBlur,
@@ -43,6 +48,15 @@ export function TextField({
             </AppText>
           )}
         </View>
+        {suffix !== undefined && (
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.suffixRow, { paddingTop }]}>
+            {/* An invisible copy of the value moves the suffix to the value's end. */}
+            <AppText numberOfLines={1} style={[styles.suffix, styles.invisible]}>
+              {inputProps.value}
+            </AppText>
+            <AppText style={styles.suffix}>{suffix}</AppText>
+          </View>
+        )}
         <AppTextInput
           aria-label={label}
           accessibilityHint={error}
@@ -87,7 +101,17 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-  singleLine: { minHeight: 60, fontFamily: FONTS.semiBold, fontSize: 21 },
+  singleLine: { ...VALUE_FONT, minHeight: 60 },
   multiline: { minHeight: 132, textAlignVertical: 'top' },
+  suffixRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'none',
+  },
+  suffix: { ...VALUE_FONT, lineHeight: 26 },
+  invisible: { opacity: 0 },
   accessory: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
 }));

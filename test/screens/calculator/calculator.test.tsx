@@ -209,3 +209,21 @@ test.each(Object.values(FORMULAS))('one tap solves the example of $id', async ({
 
   expect(getResult()).toHaveTextContent(/^\d/);
 });
+
+describe('the degree sign of an angle field', () => {
+  test.each([
+    ['30', 1],
+    ['30°', 0],
+    ['', 0],
+  ])('after "%s" is drawn %d times', async (text, expectedCount) => {
+    await fillFields({ theta1: text });
+
+    expect(screen.queryAllByText('°', { includeHiddenElements: true })).toHaveLength(expectedCount);
+  });
+
+  test('is not part of the typed text', async () => {
+    await fillFields({ theta1: '30' });
+
+    expect(getField('theta1')).toHaveDisplayValue('30');
+  });
+});

@@ -12,17 +12,25 @@ import { useCalculator } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
 
-function UnitLabel({ unit }: { unit: string }): ReactElement {
-  return (
+function renderAccessory(variable: Variable): ReactElement | undefined {
+  if (variable.kind === 'index') {
+    return <FillFromMaterialButton variable={variable} />;
+  }
+  // The degree sign is the field's suffix instead.
+  return variable.unit === '°' ? undefined : (
     <AppText aria-hidden variant="footnote" color="textMuted" style={styles.inset}>
-      {unit === '°' ? 'deg' : unit}
+      {variable.unit}
     </AppText>
   );
 }
 
+function needsDegreeSign({ unit }: Variable, text = ''): boolean {
+  return unit === '°' && text.trim() !== '' && !text.includes('°');
+}
+
 export function VariableField({ variable }: { variable: Variable }): ReactElement {
   const { form, errors, updateForm } = useCalculator();
-  const { id, symbol, name, unit, kind, wavelengthNm } = variable;
+  const { id, symbol, name, wavelengthNm } = variable;
   const text = form.texts[id];
   const medium = form.media[id];
 
@@ -42,13 +50,8 @@ export function VariableField({ variable }: { variable: Variable }): ReactElemen
         {...DECIMAL_INPUT_PROPS}
         label={speakVariable(variable)}
         labelContent={<QuantityLabel symbol={symbol} name={name} />}
-        accessory={
-          kind === 'index' ? (
-            <FillFromMaterialButton variable={variable} />
-          ) : (
-            <UnitLabel unit={unit} />
-          )
-        }
+        suffix={needsDegreeSign(variable, text) ? '°' : undefined}
+        accessory={renderAccessory(variable)}
         value={text ?? ''}
         error={errors?.[id]}
         testID={`calculator-input-${id}`}
