@@ -41,9 +41,14 @@ function listSummaryParts(
       return ['Prism', summarizeMedium(medium, materialsById), formatInputAngle(apexDeg, 0)];
     }
     case 'experiment': {
+      const { name, sliders } = EXPERIMENTS[simulation.experimentId];
       const media = Object.values(simulation.inputs.media);
       const labels = new Set(media.map(medium => summarizeMedium(medium, materialsById)));
-      return ['Lab', EXPERIMENTS[simulation.experimentId].name, joinWithAnd([...labels])];
+      const angles = sliders
+        .filter(slider => slider.unit === '°')
+        .flatMap(slider => simulation.inputs.values[slider.key] ?? [])
+        .map(angleDeg => formatInputAngle(angleDeg, precision));
+      return ['Lab', name, joinWithAnd([...labels]), ...angles];
     }
   }
 }

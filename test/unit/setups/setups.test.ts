@@ -84,6 +84,10 @@ describe('the summary', () => {
     );
   });
 
+  test('names a traced experiment, its media and its angle', () => {
+    expect(summarizeSaved(RESIN_DISC, RESIN)).toBe('Lab · Half disc · Test resin · 30.0°');
+  });
+
   test('marks a removed material of a traced experiment', () => {
     expect(summarizeSaved(RESIN_DISC)).toContain('(material removed)');
   });
