@@ -1,4 +1,5 @@
 import type { PracticeProblem } from '../../types/practice';
+import { formatAnswer } from './gradeAnswer';
 import { findTopic, PRACTICE_TOPICS, type PracticeTopic } from './practiceTopics';
 import type { ProblemSource, ProblemTemplate } from './problemSource';
 import { solveStatement } from './solveStatement';
@@ -7,6 +8,11 @@ const ROUND_LENGTH = 5;
 
 /** Most statements are usable, so only a faulty template reaches this count. */
 const MAX_ATTEMPT_COUNT = 200;
+
+function revealsAnswer(earlier: PracticeProblem, problem: PracticeProblem): boolean {
+  const answerText = formatAnswer(problem);
+  return formatAnswer(earlier) === answerText || earlier.question.includes(answerText);
+}
 
 function generateProblem(
   topic: PracticeTopic,
@@ -18,7 +24,7 @@ function generateProblem(
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const statement = template(source);
     const problem = statement && solveStatement(topic.id, statement, air);
-    if (problem !== null && earlierProblems.every(({ answer }) => answer !== problem.answer)) {
+    if (problem !== null && !earlierProblems.some(earlier => revealsAnswer(earlier, problem))) {
       return problem;
     }
   }

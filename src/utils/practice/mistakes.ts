@@ -22,7 +22,7 @@ export const calculateInRadians = defineMistake(
 
 export const omitInverse = defineMistake(
   'One step is missing',
-  'That is a trigonometric ratio, not yet an angle. Apply the inverse function to it.',
+  'That is a trigonometric ratio, not yet an angle. Apply the inverse function to it, with your calculator set to degrees.',
 );
 
 export const invertIndex = defineMistake(

@@ -26,7 +26,7 @@ export interface ProblemStatement extends Pick<PracticeProblem, 'question' | 'hi
 /** Returns null when its random choices give no solvable problem. */
 export type ProblemTemplate = (source: ProblemSource) => ProblemStatement | null;
 
-export const LIQUID_IDS = ['water', 'sea-water', 'ethanol', 'glycerol', 'olive-oil', 'turpentine'];
+export const LIQUID_IDS = ['water', 'sea-water', 'ethanol', 'glycerol', 'olive-oil'];
 export const GLASS_IDS = ['crown-glass', 'flint-glass', 'dense-flint-glass', 'fused-silica'];
 export const SOLID_IDS = [...GLASS_IDS, 'acrylic', 'polycarbonate', 'polystyrene'];
 export const GEM_IDS = ['diamond', 'sapphire', 'cubic-zirconia', 'spinel', 'quartz'];

@@ -112,6 +112,16 @@ describe.each(PRACTICE_TOPICS.map(topic => topic.id))('a round on %s', topicId =
     }
   });
 
+  test('states no answer in an earlier question', () => {
+    for (const round of rounds) {
+      const revealedProblems = round.filter((problem, index) =>
+        round.slice(0, index).some(({ question }) => question.includes(formatAnswer(problem))),
+      );
+
+      expect(revealedProblems).toEqual([]);
+    }
+  });
+
   test('asks for more than one unknown', () => {
     for (const round of rounds) {
       expect(new Set(round.map(({ unknown }) => unknown.id)).size).toBeGreaterThan(1);

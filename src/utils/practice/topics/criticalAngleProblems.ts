@@ -43,7 +43,7 @@ const askAngleInAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
   const medium = pickMedium(MATERIAL_IDS);
   return {
     question: pickItem([
-      `Find the critical angle for light travelling from ${describeWithIndex(medium)} toward air.`,
+      `Find the critical angle for light travelling from ${describeWithIndex(medium)} towards air.`,
       `A ray in ${describeWithIndex(medium)} meets a boundary with air. Beyond what angle of incidence does none of the light escape?`,
     ]),
     hint: 'At the critical angle the refracted ray runs along the boundary. Put a right angle for θ₂ in Snell’s law.',

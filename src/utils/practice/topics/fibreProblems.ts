@@ -76,7 +76,7 @@ const askNumericalAperture: ProblemTemplate = source => {
       `${description} What is its numerical aperture?`,
       `${description} Find the numerical aperture that its data sheet should give.`,
     ]),
-    hint: 'The numerical aperture is the sine of the acceptance angle, so you need no angle at all.',
+    hint: 'The numerical aperture depends only on the two indices. Square each one, subtract, then take the square root.',
     unknownId: 'numericalAperture',
     values,
     media,

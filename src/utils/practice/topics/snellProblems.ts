@@ -51,7 +51,7 @@ const askRefractionFromAir: ProblemTemplate = ({ pickItem, pickMedium, pickNumbe
       `A laser beam in air strikes a polished piece of ${describeWithIndex(medium)} at ${theta1}° to the normal. Find the angle of refraction.`,
       `A ray of sunlight falls on a flat face of ${describeWithIndex(medium)} with an angle of incidence of ${theta1}°. At what angle to the normal does it travel inside?`,
     ]),
-    hint: 'The light slows down, so it bends toward the normal. Find sin θ₂ first, then take the inverse sine.',
+    hint: 'The light slows down, so it bends towards the normal. Find sin θ₂ first, then take the inverse sine.',
     unknownId: 'theta2',
     values: { n1: AIR_INDEX, theta1, n2: medium.refractiveIndex },
     media: [medium],
@@ -94,7 +94,7 @@ const askIncidence: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => 
 
 const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const theta1 = pickNumber(30, 70, 5);
-  const { refractiveIndex } = pickMedium([...SOLID_IDS, ...GEM_IDS]);
+  const { refractiveIndex } = pickMedium(SOLID_IDS);
   const refraction = refractRay(AIR_INDEX, refractiveIndex, theta1);
   if (refraction.kind !== 'refracted') {
     return null;
@@ -105,7 +105,7 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
       `A student shines a ray from air into a clear block. The angle of incidence is ${theta1}° and the angle of refraction is ${formatAngle(theta2, 1)}. Find the block’s refractive index.`,
       `On entering an unlabelled sample from the air, a ray turns from ${theta1}° to ${formatAngle(theta2, 1)}, both measured from the normal. What is the sample’s refractive index?`,
     ]),
-    hint: 'Rearrange Snell’s law for n₂. The ray bends toward the normal, so expect an index above 1.',
+    hint: 'Rearrange Snell’s law for n₂. The ray bends towards the normal, so expect an index above 1.',
     unknownId: 'n2',
     values: { n1: AIR_INDEX, theta1, theta2 },
     media: [],
