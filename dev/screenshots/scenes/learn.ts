@@ -40,6 +40,11 @@ captureScene('learn-facts', async page => {
 
 captureScene('lesson-start', page => openLesson(page, 2));
 
+captureScene('lesson-table', async page => {
+  await openLesson(page, 2);
+  return page.getByText('Olive oil', { exact: true });
+});
+
 for (const [name, text] of [
   ['worked-example', 'For the one under water'],
   ['common-mistake', 'A ball that rolls'],

@@ -26,6 +26,12 @@ captureScene('practice-hint', async page => {
   await pressButton(page, 'Show hint');
 });
 
+captureScene('practice-invalid-answer', async page => {
+  await startRound(page, 'wavelength');
+  await page.getByTestId('practice-answer').fill('4/3');
+  await pressButton(page, 'Check answer');
+});
+
 captureScene('practice-wrong-answer', async page => {
   await startRound(page, 'snell');
   await page.getByTestId('practice-answer').fill('0.6');

@@ -38,6 +38,11 @@ for (const action of ['Rename', 'Delete']) {
   });
 }
 
+captureScene('setups-save', async page => {
+  await openPreview(page);
+  await pressButton(page, 'Save set-up');
+});
+
 captureScene('setups-long-name', async page => {
   await openPreview(page);
   await saveSetup(page, 'Refraction at a flat boundary for Year 10, second group');
@@ -58,6 +63,11 @@ captureScene('settings-default', page => openSettings(page));
 captureScene('settings-about', async page => {
   await openSettings(page);
   return page.getByText(/^Material Design Icons/);
+});
+
+captureScene('settings-confirm-deletion', async page => {
+  await openSettings(page);
+  await pressButton(page, 'Delete all my data');
 });
 
 captureScene('settings-failed-deletion', async page => {
