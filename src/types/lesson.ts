@@ -30,6 +30,12 @@ export interface ExperimentPreset {
 /** A `Simulation` that names its media by the IDs of built-in materials. */
 export type SimulationPreset = BoundaryPreset | PrismPreset | ExperimentPreset;
 
+export type IllustrationId =
+  'lightRace' | 'rayFan' | 'wavefronts' | 'totalReflection' | 'splitRay' | 'minimumDeviation';
+
+/** The subject of a decorative picture. */
+export type Artwork = SimulationPreset | { kind: 'illustration'; illustrationId: IllustrationId };
+
 type TryItTarget =
   | { screen: 'Lab'; preset: BoundaryPreset | ExperimentPreset }
   | { screen: 'Prism'; preset: PrismPreset }
@@ -44,7 +50,7 @@ export interface Lesson {
   order: number;
   title: string;
   subtitle: string;
-  thumbnail: SimulationPreset;
+  thumbnail: Artwork;
   /** Markdown. A `formula` fence holds one notation per line, and a `figure` fence a figure's ID. */
   body: string;
   tryIt: TryIt;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Size } from '../../types/geometry';
-import type { SceneMarker } from '../../types/scene';
+import type { Size, Viewport } from '../../types/geometry';
+import type { Scene, SceneMarker } from '../../types/scene';
 import type { Simulation } from '../../types/simulation';
 import { buildFigureScene } from '../../utils/figures';
 import { createPolylinePath } from '../../utils/geometry/paths';
@@ -23,12 +23,12 @@ const OBJECT_SHAPES: readonly SceneMarker['shape'][] = ['coin', 'coinImage', 'ey
 
 interface ThumbnailDrawingProps {
   size: Size;
-  simulation: Simulation;
+  buildScene(viewport: Viewport): Scene;
 }
 
-function ThumbnailDrawing({ size, simulation }: ThumbnailDrawingProps): ReactElement {
+function ThumbnailDrawing({ size, buildScene }: ThumbnailDrawingProps): ReactElement {
   const viewport = createViewport(size, size.height < LARGE_MIN_HEIGHT ? 'thumbnail' : 'standard');
-  const { bodies, guides, rays, markers } = buildFigureScene(simulation, viewport);
+  const { bodies, guides, rays, markers } = buildScene(viewport);
   return (
     <Svg width={Math.ceil(size.width)} height={size.height}>
       <MediumShapes bodies={bodies} />
@@ -63,21 +63,21 @@ function ThumbnailDrawing({ size, simulation }: ThumbnailDrawingProps): ReactEle
   );
 }
 
-interface ThumbnailProps {
+interface SceneThumbnailProps {
   /** Without a width the thumbnail is as wide as its parent. */
   width?: number;
   height: number;
   isRounded?: boolean;
-  simulation: Simulation;
+  buildScene(viewport: Viewport): Scene;
 }
 
-/** A decorative picture of a simulation's media and rays, in a single `Svg`. */
-export function Thumbnail({
+/** A decorative picture of a scene's media and rays, in a single `Svg`. */
+export function SceneThumbnail({
   width,
   height,
   isRounded = true,
-  simulation,
-}: ThumbnailProps): ReactElement {
+  buildScene,
+}: SceneThumbnailProps): ReactElement {
   const [measuredSize, handleLayout] = useMeasuredSize();
   const size = width === undefined ? measuredSize : { width, height };
   return (
@@ -86,8 +86,21 @@ export function Thumbnail({
       onLayout={width === undefined ? handleLayout : undefined}
       style={[styles.frame, isRounded && styles.rounded, { width, height }]}
     >
-      {size !== null && <ThumbnailDrawing size={size} simulation={simulation} />}
+      {size !== null && <ThumbnailDrawing size={size} buildScene={buildScene} />}
     </View>
+  );
+}
+
+interface ThumbnailProps extends Omit<SceneThumbnailProps, 'buildScene'> {
+  simulation: Simulation;
+}
+
+export function Thumbnail({ simulation, ...frameProps }: ThumbnailProps): ReactElement {
+  return (
+    <SceneThumbnail
+      {...frameProps}
+      buildScene={viewport => buildFigureScene(simulation, viewport)}
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
 import { TOPIC_ARTWORK } from '../../utils/facts/artwork';
 import { formatCount } from '../../utils/text';
-import { PresetThumbnail } from '../shared/PresetThumbnail';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const ARTWORK_SIZE = { width: 104, height: 72 };
 
@@ -28,7 +28,7 @@ export const FactTopicHeader = memo(function FactTopicHeader({
   const factCount = getFacts().filter(fact => fact.topic === topic).length;
   return (
     <View style={styles.header}>
-      {!hasLargeText && <PresetThumbnail preset={TOPIC_ARTWORK[topic]} {...ARTWORK_SIZE} />}
+      {!hasLargeText && <ArtworkThumbnail artwork={TOPIC_ARTWORK[topic]} {...ARTWORK_SIZE} />}
       <View style={styles.text}>
         <AppText variant="title" role="heading">
           {TOPIC_TITLES[topic]}

@@ -15,7 +15,7 @@ export const LessonRow = memo(function LessonRow({
   const { id, order, title, subtitle, thumbnail } = lesson;
   return (
     <ThumbnailRow
-      preset={thumbnail}
+      artwork={thumbnail}
       title={title}
       subtitle={subtitle}
       accessory={

@@ -8,7 +8,7 @@ import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { Lesson } from '../../types/lesson';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/PresetThumbnail';
+import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 
 /** Leads to `lesson`, or back to the list when no lesson follows. */
 export function NextLessonLink({ lesson }: { lesson: Lesson | undefined }): ReactElement {
@@ -22,7 +22,7 @@ export function NextLessonLink({ lesson }: { lesson: Lesson | undefined }): Reac
       onPress={() => navigation.replace('Lesson', { lessonId: lesson.id })}
     >
       <Card style={styles.card}>
-        <PresetThumbnail preset={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />
+        <ArtworkThumbnail artwork={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />
         <View style={styles.text}>
           <AppText variant="caption" color="textMuted">
             Next lesson

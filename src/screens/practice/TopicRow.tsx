@@ -31,7 +31,7 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
   const detail = progress === undefined ? description : describeScore(progress);
   return (
     <ThumbnailRow
-      preset={topic.artwork}
+      artwork={topic.artwork}
       title={name}
       subtitle={detail}
       accessory={<Icon name="chevron-right" color="textMuted" size={20} />}

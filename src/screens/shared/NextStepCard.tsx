@@ -6,15 +6,15 @@ import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../component/theme/tokens';
-import type { SimulationPreset } from '../../types/lesson';
-import { PresetThumbnail } from './PresetThumbnail';
+import type { Artwork } from '../../types/lesson';
+import { ArtworkThumbnail } from './ArtworkThumbnail';
 
 const ARTWORK_SIZE = { height: 140 };
 /** In a short window the artwork is beside the text. */
 const SIDE_ARTWORK_SIZE = { width: 180, height: 104 };
 
 interface NextStepCardProps {
-  artwork: SimulationPreset;
+  artwork: Artwork;
   overline: string;
   title: string;
   actionLabel: string;
@@ -36,7 +36,7 @@ export function NextStepCard({
   return (
     <Touchable aria-label={`${overline}. ${title}. ${actionLabel}`} onPress={() => onPress()}>
       <Card padding="none" style={isHorizontal && styles.row}>
-        <PresetThumbnail preset={artwork} isRounded={false} {...artworkSize} />
+        <ArtworkThumbnail artwork={artwork} isRounded={false} {...artworkSize} />
         <View style={[styles.content, !hasLargeText && styles.row]}>
           <View style={!hasLargeText && styles.text}>
             <AppText variant="caption" color="textMuted">

@@ -4,11 +4,11 @@ import { Touchable } from '../../component/controls/Touchable';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
-import type { SimulationPreset } from '../../types/lesson';
-import { PresetThumbnail, ROW_THUMBNAIL_SIZE } from './PresetThumbnail';
+import type { Artwork } from '../../types/lesson';
+import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from './ArtworkThumbnail';
 
 interface ThumbnailRowProps extends Omit<ComponentProps<typeof Touchable>, 'style'> {
-  preset: SimulationPreset;
+  artwork: Artwork;
   title: string;
   subtitle: string;
   /** Shown at the end of the row. */
@@ -17,9 +17,9 @@ interface ThumbnailRowProps extends Omit<ComponentProps<typeof Touchable>, 'styl
   children?: ReactNode;
 }
 
-/** A tappable row with a drawing of `preset`, which is omitted at large text sizes. */
+/** A tappable row with a drawing of `artwork`, which is omitted at large text sizes. */
 export function ThumbnailRow({
-  preset,
+  artwork,
   title,
   subtitle,
   accessory,
@@ -29,7 +29,7 @@ export function ThumbnailRow({
   const { hasLargeText } = useWindowLayout();
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      {!hasLargeText && <PresetThumbnail preset={preset} {...ROW_THUMBNAIL_SIZE} />}
+      {!hasLargeText && <ArtworkThumbnail artwork={artwork} {...ROW_THUMBNAIL_SIZE} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="footnote" color="textMuted">

@@ -1,5 +1,5 @@
 import type { FormulaId } from '../../types/calculator';
-import type { SimulationPreset } from '../../types/lesson';
+import type { Artwork, IllustrationId } from '../../types/lesson';
 import type { TracedExperimentId } from '../../types/simulation';
 import { FORMULAS } from '../formulas/formulas';
 import type { ProblemTemplate } from './problemSource';
@@ -16,18 +16,14 @@ import { WAVELENGTH_TEMPLATES } from './topics/wavelengthProblems';
 export interface PracticeTopic {
   id: FormulaId;
   templates: readonly ProblemTemplate[];
-  artwork: SimulationPreset;
+  artwork: Artwork;
 }
 
-function createBoundaryArtwork(
-  topMaterialId: string,
-  bottomMaterialId: string,
-  incidenceDeg: number,
-): SimulationPreset {
-  return { kind: 'boundary', topMaterialId, bottomMaterialId, incidenceDeg };
+function createIllustrationArtwork(illustrationId: IllustrationId): Artwork {
+  return { kind: 'illustration', illustrationId };
 }
 
-function createExperimentArtwork(experimentId: TracedExperimentId): SimulationPreset {
+function createExperimentArtwork(experimentId: TracedExperimentId): Artwork {
   return { kind: 'experiment', experimentId, values: {}, materialIds: {} };
 }
 
@@ -35,22 +31,22 @@ export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
   {
     id: 'snell',
     templates: SNELL_TEMPLATES,
-    artwork: createBoundaryArtwork('air', 'water', 55),
+    artwork: createIllustrationArtwork('rayFan'),
   },
   {
     id: 'criticalAngle',
     templates: CRITICAL_ANGLE_TEMPLATES,
-    artwork: createBoundaryArtwork('water', 'air', 55),
+    artwork: createIllustrationArtwork('totalReflection'),
   },
   {
     id: 'lightSpeed',
     templates: LIGHT_SPEED_TEMPLATES,
-    artwork: createBoundaryArtwork('air', 'diamond', 60),
+    artwork: createIllustrationArtwork('lightRace'),
   },
   {
     id: 'wavelength',
     templates: WAVELENGTH_TEMPLATES,
-    artwork: createBoundaryArtwork('water', 'acrylic', 40),
+    artwork: createIllustrationArtwork('wavefronts'),
   },
   {
     id: 'travelTime',
@@ -65,12 +61,12 @@ export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
   {
     id: 'brewster',
     templates: BREWSTER_TEMPLATES,
-    artwork: createBoundaryArtwork('air', 'crown-glass', 56.7),
+    artwork: createIllustrationArtwork('splitRay'),
   },
   {
     id: 'minimumDeviation',
     templates: MINIMUM_DEVIATION_TEMPLATES,
-    artwork: { kind: 'prism', materialId: 'flint-glass', apexDeg: 60, entryDeg: 54 },
+    artwork: createIllustrationArtwork('minimumDeviation'),
   },
   {
     id: 'fibre',

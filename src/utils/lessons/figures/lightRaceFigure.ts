@@ -12,9 +12,9 @@ import { computeLightSpeed } from '../../optics/waves';
 import { expandUnits } from '../../speech';
 import { joinWithAnd } from '../../text';
 
-const MATERIAL_IDS = ['vacuum', 'water', 'crown-glass', 'diamond'];
-const MAX_TIME_NS = 1;
-const TRACK_MARGIN = 18;
+export const RACE_MATERIAL_IDS = ['vacuum', 'water', 'crown-glass', 'diamond'];
+export const MAX_TIME_NS = 1;
+const MAX_TRACK_MARGIN = 18;
 
 function computeDistanceCm(refractiveIndex: number, timeNs: number): number {
   return computeLightSpeed(refractiveIndex) * timeNs * 1e-9 * 100;
@@ -25,13 +25,18 @@ function formatDistance({ refractiveIndex }: Medium, timeNs: number): string {
 }
 
 /** Draws one lane per medium, with a ray as long as the distance covered in `timeNs`. */
-function buildRaceScene(media: readonly Medium[], timeNs: number, viewport: Viewport): Scene {
+export function buildRaceScene(
+  media: readonly Medium[],
+  timeNs: number,
+  viewport: Viewport,
+): Scene {
   const { width } = viewport;
   const height = viewport.height / media.length;
-  const pointsPerCm = (width - 2 * TRACK_MARGIN) / computeDistanceCm(1, MAX_TIME_NS);
+  const margin = Math.min(MAX_TRACK_MARGIN, width / 10);
+  const pointsPerCm = (width - 2 * margin) / computeDistanceCm(1, MAX_TIME_NS);
   const lanes = media.map((medium, index) => {
     const y = index * height;
-    const start = { x: TRACK_MARGIN, y: y + height * 0.7 };
+    const start = { x: margin, y: y + height * 0.7 };
     const length = computeDistanceCm(medium.refractiveIndex, timeNs) * pointsPerCm;
     return { id: `lane${index}`, medium, y, start, end: { ...start, x: start.x + length } };
   });
@@ -41,14 +46,14 @@ function buildRaceScene(media: readonly Medium[], timeNs: number, viewport: View
       text: getMediumName(medium),
       tone: 'neutral',
       variant: 'name',
-      anchors: [{ x: TRACK_MARGIN, y: y + height * 0.32, alignment: 'left' }],
+      anchors: [{ x: margin, y: y + height * 0.32, alignment: 'left' }],
     },
     {
       id: `${id}-distance`,
       text: formatDistance(medium, timeNs),
       tone: 'incidence',
       variant: 'value',
-      anchors: [{ x: width - TRACK_MARGIN, y: y + height * 0.32, alignment: 'right' }],
+      anchors: [{ x: width - margin, y: y + height * 0.32, alignment: 'right' }],
     },
   ]);
 
@@ -85,7 +90,7 @@ export const LIGHT_RACE_FIGURE: LessonFigure = {
     initialValue: 0.7,
   },
   computeContent(timeNs, getMedium) {
-    const media = MATERIAL_IDS.map(getMedium);
+    const media = RACE_MATERIAL_IDS.map(getMedium);
     const distances = media.map(
       medium => `${formatDistance(medium, timeNs)} in ${describeMedium(medium)}`,
     );
