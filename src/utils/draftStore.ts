@@ -1,5 +1,5 @@
 /** Numbers that change faster than this cannot be read, and text is the costliest part of a frame. */
-export const THROTTLE_INTERVAL_MS = 100;
+const THROTTLE_INTERVAL_MS = 100;
 
 /** The uncommitted changes of a drag. Both getters return null between drags. */
 export interface DraftStore<Changes> {
