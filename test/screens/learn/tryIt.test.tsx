@@ -24,7 +24,7 @@ test.each([
   ['prisms', 'prism', /of flint glass with an apex of 60 degrees at 70 degrees/],
   ['blocks-and-depth', 'experiment', /from straight above, a coin 40 centimetres deep in water/],
   ['optical-fibres', 'experiment', /flint glass clad in crown glass at 20 degrees and is guided/],
-  ['lenses', 'experiment', /in air pass through a convex lens of crown glass.* is 9\.[7-9]/],
+  ['lenses', 'experiment', /in air pass through a convex lens of crown glass.* is 7\.[89]/],
   ['rainbows-and-mirages', 'experiment', /drop of water after 1 reflection, 42.1 degrees/],
 ])(
   '%s opens the state that it describes on the %s canvas',

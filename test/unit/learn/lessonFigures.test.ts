@@ -53,7 +53,7 @@ test.each([
   ['wavefronts', 1.5, '393 nm apart below'],
   ['criticalAngle', 48.5, 'of the light escapes'],
   ['criticalAngle', 49, 'No light escapes'],
-  ['reflectance', 53, '0.0% of the p-polarised'],
+  ['reflectance', 53, '0.0% of the p\u2011polarised'],
   ['dispersionCurve', 589, 'index is 1.620'],
   ['prismDeviation', 49.5, 'deviation is 39.1°'],
   ['prismDeviation', 25, 'totally reflected'],

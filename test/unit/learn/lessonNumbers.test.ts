@@ -125,8 +125,8 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
     ['= [77.8]', fibre.trace.hits[1]?.incidenceDeg],
   ],
   lenses: [
-    ['result{[9.6]', computeThinFocalLengthCm(10)],
-    ['result{[10.4]', 100 / computeThinFocalLengthCm(10)],
+    ['result{[7.7]', computeThinFocalLengthCm(8)],
+    ['result{[13]', 100 / computeThinFocalLengthCm(8)],
   ],
   'rainbows-and-mirages': [
     ['= [40.5]', refractFromAir(WATER_INDEX, 60)],

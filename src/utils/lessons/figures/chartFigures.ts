@@ -36,7 +36,7 @@ export const REFLECTANCE_FIGURE: LessonFigure = {
         createData: createPolarizationChart,
         marker: { x: incidenceDeg, y: 100 * pReflectance },
       },
-      caption: `The water reflects ${formatPercent(sReflectance)} of the s-polarised light and ${formatPercent(pReflectance)} of the p-polarised light.`,
+      caption: `The water reflects ${formatPercent(sReflectance)} of the s\u2011polarised light and ${formatPercent(pReflectance)} of the p\u2011polarised light.`,
     };
   },
 };
@@ -73,7 +73,7 @@ export const DISPERSION_CURVE_FIGURE: LessonFigure = {
         createData: createFlintIndexChart,
         marker: { x: wavelengthNm, y: refractiveIndex },
       },
-      caption: `For this colour the index is ${formatFixed(refractiveIndex, 3)}, so it crosses the glass at ${speed} ${SPEED_UNIT}.`,
+      caption: `The index is ${formatFixed(refractiveIndex, 3)} for this colour, which crosses the glass at ${speed} ${SPEED_UNIT}.`,
     };
   },
 };
