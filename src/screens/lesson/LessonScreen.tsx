@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
@@ -7,15 +8,19 @@ import { SPACING } from '../../component/theme/tokens';
 import { getLesson, getLessons } from '../../store/lessonSelectors';
 import { splitSections } from '../../utils/lessons/lessonText';
 import type { RootScreenProps } from '../navigation/useAppNavigation';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
 import { NextLessonLink } from './NextLessonLink';
 import { TryItSection } from './TryItSection';
 import { useEndReached } from './useEndReached';
 import { useMarkLessonRead } from './useMarkLessonRead';
 
+const ARTWORK_HEIGHT = 140;
+
 export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactElement {
+  const { isShort } = useWindowLayout();
   const lessons = getLessons();
-  const { id, order, title, body, tryIt } = getLesson(route.params.lessonId);
+  const { id, order, title, thumbnail, body, tryIt } = getLesson(route.params.lessonId);
   const markLessonRead = useMarkLessonRead(id);
   const scrollProps = useEndReached(markLessonRead);
   useLayoutEffect(() => {
@@ -26,19 +31,24 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
   return (
     <Screen title={`Lesson ${order} of ${lessons.length}`} onBack={navigation.goBack}>
       <ScrollPage {...scrollProps} testID="lesson-page" contentContainerStyle={styles.content}>
-        <AppText
-          variant="titleLarge"
-          role="heading"
-          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.header}>
+          {!isShort && <ArtworkThumbnail artwork={thumbnail} height={ARTWORK_HEIGHT} />}
+          <AppText
+            variant="titleLarge"
+            role="heading"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        </View>
         {splitSections(body).map(section => (
           <LessonSectionView key={section.title} {...section} />
         ))}
         <TryItSection tryIt={tryIt} onOpen={markLessonRead} />
-        <NextLessonLink lesson={lessons.find(lesson => lesson.order === order + 1)} />
+        <NextLessonLink
+          lesson={lessons.find(lesson => lesson.order === order + 1)}
+          onLeave={markLessonRead}
+        />
       </ScrollPage>
     </Screen>
   );
@@ -46,5 +56,5 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, paddingHorizontal: SPACING.lg },
-  title: { marginBottom: -SPACING.md },
+  header: { gap: SPACING.lg, marginBottom: -SPACING.md },
 });

@@ -10,17 +10,30 @@ import type { Lesson } from '../../types/lesson';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 
+interface NextLessonLinkProps {
+  lesson: Lesson | undefined;
+  /** Called before the current lesson closes. */
+  onLeave(): void;
+}
+
 /** Leads to `lesson`, or back to the list when no lesson follows. */
-export function NextLessonLink({ lesson }: { lesson: Lesson | undefined }): ReactElement {
+export function NextLessonLink({ lesson, onLeave }: NextLessonLinkProps): ReactElement {
   const navigation = useAppNavigation();
+
+  function leaveLesson(): void {
+    onLeave();
+    if (lesson === undefined) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Lesson', { lessonId: lesson.id });
+    }
+  }
+
   if (lesson === undefined) {
-    return <Button label="Back to all lessons" variant="secondary" onPress={navigation.goBack} />;
+    return <Button label="Back to all lessons" variant="secondary" onPress={leaveLesson} />;
   }
   return (
-    <Touchable
-      aria-label={`Next lesson: ${lesson.title}`}
-      onPress={() => navigation.replace('Lesson', { lessonId: lesson.id })}
-    >
+    <Touchable aria-label={`Next lesson: ${lesson.title}`} onPress={leaveLesson}>
       <Card style={styles.card}>
         <ArtworkThumbnail artwork={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />
         <View style={styles.text}>

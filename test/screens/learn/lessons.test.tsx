@@ -117,6 +117,13 @@ describe('a lesson', () => {
     expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
   });
 
+  test('is read when "Next lesson" is pressed before a scroll event reports the end', async () => {
+    await pressButton('Next lesson: Snell’s law');
+    await pressButton('Back');
+
+    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+  });
+
   test('leads to the next lesson', async () => {
     await pressButton('Next lesson: Snell’s law');
 
