@@ -31,7 +31,13 @@ export interface ExperimentPreset {
 export type SimulationPreset = BoundaryPreset | PrismPreset | ExperimentPreset;
 
 export type IllustrationId =
-  'lightRace' | 'rayFan' | 'wavefronts' | 'totalReflection' | 'splitRay' | 'minimumDeviation';
+  | 'lightRace'
+  | 'lightPulses'
+  | 'rayFan'
+  | 'wavefronts'
+  | 'totalReflection'
+  | 'splitRay'
+  | 'minimumDeviation';
 
 /** The subject of a decorative picture. */
 export type Artwork = SimulationPreset | { kind: 'illustration'; illustrationId: IllustrationId };

@@ -27,8 +27,6 @@ export interface PracticeProblem {
   steps: Step[];
   /** The solved situation, where a canvas can draw it. */
   diagram: Simulation | null;
-  /** Shown without labels above the question. */
-  illustration: Simulation;
 }
 
 /** `correct` is right at the first try, and `corrected` at a later one. */

@@ -4,6 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { useReduceMotion } from '../../component/hooks/useReduceMotion';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
@@ -29,7 +30,8 @@ function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
       </AppText>
       <View style={styles.outcomes}>
         {round.entries.map(({ outcome }, index) => {
-          const { icon, color } = OUTCOME_STYLES[outcome ?? 'open'];
+          const pendingState = index === round.currentIndex ? 'current' : 'open';
+          const { icon, color } = OUTCOME_STYLES[outcome ?? pendingState];
           return <Icon key={index} name={icon} color={color} size={18} />;
         })}
       </View>
@@ -56,24 +58,33 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
   const actions = useEntryActions(round.topicId, entry);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const reducesMotion = useReduceMotion();
+  const { isShort, hasLargeText } = useWindowLayout();
+  // Advice would otherwise scroll the question out of a short window.
+  const isSideBySide = isShort && !hasLargeText && entry.outcome === null;
   const isLast = round.currentIndex === round.entries.length - 1;
   return (
     <>
       <ScrollPage ref={scrollRef}>
         <RoundProgress round={round} />
-        <QuestionCard problem={entry.problem} />
-        {entry.outcome === null ? (
-          <AnswerForm
-            entry={entry}
-            actions={actions}
-            onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
-          />
-        ) : (
-          <>
-            <Verdict entry={entry} />
-            <WorkedSolution problem={entry.problem} />
-          </>
-        )}
+        <View style={[styles.stack, isSideBySide && styles.row]}>
+          <View style={isSideBySide && styles.column}>
+            <QuestionCard problem={entry.problem} />
+          </View>
+          <View style={[styles.stack, isSideBySide && styles.column]}>
+            {entry.outcome === null ? (
+              <AnswerForm
+                entry={entry}
+                actions={actions}
+                onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
+              />
+            ) : (
+              <>
+                <Verdict entry={entry} />
+                <WorkedSolution problem={entry.problem} />
+              </>
+            )}
+          </View>
+        </View>
       </ScrollPage>
       {entry.outcome !== null && (
         <View style={styles.footer}>
@@ -97,6 +108,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   outcomes: { flexDirection: 'row', gap: SPACING.xs },
+  stack: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { flex: 1 },
   footer: {
     ...READABLE_WIDTH_STYLE,
     paddingHorizontal: SPACING.md,

@@ -6,9 +6,21 @@ import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import type { PracticeProblem } from '../../types/practice';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
+import { findTopic } from '../../utils/practice/practiceTopics';
 import { expandUnits } from '../../utils/speech';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
-const ILLUSTRATION_HEIGHT = 132;
+const ILLUSTRATION_FRAME = { height: 132, isRounded: false };
+
+/** The problem's diagram without its labels, or else the artwork of its topic. */
+function Illustration({ problem }: { problem: PracticeProblem }): ReactElement | undefined {
+  if (problem.diagram !== null) {
+    return <Thumbnail simulation={problem.diagram} {...ILLUSTRATION_FRAME} />;
+  }
+  const topic = findTopic(problem.inputs.formulaId);
+  return topic && <ArtworkThumbnail artwork={topic.artwork} {...ILLUSTRATION_FRAME} />;
+}
 
 export const QuestionCard = memo(function QuestionCard({
   problem,
@@ -18,23 +30,17 @@ export const QuestionCard = memo(function QuestionCard({
   const { isShort, isNarrow } = useWindowLayout();
   return (
     <Card padding="none">
-      {!isShort && !isNarrow && (
-        <Thumbnail
-          height={ILLUSTRATION_HEIGHT}
-          isRounded={false}
-          simulation={problem.illustration}
-        />
-      )}
+      {!isShort && !isNarrow && <Illustration problem={problem} />}
       <View style={styles.text}>
         <AppText
           variant="reading"
           aria-label={expandUnits(problem.question)}
           testID="practice-question"
         >
-          {problem.question}
+          {preventUnitBreaks(problem.question)}
         </AppText>
         <AppText variant="footnote" color="textMuted" aria-label={expandUnits(problem.instruction)}>
-          {problem.instruction}
+          {preventUnitBreaks(problem.instruction)}
         </AppText>
       </View>
     </Card>

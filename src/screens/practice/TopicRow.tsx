@@ -27,8 +27,8 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
   const progress = useAppSelector(state =>
     selectPracticeProgress(state).find(entry => entry.topicId === topic.id),
   );
-  const { name, description } = FORMULAS[topic.id];
-  const detail = progress === undefined ? description : describeScore(progress);
+  const { name } = FORMULAS[topic.id];
+  const detail = progress === undefined ? topic.summary : describeScore(progress);
   return (
     <ThumbnailRow
       artwork={topic.artwork}

@@ -6,12 +6,13 @@ import type { Scene, SceneRay } from '../../types/scene';
 import { createBoundaryInputs } from '../boundary/boundaryInputs';
 import { buildFigureScene } from '../figures';
 import { getPolarPoint, measureSegment } from '../geometry/vectors';
-import { getWavelengthColor } from '../optics/spectrum';
+import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
 import { createPrismInputs } from '../prism/prismInputs';
 import { buildRaceScene, MAX_TIME_NS, RACE_MATERIAL_IDS } from './figures/lightRaceFigure';
 import { resolvePreset } from './resolvePreset';
 
 const FAN_ANGLES_DEG = [15, 42, 72];
+const PULSE_COUNT = 4;
 const LASER_WAVELENGTH_NM = 650;
 // Both are multiples of the viewport's `rayWidth`.
 const VACUUM_CREST_SPACING = 6;
@@ -48,6 +49,22 @@ function createCrests(ray: SceneRay, spacing: number, halfLength: number): Scene
 const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
   lightRace(getMedium, viewport) {
     return buildRaceScene(RACE_MATERIAL_IDS.map(getMedium), MAX_TIME_NS, viewport);
+  },
+
+  lightPulses(getMedium, viewport) {
+    const y = viewport.height / 2;
+    const period = viewport.width / PULSE_COUNT;
+    const rays = Array.from({ length: PULSE_COUNT }, (_, index) => ({
+      id: `pulse${index}`,
+      start: { x: (index + 0.25) * period, y },
+      end: { x: (index + 0.75) * period, y },
+      color: RAY_COLOR,
+      brightness: 1,
+    }));
+    return {
+      ...buildRaceScene(['air', 'fused-silica', 'air'].map(getMedium), MAX_TIME_NS, viewport),
+      rays,
+    };
   },
 
   rayFan(getMedium, viewport) {

@@ -41,5 +41,5 @@ export function estimateReadingMinutes(body: string): number {
 
 /** Joins each unit in `text` to its number with a no-break space. */
 export function preventUnitBreaks(text: string): string {
-  return text.replace(/ (?=×10|[cn]?m\b)/g, '\u00A0');
+  return text.replace(/ (?=×10|[ckn]?m\b|ns\b)/g, '\u00A0');
 }

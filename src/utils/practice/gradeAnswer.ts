@@ -90,7 +90,6 @@ export function diagnoseAnswer(problem: GradedProblem, value: number): Diagnosis
   }
   return {
     title: 'Not quite',
-    message:
-      'Write the formula down, rearrange it for the unknown, and only then put the numbers in.',
+    message: 'Write the formula down and rearrange it for the unknown before you use the numbers.',
   };
 }

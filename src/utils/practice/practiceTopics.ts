@@ -15,6 +15,7 @@ import { WAVELENGTH_TEMPLATES } from './topics/wavelengthProblems';
 
 export interface PracticeTopic {
   id: FormulaId;
+  summary: string;
   templates: readonly ProblemTemplate[];
   artwork: Artwork;
 }
@@ -30,46 +31,55 @@ function createExperimentArtwork(experimentId: TracedExperimentId): Artwork {
 export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
   {
     id: 'snell',
+    summary: 'Find an angle or an index',
     templates: SNELL_TEMPLATES,
     artwork: createIllustrationArtwork('rayFan'),
   },
   {
     id: 'criticalAngle',
+    summary: 'Where total reflection begins',
     templates: CRITICAL_ANGLE_TEMPLATES,
     artwork: createIllustrationArtwork('totalReflection'),
   },
   {
     id: 'lightSpeed',
+    summary: 'How much a medium slows it',
     templates: LIGHT_SPEED_TEMPLATES,
     artwork: createIllustrationArtwork('lightRace'),
   },
   {
     id: 'wavelength',
+    summary: 'How it shrinks in a medium',
     templates: WAVELENGTH_TEMPLATES,
     artwork: createIllustrationArtwork('wavefronts'),
   },
   {
     id: 'travelTime',
+    summary: 'Through water, ice and fibres',
     templates: TRAVEL_TIME_TEMPLATES,
-    artwork: createExperimentArtwork('block'),
+    artwork: createIllustrationArtwork('lightPulses'),
   },
   {
     id: 'apparentDepth',
+    summary: 'How deep things really are',
     templates: APPARENT_DEPTH_TEMPLATES,
     artwork: createExperimentArtwork('depth'),
   },
   {
     id: 'brewster',
+    summary: 'Where a reflection is polarised',
     templates: BREWSTER_TEMPLATES,
     artwork: createIllustrationArtwork('splitRay'),
   },
   {
     id: 'minimumDeviation',
+    summary: 'The smallest turn in a prism',
     templates: MINIMUM_DEVIATION_TEMPLATES,
     artwork: createIllustrationArtwork('minimumDeviation'),
   },
   {
     id: 'fibre',
+    summary: 'Which rays a fibre accepts',
     templates: FIBRE_TEMPLATES,
     artwork: createExperimentArtwork('fibre'),
   },

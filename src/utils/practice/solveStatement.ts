@@ -1,8 +1,6 @@
 import type { CalculatorInputs, FormulaId } from '../../types/calculator';
 import type { Medium } from '../../types/material';
 import type { PracticeProblem } from '../../types/practice';
-import type { Simulation } from '../../types/simulation';
-import { createBoundaryInputs } from '../boundary/boundaryInputs';
 import { FORMULAS } from '../formulas/formulas';
 import { createSolvedMedium, getResultQuantities, solveFormula } from '../formulas/solveFormula';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
@@ -10,18 +8,6 @@ import { AIR_INDEX } from '../optics/snell';
 import { SPEED_OF_LIGHT } from '../optics/waves';
 import { describePrecision, hasAcceptableMistake } from './gradeAnswer';
 import type { ProblemStatement } from './problemSource';
-
-const ILLUSTRATION_INCIDENCE_DEG = 55;
-
-/** Shows a ray that enters the last of `media`, for a formula that has no diagram. */
-function createIllustration(media: readonly Medium[], air: Medium, unnamed: Medium): Simulation {
-  const inputs = createBoundaryInputs(
-    media.at(-2) ?? air,
-    media.at(-1) ?? unnamed,
-    ILLUSTRATION_INCIDENCE_DEG,
-  );
-  return { kind: 'boundary', inputs };
-}
 
 /** Returns a sentence for each constant that the solution uses and the question leaves out. */
 function listConstants({ formulaId, values }: CalculatorInputs): string[] {
@@ -63,8 +49,6 @@ export function solveStatement(
     mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
     steps: [...solution.steps],
     diagram: solution.diagram ?? null,
-    // A problem that names no material asks for an index.
-    illustration: solution.diagram ?? createIllustration(media, air, getMedium(answer)),
   };
   return hasAcceptableMistake(problem) ? null : problem;
 }
