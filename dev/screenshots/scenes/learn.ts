@@ -8,7 +8,15 @@ async function openLearn(page: Page): Promise<void> {
   await page.getByTestId('tab-learn').click();
 }
 
-async function openLesson(page: Page, order: number): Promise<void> {
+async function openLesson(page: Page, lessonId: string): Promise<void> {
+  // The list mounts every row only in a window this tall.
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await openLearn(page);
+  await page.getByTestId(`lesson-row-${lessonId}`).click();
+}
+
+/** Reads the lessons in sequence until lesson `order` is open. */
+async function readLessons(page: Page, order: number): Promise<void> {
   await openLearn(page);
   await pressButton(page, /^Up next/);
   for (const { title } of LESSONS.slice(1, order)) {
@@ -24,12 +32,12 @@ captureScene('launch-fact', async page => {
 captureScene('learn-lessons', page => openLearn(page));
 
 captureScene('learn-progress', async page => {
-  await openLesson(page, 5);
+  await readLessons(page, 5);
   await pressButton(page, 'Back');
 });
 
 captureScene('learn-all-read', async page => {
-  await openLesson(page, LESSONS.length);
+  await readLessons(page, LESSONS.length);
   await pressButton(page, 'Back to all lessons');
 });
 
@@ -38,10 +46,10 @@ captureScene('learn-facts', async page => {
   await page.getByRole('radio', { name: 'Facts' }).click();
 });
 
-captureScene('lesson-start', page => openLesson(page, 2));
+captureScene('lesson-start', page => openLesson(page, 'refractive-index'));
 
 captureScene('lesson-table', async page => {
-  await openLesson(page, 2);
+  await openLesson(page, 'refractive-index');
   return page.getByText('Olive oil', { exact: true });
 });
 
@@ -51,15 +59,15 @@ for (const [name, text] of [
   ['end', 'Next lesson'],
 ] as const) {
   captureScene(`lesson-${name}`, async page => {
-    await openLesson(page, 1);
+    await openLesson(page, 'speed-of-light');
     return page.getByText(text);
   });
 }
 
-for (const { order, body } of LESSONS) {
+for (const { id, body } of LESSONS) {
   [...body.matchAll(/```figure\n(\w+)/g)].forEach(([, figureId], figureIndex) => {
     captureScene(`lesson-figure-${figureId}`, async page => {
-      await openLesson(page, order);
+      await openLesson(page, id);
       return page.getByTestId('lesson-figure').nth(figureIndex);
     });
   });

@@ -13,6 +13,14 @@ async function startRound(page: Page, topicId: string): Promise<void> {
   await page.getByTestId(`practice-topic-${topicId}`).click();
 }
 
+/** Whether the question gives an index or a speed, the answer is c divided by that number. */
+async function solveSpeedProblem(page: Page): Promise<void> {
+  const question = await page.getByTestId('practice-question').innerText();
+  const givenValue = Number(question.match(/\d\.\d+/)?.[0]);
+  await page.getByTestId('practice-answer').fill((2.998 / givenValue).toFixed(2));
+  await pressButton(page, 'Check answer');
+}
+
 captureScene('practice-topics', page => openPractice(page));
 
 captureScene('practice-continue', async page => {
@@ -40,11 +48,7 @@ captureScene('practice-wrong-answer', async page => {
 
 captureScene('practice-correct', async page => {
   await startRound(page, 'lightSpeed');
-  // Whether the question gives an index or a speed, the answer is c divided by that number.
-  const question = await page.getByTestId('practice-question').innerText();
-  const givenValue = Number(question.match(/\d\.\d+/)?.[0]);
-  await page.getByTestId('practice-answer').fill((2.998 / givenValue).toFixed(2));
-  await pressButton(page, 'Check answer');
+  await solveSpeedProblem(page);
 });
 
 captureScene('practice-solution', async page => {
@@ -54,9 +58,9 @@ captureScene('practice-solution', async page => {
 });
 
 captureScene('practice-summary', async page => {
-  await startRound(page, 'apparentDepth');
+  await startRound(page, 'lightSpeed');
   for (let problemIndex = 0; problemIndex < 5; problemIndex++) {
-    await pressButton(page, 'Show solution');
+    await (problemIndex === 2 ? pressButton(page, 'Show solution') : solveSpeedProblem(page));
     await pressButton(page, /Next problem|See results/);
   }
 });

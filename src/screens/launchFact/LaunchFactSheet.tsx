@@ -8,6 +8,7 @@ import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
 import { useAppStore } from '../../store/hooks';
 import { selectSettings } from '../../store/records/settingsSlice';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
 import { PrismArtwork } from './PrismArtwork';
 import { useLaunchFact } from './useLaunchFact';
 
@@ -47,7 +48,7 @@ function FactSheet(): ReactElement {
           testID="fact-text"
           style={[styles.fact, { minHeight }]}
         >
-          {fact.text}
+          {preventUnitBreaks(fact.text)}
         </AppText>
       </View>
     </Sheet>

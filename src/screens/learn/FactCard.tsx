@@ -4,6 +4,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
 
 interface FactCardProps {
   text: string;
@@ -18,7 +19,7 @@ export const FactCard = memo(function FactCard({ text, factNumber }: FactCardPro
         {factNumber}
       </AppText>
       <AppText variant="symbol" style={styles.text}>
-        {text}
+        {preventUnitBreaks(text)}
       </AppText>
     </Card>
   );

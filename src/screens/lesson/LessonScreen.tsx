@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
@@ -32,7 +33,11 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
     <Screen title={`Lesson ${order} of ${lessons.length}`} onBack={navigation.goBack}>
       <ScrollPage {...scrollProps} testID="lesson-page" contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {!isShort && <ArtworkThumbnail artwork={thumbnail} height={ARTWORK_HEIGHT} />}
+          {!isShort && (
+            <Card padding="none">
+              <ArtworkThumbnail artwork={thumbnail} height={ARTWORK_HEIGHT} isRounded={false} />
+            </Card>
+          )}
           <AppText
             variant="titleLarge"
             role="heading"

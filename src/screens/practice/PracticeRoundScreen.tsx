@@ -17,7 +17,7 @@ export function PracticeRoundScreen({
     <Screen title={getRoundTitle(topicId)} onBack={navigation.goBack}>
       {round && entry && <ProblemPage key={round.currentIndex} round={round} entry={entry} />}
       {round && !entry && (
-        <RoundSummary entries={round.entries} onRestart={startRound} onClose={navigation.goBack} />
+        <RoundSummary round={round} onRestart={startRound} onClose={navigation.goBack} />
       )}
     </Screen>
   );

@@ -7,16 +7,17 @@ import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
-import { Icon } from '../../component/text/Icon';
 import { Notice } from '../../component/text/Notice';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
+import { SPACING } from '../../component/theme/tokens';
 import type { PracticeRound, RoundEntry } from '../../types/practice';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
 import { formatAnswer } from '../../utils/practice/gradeAnswer';
 import { describePosition } from '../../utils/practice/practiceRound';
 import { expandUnits } from '../../utils/speech';
 import { AnswerForm } from './AnswerForm';
-import { OUTCOME_STYLES } from './outcomeStyles';
+import { OutcomeIcons } from './OutcomeIcons';
 import { QuestionCard } from './QuestionCard';
+import { RoundFooter } from './RoundFooter';
 import { useEntryActions } from './useEntryActions';
 import { WorkedSolution } from './WorkedSolution';
 
@@ -28,13 +29,7 @@ function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
       <AppText variant="title" role="heading">
         {position}
       </AppText>
-      <View style={styles.outcomes}>
-        {round.entries.map(({ outcome }, index) => {
-          const pendingState = index === round.currentIndex ? 'current' : 'open';
-          const { icon, color } = OUTCOME_STYLES[outcome ?? pendingState];
-          return <Icon key={index} name={icon} color={color} size={18} />;
-        })}
-      </View>
+      <OutcomeIcons round={round} iconSize={18} />
     </View>
   );
 }
@@ -44,7 +39,11 @@ function Verdict({ entry: { problem, outcome } }: { entry: RoundEntry }): ReactE
   const message = `The answer is ${formatAnswer(problem)}.`;
   useAnnouncement(expandUnits(`${title}. ${message}`));
   return (
-    <Notice tone={outcome === 'revealed' ? 'info' : 'success'} title={title} message={message} />
+    <Notice
+      tone={outcome === 'revealed' ? 'info' : 'success'}
+      title={title}
+      message={preventUnitBreaks(message)}
+    />
   );
 }
 
@@ -87,13 +86,13 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
         </View>
       </ScrollPage>
       {entry.outcome !== null && (
-        <View style={styles.footer}>
+        <RoundFooter>
           <Button
             label={isLast ? 'See results' : 'Next problem'}
             trailingIcon="arrow-right"
             onPress={actions.showNextProblem}
           />
-        </View>
+        </RoundFooter>
       )}
     </>
   );
@@ -107,13 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
   },
-  outcomes: { flexDirection: 'row', gap: SPACING.xs },
   stack: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
-  footer: {
-    ...READABLE_WIDTH_STYLE,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
 });

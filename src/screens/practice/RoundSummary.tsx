@@ -9,10 +9,13 @@ import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
-import type { RoundEntry } from '../../types/practice';
+import type { PracticeRound, RoundEntry } from '../../types/practice';
+import { preventUnitBreaks } from '../../utils/lessons/lessonText';
 import { formatAnswer } from '../../utils/practice/gradeAnswer';
 import { describeScore } from '../../utils/practice/practiceRound';
+import { OutcomeIcons } from './OutcomeIcons';
 import { OUTCOME_STYLES } from './outcomeStyles';
+import { RoundFooter } from './RoundFooter';
 
 function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): ReactElement {
   const { label, icon, color } = OUTCOME_STYLES[outcome ?? 'open'];
@@ -26,8 +29,8 @@ function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): Rea
             {formatAnswer(problem)}
           </AppText>
         </View>
-        <AppText variant="footnote" color="textMuted" numberOfLines={2}>
-          {problem.question}
+        <AppText variant="footnote" color="textMuted">
+          {preventUnitBreaks(problem.question)}
         </AppText>
       </View>
     </View>
@@ -35,44 +38,52 @@ function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): Rea
 }
 
 interface RoundSummaryProps {
-  entries: readonly RoundEntry[];
+  round: PracticeRound;
   onRestart(): void;
   onClose(): void;
 }
 
-export function RoundSummary({ entries, onRestart, onClose }: RoundSummaryProps): ReactElement {
+export function RoundSummary({ round, onRestart, onClose }: RoundSummaryProps): ReactElement {
+  const { entries } = round;
   const correctCount = entries.filter(entry => entry.outcome === 'correct').length;
   const score = describeScore({ correctCount, answerCount: entries.length });
   const title = correctCount === entries.length ? 'Full marks' : 'Round complete';
   useAnnouncement(`${title}. ${score}`);
   return (
-    <ScrollPage>
-      <View style={styles.heading}>
-        <AppText variant="titleLarge" role="heading">
-          {title}
-        </AppText>
-        <AppText variant="reading" color="textMuted">
-          {score}
-        </AppText>
-      </View>
-      <Card padding="rows">
-        {entries.map((entry, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <SummaryRow entry={entry} />
-          </Fragment>
-        ))}
-      </Card>
-      <Columns>
-        <Button label="Done" variant="secondary" onPress={onClose} />
-        <Button label="New round" onPress={onRestart} />
-      </Columns>
-    </ScrollPage>
+    <>
+      <ScrollPage>
+        <View style={styles.heading}>
+          <OutcomeIcons round={round} iconSize={40} />
+          <AppText variant="titleLarge" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="reading" color="textMuted">
+            {score}
+          </AppText>
+        </View>
+        <Card padding="rows">
+          {entries.map((entry, index) => (
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <SummaryRow entry={entry} />
+            </Fragment>
+          ))}
+        </Card>
+      </ScrollPage>
+      <RoundFooter>
+        {' '}
+        <Columns>
+          <Button label="Done" variant="secondary" onPress={onClose} />
+          <Button label="New round" onPress={onRestart} />
+        </Columns>
+      </RoundFooter>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { padding: SPACING.xs },
+  heading: { alignItems: 'center', paddingVertical: SPACING.sm },
+  title: { marginTop: SPACING.sm, textAlign: 'center' },
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   rowText: { flex: 1, gap: SPACING.xs },
   rowHeading: {

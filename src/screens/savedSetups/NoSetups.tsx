@@ -14,7 +14,7 @@ import { UnloadedDataCard } from '../storage/UnloadedDataCard';
 export function NoSetups(): ReactElement {
   const openTab = useOpenTab();
   const areSetupsUnloaded = isUnloaded(useAppSelector(selectStorageProblems).setups);
-  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 55);
+  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 48);
   return (
     <ScrollPage contentContainerStyle={styles.page}>
       <UnloadedDataCard />

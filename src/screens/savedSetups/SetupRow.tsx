@@ -14,6 +14,7 @@ import type { Setup } from '../../types/records';
 import { formatRecordDate } from '../../utils/dates';
 import { restoreSimulation } from '../../utils/setups/setupState';
 import { formatSpokenSummary, summarizeSimulation } from '../../utils/setups/setupSummary';
+import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useDependencies } from '../shared/DependenciesContext';
 
 interface SetupRowProps {
@@ -43,9 +44,9 @@ export const SetupRow = memo(function SetupRow({
         accessibilityHint="Loads this set-up"
         testID={`setup-row-${setup.id}`}
         onPress={() => onLoad(setup)}
-        style={[styles.content, !hasLargeText && styles.sideBySide]}
+        style={styles.content}
       >
-        <Thumbnail width={64} height={52} simulation={simulation} />
+        {!hasLargeText && <Thumbnail simulation={simulation} {...ROW_THUMBNAIL_SIZE} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{setup.name}</AppText>
           <AppText variant="footnote" color="textMuted">
@@ -74,7 +75,12 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  content: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   text: { flexShrink: 1 },
 }));
