@@ -71,7 +71,7 @@ describe('a round on Snell’s law', () => {
   test('shows a hint on request', async () => {
     await pressButton('Show hint');
 
-    expect(screen.getByText(/bends toward the normal/)).toBeOnTheScreen();
+    expect(screen.getByText(/bends towards the normal/)).toBeOnTheScreen();
   });
 
   test('accepts an answer with a decimal comma and shows the worked solution', async () => {
