@@ -20,8 +20,8 @@ export interface LabelAnchor extends Point {
 }
 
 export interface LabelRequest extends Omit<SceneLabel, 'frame' | 'alignment'> {
-  /** Possible positions, in order of preference. */
-  anchors: readonly LabelAnchor[];
+  /** Possible positions, in order of preference. Iterated once, up to the first free one. */
+  anchors: Iterable<LabelAnchor>;
   /** Longer text ends in an ellipsis. */
   maxWidth?: number;
 }
@@ -66,11 +66,13 @@ export function layOutLabels(
   for (const { anchors, maxWidth = Infinity, ...content } of requests) {
     const { width, height } = estimateLabelSize(content.text, content.variant, viewport);
     const size = { width: Math.min(width, maxWidth), height };
-    const anchor = anchors.find(candidate => isFrameFree(createFrame(candidate, size)));
-    if (anchor !== undefined) {
+    for (const anchor of anchors) {
       const frame = createFrame(anchor, size);
-      occupiedAreas.push(frame);
-      labels.push({ ...content, frame, alignment: anchor.alignment });
+      if (isFrameFree(frame)) {
+        occupiedAreas.push(frame);
+        labels.push({ ...content, frame, alignment: anchor.alignment });
+        break;
+      }
     }
   }
   return labels;

@@ -23,6 +23,7 @@ const LAB_VIEWPORTS = [
   createViewport({ width: 448, height: 1010 }, 'standard', 1),
   createViewport({ width: 390, height: 710 }, 'presentation'),
   createViewport({ width: 750, height: 317 }, 'presentation'),
+  createViewport({ width: 820, height: 1084 }, 'presentation'),
 ];
 
 const FIGURE_VIEWPORTS = [

@@ -1,9 +1,13 @@
 import type { ExperimentResult } from '../../../src/types/experiment';
+import type { Scene } from '../../../src/types/scene';
 import type { TracedExperimentId } from '../../../src/types/simulation';
 import { EXPERIMENTS } from '../../../src/utils/experiments/experiments';
+import { createViewport } from '../../../src/utils/geometry/viewport';
 import { createIndexMedium } from '../../../src/utils/media';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export const PHONE_VIEWPORT = createViewport({ width: 364, height: 306 }, 'standard', 1);
 
 /** Traces an experiment whose media are given as indices. A missing key has its default. */
 export function traceExperiment(
@@ -15,6 +19,11 @@ export function traceExperiment(
     Object.entries(indices).map(([key, index]) => [key, createIndexMedium(index)]),
   );
   return EXPERIMENTS[experimentId].traceInputs({ values, media });
+}
+
+export function buildPhoneScene(...parameters: Parameters<typeof traceExperiment>): Scene {
+  const options = { viewport: PHONE_VIEWPORT, precision: 1, hasHandle: true };
+  return traceExperiment(...parameters).buildScene(options);
 }
 
 /** Returns the text of each readout by its ID, with angles to one decimal. */

@@ -1,13 +1,16 @@
 import type { Viewport } from '../../../types/geometry';
+import type { LabelAnchor } from '../../geometry/labelLayout';
 import { getMediumLabel } from '../../media';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../drawing/annotations';
 import { drawRectangularBody, drawRegion } from '../drawing/bodies';
 import type { ScenePart } from '../drawing/composeScene';
-import { drawLabelAround, drawRegionName } from '../drawing/labels';
+import { drawRegionName } from '../drawing/labels';
 import type { Projection } from '../drawing/projection';
 import { formatInputLength } from '../readouts';
 import type { BlockModel } from './blockModel';
+
+const LABEL_GAP = 9;
 
 function drawThickness(
   thicknessCm: number,
@@ -17,18 +20,13 @@ function drawThickness(
 ): ScenePart[] {
   const line = { start: { x, y: origin.y }, end: { x, y: origin.y + scale } };
   const annotation = { id: 'thickness', tone: 'neutral' } as const;
-  const target = {
-    center: { x, y: origin.y + viewport.labelFontSize * 1.15 },
-    radius: 1,
-    headingDeg: 0,
-  };
+  const rowOffset = viewport.labelFontSize * 1.15;
+  // The handle can cover the top row, and a thin block has no room inside.
+  const rowYs = [line.start.y + rowOffset, ...[-1, 1, 2].map(row => line.end.y + row * rowOffset)];
+  const anchors = rowYs.map((y): LabelAnchor => ({ x: x + LABEL_GAP, y, alignment: 'left' }));
   return [
     drawDimension(line, annotation, viewport),
-    drawLabelAround(
-      { ...annotation, text: formatInputLength(thicknessCm), variant: 'name' },
-      target,
-      viewport,
-    ),
+    { labels: [{ ...annotation, text: formatInputLength(thicknessCm), variant: 'name', anchors }] },
   ];
 }
 

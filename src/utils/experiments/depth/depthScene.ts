@@ -18,7 +18,7 @@ import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type DepthModel } from './depthModel';
 
 /** The eye is drawn around the handle, which forms its iris. */
-const MIN_HANDLE_EYE_RADIUS = 28;
+const HANDLE_EYE_RADIUS = 28;
 const SCALE_GAP = 10;
 
 /** The coin or its image. */
@@ -87,8 +87,8 @@ function drawObject(
     drawLabelAround(
       { id: depthId, text: depthText, tone, variant: 'value' },
       [
-        { center: scalePoint, radius: 4, headingDeg: 180 },
-        { center, radius, headingDeg: 0 },
+        { center: scalePoint, radius: 4, headingDeg: 180, isLevel: true },
+        { center, radius, headingDeg: 0, isLevel: true },
         { center: scaleLine.start, radius: 4, headingDeg: -90 },
       ],
       viewport,
@@ -105,9 +105,7 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
   const { centralTrace, values, imagePosition, apparentDepthCm } = model;
   const layout = computeDepthLayout(centralTrace.finalRay, values.depthCm, viewport, hasHandle);
   const { height } = computeContentArea(viewport);
-  const eyeRadius = hasHandle
-    ? Math.max(MIN_HANDLE_EYE_RADIUS, height * 0.065)
-    : Math.min(height * 0.12, 22);
+  const eyeRadius = hasHandle ? HANDLE_EYE_RADIUS : Math.min(height * 0.12, 22);
   const coin: DepthObject = {
     shape: 'coin',
     name: 'Coin',

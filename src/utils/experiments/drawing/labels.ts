@@ -20,6 +20,7 @@ const Y_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.2, 3.2];
 const OFFSETS_EM = X_OFFSETS_EM.flatMap(x => Y_OFFSETS_EM.map(y => ({ x, y }))).sort(
   (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
 );
+const LEVEL_OFFSETS_EM = OFFSETS_EM.filter(offset => Math.abs(offset.y) < 1);
 
 type LabelContent = Omit<LabelRequest, 'anchors'>;
 
@@ -31,26 +32,31 @@ interface LabelTarget {
   headingDeg: number;
   /** Keeps the label on the side of `center` to which this vector points. */
   side?: Point;
+  /** Keeps the label near the height of `center`, for a value on a vertical scale. */
+  isLevel?: boolean;
 }
 
-function createAnchors(
-  { center, radius, headingDeg, side }: LabelTarget,
+/** A generator, because a label rarely needs more than its first few anchors. */
+function* generateAnchors(
+  targets: readonly LabelTarget[],
   { width, height }: Size,
   em: number,
-): LabelAnchor[] {
-  const direction = createDirection(headingDeg);
-  const nearPoint = movePoint(center, direction, radius + LABEL_GAP);
-  // The edge or corner of the label that faces the center is at `nearPoint`.
-  const x = nearPoint.x + (clampValue(direction.x * 5, -1, 1) * width) / 2;
-  const y = nearPoint.y + (direction.y * height) / 2;
-  const anchors = OFFSETS_EM.map((offset): LabelAnchor => ({
-    x: x + offset.x * em,
-    y: y + offset.y * em,
-    alignment: 'center',
-  }));
-  return side === undefined
-    ? anchors
-    : anchors.filter(anchor => computeDotProduct(subtractPoints(anchor, center), side) > 0);
+): Generator<LabelAnchor> {
+  for (const { center, radius, headingDeg, side, isLevel } of targets) {
+    const direction = createDirection(headingDeg);
+    const nearPoint = movePoint(center, direction, radius + LABEL_GAP);
+    // The edge or corner of the label that faces the center is at `nearPoint`.
+    const preferredCenter = {
+      x: nearPoint.x + (clampValue(direction.x * 5, -1, 1) * width) / 2,
+      y: nearPoint.y + (direction.y * height) / 2,
+    };
+    for (const offset of isLevel ? LEVEL_OFFSETS_EM : OFFSETS_EM) {
+      const point = movePoint(preferredCenter, offset, em);
+      if (side === undefined || computeDotProduct(subtractPoints(point, center), side) > 0) {
+        yield { ...point, alignment: 'center' };
+      }
+    }
+  }
 }
 
 /** Puts a label at the free position nearest to a target. Later `targets` are fallbacks. */
@@ -60,10 +66,7 @@ export function drawLabelAround(
   viewport: Viewport,
 ): ScenePart {
   const size = estimateLabelSize(content.text, content.variant, viewport);
-  const anchors: LabelAnchor[] = [];
-  for (const target of [targets].flat()) {
-    anchors.push(...createAnchors(target, size, viewport.labelFontSize));
-  }
+  const anchors = generateAnchors([targets].flat(), size, viewport.labelFontSize);
   return { labels: [{ ...content, anchors }] };
 }
 

@@ -4,7 +4,6 @@ import { drawDashedLine, drawDimension } from '../drawing/annotations';
 import type { ScenePart } from '../drawing/composeScene';
 import { drawLabelAround } from '../drawing/labels';
 import { projectPoint, type Projection } from '../drawing/projection';
-import { drawGlow } from '../drawing/rays';
 import { formatLength } from '../readouts';
 import type { LensModel } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
@@ -34,7 +33,6 @@ export function drawFocus(
     end: { x: Math.max(principalX, center.x), y: lineY },
   };
   return [
-    focus.kind === 'real' ? drawGlow('focus-glow', center, viewport) : {},
     {
       markers: [
         {

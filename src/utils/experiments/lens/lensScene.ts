@@ -70,14 +70,19 @@ function drawLensRay(
       ),
     ];
   }
+  const crossing = findAxisCrossing(modelTrace);
+  const passesBothFaces = trace.hits.length === 2 && trace.hits[1]?.surfaceId === 'back';
+  if (passesBothFaces && crossing === null && exit.y === source.y) {
+    // An undeviated ray is one segment, which a drag does not re-render.
+    const end = { x: viewport.width, y: source.y };
+    return [drawRayPath(id, [source, end], viewport, ENTRY_RAY_STYLE)];
+  }
   const parts = [
     drawRayPath(id, [source, ...getHitPoints(trace)], viewport, ENTRY_RAY_STYLE),
     trace.kind === 'escaped'
       ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
       : {},
   ];
-  const crossing = findAxisCrossing(modelTrace);
-  const passesBothFaces = trace.hits.length === 2 && trace.hits[1]?.surfaceId === 'back';
   if (passesBothFaces && crossing !== null && crossing.x < 0) {
     const length = Math.min(
       computeDistance(exit, projectPoint(crossing, projection)),

@@ -46,12 +46,14 @@ function drawReturnAngle(
   returnDeg: number,
   { viewport, precision }: DrawingOptions,
 ): ScenePart[] {
-  const radius = computeArcRadius(viewport);
+  const fullRadius = computeArcRadius(viewport);
   const vertex = movePoint(
     exitRay.origin,
     exitRay.direction,
-    Math.min(radius, computeEdgeDistance(exitRay, viewport) * 0.2),
+    Math.min(fullRadius, computeEdgeDistance(exitRay, viewport) * 0.2),
   );
+  // Light that leaves the far side of the drop has little room before the canvas's edge.
+  const radius = Math.min(fullRadius, (viewport.width - vertex.x) * 0.8);
   const text = formatAngle(returnDeg, precision);
   return [
     drawDashedLine('sunward', vertex, movePoint(vertex, LEFT, radius * 2)),
