@@ -27,7 +27,7 @@ import { useIncidenceDraft } from './useIncidenceDraft';
 /** Includes the headings of the table, which show that there is more to scroll to. */
 const CONTROLS_HEIGHT = 444;
 const INSTRUCTIONS =
-  'Record readings at several angles. They are plotted here as sin θ₁ against sin θ₂, and the slope of the line is your answer.';
+  'Record readings at several angles. The slope of their line is the hidden index.';
 
 export function MysteryMaterialScreen({
   navigation,
@@ -89,10 +89,8 @@ export function MysteryMaterialScreen({
             />
           </Columns>
         )}
-        {hasReadings && <ReadingsChart readings={readings} />}
-        {!hasReadings && answer === null && (
-          <Notice tone="info" title="Find the refractive index" message={INSTRUCTIONS} />
-        )}
+        {!hasReadings && answer === null && <Notice tone="info" message={INSTRUCTIONS} />}
+        {(hasReadings || answer === null) && <ReadingsChart readings={readings} />}
         {hasReadings && (
           <ReadingsTable
             readings={readings}
@@ -108,7 +106,7 @@ export function MysteryMaterialScreen({
       />
       <NewRoundSheets
         isMenuOpen={openSheet === 'newRound'}
-        needsConfirmation={hasReadings}
+        needsConfirmation={hasReadings && answer === null}
         pickRandomMedium={() => pickRandomMedium(medium.materialId)}
         onStart={startRound}
         onCloseMenu={() => setOpenSheet(null)}

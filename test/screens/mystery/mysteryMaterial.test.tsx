@@ -88,6 +88,14 @@ describe('a reading of ice at 30°', () => {
     expect(screen.queryByTestId('mystery-reading')).toBeNull();
   });
 
+  test('is discarded without a confirmation after an answer', async () => {
+    await enterAnswer('1.31');
+    await pressButton('Next round');
+    await pressButton('Random material');
+
+    expect(screen.getByText('0 readings')).toBeOnTheScreen();
+  });
+
   test('is kept when the user declines to leave', async () => {
     await pressButton('Back');
     await pressButton('Keep them');
@@ -97,7 +105,7 @@ describe('a reading of ice at 30°', () => {
 
   test.each([
     ['Keep them', '1 reading'],
-    ['Discard', 'Find the refractive index'],
+    ['Discard', '0 readings'],
   ])('"%s" before a new round shows "%s"', async (buttonName, expectedText) => {
     await pressButton('New round');
     await pressButton('Random material');
