@@ -54,6 +54,11 @@ export function Slider({
 
   const handleSlidingStart = useLatestCallback(() => setSlideStartValue(value));
   const handleValueChange = useLatestCallback((nativeValue: number) => {
+    if (Platform.OS === 'android' && slideStartValue === null) {
+      // An arrow key of a hardware keyboard sends a change with no start or completion event.
+      onCommit(snapToRange(nativeValue, range));
+      return;
+    }
     // iOS can report a completed slide in mid-drag, so a change also starts one.
     setSlideStartValue(startValue => startValue ?? value);
     onPreview(snapToRange(nativeValue, range));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { flushUpdates, getAnnouncements, setWindow } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -151,6 +152,15 @@ describe('the slider', () => {
     await flushUpdates();
 
     expect(screen.getByTestId('lab-theta1')).toHaveTextContent('10.0°');
+  });
+
+  test('commits a change outside a slide only on Android, where an arrow key sends one', async () => {
+    const expectedDescription = Platform.OS === 'android' ? /at 50 degrees/ : /at 45 degrees/;
+
+    fireSliderEvent('lab-incidence-slider', 'ValueChange', 50);
+    await flushUpdates();
+
+    expect(screen.getByTestId('lab-canvas')).toHaveAccessibleName(expectedDescription);
   });
 
   test('is adjustable by a screen reader and speaks its unit', () => {
