@@ -1,6 +1,8 @@
 import type { ChartData } from '../../types/chart';
 import type { Polarization } from '../../types/simulation';
 import { createAxis, sampleCurve } from '../geometry/chart';
+import { formatPercent, formatSpokenAngle } from '../numbers/formatting';
+import type { BoundaryResult } from '../optics/boundary';
 import { computeReflectance } from '../optics/fresnel';
 import { computeCriticalAngle, refractRay } from '../optics/snell';
 
@@ -37,4 +39,16 @@ export function createReflectanceChart(
     yAxis: PERCENT_AXIS,
     series: [{ id: 'reflectance', points, color: 'accentText', style: 'solid' }],
   };
+}
+
+export function describeRefractionChart({ incidenceDeg, refraction }: BoundaryResult): string {
+  const outcome =
+    refraction.kind === 'refracted'
+      ? formatSpokenAngle(refraction.refractionDeg)
+      : 'no refracted ray';
+  return `Chart of the angle of refraction against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${outcome}.`;
+}
+
+export function describeReflectanceChart({ incidenceDeg, reflectance }: BoundaryResult): string {
+  return `Chart of the reflectance against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${formatPercent(reflectance)}.`;
 }

@@ -62,6 +62,7 @@ export function createLabDiagram(inputs: BoundaryInputs, precision: number): Bou
     marks: getAngleMarks(inputs, diagram.result),
     hasSource: true,
     hasProtractor: inputs.options.showProtractor,
+    hasWavefronts: inputs.options.showWavefronts,
     hasReflectionBanner: true,
     hidesPartialReflection: inputs.options.hidePartialReflection,
     hidesOutcome: inputs.options.hideAnswers,

@@ -132,6 +132,12 @@ test.each([
   expect(screen.getByRole('img', { name: expectedDescription })).toBeOnTheScreen();
 });
 
+test('the angle chart shows the value at its marker', async () => {
+  await enableInstrument('Angle chart');
+
+  expect(screen.getByText('θ₂ = 32.0°')).toBeOnTheScreen();
+});
+
 describe('with the partial reflection hidden', () => {
   beforeEach(() => enableInstrument('Hide partial reflection'));
 

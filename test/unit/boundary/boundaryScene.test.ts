@@ -133,6 +133,19 @@ describe('wavefronts', () => {
     return createWaveTrains(createLabDiagram(inputs, 1), PHONE_VIEWPORT);
   }
 
+  test.each(['theta1', 'theta2'])('the %s label is clear of the crests at 0°', labelId => {
+    const inputs = createInputs(1, 1.5, 0);
+    const { labels } = buildScene({
+      ...inputs,
+      options: { ...inputs.options, showWavefronts: true },
+    });
+
+    const { frame } = labels.find(label => label.id === labelId);
+    const crestLeftX = (PHONE_VIEWPORT.width - createTrains(inputs)[0].beamWidth) / 2;
+
+    expect(frame.x + frame.width).toBeLessThan(crestLeftX);
+  });
+
   test('the spacing halves in a medium of index 2', () => {
     const [incident, refracted] = createTrains(createInputs(1, 2, 30));
 

@@ -1,24 +1,29 @@
 import { useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../../component/charts/ChartCard';
 import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPrecision } from '../../../store/records/settingsSlice';
 import {
   createReflectanceChart,
   createRefractionChart,
+  describeReflectanceChart,
+  describeRefractionChart,
 } from '../../../utils/boundary/boundaryCharts';
 import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
-import { formatPercent, formatSpokenAngle } from '../../../utils/numbers/formatting';
+import { formatAngle, formatPercent } from '../../../utils/numbers/formatting';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 export function RefractionChart({ draft }: BoundaryDraftProps): ReactElement {
   const { n1, n2, incidenceDeg, refraction } = solveBoundaryInputs(useDraftValues(draft));
+  const precision = useAppSelector(selectPrecision);
   const data = useMemo(() => createRefractionChart(n1, n2), [n1, n2]);
   const marker =
     refraction.kind === 'refracted' ? { x: incidenceDeg, y: refraction.refractionDeg } : null;
-  const outcome = marker === null ? 'no refracted ray' : formatSpokenAngle(marker.y);
   return (
     <ChartCard
       title="θ₂ against θ₁"
-      description={`Chart of the angle of refraction against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${outcome}.`}
+      detail={marker === null ? 'Reflected' : `θ₂ = ${formatAngle(marker.y, precision)}`}
+      description={describeRefractionChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
       marker={marker}
     />
@@ -33,7 +38,8 @@ export function ReflectanceChart({ draft }: BoundaryDraftProps): ReactElement {
   return (
     <ChartCard
       title="Reflectance against θ₁"
-      description={`Chart of the reflectance against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${formatPercent(reflectance)}.`}
+      detail={formatPercent(reflectance)}
+      description={describeReflectanceChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
       marker={{ x: incidenceDeg, y: 100 * reflectance }}
     />

@@ -25,6 +25,8 @@ export interface BoundaryDiagram {
   /** Starts the incident ray at a handle, not at the edge. */
   hasSource?: boolean;
   hasProtractor?: boolean;
+  /** Moves the angle labels clear of the crests. */
+  hasWavefronts?: boolean;
   hasReflectionBanner?: boolean;
   hidesPartialReflection?: boolean;
   /** Draws only the incident ray. */

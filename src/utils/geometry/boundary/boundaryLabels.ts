@@ -6,6 +6,7 @@ import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayo
 import { estimateLabelSize } from '../labelSize';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
+import { computeCrestExtent } from './wavefronts';
 
 const EDGE_MARGIN = 14;
 const LINE_GAP = 9;
@@ -24,7 +25,8 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
   const besideNormalY =
     center.y - clampValue(reflectedRayHeight + em, arcRadius + em, sourceRadius + em);
   const besideRayHeight = arcRadius * 0.9;
-  const besideRayOffset = (besideRayHeight + em) * raySlope + LINE_GAP;
+  const besideRayOffset =
+    (besideRayHeight + em) * raySlope + LINE_GAP + computeCrestExtent(diagram, viewport);
   const anchors: LabelAnchor[] = [
     { x: center.x + NORMAL_GAP, y: besideNormalY, alignment: 'left' },
     { x: center.x - besideRayOffset, y: center.y - besideRayHeight, alignment: 'right' },
@@ -36,14 +38,20 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
   return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
 
-function requestRefractionLabel(text: string, viewport: Viewport): LabelRequest {
+function requestRefractionLabel(
+  text: string,
+  crestExtent: number,
+  viewport: Viewport,
+): LabelRequest {
   const { center, arcRadius } = computeBoundaryLayout(viewport);
   const em = viewport.labelFontSize;
-  const anchors = [arcRadius + em, arcRadius, em * 1.2].map((depth): LabelAnchor => ({
-    x: center.x - LINE_GAP,
-    y: center.y + depth,
-    alignment: 'right',
-  }));
+  const anchors = [LINE_GAP + crestExtent, LINE_GAP].flatMap(gap =>
+    [arcRadius + em, arcRadius, em * 1.2].map((depth): LabelAnchor => ({
+      x: center.x - gap,
+      y: center.y + depth,
+      alignment: 'right',
+    })),
+  );
   return { id: 'theta2', text: `θ₂ ${text}`, tone: 'refraction', variant: 'value', anchors };
 }
 
@@ -66,7 +74,7 @@ function requestOutcomeLabels(diagram: BoundaryDiagram, viewport: Viewport): Lab
   }
   if (refraction.kind === 'refracted') {
     const text = formatAngle(refraction.refractionDeg, diagram.precision);
-    return [requestRefractionLabel(text, viewport)];
+    return [requestRefractionLabel(text, computeCrestExtent(diagram, viewport), viewport)];
   }
   return diagram.hasReflectionBanner ? [requestReflectionBanner(viewport)] : [];
 }
@@ -101,8 +109,10 @@ function requestMediumLabel(
 
 function requestMarkLabel(mark: AngleMark, precision: number, viewport: Viewport): LabelRequest {
   const em = viewport.labelFontSize;
-  const boundaryY = viewport.height / 2;
-  const rowYs = [em * 1.6, em * 3, boundaryY - em * 1.15, boundaryY - em * 2.55];
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
+  // On a tall canvas the top edge is far from the mark's line.
+  const topY = Math.max(em * 1.6, center.y - sourceRadius - em);
+  const rowYs = [topY, topY + em * 1.4, center.y - em * 1.15, center.y - em * 2.55];
   return {
     id: mark.name,
     text: `${mark.name} ${formatAngle(mark.angleDeg, precision)}`,

@@ -24,6 +24,11 @@ export interface WaveTrain {
   beamWidth: number;
 }
 
+/** Returns the greatest distance that a crest extends to each side of its ray. */
+export function computeCrestExtent({ hasWavefronts }: BoundaryDiagram, size: Size): number {
+  return hasWavefronts ? (computeBoundaryLayout(size).sourceRadius * BEAM_WIDTH_FRACTION) / 2 : 0;
+}
+
 /**
  * Returns the incident wave and the refracted or totally reflected one. Both cover the same length
  * of the boundary and have a crest at the point of incidence together, so their crests meet.
