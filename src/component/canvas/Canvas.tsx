@@ -5,9 +5,11 @@ import { CANVAS_BUTTON_MARGIN, createViewport } from '../../utils/geometry/viewp
 import { IconButton } from '../controls/IconButton';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import type { IconName } from '../text/Icon';
-import { CANVAS_COLORS } from '../theme/colors';
+import { CANVAS_COLORS, DARK_COLORS } from '../theme/colors';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
+
+const FRAME_WIDTH = 1;
 
 const ViewportContext = createContext<Viewport | null>(null);
 
@@ -46,9 +48,10 @@ export function Canvas({
     () => size && createViewport(size, variant, buttons.length),
     [size, variant, buttons.length],
   );
+  const hasFrame = isRounded && variant === 'standard';
   return (
     <ThemeProvider preference="dark">
-      <View style={height === undefined ? styles.fill : { height }}>
+      <View style={[height === undefined ? styles.fill : { height }, hasFrame && styles.frame]}>
         <View
           accessible
           role="img"
@@ -85,7 +88,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: CANVAS_COLORS.background,
   },
-  rounded: { borderRadius: RADII.canvas },
+  frame: {
+    borderRadius: RADII.canvas,
+    borderWidth: FRAME_WIDTH,
+    borderColor: DARK_COLORS.border,
+    backgroundColor: CANVAS_COLORS.background,
+  },
+  rounded: { borderRadius: RADII.canvas - FRAME_WIDTH },
   buttons: {
     position: 'absolute',
     left: CANVAS_BUTTON_MARGIN,

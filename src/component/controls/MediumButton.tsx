@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MaterialCategory } from '../../types/material';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { ColorDot } from '../text/ColorDot';
 import { Icon } from '../text/Icon';
@@ -30,6 +31,7 @@ export function MediumButton({
   onPress,
 }: MediumButtonProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow, isShort } = useWindowLayout();
   const summary = `${label}: ${mediumName}`;
   return (
     <Touchable
@@ -39,7 +41,8 @@ export function MediumButton({
       onPress={onPress}
       style={styles.button}
     >
-      <ColorDot color={getCategoryColor(category)} />
+      {/* In a narrow column the name needs the dot's width. */}
+      {!isNarrow && !isShort && <ColorDot color={getCategoryColor(category)} />}
       <View style={styles.text}>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {label}
@@ -69,7 +72,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,

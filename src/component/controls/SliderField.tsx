@@ -15,13 +15,15 @@ import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
 
 const INPUT_WIDTH = 80;
+/** For a unit of several characters, such as "cm". */
+const WIDE_INPUT_WIDTH = 98;
 
 interface SliderFieldProps extends SliderProps {
   /** The unit at the end of `valueText`, without a space. Typed text may end with it. */
   unit: string;
   /** Validates a typed value. It must keep its identity between renders. */
   rule: NumberRule;
-  /** `stacked` has the label above the slider, and step buttons. `inline` is a single row. */
+  /** `stacked` has the label above the slider, and step buttons. `inline` is one row on a phone. */
   layout?: 'stacked' | 'inline';
   /** The text input's ID is `<testID>-input` and the slider's is `<testID>-slider`. */
   testID: string;
@@ -47,7 +49,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
   const { label, value, valueText, range, onCommit } = sliderProps;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isTablet } = useWindowLayout();
   const { typedText, error, handleChangeText, handleBlur } = useTypedNumber({
     value,
     unit,
@@ -58,9 +60,10 @@ const SliderFieldContent = memo(function SliderFieldContent({
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
 
+  const inputWidth = unit.length > 1 ? WIDE_INPUT_WIDTH : INPUT_WIDTH;
   const slider = <Slider {...sliderProps} testID={`${testID}-slider`} />;
   const input = (
-    <View style={{ width: INPUT_WIDTH * fontScale }}>
+    <View style={{ width: inputWidth * fontScale }}>
       <View style={[styles.inputBackground, error !== null && styles.invalid]} />
       <AppTextInput
         {...DECIMAL_INPUT_PROPS}
@@ -78,7 +81,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
     </View>
   );
 
-  if (layout === 'inline' && !hasLargeText) {
+  if (layout === 'inline' && !hasLargeText && !isTablet) {
     return (
       <View style={styles.field}>
         <View style={styles.row}>

@@ -8,6 +8,8 @@ const LARGE_FONT_SCALE = 1.3;
 export interface WindowLayout {
   /** Landscape or a tablet: a canvas goes beside its controls. */
   isWide: boolean;
+  /** A tablet in either orientation, which has room for what a phone keeps in a sheet. */
+  isTablet: boolean;
   /** A phone in landscape. */
   isShort: boolean;
   /** A small phone, or text so large that a row holds as little: labels are abbreviated. */
@@ -20,6 +22,7 @@ export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     isWide: width > height || width >= TABLET_MIN_WIDTH,
+    isTablet: Math.min(width, height) >= TABLET_MIN_WIDTH,
     isShort: width > height && height < SHORT_MAX_HEIGHT,
     isNarrow: width / fontScale < NARROW_MAX_WIDTH,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,

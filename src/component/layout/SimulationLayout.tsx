@@ -17,6 +17,8 @@ interface SimulationLayoutProps {
    * a measurement, so that a note that appears during a drag moves neither canvas nor slider.
    */
   controlsHeight: number;
+  /** Shown only on a tablet, at the bottom of the column of controls. */
+  tabletFooter?: ReactNode;
   /** The controls and the readout. */
   children: ReactNode;
 }
@@ -36,9 +38,10 @@ function useHeightAboveKeyboard(): number | undefined {
 export function SimulationLayout({
   canvas,
   controlsHeight,
+  tabletFooter,
   children,
 }: SimulationLayoutProps): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { isWide, isTablet } = useWindowLayout();
   const { height } = useWindowDimensions();
   const minHeight = Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
   const maxHeight = useHeightAboveKeyboard();
@@ -63,6 +66,7 @@ export function SimulationLayout({
       >
         <ScrollPage enabled={isWide} contentContainerStyle={styles.controls}>
           {children}
+          {isTablet && <View style={styles.footer}>{tabletFooter}</View>}
         </ScrollPage>
       </View>
     </KeyboardAvoidingView>
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
   sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
   bottomControls: { flexShrink: 1 },
   sideControls: { width: '48%', minWidth: 280, maxWidth: 360 },
-  controls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  controls: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.sm },
+  footer: { marginTop: 'auto', paddingVertical: SPACING.xs },
 });

@@ -109,7 +109,7 @@ export function ColorTable({ draft }: PrismDraftProps): ReactElement {
       </ScrollView>
       <AppText variant="caption" color="textMuted">
         The face angles are inside the prism, from the normal. A negative angle is on the other side
-        of the normal, so that ray bends toward the apex as it exits.
+        of the normal, so that ray bends towards the apex as it exits.
       </AppText>
     </Card>
   );

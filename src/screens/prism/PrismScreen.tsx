@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CanvasButton } from '../../component/canvas/Canvas';
+import { OptionSwitches, type OptionDefinition } from '../../component/controls/OptionSwitches';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
-import { OptionsSheet, type OptionDefinition } from '../../component/overlays/OptionsSheet';
+import { OptionsSheet } from '../../component/overlays/OptionsSheet';
+import { SPACING } from '../../component/theme/tokens';
 import type { PrismOptions } from '../../types/simulation';
 import { getSpectrumUnavailableReason } from '../../utils/materials/materialGroups';
 import { MediumPicker } from '../materials/MediumPicker';
@@ -40,11 +44,16 @@ const OPTION_DEFINITIONS: readonly OptionDefinition<keyof PrismOptions>[] = [
 export function PrismScreen(): ReactElement {
   const navigation = useAppNavigation();
   const draft = usePrismDraft();
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isTablet } = useWindowLayout();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { medium, options } = draft.committedValues;
   usePrismAnnouncement(draft.committedValues);
 
+  const switchesProps = {
+    definitions: OPTION_DEFINITIONS,
+    values: options,
+    onChange: (values: PrismOptions) => draft.commitChanges({ options: values }),
+  };
   const buttons: CanvasButton[] = [
     { icon: 'tune-variant', label: 'Instruments', onPress: () => setAreOptionsOpen(true) },
     {
@@ -72,6 +81,11 @@ export function PrismScreen(): ReactElement {
           onPick={pickedMedium => draft.commitChanges({ medium: pickedMedium })}
         />
         <PrismControls draft={draft} />
+        {isTablet && (
+          <Card padding="rows" style={styles.switches}>
+            <OptionSwitches {...switchesProps} />
+          </Card>
+        )}
         <NonShrinkingColumn key={JSON.stringify(options)}>
           {options.showDeviationChart && <DeviationChart draft={draft} />}
           {/* Notes mount and unmount during a drag, so they are under every control. */}
@@ -80,12 +94,14 @@ export function PrismScreen(): ReactElement {
         </NonShrinkingColumn>
       </SimulationLayout>
       <OptionsSheet
+        {...switchesProps}
         isVisible={areOptionsOpen}
-        definitions={OPTION_DEFINITIONS}
-        values={options}
-        onChange={changedOptions => draft.commitChanges({ options: changedOptions })}
         onClose={() => setAreOptionsOpen(false)}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  switches: { marginTop: SPACING.sm },
+});

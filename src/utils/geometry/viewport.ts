@@ -2,11 +2,14 @@ import type { Rectangle, Size, Viewport } from '../../types/geometry';
 
 export type CanvasVariant = 'thumbnail' | 'standard' | 'presentation';
 
+/** `largeMinArea`, in square points, is more than the variant's canvas has on any phone. */
 const METRICS_BY_VARIANT = {
-  thumbnail: { labelFontSize: 13, rayWidth: 1.5 },
-  standard: { labelFontSize: 13, rayWidth: 2.25 },
-  presentation: { labelFontSize: 20, rayWidth: 4 },
+  thumbnail: { labelFontSize: 13, rayWidth: 1.5, largeMinArea: Infinity },
+  standard: { labelFontSize: 13, rayWidth: 2.25, largeMinArea: 300_000 },
+  presentation: { labelFontSize: 20, rayWidth: 4, largeMinArea: 600_000 },
 };
+/** The scale of labels and rays from `largeMinArea` up. */
+const LARGE_SCALE = 1.3;
 
 const CANVAS_BUTTON_SIZE = 44;
 export const CANVAS_BUTTON_MARGIN = 4;
@@ -19,9 +22,12 @@ export function createViewport(size: Size, variant: CanvasVariant, buttonCount =
     width: buttonCount * CANVAS_BUTTON_SIZE,
     height: CANVAS_BUTTON_SIZE,
   };
+  const { labelFontSize, rayWidth, largeMinArea } = METRICS_BY_VARIANT[variant];
+  const scale = size.width * size.height >= largeMinArea ? LARGE_SCALE : 1;
   return {
     ...size,
-    ...METRICS_BY_VARIANT[variant],
+    labelFontSize: Math.floor(labelFontSize * scale),
+    rayWidth: rayWidth * scale,
     buttonAreas: buttonCount > 0 ? [buttonRow] : [],
   };
 }

@@ -8,6 +8,7 @@ import { boundaryOptionsChanged } from '../../../store/inputs/boundarySlice';
 import type { BoundaryOptions } from '../../../types/simulation';
 import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ExperimentGrid } from '../experiment/ExperimentGrid';
 import { BoundaryCanvas } from './BoundaryCanvas';
 import { ReflectanceChart, RefractionChart } from './BoundaryCharts';
 import { BoundaryControls } from './BoundaryControls';
@@ -15,7 +16,16 @@ import { BOUNDARY_OPTION_DEFINITIONS } from './boundaryOptionDefinitions';
 import { MediaCard } from './MediaCard';
 import { useBoundaryDraft } from './useBoundaryDraft';
 
-const CONTROLS_HEIGHT = 340;
+/** The height of the angle's slider and the card of media. */
+const BASE_CONTROLS_HEIGHT = 340;
+const CONTROL_ROW_HEIGHT = 52;
+const CHART_HEIGHT = 230;
+
+function computeControlsHeight(options: BoundaryOptions): number {
+  const rowCount = Number(options.showWavelengthControl) + Number(options.showPolarizationControl);
+  const chartCount = Number(options.showRefractionChart) + Number(options.showReflectanceChart);
+  return BASE_CONTROLS_HEIGHT + rowCount * CONTROL_ROW_HEIGHT + chartCount * CHART_HEIGHT;
+}
 
 export function BoundaryExperiment(): ReactElement {
   const dispatch = useAppDispatch();
@@ -58,7 +68,8 @@ export function BoundaryExperiment(): ReactElement {
     <>
       <SimulationLayout
         canvas={<BoundaryCanvas draft={draft} variant="standard" buttons={buttons} />}
-        controlsHeight={CONTROLS_HEIGHT}
+        controlsHeight={computeControlsHeight(options)}
+        tabletFooter={<ExperimentGrid columnCount={2} />}
       >
         <BoundaryControls draft={draft} />
         {options.showRefractionChart && !hideAnswers && <RefractionChart draft={draft} />}

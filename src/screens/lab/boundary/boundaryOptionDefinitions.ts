@@ -1,4 +1,4 @@
-import type { OptionDefinition } from '../../../component/overlays/OptionsSheet';
+import type { OptionDefinition } from '../../../component/controls/OptionSwitches';
 import type { BoundaryOptions } from '../../../types/simulation';
 
 export const BOUNDARY_OPTION_DEFINITIONS: readonly OptionDefinition<keyof BoundaryOptions>[] = [

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../../component/canvas/Thumbnail';
 import { Touchable } from '../../../component/controls/Touchable';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
@@ -11,6 +10,8 @@ import type { ExperimentEntry } from '../../../utils/experiments/experimentCatal
 const THUMBNAIL_HEIGHT = 96;
 
 interface ExperimentTileProps extends ExperimentEntry {
+  /** The number of tiles that share a row. */
+  columnCount: number;
   isSelected: boolean;
   testID: string;
   onPress(): void;
@@ -22,20 +23,20 @@ export function ExperimentTile({
   name,
   summary,
   simulation,
+  columnCount,
   isSelected,
   testID,
   onPress,
   children,
 }: ExperimentTileProps): ReactElement {
   const styles = useStyles();
-  const { isWide, hasLargeText } = useWindowLayout();
   return (
     <Touchable
       aria-label={`${name}: ${summary}`}
       aria-selected={isSelected}
       testID={testID}
       onPress={() => onPress()}
-      style={[styles.tile, isWide && !hasLargeText ? styles.quarterWidth : styles.halfWidth]}
+      style={[styles.tile, { width: `${100 / columnCount}%` }]}
     >
       <View style={styles.picture}>
         <Thumbnail height={THUMBNAIL_HEIGHT} simulation={simulation} />
@@ -51,8 +52,6 @@ export function ExperimentTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: { paddingHorizontal: SPACING.xs },
-  halfWidth: { width: '50%' },
-  quarterWidth: { width: '25%' },
   picture: { marginBottom: SPACING.xs },
   frame: {
     position: 'absolute',

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
 import { ExperimentCard } from './ExperimentCard';
 import { ExperimentFields } from './ExperimentFields';
+import { ExperimentGrid } from './ExperimentGrid';
 import { useExperimentDraft } from './useExperimentDraft';
 
 /** The height of the first slider, the card and the suggestion. */
@@ -37,6 +38,7 @@ export function TracedExperiment({
     <SimulationLayout
       canvas={<ExperimentCanvas draft={draft} variant="standard" buttons={[presentationButton]} />}
       controlsHeight={computeControlsHeight(draft.experiment)}
+      tabletFooter={<ExperimentGrid columnCount={2} />}
     >
       <ExperimentFields draft={draft} />
       <ExperimentCard draft={draft} />

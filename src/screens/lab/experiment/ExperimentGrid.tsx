@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../component/text/Icon';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  experimentSelected,
+  selectActiveExperimentId,
+} from '../../../store/inputs/experimentsSlice';
+import type { ExperimentId } from '../../../types/simulation';
+import {
+  EXPERIMENT_IDS,
+  getExperimentEntry,
+  MYSTERY_MATERIAL_ENTRY,
+} from '../../../utils/experiments/experimentCatalog';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ExperimentTile } from './ExperimentTile';
+
+interface ExperimentGridProps {
+  columnCount: number;
+  /** Called before the chosen experiment opens. */
+  onSelect?(): void;
+}
+
+/** A tile for each experiment, which opens it. */
+export const ExperimentGrid = memo(function ExperimentGrid({
+  columnCount,
+  onSelect,
+}: ExperimentGridProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const activeId = useAppSelector(selectActiveExperimentId);
+
+  function selectExperiment(experimentId: ExperimentId): void {
+    onSelect?.();
+    dispatch(experimentSelected(experimentId));
+  }
+
+  function openMysteryMaterial(): void {
+    onSelect?.();
+    navigation.navigate('MysteryMaterial');
+  }
+
+  return (
+    <View style={styles.grid}>
+      {EXPERIMENT_IDS.map(experimentId => (
+        <ExperimentTile
+          key={experimentId}
+          {...getExperimentEntry(experimentId)}
+          columnCount={columnCount}
+          isSelected={experimentId === activeId}
+          testID={`lab-experiment-${experimentId}`}
+          onPress={() => selectExperiment(experimentId)}
+        />
+      ))}
+      <ExperimentTile
+        {...MYSTERY_MATERIAL_ENTRY}
+        columnCount={columnCount}
+        isSelected={false}
+        testID="lab-experiment-mystery"
+        onPress={openMysteryMaterial}
+      >
+        <Icon name="help-circle-outline" color="accent" size={30} />
+      </ExperimentTile>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    marginHorizontal: -SPACING.xs,
+  },
+});
