@@ -14,9 +14,10 @@ import { IconButton } from './IconButton';
 import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
 
-const INPUT_WIDTH = 80;
+/** The room for the value at a font scale of 1. */
+const VALUE_WIDTH = 64;
 /** For a unit of several characters, such as "cm". */
-const WIDE_INPUT_WIDTH = 98;
+const WIDE_VALUE_WIDTH = 79;
 
 interface SliderFieldProps extends SliderProps {
   /** The unit at the end of `valueText`, without a space. Typed text may end with it. */
@@ -60,10 +61,10 @@ const SliderFieldContent = memo(function SliderFieldContent({
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
 
-  const inputWidth = unit.length > 1 ? WIDE_INPUT_WIDTH : INPUT_WIDTH;
+  const valueWidth = unit.length > 1 ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
   const slider = <Slider {...sliderProps} testID={`${testID}-slider`} />;
   const input = (
-    <View style={{ width: inputWidth * fontScale }}>
+    <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm }}>
       <View style={[styles.inputBackground, error !== null && styles.invalid]} />
       <AppTextInput
         {...DECIMAL_INPUT_PROPS}

@@ -1,4 +1,5 @@
-import { buildPhoneScene, PHONE_VIEWPORT } from './support';
+import { createViewport } from '../../../src/utils/geometry/viewport';
+import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
 
 function getElement<Element extends { id: string }>(elements: Element[], id: string): Element {
   const element = elements.find(candidate => candidate.id === id);
@@ -15,6 +16,16 @@ test('the real depth is labelled at the level of the coin when a button is besid
   const offset = frame.y + frame.height / 2 - getElement(markers, 'coin').center.y;
 
   expect(Math.abs(offset)).toBeLessThan(frame.height / 2);
+});
+
+test('the eye is inside the presentation canvas of a tablet', () => {
+  const viewport = createViewport({ width: 820, height: 1084 }, 'presentation');
+  const result = traceExperiment('depth', { viewingDeg: 70 });
+
+  const { markers } = result.buildScene({ viewport, precision: 1, hasHandle: true });
+  const { center, radius } = getElement(markers, 'eye');
+
+  expect(center.x + radius).toBeLessThan(viewport.width);
 });
 
 test('the arc of a ray that leaves the far side of the raindrop is inside the canvas', () => {

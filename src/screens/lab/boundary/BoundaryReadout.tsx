@@ -22,6 +22,8 @@ import { MediumValues } from './MediumValues';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 const MARK_LABELS = { critical: 'Critical angle', Brewster: 'Brewster’s angle' };
+/** Short enough for both marks to share the footer's row. */
+const SHORT_MARK_LABELS = { ...MARK_LABELS, Brewster: 'Brewster' };
 
 interface MarkButtonProps extends BoundaryDraftProps, AngleMark {
   precision: number;
@@ -46,7 +48,7 @@ const MarkButton = memo(function MarkButton({
     >
       <Statistic
         variant="number"
-        label={MARK_LABELS[name]}
+        label={SHORT_MARK_LABELS[name]}
         value={value}
         color={tone}
         isAccessible={false}
@@ -100,7 +102,7 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACING.lg,
+    columnGap: SPACING.md,
     marginTop: SPACING.xs,
     marginHorizontal: SPACING.xs,
     borderTopWidth: 1,

@@ -1,7 +1,7 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import { atan2Deg } from '../../geometry/angles';
 import { HANDLE_INSET } from '../../geometry/labelLayout';
-import { movePoint } from '../../geometry/vectors';
+import { movePoint, scaleVector } from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
 import type { Ray } from '../../optics/surfaces';
 import { computeContentArea, computeRangeFraction } from '../drawing/canvasLayout';
@@ -12,9 +12,12 @@ import { DEPTH_RANGE, traceCoinRay, VIEWING_RANGE, type DepthModel } from './dep
 const DEPTH_SCALE_WIDTH_EM = 9;
 /** The light leaves the liquid within this fraction of the width that the eye can use. */
 const MAX_EXIT_FRACTION = 0.65;
+/** The eye is drawn around the handle, which forms its iris. */
+const MIN_HANDLE_EYE_RADIUS = 28;
 
 export interface DepthLayout extends Projection {
   eye: Point;
+  eyeRadius: number;
 }
 
 /** `sightRay` leaves the surface toward the eye, in the model's coordinates. */
@@ -30,7 +33,12 @@ export function computeDepthLayout(
     x: clampValue(viewport.labelFontSize * DEPTH_SCALE_WIDTH_EM, width * 0.33, width * 0.42),
     y: y + airHeight,
   };
-  const inset = hasHandle ? HANDLE_INSET : { x: width * 0.12, y: height * 0.1 };
+  const eyeRadius = hasHandle
+    ? Math.max(MIN_HANDLE_EYE_RADIUS, height * 0.065)
+    : Math.min(height * 0.12, 22);
+  const inset = hasHandle
+    ? scaleVector(HANDLE_INSET, eyeRadius / MIN_HANDLE_EYE_RADIUS)
+    : { x: width * 0.12, y: height * 0.1 };
   const availableWidth = Math.max(1, width - inset.x - origin.x);
   const depthFraction = hasHandle ? 0.24 + 0.3 * computeRangeFraction(depthCm, DEPTH_RANGE) : 0.5;
   // A very oblique view is drawn smaller, so that the eye stays on the canvas.
@@ -44,7 +52,7 @@ export function computeDepthLayout(
     airHeight - inset.y,
     remainingWidth / Math.abs(sightRay.direction.x),
   );
-  return { origin, scale, eye: movePoint(exit, sightRay.direction, eyeDistance) };
+  return { origin, scale, eyeRadius, eye: movePoint(exit, sightRay.direction, eyeDistance) };
 }
 
 /**

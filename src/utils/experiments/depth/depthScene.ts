@@ -17,8 +17,6 @@ import { formatInputLength, formatLength } from '../readouts';
 import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type DepthModel } from './depthModel';
 
-/** The eye is drawn around the handle, which forms its iris. */
-const HANDLE_EYE_RADIUS = 28;
 const SCALE_GAP = 10;
 
 /** The coin or its image. */
@@ -104,8 +102,6 @@ function drawObject(
 export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: DrawingOptions): Scene {
   const { centralTrace, values, imagePosition, apparentDepthCm } = model;
   const layout = computeDepthLayout(centralTrace.finalRay, values.depthCm, viewport, hasHandle);
-  const { height } = computeContentArea(viewport);
-  const eyeRadius = hasHandle ? HANDLE_EYE_RADIUS : Math.min(height * 0.12, 22);
   const coin: DepthObject = {
     shape: 'coin',
     name: 'Coin',
@@ -128,7 +124,7 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
       : drawObject(image, layout, viewport)),
     {
       markers: [
-        { id: 'eye', shape: 'eye', center: layout.eye, radius: eyeRadius, color: RAY_COLOR },
+        { id: 'eye', shape: 'eye', center: layout.eye, radius: layout.eyeRadius, color: RAY_COLOR },
       ],
     },
     ...drawLiquid(model, layout.origin.y, viewport),

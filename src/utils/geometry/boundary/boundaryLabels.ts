@@ -25,8 +25,12 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
   const besideNormalY =
     center.y - clampValue(reflectedRayHeight + em, arcRadius + em, sourceRadius + em);
   const besideRayHeight = arcRadius * 0.9;
+  // To the left of the ray, the label is also clear of the dashed marks.
+  const outermostDeg = Math.max(incidenceDeg, ...(diagram.marks ?? []).map(mark => mark.angleDeg));
   const besideRayOffset =
-    (besideRayHeight + em) * raySlope + LINE_GAP + computeCrestExtent(diagram, viewport);
+    (besideRayHeight + em) * tanDeg(outermostDeg) +
+    LINE_GAP +
+    computeCrestExtent(diagram, viewport);
   const anchors: LabelAnchor[] = [
     { x: center.x + NORMAL_GAP, y: besideNormalY, alignment: 'left' },
     { x: center.x - besideRayOffset, y: center.y - besideRayHeight, alignment: 'right' },
@@ -38,14 +42,15 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
   return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
 
+/** `crestOverhang` is the distance that the wavefronts extend to the left of the normal. */
 function requestRefractionLabel(
   text: string,
-  crestExtent: number,
+  crestOverhang: number,
   viewport: Viewport,
 ): LabelRequest {
   const { center, arcRadius } = computeBoundaryLayout(viewport);
   const em = viewport.labelFontSize;
-  const anchors = [LINE_GAP + crestExtent, LINE_GAP].flatMap(gap =>
+  const anchors = [LINE_GAP + crestOverhang, LINE_GAP].flatMap(gap =>
     [arcRadius + em, arcRadius, em * 1.2].map((depth): LabelAnchor => ({
       x: center.x - gap,
       y: center.y + depth,
@@ -74,7 +79,9 @@ function requestOutcomeLabels(diagram: BoundaryDiagram, viewport: Viewport): Lab
   }
   if (refraction.kind === 'refracted') {
     const text = formatAngle(refraction.refractionDeg, diagram.precision);
-    return [requestRefractionLabel(text, computeCrestExtent(diagram, viewport), viewport)];
+    const rayOffset = computeBoundaryLayout(viewport).arcRadius * tanDeg(refraction.refractionDeg);
+    const crestOverhang = Math.max(0, computeCrestExtent(diagram, viewport) - rayOffset);
+    return [requestRefractionLabel(text, crestOverhang, viewport)];
   }
   return diagram.hasReflectionBanner ? [requestReflectionBanner(viewport)] : [];
 }
