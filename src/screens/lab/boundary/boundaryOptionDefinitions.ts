@@ -18,7 +18,7 @@ export const BOUNDARY_OPTION_DEFINITIONS: readonly OptionDefinition<keyof Bounda
     name: 'showWavelengthControl',
     icon: 'palette-outline',
     label: 'Wavelength',
-    description: 'Any colour from 400 to 700 nm',
+    description: 'Any colour, 400–700 nm',
   },
   {
     name: 'showPolarizationControl',
