@@ -5,7 +5,6 @@ import type { MaterialCategory } from '../../types/material';
 import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
 import { createIndexMedium } from '../../utils/media';
 import { AIR_INDEX } from '../../utils/optics/snell';
-import type { MaterialSearch } from './useMaterialSearch';
 
 function CategoryDrawing({ category }: { category: MaterialCategory | null }): ReactElement {
   const bottomMedium = { ...createIndexMedium(1.5), category };
@@ -14,26 +13,28 @@ function CategoryDrawing({ category }: { category: MaterialCategory | null }): R
 }
 
 interface EmptyMaterialListProps {
-  search: MaterialSearch;
+  category: MaterialCategory | null;
+  hasText: boolean;
+  onClearSearch(): void;
   /** Absent where the editor cannot be opened. */
   onAddMaterial?(): void;
 }
 
-export function EmptyMaterialList({ search, onAddMaterial }: EmptyMaterialListProps): ReactElement {
-  const drawing = <CategoryDrawing category={search.category} />;
+export function EmptyMaterialList({
+  category,
+  hasText,
+  onClearSearch,
+  onAddMaterial,
+}: EmptyMaterialListProps): ReactElement {
+  const drawing = <CategoryDrawing category={category} />;
 
-  function clearSearch(): void {
-    search.changeText('');
-    search.changeCategory(null);
-  }
-
-  if (search.hasText) {
+  if (hasText) {
     return (
       <EmptyState
         drawing={drawing}
         message="No material matches"
         actionLabel="Clear search"
-        onAction={clearSearch}
+        onAction={onClearSearch}
       />
     );
   }
@@ -43,7 +44,7 @@ export function EmptyMaterialList({ search, onAddMaterial }: EmptyMaterialListPr
       drawing={drawing}
       message="No custom materials yet. Add your own in the Materials tab."
       actionLabel="Show all materials"
-      onAction={clearSearch}
+      onAction={onClearSearch}
     />
   ) : (
     <EmptyState

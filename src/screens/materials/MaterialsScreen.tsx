@@ -12,8 +12,13 @@ import { MaterialList } from './MaterialList';
 import { MaterialRow } from './MaterialRow';
 import { useMaterialSearch } from './useMaterialSearch';
 
+interface MaterialLibraryProps {
+  header: ReactElement;
+  onAddMaterial(): void;
+}
+
 /** Holds the search state, so that a keystroke does not re-render the screen's header. */
-function MaterialLibrary({ onAddMaterial }: { onAddMaterial(): void }): ReactElement {
+function MaterialLibrary({ header, onAddMaterial }: MaterialLibraryProps): ReactElement {
   const navigation = useAppNavigation();
   const search = useMaterialSearch();
   const { hasLargeText } = useWindowLayout();
@@ -38,7 +43,7 @@ function MaterialLibrary({ onAddMaterial }: { onAddMaterial(): void }): ReactEle
     <MaterialList
       search={search}
       renderRow={renderRow}
-      header={<UnloadedDataCard collectionName="customMaterials" style={styles.notice} />}
+      header={header}
       onAddMaterial={onAddMaterial}
     />
   );
@@ -62,7 +67,10 @@ export function MaterialsScreen(): ReactElement {
   );
   return (
     <Screen title="Materials" actions={addButton}>
-      <MaterialLibrary onAddMaterial={openEditor} />
+      <MaterialLibrary
+        header={<UnloadedDataCard collectionName="customMaterials" style={styles.notice} />}
+        onAddMaterial={openEditor}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { useAppSelector } from '../../store/hooks';
 import { selectSearchIndex } from '../../store/materialSelectors';
@@ -21,20 +22,21 @@ export interface MaterialSearch extends MaterialQuery {
   changeText(text: string): void;
   changeCategory(category: MaterialCategory | null): void;
   cycleSortOrder(): void;
+  clearSearch(): void;
 }
 
 /** A search starts with the best match, and clearing it restores the order of the whole list. */
 export function useMaterialSearch(): MaterialSearch {
-  const searchIndex = useAppSelector(selectSearchIndex);
   const [text, setText] = useState('');
   const [category, changeCategory] = useState<MaterialCategory | null>(null);
   const [listOrder, setListOrder] = useState<SortOrder>('name');
   const [searchOrder, setSearchOrder] = useState<SortOrder>('relevance');
   const hasText = text.trim() !== '';
   const sortOrder = hasText ? searchOrder : listOrder;
-  const results = useMemo(
-    () => searchMaterials(searchIndex, { text, category, sortOrder }),
-    [searchIndex, text, category, sortOrder],
+  // Many keystrokes leave the results as they were. These then keep their identity.
+  const results = useAppSelector(
+    state => searchMaterials(selectSearchIndex(state), { text, category, sortOrder }),
+    shallowEqual,
   );
 
   const changeText = useLatestCallback((newText: string) => {
@@ -52,6 +54,11 @@ export function useMaterialSearch(): MaterialSearch {
     }
   });
 
+  const clearSearch = useLatestCallback(() => {
+    setText('');
+    changeCategory(null);
+  });
+
   return {
     text,
     category,
@@ -61,5 +68,6 @@ export function useMaterialSearch(): MaterialSearch {
     changeText,
     changeCategory,
     cycleSortOrder,
+    clearSearch,
   };
 }

@@ -1,6 +1,7 @@
 import type { Material, MaterialCategory } from '../../types/material';
 import { parseDecimal } from '../numbers/parseDecimal';
 import { roundToDecimals } from '../numbers/rounding';
+import { MATERIAL_CATEGORIES } from './materialGroups';
 import { normalizeSearchText, type SearchEntry, type SearchIndex } from './searchIndex';
 
 export type SortOrder = 'relevance' | 'name' | 'refractiveIndex';
@@ -13,6 +14,12 @@ export interface MaterialQuery {
 }
 
 type Matcher = (entry: SearchEntry) => boolean;
+
+interface Match {
+  entry: SearchEntry;
+  /** The index of the first matcher that `entry` satisfies. */
+  rank: number;
+}
 
 /** Captures the digits after the decimal mark, in any script. */
 const FRACTION_DIGITS = /\p{Nd}\P{Nd}(\p{Nd}{0,10})/u;
@@ -45,29 +52,39 @@ function createTextMatchers(text: string): Matcher[] {
   }
   const words = phrase.split(' ');
   const joinedPhrase = words.join('');
+  // A leading space matches the start of a word.
+  const phrasePrefix = ` ${phrase}`;
+  const wordPrefixes = words.map(word => ` ${word}`);
+  const namedCategory = MATERIAL_CATEGORIES.find(category => category.toLowerCase() === phrase);
   return [
     ({ name }) => name === phrase,
     ({ synonyms }) => synonyms.includes(phrase),
     ({ name }) => name.startsWith(phrase),
-    ({ name }) => name.includes(` ${phrase}`),
-    ({ fullText }) => fullText.includes(` ${phrase}`),
+    ({ name }) => name.includes(phrasePrefix),
+    ({ fullText }) => fullText.includes(phrasePrefix),
     ({ joinedName }) => joinedName.includes(joinedPhrase),
-    ({ fullText }) => words.every(word => fullText.includes(` ${word}`)),
+    ({ fullText }) => wordPrefixes.every(prefix => fullText.includes(prefix)),
+    ({ material }) => material.category === namedCategory,
   ];
 }
 
-/** Groups `entries` by the first of `matchers` that each satisfies, common materials first. */
-function sortByRelevance(entries: readonly SearchEntry[], matchers: Matcher[]): SearchEntry[] {
-  return entries
-    .map(entry => ({ entry, rank: matchers.findIndex(isMatch => isMatch(entry)) }))
-    .sort(
-      (first, second) =>
-        first.rank - second.rank || Number(second.entry.isCommon) - Number(first.entry.isCommon),
-    )
-    .map(({ entry }) => entry);
+function findMatches(entries: readonly SearchEntry[], matchers: readonly Matcher[]): Match[] {
+  const matches: Match[] = [];
+  for (const entry of entries) {
+    const rank = matchers.findIndex(isMatch => isMatch(entry));
+    if (rank >= 0) {
+      matches.push({ entry, rank });
+    }
+  }
+  return matches;
 }
 
-/** Returns the materials whose name, alias, formula or refractive index matches `text`. */
+/** Orders by rank, with the common materials first in each rank. */
+function compareRelevance(first: Match, second: Match): number {
+  return first.rank - second.rank || Number(second.entry.isCommon) - Number(first.entry.isCommon);
+}
+
+/** Returns the materials whose name, alias, formula, category or index matches `text`. */
 export function searchMaterials(
   searchIndex: SearchIndex,
   { text, category, sortOrder }: MaterialQuery,
@@ -76,9 +93,12 @@ export function searchMaterials(
   const matchers = [...createIndexMatchers(text), ...createTextMatchers(text)];
   const entries =
     sortOrder === 'refractiveIndex' ? searchIndex.byRefractiveIndex : searchIndex.byName;
-  const matches = entries
-    .filter(({ material }) => category === null || material.category === category)
-    .filter(entry => matchers.some(isMatch => isMatch(entry)));
-  const sortedMatches = sortOrder === 'relevance' ? sortByRelevance(matches, matchers) : matches;
-  return sortedMatches.map(({ material }) => material);
+  const matches = findMatches(
+    category === null ? entries : entries.filter(({ material }) => material.category === category),
+    matchers,
+  );
+  if (sortOrder === 'relevance') {
+    matches.sort(compareRelevance);
+  }
+  return matches.map(({ entry }) => entry.material);
 }

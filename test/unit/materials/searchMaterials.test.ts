@@ -57,6 +57,10 @@ test('"ALUMINUM" matches the aliases in American spelling', () => {
   ]);
 });
 
+test('the name of a category matches its materials', () => {
+  expect(searchNames('semiconductor')).toContain('Germanium');
+});
+
 test('an index matches the values that start with it or round to it', () => {
   const names = searchNames('1.33', { sortOrder: 'refractiveIndex' });
 
