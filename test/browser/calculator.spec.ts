@@ -66,6 +66,15 @@ test.describe('with two saved calculations', () => {
     await expect(rows.getByText('= 30.87°')).toBeInViewport({ ratio: 1 });
   });
 
+  test('Undo restores a swiped row in its closed state', async ({ page }) => {
+    await swipeNewestRow(page, 180);
+    await pressButton(page, 'Undo');
+
+    await expect(page.getByTestId(HISTORY_ROW_ID).getByText('= 48.59°')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
   test('a swipe does not reload its row', async ({ page }) => {
     await swipeNewestRow(page, 180);
 

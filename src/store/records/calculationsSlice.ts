@@ -3,18 +3,34 @@ import type { Calculation } from '../../types/records';
 import { INITIAL_DATA } from '../../utils/collections';
 import { MAX_CALCULATION_COUNT } from '../../utils/recordLimits';
 
+export interface HistoryEntry {
+  calculation: Calculation;
+  index: number;
+}
+
+/** Returns `calculations` with `calculation` at `index`, and without any other of the same ID. */
+export function insertCalculation(
+  calculations: readonly Calculation[],
+  { calculation, index }: HistoryEntry,
+): Calculation[] {
+  const result = calculations.filter(({ id }) => id !== calculation.id);
+  result.splice(index, 0, calculation);
+  return result.slice(0, MAX_CALCULATION_COUNT);
+}
+
 /** The Calculator's history, newest first. */
 export const calculationsSlice = createSlice({
   name: 'calculations',
   initialState: INITIAL_DATA.calculations,
   reducers: {
-    /** Puts the calculation first and removes any other with the same ID. */
     calculationSaved(state, { payload }: PayloadAction<Calculation>) {
-      const others = state.filter(calculation => calculation.id !== payload.id);
-      return [payload, ...others].slice(0, MAX_CALCULATION_COUNT);
+      return insertCalculation(state, { calculation: payload, index: 0 });
     },
     calculationDeleted(state, { payload: calculationId }: PayloadAction<string>) {
       return state.filter(calculation => calculation.id !== calculationId);
+    },
+    calculationRestored(state, { payload }: PayloadAction<HistoryEntry>) {
+      return insertCalculation(state, payload);
     },
   },
   selectors: {
@@ -22,5 +38,6 @@ export const calculationsSlice = createSlice({
   },
 });
 
-export const { calculationSaved, calculationDeleted } = calculationsSlice.actions;
+export const { calculationSaved, calculationDeleted, calculationRestored } =
+  calculationsSlice.actions;
 export const { selectCalculations } = calculationsSlice.selectors;

@@ -8,18 +8,15 @@ import { SectionHeading } from '../../../component/text/SectionHeading';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
-import { selectCalculations } from '../../../store/records/calculationsSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/recordLimits';
 import { UnloadedDataCard } from '../../storage/UnloadedDataCard';
+import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
+import { useHistory } from './useHistory';
 
 /** Anchoring the rows would move the fields whenever the working changes its height. */
 const NO_SCROLL_ANCHORING = { disabled: true };
-
-function renderRow({ item }: ListRenderItemInfo<Calculation>): ReactElement {
-  return <HistoryRow calculation={item} />;
-}
 
 function getRowKey({ id }: Calculation): string {
   return id;
@@ -27,18 +24,26 @@ function getRowKey({ id }: Calculation): string {
 
 /** The saved calculations, which scroll together with the `children` above them. */
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
-  const calculations = useAppSelector(selectCalculations);
+  const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
   const { loadCount } = useAppSelector(selectCalculatorState);
   const listRef = useRef<FlashListRef<Calculation>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [loadCount]);
 
-  const isEmpty = calculations.length === 0;
+  function renderRow({ item }: ListRenderItemInfo<Calculation>): ReactElement {
+    return item.id === deletedId ? (
+      <DeletedRow onUndo={undoDeletion} />
+    ) : (
+      <HistoryRow calculation={item} onDelete={deleteCalculation} />
+    );
+  }
+
+  const isEmpty = rows.length === 0;
   return (
     <FlashList
       ref={listRef}
-      data={calculations}
+      data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       renderScrollComponent={ScrollPage}
@@ -51,7 +56,7 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
           {children}
           <SectionHeading
             title="History"
-            detail={isEmpty ? undefined : `${calculations.length} of ${MAX_CALCULATION_COUNT}`}
+            detail={isEmpty ? undefined : `${savedCount} of ${MAX_CALCULATION_COUNT}`}
           />
           <UnloadedDataCard collectionName="calculations" />
         </View>

@@ -6,42 +6,39 @@ import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
-import { calculationDeleted } from '../../../store/records/calculationsSlice';
 import type { Calculation } from '../../../types/records';
 import { formatRecordDate } from '../../../utils/dates';
 import { getCalculationInputs } from '../../../utils/formulas/calculations';
 import { summarizeProblem } from '../../../utils/formulas/summarizeProblem';
 import { useDependencies } from '../../shared/DependenciesContext';
-import { useStoreChange } from '../../shared/useStoreChange';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
 
+interface HistoryRowProps {
+  calculation: Calculation;
+  onDelete(calculation: Calculation): void;
+}
+
 export const HistoryRow = memo(function HistoryRow({
   calculation,
-}: {
-  calculation: Calculation;
-}): ReactElement {
+  onDelete,
+}: HistoryRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const storeChange = useStoreChange();
   const { getCurrentDate } = useDependencies();
   const inputs = getCalculationInputs(calculation);
   const { symbol, outcome, givens, spokenSummary } = summarizeProblem(inputs);
   const date = formatRecordDate(calculation.createdAt, getCurrentDate());
 
-  function deleteCalculation(): void {
-    storeChange(calculationDeleted(calculation.id), 'Calculation deleted');
-  }
-
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === DELETE_ACTION.name) {
-      deleteCalculation();
+      onDelete(calculation);
     }
   }
 
   return (
     // The key keeps a recycled row from inheriting the swipe of the calculation that it showed.
-    <SwipeToDelete key={calculation.id} onDelete={deleteCalculation}>
+    <SwipeToDelete key={calculation.id} onDelete={() => onDelete(calculation)}>
       <Touchable
         aria-label={`${spokenSummary}. ${date}`}
         accessibilityHint="Reloads the calculation"
