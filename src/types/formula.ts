@@ -82,9 +82,13 @@ export type Solver<KnownId extends string = string> = (
 interface FormulaFields<Id extends string> {
   id: FormulaId;
   name: string;
+  /** Replaces a `name` that is too long for a narrow header. */
+  shortName?: string;
   description: string;
   /** The relation, in formula notation. */
   equation: string;
+  /** An assumption or a convention, shown under the fields. */
+  note?: string;
   choices?: readonly Choice[];
   /** Typical values, with their units, need fields of full width. */
   hasLongValues?: boolean;

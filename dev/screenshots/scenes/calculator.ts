@@ -7,7 +7,7 @@ import {
   selectChoice,
   selectFormula,
 } from '../../../test/browser/calculatorActions';
-import { pickMaterial, pressButton } from '../../../test/browser/previewActions';
+import { dragTouch, pickMaterial, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 async function showExample(page: Page, formulaId: FormulaId): Promise<void> {
@@ -81,6 +81,21 @@ captureScene('calculator-no-solution', async page => {
   await selectFormula(page, 'lightSpeed');
   await page.getByTestId('calculator-solve-refractiveIndex').click();
   await fillFields(page, { lightSpeed: '3.125' });
+});
+
+captureScene('calculator-rounded-speed', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'lightSpeed');
+  await page.getByTestId('calculator-solve-refractiveIndex').click();
+  await fillFields(page, { lightSpeed: '3.00' });
+});
+
+captureScene('calculator-deleted', async page => {
+  await openCalculator(page, 'sample');
+  const row = page.getByTestId(/^calculator-history-row-/).first();
+  await row.scrollIntoViewIfNeeded();
+  await dragTouch(page, String(await row.getAttribute('data-testid')), { x: -180, y: 0 });
+  return page.getByRole('button', { name: 'Undo' });
 });
 
 captureScene('calculator-history', async page => {

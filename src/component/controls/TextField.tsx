@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, TEXT_VARIANTS } from '../text/AppText';
 import { ErrorText } from '../text/ErrorText';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { FONTS, RADII, SPACING } from '../theme/tokens';
+import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
 const VALUE_FONT = { fontFamily: FONTS.semiBold, fontSize: 21 };
@@ -113,5 +113,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   suffix: { ...VALUE_FONT, lineHeight: 26 },
   invisible: { opacity: 0 },
-  accessory: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
+  // It is level with the value, which keeps it clear of a long label.
+  accessory: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -29,7 +29,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
   const indexInputRef = useRef<TextInput>(null);
   const typedIndex = validateNumberText(values.nD, validateIndex);
   const thumbnail = typedIndex.kind === 'valid' && (
-    <View style={styles.accessory}>
+    <View style={styles.thumbnail}>
       <MaterialThumbnail category="Custom" refractiveIndex={typedIndex.value} />
     </View>
   );
@@ -63,7 +63,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         label="Dispersion (B), optional"
         hint={CAUCHY_B_HINT}
         accessory={
-          <AppText color="textMuted" style={styles.accessory}>
+          <AppText color="textMuted" style={styles.unit}>
             µm²
           </AppText>
         }
@@ -86,7 +86,8 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
 }
 
 const styles = StyleSheet.create({
-  accessory: { paddingHorizontal: SPACING.sm },
+  thumbnail: { padding: SPACING.sm },
+  unit: { paddingHorizontal: SPACING.md },
   category: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ export const INDEX_RANGE: NumberRange = { min: 1, max: 5 };
 
 export function validateIndex(refractiveIndex: number): string | null {
   if (refractiveIndex < INDEX_RANGE.min) {
-    return 'Index must be at least 1: n ≥ 1 for real media';
+    return 'Index must be at least 1: n\u00A0≥\u00A01 for real media';
   }
   return refractiveIndex > INDEX_RANGE.max ? 'Index must be from 1 to 5' : null;
 }

@@ -1,10 +1,15 @@
 // The outcomes that several formulas share.
 import type { Remark, Solution, Step } from '../../types/formula';
 import { formatSpeed, SPEED_UNIT } from '../numbers/formatting';
-import { SPEED_OF_LIGHT } from '../optics/waves';
+import { roundToSignificant } from '../numbers/rounding';
+import { computeLightSpeed, SPEED_OF_LIGHT } from '../optics/waves';
 import { roundResult } from './carriedValues';
+import { formatTex, markResult } from './steps';
 
 export const TOTAL_REFLECTION_TITLE = 'Total internal reflection';
+
+/** c to 3 significant figures, in m/s. */
+const TEXTBOOK_SPEED_OF_LIGHT = 3e8;
 
 export function createTotalReflection(message: string, steps: readonly Step[]): Solution {
   const remark: Remark = { tone: 'danger', title: TOTAL_REFLECTION_TITLE, message };
@@ -27,8 +32,21 @@ export function createSpeedIndexSolution(
   if (roundResult(refractiveIndex) >= 1) {
     return { kind: 'solved', results: { refractiveIndex }, steps };
   }
+  const vacuumSpeed = `${formatSpeed(SPEED_OF_LIGHT)}\u00A0${SPEED_UNIT}`;
+  if (roundToSignificant(computeLightSpeed(refractiveIndex), 3) === TEXTBOOK_SPEED_OF_LIGHT) {
+    return {
+      kind: 'solved',
+      results: { refractiveIndex: 1 },
+      steps: [...steps, { label: 'Vacuum', notation: formatTex`n ≈ ${markResult(1)}` }],
+      remark: {
+        tone: 'info',
+        title: 'Taken as light in a vacuum',
+        message: `Textbooks round c up to 3.00. It is really ${vacuumSpeed}, so the working comes out just under 1.`,
+      },
+    };
+  }
   return createNoSolution(
     'Faster than light in a vacuum',
-    `Light crosses no material faster than c, which is ${formatSpeed(SPEED_OF_LIGHT)} ${SPEED_UNIT}. Check the numbers and their units.`,
+    `Light crosses no material faster than c, which is ${vacuumSpeed}. Check the numbers and their units.`,
   );
 }

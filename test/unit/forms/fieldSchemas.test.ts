@@ -11,8 +11,8 @@ describe('the index schema', () => {
   test.each([
     [undefined, 'Enter a number'],
     ['1e0', 'Enter a number'],
-    ['0.8', 'n ≥ 1 for real media'],
-    ['−5', 'n ≥ 1 for real media'],
+    ['0.8', 'n\u00A0≥\u00A01 for real media'],
+    ['−5', 'n\u00A0≥\u00A01 for real media'],
     ['5.0001', 'Index must be from 1 to 5'],
   ])('refuses %p with %p', (text, expectedMessage) => {
     expect(() => schema.validateSync(text)).toThrow(expectedMessage);

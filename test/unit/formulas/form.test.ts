@@ -59,7 +59,7 @@ describe('the fields of Snell’s law', () => {
   );
 
   test.each([
-    ['n1', '0.8', 'Index must be at least 1: n ≥ 1 for real media'],
+    ['n1', '0.8', 'Index must be at least 1: n\u00A0≥\u00A01 for real media'],
     ['n2', '5.1', 'Index must be from 1 to 5'],
     ['theta1', '-5', 'Angle must be from 0° to 90°'],
     ['theta2', '−5', 'Angle must be from 0° to 90°'],
@@ -72,6 +72,12 @@ describe('the fields of Snell’s law', () => {
     const variable = getVariable('snell', 'theta1', { angleReference: 'surface' });
 
     expect(validateFieldText('0', variable).kind).toBe('invalid');
+  });
+});
+
+test('a speed typed in m/s is refused with the number to type', () => {
+  expect(validateFieldText('225000000', getVariable('lightSpeed', 'lightSpeed'))).toMatchObject({
+    message: 'This field is in ×10⁸ m/s, so type 2.25',
   });
 });
 

@@ -41,6 +41,16 @@ test.each<[string, Problem]>([
   expect([results, remark?.title]).toEqual([{}, expectedTitle]);
 });
 
+test.each<Problem>([
+  ['lightSpeed', 'refractiveIndex', { lightSpeed: 3 }],
+  ['travelTime', 'refractiveIndex', { pathLength: 1, travelTime: 3.33 }],
+])('%s treats a speed that rounds to 3.00 × 10⁸ m/s as c', (...problem) => {
+  expect(solveProblem(...problem)).toMatchObject({
+    results: { refractiveIndex: 1 },
+    remark: { title: 'Taken as light in a vacuum' },
+  });
+});
+
 test('the speed of light rounded to 2.998 gives an index of 1.000', () => {
   const { results } = solveProblem('lightSpeed', 'refractiveIndex', { lightSpeed: 2.998 });
 

@@ -22,7 +22,7 @@ test.each([
 test.each([
   ['a name of zero-width characters', { name: '\u200B\u200D' }, 'Enter a name'],
   ['a name of 41 emoji', { name: '💎'.repeat(41) }, 'Use 40 characters or fewer'],
-  ['an index below 1', { nD: '0.8' }, 'n ≥ 1 for real media'],
+  ['an index below 1', { nD: '0.8' }, 'n\u00A0≥\u00A01 for real media'],
   ['an index above 5', { nD: '5.01' }, 'Index must be from 1 to 5'],
   ['a B that is not a number', { cauchyB: '4e-3' }, 'Enter a number'],
   ['a negative B', { cauchyB: '-0.001' }, 'B must be from 0 to 0.2'],

@@ -4,13 +4,13 @@ import { PillButton } from '../../../component/controls/PillButton';
 import { Sheet } from '../../../component/overlays/Sheet';
 import type { Choice } from '../../../types/formula';
 import { getSelectedOption } from '../../../utils/formulas/choices';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorControls } from '../CalculatorProvider';
 import { OptionRow } from './OptionRow';
 
 export function ChoicePicker({ choice }: { choice: Choice }): ReactElement {
-  const { form, updateForm } = useCalculator();
+  const { setting, updateForm } = useCalculatorControls();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = getSelectedOption(choice, form.choices);
+  const selectedOption = getSelectedOption(choice, setting.choices);
 
   function selectOption(optionId: string): void {
     updateForm(current => ({ ...current, choices: { ...current.choices, [choice.id]: optionId } }));

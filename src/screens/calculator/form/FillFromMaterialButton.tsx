@@ -1,14 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../../component/controls/IconButton';
 import type { Variable } from '../../../types/formula';
 import { fillFromMaterial } from '../../../utils/formulas/form/formValues';
 import { getSpectrumUnavailableReason } from '../../../utils/materials/materialGroups';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { MaterialPickerSheet } from '../../materials/MaterialPickerSheet';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorControls } from '../CalculatorProvider';
 
-export function FillFromMaterialButton({ variable }: { variable: Variable }): ReactElement {
-  const { form, updateForm } = useCalculator();
+interface FillFromMaterialButtonProps {
+  variable: Variable;
+  selectedMaterialId?: string | null;
+}
+
+export const FillFromMaterialButton = memo(function FillFromMaterialButton({
+  variable,
+  selectedMaterialId,
+}: FillFromMaterialButtonProps): ReactElement {
+  const { updateForm } = useCalculatorControls();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -22,7 +30,7 @@ export function FillFromMaterialButton({ variable }: { variable: Variable }): Re
       <MaterialPickerSheet
         isVisible={isOpen}
         title={capitalizeFirstLetter(variable.name)}
-        selectedMaterialId={form.media[variable.id]?.materialId}
+        selectedMaterialId={selectedMaterialId}
         getUnavailableReason={
           variable.wavelengthNm === undefined ? undefined : getSpectrumUnavailableReason
         }
@@ -31,4 +39,4 @@ export function FillFromMaterialButton({ variable }: { variable: Variable }): Re
       />
     </>
   );
-}
+});

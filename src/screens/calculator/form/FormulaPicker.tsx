@@ -6,18 +6,18 @@ import { Formula } from '../../../component/math/Formula';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { TEXT_VARIANTS } from '../../../component/text/AppText';
 import { FORMULAS } from '../../../utils/formulas/formulas';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorControls } from '../CalculatorProvider';
 import { OptionRow } from './OptionRow';
 
 export function FormulaPicker(): ReactElement {
-  const { form, selectFormula } = useCalculator();
+  const { setting, selectFormula } = useCalculatorControls();
   const { isNarrow } = useWindowLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedName = FORMULAS[form.formulaId].name;
+  const { name: selectedName, shortName = selectedName } = FORMULAS[setting.formulaId];
   return (
     <>
       <PillButton
-        label={selectedName}
+        label={isNarrow ? shortName : selectedName}
         spokenLabel={`Formula: ${selectedName}`}
         variant="neutral"
         trailingIcon="chevron-down"
@@ -31,7 +31,7 @@ export function FormulaPicker(): ReactElement {
               key={id}
               label={name}
               description={description}
-              isSelected={id === form.formulaId}
+              isSelected={id === setting.formulaId}
               testID={`calculator-formula-${id}`}
               onPress={() => {
                 selectFormula(id);

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Formula } from '../../../component/math/Formula';
 import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
@@ -10,8 +10,9 @@ export const QuantityLabel = memo(function QuantityLabel({
   symbol,
   name,
 }: Pick<Quantity, 'symbol' | 'name'>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, { gap: SPACING.xs * fontScale }]}>
       <View>
         <Formula notation={symbol} size={TEXT_VARIANTS.body.fontSize} color="textMuted" />
       </View>
@@ -24,6 +25,6 @@ export const QuantityLabel = memo(function QuantityLabel({
 
 const styles = StyleSheet.create({
   // The margin gives the row the height of a caption, although the symbol's line is taller.
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginVertical: -2 },
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -2 },
   name: { flexShrink: 1 },
 });

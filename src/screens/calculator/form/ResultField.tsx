@@ -7,12 +7,12 @@ import type { Quantity } from '../../../types/formula';
 import { speakResult } from '../../../utils/formulas/spokenText';
 import { getResultQuantities } from '../../../utils/formulas/solveFormula';
 import { formatResult } from '../../../utils/formulas/valueText';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
 
 export function ResultField({ quantity }: { quantity: Quantity }): ReactElement {
   const styles = useStyles();
-  const { form, solution } = useCalculator();
+  const { form, solution } = useCalculatorValues();
   const { id, symbol, unit } = quantity;
   const isMainResult = getResultQuantities(form)[0]?.id === id;
   const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;

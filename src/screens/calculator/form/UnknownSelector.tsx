@@ -8,7 +8,7 @@ import type { Variable } from '../../../types/formula';
 import { speakQuantity } from '../../../utils/formulas/spokenText';
 import { changeUnknown } from '../../../utils/formulas/form/changeUnknown';
 import { getSolvableVariables } from '../../../utils/formulas/solveFormula';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorControls } from '../CalculatorProvider';
 
 function createOption(variable: Variable): SegmentOption<string> {
   return {
@@ -25,8 +25,8 @@ function createOption(variable: Variable): SegmentOption<string> {
 
 /** "Solve for". A formula with fixed outputs has none. */
 export function UnknownSelector(): ReactElement | null {
-  const { form, updateForm } = useCalculator();
-  if (form.solveFor === null) {
+  const { setting, updateForm } = useCalculatorControls();
+  if (setting.solveFor === null) {
     return null;
   }
   return (
@@ -37,8 +37,8 @@ export function UnknownSelector(): ReactElement | null {
       <View style={styles.control}>
         <SegmentedControl
           label="Solve for"
-          options={getSolvableVariables(form).map(createOption)}
-          value={form.solveFor}
+          options={getSolvableVariables(setting).map(createOption)}
+          value={setting.solveFor}
           onChange={solveFor => updateForm(current => changeUnknown(current, solveFor))}
         />
       </View>

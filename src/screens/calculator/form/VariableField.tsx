@@ -1,20 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DECIMAL_INPUT_PROPS } from '../../../component/controls/AppTextInput';
 import { TextField } from '../../../component/controls/TextField';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
+import type { Medium } from '../../../types/material';
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/media';
-import { useCalculator } from '../CalculatorProvider';
+import { parseDecimal } from '../../../utils/numbers/parseDecimal';
+import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
 
-function renderAccessory(variable: Variable): ReactElement | undefined {
+function renderAccessory(variable: Variable, medium?: Medium): ReactElement | undefined {
   if (variable.kind === 'index') {
-    return <FillFromMaterialButton variable={variable} />;
+    return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
   }
   // The degree sign is the field's suffix instead.
   return variable.unit === '°' ? undefined : (
@@ -25,14 +27,26 @@ function renderAccessory(variable: Variable): ReactElement | undefined {
 }
 
 function needsDegreeSign({ unit }: Variable, text = ''): boolean {
-  return unit === '°' && text.trim() !== '' && !text.includes('°');
+  return unit === '°' && parseDecimal(text) !== null && !text.includes('°');
 }
 
-export function VariableField({ variable }: { variable: Variable }): ReactElement {
-  const { form, errors, updateForm } = useCalculator();
+interface VariableFieldProps {
+  variable: Variable;
+  /** Undefined while the field is untouched. */
+  text?: string;
+  /** The material that the field was filled from. */
+  medium?: Medium;
+  error?: string;
+}
+
+export const VariableField = memo(function VariableField({
+  variable,
+  text,
+  medium,
+  error,
+}: VariableFieldProps): ReactElement {
+  const { updateForm } = useCalculatorControls();
   const { id, symbol, name, wavelengthNm } = variable;
-  const text = form.texts[id];
-  const medium = form.media[id];
 
   function changeText(changedText: string): void {
     updateForm(current => setFieldText(current, id, changedText));
@@ -51,9 +65,9 @@ export function VariableField({ variable }: { variable: Variable }): ReactElemen
         label={speakVariable(variable)}
         labelContent={<QuantityLabel symbol={symbol} name={name} />}
         suffix={needsDegreeSign(variable, text) ? '°' : undefined}
-        accessory={renderAccessory(variable)}
+        accessory={renderAccessory(variable, medium)}
         value={text ?? ''}
-        error={errors?.[id]}
+        error={error}
         testID={`calculator-input-${id}`}
         onChangeText={changeText}
         onBlur={markTouched}
@@ -66,7 +80,7 @@ export function VariableField({ variable }: { variable: Variable }): ReactElemen
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.md },

@@ -11,10 +11,10 @@ import {
 import { readInputs } from '../../../utils/formulas/form/formValues';
 import { useDependencies } from '../../shared/DependenciesContext';
 import { useStoreChange } from '../../shared/useStoreChange';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorValues } from '../CalculatorProvider';
 
 export function SaveCalculationButton(): ReactElement {
-  const { form, solution } = useCalculator();
+  const { form, solution } = useCalculatorValues();
   const { generateId, getCurrentDate } = useDependencies();
   const store = useAppStore();
   const storeChange = useStoreChange();

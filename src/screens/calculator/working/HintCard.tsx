@@ -14,11 +14,12 @@ import {
   readInputs,
 } from '../../../utils/formulas/form/formValues';
 import { FORMULAS } from '../../../utils/formulas/formulas';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
 
 /** Says what is missing. It offers the example only while that would replace nothing typed. */
 export function HintCard(): ReactElement {
-  const { form, errors, updateForm } = useCalculator();
+  const { form, errors } = useCalculatorValues();
+  const { updateForm } = useCalculatorControls();
   const { id, equation, example } = FORMULAS[form.formulaId];
   return (
     <Card style={styles.card}>

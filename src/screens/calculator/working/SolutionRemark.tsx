@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../component/text/Notice';
 import { getSolvedIndex } from '../../../utils/formulas/solveFormula';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorValues } from '../CalculatorProvider';
 import { NearestMaterials } from './NearestMaterials';
+import { useSolutionAlerts } from './useSolutionAlerts';
 
 /** Explains a special result, or names the materials that have a solved index. */
 export function SolutionRemark(): ReactElement | null {
-  const { form, solution } = useCalculator();
+  const { form, solution } = useCalculatorValues();
+  useSolutionAlerts();
   if (solution === null) {
     return null;
   }

@@ -6,7 +6,7 @@ import { Card } from '../../../component/layout/Card';
 import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
-import { useCalculator } from '../CalculatorProvider';
+import { useCalculatorValues } from '../CalculatorProvider';
 import { HintCard } from './HintCard';
 
 const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190 };
@@ -14,7 +14,7 @@ const TABLET_DIAGRAM_HEIGHT = 280;
 
 /** The diagram and the steps of the solution, or a hint until there is one. */
 export function WorkingCard(): ReactElement | null {
-  const { form, solution } = useCalculator();
+  const { form, solution } = useCalculatorValues();
   const { isWide, isShort } = useWindowLayout();
   if (solution === null) {
     return <HintCard />;

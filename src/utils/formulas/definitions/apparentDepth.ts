@@ -21,6 +21,7 @@ function createSolution(
 export const apparentDepth = defineFormula<VariableId>({
   id: 'apparentDepth',
   name: 'Apparent depth',
+  shortName: 'Depth',
   description: 'Seen from straight above',
   equation: EQUATION,
   choices: [DEPTH_UNIT],

@@ -1,6 +1,7 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
 import { tanDeg } from '../../geometry/angles';
 import { computeBrewsterAngle } from '../../optics/fresnel';
+import { roundResult } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createBoundarySimulation } from '../diagrams';
 import { createNoSolution } from '../solutions';
@@ -17,7 +18,7 @@ function createSolution(
   const diagram = createBoundarySimulation(
     results.n1,
     results.n2,
-    results.brewsterAngleDeg,
+    roundResult(results.brewsterAngleDeg),
     context,
   );
   return { kind: 'solved', results, steps, diagram };
@@ -26,8 +27,10 @@ function createSolution(
 export const brewster = defineFormula<VariableId>({
   id: 'brewster',
   name: 'Brewster’s angle',
+  shortName: 'Brewster',
   description: 'A fully polarised reflection',
   equation: formatTex`\tan θ_B = \frac{n_2}{n_1}`,
+  note: 'Light goes from n₁ towards n₂',
   example: {
     question: 'At what angle is sunlight fully polarised when it reflects off a lake?',
     solveFor: 'brewsterAngleDeg',

@@ -32,6 +32,7 @@ export const criticalAngle = defineFormula<VariableId>({
   name: 'Critical angle',
   description: 'Onset of total reflection',
   equation: formatTex`\sin θ_c = \frac{n_2}{n_1}`,
+  note: 'Light goes from n₁ towards n₂',
   example: {
     question: 'Beyond what angle is light in water totally reflected at the surface?',
     solveFor: 'criticalAngleDeg',

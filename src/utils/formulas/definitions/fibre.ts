@@ -31,6 +31,7 @@ export const fibre = defineFormula<'coreIndex' | 'claddingIndex'>({
   name: 'Optical fibre',
   description: 'Acceptance angle',
   equation: formatTex`\sin θ_a = \sqrt{n_1^2 − n_2^2}`,
+  note: 'Light enters from air',
   example: {
     question:
       'A fibre has a core of index 1.48 and cladding of 1.46. Within what angle does it accept light?',

@@ -4,16 +4,31 @@ import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createSpeedIndexSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
+import { formatInputValue } from '../valueText';
 import { createMagnitudeRule, REFRACTIVE_INDEX } from '../variables';
 
 const EQUATION = formatTex`v = \frac{c}{n}`;
 
+/** A typed speed from this value up is taken to be in m/s instead of `SPEED_UNIT`. */
+const MIN_UNSCALED_SPEED = 1e7;
+
+const validateMagnitude = createMagnitudeRule('Speed');
+
+function validateSpeed(speed: number): string | null {
+  const message = validateMagnitude(speed);
+  return message === null && speed >= MIN_UNSCALED_SPEED
+    ? `This field is in ${SPEED_UNIT}, so type ${formatInputValue(speed / SPEED_UNIT_FACTOR)}`
+    : message;
+}
+
 export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
   id: 'lightSpeed',
   name: 'Speed of light',
+  shortName: 'Speed',
   description: 'How fast it crosses a medium',
   equation: EQUATION,
   hasLongValues: true,
+  note: 'c is the speed in a vacuum',
   example: {
     question: 'How fast does light travel in water, of index 1.333?',
     solveFor: 'lightSpeed',
@@ -27,7 +42,7 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
       name: 'speed',
       unit: SPEED_UNIT,
       kind: 'speed',
-      validate: createMagnitudeRule('Speed'),
+      validate: validateSpeed,
     },
   ],
   solvers: {

@@ -17,15 +17,17 @@ const ENTRY_FORMULA = formatTex`\sin θ_1 = \frac{n · \sin(A/2)}{n_0}`;
 
 const LOW_INDEX_REMARK: Remark = {
   tone: 'info',
-  title: 'Bent toward the apex',
+  title: 'Bent towards the apex',
   message: 'The prism has a lower index than its surroundings, so the deviation is negative.',
 };
 
 export const minimumDeviation = defineFormula<VariableId>({
   id: 'minimumDeviation',
   name: 'Minimum deviation',
+  shortName: 'Deviation',
   description: 'For a prism',
   equation: formatTex`n · \sin \frac{A}{2} = n_0 · \sin \frac{A + δ_{min}}{2}`,
+  note: 'For a prism in air, n₀ is 1',
   example: {
     question: 'What is the least deviation of a 60° glass prism of index 1.52?',
     solveFor: 'deviationDeg',

@@ -98,6 +98,7 @@ export const prism = defineFormula<VariableId>({
   name: 'Prism',
   description: 'Exit angle and deviation',
   equation: EQUATION,
+  note: 'The prism is in air',
   example: {
     question: 'A ray enters a 60° prism of index 1.52 at 50°. How far is it turned?',
     solveFor: null,

@@ -65,6 +65,7 @@ export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelen
   name: 'Wavelength',
   description: 'Also the frequency',
   equation: formatTex`n_1 · λ_1 = n_2 · λ_2`,
+  note: 'For air or a vacuum, n is 1',
   example: {
     question: 'Sodium light has a wavelength of 589 nm in air. What is it in water?',
     solveFor: 'wavelength2Nm',
