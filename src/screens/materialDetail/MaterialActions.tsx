@@ -51,7 +51,11 @@ export function MaterialActions({ material }: { material: Material }): ReactElem
         />
       </Card>
       {prismUnavailableReason !== null && (
-        <Notice tone="info" title="Not available as a prism" message={prismUnavailableReason} />
+        <Notice
+          tone="info"
+          title="Not available as a prism"
+          message={`${prismUnavailableReason}.`}
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { StatisticsCard } from '../../component/layout/StatisticsCard';
 import { CategoryChip } from '../../component/materials/CategoryChip';
 import { AppText } from '../../component/text/AppText';
@@ -15,34 +16,31 @@ import { computeLightSpeed } from '../../utils/optics/waves';
 export function MaterialSummary({ material }: { material: Material }): ReactElement {
   const { name, category, description, nD } = material;
   const criticalAngleDeg = computeCriticalAngle(nD, AIR_INDEX);
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  // Short labels keep the three statistics in one row on a small phone.
+  const hasShortLabels = isNarrow && !hasLargeText;
+  const indexLabel = hasShortLabels ? 'Index' : `Index at ${REFERENCE_WAVELENGTH_NM} nm`;
   return (
     <>
-      <View style={styles.introduction}>
-        <View style={styles.titleRow}>
-          <AppText
-            variant="titleLarge"
-            role="heading"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.title}
-          >
-            {name}
-          </AppText>
-          <CategoryChip category={category} />
-        </View>
-        {description !== '' && <AppText color="textMuted">{description}</AppText>}
+      <View style={styles.titleRow}>
+        <AppText
+          variant="titleLarge"
+          role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
+          {name}
+        </AppText>
+        <CategoryChip category={category} />
       </View>
       <StatisticsCard>
         <Statistic
-          label={
-            hasInfraredIndex(material)
-              ? 'Index (infrared)'
-              : `Index at ${REFERENCE_WAVELENGTH_NM} nm`
-          }
+          label={hasInfraredIndex(material) ? 'Index (infrared)' : indexLabel}
           value={formatIndex(nD)}
           valueTestID="material-index"
         />
         <Statistic
-          label="Critical angle to air"
+          label={hasShortLabels ? 'Critical angle' : 'Critical angle to air'}
           value={criticalAngleDeg === null ? 'None' : formatAngle(criticalAngleDeg, 1)}
           valueTestID="material-critical-angle"
         />
@@ -52,18 +50,24 @@ export function MaterialSummary({ material }: { material: Material }): ReactElem
           valueTestID="material-speed"
         />
       </StatisticsCard>
+      {description !== '' && (
+        <AppText color="textMuted" style={styles.description}>
+          {description}
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
   title: { maxWidth: '100%' },
+  description: { paddingHorizontal: SPACING.xs },
 });
