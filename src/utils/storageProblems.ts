@@ -38,7 +38,7 @@ function createReport(problem: StorageProblem, subject: string): ProblemReport {
     case 'repaired':
       return {
         title: 'Damaged entries were removed',
-        message: `Part of your ${subject} could not be recovered. The rest has been kept.`,
+        message: `Some entries in your ${subject} could not be recovered. The rest have been kept.`,
       };
   }
 }

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Thumbnail } from '../../component/canvas/Thumbnail';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
-import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppDispatch } from '../../store/hooks';
 import { settingsChanged } from '../../store/records/settingsSlice';
 import { inputsReset } from '../../store/rootReducer';
-import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
+import type { Artwork } from '../../types/lesson';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const TITLE = 'Something went wrong';
+const ARTWORK: Artwork = { kind: 'illustration', illustrationId: 'totalReflection' };
 
 export function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const inputs = createBoundaryInputs(getBuiltInMedium('water'), getBuiltInMedium('air'), 58);
   useAnnouncement(TITLE);
 
   function restartApp(): void {
@@ -31,7 +30,7 @@ export function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactEleme
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Thumbnail height={140} simulation={{ kind: 'boundary', inputs }} />
+        <ArtworkThumbnail artwork={ARTWORK} height={140} />
         <AppText variant="title" role="heading" style={styles.text}>
           {TITLE}
         </AppText>

@@ -1,40 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Thumbnail } from '../../component/canvas/Thumbnail';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../component/layout/EmptyState';
 import { ScrollPage } from '../../component/layout/ScrollPage';
-import { getBuiltInMedium } from '../../store/builtInMedia';
-import { useAppSelector } from '../../store/hooks';
-import { selectStorageProblems } from '../../store/persistence/storageStatusSlice';
-import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
-import { isUnloaded } from '../../utils/storageProblems';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectIsCollectionUnloaded,
+  storageNoticeToggled,
+} from '../../store/persistence/storageStatusSlice';
+import type { Artwork } from '../../types/lesson';
 import { useOpenTab } from '../navigation/useOpenTab';
-import { UnloadedDataCard } from '../storage/UnloadedDataCard';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
+
+const DRAWING_SIZE = { width: 176, height: 120 };
+const EMPTY_ARTWORK: Artwork = { kind: 'illustration', illustrationId: 'minimumDeviation' };
+const UNLOADED_ARTWORK: Artwork = { kind: 'illustration', illustrationId: 'totalReflection' };
 
 export function NoSetups(): ReactElement {
+  const dispatch = useAppDispatch();
   const openTab = useOpenTab();
-  const areSetupsUnloaded = isUnloaded(useAppSelector(selectStorageProblems).setups);
-  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 48);
+  const areSetupsUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'setups'));
   return (
     <ScrollPage contentContainerStyle={styles.page}>
-      <UnloadedDataCard />
-      {!areSetupsUnloaded && (
-        <View style={styles.centered}>
-          <EmptyState
-            drawing={
-              <Thumbnail width={176} height={120} simulation={{ kind: 'boundary', inputs }} />
-            }
-            message="No saved set-ups yet. Use Save in the Lab or Prism."
-            actionLabel="Open the Lab"
-            onAction={() => openTab('Lab')}
-          />
-        </View>
+      {areSetupsUnloaded ? (
+        <EmptyState
+          drawing={<ArtworkThumbnail artwork={UNLOADED_ARTWORK} {...DRAWING_SIZE} />}
+          message="Your set-ups have not loaded. Nothing has been deleted."
+          actionLabel="See why and try again"
+          onAction={() => dispatch(storageNoticeToggled(true))}
+        />
+      ) : (
+        <EmptyState
+          drawing={<ArtworkThumbnail artwork={EMPTY_ARTWORK} {...DRAWING_SIZE} />}
+          message="No saved set-ups yet. Use Save in the Lab or Prism."
+          actionLabel="Open the Lab"
+          onAction={() => openTab('Lab')}
+        />
       )}
     </ScrollPage>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
-  centered: { flexGrow: 1, justifyContent: 'center' },
+  page: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -51,7 +51,7 @@ export function DataCard(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all your data?"
-        message="This removes your custom materials, saved set-ups, calculations, progress and settings from this device. It cannot be undone."
+        message="This removes your saved set-ups, custom materials, calculations, progress and settings from this device. It cannot be undone."
         confirmLabel="Delete all"
         error={hasFailed ? 'Could not delete all your data. Try again' : undefined}
         onConfirm={deleteData}

@@ -11,7 +11,7 @@ import { openTab, pressButton } from '../../support/userActions';
 const CONSTANT_RANDOM = { generateRandom: () => 0 };
 
 function getFactText(): string {
-  return screen.getByTestId('fact-text').props.children;
+  return screen.getByTestId('fact-text').props.children.replaceAll('\u00A0', ' ');
 }
 
 async function relaunchApp(dependencies: AppDependencies): Promise<void> {

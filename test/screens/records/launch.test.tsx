@@ -71,7 +71,7 @@ describe('when a read fails', () => {
     await pressButton('Saved set-ups');
     storage.faults.failReads = false;
 
-    await pressButton('Some saved data has not loaded');
+    await pressButton('See why and try again');
     await pressButton('Try again');
     await pressButton('Continue');
 
