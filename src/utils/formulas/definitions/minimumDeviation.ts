@@ -3,7 +3,7 @@ import { asinDeg } from '../../geometry/angles';
 import { createRangeRule } from '../../forms/numberRules';
 import { computeMinimumDeviation, solveIndexFromMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX, computeRefractionSine } from '../../optics/snell';
-import { removeAngleNoise, roundCarried } from '../carriedValues';
+import { removeAngleNoise, roundCarried, roundResult } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createPrismSimulation } from '../diagrams';
 import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
@@ -66,7 +66,7 @@ export const minimumDeviation = defineFormula<VariableId>({
         ),
       ];
       const diagram = createPrismSimulation(
-        { refractiveIndex, ambientIndex, apexDeg, entryDeg },
+        { refractiveIndex, ambientIndex, apexDeg, entryDeg: roundResult(entryDeg) },
         context,
       );
       return { kind: 'solved', results: { refractiveIndex }, steps, diagram };
@@ -112,7 +112,7 @@ export const minimumDeviation = defineFormula<VariableId>({
         ],
         remark: deviationDeg < 0 ? LOW_INDEX_REMARK : undefined,
         diagram: createPrismSimulation(
-          { refractiveIndex, ambientIndex, apexDeg, entryDeg },
+          { refractiveIndex, ambientIndex, apexDeg, entryDeg: roundResult(entryDeg) },
           context,
         ),
       };
