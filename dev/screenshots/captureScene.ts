@@ -20,6 +20,9 @@ export function captureScene(sceneName: string, prepareScene: ScenePreparation):
     const sceneDirectory = path.join(OUTPUT_DIRECTORY, sceneName);
 
     for (const { name, width, height, insets, colorScheme, fontScale } of VARIANTS) {
+      // react-native-web can miss a change of theme that arrives together with a resize.
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       const previousFontScale = await page.evaluate(scale => {
         const { dataset } = document.documentElement;
         const previousScale = Number(dataset.fontScale ?? 1);
@@ -28,7 +31,6 @@ export function captureScene(sceneName: string, prepareScene: ScenePreparation):
       }, fontScale);
       await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize({ width, height });
-      await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       if (fontScale !== previousFontScale) {
         await page.evaluate(scaleText, fontScale);

@@ -5,7 +5,7 @@ import { IconButton } from '../controls/IconButton';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE, READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
 interface ScreenProps {
   title: string;
@@ -15,6 +15,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Given for a screen above the tabs, which has a back button and a small title. */
   onBack?(): void;
+  /** Aligns the header with content that is centered in a wide window. */
+  hasReadableWidth?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function Screen({
   titleAccessory,
   actions,
   onBack,
+  hasReadableWidth = false,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -40,7 +43,13 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeArea]}>
-      <View style={[styles.header, !isTab && styles.stackHeader]}>
+      <View
+        style={[
+          styles.header,
+          !isTab && styles.stackHeader,
+          hasReadableWidth && READABLE_WIDTH_STYLE,
+        ]}
+      >
         {!isTab && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
         <AppText
           role="heading"

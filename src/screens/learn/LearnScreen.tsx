@@ -23,6 +23,7 @@ export function LearnScreen(): ReactElement {
   return (
     <Screen
       title="Learn"
+      hasReadableWidth
       actions={
         <IconButton
           icon="cog-outline"

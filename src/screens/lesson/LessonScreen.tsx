@@ -30,7 +30,11 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
   }, [navigation]);
 
   return (
-    <Screen title={`Lesson ${order} of ${lessons.length}`} onBack={navigation.goBack}>
+    <Screen
+      title={`Lesson ${order} of ${lessons.length}`}
+      hasReadableWidth
+      onBack={navigation.goBack}
+    >
       <ScrollPage {...scrollProps} testID="lesson-page" contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {!isShort && (

@@ -56,7 +56,7 @@ export function MaterialDetailScreen({
     />
   );
   return (
-    <Screen title="Materials" actions={editButton} onBack={navigation.goBack}>
+    <Screen title="Materials" hasReadableWidth actions={editButton} onBack={navigation.goBack}>
       <ScrollPage>
         <MaterialSummary material={material} />
         {transmissionNotice !== null && <Notice tone="warning" {...transmissionNotice} />}

@@ -29,6 +29,7 @@ export function MaterialEditorScreen({
   return (
     <Screen
       title={materialId === null ? 'Add material' : 'Edit material'}
+      hasReadableWidth
       actions={!isAtLimit && <PillButton label="Save" onPress={form.submitForm} />}
       onBack={navigation.goBack}
     >

@@ -66,7 +66,7 @@ export function MaterialsScreen(): ReactElement {
     />
   );
   return (
-    <Screen title="Materials" actions={addButton}>
+    <Screen title="Materials" hasReadableWidth actions={addButton}>
       <MaterialLibrary
         header={<UnloadedDataCard collectionName="customMaterials" style={styles.notice} />}
         onAddMaterial={openEditor}

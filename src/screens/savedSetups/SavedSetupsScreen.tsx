@@ -33,7 +33,7 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
   }, []);
 
   return (
-    <Screen title="Saved set-ups" onBack={navigation.goBack}>
+    <Screen title="Saved set-ups" hasReadableWidth onBack={navigation.goBack}>
       {setups.length === 0 ? (
         <NoSetups />
       ) : (

@@ -10,7 +10,7 @@ import { PreferencesCard } from './PreferencesCard';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   return (
-    <Screen title="Settings" onBack={navigation.goBack}>
+    <Screen title="Settings" hasReadableWidth onBack={navigation.goBack}>
       <ScrollPage>
         <UnloadedDataCard />
         <PreferencesCard />

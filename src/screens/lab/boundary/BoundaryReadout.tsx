@@ -75,18 +75,22 @@ export function BoundaryReadout({ draft }: BoundaryDraftProps): ReactElement {
         <MediumValues side="bottom" showsWave={showsWave} {...readout.bottom} />
       </Columns>
       <View style={styles.footer}>
-        <Statistic
-          variant="number"
-          label="Reflected"
-          value={readout.reflected}
-          valueTestID="lab-reflectance"
-        />
-        <Statistic
-          variant="number"
-          label="Transmitted"
-          value={readout.transmitted}
-          valueTestID="lab-transmittance"
-        />
+        <View style={styles.footerColumn}>
+          <Statistic
+            variant="number"
+            label="Reflected"
+            value={readout.reflected}
+            valueTestID="lab-reflectance"
+          />
+        </View>
+        <View style={styles.footerColumn}>
+          <Statistic
+            variant="number"
+            label="Transmitted"
+            value={readout.transmitted}
+            valueTestID="lab-transmittance"
+          />
+        </View>
         {getAngleMarks(inputs, result).map(mark => (
           <MarkButton key={mark.name} draft={draft} precision={precision} {...mark} />
         ))}
@@ -108,5 +112,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  footerColumn: { flexGrow: 1, minWidth: 72 },
   markButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));
