@@ -33,7 +33,7 @@ export function useDraftValues<Values>({ committedValues, store }: Draft<Values>
   return { ...committedValues, ...useSyncExternalStore(store.subscribe, store.getChanges) };
 }
 
-/** Like `useDraftValues`, but re-renders ten times a second. For readouts and controls. */
+/** Like `useDraftValues`, but re-renders ten times a second. For everything else. */
 export function useThrottledDraftValues<Values>({ committedValues, store }: Draft<Values>): Values {
   return {
     ...committedValues,

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../component/charts/ChartCard';
 import { Button } from '../../component/controls/Button';
-import { useDraftValues } from '../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { Notice } from '../../component/text/Notice';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
@@ -31,7 +31,7 @@ const MinimumButton = memo(function MinimumButton({
 });
 
 export function DeviationChart({ draft }: PrismDraftProps): ReactElement {
-  const { medium, apexDeg, entryDeg } = useDraftValues(draft);
+  const { medium, apexDeg, entryDeg } = useThrottledDraftValues(draft);
   const { refractiveIndex } = medium;
   const precision = useAppSelector(selectPrecision);
   const { data, minimum } = useMemo(

@@ -1,15 +1,18 @@
 import { useRef, type ReactElement } from 'react';
 import { Canvas, useViewport, type CanvasButton } from '../../component/canvas/Canvas';
 import { SceneView } from '../../component/canvas/SceneView';
+import { useDraftValues } from '../../component/hooks/useDraft';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrecision } from '../../store/records/settingsSlice';
 import type { Point } from '../../types/geometry';
 import { computeDraggedEntry } from '../../utils/geometry/prism/prismSource';
 import { buildStageScene, computeEntryPosition } from '../../utils/geometry/prism/stageScene';
 import { snapToRange } from '../../utils/numbers/rounding';
+import { traceSpectrum } from '../../utils/optics/prismSpectrum';
 import { describePrismPassage } from '../../utils/prism/describePrismPassage';
 import { ENTRY_RANGE } from '../../utils/prism/prismControls';
 import { SpectrumInset } from './SpectrumInset';
 import type { PrismDraftProps } from './usePrismDraft';
-import { useTracedPrism } from './useTracedPrism';
 
 interface PrismDrawingProps extends PrismDraftProps {
   sourceTestID: string;
@@ -17,7 +20,9 @@ interface PrismDrawingProps extends PrismDraftProps {
 
 function PrismDrawing({ draft, sourceTestID }: PrismDrawingProps): ReactElement {
   const viewport = useViewport();
-  const { inputs, spectrum, precision } = useTracedPrism(draft);
+  const inputs = useDraftValues(draft);
+  const precision = useAppSelector(selectPrecision);
+  const spectrum = traceSpectrum(inputs.medium, inputs.apexDeg, inputs.entryDeg);
   // The entry point moves with the entry angle. A drag turns about its position at the first move,
   // so that the angle does not feed back into itself.
   const dragPivot = useRef<Point | null>(null);

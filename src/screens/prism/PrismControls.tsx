@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SliderField } from '../../component/controls/SliderField';
-import { useDraftValues } from '../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { SPACING } from '../../component/theme/tokens';
 import { validateIndex } from '../../utils/forms/numberRules';
 import { createIndexMedium } from '../../utils/media';
@@ -16,7 +16,7 @@ import { useEntrySlider } from './useEntrySlider';
 import type { PrismDraftProps } from './usePrismDraft';
 
 export function PrismControls({ draft }: PrismDraftProps): ReactElement {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const entrySlider = useEntrySlider(draft);
 
   /** A typed index clears the material, which the earlier index alone would not restore. */

@@ -1,5 +1,5 @@
 import type { SliderProps } from '../../component/controls/Slider';
-import { useDraftValues, type Draft } from '../../component/hooks/useDraft';
+import { useThrottledDraftValues, type Draft } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { PrismInputs } from '../../types/simulation';
@@ -7,7 +7,7 @@ import { formatInputAngle } from '../../utils/numbers/formatting';
 import { ENTRY_RANGE } from '../../utils/prism/prismControls';
 
 export function useEntrySlider(draft: Draft<PrismInputs>): SliderProps {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   return {
     label: 'Entry angle',

@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useDraftValues, type Draft } from '../../component/hooks/useDraft';
+import { useThrottledDraftValues, type Draft } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { PrismInputs } from '../../types/simulation';
@@ -11,12 +11,12 @@ interface TracedPrism {
   precision: number;
 }
 
-// The canvas, the readout, the notes and the table share one trace per move.
+// The readout, the notes and the table share one trace.
 const traceLatestSpectrum = lruMemoize(traceSpectrum);
 
-/** Returns the prism as the user sees it, and re-renders on every move of a drag. */
+/** Returns the prism for a readout. During a drag it has the draft's throttled values. */
 export function useTracedPrism(draft: Draft<PrismInputs>): TracedPrism {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   const spectrum = traceLatestSpectrum(inputs.medium, inputs.apexDeg, inputs.entryDeg);
   return { inputs, spectrum, precision };

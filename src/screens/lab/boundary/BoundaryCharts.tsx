@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../../component/charts/ChartCard';
-import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import {
@@ -14,7 +14,7 @@ import { formatAngle, formatPercent } from '../../../utils/numbers/formatting';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 export function RefractionChart({ draft }: BoundaryDraftProps): ReactElement {
-  const { n1, n2, incidenceDeg, refraction } = solveBoundaryInputs(useDraftValues(draft));
+  const { n1, n2, incidenceDeg, refraction } = solveBoundaryInputs(useThrottledDraftValues(draft));
   const precision = useAppSelector(selectPrecision);
   const data = useMemo(() => createRefractionChart(n1, n2), [n1, n2]);
   const marker =
@@ -31,7 +31,7 @@ export function RefractionChart({ draft }: BoundaryDraftProps): ReactElement {
 }
 
 export function ReflectanceChart({ draft }: BoundaryDraftProps): ReactElement {
-  const inputs = useDraftValues(draft);
+  const inputs = useThrottledDraftValues(draft);
   const { polarization } = inputs;
   const { n1, n2, incidenceDeg, reflectance } = solveBoundaryInputs(inputs);
   const data = useMemo(() => createReflectanceChart(n1, n2, polarization), [n1, n2, polarization]);

@@ -1,5 +1,6 @@
 import type { Rectangle, Viewport } from '../../../types/geometry';
 import type { Scene, SceneArc, SceneGuide } from '../../../types/scene';
+import { snapToRange } from '../../numbers/rounding';
 import { getPrismVertices } from '../../optics/prism';
 import { layOutLabels } from '../labelLayout';
 import { createPolygonPath } from '../paths';
@@ -8,6 +9,8 @@ import { getPolarPoint } from '../vectors';
 import { computeNormalHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
 import { requestApexLabel, requestEntryLabel } from './prismLabels';
 import { createPrismRays } from './prismRays';
+
+const TINT_INDEX_STEPS = { min: 1, max: 5, step: 0.05 };
 
 /** Further elements of a scene, which its labels keep clear of. */
 export interface PrismAnnotations extends Partial<Pick<Scene, 'guides' | 'markers'>> {
@@ -64,8 +67,13 @@ export function buildPrismScene(
     viewport,
   );
   const path = createPolygonPath(corners);
+  // Coarse steps, because a change of tint redraws a layer as large as the canvas.
+  const tint = {
+    ...inputs.medium,
+    refractiveIndex: snapToRange(inputs.medium.refractiveIndex, TINT_INDEX_STEPS),
+  };
   return {
-    bodies: [{ id: 'prism', path, tint: inputs.medium, strongEdge: 'top', hasOutline: true }],
+    bodies: [{ id: 'prism', path, tint, strongEdge: 'top', hasOutline: true }],
     guides: allGuides,
     arcs: [arc],
     rays,
