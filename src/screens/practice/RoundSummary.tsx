@@ -71,7 +71,6 @@ export function RoundSummary({ round, onRestart, onClose }: RoundSummaryProps): 
         </Card>
       </ScrollPage>
       <RoundFooter>
-        {' '}
         <Columns>
           <Button label="Done" variant="secondary" onPress={onClose} />
           <Button label="New round" onPress={onRestart} />
