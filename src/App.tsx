@@ -74,7 +74,8 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
       <StoreProvider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <KeyboardProvider>
+            {/* Preloading can show the iOS keyboard over the launch screen. */}
+            <KeyboardProvider preload={false}>
               <HydratedApp />
             </KeyboardProvider>
           </SafeAreaProvider>
