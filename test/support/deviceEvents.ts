@@ -1,6 +1,13 @@
 // Simulations of what a phone does: time, layout, rotation, font scale and the back button.
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Dimensions, type ScaledSize } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  Modal,
+  Platform,
+  type ScaledSize,
+} from 'react-native';
 
 export const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 2, fontScale: 1 };
 const CANVAS_SIZE = { width: 366, height: 320 };
@@ -24,7 +31,17 @@ function layOutDrawings(): void {
   }
 }
 
-async function advanceTime(durationMs: number): Promise<void> {
+/** Sends the event with which iOS reports that a hidden modal has been dismissed. */
+function dismissHiddenModals(): void {
+  for (const { props } of screen.UNSAFE_queryAllByType(Modal)) {
+    if (!props.visible) {
+      props.onDismiss?.();
+    }
+  }
+}
+
+/** Runs timers only. No native event is sent. */
+export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
@@ -32,6 +49,9 @@ async function advanceTime(durationMs: number): Promise<void> {
 export async function flushUpdates(): Promise<void> {
   for (let stepIndex = 0; stepIndex < TIMER_STEP_COUNT; stepIndex++) {
     await advanceTime(TIMER_STEP_MS);
+    if (Platform.OS === 'ios') {
+      act(dismissHiddenModals);
+    }
   }
   await act(async () => layOutDrawings());
 }
