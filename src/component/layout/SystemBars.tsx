@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -12,7 +12,14 @@ export function SystemBars(): ReactElement {
   return (
     <>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      {isKeyboardVisible && <KeyboardToolbar insets={insets} />}
+      {/* The toolbar stays mounted: the focus event that enables its arrows precedes the keyboard. */}
+      <View aria-hidden={!isKeyboardVisible} style={styles.toolbarArea}>
+        <KeyboardToolbar insets={insets} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbarArea: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+});
