@@ -1,30 +1,66 @@
-import { createDraftStore } from '../../src/utils/draftStore';
+import { createDraftStore, THROTTLE_INTERVAL_MS } from '../../src/utils/draftStore';
 
 jest.useFakeTimers();
 
-test('a change is available at once, and not yet as a throttled change', () => {
+function createStoreWithChanges(...changes: number[]) {
   const store = createDraftStore<number>();
+  changes.forEach(change => store.setChanges(change));
+  return store;
+}
 
-  store.setChanges(1);
+test('the first change of a drag is not throttled', () => {
+  const store = createStoreWithChanges(1);
 
-  expect([store.getChanges(), store.getThrottledChanges()]).toEqual([1, null]);
+  expect(store.getThrottledChanges()).toBe(1);
 });
 
-test('the latest change becomes the throttled change 100 ms after the first', () => {
-  const store = createDraftStore<number>();
+test('a change within the interval is available at once, and not yet as a throttled change', () => {
+  const store = createStoreWithChanges(1, 2);
 
-  store.setChanges(1);
-  jest.advanceTimersByTime(60);
+  expect([store.getChanges(), store.getThrottledChanges()]).toEqual([2, 1]);
+});
+
+test('a change at the end of the interval is not throttled', () => {
+  const store = createStoreWithChanges(1, 2);
+
+  jest.advanceTimersByTime(THROTTLE_INTERVAL_MS);
+  store.setChanges(3);
+
+  expect(store.getThrottledChanges()).toBe(3);
+});
+
+test('the last change becomes the throttled change when no other follows', () => {
+  const store = createStoreWithChanges(1, 2, 3);
+
+  jest.advanceTimersByTime(2 * THROTTLE_INTERVAL_MS);
+
+  expect(store.getThrottledChanges()).toBe(3);
+});
+
+test('setting the clock back does not extend the interval', () => {
+  const store = createStoreWithChanges(1);
+
+  jest.setSystemTime(Date.now() - 3_600_000);
   store.setChanges(2);
-  jest.advanceTimersByTime(40);
+  jest.advanceTimersByTime(2 * THROTTLE_INTERVAL_MS);
 
   expect(store.getThrottledChanges()).toBe(2);
 });
 
-test('clearChanges discards a pending throttled change', () => {
-  const store = createDraftStore<number>();
+test('a change equal to the previous one notifies no listener', () => {
+  const store = createDraftStore<{ angleDeg: number }>();
+  const listener = jest.fn();
+  store.setChanges({ angleDeg: 30 });
+  store.subscribe(listener);
 
-  store.setChanges(1);
+  store.setChanges({ angleDeg: 30 });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('clearChanges discards a pending throttled change', () => {
+  const store = createStoreWithChanges(1, 2);
+
   store.clearChanges();
   jest.runAllTimers();
 

@@ -17,7 +17,7 @@ interface FigureProps extends FigureDrawingProps {
   isRounded?: boolean;
 }
 
-/** A labelled drawing of `simulation` that has no controls of its own. */
+/** A labeled drawing of `simulation` that has no controls of its own. */
 export function Figure({ simulation, height, isRounded }: FigureProps): ReactElement {
   return (
     <Canvas description={describeFigure(simulation)} height={height} isRounded={isRounded}>

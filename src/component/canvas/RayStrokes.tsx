@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { mixColors } from '../../utils/colors';
-
-/** The width of the widest stroke, as a multiple of `rayWidth`. */
-export const GLOW_WIDTH_RATIO = 5;
+import { GLOW_WIDTH_RATIO } from '../../utils/sprites/createSpriteScene';
 
 interface RayStrokesProps {
   /** SVG path data. */

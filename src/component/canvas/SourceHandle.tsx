@@ -5,10 +5,10 @@ import Svg, { Circle } from 'react-native-svg';
 import useLatestCallback from 'use-latest-callback';
 import type { Point } from '../../types/geometry';
 import { HANDLE_RADIUS } from '../../utils/geometry/labelLayout';
+import { HANDLE_TARGET_SIDE } from '../../utils/sprites/createSpriteScene';
 import { CANVAS_COLORS } from '../theme/colors';
-import { Positioned } from './Positioned';
 
-const TARGET_SIZE = { width: 64, height: 64 };
+const TARGET_SIZE = { width: HANDLE_TARGET_SIDE, height: HANDLE_TARGET_SIDE };
 const CIRCLE_CENTER = { cx: TARGET_SIZE.width / 2, cy: TARGET_SIZE.height / 2 };
 
 export interface DragHandlers {
@@ -72,12 +72,12 @@ const PanTarget = memo(function PanTarget({
 
 interface SourceHandleProps extends DragHandlers {
   center: Point;
-  testID?: string;
+  testID: string;
 }
 
 export function SourceHandle({
   center,
-  testID = 'source',
+  testID,
   onDragMove,
   onDragEnd,
 }: SourceHandleProps): ReactElement {
@@ -90,14 +90,12 @@ export function SourceHandle({
   );
   const handlePanEnd = useLatestCallback(onDragEnd);
   return (
-    <Positioned center={center} size={TARGET_SIZE} testID={testID}>
-      <PanTarget
-        testID={testID}
-        onPanBegin={handlePanBegin}
-        onPanUpdate={handlePanUpdate}
-        onPanEnd={handlePanEnd}
-      />
-    </Positioned>
+    <PanTarget
+      testID={testID}
+      onPanBegin={handlePanBegin}
+      onPanUpdate={handlePanUpdate}
+      onPanEnd={handlePanEnd}
+    />
   );
 }
 

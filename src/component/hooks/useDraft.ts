@@ -28,12 +28,12 @@ export function useDraft<Values>(
   );
 }
 
-/** Returns the values of `draft` and re-renders on every move of a drag. For drawings. */
+/** Returns the values of `draft` and re-renders on every move of a drag. */
 export function useDraftValues<Values>({ committedValues, store }: Draft<Values>): Values {
   return { ...committedValues, ...useSyncExternalStore(store.subscribe, store.getChanges) };
 }
 
-/** Like `useDraftValues`, but re-renders ten times a second. For everything else. */
+/** Like `useDraftValues`, but throttled. For text and controls. */
 export function useThrottledDraftValues<Values>({ committedValues, store }: Draft<Values>): Values {
   return {
     ...committedValues,

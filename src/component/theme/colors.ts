@@ -79,7 +79,7 @@ const CATEGORY_COLORS: Record<MaterialCategory, string> = {
   Custom: '#B6E05C',
 };
 
-/** A medium with no `category`, such as an entered index or a hidden material, is neutral grey. */
+/** A medium with no `category`, such as an entered index or a hidden material, is neutral gray. */
 export function getCategoryColor(category: MaterialCategory | null): string {
   return CATEGORY_COLORS[category ?? 'Gas'];
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Canvas, useViewport } from '../../component/canvas/Canvas';
-import { SceneView } from '../../component/canvas/SceneView';
-import { useDraftValues } from '../../component/hooks/useDraft';
+import { DraftSceneView } from '../../component/canvas/DraftSceneView';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
@@ -17,12 +16,14 @@ interface MysteryCanvasProps {
 
 function MysteryDrawing({ round, draft }: MysteryCanvasProps): ReactElement {
   const viewport = useViewport();
-  const { incidenceDeg } = useDraftValues(draft);
-  const diagram = createMysteryDiagram(round, incidenceDeg, useAppSelector(selectPrecision));
+  const precision = useAppSelector(selectPrecision);
 
   return (
-    <SceneView
-      scene={buildBoundaryScene(diagram, viewport)}
+    <DraftSceneView
+      draft={draft}
+      buildScene={({ incidenceDeg }) =>
+        buildBoundaryScene(createMysteryDiagram(round, incidenceDeg, precision), viewport)
+      }
       dragHandlers={createIncidenceDragHandlers(draft, viewport)}
       handleTestID="mystery-source"
     />

@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewport } from '../../component/canvas/Canvas';
-import { SceneView } from '../../component/canvas/SceneView';
+import { DraftSceneView } from '../../component/canvas/DraftSceneView';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII } from '../../component/theme/tokens';
 import { buildInsetScene } from '../../utils/geometry/prism/insetScene';
 import { computePrismLayout } from '../../utils/geometry/prism/prismLayout';
-import type { PrismSpectrum } from '../../utils/optics/prismSpectrum';
+import type { PrismDraftProps } from './usePrismDraft';
+import { traceInputs } from './useTracedPrism';
 
 /** The panel of a `Canvas` that magnifies the exit rays. */
-export function SpectrumInset({ spectrum }: { spectrum: PrismSpectrum }): ReactElement {
+export function SpectrumInset({ draft }: PrismDraftProps): ReactElement {
   const styles = useStyles();
   const viewport = useViewport();
   const { x, y, width, height } = computePrismLayout(viewport).inset;
+  const insetViewport = { ...viewport, width, height, buttonAreas: [] };
   return (
     <View style={[styles.panel, { left: x, top: y, width, height }]}>
-      <SceneView
-        scene={buildInsetScene(spectrum, { ...viewport, width, height, buttonAreas: [] })}
+      <DraftSceneView
+        draft={draft}
+        buildScene={inputs => buildInsetScene(traceInputs(inputs), insetViewport)}
       />
     </View>
   );

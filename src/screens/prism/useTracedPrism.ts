@@ -11,13 +11,16 @@ interface TracedPrism {
   precision: number;
 }
 
-// The readout, the notes and the table share one trace.
 const traceLatestSpectrum = lruMemoize(traceSpectrum);
+
+/** The canvas, its inset, the readout, the notes and the table share one trace. */
+export function traceInputs({ medium, apexDeg, entryDeg }: PrismInputs): PrismSpectrum {
+  return traceLatestSpectrum(medium, apexDeg, entryDeg);
+}
 
 /** Returns the prism for a readout. During a drag it has the draft's throttled values. */
 export function useTracedPrism(draft: Draft<PrismInputs>): TracedPrism {
   const inputs = useThrottledDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
-  const spectrum = traceLatestSpectrum(inputs.medium, inputs.apexDeg, inputs.entryDeg);
-  return { inputs, spectrum, precision };
+  return { inputs, spectrum: traceInputs(inputs), precision };
 }

@@ -18,6 +18,19 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
 /** Emoji and ideographs. */
 const WIDE_CHARACTER_WIDTH = 1.4;
 
+/** Every move of a drag measures every label again. */
+const characterWidthCache = new Map<string, number>();
+
+function getCharacterWidth(character: string): number {
+  let widthEm = characterWidthCache.get(character);
+  if (widthEm === undefined) {
+    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+    widthEm = match?.[1] ?? WIDE_CHARACTER_WIDTH;
+    characterWidthCache.set(character, widthEm);
+  }
+  return widthEm;
+}
+
 export function getLabelFontSize(variant: LabelVariant, { labelFontSize }: Viewport): number {
   return variant === 'value' ? Math.round(labelFontSize * VALUE_FONT_RATIO) : labelFontSize;
 }
@@ -27,8 +40,7 @@ export function estimateLabelSize(text: string, variant: LabelVariant, viewport:
   const padding = variant === 'banner' ? BANNER_PADDING_EM : { width: 0, height: 0 };
   let widthEm = padding.width;
   for (const character of text) {
-    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
-    widthEm += match?.[1] ?? WIDE_CHARACTER_WIDTH;
+    widthEm += getCharacterWidth(character);
   }
   const fontSize = getLabelFontSize(variant, viewport);
   return {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Canvas, useViewport, type CanvasButton } from '../../../component/canvas/Canvas';
+import { DraftSceneView } from '../../../component/canvas/DraftSceneView';
 import { Protractor } from '../../../component/canvas/Protractor';
-import { SceneView } from '../../../component/canvas/SceneView';
 import { Wavefronts } from '../../../component/canvas/Wavefronts';
 import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
@@ -13,6 +13,20 @@ import { buildBoundaryScene } from '../../../utils/geometry/boundary/boundarySce
 import { createIncidenceDragHandlers } from '../../shared/incidenceDrag';
 import { createPauseButton } from '../../shared/pauseButton';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
+
+interface DraftWavefrontsProps extends BoundaryDraftProps {
+  isPaused: boolean;
+}
+
+function DraftWavefronts({ draft, isPaused }: DraftWavefrontsProps): ReactElement {
+  return (
+    <Wavefronts
+      diagram={createLabDiagram(useDraftValues(draft), useAppSelector(selectPrecision))}
+      periodWavelengthNm={draft.committedValues.wavelengthNm}
+      isPaused={isPaused}
+    />
+  );
+}
 
 interface BoundaryDrawingProps extends BoundaryDraftProps {
   areWavesPaused: boolean;
@@ -25,24 +39,19 @@ function BoundaryDrawing({
   sourceTestID,
 }: BoundaryDrawingProps): ReactElement {
   const viewport = useViewport();
-  const inputs = useDraftValues(draft);
-  const diagram = createLabDiagram(inputs, useAppSelector(selectPrecision));
+  const precision = useAppSelector(selectPrecision);
+  const { options } = draft.committedValues;
 
   return (
-    <SceneView
-      scene={buildBoundaryScene(diagram, viewport)}
+    <DraftSceneView
+      draft={draft}
+      buildScene={inputs => buildBoundaryScene(createLabDiagram(inputs, precision), viewport)}
       dragHandlers={createIncidenceDragHandlers(draft, viewport)}
       handleTestID={sourceTestID}
     >
-      {inputs.options.showProtractor && <Protractor />}
-      {inputs.options.showWavefronts && (
-        <Wavefronts
-          diagram={diagram}
-          periodWavelengthNm={draft.committedValues.wavelengthNm}
-          isPaused={areWavesPaused}
-        />
-      )}
-    </SceneView>
+      {options.showProtractor && <Protractor />}
+      {options.showWavefronts && <DraftWavefronts draft={draft} isPaused={areWavesPaused} />}
+    </DraftSceneView>
   );
 }
 

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Canvas, useViewport, type CanvasButton } from '../../../component/canvas/Canvas';
-import { SceneView } from '../../../component/canvas/SceneView';
+import { DraftSceneView } from '../../../component/canvas/DraftSceneView';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
-import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { Point } from '../../../types/geometry';
@@ -15,20 +14,23 @@ interface ExperimentDrawingProps extends ExperimentDraftProps {
 
 function ExperimentDrawing({ draft, sourceTestID }: ExperimentDrawingProps): ReactElement {
   const viewport = useViewport();
-  const result = draft.experiment.traceInputs(useDraftValues(draft));
+  const { traceInputs, sliders } = draft.experiment;
+  const { computeDraggedValue } = traceInputs(draft.committedValues);
   const precision = useAppSelector(selectPrecision);
-  const { key } = draft.experiment.sliders[0];
 
   function handleDragMove(point: Point): void {
-    const value = result.computeDraggedValue(point, viewport);
+    const value = computeDraggedValue(point, viewport);
     if (value !== null) {
-      draft.previewValue(key, value);
+      draft.previewValue(sliders[0].key, value);
     }
   }
 
   return (
-    <SceneView
-      scene={result.buildScene({ viewport, precision, hasHandle: true })}
+    <DraftSceneView
+      draft={draft}
+      buildScene={inputs =>
+        traceInputs(inputs).buildScene({ viewport, precision, hasHandle: true })
+      }
       dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
       handleTestID={sourceTestID}
     />
