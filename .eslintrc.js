@@ -45,6 +45,8 @@ module.exports = {
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
+        // A string outside a text component is an error on a phone, but not in Jest.
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       },
     },
     {
