@@ -23,7 +23,7 @@ function renderLayer(layerId, sizePx) {
   return sharp(SOURCE_PATH, { svg: { stylesheet } }).resize(sizePx);
 }
 
-/** Renders the colour icon, cropped to the viewport of an adaptive icon. */
+/** Renders the color icon, cropped to the viewport of an adaptive icon. */
 function renderSquareIcon(sizePx) {
   const marginPx = Math.round((sizePx * (ADAPTIVE_LAYER_DP / ADAPTIVE_VIEWPORT_DP - 1)) / 2);
   return sharp(SOURCE_PATH)

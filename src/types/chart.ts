@@ -1,7 +1,7 @@
 import type { Point } from './geometry';
 import type { NumberRange } from './simulation';
 
-export interface AxisTick {
+interface AxisTick {
   value: number;
   label: string;
 }

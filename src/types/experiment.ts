@@ -15,7 +15,7 @@ export interface SliderControl<Key = string> {
   limits?: NumberRange;
 }
 
-export interface ChoiceControl<Key = string> {
+interface ChoiceControl<Key = string> {
   key: Key;
   label: string;
   options: readonly { value: number; label: string }[];

@@ -12,7 +12,7 @@ export interface BoundaryPreset {
   options?: Partial<BoundaryOptions>;
 }
 
-export interface PrismPreset {
+interface PrismPreset {
   kind: 'prism';
   materialId: string;
   apexDeg: number;
@@ -20,7 +20,7 @@ export interface PrismPreset {
   options?: Partial<PrismOptions>;
 }
 
-export interface ExperimentPreset {
+interface ExperimentPreset {
   kind: 'experiment';
   experimentId: TracedExperimentId;
   values: Record<string, number>;

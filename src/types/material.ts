@@ -2,10 +2,10 @@ export type MaterialCategory =
   'Liquid' | 'Gas' | 'Glass' | 'Crystal' | 'Semiconductor' | 'Polymer' | 'Custom';
 
 /** Which visible light passes. The index of an `opaque` material is for infrared light. */
-export type TransmissionClass = 'visible' | 'absorbsBlue' | 'opaque';
+type TransmissionClass = 'visible' | 'absorbsBlue' | 'opaque';
 
 /** The origin of `cauchyB`: a fit to measurements, an Abbe number, the default, or no dispersion. */
-export type DispersionBasis = 'fitted' | 'fromAbbe' | 'default' | 'none';
+type DispersionBasis = 'fitted' | 'fromAbbe' | 'default' | 'none';
 
 interface MaterialFields {
   id: string;
@@ -26,7 +26,7 @@ export interface BuiltInMaterial extends MaterialFields {
   dispersionBasis: DispersionBasis;
   /** The wavelengths whose measurements `cauchyB` was fitted to. */
   fitRangeNm: { min: number; max: number } | null;
-  /** The largest difference in index between the fit and those measurements. */
+  /** The largest difference in index between the fit and those measurements. Not displayed. */
   maxFitError: number | null;
   abbeNumber: number | null;
   transmissionClass: TransmissionClass;
@@ -52,8 +52,7 @@ export interface Dispersion {
 
 /**
  * A copy of a material's index and Cauchy coefficient, which outlives an edit or a deletion of that
- * material.
- * `materialId` and `name` are null for an index that the user entered.
+ * material. `materialId` and `name` are null for an index that the user entered.
  */
 export interface MediumSnapshot extends Dispersion {
   materialId: string | null;

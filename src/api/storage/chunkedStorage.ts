@@ -42,7 +42,7 @@ export function createChunkedStorage(storage: BatchStorage): KeyValueStorage {
     async setItem(key, value) {
       const keys = await storage.getAllKeys();
       const previousChunkKeys = keys.filter(name => name.startsWith(getContinuationPrefix(key)));
-      // One batch writes the new chunks and empties those that the value no longer needs.
+      // One transaction writes the new chunks and empties those that the value no longer needs.
       await storage.setMany(
         Object.fromEntries([
           ...previousChunkKeys.map(chunkKey => [chunkKey, '']),

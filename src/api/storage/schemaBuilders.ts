@@ -7,7 +7,7 @@ export interface StoredSchema<Value> {
   isType(value: unknown): value is Value;
 }
 
-export type FieldSchemas<Value> = { [Field in keyof Value]-?: StoredSchema<Value[Field]> };
+type FieldSchemas<Value> = { [Field in keyof Value]-?: StoredSchema<Value[Field]> };
 
 function createSchema<Value>(isValid: (value: unknown) => boolean): StoredSchema<Value> {
   return mixed((value): value is NonNullable<Value> => isValid(value)).defined();

@@ -10,6 +10,11 @@ function findRound(rounds: PracticeRound[], topicId: string | null): PracticeRou
   return rounds.find(round => round.topicId === topicId);
 }
 
+/** Returns `round` followed by the rounds of the other topics. */
+function prependRound(rounds: PracticeRound[], round: PracticeRound): PracticeRound[] {
+  return [round, ...rounds.filter(({ topicId }) => topicId !== round.topicId)];
+}
+
 export const practiceRoundsSlice = createSlice({
   name: 'practiceRounds',
   initialState,
@@ -22,15 +27,11 @@ export const practiceRoundsSlice = createSlice({
         lastWrongAnswer: null,
         outcome: null,
       }));
-      return [
-        { topicId, entries, currentIndex: 0 },
-        ...state.filter(round => round.topicId !== topicId),
-      ];
+      return prependRound(state, { topicId, entries, currentIndex: 0 });
     },
-    roundResumed(state, { payload: { topicId } }: RoundAction) {
-      state.sort(
-        (first, second) => Number(second.topicId === topicId) - Number(first.topicId === topicId),
-      );
+    roundResumed(state, { payload }: RoundAction) {
+      const round = findRound(state, payload.topicId);
+      return round === undefined ? state : prependRound(state, round);
     },
     currentEntryChanged(state, { payload }: RoundAction<{ changes: Partial<RoundEntry> }>) {
       const round = findRound(state, payload.topicId);

@@ -31,7 +31,7 @@ export type PrismRay =
   // Possible only for an apex angle of 90° or more.
   | (PrismPassage & { kind: 'missesSecondFace' });
 
-export type MinimumDeviation =
+type MinimumDeviation =
   | { kind: 'exited'; entryDeg: number; deviationDeg: number }
   // No entry angle lets a ray exit unless the apex angle is below `maxApexDeg`.
   | { kind: 'totalInternalReflection'; maxApexDeg: number };

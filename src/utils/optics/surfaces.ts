@@ -30,7 +30,7 @@ export interface FlatSurface extends SurfaceMedia, Segment {
 }
 
 /** The inside is the side of the center. `sweepDeg` is in (0, 360]. */
-export interface CurvedSurface extends SurfaceMedia, Arc {
+interface CurvedSurface extends SurfaceMedia, Arc {
   kind: 'curved';
 }
 

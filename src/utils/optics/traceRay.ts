@@ -31,7 +31,7 @@ export interface RayTrace {
   finalRay: Ray;
 }
 
-export interface TraceOptions {
+interface TraceOptions {
   maxHitCount?: number;
   /** Indexes into `hits` at which the trace follows the partial reflection, as in a raindrop. */
   partialReflectionIndexes?: readonly number[];
