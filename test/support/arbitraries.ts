@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
-/** Generates evenly distributed multiples of `step`. `fc.double` clusters near zero. */
-export function generateStepped(min: number, max: number, step: number): fc.Arbitrary<number> {
-  const stepCount = Math.round((max - min) / step);
-  return fc.integer({ min: 0, max: stepCount }).map(index => Math.min(max, min + index * step));
+/** Generates numbers with `decimalCount` decimals in [`min`, `max`]. `fc.double` clusters near 0. */
+export function generateDecimal(min: number, max: number, decimalCount = 3): fc.Arbitrary<number> {
+  const scale = 10 ** decimalCount;
+  return fc
+    .integer({ min: Math.round(min * scale), max: Math.round(max * scale) })
+    .map(scaledValue => scaledValue / scale);
 }
 
-export const indexArbitrary = generateStepped(1, 5, 0.001);
-export const incidenceArbitrary = generateStepped(0, 89.9, 0.1);
+export const indexArbitrary = generateDecimal(1, 5);
+export const incidenceArbitrary = generateDecimal(0, 89.9, 1);

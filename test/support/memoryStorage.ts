@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/types/dependencies';
 
-export interface StorageFaults {
+interface StorageFaults {
   /** True rejects every read. A list rejects the reads of those keys. */
   failReads: boolean | string[];
   /** Rejects every write and removal. */

@@ -31,6 +31,12 @@ async function typeNewResin(): Promise<void> {
   await typeText('material-index-input', '1.56');
 }
 
+async function searchLabPicker(text: string): Promise<void> {
+  await openTab('Lab');
+  await pressButton('Bottom: Water');
+  await typeText('materials-search', text);
+}
+
 async function deleteResin(): Promise<void> {
   await openTab('Materials');
   await pressButton(RESIN_ROW_NAME);
@@ -38,25 +44,36 @@ async function deleteResin(): Promise<void> {
   await pressButton('Delete');
 }
 
-test('acceptance check 8: a custom material is listed, picked in the Lab and deleted', async () => {
-  await openCustomCategory();
-  await typeNewResin();
-  await pressButton('Save material');
-  expect(screen.getByRole('button', { name: RESIN_ROW_NAME })).toBeOnTheScreen();
+describe('acceptance check 8: a new custom material', () => {
+  beforeEach(async () => {
+    await openCustomCategory();
+    await typeNewResin();
+    await pressButton('Save material');
+  });
 
-  await openTab('Lab');
-  await pressButton('Bottom: Water');
-  await typeText('materials-search', 'Test resin');
-  await pressButton(RESIN_ROW_NAME);
-  expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.560');
+  test('is listed under Custom', () => {
+    expect(screen.getByRole('button', { name: RESIN_ROW_NAME })).toBeOnTheScreen();
+  });
 
-  await deleteResin();
-  expect(screen.getByText(/^No custom materials yet/)).toBeOnTheScreen();
+  test('can be picked in the Lab', async () => {
+    await searchLabPicker('Test resin');
+    await pressButton(RESIN_ROW_NAME);
 
-  await openTab('Lab');
-  await pressButton('Top: Air');
-  await typeText('materials-search', 'Test resin');
-  expect(screen.getByText('No material matches')).toBeOnTheScreen();
+    expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.560');
+  });
+
+  test('is absent from the Custom list after deletion', async () => {
+    await deleteResin();
+
+    expect(screen.getByText(/^No custom materials yet/)).toBeOnTheScreen();
+  });
+
+  test('is absent from the Lab’s picker after deletion', async () => {
+    await deleteResin();
+    await searchLabPicker('Test resin');
+
+    expect(screen.getByText('No material matches')).toBeOnTheScreen();
+  });
 });
 
 describe('an empty editor', () => {
@@ -82,7 +99,7 @@ describe('an empty editor', () => {
     expect(screen.getByText('Enter a number')).toBeOnTheScreen();
   });
 
-  test('closes without a question', async () => {
+  test('closes without a confirmation', async () => {
     await pressButton('Back');
 
     expect(screen.getByTestId('materials-search')).toBeOnTheScreen();
@@ -127,7 +144,7 @@ describe('a typed material', () => {
     expect(screen.getByTestId('material-name-input')).toHaveDisplayValue('Test resin');
   });
 
-  test('is dropped after "Discard"', async () => {
+  test('is not saved after "Discard"', async () => {
     await pressButton('Back');
     await pressButton('Discard');
 
@@ -135,7 +152,7 @@ describe('a typed material', () => {
   });
 
   if (Platform.OS === 'android') {
-    test('is not dropped by a simulated back button without a question', async () => {
+    test('requires a confirmation on a simulated back button', async () => {
       await pressAndroidBack();
 
       expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -167,7 +184,7 @@ describe('a stored material', () => {
     ]);
   });
 
-  test('is kept when the deletion is cancelled', async () => {
+  test('is kept when the deletion is canceled', async () => {
     await pressButton(RESIN_ROW_NAME);
     await pressButton('Delete material');
     await pressButton('Cancel');

@@ -8,6 +8,8 @@ import { createWaveTrains } from '../../../src/utils/geometry/boundary/wavefront
 import { createViewport } from '../../../src/utils/geometry/viewport';
 import { createIndexMedium } from '../../../src/utils/media';
 import { incidenceArbitrary, indexArbitrary } from '../../support/arbitraries';
+import { getSceneElement } from '../../support/sceneElements';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 
 const PHONE_VIEWPORT = createViewport({ width: 366, height: 312 }, 'standard', 4);
 const VIEWPORTS = [
@@ -29,8 +31,8 @@ function buildScene(inputs: BoundaryInputs, viewport = PHONE_VIEWPORT, precision
   return buildBoundaryScene(createLabDiagram(inputs, precision), viewport);
 }
 
-function findRay(inputs: BoundaryInputs, rayId: string) {
-  return buildScene(inputs).rays.find(ray => ray.id === rayId);
+function getRay(inputs: BoundaryInputs, rayId: string) {
+  return getSceneElement(buildScene(inputs).rays, rayId);
 }
 
 const inputsArbitrary = fc
@@ -38,13 +40,15 @@ const inputsArbitrary = fc
   .map(values => createInputs(...values));
 
 test('air to 1.5 at 45° is drawn at 28.13° on a canvas that is not square', () => {
-  const { start, end } = findRay(createInputs(1, 1.5, 45), 'refracted');
+  const { start, end } = getRay(createInputs(1, 1.5, 45), 'refracted');
 
   expect((Math.atan2(end.x - start.x, end.y - start.y) * 180) / Math.PI).toBeCloseTo(28.13, 2);
 });
 
 test('equal media have no reflected ray', () => {
-  expect(findRay(createInputs(1.5, 1.5, 40), 'reflected')).toBeUndefined();
+  const { rays } = buildScene(createInputs(1.5, 1.5, 40));
+
+  expect(rays.map(ray => ray.id)).not.toContain('reflected');
 });
 
 test.each([
@@ -54,7 +58,7 @@ test.each([
 ])(
   'from %d to %d at %d° the reflected ray has a brightness of %d',
   (n1, n2, incidenceDeg, expectedBrightness) => {
-    expect(findRay(createInputs(n1, n2, incidenceDeg), 'reflected').brightness).toBeCloseTo(
+    expect(getRay(createInputs(n1, n2, incidenceDeg), 'reflected').brightness).toBeCloseTo(
       expectedBrightness,
       4,
     );
@@ -62,7 +66,7 @@ test.each([
 );
 
 test('the ray takes the color of its wavelength', () => {
-  expect(findRay({ ...createInputs(1, 1.5, 30), wavelengthNm: 530 }, 'incident').color).toBe(
+  expect(getRay({ ...createInputs(1, 1.5, 30), wavelengthNm: 530 }, 'incident').color).toBe(
     '#3DEB6E',
   );
 });
@@ -75,7 +79,7 @@ test('every coordinate is finite', () => {
         createWaveTrains(createLabDiagram(inputs, 1), viewport),
       ];
 
-      expect(fc.stringify(drawing)).not.toMatch(/NaN|Infinity/i);
+      expect(serializeNonFinite(drawing)).not.toMatch(/NaN|Infinity/);
     }),
   );
 });
@@ -140,7 +144,7 @@ describe('wavefronts', () => {
       options: { ...inputs.options, showWavefronts: true },
     });
 
-    const { frame } = labels.find(label => label.id === labelId);
+    const { frame } = getSceneElement(labels, labelId);
     const crestLeftX = (PHONE_VIEWPORT.width - createTrains(inputs)[0].beamWidth) / 2;
 
     expect(frame.x + frame.width).toBeLessThan(crestLeftX);

@@ -3,14 +3,13 @@ import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
 import type { Experiment } from '../../../src/types/experiment';
 import type { ExperimentInputs, NumberRange } from '../../../src/types/simulation';
 import { createIndexMedium, createMaterialMedium } from '../../../src/utils/media';
+import { generateDecimal } from '../../support/arbitraries';
 
 /** Generates the ends and quarter points of `range`, and any value with three decimals. */
 export function generateValue({ min, max }: NumberRange): fc.Arbitrary<number> {
   return fc.oneof(
     fc.constantFrom(0, 0.25, 0.5, 0.75, 1).map(fraction => min + (max - min) * fraction),
-    fc
-      .integer({ min: Math.round(min * 1000), max: Math.round(max * 1000) })
-      .map(thousandths => thousandths / 1000),
+    generateDecimal(min, max),
   );
 }
 

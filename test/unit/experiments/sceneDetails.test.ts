@@ -1,19 +1,12 @@
 import { createViewport } from '../../../src/utils/geometry/viewport';
+import { getSceneElement } from '../../support/sceneElements';
 import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
-
-function getElement<Element extends { id: string }>(elements: Element[], id: string): Element {
-  const element = elements.find(candidate => candidate.id === id);
-  if (element === undefined) {
-    throw new Error(`No element has the id "${id}"`);
-  }
-  return element;
-}
 
 test('the real depth is labelled at the level of the coin when a button is beside the scale', () => {
   const { labels, markers } = buildPhoneScene('depth', { depthCm: 60, viewingDeg: 0 });
 
-  const { frame } = getElement(labels, 'coin-depth');
-  const offset = frame.y + frame.height / 2 - getElement(markers, 'coin').center.y;
+  const { frame } = getSceneElement(labels, 'coin-depth');
+  const offset = frame.y + frame.height / 2 - getSceneElement(markers, 'coin').center.y;
 
   expect(Math.abs(offset)).toBeLessThan(frame.height / 2);
 });
@@ -23,7 +16,7 @@ test('the eye is inside the presentation canvas of a tablet', () => {
   const result = traceExperiment('depth', { viewingDeg: 70 });
 
   const { markers } = result.buildScene({ viewport, precision: 1, hasHandle: true });
-  const { center, radius } = getElement(markers, 'eye');
+  const { center, radius } = getSceneElement(markers, 'eye');
 
   expect(center.x + radius).toBeLessThan(viewport.width);
 });
@@ -31,14 +24,14 @@ test('the eye is inside the presentation canvas of a tablet', () => {
 test('the arc of a ray that leaves the far side of the raindrop is inside the canvas', () => {
   const { arcs } = buildPhoneScene('raindrop', { entryHeight: 0, reflectionCount: 2 });
 
-  const { center, radius } = getElement(arcs, 'return');
+  const { center, radius } = getSceneElement(arcs, 'return');
 
   expect(center.x + radius).toBeLessThan(PHONE_VIEWPORT.width);
 });
 
 test('the axial ray of the lens does not change with the curvature', () => {
   const [concaveRay, convexRay] = [-12.3, 17.1].map(curvature =>
-    getElement(buildPhoneScene('lens', { curvature }).rays, 'light-2-0'),
+    getSceneElement(buildPhoneScene('lens', { curvature }).rays, 'light-2-0'),
   );
 
   expect(concaveRay).toEqual(convexRay);
@@ -46,7 +39,9 @@ test('the axial ray of the lens does not change with the curvature', () => {
 
 test('the entry normal of the block does not change with the angle of incidence', () => {
   const normals = Array.from({ length: 90 }, (_, incidenceDeg) =>
-    JSON.stringify(getElement(buildPhoneScene('block', { incidenceDeg }).guides, 'normal-top')),
+    JSON.stringify(
+      getSceneElement(buildPhoneScene('block', { incidenceDeg }).guides, 'normal-top'),
+    ),
   );
 
   expect(new Set(normals).size).toBe(1);

@@ -13,6 +13,7 @@ import {
   overlapsRectangle,
 } from '../../../src/utils/geometry/rectangles';
 import { createViewport } from '../../../src/utils/geometry/viewport';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { generateInputs } from './arbitraries';
 
 const LAB_VIEWPORTS = [
@@ -47,10 +48,6 @@ const NON_FINITE_TEXT = /NaN|Infinity|undefined/;
 // Label layout makes a scene far slower to build than a trace.
 fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 50 });
 
-function serializeScene(scene: Scene): string {
-  return JSON.stringify(scene, (_, value) => (typeof value === 'number' ? String(value) : value));
-}
-
 function getHandle({ handle }: Scene): Point {
   if (handle === null) {
     throw new Error('scene.handle is null');
@@ -67,10 +64,14 @@ describe.each(TRACED_EXPERIMENT_IDS)('%s', experimentId => {
     return experiment.traceInputs(inputs).buildScene({ viewport, precision: 1, hasHandle: true });
   }
 
+  function getHandleArea(inputs: ExperimentInputs, viewport: Viewport): Rectangle {
+    return createSquare(getHandle(buildLabScene(inputs, viewport)), HANDLE_RADIUS);
+  }
+
   test('every coordinate in the Lab is finite', () => {
     fc.assert(
       fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
-        expect(serializeScene(buildLabScene(inputs, viewport))).not.toMatch(NON_FINITE_TEXT);
+        expect(serializeNonFinite(buildLabScene(inputs, viewport))).not.toMatch(NON_FINITE_TEXT);
       }),
     );
   });
@@ -80,7 +81,7 @@ describe.each(TRACED_EXPERIMENT_IDS)('%s', experimentId => {
       fc.property(anyInputs, fc.constantFrom(...FIGURE_VIEWPORTS), (inputs, viewport) => {
         const scene = buildExperimentFigure(experimentId, inputs, viewport);
 
-        expect(serializeScene(scene)).not.toMatch(NON_FINITE_TEXT);
+        expect(serializeNonFinite(scene)).not.toMatch(NON_FINITE_TEXT);
       }),
     );
   });
@@ -99,15 +100,20 @@ describe.each(TRACED_EXPERIMENT_IDS)('%s', experimentId => {
     );
   });
 
-  test('the handle stays on the canvas and clear of the buttons', () => {
+  test('the handle stays on the canvas', () => {
+    fc.assert(
+      fc.property(anyInputs, anyLabViewport, (inputs, viewport) =>
+        containsRectangle({ x: 0, y: 0, ...viewport }, getHandleArea(inputs, viewport)),
+      ),
+    );
+  });
+
+  test('the handle overlaps no button', () => {
     fc.assert(
       fc.property(anyInputs, anyLabViewport, (inputs, viewport) => {
-        const handleArea = createSquare(getHandle(buildLabScene(inputs, viewport)), HANDLE_RADIUS);
+        const handleArea = getHandleArea(inputs, viewport);
 
-        expect(containsRectangle({ x: 0, y: 0, ...viewport }, handleArea)).toBe(true);
-        expect(viewport.buttonAreas.filter(area => overlapsRectangle(area, handleArea))).toEqual(
-          [],
-        );
+        return !viewport.buttonAreas.some(area => overlapsRectangle(area, handleArea));
       }),
     );
   });

@@ -13,13 +13,11 @@ import {
 import { speakSolution } from '../../../src/utils/formulas/spokenText';
 import { createViewport } from '../../../src/utils/geometry/viewport';
 import { typesetNotation } from '../../../src/utils/notation/typesetNotation';
+import { generateDecimal } from '../../support/arbitraries';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { evaluateNotation, isNumeric } from './evaluateNotation';
 
 type Arbitraries = Record<Variable['kind'], fc.Arbitrary<number>>;
-
-function generateDecimal(min: number, max: number): fc.Arbitrary<number> {
-  return fc.integer({ min: min * 1000, max: max * 1000 }).map(value => value / 1000);
-}
 
 function generateExtreme(min: number, max: number, ...edgeValues: number[]): fc.Arbitrary<number> {
   return fc.oneof(fc.constantFrom(...edgeValues), fc.double({ min, max, noNaN: true }));
@@ -67,13 +65,6 @@ function generateWithChoices(
   return fc
     .record(Object.fromEntries(entries))
     .chain(choices => generateInputs({ ...setting, choices }, arbitraries));
-}
-
-/** Unlike plain JSON, the text keeps NaN and Infinity. Finite numbers are left out. */
-function serializeNonFinite(value: unknown): string {
-  return JSON.stringify(value, (_key, item) =>
-    typeof item === 'number' ? Number.isFinite(item) || String(item) : item,
-  );
 }
 
 describe.each(SETTINGS)('$formulaId solved for $solveFor', setting => {

@@ -4,6 +4,7 @@ import { buildFigureScene } from '../../../src/utils/figures';
 import { createViewport } from '../../../src/utils/geometry/viewport';
 import { getLessonFigure, LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
 import { snapToRange } from '../../../src/utils/numbers/rounding';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 
 const SMALL_VIEWPORT = createViewport({ width: 288, height: 240 }, 'standard');
 const INVALID_VALUE = /NaN|Infinity/;
@@ -36,9 +37,7 @@ describe.each(Object.entries(LESSON_FIGURES))('%s', (_figureId, { slider, comput
   test('has finite geometry and caption values at every step', () => {
     for (const value of listSliderValues(slider)) {
       const { drawing, caption } = computeContent(value, getBuiltInMedium);
-      const geometryText = JSON.stringify(computeGeometry(drawing), (_key, field) =>
-        typeof field === 'number' ? String(field) : field,
-      );
+      const geometryText = serializeNonFinite(computeGeometry(drawing));
 
       expect(caption + geometryText).not.toMatch(INVALID_VALUE);
     }

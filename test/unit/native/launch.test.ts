@@ -19,7 +19,7 @@ describe('Android launch', () => {
     expect(readManifestAttribute('activity', 'android:theme')).toBe('@style/BootTheme');
   });
 
-  test('initialises the launch screen before super.onCreate', () => {
+  test('initializes the launch screen before super.onCreate', () => {
     expect(readText(MAIN_ACTIVITY_PATH)).toMatch(/RNBootSplash\.init\(.*super\.onCreate\(/s);
   });
 

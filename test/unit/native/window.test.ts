@@ -39,7 +39,7 @@ describe('Android window', () => {
     expect(readManifestAttribute('application', 'android:supportsRtl')).not.toBe('true');
   });
 
-  test('replaces the default background colour', () => {
+  test('replaces the default background color', () => {
     expect(readAndroidResource('values/styles.xml', 'item', 'android:windowBackground')).toBe(
       '@color/window_background',
     );
@@ -66,7 +66,7 @@ describe('iOS window', () => {
     expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(false);
   });
 
-  test('replaces the default background colour of the root view', () => {
+  test('replaces the default background color of the root view', () => {
     expect(readText(APP_DELEGATE_PATH)).toContain(
       'rootView.backgroundColor = UIColor(named: "WindowBackground")',
     );

@@ -22,9 +22,10 @@ describe('refractRay', () => {
   test.each(referenceCases)(
     'agrees with the reference tracer for $n1 to $n2 at $incidenceDeg°',
     reference => {
-      const expectedRefraction = reference.tir
-        ? { kind: 'totalInternalReflection' }
-        : createRefraction(reference.refractionDeg, 9);
+      const expectedRefraction =
+        reference.refractionDeg === null
+          ? { kind: 'totalInternalReflection' }
+          : createRefraction(reference.refractionDeg, 9);
 
       expect(refractRay(reference.n1, reference.n2, reference.incidenceDeg)).toMatchObject(
         expectedRefraction,

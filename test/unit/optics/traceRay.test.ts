@@ -3,7 +3,7 @@ import type { Point } from '../../../src/types/geometry';
 import { createDirection, getPolarPoint } from '../../../src/utils/geometry/vectors';
 import type { Surface } from '../../../src/utils/optics/surfaces';
 import { traceRay } from '../../../src/utils/optics/traceRay';
-import { generateStepped, indexArbitrary } from '../../support/arbitraries';
+import { generateDecimal, indexArbitrary } from '../../support/arbitraries';
 
 const ORIGIN = { x: 0, y: 0 };
 const RIGHT = { x: 1, y: 0 };
@@ -78,7 +78,7 @@ describe('flat surfaces', () => {
 
   test('a ray aimed at a vertex from inside escapes only by one refraction', () => {
     fc.assert(
-      fc.property(generateStepped(1, 89, 0.5), indexArbitrary, (headingDeg, insideIndex) => {
+      fc.property(generateDecimal(1, 89, 1), indexArbitrary, (headingDeg, insideIndex) => {
         const ray = {
           origin: getPolarPoint({ x: 1, y: 1 }, headingDeg, -0.5),
           direction: createDirection(headingDeg),

@@ -18,6 +18,7 @@ import {
 import { measureSegment } from '../../../src/utils/geometry/vectors';
 import { createViewport } from '../../../src/utils/geometry/viewport';
 import { buildPrismFigure } from '../../../src/utils/prism/prismFigure';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { anyPrismInputs, createIndexPrism, traceInputs } from './prismSupport';
 
 const PHONE = createViewport({ width: 366, height: 300 }, 'standard', 2);
@@ -46,10 +47,7 @@ function measureHeading({ rays }: Scene, rayId: string): number {
 }
 
 function hasFiniteCoordinates(scene: Scene): boolean {
-  const text = JSON.stringify(scene, (_, value) =>
-    typeof value === 'number' ? `${value}` : value,
-  );
-  return !/NaN|Infinity/.test(text);
+  return !/NaN|Infinity/.test(serializeNonFinite(scene));
 }
 
 function assertForAnyInputs(predicate: (inputs: PrismInputs) => boolean | void): void {
@@ -85,13 +83,13 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
     });
   });
 
-  test('the entry angle is labelled', () => {
+  test('the entry angle is labeled', () => {
     assertForAnyInputs(inputs =>
       buildStage(inputs, viewport).labels.some(({ id }) => id === 'entry'),
     );
   });
 
-  test('the apex angle is labelled unless reflected rays take its room', () => {
+  test('the apex angle is labeled when every color exits', () => {
     assertForAnyInputs(inputs => {
       fc.pre(traceInputs(inputs).reflectedRays.length === 0);
       return buildStage(inputs, viewport).labels.some(({ id }) => id === 'apex');

@@ -3,6 +3,7 @@ import type { PrismInputs } from '../../../src/types/simulation';
 import { createIndexMedium } from '../../../src/utils/media';
 import { traceSpectrum, type PrismSpectrum } from '../../../src/utils/optics/prismSpectrum';
 import { createPrismInputs } from '../../../src/utils/prism/prismInputs';
+import { generateDecimal } from '../../support/arbitraries';
 
 export function createIndexPrism(
   refractiveIndex: number,
@@ -16,15 +17,10 @@ export function traceInputs({ medium, apexDeg, entryDeg }: PrismInputs): PrismSp
   return traceSpectrum(medium, apexDeg, entryDeg);
 }
 
-/** Generates the multiples of 0.01 in [`min`, `max`]. */
-function generateHundredths(min: number, max: number): fc.Arbitrary<number> {
-  return fc.integer({ min: min * 100, max: max * 100 }).map(hundredths => hundredths / 100);
-}
-
 /** Half of the indices are on the slider, and half are anything that can be typed. */
-export const anyIndex = fc.oneof(generateHundredths(1, 2.5), generateHundredths(1, 5));
-export const anyApexDeg = generateHundredths(20, 80);
-export const anyEntryDeg = generateHundredths(0, 89);
+export const anyIndex = fc.oneof(generateDecimal(1, 2.5, 2), generateDecimal(1, 5, 2));
+export const anyApexDeg = generateDecimal(20, 80, 2);
+export const anyEntryDeg = generateDecimal(0, 89, 2);
 
 export const anyPrismInputs: fc.Arbitrary<PrismInputs> = fc
   .tuple(anyIndex, fc.constantFrom(0, 0.0042, 0.03, 0.2), anyApexDeg, anyEntryDeg)

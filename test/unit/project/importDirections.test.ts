@@ -1,8 +1,9 @@
-import { ESLint } from 'eslint';
+// The package ships no type declarations.
+const { ESLint } = require('eslint');
 
-async function findRuleViolations(filePath: string, moduleName: string) {
+async function findRuleViolations(filePath: string, moduleName: string): Promise<string[]> {
   const [result] = await new ESLint().lintText(`import '${moduleName}';\n`, { filePath });
-  return result.messages.map(message => message.ruleId);
+  return result.messages.map((message: { ruleId: string }) => message.ruleId);
 }
 
 test.each([

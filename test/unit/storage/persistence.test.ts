@@ -31,15 +31,25 @@ const OLD_SETUP = createSetup({ id: 'old' });
 const NEW_SETUP = createSetup({ id: 'new' });
 
 describe('writing', () => {
-  test('hydration, a changed input and an unchanged setting write nothing', async () => {
+  test('hydration writes nothing', async () => {
     const storage = createSeededStorage({ setups: [OLD_SETUP] });
     const setItem = jest.spyOn(storage, 'setItem');
-    const store = await createHydratedStore(storage);
 
-    store.dispatch(boundaryChanged({ incidenceDeg: 10 }));
-    await store.dispatch(storeChange(settingsChanged({ lastTab: 'Lab' })));
+    await createHydratedStore(storage);
 
     expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['a changed input', boundaryChanged({ incidenceDeg: 10 })],
+    ['an unchanged setting', settingsChanged({ lastTab: 'Lab' })],
+  ])('%s writes nothing', async (_description, action) => {
+    const storage = createMemoryStorage();
+    const store = await createHydratedStore(storage);
+
+    await store.dispatch(storeChange(action));
+
+    expect(storage.entries.size).toBe(0);
   });
 
   test('a change writes only its own key', async () => {
@@ -107,11 +117,18 @@ describe('a failed write', () => {
 describe('a key with a newer version', () => {
   const NEWER_TEXT = '{"version":2,"data":{"groups":[]}}';
 
-  test('refuses a change and keeps its text', async () => {
+  test('reports a change as not stored', async () => {
+    const store = await createHydratedStore(createMemoryStorage({ setups: NEWER_TEXT }));
+
+    expect(await store.dispatch(storeChange(setupSaved(NEW_SETUP)))).toBe(false);
+  });
+
+  test('is not overwritten by a change', async () => {
     const storage = createMemoryStorage({ setups: NEWER_TEXT });
     const store = await createHydratedStore(storage);
 
-    expect(await store.dispatch(storeChange(setupSaved(NEW_SETUP)))).toBe(false);
+    await store.dispatch(storeChange(setupSaved(NEW_SETUP)));
+
     expect(storage.entries.get('setups')).toBe(NEWER_TEXT);
   });
 

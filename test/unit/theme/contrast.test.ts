@@ -3,11 +3,20 @@ import {
   computeTintColor,
   DARK_COLORS,
   LIGHT_COLORS,
+  type ColorName,
 } from '../../../src/component/theme/colors';
+import { MATERIAL_CATEGORIES } from '../../../src/utils/materials/materialGroups';
 import { computeContrastRatio } from '../../support/contrast';
 
-const TEXT_COLORS = ['text', 'textMuted', 'accentText', 'refractionAngle', 'danger', 'success'];
-const BACKGROUNDS = [
+const TEXT_COLORS: ColorName[] = [
+  'text',
+  'textMuted',
+  'accentText',
+  'refractionAngle',
+  'danger',
+  'success',
+];
+const BACKGROUNDS: ColorName[] = [
   'background',
   'surface',
   'surfaceRaised',
@@ -16,7 +25,7 @@ const BACKGROUNDS = [
   'successSurface',
 ];
 
-const COLOR_PAIRS = [
+const COLOR_PAIRS: ColorName[][] = [
   ...TEXT_COLORS.flatMap(textColor => BACKGROUNDS.map(background => [textColor, background])),
   ['onAccent', 'accent'],
   ['background', 'text'],
@@ -32,16 +41,13 @@ describe.each([
   });
 });
 
-describe.each(['Gas', 'Liquid', 'Glass', 'Crystal', 'Semiconductor', 'Polymer', 'Custom'])(
-  'the strongest %s tint',
-  category => {
-    const background = computeTintColor({ category, refractiveIndex: 5 });
+describe.each(MATERIAL_CATEGORIES)('the strongest %s tint', category => {
+  const background = computeTintColor({ category, refractiveIndex: 5 });
 
-    test.each(['neutral', 'incidence', 'refraction', 'danger', 'success'])(
-      'gives a %s label a contrast of at least 4.5',
-      tone => {
-        expect(computeContrastRatio(CANVAS_COLORS[tone], background)).toBeGreaterThanOrEqual(4.5);
-      },
-    );
-  },
-);
+  test.each(['neutral', 'incidence', 'refraction', 'danger', 'success'] as const)(
+    'gives a %s label a contrast of at least 4.5',
+    tone => {
+      expect(computeContrastRatio(CANVAS_COLORS[tone], background)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+});
