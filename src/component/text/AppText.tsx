@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONTS } from '../theme/tokens';
 
 export const TEXT_VARIANTS = StyleSheet.create({
@@ -32,6 +32,10 @@ export const TEXT_VARIANTS = StyleSheet.create({
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -43,6 +47,6 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
-  return <Text style={[TEXT_VARIANTS[variant], { color: colors[color] }, style]} {...textProps} />;
+  const colorStyles = useColorStyles();
+  return <Text style={[TEXT_VARIANTS[variant], colorStyles[color], style]} {...textProps} />;
 }

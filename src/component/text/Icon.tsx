@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -15,7 +15,11 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control around it carries the accessible name. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

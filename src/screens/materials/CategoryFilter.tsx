@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { SPACING } from '../../component/theme/tokens';
@@ -15,8 +15,16 @@ export const CategoryFilter = memo(function CategoryFilter({
   selectedCategory,
   onChange,
 }: CategoryFilterProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    // Adding a material selects this last chip, which can be outside the screen.
+    if (selectedCategory === 'Custom') {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [selectedCategory]);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,13 +2,11 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
+import { READABLE_WIDTH_STYLE } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { formatCount } from '../../utils/text';
-import { CategoryFilter } from './CategoryFilter';
-import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { SearchToolbar } from './SearchToolbar';
 import type { MaterialSearch } from './useMaterialSearch';
 
 interface MaterialListProps {
@@ -28,7 +26,6 @@ export function MaterialList({
   onAddMaterial,
 }: MaterialListProps): ReactElement {
   const { text, category, sortOrder, hasText, results } = search;
-  const { isShort } = useWindowLayout();
   const listRef = useRef<FlashListRef<Material>>(null);
   useAnnouncement(hasText ? `${formatCount(results.length, 'material')} found` : null);
   useLayoutEffect(() => {
@@ -37,14 +34,12 @@ export function MaterialList({
 
   return (
     <View style={styles.container}>
-      <View style={isShort ? styles.toolbarRow : styles.toolbarColumn}>
-        <View style={isShort ? styles.sideSearch : styles.topSearch}>
-          <SearchField text={text} onChangeText={search.changeText} />
-        </View>
-        <View style={isShort && styles.sideFilter}>
-          <CategoryFilter selectedCategory={category} onChange={search.changeCategory} />
-        </View>
-      </View>
+      <SearchToolbar
+        text={search.typedText}
+        category={category}
+        onChangeText={search.changeText}
+        onChangeCategory={search.changeCategory}
+      />
       <SearchResults
         results={results}
         category={category}
@@ -63,9 +58,4 @@ export function MaterialList({
 
 const styles = StyleSheet.create({
   container: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  toolbarColumn: { gap: SPACING.xs },
-  toolbarRow: { flexDirection: 'row' },
-  topSearch: { paddingHorizontal: SPACING.md },
-  sideSearch: { width: '44%', paddingLeft: SPACING.md },
-  sideFilter: { flex: 1 },
 });

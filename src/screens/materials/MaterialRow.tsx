@@ -11,9 +11,6 @@ import type { Material } from '../../types/material';
 import { hasInfraredIndex } from '../../utils/materials/materialGroups';
 import { formatIndex } from '../../utils/numbers/formatting';
 
-// A recycled row usually keeps its icon.
-const MemoizedIcon = memo(Icon);
-
 interface MaterialRowProps {
   material: Material;
   /** In `browse` mode a row opens the material, and in `pick` mode it selects the material. */
@@ -44,29 +41,32 @@ export const MaterialRow = memo(function MaterialRow(props: MaterialRowProps): R
   const label = `${name}, ${category}, ${isInfrared ? 'infrared index' : 'index'} ${indexText}`;
   const rowProps = { testID: `material-row-${id}`, style: styles.row };
 
+  const indexValue = <AppText variant="number">{indexText}</AppText>;
+  const index = isInfrared ? (
+    <View style={!hasLargeText && styles.infraredIndex}>
+      {indexValue}
+      <AppText variant="caption" color="textMuted">
+        infrared
+      </AppText>
+    </View>
+  ) : (
+    indexValue
+  );
   const content = (
     <>
       <MaterialThumbnail category={category} refractiveIndex={nD} />
-      <View style={hasLargeText ? styles.stackedBody : styles.body}>
-        <View style={styles.identity}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <CategoryChip category={category} />
-          {unavailableReason !== null && (
-            <AppText variant="footnote" color="textMuted">
-              {unavailableReason}
-            </AppText>
-          )}
-        </View>
-        <View style={!hasLargeText && styles.index}>
-          <AppText variant="number">{indexText}</AppText>
-          {isInfrared && (
-            <AppText variant="caption" color="textMuted">
-              infrared
-            </AppText>
-          )}
-        </View>
+      <View style={styles.identity}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <CategoryChip category={category} />
+        {unavailableReason !== null && (
+          <AppText variant="footnote" color="textMuted">
+            {unavailableReason}
+          </AppText>
+        )}
+        {hasLargeText && index}
       </View>
-      <MemoizedIcon
+      {!hasLargeText && index}
+      <Icon
         name={getTrailingIcon(props)}
         size={20}
         color={isSelected ? 'accentText' : 'textMuted'}
@@ -107,8 +107,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stackedBody: { flex: 1, gap: SPACING.xs },
-  identity: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
-  index: { alignItems: 'flex-end' },
+  identity: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  infraredIndex: { alignItems: 'flex-end' },
 }));

@@ -76,6 +76,17 @@ describe('acceptance check 8: a new custom material', () => {
   });
 });
 
+test('the list shows a new material whatever was searched for before', async () => {
+  await renderApp();
+  await openTab('Materials');
+  await typeText('materials-search', 'water');
+
+  await typeNewResin();
+  await pressButton('Save material');
+
+  expect(screen.getByRole('button', { name: RESIN_ROW_NAME })).toBeOnTheScreen();
+});
+
 describe('an empty editor', () => {
   beforeEach(async () => {
     await openCustomCategory();
