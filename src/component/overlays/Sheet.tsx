@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,7 +70,9 @@ export function Sheet({
       backdropTransitionOutTiming={TRANSITION_DURATION_MS}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={leaveQueue}
+      // On iOS, `onModalHide` precedes the native dismissal, until which no other modal can present.
+      onModalHide={Platform.OS === 'ios' ? undefined : leaveQueue}
+      onDismiss={leaveQueue}
       style={styles.modal}
     >
       <KeyboardAvoidingView
