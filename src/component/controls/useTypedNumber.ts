@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { validateNumberText, type NumberRule } from '../../utils/forms/numberRules';
-import { removeSuffix } from '../../utils/text';
 
 interface Edit {
   text: string;
@@ -49,7 +48,7 @@ export function useTypedNumber({
   }
 
   function handleChangeText(text: string): void {
-    const validation = validateNumberText(removeSuffix(text.trim(), unit), rule);
+    const validation = validateNumberText(text, rule, unit);
     const initialValue = edit?.initialValue ?? value;
     const undoCommits = edit?.undoCommits ?? createUndo();
     const nextEdit = { text, initialValue, undoCommits };

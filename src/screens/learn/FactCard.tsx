@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
-import { preventUnitBreaks } from '../../utils/lessons/lessonText';
+import { preventUnitBreaks } from '../../utils/text';
 
 interface FactCardProps {
   text: string;

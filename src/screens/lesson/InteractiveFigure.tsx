@@ -7,7 +7,7 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { LessonFigure } from '../../types/lessonFigure';
-import { preventUnitBreaks } from '../../utils/lessons/lessonText';
+import { preventUnitBreaks } from '../../utils/text';
 import { formatFixed } from '../../utils/numbers/formatting';
 import { countDecimals } from '../../utils/numbers/rounding';
 import { expandUnits } from '../../utils/speech';

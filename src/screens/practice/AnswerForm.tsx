@@ -15,7 +15,6 @@ import { validateNumberText } from '../../utils/forms/numberRules';
 import { FORMULAS } from '../../utils/formulas/formulas';
 import { diagnoseAnswer } from '../../utils/practice/gradeAnswer';
 import { speakUnit } from '../../utils/speech';
-import { removeSuffix } from '../../utils/text';
 import type { EntryActions } from './useEntryActions';
 
 function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {
@@ -42,7 +41,7 @@ export function AnswerForm({ entry, actions, onAdviceLayout }: AnswerFormProps):
   const { unit } = problem.unknown;
   const [error, setError] = useState<string>();
   const [isHintShown, setIsHintShown] = useState(false);
-  const validation = validateNumberText(removeSuffix(answerText.trim(), unit), () => null);
+  const validation = validateNumberText(answerText, () => null, unit);
   // A diagnosis is shown for as long as the field holds the answer that it explains.
   const diagnosis =
     validation.kind === 'valid' && validation.value === lastWrongAnswer

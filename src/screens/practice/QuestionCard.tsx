@@ -6,7 +6,7 @@ import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import type { PracticeProblem } from '../../types/practice';
-import { preventUnitBreaks } from '../../utils/lessons/lessonText';
+import { preventUnitBreaks } from '../../utils/text';
 import { findTopic } from '../../utils/practice/practiceTopics';
 import { expandUnits } from '../../utils/speech';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';

@@ -1,6 +1,7 @@
 import type { NumberRange } from '../../types/simulation';
 import { formatDecimal } from '../numbers/formatting';
 import { parseDecimal } from '../numbers/parseDecimal';
+import { removeSuffix } from '../text';
 
 /** Returns the message for a `value` that is refused, or null for one that is accepted. */
 export type NumberRule = (value: number) => string | null;
@@ -9,6 +10,9 @@ export type NumberValidation =
   { kind: 'valid'; value: number } | { kind: 'invalid'; message: string };
 
 export const INDEX_RANGE: NumberRange = { min: 1, max: 5 };
+
+/** A number that is followed by a unit or a power of ten: "2.4 m", "1.97e8". */
+const SUFFIXED_NUMBER = /\d\s*[a-zµ×]/i;
 
 export function validateIndex(refractiveIndex: number): string | null {
   if (refractiveIndex < INDEX_RANGE.min) {
@@ -23,10 +27,16 @@ export function createRangeRule(subject: string, { min, max }: NumberRange, unit
   return value => (value < min || value > max ? message : null);
 }
 
-export function validateNumberText(text: string, rule: NumberRule): NumberValidation {
-  const value = parseDecimal(text);
+function describeUnparsedText(text: string, unit: string): string {
+  const hasOtherUnit = unit !== '' && unit !== '°' && SUFFIXED_NUMBER.test(text);
+  return hasOtherUnit ? `Enter a number in ${unit}` : 'Enter a number';
+}
+
+/** `text` may end with `unit`. */
+export function validateNumberText(text: string, rule: NumberRule, unit = ''): NumberValidation {
+  const value = parseDecimal(removeSuffix(text.trim(), unit));
   if (value === null) {
-    return { kind: 'invalid', message: 'Enter a number' };
+    return { kind: 'invalid', message: describeUnparsedText(text, unit) };
   }
   const message = rule(value);
   return message === null ? { kind: 'valid', value } : { kind: 'invalid', message };

@@ -38,8 +38,3 @@ export function countWords(body: string): number {
 export function estimateReadingMinutes(body: string): number {
   return Math.round(countWords(body) / WORDS_PER_MINUTE);
 }
-
-/** Joins each unit in `text` to its number with a no-break space. */
-export function preventUnitBreaks(text: string): string {
-  return text.replace(/ (?=×10|[ckn]?m\b|ns\b)/g, '\u00A0');
-}

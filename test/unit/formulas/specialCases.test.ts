@@ -31,7 +31,7 @@ test.each<[string, Problem]>([
   ],
   ['Total internal reflection', ['slab', null, { n1: 1.5, n2: 1, theta1: 60, slabThickness: 1 }]],
   [
-    'The ray does not cross the slab',
+    'The ray does not cross the block',
     ['slab', null, { n1: 2, n2: 1, theta1: 30, slabThickness: 1 }],
   ],
   ['The fibre does not guide light', ['fibre', null, { coreIndex: 1.4, claddingIndex: 1.5 }]],

@@ -1,6 +1,5 @@
 import {
   countWords,
-  preventUnitBreaks,
   splitSections,
 } from '../../../src/utils/lessons/lessonText';
 
@@ -22,8 +21,4 @@ test.each([
 
 test('countWords ignores fenced blocks and markdown punctuation', () => {
   expect(countWords('## One two\n\n```formula\nn = c\n```\n\n- three **four**')).toBe(4);
-});
-
-test('preventUnitBreaks changes only the spaces before units', () => {
-  expect(preventUnitBreaks('8.7 cm more')).toBe('8.7\u00A0cm more');
 });

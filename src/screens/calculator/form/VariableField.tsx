@@ -27,7 +27,8 @@ function renderAccessory(variable: Variable, medium?: Medium): ReactElement | un
 }
 
 function needsDegreeSign({ unit }: Variable, text = ''): boolean {
-  return unit === '°' && parseDecimal(text) !== null && !text.includes('°');
+  // Text that already ends with a degree sign does not parse with a second one.
+  return unit === '°' && parseDecimal(`${text}°`) !== null;
 }
 
 interface VariableFieldProps {

@@ -1,5 +1,6 @@
 import type { Step } from '../../../types/formula';
 import { cosDeg, sinDeg } from '../../geometry/angles';
+import { AIR_INDEX } from '../../optics/snell';
 import { roundCarried } from '../carriedValues';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
@@ -22,8 +23,8 @@ function computeLateralShift(
 
 export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
   id: 'slab',
-  name: 'Slab',
-  description: 'Sideways shift',
+  name: 'Block',
+  description: 'Sideways shift in a slab',
   equation: EQUATION,
   choices: [DEPTH_UNIT],
   example: {
@@ -34,9 +35,9 @@ export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
   getVariables(choices) {
     const unit = getSelectedOption(DEPTH_UNIT, choices).id;
     return [
-      createIndexVariable('n1', 'n_1', 'surroundings'),
+      { ...createIndexVariable('n1', 'n_1', 'surroundings'), defaultValue: AIR_INDEX },
       INCIDENCE_ANGLE,
-      createIndexVariable('n2', 'n_2', 'slab index'),
+      createIndexVariable('n2', 'n_2', 'block index'),
       createMagnitudeVariable(
         { id: 'slabThickness', symbol: 't', name: 'thickness', unit },
         'Thickness',
@@ -61,7 +62,7 @@ export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
     }
     if (theta2 === 90) {
       return createNoSolution(
-        'The ray does not cross the slab',
+        'The ray does not cross the block',
         'At the critical angle it runs along the first face and never reaches the second.',
         entry.steps,
       );

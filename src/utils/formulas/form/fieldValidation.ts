@@ -1,6 +1,5 @@
 import type { Variable } from '../../../types/formula';
 import { validateNumberText, type NumberValidation } from '../../forms/numberRules';
-import { removeSuffix } from '../../text';
 import { formatInputValue } from '../valueText';
 
 /** An ASCII, Arabic or full-width comma before exactly three final digits. */
@@ -18,7 +17,7 @@ export function validateFieldText(
   text: string,
   { kind, unit, validate }: Variable,
 ): NumberValidation {
-  const validation = validateNumberText(removeSuffix(text.trim(), unit), validate);
+  const validation = validateNumberText(text, validate, unit);
   if (kind !== 'magnitude' || validation.kind === 'invalid') {
     return validation;
   }
