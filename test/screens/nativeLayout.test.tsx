@@ -5,6 +5,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { setWindow } from '../support/deviceEvents';
 import { launchApp, renderApp } from '../support/renderApp';
 import { openTab } from '../support/userActions';
+import { fillFields } from './calculator/calculatorActions';
 
 function setInsets(insets: Partial<EdgeInsets>): void {
   jest
@@ -47,4 +48,14 @@ test('a field of variable size does not select its text, which Android repeats o
   await openTab('Calculator');
 
   expect(screen.getByTestId('calculator-input-n1')).not.toHaveProp('selectTextOnFocus', true);
+});
+
+test('a toast is above the keyboard and its toolbar', async () => {
+  setKeyboardHeight(216);
+  await renderApp();
+  await openTab('Calculator');
+
+  await fillFields({ n1: '1.5', theta1: '45', n2: '1' });
+
+  expect(screen.getByTestId('toast-anchor')).toHaveStyle({ bottom: 272 });
 });

@@ -9,7 +9,7 @@ export function WriteFailureToast(): null {
   const writeFailureCount = useAppSelector(selectWriteFailureCount);
   useEffect(() => {
     if (writeFailureCount > 0) {
-      showToast('Could not save. Try again');
+      showToast('Could not save. Try again', 'top');
     }
   }, [showToast, writeFailureCount]);
   return null;
