@@ -46,6 +46,13 @@ captureScene('practice-wrong-answer', async page => {
   await pressButton(page, 'Check answer');
 });
 
+captureScene('practice-mistake-and-hint', async page => {
+  await startRound(page, 'snell');
+  await page.getByTestId('practice-answer').fill('0.6');
+  await pressButton(page, 'Check answer');
+  await pressButton(page, 'Show hint');
+});
+
 captureScene('practice-correct', async page => {
   await startRound(page, 'lightSpeed');
   await solveSpeedProblem(page);

@@ -58,43 +58,52 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const reducesMotion = useReduceMotion();
   const { isShort, hasLargeText } = useWindowLayout();
-  // Advice would otherwise scroll the question out of a short window.
-  const isSideBySide = isShort && !hasLargeText && entry.outcome === null;
+  // In a short window the question has its own column, so that advice cannot scroll it away.
+  const isSideBySide = isShort && !hasLargeText;
   const isLast = round.currentIndex === round.entries.length - 1;
-  return (
+  const question = (
     <>
-      <ScrollPage ref={scrollRef}>
-        <RoundProgress round={round} />
-        <View style={[styles.stack, isSideBySide && styles.row]}>
-          <View style={isSideBySide && styles.column}>
-            <QuestionCard problem={entry.problem} />
-          </View>
-          <View style={[styles.stack, isSideBySide && styles.column]}>
-            {entry.outcome === null ? (
-              <AnswerForm
-                entry={entry}
-                actions={actions}
-                onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
-              />
-            ) : (
-              <>
-                <Verdict entry={entry} />
-                <WorkedSolution problem={entry.problem} />
-              </>
-            )}
-          </View>
-        </View>
-      </ScrollPage>
-      {entry.outcome !== null && (
-        <RoundFooter>
-          <Button
-            label={isLast ? 'See results' : 'Next problem'}
-            trailingIcon="arrow-right"
-            onPress={actions.showNextProblem}
-          />
-        </RoundFooter>
-      )}
+      <RoundProgress round={round} />
+      <QuestionCard problem={entry.problem} />
     </>
+  );
+
+  return (
+    <View style={styles.columns}>
+      {isSideBySide && (
+        <View style={styles.questionColumn}>
+          <ScrollPage enabled={false} contentContainerStyle={styles.questionContent}>
+            {question}
+          </ScrollPage>
+        </View>
+      )}
+      <View style={styles.answerColumn}>
+        <ScrollPage ref={scrollRef}>
+          {!isSideBySide && question}
+          {entry.outcome === null ? (
+            <AnswerForm
+              entry={entry}
+              actions={actions}
+              onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
+            />
+          ) : (
+            <>
+              <Verdict entry={entry} />
+              <WorkedSolution problem={entry.problem} />
+            </>
+          )}
+        </ScrollPage>
+        {entry.outcome !== null && (
+          <RoundFooter>
+            <Button
+              label={isLast ? 'See results' : 'Next problem'}
+              trailingIcon="arrow-right"
+              onPress={actions.showNextProblem}
+            />
+          </RoundFooter>
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -106,7 +115,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
   },
-  stack: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  column: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  questionColumn: { flex: 4 },
+  questionContent: { paddingRight: 0 },
+  answerColumn: { flex: 5 },
 });

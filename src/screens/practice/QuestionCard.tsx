@@ -11,15 +11,17 @@ import { findTopic } from '../../utils/practice/practiceTopics';
 import { expandUnits } from '../../utils/speech';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
-const ILLUSTRATION_FRAME = { height: 132, isRounded: false };
+const ILLUSTRATION_HEIGHTS = { phone: 132, tablet: 280 };
 
 /** The problem's diagram without its labels, or else the artwork of its topic. */
 function Illustration({ problem }: { problem: PracticeProblem }): ReactElement | undefined {
+  const { isTablet } = useWindowLayout();
+  const frame = { height: ILLUSTRATION_HEIGHTS[isTablet ? 'tablet' : 'phone'], isRounded: false };
   if (problem.diagram !== null) {
-    return <Thumbnail simulation={problem.diagram} {...ILLUSTRATION_FRAME} />;
+    return <Thumbnail simulation={problem.diagram} {...frame} />;
   }
   const topic = findTopic(problem.inputs.formulaId);
-  return topic && <ArtworkThumbnail artwork={topic.artwork} {...ILLUSTRATION_FRAME} />;
+  return topic && <ArtworkThumbnail artwork={topic.artwork} {...frame} />;
 }
 
 export const QuestionCard = memo(function QuestionCard({
