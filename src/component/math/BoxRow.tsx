@@ -96,6 +96,10 @@ function BoxView({ box, mathStyle }: { box: Box; mathStyle: MathStyle }): ReactE
 
 /** Centers `boxes` vertically: the math axis of STIX Two Text is at the center of its line. */
 export function BoxRow({ boxes, mathStyle }: BoxRowProps): ReactElement {
+  const [firstBox] = boxes;
+  if (boxes.length === 1 && firstBox?.kind === 'text') {
+    return <MathText spans={firstBox.spans} mathStyle={mathStyle} />;
+  }
   return (
     <View style={styles.row}>
       {boxes.map((box, index) => (

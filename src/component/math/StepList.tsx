@@ -15,9 +15,30 @@ interface StepListProps {
   resultColor?: ColorName;
 }
 
-interface StepRowProps extends Step, Pick<StepListProps, 'resultColor'> {
+interface StepHeadingProps extends Pick<Step, 'label'> {
   stepNumber: number;
 }
+
+const StepHeading = memo(function StepHeading({
+  stepNumber,
+  label,
+}: StepHeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`Step ${stepNumber}: ${label}`} style={styles.heading}>
+      <View style={styles.badge}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {stepNumber}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+type StepRowProps = Step & StepHeadingProps & Pick<StepListProps, 'resultColor'>;
 
 const StepRow = memo(function StepRow({
   stepNumber,
@@ -29,16 +50,7 @@ const StepRow = memo(function StepRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.step}>
-      <View accessible aria-label={`Step ${stepNumber}: ${label}`} style={styles.heading}>
-        <View style={styles.badge}>
-          <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {stepNumber}
-          </AppText>
-        </View>
-        <AppText variant="caption" color="textMuted">
-          {label}
-        </AppText>
-      </View>
+      <StepHeading stepNumber={stepNumber} label={label} />
       <View style={[styles.formula, { flexBasis: MIN_FORMULA_WIDTH * fontScale }]}>
         <Formula notation={notation} resultColor={resultColor} />
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
 import { AppText } from '../../../component/text/AppText';
@@ -10,16 +10,19 @@ import { ChoicePicker } from './ChoicePicker';
 import { FieldGrid } from './FieldGrid';
 import { UnknownSelector } from './UnknownSelector';
 
+const MemoizedPillButton = memo(PillButton);
+
 function ClearButton(): ReactElement {
   const { form, errors } = useCalculatorValues();
   const { updateForm } = useCalculatorControls();
+  const clearForm = useCallback(() => updateForm(createEmptyForm), [updateForm]);
   return (
-    <PillButton
+    <MemoizedPillButton
       label="Clear"
       spokenLabel="Clear the form"
       variant="link"
       disabled={!hasTypedText(form) && errors === undefined}
-      onPress={() => updateForm(createEmptyForm)}
+      onPress={clearForm}
     />
   );
 }

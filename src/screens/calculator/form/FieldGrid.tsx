@@ -34,24 +34,22 @@ export function FieldGrid(): ReactElement {
 
   return (
     <View style={styles.grid}>
-      {variables.map(variable => (
-        <View key={variable.id} style={cellStyle}>
-          {variable.id === setting.solveFor ? (
-            <ResultField quantity={variable} />
-          ) : (
-            <VariableField
-              variable={variable}
-              text={form.texts[variable.id]}
-              medium={form.media[variable.id]}
-              error={errors?.[variable.id]}
-            />
-          )}
-        </View>
-      ))}
+      {variables.map(variable =>
+        variable.id === setting.solveFor ? (
+          <ResultField key={variable.id} quantity={variable} style={cellStyle} />
+        ) : (
+          <VariableField
+            key={variable.id}
+            variable={variable}
+            text={form.texts[variable.id]}
+            medium={form.media[variable.id]}
+            error={errors?.[variable.id]}
+            style={cellStyle}
+          />
+        ),
+      )}
       {getOutputs(setting).map(output => (
-        <View key={output.id} style={cellStyle}>
-          <ResultField quantity={output} />
-        </View>
+        <ResultField key={output.id} quantity={output} style={cellStyle} />
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
@@ -10,7 +10,12 @@ import { formatResult } from '../../../utils/formulas/valueText';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
 
-export function ResultField({ quantity }: { quantity: Quantity }): ReactElement {
+interface ResultFieldProps {
+  quantity: Quantity;
+  style: ViewStyle;
+}
+
+export function ResultField({ quantity, style }: ResultFieldProps): ReactElement {
   const styles = useStyles();
   const { form, solution } = useCalculatorValues();
   const { id, symbol, unit } = quantity;
@@ -21,19 +26,21 @@ export function ResultField({ quantity }: { quantity: Quantity }): ReactElement 
   const placeholder = solution === null ? '?' : 'None';
 
   return (
-    <View
-      accessible
-      aria-label={speakResult({ ...quantity, name }, value)}
-      style={[styles.frame, isMainResult && styles.main]}
-    >
-      <QuantityLabel symbol={symbol} name={name} />
-      <AppText
-        variant="numberLarge"
-        color={value === undefined ? 'textMuted' : 'text'}
-        testID={isMainResult ? 'calculator-result' : `calculator-result-${id}`}
+    <View style={style}>
+      <View
+        accessible
+        aria-label={speakResult({ ...quantity, name }, value)}
+        style={[styles.frame, isMainResult && styles.main]}
       >
-        {value === undefined ? placeholder : formatResult(value, unit)}
-      </AppText>
+        <QuantityLabel symbol={symbol} name={name} />
+        <AppText
+          variant="numberLarge"
+          color={value === undefined ? 'textMuted' : 'text'}
+          testID={isMainResult ? 'calculator-result' : `calculator-result-${id}`}
+        >
+          {value === undefined ? placeholder : formatResult(value, unit)}
+        </AppText>
+      </View>
     </View>
   );
 }

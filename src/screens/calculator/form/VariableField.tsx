@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { DECIMAL_INPUT_PROPS } from '../../../component/controls/AppTextInput';
 import { TextField } from '../../../component/controls/TextField';
 import { AppText } from '../../../component/text/AppText';
@@ -38,6 +38,7 @@ interface VariableFieldProps {
   /** The material that the field was filled from. */
   medium?: Medium;
   error?: string;
+  style: ViewStyle;
 }
 
 export const VariableField = memo(function VariableField({
@@ -45,6 +46,7 @@ export const VariableField = memo(function VariableField({
   text,
   medium,
   error,
+  style,
 }: VariableFieldProps): ReactElement {
   const { updateForm } = useCalculatorControls();
   const { id, symbol, name, wavelengthNm } = variable;
@@ -60,7 +62,7 @@ export const VariableField = memo(function VariableField({
   }
 
   return (
-    <>
+    <View style={style}>
       <TextField
         {...DECIMAL_INPUT_PROPS}
         label={speakVariable(variable)}
@@ -79,7 +81,7 @@ export const VariableField = memo(function VariableField({
           {wavelengthNm !== undefined && ` at ${wavelengthNm} nm`}
         </AppText>
       )}
-    </>
+    </View>
   );
 });
 

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../component/controls/Button';
 import { useAppStore } from '../../../store/hooks';
 import { calculationSaved, selectCalculations } from '../../../store/records/calculationsSlice';
@@ -13,6 +14,8 @@ import { useDependencies } from '../../shared/DependenciesContext';
 import { useStoreChange } from '../../shared/useStoreChange';
 import { useCalculatorValues } from '../CalculatorProvider';
 
+const MemoizedButton = memo(Button);
+
 export function SaveCalculationButton(): ReactElement {
   const { form, solution } = useCalculatorValues();
   const { generateId, getCurrentDate } = useDependencies();
@@ -20,7 +23,7 @@ export function SaveCalculationButton(): ReactElement {
   const storeChange = useStoreChange();
   const canSave = solution?.kind === 'solved' || solution?.kind === 'totalInternalReflection';
 
-  function saveCalculation(): void {
+  const saveCalculation = useLatestCallback(() => {
     if (solution === null) {
       return;
     }
@@ -38,7 +41,7 @@ export function SaveCalculationButton(): ReactElement {
       calculationSaved(createCalculation(inputs, solution, identity)),
       'Calculation saved',
     );
-  }
+  });
 
-  return <Button label="Save calculation" disabled={!canSave} onPress={saveCalculation} />;
+  return <MemoizedButton label="Save calculation" disabled={!canSave} onPress={saveCalculation} />;
 }
