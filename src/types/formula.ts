@@ -1,4 +1,5 @@
 import type { FormulaId } from './calculator';
+import type { SceneDrawing } from './lessonFigure';
 import type { Medium } from './material';
 import type { Simulation } from './simulation';
 
@@ -52,11 +53,13 @@ export interface Remark {
   message: string;
 }
 
+export type Diagram = Simulation | SceneDrawing;
+
 interface Working {
   /** The unrounded results by quantity ID, in the selected units. One without a value is absent. */
   results: Readonly<Record<string, number>>;
   steps: readonly Step[];
-  diagram?: Simulation;
+  diagram?: Diagram;
 }
 
 export type Solution =

@@ -63,6 +63,20 @@ captureScene('calculator-from-surface', async page => {
   await fillFields(page, { n1: '1', theta1: '20', n2: '1.333' });
 });
 
+captureScene('calculator-immersed-prism', async page => {
+  await openCalculator(page);
+  await showExample(page, 'minimumDeviation');
+  await pickMaterial(page, 'calculator-fill-ambientIndex', 'water');
+});
+
+captureScene('calculator-violet-reflected', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'twoWavelengthRefraction');
+  await selectChoice(page, 'direction', 'Out of the material');
+  await fillFields(page, { redIndex: '1.5', violetIndex: '1.55', theta1: '41' });
+  return page.getByLabel(/^Step 1/);
+});
+
 captureScene('calculator-large-result', async page => {
   await openCalculator(page);
   await selectFormula(page, 'travelTime');

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
+import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectCalculatorResetCount } from '../../store/inputs/calculatorSlice';
 import { CalculatorProvider } from './CalculatorProvider';
 import { CalculatorForm } from './form/CalculatorForm';
+import { FormulaList } from './form/FormulaList';
 import { FormulaPicker } from './form/FormulaPicker';
 import { HistoryList } from './history/HistoryList';
 import { SaveCalculationButton } from './history/SaveCalculationButton';
@@ -14,11 +18,15 @@ import { WorkingCard } from './working/WorkingCard';
 
 /** Two columns, each as wide as a phone, at the default font scale. */
 const TWO_COLUMN_MIN_WIDTH = 740;
+const SIDEBAR_WIDTH = 280;
 
 export function CalculatorScreen(): ReactElement {
   const resetCount = useAppSelector(selectCalculatorResetCount);
   const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const { isTablet, hasLargeText } = useWindowLayout();
+  const hasSidebar = isTablet && !hasLargeText;
+  const contentWidth = hasSidebar ? width - SIDEBAR_WIDTH : width;
+  const hasTwoColumns = contentWidth / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const working = (
     <>
       <SolutionRemark />
@@ -28,8 +36,17 @@ export function CalculatorScreen(): ReactElement {
 
   return (
     <CalculatorProvider key={resetCount}>
-      <Screen title="Calculator" titleAccessory={<FormulaPicker />}>
+      <Screen title="Calculator" titleAccessory={!hasSidebar && <FormulaPicker />}>
         <View style={styles.columns}>
+          {hasSidebar && (
+            <View style={styles.sidebar}>
+              <ScrollPage enabled={false} contentContainerStyle={styles.sidebarContent}>
+                <Card padding="none" style={styles.sidebarCard}>
+                  <FormulaList isStacked />
+                </Card>
+              </ScrollPage>
+            </View>
+          )}
           <View style={styles.column}>
             <HistoryList>
               <CalculatorForm />
@@ -39,7 +56,7 @@ export function CalculatorScreen(): ReactElement {
           </View>
           {hasTwoColumns && (
             <View style={styles.column}>
-              <ScrollPage enabled={false} contentContainerStyle={styles.sideContent}>
+              <ScrollPage enabled={false} contentContainerStyle={styles.workingContent}>
                 {working}
               </ScrollPage>
             </View>
@@ -53,5 +70,8 @@ export function CalculatorScreen(): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
-  sideContent: { paddingLeft: 0 },
+  sidebar: { width: SIDEBAR_WIDTH },
+  sidebarContent: { paddingRight: 0 },
+  sidebarCard: { padding: SPACING.xs },
+  workingContent: { paddingLeft: 0 },
 });

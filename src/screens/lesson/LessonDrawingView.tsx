@@ -6,19 +6,16 @@ import { Wavefronts } from '../../component/canvas/Wavefronts';
 import { ChartCard } from '../../component/charts/ChartCard';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { getBuiltInMedium } from '../../store/builtInMedia';
-import type { ChartDrawing, LessonDrawing, SceneDrawing } from '../../types/lessonFigure';
+import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
 import type { BoundaryInputs } from '../../types/simulation';
 import { createBoundaryDiagram } from '../../utils/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../utils/boundary/describeBoundary';
 import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
 import { createPauseButton } from '../shared/pauseButton';
+import { SceneFigure } from '../shared/SceneFigure';
 
 const PHONE_CANVAS_HEIGHT = 240;
 const TABLET_CANVAS_HEIGHT = 320;
-
-function BuiltScene({ buildScene }: Pick<SceneDrawing, 'buildScene'>): ReactElement {
-  return <SceneView scene={buildScene(useViewport())} />;
-}
 
 function WaveScene({
   inputs,
@@ -59,19 +56,15 @@ function Chart({ title, legend, description, createData, marker }: ChartDrawing)
 }
 
 export function LessonDrawingView({ drawing }: { drawing: LessonDrawing }): ReactElement {
-  const { isWide, isShort } = useWindowLayout();
-  const height = isWide && !isShort ? TABLET_CANVAS_HEIGHT : PHONE_CANVAS_HEIGHT;
+  const { isTablet } = useWindowLayout();
+  const height = isTablet ? TABLET_CANVAS_HEIGHT : PHONE_CANVAS_HEIGHT;
   switch (drawing.kind) {
     case 'simulation':
       return <Figure simulation={drawing.simulation} height={height} />;
     case 'wavefronts':
       return <WaveCanvas inputs={drawing.inputs} height={height} />;
     case 'scene':
-      return (
-        <Canvas description={drawing.description} height={height}>
-          <BuiltScene buildScene={drawing.buildScene} />
-        </Canvas>
-      );
+      return <SceneFigure drawing={drawing} height={height} />;
     case 'chart':
       return <Chart {...drawing} />;
   }

@@ -1,8 +1,10 @@
 import type { CalculatorInputs, FormulaId } from '../../types/calculator';
+import type { Step } from '../../types/formula';
 import type { Medium } from '../../types/material';
 import type { PracticeProblem } from '../../types/practice';
 import { FORMULAS } from '../formulas/formulas';
 import { createSolvedMedium, getResultQuantities, solveFormula } from '../formulas/solveFormula';
+import { markResult } from '../formulas/steps';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
 import { AIR_INDEX } from '../optics/snell';
 import { SPEED_OF_LIGHT } from '../optics/waves';
@@ -16,6 +18,12 @@ function listConstants({ formulaId, values }: CalculatorInputs): string[] {
   }
   const usesAir = Object.values(values).includes(AIR_INDEX);
   return usesAir ? [`Air has an index of ${formatIndex(AIR_INDEX)}.`] : [];
+}
+
+/** A later step would end the working on a highlighted number that is not the answer. */
+function removeStepsAfter(answerNotation: string, steps: readonly Step[]): Step[] {
+  const answerIndex = steps.findIndex(({ notation }) => notation.includes(answerNotation));
+  return answerIndex === -1 ? [...steps] : steps.slice(0, answerIndex + 1);
 }
 
 /** Returns null when `statement` has no plain solution, or a mistake would be accepted. */
@@ -38,6 +46,7 @@ export function solveStatement(
     return null;
   }
   const { id, symbol, name, unit } = quantity;
+  const { steps, diagram } = solution;
   const problem: PracticeProblem = {
     question,
     instruction: [...listConstants(inputs), describePrecision(quantity)].join(' '),
@@ -47,8 +56,9 @@ export function solveStatement(
     answer,
     // A mistake can lead to the inverse sine of more than 1, which gives no answer to type.
     mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
-    steps: [...solution.steps],
-    diagram: solution.diagram ?? null,
+    steps: removeStepsAfter(markResult(answer, unit), steps),
+    // The store holds the problem, and a drawing that builds its own scene is not serializable.
+    diagram: diagram === undefined || diagram.kind === 'scene' ? null : diagram,
   };
   return hasAcceptableMistake(problem) ? null : problem;
 }

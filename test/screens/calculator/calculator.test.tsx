@@ -96,6 +96,12 @@ describe('1.5, 30° and 1', () => {
     expect(getField('n1')).toHaveDisplayValue('1,2');
   });
 
+  test('a typed degree sign is not followed by a second one', async () => {
+    await fillFields({ theta1: '25º' });
+
+    expect(screen.queryByText('°', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('changing the unknown keeps the numbers', async () => {
     await selectUnknown('n1');
 
@@ -226,4 +232,12 @@ describe('the degree sign of an angle field', () => {
 
     expect(getField('theta1')).toHaveDisplayValue('30');
   });
+});
+
+test('a tablet selects a formula without the sheet', async () => {
+  setWindow({ width: 820, height: 1180 });
+
+  await selectOption('Optical fibre');
+
+  expect(getField('coreIndex')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { CalculatorInputs } from '../../../src/types/calculator';
 import type { Variable } from '../../../src/types/formula';
-import { buildFigureScene } from '../../../src/utils/figures';
+import { convertToDrawing } from '../../../src/utils/formulas/diagrams/convertToDrawing';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import {
@@ -77,7 +77,7 @@ describe.each(SETTINGS)('$formulaId solved for $solveFor', setting => {
           solution.results,
           speakSolution(inputs, solution),
           solution.steps.map(step => typesetNotation(step.notation)),
-          solution.diagram && buildFigureScene(solution.diagram, viewport),
+          solution.diagram && convertToDrawing(solution.diagram).buildScene(viewport),
         ];
 
         expect(serializeNonFinite(output)).not.toMatch(/^null$|NaN|Infinity|undefined|\de[+−]\d/);

@@ -1,7 +1,4 @@
-import {
-  countWords,
-  splitSections,
-} from '../../../src/utils/lessons/lessonText';
+import { countWords, splitSections } from '../../../src/utils/lessons/lessonText';
 
 test('the text before the first heading is a section without a title', () => {
   expect(splitSections('Look.\n\n## Why\n\nBecause.')).toEqual([

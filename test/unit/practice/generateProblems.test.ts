@@ -21,6 +21,14 @@ function roundToRequestedPrecision({ instruction }: PracticeProblem, value: numb
   return Number(instruction.includes('1 decimal place') ? value.toFixed(1) : value.toPrecision(3));
 }
 
+test('the working for a critical angle does not go on to the angle from the surface', () => {
+  const lastLabels = generateRounds('criticalAngle', 4)
+    .flat()
+    .map(({ steps }) => steps.at(-1)?.label);
+
+  expect(new Set(lastLabels)).toEqual(new Set(['Solve']));
+});
+
 describe('1,000 seeded problems', () => {
   const rounds = generateRounds(null, 200);
   const problems = rounds.flat();

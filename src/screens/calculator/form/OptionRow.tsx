@@ -10,9 +10,10 @@ interface OptionRowProps {
   label: string;
   description?: string;
   isSelected: boolean;
+  /** Shows `children` under the text instead of at the end of the row. */
+  isStacked?: boolean;
   testID?: string;
   onPress(): void;
-  /** Shown at the end of the row. */
   children?: ReactNode;
 }
 
@@ -21,11 +22,13 @@ export function OptionRow({
   label,
   description,
   isSelected,
+  isStacked = false,
   testID,
   onPress,
   children,
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
+  const accessory = <View aria-hidden>{children}</View>;
   return (
     <Touchable
       role="radio"
@@ -48,8 +51,9 @@ export function OptionRow({
             {description}
           </AppText>
         )}
+        {isStacked && accessory}
       </View>
-      <View aria-hidden>{children}</View>
+      {!isStacked && accessory}
     </Touchable>
   );
 }

@@ -1,23 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Figure } from '../../../component/canvas/Figure';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
+import { convertToDrawing } from '../../../utils/formulas/diagrams/convertToDrawing';
+import { hasTypedText } from '../../../utils/formulas/form/formValues';
+import { SceneFigure } from '../../shared/SceneFigure';
 import { useCalculatorValues } from '../CalculatorProvider';
+import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
 
-const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190 };
-const TABLET_DIAGRAM_HEIGHT = 280;
+const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190, scene: 156 };
+const TABLET_DIAGRAM_HEIGHT = 360;
 
 /** The diagram and the steps of the solution, or a hint until there is one. */
 export function WorkingCard(): ReactElement | null {
   const { form, solution } = useCalculatorValues();
-  const { isWide, isShort } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   if (solution === null) {
-    return <HintCard />;
+    // The example is offered only while it would replace nothing typed.
+    return (
+      <>
+        <HintCard />
+        {!hasTypedText(form) && <ExampleCard />}
+      </>
+    );
   }
   const { diagram, steps } = solution;
   if (steps.length === 0) {
@@ -27,11 +36,9 @@ export function WorkingCard(): ReactElement | null {
     <Card padding="none">
       {diagram !== undefined && (
         <>
-          <Figure
-            simulation={diagram}
-            height={
-              isWide && !isShort ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]
-            }
+          <SceneFigure
+            drawing={convertToDrawing(diagram)}
+            height={isTablet ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]}
             isRounded={false}
           />
           <Divider />

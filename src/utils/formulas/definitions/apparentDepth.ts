@@ -1,7 +1,7 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
-import { createDepthSimulation } from '../diagrams';
+import { createDepthSimulation } from '../diagrams/simulations';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createMagnitudeVariable, REFRACTIVE_INDEX } from '../variables';
 

@@ -3,7 +3,7 @@ import { sinDeg } from '../../geometry/angles';
 import { computeCriticalAngle } from '../../optics/snell';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
-import { createBoundarySimulation } from '../diagrams';
+import { createBoundarySimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createAngleVariable, FIRST_INDEX, SECOND_INDEX, validateAcuteAngle } from '../variables';

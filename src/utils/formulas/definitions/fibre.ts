@@ -2,7 +2,7 @@ import type { Remark, Step } from '../../../types/formula';
 import { asinDeg } from '../../geometry/angles';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
-import { createFibreSimulation } from '../diagrams';
+import { createFibreSimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createIndexVariable } from '../variables';

@@ -2,6 +2,7 @@ import { SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../numbers/formatting';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
+import { createSpeedDiagram } from '../diagrams/laneDiagrams';
 import { createSpeedIndexSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { formatInputValue } from '../valueText';
@@ -46,7 +47,7 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
     },
   ],
   solvers: {
-    refractiveIndex(knownValues) {
+    refractiveIndex(knownValues, context) {
       const speedMPerS = knownValues.lightSpeed * SPEED_UNIT_FACTOR;
       const refractiveIndex = SPEED_OF_LIGHT / speedMPerS;
       const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, refractiveIndex, c => c / speedMPerS);
@@ -55,9 +56,10 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
         formatTex`\frac{${vacuumSpeed} \text{m/s}}{${speedMPerS} \text{m/s}}`,
         formatTex`n = ${markResult(refractiveIndex)}`,
       );
-      return createSpeedIndexSolution(refractiveIndex, steps);
+      const diagram = createSpeedDiagram(refractiveIndex, context);
+      return { ...createSpeedIndexSolution(refractiveIndex, steps), diagram };
     },
-    lightSpeed({ refractiveIndex }) {
+    lightSpeed({ refractiveIndex }, context) {
       const speedMPerS = computeLightSpeed(refractiveIndex);
       const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, speedMPerS, c => c / refractiveIndex);
       const steps = createSteps(
@@ -65,7 +67,12 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
         formatTex`\frac{${vacuumSpeed} \text{m/s}}{${refractiveIndex}}`,
         formatTex`v = ${markResult(speedMPerS, 'm/s')}`,
       );
-      return { kind: 'solved', results: { lightSpeed: speedMPerS / SPEED_UNIT_FACTOR }, steps };
+      return {
+        kind: 'solved',
+        results: { lightSpeed: speedMPerS / SPEED_UNIT_FACTOR },
+        steps,
+        diagram: createSpeedDiagram(refractiveIndex, context),
+      };
     },
   },
 });

@@ -5,7 +5,7 @@ import { computeMinimumDeviation, solveIndexFromMinimumDeviation } from '../../o
 import { AIR_INDEX, computeRefractionSine } from '../../optics/snell';
 import { removeAngleNoise, roundCarried, roundResult } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
-import { createPrismSimulation } from '../diagrams';
+import { createPrismDiagram } from '../diagrams/prismDiagram';
 import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
@@ -65,7 +65,7 @@ export const minimumDeviation = defineFormula<VariableId>({
           formatTex`n = ${markResult(refractiveIndex)}`,
         ),
       ];
-      const diagram = createPrismSimulation(
+      const diagram = createPrismDiagram(
         { refractiveIndex, ambientIndex, apexDeg, entryDeg: roundResult(entryDeg) },
         context,
       );
@@ -111,7 +111,7 @@ export const minimumDeviation = defineFormula<VariableId>({
           },
         ],
         remark: deviationDeg < 0 ? LOW_INDEX_REMARK : undefined,
-        diagram: createPrismSimulation(
+        diagram: createPrismDiagram(
           { refractiveIndex, ambientIndex, apexDeg, entryDeg: roundResult(entryDeg) },
           context,
         ),

@@ -4,7 +4,7 @@ import { tracePrism, type ExitedPrismRay, type PrismRay } from '../../optics/pri
 import { AIR_INDEX, computeCriticalAngle, computeRefractionSine } from '../../optics/snell';
 import { removeAngleNoise, roundCarried, roundUntil } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
-import { createPrismSimulation } from '../diagrams';
+import { createPrismDiagram } from '../diagrams/prismDiagram';
 import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { formatSignedAngle, formatTex, markResult } from '../steps';
@@ -115,6 +115,6 @@ export const prism = defineFormula<VariableId>({
   ],
   solve: (values, context) => ({
     ...solvePassage(values),
-    diagram: createPrismSimulation({ ...values, ambientIndex: AIR_INDEX }, context),
+    diagram: createPrismDiagram({ ...values, ambientIndex: AIR_INDEX }, context),
   }),
 });

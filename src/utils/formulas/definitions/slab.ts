@@ -4,7 +4,7 @@ import { AIR_INDEX } from '../../optics/snell';
 import { roundCarried } from '../carriedValues';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
-import { createSlabSimulation } from '../diagrams';
+import { createSlabSimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';
 import { formatTex, markResult } from '../steps';
 import { createIndexVariable, createMagnitudeVariable, INCIDENCE_ANGLE } from '../variables';

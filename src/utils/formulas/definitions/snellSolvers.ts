@@ -3,7 +3,7 @@ import type { SnellVariableId } from '../../../types/calculator';
 import type { Remark, Solution, Solver, Step } from '../../../types/formula';
 import { solveIndex } from '../../optics/snell';
 import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
-import { createBoundarySimulation } from '../diagrams';
+import { createBoundarySimulation } from '../diagrams/simulations';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { formatInputValue } from '../valueText';

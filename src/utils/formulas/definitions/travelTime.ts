@@ -3,6 +3,7 @@ import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried, roundResult } from '../carriedValues';
 import { getSelectedOption, PATH_LENGTH_UNIT, TIME_UNIT, type UnitOption } from '../choices';
 import { defineFormula } from '../defineFormula';
+import { createTravelTimeDiagram } from '../diagrams/laneDiagrams';
 import { createSpeedIndexSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createMagnitudeVariable, REFRACTIVE_INDEX } from '../variables';
@@ -57,7 +58,8 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
     ];
   },
   solvers: {
-    refractiveIndex({ pathLength, travelTime }, { choices }) {
+    refractiveIndex({ pathLength, travelTime }, context) {
+      const { choices } = context;
       const [lengthM, lengthSteps] = convertToSi(
         pathLength,
         getSelectedOption(PATH_LENGTH_UNIT, choices),
@@ -75,9 +77,13 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         formatTex`${vacuumSpeed} \text{m/s} · \frac{${timeS} \text{s}}{${lengthM} \text{m}}`,
         formatTex`n = ${markResult(refractiveIndex)}`,
       );
-      return createSpeedIndexSolution(refractiveIndex, [...lengthSteps, ...timeSteps, ...steps]);
+      return {
+        ...createSpeedIndexSolution(refractiveIndex, [...lengthSteps, ...timeSteps, ...steps]),
+        diagram: createTravelTimeDiagram(refractiveIndex, travelTime, context),
+      };
     },
-    pathLength({ refractiveIndex, travelTime }, { choices }) {
+    pathLength({ refractiveIndex, travelTime }, context) {
+      const { choices } = context;
       const unit = getSelectedOption(PATH_LENGTH_UNIT, choices);
       const [timeS, timeSteps] = convertToSi(
         travelTime,
@@ -95,9 +101,11 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         kind: 'solved',
         results: { pathLength: lengthM / unit.siFactor },
         steps: [...timeSteps, ...steps],
+        diagram: createTravelTimeDiagram(refractiveIndex, travelTime, context),
       };
     },
-    travelTime({ refractiveIndex, pathLength }, { choices }) {
+    travelTime({ refractiveIndex, pathLength }, context) {
+      const { choices } = context;
       const unit = getSelectedOption(TIME_UNIT, choices);
       const [lengthM, lengthSteps] = convertToSi(
         pathLength,
@@ -115,6 +123,7 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         kind: 'solved',
         results: { travelTime: timeS / unit.siFactor },
         steps: [...lengthSteps, ...steps],
+        diagram: createTravelTimeDiagram(refractiveIndex, timeS / unit.siFactor, context),
       };
     },
   },

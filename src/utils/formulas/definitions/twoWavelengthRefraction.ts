@@ -5,6 +5,7 @@ import { capitalizeFirstLetter } from '../../text';
 import { roundDifference } from '../carriedValues';
 import { getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
+import { createTwoColorDiagram } from '../diagrams/twoColorDiagram';
 import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
 import { createTotalReflection } from '../solutions';
 import { formatTex, markResult } from '../steps';
@@ -79,7 +80,8 @@ export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'vi
     { id: 'redAngleDeg', symbol: 'θ_r', name: 'red angle', unit: '°' },
     { id: 'violetAngleDeg', symbol: 'θ_v', name: 'violet angle', unit: '°' },
   ],
-  solve({ theta1, redIndex, violetIndex }, { choices }) {
+  solve(values, { choices }) {
+    const { theta1, redIndex, violetIndex } = values;
     const isEntering = getSelectedOption(DIRECTION, choices) === INTO_MATERIAL;
     const red = solveColor('red', redIndex, theta1, isEntering);
     const violet = solveColor('violet', violetIndex, theta1, isEntering);
@@ -89,10 +91,11 @@ export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'vi
       ...red.steps,
       ...violet.steps,
     ];
+    const diagram = createTwoColorDiagram(values, isEntering);
     const { redAngleDeg, violetAngleDeg } = results;
     if (redAngleDeg === undefined || violetAngleDeg === undefined) {
       const message = [red, violet].flatMap(({ remark }) => remark?.message ?? []).join(' ');
-      return { ...createTotalReflection(message, steps), results };
+      return { ...createTotalReflection(message, steps), results, diagram };
     }
 
     const spreadDeg = Math.abs(redAngleDeg - violetAngleDeg);
@@ -105,6 +108,7 @@ export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'vi
       kind: 'solved',
       results: { ...results, spreadDeg },
       steps: [...steps, { label: 'Spread', notation }],
+      diagram,
     };
   },
 });

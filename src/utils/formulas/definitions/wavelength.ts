@@ -1,7 +1,8 @@
-import type { Solution, Step } from '../../../types/formula';
+import type { Diagram, Solution, SolverContext, Step } from '../../../types/formula';
 import { computeFrequency, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
+import { createWavelengthDiagram } from '../diagrams/laneDiagrams';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createMagnitudeVariable, FIRST_INDEX, SECOND_INDEX } from '../variables';
 
@@ -35,7 +36,18 @@ function createSolution(
   };
 }
 
-function solveWavelength(ownIndex: number, known: KnownMedium): Solution {
+/** `ownIndex` is that of the medium which is not `known`. */
+function createDiagram(
+  ownIndex: number,
+  known: KnownMedium,
+  context: SolverContext,
+): Diagram | undefined {
+  const { side, refractiveIndex, wavelengthNm } = known;
+  const indices = side === 1 ? [refractiveIndex, ownIndex] : [ownIndex, refractiveIndex];
+  return createWavelengthDiagram(indices, refractiveIndex * wavelengthNm, context);
+}
+
+function solveWavelength(ownIndex: number, known: KnownMedium, context: SolverContext): Solution {
   const side = 3 - known.side;
   const wavelengthNm = computeWavelengthInMedium(
     known.refractiveIndex * known.wavelengthNm,
@@ -46,10 +58,17 @@ function solveWavelength(ownIndex: number, known: KnownMedium): Solution {
     formatTex`${known.refractiveIndex} · ${known.wavelengthNm} \text{nm} / ${ownIndex}`,
     formatTex`λ_${side} = ${markResult(wavelengthNm, 'nm')}`,
   );
-  return createSolution({ [`wavelength${side}Nm`]: wavelengthNm }, steps, known);
+  return {
+    ...createSolution({ [`wavelength${side}Nm`]: wavelengthNm }, steps, known),
+    diagram: createDiagram(ownIndex, known, context),
+  };
 }
 
-function solveMediumIndex(ownWavelengthNm: number, known: KnownMedium): Solution {
+function solveMediumIndex(
+  ownWavelengthNm: number,
+  known: KnownMedium,
+  context: SolverContext,
+): Solution {
   const side = 3 - known.side;
   const refractiveIndex = (known.refractiveIndex * known.wavelengthNm) / ownWavelengthNm;
   const steps = createSteps(
@@ -57,7 +76,10 @@ function solveMediumIndex(ownWavelengthNm: number, known: KnownMedium): Solution
     formatTex`${known.refractiveIndex} · ${known.wavelengthNm} \text{nm} / ${ownWavelengthNm} \text{nm}`,
     formatTex`n_${side} = ${markResult(refractiveIndex)}`,
   );
-  return createSolution({ [`n${side}`]: refractiveIndex }, steps, known);
+  return {
+    ...createSolution({ [`n${side}`]: refractiveIndex }, steps, known),
+    diagram: createDiagram(refractiveIndex, known, context),
+  };
 }
 
 export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelength2Nm'>({
@@ -85,21 +107,13 @@ export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelen
   ],
   getOutputs: () => [{ id: 'frequencyTHz', symbol: 'f', name: 'frequency', unit: 'THz' }],
   solvers: {
-    n1: ({ wavelength1Nm, n2, wavelength2Nm }) =>
-      solveMediumIndex(wavelength1Nm, {
-        side: 2,
-        refractiveIndex: n2,
-        wavelengthNm: wavelength2Nm,
-      }),
-    wavelength1Nm: ({ n1, n2, wavelength2Nm }) =>
-      solveWavelength(n1, { side: 2, refractiveIndex: n2, wavelengthNm: wavelength2Nm }),
-    n2: ({ n1, wavelength1Nm, wavelength2Nm }) =>
-      solveMediumIndex(wavelength2Nm, {
-        side: 1,
-        refractiveIndex: n1,
-        wavelengthNm: wavelength1Nm,
-      }),
-    wavelength2Nm: ({ n1, wavelength1Nm, n2 }) =>
-      solveWavelength(n2, { side: 1, refractiveIndex: n1, wavelengthNm: wavelength1Nm }),
+    n1: ({ wavelength1Nm, n2: refractiveIndex, wavelength2Nm: wavelengthNm }, context) =>
+      solveMediumIndex(wavelength1Nm, { side: 2, refractiveIndex, wavelengthNm }, context),
+    wavelength1Nm: ({ n1, n2: refractiveIndex, wavelength2Nm: wavelengthNm }, context) =>
+      solveWavelength(n1, { side: 2, refractiveIndex, wavelengthNm }, context),
+    n2: ({ wavelength2Nm, n1: refractiveIndex, wavelength1Nm: wavelengthNm }, context) =>
+      solveMediumIndex(wavelength2Nm, { side: 1, refractiveIndex, wavelengthNm }, context),
+    wavelength2Nm: ({ n2, n1: refractiveIndex, wavelength1Nm: wavelengthNm }, context) =>
+      solveWavelength(n2, { side: 1, refractiveIndex, wavelengthNm }, context),
   },
 });

@@ -1,18 +1,17 @@
 // Each function returns undefined for values that are outside its canvas's range.
-import type { SolverContext } from '../../types/formula';
-import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../types/simulation';
-import { createBoundaryInputs } from '../boundary/boundaryInputs';
-import { solveBoundaryInputs } from '../boundary/boundaryModel';
-import { EXPERIMENTS } from '../experiments/experiments';
-import { validateIndex } from '../forms/numberRules';
-import { AIR_INDEX, refractRay } from '../optics/snell';
-import { createPrismInputs } from '../prism/prismInputs';
-import { roundResult } from './carriedValues';
-import { DEPTH_UNIT, getSelectedOption } from './choices';
+import type { SolverContext } from '../../../types/formula';
+import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../../types/simulation';
+import { createBoundaryInputs } from '../../boundary/boundaryInputs';
+import { solveBoundaryInputs } from '../../boundary/boundaryModel';
+import { EXPERIMENTS } from '../../experiments/experiments';
+import { validateIndex } from '../../forms/numberRules';
+import { refractRay } from '../../optics/snell';
+import { roundResult } from '../carriedValues';
+import { DEPTH_UNIT, getSelectedOption } from '../choices';
 
 const CM_PER_M = 100;
 
-function isDrawableIndex(refractiveIndex: number | undefined): refractiveIndex is number {
+export function isDrawableIndex(refractiveIndex: number | undefined): refractiveIndex is number {
   return refractiveIndex !== undefined && validateIndex(roundResult(refractiveIndex)) === null;
 }
 
@@ -52,19 +51,6 @@ export function createBoundarySimulation(
     inputs.incidenceDeg = drawnRefraction.criticalAngleDeg;
   }
   return { kind: 'boundary', inputs };
-}
-
-export function createPrismSimulation(
-  values: Record<'refractiveIndex' | 'ambientIndex' | 'apexDeg' | 'entryDeg', number>,
-  { createMedium }: SolverContext,
-): Simulation | undefined {
-  const { refractiveIndex, ambientIndex, apexDeg, entryDeg } = values;
-  if (!isDrawableIndex(refractiveIndex) || ambientIndex !== AIR_INDEX || entryDeg >= 90) {
-    return undefined;
-  }
-  // A formula's index is for one wavelength, so the prism has no dispersion.
-  const medium = { ...createMedium(refractiveIndex), cauchyB: 0 };
-  return { kind: 'prism', inputs: createPrismInputs(medium, apexDeg, entryDeg) };
 }
 
 export function createDepthSimulation(
