@@ -36,6 +36,7 @@ const EXPERIMENT_STATES: Record<string, ExperimentState> = {
     values: { incidenceDeg: '89.9', thicknessCm: '15' },
     materials: { below: 'water' },
   },
+  'block-thin': { experimentId: 'block', values: { thicknessCm: '2' } },
   'block-invalid': { experimentId: 'block', values: { thicknessCm: '99' } },
   'half-disc': { experimentId: 'halfDisc' },
   'half-disc-reflection': { experimentId: 'halfDisc', values: { sourceDeg: '125' } },

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { closeSheet, openPreview, pressButton } from '../../../test/browser/previewActions';
+import {
+  closeSheet,
+  openPreview,
+  pickMaterial,
+  pressButton,
+} from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 interface LabState {
@@ -64,6 +69,11 @@ captureScene('lab-wavelength', async page => {
   await openLab(page, { angle: '75', instruments: ['Wavelength'] });
   await page.getByTestId('lab-wavelength-input').fill('410');
   await page.getByTestId('lab-wavelength-input').blur();
+});
+
+captureScene('lab-infrared', async page => {
+  await openLab(page, { instruments: ['Wavelength'] });
+  await pickMaterial(page, 'lab-bottom-picker', 'silicon');
 });
 
 captureScene('lab-options', async page => {

@@ -158,3 +158,18 @@ describe.each(TRACED_EXPERIMENT_IDS)('%s', experimentId => {
     );
   });
 });
+
+describe.each(LAB_VIEWPORTS)('the block at $width×$height', viewport => {
+  test.each([2, 3, 5, 10, 15])('is named at every angle when %d cm thick', thicknessCm => {
+    const unnamedAngles = [0, 15, 30, 45, 60, 70, 75, 80, 85, 89.9].filter(incidenceDeg => {
+      const result = EXPERIMENTS.block.traceInputs({
+        values: { incidenceDeg, thicknessCm },
+        media: {},
+      });
+      const { labels } = result.buildScene({ viewport, precision: 1, hasHandle: true });
+      return !labels.some(label => label.id === 'block');
+    });
+
+    expect(unnamedAngles.join(' ')).toBe('');
+  });
+});

@@ -1,9 +1,11 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import { atan2Deg } from '../../geometry/angles';
-import { clampValue } from '../../numbers/rounding';
-import { computeContentArea } from '../drawing/canvasLayout';
+import { computeSourceAngle } from '../../geometry/source';
+import { computeContentArea, computeRangeFraction } from '../drawing/canvasLayout';
 import type { Projection } from '../drawing/projection';
 import { THICKNESS_RANGE } from './blockModel';
+
+/** The thinnest block is drawn this high, which holds its name. */
+const MIN_BLOCK_HEIGHT_EM = 1.9;
 
 function locateEntry(viewport: Viewport, hasHandle: boolean): Point {
   const { y, width, height } = computeContentArea(viewport);
@@ -16,18 +18,17 @@ export function computeBlockProjection(
   viewport: Viewport,
   hasHandle: boolean,
 ): Projection {
-  const { min, max } = THICKNESS_RANGE;
-  const heightFraction = hasHandle ? (0.4 * clampValue(thicknessCm, min, max)) / max : 0.37;
-  return {
-    origin: locateEntry(viewport, hasHandle),
-    scale: computeContentArea(viewport).height * heightFraction,
-  };
+  const origin = locateEntry(viewport, hasHandle);
+  const { height } = computeContentArea(viewport);
+  if (!hasHandle) {
+    return { origin, scale: height * 0.37 };
+  }
+  const minHeight = viewport.labelFontSize * MIN_BLOCK_HEIGHT_EM;
+  const fraction = computeRangeFraction(thicknessCm, THICKNESS_RANGE);
+  return { origin, scale: minHeight + (height * 0.4 - minHeight) * fraction };
 }
 
-/** Returns null past both the normal and the top face, where the angle stays at its limit. */
 export function computeDraggedBlockIncidence(point: Point, viewport: Viewport): number | null {
   const entry = locateEntry(viewport, true);
-  return point.x >= entry.x && point.y >= entry.y
-    ? null
-    : atan2Deg(entry.x - point.x, entry.y - point.y);
+  return computeSourceAngle(entry.x - point.x, entry.y - point.y);
 }

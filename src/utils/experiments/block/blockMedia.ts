@@ -1,28 +1,41 @@
 import type { Viewport } from '../../../types/geometry';
-import type { LabelAnchor } from '../../geometry/labelLayout';
+import type { Medium } from '../../../types/material';
+import type { Scene } from '../../../types/scene';
+import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../geometry/labelLayout';
 import { getMediumLabel } from '../../media';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../drawing/annotations';
 import { drawRectangularBody, drawRegion } from '../drawing/bodies';
+import { computeContentArea } from '../drawing/canvasLayout';
 import type { ScenePart } from '../drawing/composeScene';
-import { drawRegionName } from '../drawing/labels';
+import { createRowAnchors, drawRegionName } from '../drawing/labels';
 import type { Projection } from '../drawing/projection';
 import { formatInputLength } from '../readouts';
 import type { BlockModel } from './blockModel';
 
 const LABEL_GAP = 9;
 
+/** Returns the rows for a label inside the block. A thin block has only its middle row. */
+function listInnerRowYs({ origin, scale }: Projection, rowOffset: number): number[] {
+  const faceOffset = Math.min(rowOffset, scale / 2);
+  return [faceOffset, scale - faceOffset, scale / 2].map(depth => origin.y + depth);
+}
+
 function drawThickness(
   thicknessCm: number,
   x: number,
-  { origin, scale }: Projection,
+  projection: Projection,
   viewport: Viewport,
 ): ScenePart[] {
+  const { origin, scale } = projection;
   const line = { start: { x, y: origin.y }, end: { x, y: origin.y + scale } };
   const annotation = { id: 'thickness', tone: 'neutral' } as const;
   const rowOffset = viewport.labelFontSize * 1.15;
-  // The handle can cover the top row, and a thin block has no room inside.
-  const rowYs = [line.start.y + rowOffset, ...[-1, 1, 2].map(row => line.end.y + row * rowOffset)];
+  // The handle or an angle's label can cover the rows inside.
+  const rowYs = [
+    ...listInnerRowYs(projection, rowOffset),
+    ...[1, 2].map(row => line.end.y + row * rowOffset),
+  ];
   const anchors = rowYs.map((y): LabelAnchor => ({ x: x + LABEL_GAP, y, alignment: 'left' }));
   return [
     drawDimension(line, annotation, viewport),
@@ -59,11 +72,28 @@ export function drawBlockMedia(
       media.block,
     ),
     ...drawThickness(values.thicknessCm, inset + labelFontSize * 0.8, projection, viewport),
-    drawName(
-      'block',
-      [topY + rowOffset, bottomY - rowOffset].filter(y => y > topY && y < bottomY),
-    ),
+    drawName('block', listInnerRowYs(projection, rowOffset)),
     drawName('above', [topY - rowOffset]),
     drawName('below', [bottomY + rowOffset, height - rowOffset]),
   ];
+}
+
+/** Adds a caption that names the block, when lines left no room for its name inside it. */
+export function addBlockCaption(scene: Scene, block: Medium, viewport: Viewport): Scene {
+  const { labels, rays, handle } = scene;
+  if (labels.some(label => label.id === 'block')) {
+    return scene;
+  }
+  const { y, height } = computeContentArea(viewport);
+  const inset = viewport.labelFontSize * 1.6;
+  const request: LabelRequest = {
+    id: 'block',
+    text: `${getMediumLabel(block)} block`,
+    tone: 'neutral',
+    variant: 'name',
+    maxWidth: viewport.width * 0.7,
+    anchors: createRowAnchors([y + inset, y + height - inset], viewport),
+  };
+  const obstacles = { segments: rays, handle, rectangles: labels.map(label => label.frame) };
+  return { ...scene, labels: [...labels, ...layOutLabels([request], obstacles, viewport)] };
 }

@@ -23,7 +23,7 @@ import { projectTrace, type Projection } from '../drawing/projection';
 import { drawGlow, drawTrace } from '../drawing/rays';
 import { formatLength } from '../readouts';
 import { computeBlockProjection } from './blockLayout';
-import { drawBlockMedia } from './blockMedia';
+import { addBlockCaption, drawBlockMedia } from './blockMedia';
 import type { BlockModel } from './blockModel';
 
 function drawAngles(
@@ -115,5 +115,6 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
     ...drawShift(model, trace, projection, viewport),
     ...drawBlockMedia(model, trace, projection, viewport),
   ];
-  return composeScene(parts, hasHandle ? source : null, viewport);
+  const scene = composeScene(parts, hasHandle ? source : null, viewport);
+  return addBlockCaption(scene, model.media.block, viewport);
 }

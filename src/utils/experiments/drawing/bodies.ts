@@ -1,9 +1,10 @@
 import type { Point, Rectangle } from '../../../types/geometry';
 import type { MediumTint, SceneBody } from '../../../types/scene';
+import { createChords } from '../../geometry/chords';
 import { createPolygonPath, formatPoint } from '../../geometry/paths';
 import { getCorners } from '../../geometry/rectangles';
 import { AIR_INDEX } from '../../optics/snell';
-import { createChords, type ScenePart } from './composeScene';
+import type { ScenePart } from './composeScene';
 
 type BodyStyle = Pick<SceneBody, 'isFaint'>;
 

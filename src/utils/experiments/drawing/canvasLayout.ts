@@ -1,8 +1,8 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Rectangle, Size } from '../../../types/geometry';
 import type { NumberRange } from '../../../types/simulation';
-import { HANDLE_INSET, HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { computeDistanceToEdge } from '../../geometry/rectangles';
+import { computeSourceRadius } from '../../geometry/source';
 import { movePoint } from '../../geometry/vectors';
 import { clampValue } from '../../numbers/rounding';
 import type { Ray } from '../../optics/surfaces';
@@ -14,11 +14,6 @@ const MAX_CONTENT_ASPECT_RATIO = 1.2;
 export function computeContentArea({ width, height }: Size): Rectangle {
   const contentHeight = Math.min(height, width * MAX_CONTENT_ASPECT_RATIO);
   return { x: 0, y: (height - contentHeight) / 2, width, height: contentHeight };
-}
-
-/** Returns the largest distance from `center` at which a handle fits above it and to its left. */
-export function computeSourceRadius(center: Point): number {
-  return Math.max(HANDLE_RADIUS, Math.min(center.x - HANDLE_INSET.x, center.y - HANDLE_INSET.y));
 }
 
 export function computeArcRadius(size: Size): number {

@@ -1,10 +1,10 @@
-import type { Arc, Point, Rectangle, Segment, Viewport } from '../../../types/geometry';
+import type { Point, Rectangle, Segment, Viewport } from '../../../types/geometry';
 import type { Scene, SceneMarker, SceneRay } from '../../../types/scene';
+import { createChords } from '../../geometry/chords';
 import { layOutLabels, type LabelRequest } from '../../geometry/labelLayout';
 import { createSquare } from '../../geometry/rectangles';
 import { getPolarPoint, measureSegment } from '../../geometry/vectors';
 
-const MAX_CHORD_DEG = 30;
 const ARROW_RADIUS_RATIO = 2.5;
 /** The height of each marker that labels avoid, as a fraction of its width. */
 const MARKER_ASPECT_RATIOS = { dot: 1, ring: 1, coin: 0.4, coinImage: 0.4, eye: 0.6 };
@@ -14,15 +14,6 @@ export interface ScenePart extends Partial<Omit<Scene, 'labels' | 'handle'>> {
   labels?: LabelRequest[];
   /** The edges of bodies, which labels avoid. */
   outlines?: Segment[];
-}
-
-/** Approximates `arc` by chords. */
-export function createChords({ center, radius, startDeg, sweepDeg }: Arc): Segment[] {
-  const chordCount = Math.ceil(Math.abs(sweepDeg) / MAX_CHORD_DEG);
-  return Array.from({ length: chordCount }, (_, index) => ({
-    start: getPolarPoint(center, startDeg + (sweepDeg * index) / chordCount, radius),
-    end: getPolarPoint(center, startDeg + (sweepDeg * (index + 1)) / chordCount, radius),
-  }));
 }
 
 function getMarkerAreas({ shape, center, radius }: SceneMarker): Rectangle[] {
@@ -56,7 +47,7 @@ export function composeScene(
   const markers = parts.flatMap(part => part.markers ?? []);
   const outlines = parts.flatMap(part => part.outlines ?? []);
   const obstacles = {
-    segments: [...rays, ...guides, ...outlines, ...arcs.flatMap(createChords)],
+    segments: [...rays, ...guides, ...outlines, ...arcs.flatMap(arc => createChords(arc))],
     rectangles: [
       ...markers.flatMap(getMarkerAreas),
       ...rays.flatMap(ray => getArrowAreas(ray, viewport)),

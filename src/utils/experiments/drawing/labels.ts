@@ -70,6 +70,19 @@ export function drawLabelAround(
   return { labels: [{ ...content, anchors }] };
 }
 
+/** Returns the right end and then the left end of each of `rowYs`. */
+export function createRowAnchors(
+  rowYs: readonly number[],
+  { width }: Size,
+  inset = 0,
+): LabelAnchor[] {
+  const margin = inset + EDGE_MARGIN;
+  return rowYs.flatMap((y): LabelAnchor[] => [
+    { x: width - margin, y, alignment: 'right' },
+    { x: margin, y, alignment: 'left' },
+  ]);
+}
+
 /** Names a horizontal region at its right or left end, on the first of `rowYs` that has room. */
 export function drawRegionName(
   id: string,
@@ -78,11 +91,7 @@ export function drawRegionName(
   viewport: Viewport,
   inset = 0,
 ): ScenePart {
-  const margin = inset + EDGE_MARGIN;
-  const anchors = rowYs.flatMap((y): LabelAnchor[] => [
-    { x: viewport.width - margin, y, alignment: 'right' },
-    { x: margin, y, alignment: 'left' },
-  ]);
+  const anchors = createRowAnchors(rowYs, viewport, inset);
   const maxWidth = viewport.width * 0.4;
   return { labels: [{ id, text, tone: 'neutral', variant: 'name', maxWidth, anchors }] };
 }

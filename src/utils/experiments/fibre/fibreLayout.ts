@@ -1,5 +1,5 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import { atan2Deg } from '../../geometry/angles';
+import { computeSourceAngle } from '../../geometry/source';
 import { computeContentArea } from '../drawing/canvasLayout';
 import type { Projection } from '../drawing/projection';
 import { MIN_TRACED_LENGTH } from './fibreModel';
@@ -13,10 +13,7 @@ export function computeFibreProjection(viewport: Viewport, hasHandle: boolean): 
   };
 }
 
-/** Returns null past both the axis and the end face, where the angle stays at its limit. */
 export function computeDraggedFibreEntry(point: Point, viewport: Viewport): number | null {
   const { origin } = computeFibreProjection(viewport, true);
-  return point.x >= origin.x && point.y >= origin.y
-    ? null
-    : atan2Deg(origin.y - point.y, origin.x - point.x);
+  return computeSourceAngle(origin.y - point.y, origin.x - point.x);
 }

@@ -3,8 +3,10 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { atan2Deg, UP_DEG } from '../../geometry/angles';
 import { MIN_REFLECTION_BRIGHTNESS } from '../../geometry/boundary/boundaryRays';
+import { createChords } from '../../geometry/chords';
 import { HANDLE_RADIUS } from '../../geometry/labelLayout';
 import { createArcPath } from '../../geometry/paths';
+import { computeSourceRadius } from '../../geometry/source';
 import { getPolarPoint } from '../../geometry/vectors';
 import { getMediumLabel } from '../../media';
 import { formatAngle } from '../../numbers/formatting';
@@ -15,8 +17,8 @@ import {
   drawRefractedAngle,
 } from '../drawing/annotations';
 import { drawBody } from '../drawing/bodies';
-import { computeArcRadius, computeSourceRadius, locateSource } from '../drawing/canvasLayout';
-import { composeScene, createChords, type ScenePart } from '../drawing/composeScene';
+import { computeArcRadius, locateSource } from '../drawing/canvasLayout';
+import { composeScene, type ScenePart } from '../drawing/composeScene';
 import { drawBanner, drawLabelAround } from '../drawing/labels';
 import { projectPoint, type Projection } from '../drawing/projection';
 import { DEFAULT_RAY_STYLE, drawGlow, drawOutgoingRay, drawRayPath } from '../drawing/rays';

@@ -20,13 +20,13 @@ function locateInset(
   radius: number,
   area: Rectangle,
 ): Point {
-  const inset = radius * 1.2;
-  const bottomY = area.y + area.height - inset;
+  const margin = radius * 1.2;
+  const bottomY = area.y + area.height - margin;
   if (referenceRay.trace.finalRay.direction.x < -0.3) {
-    return { x: Math.min(area.width - inset, area.width / 2 + radius * 6), y: bottomY };
+    return { x: Math.min(area.width - margin, area.width / 2 + radius * 6), y: bottomY };
   }
   const entersTopHalf = getEntrySide(values.reflectionCount) < 0;
-  return entersTopHalf ? { x: area.width * 0.34, y: bottomY } : { x: inset, y: area.y + inset };
+  return entersTopHalf ? { x: area.width * 0.34, y: bottomY } : { x: margin, y: area.y + margin };
 }
 
 /** Draws the exit rays in a circle, with the angles between them magnified by a stated factor. */

@@ -1,16 +1,22 @@
 import type { Viewport } from '../../../types/geometry';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import { clampValue } from '../../numbers/rounding';
-import { tanDeg } from '../angles';
+import { DOWN_DEG, tanDeg, UP_DEG } from '../angles';
 import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayout';
 import { estimateLabelSize } from '../labelSize';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
+import { createInnerAnchors, createOuterAnchors } from './protractor';
 import { computeCrestExtent } from './wavefronts';
 
 const EDGE_MARGIN = 14;
 const LINE_GAP = 9;
 const NORMAL_GAP = 6;
+/** Positions around the protractor, in degrees clockwise from the normal, in order of preference. */
+const SCALE_POSITIONS_DEG = {
+  incidence: [3, -20, -35, -50, -65, 20, 35, 50, 65],
+  refraction: [3, 50, 65, 80, -3, -20, -35, -50, -65],
+};
 
 /** Prefers the side of the normal, so that the angle is not read as one from the surface. */
 function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): LabelRequest {
@@ -39,16 +45,24 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
     { x: center.x, y: em * 1.1, alignment: 'center' },
     ...createEdgeAnchors(center.y - em, viewport),
   ];
+  if (diagram.hasProtractor) {
+    const headingsDeg = SCALE_POSITIONS_DEG.incidence.map(angleDeg => UP_DEG + angleDeg);
+    // Only the position beside the arc is better than one outside the scale.
+    anchors.splice(1, 0, ...createOuterAnchors(headingsDeg, viewport));
+  }
   return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
 
-/** `crestOverhang` is the distance that the wavefronts extend to the left of the normal. */
 function requestRefractionLabel(
-  text: string,
-  crestOverhang: number,
+  diagram: BoundaryDiagram,
+  refractionDeg: number,
   viewport: Viewport,
 ): LabelRequest {
   const { center, arcRadius } = computeBoundaryLayout(viewport);
+  const text = `θ₂ ${formatAngle(refractionDeg, diagram.precision)}`;
+  const rayOffset = arcRadius * tanDeg(refractionDeg);
+  // The distance that the wavefronts extend to the left of the normal.
+  const crestOverhang = Math.max(0, computeCrestExtent(diagram, viewport) - rayOffset);
   const em = viewport.labelFontSize;
   const anchors = [LINE_GAP + crestOverhang, LINE_GAP].flatMap(gap =>
     [arcRadius + em, arcRadius, em * 1.2].map((depth): LabelAnchor => ({
@@ -57,7 +71,11 @@ function requestRefractionLabel(
       alignment: 'right',
     })),
   );
-  return { id: 'theta2', text: `θ₂ ${text}`, tone: 'refraction', variant: 'value', anchors };
+  if (diagram.hasProtractor) {
+    const headingsDeg = SCALE_POSITIONS_DEG.refraction.map(angleDeg => DOWN_DEG + angleDeg);
+    anchors.push(...createOuterAnchors(headingsDeg, viewport));
+  }
+  return { id: 'theta2', text, tone: 'refraction', variant: 'value', anchors };
 }
 
 function requestReflectionBanner(viewport: Viewport): LabelRequest {
@@ -78,10 +96,7 @@ function requestOutcomeLabels(diagram: BoundaryDiagram, viewport: Viewport): Lab
     return [];
   }
   if (refraction.kind === 'refracted') {
-    const text = formatAngle(refraction.refractionDeg, diagram.precision);
-    const rayOffset = computeBoundaryLayout(viewport).arcRadius * tanDeg(refraction.refractionDeg);
-    const crestOverhang = Math.max(0, computeCrestExtent(diagram, viewport) - rayOffset);
-    return [requestRefractionLabel(text, crestOverhang, viewport)];
+    return [requestRefractionLabel(diagram, refraction.refractionDeg, viewport)];
   }
   return diagram.hasReflectionBanner ? [requestReflectionBanner(viewport)] : [];
 }
@@ -94,23 +109,30 @@ function createEdgeAnchors(y: number, { width }: Viewport): LabelAnchor[] {
 }
 
 function requestMediumLabel(
+  diagram: BoundaryDiagram,
   side: 'top' | 'bottom',
-  text: string,
   viewport: Viewport,
 ): LabelRequest {
-  const { center } = computeBoundaryLayout(viewport);
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const sign = side === 'top' ? -1 : 1;
   const inset = viewport.labelFontSize * 1.15;
+  const boundaryRowY = center.y + sign * inset;
+  const anchors = createEdgeAnchors(boundaryRowY, viewport);
+  if (diagram.hasProtractor) {
+    // Both names prefer the same side of the scale, whatever their lengths.
+    const hasRoomOutside = center.x - sourceRadius > viewport.labelFontSize * 5;
+    const innerAnchors = createInnerAnchors(boundaryRowY, viewport);
+    anchors.splice(hasRoomOutside ? anchors.length : 0, 0, ...innerAnchors);
+    anchors.push(...createEdgeAnchors(center.y + sign * sourceRadius, viewport));
+  }
+  anchors.push(...createEdgeAnchors(center.y + sign * (center.y - inset - 4), viewport));
   return {
     id: side,
-    text,
+    text: diagram[side].label,
     tone: 'neutral',
     variant: 'name',
-    maxWidth: center.x * 0.7,
-    anchors: [
-      ...createEdgeAnchors(center.y + sign * inset, viewport),
-      ...createEdgeAnchors(center.y + sign * (center.y - inset - 4), viewport),
-    ],
+    maxWidth: center.x - EDGE_MARGIN - NORMAL_GAP,
+    anchors,
   };
 }
 
@@ -134,12 +156,12 @@ export function requestBoundaryLabels(
   diagram: BoundaryDiagram,
   viewport: Viewport,
 ): LabelRequest[] {
-  const { top, bottom, marks = [], precision } = diagram;
+  const { marks = [], precision } = diagram;
   return [
     requestIncidenceLabel(diagram, viewport),
     ...requestOutcomeLabels(diagram, viewport),
-    requestMediumLabel('top', top.label, viewport),
-    requestMediumLabel('bottom', bottom.label, viewport),
+    requestMediumLabel(diagram, 'top', viewport),
+    requestMediumLabel(diagram, 'bottom', viewport),
     ...marks.map(mark => requestMarkLabel(mark, precision, viewport)),
   ];
 }

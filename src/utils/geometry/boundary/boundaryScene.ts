@@ -9,7 +9,7 @@ import type { BoundaryDiagram } from './boundaryDiagram';
 import { requestBoundaryLabels } from './boundaryLabels';
 import { computeBoundaryLayout } from './boundaryLayout';
 import { createBoundaryRays, getRayColor } from './boundaryRays';
-import { requestProtractorLabels } from './protractor';
+import { layOutProtractorLabels } from './protractor';
 
 const NORMAL_MARGIN = 12;
 
@@ -76,12 +76,10 @@ export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport)
   const handle = diagram.hasSource ? source : null;
 
   const obstacles = { segments: rays, handle };
-  const labels = layOutLabels(requestBoundaryLabels(diagram, viewport), obstacles, viewport);
-  if (diagram.hasProtractor) {
-    // Rays may cross the scale's numbers.
-    const scaleObstacles = { segments: [], handle, rectangles: labels.map(label => label.frame) };
-    labels.push(...layOutLabels(requestProtractorLabels(viewport), scaleObstacles, viewport));
-  }
+  const requests = requestBoundaryLabels(diagram, viewport);
+  const labels = diagram.hasProtractor
+    ? layOutProtractorLabels(requests, obstacles, viewport)
+    : layOutLabels(requests, obstacles, viewport);
 
   const glow = { center, radius: viewport.rayWidth * 11, color: getRayColor(diagram) };
   return {

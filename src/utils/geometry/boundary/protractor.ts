@@ -1,17 +1,25 @@
-import type { Size } from '../../../types/geometry';
+import type { Segment, Size, Viewport } from '../../../types/geometry';
+import type { SceneLabel } from '../../../types/scene';
 import { DOWN_DEG, UP_DEG } from '../angles';
-import type { LabelRequest } from '../labelLayout';
+import { createChords } from '../chords';
+import {
+  layOutLabels,
+  type LabelAnchor,
+  type LabelObstacles,
+  type LabelRequest,
+} from '../labelLayout';
 import { createPolylinePath } from '../paths';
 import { getPolarPoint } from '../vectors';
 import { computeBoundaryLayout } from './boundaryLayout';
 
 /** Below this radius, ticks 1° apart would merge. */
 const MIN_FINE_SCALE_RADIUS = 120;
-const NUMBER_INSET = 24;
+const LONG_TICK_LENGTH = 11;
+const SCALE_CHORD_DEG = 15;
 
 function getTickLength(angleDeg: number): number {
   if (angleDeg % 10 === 0) {
-    return 11;
+    return LONG_TICK_LENGTH;
   }
   return angleDeg % 5 === 0 ? 7 : 4;
 }
@@ -29,12 +37,13 @@ export function createProtractorPath(size: Size): string {
 }
 
 /** Returns the protractor's numbers, which count from the normal in each quadrant. */
-export function requestProtractorLabels(size: Size): LabelRequest[] {
-  const { center, sourceRadius } = computeBoundaryLayout(size);
+function requestScaleNumbers(viewport: Viewport): LabelRequest[] {
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
+  const numberRadius = sourceRadius - LONG_TICK_LENGTH - viewport.labelFontSize;
   return [UP_DEG, DOWN_DEG].flatMap(normalDeg =>
     [-60, -30, 30, 60].map((angleDeg): LabelRequest => {
       const headingDeg = normalDeg + angleDeg;
-      const point = getPolarPoint(center, headingDeg, sourceRadius - NUMBER_INSET);
+      const point = getPolarPoint(center, headingDeg, numberRadius);
       return {
         id: `scale${headingDeg}`,
         text: String(Math.abs(angleDeg)),
@@ -44,4 +53,59 @@ export function requestProtractorLabels(size: Size): LabelRequest[] {
       };
     }),
   );
+}
+
+/** Returns an anchor just outside the scale at each of `headingsDeg`. */
+export function createOuterAnchors(headingsDeg: number[], viewport: Viewport): LabelAnchor[] {
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
+  return headingsDeg.map(headingDeg => {
+    const point = getPolarPoint(center, headingDeg, sourceRadius + viewport.labelFontSize);
+    return { ...point, alignment: point.x < center.x ? 'right' : 'left' };
+  });
+}
+
+/** Returns the anchors just inside the scale, right then left, for a `y` near the boundary. */
+export function createInnerAnchors(y: number, viewport: Viewport): LabelAnchor[] {
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
+  const offset = sourceRadius - LONG_TICK_LENGTH - viewport.labelFontSize;
+  return [
+    { x: center.x + offset, y, alignment: 'right' },
+    { x: center.x - offset, y, alignment: 'left' },
+  ];
+}
+
+/** Returns the outer and inner edges of the band of ticks. */
+function createScaleEdges(size: Size): Segment[] {
+  const { center, sourceRadius } = computeBoundaryLayout(size);
+  return [sourceRadius, sourceRadius - LONG_TICK_LENGTH].flatMap(radius =>
+    createChords({ center, radius, startDeg: 0, sweepDeg: 360 }, SCALE_CHORD_DEG),
+  );
+}
+
+/** Like `layOutLabels`, but keeps text clear of the ticks and adds the scale's numbers. */
+export function layOutProtractorLabels(
+  requests: readonly LabelRequest[],
+  { segments: rays, handle }: LabelObstacles,
+  viewport: Viewport,
+): SceneLabel[] {
+  const labels: SceneLabel[] = [];
+
+  function addLabels(group: LabelRequest[], segments: readonly Segment[]): void {
+    const rectangles = labels.map(label => label.frame);
+    labels.push(...layOutLabels(group, { segments, handle, rectangles }, viewport));
+  }
+
+  const banners = requests.filter(request => request.variant === 'banner');
+  const plainLabels = requests.filter(request => request.variant !== 'banner');
+  // A banner is opaque, so it may cover ticks.
+  addLabels(banners, rays);
+  addLabels(plainLabels, [...rays, ...createScaleEdges(viewport)]);
+  // On the smallest canvases, an angle that fits nowhere else is more useful than the ticks under it.
+  const omittedAngles = requests.filter(
+    ({ id, variant }) => variant === 'value' && !labels.some(label => label.id === id),
+  );
+  addLabels(omittedAngles, rays);
+  // Rays may cross the scale's numbers.
+  addLabels(requestScaleNumbers(viewport), []);
+  return labels;
 }

@@ -1,8 +1,8 @@
 import type { Point, Size } from '../../../types/geometry';
 import type { PrismInputs } from '../../../types/simulation';
-import { atan2Deg } from '../angles';
 import { HANDLE_INSET, HANDLE_RADIUS } from '../labelLayout';
 import { computeDistanceToEdge } from '../rectangles';
+import { computeSourceAngle } from '../source';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../vectors';
 import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
 
@@ -21,17 +21,11 @@ export function computeSourcePosition(inputs: PrismInputs, entryPoint: Point, st
   return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
 }
 
-/**
- * Returns the entry angle, in [0, 90], for a source dragged to `point`. Returns null past both the
- * normal and the face, where the angle must stay at whichever limit it reached.
- */
 export function computeDraggedEntry(
   point: Point,
   entryPoint: Point,
   apexDeg: number,
 ): number | null {
   const offset = rotateVector(subtractPoints(point, entryPoint), -computeNormalHeading(apexDeg));
-  const normalDistance = Math.max(0, offset.x);
-  const faceDistance = Math.max(0, -offset.y);
-  return normalDistance === 0 && faceDistance === 0 ? null : atan2Deg(faceDistance, normalDistance);
+  return computeSourceAngle(-offset.y, offset.x);
 }
