@@ -7,7 +7,7 @@ test('acceptance check 1: air over water at 30° reads 22.0°', async ({ page })
   await page.getByTestId('lab-incidence-input').fill('30');
 
   await expect(page.getByTestId('lab-theta2')).toHaveText('22.0°');
-  await expect(page.getByTestId('lab-canvas')).toHaveAccessibleName(/bends toward the normal/);
+  await expect(page.getByTestId('lab-canvas')).toHaveAccessibleName(/bends towards the normal/);
 });
 
 test('acceptance check 2: water over air at 50° is totally reflected', async ({ page }) => {

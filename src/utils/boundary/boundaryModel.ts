@@ -52,6 +52,7 @@ export function createBoundaryDiagram(inputs: BoundaryInputs, precision = 1): Bo
     bottom: createDiagramMedium(inputs.bottomMedium),
     precision,
     wavelengthNm: getEffectiveWavelength(inputs),
+    hidesOutcome: inputs.options.hideAnswers,
   };
 }
 
@@ -65,6 +66,5 @@ export function createLabDiagram(inputs: BoundaryInputs, precision: number): Bou
     hasWavefronts: inputs.options.showWavefronts,
     hasReflectionBanner: true,
     hidesPartialReflection: inputs.options.hidePartialReflection,
-    hidesOutcome: inputs.options.hideAnswers,
   };
 }

@@ -23,7 +23,7 @@ export function describeBoundary(
   if (n1 === n2 || incidenceDeg === 0) {
     return `${passage} without bending.`;
   }
-  const direction = n2 > n1 ? 'toward' : 'away from';
+  const direction = n2 > n1 ? 'towards' : 'away from';
   const refractionAngle = formatSpokenAngle(refraction.refractionDeg);
   return `${passage} and bends ${direction} the normal, to ${refractionAngle}.`;
 }

@@ -48,7 +48,7 @@ describe('air over water at 30°', () => {
 
   test('the canvas describes the bend toward the normal', () => {
     expect(screen.getByTestId('lab-canvas')).toHaveAccessibleName(
-      'Light passes from air into water at 30 degrees and bends toward the normal, to 22 degrees.',
+      'Light passes from air into water at 30 degrees and bends towards the normal, to 22 degrees.',
     );
   });
 });

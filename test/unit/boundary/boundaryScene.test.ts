@@ -3,6 +3,7 @@ import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { BoundaryInputs } from '../../../src/types/simulation';
 import { createBoundaryInputs } from '../../../src/utils/boundary/boundaryInputs';
 import { createLabDiagram } from '../../../src/utils/boundary/boundaryModel';
+import { buildFigureScene } from '../../../src/utils/figures';
 import { buildBoundaryScene } from '../../../src/utils/geometry/boundary/boundaryScene';
 import { createWaveTrains } from '../../../src/utils/geometry/boundary/wavefronts';
 import { createViewport } from '../../../src/utils/geometry/viewport';
@@ -69,6 +70,29 @@ test('the ray takes the color of its wavelength', () => {
   expect(getRay({ ...createInputs(1, 1.5, 30), wavelengthNm: 530 }, 'incident').color).toBe(
     '#3DEB6E',
   );
+});
+
+test('"Silicon (infrared)" has its full width on the smallest phone', () => {
+  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('silicon'), 45);
+
+  const [narrowWidth, unlimitedWidth] = [294, 900].map(width => {
+    const { labels } = buildScene(inputs, createViewport({ width, height: 204 }, 'standard', 4));
+    return labels.find(label => label.id === 'bottom')?.frame.width;
+  });
+
+  expect(narrowWidth).toBe(unlimitedWidth);
+});
+
+test('the thumbnail of a set-up with hidden answers has only the incident ray', () => {
+  const inputs = createInputs(1, 1.5, 45);
+  const options = { ...inputs.options, hideAnswers: true };
+
+  const { rays } = buildFigureScene(
+    { kind: 'boundary', inputs: { ...inputs, options } },
+    PHONE_VIEWPORT,
+  );
+
+  expect(rays.map(ray => ray.id)).toEqual(['incident']);
 });
 
 test('every coordinate is finite', () => {

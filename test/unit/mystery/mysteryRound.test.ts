@@ -62,7 +62,7 @@ describe('the hidden medium', () => {
 
   test('is described without its name', () => {
     expect(describeMystery(waterRound, 30)).toBe(
-      'Light passes from air into an unknown material at 30 degrees and bends toward the normal, to 22 degrees.',
+      'Light passes from air into an unknown material at 30 degrees and bends towards the normal, to 22 degrees.',
     );
   });
 
