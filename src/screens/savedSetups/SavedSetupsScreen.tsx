@@ -4,29 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../component/layout/Screen';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialSelectors';
 import { selectSetups } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
-import { restoreSimulation } from '../../utils/setups/setupState';
 import type { RootScreenProps } from '../navigation/useAppNavigation';
-import { useOpenSimulation } from '../navigation/useOpenSimulation';
 import { UnloadedDataCard } from '../storage/UnloadedDataCard';
 import { NoSetups } from './NoSetups';
 import { SetupRow } from './SetupRow';
 import { SetupSheets, type SetupSheetName } from './SetupSheets';
+import { useLoadSetup } from './useLoadSetup';
 
 export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>): ReactElement {
   const setups = useAppSelector(selectSetups);
-  const materialsById = useAppSelector(selectMaterialsById);
-  const openSimulation = useOpenSimulation();
+  const loadSetup = useLoadSetup();
   // The selection outlasts its sheet, which shows the set-up's name while it closes.
   const [selectedSetup, setSelectedSetup] = useState<Setup | null>(null);
   const [openSheet, setOpenSheet] = useState<SetupSheetName | null>(null);
 
-  const loadSetup = useCallback(
-    (setup: Setup) => openSimulation(restoreSimulation(setup, materialsById)),
-    [openSimulation, materialsById],
-  );
   const openMenu = useCallback((setup: Setup) => {
     setSelectedSetup(setup);
     setOpenSheet('menu');

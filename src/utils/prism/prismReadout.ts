@@ -1,3 +1,4 @@
+import type { Readout } from '../../types/experiment';
 import { formatAngle } from '../numbers/formatting';
 import type { PrismRay } from '../optics/prism';
 import type { PrismSpectrum, SpectralRay } from '../optics/prismSpectrum';
@@ -8,11 +9,14 @@ export function formatDeviation(ray: PrismRay, precision: number): string {
   return ray.kind === 'exited' ? formatAngle(ray.deviationDeg, precision) : 'Reflected';
 }
 
-/** Returns "Red deviation 38.6°" or "Violet is reflected". */
-export function formatRayOutcome(ray: SpectralRay, precision: number): string {
-  const outcome =
-    ray.kind === 'exited' ? `deviation ${formatDeviation(ray, precision)}` : 'is reflected';
-  return `${capitalizeFirstLetter(ray.line.name)} ${outcome}`;
+export function createDeviationReadout(ray: SpectralRay, precision: number): Readout {
+  return {
+    id: ray.line.name,
+    label: `${capitalizeFirstLetter(ray.line.name)} deviation`,
+    value: formatDeviation(ray, precision),
+    tone: ray.kind === 'exited' ? 'neutral' : 'danger',
+    dotColor: ray.line.color,
+  };
 }
 
 export function formatSpread({ spreadDeg }: PrismSpectrum, precision: number): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CanvasButton } from '../../../component/canvas/Canvas';
-import { Slider } from '../../../component/controls/Slider';
 import { PresentationLayout } from '../../../component/layout/PresentationLayout';
+import { PresentationSlider } from '../../../component/layout/PresentationSlider';
 import { useAppDispatch } from '../../../store/hooks';
 import { boundaryOptionsChanged } from '../../../store/inputs/boundarySlice';
 import type { RootScreenProps } from '../../navigation/useAppNavigation';
@@ -10,7 +10,7 @@ import { useBoundaryDraft, type BoundaryDraftProps } from './useBoundaryDraft';
 import { useIncidenceSlider } from './useIncidenceSlider';
 
 function IncidenceSlider({ draft }: BoundaryDraftProps): ReactElement {
-  return <Slider {...useIncidenceSlider(draft)} testID="presentation-slider" />;
+  return <PresentationSlider {...useIncidenceSlider(draft)} />;
 }
 
 export function BoundaryPresentationScreen({
@@ -29,6 +29,7 @@ export function BoundaryPresentationScreen({
     <PresentationLayout
       canvas={<BoundaryCanvas draft={draft} variant="presentation" buttons={[answersButton]} />}
       slider={<IncidenceSlider draft={draft} />}
+      onOpenSetups={() => navigation.navigate('SavedSetups')}
       onClose={navigation.goBack}
     />
   );

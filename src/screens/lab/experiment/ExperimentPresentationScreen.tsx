@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
-import { Slider } from '../../../component/controls/Slider';
+import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { PresentationLayout } from '../../../component/layout/PresentationLayout';
+import { PresentationSlider } from '../../../component/layout/PresentationSlider';
+import { PresentationValues } from '../../../component/layout/PresentationValues';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveExperimentId } from '../../../store/inputs/experimentsSlice';
+import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { TracedExperimentId } from '../../../types/simulation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
@@ -10,12 +14,12 @@ import { useExperimentDraft, type ExperimentDraftProps } from './useExperimentDr
 import { useExperimentSlider } from './useExperimentSlider';
 
 function FirstSlider({ draft }: ExperimentDraftProps): ReactElement {
-  return (
-    <Slider
-      {...useExperimentSlider(draft, draft.experiment.sliders[0])}
-      testID="presentation-slider"
-    />
-  );
+  return <PresentationSlider {...useExperimentSlider(draft, draft.experiment.sliders[0])} />;
+}
+
+function Results({ draft }: ExperimentDraftProps): ReactElement {
+  const result = draft.experiment.traceInputs(useThrottledDraftValues(draft));
+  return <PresentationValues readouts={result.formatReadouts(useAppSelector(selectPrecision))} />;
 }
 
 function ExperimentPresentation({
@@ -24,11 +28,14 @@ function ExperimentPresentation({
   experimentId: TracedExperimentId;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const { isShort } = useWindowLayout();
   const draft = useExperimentDraft(experimentId);
   return (
     <PresentationLayout
       canvas={<ExperimentCanvas draft={draft} variant="presentation" />}
+      values={!isShort && <Results draft={draft} />}
       slider={<FirstSlider draft={draft} />}
+      onOpenSetups={() => navigation.navigate('SavedSetups')}
       onClose={navigation.goBack}
     />
   );
