@@ -1,70 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { ChartData } from '../../types/chart';
-import type { Point } from '../../types/geometry';
-import { projectChartPoint } from '../../utils/geometry/chart';
-import { Positioned } from '../canvas/Positioned';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { StyleSheet } from 'react-native';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADII, SPACING } from '../theme/tokens';
-import { ChartPlot, computePlotArea } from './ChartPlot';
+import { Chart, type ChartProps } from './Chart';
 
-const MARKER_SIZE = { width: 13, height: 13 };
-
-interface ChartCardProps {
-  title: string;
-  /** Shown beside the title: the value at the marker, for example. */
-  detail?: string;
+interface ChartCardProps extends ChartProps {
   /** Shown under the chart. */
   caption?: string;
-  /** What the chart shows, in a sentence for screen readers. */
-  description: string;
-  /** Memoize it: the plot is redrawn when its identity changes. */
-  data: ChartData;
-  /** In data coordinates. It moves without a redraw of the plot. */
-  marker?: Point | null;
+  /** Takes the spare height of the parent. */
+  fillsHeight?: boolean;
 }
 
 export function ChartCard({
-  title,
-  detail,
   caption,
-  description,
-  data,
-  marker = null,
+  fillsHeight = false,
+  ...chartProps
 }: ChartCardProps): ReactElement {
-  const styles = useStyles();
-  const [size, handleLayout] = useMeasuredSize();
   return (
-    <Card>
-      <View style={styles.header}>
-        <AppText variant="bodyStrong" role="heading">
-          {title}
-        </AppText>
-        <AppText variant="footnoteStrong" color="textMuted">
-          {detail}
-        </AppText>
-      </View>
-      <View
-        accessible
-        role="img"
-        aria-label={description}
-        onLayout={handleLayout}
-        style={styles.chart}
-      >
-        {size !== null && <ChartPlot data={data} size={size} />}
-        {size !== null && marker !== null && (
-          <Positioned
-            center={projectChartPoint(marker, data, computePlotArea(data, size))}
-            size={MARKER_SIZE}
-            testID="chart-marker"
-          >
-            <View style={styles.marker} />
-          </Positioned>
-        )}
-      </View>
+    <Card style={fillsHeight && styles.fill}>
+      <Chart {...chartProps} />
       {caption !== undefined && (
         <AppText variant="caption" color="textMuted">
           {caption}
@@ -74,20 +28,6 @@ export function ChartCard({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  chart: { height: 168, overflow: 'hidden', pointerEvents: 'box-only' },
-  marker: {
-    ...MARKER_SIZE,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: colors.text,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+});

@@ -166,6 +166,13 @@ describe('with the answers hidden', () => {
 
     expect(screen.getByTestId('lab-theta2')).toHaveTextContent('32.0°');
   });
+
+  test('one tap hides revealed answers again', async () => {
+    await pressButton('Reveal answers');
+    await pressButton('Hide answers');
+
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('?');
+  });
 });
 
 describe('presentation mode', () => {
@@ -173,6 +180,13 @@ describe('presentation mode', () => {
 
   test('has labels of 20 pt', () => {
     expect(screen.getByText('Water')).toHaveStyle({ fontSize: 20 });
+  });
+
+  test('its slider has a visible label', () => {
+    // The Lab, under this screen, has the other one.
+    expect(screen.getAllByText('Angle of incidence', { includeHiddenElements: true })).toHaveLength(
+      2,
+    );
   });
 
   test('its slider sets the angle of the Lab', async () => {

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { ChartCard } from '../../../component/charts/ChartCard';
+import { Chart } from '../../../component/charts/Chart';
 import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
@@ -13,35 +13,52 @@ import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
 import { formatAngle, formatPercent } from '../../../utils/numbers/formatting';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
-export function RefractionChart({ draft }: BoundaryDraftProps): ReactElement {
+interface BoundaryChartProps extends BoundaryDraftProps {
+  isCompact: boolean;
+  /** The chart shares its row, so its header is shortened. */
+  isHalfWidth: boolean;
+}
+
+export function RefractionChart({
+  draft,
+  isCompact,
+  isHalfWidth,
+}: BoundaryChartProps): ReactElement {
   const { n1, n2, incidenceDeg, refraction } = solveBoundaryInputs(useThrottledDraftValues(draft));
   const precision = useAppSelector(selectPrecision);
   const data = useMemo(() => createRefractionChart(n1, n2), [n1, n2]);
   const marker =
     refraction.kind === 'refracted' ? { x: incidenceDeg, y: refraction.refractionDeg } : null;
+  const detail = marker === null ? 'Reflected' : `θ₂ = ${formatAngle(marker.y, precision)}`;
   return (
-    <ChartCard
+    <Chart
       title="θ₂ against θ₁"
-      detail={marker === null ? 'Reflected' : `θ₂ = ${formatAngle(marker.y, precision)}`}
+      detail={isHalfWidth ? undefined : detail}
       description={describeRefractionChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
       marker={marker}
+      isCompact={isCompact}
     />
   );
 }
 
-export function ReflectanceChart({ draft }: BoundaryDraftProps): ReactElement {
+export function ReflectanceChart({
+  draft,
+  isCompact,
+  isHalfWidth,
+}: BoundaryChartProps): ReactElement {
   const inputs = useThrottledDraftValues(draft);
   const { polarization } = inputs;
   const { n1, n2, incidenceDeg, reflectance } = solveBoundaryInputs(inputs);
   const data = useMemo(() => createReflectanceChart(n1, n2, polarization), [n1, n2, polarization]);
   return (
-    <ChartCard
-      title="Reflectance against θ₁"
-      detail={formatPercent(reflectance)}
+    <Chart
+      title={isHalfWidth ? 'Reflectance' : 'Reflectance against θ₁'}
+      detail={isHalfWidth ? undefined : formatPercent(reflectance)}
       description={describeReflectanceChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
       marker={{ x: incidenceDeg, y: 100 * reflectance }}
+      isCompact={isCompact}
     />
   );
 }

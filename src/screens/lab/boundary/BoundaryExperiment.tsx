@@ -10,21 +10,26 @@ import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExperimentGrid } from '../experiment/ExperimentGrid';
 import { BoundaryCanvas } from './BoundaryCanvas';
-import { ReflectanceChart, RefractionChart } from './BoundaryCharts';
 import { BoundaryControls } from './BoundaryControls';
 import { BOUNDARY_OPTION_DEFINITIONS } from './boundaryOptionDefinitions';
+import { BoundaryReadout } from './BoundaryReadout';
+import { ChartsCard } from './ChartsCard';
 import { MediaCard } from './MediaCard';
 import { useBoundaryDraft } from './useBoundaryDraft';
 
 /** The height of the angle's slider and the card of media. */
 const BASE_CONTROLS_HEIGHT = 340;
 const CONTROL_ROW_HEIGHT = 52;
-const CHART_HEIGHT = 230;
+const CHART_HEIGHT = 164;
+
+function hasChart(options: BoundaryOptions): boolean {
+  return options.showRefractionChart || options.showReflectanceChart;
+}
 
 function computeControlsHeight(options: BoundaryOptions): number {
   const rowCount = Number(options.showWavelengthControl) + Number(options.showPolarizationControl);
-  const chartCount = Number(options.showRefractionChart) + Number(options.showReflectanceChart);
-  return BASE_CONTROLS_HEIGHT + rowCount * CONTROL_ROW_HEIGHT + chartCount * CHART_HEIGHT;
+  const chartHeight = hasChart(options) ? CHART_HEIGHT : 0;
+  return BASE_CONTROLS_HEIGHT + rowCount * CONTROL_ROW_HEIGHT + chartHeight;
 }
 
 export function BoundaryExperiment(): ReactElement {
@@ -64,6 +69,10 @@ export function BoundaryExperiment(): ReactElement {
     },
   ];
 
+  // A chart leaves no room for the card of media, so the readout moves up under the chart.
+  const showsChart = hasChart(options) && !hideAnswers;
+  const readout = <BoundaryReadout draft={draft} />;
+
   return (
     <>
       <SimulationLayout
@@ -72,9 +81,8 @@ export function BoundaryExperiment(): ReactElement {
         tabletFooter={<ExperimentGrid columnCount={2} />}
       >
         <BoundaryControls draft={draft} />
-        {options.showRefractionChart && !hideAnswers && <RefractionChart draft={draft} />}
-        {options.showReflectanceChart && !hideAnswers && <ReflectanceChart draft={draft} />}
-        <MediaCard draft={draft} />
+        {showsChart && <ChartsCard draft={draft}>{readout}</ChartsCard>}
+        <MediaCard draft={draft}>{!showsChart && readout}</MediaCard>
       </SimulationLayout>
       <OptionsSheet
         isVisible={areOptionsOpen}

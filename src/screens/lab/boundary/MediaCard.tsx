@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
 import { Card } from '../../../component/layout/Card';
@@ -8,21 +8,34 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { boundaryOptionsChanged, mediaSwapped } from '../../../store/inputs/boundarySlice';
 import { MediumPicker } from '../../materials/MediumPicker';
-import { BoundaryReadout } from './BoundaryReadout';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
-export function MediaCard({ draft }: BoundaryDraftProps): ReactElement {
+interface MediaCardProps extends BoundaryDraftProps {
+  /** Shown under the pickers. */
+  children: ReactNode;
+}
+
+export function MediaCard({ draft, children }: MediaCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const { topMedium, bottomMedium, options } = draft.committedValues;
+  const { hideAnswers } = options;
+  // The button stays after its first use, so that the next prediction also takes one tap.
+  const [hasToggledAnswers, setHasToggledAnswers] = useState(false);
+
+  function toggleAnswers(): void {
+    setHasToggledAnswers(true);
+    dispatch(boundaryOptionsChanged({ hideAnswers: !hideAnswers }));
+  }
+
   return (
     <Card padding="rows" style={styles.card}>
       <View style={styles.header}>
-        {options.hideAnswers ? (
+        {hideAnswers || hasToggledAnswers ? (
           <PillButton
             variant="link"
-            icon="eye-outline"
-            label="Reveal answers"
-            onPress={() => dispatch(boundaryOptionsChanged({ hideAnswers: false }))}
+            icon={hideAnswers ? 'eye-outline' : 'eye-off-outline'}
+            label={hideAnswers ? 'Reveal answers' : 'Hide answers'}
+            onPress={toggleAnswers}
           />
         ) : (
           <AppText variant="footnote" color="textMuted" role="heading" style={styles.title}>
@@ -56,7 +69,7 @@ export function MediaCard({ draft }: BoundaryDraftProps): ReactElement {
           />
         </Columns>
       </View>
-      <BoundaryReadout draft={draft} />
+      {children}
     </Card>
   );
 }
