@@ -66,7 +66,7 @@ export function SimulationLayout({
       >
         <ScrollPage enabled={isWide} contentContainerStyle={styles.controls}>
           {children}
-          {isTablet && <View style={styles.footer}>{tabletFooter}</View>}
+          {isTablet && tabletFooter && <View style={styles.footer}>{tabletFooter}</View>}
         </ScrollPage>
       </View>
     </KeyboardAvoidingView>

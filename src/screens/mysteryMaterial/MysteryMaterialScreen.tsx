@@ -26,6 +26,7 @@ import { useIncidenceDraft } from './useIncidenceDraft';
 
 /** Includes the headings of the table, which show that there is more to scroll to. */
 const CONTROLS_HEIGHT = 444;
+const TABLET_MIN_ROW_COUNT = 6;
 const INSTRUCTIONS =
   'Record readings at several angles. The slope of their line is the hidden index.';
 
@@ -33,7 +34,7 @@ export function MysteryMaterialScreen({
   navigation,
 }: RootScreenProps<'MysteryMaterial'>): ReactElement {
   const { generateRandom } = useDependencies();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isTablet } = useWindowLayout();
   const showToast = useToast();
   const draft = useIncidenceDraft();
   const [round, dispatch] = useReducer(reduceRound, null, () =>
@@ -42,7 +43,9 @@ export function MysteryMaterialScreen({
   const [openSheet, setOpenSheet] = useState<'answer' | 'newRound' | null>(null);
   const { medium, readings, answer } = round;
   const hasReadings = readings.length > 0;
-  const leaveConfirmation = useLeaveConfirmation(hasReadings);
+  const minRowCount = isTablet && answer === null ? TABLET_MIN_ROW_COUNT : 0;
+  const isRoundInProgress = hasReadings && answer === null;
+  const leaveConfirmation = useLeaveConfirmation(isRoundInProgress);
 
   function pickRandomMedium(previousMaterialId: string | null): Medium {
     return getBuiltInMedium(pickMysteryMaterialId(generateRandom(), previousMaterialId));
@@ -91,9 +94,10 @@ export function MysteryMaterialScreen({
         )}
         {!hasReadings && answer === null && <Notice tone="info" message={INSTRUCTIONS} />}
         {(hasReadings || answer === null) && <ReadingsChart readings={readings} />}
-        {hasReadings && (
+        {(hasReadings || minRowCount > 0) && (
           <ReadingsTable
             readings={readings}
+            minRowCount={minRowCount}
             onRemove={reading => dispatch({ type: 'readingRemoved', reading })}
           />
         )}
@@ -106,7 +110,7 @@ export function MysteryMaterialScreen({
       />
       <NewRoundSheets
         isMenuOpen={openSheet === 'newRound'}
-        needsConfirmation={hasReadings && answer === null}
+        needsConfirmation={isRoundInProgress}
         pickRandomMedium={() => pickRandomMedium(medium.materialId)}
         onStart={startRound}
         onCloseMenu={() => setOpenSheet(null)}

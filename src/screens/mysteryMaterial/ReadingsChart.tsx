@@ -17,6 +17,7 @@ export function ReadingsChart({ readings }: { readings: readonly Reading[] }): R
       caption={readings.length > 0 ? caption : undefined}
       description={`Chart of the sine of the angle of incidence against the sine of the angle of refraction, with ${countText}.`}
       data={data}
+      fillsHeight
     />
   );
 }

@@ -66,13 +66,36 @@ function ReadingRow({ reading, onRemove }: ReadingRowProps): ReactElement {
   );
 }
 
-interface ReadingsTableProps extends Pick<ReadingRowProps, 'onRemove'> {
-  readings: readonly Reading[];
-}
-
-export function ReadingsTable({ readings, onRemove }: ReadingsTableProps): ReactElement {
+function EmptyRow(): ReactElement {
   const styles = useStyles();
   const cellStyle = useCellStyle();
+  return (
+    <View aria-hidden style={[styles.row, styles.emptyRow]}>
+      <View style={styles.cells}>
+        {COLUMN_HEADINGS.map(heading => (
+          <AppText key={heading} color="textMuted" style={cellStyle}>
+            –
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface ReadingsTableProps extends Pick<ReadingRowProps, 'onRemove'> {
+  readings: readonly Reading[];
+  /** Empty rows follow the readings, up to this number of rows. */
+  minRowCount: number;
+}
+
+export function ReadingsTable({
+  readings,
+  minRowCount,
+  onRemove,
+}: ReadingsTableProps): ReactElement {
+  const styles = useStyles();
+  const cellStyle = useCellStyle();
+  const emptyRowCount = Math.max(0, minRowCount - readings.length);
   return (
     <Card padding="none">
       <View aria-hidden style={styles.headings}>
@@ -84,6 +107,9 @@ export function ReadingsTable({ readings, onRemove }: ReadingsTableProps): React
       </View>
       {readings.map(reading => (
         <ReadingRow key={reading.incidenceDeg} reading={reading} onRemove={onRemove} />
+      ))}
+      {Array.from({ length: emptyRowCount }, (_, index) => (
+        <EmptyRow key={index} />
       ))}
     </Card>
   );
@@ -103,6 +129,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  emptyRow: { minHeight: MIN_TOUCH_SIZE + 1, paddingRight: MIN_TOUCH_SIZE + SPACING.md },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   quarterCell: { width: '25%', textAlign: 'right' },
   halfCell: { width: '50%', textAlign: 'right' },

@@ -18,6 +18,7 @@ import { DeviationChart } from './DeviationChart';
 import { NonShrinkingColumn } from './NonShrinkingColumn';
 import { PrismCanvas } from './PrismCanvas';
 import { PrismControls } from './PrismControls';
+import { PrismMaterialGrid } from './PrismMaterialGrid';
 import { PrismNotes } from './PrismNotes';
 import { PrismReadout } from './PrismReadout';
 import { usePrismAnnouncement } from './usePrismAnnouncement';
@@ -68,6 +69,7 @@ export function PrismScreen(): ReactElement {
       <SimulationLayout
         canvas={<PrismCanvas draft={draft} variant="standard" buttons={buttons} />}
         controlsHeight={CONTROLS_HEIGHT}
+        tabletFooter={<PrismMaterialGrid />}
       >
         <PrismReadout draft={draft} />
         <MediumPicker

@@ -29,3 +29,11 @@ test('a slider of the Prism has step buttons', async () => {
 
   expect(screen.getByTestId('prism-apex-input')).toHaveDisplayValue('61°');
 });
+
+test('a tile under the controls of the Prism sets its material', async () => {
+  await openTab('Prism');
+
+  await pressButton(/^Diamond:/);
+
+  expect(screen.getByTestId('prism-index-input')).toHaveDisplayValue('2.417');
+});

@@ -96,6 +96,13 @@ describe('a reading of ice at 30°', () => {
     expect(screen.getByText('0 readings')).toBeOnTheScreen();
   });
 
+  test('does not prevent leaving after an answer', async () => {
+    await enterAnswer('1.31');
+    await pressButton('Back');
+
+    expect(screen.getByTestId('lab-canvas')).toBeOnTheScreen();
+  });
+
   test('is kept when the user declines to leave', async () => {
     await pressButton('Back');
     await pressButton('Keep them');

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SimulationTile, TileGrid } from '../../../component/layout/SimulationTile';
 import { Icon } from '../../../component/text/Icon';
-import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   experimentSelected,
@@ -14,7 +13,6 @@ import {
   MYSTERY_MATERIAL_ENTRY,
 } from '../../../utils/experiments/experimentCatalog';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ExperimentTile } from './ExperimentTile';
 
 interface ExperimentGridProps {
   columnCount: number;
@@ -42,9 +40,9 @@ export const ExperimentGrid = memo(function ExperimentGrid({
   }
 
   return (
-    <View style={styles.grid}>
+    <TileGrid>
       {EXPERIMENT_IDS.map(experimentId => (
-        <ExperimentTile
+        <SimulationTile
           key={experimentId}
           {...getExperimentEntry(experimentId)}
           columnCount={columnCount}
@@ -53,7 +51,7 @@ export const ExperimentGrid = memo(function ExperimentGrid({
           onPress={() => selectExperiment(experimentId)}
         />
       ))}
-      <ExperimentTile
+      <SimulationTile
         {...MYSTERY_MATERIAL_ENTRY}
         columnCount={columnCount}
         isSelected={false}
@@ -61,16 +59,7 @@ export const ExperimentGrid = memo(function ExperimentGrid({
         onPress={openMysteryMaterial}
       >
         <Icon name="help-circle-outline" color="accent" size={30} />
-      </ExperimentTile>
-    </View>
+      </SimulationTile>
+    </TileGrid>
   );
-});
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.md,
-    marginHorizontal: -SPACING.xs,
-  },
 });

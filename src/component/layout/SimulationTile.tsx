@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Thumbnail } from '../../../component/canvas/Thumbnail';
-import { Touchable } from '../../../component/controls/Touchable';
-import { AppText } from '../../../component/text/AppText';
-import { createThemedStyles } from '../../../component/theme/createThemedStyles';
-import { RADII, SPACING } from '../../../component/theme/tokens';
-import type { ExperimentEntry } from '../../../utils/experiments/experimentCatalog';
+import type { Simulation } from '../../types/simulation';
+import { Thumbnail } from '../canvas/Thumbnail';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../text/AppText';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADII, SPACING } from '../theme/tokens';
 
 const THUMBNAIL_HEIGHT = 96;
 
-interface ExperimentTileProps extends ExperimentEntry {
+interface SimulationTileProps {
+  name: string;
+  summary: string;
+  simulation: Simulation;
   /** The number of tiles that share a row. */
   columnCount: number;
   isSelected: boolean;
@@ -19,7 +22,7 @@ interface ExperimentTileProps extends ExperimentEntry {
   children?: ReactNode;
 }
 
-export function ExperimentTile({
+export function SimulationTile({
   name,
   summary,
   simulation,
@@ -28,7 +31,7 @@ export function ExperimentTile({
   testID,
   onPress,
   children,
-}: ExperimentTileProps): ReactElement {
+}: SimulationTileProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -50,7 +53,17 @@ export function ExperimentTile({
   );
 }
 
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
 const useStyles = createThemedStyles(colors => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    marginHorizontal: -SPACING.xs,
+  },
   tile: { paddingHorizontal: SPACING.xs },
   picture: { marginBottom: SPACING.xs },
   frame: {
