@@ -3,14 +3,19 @@ import { View } from 'react-native';
 import type { ChartData } from '../../types/chart';
 import type { Point } from '../../types/geometry';
 import { projectChartPoint } from '../../utils/geometry/chart';
-import { Positioned } from '../canvas/Positioned';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII, SPACING } from '../theme/tokens';
 import { ChartPlot, computePlotArea } from './ChartPlot';
 
-const MARKER_SIZE = { width: 13, height: 13 };
+const MARKER_DIAMETER = 13;
+
+/** Positioned by a transform, so that a move needs no layout pass. */
+function Marker({ x, y }: Point): ReactElement {
+  const transform = [{ translateX: x }, { translateY: y }];
+  return <View testID="chart-marker" style={[useStyles().marker, { transform }]} />;
+}
 
 export interface ChartProps {
   title: string;
@@ -56,13 +61,7 @@ export function Chart({
       >
         {size !== null && <ChartPlot data={data} size={size} />}
         {size !== null && marker !== null && (
-          <Positioned
-            center={projectChartPoint(marker, data, computePlotArea(data, size))}
-            size={MARKER_SIZE}
-            testID="chart-marker"
-          >
-            <View style={styles.marker} />
-          </Positioned>
+          <Marker {...projectChartPoint(marker, data, computePlotArea(data, size))} />
         )}
       </View>
     </View>
@@ -81,7 +80,11 @@ const useStyles = createThemedStyles(colors => ({
   plot: { flexGrow: 1, height: 168, overflow: 'hidden', pointerEvents: 'box-only' },
   compactPlot: { height: 112 },
   marker: {
-    ...MARKER_SIZE,
+    position: 'absolute',
+    left: -MARKER_DIAMETER / 2,
+    top: -MARKER_DIAMETER / 2,
+    width: MARKER_DIAMETER,
+    height: MARKER_DIAMETER,
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: colors.text,
