@@ -59,8 +59,10 @@ export function Slider({
       onCommit(snapToRange(nativeValue, range));
       return;
     }
-    // iOS can report a completed slide in mid-drag, so a change also starts one.
-    setSlideStartValue(startValue => startValue ?? value);
+    if (slideStartValue === null) {
+      // iOS can report a completed slide in mid-drag, so a change also starts one.
+      setSlideStartValue(value);
+    }
     onPreview(snapToRange(nativeValue, range));
   });
   const handleSlidingComplete = useLatestCallback((nativeValue: number) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -41,7 +41,7 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   style,
@@ -49,4 +49,4 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
   return <Text style={[TEXT_VARIANTS[variant], colorStyles[color], style]} {...textProps} />;
-}
+});
