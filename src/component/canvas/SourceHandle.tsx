@@ -5,11 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 import useLatestCallback from 'use-latest-callback';
 import type { Point } from '../../types/geometry';
 import { HANDLE_RADIUS } from '../../utils/geometry/labelLayout';
-import { HANDLE_TARGET_SIDE } from '../../utils/sprites/createSpriteScene';
 import { CANVAS_COLORS } from '../theme/colors';
-
-const TARGET_SIZE = { width: HANDLE_TARGET_SIDE, height: HANDLE_TARGET_SIDE };
-const CIRCLE_CENTER = { cx: TARGET_SIZE.width / 2, cy: TARGET_SIZE.height / 2 };
+import { PosedView, type PosedViewProps } from './PosedView';
 
 export interface DragHandlers {
   /** `point` is where the finger has taken the handle's center, in canvas coordinates. */
@@ -17,7 +14,7 @@ export interface DragHandlers {
   onDragEnd(): void;
 }
 
-interface PanTargetProps {
+interface PanTargetProps extends PosedViewProps {
   testID: string;
   onPanBegin(): void;
   onPanUpdate(translation: Point): void;
@@ -25,6 +22,8 @@ interface PanTargetProps {
 }
 
 const PanTarget = memo(function PanTarget({
+  sprite,
+  poseEmitter,
   testID,
   onPanBegin,
   onPanUpdate,
@@ -50,40 +49,45 @@ const PanTarget = memo(function PanTarget({
     [testID, onPanBegin, onPanUpdate, onPanEnd],
   );
   const color = CANVAS_COLORS.incidence;
-  const haloRadius = isPressed ? TARGET_SIZE.width / 2 : HANDLE_RADIUS;
+  const circleCenter = { cx: sprite.size.width / 2, cy: sprite.size.height / 2 };
+  const haloRadius = isPressed ? sprite.size.width / 2 : HANDLE_RADIUS;
   return (
-    <GestureDetector gesture={panGesture}>
-      <View collapsable={false} style={styles.target}>
-        <Svg {...TARGET_SIZE}>
-          <Circle {...CIRCLE_CENTER} r={haloRadius} fill={color} fillOpacity={0.16} />
-          <Circle
-            {...CIRCLE_CENTER}
-            r={12.5}
-            fill={CANVAS_COLORS.background}
-            stroke={color}
-            strokeWidth={2}
-          />
-          <Circle {...CIRCLE_CENTER} r={5} fill="#FFF1C7" />
-        </Svg>
-      </View>
-    </GestureDetector>
+    <PosedView sprite={sprite} poseEmitter={poseEmitter} testID={testID}>
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false} style={styles.target}>
+          <Svg {...sprite.size}>
+            <Circle {...circleCenter} r={haloRadius} fill={color} fillOpacity={0.16} />
+            <Circle
+              {...circleCenter}
+              r={12.5}
+              fill={CANVAS_COLORS.background}
+              stroke={color}
+              strokeWidth={2}
+            />
+            <Circle {...circleCenter} r={5} fill="#FFF1C7" />
+          </Svg>
+        </View>
+      </GestureDetector>
+    </PosedView>
   );
 });
 
-interface SourceHandleProps extends DragHandlers {
-  center: Point;
+interface SourceHandleProps extends DragHandlers, PosedViewProps {
   testID: string;
 }
 
 export function SourceHandle({
-  center,
+  sprite,
+  poseEmitter,
   testID,
   onDragMove,
   onDragEnd,
 }: SourceHandleProps): ReactElement {
-  const dragOrigin = useRef(center);
+  // The handle changes only its pose, which `poseEmitter` delivers.
+  const [initialSprite] = useState(sprite);
+  const dragOrigin = useRef<Point>(sprite.pose);
   const handlePanBegin = useLatestCallback(() => {
-    dragOrigin.current = center;
+    dragOrigin.current = sprite.pose;
   });
   const handlePanUpdate = useLatestCallback(({ x, y }: Point) =>
     onDragMove({ x: dragOrigin.current.x + x, y: dragOrigin.current.y + y }),
@@ -91,6 +95,8 @@ export function SourceHandle({
   const handlePanEnd = useLatestCallback(onDragEnd);
   return (
     <PanTarget
+      sprite={initialSprite}
+      poseEmitter={poseEmitter}
       testID={testID}
       onPanBegin={handlePanBegin}
       onPanUpdate={handlePanUpdate}

@@ -7,7 +7,6 @@ import type { SpriteScene } from '../../types/sprite';
 import type { PoseEmitter } from '../../utils/sprites/poseEmitter';
 import { useViewport } from './Canvas';
 import { MediumShapes } from './MediumShapes';
-import { PosedView } from './PosedView';
 import { SourceHandle, type DragHandlers } from './SourceHandle';
 import { SpriteView } from './SpriteView';
 
@@ -47,9 +46,12 @@ export function SpriteLayers({
         <SpriteView key={sprite.id} sprite={sprite} poseEmitter={poseEmitter} />
       ))}
       {handle !== undefined && dragHandlers !== undefined && (
-        <PosedView sprite={handle} poseEmitter={poseEmitter} testID={handleTestID}>
-          <SourceHandle center={handle.pose} testID={handleTestID} {...dragHandlers} />
-        </PosedView>
+        <SourceHandle
+          sprite={handle}
+          poseEmitter={poseEmitter}
+          testID={handleTestID}
+          {...dragHandlers}
+        />
       )}
     </>
   );

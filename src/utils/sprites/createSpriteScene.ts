@@ -14,7 +14,6 @@ import { getPolarPoint, measureSegment } from '../geometry/vectors';
 export const GLOW_WIDTH_RATIO = 5;
 export const DASH_LENGTH = 4;
 export const DASH_PERIOD = 9;
-export const HANDLE_TARGET_SIDE = 64;
 
 const GUIDE_HEIGHT = 4;
 /** Room for an arc's stroke outside its radius. */
@@ -24,6 +23,7 @@ const UNSCALED_LENGTH = 100;
 /** Rounding to this step removes the floating-point noise in the length of a ray that only turns. */
 const LENGTH_STEP = 1 / 64;
 const ARROW_SIZE_RATIO = 6;
+const HANDLE_TARGET_SIDE = 64;
 
 function createPose({ x, y }: Point, rotationDeg = 0, scaleX = 1, opacity = 1): Pose {
   return { x, y, rotationDeg, scaleX, opacity };
