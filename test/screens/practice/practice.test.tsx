@@ -74,19 +74,32 @@ describe('a round on Snell’s law', () => {
     expect(screen.getByText(/bends towards the normal/)).toBeOnTheScreen();
   });
 
-  test('accepts an answer with a decimal comma and shows the worked solution', async () => {
+  test('accepts an answer with a decimal comma', async () => {
     await submitAnswer('19,2°');
 
     expect(screen.getByText('Correct')).toBeOnTheScreen();
+  });
+
+  test('shows the worked solution after a correct answer', async () => {
+    await submitAnswer('19.2');
+
     expect(screen.getByLabelText('Step 2: Substitute')).toBeOnTheScreen();
   });
 
-  test('names and announces a known mistake without showing the answer', async () => {
-    await submitAnswer('49.6');
+  describe('a known mistake', () => {
+    beforeEach(() => submitAnswer('49.6'));
 
-    expect(screen.getByText('The indices are swapped')).toBeOnTheScreen();
-    expect(getAnnouncements().at(-1)).toMatch(/^The indices are swapped/);
-    expect(screen.queryByText(/19\.[12]/)).toBeNull();
+    test('is named', () => {
+      expect(screen.getByText('The indices are swapped')).toBeOnTheScreen();
+    });
+
+    test('is announced', () => {
+      expect(getAnnouncements().at(-1)).toMatch(/^The indices are swapped/);
+    });
+
+    test('does not reveal the answer', () => {
+      expect(screen.queryByText(/19\.[12]/)).toBeNull();
+    });
   });
 
   test('text that is no number gets an error and stays in the field', async () => {
@@ -126,7 +139,7 @@ describe('a round on Snell’s law', () => {
     expect(screen.getByText('The answer is 19.2°.')).toBeOnTheScreen();
   });
 
-  test('is the round on offer when it was opened after another', async () => {
+  test('is featured when it was opened after another', async () => {
     await submitAnswer('5');
     await pressButton('Back');
     await pressButton('Mixed round');
@@ -145,7 +158,7 @@ describe('a round on Snell’s law', () => {
     expect(screen.getAllByText('Solution shown')).toHaveLength(4);
   });
 
-  test('starts afresh once it is finished', async () => {
+  test('restarts once it is finished', async () => {
     await finishRoundWithOneCorrect();
     await pressButton('Done');
     await startSnellRound();

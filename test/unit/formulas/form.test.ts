@@ -81,6 +81,14 @@ test('a speed typed in m/s is refused with the number to type', () => {
   });
 });
 
+test('a wavelength typed in meters is refused with the number to type', () => {
+  const variable = getVariable('wavelength', 'wavelength1Nm');
+
+  expect(validateFieldText('0.0000006328', variable)).toMatchObject({
+    message: 'This field is in nm, so type 632.8',
+  });
+});
+
 describe('a path length', () => {
   const pathLength = getVariable('travelTime', 'pathLength');
 

@@ -10,7 +10,7 @@ import { formatTex, markResult } from '../steps';
 import { createIndexVariable, createMagnitudeVariable, INCIDENCE_ANGLE } from '../variables';
 import { solveRefraction } from './snellSolvers';
 
-const EQUATION = formatTex`d = t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`;
+const EQUATION = formatTex`s = t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`;
 
 /** Returns the perpendicular distance between the incident ray's line and the emerging ray. */
 function computeLateralShift(
@@ -47,7 +47,7 @@ export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
   getOutputs: choices => [
     {
       id: 'lateralShift',
-      symbol: 'd',
+      symbol: 's',
       name: 'lateral shift',
       unit: getSelectedOption(DEPTH_UNIT, choices).id,
     },
@@ -78,7 +78,7 @@ export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
       ...entry.steps,
       { label: 'Shift', notation: EQUATION },
       { label: 'Substitute', notation: formatTex`${slabThickness} \text{${unit}} · ${ratio}` },
-      { label: 'Solve', notation: formatTex`d = ${markResult(lateralShift, unit)}` },
+      { label: 'Solve', notation: formatTex`s = ${markResult(lateralShift, unit)}` },
     ];
     return {
       kind: 'solved',

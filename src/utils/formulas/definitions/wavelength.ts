@@ -1,10 +1,11 @@
-import type { Diagram, Solution, SolverContext, Step } from '../../../types/formula';
+import type { Diagram, Solution, SolverContext, Step, Variable } from '../../../types/formula';
 import { computeFrequency, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createWavelengthDiagram } from '../diagrams/laneDiagrams';
 import { createSteps, formatTex, markResult } from '../steps';
-import { createMagnitudeVariable, FIRST_INDEX, SECOND_INDEX } from '../variables';
+import { formatInputValue } from '../valueText';
+import { createMagnitudeRule, FIRST_INDEX, SECOND_INDEX } from '../variables';
 
 /** The medium whose index and wavelength are both given. `side` is their subscript. */
 interface KnownMedium {
@@ -14,6 +15,30 @@ interface KnownMedium {
 }
 
 const HZ_PER_THZ = 1e12;
+const NM_PER_M = 1e9;
+
+/** A typed wavelength below this value is taken to be in meters instead of nm. */
+const MIN_WAVELENGTH_NM = 1e-4;
+
+const validateMagnitude = createMagnitudeRule('Wavelength');
+
+function validateWavelength(wavelengthNm: number): string | null {
+  const message = validateMagnitude(wavelengthNm);
+  return message === null && wavelengthNm < MIN_WAVELENGTH_NM
+    ? `This field is in nm, so type ${formatInputValue(wavelengthNm * NM_PER_M)}`
+    : message;
+}
+
+function createWavelengthVariable<Id extends string>(id: Id, symbol: string): Variable<Id> {
+  return {
+    id,
+    symbol,
+    name: 'wavelength',
+    unit: 'nm',
+    kind: 'magnitude',
+    validate: validateWavelength,
+  };
+}
 
 function createSolution(
   results: Record<string, number>,
@@ -95,15 +120,9 @@ export const wavelength = defineFormula<'n1' | 'wavelength1Nm' | 'n2' | 'wavelen
   },
   getVariables: () => [
     FIRST_INDEX,
-    createMagnitudeVariable(
-      { id: 'wavelength1Nm', symbol: 'λ_1', name: 'wavelength', unit: 'nm' },
-      'Wavelength',
-    ),
+    createWavelengthVariable('wavelength1Nm', 'λ_1'),
     SECOND_INDEX,
-    createMagnitudeVariable(
-      { id: 'wavelength2Nm', symbol: 'λ_2', name: 'wavelength', unit: 'nm' },
-      'Wavelength',
-    ),
+    createWavelengthVariable('wavelength2Nm', 'λ_2'),
   ],
   getOutputs: () => [{ id: 'frequencyTHz', symbol: 'f', name: 'frequency', unit: 'THz' }],
   solvers: {
