@@ -64,7 +64,7 @@
   <body>
     <div id="root">
       <p id="build-status" role="status">
-        Building Snellscope. The first build takes about a minute.
+        Building Snellscope. The first build takes a minute or more.
       </p>
     </div>
     <script

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { SPACING } from '../../component/theme/tokens';
@@ -16,18 +16,21 @@ export const CategoryFilter = memo(function CategoryFilter({
   onChange,
 }: CategoryFilterProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    // Adding a material selects this last chip, which can be outside the screen.
+  // Adding a material selects this last chip, which can be outside the screen.
+  const revealCustomChip = useCallback(() => {
     if (selectedCategory === 'Custom') {
       scrollRef.current?.scrollToEnd({ animated: false });
     }
   }, [selectedCategory]);
+  useEffect(revealCustomChip, [revealCustomChip]);
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={revealCustomChip}
+      onContentSizeChange={revealCustomChip}
       contentContainerStyle={styles.content}
     >
       {[null, ...MATERIAL_CATEGORIES].map(category => (

@@ -23,10 +23,11 @@ import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 const MARK_LABELS = { critical: 'Critical angle', Brewster: 'Brewster’s angle' };
 /** Short enough for both marks to share the footer's row. */
-const SHORT_MARK_LABELS = { ...MARK_LABELS, Brewster: 'Brewster' };
+const SHORT_MARK_LABELS = { critical: 'Critical', Brewster: 'Brewster' };
 
 interface MarkButtonProps extends BoundaryDraftProps, AngleMark {
   precision: number;
+  hasShortLabel: boolean;
 }
 
 /** Shows a notable angle, and sets the angle of incidence to exactly that value. */
@@ -36,6 +37,7 @@ const MarkButton = memo(function MarkButton({
   angleDeg,
   tone,
   precision,
+  hasShortLabel,
 }: MarkButtonProps): ReactElement {
   const styles = useStyles();
   const value = formatAngle(angleDeg, precision);
@@ -48,7 +50,7 @@ const MarkButton = memo(function MarkButton({
     >
       <Statistic
         variant="number"
-        label={SHORT_MARK_LABELS[name]}
+        label={hasShortLabel ? SHORT_MARK_LABELS[name] : MARK_LABELS[name]}
         value={value}
         color={tone}
         isAccessible={false}
@@ -65,7 +67,7 @@ export function BoundaryReadout({ draft }: BoundaryDraftProps): ReactElement {
   const precision = useAppSelector(selectPrecision);
   const result = solveBoundaryInputs(inputs);
   const readout = formatBoundaryReadout(inputs, result, precision);
-  const { showWavefronts, showWavelengthControl } = inputs.options;
+  const { showWavefronts, showWavelengthControl, showPolarizationControl } = inputs.options;
   const showsWave = (showWavefronts || showWavelengthControl) && !hasInfraredMedium(inputs);
 
   return (
@@ -92,7 +94,13 @@ export function BoundaryReadout({ draft }: BoundaryDraftProps): ReactElement {
           />
         </View>
         {getAngleMarks(inputs, result).map(mark => (
-          <MarkButton key={mark.name} draft={draft} precision={precision} {...mark} />
+          <MarkButton
+            key={mark.name}
+            draft={draft}
+            precision={precision}
+            hasShortLabel={showPolarizationControl}
+            {...mark}
+          />
         ))}
       </View>
     </>
