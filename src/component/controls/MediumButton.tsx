@@ -44,9 +44,11 @@ export function MediumButton({
       {/* In a narrow column the name needs the dot's width. */}
       {!isNarrow && !isShort && <ColorDot color={getCategoryColor(category)} />}
       <View style={styles.text}>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {label}
-        </AppText>
+        <View style={actionLabel === undefined && styles.wideLabel}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {label}
+          </AppText>
+        </View>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {mediumName}
         </AppText>
@@ -78,4 +80,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   text: { flex: 1 },
+  // The label is above the chevron, so "Bottom (infrared)" can extend over it.
+  wideLabel: { marginRight: -SPACING.xl },
 }));

@@ -20,6 +20,9 @@ export function MaterialSummary({ material }: { material: Material }): ReactElem
   // Short labels keep the three statistics in one row on a small phone.
   const hasShortLabels = isNarrow && !hasLargeText;
   const indexLabel = hasShortLabels ? 'Index' : `Index at ${REFERENCE_WAVELENGTH_NM} nm`;
+  // `AIR_INDEX` is exactly 1, which beside another gas is a vacuum rather than air.
+  const criticalLabel = category === 'Gas' ? 'Critical, to vacuum' : 'Critical angle to air';
+  const variant = hasShortLabels ? 'number' : 'numberLarge';
   return (
     <>
       <View style={styles.titleRow}>
@@ -35,18 +38,21 @@ export function MaterialSummary({ material }: { material: Material }): ReactElem
       </View>
       <StatisticsCard>
         <Statistic
-          label={hasInfraredIndex(material) ? 'Index (infrared)' : indexLabel}
+          label={hasInfraredIndex(material) ? 'Infrared index' : indexLabel}
           value={formatIndex(nD)}
+          variant={variant}
           valueTestID="material-index"
         />
         <Statistic
-          label={hasShortLabels ? 'Critical angle' : 'Critical angle to air'}
+          label={hasShortLabels ? 'Critical angle' : criticalLabel}
           value={criticalAngleDeg === null ? 'None' : formatAngle(criticalAngleDeg, 1)}
+          variant={variant}
           valueTestID="material-critical-angle"
         />
         <Statistic
           label={`Speed, ${SPEED_UNIT}`}
           value={formatSpeed(computeLightSpeed(nD))}
+          variant={variant}
           valueTestID="material-speed"
         />
       </StatisticsCard>

@@ -7,8 +7,8 @@ import { getMediumName } from '../../utils/media';
 import { formatIndex } from '../../utils/numbers/formatting';
 import { createPrismInputs } from '../../utils/prism/prismInputs';
 
-/** By ascending index. */
-const MATERIAL_IDS = ['water', 'acrylic', 'crown-glass', 'flint-glass', 'sapphire', 'diamond'];
+/** Two rows leave room above them for a note, which would otherwise move the tapped tile. */
+const MATERIAL_IDS = ['water', 'crown-glass', 'flint-glass', 'diamond'];
 const THUMBNAIL_APEX_DEG = 60;
 const THUMBNAIL_ENTRY_DEG = 55;
 

@@ -90,6 +90,12 @@ describe('the detail screen', () => {
     expect(screen.getByTestId('material-speed')).toHaveTextContent('1.240');
   });
 
+  test('says that the critical angle of a gas is to a vacuum', async () => {
+    await openDetail('helium');
+
+    expect(screen.getByText('Critical, to vacuum')).toBeOnTheScreen();
+  });
+
   test('offers no edit or deletion of a built-in material', async () => {
     await openDetail('diamond');
 

@@ -55,7 +55,7 @@ export const depthExperiment = defineExperiment<DepthInputs, DepthModel>({
   name: 'Depth',
   summary: 'Why pools look shallow',
   suggestion:
-    'Drag the eye straight above the coin. Real depth ÷ apparent depth is then the index.',
+    'Drag the eye straight above the coin. The depth ratio, real ÷ apparent, is then the index.',
   defaultInputs: { values: { viewingDeg: 45, depthCm: 40 }, media: { liquid: WATER } },
   sliders: [
     { key: 'viewingDeg', label: 'Viewing angle', unit: '°', range: VIEWING_RANGE },

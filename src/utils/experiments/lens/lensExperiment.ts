@@ -55,7 +55,7 @@ export const lensExperiment = defineExperiment<LensInputs, LensModel>({
   summary: 'Bring rays to a focus',
   suggestion:
     'Put the lens in water, then make it of air. Does a convex lens always bring rays together?',
-  defaultInputs: { values: { curvature: 15 }, media: { lens: CROWN_GLASS, surroundings: AIR } },
+  defaultInputs: { values: { curvature: 16 }, media: { lens: CROWN_GLASS, surroundings: AIR } },
   sliders: [
     { key: 'curvature', label: 'Curvature', unit: ' /m', decimalCount: 1, range: CURVATURE_RANGE },
   ],

@@ -1,7 +1,7 @@
 import type { Viewport } from '../../../types/geometry';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import { clampValue } from '../../numbers/rounding';
-import { DOWN_DEG, tanDeg, UP_DEG } from '../angles';
+import { tanDeg } from '../angles';
 import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayout';
 import { estimateLabelSize } from '../labelSize';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
@@ -12,11 +12,6 @@ import { computeCrestExtent } from './wavefronts';
 const EDGE_MARGIN = 14;
 const LINE_GAP = 9;
 const NORMAL_GAP = 6;
-/** Positions around the protractor, in degrees clockwise from the normal, in order of preference. */
-const SCALE_POSITIONS_DEG = {
-  incidence: [3, -20, -35, -50, -65, 20, 35, 50, 65],
-  refraction: [3, 50, 65, 80, -3, -20, -35, -50, -65],
-};
 
 /** Prefers the side of the normal, so that the angle is not read as one from the surface. */
 function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): LabelRequest {
@@ -39,17 +34,13 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
     computeCrestExtent(diagram, viewport);
   const anchors: LabelAnchor[] = [
     { x: center.x + NORMAL_GAP, y: besideNormalY, alignment: 'left' },
+    ...(diagram.hasProtractor ? createOuterAnchors('top', viewport) : []),
     { x: center.x - besideRayOffset, y: center.y - besideRayHeight, alignment: 'right' },
     { x: center.x - arcRadius - 2 * LINE_GAP, y: center.y - em, alignment: 'right' },
     { x: center.x, y: besideNormalY, alignment: 'center' },
     { x: center.x, y: em * 1.1, alignment: 'center' },
     ...createEdgeAnchors(center.y - em, viewport),
   ];
-  if (diagram.hasProtractor) {
-    const headingsDeg = SCALE_POSITIONS_DEG.incidence.map(angleDeg => UP_DEG + angleDeg);
-    // Only the position beside the arc is better than one outside the scale.
-    anchors.splice(1, 0, ...createOuterAnchors(headingsDeg, viewport));
-  }
   return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
 
@@ -64,17 +55,17 @@ function requestRefractionLabel(
   // The distance that the wavefronts extend to the left of the normal.
   const crestOverhang = Math.max(0, computeCrestExtent(diagram, viewport) - rayOffset);
   const em = viewport.labelFontSize;
-  const anchors = [LINE_GAP + crestOverhang, LINE_GAP].flatMap(gap =>
-    [arcRadius + em, arcRadius, em * 1.2].map((depth): LabelAnchor => ({
-      x: center.x - gap,
-      y: center.y + depth,
-      alignment: 'right',
-    })),
-  );
-  if (diagram.hasProtractor) {
-    const headingsDeg = SCALE_POSITIONS_DEG.refraction.map(angleDeg => DOWN_DEG + angleDeg);
-    anchors.push(...createOuterAnchors(headingsDeg, viewport));
+
+  function createNormalAnchors(gap: number): LabelAnchor[] {
+    const depths = [arcRadius + em, arcRadius, em * 1.2];
+    return depths.map(depth => ({ x: center.x - gap, y: center.y + depth, alignment: 'right' }));
   }
+
+  const anchors = [
+    ...createNormalAnchors(LINE_GAP + crestOverhang),
+    ...(diagram.hasProtractor ? createOuterAnchors('bottom', viewport) : []),
+    ...createNormalAnchors(LINE_GAP),
+  ];
   return { id: 'theta2', text, tone: 'refraction', variant: 'value', anchors };
 }
 

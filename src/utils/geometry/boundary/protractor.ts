@@ -16,6 +16,11 @@ import { computeBoundaryLayout } from './boundaryLayout';
 const MIN_FINE_SCALE_RADIUS = 120;
 const LONG_TICK_LENGTH = 11;
 const SCALE_CHORD_DEG = 15;
+/** The headings at which a label can stand outside each half of the scale, in order of preference. */
+const OUTER_HEADINGS_DEG = {
+  top: [3, 20, 35, 50, -20, -35, -50, -65, 65].map(offsetDeg => UP_DEG + offsetDeg),
+  bottom: [3, 50, 65, 80, -3, -20, -35, -50, -65].map(offsetDeg => DOWN_DEG + offsetDeg),
+};
 
 function getTickLength(angleDeg: number): number {
   if (angleDeg % 10 === 0) {
@@ -55,10 +60,10 @@ function requestScaleNumbers(viewport: Viewport): LabelRequest[] {
   );
 }
 
-/** Returns an anchor just outside the scale at each of `headingsDeg`. */
-export function createOuterAnchors(headingsDeg: number[], viewport: Viewport): LabelAnchor[] {
+/** Returns the anchors just outside one half of the scale. */
+export function createOuterAnchors(side: 'top' | 'bottom', viewport: Viewport): LabelAnchor[] {
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
-  return headingsDeg.map(headingDeg => {
+  return OUTER_HEADINGS_DEG[side].map(headingDeg => {
     const point = getPolarPoint(center, headingDeg, sourceRadius + viewport.labelFontSize);
     return { ...point, alignment: point.x < center.x ? 'right' : 'left' };
   });
