@@ -174,6 +174,21 @@ describe('wavefronts', () => {
     expect(frame.x + frame.width).toBeLessThan(crestLeftX);
   });
 
+  test('the theta1 label is clear of the totally reflected crests at 60°', () => {
+    const inputs = createInputs(1.333, 1, 60);
+    const { labels } = buildScene({
+      ...inputs,
+      options: { ...inputs.options, showWavefronts: true },
+    });
+
+    const { frame } = labels.find(label => label.id === 'theta1');
+    const cornerX = frame.x + frame.width - PHONE_VIEWPORT.width / 2;
+    const cornerHeight = PHONE_VIEWPORT.height / 2 - frame.y - frame.height;
+    const distanceFromRay = cornerHeight * Math.sin(Math.PI / 3) - cornerX * Math.cos(Math.PI / 3);
+
+    expect(distanceFromRay).toBeGreaterThan(createTrains(inputs)[1].beamWidth / 2);
+  });
+
   test('the spacing halves in a medium of index 2', () => {
     const [incident, refracted] = createTrains(createInputs(1, 2, 30));
 

@@ -15,23 +15,24 @@ const NORMAL_GAP = 6;
 
 /** Prefers the side of the normal, so that the angle is not read as one from the surface. */
 function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): LabelRequest {
-  const { incidenceDeg } = diagram.result;
+  const { incidenceDeg, refraction } = diagram.result;
   const { center, arcRadius, sourceRadius } = computeBoundaryLayout(viewport);
   const text = `θ₁ ${formatInputAngle(incidenceDeg, diagram.precision)}`;
   const em = viewport.labelFontSize;
   const raySlope = tanDeg(incidenceDeg);
 
   const labelWidth = estimateLabelSize(text, 'value', viewport).width;
-  const reflectedRayHeight = (labelWidth + 2 * NORMAL_GAP) / raySlope;
+  const crestExtent = computeCrestExtent(diagram, viewport);
+  // Only a totally reflected ray has crests, and a label that avoided hidden ones would reveal them.
+  const hasReflectedCrests = refraction.kind === 'totalInternalReflection' && !diagram.hidesOutcome;
+  const reflectedRayHeight =
+    (labelWidth + 2 * NORMAL_GAP) / raySlope + (hasReflectedCrests ? crestExtent : 0);
   const besideNormalY =
     center.y - clampValue(reflectedRayHeight + em, arcRadius + em, sourceRadius + em);
   const besideRayHeight = arcRadius * 0.9;
   // To the left of the ray, the label is also clear of the dashed marks.
   const outermostDeg = Math.max(incidenceDeg, ...(diagram.marks ?? []).map(mark => mark.angleDeg));
-  const besideRayOffset =
-    (besideRayHeight + em) * tanDeg(outermostDeg) +
-    LINE_GAP +
-    computeCrestExtent(diagram, viewport);
+  const besideRayOffset = (besideRayHeight + em) * tanDeg(outermostDeg) + LINE_GAP + crestExtent;
   const anchors: LabelAnchor[] = [
     { x: center.x + NORMAL_GAP, y: besideNormalY, alignment: 'left' },
     ...(diagram.hasProtractor ? createOuterAnchors('top', viewport) : []),
