@@ -21,3 +21,9 @@ test('the question stays in view beside an explanation and a hint', async ({ pag
   await expect(page.getByRole('math')).toBeInViewport();
   await expect(page.getByTestId('practice-question')).toBeInViewport({ ratio: 0.5 });
 });
+
+test('the answer is in view when the solution replaces the advice', async ({ page }) => {
+  await pressButton(page, 'Show solution');
+
+  await expect(page.getByText(/^The answer is/)).toBeInViewport({ ratio: 1 });
+});

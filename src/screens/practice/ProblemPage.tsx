@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../component/controls/Button';
@@ -61,6 +61,13 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
   // In a short window the question has its own column, so that advice cannot scroll it away.
   const isSideBySide = isShort && !hasLargeText;
   const isLast = round.currentIndex === round.entries.length - 1;
+  const isOpen = entry.outcome === null;
+  useEffect(() => {
+    // The verdict is at the top of its column, which advice may have scrolled.
+    if (isSideBySide && !isOpen) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isSideBySide, isOpen]);
   const question = (
     <>
       <RoundProgress round={round} />
@@ -80,7 +87,7 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
       <View style={styles.answerColumn}>
         <ScrollPage ref={scrollRef}>
           {!isSideBySide && question}
-          {entry.outcome === null ? (
+          {isOpen ? (
             <AnswerForm
               entry={entry}
               actions={actions}
@@ -93,7 +100,7 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
             </>
           )}
         </ScrollPage>
-        {entry.outcome !== null && (
+        {!isOpen && (
           <RoundFooter>
             <Button
               label={isLast ? 'See results' : 'Next problem'}
