@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { fillFields, openCalculator } from './calculatorActions';
+import { fillFields, openCalculator, selectFormula } from './calculatorActions';
 import { dragTouch, pressButton } from './previewActions';
 
 const HISTORY_ROW_ID = /^calculator-history-row-/;
@@ -81,4 +81,14 @@ test.describe('with two saved calculations', () => {
     await expect(page.getByText('1 of 50')).toBeVisible();
     await expect(page.getByTestId('calculator-input-theta1')).toHaveValue('10');
   });
+});
+
+test('another formula starts with its fields in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCalculator(page);
+  await page.getByText('Calculations you save appear here.').scrollIntoViewIfNeeded();
+
+  await selectFormula(page, 'criticalAngle');
+
+  await expect(page.getByTestId('calculator-input-n1')).toBeInViewport({ ratio: 1 });
 });

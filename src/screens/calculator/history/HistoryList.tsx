@@ -11,12 +11,16 @@ import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/recordLimits';
 import { UnloadedDataCard } from '../../storage/UnloadedDataCard';
+import { useCalculatorControls } from '../CalculatorProvider';
 import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
 
 /** Anchoring the rows would move the fields whenever the working changes its height. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** FlashList draws a window of rows and twice this distance, even while the form fills the window. */
+const DRAW_DISTANCE = 60;
 
 function getRowKey({ id }: Calculation): string {
   return id;
@@ -26,10 +30,11 @@ function getRowKey({ id }: Calculation): string {
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
   const { loadCount } = useAppSelector(selectCalculatorState);
+  const { formulaId } = useCalculatorControls().setting;
   const listRef = useRef<FlashListRef<Calculation>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [loadCount]);
+  }, [loadCount, formulaId]);
 
   function renderRow({ item }: ListRenderItemInfo<Calculation>): ReactElement {
     return item.id === deletedId ? (
@@ -46,6 +51,7 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
+      drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ScrollPage}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}

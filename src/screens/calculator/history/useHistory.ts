@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { announceMessage } from '../../../component/hooks/useAnnouncement';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import {
   calculationDeleted,
@@ -37,7 +38,9 @@ export function useHistory(): History {
 
   const deleteCalculation = useLatestCallback((calculation: Calculation) => {
     const entry = { calculation, index: calculations.indexOf(calculation) };
-    storeChange(calculationDeleted(calculation.id), 'Calculation deleted');
+    // A toast could cover the Undo button, whose row already confirms the deletion.
+    store.dispatch(calculationDeleted(calculation.id));
+    announceMessage('Calculation deleted');
     setDeletion({ entry, remainingCalculations: selectCalculations(store.getState()) });
   });
 

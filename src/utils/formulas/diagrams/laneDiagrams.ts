@@ -43,11 +43,10 @@ function createRaceLanes(
   { createMedium }: SolverContext,
 ): MeasuredLane[] {
   const vacuum = { ...createIndexMedium(1), name: 'Vacuum' };
+  const vacuumLane = { medium: vacuum, value: values.vacuum, lengthFraction: 1 };
   const medium = createMedium(refractiveIndex);
-  return [
-    { medium: vacuum, value: values.vacuum, lengthFraction: 1 },
-    { medium, value: values.medium, lengthFraction: 1 / refractiveIndex },
-  ];
+  const mediumLane = { medium, value: values.medium, lengthFraction: 1 / refractiveIndex };
+  return refractiveIndex === 1 ? [mediumLane] : [vacuumLane, mediumLane];
 }
 
 export function createSpeedDiagram(
