@@ -15,7 +15,7 @@ export type SpriteImage =
   | ({ kind: 'beam' } & Pick<SceneRay, 'color' | 'isThin'>)
   | ({ kind: 'arrowhead' } & Pick<SceneRay, 'color'>)
   | ({ kind: 'marker' } & Pick<SceneMarker, 'shape' | 'radius' | 'color'>)
-  | ({ kind: 'label' } & Pick<SceneLabel, 'tone' | 'variant' | 'alignment'>);
+  | ({ kind: 'label' } & Pick<SceneLabel, 'id' | 'tone' | 'variant' | 'alignment'>);
 
 /** An image that is drawn once and then moved by its pose. */
 export interface Sprite {
@@ -24,8 +24,6 @@ export interface Sprite {
   size: Size;
   /** Absent for the handle, which draws itself. */
   image?: SpriteImage;
-  /** The text of a label. */
-  text?: string;
   pose: Pose;
   child?: Sprite;
 }
@@ -36,4 +34,6 @@ export interface SpriteScene {
   /** In drawing order. */
   sprites: Sprite[];
   handle?: Sprite;
+  /** The source of the text of each `label` image. */
+  labels: SceneLabel[];
 }

@@ -1,14 +1,14 @@
 import isEqual from 'react-fast-compare';
 
 /** Numbers that change faster than this cannot be read, and text is the costliest part of a frame. */
-export const THROTTLE_INTERVAL_MS = 100;
-/** A move that comes within two frames of the interval's end saves the timer's separate render. */
-const TRAILING_DELAY_MS = 34;
+const THROTTLE_INTERVAL_MS = 150;
+/** A finger that stops gets its value sooner. */
+const IDLE_DELAY_MS = 100;
 
 /** The uncommitted changes of a drag. Both getters return null between drags. */
 export interface DraftStore<Changes> {
   getChanges(): Changes | null;
-  /** Takes the value of `getChanges` at most once in `THROTTLE_INTERVAL_MS`. */
+  /** Takes the value of `getChanges` once in `THROTTLE_INTERVAL_MS`, and after `IDLE_DELAY_MS`. */
   getThrottledChanges(): Changes | null;
   /** Returns true while the throttled changes are older than the latest ones. */
   isThrottling(): boolean;
@@ -21,17 +21,16 @@ export function createDraftStore<Changes>(): DraftStore<Changes> {
   const listeners = new Set<() => void>();
   let latestChanges: Changes | null = null;
   let throttledChanges: Changes | null = null;
-  let intervalEndMs = 0;
-  let trailingTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastFlushMs = 0;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function notifyListeners(): void {
     listeners.forEach(listener => listener());
   }
 
   function flushThrottle(): void {
-    clearTimeout(trailingTimer);
-    trailingTimer = undefined;
-    intervalEndMs = Date.now() + THROTTLE_INTERVAL_MS;
+    clearTimeout(idleTimer);
+    lastFlushMs = Date.now();
     throttledChanges = latestChanges;
     notifyListeners();
   }
@@ -41,12 +40,12 @@ export function createDraftStore<Changes>(): DraftStore<Changes> {
       return;
     }
     latestChanges = changes;
-    const remainingMs = Math.min(intervalEndMs - Date.now(), THROTTLE_INTERVAL_MS);
-    if (remainingMs <= 0) {
+    if (Date.now() - lastFlushMs >= THROTTLE_INTERVAL_MS) {
       flushThrottle();
       return;
     }
-    trailingTimer ??= setTimeout(flushThrottle, remainingMs + TRAILING_DELAY_MS);
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(flushThrottle, IDLE_DELAY_MS);
     notifyListeners();
   }
 

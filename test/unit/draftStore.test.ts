@@ -1,4 +1,4 @@
-import { createDraftStore, THROTTLE_INTERVAL_MS } from '../../src/utils/draftStore';
+import { createDraftStore } from '../../src/utils/draftStore';
 
 jest.useFakeTimers();
 
@@ -20,19 +20,21 @@ test('a change within the interval is available at once, and not yet as a thrott
   expect([store.getChanges(), store.getThrottledChanges()]).toEqual([2, 1]);
 });
 
-test('a change at the end of the interval is not throttled', () => {
-  const store = createStoreWithChanges(1, 2);
+test('a change 150 ms into a continuous drag is not throttled', () => {
+  const store = createStoreWithChanges(1);
 
-  jest.advanceTimersByTime(THROTTLE_INTERVAL_MS);
+  jest.advanceTimersByTime(75);
+  store.setChanges(2);
+  jest.advanceTimersByTime(75);
   store.setChanges(3);
 
   expect(store.getThrottledChanges()).toBe(3);
 });
 
-test('the last change becomes the throttled change when no other follows', () => {
+test('the last change becomes the throttled change when no other follows for 100 ms', () => {
   const store = createStoreWithChanges(1, 2, 3);
 
-  jest.advanceTimersByTime(2 * THROTTLE_INTERVAL_MS);
+  jest.advanceTimersByTime(100);
 
   expect(store.getThrottledChanges()).toBe(3);
 });
@@ -42,7 +44,7 @@ test('setting the clock back does not extend the interval', () => {
 
   jest.setSystemTime(Date.now() - 3_600_000);
   store.setChanges(2);
-  jest.advanceTimersByTime(2 * THROTTLE_INTERVAL_MS);
+  jest.advanceTimersByTime(100);
 
   expect(store.getThrottledChanges()).toBe(2);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Size } from '../../types/geometry';
 import type { SceneLabel } from '../../types/scene';
@@ -12,14 +12,19 @@ import { useViewport } from './Canvas';
 /** A label keeps the size for which it was laid out. The readout repeats it in text that scales. */
 const TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1, selectable: false };
 
-interface LabelImageProps extends Size, Pick<SceneLabel, 'tone' | 'variant' | 'alignment'> {
-  text?: string;
+/** New text re-renders only `LabelText`, and none of the views around it. */
+export const LabelsContext = createContext<readonly SceneLabel[]>([]);
+
+function LabelText({ id }: Pick<SceneLabel, 'id'>): string | undefined {
+  return useContext(LabelsContext).find(label => label.id === id)?.text;
 }
+
+type LabelImageProps = Size & Pick<SceneLabel, 'id' | 'tone' | 'variant' | 'alignment'>;
 
 export function LabelImage({
   width,
   height,
-  text,
+  id,
   tone,
   variant,
   alignment,
@@ -32,7 +37,7 @@ export function LabelImage({
     const frameStyle = { width, height, lineHeight: height, fontSize, color };
     return (
       <Text {...TEXT_PROPS} style={[styles[variant], styles[alignment], frameStyle]}>
-        {text}
+        <LabelText id={id} />
       </Text>
     );
   }
@@ -42,7 +47,7 @@ export function LabelImage({
     <View style={[styles.banner, { width, height, backgroundColor, borderColor }]}>
       {tone === 'danger' && <Icon name="arrow-u-left-top" color="danger" size={fontSize * 1.25} />}
       <Text {...TEXT_PROPS} style={[styles.value, { fontSize, color }]}>
-        {text}
+        <LabelText id={id} />
       </Text>
     </View>
   );

@@ -6,6 +6,7 @@ import type { SceneBody } from '../../types/scene';
 import type { SpriteScene } from '../../types/sprite';
 import type { PoseEmitter } from '../../utils/sprites/poseEmitter';
 import { useViewport } from './Canvas';
+import { LabelsContext } from './LabelImage';
 import { MediumShapes } from './MediumShapes';
 import { SourceHandle, type DragHandlers } from './SourceHandle';
 import { SpriteView } from './SpriteView';
@@ -36,10 +37,10 @@ export function SpriteLayers({
   handleTestID = 'source',
   children,
 }: SpriteLayersProps): ReactElement {
-  const { bodies, sprites, handle } = scene;
+  const { bodies, sprites, handle, labels } = scene;
   useLayoutEffect(() => poseEmitter.emitPoses(scene), [poseEmitter, scene]);
   return (
-    <>
+    <LabelsContext value={labels}>
       {bodies.length > 0 && <BodyLayer bodies={bodies} />}
       {children}
       {sprites.map(sprite => (
@@ -53,6 +54,6 @@ export function SpriteLayers({
           {...dragHandlers}
         />
       )}
-    </>
+    </LabelsContext>
   );
 }

@@ -8,7 +8,7 @@ import { MarkerImage } from './MarkerImage';
 import { PosedView, type PosedViewProps } from './PosedView';
 import { ArrowheadImage, BeamImage } from './RayImages';
 
-function renderImage({ image, size, text }: Sprite): ReactElement | null {
+function renderImage({ image, size }: Sprite): ReactElement | null {
   switch (image?.kind) {
     case 'guide':
       return <GuideImage {...image} {...size} />;
@@ -21,7 +21,7 @@ function renderImage({ image, size, text }: Sprite): ReactElement | null {
     case 'marker':
       return <MarkerImage {...image} {...size} />;
     case 'label':
-      return <LabelImage {...image} {...size} text={text} />;
+      return <LabelImage {...image} {...size} />;
     case 'clip':
     case undefined:
       return null;
@@ -37,9 +37,7 @@ function UnmemoizedSpriteView({ sprite, poseEmitter }: PosedViewProps): ReactEle
   );
 }
 
-/** Re-renders for a new image or text, and not for a new pose. */
-export const SpriteView = memo(
-  UnmemoizedSpriteView,
-  (previous, next) =>
-    hasSameImage(previous.sprite, next.sprite) && previous.sprite.text === next.sprite.text,
+/** Re-renders for a new image, and not for a new pose. */
+export const SpriteView = memo(UnmemoizedSpriteView, (previous, next) =>
+  hasSameImage(previous.sprite, next.sprite),
 );

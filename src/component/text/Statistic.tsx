@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { expandUnits } from '../../utils/speech';
 import type { ColorName } from '../theme/colors';
@@ -33,6 +33,8 @@ interface StatisticProps extends StatisticLabelProps {
   /** False inside a button, which is then the one accessibility element. */
   isAccessible?: boolean;
   valueTestID?: string;
+  /** Shown instead of `value`, which screen readers still get. */
+  children?: ReactNode;
 }
 
 /** A value under its label. */
@@ -44,6 +46,7 @@ export const Statistic = memo(function Statistic({
   color,
   isAccessible = true,
   valueTestID,
+  children = value,
 }: StatisticProps): ReactElement {
   return (
     <View
@@ -52,7 +55,7 @@ export const Statistic = memo(function Statistic({
     >
       <StatisticLabel label={label} dotColor={dotColor} />
       <AppText variant={variant} color={color} testID={valueTestID}>
-        {value}
+        {children}
       </AppText>
     </View>
   );

@@ -100,13 +100,12 @@ function createMarkerSprite({ id, shape, center, radius, color }: SceneMarker): 
   };
 }
 
-function createLabelSprite({ id, text, tone, variant, frame, alignment }: SceneLabel): Sprite {
+function createLabelSprite({ id, tone, variant, frame, alignment }: SceneLabel): Sprite {
   const { x, y, width, height } = frame;
   return {
     id: `label-${id}`,
     size: { width, height },
-    image: { kind: 'label', tone, variant, alignment },
-    text,
+    image: { kind: 'label', id, tone, variant, alignment },
     pose: createPose({ x: x + width / 2, y: y + height / 2 }),
   };
 }
@@ -124,5 +123,5 @@ export function createSpriteScene(scene: Scene, viewport: Viewport): SpriteScene
     ...scene.labels.map(createLabelSprite),
   ];
   const handle = scene.handle === null ? undefined : createHandleSprite(scene.handle);
-  return { bodies: scene.bodies, sprites, handle };
+  return { bodies: scene.bodies, sprites, handle, labels: scene.labels };
 }

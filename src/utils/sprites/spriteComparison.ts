@@ -11,7 +11,7 @@ export function isSamePose(first: Pose, second: Pose): boolean {
   );
 }
 
-/** Compares everything except poses and text. */
+/** Compares everything except poses. */
 export function hasSameImage(first: Sprite | undefined, second: Sprite | undefined): boolean {
   if (first === undefined || second === undefined) {
     return first === second;

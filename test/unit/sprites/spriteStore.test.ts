@@ -64,7 +64,7 @@ test('new text is not rendered within the throttle interval', () => {
 
   draftStore.setChanges({ labels: [{ ...LABEL, text: '31.0°' }] });
 
-  expect(spriteStore.getScene().sprites[1].text).toBe('30.0°');
+  expect(spriteStore.getScene().labels[0].text).toBe('30.0°');
 });
 
 test('new text is rendered after the throttle interval', () => {
@@ -73,5 +73,5 @@ test('new text is rendered after the throttle interval', () => {
   draftStore.setChanges({ labels: [{ ...LABEL, text: '31.0°' }] });
   jest.runAllTimers();
 
-  expect(spriteStore.getScene().sprites[1].text).toBe('31.0°');
+  expect(spriteStore.getScene().labels[0].text).toBe('31.0°');
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
 import type { ColorName } from '../../../component/theme/colors';
@@ -6,21 +6,29 @@ import { SPACING } from '../../../component/theme/tokens';
 import type { MediumReadout } from '../../../utils/boundary/boundaryReadout';
 import { SPEED_UNIT } from '../../../utils/numbers/formatting';
 import { expandUnits } from '../../../utils/speech';
+import { LiveValue } from './LiveReadout';
 
-interface ValueRowProps {
+interface SideProps {
+  side: 'top' | 'bottom';
+  values: MediumReadout;
+}
+
+interface ValueRowProps extends SideProps {
   symbol: string;
   /** The spoken form of `symbol`. */
   name: string;
-  value: string;
+  quantity: keyof MediumReadout;
   unit?: string;
   color?: ColorName;
   testID: string;
 }
 
-const ValueRow = memo(function ValueRow({
+function ValueRow({
   symbol,
   name,
-  value,
+  side,
+  values,
+  quantity,
   unit = '',
   color,
   testID,
@@ -28,14 +36,14 @@ const ValueRow = memo(function ValueRow({
   return (
     <View
       accessible
-      aria-label={expandUnits(`${name}: ${value} ${unit}`).trim()}
+      aria-label={expandUnits(`${name}: ${values[quantity]} ${unit}`).trim()}
       style={styles.row}
     >
       <AppText variant="symbol" color="textMuted" style={styles.symbol}>
         {symbol}
       </AppText>
       <AppText variant="number" color={color} testID={testID}>
-        {value}
+        <LiveValue selectValue={live => live[side][quantity]} />
       </AppText>
       {unit !== '' && (
         <AppText variant="caption" color="textMuted">
@@ -44,7 +52,7 @@ const ValueRow = memo(function ValueRow({
       )}
     </View>
   );
-});
+}
 
 const SIDES = {
   top: { number: 1, subscript: '₁', angleName: 'Angle of incidence', angleColor: 'incidenceAngle' },
@@ -56,49 +64,54 @@ const SIDES = {
   },
 } as const;
 
-interface MediumValuesProps extends MediumReadout {
-  side: keyof typeof SIDES;
+interface MediumValuesProps extends SideProps {
   showsWave: boolean;
 }
 
-export function MediumValues({ side, showsWave, ...values }: MediumValuesProps): ReactElement {
+export function MediumValues({ showsWave, ...rowProps }: MediumValuesProps): ReactElement {
+  const { side } = rowProps;
   const { number, subscript, angleName, angleColor } = SIDES[side];
   const location = `in the ${side} medium`;
   return (
     <>
       <ValueRow
+        {...rowProps}
         symbol={`n${subscript}`}
         name={`Index ${location}`}
-        value={values.index}
+        quantity="index"
         testID={`lab-n${number}`}
       />
       <ValueRow
+        {...rowProps}
         symbol={`θ${subscript}`}
         name={angleName}
-        value={values.angle}
+        quantity="angle"
         color={angleColor}
         testID={`lab-theta${number}`}
       />
       <ValueRow
+        {...rowProps}
         symbol={`v${subscript}`}
         name={`Speed ${location}`}
-        value={values.speed}
+        quantity="speed"
         unit={SPEED_UNIT}
         testID={`lab-speed${number}`}
       />
       {showsWave && (
         <>
           <ValueRow
+            {...rowProps}
             symbol={`λ${subscript}`}
             name={`Wavelength ${location}`}
-            value={values.wavelengthNm}
+            quantity="wavelengthNm"
             unit="nm"
             testID={`lab-wavelength${number}`}
           />
           <ValueRow
+            {...rowProps}
             symbol={`f${subscript}`}
             name={`Frequency ${location}`}
-            value={values.frequencyTHz}
+            quantity="frequencyTHz"
             unit="THz"
             testID={`lab-frequency${number}`}
           />
