@@ -3,7 +3,7 @@ import type { TracedExperimentId } from '../../src/types/simulation';
 
 export async function selectExperiment(
   page: Page,
-  experimentId: TracedExperimentId,
+  experimentId: TracedExperimentId | 'mystery',
 ): Promise<void> {
   await page.getByTestId('lab-experiment-picker').click();
   await page.getByTestId(`lab-experiment-${experimentId}`).click();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { selectExperiment } from '../../../test/browser/experimentActions';
 import { openPreview, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
@@ -6,9 +7,7 @@ const ANGLES = ['10', '20', '30', '40', '50'];
 
 async function openMystery(page: Page, recordedAngles: string[] = []): Promise<void> {
   await openPreview(page);
-  await page.getByTestId('lab-experiment-picker').click();
-  await page.getByTestId('lab-experiment-mystery').click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await selectExperiment(page, 'mystery');
   for (const angle of recordedAngles) {
     await page.getByTestId('mystery-incidence-input').fill(angle);
     await pressButton(page, 'Record reading');

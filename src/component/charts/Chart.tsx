@@ -1,21 +1,12 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ChartData } from '../../types/chart';
-import type { Point } from '../../types/geometry';
 import { projectChartPoint } from '../../utils/geometry/chart';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { AppText } from '../text/AppText';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADII, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { ProjectionContext } from './ChartMarker';
 import { ChartPlot, computePlotArea } from './ChartPlot';
-
-const MARKER_DIAMETER = 13;
-
-/** Positioned by a transform, so that a move needs no layout pass. */
-function Marker({ x, y }: Point): ReactElement {
-  const transform = [{ translateX: x }, { translateY: y }];
-  return <View testID="chart-marker" style={[useStyles().marker, { transform }]} />;
-}
 
 export interface ChartProps {
   title: string;
@@ -25,10 +16,10 @@ export interface ChartProps {
   description: string;
   /** Memoize it: the plot is redrawn when its identity changes. */
   data: ChartData;
-  /** In data coordinates. It moves without a redraw of the plot. */
-  marker?: Point | null;
   /** Lowers the plot, to leave room for a readout. */
   isCompact?: boolean;
+  /** A `ChartMarker`. */
+  children?: ReactNode;
 }
 
 /** A titled plot, which grows to fill any spare height of its parent. */
@@ -37,10 +28,9 @@ export function Chart({
   detail,
   description,
   data,
-  marker = null,
   isCompact = false,
+  children,
 }: ChartProps): ReactElement {
-  const styles = useStyles();
   const [size, handleLayout] = useMeasuredSize();
   return (
     <View style={styles.chart}>
@@ -60,15 +50,19 @@ export function Chart({
         style={[styles.plot, isCompact && styles.compactPlot]}
       >
         {size !== null && <ChartPlot data={data} size={size} />}
-        {size !== null && marker !== null && (
-          <Marker {...projectChartPoint(marker, data, computePlotArea(data, size))} />
+        {size !== null && (
+          <ProjectionContext
+            value={point => projectChartPoint(point, data, computePlotArea(data, size))}
+          >
+            {children}
+          </ProjectionContext>
         )}
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   chart: { flexGrow: 1, gap: SPACING.xs },
   header: {
     flexDirection: 'row',
@@ -79,15 +73,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   plot: { flexGrow: 1, height: 168, overflow: 'hidden', pointerEvents: 'box-only' },
   compactPlot: { height: 112 },
-  marker: {
-    position: 'absolute',
-    left: -MARKER_DIAMETER / 2,
-    top: -MARKER_DIAMETER / 2,
-    width: MARKER_DIAMETER,
-    height: MARKER_DIAMETER,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: colors.text,
-    backgroundColor: colors.surface,
-  },
-}));
+});

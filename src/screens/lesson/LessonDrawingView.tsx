@@ -4,6 +4,7 @@ import { Figure } from '../../component/canvas/Figure';
 import { SceneView } from '../../component/canvas/SceneView';
 import { Wavefronts } from '../../component/canvas/Wavefronts';
 import { ChartCard } from '../../component/charts/ChartCard';
+import { ChartMarker } from '../../component/charts/ChartMarker';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
@@ -45,13 +46,9 @@ function WaveCanvas({ inputs, height }: { inputs: BoundaryInputs; height: number
 function Chart({ title, legend, description, createData, marker }: ChartDrawing): ReactElement {
   const data = useMemo(() => createData(getBuiltInMedium), [createData]);
   return (
-    <ChartCard
-      title={title}
-      caption={legend}
-      description={description}
-      data={data}
-      marker={marker}
-    />
+    <ChartCard title={title} caption={legend} description={description} data={data}>
+      {marker && <ChartMarker {...marker} />}
+    </ChartCard>
   );
 }
 

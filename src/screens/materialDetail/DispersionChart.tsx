@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../component/charts/ChartCard';
+import { ChartMarker } from '../../component/charts/ChartMarker';
 import type { Material } from '../../types/material';
 import {
   createDispersionChart,
@@ -18,7 +19,8 @@ export function DispersionChart({ material }: { material: Material }): ReactElem
       caption={describeDispersionBasis(material)}
       description={describeDispersionChart(material)}
       data={data}
-      marker={{ x: REFERENCE_WAVELENGTH_NM, y: material.nD }}
-    />
+    >
+      <ChartMarker x={REFERENCE_WAVELENGTH_NM} y={material.nD} />
+    </ChartCard>
   );
 }

@@ -1,7 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../component/charts/ChartCard';
+import { ChartMarker } from '../../component/charts/ChartMarker';
 import { Button } from '../../component/controls/Button';
-import { useThrottledDraftValues } from '../../component/hooks/useDraft';
+import { useDraftValues, useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { Notice } from '../../component/text/Notice';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
@@ -30,6 +31,12 @@ const MinimumButton = memo(function MinimumButton({
   );
 });
 
+function DeviationMarker({ draft }: PrismDraftProps): ReactElement | null {
+  const { medium, apexDeg, entryDeg } = useDraftValues(draft);
+  const ray = tracePrism(medium.refractiveIndex, apexDeg, entryDeg);
+  return ray.kind === 'exited' ? <ChartMarker x={entryDeg} y={ray.deviationDeg} /> : null;
+}
+
 export function DeviationChart({ draft }: PrismDraftProps): ReactElement {
   const { medium, apexDeg, entryDeg } = useThrottledDraftValues(draft);
   const { refractiveIndex } = medium;
@@ -42,8 +49,7 @@ export function DeviationChart({ draft }: PrismDraftProps): ReactElement {
     [refractiveIndex, apexDeg],
   );
   const ray = tracePrism(refractiveIndex, apexDeg, entryDeg);
-  const marker = ray.kind === 'exited' ? { x: entryDeg, y: ray.deviationDeg } : null;
-  const outcome = marker === null ? 'no exit ray' : formatSpokenAngle(marker.y);
+  const outcome = ray.kind === 'exited' ? formatSpokenAngle(ray.deviationDeg) : 'no exit ray';
 
   return (
     <>
@@ -56,8 +62,9 @@ export function DeviationChart({ draft }: PrismDraftProps): ReactElement {
           caption={minimum.explanation}
           description={`Chart of the deviation against the entry angle: ${formatSpokenAngle(entryDeg)} gives ${outcome}.`}
           data={data}
-          marker={marker}
-        />
+        >
+          <DeviationMarker draft={draft} />
+        </ChartCard>
       )}
       <MinimumButton draft={draft} entryDeg={minimum.entryDeg} />
     </>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '../../../component/charts/Chart';
-import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
+import { ChartMarker } from '../../../component/charts/ChartMarker';
+import { useDraftValues, useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import {
@@ -19,27 +20,41 @@ interface BoundaryChartProps extends BoundaryDraftProps {
   isHalfWidth: boolean;
 }
 
+function RefractionMarker({ draft }: BoundaryDraftProps): ReactElement | null {
+  const { incidenceDeg, refraction } = solveBoundaryInputs(useDraftValues(draft));
+  return refraction.kind === 'refracted' ? (
+    <ChartMarker x={incidenceDeg} y={refraction.refractionDeg} />
+  ) : null;
+}
+
 export function RefractionChart({
   draft,
   isCompact,
   isHalfWidth,
 }: BoundaryChartProps): ReactElement {
-  const { n1, n2, incidenceDeg, refraction } = solveBoundaryInputs(useThrottledDraftValues(draft));
+  const { n1, n2, refraction } = solveBoundaryInputs(useThrottledDraftValues(draft));
   const precision = useAppSelector(selectPrecision);
   const data = useMemo(() => createRefractionChart(n1, n2), [n1, n2]);
-  const marker =
-    refraction.kind === 'refracted' ? { x: incidenceDeg, y: refraction.refractionDeg } : null;
-  const detail = marker === null ? 'Reflected' : `θ₂ = ${formatAngle(marker.y, precision)}`;
+  const detail =
+    refraction.kind === 'refracted'
+      ? `θ₂ = ${formatAngle(refraction.refractionDeg, precision)}`
+      : 'Reflected';
   return (
     <Chart
       title="θ₂ against θ₁"
       detail={isHalfWidth ? undefined : detail}
       description={describeRefractionChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
-      marker={marker}
       isCompact={isCompact}
-    />
+    >
+      <RefractionMarker draft={draft} />
+    </Chart>
   );
+}
+
+function ReflectanceMarker({ draft }: BoundaryDraftProps): ReactElement {
+  const { incidenceDeg, reflectance } = solveBoundaryInputs(useDraftValues(draft));
+  return <ChartMarker x={incidenceDeg} y={100 * reflectance} />;
 }
 
 export function ReflectanceChart({
@@ -49,7 +64,7 @@ export function ReflectanceChart({
 }: BoundaryChartProps): ReactElement {
   const inputs = useThrottledDraftValues(draft);
   const { polarization } = inputs;
-  const { n1, n2, incidenceDeg, reflectance } = solveBoundaryInputs(inputs);
+  const { n1, n2, reflectance } = solveBoundaryInputs(inputs);
   const data = useMemo(() => createReflectanceChart(n1, n2, polarization), [n1, n2, polarization]);
   return (
     <Chart
@@ -57,8 +72,9 @@ export function ReflectanceChart({
       detail={isHalfWidth ? undefined : formatPercent(reflectance)}
       description={describeReflectanceChart(solveBoundaryInputs(draft.committedValues))}
       data={data}
-      marker={{ x: incidenceDeg, y: 100 * reflectance }}
       isCompact={isCompact}
-    />
+    >
+      <ReflectanceMarker draft={draft} />
+    </Chart>
   );
 }
