@@ -74,3 +74,22 @@ describe.each(VIEWPORTS)('on a canvas of $width×$height', viewport => {
     });
   });
 });
+
+test('a number of the scale is omitted only while the handle covers it', () => {
+  const viewport = createViewport({ width: 364, height: 310 }, 'standard', 4);
+
+  const numberCounts = [30, 45].map(incidenceDeg => {
+    const inputs = createBoundaryInputs(
+      getBuiltInMedium('air'),
+      getBuiltInMedium('water'),
+      incidenceDeg,
+    );
+    const { labels } = buildBoundaryScene(
+      { ...createLabDiagram(inputs, 1), hasProtractor: true },
+      viewport,
+    );
+    return labels.filter(label => label.text === '30').length;
+  });
+
+  expect(numberCounts).toEqual([3, 4]);
+});

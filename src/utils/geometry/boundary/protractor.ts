@@ -3,12 +3,14 @@ import type { SceneLabel } from '../../../types/scene';
 import { DOWN_DEG, UP_DEG } from '../angles';
 import { createChords } from '../chords';
 import {
+  HANDLE_RADIUS,
   layOutLabels,
   type LabelAnchor,
   type LabelObstacles,
   type LabelRequest,
 } from '../labelLayout';
 import { createPolylinePath } from '../paths';
+import { createSquare, overlapsRectangle } from '../rectangles';
 import { getPolarPoint } from '../vectors';
 import { computeBoundaryLayout } from './boundaryLayout';
 
@@ -87,12 +89,31 @@ function createScaleEdges(size: Size): Segment[] {
   );
 }
 
+interface Scale {
+  edges: Segment[];
+  numbers: SceneLabel[];
+}
+
+// A scale depends only on the viewport, which keeps its identity during a drag.
+const scalesByViewport = new WeakMap<Viewport, Scale>();
+
+function getScale(viewport: Viewport): Scale {
+  const scale = scalesByViewport.get(viewport) ?? {
+    edges: createScaleEdges(viewport),
+    // Rays may cross the numbers.
+    numbers: layOutLabels(requestScaleNumbers(viewport), { segments: [], handle: null }, viewport),
+  };
+  scalesByViewport.set(viewport, scale);
+  return scale;
+}
+
 /** Like `layOutLabels`, but keeps text clear of the ticks and adds the scale's numbers. */
 export function layOutProtractorLabels(
   requests: readonly LabelRequest[],
   { segments: rays, handle }: LabelObstacles,
   viewport: Viewport,
 ): SceneLabel[] {
+  const { edges, numbers } = getScale(viewport);
   const labels: SceneLabel[] = [];
 
   function addLabels(group: LabelRequest[], segments: readonly Segment[]): void {
@@ -104,13 +125,19 @@ export function layOutProtractorLabels(
   const plainLabels = requests.filter(request => request.variant !== 'banner');
   // A banner is opaque, so it may cover ticks.
   addLabels(banners, rays);
-  addLabels(plainLabels, [...rays, ...createScaleEdges(viewport)]);
+  addLabels(plainLabels, [...rays, ...edges]);
   // On the smallest canvases, an angle that fits nowhere else is more useful than the ticks under it.
   const omittedAngles = requests.filter(
     ({ id, variant }) => variant === 'value' && !labels.some(label => label.id === id),
   );
   addLabels(omittedAngles, rays);
-  // Rays may cross the scale's numbers.
-  addLabels(requestScaleNumbers(viewport), []);
-  return labels;
+
+  const occupiedAreas = labels.map(label => label.frame);
+  if (handle !== null) {
+    occupiedAreas.push(createSquare(handle, HANDLE_RADIUS));
+  }
+  const visibleNumbers = numbers.filter(
+    ({ frame }) => !occupiedAreas.some(area => overlapsRectangle(area, frame)),
+  );
+  return [...labels, ...visibleNumbers];
 }
