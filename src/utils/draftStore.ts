@@ -1,7 +1,7 @@
 import isEqual from 'react-fast-compare';
 
 /** Numbers that change faster than this cannot be read, and text is the costliest part of a frame. */
-const THROTTLE_INTERVAL_MS = 150;
+const THROTTLE_INTERVAL_MS = 200;
 /** A finger that stops gets its value sooner. */
 const IDLE_DELAY_MS = 100;
 

@@ -1,7 +1,11 @@
 import type { Material, Medium, MediumSnapshot } from '../types/material';
 import { formatIndex } from './numbers/formatting';
 import { countDecimals, roundToDecimals } from './numbers/rounding';
-import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from './optics/dispersion';
+import {
+  computeIndexAtWavelength,
+  DEFAULT_CAUCHY_B,
+  REFERENCE_WAVELENGTH_NM,
+} from './optics/dispersion';
 
 const DISPERSED_INDEX_DECIMAL_COUNT = 4;
 
@@ -34,6 +38,9 @@ export function isInfrared(medium: Medium): boolean {
 
 /** Rounds the dispersed index to the digits of the readout, so the index shown is the one used. */
 export function computeShownIndex(medium: Medium, wavelengthNm: number): number {
+  if (wavelengthNm === REFERENCE_WAVELENGTH_NM) {
+    return medium.refractiveIndex;
+  }
   const decimalCount = Math.max(
     DISPERSED_INDEX_DECIMAL_COUNT,
     countDecimals(medium.refractiveIndex),

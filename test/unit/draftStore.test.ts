@@ -20,15 +20,15 @@ test('a change within the interval is available at once, and not yet as a thrott
   expect([store.getChanges(), store.getThrottledChanges()]).toEqual([2, 1]);
 });
 
-test('a change 150 ms into a continuous drag is not throttled', () => {
+test('a change 200 ms into a continuous drag is not throttled', () => {
   const store = createStoreWithChanges(1);
 
-  jest.advanceTimersByTime(75);
-  store.setChanges(2);
-  jest.advanceTimersByTime(75);
-  store.setChanges(3);
+  for (const change of [2, 3, 4, 5]) {
+    jest.advanceTimersByTime(50);
+    store.setChanges(change);
+  }
 
-  expect(store.getThrottledChanges()).toBe(3);
+  expect(store.getThrottledChanges()).toBe(5);
 });
 
 test('the last change becomes the throttled change when no other follows for 100 ms', () => {
