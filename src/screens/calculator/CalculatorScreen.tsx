@@ -36,13 +36,13 @@ export function CalculatorScreen(): ReactElement {
 
   return (
     <CalculatorProvider key={resetCount}>
-      <Screen title="Calculator" titleAccessory={!hasSidebar && <FormulaPicker />}>
+      <Screen title="Calculator" titleAccessory={<FormulaPicker />}>
         <View style={styles.columns}>
           {hasSidebar && (
             <View style={styles.sidebar}>
               <ScrollPage enabled={false} contentContainerStyle={styles.sidebarContent}>
                 <Card padding="none" style={styles.sidebarCard}>
-                  <FormulaList isStacked />
+                  <FormulaList testID="calculator-sidebar" isStacked />
                 </Card>
               </ScrollPage>
             </View>

@@ -10,11 +10,13 @@ import { OptionRow } from './OptionRow';
 interface FormulaListProps {
   /** Shows each equation under its name, instead of the description. */
   isStacked?: boolean;
+  /** A row's ID is `<testID>-<formula ID>`. */
+  testID: string;
   /** Called after a formula is selected. */
   onSelect?(): void;
 }
 
-export function FormulaList({ isStacked, onSelect }: FormulaListProps): ReactElement {
+export function FormulaList({ isStacked, testID, onSelect }: FormulaListProps): ReactElement {
   const { setting, selectFormula } = useCalculatorControls();
   const { isNarrow } = useWindowLayout();
   return (
@@ -26,7 +28,7 @@ export function FormulaList({ isStacked, onSelect }: FormulaListProps): ReactEle
           description={isStacked ? undefined : description}
           isSelected={id === setting.formulaId}
           isStacked={isStacked}
-          testID={`calculator-formula-${id}`}
+          testID={`${testID}-${id}`}
           onPress={() => {
             selectFormula(id);
             onSelect?.();

@@ -22,7 +22,7 @@ export function FormulaPicker(): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isVisible={isOpen} title="Formulas" onClose={() => setIsOpen(false)}>
-        <FormulaList onSelect={() => setIsOpen(false)} />
+        <FormulaList testID="calculator-formula" onSelect={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

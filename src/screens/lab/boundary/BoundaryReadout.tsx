@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     marginTop: SPACING.xs,
     marginHorizontal: SPACING.xs,
     borderTopWidth: 1,
