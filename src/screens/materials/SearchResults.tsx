@@ -71,6 +71,7 @@ export const SearchResults = memo(function SearchResults({
           onAddMaterial={onAddMaterial}
         />
       }
+      ListEmptyComponentStyle={!isShort && styles.emptyList}
       contentContainerStyle={styles.content}
     />
   );
@@ -78,4 +79,5 @@ export const SearchResults = memo(function SearchResults({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
+  emptyList: { paddingTop: SPACING.xl },
 });

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   topSearch: { paddingHorizontal: SPACING.md },
   sideSearch: { width: '44%', paddingLeft: SPACING.md },
-  sideFilter: { flex: 1 },
+  sideFilter: { flex: 1, marginLeft: SPACING.sm },
 });
