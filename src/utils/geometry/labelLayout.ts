@@ -13,6 +13,8 @@ import {
 export const HANDLE_RADIUS = 20;
 /** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
 export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
+/** The distance of a label from the left or right edge of its canvas. */
+export const EDGE_MARGIN = 14;
 
 /** `y` is the label's vertical center. `x` is its left edge, center or right edge. */
 export interface LabelAnchor extends Point {
@@ -33,6 +35,19 @@ export interface LabelObstacles {
 }
 
 const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+
+/** Returns the right end and then the left end of each of `rowYs`. */
+export function createRowAnchors(
+  rowYs: readonly number[],
+  { width }: Size,
+  inset = 0,
+): LabelAnchor[] {
+  const margin = inset + EDGE_MARGIN;
+  return rowYs.flatMap((y): LabelAnchor[] => [
+    { x: width - margin, y, alignment: 'right' },
+    { x: margin, y, alignment: 'left' },
+  ]);
+}
 
 function createFrame({ x, y, alignment }: LabelAnchor, size: Size): Rectangle {
   return { x: x - size.width * ALIGNMENT_FRACTIONS[alignment], y: y - size.height / 2, ...size };

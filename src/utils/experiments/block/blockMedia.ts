@@ -1,14 +1,19 @@
 import type { Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { Scene } from '../../../types/scene';
-import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../geometry/labelLayout';
+import {
+  createRowAnchors,
+  layOutLabels,
+  type LabelAnchor,
+  type LabelRequest,
+} from '../../geometry/labelLayout';
 import { getMediumLabel } from '../../media';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../drawing/annotations';
 import { drawRectangularBody, drawRegion } from '../drawing/bodies';
 import { computeContentArea } from '../drawing/canvasLayout';
 import type { ScenePart } from '../drawing/composeScene';
-import { createRowAnchors, drawRegionName } from '../drawing/labels';
+import { drawRegionName } from '../drawing/labels';
 import type { Projection } from '../drawing/projection';
 import { formatInputLength } from '../readouts';
 import type { BlockModel } from './blockModel';

@@ -1,6 +1,11 @@
 import type { Point, Size, Viewport } from '../../../types/geometry';
 import type { SceneTone } from '../../../types/scene';
-import type { LabelAnchor, LabelRequest } from '../../geometry/labelLayout';
+import {
+  createRowAnchors,
+  EDGE_MARGIN,
+  type LabelAnchor,
+  type LabelRequest,
+} from '../../geometry/labelLayout';
 import { estimateLabelSize } from '../../geometry/labelSize';
 import {
   computeDotProduct,
@@ -12,7 +17,6 @@ import { clampValue } from '../../numbers/rounding';
 import { computeContentArea } from './canvasLayout';
 import type { ScenePart } from './composeScene';
 
-const EDGE_MARGIN = 14;
 const LABEL_GAP = 5;
 const X_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.4, 3.4, -5, 5];
 const Y_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.2, 3.2];
@@ -68,19 +72,6 @@ export function drawLabelAround(
   const size = estimateLabelSize(content.text, content.variant, viewport);
   const anchors = generateAnchors([targets].flat(), size, viewport.labelFontSize);
   return { labels: [{ ...content, anchors }] };
-}
-
-/** Returns the right end and then the left end of each of `rowYs`. */
-export function createRowAnchors(
-  rowYs: readonly number[],
-  { width }: Size,
-  inset = 0,
-): LabelAnchor[] {
-  const margin = inset + EDGE_MARGIN;
-  return rowYs.flatMap((y): LabelAnchor[] => [
-    { x: width - margin, y, alignment: 'right' },
-    { x: margin, y, alignment: 'left' },
-  ]);
 }
 
 /** Names a horizontal region at its right or left end, on the first of `rowYs` that has room. */

@@ -2,14 +2,19 @@ import type { Viewport } from '../../../types/geometry';
 import { formatAngle, formatInputAngle } from '../../numbers/formatting';
 import { clampValue } from '../../numbers/rounding';
 import { tanDeg } from '../angles';
-import { HANDLE_RADIUS, type LabelAnchor, type LabelRequest } from '../labelLayout';
+import {
+  createRowAnchors,
+  EDGE_MARGIN,
+  HANDLE_RADIUS,
+  type LabelAnchor,
+  type LabelRequest,
+} from '../labelLayout';
 import { estimateLabelSize } from '../labelSize';
 import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 import { createInnerAnchors, createOuterAnchors } from './protractor';
 import { computeCrestExtent } from './wavefronts';
 
-const EDGE_MARGIN = 14;
 const LINE_GAP = 9;
 const NORMAL_GAP = 6;
 
@@ -40,7 +45,7 @@ function requestIncidenceLabel(diagram: BoundaryDiagram, viewport: Viewport): La
     { x: center.x - arcRadius - 2 * LINE_GAP, y: center.y - em, alignment: 'right' },
     { x: center.x, y: besideNormalY, alignment: 'center' },
     { x: center.x, y: em * 1.1, alignment: 'center' },
-    ...createEdgeAnchors(center.y - em, viewport),
+    ...createRowAnchors([center.y - em], viewport),
   ];
   return { id: 'theta1', text, tone: 'incidence', variant: 'value', anchors };
 }
@@ -93,13 +98,6 @@ function requestOutcomeLabels(diagram: BoundaryDiagram, viewport: Viewport): Lab
   return diagram.hasReflectionBanner ? [requestReflectionBanner(viewport)] : [];
 }
 
-function createEdgeAnchors(y: number, { width }: Viewport): LabelAnchor[] {
-  return [
-    { x: width - EDGE_MARGIN, y, alignment: 'right' },
-    { x: EDGE_MARGIN, y, alignment: 'left' },
-  ];
-}
-
 function requestMediumLabel(
   diagram: BoundaryDiagram,
   side: 'top' | 'bottom',
@@ -109,15 +107,15 @@ function requestMediumLabel(
   const sign = side === 'top' ? -1 : 1;
   const inset = viewport.labelFontSize * 1.15;
   const boundaryRowY = center.y + sign * inset;
-  const anchors = createEdgeAnchors(boundaryRowY, viewport);
+  const anchors = createRowAnchors([boundaryRowY], viewport);
   if (diagram.hasProtractor) {
     // Both names prefer the same side of the scale, whatever their lengths.
     const hasRoomOutside = center.x - sourceRadius > viewport.labelFontSize * 5;
     const innerAnchors = createInnerAnchors(boundaryRowY, viewport);
     anchors.splice(hasRoomOutside ? anchors.length : 0, 0, ...innerAnchors);
-    anchors.push(...createEdgeAnchors(center.y + sign * sourceRadius, viewport));
+    anchors.push(...createRowAnchors([center.y + sign * sourceRadius], viewport));
   }
-  anchors.push(...createEdgeAnchors(center.y + sign * (center.y - inset - 4), viewport));
+  anchors.push(...createRowAnchors([center.y + sign * (center.y - inset - 4)], viewport));
   return {
     id: side,
     text: diagram[side].label,

@@ -1,12 +1,11 @@
 import type { Arc, Viewport } from '../../../types/geometry';
 import { formatInputAngle } from '../../numbers/formatting';
 import { cosDeg, tanDeg } from '../angles';
-import type { LabelAnchor, LabelRequest } from '../labelLayout';
+import { EDGE_MARGIN, type LabelAnchor, type LabelRequest } from '../labelLayout';
 import { estimateLabelSize } from '../labelSize';
 import { getPolarPoint } from '../vectors';
 import type { PrismDiagram } from './prismDiagram';
 
-const EDGE_MARGIN = 14;
 const LINE_GAP = 6;
 
 export function requestEntryLabel(
