@@ -4,8 +4,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { Statistic } from '../../component/text/Statistic';
 import { SPACING } from '../../component/theme/tokens';
-import { formatDeviation, formatSpread } from '../../utils/prism/prismReadout';
-import { capitalizeFirstLetter } from '../../utils/text';
+import { createDeviationReadout, formatSpread } from '../../utils/prism/prismReadout';
 import type { PrismDraftProps } from './usePrismDraft';
 import { useTracedPrism } from './useTracedPrism';
 
@@ -19,14 +18,14 @@ function Deviation({
   name,
 }: ValueProps & { name: 'red' | 'violet' }): ReactElement {
   const { spectrum, precision } = useTracedPrism(draft);
-  const ray = spectrum[name];
+  const { label, dotColor, value, tone } = createDeviationReadout(spectrum[name], precision);
   return (
     <Statistic
-      label={`${capitalizeFirstLetter(name)} deviation`}
-      dotColor={ray.line.color}
-      value={formatDeviation(ray, precision)}
+      label={label}
+      dotColor={dotColor}
+      value={value}
       variant={variant}
-      color={ray.kind === 'exited' ? 'text' : 'danger'}
+      color={tone === 'danger' ? 'danger' : 'text'}
       valueTestID={`prism-${name}-deviation`}
     />
   );
