@@ -1,5 +1,7 @@
 // A figure is a simulation drawn without a handle or instruments.
+import type { Diagram } from '../types/formula';
 import type { Viewport } from '../types/geometry';
+import type { SceneDrawing } from '../types/lessonFigure';
 import type { Scene } from '../types/scene';
 import type { Simulation } from '../types/simulation';
 import { createBoundaryDiagram } from './boundary/boundaryModel';
@@ -19,7 +21,7 @@ export function buildFigureScene(simulation: Simulation, viewport: Viewport): Sc
   }
 }
 
-export function describeFigure(simulation: Simulation): string {
+function describeFigure(simulation: Simulation): string {
   switch (simulation.kind) {
     case 'boundary':
       return describeBoundaryInputs(simulation.inputs);
@@ -28,4 +30,15 @@ export function describeFigure(simulation: Simulation): string {
     case 'experiment':
       return describeExperiment(simulation.experimentId, simulation.inputs);
   }
+}
+
+export function convertToDrawing(diagram: Diagram): SceneDrawing {
+  if (diagram.kind === 'scene') {
+    return diagram;
+  }
+  return {
+    kind: 'scene',
+    description: describeFigure(diagram),
+    buildScene: viewport => buildFigureScene(diagram, viewport),
+  };
 }

@@ -1,27 +1,26 @@
 import type { ReactElement } from 'react';
-import type { Simulation } from '../../types/simulation';
-import { buildFigureScene, describeFigure } from '../../utils/figures';
+import type { Diagram } from '../../types/formula';
+import type { SceneDrawing } from '../../types/lessonFigure';
+import { convertToDrawing } from '../../utils/figures';
 import { Canvas, useViewport } from './Canvas';
 import { SceneView } from './SceneView';
 
-interface FigureDrawingProps {
-  simulation: Simulation;
+function BuiltScene({ buildScene }: Pick<SceneDrawing, 'buildScene'>): ReactElement {
+  return <SceneView scene={buildScene(useViewport())} />;
 }
 
-function FigureDrawing({ simulation }: FigureDrawingProps): ReactElement {
-  return <SceneView scene={buildFigureScene(simulation, useViewport())} />;
-}
-
-interface FigureProps extends FigureDrawingProps {
+interface FigureProps {
+  diagram: Diagram;
   height: number;
   isRounded?: boolean;
 }
 
-/** A labeled drawing of `simulation` that has no controls of its own. */
-export function Figure({ simulation, height, isRounded }: FigureProps): ReactElement {
+/** A labeled drawing of `diagram` that has no controls of its own. */
+export function Figure({ diagram, height, isRounded }: FigureProps): ReactElement {
+  const { description, buildScene } = convertToDrawing(diagram);
   return (
-    <Canvas description={describeFigure(simulation)} height={height} isRounded={isRounded}>
-      <FigureDrawing simulation={simulation} />
+    <Canvas description={description} height={height} isRounded={isRounded}>
+      <BuiltScene buildScene={buildScene} />
     </Canvas>
   );
 }

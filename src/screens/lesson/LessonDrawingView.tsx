@@ -13,7 +13,6 @@ import { createBoundaryDiagram } from '../../utils/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../utils/boundary/describeBoundary';
 import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
 import { createPauseButton } from '../shared/pauseButton';
-import { SceneFigure } from '../shared/SceneFigure';
 
 const PHONE_CANVAS_HEIGHT = 240;
 const TABLET_CANVAS_HEIGHT = 320;
@@ -57,11 +56,11 @@ export function LessonDrawingView({ drawing }: { drawing: LessonDrawing }): Reac
   const height = isTablet ? TABLET_CANVAS_HEIGHT : PHONE_CANVAS_HEIGHT;
   switch (drawing.kind) {
     case 'simulation':
-      return <Figure simulation={drawing.simulation} height={height} />;
+      return <Figure diagram={drawing.simulation} height={height} />;
     case 'wavefronts':
       return <WaveCanvas inputs={drawing.inputs} height={height} />;
     case 'scene':
-      return <SceneFigure drawing={drawing} height={height} />;
+      return <Figure diagram={drawing} height={height} />;
     case 'chart':
       return <Chart {...drawing} />;
   }

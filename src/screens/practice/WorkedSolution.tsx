@@ -30,7 +30,7 @@ export function WorkedSolution({ problem }: { problem: PracticeProblem }): React
           <StepList steps={problem.steps} />
         </View>
         {problem.diagram !== null && (
-          <Figure simulation={problem.diagram} height={DIAGRAM_HEIGHT} isRounded={false} />
+          <Figure diagram={problem.diagram} height={DIAGRAM_HEIGHT} isRounded={false} />
         )}
       </Card>
       <Button

@@ -1,5 +1,5 @@
 import type { Scene } from '../../../src/types/scene';
-import { convertToDrawing } from '../../../src/utils/formulas/diagrams/convertToDrawing';
+import { convertToDrawing } from '../../../src/utils/figures';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import { solveFormula } from '../../../src/utils/formulas/solveFormula';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { CalculatorInputs } from '../../../src/types/calculator';
 import type { Variable } from '../../../src/types/formula';
-import { convertToDrawing } from '../../../src/utils/formulas/diagrams/convertToDrawing';
+import { convertToDrawing } from '../../../src/utils/figures';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../../component/canvas/Figure';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
-import { convertToDrawing } from '../../../utils/formulas/diagrams/convertToDrawing';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
-import { SceneFigure } from '../../shared/SceneFigure';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
@@ -36,8 +35,8 @@ export function WorkingCard(): ReactElement | null {
     <Card padding="none">
       {diagram !== undefined && (
         <>
-          <SceneFigure
-            drawing={convertToDrawing(diagram)}
+          <Figure
+            diagram={diagram}
             height={isTablet ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]}
             isRounded={false}
           />
