@@ -1,5 +1,5 @@
 import { getBuiltInMedium } from '../../src/store/builtInMedia';
-import { createMaterialMedium } from '../../src/utils/media';
+import { createMaterialMedium } from '../../src/utils/materials/media';
 import {
   createBoundarySimulation,
   createCalculation,

@@ -1,6 +1,6 @@
 import { findBuiltInMaterial } from '../api/builtInMaterials';
 import type { Medium } from '../types/material';
-import { createMaterialMedium } from '../utils/media';
+import { createMaterialMedium } from '../utils/materials/media';
 
 /** Returns the medium for a `materialId` that the app's own code or bundled data names. */
 export function getBuiltInMedium(materialId: string): Medium {

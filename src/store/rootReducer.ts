@@ -1,5 +1,5 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { INITIAL_DATA } from '../utils/collections';
+import { INITIAL_DATA } from '../utils/records/collections';
 import { boundarySlice } from './inputs/boundarySlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { experimentsSlice } from './inputs/experimentsSlice';

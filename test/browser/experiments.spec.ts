@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { TRACED_EXPERIMENT_IDS, EXPERIMENTS } from '../../src/utils/experiments/experiments';
+import {
+  TRACED_EXPERIMENT_IDS,
+  EXPERIMENTS,
+} from '../../src/utils/simulations/registry/experiments';
 import { selectExperiment } from './experimentActions';
 import { dragTouch, openPreview } from './previewActions';
 

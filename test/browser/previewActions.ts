@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Point } from '../../src/types/geometry';
-import { movePoint } from '../../src/utils/geometry/vectors';
+import { movePoint } from '../../src/utils/math/vectors';
 
 /** Opens the preview with the stored data of `scenario`. The launch card stays open. */
 export async function launchPreview(page: Page, scenario?: string): Promise<void> {

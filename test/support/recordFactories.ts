@@ -3,15 +3,15 @@ import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import type { CustomMaterial } from '../../src/types/material';
 import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
 import type { Simulation } from '../../src/types/simulation';
-import { createBoundaryInputs } from '../../src/utils/boundary/boundaryInputs';
-import { createMaterialMedium } from '../../src/utils/media';
-import { createPrismInputs } from '../../src/utils/prism/prismInputs';
+import { createBoundaryInputs } from '../../src/utils/simulations/boundary/boundaryInputs';
+import { createMaterialMedium } from '../../src/utils/materials/media';
+import { createPrismInputs } from '../../src/utils/simulations/prism/prismInputs';
 import {
   MAX_CALCULATION_COUNT,
   MAX_CUSTOM_MATERIAL_COUNT,
   MAX_SETUP_COUNT,
-} from '../../src/utils/recordLimits';
-import { createSetupState } from '../../src/utils/setups/setupState';
+} from '../../src/utils/records/recordLimits';
+import { createSetupState } from '../../src/utils/records/setupState';
 import type { SeedData } from './seededStorage';
 
 /** 7 January 2027, 14:05 local time. */

@@ -1,6 +1,6 @@
 import { serializeCollection } from '../../src/api/storage/collectionFormat';
 import type { CollectionName, Settings, StoredData } from '../../src/types/records';
-import { INITIAL_DATA } from '../../src/utils/collections';
+import { INITIAL_DATA } from '../../src/utils/records/collections';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
 /** An omitted collection has no key. An omitted setting has its initial value. */

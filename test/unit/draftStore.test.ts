@@ -1,4 +1,4 @@
-import { createDraftStore } from '../../src/utils/draftStore';
+import { createDraftStore } from '../../src/utils/scene/draftStore';
 
 jest.useFakeTimers();
 

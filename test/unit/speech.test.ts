@@ -1,6 +1,6 @@
 import { createExampleInputs } from '../../src/utils/formulas/form/formValues';
 import { summarizeProblem } from '../../src/utils/formulas/summarizeProblem';
-import { speakUnit } from '../../src/utils/speech';
+import { speakUnit } from '../../src/utils/text/speech';
 
 test.each([
   ['m', 'metres'],

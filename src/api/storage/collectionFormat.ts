@@ -1,5 +1,5 @@
 import type { CollectionName, StoredData } from '../../types/records';
-import { INITIAL_DATA } from '../../utils/collections';
+import { INITIAL_DATA } from '../../utils/records/collections';
 import {
   calculationSchema,
   customMaterialSchema,

@@ -1,7 +1,7 @@
 // The storage key of a collection is its name.
 import type { KeyValueStorage } from '../../types/dependencies';
 import type { CollectionName, StoredData } from '../../types/records';
-import { INITIAL_DATA } from '../../utils/collections';
+import { INITIAL_DATA } from '../../utils/records/collections';
 import { parseCollection, serializeCollection, type ParsedCollection } from './collectionFormat';
 
 /** When `data` is null, the content of the key is unknown and must not be overwritten. */

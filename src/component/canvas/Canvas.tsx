@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../types/geometry';
-import { CANVAS_BUTTON_MARGIN, createViewport } from '../../utils/geometry/viewport';
+import { CANVAS_BUTTON_MARGIN, createViewport } from '../../utils/scene/viewport';
 import { IconButton } from '../controls/IconButton';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import type { IconName } from '../text/Icon';

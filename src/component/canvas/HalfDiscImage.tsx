@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { Size } from '../../types/geometry';
 import type { SceneArc } from '../../types/scene';
-import { createArcPath } from '../../utils/geometry/paths';
+import { createArcPath } from '../../utils/scene/paths';
 import { CANVAS_COLORS } from '../theme/colors';
 import { useViewport } from './Canvas';
 

@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { Circle, Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { SceneMarker } from '../../types/scene';
-import { mixColors } from '../../utils/colors';
+import { mixColors } from '../../utils/scene/colors';
 import { CANVAS_COLORS } from '../theme/colors';
 
 type ShapeProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;

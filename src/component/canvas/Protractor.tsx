@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { createProtractorPath } from '../../utils/geometry/boundary/protractor';
+import { createProtractorPath } from '../../utils/instruments/protractor';
 import { CANVAS_COLORS } from '../theme/colors';
 import { useViewport } from './Canvas';
 

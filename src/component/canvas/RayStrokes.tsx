@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { mixColors } from '../../utils/colors';
+import { mixColors } from '../../utils/scene/colors';
 import { GLOW_WIDTH_RATIO } from '../../utils/sprites/createSpriteScene';
 
 interface RayStrokesProps {

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 import useLatestCallback from 'use-latest-callback';
 import type { Point } from '../../types/geometry';
-import { HANDLE_RADIUS } from '../../utils/geometry/labelLayout';
+import { HANDLE_RADIUS } from '../../utils/scene/labelLayout';
 import { CANVAS_COLORS } from '../theme/colors';
 import { PosedView, type PosedViewProps } from './PosedView';
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { BoundaryDiagram } from '../../utils/geometry/boundary/boundaryDiagram';
-import { getRayColor } from '../../utils/geometry/boundary/boundaryRays';
-import { createWaveTrains, type WaveTrain } from '../../utils/geometry/boundary/wavefronts';
+import type { BoundaryDiagram } from '../../utils/simulations/boundary/boundaryDiagram';
+import { getRayColor } from '../../utils/simulations/boundary/boundaryRays';
+import { createWaveTrains, type WaveTrain } from '../../utils/instruments/wavefronts';
 import { useViewport } from './Canvas';
 import { useWavePhase, type WavePhase } from './useWavePhase';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChartData } from '../../types/chart';
-import { projectChartPoint } from '../../utils/geometry/chart';
+import { projectChartPoint } from '../../utils/scene/chart';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/tokens';

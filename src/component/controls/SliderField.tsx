@@ -3,7 +3,7 @@ import isEqual from 'react-fast-compare';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { NumberRule } from '../../utils/forms/numberRules';
-import { snapToRange } from '../../utils/numbers/rounding';
+import { snapToRange } from '../../utils/math/rounding';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { ErrorText } from '../text/ErrorText';

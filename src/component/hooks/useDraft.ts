@@ -1,6 +1,6 @@
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { createDraftStore, type DraftStore } from '../../utils/draftStore';
+import { createDraftStore, type DraftStore } from '../../utils/scene/draftStore';
 
 /** Committed values, and the uncommitted changes of the drag in progress. */
 export interface Draft<Values> {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Readout } from '../../types/experiment';
-import { expandUnits } from '../../utils/speech';
+import { expandUnits } from '../../utils/text/speech';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { ColorDot } from '../text/ColorDot';
 import { DARK_COLORS } from '../theme/colors';

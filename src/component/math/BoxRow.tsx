@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { computeRowHeight, RADICAL_GAP_EM, type Box } from '../../utils/notation/typesetNotation';
+import {
+  computeRowHeight,
+  RADICAL_GAP_EM,
+  type Box,
+} from '../../utils/text/notation/typesetNotation';
 import { MathText, type MathStyle } from './MathText';
 import { RadicalSign } from './RadicalSign';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { speakNotation } from '../../utils/notation/speakNotation';
-import { typesetNotation } from '../../utils/notation/typesetNotation';
+import { speakNotation } from '../../utils/text/notation/speakNotation';
+import { typesetNotation } from '../../utils/text/notation/typesetNotation';
 import { TEXT_VARIANTS } from '../text/AppText';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';

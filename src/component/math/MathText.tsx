@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { LINE_HEIGHT_EM, type Face, type Span } from '../../utils/notation/typesetNotation';
+import { LINE_HEIGHT_EM, type Face, type Span } from '../../utils/text/notation/typesetNotation';
 import { FONTS } from '../theme/tokens';
 
 export interface MathStyle {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { expandUnits } from '../../utils/speech';
+import { expandUnits } from '../../utils/text/speech';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';

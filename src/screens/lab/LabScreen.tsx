@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../component/layout/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveExperimentId } from '../../store/inputs/experimentsSlice';
-import { SetupActions } from '../savedSetups/SetupActions';
+import { SetupActions } from '../shared/setupSaving/SetupActions';
 import { BoundaryExperiment } from './boundary/BoundaryExperiment';
 import { ExperimentPicker } from './experiment/ExperimentPicker';
 import { TracedExperiment } from './experiment/TracedExperiment';

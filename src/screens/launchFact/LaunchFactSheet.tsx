@@ -8,7 +8,7 @@ import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
 import { useAppStore } from '../../store/hooks';
 import { selectSettings } from '../../store/records/settingsSlice';
-import { preventUnitBreaks } from '../../utils/text';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { PrismArtwork } from './PrismArtwork';
 import { useLaunchFact } from './useLaunchFact';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SPECTRUM_ARTWORK } from '../../utils/facts/artwork';
-import { clampValue } from '../../utils/numbers/rounding';
+import { SPECTRUM_ARTWORK } from '../../utils/lessons/facts/artwork';
+import { clampValue } from '../../utils/math/rounding';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const WINDOW_HEIGHT_FRACTION = 0.23;

@@ -4,7 +4,7 @@ import { getFacts } from '../../store/factSelectors';
 import { useAppStore } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
 import type { Fact } from '../../types/fact';
-import { chooseFact } from '../../utils/facts/chooseFact';
+import { chooseFact } from '../../utils/lessons/facts/chooseFact';
 import { useDependencies } from '../shared/DependenciesContext';
 
 interface LaunchFact {

@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
-import { preventUnitBreaks } from '../../utils/text';
+import { preventUnitBreaks } from '../../utils/text/text';
 
 interface FactCardProps {
   text: string;

@@ -5,8 +5,8 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
-import { TOPIC_ARTWORK } from '../../utils/facts/artwork';
-import { formatCount } from '../../utils/text';
+import { TOPIC_ARTWORK } from '../../utils/lessons/facts/artwork';
+import { formatCount } from '../../utils/text/text';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const ARTWORK_SIZE = { width: 104, height: 72 };

@@ -4,8 +4,8 @@ import { IconButton } from '../../component/controls/IconButton';
 import { SegmentedControl, type SegmentOption } from '../../component/controls/SegmentedControl';
 import { Screen } from '../../component/layout/Screen';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { PracticeSection } from '../practice/PracticeSection';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { PracticeSection } from './PracticeSection';
 import { FactsSection } from './FactsSection';
 import { LessonsSection } from './LessonsSection';
 

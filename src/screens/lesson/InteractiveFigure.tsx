@@ -7,10 +7,10 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { LessonFigure } from '../../types/lessonFigure';
-import { preventUnitBreaks } from '../../utils/text';
-import { formatFixed } from '../../utils/numbers/formatting';
-import { countDecimals } from '../../utils/numbers/rounding';
-import { expandUnits } from '../../utils/speech';
+import { preventUnitBreaks } from '../../utils/text/text';
+import { formatFixed } from '../../utils/text/formatting';
+import { countDecimals } from '../../utils/math/rounding';
+import { expandUnits } from '../../utils/text/speech';
 import { LessonDrawingView } from './LessonDrawingView';
 
 /** A drawing, its slider and its caption. The value is local, so a slide re-renders nothing else. */

@@ -9,9 +9,9 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
 import type { BoundaryInputs } from '../../types/simulation';
-import { createBoundaryDiagram } from '../../utils/boundary/boundaryModel';
-import { describeBoundaryInputs } from '../../utils/boundary/describeBoundary';
-import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
+import { createBoundaryDiagram } from '../../utils/simulations/boundary/boundaryModel';
+import { describeBoundaryInputs } from '../../utils/simulations/boundary/describeBoundary';
+import { buildBoundaryScene } from '../../utils/simulations/boundary/boundaryScene';
 import { createPauseButton } from '../shared/pauseButton';
 
 const PHONE_CANVAS_HEIGHT = 240;

@@ -8,7 +8,7 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getLesson, getLessons } from '../../store/lessonSelectors';
 import { splitSections } from '../../utils/lessons/lessonText';
-import type { RootScreenProps } from '../navigation/useAppNavigation';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
 import { NextLessonLink } from './NextLessonLink';

@@ -7,7 +7,7 @@ import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { Lesson } from '../../types/lesson';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useAppNavigation } from '../shared/useAppNavigation';
 import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 
 interface NextLessonLinkProps {

@@ -8,8 +8,8 @@ import { useAppDispatch } from '../../store/hooks';
 import { calculatorLoaded } from '../../store/inputs/calculatorSlice';
 import type { TryIt } from '../../types/lesson';
 import { resolvePreset } from '../../utils/lessons/resolvePreset';
-import { useOpenSimulation } from '../navigation/useOpenSimulation';
-import { useOpenTab } from '../navigation/useOpenTab';
+import { useOpenSimulation } from '../shared/useOpenSimulation';
+import { useOpenTab } from '../shared/useOpenTab';
 import { Callout } from './Callout';
 
 interface TryItSectionProps {

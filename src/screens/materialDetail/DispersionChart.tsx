@@ -7,7 +7,7 @@ import {
   describeDispersionBasis,
   describeDispersionChart,
 } from '../../utils/materials/dispersionChart';
-import { formatIndex } from '../../utils/numbers/formatting';
+import { formatIndex } from '../../utils/text/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 
 export function DispersionChart({ material }: { material: Material }): ReactElement {

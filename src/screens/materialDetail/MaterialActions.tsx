@@ -9,8 +9,8 @@ import { prismChanged } from '../../store/inputs/prismSlice';
 import type { Material } from '../../types/material';
 import type { BoundaryInputs } from '../../types/simulation';
 import { getSpectrumUnavailableReason } from '../../utils/materials/materialGroups';
-import { createMaterialMedium } from '../../utils/media';
-import { useOpenTab } from '../navigation/useOpenTab';
+import { createMaterialMedium } from '../../utils/materials/media';
+import { useOpenTab } from '../shared/useOpenTab';
 
 export function MaterialActions({ material }: { material: Material }): ReactElement {
   const dispatch = useAppDispatch();

@@ -13,7 +13,7 @@ import { customMaterialDeleted } from '../../store/records/customMaterialsSlice'
 import type { Material } from '../../types/material';
 import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
-import type { RootScreenProps } from '../navigation/useAppNavigation';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { useStoreChange } from '../shared/useStoreChange';
 import { DispersionChart } from './DispersionChart';
 import { MaterialActions } from './MaterialActions';

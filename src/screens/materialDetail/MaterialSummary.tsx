@@ -8,7 +8,7 @@ import { Statistic } from '../../component/text/Statistic';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { hasInfraredIndex } from '../../utils/materials/materialGroups';
-import { formatAngle, formatIndex, formatSpeed, SPEED_UNIT } from '../../utils/numbers/formatting';
+import { formatAngle, formatIndex, formatSpeed, SPEED_UNIT } from '../../utils/text/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 import { AIR_INDEX, computeCriticalAngle } from '../../utils/optics/snell';
 import { computeLightSpeed } from '../../utils/optics/waves';

@@ -14,7 +14,7 @@ import {
   type MaterialFormValues,
 } from '../../utils/materials/materialForm';
 import { DEFAULT_CAUCHY_B, REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
-import { countCodePoints } from '../../utils/text';
+import { countCodePoints } from '../../utils/text/text';
 import { MaterialField } from './MaterialField';
 
 const INDEX_HINT = `From ${INDEX_RANGE.min} to ${INDEX_RANGE.max}, for yellow light of ${REFERENCE_WAVELENGTH_NM} nm.`;

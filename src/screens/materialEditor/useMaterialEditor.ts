@@ -12,7 +12,7 @@ import {
   parseMaterialForm,
   type MaterialFormValues,
 } from '../../utils/materials/materialForm';
-import { MAX_CUSTOM_MATERIAL_COUNT } from '../../utils/recordLimits';
+import { MAX_CUSTOM_MATERIAL_COUNT } from '../../utils/records/recordLimits';
 import { useDependencies } from '../shared/DependenciesContext';
 import { useStoreChange } from '../shared/useStoreChange';
 

@@ -6,11 +6,11 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { UnloadedDataCard } from '../storage/UnloadedDataCard';
-import { MaterialList } from './MaterialList';
-import { MaterialRow } from './MaterialRow';
-import { useMaterialSearch } from './useMaterialSearch';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { UnloadedDataCard } from '../shared/UnloadedDataCard';
+import { MaterialList } from '../shared/materialList/MaterialList';
+import { MaterialRow } from '../shared/materialList/MaterialRow';
+import { useMaterialSearch } from '../shared/materialList/useMaterialSearch';
 
 interface MaterialLibraryProps {
   header: ReactElement;

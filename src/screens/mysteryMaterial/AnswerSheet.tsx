@@ -3,7 +3,7 @@ import { Button } from '../../component/controls/Button';
 import { TextField } from '../../component/controls/TextField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
-import { formatSine, type Reading } from '../../utils/mystery/readings';
+import { formatSine, type Reading } from '../../utils/practical/readings';
 import { useIndexForm } from '../shared/useIndexForm';
 
 const METHOD_HINT = 'Divide sin θ₁ by sin θ₂.';

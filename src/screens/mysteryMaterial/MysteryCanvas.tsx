@@ -3,9 +3,9 @@ import { Canvas, useViewport } from '../../component/canvas/Canvas';
 import { DraftSceneView } from '../../component/canvas/DraftSceneView';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { buildBoundaryScene } from '../../utils/geometry/boundary/boundaryScene';
-import { createMysteryDiagram, describeMystery } from '../../utils/mystery/mysteryDiagram';
-import type { MysteryRound } from '../../utils/mystery/mysteryRound';
+import { buildBoundaryScene } from '../../utils/simulations/boundary/boundaryScene';
+import { createMysteryDiagram, describeMystery } from '../../utils/practical/mysteryDiagram';
+import type { MysteryRound } from '../../utils/practical/mysteryRound';
 import { createIncidenceDragHandlers } from '../shared/incidenceDrag';
 import type { IncidenceDraft } from './useIncidenceDraft';
 

@@ -5,10 +5,13 @@ import { announceMessage } from '../../component/hooks/useAnnouncement';
 import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { INCIDENCE_RANGE, validateSliderIncidence } from '../../utils/boundary/boundaryControls';
-import type { MysteryRound } from '../../utils/mystery/mysteryRound';
-import { takeReading, type Reading } from '../../utils/mystery/readings';
-import { formatInputAngle, formatSpokenAngle } from '../../utils/numbers/formatting';
+import {
+  INCIDENCE_RANGE,
+  validateSliderIncidence,
+} from '../../utils/simulations/boundary/boundaryControls';
+import type { MysteryRound } from '../../utils/practical/mysteryRound';
+import { takeReading, type Reading } from '../../utils/practical/readings';
+import { formatInputAngle, formatSpokenAngle } from '../../utils/text/formatting';
 import type { IncidenceDraft } from './useIncidenceDraft';
 
 export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactElement {

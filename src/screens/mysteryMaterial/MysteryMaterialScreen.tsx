@@ -9,9 +9,13 @@ import { useToast } from '../../component/overlays/ToastProvider';
 import { Notice } from '../../component/text/Notice';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { Medium } from '../../types/material';
-import { createRound, pickMysteryMaterialId, reduceRound } from '../../utils/mystery/mysteryRound';
-import { fitSlope } from '../../utils/mystery/readings';
-import type { RootScreenProps } from '../navigation/useAppNavigation';
+import {
+  createRound,
+  pickMysteryMaterialId,
+  reduceRound,
+} from '../../utils/practical/mysteryRound';
+import { fitSlope } from '../../utils/practical/readings';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { useDependencies } from '../shared/DependenciesContext';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 import { AnswerSheet } from './AnswerSheet';

@@ -4,7 +4,7 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { Divider } from '../../component/layout/Divider';
 import { Sheet } from '../../component/overlays/Sheet';
 import type { Medium } from '../../types/material';
-import { MaterialPickerSheet } from '../materials/MaterialPickerSheet';
+import { MaterialPickerSheet } from '../shared/materialList/MaterialPickerSheet';
 import { DiscardReadingsSheet } from './DiscardReadingsSheet';
 
 interface NewRoundSheetsProps {

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ChartCard } from '../../component/charts/ChartCard';
-import { createReadingsChart, type Reading } from '../../utils/mystery/readings';
-import { formatCount } from '../../utils/text';
+import { createReadingsChart, type Reading } from '../../utils/practical/readings';
+import { formatCount } from '../../utils/text/text';
 
 export function ReadingsChart({ readings }: { readings: readonly Reading[] }): ReactElement {
   const data = useMemo(() => createReadingsChart(readings), [readings]);

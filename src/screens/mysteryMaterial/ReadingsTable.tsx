@@ -8,9 +8,9 @@ import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { formatSine, type Reading } from '../../utils/mystery/readings';
-import { formatAngle, formatInputAngle } from '../../utils/numbers/formatting';
-import { expandUnits } from '../../utils/speech';
+import { formatSine, type Reading } from '../../utils/practical/readings';
+import { formatAngle, formatInputAngle } from '../../utils/text/formatting';
+import { expandUnits } from '../../utils/text/speech';
 
 const COLUMN_HEADINGS = ['θ₁', 'θ₂', 'sin θ₁', 'sin θ₂'];
 

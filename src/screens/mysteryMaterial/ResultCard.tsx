@@ -10,9 +10,9 @@ import { Statistic } from '../../component/text/Statistic';
 import type { ColorName } from '../../component/theme/colors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 import type { Medium } from '../../types/material';
-import { getMediumLabel } from '../../utils/media';
-import { gradeAnswer, type Accuracy } from '../../utils/mystery/gradeAnswer';
-import { formatFixed, formatIndex } from '../../utils/numbers/formatting';
+import { getMediumLabel } from '../../utils/materials/media';
+import { gradeAnswer, type Accuracy } from '../../utils/practical/gradeAnswer';
+import { formatFixed, formatIndex } from '../../utils/text/formatting';
 
 const FEEDBACK: Record<Accuracy, { message: string; color: ColorName }> = {
   excellent: { message: 'An excellent measurement.', color: 'success' },

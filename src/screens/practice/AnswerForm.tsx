@@ -14,7 +14,7 @@ import type { PracticeProblem, RoundEntry } from '../../types/practice';
 import { validateNumberText } from '../../utils/forms/numberRules';
 import { FORMULAS } from '../../utils/formulas/formulas';
 import { diagnoseAnswer } from '../../utils/practice/gradeAnswer';
-import { speakUnit } from '../../utils/speech';
+import { speakUnit } from '../../utils/text/speech';
 import type { EntryActions } from './useEntryActions';
 
 function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {

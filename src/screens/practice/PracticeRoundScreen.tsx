@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { getRoundTitle } from '../../utils/practice/practiceTopics';
-import type { RootScreenProps } from '../navigation/useAppNavigation';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { ProblemPage } from './ProblemPage';
 import { RoundSummary } from './RoundSummary';
 import { usePracticeRound } from './usePracticeRound';

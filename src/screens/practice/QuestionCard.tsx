@@ -6,9 +6,9 @@ import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import type { PracticeProblem } from '../../types/practice';
-import { preventUnitBreaks } from '../../utils/text';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { findTopic } from '../../utils/practice/practiceTopics';
-import { expandUnits } from '../../utils/speech';
+import { expandUnits } from '../../utils/text/speech';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const ILLUSTRATION_HEIGHTS = { phone: 132, tablet: 280 };

@@ -10,7 +10,7 @@ import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { PracticeRound, RoundEntry } from '../../types/practice';
-import { preventUnitBreaks } from '../../utils/text';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { formatAnswer } from '../../utils/practice/gradeAnswer';
 import { describeScore } from '../../utils/practice/practiceRound';
 import { OutcomeIcons } from './OutcomeIcons';

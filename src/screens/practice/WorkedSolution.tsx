@@ -9,7 +9,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch } from '../../store/hooks';
 import { calculatorLoaded } from '../../store/inputs/calculatorSlice';
 import type { PracticeProblem } from '../../types/practice';
-import { useOpenTab } from '../navigation/useOpenTab';
+import { useOpenTab } from '../shared/useOpenTab';
 
 const DIAGRAM_HEIGHT = 190;
 

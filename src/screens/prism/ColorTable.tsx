@@ -20,8 +20,8 @@ import {
   describeRayAngles,
   formatRayAngles,
   RAY_ANGLE_NAMES,
-} from '../../utils/prism/prismReadout';
-import { capitalizeFirstLetter } from '../../utils/text';
+} from '../../utils/simulations/prism/prismReadout';
+import { capitalizeFirstLetter } from '../../utils/text/text';
 import type { PrismDraftProps } from './usePrismDraft';
 import { useTracedPrism } from './useTracedPrism';
 

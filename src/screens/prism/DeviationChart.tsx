@@ -6,10 +6,13 @@ import { useDraftValues, useThrottledDraftValues } from '../../component/hooks/u
 import { Notice } from '../../component/text/Notice';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import { formatSpokenAngle } from '../../utils/numbers/formatting';
+import { formatSpokenAngle } from '../../utils/text/formatting';
 import { tracePrism } from '../../utils/optics/prism';
-import { createDeviationChart, findMinimumDeviationTarget } from '../../utils/prism/deviationChart';
-import { formatDeviation } from '../../utils/prism/prismReadout';
+import {
+  createDeviationChart,
+  findMinimumDeviationTarget,
+} from '../../utils/simulations/prism/deviationChart';
+import { formatDeviation } from '../../utils/simulations/prism/prismReadout';
 import type { PrismDraftProps } from './usePrismDraft';
 
 interface MinimumButtonProps extends PrismDraftProps {

@@ -4,14 +4,14 @@ import { SliderField } from '../../component/controls/SliderField';
 import { useThrottledDraftValues } from '../../component/hooks/useDraft';
 import { SPACING } from '../../component/theme/tokens';
 import { validateIndex } from '../../utils/forms/numberRules';
-import { createIndexMedium } from '../../utils/media';
-import { formatIndex, formatInputAngle } from '../../utils/numbers/formatting';
+import { createIndexMedium } from '../../utils/materials/media';
+import { formatIndex, formatInputAngle } from '../../utils/text/formatting';
 import {
   APEX_RANGE,
   INDEX_SLIDER_RANGE,
   validateApex,
   validateEntry,
-} from '../../utils/prism/prismControls';
+} from '../../utils/simulations/prism/prismControls';
 import { useEntrySlider } from './useEntrySlider';
 import type { PrismDraftProps } from './usePrismDraft';
 

@@ -3,9 +3,9 @@ import { SimulationTile, TileGrid } from '../../component/layout/SimulationTile'
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { prismChanged, selectPrismInputs } from '../../store/inputs/prismSlice';
-import { getMediumName } from '../../utils/media';
-import { formatIndex } from '../../utils/numbers/formatting';
-import { createPrismInputs } from '../../utils/prism/prismInputs';
+import { getMediumName } from '../../utils/materials/media';
+import { formatIndex } from '../../utils/text/formatting';
+import { createPrismInputs } from '../../utils/simulations/prism/prismInputs';
 
 /** Two rows leave room above them for a note, which would otherwise move the tapped tile. */
 const MATERIAL_IDS = ['water', 'crown-glass', 'flint-glass', 'diamond'];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../component/text/Notice';
-import { createPrismNotes } from '../../utils/prism/prismNotes';
+import { createPrismNotes } from '../../utils/simulations/prism/prismNotes';
 import type { PrismDraftProps } from './usePrismDraft';
 import { useTracedPrism } from './useTracedPrism';
 

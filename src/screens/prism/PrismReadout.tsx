@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { Statistic } from '../../component/text/Statistic';
 import { SPACING } from '../../component/theme/tokens';
-import { createDeviationReadout, formatSpread } from '../../utils/prism/prismReadout';
+import { createDeviationReadout, formatSpread } from '../../utils/simulations/prism/prismReadout';
 import type { PrismDraftProps } from './usePrismDraft';
 import { useTracedPrism } from './useTracedPrism';
 

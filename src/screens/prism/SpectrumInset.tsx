@@ -4,8 +4,8 @@ import { useViewport } from '../../component/canvas/Canvas';
 import { DraftSceneView } from '../../component/canvas/DraftSceneView';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII } from '../../component/theme/tokens';
-import { buildInsetScene } from '../../utils/geometry/prism/insetScene';
-import { computePrismLayout } from '../../utils/geometry/prism/prismLayout';
+import { buildInsetScene } from '../../utils/simulations/prism/insetScene';
+import { computePrismLayout } from '../../utils/simulations/prism/prismLayout';
 import type { PrismDraftProps } from './usePrismDraft';
 import { traceInputs } from './useTracedPrism';
 

@@ -3,8 +3,8 @@ import { useThrottledDraftValues, type Draft } from '../../component/hooks/useDr
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { PrismInputs } from '../../types/simulation';
-import { formatInputAngle } from '../../utils/numbers/formatting';
-import { ENTRY_RANGE } from '../../utils/prism/prismControls';
+import { formatInputAngle } from '../../utils/text/formatting';
+import { ENTRY_RANGE } from '../../utils/simulations/prism/prismControls';
 
 export function useEntrySlider(draft: Draft<PrismInputs>): SliderProps {
   const inputs = useThrottledDraftValues(draft);

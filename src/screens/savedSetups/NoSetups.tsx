@@ -8,7 +8,7 @@ import {
   storageNoticeToggled,
 } from '../../store/persistence/storageStatusSlice';
 import type { Artwork } from '../../types/lesson';
-import { useOpenTab } from '../navigation/useOpenTab';
+import { useOpenTab } from '../shared/useOpenTab';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const DRAWING_SIZE = { width: 176, height: 120 };

@@ -11,9 +11,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { Setup } from '../../types/records';
-import { formatRecordDate } from '../../utils/dates';
-import { restoreSimulation } from '../../utils/setups/setupState';
-import { formatSpokenSummary, summarizeSimulation } from '../../utils/setups/setupSummary';
+import { formatRecordDate } from '../../utils/text/dates';
+import { restoreSimulation } from '../../utils/records/setupState';
+import { formatSpokenSummary, summarizeSimulation } from '../../utils/records/setupSummary';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useDependencies } from '../shared/DependenciesContext';
 

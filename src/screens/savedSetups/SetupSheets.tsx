@@ -7,7 +7,7 @@ import { Sheet } from '../../component/overlays/Sheet';
 import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
 import { useStoreChange } from '../shared/useStoreChange';
-import { SetupNameSheet } from './SetupNameSheet';
+import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
 
 export type SetupSheetName = 'menu' | 'rename' | 'delete';
 

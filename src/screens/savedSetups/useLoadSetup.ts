@@ -2,9 +2,9 @@ import { useCallback } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import type { Setup } from '../../types/records';
-import { restoreSimulation } from '../../utils/setups/setupState';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useOpenSimulation } from '../navigation/useOpenSimulation';
+import { restoreSimulation } from '../../utils/records/setupState';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { useOpenSimulation } from '../shared/useOpenSimulation';
 
 const PRESENTATION_ROUTE_NAMES = {
   boundary: 'BoundaryPresentation',

@@ -8,7 +8,7 @@ import { Divider } from '../../component/layout/Divider';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getBuiltInMedium } from '../../store/builtInMedia';
-import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
+import { createBoundaryInputs } from '../../utils/simulations/boundary/boundaryInputs';
 
 const LOGO_SIZE = 56;
 

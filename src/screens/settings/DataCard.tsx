@@ -10,7 +10,7 @@ import { deleteAllData } from '../../store/persistence/persistenceThunks';
 import { selectCalculations } from '../../store/records/calculationsSlice';
 import { selectCustomMaterials } from '../../store/records/customMaterialsSlice';
 import { selectSetups } from '../../store/records/setupsSlice';
-import { formatCount, joinWithAnd } from '../../utils/text';
+import { formatCount, joinWithAnd } from '../../utils/text/text';
 
 export function DataCard(): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,9 +1,9 @@
 import type { DragHandlers } from '../../component/canvas/SourceHandle';
 import type { Draft } from '../../component/hooks/useDraft';
 import type { Viewport } from '../../types/geometry';
-import { INCIDENCE_RANGE } from '../../utils/boundary/boundaryControls';
-import { computeDraggedIncidence } from '../../utils/geometry/boundary/boundaryLayout';
-import { snapToRange } from '../../utils/numbers/rounding';
+import { INCIDENCE_RANGE } from '../../utils/simulations/boundary/boundaryControls';
+import { computeDraggedIncidence } from '../../utils/simulations/boundary/boundaryLayout';
+import { snapToRange } from '../../utils/math/rounding';
 
 /** Creates the handlers with which the source of a boundary scene sets `incidenceDeg`. */
 export function createIncidenceDragHandlers(

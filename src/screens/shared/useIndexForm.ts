@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
 import { createNumberSchema } from '../../utils/forms/fieldSchemas';
 import { validateIndex } from '../../utils/forms/numberRules';
-import { parseDecimal } from '../../utils/numbers/parseDecimal';
+import { parseDecimal } from '../../utils/text/parseDecimal';
 
 const indexFormSchema = object({ refractiveIndex: createNumberSchema(validateIndex) });
 

@@ -3,7 +3,7 @@ import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Notice } from '../../component/text/Notice';
 import { useAppSelector } from '../../store/hooks';
 import { selectStorageProblems } from '../../store/persistence/storageStatusSlice';
-import { describeStorageProblems } from '../../utils/storageProblems';
+import { describeStorageProblems } from '../../utils/records/storageProblems';
 
 const SUCCESS_MESSAGE = 'All your saved data is available again.';
 

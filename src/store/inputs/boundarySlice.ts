@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BoundaryInputs, BoundaryOptions } from '../../types/simulation';
-import { createBoundaryInputs } from '../../utils/boundary/boundaryInputs';
+import { createBoundaryInputs } from '../../utils/simulations/boundary/boundaryInputs';
 import { getBuiltInMedium } from '../builtInMedia';
 
 const initialState = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 45);

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExperimentId, ExperimentInputs, TracedExperimentId } from '../../types/simulation';
-import { EXPERIMENTS } from '../../utils/experiments/experiments';
+import { EXPERIMENTS } from '../../utils/simulations/registry/experiments';
 import { boundaryLoaded } from './boundarySlice';
 
 interface ExperimentsState {

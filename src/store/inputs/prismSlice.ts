@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PrismInputs } from '../../types/simulation';
-import { createIndexMedium } from '../../utils/media';
-import { createPrismInputs } from '../../utils/prism/prismInputs';
+import { createIndexMedium } from '../../utils/materials/media';
+import { createPrismInputs } from '../../utils/simulations/prism/prismInputs';
 
 export const prismSlice = createSlice({
   name: 'prism',

@@ -3,8 +3,8 @@ import isEqual from 'react-fast-compare';
 import { readCollection, removeAllKeys, writeCollection } from '../../api/storage/repository';
 import type { KeyValueStorage } from '../../types/dependencies';
 import type { CollectionName, StoredData } from '../../types/records';
-import { COLLECTION_NAMES, INITIAL_DATA } from '../../utils/collections';
-import { mergeCollection } from '../../utils/mergeCollection';
+import { COLLECTION_NAMES, INITIAL_DATA } from '../../utils/records/collections';
+import { mergeCollection } from '../../utils/records/mergeCollection';
 import { collectionsReset, inputsReset } from '../rootReducer';
 import { allKeysRemoved, collectionRead, hydrationEnded } from './storageStatusSlice';
 

@@ -1,6 +1,6 @@
 import { createListenerMiddleware, type Middleware, type UnknownAction } from '@reduxjs/toolkit';
 import type { CollectionName, Settings } from '../../types/records';
-import { COLLECTION_NAMES } from '../../utils/collections';
+import { COLLECTION_NAMES } from '../../utils/records/collections';
 import { settingsChanged } from '../records/settingsSlice';
 import type { Persistence } from './createPersistence';
 import { writeFailed } from './storageStatusSlice';

@@ -5,7 +5,7 @@ import type {
   StorageProblems,
   StoredData,
 } from '../../types/records';
-import { isUnloaded } from '../../utils/storageProblems';
+import { isUnloaded } from '../../utils/records/storageProblems';
 
 interface StorageStatus {
   isHydrated: boolean;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Calculation } from '../../types/records';
-import { INITIAL_DATA } from '../../utils/collections';
-import { MAX_CALCULATION_COUNT } from '../../utils/recordLimits';
+import { INITIAL_DATA } from '../../utils/records/collections';
+import { MAX_CALCULATION_COUNT } from '../../utils/records/recordLimits';
 
 export interface HistoryEntry {
   calculation: Calculation;

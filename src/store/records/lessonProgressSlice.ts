@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LessonProgress } from '../../types/records';
-import { INITIAL_DATA } from '../../utils/collections';
+import { INITIAL_DATA } from '../../utils/records/collections';
 
 export const lessonProgressSlice = createSlice({
   name: 'lessonProgress',

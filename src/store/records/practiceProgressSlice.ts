@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { INITIAL_DATA } from '../../utils/collections';
+import { INITIAL_DATA } from '../../utils/records/collections';
 
 export const practiceProgressSlice = createSlice({
   name: 'practiceProgress',

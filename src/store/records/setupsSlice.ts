@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Setup } from '../../types/records';
-import { INITIAL_DATA } from '../../utils/collections';
+import { INITIAL_DATA } from '../../utils/records/collections';
 
 /** The saved set-ups, newest first. */
 export const setupsSlice = createSlice({

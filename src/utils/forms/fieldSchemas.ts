@@ -1,5 +1,5 @@
 import { string, type StringSchema } from 'yup';
-import { countCodePoints } from '../text';
+import { countCodePoints } from '../text/text';
 import { validateNumberText, type NumberRule } from './numberRules';
 
 export const MAX_NAME_LENGTH = 40;

@@ -1,7 +1,7 @@
 import type { NumberRange } from '../../types/simulation';
-import { formatDecimal } from '../numbers/formatting';
-import { parseDecimal } from '../numbers/parseDecimal';
-import { removeSuffix } from '../text';
+import { formatDecimal } from '../text/formatting';
+import { parseDecimal } from '../text/parseDecimal';
+import { removeSuffix } from '../text/text';
 
 /** Returns the message for a `value` that is refused, or null for one that is accepted. */
 export type NumberRule = (value: number) => string | null;

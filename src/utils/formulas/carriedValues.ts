@@ -1,7 +1,7 @@
 // A number that is carried into a later step gets as many figures as that step needs, so that
 // repeating the working on a pocket calculator gives the result that is shown.
-import { SIGNIFICANT_FIGURE_COUNT } from '../numbers/formatting';
-import { roundToDecimals, roundToSignificant } from '../numbers/rounding';
+import { SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+import { roundToDecimals, roundToSignificant } from '../math/rounding';
 import { MAX_FIGURE_COUNT } from './valueText';
 
 const NOISE_FREE_DECIMAL_COUNT = 11;

@@ -1,4 +1,4 @@
-import { asinDeg } from '../geometry/angles';
+import { asinDeg } from '../math/angles';
 import { computeRefractionSine, refractRay, type Refraction } from '../optics/snell';
 import { roundCarried, roundUntil } from './carriedValues';
 import { formatTex } from './steps';

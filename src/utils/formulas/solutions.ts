@@ -1,7 +1,7 @@
 // The outcomes that several formulas share.
 import type { Remark, Solution, Step } from '../../types/formula';
-import { formatSpeed, SPEED_UNIT } from '../numbers/formatting';
-import { roundToSignificant } from '../numbers/rounding';
+import { formatSpeed, SPEED_UNIT } from '../text/formatting';
+import { roundToSignificant } from '../math/rounding';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../optics/waves';
 import { roundResult } from './carriedValues';
 import { formatTex, markResult } from './steps';

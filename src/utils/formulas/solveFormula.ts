@@ -9,8 +9,8 @@ import type {
 } from '../../types/formula';
 import type { Medium } from '../../types/material';
 import { validateIndex } from '../forms/numberRules';
-import { createIndexMedium } from '../media';
-import { formatSignificant } from '../numbers/formatting';
+import { createIndexMedium } from '../materials/media';
+import { formatSignificant } from '../text/formatting';
 import { roundResult } from './carriedValues';
 import { FORMULAS } from './formulas';
 

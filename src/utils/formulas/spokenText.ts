@@ -1,7 +1,7 @@
 // The Calculator's quantities and results in words, for screen readers.
 import type { Quantity, Solution } from '../../types/formula';
-import { speakNotation } from '../notation/speakNotation';
-import { expandUnits, speakUnit } from '../speech';
+import { speakNotation } from '../text/notation/speakNotation';
+import { expandUnits, speakUnit } from '../text/speech';
 import { getResultQuantities, type ProblemSetting } from './solveFormula';
 import { markResult } from './steps';
 

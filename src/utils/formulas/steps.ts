@@ -1,5 +1,5 @@
 import type { Step } from '../../types/formula';
-import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../numbers/formatting';
+import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
 import { formatInputValue, MAX_FIGURE_COUNT, splitExponent } from './valueText';
 
 function formatPower(exponent: number): string {

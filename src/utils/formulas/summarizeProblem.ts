@@ -1,8 +1,8 @@
 import type { CalculatorInputs } from '../../types/calculator';
 import type { Quantity } from '../../types/formula';
-import { convertToPlainSymbol } from '../notation/scriptGlyphs';
-import { expandUnits, speakUnit } from '../speech';
-import { joinWithAnd } from '../text';
+import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
+import { expandUnits, speakUnit } from '../text/speech';
+import { joinWithAnd } from '../text/text';
 import { getSelectedOption } from './choices';
 import { FORMULAS } from './formulas';
 import {

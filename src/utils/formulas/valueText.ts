@@ -1,6 +1,6 @@
-import { convertToScriptGlyphs } from '../notation/scriptGlyphs';
-import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../numbers/formatting';
-import { roundToSignificant } from '../numbers/rounding';
+import { convertToScriptGlyphs } from '../text/notation/scriptGlyphs';
+import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+import { roundToSignificant } from '../math/rounding';
 
 /** The most figures that a value keeps free of binary representation error. */
 export const MAX_FIGURE_COUNT = 13;

@@ -3,11 +3,11 @@ import type { Viewport } from '../../types/geometry';
 import type { Artwork, IllustrationId } from '../../types/lesson';
 import type { MediumLookup } from '../../types/lessonFigure';
 import type { Scene, SceneRay } from '../../types/scene';
-import { createBoundaryInputs } from '../boundary/boundaryInputs';
-import { buildFigureScene } from '../figures';
-import { getPolarPoint, measureSegment } from '../geometry/vectors';
+import { createBoundaryInputs } from '../simulations/boundary/boundaryInputs';
+import { buildFigureScene } from '../simulations/registry/figures';
+import { getPolarPoint, measureSegment } from '../math/vectors';
 import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
-import { createPrismInputs } from '../prism/prismInputs';
+import { createPrismInputs } from '../simulations/prism/prismInputs';
 import { buildRaceScene, MAX_TIME_NS, RACE_MATERIAL_IDS } from './figures/lightRaceFigure';
 import { resolvePreset } from './resolvePreset';
 

@@ -1,8 +1,8 @@
 import type { BoundaryPreset, SimulationPreset } from '../../types/lesson';
 import type { MediumLookup } from '../../types/lessonFigure';
 import type { BoundaryInputs, Simulation } from '../../types/simulation';
-import { createBoundaryInputs } from '../boundary/boundaryInputs';
-import { createPrismInputs } from '../prism/prismInputs';
+import { createBoundaryInputs } from '../simulations/boundary/boundaryInputs';
+import { createPrismInputs } from '../simulations/prism/prismInputs';
 
 function resolveBoundaryPreset(preset: BoundaryPreset, getMedium: MediumLookup): BoundaryInputs {
   const defaults = createBoundaryInputs(

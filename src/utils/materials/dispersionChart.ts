@@ -1,10 +1,10 @@
 import type { ChartAxis, ChartData, ChartSeries } from '../../types/chart';
 import type { Material } from '../../types/material';
 import type { NumberRange } from '../../types/simulation';
-import { createAxis, fitAxis, sampleCurve } from '../geometry/chart';
-import { createMaterialMedium } from '../media';
-import { formatFixed } from '../numbers/formatting';
-import { countDecimals } from '../numbers/rounding';
+import { createAxis, fitAxis, sampleCurve } from '../scene/chart';
+import { createMaterialMedium } from './media';
+import { formatFixed } from '../text/formatting';
+import { countDecimals } from '../math/rounding';
 import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from '../optics/dispersion';
 import { RED_LINE, VIOLET_LINE } from '../optics/spectrum';
 import { isBuiltIn } from './materialGroups';

@@ -3,10 +3,10 @@ import type { CustomMaterial } from '../../types/material';
 import type { NumberRange } from '../../types/simulation';
 import { createNumberSchema, nameSchema } from '../forms/fieldSchemas';
 import { createRangeRule, validateIndex } from '../forms/numberRules';
-import { formatDecimal } from '../numbers/formatting';
-import { parseDecimal } from '../numbers/parseDecimal';
+import { formatDecimal } from '../text/formatting';
+import { parseDecimal } from '../text/parseDecimal';
 import { DEFAULT_CAUCHY_B } from '../optics/dispersion';
-import { countCodePoints } from '../text';
+import { countCodePoints } from '../text/text';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 

@@ -1,6 +1,6 @@
 import type { BuiltInMaterial, Material } from '../../types/material';
-import { convertToScriptGlyphs } from '../notation/scriptGlyphs';
-import { formatDecimal } from '../numbers/formatting';
+import { convertToScriptGlyphs } from '../text/notation/scriptGlyphs';
+import { formatDecimal } from '../text/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { hasInfraredIndex, isBuiltIn } from './materialGroups';
 

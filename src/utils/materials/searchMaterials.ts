@@ -1,6 +1,6 @@
 import type { Material, MaterialCategory } from '../../types/material';
-import { parseDecimal } from '../numbers/parseDecimal';
-import { roundToDecimals } from '../numbers/rounding';
+import { parseDecimal } from '../text/parseDecimal';
+import { roundToDecimals } from '../math/rounding';
 import { MATERIAL_CATEGORIES } from './materialGroups';
 import { normalizeSearchText, type SearchEntry, type SearchIndex } from './searchIndex';
 

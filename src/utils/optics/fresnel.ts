@@ -1,5 +1,5 @@
 import type { Polarization } from '../../types/simulation';
-import { atan2Deg, cosDeg } from '../geometry/angles';
+import { atan2Deg, cosDeg } from '../math/angles';
 import { refractRay } from './snell';
 
 /** Returns the reflected fraction of the incident power, in [0, 1], by the Fresnel equations. */

@@ -1,4 +1,4 @@
-import { tanDeg } from '../geometry/angles';
+import { tanDeg } from '../math/angles';
 import { refractRay } from './snell';
 
 /** The temperature above the heated layer, at which the index of dry air is tabulated. */

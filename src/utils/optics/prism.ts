@@ -1,8 +1,8 @@
 // A prism stands in air with its apex at the origin, its base below and faces of length 1.
 // Light enters the left face (the first) and is bent toward the base at the right one (the second).
 import type { Point } from '../../types/geometry';
-import { cosDeg } from '../geometry/angles';
-import { computeAngleBetween, createDirection, movePoint, scaleVector } from '../geometry/vectors';
+import { cosDeg } from '../math/angles';
+import { computeAngleBetween, createDirection, movePoint, scaleVector } from '../math/vectors';
 import { AIR_INDEX, computeCriticalAngle, refractRay, solveIndex } from './snell';
 import type { Surface } from './surfaces';
 import { traceRay, type RayTrace } from './traceRay';

@@ -1,4 +1,4 @@
-import { asinDeg, sinDeg } from '../geometry/angles';
+import { asinDeg, sinDeg } from '../math/angles';
 
 /** A sine this close to 1 is a ray along the boundary, not total internal reflection. */
 const GRAZING_TOLERANCE = 1e-12;

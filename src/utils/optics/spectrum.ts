@@ -1,4 +1,4 @@
-import { mixColors } from '../colors';
+import { mixColors } from '../scene/colors';
 import { REFERENCE_WAVELENGTH_NM } from './dispersion';
 
 export interface SpectralLine {

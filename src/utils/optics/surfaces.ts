@@ -1,5 +1,5 @@
 import type { Arc, Point, Segment } from '../../types/geometry';
-import { normalizeAngle } from '../geometry/angles';
+import { normalizeAngle } from '../math/angles';
 import {
   computeCrossProduct,
   computeDistance,
@@ -9,8 +9,8 @@ import {
   movePoint,
   scaleVector,
   subtractPoints,
-} from '../geometry/vectors';
-import { clampValue } from '../numbers/rounding';
+} from '../math/vectors';
+import { clampValue } from '../math/rounding';
 
 /** `direction` is a unit vector. */
 export interface Ray {

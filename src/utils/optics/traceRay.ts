@@ -1,10 +1,5 @@
 import type { Point } from '../../types/geometry';
-import {
-  computeAngleBetween,
-  computeDotProduct,
-  rotateVector,
-  scaleVector,
-} from '../geometry/vectors';
+import { computeAngleBetween, computeDotProduct, rotateVector, scaleVector } from '../math/vectors';
 import { refractRay } from './snell';
 import { intersectSurface, type Intersection, type Ray, type Surface } from './surfaces';
 

@@ -1,7 +1,7 @@
 import type { Quantity } from '../../types/formula';
 import type { Diagnosis, PracticeProblem } from '../../types/practice';
 import { appendUnit } from '../formulas/valueText';
-import { formatAngle, formatSignificant } from '../numbers/formatting';
+import { formatAngle, formatSignificant } from '../text/formatting';
 
 const ANGLE_TOLERANCE_DEG = 0.1;
 const RELATIVE_TOLERANCE = 0.005;

@@ -1,9 +1,9 @@
 import type { CalculatorInputs } from '../../types/calculator';
 import type { Medium } from '../../types/material';
 import type { PracticeProblem } from '../../types/practice';
-import { describeMedium } from '../media';
-import { formatIndex } from '../numbers/formatting';
-import { snapToRange } from '../numbers/rounding';
+import { describeMedium } from '../materials/media';
+import { formatIndex } from '../text/formatting';
+import { snapToRange } from '../math/rounding';
 
 /** The random choices from which problems are made. */
 export interface ProblemSource {

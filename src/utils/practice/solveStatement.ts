@@ -5,7 +5,7 @@ import type { PracticeProblem } from '../../types/practice';
 import { FORMULAS } from '../formulas/formulas';
 import { createSolvedMedium, getResultQuantities, solveFormula } from '../formulas/solveFormula';
 import { markResult } from '../formulas/steps';
-import { formatIndex, formatSpeed, SPEED_UNIT } from '../numbers/formatting';
+import { formatIndex, formatSpeed, SPEED_UNIT } from '../text/formatting';
 import { AIR_INDEX } from '../optics/snell';
 import { SPEED_OF_LIGHT } from '../optics/waves';
 import { describePrecision, hasAcceptableMistake } from './gradeAnswer';

@@ -8,7 +8,7 @@ import type {
   SceneRay,
 } from '../../types/scene';
 import type { Pose, Sprite, SpriteScene } from '../../types/sprite';
-import { getPolarPoint, measureSegment } from '../geometry/vectors';
+import { getPolarPoint, measureSegment } from '../math/vectors';
 
 /** The width of a ray's widest stroke, as a multiple of `rayWidth`. */
 export const GLOW_WIDTH_RATIO = 5;

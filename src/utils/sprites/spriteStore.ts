@@ -1,5 +1,5 @@
 import type { SpriteScene } from '../../types/sprite';
-import type { DraftStore } from '../draftStore';
+import type { DraftStore } from '../scene/draftStore';
 import { hasSameImages } from './spriteComparison';
 
 /** The scene that React renders during a drag. */

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
-import { createMaterialMedium } from '../../../src/utils/media';
+import { createMaterialMedium } from '../../../src/utils/materials/media';
 import { flushUpdates, getAnnouncements } from '../../support/deviceEvents';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import {

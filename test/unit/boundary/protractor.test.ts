@@ -1,14 +1,14 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { Rectangle, Viewport } from '../../../src/types/geometry';
 import type { SceneLabel } from '../../../src/types/scene';
-import { createBoundaryInputs } from '../../../src/utils/boundary/boundaryInputs';
-import { createLabDiagram } from '../../../src/utils/boundary/boundaryModel';
-import { computeBoundaryLayout } from '../../../src/utils/geometry/boundary/boundaryLayout';
-import { buildBoundaryScene } from '../../../src/utils/geometry/boundary/boundaryScene';
-import { getCorners } from '../../../src/utils/geometry/rectangles';
-import { computeDistance } from '../../../src/utils/geometry/vectors';
-import { createViewport } from '../../../src/utils/geometry/viewport';
-import { clampValue } from '../../../src/utils/numbers/rounding';
+import { createBoundaryInputs } from '../../../src/utils/simulations/boundary/boundaryInputs';
+import { createLabDiagram } from '../../../src/utils/simulations/boundary/boundaryModel';
+import { computeBoundaryLayout } from '../../../src/utils/simulations/boundary/boundaryLayout';
+import { buildBoundaryScene } from '../../../src/utils/simulations/boundary/boundaryScene';
+import { getCorners } from '../../../src/utils/math/rectangles';
+import { computeDistance } from '../../../src/utils/math/vectors';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { clampValue } from '../../../src/utils/math/rounding';
 
 const TICK_LENGTH = 11;
 const VIEWPORTS = [

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
 import type { Experiment } from '../../../src/types/experiment';
 import type { ExperimentInputs, NumberRange } from '../../../src/types/simulation';
-import { createIndexMedium, createMaterialMedium } from '../../../src/utils/media';
+import { createIndexMedium, createMaterialMedium } from '../../../src/utils/materials/media';
 import { generateDecimal } from '../../support/arbitraries';
 
 /** Generates the ends and quarter points of `range`, and any value with three decimals. */

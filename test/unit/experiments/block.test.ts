@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { traceBlock } from '../../../src/utils/experiments/block/blockModel';
-import { AIR } from '../../../src/utils/experiments/defaultMedia';
+import { traceBlock } from '../../../src/utils/simulations/block/blockModel';
+import { AIR } from '../../../src/utils/simulations/definition/defaultMedia';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { traceDepth, VIEWING_RANGE } from '../../../src/utils/experiments/depth/depthModel';
+import { traceDepth, VIEWING_RANGE } from '../../../src/utils/simulations/depth/depthModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts, RADIANS_PER_DEGREE } from './support';
 

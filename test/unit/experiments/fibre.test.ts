@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MIN_TRACED_LENGTH, traceFibre } from '../../../src/utils/experiments/fibre/fibreModel';
+import { MIN_TRACED_LENGTH, traceFibre } from '../../../src/utils/simulations/fibre/fibreModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts, RADIANS_PER_DEGREE } from './support';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { traceHalfDisc } from '../../../src/utils/experiments/halfDisc/halfDiscModel';
+import { traceHalfDisc } from '../../../src/utils/simulations/halfDisc/halfDiscModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts, traceExperiment } from './support';
 

@@ -1,6 +1,9 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
-import * as defaultMedia from '../../../src/utils/experiments/defaultMedia';
-import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
+import * as defaultMedia from '../../../src/utils/simulations/definition/defaultMedia';
+import {
+  EXPERIMENTS,
+  TRACED_EXPERIMENT_IDS,
+} from '../../../src/utils/simulations/registry/experiments';
 import { traceExperiment } from './support';
 
 test.each(Object.values(defaultMedia))('the default medium $name equals its material', medium => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { CURVATURE_RANGE, traceLens } from '../../../src/utils/experiments/lens/lensModel';
+import { CURVATURE_RANGE, traceLens } from '../../../src/utils/simulations/lens/lensModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts } from './support';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { WATER } from '../../../src/utils/experiments/defaultMedia';
+import { WATER } from '../../../src/utils/simulations/definition/defaultMedia';
 import {
   traceRaindrop,
   type RaindropModel,
-} from '../../../src/utils/experiments/raindrop/raindropModel';
+} from '../../../src/utils/simulations/raindrop/raindropModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import { getReadouts, RADIANS_PER_DEGREE } from './support';
 

@@ -1,4 +1,4 @@
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../support/sceneElements';
 import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
 

@@ -2,17 +2,20 @@ import fc from 'fast-check';
 import type { Point, Rectangle, Viewport } from '../../../src/types/geometry';
 import type { Scene } from '../../../src/types/scene';
 import type { ExperimentInputs } from '../../../src/types/simulation';
-import { buildExperimentFigure } from '../../../src/utils/experiments/experimentFigure';
-import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
-import { normalizeAngle } from '../../../src/utils/geometry/angles';
-import { HANDLE_RADIUS } from '../../../src/utils/geometry/labelLayout';
+import { buildExperimentFigure } from '../../../src/utils/simulations/registry/experimentFigure';
+import {
+  EXPERIMENTS,
+  TRACED_EXPERIMENT_IDS,
+} from '../../../src/utils/simulations/registry/experiments';
+import { normalizeAngle } from '../../../src/utils/math/angles';
+import { HANDLE_RADIUS } from '../../../src/utils/scene/labelLayout';
 import {
   containsRectangle,
   createSquare,
   crossesRectangle,
   overlapsRectangle,
-} from '../../../src/utils/geometry/rectangles';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+} from '../../../src/utils/math/rectangles';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { generateInputs } from './arbitraries';
 

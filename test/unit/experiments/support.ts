@@ -1,9 +1,9 @@
 import type { ExperimentResult } from '../../../src/types/experiment';
 import type { Scene } from '../../../src/types/scene';
 import type { TracedExperimentId } from '../../../src/types/simulation';
-import { EXPERIMENTS } from '../../../src/utils/experiments/experiments';
-import { createViewport } from '../../../src/utils/geometry/viewport';
-import { createIndexMedium } from '../../../src/utils/media';
+import { EXPERIMENTS } from '../../../src/utils/simulations/registry/experiments';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { createIndexMedium } from '../../../src/utils/materials/media';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,10 +1,10 @@
 import type { Scene } from '../../../src/types/scene';
-import { convertToDrawing } from '../../../src/utils/figures';
+import { convertToDrawing } from '../../../src/utils/simulations/registry/figures';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import { solveFormula } from '../../../src/utils/formulas/solveFormula';
-import { measureSegment } from '../../../src/utils/geometry/vectors';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import { measureSegment } from '../../../src/utils/math/vectors';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../support/sceneElements';
 import { solveProblem } from './problems';
 

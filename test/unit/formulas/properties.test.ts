@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { CalculatorInputs } from '../../../src/types/calculator';
 import type { Variable } from '../../../src/types/formula';
-import { convertToDrawing } from '../../../src/utils/figures';
+import { convertToDrawing } from '../../../src/utils/simulations/registry/figures';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
 import {
@@ -11,8 +11,8 @@ import {
   type ProblemSetting,
 } from '../../../src/utils/formulas/solveFormula';
 import { speakSolution } from '../../../src/utils/formulas/spokenText';
-import { createViewport } from '../../../src/utils/geometry/viewport';
-import { typesetNotation } from '../../../src/utils/notation/typesetNotation';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { typesetNotation } from '../../../src/utils/text/notation/typesetNotation';
 import { generateDecimal } from '../../support/arbitraries';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { evaluateNotation, isNumeric } from './evaluateNotation';

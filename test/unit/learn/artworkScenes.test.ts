@@ -2,8 +2,8 @@ import { LESSONS } from '../../../src/api/lessons';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { Artwork } from '../../../src/types/lesson';
 import type { SceneRay } from '../../../src/types/scene';
-import { computeDistance } from '../../../src/utils/geometry/vectors';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import { computeDistance } from '../../../src/utils/math/vectors';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { buildArtworkScene } from '../../../src/utils/lessons/artworkScenes';
 
 const VIEWPORT = createViewport({ width: 64, height: 52 }, 'thumbnail');

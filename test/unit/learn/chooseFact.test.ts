@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { FACTS } from '../../../src/api/facts';
-import { chooseFact } from '../../../src/utils/facts/chooseFact';
+import { chooseFact } from '../../../src/utils/lessons/facts/chooseFact';
 
 const FACT_IDS = FACTS.map(fact => fact.id);
 const factId = fc.constantFrom(...FACT_IDS);

@@ -1,9 +1,9 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { FigureSlider, LessonDrawing } from '../../../src/types/lessonFigure';
-import { buildFigureScene } from '../../../src/utils/figures';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import { buildFigureScene } from '../../../src/utils/simulations/registry/figures';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { getLessonFigure, LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
-import { snapToRange } from '../../../src/utils/numbers/rounding';
+import { snapToRange } from '../../../src/utils/math/rounding';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
 
 const SMALL_VIEWPORT = createViewport({ width: 288, height: 240 }, 'standard');

@@ -1,10 +1,10 @@
 import { LESSONS } from '../../../src/api/lessons';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
-import { traceDepth } from '../../../src/utils/experiments/depth/depthModel';
-import { traceFibre } from '../../../src/utils/experiments/fibre/fibreModel';
-import { traceLens } from '../../../src/utils/experiments/lens/lensModel';
-import { traceRaindrop } from '../../../src/utils/experiments/raindrop/raindropModel';
-import { toRadians } from '../../../src/utils/geometry/angles';
+import { traceDepth } from '../../../src/utils/simulations/depth/depthModel';
+import { traceFibre } from '../../../src/utils/simulations/fibre/fibreModel';
+import { traceLens } from '../../../src/utils/simulations/lens/lensModel';
+import { traceRaindrop } from '../../../src/utils/simulations/raindrop/raindropModel';
+import { toRadians } from '../../../src/utils/math/angles';
 import { computeIndexAtWavelength } from '../../../src/utils/optics/dispersion';
 import { computeBrewsterAngle, computeReflectance } from '../../../src/utils/optics/fresnel';
 import {

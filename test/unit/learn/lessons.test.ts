@@ -3,8 +3,12 @@ import { LESSONS } from '../../../src/api/lessons';
 import { FONTS } from '../../../src/component/theme/tokens';
 import { LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
 import { countWords, splitSections } from '../../../src/utils/lessons/lessonText';
-import { speakNotation } from '../../../src/utils/notation/speakNotation';
-import { typesetNotation, type Box, type Span } from '../../../src/utils/notation/typesetNotation';
+import { speakNotation } from '../../../src/utils/text/notation/speakNotation';
+import {
+  typesetNotation,
+  type Box,
+  type Span,
+} from '../../../src/utils/text/notation/typesetNotation';
 import { findMissingGlyphs } from '../../support/fontCoverage';
 
 const ALL_BODIES = LESSONS.map(lesson => lesson.body).join('\n\n');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { BUILT_IN_MATERIALS, findBuiltInMaterial } from '../../../src/api/builtInMaterials';
 import type { Material } from '../../../src/types/material';
-import { projectChartPoint } from '../../../src/utils/geometry/chart';
+import { projectChartPoint } from '../../../src/utils/scene/chart';
 import {
   createDispersionChart,
   describeDispersionBasis,

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
-import { gradeAnswer } from '../../../src/utils/mystery/gradeAnswer';
-import { createMysteryDiagram, describeMystery } from '../../../src/utils/mystery/mysteryDiagram';
+import { gradeAnswer } from '../../../src/utils/practical/gradeAnswer';
+import { createMysteryDiagram, describeMystery } from '../../../src/utils/practical/mysteryDiagram';
 import {
   createRound,
   MYSTERY_MATERIAL_IDS,
   pickMysteryMaterialId,
   reduceRound,
   type RoundEvent,
-} from '../../../src/utils/mystery/mysteryRound';
+} from '../../../src/utils/practical/mysteryRound';
 
 const waterRound = createRound(getBuiltInMedium('water'));
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createReadingsChart, fitSlope, takeReading } from '../../../src/utils/mystery/readings';
+import { createReadingsChart, fitSlope, takeReading } from '../../../src/utils/practical/readings';
 
 test.each([
   [1, 22],

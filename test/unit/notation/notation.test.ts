@@ -1,6 +1,6 @@
-import { parseNotation } from '../../../src/utils/notation/parseNotation';
-import { speakNotation } from '../../../src/utils/notation/speakNotation';
-import { typesetNotation, type Span } from '../../../src/utils/notation/typesetNotation';
+import { parseNotation } from '../../../src/utils/text/notation/parseNotation';
+import { speakNotation } from '../../../src/utils/text/notation/speakNotation';
+import { typesetNotation, type Span } from '../../../src/utils/text/notation/typesetNotation';
 
 function getSpans(notation: string): Span[] {
   return typesetNotation(notation)

@@ -4,8 +4,8 @@ import {
   formatInputAngle,
   formatPercent,
   formatSignificant,
-} from '../../../src/utils/numbers/formatting';
-import { snapToRange } from '../../../src/utils/numbers/rounding';
+} from '../../../src/utils/text/formatting';
+import { snapToRange } from '../../../src/utils/math/rounding';
 
 test.each([
   [1.3335, '1.334'],

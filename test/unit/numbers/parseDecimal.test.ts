@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../../src/utils/numbers/parseDecimal';
+import { parseDecimal } from '../../../src/utils/text/parseDecimal';
 
 test.each([
   ['1,5', 1.5],

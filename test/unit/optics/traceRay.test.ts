@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Point } from '../../../src/types/geometry';
-import { createDirection, getPolarPoint } from '../../../src/utils/geometry/vectors';
+import { createDirection, getPolarPoint } from '../../../src/utils/math/vectors';
 import type { Surface } from '../../../src/utils/optics/surfaces';
 import { traceRay } from '../../../src/utils/optics/traceRay';
 import { generateDecimal, indexArbitrary } from '../../support/arbitraries';

@@ -1,7 +1,7 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { FormulaId } from '../../../src/types/calculator';
 import type { PracticeProblem } from '../../../src/types/practice';
-import { createIndexMedium } from '../../../src/utils/media';
+import { createIndexMedium } from '../../../src/utils/materials/media';
 import { diagnoseAnswer, isCorrectAnswer } from '../../../src/utils/practice/gradeAnswer';
 import { findTopic } from '../../../src/utils/practice/practiceTopics';
 import { createProblemSource } from '../../../src/utils/practice/problemSource';

@@ -2,22 +2,22 @@ import fc from 'fast-check';
 import type { Viewport } from '../../../src/types/geometry';
 import type { Scene } from '../../../src/types/scene';
 import type { PrismInputs } from '../../../src/types/simulation';
-import { buildInsetScene } from '../../../src/utils/geometry/prism/insetScene';
-import { computePrismLayout } from '../../../src/utils/geometry/prism/prismLayout';
-import { computeDraggedEntry } from '../../../src/utils/geometry/prism/prismSource';
+import { buildInsetScene } from '../../../src/utils/simulations/prism/insetScene';
+import { computePrismLayout } from '../../../src/utils/simulations/prism/prismLayout';
+import { computeDraggedEntry } from '../../../src/utils/simulations/prism/prismSource';
 import {
   buildStageScene,
   computeEntryPosition,
-} from '../../../src/utils/geometry/prism/stageScene';
+} from '../../../src/utils/simulations/prism/stageScene';
 import {
   containsRectangle,
   createSquare,
   crossesRectangle,
   overlapsRectangle,
-} from '../../../src/utils/geometry/rectangles';
-import { measureSegment } from '../../../src/utils/geometry/vectors';
-import { createViewport } from '../../../src/utils/geometry/viewport';
-import { buildPrismFigure } from '../../../src/utils/prism/prismFigure';
+} from '../../../src/utils/math/rectangles';
+import { measureSegment } from '../../../src/utils/math/vectors';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { buildPrismFigure } from '../../../src/utils/simulations/prism/prismFigure';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
 import { anyPrismInputs, createIndexPrism, traceInputs } from './prismSupport';
 

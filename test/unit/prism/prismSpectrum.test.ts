@@ -5,9 +5,9 @@ import { traceSpectrum } from '../../../src/utils/optics/prismSpectrum';
 import {
   createDeviationChart,
   findMinimumDeviationTarget,
-} from '../../../src/utils/prism/deviationChart';
-import { createPrismInputs } from '../../../src/utils/prism/prismInputs';
-import { createPrismNotes } from '../../../src/utils/prism/prismNotes';
+} from '../../../src/utils/simulations/prism/deviationChart';
+import { createPrismInputs } from '../../../src/utils/simulations/prism/prismInputs';
+import { createPrismNotes } from '../../../src/utils/simulations/prism/prismNotes';
 import {
   anyApexDeg,
   anyEntryDeg,

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import type { PrismInputs } from '../../../src/types/simulation';
-import { createIndexMedium } from '../../../src/utils/media';
+import { createIndexMedium } from '../../../src/utils/materials/media';
 import { traceSpectrum, type PrismSpectrum } from '../../../src/utils/optics/prismSpectrum';
-import { createPrismInputs } from '../../../src/utils/prism/prismInputs';
+import { createPrismInputs } from '../../../src/utils/simulations/prism/prismInputs';
 import { generateDecimal } from '../../support/arbitraries';
 
 export function createIndexPrism(

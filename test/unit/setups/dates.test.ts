@@ -1,4 +1,4 @@
-import { formatRecordDate } from '../../../src/utils/dates';
+import { formatRecordDate } from '../../../src/utils/text/dates';
 
 const CURRENT_DATE = new Date(2027, 1, 1, 9, 30);
 

@@ -2,13 +2,13 @@ import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { CustomMaterial } from '../../../src/types/material';
 import type { Simulation } from '../../../src/types/simulation';
-import { createIndexMedium, createMaterialMedium } from '../../../src/utils/media';
+import { createIndexMedium, createMaterialMedium } from '../../../src/utils/materials/media';
 import {
   createSetupState,
   restoreSimulation,
   type MaterialsById,
-} from '../../../src/utils/setups/setupState';
-import { summarizeSimulation } from '../../../src/utils/setups/setupSummary';
+} from '../../../src/utils/records/setupState';
+import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
 import {
   createBoundarySimulation,
   createCustomMaterial,

@@ -1,9 +1,12 @@
 // Poses are delivered by ID, so of two sprites with one ID, one would never move.
 import fc from 'fast-check';
 import type { Scene } from '../../../src/types/scene';
-import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
-import { buildStageScene } from '../../../src/utils/geometry/prism/stageScene';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import {
+  EXPERIMENTS,
+  TRACED_EXPERIMENT_IDS,
+} from '../../../src/utils/simulations/registry/experiments';
+import { buildStageScene } from '../../../src/utils/simulations/prism/stageScene';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { generateInputs } from '../experiments/arbitraries';
 import { anyPrismInputs, traceInputs } from '../prism/prismSupport';
 import { convertScene } from './spriteSupport';

@@ -1,5 +1,5 @@
 import type { Scene, SceneLabel } from '../../../src/types/scene';
-import { createDraftStore } from '../../../src/utils/draftStore';
+import { createDraftStore } from '../../../src/utils/scene/draftStore';
 import { createSpriteStore } from '../../../src/utils/sprites/spriteStore';
 import { convertScene, RAY } from './spriteSupport';
 

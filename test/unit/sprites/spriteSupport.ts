@@ -1,6 +1,6 @@
 import type { Scene, SceneRay } from '../../../src/types/scene';
 import type { SpriteScene } from '../../../src/types/sprite';
-import { createViewport } from '../../../src/utils/geometry/viewport';
+import { createViewport } from '../../../src/utils/scene/viewport';
 import { createSpriteScene } from '../../../src/utils/sprites/createSpriteScene';
 
 const VIEWPORT = createViewport({ width: 400, height: 500 }, 'standard');

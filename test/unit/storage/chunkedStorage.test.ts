@@ -1,7 +1,10 @@
 import { createChunkedStorage } from '../../../src/api/storage/chunkedStorage';
 import { readCollection, writeCollection } from '../../../src/api/storage/repository';
-import { createMaterialMedium } from '../../../src/utils/media';
-import { MAX_CUSTOM_MATERIAL_COUNT, MAX_SETUP_COUNT } from '../../../src/utils/recordLimits';
+import { createMaterialMedium } from '../../../src/utils/materials/media';
+import {
+  MAX_CUSTOM_MATERIAL_COUNT,
+  MAX_SETUP_COUNT,
+} from '../../../src/utils/records/recordLimits';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import {
   createBoundarySimulation,

@@ -12,7 +12,7 @@ import { lessonRead } from '../../../src/store/records/lessonProgressSlice';
 import { practiceAnswered } from '../../../src/store/records/practiceProgressSlice';
 import { settingsChanged } from '../../../src/store/records/settingsSlice';
 import { setupSaved } from '../../../src/store/records/setupsSlice';
-import { INITIAL_DATA } from '../../../src/utils/collections';
+import { INITIAL_DATA } from '../../../src/utils/records/collections';
 import { createHydratedStore } from '../../support/hydratedStore';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import {

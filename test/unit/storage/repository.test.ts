@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { readCollection } from '../../../src/api/storage/repository';
-import { COLLECTION_NAMES, INITIAL_DATA } from '../../../src/utils/collections';
-import { EXPERIMENTS, TRACED_EXPERIMENT_IDS } from '../../../src/utils/experiments/experiments';
+import { COLLECTION_NAMES, INITIAL_DATA } from '../../../src/utils/records/collections';
+import {
+  EXPERIMENTS,
+  TRACED_EXPERIMENT_IDS,
+} from '../../../src/utils/simulations/registry/experiments';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
-import { createIndexMedium } from '../../../src/utils/media';
+import { createIndexMedium } from '../../../src/utils/materials/media';
 import storageVersion1 from '../../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import {

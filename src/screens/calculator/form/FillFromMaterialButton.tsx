@@ -3,8 +3,8 @@ import { IconButton } from '../../../component/controls/IconButton';
 import type { Variable } from '../../../types/formula';
 import { fillFromMaterial } from '../../../utils/formulas/form/formValues';
 import { getSpectrumUnavailableReason } from '../../../utils/materials/materialGroups';
-import { capitalizeFirstLetter } from '../../../utils/text';
-import { MaterialPickerSheet } from '../../materials/MaterialPickerSheet';
+import { capitalizeFirstLetter } from '../../../utils/text/text';
+import { MaterialPickerSheet } from '../../shared/materialList/MaterialPickerSheet';
 import { useCalculatorControls } from '../CalculatorProvider';
 
 interface FillFromMaterialButtonProps {

@@ -7,7 +7,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
 import type { Calculation } from '../../../types/records';
-import { formatRecordDate } from '../../../utils/dates';
+import { formatRecordDate } from '../../../utils/text/dates';
 import { getCalculationInputs } from '../../../utils/formulas/calculations';
 import { summarizeProblem } from '../../../utils/formulas/summarizeProblem';
 import { useDependencies } from '../../shared/DependenciesContext';

@@ -6,7 +6,7 @@ import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
-import { convertToDrawing } from '../../../utils/figures';
+import { convertToDrawing } from '../../../utils/simulations/registry/figures';
 import { createExampleInputs, createFormValues } from '../../../utils/formulas/form/formValues';
 import { FORMULAS } from '../../../utils/formulas/formulas';
 import { solveFormula } from '../../../utils/formulas/solveFormula';

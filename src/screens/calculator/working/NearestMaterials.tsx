@@ -10,9 +10,9 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAllMaterials } from '../../../store/materialSelectors';
 import { findNearestMaterials } from '../../../utils/formulas/nearestMaterials';
-import { createMaterialMedium, getMediumLabel } from '../../../utils/media';
-import { formatIndex } from '../../../utils/numbers/formatting';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { createMaterialMedium, getMediumLabel } from '../../../utils/materials/media';
+import { formatIndex } from '../../../utils/text/formatting';
+import { useAppNavigation } from '../../shared/useAppNavigation';
 
 export function NearestMaterials({ refractiveIndex }: { refractiveIndex: number }): ReactElement {
   const navigation = useAppNavigation();

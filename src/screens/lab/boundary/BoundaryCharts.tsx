@@ -9,9 +9,9 @@ import {
   createRefractionChart,
   describeReflectanceChart,
   describeRefractionChart,
-} from '../../../utils/boundary/boundaryCharts';
-import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
-import { formatAngle, formatPercent } from '../../../utils/numbers/formatting';
+} from '../../../utils/simulations/boundary/boundaryCharts';
+import { solveBoundaryInputs } from '../../../utils/simulations/boundary/boundaryModel';
+import { formatAngle, formatPercent } from '../../../utils/text/formatting';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 interface BoundaryChartProps extends BoundaryDraftProps {

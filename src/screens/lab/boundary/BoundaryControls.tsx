@@ -8,9 +8,9 @@ import {
   validateSliderIncidence,
   validateWavelength,
   WAVELENGTH_RANGE,
-} from '../../../utils/boundary/boundaryControls';
-import { hasInfraredMedium } from '../../../utils/boundary/boundaryModel';
-import { formatDecimal } from '../../../utils/numbers/formatting';
+} from '../../../utils/simulations/boundary/boundaryControls';
+import { hasInfraredMedium } from '../../../utils/simulations/boundary/boundaryModel';
+import { formatDecimal } from '../../../utils/text/formatting';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 import { useIncidenceSlider } from './useIncidenceSlider';
 

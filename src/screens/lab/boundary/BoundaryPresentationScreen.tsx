@@ -4,7 +4,7 @@ import { PresentationLayout } from '../../../component/layout/PresentationLayout
 import { PresentationSlider } from '../../../component/layout/PresentationSlider';
 import { useAppDispatch } from '../../../store/hooks';
 import { boundaryOptionsChanged } from '../../../store/inputs/boundarySlice';
-import type { RootScreenProps } from '../../navigation/useAppNavigation';
+import type { RootScreenProps } from '../../shared/useAppNavigation';
 import { BoundaryCanvas } from './BoundaryCanvas';
 import { useBoundaryDraft, type BoundaryDraftProps } from './useBoundaryDraft';
 import { useIncidenceSlider } from './useIncidenceSlider';

@@ -6,8 +6,11 @@ import { createThemedStyles } from '../../../component/theme/createThemedStyles'
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
-import { hasInfraredMedium, solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
-import { formatBoundaryReadout } from '../../../utils/boundary/boundaryReadout';
+import {
+  hasInfraredMedium,
+  solveBoundaryInputs,
+} from '../../../utils/simulations/boundary/boundaryModel';
+import { formatBoundaryReadout } from '../../../utils/simulations/boundary/boundaryReadout';
 import { LiveReadoutProvider, LiveValue } from './LiveReadout';
 import { MarkButtons } from './MarkButtons';
 import { MediumValues } from './MediumValues';

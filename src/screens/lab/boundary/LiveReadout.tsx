@@ -4,11 +4,11 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
-import { solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
+import { solveBoundaryInputs } from '../../../utils/simulations/boundary/boundaryModel';
 import {
   formatBoundaryReadout,
   type BoundaryReadout,
-} from '../../../utils/boundary/boundaryReadout';
+} from '../../../utils/simulations/boundary/boundaryReadout';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 const ReadoutContext = createContext<BoundaryReadout | null>(null);

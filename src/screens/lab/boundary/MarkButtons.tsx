@@ -7,10 +7,13 @@ import { Statistic } from '../../../component/text/Statistic';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
-import { getAngleMarks, solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
-import type { AngleMark } from '../../../utils/geometry/boundary/boundaryDiagram';
-import { formatAngle } from '../../../utils/numbers/formatting';
-import { expandUnits } from '../../../utils/speech';
+import {
+  getAngleMarks,
+  solveBoundaryInputs,
+} from '../../../utils/simulations/boundary/boundaryModel';
+import type { AngleMark } from '../../../utils/simulations/boundary/boundaryDiagram';
+import { formatAngle } from '../../../utils/text/formatting';
+import { expandUnits } from '../../../utils/text/speech';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 const MARK_LABELS = { critical: 'Critical angle', Brewster: 'Brewster’s angle' };

@@ -7,7 +7,7 @@ import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { boundaryOptionsChanged, mediaSwapped } from '../../../store/inputs/boundarySlice';
-import { MediumPicker } from '../../materials/MediumPicker';
+import { MediumPicker } from '../../shared/materialList/MediumPicker';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
 interface MediaCardProps extends BoundaryDraftProps {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
 import type { ColorName } from '../../../component/theme/colors';
 import { SPACING } from '../../../component/theme/tokens';
-import type { MediumReadout } from '../../../utils/boundary/boundaryReadout';
-import { SPEED_UNIT } from '../../../utils/numbers/formatting';
-import { expandUnits } from '../../../utils/speech';
+import type { MediumReadout } from '../../../utils/simulations/boundary/boundaryReadout';
+import { SPEED_UNIT } from '../../../utils/text/formatting';
+import { expandUnits } from '../../../utils/text/speech';
 import { LiveValue } from './LiveReadout';
 
 interface SideProps {

@@ -3,9 +3,12 @@ import { useThrottledDraftValues, type Draft } from '../../../component/hooks/us
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { BoundaryInputs } from '../../../types/simulation';
-import { INCIDENCE_RANGE } from '../../../utils/boundary/boundaryControls';
-import { getAngleMarks, solveBoundaryInputs } from '../../../utils/boundary/boundaryModel';
-import { formatInputAngle } from '../../../utils/numbers/formatting';
+import { INCIDENCE_RANGE } from '../../../utils/simulations/boundary/boundaryControls';
+import {
+  getAngleMarks,
+  solveBoundaryInputs,
+} from '../../../utils/simulations/boundary/boundaryModel';
+import { formatInputAngle } from '../../../utils/text/formatting';
 
 export function useIncidenceSlider(draft: Draft<BoundaryInputs>): SliderProps {
   const inputs = useThrottledDraftValues(draft);

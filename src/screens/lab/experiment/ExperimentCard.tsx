@@ -6,8 +6,8 @@ import { Divider } from '../../../component/layout/Divider';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { MediumControl } from '../../../types/experiment';
-import { formatIndex } from '../../../utils/numbers/formatting';
-import { MediumPicker } from '../../materials/MediumPicker';
+import { formatIndex } from '../../../utils/text/formatting';
+import { MediumPicker } from '../../shared/materialList/MediumPicker';
 import { ExperimentReadouts } from './ExperimentReadouts';
 import type { ExperimentDraftProps } from './useExperimentDraft';
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { SegmentedControl } from '../../../component/controls/SegmentedControl';
 import { SliderField } from '../../../component/controls/SliderField';
 import type { SliderControl } from '../../../types/experiment';
-import { createControlRule } from '../../../utils/experiments/experimentControls';
+import { createControlRule } from '../../../utils/simulations/definition/experimentControls';
 import type { ExperimentDraftProps } from './useExperimentDraft';
 import { useExperimentSlider } from './useExperimentSlider';
 

@@ -11,8 +11,8 @@ import {
   EXPERIMENT_IDS,
   getExperimentEntry,
   MYSTERY_MATERIAL_ENTRY,
-} from '../../../utils/experiments/experimentCatalog';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+} from '../../../utils/simulations/registry/experimentCatalog';
+import { useAppNavigation } from '../../shared/useAppNavigation';
 
 interface ExperimentGridProps {
   columnCount: number;

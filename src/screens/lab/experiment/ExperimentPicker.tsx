@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveExperimentId } from '../../../store/inputs/experimentsSlice';
-import { getExperimentEntry } from '../../../utils/experiments/experimentCatalog';
+import { getExperimentEntry } from '../../../utils/simulations/registry/experimentCatalog';
 import { ExperimentGrid } from './ExperimentGrid';
 
 /** The name of the Lab's experiment, and the sheet of experiments that it opens. */

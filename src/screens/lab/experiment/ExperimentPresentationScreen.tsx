@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectActiveExperimentId } from '../../../store/inputs/experimentsSlice';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { TracedExperimentId } from '../../../types/simulation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../shared/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
 import { useExperimentDraft, type ExperimentDraftProps } from './useExperimentDraft';
 import { useExperimentSlider } from './useExperimentSlider';

@@ -7,7 +7,7 @@ import { Icon } from '../../../component/text/Icon';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../component/theme/tokens';
 import type { Experiment } from '../../../types/experiment';
 import type { TracedExperimentId } from '../../../types/simulation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../shared/useAppNavigation';
 import { ExperimentCanvas } from './ExperimentCanvas';
 import { ExperimentCard } from './ExperimentCard';
 import { ExperimentFields } from './ExperimentFields';

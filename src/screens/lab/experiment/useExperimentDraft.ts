@@ -4,7 +4,7 @@ import { experimentChanged, selectExperimentInputs } from '../../../store/inputs
 import type { Experiment } from '../../../types/experiment';
 import type { Medium } from '../../../types/material';
 import type { ExperimentInputs, TracedExperimentId } from '../../../types/simulation';
-import { EXPERIMENTS } from '../../../utils/experiments/experiments';
+import { EXPERIMENTS } from '../../../utils/simulations/registry/experiments';
 
 export interface ExperimentDraft extends Draft<ExperimentInputs> {
   experiment: Experiment;

@@ -3,7 +3,7 @@ import { useThrottledDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { SliderControl } from '../../../types/experiment';
-import { formatControlValue } from '../../../utils/experiments/experimentControls';
+import { formatControlValue } from '../../../utils/simulations/definition/experimentControls';
 import type { ExperimentDraft } from './useExperimentDraft';
 
 export function useExperimentSlider(draft: ExperimentDraft, control: SliderControl): SliderProps {

@@ -1,5 +1,5 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
-import { tanDeg } from '../../geometry/angles';
+import { tanDeg } from '../../math/angles';
 import { computeBrewsterAngle } from '../../optics/fresnel';
 import { roundResult } from '../carriedValues';
 import { defineFormula } from '../defineFormula';

@@ -1,5 +1,5 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
-import { sinDeg } from '../../geometry/angles';
+import { sinDeg } from '../../math/angles';
 import { computeCriticalAngle } from '../../optics/snell';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';

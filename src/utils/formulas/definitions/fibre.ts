@@ -1,5 +1,5 @@
 import type { Remark, Step } from '../../../types/formula';
-import { asinDeg } from '../../geometry/angles';
+import { asinDeg } from '../../math/angles';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';
 import { createFibreSimulation } from '../diagrams/simulations';

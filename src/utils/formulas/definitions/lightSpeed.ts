@@ -1,4 +1,4 @@
-import { SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../numbers/formatting';
+import { SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../text/formatting';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
 import { roundCarried } from '../carriedValues';
 import { defineFormula } from '../defineFormula';

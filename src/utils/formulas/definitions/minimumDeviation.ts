@@ -1,5 +1,5 @@
 import type { Remark, Step } from '../../../types/formula';
-import { asinDeg } from '../../geometry/angles';
+import { asinDeg } from '../../math/angles';
 import { createRangeRule } from '../../forms/numberRules';
 import { computeMinimumDeviation, solveIndexFromMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX, computeRefractionSine } from '../../optics/snell';

@@ -1,5 +1,5 @@
 import type { Solution, Step } from '../../../types/formula';
-import { asinDeg } from '../../geometry/angles';
+import { asinDeg } from '../../math/angles';
 import { tracePrism, type ExitedPrismRay, type PrismRay } from '../../optics/prism';
 import { AIR_INDEX, computeCriticalAngle, computeRefractionSine } from '../../optics/snell';
 import { removeAngleNoise, roundCarried, roundUntil } from '../carriedValues';

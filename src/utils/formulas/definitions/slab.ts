@@ -1,5 +1,5 @@
 import type { Step } from '../../../types/formula';
-import { cosDeg, sinDeg } from '../../geometry/angles';
+import { cosDeg, sinDeg } from '../../math/angles';
 import { AIR_INDEX } from '../../optics/snell';
 import { roundCarried } from '../carriedValues';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';

@@ -1,7 +1,7 @@
 import type { Choice, Solution, Step } from '../../../types/formula';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
-import { capitalizeFirstLetter } from '../../text';
+import { capitalizeFirstLetter } from '../../text/text';
 import { roundDifference } from '../carriedValues';
 import { getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';

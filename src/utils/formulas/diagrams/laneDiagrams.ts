@@ -1,12 +1,12 @@
 // Each function returns undefined for an index outside the range of materials.
 import type { SolverContext } from '../../../types/formula';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import { buildLaneScene, type Lane } from '../../geometry/laneScene';
-import { createIndexMedium, describeMedium } from '../../media';
-import { speakNotation } from '../../notation/speakNotation';
+import { buildLaneScene, type Lane } from '../../scene/laneScene';
+import { createIndexMedium, describeMedium } from '../../materials/media';
+import { speakNotation } from '../../text/notation/speakNotation';
 import { getWavelengthColor } from '../../optics/spectrum';
 import { computeLightSpeed, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
-import { joinWithAnd } from '../../text';
+import { joinWithAnd } from '../../text/text';
 import { getSelectedOption, TIME_UNIT } from '../choices';
 import { markResult } from '../steps';
 import { formatResult } from '../valueText';

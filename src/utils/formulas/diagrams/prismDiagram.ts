@@ -3,13 +3,13 @@ import type { Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { Scene, SceneBody } from '../../../types/scene';
 import type { PrismInputs } from '../../../types/simulation';
-import { createPolygonPath } from '../../geometry/paths';
-import { getCorners } from '../../geometry/rectangles';
-import { describeMedium } from '../../media';
-import { formatSpokenAngle } from '../../numbers/formatting';
+import { createPolygonPath } from '../../scene/paths';
+import { getCorners } from '../../math/rectangles';
+import { describeMedium } from '../../materials/media';
+import { formatSpokenAngle } from '../../text/formatting';
 import { AIR_INDEX } from '../../optics/snell';
-import { buildPrismFigure } from '../../prism/prismFigure';
-import { createPrismInputs } from '../../prism/prismInputs';
+import { buildPrismFigure } from '../../simulations/prism/prismFigure';
+import { createPrismInputs } from '../../simulations/prism/prismInputs';
 import { isDrawableIndex } from './simulations';
 
 /** The ray takes the path that it has in air through a prism of the relative index. */

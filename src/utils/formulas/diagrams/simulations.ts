@@ -1,9 +1,9 @@
 // Each function returns undefined for values that are outside its canvas's range.
 import type { SolverContext } from '../../../types/formula';
 import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../../types/simulation';
-import { createBoundaryInputs } from '../../boundary/boundaryInputs';
-import { solveBoundaryInputs } from '../../boundary/boundaryModel';
-import { EXPERIMENTS } from '../../experiments/experiments';
+import { createBoundaryInputs } from '../../simulations/boundary/boundaryInputs';
+import { solveBoundaryInputs } from '../../simulations/boundary/boundaryModel';
+import { EXPERIMENTS } from '../../simulations/registry/experiments';
 import { validateIndex } from '../../forms/numberRules';
 import { refractRay } from '../../optics/snell';
 import { roundResult } from '../carriedValues';

@@ -1,15 +1,15 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { Scene, SceneRay } from '../../../types/scene';
-import type { BoundaryDiagram, DiagramMedium } from '../../geometry/boundary/boundaryDiagram';
-import { requestBoundaryLabels } from '../../geometry/boundary/boundaryLabels';
-import { createBoundaryRays } from '../../geometry/boundary/boundaryRays';
-import { buildBoundaryScene } from '../../geometry/boundary/boundaryScene';
-import { layOutLabels, type LabelRequest } from '../../geometry/labelLayout';
+import type { BoundaryDiagram, DiagramMedium } from '../../simulations/boundary/boundaryDiagram';
+import { requestBoundaryLabels } from '../../simulations/boundary/boundaryLabels';
+import { createBoundaryRays } from '../../simulations/boundary/boundaryRays';
+import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
+import { layOutLabels, type LabelRequest } from '../../scene/labelLayout';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../../optics/spectrum';
-import { expandUnits } from '../../speech';
+import { expandUnits } from '../../text/speech';
 import { formatResult } from '../valueText';
 
 const AIR: DiagramMedium = { category: 'Gas', refractiveIndex: AIR_INDEX, label: 'Air' };

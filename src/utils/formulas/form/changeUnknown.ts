@@ -1,4 +1,4 @@
-import { countSignificantDecimals, roundToSignificant } from '../../numbers/rounding';
+import { countSignificantDecimals, roundToSignificant } from '../../math/rounding';
 import { findFigureCount, roundResult } from '../carriedValues';
 import { formatInputValue } from '../valueText';
 import { readInputs, resetField, setFieldText, solveForm, type FormValues } from './formValues';

@@ -1,8 +1,8 @@
 import type { CalculatorInputs, FormulaId } from '../../../types/calculator';
 import type { Solution, Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
-import { computeShownIndex, createIndexMedium } from '../../media';
-import { formatIndex } from '../../numbers/formatting';
+import { computeShownIndex, createIndexMedium } from '../../materials/media';
+import { formatIndex } from '../../text/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { FORMULAS } from '../formulas';
 import {

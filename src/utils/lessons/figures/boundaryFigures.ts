@@ -1,20 +1,20 @@
 import type { FigureSlider, LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
 import type { BoundaryInputs } from '../../../types/simulation';
-import { createBoundaryInputs } from '../../boundary/boundaryInputs';
-import { createLabDiagram, solveBoundaryInputs } from '../../boundary/boundaryModel';
-import { formatBoundaryReadout } from '../../boundary/boundaryReadout';
-import { describeBoundaryInputs } from '../../boundary/describeBoundary';
-import { sinDeg } from '../../geometry/angles';
-import { buildBoundaryScene } from '../../geometry/boundary/boundaryScene';
-import { createIndexMedium } from '../../media';
+import { createBoundaryInputs } from '../../simulations/boundary/boundaryInputs';
+import { createLabDiagram, solveBoundaryInputs } from '../../simulations/boundary/boundaryModel';
+import { formatBoundaryReadout } from '../../simulations/boundary/boundaryReadout';
+import { describeBoundaryInputs } from '../../simulations/boundary/describeBoundary';
+import { sinDeg } from '../../math/angles';
+import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
+import { createIndexMedium } from '../../materials/media';
 import {
   formatAngle,
   formatFixed,
   formatPercent,
   formatSpeed,
   SPEED_UNIT,
-} from '../../numbers/formatting';
+} from '../../text/formatting';
 import { computeLightSpeed } from '../../optics/waves';
 
 export const INCIDENCE_SLIDER: FigureSlider = {

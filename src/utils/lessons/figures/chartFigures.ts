@@ -1,9 +1,9 @@
 import type { ChartData } from '../../../types/chart';
 import type { LessonFigure, MediumLookup } from '../../../types/lessonFigure';
-import { createReflectanceChart } from '../../boundary/boundaryCharts';
-import { WAVELENGTH_RANGE } from '../../boundary/boundaryControls';
-import { createAxis, fitAxis, sampleCurve } from '../../geometry/chart';
-import { formatFixed, formatPercent, formatSpeed, SPEED_UNIT } from '../../numbers/formatting';
+import { createReflectanceChart } from '../../simulations/boundary/boundaryCharts';
+import { WAVELENGTH_RANGE } from '../../simulations/boundary/boundaryControls';
+import { createAxis, fitAxis, sampleCurve } from '../../scene/chart';
+import { formatFixed, formatPercent, formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import { computeIndexAtWavelength, REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { computeReflectance } from '../../optics/fresnel';
 import { AIR_INDEX } from '../../optics/snell';

@@ -1,12 +1,12 @@
 import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
 import type { ExperimentInputs, TracedExperimentId } from '../../../types/simulation';
-import { traceBlock } from '../../experiments/block/blockModel';
-import { traceDepth } from '../../experiments/depth/depthModel';
-import { traceFibre, type FibreOutcome } from '../../experiments/fibre/fibreModel';
-import { CURVATURE_RANGE, traceLens, type LensFocus } from '../../experiments/lens/lensModel';
-import { traceRaindrop } from '../../experiments/raindrop/raindropModel';
-import { formatInputLength, formatLength } from '../../experiments/readouts';
-import { formatAngle } from '../../numbers/formatting';
+import { traceBlock } from '../../simulations/block/blockModel';
+import { traceDepth } from '../../simulations/depth/depthModel';
+import { traceFibre, type FibreOutcome } from '../../simulations/fibre/fibreModel';
+import { CURVATURE_RANGE, traceLens, type LensFocus } from '../../simulations/lens/lensModel';
+import { traceRaindrop } from '../../simulations/raindrop/raindropModel';
+import { formatInputLength, formatLength } from '../../simulations/definition/readouts';
+import { formatAngle } from '../../text/formatting';
 import { INCIDENCE_SLIDER } from './boundaryFigures';
 
 const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {

@@ -2,12 +2,12 @@ import type { Viewport } from '../../../types/geometry';
 import type { LessonFigure } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
 import type { Scene } from '../../../types/scene';
-import { buildLaneScene } from '../../geometry/laneScene';
-import { describeMedium } from '../../media';
-import { formatFixed } from '../../numbers/formatting';
+import { buildLaneScene } from '../../scene/laneScene';
+import { describeMedium } from '../../materials/media';
+import { formatFixed } from '../../text/formatting';
 import { computeLightSpeed } from '../../optics/waves';
-import { expandUnits } from '../../speech';
-import { joinWithAnd } from '../../text';
+import { expandUnits } from '../../text/speech';
+import { joinWithAnd } from '../../text/text';
 
 export const RACE_MATERIAL_IDS = ['vacuum', 'water', 'crown-glass', 'diamond'];
 export const MAX_TIME_NS = 1;

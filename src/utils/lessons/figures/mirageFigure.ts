@@ -1,10 +1,10 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { LessonFigure } from '../../../types/lessonFigure';
 import type { MediumTint, Scene, SceneRay, SceneTone } from '../../../types/scene';
-import { tanDeg } from '../../geometry/angles';
-import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../geometry/labelLayout';
-import { createPolygonPath } from '../../geometry/paths';
-import { getCorners } from '../../geometry/rectangles';
+import { tanDeg } from '../../math/angles';
+import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../scene/labelLayout';
+import { createPolygonPath } from '../../scene/paths';
+import { getCorners } from '../../math/rectangles';
 import {
   AMBIENT_TEMPERATURE_C,
   DEPRESSION_DEG,

@@ -1,9 +1,9 @@
 import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
 import type { PrismInputs } from '../../../types/simulation';
-import { formatAngle } from '../../numbers/formatting';
+import { formatAngle } from '../../text/formatting';
 import { tracePrism } from '../../optics/prism';
 import { traceSpectrum } from '../../optics/prismSpectrum';
-import { createPrismInputs } from '../../prism/prismInputs';
+import { createPrismInputs } from '../../simulations/prism/prismInputs';
 
 function createDrawing(inputs: PrismInputs): LessonDrawing {
   return { kind: 'simulation', simulation: { kind: 'prism', inputs } };

@@ -1,5 +1,5 @@
-import { formatFixed } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { formatFixed } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { defineMistake, invertIndex } from '../mistakes';
 import { describeWithIndex, LIQUID_IDS, SOLID_IDS, type ProblemTemplate } from '../problemSource';
 

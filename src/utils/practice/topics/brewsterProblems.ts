@@ -1,7 +1,7 @@
 import type { KnownMistake } from '../../../types/practice';
-import { asinDeg, sinDeg, tanDeg } from '../../geometry/angles';
-import { formatAngle } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { asinDeg, sinDeg, tanDeg } from '../../math/angles';
+import { formatAngle } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { computeBrewsterAngle } from '../../optics/fresnel';
 import { AIR_INDEX } from '../../optics/snell';
 import {

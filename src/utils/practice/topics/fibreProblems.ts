@@ -1,6 +1,6 @@
-import { asinDeg } from '../../geometry/angles';
-import { formatIndex } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { asinDeg } from '../../math/angles';
+import { formatIndex } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { calculateInRadians, defineMistake } from '../mistakes';
 import {
   describeWithIndex,

@@ -1,5 +1,5 @@
-import { formatFixed, SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { formatFixed, SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
 import { defineMistake, invertIndex } from '../mistakes';
 import { describeWithIndex, MATERIAL_IDS, type ProblemTemplate } from '../problemSource';

@@ -1,6 +1,6 @@
-import { asinDeg, sinDeg } from '../../geometry/angles';
-import { formatAngle } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { asinDeg, sinDeg } from '../../math/angles';
+import { formatAngle } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { computeMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX } from '../../optics/snell';
 import { calculateInRadians, defineMistake, invertIndex } from '../mistakes';

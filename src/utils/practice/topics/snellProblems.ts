@@ -1,8 +1,8 @@
 import type { KnownMistake } from '../../../types/practice';
-import { asinDeg, cosDeg, sinDeg } from '../../geometry/angles';
-import { describeMedium } from '../../media';
-import { formatAngle } from '../../numbers/formatting';
-import { roundToDecimals } from '../../numbers/rounding';
+import { asinDeg, cosDeg, sinDeg } from '../../math/angles';
+import { describeMedium } from '../../materials/media';
+import { formatAngle } from '../../text/formatting';
+import { roundToDecimals } from '../../math/rounding';
 import { AIR_INDEX, computeRefractionSine, refractRay } from '../../optics/snell';
 import {
   calculateInRadians,

@@ -1,0 +1,102 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { Sheet } from '../../../component/overlays/Sheet';
+import type { Material, Medium } from '../../../types/material';
+import { createIndexMedium, createMaterialMedium } from '../../../utils/materials/media';
+import { CommonMaterials } from './CommonMaterials';
+import { IndexEntry } from './IndexEntry';
+import { IndexShortcut } from './IndexShortcut';
+import { MaterialList } from './MaterialList';
+import { MaterialRow } from './MaterialRow';
+import { useMaterialSearch } from './useMaterialSearch';
+
+interface MaterialPickerProps {
+  selectedMaterialId?: string | null;
+  /** Offers "Enter an index". */
+  allowsEnteredIndex?: boolean;
+  /** Returns why `material` cannot be picked here, or null when it can. */
+  getUnavailableReason?(material: Material): string | null;
+  onPick(medium: Medium): void;
+}
+
+function MaterialPicker({
+  selectedMaterialId,
+  allowsEnteredIndex = false,
+  getUnavailableReason,
+  onPick,
+}: MaterialPickerProps): ReactElement {
+  const search = useMaterialSearch();
+  const { hasLargeText } = useWindowLayout();
+  const [isEnteringIndex, setIsEnteringIndex] = useState(false);
+  const pickMaterial = useLatestCallback((material: Material) =>
+    onPick(createMaterialMedium(material)),
+  );
+  const renderRow = useCallback<ListRenderItem<Material>>(
+    ({ item }) => (
+      <MaterialRow
+        material={item}
+        mode="pick"
+        isSelected={item.id === selectedMaterialId}
+        unavailableReason={getUnavailableReason?.(item) ?? null}
+        hasLargeText={hasLargeText}
+        onSelect={pickMaterial}
+      />
+    ),
+    [selectedMaterialId, getUnavailableReason, hasLargeText, pickMaterial],
+  );
+
+  function pickIndex(refractiveIndex: number): void {
+    onPick(createIndexMedium(refractiveIndex));
+  }
+
+  if (isEnteringIndex) {
+    return <IndexEntry onSubmit={pickIndex} onCancel={() => setIsEnteringIndex(false)} />;
+  }
+  const shortcuts = (
+    <>
+      {!search.hasText && search.category === null && (
+        <CommonMaterials
+          selectedMaterialId={selectedMaterialId}
+          getUnavailableReason={getUnavailableReason}
+          onSelect={pickMaterial}
+        />
+      )}
+      {allowsEnteredIndex && (
+        <IndexShortcut
+          search={search}
+          onOpenEntry={() => setIsEnteringIndex(true)}
+          onSelect={pickIndex}
+        />
+      )}
+    </>
+  );
+  return <MaterialList search={search} renderRow={renderRow} header={shortcuts} />;
+}
+
+export interface MaterialPickerSheetProps extends MaterialPickerProps {
+  isVisible: boolean;
+  title: string;
+  /** Also called after `onPick`. */
+  onClose(): void;
+}
+
+export function MaterialPickerSheet({
+  isVisible,
+  title,
+  onPick,
+  onClose,
+  ...pickerProps
+}: MaterialPickerSheetProps): ReactElement {
+  function handlePick(medium: Medium): void {
+    onPick(medium);
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} isFullHeight onClose={onClose}>
+      <MaterialPicker {...pickerProps} onPick={handlePick} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { SPACING } from '../../../component/theme/tokens';
+import type { MaterialCategory } from '../../../types/material';
+import { CategoryFilter } from './CategoryFilter';
+import { SearchField } from './SearchField';
+
+interface SearchToolbarProps {
+  text: string;
+  category: MaterialCategory | null;
+  onChangeText(text: string): void;
+  onChangeCategory(category: MaterialCategory | null): void;
+}
+
+export const SearchToolbar = memo(function SearchToolbar({
+  text,
+  category,
+  onChangeText,
+  onChangeCategory,
+}: SearchToolbarProps): ReactElement {
+  const { isShort } = useWindowLayout();
+  return (
+    <View style={isShort ? styles.row : styles.column}>
+      <View style={isShort ? styles.sideSearch : styles.topSearch}>
+        <SearchField text={text} onChangeText={onChangeText} />
+      </View>
+      <View style={isShort && styles.sideFilter}>
+        <CategoryFilter selectedCategory={category} onChange={onChangeCategory} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.xs },
+  row: { flexDirection: 'row' },
+  topSearch: { paddingHorizontal: SPACING.md },
+  sideSearch: { width: '44%', paddingLeft: SPACING.md },
+  sideFilter: { flex: 1, marginLeft: SPACING.sm },
+});

@@ -1,0 +1,67 @@
+import type { Material, Medium, MediumSnapshot } from '../../types/material';
+import { formatIndex } from '../text/formatting';
+import { countDecimals, roundToDecimals } from '../math/rounding';
+import {
+  computeIndexAtWavelength,
+  DEFAULT_CAUCHY_B,
+  REFERENCE_WAVELENGTH_NM,
+} from '../optics/dispersion';
+
+const DISPERSED_INDEX_DECIMAL_COUNT = 4;
+
+export function createMaterialMedium(material: Material): Medium {
+  return {
+    materialId: material.id,
+    name: material.name,
+    refractiveIndex: material.nD,
+    cauchyB: material.cauchyB,
+    category: material.category,
+    transmissionClass: material.category === 'Custom' ? 'visible' : material.transmissionClass,
+  };
+}
+
+/** Creates the medium of an index that the user entered without a material. */
+export function createIndexMedium(refractiveIndex: number): Medium {
+  return {
+    materialId: null,
+    name: null,
+    refractiveIndex,
+    cauchyB: DEFAULT_CAUCHY_B,
+    category: null,
+    transmissionClass: 'visible',
+  };
+}
+
+export function isInfrared(medium: Medium): boolean {
+  return medium.transmissionClass === 'opaque';
+}
+
+/** Rounds the dispersed index to the digits of the readout, so the index shown is the one used. */
+export function computeShownIndex(medium: Medium, wavelengthNm: number): number {
+  if (wavelengthNm === REFERENCE_WAVELENGTH_NM) {
+    return medium.refractiveIndex;
+  }
+  const decimalCount = Math.max(
+    DISPERSED_INDEX_DECIMAL_COUNT,
+    countDecimals(medium.refractiveIndex),
+  );
+  return roundToDecimals(computeIndexAtWavelength(medium, wavelengthNm), decimalCount);
+}
+
+/** Returns the material's name, or "n = 1.450" for an entered index. */
+export function getMediumName(medium: MediumSnapshot): string {
+  return medium.name ?? `n = ${formatIndex(medium.refractiveIndex)}`;
+}
+
+/** Returns `getMediumName`, marked when the index is for infrared light. */
+export function getMediumLabel(medium: Medium): string {
+  return isInfrared(medium) ? `${getMediumName(medium)} (infrared)` : getMediumName(medium);
+}
+
+/** Names `medium` inside a sentence: "water", "BK7 optical glass", "a medium of index 1.450". */
+export function describeMedium(medium: Medium): string {
+  if (medium.name === null) {
+    return `a medium of index ${formatIndex(medium.refractiveIndex)}`;
+  }
+  return getMediumLabel(medium).replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+}

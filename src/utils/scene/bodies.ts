@@ -1,0 +1,49 @@
+import type { Point, Rectangle } from '../../types/geometry';
+import type { MediumTint, SceneBody } from '../../types/scene';
+import { createChords } from '../math/chords';
+import { createPolygonPath, formatPoint } from './paths';
+import { getCorners } from '../math/rectangles';
+import { AIR_INDEX } from '../optics/snell';
+import type { ScenePart } from './composeScene';
+
+type BodyStyle = Pick<SceneBody, 'isFaint'>;
+
+/** Fills `area` with a medium that has no edge of its own, such as the surroundings. */
+export function drawRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+  if (tint.refractiveIndex === AIR_INDEX) {
+    // Air has the canvas's own color.
+    return {};
+  }
+  const path = createPolygonPath(getCorners(area));
+  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: false }] };
+}
+
+/** Draws an outlined body from SVG path data. */
+export function drawBody(id: string, path: string, tint: MediumTint, style?: BodyStyle): ScenePart {
+  return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true, ...style }] };
+}
+
+export function drawRectangularBody(
+  id: string,
+  area: Rectangle,
+  tint: MediumTint,
+  style?: BodyStyle,
+): ScenePart {
+  const corners = getCorners(area);
+  const outlines = corners.map((start, index) => ({ start, end: corners[index + 1] ?? area }));
+  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines };
+}
+
+export function drawCircularBody(
+  id: string,
+  center: Point,
+  radius: number,
+  tint: MediumTint,
+): ScenePart {
+  const left = formatPoint({ x: center.x - radius, y: center.y });
+  const right = formatPoint({ x: center.x + radius, y: center.y });
+  const halfTurn = `A${radius} ${radius} 0 0 1 `;
+  const path = `M${left}${halfTurn}${right}${halfTurn}${left}Z`;
+  const outlines = createChords({ center, radius, startDeg: 0, sweepDeg: 360 });
+  return { ...drawBody(id, path, tint), outlines };
+}

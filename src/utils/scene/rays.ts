@@ -1,0 +1,95 @@
+import type { Point, Viewport } from '../../types/geometry';
+import type { SceneRay } from '../../types/scene';
+import { crossesRectangle } from '../math/rectangles';
+import { computeDistance, movePoint } from '../math/vectors';
+import { computeDiagonal } from './viewport';
+import { RAY_COLOR } from '../optics/spectrum';
+import type { Ray } from '../optics/surfaces';
+import type { RayTrace } from '../optics/traceRay';
+import { computeEdgeDistance } from './canvasLayout';
+import type { ScenePart } from './composeScene';
+
+/** A ray that is visible for fewer ray widths has no arrowhead. */
+const MIN_ARROW_LENGTH_RATIO = 26;
+const GLOW_RADIUS_RATIO = 8;
+
+interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin' | 'arrowDistance'> {
+  hasArrow: boolean;
+}
+
+export const DEFAULT_RAY_STYLE: RayStyle = { color: RAY_COLOR, brightness: 1, hasArrow: true };
+
+function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolean {
+  return visibleLength >= rayWidth * MIN_ARROW_LENGTH_RATIO;
+}
+
+/** Draws light through `points`, with an arrowhead on the first segment. */
+export function drawRayPath(
+  id: string,
+  points: readonly Point[],
+  viewport: Viewport,
+  { hasArrow, ...style }: RayStyle = DEFAULT_RAY_STYLE,
+): ScenePart {
+  const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
+  const rays = points.flatMap((start, index): SceneRay[] => {
+    const end = points[index + 1];
+    if (end === undefined || !crossesRectangle({ start, end }, canvasArea)) {
+      return [];
+    }
+    const length = computeDistance(start, end);
+    const showsArrow = hasArrow && index === 0 && fitsArrow(length, viewport);
+    const arrowDistance = showsArrow ? (style.arrowDistance ?? length * 0.44) : undefined;
+    return [{ ...style, id: `${id}-${index}`, start, end, arrowDistance }];
+  });
+  return { rays };
+}
+
+/** Draws `ray` from its origin until it has left the canvas. */
+export function drawOutgoingRay(
+  id: string,
+  ray: Ray,
+  viewport: Viewport,
+  { hasArrow, ...style }: RayStyle = DEFAULT_RAY_STYLE,
+): ScenePart {
+  const visibleLength = computeEdgeDistance(ray, viewport);
+  if (visibleLength === 0) {
+    return {};
+  }
+  const end = movePoint(ray.origin, ray.direction, computeDiagonal(viewport));
+  const arrowDistance =
+    hasArrow && fitsArrow(visibleLength, viewport) ? visibleLength * 0.75 : undefined;
+  return { rays: [{ ...style, id, start: ray.origin, end, arrowDistance }] };
+}
+
+/** Draws all of `trace`, which is in canvas coordinates and starts at `source`. */
+export function drawTrace(
+  id: string,
+  source: Point,
+  trace: RayTrace,
+  viewport: Viewport,
+): ScenePart[] {
+  return [
+    drawRayPath(id, [source, ...getHitPoints(trace)], viewport),
+    trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
+  ];
+}
+
+export function getHitPoints({ hits }: RayTrace): Point[] {
+  return hits.map(hit => hit.point);
+}
+
+/** Draws the backward extension of a ray, from `start` to where the light seems to come from. */
+export function drawVirtualRay(id: string, start: Point, end: Point): ScenePart {
+  return { guides: [{ id, start, end, tone: 'refraction', isDashed: true, isVirtualRay: true }] };
+}
+
+export function drawGlow(
+  id: string,
+  center: Point,
+  viewport: Viewport,
+  color = RAY_COLOR,
+): ScenePart {
+  return {
+    markers: [{ id, shape: 'glow', center, radius: viewport.rayWidth * GLOW_RADIUS_RATIO, color }],
+  };
+}

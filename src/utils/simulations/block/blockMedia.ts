@@ -1,0 +1,104 @@
+import type { Viewport } from '../../../types/geometry';
+import type { Medium } from '../../../types/material';
+import type { Scene } from '../../../types/scene';
+import {
+  createRowAnchors,
+  layOutLabels,
+  type LabelAnchor,
+  type LabelRequest,
+} from '../../scene/labelLayout';
+import { getMediumLabel } from '../../materials/media';
+import type { RayTrace } from '../../optics/traceRay';
+import { drawDimension } from '../../scene/annotations';
+import { drawRectangularBody, drawRegion } from '../../scene/bodies';
+import { computeContentArea } from '../../scene/canvasLayout';
+import type { ScenePart } from '../../scene/composeScene';
+import { drawRegionName } from '../../scene/labels';
+import type { Projection } from '../../scene/projection';
+import { formatInputLength } from '../definition/readouts';
+import type { BlockModel } from './blockModel';
+
+const LABEL_GAP = 9;
+
+/** Returns the rows for a label inside the block. A thin block has only its middle row. */
+function listInnerRowYs({ origin, scale }: Projection, rowOffset: number): number[] {
+  const faceOffset = Math.min(rowOffset, scale / 2);
+  return [faceOffset, scale - faceOffset, scale / 2].map(depth => origin.y + depth);
+}
+
+function drawThickness(
+  thicknessCm: number,
+  x: number,
+  projection: Projection,
+  viewport: Viewport,
+): ScenePart[] {
+  const { origin, scale } = projection;
+  const line = { start: { x, y: origin.y }, end: { x, y: origin.y + scale } };
+  const annotation = { id: 'thickness', tone: 'neutral' } as const;
+  const rowOffset = viewport.labelFontSize * 1.15;
+  // The handle or an angle's label can cover the rows inside.
+  const rowYs = [
+    ...listInnerRowYs(projection, rowOffset),
+    ...[1, 2].map(row => line.end.y + row * rowOffset),
+  ];
+  const anchors = rowYs.map((y): LabelAnchor => ({ x: x + LABEL_GAP, y, alignment: 'left' }));
+  return [
+    drawDimension(line, annotation, viewport),
+    { labels: [{ ...annotation, text: formatInputLength(thicknessCm), variant: 'name', anchors }] },
+  ];
+}
+
+/** Draws the block and the media around it, with their names. `trace` is in canvas coordinates. */
+export function drawBlockMedia(
+  { media, values }: BlockModel,
+  trace: RayTrace,
+  projection: Projection,
+  viewport: Viewport,
+): ScenePart[] {
+  const { width, height, labelFontSize } = viewport;
+  const inset = width * 0.05;
+  const topY = projection.origin.y;
+  const bottomY = topY + projection.scale;
+  const rowOffset = labelFontSize * 1.15;
+  // The traced block has no ends, so the drawn one continues off the canvas when the ray does.
+  const isRayContained = trace.hits.every(hit => hit.point.x < width - inset);
+  const blockWidth = isRayContained ? width - 2 * inset : width;
+
+  function drawName(key: keyof BlockModel['media'], rowYs: readonly number[]): ScenePart {
+    return drawRegionName(key, getMediumLabel(media[key]), rowYs, viewport, inset);
+  }
+
+  return [
+    drawRegion('above', { x: 0, y: 0, width, height: bottomY }, media.above),
+    drawRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
+    drawRectangularBody(
+      'block',
+      { x: inset, y: topY, width: blockWidth, height: projection.scale },
+      media.block,
+    ),
+    ...drawThickness(values.thicknessCm, inset + labelFontSize * 0.8, projection, viewport),
+    drawName('block', listInnerRowYs(projection, rowOffset)),
+    drawName('above', [topY - rowOffset]),
+    drawName('below', [bottomY + rowOffset, height - rowOffset]),
+  ];
+}
+
+/** Adds a caption that names the block, when lines left no room for its name inside it. */
+export function addBlockCaption(scene: Scene, block: Medium, viewport: Viewport): Scene {
+  const { labels, rays, handle } = scene;
+  if (labels.some(label => label.id === 'block')) {
+    return scene;
+  }
+  const { y, height } = computeContentArea(viewport);
+  const inset = viewport.labelFontSize * 1.6;
+  const request: LabelRequest = {
+    id: 'block',
+    text: `${getMediumLabel(block)} block`,
+    tone: 'neutral',
+    variant: 'name',
+    maxWidth: viewport.width * 0.7,
+    anchors: createRowAnchors([y + inset, y + height - inset], viewport),
+  };
+  const obstacles = { segments: rays, handle, rectangles: labels.map(label => label.frame) };
+  return { ...scene, labels: [...labels, ...layOutLabels([request], obstacles, viewport)] };
+}

@@ -1,0 +1,115 @@
+import type { DrawingOptions } from '../../../types/experiment';
+import type { Viewport } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
+import { computeDotProduct, computeHeading, movePoint, subtractPoints } from '../../math/vectors';
+import { computeDiagonal } from '../../scene/viewport';
+import { formatAngle, formatInputAngle } from '../../text/formatting';
+import type { RayTrace } from '../../optics/traceRay';
+import {
+  drawDashedLine,
+  drawIncomingAngle,
+  drawNormal,
+  drawRefractedAngle,
+} from '../../scene/annotations';
+import { computeArcRadius, computeEdgeDistance, locateSource } from '../../scene/canvasLayout';
+import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { drawBanner, drawLabelAround } from '../../scene/labels';
+import { projectTrace, type Projection } from '../../scene/projection';
+import { drawGlow, drawTrace } from '../../scene/rays';
+import { formatLength } from '../definition/readouts';
+import { computeBlockProjection } from './blockLayout';
+import { addBlockCaption, drawBlockMedia } from './blockMedia';
+import type { BlockModel } from './blockModel';
+
+function drawAngles(
+  model: BlockModel,
+  trace: RayTrace,
+  blockHeight: number,
+  { viewport, precision }: DrawingOptions,
+): ScenePart[] {
+  const [entryHit, exitHit] = trace.hits;
+  if (entryHit === undefined) {
+    return [];
+  }
+  const radius = computeArcRadius(viewport);
+  const outside = { tone: 'incidence', radius } as const;
+  const inside = { tone: 'refraction', radius: Math.min(radius, blockHeight * 0.8) } as const;
+  const theta1 = `θ₁ ${formatInputAngle(model.values.incidenceDeg, precision)}`;
+  const theta2 = `θ₂ ${formatAngle(entryHit.outgoingDeg, precision)}`;
+  const entryParts = [
+    drawNormal(entryHit, radius * 1.6),
+    drawIncomingAngle(
+      entryHit,
+      model.sourceDirection,
+      { ...outside, id: 'theta1', text: theta1 },
+      viewport,
+    ),
+    drawRefractedAngle(entryHit, { ...inside, id: 'theta2', text: theta2 }, viewport),
+  ];
+  if (exitHit === undefined) {
+    return entryParts;
+  }
+  const theta3 = `θ₃ ${formatAngle(exitHit.outgoingDeg, precision)}`;
+  return [
+    ...entryParts,
+    drawNormal(exitHit, radius * 1.3),
+    drawIncomingAngle(
+      exitHit,
+      entryHit.outgoingDirection,
+      { ...inside, id: 'theta2-bottom' },
+      viewport,
+    ),
+    drawRefractedAngle(exitHit, { ...outside, id: 'theta3', text: theta3 }, viewport),
+  ];
+}
+
+/** Measures the gap between the exit ray and the undeviated path, at right angles to both. */
+function drawShift(
+  { exit, sourceDirection }: BlockModel,
+  { finalRay }: RayTrace,
+  { origin }: Projection,
+  viewport: Viewport,
+): ScenePart[] {
+  if (exit?.kind !== 'parallel') {
+    return [];
+  }
+  const start = movePoint(
+    finalRay.origin,
+    sourceDirection,
+    computeEdgeDistance(finalRay, viewport) * 0.55,
+  );
+  const distance = computeDotProduct(subtractPoints(start, origin), sourceDirection);
+  const end = movePoint(origin, sourceDirection, distance);
+  const pathHeadingDeg = computeHeading(sourceDirection);
+  const rightTarget = { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 };
+  const leftTarget = { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
+  // There is most room to the right of a steep path, and under a shallow one.
+  const targets = pathHeadingDeg > 55 ? [rightTarget, leftTarget] : [leftTarget, rightTarget];
+  const text = `shift ${formatLength(exit.shiftCm)}`;
+  return [
+    { guides: [{ id: 'shift', start, end, tone: 'success', isDashed: false }] },
+    drawLabelAround({ id: 'shift', text, tone: 'success', variant: 'name' }, targets, viewport),
+  ];
+}
+
+export function buildBlockScene(model: BlockModel, options: DrawingOptions): Scene {
+  const { viewport, hasHandle } = options;
+  const projection = computeBlockProjection(model.values.thicknessCm, viewport, hasHandle);
+  const entry = projection.origin;
+  const trace = projectTrace(model.trace, projection);
+  const source = locateSource(entry, model.sourceDirection, options);
+  const undeviatedEnd = movePoint(entry, model.sourceDirection, computeDiagonal(viewport) * 0.7);
+  const isReflected = trace.hits.some(hit => hit.kind === 'totalInternalReflection');
+  const parts = [
+    ...drawTrace('light', source, trace, viewport),
+    drawGlow('entry', entry, viewport),
+    isReflected
+      ? drawBanner('Total internal reflection', 'danger', viewport)
+      : drawDashedLine('undeviated', entry, undeviatedEnd),
+    ...drawAngles(model, trace, projection.scale, options),
+    ...drawShift(model, trace, projection, viewport),
+    ...drawBlockMedia(model, trace, projection, viewport),
+  ];
+  const scene = composeScene(parts, hasHandle ? source : null, viewport);
+  return addBlockCaption(scene, model.media.block, viewport);
+}

@@ -1,0 +1,26 @@
+import type { Point, Size } from '../../../types/geometry';
+import { clampValue } from '../../math/rounding';
+import { computeSourceAngle, computeSourceRadius } from '../../scene/source';
+
+export interface BoundaryLayout {
+  /** The point of incidence. */
+  center: Point;
+  /** The distance of the source, and of the protractor's scale, from `center`. */
+  sourceRadius: number;
+  arcRadius: number;
+}
+
+export function computeBoundaryLayout({ width, height }: Size): BoundaryLayout {
+  const center = { x: width / 2, y: height / 2 };
+  const sourceRadius = computeSourceRadius(center);
+  return {
+    center,
+    sourceRadius,
+    arcRadius: Math.round(clampValue(sourceRadius * 0.42, 30, 90)),
+  };
+}
+
+export function computeDraggedIncidence(point: Point, size: Size): number | null {
+  const { center } = computeBoundaryLayout(size);
+  return computeSourceAngle(center.x - point.x, center.y - point.y);
+}

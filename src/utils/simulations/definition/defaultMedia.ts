@@ -1,0 +1,19 @@
+// Copies of built-in materials, whose data this layer cannot import. A test keeps them equal.
+import type { MaterialCategory, Medium } from '../../../types/material';
+
+function createMedium(
+  materialId: string,
+  name: string,
+  category: MaterialCategory,
+  refractiveIndex: number,
+  cauchyB: number,
+): Medium {
+  return { materialId, name, category, refractiveIndex, cauchyB, transmissionClass: 'visible' };
+}
+
+export const AIR = createMedium('air', 'Air', 'Gas', 1, 0);
+export const WATER = createMedium('water', 'Water', 'Liquid', 1.333, 0.003059);
+export const ACRYLIC = createMedium('acrylic', 'Acrylic', 'Polymer', 1.491, 0.004495);
+export const CROWN_GLASS = createMedium('crown-glass', 'Crown glass', 'Glass', 1.522, 0.004611);
+export const FLINT_GLASS = createMedium('flint-glass', 'Flint glass', 'Glass', 1.62, 0.009273);
+export const FUSED_SILICA = createMedium('fused-silica', 'Fused silica', 'Glass', 1.458, 0.003495);

@@ -1,0 +1,68 @@
+import type { Point } from '../../../types/geometry';
+import type { Medium } from '../../../types/material';
+import type { SliderRange } from '../../../types/simulation';
+import { scaleVector } from '../../math/vectors';
+import { AIR_INDEX } from '../../optics/snell';
+import { traceRay, type RayTrace } from '../../optics/traceRay';
+import {
+  aimRayAtOrigin,
+  createHorizontalSurface,
+  intersectLines,
+} from '../definition/modelGeometry';
+
+export const VIEWING_RANGE: SliderRange = { min: 0, max: 70, step: 0.1 };
+export const DEPTH_RANGE: SliderRange = { min: 10, max: 60, step: 1 };
+export const COIN_POSITION: Point = { x: 0, y: 1 };
+
+// Each is the angle between the line of sight and a ray to one side of it.
+const DRAWN_SPREAD_DEG = 2.5;
+const MEASURED_SPREAD_DEG = 0.02;
+
+export interface DepthInputs {
+  /** `viewingDeg` is between the vertical and the line of sight, in air. */
+  values: Record<'viewingDeg' | 'depthCm', number>;
+  media: Record<'liquid', Medium>;
+}
+
+/** The surface above the coin is the origin, and the unit of length is the coin's depth. */
+export interface DepthModel extends DepthInputs {
+  /** The ray from the coin to the middle of the eye. */
+  centralTrace: RayTrace;
+  /** The rays to the two sides of the eye. */
+  edgeTraces: RayTrace[];
+  imagePosition: Point;
+  apparentDepthCm: number;
+}
+
+/** Traces the ray from the coin that leaves the liquid at `viewingDeg`. */
+export function traceCoinRay(liquid: Medium, viewingDeg: number): RayTrace {
+  const surfaces = [createHorizontalSurface('surface', 0, AIR_INDEX, liquid.refractiveIndex)];
+  // Light paths are reversible, so a ray from the eye gives the direction in the liquid.
+  const { finalRay } = traceRay(aimRayAtOrigin(90 + viewingDeg, 1), surfaces);
+  return traceRay(
+    { origin: COIN_POSITION, direction: scaleVector(finalRay.direction, -1) },
+    surfaces,
+  );
+}
+
+export function traceDepth(inputs: DepthInputs): DepthModel {
+  const { viewingDeg, depthCm } = inputs.values;
+
+  function traceOffsetRay(offsetDeg: number): RayTrace {
+    return traceCoinRay(inputs.media.liquid, viewingDeg + offsetDeg);
+  }
+
+  // The image is where two neighboring rays in the plane of the drawing seem to start.
+  const imagePosition =
+    intersectLines(
+      traceOffsetRay(-MEASURED_SPREAD_DEG).finalRay,
+      traceOffsetRay(MEASURED_SPREAD_DEG).finalRay,
+    ) ?? COIN_POSITION;
+  return {
+    ...inputs,
+    centralTrace: traceOffsetRay(0),
+    edgeTraces: [-DRAWN_SPREAD_DEG, DRAWN_SPREAD_DEG].map(traceOffsetRay),
+    imagePosition,
+    apparentDepthCm: imagePosition.y * depthCm,
+  };
+}

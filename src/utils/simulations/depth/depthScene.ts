@@ -1,0 +1,133 @@
+import type { DrawingOptions } from '../../../types/experiment';
+import type { Point, Viewport } from '../../../types/geometry';
+import type { Scene, SceneTone } from '../../../types/scene';
+import { computeDistance, movePoint } from '../../math/vectors';
+import { getMediumLabel } from '../../materials/media';
+import { clampValue } from '../../math/rounding';
+import { RAY_COLOR } from '../../optics/spectrum';
+import { AIR } from '../definition/defaultMedia';
+import { drawDashedLine, drawDimension } from '../../scene/annotations';
+import { drawRegion } from '../../scene/bodies';
+import { computeContentArea } from '../../scene/canvasLayout';
+import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { drawLabelAround, drawRegionName } from '../../scene/labels';
+import { projectPoint } from '../../scene/projection';
+import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import { formatInputLength, formatLength } from '../definition/readouts';
+import { computeDepthLayout, type DepthLayout } from './depthLayout';
+import { COIN_POSITION, type DepthModel } from './depthModel';
+
+const SCALE_GAP = 10;
+
+/** The coin or its image. */
+interface DepthObject {
+  shape: 'coin' | 'coinImage';
+  name: string;
+  position: Point;
+  depthText: string;
+  tone: SceneTone;
+}
+
+function drawLiquid({ media }: DepthModel, surfaceY: number, viewport: Viewport): ScenePart[] {
+  const { width, height } = viewport;
+  const rowOffset = viewport.labelFontSize * 1.15;
+  const surface = { start: { x: 0, y: surfaceY }, end: { x: width, y: surfaceY } };
+  return [
+    drawRegion('liquid', { ...surface.start, width, height: height - surfaceY }, media.liquid),
+    { guides: [{ ...surface, id: 'surface', tone: 'neutral', isDashed: false }] },
+    drawRegionName(
+      'liquid',
+      getMediumLabel(media.liquid),
+      [surfaceY + rowOffset, height - rowOffset],
+      viewport,
+    ),
+    drawRegionName('air', getMediumLabel(AIR), [surfaceY - rowOffset], viewport),
+  ];
+}
+
+function drawLight(
+  { edgeTraces, imagePosition }: DepthModel,
+  layout: DepthLayout,
+  viewport: Viewport,
+): ScenePart[] {
+  const coin = projectPoint(COIN_POSITION, layout);
+  const liquidStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
+  return edgeTraces.flatMap(({ finalRay }, index) => {
+    const exit = projectPoint(finalRay.origin, layout);
+    const end = movePoint(exit, finalRay.direction, computeDistance(exit, layout.eye));
+    return [
+      drawRayPath(`liquid-${index}`, [coin, exit], viewport, liquidStyle),
+      drawRayPath(`air-${index}`, [exit, end], viewport),
+      drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
+    ];
+  });
+}
+
+/** Draws `object` with its name, and its depth on a scale to the left. */
+function drawObject(
+  { shape, name, position, depthText, tone }: DepthObject,
+  layout: DepthLayout,
+  viewport: Viewport,
+): ScenePart[] {
+  const radius = clampValue(
+    computeContentArea(viewport).height * 0.09,
+    6,
+    viewport.labelFontSize * 1.35,
+  );
+  const center = projectPoint(position, layout);
+  const scalePoint = { x: layout.origin.x - radius - SCALE_GAP, y: center.y };
+  const scaleLine = { start: { x: scalePoint.x, y: layout.origin.y }, end: scalePoint };
+  const depthId = `${shape}-depth`;
+  return [
+    { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] },
+    drawDimension(scaleLine, { id: depthId, tone }, viewport),
+    drawDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
+    drawLabelAround(
+      { id: depthId, text: depthText, tone, variant: 'value' },
+      [
+        { center: scalePoint, radius: 4, headingDeg: 180, isLevel: true },
+        { center, radius, headingDeg: 0, isLevel: true },
+        { center: scaleLine.start, radius: 4, headingDeg: -90 },
+      ],
+      viewport,
+    ),
+    drawLabelAround(
+      { id: shape, text: name, tone, variant: 'name' },
+      { center, radius: radius * 0.4, headingDeg: shape === 'coin' ? 90 : -95 },
+      viewport,
+    ),
+  ];
+}
+
+export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: DrawingOptions): Scene {
+  const { centralTrace, values, imagePosition, apparentDepthCm } = model;
+  const layout = computeDepthLayout(centralTrace.finalRay, values.depthCm, viewport, hasHandle);
+  const coin: DepthObject = {
+    shape: 'coin',
+    name: 'Coin',
+    position: COIN_POSITION,
+    depthText: formatInputLength(values.depthCm),
+    tone: 'incidence',
+  };
+  const image: DepthObject = {
+    shape: 'coinImage',
+    name: 'Image',
+    position: imagePosition,
+    depthText: formatLength(apparentDepthCm),
+    tone: 'refraction',
+  };
+  const parts: ScenePart[] = [
+    ...drawLight(model, layout, viewport),
+    ...drawObject(coin, layout, viewport),
+    ...(model.media.liquid.refractiveIndex === AIR.refractiveIndex
+      ? []
+      : drawObject(image, layout, viewport)),
+    {
+      markers: [
+        { id: 'eye', shape: 'eye', center: layout.eye, radius: layout.eyeRadius, color: RAY_COLOR },
+      ],
+    },
+    ...drawLiquid(model, layout.origin.y, viewport),
+  ];
+  return composeScene(parts, hasHandle ? layout.eye : null, viewport);
+}

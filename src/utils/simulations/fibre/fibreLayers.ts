@@ -1,0 +1,45 @@
+import type { Rectangle, Viewport } from '../../../types/geometry';
+import type { MediumTint } from '../../../types/scene';
+import type { LabelAnchor } from '../../scene/labelLayout';
+import { drawRectangularBody } from '../../scene/bodies';
+import type { ScenePart } from '../../scene/composeScene';
+import type { Projection } from '../../scene/projection';
+import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
+
+const JACKET_RADIUS = CLADDING_RADIUS + 0.2;
+const JACKET_TINT: MediumTint = { category: null, refractiveIndex: 2 };
+/** Positions for a layer's name, as fractions of the visible length of the fibre. */
+const NAME_FRACTIONS = [0.95, 0.88, 0.8, 0.65, 0.5, 0.35];
+
+export function drawFibreLayers(
+  { media }: FibreModel,
+  { origin, scale }: Projection,
+  { width }: Viewport,
+): ScenePart[] {
+  function computeLayerArea(radius: number): Rectangle {
+    return { x: origin.x, y: origin.y - radius * scale, width, height: 2 * radius * scale };
+  }
+
+  function drawLayerName(text: string, offsets: readonly number[]): ScenePart {
+    const anchors = NAME_FRACTIONS.flatMap(fraction =>
+      offsets.map((offset): LabelAnchor => ({
+        x: origin.x + (width - origin.x) * fraction,
+        y: origin.y + offset * scale,
+        alignment: 'right',
+      })),
+    );
+    return { labels: [{ id: text, text, tone: 'neutral', variant: 'name', anchors }] };
+  }
+
+  const indexStep = media.core.refractiveIndex - media.cladding.refractiveIndex;
+  const claddingOffset = (1 + CLADDING_RADIUS) / 2;
+  return [
+    drawRectangularBody('jacket', computeLayerArea(JACKET_RADIUS), JACKET_TINT),
+    drawRectangularBody('cladding', computeLayerArea(CLADDING_RADIUS), media.cladding, {
+      isFaint: indexStep > 0,
+    }),
+    drawRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
+    drawLayerName('Cladding', [-claddingOffset, claddingOffset]),
+    drawLayerName('Core', [-0.45, 0.45, -0.4, 0.4]),
+  ];
+}

@@ -1,0 +1,38 @@
+import type { Point } from '../../../types/geometry';
+import type { PrismInputs } from '../../../types/simulation';
+import type { PrismSpectrum } from '../../optics/prismSpectrum';
+import { movePoint } from '../../math/vectors';
+
+/** Where a prism is on a canvas, and how large. */
+export interface PrismPlacement {
+  apex: Point;
+  faceLength: number;
+}
+
+/** What a drawing of a prism shows. */
+export interface PrismDiagram {
+  inputs: PrismInputs;
+  spectrum: PrismSpectrum;
+  placement: PrismPlacement;
+  /** The color of the light wherever its wavelengths have not separated. */
+  beamColor: string;
+  /** The number of decimals of the angle labels. */
+  precision: number;
+  /** The position of the handle. Without one, the beam comes from outside the canvas. */
+  source: Point | null;
+}
+
+/** Converts `point` from the coordinates of `tracePrism` to those of the canvas. */
+export function projectPrismPoint(point: Point, { apex, faceLength }: PrismPlacement): Point {
+  return movePoint(apex, point, faceLength);
+}
+
+/** Returns the heading of the first face's outward normal. */
+export function computeNormalHeading(apexDeg: number): number {
+  return 180 + apexDeg / 2;
+}
+
+/** Returns the heading from the entry point to the source. */
+export function computeSourceHeading({ apexDeg, entryDeg }: PrismInputs): number {
+  return computeNormalHeading(apexDeg) - entryDeg;
+}

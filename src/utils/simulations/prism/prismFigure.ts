@@ -1,0 +1,44 @@
+import type { Size, Viewport } from '../../../types/geometry';
+import type { Medium } from '../../../types/material';
+import type { Scene } from '../../../types/scene';
+import type { PrismInputs } from '../../../types/simulation';
+import { cosDeg, sinDeg } from '../../math/angles';
+import type { PrismPlacement } from './prismDiagram';
+import { buildPrismScene } from './prismScene';
+import { traceSpectrum } from '../../optics/prismSpectrum';
+import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
+import { describePrismPassage } from './describePrismPassage';
+
+/** The largest fractions of a figure's height and width that the prism covers. */
+const HEIGHT_FRACTION = 0.74;
+const WIDTH_FRACTION = 0.56;
+
+/** A medium without dispersion stands for one wavelength, unless it is a vacuum. */
+function isMonochromatic({ cauchyB, refractiveIndex }: Medium): boolean {
+  return cauchyB === 0 && refractiveIndex > 1;
+}
+
+function computePlacement(apexDeg: number, { width, height }: Size): PrismPlacement {
+  const faceLength = Math.min(
+    (height * HEIGHT_FRACTION) / cosDeg(apexDeg / 2),
+    (width * WIDTH_FRACTION) / (2 * sinDeg(apexDeg / 2)),
+  );
+  // The prism is left of the center, which leaves more room for the spectrum.
+  const apex = { x: width * 0.44, y: (height - faceLength * cosDeg(apexDeg / 2)) / 2 };
+  return { apex, faceLength };
+}
+
+export function buildPrismFigure(inputs: PrismInputs, viewport: Viewport): Scene {
+  const { medium, apexDeg, entryDeg } = inputs;
+  const beamColor = isMonochromatic(medium) ? RAY_COLOR : WHITE_LIGHT_COLOR;
+  const spectrum = traceSpectrum(medium, apexDeg, entryDeg);
+  const placement = computePlacement(apexDeg, viewport);
+  return buildPrismScene(
+    { inputs, spectrum, placement, beamColor, precision: 1, source: null },
+    viewport,
+  );
+}
+
+export function describePrism(inputs: PrismInputs): string {
+  return describePrismPassage(isMonochromatic(inputs.medium) ? 'Light' : 'White light', inputs);
+}

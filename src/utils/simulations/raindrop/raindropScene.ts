@@ -1,0 +1,100 @@
+import type { DrawingOptions } from '../../../types/experiment';
+import type { Point, Viewport } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/labelLayout';
+import { movePoint } from '../../math/vectors';
+import { getMediumLabel } from '../../materials/media';
+import { formatAngle } from '../../text/formatting';
+import type { Ray } from '../../optics/surfaces';
+import { drawAngle, drawDashedLine } from '../../scene/annotations';
+import { drawCircularBody } from '../../scene/bodies';
+import {
+  computeArcRadius,
+  computeContentArea,
+  computeEdgeDistance,
+} from '../../scene/canvasLayout';
+import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { drawLabelAround } from '../../scene/labels';
+import { projectTrace, type Projection } from '../../scene/projection';
+import { LEFT } from '../definition/modelGeometry';
+import { getEntrySide, type RaindropModel } from './raindropModel';
+import { drawSunlight } from './raindropRays';
+
+function computeProjection(viewport: Viewport): Projection {
+  const { y, width, height } = computeContentArea(viewport);
+  const scale = Math.min(height * 0.275, width * 0.26);
+  const x = Math.min(width - scale * 1.15, width / 2 + scale * 0.85);
+  return { origin: { x, y: y + height * 0.39 }, scale };
+}
+
+/** The handle moves down to the level of the drop's bottom, to the right of any button there. */
+function computeHandleX({ origin, scale }: Projection, { buttonAreas }: Viewport): number {
+  const buttonLimits = buttonAreas
+    .filter(area => area.y < origin.y + scale + HANDLE_RADIUS)
+    .map(area => area.x + area.width + HANDLE_RADIUS);
+  return Math.max(HANDLE_INSET.x, origin.x - scale * 2.8, ...buttonLimits);
+}
+
+export function computeDraggedEntryHeight(
+  point: Point,
+  viewport: Viewport,
+  { values }: RaindropModel,
+): number {
+  const { origin, scale } = computeProjection(viewport);
+  return (getEntrySide(values.reflectionCount) * (point.y - origin.y)) / scale;
+}
+
+/** Marks the angle between `exitRay` and a line parallel to the sunlight. */
+function drawReturnAngle(
+  exitRay: Ray,
+  returnDeg: number,
+  { viewport, precision }: DrawingOptions,
+): ScenePart[] {
+  const fullRadius = computeArcRadius(viewport);
+  const vertex = movePoint(
+    exitRay.origin,
+    exitRay.direction,
+    Math.min(fullRadius, computeEdgeDistance(exitRay, viewport) * 0.2),
+  );
+  // Light that leaves the far side of the drop has little room before the canvas's edge.
+  const radius = Math.min(fullRadius, (viewport.width - vertex.x) * 0.8);
+  const text = formatAngle(returnDeg, precision);
+  return [
+    drawDashedLine('sunward', vertex, movePoint(vertex, LEFT, radius * 2)),
+    drawAngle(
+      { vertex, from: LEFT, to: exitRay.direction },
+      { id: 'return', tone: 'refraction', radius },
+      viewport,
+    ),
+    drawLabelAround(
+      { id: 'return', text, tone: 'refraction', variant: 'value' },
+      {
+        center: vertex,
+        radius,
+        headingDeg: 180 - Math.sign(exitRay.direction.y) * returnDeg * 0.45,
+      },
+      viewport,
+    ),
+  ];
+}
+
+export function buildRaindropScene(model: RaindropModel, options: DrawingOptions): Scene {
+  const { viewport, hasHandle } = options;
+  const projection = computeProjection(viewport);
+  const { origin: center, scale: radius } = projection;
+  const { hits, finalRay } = projectTrace(model.referenceRay.trace, projection);
+  const entry = hits[0]?.point ?? finalRay.origin;
+  const source = { x: hasHandle ? computeHandleX(projection, viewport) : 0, y: entry.y };
+  const text = getMediumLabel(model.media.drop);
+  const parts = [
+    drawCircularBody('drop', center, radius, model.media.drop),
+    ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options),
+    ...drawSunlight(model, source, projection, viewport),
+    drawLabelAround(
+      { id: 'drop', text, tone: 'neutral', variant: 'name' },
+      { center, radius, headingDeg: -65 },
+      viewport,
+    ),
+  ];
+  return composeScene(parts, hasHandle ? source : null, viewport);
+}
