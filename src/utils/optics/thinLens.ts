@@ -1,0 +1,112 @@
+// Paraxial imaging. The distance of a real object or image is positive, and so is the focal length
+// of a converging lens. A radius is positive when its center of curvature is on the outgoing side,
+// and infinite for a flat surface. All lengths of one call share a unit.
+
+/** Two terms whose sum is this small a fraction of the first cancel exactly. */
+const CANCELLATION_TOLERANCE = 1e-12;
+
+/** A magnification this close to 1 is displayed as 1.000. */
+const SAME_SIZE_TOLERANCE = 5e-5;
+
+export interface FiniteImage {
+  kind: 'finite';
+  imageDistance: number;
+  /** Image height over object height: negative for an inverted image. */
+  magnification: number;
+}
+
+export type ParaxialImage = FiniteImage | { kind: 'atInfinity' };
+
+/** An `afocal` system leaves parallel rays parallel. */
+export type Focus = { kind: 'finite'; focalLength: number } | { kind: 'afocal' };
+
+export interface ImageNature {
+  type: 'real' | 'virtual';
+  orientation: 'upright' | 'inverted';
+  size: 'magnified' | 'diminished' | 'same size';
+}
+
+/** Returns `first + second`, or exactly 0 when only rounding error is left of the sum. */
+export function addVergences(first: number, second: number): number {
+  const sum = first + second;
+  return Math.abs(sum) <= CANCELLATION_TOLERANCE * Math.abs(first) ? 0 : sum;
+}
+
+function createFocus(inverseFocalLength: number): Focus {
+  return inverseFocalLength === 0
+    ? { kind: 'afocal' }
+    : { kind: 'finite', focalLength: 1 / inverseFocalLength };
+}
+
+export function computeMagnification(objectDistance: number, imageDistance: number): number {
+  return -imageDistance / objectDistance;
+}
+
+/** Solves 1/u + 1/v = 1/f for v. The equation is symmetric, so passing v as u solves for u. */
+export function computeThinLensImage(focalLength: number, objectDistance: number): ParaxialImage {
+  const vergence = addVergences(1 / focalLength, -1 / objectDistance);
+  if (vergence === 0) {
+    return { kind: 'atInfinity' };
+  }
+  const imageDistance = 1 / vergence;
+  const magnification = computeMagnification(objectDistance, imageDistance);
+  return { kind: 'finite', imageDistance, magnification };
+}
+
+/** Solves 1/u + 1/v = 1/f for f. */
+export function computeThinLensFocus(objectDistance: number, imageDistance: number): Focus {
+  return createFocus(addVergences(1 / objectDistance, 1 / imageDistance));
+}
+
+export function classifyImage({
+  imageDistance,
+  magnification,
+}: Omit<FiniteImage, 'kind'>): ImageNature {
+  const growth = Math.abs(magnification) - 1;
+  const changedSize = growth > 0 ? 'magnified' : 'diminished';
+  return {
+    type: imageDistance > 0 ? 'real' : 'virtual',
+    orientation: magnification > 0 ? 'upright' : 'inverted',
+    size: Math.abs(growth) < SAME_SIZE_TOLERANCE ? 'same size' : changedSize,
+  };
+}
+
+/** Returns the power in diopters of a lens in air. */
+export function computeLensPower(focalLengthM: number): number {
+  return 1 / focalLengthM;
+}
+
+/** Returns the effective focal length of two thin lenses that are `separation` apart. */
+export function computeLensPairFocus(
+  focalLength1: number,
+  focalLength2: number,
+  separation = 0,
+): Focus {
+  const secondTerm = addVergences(1, -separation / focalLength1) / focalLength2;
+  return createFocus(addVergences(1 / focalLength1, secondTerm));
+}
+
+/** Applies the lensmaker's equation. `relativeIndex` is the lens's index over its surroundings'. */
+export function computeLensmakerFocus(
+  relativeIndex: number,
+  radius1: number,
+  radius2: number,
+): Focus {
+  return createFocus(addVergences(relativeIndex, -1) * addVergences(1 / radius1, -1 / radius2));
+}
+
+/** Solves n1/u + n2/v = (n2 − n1)/R for v, with the object in the medium of index `n1`. */
+export function computeSurfaceImage(
+  n1: number,
+  n2: number,
+  radius: number,
+  objectDistance: number,
+): ParaxialImage {
+  const vergence = addVergences((n2 - n1) / radius, -n1 / objectDistance);
+  if (vergence === 0) {
+    return { kind: 'atInfinity' };
+  }
+  const imageDistance = n2 / vergence;
+  const magnification = computeMagnification(objectDistance / n1, imageDistance / n2);
+  return { kind: 'finite', imageDistance, magnification };
+}
