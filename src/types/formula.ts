@@ -38,7 +38,7 @@ export interface Variable<Id extends string = string> extends Quantity<Id> {
   defaultValue?: number;
   /** Given for an index that is for one color, not for the tabulated wavelength. */
   wavelengthNm?: number;
-  /** Returns the message for a `value` that is refused, or null for one that is accepted. */
+  /** Returns the message for a `value` that is rejected, or null for one that is accepted. */
   validate(value: number): string | null;
 }
 
@@ -47,7 +47,7 @@ export interface Step {
   notation: string;
 }
 
-export interface Remark {
+export interface SolutionNotice {
   tone: 'info' | 'warning' | 'danger';
   title: string;
   message: string;
@@ -55,7 +55,7 @@ export interface Remark {
 
 export type Diagram = Simulation | SceneDrawing;
 
-interface Working {
+interface SolutionDetails {
   /** The unrounded results by quantity ID, in the selected units. One without a value is absent. */
   results: Readonly<Record<string, number>>;
   steps: readonly Step[];
@@ -63,13 +63,13 @@ interface Working {
 }
 
 export type Solution =
-  | (Working & {
+  | (SolutionDetails & {
       kind: 'solved';
-      remark?: Remark;
+      notice?: SolutionNotice;
       /** Replaces the name of the unknown in a special case: "critical angle". */
       resultName?: string;
     })
-  | (Working & { kind: 'totalInternalReflection' | 'noSolution'; remark: Remark });
+  | (SolutionDetails & { kind: 'totalInternalReflection' | 'noSolution'; notice: SolutionNotice });
 
 export interface SolverContext {
   choices: Choices;

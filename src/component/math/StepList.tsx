@@ -7,7 +7,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
 import { Formula } from './Formula';
 
-/** With less room than this beside its label, a formula goes under it. */
+/** With less available space than this beside its label, a formula goes under it. */
 const MIN_FORMULA_WIDTH = 200;
 
 interface StepListProps {

@@ -13,8 +13,8 @@ import { FormulaList } from './form/FormulaList';
 import { FormulaPicker } from './form/FormulaPicker';
 import { HistoryList } from './history/HistoryList';
 import { SaveCalculationButton } from './history/SaveCalculationButton';
-import { SolutionRemark } from './working/SolutionRemark';
-import { WorkingCard } from './working/WorkingCard';
+import { SolutionNoticeCard } from './solution/SolutionNoticeCard';
+import { SolutionCard } from './solution/SolutionCard';
 
 /** Two columns, each as wide as a phone, at the default font scale. */
 const TWO_COLUMN_MIN_WIDTH = 740;
@@ -27,10 +27,10 @@ export function CalculatorScreen(): ReactElement {
   const hasSidebar = isTablet && !hasLargeText;
   const contentWidth = hasSidebar ? width - SIDEBAR_WIDTH : width;
   const hasTwoColumns = contentWidth / fontScale >= TWO_COLUMN_MIN_WIDTH;
-  const working = (
+  const solutionDetails = (
     <>
-      <SolutionRemark />
-      <WorkingCard />
+      <SolutionNoticeCard />
+      <SolutionCard />
     </>
   );
 
@@ -50,14 +50,14 @@ export function CalculatorScreen(): ReactElement {
           <View style={styles.column}>
             <HistoryList>
               <CalculatorForm />
-              {!hasTwoColumns && working}
+              {!hasTwoColumns && solutionDetails}
               <SaveCalculationButton />
             </HistoryList>
           </View>
           {hasTwoColumns && (
             <View style={styles.column}>
-              <ScrollPage enabled={false} contentContainerStyle={styles.workingContent}>
-                {working}
+              <ScrollPage enabled={false} contentContainerStyle={styles.solutionContent}>
+                {solutionDetails}
               </ScrollPage>
             </View>
           )}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   sidebar: { width: SIDEBAR_WIDTH },
   sidebarContent: { paddingRight: 0 },
   sidebarCard: { padding: SPACING.xs },
-  workingContent: { paddingLeft: 0 },
+  solutionContent: { paddingLeft: 0 },
 });

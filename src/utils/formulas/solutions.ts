@@ -1,9 +1,9 @@
 // The outcomes that several formulas share.
-import type { Remark, Solution, Step } from '../../types/formula';
+import type { SolutionNotice, Solution, Step } from '../../types/formula';
 import { formatSpeed, SPEED_UNIT } from '../text/formatting';
 import { roundToSignificant } from '../math/rounding';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../optics/waves';
-import { roundResult } from './carriedValues';
+import { roundResult } from './intermediateValues';
 import { formatTex, markResult } from './steps';
 
 export const TOTAL_REFLECTION_TITLE = 'Total internal reflection';
@@ -12,8 +12,8 @@ export const TOTAL_REFLECTION_TITLE = 'Total internal reflection';
 const TEXTBOOK_SPEED_OF_LIGHT = 3e8;
 
 export function createTotalReflection(message: string, steps: readonly Step[]): Solution {
-  const remark: Remark = { tone: 'danger', title: TOTAL_REFLECTION_TITLE, message };
-  return { kind: 'totalInternalReflection', results: {}, steps, remark };
+  const notice: SolutionNotice = { tone: 'danger', title: TOTAL_REFLECTION_TITLE, message };
+  return { kind: 'totalInternalReflection', results: {}, steps, notice };
 }
 
 export function createNoSolution(
@@ -21,7 +21,7 @@ export function createNoSolution(
   message: string,
   steps: readonly Step[] = [],
 ): Solution {
-  return { kind: 'noSolution', results: {}, steps, remark: { tone: 'danger', title, message } };
+  return { kind: 'noSolution', results: {}, steps, notice: { tone: 'danger', title, message } };
 }
 
 /** Creates the solution for an index that follows from a speed. A rounded c still gives 1.000. */
@@ -38,7 +38,7 @@ export function createSpeedIndexSolution(
       kind: 'solved',
       results: { refractiveIndex: 1 },
       steps: [...steps, { label: 'Vacuum', notation: formatTex`n ≈ ${markResult(1)}` }],
-      remark: {
+      notice: {
         tone: 'info',
         title: 'Taken as light in a vacuum',
         message: `Textbooks round c up to 3.00. It is really ${vacuumSpeed}, so the working comes out just under 1.`,

@@ -1,7 +1,7 @@
 import type { CalculatorInputs } from '../../types/calculator';
 import type {
   Quantity,
-  Remark,
+  SolutionNotice,
   Solution,
   Solver,
   SolverContext,
@@ -11,13 +11,13 @@ import type { Medium } from '../../types/material';
 import { validateIndex } from '../forms/numberRules';
 import { createIndexMedium } from '../materials/media';
 import { formatSignificant } from '../text/formatting';
-import { roundResult } from './carriedValues';
+import { roundResult } from './intermediateValues';
 import { FORMULAS } from './formulas';
 
 /** The part of the inputs that decides which quantities are given and which are computed. */
 export type ProblemSetting = Omit<CalculatorInputs, 'values'>;
 
-const INDEX_RANGE_REMARK: Remark = {
+const INDEX_RANGE_NOTICE: SolutionNotice = {
   tone: 'warning',
   title: 'Outside the range of known materials',
   message: 'Transparent materials have an index from 1 to 5. Check whether two values are swapped.',
@@ -70,7 +70,7 @@ function findSolver({ formulaId, solveFor }: ProblemSetting): Solver | undefined
   return 'solve' in formula ? formula.solve : formula.solvers[solveFor ?? ''];
 }
 
-/** Returns null when a known value is missing or refused, or `solveFor` cannot be solved for. */
+/** Returns null when a known value is missing or rejected, or `solveFor` cannot be solved for. */
 export function solveFormula(
   inputs: CalculatorInputs,
   createKnownMedium: SolverContext['createMedium'] = createIndexMedium,
@@ -96,5 +96,5 @@ export function solveFormula(
   const solvedIndex = getSolvedIndex(inputs, solution);
   const isOutOfRange =
     solvedIndex !== undefined && validateIndex(roundResult(solvedIndex)) !== null;
-  return isOutOfRange ? { ...solution, remark: INDEX_RANGE_REMARK } : solution;
+  return isOutOfRange ? { ...solution, notice: INDEX_RANGE_NOTICE } : solution;
 }

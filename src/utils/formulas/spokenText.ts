@@ -25,13 +25,13 @@ export function speakResult(quantity: Quantity, value: number | undefined): stri
   return `${speakQuantity(quantity)}: ${spokenValue}`;
 }
 
-/** Returns the results that have a value, followed by the remark. */
-export function speakSolution(setting: ProblemSetting, { results, remark }: Solution): string {
+/** Returns the results that have a value, followed by the notice. */
+export function speakSolution(setting: ProblemSetting, { results, notice }: Solution): string {
   const sentences = getResultQuantities(setting)
     .filter(({ id }) => id in results)
     .map(quantity => speakResult(quantity, results[quantity.id]));
-  if (remark !== undefined) {
-    sentences.push(remark.title, remark.message);
+  if (notice !== undefined) {
+    sentences.push(notice.title, notice.message);
   }
   return expandUnits(sentences.join('. '));
 }

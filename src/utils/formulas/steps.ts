@@ -1,13 +1,13 @@
 import type { Step } from '../../types/formula';
 import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
-import { formatInputValue, MAX_FIGURE_COUNT, splitExponent } from './valueText';
+import { formatInputValue, MAX_SIGNIFICANT_DIGIT_COUNT, splitExponent } from './valueText';
 
 function formatPower(exponent: number): string {
   return exponent === 0 ? '' : ` × 10^{${exponent}}`;
 }
 
 function formatOperand(value: number): string {
-  const { mantissa, exponent } = splitExponent(value, MAX_FIGURE_COUNT);
+  const { mantissa, exponent } = splitExponent(value, MAX_SIGNIFICANT_DIGIT_COUNT);
   return formatInputValue(mantissa) + formatPower(exponent);
 }
 

@@ -19,7 +19,7 @@ interface ProblemSummary {
   symbol: string | null;
   /** "= 48.59°", or why there is no value. */
   outcome: string;
-  givens: string;
+  knownValues: string;
   spokenSummary: string;
 }
 
@@ -29,7 +29,7 @@ function getPlainLabel({ symbol, name }: Quantity): string {
 }
 
 /** Lists the formula, the known values, and the choices that are neither a unit nor a default. */
-function listGivens(inputs: CalculatorInputs, formatUnit: (unit: string) => string): string[] {
+function listKnownValues(inputs: CalculatorInputs, formatUnit: (unit: string) => string): string[] {
   const { name, choices = [] } = FORMULAS[inputs.formulaId];
   const variables = getKnownVariables(inputs);
   const valueTexts = variables.flatMap(variable => {
@@ -51,17 +51,22 @@ export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
   const solution = solveFormula(inputs);
   const [quantity] = getResultQuantities(inputs);
   const value = quantity && solution?.results[quantity.id];
-  const givens = listGivens(inputs, unit => unit).join(' · ');
-  const spokenGivens = expandUnits(listGivens(inputs, speakUnit).join(', '));
+  const knownValues = listKnownValues(inputs, unit => unit).join(' · ');
+  const spokenKnownValues = expandUnits(listKnownValues(inputs, speakUnit).join(', '));
   if (quantity === undefined || value === undefined) {
-    const outcome = solution?.remark?.title ?? 'No result';
-    return { symbol: null, outcome, givens, spokenSummary: `${outcome}. ${spokenGivens}` };
+    const outcome = solution?.notice?.title ?? 'No result';
+    return {
+      symbol: null,
+      outcome,
+      knownValues,
+      spokenSummary: `${outcome}. ${spokenKnownValues}`,
+    };
   }
   return {
     symbol: quantity.symbol,
     outcome: `= ${formatResult(value, quantity.unit)}`,
-    givens,
-    spokenSummary: `${speakResult(quantity, value)}. ${spokenGivens}`,
+    knownValues,
+    spokenSummary: `${speakResult(quantity, value)}. ${spokenKnownValues}`,
   };
 }
 

@@ -3,7 +3,7 @@ import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting'
 import { roundToSignificant } from '../math/rounding';
 
 /** The most figures that a value keeps free of binary representation error. */
-export const MAX_FIGURE_COUNT = 13;
+export const MAX_SIGNIFICANT_DIGIT_COUNT = 13;
 
 const PLAIN_EXPONENT_RANGE = { min: -4, max: 5 };
 
@@ -13,10 +13,10 @@ interface ScientificParts {
   exponent: number;
 }
 
-export function splitExponent(value: number, figureCount: number): ScientificParts {
-  const roundedValue = roundToSignificant(value, figureCount);
+export function splitExponent(value: number, significantDigitCount: number): ScientificParts {
+  const roundedValue = roundToSignificant(value, significantDigitCount);
   const [mantissa = 0, exponent = 0] = roundedValue
-    .toExponential(figureCount - 1)
+    .toExponential(significantDigitCount - 1)
     .split('e')
     .map(Number);
   const isPlain = exponent >= PLAIN_EXPONENT_RANGE.min && exponent <= PLAIN_EXPONENT_RANGE.max;
@@ -25,7 +25,7 @@ export function splitExponent(value: number, figureCount: number): ScientificPar
 
 /** Formats `value` as a user would type it: no exponent and no trailing zeros. */
 export function formatInputValue(value: number): string {
-  const text = formatSignificant(value, MAX_FIGURE_COUNT);
+  const text = formatSignificant(value, MAX_SIGNIFICANT_DIGIT_COUNT);
   return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
 }
 

@@ -42,7 +42,7 @@ export function solveStatement(
   const solution = solveFormula(inputs, getMedium);
   const quantity = getResultQuantities(inputs).find(({ id }) => id === unknownId);
   const answer = solution?.results[unknownId];
-  if (solution?.kind !== 'solved' || solution.remark || !quantity || answer === undefined) {
+  if (solution?.kind !== 'solved' || solution.notice || !quantity || answer === undefined) {
     return null;
   }
   const { id, symbol, name, unit } = quantity;

@@ -64,24 +64,24 @@ describe('the fields of Snell’s law', () => {
     ['theta1', '-5', 'Angle must be from 0° to 90°'],
     ['theta2', '−5', 'Angle must be from 0° to 90°'],
     ['theta1', '90', 'Angle of incidence must be below 90°'],
-  ])('%s refuses "%s"', (variableId, text, message) => {
+  ])('%s rejects "%s"', (variableId, text, message) => {
     expect(validateFieldText(text, getVariable('snell', variableId))).toMatchObject({ message });
   });
 
-  test('an incident ray along the surface is refused', () => {
+  test('an incident ray along the surface is rejected', () => {
     const variable = getVariable('snell', 'theta1', { angleReference: 'surface' });
 
     expect(validateFieldText('0', variable).kind).toBe('invalid');
   });
 });
 
-test('a speed typed in m/s is refused with the number to type', () => {
+test('a speed typed in m/s is rejected with the number to type', () => {
   expect(validateFieldText('225000000', getVariable('lightSpeed', 'lightSpeed'))).toMatchObject({
     message: 'This field is in ×10⁸ m/s, so type 2.25',
   });
 });
 
-test('a wavelength typed in meters is refused with the number to type', () => {
+test('a wavelength typed in meters is rejected with the number to type', () => {
   const variable = getVariable('wavelength', 'wavelength1Nm');
 
   expect(validateFieldText('0.0000006328', variable)).toMatchObject({
@@ -137,7 +137,7 @@ describe('changing the unknown', () => {
     expect(changeUnknown(form, 'n1').texts.theta2).toBeUndefined();
   });
 
-  test('enters a result that its field refuses as it was shown', () => {
+  test('enters a result that its field rejects as it was shown', () => {
     const form = createSnellForm('n2', { n1: 1.33, theta1: 10, theta2: 14.9 });
 
     expect(changeUnknown(form, 'theta2').texts.n2).toBe('0.8982');

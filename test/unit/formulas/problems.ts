@@ -11,7 +11,7 @@ export function solveProblem(
 ): Solution {
   const solution = solveFormula({ formulaId, solveFor, values, choices });
   if (solution === null) {
-    throw new Error(`Formula "${formulaId}" refused the values ${JSON.stringify(values)}`);
+    throw new Error(`Formula "${formulaId}" rejected the values ${JSON.stringify(values)}`);
   }
   return solution;
 }

@@ -115,7 +115,7 @@ test.each(SETTINGS.filter(setting => setting.solveFor !== null))(
     fc.assert(
       fc.property(generateWithChoices(setting, TYPICAL_VALUES), inputs => {
         const solution = solveFormula(inputs);
-        fc.pre(solution?.kind === 'solved' && solution.remark === undefined);
+        fc.pre(solution?.kind === 'solved' && solution.notice === undefined);
         const values = { ...inputs.values, ...solution.results };
 
         for (const { id } of getSolvableVariables(inputs)) {

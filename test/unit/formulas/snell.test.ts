@@ -34,9 +34,9 @@ describe('at the critical angle', () => {
   });
 
   test('the alert adds digits until the two angles differ', () => {
-    const { remark } = solveProblem('snell', 'theta2', { n1: 1.333, theta1: 48.61, n2: 1 });
+    const { notice } = solveProblem('snell', 'theta2', { n1: 1.333, theta1: 48.61, n2: 1 });
 
-    expect(remark?.message).toContain('48.61° is past the critical angle of 48.607°');
+    expect(notice?.message).toContain('48.61° is past the critical angle of 48.607°');
   });
 
   test('the sine gets digits until it is visibly above 1', () => {
@@ -56,7 +56,7 @@ describe('at the critical angle', () => {
 test('a θ2 that no incident ray gives is a total reflection with the sides reversed', () => {
   expect(solveProblem('snell', 'theta1', { n1: 1, n2: 1.5, theta2: 45 })).toMatchObject({
     kind: 'totalInternalReflection',
-    remark: {
+    notice: {
       message: expect.stringContaining('No incident ray gives this angle: θ₂ is at most 41.81°'),
     },
   });
@@ -70,15 +70,15 @@ describe.each(['n1', 'n2'])('solving for %s', solveFor => {
   ])('θ1 = %d and θ2 = %d give "%s"', (theta1, theta2, title) => {
     const solution = solveProblem('snell', solveFor, { n1: 1.5, n2: 1.5, theta1, theta2 });
 
-    expect(solution).toMatchObject({ kind: 'noSolution', remark: { title } });
+    expect(solution).toMatchObject({ kind: 'noSolution', notice: { title } });
   });
 });
 
 describe('the range warning', () => {
   test('is absent for an index that rounds to 1.000', () => {
-    const { results, remark } = solveProblem('snell', 'n2', { n1: 2, theta1: 30, theta2: 90 });
+    const { results, notice } = solveProblem('snell', 'n2', { n1: 2, theta1: 30, theta2: 90 });
 
-    expect([formatResult(results.n2 ?? NaN, ''), remark]).toEqual(['1.000', undefined]);
+    expect([formatResult(results.n2 ?? NaN, ''), notice]).toEqual(['1.000', undefined]);
   });
 
   test.each([
@@ -87,7 +87,7 @@ describe('the range warning', () => {
   ])('accompanies the index for θ1 = %d and θ2 = %d', (theta1, theta2) => {
     expect(solveProblem('snell', 'n2', { n1: 1.33, theta1, theta2 })).toMatchObject({
       kind: 'solved',
-      remark: { title: 'Outside the range of known materials' },
+      notice: { title: 'Outside the range of known materials' },
     });
   });
 });
@@ -121,13 +121,13 @@ describe('with angles from the surface', () => {
     ['total internal reflection', 'theta2', { n1: 1.5, theta1: 30, n2: 1 }],
     ['a ray along the normal', 'n2', { n1: 1.5, theta1: 90, theta2: 45 }],
   ])(
-    'the remark on %s states that its angles are from the normal',
+    'the notice on %s states that its angles are from the normal',
     (_name, solveFor, knownValues) => {
-      const { remark } = solveProblem('snell', solveFor, knownValues, {
+      const { notice } = solveProblem('snell', solveFor, knownValues, {
         angleReference: 'surface',
       });
 
-      expect(remark?.message).toContain('These angles are from the normal.');
+      expect(notice?.message).toContain('These angles are from the normal.');
     },
   );
 });

@@ -35,9 +35,9 @@ test.each<[string, Problem]>([
   ],
   ['The fibre does not guide light', ['fibre', null, { coreIndex: 1.4, claddingIndex: 1.5 }]],
 ])('"%s" is the reason for no result of %j', (expectedTitle, problem) => {
-  const { results, remark } = solveProblem(...problem);
+  const { results, notice } = solveProblem(...problem);
 
-  expect([results, remark?.title]).toEqual([{}, expectedTitle]);
+  expect([results, notice?.title]).toEqual([{}, expectedTitle]);
 });
 
 test.each<Problem>([
@@ -46,7 +46,7 @@ test.each<Problem>([
 ])('%s treats a speed that rounds to 3.00 × 10⁸ m/s as c', (...problem) => {
   expect(solveProblem(...problem)).toMatchObject({
     results: { refractiveIndex: 1 },
-    remark: { title: 'Taken as light in a vacuum' },
+    notice: { title: 'Taken as light in a vacuum' },
   });
 });
 

@@ -16,7 +16,7 @@ import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
 
-/** Anchoring the rows would move the fields whenever the working changes its height. */
+/** Anchoring the rows would move the fields whenever the solution changes its height. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** FlashList draws a window of rows and twice this distance, even while the form fills the window. */

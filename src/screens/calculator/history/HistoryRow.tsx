@@ -27,7 +27,7 @@ export const HistoryRow = memo(function HistoryRow({
   const dispatch = useAppDispatch();
   const { getCurrentDate } = useDependencies();
   const inputs = getCalculationInputs(calculation);
-  const { symbol, outcome, givens, spokenSummary } = summarizeProblem(inputs);
+  const { symbol, outcome, knownValues, spokenSummary } = summarizeProblem(inputs);
   const date = formatRecordDate(calculation.createdAt, getCurrentDate());
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -62,7 +62,7 @@ export const HistoryRow = memo(function HistoryRow({
           </AppText>
         </View>
         <AppText variant="footnote" color="textMuted">
-          {givens}
+          {knownValues}
         </AppText>
       </Touchable>
     </SwipeToDelete>

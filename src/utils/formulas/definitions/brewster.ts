@@ -1,7 +1,7 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
 import { tanDeg } from '../../math/angles';
 import { computeBrewsterAngle } from '../../optics/fresnel';
-import { roundResult } from '../carriedValues';
+import { roundResult } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createBoundarySimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';

@@ -1,7 +1,7 @@
 import type { Solution, SolverContext, Step } from '../../../types/formula';
 import { sinDeg } from '../../math/angles';
 import { computeCriticalAngle } from '../../optics/snell';
-import { roundCarried } from '../carriedValues';
+import { roundIntermediateValue } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createBoundarySimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';
@@ -17,8 +17,12 @@ function createSolution(
 ): Solution {
   const { n1, n2, criticalAngleDeg } = values;
   const fromSurfaceDeg = 90 - criticalAngleDeg;
-  const carriedDeg = roundCarried(criticalAngleDeg, fromSurfaceDeg, angleDeg => 90 - angleDeg);
-  const conversion = formatTex`α_c = 90° − ${carriedDeg}° = ${markResult(fromSurfaceDeg, '°')}`;
+  const intermediateDeg = roundIntermediateValue(
+    criticalAngleDeg,
+    fromSurfaceDeg,
+    angleDeg => 90 - angleDeg,
+  );
+  const conversion = formatTex`α_c = 90° − ${intermediateDeg}° = ${markResult(fromSurfaceDeg, '°')}`;
   return {
     kind: 'solved',
     results: { ...values, fromSurfaceDeg },

@@ -1,13 +1,13 @@
-import type { Remark, Step } from '../../../types/formula';
+import type { SolutionNotice, Step } from '../../../types/formula';
 import { asinDeg } from '../../math/angles';
-import { roundCarried } from '../carriedValues';
+import { roundIntermediateValue } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createFibreSimulation } from '../diagrams/simulations';
 import { createNoSolution } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { createIndexVariable } from '../variables';
 
-const FULL_ACCEPTANCE_REMARK: Remark = {
+const FULL_ACCEPTANCE_NOTICE: SolutionNotice = {
   tone: 'info',
   title: 'Every ray is guided',
   message:
@@ -19,7 +19,11 @@ function computeAcceptanceAngle(numericalAperture: number): number {
 }
 
 function createAcceptanceStep(numericalAperture: number, acceptanceDeg: number): Step {
-  const sine = roundCarried(Math.min(1, numericalAperture), acceptanceDeg, computeAcceptanceAngle);
+  const sine = roundIntermediateValue(
+    Math.min(1, numericalAperture),
+    acceptanceDeg,
+    computeAcceptanceAngle,
+  );
   return {
     label: 'Angle',
     notation: formatTex`θ_a = \sin^{-1}(${sine}) = ${markResult(acceptanceDeg, '°')}`,
@@ -64,7 +68,7 @@ export const fibre = defineFormula<'coreIndex' | 'claddingIndex'>({
       kind: 'solved',
       results: { acceptanceDeg, numericalAperture },
       steps: [...steps, createAcceptanceStep(numericalAperture, acceptanceDeg)],
-      remark: numericalAperture >= 1 ? FULL_ACCEPTANCE_REMARK : undefined,
+      notice: numericalAperture >= 1 ? FULL_ACCEPTANCE_NOTICE : undefined,
       diagram: createFibreSimulation(coreIndex, claddingIndex, acceptanceDeg, context),
     };
   },

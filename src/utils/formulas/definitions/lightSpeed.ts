@@ -1,6 +1,6 @@
 import { SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../text/formatting';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
-import { roundCarried } from '../carriedValues';
+import { roundIntermediateValue } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createSpeedDiagram } from '../diagrams/laneDiagrams';
 import { createSpeedIndexSolution } from '../solutions';
@@ -50,7 +50,11 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
     refractiveIndex(knownValues, context) {
       const speedMPerS = knownValues.lightSpeed * SPEED_UNIT_FACTOR;
       const refractiveIndex = SPEED_OF_LIGHT / speedMPerS;
-      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, refractiveIndex, c => c / speedMPerS);
+      const vacuumSpeed = roundIntermediateValue(
+        SPEED_OF_LIGHT,
+        refractiveIndex,
+        c => c / speedMPerS,
+      );
       const steps = createSteps(
         formatTex`n = \frac{c}{v}`,
         formatTex`\frac{${vacuumSpeed} \text{m/s}}{${speedMPerS} \text{m/s}}`,
@@ -61,7 +65,11 @@ export const lightSpeed = defineFormula<'refractiveIndex' | 'lightSpeed'>({
     },
     lightSpeed({ refractiveIndex }, context) {
       const speedMPerS = computeLightSpeed(refractiveIndex);
-      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, speedMPerS, c => c / refractiveIndex);
+      const vacuumSpeed = roundIntermediateValue(
+        SPEED_OF_LIGHT,
+        speedMPerS,
+        c => c / refractiveIndex,
+      );
       const steps = createSteps(
         EQUATION,
         formatTex`\frac{${vacuumSpeed} \text{m/s}}{${refractiveIndex}}`,

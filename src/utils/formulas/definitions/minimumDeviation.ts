@@ -1,12 +1,12 @@
-import type { Remark, Step } from '../../../types/formula';
+import type { SolutionNotice, Step } from '../../../types/formula';
 import { asinDeg } from '../../math/angles';
 import { createRangeRule } from '../../forms/numberRules';
 import { computeMinimumDeviation, solveIndexFromMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX, computeRefractionSine } from '../../optics/snell';
-import { removeAngleNoise, roundCarried, roundResult } from '../carriedValues';
+import { removeAngleNoise, roundIntermediateValue, roundResult } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createPrismDiagram } from '../diagrams/prismDiagram';
-import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
+import { createRefractionDetails, formatExceededAngle } from '../refractionDetails';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
 import { APEX_ANGLE, createAngleVariable, createIndexVariable } from '../variables';
@@ -15,7 +15,7 @@ type VariableId = 'refractiveIndex' | 'deviationDeg' | 'apexDeg' | 'ambientIndex
 
 const ENTRY_FORMULA = formatTex`\sin θ_1 = \frac{n · \sin(A/2)}{n_0}`;
 
-const LOW_INDEX_REMARK: Remark = {
+const LOW_INDEX_NOTICE: SolutionNotice = {
   tone: 'info',
   title: 'Bent towards the apex',
   message: 'The prism has a lower index than its surroundings, so the deviation is negative.',
@@ -74,7 +74,7 @@ export const minimumDeviation = defineFormula<VariableId>({
     deviationDeg({ refractiveIndex, apexDeg, ambientIndex }, context) {
       const minimum = computeMinimumDeviation(refractiveIndex, apexDeg, ambientIndex);
       if (minimum.kind === 'totalInternalReflection') {
-        const { substitution } = createRefractionWorking(
+        const { substitution } = createRefractionDetails(
           refractiveIndex,
           ambientIndex,
           apexDeg / 2,
@@ -90,7 +90,7 @@ export const minimumDeviation = defineFormula<VariableId>({
       }
       const { entryDeg } = minimum;
       const deviationDeg = removeAngleNoise(minimum.deviationDeg);
-      const sine = roundCarried(
+      const sine = roundIntermediateValue(
         computeRefractionSine(refractiveIndex, ambientIndex, apexDeg / 2),
         deviationDeg,
         roundedSine => removeAngleNoise(2 * asinDeg(roundedSine) - apexDeg),
@@ -110,7 +110,7 @@ export const minimumDeviation = defineFormula<VariableId>({
             notation: formatTex`δ_{min} = 2 · \sin^{-1}(${sine}) − ${apexDeg}° = ${markResult(deviationDeg, '°')}`,
           },
         ],
-        remark: deviationDeg < 0 ? LOW_INDEX_REMARK : undefined,
+        notice: deviationDeg < 0 ? LOW_INDEX_NOTICE : undefined,
         diagram: createPrismDiagram(
           { refractiveIndex, ambientIndex, apexDeg, entryDeg: roundResult(entryDeg) },
           context,

@@ -2,10 +2,10 @@ import type { Solution, Step } from '../../../types/formula';
 import { asinDeg } from '../../math/angles';
 import { tracePrism, type ExitedPrismRay, type PrismRay } from '../../optics/prism';
 import { AIR_INDEX, computeCriticalAngle, computeRefractionSine } from '../../optics/snell';
-import { removeAngleNoise, roundCarried, roundUntil } from '../carriedValues';
+import { removeAngleNoise, roundIntermediateValue, roundUntil } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createPrismDiagram } from '../diagrams/prismDiagram';
-import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
+import { createRefractionDetails, formatExceededAngle } from '../refractionDetails';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { formatSignedAngle, formatTex, markResult } from '../steps';
 import { formatInputValue } from '../valueText';
@@ -39,12 +39,14 @@ function solveExit(values: PrismValues, ray: ExitedPrismRay): Solution {
   const { refractiveIndex, apexDeg, entryDeg } = values;
   const exitDeg = removeAngleNoise(ray.exitDeg);
   const deviationDeg = removeAngleNoise(ray.deviationDeg);
-  const refractionDeg = roundCarried(removeAngleNoise(ray.firstRefractionDeg), exitDeg, angleDeg =>
-    asinDeg(computeRefractionSine(refractiveIndex, AIR_INDEX, apexDeg - angleDeg)),
+  const refractionDeg = roundIntermediateValue(
+    removeAngleNoise(ray.firstRefractionDeg),
+    exitDeg,
+    angleDeg => asinDeg(computeRefractionSine(refractiveIndex, AIR_INDEX, apexDeg - angleDeg)),
   );
   const incidence = formatSignedAngle(removeAngleNoise(apexDeg - refractionDeg));
   const exit = formatSignedAngle(
-    roundCarried(exitDeg, deviationDeg, angleDeg =>
+    roundIntermediateValue(exitDeg, deviationDeg, angleDeg =>
       removeAngleNoise(entryDeg + angleDeg - apexDeg),
     ),
   );
@@ -70,7 +72,7 @@ function explainReflection(values: PrismValues, ray: PrismRay): Solution {
     angleDeg => apexDeg - angleDeg > criticalAngleDeg,
   );
   const incidenceDeg = removeAngleNoise(apexDeg - refractionDeg);
-  const { substitution } = createRefractionWorking(refractiveIndex, AIR_INDEX, incidenceDeg);
+  const { substitution } = createRefractionDetails(refractiveIndex, AIR_INDEX, incidenceDeg);
   const criticalAngle = formatExceededAngle(criticalAngleDeg, incidenceDeg);
   return createTotalReflection(
     `The ray meets the second face at ${formatInputValue(incidenceDeg)}°, past the critical angle of ${criticalAngle}, so it does not exit through the second face.`,
@@ -78,7 +80,7 @@ function explainReflection(values: PrismValues, ray: PrismRay): Solution {
   );
 }
 
-function solvePassage(values: PrismValues): Solution {
+function solveTrace(values: PrismValues): Solution {
   const ray = tracePrism(values.refractiveIndex, values.apexDeg, values.entryDeg);
   switch (ray.kind) {
     case 'exited':
@@ -114,7 +116,7 @@ export const prism = defineFormula<VariableId>({
     { id: 'deviationDeg', symbol: 'δ', name: 'deviation', unit: '°' },
   ],
   solve: (values, context) => ({
-    ...solvePassage(values),
+    ...solveTrace(values),
     diagram: createPrismDiagram({ ...values, ambientIndex: AIR_INDEX }, context),
   }),
 });

@@ -1,7 +1,7 @@
 import type { Step } from '../../../types/formula';
 import { cosDeg, sinDeg } from '../../math/angles';
 import { AIR_INDEX } from '../../optics/snell';
-import { roundCarried } from '../carriedValues';
+import { roundIntermediateValue } from '../intermediateValues';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
 import { createSlabSimulation } from '../diagrams/simulations';
@@ -70,10 +70,10 @@ export const slab = defineFormula<'n1' | 'n2' | 'theta1' | 'slabThickness'>({
 
     const unit = getSelectedOption(DEPTH_UNIT, context.choices).id;
     const lateralShift = computeLateralShift(slabThickness, theta1, theta2);
-    const carriedDeg = roundCarried(theta2, lateralShift, angleDeg =>
+    const intermediateDeg = roundIntermediateValue(theta2, lateralShift, angleDeg =>
       computeLateralShift(slabThickness, theta1, angleDeg),
     );
-    const ratio = formatTex`\frac{\sin |${theta1}° − ${carriedDeg}°|}{\cos ${carriedDeg}°}`;
+    const ratio = formatTex`\frac{\sin |${theta1}° − ${intermediateDeg}°|}{\cos ${intermediateDeg}°}`;
     const steps: Step[] = [
       ...entry.steps,
       { label: 'Shift', notation: EQUATION },

@@ -1,6 +1,6 @@
 import type { AngleReference, SnellVariableId } from '../../../types/calculator';
 import type { Choice, ChoiceOption, Choices, Solution, Solver, Step } from '../../../types/formula';
-import { removeAngleNoise, roundCarried } from '../carriedValues';
+import { removeAngleNoise, roundIntermediateValue } from '../intermediateValues';
 import { getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
 import { formatTex, markResult } from '../steps';
@@ -51,10 +51,10 @@ function clarifyAngleReference(solution: Solution): Solution {
     // `resultName` names the angle from the normal, not its complement.
     return { ...solution, resultName: undefined };
   }
-  const { remark } = solution;
-  const quotesAngle = remark.title.includes('°') || remark.message.includes('°');
-  const message = `${remark.message} These angles are from the normal.`;
-  return quotesAngle ? { ...solution, remark: { ...remark, message } } : solution;
+  const { notice } = solution;
+  const quotesAngle = notice.title.includes('°') || notice.message.includes('°');
+  const message = `${notice.message} These angles are from the normal.`;
+  return quotesAngle ? { ...solution, notice: { ...notice, message } } : solution;
 }
 
 /** Wraps `solve` so that it also takes and gives angles from the surface, converted as steps. */
@@ -88,12 +88,12 @@ function allowSurfaceAngles<KnownId extends string>(solve: Solver<KnownId>): Sol
       const normalDeg = solution.results[`theta${side}`];
       if (normalDeg !== undefined) {
         const surfaceDeg = computeComplement(normalDeg);
-        const carriedDeg = roundCarried(normalDeg, surfaceDeg, computeComplement);
+        const intermediateDeg = roundIntermediateValue(normalDeg, surfaceDeg, computeComplement);
         results[`theta${side}`] = surfaceDeg;
         results[`theta${side}FromNormal`] = normalDeg;
         steps.push({
           label: 'Convert',
-          notation: formatTex`α_${side} = 90° − ${carriedDeg}° = ${markResult(surfaceDeg, '°')}`,
+          notation: formatTex`α_${side} = 90° − ${intermediateDeg}° = ${markResult(surfaceDeg, '°')}`,
         });
       }
     }

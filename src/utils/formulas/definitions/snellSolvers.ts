@@ -1,8 +1,8 @@
 // Snell's law for each of its four unknowns, with angles measured from the normal.
 import type { SnellVariableId } from '../../../types/calculator';
-import type { Remark, Solution, Solver, Step } from '../../../types/formula';
+import type { SolutionNotice, Solution, Solver, Step } from '../../../types/formula';
 import { solveIndex } from '../../optics/snell';
-import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
+import { createRefractionDetails, formatExceededAngle } from '../refractionDetails';
 import { createBoundarySimulation } from '../diagrams/simulations';
 import { createNoSolution, createTotalReflection } from '../solutions';
 import { createSteps, formatTex, markResult } from '../steps';
@@ -13,14 +13,14 @@ type SnellSolver<Unknown extends SnellVariableId> = Solver<Exclude<SnellVariable
 /** The subscript of the medium's index and angle. */
 type Side = 1 | 2;
 
-const CRITICAL_REMARK: Remark = {
+const CRITICAL_NOTICE: SolutionNotice = {
   tone: 'info',
   title: 'θ₁ is the critical angle',
   message:
     'The refracted ray runs along the boundary. At any larger angle, all the light is reflected.',
 };
 
-const ANY_INDEX_REMARK: Remark = {
+const ANY_INDEX_NOTICE: SolutionNotice = {
   tone: 'info',
   title: 'Any index fits',
   message: 'A ray along the normal passes straight through, whatever the two indices are.',
@@ -28,7 +28,7 @@ const ANY_INDEX_REMARK: Remark = {
 
 function solveAngle(side: Side, ownIndex: number, otherIndex: number, otherDeg: number): Solution {
   const otherSide = 3 - side;
-  const { refraction, sine, substitution } = createRefractionWorking(
+  const { refraction, sine, substitution } = createRefractionDetails(
     otherIndex,
     ownIndex,
     otherDeg,
@@ -71,7 +71,7 @@ function solveSideIndex(
   const solution = solveIndex(otherIndex, otherDeg, ownDeg);
   switch (solution.kind) {
     case 'anyIndex':
-      return { kind: 'noSolution', results: {}, steps: [], remark: ANY_INDEX_REMARK };
+      return { kind: 'noSolution', results: {}, steps: [], notice: ANY_INDEX_NOTICE };
     case 'zeroAngle':
       return createNoSolution(
         'Angle must be above 0° to solve for an index',
@@ -94,7 +94,7 @@ export const solveRefraction: SnellSolver<'theta2'> = ({ n1, theta1, n2 }, conte
   const solution = solveAngle(2, n2, n1, theta1);
   const diagram = createBoundarySimulation(n1, n2, theta1, context);
   return solution.results.theta2 === 90
-    ? { ...solution, diagram, remark: CRITICAL_REMARK }
+    ? { ...solution, diagram, notice: CRITICAL_NOTICE }
     : { ...solution, diagram };
 };
 
@@ -102,7 +102,7 @@ export const solveIncidence: SnellSolver<'theta1'> = ({ n1, n2, theta2 }, contex
   const solution = solveAngle(1, n1, n2, theta2);
   const diagram = createBoundarySimulation(n1, n2, solution.results.theta1, context);
   return solution.kind === 'solved' && theta2 === 90 && n1 > n2
-    ? { ...solution, diagram, remark: CRITICAL_REMARK, resultName: 'critical angle' }
+    ? { ...solution, diagram, notice: CRITICAL_NOTICE, resultName: 'critical angle' }
     : { ...solution, diagram };
 };
 

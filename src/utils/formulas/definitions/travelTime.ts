@@ -1,6 +1,6 @@
 import type { Step } from '../../../types/formula';
 import { computeLightSpeed, SPEED_OF_LIGHT } from '../../optics/waves';
-import { roundCarried, roundResult } from '../carriedValues';
+import { roundIntermediateValue, roundResult } from '../intermediateValues';
 import { getSelectedOption, PATH_LENGTH_UNIT, TIME_UNIT, type UnitOption } from '../choices';
 import { defineFormula } from '../defineFormula';
 import { createTravelTimeDiagram } from '../diagrams/laneDiagrams';
@@ -71,7 +71,11 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         's',
       );
       const refractiveIndex = (SPEED_OF_LIGHT * timeS) / lengthM;
-      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, refractiveIndex, c => (c * timeS) / lengthM);
+      const vacuumSpeed = roundIntermediateValue(
+        SPEED_OF_LIGHT,
+        refractiveIndex,
+        c => (c * timeS) / lengthM,
+      );
       const steps = createSteps(
         formatTex`n = \frac{c · t}{L}`,
         formatTex`${vacuumSpeed} \text{m/s} · \frac{${timeS} \text{s}}{${lengthM} \text{m}}`,
@@ -91,7 +95,11 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         's',
       );
       const lengthM = computeLightSpeed(refractiveIndex) * timeS;
-      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, lengthM, c => (c * timeS) / refractiveIndex);
+      const vacuumSpeed = roundIntermediateValue(
+        SPEED_OF_LIGHT,
+        lengthM,
+        c => (c * timeS) / refractiveIndex,
+      );
       const steps = createSteps(
         formatTex`L = \frac{c · t}{n}`,
         formatTex`${vacuumSpeed} \text{m/s} · \frac{${timeS} \text{s}}{${refractiveIndex}}`,
@@ -113,7 +121,11 @@ export const travelTime = defineFormula<'refractiveIndex' | 'pathLength' | 'trav
         'm',
       );
       const timeS = lengthM / computeLightSpeed(refractiveIndex);
-      const vacuumSpeed = roundCarried(SPEED_OF_LIGHT, timeS, c => (refractiveIndex * lengthM) / c);
+      const vacuumSpeed = roundIntermediateValue(
+        SPEED_OF_LIGHT,
+        timeS,
+        c => (refractiveIndex * lengthM) / c,
+      );
       const steps = createSteps(
         EQUATION,
         formatTex`\frac{${refractiveIndex} · ${lengthM} \text{m}}{${vacuumSpeed} \text{m/s}}`,

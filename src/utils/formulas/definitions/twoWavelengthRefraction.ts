@@ -2,11 +2,11 @@ import type { Choice, Solution, Step } from '../../../types/formula';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
 import { capitalizeFirstLetter } from '../../text/text';
-import { roundDifference } from '../carriedValues';
+import { roundDifference } from '../intermediateValues';
 import { getSelectedOption } from '../choices';
 import { defineFormula } from '../defineFormula';
 import { createTwoColorDiagram } from '../diagrams/twoColorDiagram';
-import { createRefractionWorking, formatExceededAngle } from '../refractionWorking';
+import { createRefractionDetails, formatExceededAngle } from '../refractionDetails';
 import { createTotalReflection } from '../solutions';
 import { formatTex, markResult } from '../steps';
 import { formatInputValue } from '../valueText';
@@ -38,8 +38,8 @@ function solveColor(
   isEntering: boolean,
 ): Solution {
   const { refraction, sine, substitution } = isEntering
-    ? createRefractionWorking(AIR_INDEX, materialIndex, incidenceDeg)
-    : createRefractionWorking(materialIndex, AIR_INDEX, incidenceDeg);
+    ? createRefractionDetails(AIR_INDEX, materialIndex, incidenceDeg)
+    : createRefractionDetails(materialIndex, AIR_INDEX, incidenceDeg);
   const steps: Step[] = [{ label: capitalizeFirstLetter(color), notation: substitution }];
   if (refraction.kind === 'totalInternalReflection') {
     const criticalAngle = formatExceededAngle(refraction.criticalAngleDeg, incidenceDeg);
@@ -94,7 +94,7 @@ export const twoWavelengthRefraction = defineFormula<'theta1' | 'redIndex' | 'vi
     const diagram = createTwoColorDiagram(values, isEntering);
     const { redAngleDeg, violetAngleDeg } = results;
     if (redAngleDeg === undefined || violetAngleDeg === undefined) {
-      const message = [red, violet].flatMap(({ remark }) => remark?.message ?? []).join(' ');
+      const message = [red, violet].flatMap(({ notice }) => notice?.message ?? []).join(' ');
       return { ...createTotalReflection(message, steps), results, diagram };
     }
 

@@ -1,6 +1,6 @@
 import type { Diagram, Solution, SolverContext, Step, Variable } from '../../../types/formula';
 import { computeFrequency, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
-import { roundCarried } from '../carriedValues';
+import { roundIntermediateValue } from '../intermediateValues';
 import { defineFormula } from '../defineFormula';
 import { createWavelengthDiagram } from '../diagrams/laneDiagrams';
 import { createSteps, formatTex, markResult } from '../steps';
@@ -47,7 +47,7 @@ function createSolution(
 ): Solution {
   const { side, refractiveIndex, wavelengthNm } = known;
   const frequencyTHz = computeFrequency(refractiveIndex * wavelengthNm) / HZ_PER_THZ;
-  const vacuumSpeed = roundCarried(
+  const vacuumSpeed = roundIntermediateValue(
     SPEED_OF_LIGHT,
     frequencyTHz,
     c => (frequencyTHz * c) / SPEED_OF_LIGHT,

@@ -6,7 +6,7 @@ import { solveBoundaryInputs } from '../../simulations/boundary/boundaryModel';
 import { EXPERIMENTS } from '../../simulations/registry/experiments';
 import { validateIndex } from '../../forms/numberRules';
 import { refractRay } from '../../optics/snell';
-import { roundResult } from '../carriedValues';
+import { roundResult } from '../intermediateValues';
 import { DEPTH_UNIT, getSelectedOption } from '../choices';
 
 const CM_PER_M = 100;

@@ -1,5 +1,5 @@
 import { countSignificantDecimals, roundToSignificant } from '../../math/rounding';
-import { findFigureCount, roundResult } from '../carriedValues';
+import { findSignificantDigitCount, roundResult } from '../intermediateValues';
 import { formatInputValue } from '../valueText';
 import { readInputs, resetField, setFieldText, solveForm, type FormValues } from './formValues';
 
@@ -7,21 +7,21 @@ function isSameResult(first: number | undefined, second: number | undefined): bo
   return first !== undefined && second !== undefined && roundResult(first) === roundResult(second);
 }
 
-/** Returns `form` with `value`, rounded to `figureCount` figures, in the field `variableId`. */
+/** Returns `form` with `value`, rounded to `significantDigitCount` figures, in the field `variableId`. */
 function enterRoundedValue(
   form: FormValues,
   variableId: string,
   value: number,
-  figureCount: number,
+  significantDigitCount: number,
 ): FormValues {
-  const nearestValue = roundToSignificant(value, figureCount);
+  const nearestValue = roundToSignificant(value, significantDigitCount);
   const nearestForm = setFieldText(form, variableId, formatInputValue(nearestValue));
   if (solveForm(nearestForm)?.kind !== 'totalInternalReflection') {
     return nearestForm;
   }
   // Rounding went past a critical angle, so the value is rounded in the other direction.
   const step =
-    Math.sign(value - nearestValue) * 10 ** -countSignificantDecimals(value, figureCount);
+    Math.sign(value - nearestValue) * 10 ** -countSignificantDecimals(value, significantDigitCount);
   return setFieldText(form, variableId, formatInputValue(nearestValue + step));
 }
 
@@ -52,12 +52,17 @@ export function changeUnknown(form: FormValues, solveFor: string): FormValues {
   if (isSameResult(earlierValue, previousResult) && keepsNumbers(changedForm)) {
     return changedForm;
   }
-  const figureCount = findFigureCount(count => {
+  const significantDigitCount = findSignificantDigitCount(count => {
     const candidate = enterRoundedValue(changedForm, previousId, previousResult, count);
     return keepsNumbers(candidate);
   });
-  const carriedForm = enterRoundedValue(changedForm, previousId, previousResult, figureCount);
-  // No number of figures helps a result that its field refuses, such as an index below 1.
+  const carriedForm = enterRoundedValue(
+    changedForm,
+    previousId,
+    previousResult,
+    significantDigitCount,
+  );
+  // No number of figures helps a result that its field rejects, such as an index below 1.
   return keepsNumbers(carriedForm)
     ? carriedForm
     : setFieldText(changedForm, previousId, formatInputValue(roundResult(previousResult)));

@@ -1,10 +1,10 @@
 import { asinDeg } from '../math/angles';
 import { computeRefractionSine, refractRay, type Refraction } from '../optics/snell';
-import { roundCarried, roundUntil } from './carriedValues';
+import { roundIntermediateValue, roundUntil } from './intermediateValues';
 import { formatTex } from './steps';
 import { formatInputValue } from './valueText';
 
-interface RefractionWorking {
+interface RefractionDetails {
   refraction: Refraction;
   /** The sine of the refraction angle, with the figures that its outcome needs. */
   sine: number;
@@ -12,11 +12,11 @@ interface RefractionWorking {
   substitution: string;
 }
 
-export function createRefractionWorking(
+export function createRefractionDetails(
   n1: number,
   n2: number,
   incidenceDeg: number,
-): RefractionWorking {
+): RefractionDetails {
   const refraction = refractRay(n1, n2, incidenceDeg);
   const exactSine = computeRefractionSine(n1, n2, incidenceDeg);
   const expression = formatTex`${n1} · \sin ${incidenceDeg}° / ${n2}`;
@@ -24,7 +24,7 @@ export function createRefractionWorking(
     const sine = roundUntil(exactSine, roundedSine => roundedSine > 1);
     return { refraction, sine, substitution: formatTex`${expression} = ${sine} > 1` };
   }
-  const sine = roundCarried(exactSine, refraction.refractionDeg, asinDeg);
+  const sine = roundIntermediateValue(exactSine, refraction.refractionDeg, asinDeg);
   return { refraction, sine, substitution: formatTex`${expression} = ${sine}` };
 }
 

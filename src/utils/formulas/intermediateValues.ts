@@ -2,7 +2,7 @@
 // repeating the working on a pocket calculator gives the result that is shown.
 import { SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
 import { roundToDecimals, roundToSignificant } from '../math/rounding';
-import { MAX_FIGURE_COUNT } from './valueText';
+import { MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
 
 const NOISE_FREE_DECIMAL_COUNT = 11;
 
@@ -16,21 +16,28 @@ export function removeAngleNoise(angleDeg: number): number {
 }
 
 /** Returns the fewest significant figures, at least 4, that `isSufficient` accepts. */
-export function findFigureCount(isSufficient: (figureCount: number) => boolean): number {
-  let figureCount = SIGNIFICANT_FIGURE_COUNT;
-  while (figureCount < MAX_FIGURE_COUNT && !isSufficient(figureCount)) {
-    figureCount += 1;
+export function findSignificantDigitCount(
+  isSufficient: (significantDigitCount: number) => boolean,
+): number {
+  let significantDigitCount = SIGNIFICANT_FIGURE_COUNT;
+  while (
+    significantDigitCount < MAX_SIGNIFICANT_DIGIT_COUNT &&
+    !isSufficient(significantDigitCount)
+  ) {
+    significantDigitCount += 1;
   }
-  return figureCount;
+  return significantDigitCount;
 }
 
 export function roundUntil(value: number, isSufficient: (roundedValue: number) => boolean): number {
-  const figureCount = findFigureCount(count => isSufficient(roundToSignificant(value, count)));
-  return roundToSignificant(value, figureCount);
+  const significantDigitCount = findSignificantDigitCount(count =>
+    isSufficient(roundToSignificant(value, count)),
+  );
+  return roundToSignificant(value, significantDigitCount);
 }
 
 /** Rounds `value` to the fewest figures from which `computeResult` reproduces `result`. */
-export function roundCarried(
+export function roundIntermediateValue(
   value: number,
   result: number,
   computeResult: (roundedValue: number) => number,
@@ -40,10 +47,13 @@ export function roundCarried(
 
 /** Rounds both operands to the fewest figures, the same for each, that keep their difference. */
 export function roundDifference(minuend: number, subtrahend: number): [number, number] {
-  const figureCount = findFigureCount(
+  const significantDigitCount = findSignificantDigitCount(
     count =>
       roundResult(roundToSignificant(minuend, count) - roundToSignificant(subtrahend, count)) ===
       roundResult(minuend - subtrahend),
   );
-  return [roundToSignificant(minuend, figureCount), roundToSignificant(subtrahend, figureCount)];
+  return [
+    roundToSignificant(minuend, significantDigitCount),
+    roundToSignificant(subtrahend, significantDigitCount),
+  ];
 }

@@ -15,7 +15,7 @@ const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190, scen
 const TABLET_DIAGRAM_HEIGHT = 360;
 
 /** The diagram and the steps of the solution, or a hint until there is one. */
-export function WorkingCard(): ReactElement | null {
+export function SolutionCard(): ReactElement | null {
   const { form, solution } = useCalculatorValues();
   const { isTablet } = useWindowLayout();
   if (solution === null) {

@@ -6,14 +6,14 @@ import { NearestMaterials } from './NearestMaterials';
 import { useSolutionAlerts } from './useSolutionAlerts';
 
 /** Explains a special result, or names the materials that have a solved index. */
-export function SolutionRemark(): ReactElement | null {
+export function SolutionNoticeCard(): ReactElement | null {
   const { form, solution } = useCalculatorValues();
   useSolutionAlerts();
   if (solution === null) {
     return null;
   }
-  if (solution.remark !== undefined) {
-    return <Notice {...solution.remark} />;
+  if (solution.notice !== undefined) {
+    return <Notice {...solution.notice} />;
   }
   const solvedIndex = getSolvedIndex(form, solution);
   return solvedIndex === undefined ? null : <NearestMaterials refractiveIndex={solvedIndex} />;
