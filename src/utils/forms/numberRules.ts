@@ -1,18 +1,14 @@
 import type { NumberRange } from '../../types/simulation';
 import { formatDecimal } from '../text/formatting';
-import { parseDecimal } from '../text/parseDecimal';
-import { removeSuffix } from '../text/text';
+import { parseNumber } from '../text/parseDecimal';
 
-/** Returns the message for a `value` that is refused, or null for one that is accepted. */
+/** Returns the message for a `value` that is rejected, or null for one that is accepted. */
 export type NumberRule = (value: number) => string | null;
 
 export type NumberValidation =
   { kind: 'valid'; value: number } | { kind: 'invalid'; message: string };
 
 export const INDEX_RANGE: NumberRange = { min: 1, max: 5 };
-
-/** A number that is followed by a unit or a power of ten: "2.4 m", "1.97e8". */
-const SUFFIXED_NUMBER = /\d\s*[a-zµ×]/i;
 
 export function validateIndex(refractiveIndex: number): string | null {
   if (refractiveIndex < INDEX_RANGE.min) {
@@ -27,17 +23,13 @@ export function createRangeRule(subject: string, { min, max }: NumberRange, unit
   return value => (value < min || value > max ? message : null);
 }
 
-function describeUnparsedText(text: string, unit: string): string {
-  const hasOtherUnit = unit !== '' && unit !== '°' && SUFFIXED_NUMBER.test(text);
-  return hasOtherUnit ? `Enter a number in ${unit}` : 'Enter a number';
-}
-
-/** `text` may end with `unit`. */
+/** Parses `text` for a field of `unit`, and applies `rule` to the converted value. */
 export function validateNumberText(text: string, rule: NumberRule, unit = ''): NumberValidation {
-  const value = parseDecimal(removeSuffix(text.trim(), unit));
-  if (value === null) {
-    return { kind: 'invalid', message: describeUnparsedText(text, unit) };
+  const parsedNumber = parseNumber(text, unit);
+  if (parsedNumber.kind === 'invalid') {
+    return { kind: 'invalid', message: parsedNumber.message };
   }
+  const { value } = parsedNumber;
   const message = rule(value);
   return message === null ? { kind: 'valid', value } : { kind: 'invalid', message };
 }

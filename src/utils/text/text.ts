@@ -16,10 +16,6 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function removeSuffix(text: string, suffix: string): string {
-  return text.endsWith(suffix) ? text.slice(0, text.length - suffix.length) : text;
-}
-
 /** Joins each unit in `text` to its number with a no-break space. */
 export function preventUnitBreaks(text: string): string {
   return text.replace(/ (?=×10|[ckn]?m\b|ns\b)/g, '\u00A0');

@@ -24,7 +24,7 @@ test.each([
   ['a name of 41 emoji', { name: '💎'.repeat(41) }, 'Use 40 characters or fewer'],
   ['an index below 1', { nD: '0.8' }, 'n\u00A0≥\u00A01 for real media'],
   ['an index above 5', { nD: '5.01' }, 'Index must be from 1 to 5'],
-  ['a B that is not a number', { cauchyB: '4e-3' }, 'Enter a number'],
+  ['a B that is not a number', { cauchyB: 'abc' }, 'Enter a number'],
   ['a negative B', { cauchyB: '-0.001' }, 'B must be from 0 to 0.2'],
   ['a B given in nm²', { cauchyB: '4200' }, 'B must be from 0 to 0.2'],
   ['a long description', { description: 'a'.repeat(501) }, 'Use 500 characters or fewer'],
