@@ -1,22 +1,35 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useKeyRowInput } from '../keyboard/useKeyRowInput';
 import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, MIN_TOUCH_SIZE } from '../theme/tokens';
 
-export interface AppTextInputProps extends TextInputProps {
+export interface AppTextInputProps extends Omit<TextInputProps, 'selection' | 'onSelectionChange'> {
   ref?: Ref<TextInput>;
+  /** Called for the key row's Next. The default focuses the next input of the screen. */
+  onNext?(): void;
 }
 
-/** The props of an input for a number. */
+/** The props of an input for a number. The key row supplies the signs that this pad lacks. */
 export const DECIMAL_INPUT_PROPS: TextInputProps = {
   keyboardType: 'decimal-pad',
   autoCorrect: false,
   autoComplete: 'off',
 };
 
+function focusNextInput(): void {
+  KeyboardController.setFocusTo('next');
+}
+
 /** A text input in the theme's colors, without a frame or a label. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+export function AppTextInput({
+  style,
+  onNext = focusNextInput,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
   const { scheme, colors } = useTheme();
+  const keyRowProps = useKeyRowInput(inputProps, onNext);
   return (
     <TextInput
       keyboardAppearance={scheme}
@@ -26,6 +39,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       disableFullscreenUI
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}
+      {...keyRowProps}
     />
   );
 }

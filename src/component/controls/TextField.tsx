@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText, TEXT_VARIANTS } from '../text/AppText';
 import { ErrorText } from '../text/ErrorText';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -8,13 +9,18 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
 const VALUE_FONT = { fontFamily: FONTS.semiBold, fontSize: 21 };
 
-interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+/** The narrowest field has space for this many characters of value and hint on one line. */
+const MAX_INLINE_CHARACTER_COUNT = 11;
+
+export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   label: string;
   /** Replaces the visible label with one line of custom content. `label` is still spoken. */
   labelContent?: ReactNode;
   error?: string;
   /** Drawn directly after a single-line `value`, without being part of it. */
   suffix?: string;
+  /** What `value` is read as. It follows a short value, and is under the frame for a long one. */
+  valueHint?: string;
   /** Shown at the end of the field: a unit, a counter or a button. */
   accessory?: ReactNode;
 }
@@ -25,6 +31,7 @@ export function TextField({
   labelContent,
   error,
   suffix,
+  valueHint,
   accessory,
   onFocus,
   onBlur,
@@ -32,9 +39,14 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   const [isFocused, setIsFocused] = useState(false);
   // The input extends behind the label, so that a tap anywhere in the frame focuses it.
   const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const hasInlineHint =
+    valueHint !== undefined &&
+    !isNarrow &&
+    `${inputProps.value}${valueHint}`.length <= MAX_INLINE_CHARACTER_COUNT;
 
   return (
     <View style={styles.field}>
@@ -48,18 +60,23 @@ export function TextField({
             </AppText>
           )}
         </View>
-        {suffix !== undefined && (
+        {(suffix !== undefined || hasInlineHint) && (
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.suffixRow, { paddingTop }]}>
             {/* An invisible copy of the value moves the suffix to the value's end. */}
             <AppText numberOfLines={1} style={[styles.suffix, styles.invisible]}>
               {inputProps.value}
             </AppText>
             <AppText style={styles.suffix}>{suffix}</AppText>
+            {hasInlineHint && (
+              <AppText variant="caption" color="textMuted" style={styles.inlineHint}>
+                {valueHint}
+              </AppText>
+            )}
           </View>
         )}
         <AppTextInput
           aria-label={label}
-          accessibilityHint={error}
+          accessibilityHint={error ?? valueHint}
           style={[
             styles.input,
             inputProps.multiline ? styles.multiline : styles.singleLine,
@@ -77,6 +94,11 @@ export function TextField({
         />
         {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
       </View>
+      {valueHint !== undefined && !hasInlineHint && (
+        <AppText variant="caption" color="textMuted" style={styles.hint}>
+          {valueHint}
+        </AppText>
+      )}
       {error !== undefined && <ErrorText message={error} />}
     </View>
   );
@@ -112,6 +134,8 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   suffix: { ...VALUE_FONT, lineHeight: 26 },
+  inlineHint: { marginLeft: 6, marginTop: SPACING.xs },
+  hint: { paddingHorizontal: SPACING.md },
   invisible: { opacity: 0 },
   // It is level with the value, which keeps it clear of a long label.
   accessory: {

@@ -1,9 +1,12 @@
 import { useState } from 'react';
+import { createNumberHint, isIncompleteNumber } from '../../utils/forms/numberHint';
 import { validateNumberText, type NumberRule } from '../../utils/forms/numberRules';
 
 interface Edit {
   text: string;
   error: string | null;
+  /** True while the user is completing text such as "4/". */
+  isErrorHidden: boolean;
   /** The value before the user started typing. */
   initialValue: number;
   /** The value that this edit last committed. */
@@ -14,7 +17,7 @@ interface Edit {
 
 interface TypedNumberOptions {
   value: number;
-  /** The unit that the field shows after the number. Edited text may still end with it. */
+  /** The unit of `value`, to which a typed unit is converted. */
   unit: string;
   rule: NumberRule;
   onCommit(value: number): void;
@@ -26,6 +29,8 @@ export interface TypedNumber {
   /** What the user typed, or null while the field shows the formatted value. */
   typedText: string | null;
   error: string | null;
+  /** The value that an expression is read as, such as "= 1.333". */
+  hint: string | null;
   handleChangeText(text: string): void;
   handleBlur(): void;
 }
@@ -51,7 +56,12 @@ export function useTypedNumber({
     const validation = validateNumberText(text, rule, unit);
     const initialValue = edit?.initialValue ?? value;
     const undoCommits = edit?.undoCommits ?? createUndo();
-    const nextEdit = { text, initialValue, undoCommits };
+    const nextEdit = {
+      text,
+      initialValue,
+      undoCommits,
+      isErrorHidden: isIncompleteNumber(text, unit),
+    };
     if (validation.kind === 'valid') {
       setEdit({ ...nextEdit, error: null, committedValue: validation.value });
       if (validation.value !== value) {
@@ -66,14 +76,13 @@ export function useTypedNumber({
   }
 
   function handleBlur(): void {
-    if (edit?.error === null) {
-      setEdit(null);
-    }
+    setEdit(edit === null || edit.error === null ? null : { ...edit, isErrorHidden: false });
   }
 
   return {
     typedText: edit?.text ?? null,
-    error: edit?.error ?? null,
+    error: edit === null || edit.isErrorHidden ? null : edit.error,
+    hint: edit && createNumberHint(edit.text, unit),
     handleChangeText,
     handleBlur,
   };
