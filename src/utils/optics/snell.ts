@@ -29,8 +29,8 @@ export function refractRay(n1: number, n2: number, incidenceDeg: number): Refrac
   if (Math.abs(sine - 1) <= GRAZING_TOLERANCE) {
     return { kind: 'refracted', refractionDeg: 90 };
   }
-  const criticalAngleDeg = computeCriticalAngle(n1, n2);
-  if (sine > 1 && criticalAngleDeg !== null) {
+  const criticalAngleDeg = sine > 1 ? computeCriticalAngle(n1, n2) : null;
+  if (criticalAngleDeg !== null) {
     return { kind: 'totalInternalReflection', criticalAngleDeg };
   }
   return { kind: 'refracted', refractionDeg: asinDeg(sine) };

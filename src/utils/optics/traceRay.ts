@@ -1,26 +1,49 @@
 import type { Point } from '../../types/geometry';
-import { computeAngleBetween, computeDotProduct, rotateVector, scaleVector } from '../math/vectors';
-import { refractRay } from './snell';
-import { intersectSurface, type Intersection, type Ray, type Surface } from './surfaces';
+import {
+  computeAngleBetween,
+  computeDotProduct,
+  movePoint,
+  rotateVector,
+  scaleVector,
+  subtractPoints,
+} from '../math/vectors';
+import { findIntersection, type Intersection } from './intersections';
+import type { OpticalElement, OpticalSystem } from './opticalSystem';
+import { refractRay, type Refraction } from './snell';
+import { createSurfaceSystem, type Ray, type Surface } from './surfaces';
 
 const DEFAULT_MAX_HIT_COUNT = 12;
 
 export interface RayHit {
-  kind: 'refracted' | 'totalInternalReflection' | 'partialReflection';
+  kind:
+    | 'refracted'
+    | 'totalInternalReflection'
+    | 'partialReflection'
+    | 'mirrorReflection'
+    | 'thinLensDeflection'
+    | 'absorbed';
+  /** The ID of the surface or element. */
   surfaceId: string;
   point: Point;
   /** The unit normal that points away from the side of the incoming ray. */
   forwardNormal: Point;
+  /** The refractive indices on the side of the incoming ray and on the far side. */
+  incidentIndex: number;
+  transmittedIndex: number;
   /** Angle between the incoming ray and the normal, in [0, 90]. */
   incidenceDeg: number;
   /** Angle between the outgoing ray and the normal, in [0, 90]. */
   outgoingDeg: number;
+  /** An absorbed ray keeps its direction. */
   outgoingDirection: Point;
 }
 
 export interface RayTrace {
-  /** `escaped`: `finalRay` meets no surface. `truncated`: `maxHitCount` was reached first. */
-  kind: 'escaped' | 'truncated';
+  /**
+   * `escaped`: `finalRay` meets no surface. `absorbed`: the last hit is on a screen.
+   * `truncated`: `maxHitCount` was reached first.
+   */
+  kind: 'escaped' | 'absorbed' | 'truncated';
   hits: RayHit[];
   /** The ray that leaves the last hit, or the source ray when there is no hit. */
   finalRay: Ray;
@@ -32,64 +55,90 @@ interface TraceOptions {
   partialReflectionIndexes?: readonly number[];
 }
 
-function findNearestIntersection(
-  ray: Ray,
-  surfaces: readonly Surface[],
-  originSurface: Surface | null,
-): Intersection | null {
-  let nearest: Intersection | null = null;
-  for (const surface of surfaces) {
-    const intersection = intersectSurface(ray, surface, surface === originSurface);
-    if (intersection !== null && (nearest === null || intersection.distance < nearest.distance)) {
-      nearest = intersection;
-    }
+/** Applies the law of reflection. `normal` is a unit vector to either side. */
+export function reflectDirection(direction: Point, normal: Point): Point {
+  return movePoint(direction, normal, -2 * computeDotProduct(direction, normal));
+}
+
+/** An ideal lens lowers a ray's slope by height / `focalLength`, so the ray never turns back. */
+function deflectAtThinLens(hit: RayHit, center: Point, focalLength: number): RayHit {
+  const cosine = computeDotProduct(hit.outgoingDirection, hit.forwardNormal);
+  const height = subtractPoints(hit.point, center);
+  const deflected = movePoint(hit.outgoingDirection, height, -cosine / focalLength);
+  const outgoingDirection = scaleVector(deflected, 1 / Math.hypot(deflected.x, deflected.y));
+  const outgoingDeg = Math.abs(computeAngleBetween(hit.forwardNormal, outgoingDirection));
+  return { ...hit, kind: 'thinLensDeflection', outgoingDeg, outgoingDirection };
+}
+
+function classifyHit(
+  elementKind: OpticalElement['kind'],
+  refraction: Refraction,
+  followsReflection: boolean,
+): RayHit['kind'] {
+  if (elementKind === 'screen') {
+    return 'absorbed';
   }
-  return nearest;
+  if (elementKind === 'mirror') {
+    return 'mirrorReflection';
+  }
+  return refraction.kind === 'refracted' && followsReflection
+    ? 'partialReflection'
+    : refraction.kind;
 }
 
 function computeHit(
   direction: Point,
-  { surface, point, outwardNormal }: Intersection,
+  { element, point, forwardNormal, incidentIndex, transmittedIndex }: Intersection,
   followsReflection: boolean,
 ): RayHit {
-  const isLeaving = computeDotProduct(direction, outwardNormal) > 0;
-  const forwardNormal = isLeaving ? outwardNormal : scaleVector(outwardNormal, -1);
   const signedIncidenceDeg = computeAngleBetween(forwardNormal, direction);
-  const incidenceDeg = Math.abs(signedIncidenceDeg);
-  const refraction = isLeaving
-    ? refractRay(surface.insideIndex, surface.outsideIndex, incidenceDeg)
-    : refractRay(surface.outsideIndex, surface.insideIndex, incidenceDeg);
-  const location = { surfaceId: surface.id, point, forwardNormal, incidenceDeg };
-
-  if (refraction.kind === 'refracted' && !followsReflection) {
-    const outgoingDeg = refraction.refractionDeg;
-    const signedOutgoingDeg = Math.sign(signedIncidenceDeg) * outgoingDeg;
-    const outgoingDirection = rotateVector(forwardNormal, signedOutgoingDeg);
-    return { ...location, kind: 'refracted', outgoingDeg, outgoingDirection };
-  }
-  return {
-    ...location,
-    kind: refraction.kind === 'refracted' ? 'partialReflection' : 'totalInternalReflection',
+  const side = signedIncidenceDeg < 0 ? -1 : 1;
+  const incidenceDeg = Math.min(90, Math.abs(signedIncidenceDeg));
+  const refraction = refractRay(incidentIndex, transmittedIndex, incidenceDeg);
+  const kind = classifyHit(element.kind, refraction, followsReflection);
+  const hit: RayHit = {
+    kind,
+    surfaceId: element.id,
+    point,
+    forwardNormal,
+    incidentIndex,
+    transmittedIndex,
+    incidenceDeg,
     outgoingDeg: incidenceDeg,
-    outgoingDirection: rotateVector(forwardNormal, 180 - signedIncidenceDeg),
+    outgoingDirection: direction,
   };
+  if (kind === 'refracted' && refraction.kind === 'refracted') {
+    hit.outgoingDeg = refraction.refractionDeg;
+    hit.outgoingDirection = rotateVector(forwardNormal, side * refraction.refractionDeg);
+    return element.kind === 'thinLens'
+      ? deflectAtThinLens(hit, element.center, element.focalLength)
+      : hit;
+  }
+  if (kind !== 'absorbed') {
+    hit.outgoingDirection = reflectDirection(direction, forwardNormal);
+  }
+  return hit;
 }
 
-/** Follows `sourceRay` through `surfaces`, refracting or reflecting it at each one that it meets. */
+/** Follows `sourceRay` through `optics`, refracting or reflecting it at each face that it meets. */
 export function traceRay(
   sourceRay: Ray,
-  surfaces: readonly Surface[],
-  { maxHitCount = DEFAULT_MAX_HIT_COUNT, partialReflectionIndexes = [] }: TraceOptions = {},
+  optics: OpticalSystem | readonly Surface[],
+  { maxHitCount = DEFAULT_MAX_HIT_COUNT, partialReflectionIndexes }: TraceOptions = {},
 ): RayTrace {
+  const system = 'elements' in optics ? optics : createSurfaceSystem(optics);
   const hits: RayHit[] = [];
   let ray = sourceRay;
-  let intersection = findNearestIntersection(ray, surfaces, null);
+  let intersection = findIntersection(ray, system);
   while (intersection !== null && hits.length < maxHitCount) {
-    const followsReflection = partialReflectionIndexes.includes(hits.length);
+    const followsReflection = partialReflectionIndexes?.includes(hits.length) ?? false;
     const hit = computeHit(ray.direction, intersection, followsReflection);
     hits.push(hit);
     ray = { origin: hit.point, direction: hit.outgoingDirection };
-    intersection = findNearestIntersection(ray, surfaces, intersection.surface);
+    if (hit.kind === 'absorbed') {
+      return { kind: 'absorbed', hits, finalRay: ray };
+    }
+    intersection = findIntersection(ray, system);
   }
   return { kind: intersection === null ? 'escaped' : 'truncated', hits, finalRay: ray };
 }

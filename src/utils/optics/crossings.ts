@@ -1,0 +1,125 @@
+// The tracer's inner loops. They are indexed and their vector arithmetic is written out, because
+// Hermes has no JIT to inline a call or to remove an iterator.
+import type { Face } from './faces';
+import type { OpticalElement } from './opticalSystem';
+import type { Ray } from './surfaces';
+
+/** A point within this distance of a face lies on it. */
+export const CONTACT_TOLERANCE = 1e-7;
+/** Extends a face at both ends, so that rounding cannot let a ray pass between two faces. */
+const MIN_END_CLEARANCE = -1e-9;
+/** A discriminant between this value and 0 is a tangent ray, not a miss. */
+const MIN_DISCRIMINANT = -1e-12;
+
+/** The first point ahead of a ray at which it meets a face of `element`. */
+export interface Crossing {
+  element: OpticalElement;
+  face: Face;
+  distance: number;
+  /** The cosine of the angle of incidence. */
+  cosine: number;
+  /** Whether the ray comes from the inside. For a body, its origin is then in that body. */
+  isLeaving: boolean;
+  /** The approximate distance from the point to the nearer end of `face`. */
+  endClearance: number;
+}
+
+function crossFlatFace(ray: Ray, element: OpticalElement, face: Face): Crossing | null {
+  const { origin, direction } = ray;
+  const { midpoint, normal } = face;
+  const x = midpoint.x - origin.x;
+  const y = midpoint.y - origin.y;
+  const signedCosine = normal.x * direction.x + normal.y * direction.y;
+  const depth = normal.x * x + normal.y * y;
+  const isLeaving = signedCosine > 0;
+  if ((isLeaving ? depth : -depth) <= CONTACT_TOLERANCE) {
+    return null;
+  }
+  const offset = (x * direction.y - y * direction.x) / signedCosine;
+  const endClearance = offset > 0 ? face.endDistance - offset : face.endDistance + offset;
+  if (endClearance < MIN_END_CLEARANCE) {
+    return null;
+  }
+  const cosine = isLeaving ? signedCosine : -signedCosine;
+  return { element, face, distance: depth / signedCosine, cosine, isLeaving, endClearance };
+}
+
+/**
+ * With p measured from its midpoint, a face satisfies curvature·|p|² + 2·p·normal = 0. Along the
+ * ray that is curvature·t² + 2·linearTerm·t + constantTerm = 0.
+ */
+function crossCurvedFace(ray: Ray, element: OpticalElement, face: Face): Crossing | null {
+  const { origin, direction } = ray;
+  const { midpoint, normal, curvature } = face;
+  const x = origin.x - midpoint.x;
+  const y = origin.y - midpoint.y;
+  const along = x * direction.x + y * direction.y;
+  const linearTerm = curvature * along + normal.x * direction.x + normal.y * direction.y;
+  const height = (curvature * (x * x + y * y)) / 2 + normal.x * x + normal.y * y;
+  const constantTerm = Math.abs(height) <= CONTACT_TOLERANCE ? 0 : 2 * height;
+  const discriminant = linearTerm * linearTerm - curvature * constantTerm;
+  if (discriminant < MIN_DISCRIMINANT) {
+    return null;
+  }
+  const cosine = discriminant > 0 ? Math.sqrt(discriminant) : 0;
+  // This form of the roots has no cancellation, and gives the nearer one first.
+  const pivot = linearTerm > 0 ? -linearTerm - cosine : cosine - linearTerm;
+  for (let rootIndex = 0; rootIndex < 2; rootIndex += 1) {
+    const distance = rootIndex === 0 ? constantTerm / pivot : pivot / curvature;
+    if (distance > CONTACT_TOLERANCE) {
+      const offset = Math.hypot(x + direction.x * distance, y + direction.y * distance);
+      const endClearance = face.endDistance - offset;
+      if (endClearance >= MIN_END_CLEARANCE) {
+        const isLeaving = rootIndex === 0 ? linearTerm > 0 : linearTerm <= 0;
+        return { element, face, distance, cosine, isLeaving, endClearance };
+      }
+    }
+  }
+  return null;
+}
+
+function crossElement(ray: Ray, element: OpticalElement): Crossing | null {
+  const { faces } = element;
+  let nearest: Crossing | null = null;
+  for (let faceIndex = 0; faceIndex < faces.length; faceIndex += 1) {
+    const face = faces[faceIndex] as Face;
+    const crossing =
+      face.curvature === 0
+        ? crossFlatFace(ray, element, face)
+        : crossCurvedFace(ray, element, face);
+    if (crossing !== null && (nearest === null || crossing.distance < nearest.distance)) {
+      nearest = crossing;
+    }
+  }
+  return nearest;
+}
+
+/**
+ * Returns the crossings in the order of `elements`. It may omit an element that lies wholly beyond
+ * the nearest crossing, but never a body that contains the ray's origin.
+ */
+export function findCrossings(ray: Ray, elements: readonly OpticalElement[]): Crossing[] {
+  const { x: directionX, y: directionY } = ray.direction;
+  const originAcross = ray.origin.x * directionY - ray.origin.y * directionX;
+  const originAlong = ray.origin.x * directionX + ray.origin.y * directionY;
+  const crossings: Crossing[] = [];
+  let nearestDistance = Infinity;
+  for (let elementIndex = 0; elementIndex < elements.length; elementIndex += 1) {
+    const element = elements[elementIndex] as OpticalElement;
+    const { center, boundingRadius } = element;
+    const across = center.x * directionY - center.y * directionX - originAcross;
+    if (across > boundingRadius || -across > boundingRadius) {
+      continue;
+    }
+    const along = center.x * directionX + center.y * directionY - originAlong;
+    if (-along > boundingRadius || along - boundingRadius > nearestDistance) {
+      continue;
+    }
+    const crossing = crossElement(ray, element);
+    if (crossing !== null) {
+      crossings.push(crossing);
+      nearestDistance = crossing.distance < nearestDistance ? crossing.distance : nearestDistance;
+    }
+  }
+  return crossings;
+}

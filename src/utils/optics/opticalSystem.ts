@@ -1,0 +1,31 @@
+import type { Point } from '../../types/geometry';
+import type { Face } from './faces';
+
+export interface ElementGeometry {
+  id: string;
+  faces: readonly Face[];
+  /** A circle that contains every face with a margin. A ray that misses it skips the element. */
+  center: Point;
+  boundingRadius: number;
+}
+
+/** A region that its faces enclose. */
+export interface OpticalBody extends ElementGeometry {
+  kind: 'body';
+  refractiveIndex: number;
+}
+
+export type OpticalElement =
+  | OpticalBody
+  // An open face that states the media on its two sides.
+  | (ElementGeometry & { kind: 'surface'; insideIndex: number; outsideIndex: number })
+  // An ideal lens, whose focal length is the same in every medium.
+  | (ElementGeometry & { kind: 'thinLens'; focalLength: number })
+  // Both act on either side.
+  | (ElementGeometry & { kind: 'mirror' | 'screen' });
+
+/** Where bodies overlap, the later one in `elements` replaces the earlier one. */
+export interface OpticalSystem {
+  ambientIndex: number;
+  elements: readonly OpticalElement[];
+}
