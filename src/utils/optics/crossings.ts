@@ -8,8 +8,8 @@ import type { Ray } from './surfaces';
 export const CONTACT_TOLERANCE = 1e-7;
 /** Extends a face at both ends, so that rounding cannot let a ray pass between two faces. */
 const MIN_END_CLEARANCE = -1e-9;
-/** A discriminant between this value and 0 is a tangent ray, not a miss. */
-const MIN_DISCRIMINANT = -1e-12;
+/** A discriminant within this distance of 0 is a tangent ray. */
+const TANGENT_TOLERANCE = 1e-12;
 
 /** The first point ahead of a ray at which it meets a face of `element`. */
 export interface Crossing {
@@ -26,11 +26,11 @@ export interface Crossing {
 
 function crossFlatFace(ray: Ray, element: OpticalElement, face: Face): Crossing | null {
   const { origin, direction } = ray;
-  const { midpoint, normal } = face;
-  const x = midpoint.x - origin.x;
-  const y = midpoint.y - origin.y;
-  const signedCosine = normal.x * direction.x + normal.y * direction.y;
-  const depth = normal.x * x + normal.y * y;
+  const { x: normalX, y: normalY } = face.normal;
+  const x = face.midpoint.x - origin.x;
+  const y = face.midpoint.y - origin.y;
+  const signedCosine = normalX * direction.x + normalY * direction.y;
+  const depth = normalX * x + normalY * y;
   const isLeaving = signedCosine > 0;
   if ((isLeaving ? depth : -depth) <= CONTACT_TOLERANCE) {
     return null;
@@ -58,10 +58,10 @@ function crossCurvedFace(ray: Ray, element: OpticalElement, face: Face): Crossin
   const height = (curvature * (x * x + y * y)) / 2 + normal.x * x + normal.y * y;
   const constantTerm = Math.abs(height) <= CONTACT_TOLERANCE ? 0 : 2 * height;
   const discriminant = linearTerm * linearTerm - curvature * constantTerm;
-  if (discriminant < MIN_DISCRIMINANT) {
+  if (discriminant < -TANGENT_TOLERANCE) {
     return null;
   }
-  const cosine = discriminant > 0 ? Math.sqrt(discriminant) : 0;
+  const cosine = discriminant > TANGENT_TOLERANCE ? Math.sqrt(discriminant) : 0;
   // This form of the roots has no cancellation, and gives the nearer one first.
   const pivot = linearTerm > 0 ? -linearTerm - cosine : cosine - linearTerm;
   for (let rootIndex = 0; rootIndex < 2; rootIndex += 1) {

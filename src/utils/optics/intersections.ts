@@ -55,32 +55,40 @@ function aimBesideVertex({ origin, direction }: Ray, { face, distance }: Crossin
   return { origin, direction: scaleVector(toTarget, 1 / computeDistance(origin, target)) };
 }
 
+/** Returns the distance between two crossings along the normal of the farther one. */
+function computeGap(nearer: Crossing, farther: Crossing): number {
+  return (farther.distance - nearer.distance) * (farther.cosine + MIN_COSINE);
+}
+
 /** Merges the crossings that coincide with the nearest one, so that a shared face is met once. */
 function mergeCrossings(
   ray: Ray,
   crossings: readonly Crossing[],
   ambientIndex: number,
 ): Intersection {
-  let acting = crossings.reduce(selectNearer);
-  const { distance } = acting;
+  const nearest = crossings.reduce(selectNearer);
+  let acting = nearest;
   let incidentBody: OpticalBody | null = null;
   let transmittedBody: OpticalBody | null = null;
   for (let index = 0; index < crossings.length; index += 1) {
     const crossing = crossings[index] as Crossing;
     const { element, isLeaving } = crossing;
-    const gap = (crossing.distance - distance) * (crossing.cosine + MIN_COSINE);
-    const isCoincident = gap <= CONTACT_TOLERANCE;
+    const isCoincident = crossing === nearest || computeGap(nearest, crossing) <= CONTACT_TOLERANCE;
     if (element.kind === 'body') {
       incidentBody = isLeaving ? element : incidentBody;
       transmittedBody = isLeaving === isCoincident ? transmittedBody : element;
     }
-    if (isCoincident && PRECEDENCE[element.kind] >= PRECEDENCE[acting.element.kind]) {
+    if (
+      isCoincident &&
+      crossing !== acting &&
+      PRECEDENCE[element.kind] > PRECEDENCE[acting.element.kind]
+    ) {
       acting = crossing;
     }
   }
   const { element, face, isLeaving } = acting;
-  const point = movePoint(ray.origin, ray.direction, distance);
-  const outwardNormal = computeFaceNormal(face, point);
+  const point = movePoint(ray.origin, ray.direction, nearest.distance);
+  const outwardNormal = face.curvature === 0 ? face.normal : computeFaceNormal(face, point);
   const intersection = {
     element,
     point,
