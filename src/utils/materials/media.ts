@@ -1,5 +1,6 @@
 import type { Material, Medium, MediumSnapshot } from '../../types/material';
 import { formatIndex } from '../text/formatting';
+import { isolateText } from '../text/text';
 import { countDecimals, roundToDecimals } from '../math/rounding';
 import {
   computeIndexAtWavelength,
@@ -48,9 +49,9 @@ export function computeShownIndex(medium: Medium, wavelengthNm: number): number 
   return roundToDecimals(computeIndexAtWavelength(medium, wavelengthNm), decimalCount);
 }
 
-/** Returns the material's name, or "n = 1.450" for an entered index. */
+/** Returns the material's name, ready for joining into a line, or "n = 1.450" for an entered index. */
 export function getMediumName(medium: MediumSnapshot): string {
-  return medium.name ?? `n = ${formatIndex(medium.refractiveIndex)}`;
+  return medium.name === null ? `n = ${formatIndex(medium.refractiveIndex)}` : isolateText(medium.name);
 }
 
 /** Returns `getMediumName`, marked when the index is for infrared light. */
