@@ -1,5 +1,6 @@
 // Jest runs no native layout, so these tests check the props that the native views receive.
 import { screen } from '@testing-library/react-native';
+import { Platform, StatusBar } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { setWindow } from '../support/deviceEvents';
@@ -58,4 +59,10 @@ test('a toast is above the keyboard and its toolbar', async () => {
   await fillFields({ n1: '1.5', theta1: '45', n2: '1' });
 
   expect(screen.getByTestId('toast-anchor')).toHaveStyle({ bottom: 272 });
+});
+
+test('only Android renders StatusBar, which fails where a view controller owns the bar', async () => {
+  await renderApp();
+
+  expect(screen.UNSAFE_queryAllByType(StatusBar)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });

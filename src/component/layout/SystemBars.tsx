@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -11,7 +11,8 @@ export function SystemBars(): ReactElement {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {/* On iOS the bar follows the window's theme. `StatusBar` uses a deprecated call there. */}
+      {Platform.OS === 'android' && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
       {/* The toolbar stays mounted: the focus event that enables its arrows precedes the keyboard. */}
       <View aria-hidden={!isKeyboardVisible} style={styles.toolbarArea}>
         <KeyboardToolbar insets={insets} />

@@ -62,8 +62,8 @@ describe('iOS window', () => {
     },
   );
 
-  test('leaves the status bar to the StatusBar component', () => {
-    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(false);
+  test('leaves the status bar to the root view controller', () => {
+    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });
 
   test('replaces the default background color of the root view', () => {
