@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { LINE_HEIGHT_EM, type Face, type Span } from '../../utils/text/notation/typesetNotation';
+import { SERIF_ITALIC_STYLE } from '../theme/italicStyle';
 import { FONTS } from '../theme/tokens';
 
 export interface MathStyle {
@@ -10,11 +11,11 @@ export interface MathStyle {
   resultColor: string;
 }
 
-const FONT_FAMILIES: Record<Face, string> = {
-  upright: FONTS.serif,
-  italic: FONTS.serifItalic,
-  result: FONTS.serifSemiBold,
-  fallback: FONTS.regular,
+const FACE_STYLES: Record<Face, TextStyle> = {
+  upright: { fontFamily: FONTS.serif },
+  italic: SERIF_ITALIC_STYLE,
+  result: { fontFamily: FONTS.serifSemiBold },
+  fallback: { fontFamily: FONTS.regular },
 };
 
 const POSITIONS = {
@@ -43,10 +44,7 @@ export function MathText({ spans, position = 'text', mathStyle }: MathTextProps)
         ) : (
           <Text
             key={index}
-            style={{
-              fontFamily: FONT_FAMILIES[face],
-              color: face === 'result' ? resultColor : color,
-            }}
+            style={[FACE_STYLES[face], { color: face === 'result' ? resultColor : color }]}
           >
             {text}
           </Text>
@@ -57,5 +55,5 @@ export function MathText({ spans, position = 'text', mathStyle }: MathTextProps)
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontFamily: FONT_FAMILIES.upright, includeFontPadding: false },
+  text: { ...FACE_STYLES.upright, flexShrink: 1, includeFontPadding: false },
 });

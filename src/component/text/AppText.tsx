@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { SERIF_ITALIC_STYLE } from '../theme/italicStyle';
 import { FONTS } from '../theme/tokens';
 
 export const TEXT_VARIANTS = StyleSheet.create({
@@ -25,7 +26,7 @@ export const TEXT_VARIANTS = StyleSheet.create({
     lineHeight: 26,
     fontVariant: ['tabular-nums'],
   },
-  symbol: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 24 },
+  symbol: { ...SERIF_ITALIC_STYLE, fontSize: 18, lineHeight: 24 },
   title: { fontFamily: FONTS.serifSemiBold, fontSize: 24, lineHeight: 30 },
   titleLarge: { fontFamily: FONTS.serifSemiBold, fontSize: 32, lineHeight: 40 },
 });

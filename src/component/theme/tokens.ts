@@ -8,6 +8,7 @@ export const FONTS = {
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   serif: 'STIXTwoText-Regular',
+  /** Apply it with `SERIF_ITALIC_STYLE`. */
   serifItalic: 'STIXTwoText-Italic',
   serifSemiBold: 'STIXTwoText-SemiBold',
 } as const;

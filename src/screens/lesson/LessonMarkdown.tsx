@@ -8,6 +8,7 @@ import Markdown, {
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
+import { SERIF_ITALIC_STYLE } from '../../component/theme/italicStyle';
 import { FONTS, SPACING } from '../../component/theme/tokens';
 import { getLessonFigure } from '../../utils/lessons/figures/lessonFigures';
 import { FormulaBlock } from './FormulaBlock';
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   keyTerm: { fontFamily: FONTS.semiBold },
   variable: {
-    fontFamily: FONTS.serifItalic,
+    ...SERIF_ITALIC_STYLE,
     fontSize: TEXT_VARIANTS.reading.fontSize * VARIABLE_SIZE_RATIO,
   },
   list: { gap: SPACING.sm },
