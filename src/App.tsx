@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { DoubleTapOverlay } from './component/controls/DoubleTapOverlay';
 import { SystemBars } from './component/layout/SystemBars';
 import { SheetQueueProvider } from './component/overlays/SheetQueue';
 import { ToastProvider } from './component/overlays/ToastProvider';
@@ -54,6 +55,7 @@ function ThemedApp(): ReactElement {
         <WriteFailureToast />
       </ToastProvider>
       <SystemBars />
+      <DoubleTapOverlay />
     </ThemeProvider>
   );
 }

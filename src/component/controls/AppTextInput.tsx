@@ -1,7 +1,15 @@
-import type { ReactElement, Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useKeyRowInput } from '../keyboard/useKeyRowInput';
+import { SheetOpeningContext } from '../overlays/SheetModal';
 import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, MIN_TOUCH_SIZE } from '../theme/tokens';
 
@@ -24,14 +32,28 @@ function focusNextInput(): void {
 
 /** A text input in the theme's colors, without a frame or a label. */
 export function AppTextInput({
+  ref,
+  autoFocus,
   style,
   onNext = focusNextInput,
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const { scheme, colors } = useTheme();
   const keyRowProps = useKeyRowInput(inputProps, onNext);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // The native `autoFocus` acts before a sheet's window has focus, so Android opens no keyboard.
+  const isSheetOpening = useContext(SheetOpeningContext);
+  useEffect(() => {
+    if (autoFocus && !isSheetOpening) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, isSheetOpening]);
+
   return (
     <TextInput
+      ref={inputRef}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accentText}

@@ -19,6 +19,8 @@ interface ButtonProps {
   label: string;
   variant?: ButtonVariant;
   trailingIcon?: IconName;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
   onPress(): void;
@@ -28,6 +30,7 @@ export function Button({
   label,
   variant = 'primary',
   trailingIcon,
+  isRepeatable,
   disabled,
   testID,
   onPress,
@@ -37,9 +40,10 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      isRepeatable={isRepeatable}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       <AppText variant="bodyStrong" color={color} style={styles.label}>

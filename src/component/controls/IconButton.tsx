@@ -14,6 +14,8 @@ interface IconButtonProps {
   isFilled?: boolean;
   /** Makes the button a switch, filled with the accent color while it is on. */
   isChecked?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
   onPress(): void;
@@ -25,6 +27,7 @@ export const IconButton = memo(function IconButton({
   color = 'text',
   isFilled = false,
   isChecked,
+  isRepeatable,
   disabled,
   testID,
   onPress,
@@ -36,9 +39,10 @@ export const IconButton = memo(function IconButton({
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}
+      isRepeatable={isRepeatable}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.centered}
     >
       <View style={[styles.centered, styles.circle, isFilled && { backgroundColor }]}>

@@ -23,6 +23,8 @@ interface PillButtonProps {
   variant?: PillVariant;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
   onPress(): void;
@@ -35,6 +37,7 @@ export function PillButton({
   variant = 'accent',
   icon,
   trailingIcon,
+  isRepeatable,
   disabled,
   testID,
   onPress,
@@ -45,9 +48,10 @@ export function PillButton({
     <Touchable
       aria-label={spokenLabel}
       aria-selected={variant === 'selected' || undefined}
+      isRepeatable={isRepeatable}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View

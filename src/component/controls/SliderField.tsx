@@ -113,6 +113,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
           icon="minus"
           label={`Decrease ${label.toLowerCase()}`}
           isFilled
+          isRepeatable
           disabled={value <= range.min}
           onPress={decreaseValue}
         />
@@ -121,6 +122,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
           icon="plus"
           label={`Increase ${label.toLowerCase()}`}
           isFilled
+          isRepeatable
           disabled={value >= range.max}
           onPress={increaseValue}
         />

@@ -7,13 +7,25 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { guardPress } from './doubleTapGuard';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** For a control that is tapped several times in a row, such as + or Undo. A switch always is. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
+  onPress(): void;
 }
 
-/** The base of every tappable control: a role, a 44 pt target, and pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+/**
+ * The base of every tappable control: a role, a 44 pt target, pressed and disabled states, and the
+ * double-tap guard.
+ */
+export function Touchable({
+  isRepeatable,
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -23,6 +35,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
+      onPress={guardPress(onPress, isRepeatable || pressableProps.role === 'switch')}
       {...pressableProps}
     />
   );

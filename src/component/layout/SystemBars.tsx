@@ -12,7 +12,9 @@ export function SystemBars(): ReactElement {
   return (
     <>
       {/* On iOS the bar follows the window's theme. `StatusBar` uses a deprecated call there. */}
-      {Platform.OS === 'android' && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
+      {Platform.OS === 'android' && (
+        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      )}
       {/* The toolbar stays mounted: the focus event that enables its arrows precedes the keyboard. */}
       <View aria-hidden={!isKeyboardVisible} style={styles.toolbarArea}>
         <KeyboardToolbar insets={insets} />

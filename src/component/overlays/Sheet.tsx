@@ -1,19 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import {
-  MAX_BAR_FONT_SCALE,
-  RADII,
-  READABLE_WIDTH_STYLE,
-  SPACING,
-  TRANSITION_DURATION_MS,
-} from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE, RADII, READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
+import { SheetModal } from './SheetModal';
 import { useSheetQueue } from './SheetQueue';
 
 interface SheetProps {
@@ -41,7 +35,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  // The setting is read asynchronously, so it is requested before the modal mounts.
   const reducesMotion = useReduceMotion();
   const { isFirst, leaveQueue } = useSheetQueue(isVisible);
   if (!isFirst) {
@@ -54,26 +48,11 @@ export function Sheet({
     paddingRight: insets.right,
   };
   return (
-    <Modal
+    <SheetModal
       isVisible={isVisible}
-      deviceWidth={width}
-      deviceHeight={height}
-      statusBarTranslucent
-      useNativeDriver
-      useNativeDriverForBackdrop
-      backdropOpacity={0.6}
-      animationIn={reducesMotion ? 'fadeIn' : 'slideInUp'}
-      animationOut={reducesMotion ? 'fadeOut' : 'slideOutDown'}
-      animationInTiming={TRANSITION_DURATION_MS}
-      animationOutTiming={TRANSITION_DURATION_MS}
-      backdropTransitionInTiming={TRANSITION_DURATION_MS}
-      backdropTransitionOutTiming={TRANSITION_DURATION_MS}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      // On iOS, `onModalHide` precedes the native dismissal, until which no other modal can present.
-      onModalHide={Platform.OS === 'ios' ? undefined : leaveQueue}
+      reducesMotion={reducesMotion}
+      onClose={onClose}
       onDismiss={leaveQueue}
-      style={styles.modal}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -117,12 +96,11 @@ export function Sheet({
           {footer !== undefined && <View style={styles.section}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     ...READABLE_WIDTH_STYLE,

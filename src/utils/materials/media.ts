@@ -51,7 +51,9 @@ export function computeShownIndex(medium: Medium, wavelengthNm: number): number 
 
 /** Returns the material's name, ready for joining into a line, or "n = 1.450" for an entered index. */
 export function getMediumName(medium: MediumSnapshot): string {
-  return medium.name === null ? `n = ${formatIndex(medium.refractiveIndex)}` : isolateText(medium.name);
+  return medium.name === null
+    ? `n = ${formatIndex(medium.refractiveIndex)}`
+    : isolateText(medium.name);
 }
 
 /** Returns `getMediumName`, marked when the index is for infrared light. */

@@ -30,6 +30,7 @@ export const SortBar = memo(function SortBar({ sortOrder, onCycle }: SortBarProp
         icon={icon}
         label={label}
         spokenLabel={`Sort order: ${label}`}
+        isRepeatable
         onPress={onCycle}
       />
     </View>

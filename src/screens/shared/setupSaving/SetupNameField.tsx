@@ -1,26 +1,19 @@
 import type { FormikProps } from 'formik';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextField } from '../../../component/controls/TextField';
 import { AppText } from '../../../component/text/AppText';
-import { SPACING, TRANSITION_DURATION_MS } from '../../../component/theme/tokens';
+import { SPACING } from '../../../component/theme/tokens';
 import { MAX_NAME_LENGTH } from '../../../utils/forms/fieldSchemas';
 import { countCodePoints } from '../../../utils/text/text';
 
 export function SetupNameField({ form }: { form: FormikProps<{ name: string }> }): ReactElement {
-  const inputRef = useRef<TextInput>(null);
   const nameLength = countCodePoints(form.values.name.trim());
   const isTooLong = nameLength > MAX_NAME_LENGTH;
 
-  // `autoFocus` acts while the modal is still opening, when the focus can be lost.
-  useEffect(() => {
-    const timer = setTimeout(() => inputRef.current?.focus(), TRANSITION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <TextField
-      ref={inputRef}
+      autoFocus
       label="Name"
       testID="setup-name-input"
       returnKeyType="done"
