@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid';
 import { name as appName } from './app.json';
 import { createDeviceStorage } from './src/api/deviceStorage';
 import { App } from './src/App';
+import { createAppStore } from './src/store/createAppStore';
 
 /** @type {import('./src/types/dependencies').AppDependencies} */
 const dependencies = {
@@ -16,8 +17,10 @@ const dependencies = {
   hideLaunchScreen: () => BootSplash.hide({ fade: true }),
 };
 
+const store = createAppStore(dependencies.storage);
+
 function PhoneApp() {
-  return <App dependencies={dependencies} />;
+  return <App dependencies={dependencies} store={store} />;
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -3,6 +3,7 @@ import { AppRegistry, Dimensions } from 'react-native';
 import uuid from 'react-native-uuid';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
+import { createAppStore } from '../src/store/createAppStore';
 import type { AppDependencies } from '../src/types/dependencies';
 import { createBrowserStorage } from './scenarios/browserStorage';
 import { SCENARIOS } from './scenarios/scenarios';
@@ -37,6 +38,7 @@ const browserDependencies: AppDependencies = {
   hideLaunchScreen: () => document.getElementById('build-status')?.remove(),
 };
 const dependencies = { ...browserDependencies, ...scenario.createFaults?.(browserDependencies) };
+const store = createAppStore(dependencies.storage);
 
 // A browser has no font scale. The screenshot script simulates one through this attribute.
 Dimensions.addEventListener('change', dimensions => {
@@ -44,7 +46,7 @@ Dimensions.addEventListener('change', dimensions => {
 });
 
 function PreviewApp(): ReactElement {
-  return <App dependencies={dependencies} />;
+  return <App dependencies={dependencies} store={store} />;
 }
 
 AppRegistry.registerComponent(appName, () => PreviewApp);

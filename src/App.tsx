@@ -13,10 +13,10 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
 import { StorageNoticeSheet } from './screens/storage/StorageNoticeSheet';
+import { useStorageLifecycle } from './screens/storage/useStorageLifecycle';
 import { WriteFailureToast } from './screens/storage/WriteFailureToast';
-import { createAppStore } from './store/createAppStore';
+import type { AppStore } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
-import { loadStoredData } from './store/persistence/persistenceThunks';
 import { selectIsHydrated } from './store/persistence/storageStatusSlice';
 import { selectThemePreference } from './store/records/settingsSlice';
 import type { AppDependencies } from './types/dependencies';
@@ -38,10 +38,10 @@ function AppContent({ isColdStart }: { isColdStart: boolean }): ReactElement {
   );
 }
 
-function ThemedApp(): ReactElement {
+function ThemedApp({ isFirstMount }: { isFirstMount: boolean }): ReactElement {
   const { hideLaunchScreen } = useDependencies();
   const themePreference = useAppSelector(selectThemePreference);
-  const [isColdStart, setIsColdStart] = useState(true);
+  const [isColdStart, setIsColdStart] = useState(isFirstMount);
   useEffect(() => {
     hideLaunchScreen();
   }, [hideLaunchScreen]);
@@ -62,15 +62,19 @@ function ThemedApp(): ReactElement {
 
 /** The launch screen covers the app until the stored data has loaded or has failed to load. */
 function HydratedApp(): ReactElement | null {
-  return useAppSelector(selectIsHydrated) ? <ThemedApp /> : null;
+  const isHydrated = useAppSelector(selectIsHydrated);
+  const [isFirstMount] = useState(!isHydrated);
+  useStorageLifecycle();
+  return isHydrated ? <ThemedApp isFirstMount={isFirstMount} /> : null;
 }
 
-export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
-  const [store] = useState(() => createAppStore(dependencies.storage));
-  useEffect(() => {
-    store.dispatch(loadStoredData());
-  }, [store]);
+interface AppProps {
+  dependencies: AppDependencies;
+  /** One for each JavaScript runtime: Android mounts the app again in a recreated activity. */
+  store: AppStore;
+}
 
+export function App({ dependencies, store }: AppProps): ReactElement {
   return (
     <DependenciesContext value={dependencies}>
       <StoreProvider store={store}>

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../types/dependencies';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
-import { createPersistenceListener } from './persistence/createPersistenceListener';
+import { createPersistenceMiddleware } from './persistence/createPersistenceMiddleware';
 import { rootReducer, type RootState } from './rootReducer';
 
 export type { RootState };
@@ -29,7 +29,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         // These development checks visit every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPersistenceListener(persistence)),
+      }).concat(createPersistenceMiddleware(persistence)),
   });
   return store;
 }

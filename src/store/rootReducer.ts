@@ -1,14 +1,15 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { INITIAL_DATA } from '../utils/records/collections';
+import { COLLECTION_NAMES } from '../utils/records/collections';
 import { boundarySlice } from './inputs/boundarySlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { experimentsSlice } from './inputs/experimentsSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { prismSlice } from './inputs/prismSlice';
-import { collectionRead, storageStatusSlice } from './persistence/storageStatusSlice';
+import { inputsReset, storageStatusSlice } from './persistence/storageStatusSlice';
 import { calculationsSlice } from './records/calculationsSlice';
 import { customMaterialsSlice } from './records/customMaterialsSlice';
 import { lessonProgressSlice } from './records/lessonProgressSlice';
+import { applyRevision, recordReverted } from './records/listActions';
 import { practiceProgressSlice } from './records/practiceProgressSlice';
 import { settingsSlice } from './records/settingsSlice';
 import { setupsSlice } from './records/setupsSlice';
@@ -31,35 +32,27 @@ const reduceSlices = combineSlices(
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
-/** Returns the Lab, the Prism, the Calculator and Practice to their initial inputs. */
-export const inputsReset = createAction('inputsReset');
-
-/** Returns every collection in memory to its initial data, without a write. */
-export const collectionsReset = createAction('collectionsReset');
+/** Replaces the state of whole slices, without a write. */
+export const slicesReplaced = createAction<Partial<RootState>>('slicesReplaced');
 
 export function rootReducer(
   previousState: RootState | undefined,
   action: UnknownAction,
 ): RootState {
   const state = reduceSlices(previousState, action);
-  if (collectionRead.match(action)) {
-    return { ...state, [action.payload.name]: action.payload.data };
+  if (slicesReplaced.match(action)) {
+    return { ...state, ...action.payload };
   }
-  if (collectionsReset.match(action)) {
-    return { ...state, ...INITIAL_DATA };
+  if (recordReverted.match(action)) {
+    const { name } = action.payload;
+    return { ...state, [name]: applyRevision(state[name], action.payload) };
   }
   if (inputsReset.match(action)) {
+    const collections = Object.fromEntries(COLLECTION_NAMES.map(name => [name, state[name]]));
     return {
-      ...state,
-      boundary: boundarySlice.getInitialState(),
-      experiments: experimentsSlice.getInitialState(),
-      practiceRounds: practiceRoundsSlice.getInitialState(),
-      prism: prismSlice.getInitialState(),
-      // The Calculator's form discards its typed text when `resetCount` changes.
-      calculator: {
-        ...calculatorSlice.getInitialState(),
-        resetCount: state.calculator.resetCount + 1,
-      },
+      ...reduceSlices(undefined, action),
+      ...collections,
+      storageStatus: state.storageStatus,
     };
   }
   return state;

@@ -110,6 +110,13 @@ export interface StoredData {
 
 export type CollectionName = keyof StoredData;
 
+export type CollectionData = StoredData[CollectionName];
+
+/** The name of a collection that is a list of records. */
+export type ListName = Exclude<CollectionName, 'settings'>;
+
+export type ListRecord<Name extends ListName = ListName> = StoredData[Name][number];
+
 /**
  * Why a collection did not load intact. `reset` and `repaired` follow corruption. The key of an
  * `unreadable` or `newerVersion` collection is left as it is.

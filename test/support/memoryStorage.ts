@@ -5,6 +5,8 @@ interface StorageFaults {
   failReads: boolean | string[];
   /** Rejects every write and removal. */
   failWrites: boolean;
+  /** A write or removal that `failWrites` rejects is committed nevertheless. */
+  commitFailedWrites: boolean;
   /** The duration of each operation. */
   delayMs: number;
 }
@@ -18,7 +20,12 @@ export interface MemoryStorage extends KeyValueStorage {
 
 export function createMemoryStorage(initialEntries: Record<string, string> = {}): MemoryStorage {
   const entries = new Map(Object.entries(initialEntries));
-  const faults: StorageFaults = { failReads: false, failWrites: false, delayMs: 0 };
+  const faults: StorageFaults = {
+    failReads: false,
+    failWrites: false,
+    commitFailedWrites: false,
+    delayMs: 0,
+  };
 
   async function applyFaults(operation: string, shouldFail: boolean): Promise<void> {
     if (faults.delayMs > 0) {
@@ -27,6 +34,14 @@ export function createMemoryStorage(initialEntries: Record<string, string> = {})
     if (shouldFail) {
       throw new Error(`Injected failure of ${operation}`);
     }
+  }
+
+  async function runWrite(operation: string, commitWrite: () => void): Promise<void> {
+    if (faults.failWrites && faults.commitFailedWrites) {
+      commitWrite();
+    }
+    await applyFaults(operation, faults.failWrites);
+    commitWrite();
   }
 
   return {
@@ -38,17 +53,11 @@ export function createMemoryStorage(initialEntries: Record<string, string> = {})
       await applyFaults(`getItem("${key}")`, shouldFail);
       return entries.get(key) ?? null;
     },
-    async setItem(key, value) {
-      await applyFaults(`setItem("${key}")`, faults.failWrites);
-      entries.set(key, value);
-    },
+    setItem: (key, value) => runWrite(`setItem("${key}")`, () => entries.set(key, value)),
     async getAllKeys() {
       await applyFaults('getAllKeys()', faults.failReads === true);
       return [...entries.keys()];
     },
-    async removeMany(keys) {
-      await applyFaults('removeMany()', faults.failWrites);
-      keys.forEach(key => entries.delete(key));
-    },
+    removeMany: keys => runWrite('removeMany()', () => keys.forEach(key => entries.delete(key))),
   };
 }

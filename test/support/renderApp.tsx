@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { createAppStore } from '../../src/store/createAppStore';
 import type { AppDependencies } from '../../src/types/dependencies';
 import { flushUpdates, PHONE_WINDOW, setWindow } from './deviceEvents';
 import { createTestDependencies } from './testDependencies';
@@ -8,7 +9,7 @@ import { createTestDependencies } from './testDependencies';
 export async function launchApp(overrides?: Partial<AppDependencies>): Promise<AppDependencies> {
   const dependencies = createTestDependencies(overrides);
   setWindow(PHONE_WINDOW);
-  render(<App dependencies={dependencies} />);
+  render(<App dependencies={dependencies} store={createAppStore(dependencies.storage)} />);
   await flushUpdates();
   return dependencies;
 }
@@ -27,5 +28,6 @@ export async function renderApp(overrides?: Partial<AppDependencies>): Promise<A
 /** Quits the app and starts it again on the same storage. */
 export async function restartApp(dependencies: AppDependencies): Promise<void> {
   screen.unmount();
+  await jest.advanceTimersByTimeAsync(0);
   await renderApp(dependencies);
 }

@@ -1,4 +1,4 @@
-import { serializeCollection } from '../../src/api/storage/collectionFormat';
+import { serializeEnvelope } from '../../src/api/storage/collectionFormat';
 import type { CollectionName, Settings, StoredData } from '../../src/types/records';
 import { INITIAL_DATA } from '../../src/utils/records/collections';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
@@ -9,7 +9,7 @@ export type SeedData = Partial<Omit<StoredData, 'settings'>> & { settings?: Part
 export function serializeSeedData({ settings, ...lists }: SeedData): Record<string, string> {
   const data = settings ? { ...lists, settings: { ...INITIAL_DATA.settings, ...settings } } : lists;
   return Object.fromEntries(
-    Object.entries(data).map(([name, collection]) => [name, serializeCollection(collection)]),
+    Object.entries(data).map(([name, collection]) => [name, serializeEnvelope(collection)]),
   );
 }
 

@@ -16,9 +16,8 @@ function getChunkKey(key: string, chunkIndex: number): string {
   return chunkIndex === 0 ? key : `${getContinuationPrefix(key)}${chunkIndex}`;
 }
 
-/** Only the last chunk is shorter than CHUNK_LENGTH. It may be empty. */
 function splitValue(value: string): string[] {
-  if (value.length < CHUNK_LENGTH) {
+  if (value.length <= CHUNK_LENGTH) {
     return [value];
   }
   // Half of a surrogate pair does not survive the conversion to UTF-8.
@@ -29,19 +28,22 @@ function splitValue(value: string): string[] {
 
 /** Stores a long value in several rows, because Android cannot read a row of over 2 MB. */
 export function createChunkedStorage(storage: BatchStorage): KeyValueStorage {
-  async function readChunks(key: string, chunkIndex: number): Promise<string | null> {
-    const chunk = await storage.getItem(getChunkKey(key, chunkIndex));
-    if (chunk === null || chunk.length < CHUNK_LENGTH) {
-      return chunk;
-    }
-    return chunk + ((await readChunks(key, chunkIndex + 1)) ?? '');
+  /** Returns the keys that continue `key`, in order. */
+  async function listContinuationKeys(key: string): Promise<string[]> {
+    const prefix = getContinuationPrefix(key);
+    const keys = (await storage.getAllKeys()).filter(name => name.startsWith(prefix));
+    return keys.sort((a, b) => Number(a.slice(prefix.length)) - Number(b.slice(prefix.length)));
   }
 
   return {
-    getItem: key => readChunks(key, 0),
+    // Reads every chunk whatever its length, so that the backup of a damaged value is complete.
+    async getItem(key) {
+      const chunkKeys = [key, ...(await listContinuationKeys(key))];
+      const chunks = await Promise.all(chunkKeys.map(chunkKey => storage.getItem(chunkKey)));
+      return chunks.every(chunk => chunk === null) ? null : chunks.join('');
+    },
     async setItem(key, value) {
-      const keys = await storage.getAllKeys();
-      const previousChunkKeys = keys.filter(name => name.startsWith(getContinuationPrefix(key)));
+      const previousChunkKeys = await listContinuationKeys(key);
       // One transaction writes the new chunks and empties those that the value no longer needs.
       await storage.setMany(
         Object.fromEntries([

@@ -2,7 +2,7 @@
 import type { KeyValueStorage } from '../../types/dependencies';
 import type { CollectionName, StoredData } from '../../types/records';
 import { INITIAL_DATA } from '../../utils/records/collections';
-import { parseCollection, serializeCollection, type ParsedCollection } from './collectionFormat';
+import { parseCollection, serializeEnvelope, type ParsedCollection } from './collectionFormat';
 
 /** When `data` is null, the content of the key is unknown and must not be overwritten. */
 type ReadResult<Data> = ParsedCollection<Data> | { data: null; problem: 'unreadable' };
@@ -28,7 +28,7 @@ export function writeCollection<Name extends CollectionName>(
   name: Name,
   data: StoredData[Name],
 ): Promise<void> {
-  return storage.setItem(name, serializeCollection(data));
+  return storage.setItem(name, serializeEnvelope(data));
 }
 
 /** Never rejects. Corrupt text is backed up and then replaced with its valid records. */

@@ -14,7 +14,8 @@ import type { Material } from '../../types/material';
 import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
 import type { RootScreenProps } from '../shared/useAppNavigation';
-import { useStoreChange } from '../shared/useStoreChange';
+import { NotSavedMark } from '../shared/storage/NotSavedMark';
+import { useDeletion } from '../shared/storage/useDeletion';
 import { DispersionChart } from './DispersionChart';
 import { MaterialActions } from './MaterialActions';
 import { MaterialProperties } from './MaterialProperties';
@@ -25,7 +26,7 @@ export function MaterialDetailScreen({
   route,
 }: RootScreenProps<'MaterialDetail'>): ReactElement {
   const { materialId } = route.params;
-  const storeChange = useStoreChange();
+  const { deleteRecord, error, clearError } = useDeletion();
   const storedMaterial = useAppSelector(state => selectMaterialsById(state).get(materialId));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   // A deleted material stays visible while the screen closes.
@@ -37,12 +38,17 @@ export function MaterialDetailScreen({
   const transmissionNotice = getTransmissionNotice(material);
   const isEditable = !isBuiltIn(material);
 
-  function deleteMaterial(): void {
-    // The sheet still accepts a second tap while it closes.
-    if (storedMaterial !== undefined) {
-      setDeletedMaterial(storedMaterial);
-      setIsConfirmingDeletion(false);
-      storeChange(customMaterialDeleted(materialId), 'Material deleted');
+  function closeConfirmation(): void {
+    setIsConfirmingDeletion(false);
+    clearError();
+  }
+
+  async function deleteMaterial(): Promise<void> {
+    setDeletedMaterial(material);
+    const isDeleted = await deleteRecord(customMaterialDeleted(materialId), 'Material deleted');
+    // The second tap of a double tap finds the screen closing.
+    if (isDeleted && navigation.isFocused()) {
+      closeConfirmation();
       navigation.goBack();
     }
   }
@@ -58,6 +64,7 @@ export function MaterialDetailScreen({
   return (
     <Screen title="Materials" hasReadableWidth actions={editButton} onBack={navigation.goBack}>
       <ScrollPage>
+        <NotSavedMark collectionName="customMaterials" recordId={materialId} />
         <MaterialSummary material={material} />
         {transmissionNotice !== null && <Notice tone="warning" {...transmissionNotice} />}
         {!hasInfraredIndex(material) && <DispersionChart material={material} />}
@@ -81,8 +88,9 @@ export function MaterialDetailScreen({
         title="Delete this material?"
         message={`“${material.name}” will be removed from your library. Saved set-ups that use it keep their numbers.`}
         confirmLabel="Delete"
+        error={error}
         onConfirm={deleteMaterial}
-        onCancel={() => setIsConfirmingDeletion(false)}
+        onCancel={closeConfirmation}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Screen } from '../../component/layout/Screen';
 import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { UnloadedDataCard } from '../shared/UnloadedDataCard';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { MaterialList } from '../shared/materialList/MaterialList';
 import { MaterialRow } from '../shared/materialList/MaterialRow';
 import { useMaterialSearch } from '../shared/materialList/useMaterialSearch';
@@ -68,7 +68,7 @@ export function MaterialsScreen(): ReactElement {
   return (
     <Screen title="Materials" hasReadableWidth actions={addButton}>
       <MaterialLibrary
-        header={<UnloadedDataCard collectionName="customMaterials" style={styles.notice} />}
+        header={<StorageStatusCard collectionName="customMaterials" style={styles.notice} />}
         onAddMaterial={openEditor}
       />
     </Screen>

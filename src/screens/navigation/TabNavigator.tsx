@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { useAppStore } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectResetCount } from '../../store/persistence/storageStatusSlice';
 import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
 import type { TabParamList } from '../../types/navigation';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
@@ -17,6 +18,15 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+/** Remounts `children` after "Delete all my data", which discards their typed text. */
+function ResetBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <Fragment key={useAppSelector(selectResetCount)}>{children}</Fragment>;
+}
+
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <ResetBoundary>{children}</ResetBoundary>;
+}
+
 export function TabNavigator(): ReactElement {
   const store = useAppStore();
   const { isShort } = useWindowLayout();
@@ -26,6 +36,7 @@ export function TabNavigator(): ReactElement {
       initialRouteName={initialTab}
       backBehavior="history"
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isShort ? 'left' : 'bottom' }}
       screenListeners={({ route }) => ({
         focus: () => store.dispatch(settingsChanged({ lastTab: route.name })),

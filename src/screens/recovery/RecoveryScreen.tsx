@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../component/controls/Button';
@@ -7,8 +7,8 @@ import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch } from '../../store/hooks';
+import { inputsReset } from '../../store/persistence/storageStatusSlice';
 import { settingsChanged } from '../../store/records/settingsSlice';
-import { inputsReset } from '../../store/rootReducer';
 import type { Artwork } from '../../types/lesson';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
@@ -19,13 +19,11 @@ export function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactEleme
   const styles = useStyles();
   const dispatch = useAppDispatch();
   useAnnouncement(TITLE);
-
-  function restartApp(): void {
-    // The last tab or its inputs may have caused the error, and would cause it again.
+  // The last tab or its inputs may have caused the error, and a restart would restore them.
+  useEffect(() => {
     dispatch(inputsReset());
     dispatch(settingsChanged({ lastTab: 'Lab' }));
-    onRestart();
-  }
+  }, [dispatch]);
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -37,7 +35,7 @@ export function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactEleme
         <AppText color="textMuted" style={styles.text}>
           Your saved set-ups, materials and progress are safe. Start again to return to the Lab.
         </AppText>
-        <Button label="Start again" onPress={restartApp} />
+        <Button label="Start again" onPress={onRestart} />
       </ScrollView>
     </SafeAreaView>
   );

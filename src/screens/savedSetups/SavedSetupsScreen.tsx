@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSetups } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
 import type { RootScreenProps } from '../shared/useAppNavigation';
-import { UnloadedDataCard } from '../shared/UnloadedDataCard';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { NoSetups } from './NoSetups';
 import { SetupRow } from './SetupRow';
 import { SetupSheets, type SetupSheetName } from './SetupSheets';
@@ -37,7 +37,7 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
             renderItem={({ item }) => (
               <SetupRow setup={item} onLoad={loadSetup} onOpenMenu={openMenu} />
             )}
-            ListHeaderComponent={UnloadedDataCard}
+            ListHeaderComponent={<StorageStatusCard collectionName="setups" />}
             contentContainerStyle={styles.list}
           />
         </View>

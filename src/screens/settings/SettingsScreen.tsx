@@ -3,7 +3,7 @@ import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import type { RootScreenProps } from '../shared/useAppNavigation';
-import { UnloadedDataCard } from '../shared/UnloadedDataCard';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { AboutCard } from './AboutCard';
 import { DataCard } from './DataCard';
 import { PreferencesCard } from './PreferencesCard';
@@ -12,7 +12,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   return (
     <Screen title="Settings" hasReadableWidth onBack={navigation.goBack}>
       <ScrollPage>
-        <UnloadedDataCard />
+        <StorageStatusCard />
         <PreferencesCard />
         <SectionHeading title="Your data" />
         <DataCard />

@@ -1,16 +1,26 @@
 import { useEffect } from 'react';
 import { useToast } from '../../component/overlays/ToastProvider';
-import { useAppSelector } from '../../store/hooks';
-import { selectWriteFailureCount } from '../../store/persistence/storageStatusSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectFailedCollectionName,
+  selectStorageProblems,
+  writeFailureShown,
+} from '../../store/persistence/storageStatusSlice';
+import { describeWriteFailure } from '../../utils/records/storageProblems';
 
 /** Shows a toast whenever a change is not stored. */
 export function WriteFailureToast(): null {
+  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const writeFailureCount = useAppSelector(selectWriteFailureCount);
+  const message = useAppSelector(state => {
+    const name = selectFailedCollectionName(state);
+    return name && describeWriteFailure('save', selectStorageProblems(state)[name]);
+  });
   useEffect(() => {
-    if (writeFailureCount > 0) {
-      showToast('Could not save. Try again', 'top');
+    if (message !== null) {
+      showToast(message, 'top');
+      dispatch(writeFailureShown());
     }
-  }, [showToast, writeFailureCount]);
+  }, [dispatch, showToast, message]);
   return null;
 }

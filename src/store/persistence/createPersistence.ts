@@ -1,120 +1,127 @@
-import type { Dispatch } from '@reduxjs/toolkit';
-import isEqual from 'react-fast-compare';
-import { readCollection, removeAllKeys, writeCollection } from '../../api/storage/repository';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { removeAllKeys } from '../../api/storage/repository';
+import { createTimedStorage } from '../../api/storage/timedStorage';
 import type { KeyValueStorage } from '../../types/dependencies';
-import type { CollectionName, StoredData } from '../../types/records';
-import { COLLECTION_NAMES, INITIAL_DATA } from '../../utils/records/collections';
-import { mergeCollection } from '../../utils/records/mergeCollection';
-import { collectionsReset, inputsReset } from '../rootReducer';
-import { allKeysRemoved, collectionRead, hydrationEnded } from './storageStatusSlice';
+import type { CollectionName } from '../../types/records';
+import { COLLECTION_NAMES } from '../../utils/records/collections';
+import {
+  createCollectionSync,
+  type CollectionSync,
+  type PersistedStore,
+} from './createCollectionSync';
+import { createWorkSync } from './createWorkSync';
+import {
+  allKeysRemoved,
+  hydrationEnded,
+  selectIsHydrated,
+  writeFailed,
+} from './storageStatusSlice';
+
+/** Changes to unfinished work within this time share one write. */
+export const WORK_WRITE_DELAY_MS = 400;
 
 /** Keeps storage equal to the store. Operations run one at a time, in order, and never reject. */
 export interface Persistence {
-  /** Reads the collections that have not loaded. Resolves to whether every change is stored. */
-  loadData(): Promise<boolean>;
-  /** Writes every changed collection. Resolves to whether the collection `name` is stored. */
-  saveChanges(name: CollectionName): Promise<boolean>;
-  /** Resolves to the result of the latest call to `saveChanges`. */
-  waitForLatestSave(): Promise<boolean>;
-  /** Clears the store at once. Resolves to whether every key was removed. */
+  /** Reads what has not loaded, and then writes what is not stored. */
+  loadData(): Promise<void>;
+  /** Writes what is not stored, including unfinished work. */
+  saveData(): Promise<void>;
+  /** Writes unfinished work within WORK_WRITE_DELAY_MS, if it has changed. */
+  scheduleWorkSave(): void;
+  /** Records an `action` that the store has applied to the collection `name`. */
+  addPendingAction(name: CollectionName, action: UnknownAction): void;
+  /** Resolves to whether the collection `name` is stored, and reports a failure to the user. */
+  saveCollection(name: CollectionName): Promise<boolean>;
+  /** Applies `action` to the store only after its result is stored. Resolves to whether it is. */
+  commitAction(name: CollectionName, action: UnknownAction): Promise<boolean>;
+  /** Clears the store only after every key is removed. Resolves to whether they are. */
   deleteAllData(): Promise<boolean>;
 }
 
-interface PersistedStore {
-  dispatch: Dispatch;
-  getState(): StoredData;
-}
+export function createPersistence(rawStorage: KeyValueStorage, store: PersistedStore): Persistence {
+  const storage = createTimedStorage(rawStorage, saveData);
+  const workSync = createWorkSync(storage, store);
+  const syncsByName = Object.fromEntries(
+    COLLECTION_NAMES.map(name => [name, createCollectionSync(name, storage, store)]),
+  ) as Record<CollectionName, CollectionSync>;
+  const syncs = Object.values(syncsByName);
+  let queueTail: Promise<unknown> = Promise.resolve();
+  let isWorkSaveScheduled = false;
 
-export function createPersistence(storage: KeyValueStorage, store: PersistedStore): Persistence {
-  /** The content of each key. A collection that has not loaded is absent and is never written. */
-  let storedData: Partial<StoredData> = {};
-  let pendingDeletionCount = 0;
-  let queueTail = Promise.resolve(true);
-  let latestSave = queueTail;
-
-  /** Resolves to false if `operation` rejects. */
-  function enqueueOperation(operation: () => Promise<boolean>): Promise<boolean> {
-    queueTail = queueTail.then(operation).catch(() => false);
-    return queueTail;
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(operation);
+    queueTail = Promise.allSettled([result]);
+    return result;
   }
 
-  function isLoaded(name: CollectionName): boolean {
-    return name in storedData;
+  function saveCollections(): Promise<boolean[]> {
+    return Promise.all(syncs.map(sync => sync.saveCollection()));
   }
 
-  function hasChanges(name: CollectionName): boolean {
-    return !isEqual(store.getState()[name], storedData[name] ?? INITIAL_DATA[name]);
+  function isHydrated(): boolean {
+    return selectIsHydrated(store.getState());
   }
 
-  async function loadCollection<Name extends CollectionName>(name: Name): Promise<void> {
-    const { data, problem } = await readCollection(storage, name);
-    if (pendingDeletionCount > 0) {
-      // The store is already cleared, and `data` would restore the deleted records.
-      return;
-    }
-    const addedData = store.getState()[name];
-    if (data === null) {
-      store.dispatch(collectionRead({ name, data: addedData, problem }));
-    } else {
-      storedData[name] = data;
-      store.dispatch(
-        collectionRead({ name, data: mergeCollection(name, data, addedData), problem }),
-      );
-    }
+  function saveData(): Promise<void> {
+    return enqueueOperation(async () => {
+      if (isHydrated()) {
+        await Promise.all([saveCollections(), workSync.saveWork()]);
+      }
+    });
   }
 
-  async function saveCollection<Name extends CollectionName>(name: Name): Promise<boolean> {
-    if (!hasChanges(name)) {
-      return true;
-    }
-    if (!isLoaded(name)) {
-      return false;
-    }
-    const data = store.getState()[name];
+  async function deleteAllData(): Promise<boolean> {
     try {
-      await writeCollection(storage, name, data);
-      storedData[name] = data;
-      return true;
+      await removeAllKeys(storage);
     } catch {
+      // The removal may have been committed, in whole or in part.
+      syncs.forEach(sync => sync.invalidateKey());
+      workSync.invalidateKeys();
+      await Promise.all([saveCollections(), workSync.saveWork()]);
       return false;
     }
-  }
-
-  /** Returns the names of the collections whose changes could not be stored. */
-  async function saveCollections(): Promise<CollectionName[]> {
-    const results = await Promise.all(COLLECTION_NAMES.map(saveCollection));
-    return COLLECTION_NAMES.filter((_, index) => !results[index]);
+    syncs.forEach(sync => sync.resetCollection());
+    workSync.resetWork();
+    store.dispatch(allKeysRemoved());
+    return true;
   }
 
   return {
-    loadData() {
-      return enqueueOperation(async () => {
-        await Promise.all(COLLECTION_NAMES.filter(name => !isLoaded(name)).map(loadCollection));
+    loadData: () =>
+      enqueueOperation(async () => {
+        const loads = syncs.map(sync => sync.loadCollection());
+        await Promise.all(isHydrated() ? loads : [...loads, workSync.restoreWork()]);
         store.dispatch(hydrationEnded());
-        return (await saveCollections()).length === 0;
-      });
+        await saveCollections();
+      }),
+    saveData,
+    scheduleWorkSave() {
+      if (!isWorkSaveScheduled && isHydrated() && workSync.hasUnsavedWork()) {
+        isWorkSaveScheduled = true;
+        setTimeout(() => {
+          isWorkSaveScheduled = false;
+          enqueueOperation(workSync.saveWork);
+        }, WORK_WRITE_DELAY_MS);
+      }
     },
-    saveChanges(name) {
-      latestSave = enqueueOperation(async () => {
-        if (!isLoaded(name) && hasChanges(name)) {
-          await loadCollection(name);
+    addPendingAction: (name, action) => syncsByName[name].addPendingAction(action),
+    saveCollection: name =>
+      enqueueOperation(async () => {
+        await syncsByName[name].loadCollection();
+        const isStored = (await saveCollections())[COLLECTION_NAMES.indexOf(name)] === true;
+        if (!isStored) {
+          store.dispatch(writeFailed(name));
         }
-        return !(await saveCollections()).includes(name);
-      });
-      return latestSave;
-    },
-    waitForLatestSave: () => latestSave,
-    deleteAllData() {
-      pendingDeletionCount += 1;
-      store.dispatch(collectionsReset());
-      store.dispatch(inputsReset());
-      return enqueueOperation(async () => {
-        pendingDeletionCount -= 1;
-        await removeAllKeys(storage);
-        storedData = { ...INITIAL_DATA };
-        store.dispatch(allKeysRemoved());
-        return true;
-      });
-    },
+        return isStored;
+      }),
+    commitAction: (name, action) =>
+      enqueueOperation(async () => {
+        await syncsByName[name].loadCollection();
+        const isStored = await syncsByName[name].commitAction(action);
+        // After a failure, this writes the previous data back.
+        await saveCollections();
+        return isStored;
+      }),
+    deleteAllData: () => enqueueOperation(deleteAllData),
   };
 }

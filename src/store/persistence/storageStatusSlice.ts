@@ -1,52 +1,61 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  CollectionName,
-  StorageProblem,
-  StorageProblems,
-  StoredData,
-} from '../../types/records';
+import type { CollectionName, StorageProblem, StorageProblems } from '../../types/records';
 import { isUnloaded } from '../../utils/records/storageProblems';
 
 interface StorageStatus {
   isHydrated: boolean;
   problems: StorageProblems;
+  /** The records, or the settings, whose last write failed. */
+  unsavedIds: Partial<Record<CollectionName, string[]>>;
   isNoticeOpen: boolean;
-  /** Increases whenever a change by the user is not stored. */
-  writeFailureCount: number;
+  /** The collection of a failed write that the user has not been told about. */
+  failedCollectionName: CollectionName | null;
+  /** Increases with every `inputsReset`. */
+  resetCount: number;
 }
 
-interface CollectionReadPayload {
-  name: CollectionName;
-  /** The root reducer makes this the state of the slice `name`. */
-  data: StoredData[CollectionName];
-  problem: StorageProblem | null;
-}
+type CollectionAction<Fields> = PayloadAction<{ name: CollectionName } & Fields>;
+
+const NO_IDS: string[] = [];
 
 const initialState: StorageStatus = {
   isHydrated: false,
   problems: {},
+  unsavedIds: {},
   isNoticeOpen: false,
-  writeFailureCount: 0,
+  failedCollectionName: null,
+  resetCount: 0,
 };
 
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
   initialState,
   reducers: {
-    collectionRead(state, { payload: { name, problem } }: PayloadAction<CollectionReadPayload>) {
-      if (problem !== null && problem !== state.problems[name]) {
+    collectionRead(state, { payload }: CollectionAction<{ problem: StorageProblem | null }>) {
+      if (payload.problem !== null && payload.problem !== state.problems[payload.name]) {
         state.isNoticeOpen = true;
       }
-      state.problems[name] = problem;
+      state.problems[payload.name] = payload.problem;
     },
     hydrationEnded(state) {
       state.isHydrated = true;
     },
-    writeFailed(state) {
-      state.writeFailureCount += 1;
+    unsavedIdsChanged(state, { payload }: CollectionAction<{ ids: string[] }>) {
+      state.unsavedIds[payload.name] = payload.ids;
+    },
+    writeFailed(state, { payload: name }: PayloadAction<CollectionName>) {
+      state.failedCollectionName = name;
+    },
+    writeFailureShown(state) {
+      state.failedCollectionName = null;
     },
     allKeysRemoved(state) {
       state.problems = {};
+      state.unsavedIds = {};
+    },
+    /** The root reducer also returns every slice that is not a collection to its initial state. */
+    inputsReset(state) {
+      state.resetCount += 1;
     },
     storageNoticeToggled(state, { payload: isOpen }: PayloadAction<boolean>) {
       state.isNoticeOpen = isOpen;
@@ -57,18 +66,30 @@ export const storageStatusSlice = createSlice({
     selectStorageProblems: state => state.problems,
     selectHasUnloadedData: state => Object.values(state.problems).some(isUnloaded),
     selectIsCollectionUnloaded: (state, name: CollectionName) => isUnloaded(state.problems[name]),
+    selectUnsavedIds: (state, name: CollectionName) => state.unsavedIds[name] ?? NO_IDS,
     selectIsStorageNoticeOpen: state => state.isNoticeOpen,
-    selectWriteFailureCount: state => state.writeFailureCount,
+    selectFailedCollectionName: state => state.failedCollectionName,
+    selectResetCount: state => state.resetCount,
   },
 });
 
-export const { collectionRead, hydrationEnded, writeFailed, allKeysRemoved, storageNoticeToggled } =
-  storageStatusSlice.actions;
+export const {
+  collectionRead,
+  hydrationEnded,
+  unsavedIdsChanged,
+  writeFailed,
+  writeFailureShown,
+  allKeysRemoved,
+  inputsReset,
+  storageNoticeToggled,
+} = storageStatusSlice.actions;
 export const {
   selectIsHydrated,
   selectStorageProblems,
   selectHasUnloadedData,
   selectIsCollectionUnloaded,
+  selectUnsavedIds,
   selectIsStorageNoticeOpen,
-  selectWriteFailureCount,
+  selectFailedCollectionName,
+  selectResetCount,
 } = storageStatusSlice.selectors;

@@ -1,20 +1,11 @@
 import type { CollectionName, StorageProblem, StorageProblems } from '../../types/records';
-import { COLLECTION_NAMES } from './collections';
+import { COLLECTION_NAMES, getCollectionLabel } from './collections';
 import { joinWithAnd } from '../text/text';
 
 interface ProblemReport {
   title: string;
   message: string;
 }
-
-const COLLECTION_LABELS: Record<CollectionName, string> = {
-  customMaterials: 'custom materials',
-  setups: 'saved set-ups',
-  calculations: 'calculation history',
-  lessonProgress: 'lesson progress',
-  practiceProgress: 'practice results',
-  settings: 'settings',
-};
 
 const REPORT_ORDER: StorageProblem[] = ['unreadable', 'newerVersion', 'reset', 'repaired'];
 
@@ -43,16 +34,27 @@ function createReport(problem: StorageProblem, subject: string): ProblemReport {
   }
 }
 
+export function joinCollectionLabels(names: CollectionName[]): string {
+  return joinWithAnd(names.map(getCollectionLabel));
+}
+
 /** Returns one report for each kind of problem, which names the collections that have it. */
 export function describeStorageProblems(problems: StorageProblems): ProblemReport[] {
   return REPORT_ORDER.flatMap(problem => {
     const names = COLLECTION_NAMES.filter(name => problems[name] === problem);
-    const subject = joinWithAnd(names.map(name => COLLECTION_LABELS[name]));
-    return names.length === 0 ? [] : [createReport(problem, subject)];
+    return names.length === 0 ? [] : [createReport(problem, joinCollectionLabels(names))];
   });
 }
 
 /** Whether `problem` leaves stored records that the app has not loaded. */
 export function isUnloaded(problem: StorageProblem | null | undefined): boolean {
   return problem === 'unreadable' || problem === 'newerVersion';
+}
+
+/** `problem` is that of the collection whose write failed. */
+export function describeWriteFailure(
+  verb: 'save' | 'delete',
+  problem: StorageProblem | null | undefined,
+): string {
+  return `Could not ${verb}. ${problem === 'newerVersion' ? 'Update the app first' : 'Try again'}`;
 }

@@ -93,15 +93,13 @@ describe.each([
   test('reports that its records have not loaded', async () => {
     await openTabAfterFailedRead(collectionName);
 
-    expect(
-      screen.getByRole('button', { name: 'Some saved data has not loaded' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Not loaded' })).toBeOnTheScreen();
   });
 
   test('does not report the failure of another collection', async () => {
     await openTabAfterFailedRead('setups');
 
-    expect(screen.queryByRole('button', { name: 'Some saved data has not loaded' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Not loaded' })).toBeNull();
   });
 });
 

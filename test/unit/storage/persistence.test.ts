@@ -5,7 +5,7 @@ import {
   loadStoredData,
   storeChange,
 } from '../../../src/store/persistence/persistenceThunks';
-import { selectWriteFailureCount } from '../../../src/store/persistence/storageStatusSlice';
+import { selectFailedCollectionName } from '../../../src/store/persistence/storageStatusSlice';
 import { calculationSaved } from '../../../src/store/records/calculationsSlice';
 import { customMaterialSaved } from '../../../src/store/records/customMaterialsSlice';
 import { lessonRead } from '../../../src/store/records/lessonProgressSlice';
@@ -101,21 +101,21 @@ describe('a failed write', () => {
   });
 
   test.each([
-    [{ precision: 2 }, 1],
-    [{ lastTab: 'Prism' }, 0],
-  ] as const)('of %j is reported %i times', async (settings, expectedCount) => {
+    [{ precision: 2 }, 'settings'],
+    [{ lastTab: 'Prism' }, null],
+  ] as const)('of %j is reported as a failure of %p', async (settings, expectedName) => {
     const storage = createMemoryStorage();
     storage.faults.failWrites = true;
     const store = await createHydratedStore(storage);
 
     await store.dispatch(storeChange(settingsChanged(settings)));
 
-    expect(selectWriteFailureCount(store.getState())).toBe(expectedCount);
+    expect(selectFailedCollectionName(store.getState())).toBe(expectedName);
   });
 });
 
 describe('a key with a newer version', () => {
-  const NEWER_TEXT = '{"version":2,"data":{"groups":[]}}';
+  const NEWER_TEXT = '{"version":99,"data":{"groups":[]}}';
 
   test('reports a change as not stored', async () => {
     const store = await createHydratedStore(createMemoryStorage({ setups: NEWER_TEXT }));
@@ -195,7 +195,7 @@ describe('deleting all data', () => {
   });
 
   test('removes backups and keys of a newer version', async () => {
-    const storage = createMemoryStorage({ setups: '{', settings: '{"version":2}' });
+    const storage = createMemoryStorage({ setups: '{', settings: '{"version":99}' });
     const store = await createHydratedStore(storage);
 
     await store.dispatch(deleteAllData());

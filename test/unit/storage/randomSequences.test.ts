@@ -1,148 +1,133 @@
 import fc from 'fast-check';
-import { createAppStore, type AppStore } from '../../../src/store/createAppStore';
 import {
+  commitChange,
   deleteAllData,
   loadStoredData,
+  revertRecord,
   storeChange,
 } from '../../../src/store/persistence/persistenceThunks';
-import { calculationDeleted, calculationSaved } from '../../../src/store/records/calculationsSlice';
-import {
-  customMaterialDeleted,
-  customMaterialSaved,
-} from '../../../src/store/records/customMaterialsSlice';
-import { setupDeleted, setupSaved } from '../../../src/store/records/setupsSlice';
-import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
-import {
-  createCalculation,
-  createCustomMaterial,
-  createSetup,
-} from '../../support/recordFactories';
+import type { RecordRevision } from '../../../src/store/records/listActions';
+import { createMemoryStorage } from '../../support/memoryStorage';
 import { getStoredCollection } from '../../support/seededStorage';
-import { StorageModel } from './storageModel';
+import { COLLECTIONS, steps, type Revision, type Step } from './randomSteps';
+import { startProcess } from './simulatedProcess';
+import { StorageModel, type RecordValue } from './storageModel';
 
 const SEQUENCE_COUNT = 1000;
 
-// `createdAt` identifies the revision of a record.
-type Revision = { id: string; createdAt: string };
+jest.useFakeTimers();
 
-const COLLECTIONS = [
-  {
-    name: 'setups',
-    createSaveAction: (revision: Revision) => setupSaved(createSetup(revision)),
-    createDeleteAction: setupDeleted,
-  },
-  {
-    name: 'customMaterials',
-    createSaveAction: (revision: Revision) => customMaterialSaved(createCustomMaterial(revision)),
-    createDeleteAction: customMaterialDeleted,
-  },
-  {
-    name: 'calculations',
-    createSaveAction: (revision: Revision) => calculationSaved(createCalculation(revision)),
-    createDeleteAction: calculationDeleted,
-  },
-] as const;
+/** Applies steps to the app and to the expected result. */
+class SequenceRunner {
+  readonly storage = createMemoryStorage();
+  readonly model = new StorageModel();
+  /** What the user expects: a failed save counts, a failed deletion or a cancelled save does not. */
+  expectedRevisions = new Map<string, RecordValue>();
+  private process = startProcess(this.storage);
+  private cancellableSave: (RecordRevision & { record: Revision | undefined }) | null = null;
 
-const rareBooleans = fc.constantFrom(false, false, false, true);
-
-const steps = fc.record({
-  command: fc.constantFrom(
-    'save',
-    'save',
-    'save',
-    'edit',
-    'edit',
-    'delete',
-    'deleteAll',
-    'retry',
-    'restart',
-  ),
-  collection: fc.constantFrom(...COLLECTIONS),
-  recordIndex: fc.nat(),
-  failReads: rareBooleans,
-  failWrites: rareBooleans,
-  /** How many storage calls complete before the next step. The others overlap with it. */
-  completedCallCount: fc.constantFrom(Infinity, Infinity, 0, 1, 2),
-});
-
-type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
-
-/** Starts a store whose storage calls wait for `completeCalls`. A restart abandons the rest. */
-function startProcess(storage: MemoryStorage) {
-  const pendingCalls: (() => void)[] = [];
-  function deferCall<Result>(call: () => Promise<Result>): Promise<Result> {
-    return new Promise(resolve => pendingCalls.push(() => resolve(call())));
+  getStoredRevisions(): Map<string, RecordValue> {
+    const records = COLLECTIONS.flatMap(
+      ({ name }): Revision[] => getStoredCollection(this.storage, name) ?? [],
+    );
+    return new Map(records.map(({ id, createdAt }) => [id, createdAt]));
   }
-  async function completeCalls(maxCount: number): Promise<void> {
-    await new Promise(setImmediate);
-    for (let count = 0; count < maxCount && pendingCalls.length > 0; count++) {
-      // The newest call completes first, which exposes writes that are not queued.
-      pendingCalls.pop()?.();
-      await new Promise(setImmediate);
+
+  async runStep(step: Step, stepIndex: number): Promise<void> {
+    Object.assign(this.storage.faults, step.faults);
+    const operation = this.runCommand(step, stepIndex);
+    if (step.timesOut) {
+      await this.process.completeCalls(Math.min(step.completedCallCount, 1));
+      await this.process.timeOutCalls(operation);
+    } else {
+      // A confirmation sheet is open until a deletion settles, so no other step overlaps it.
+      const isDeletion = step.command === 'delete' || step.command === 'deleteAll';
+      await this.process.completeCalls(isDeletion ? Infinity : step.completedCallCount);
     }
   }
-  const store = createAppStore({
-    getItem: key => deferCall(() => storage.getItem(key)),
-    setItem: (key, value) => deferCall(() => storage.setItem(key, value)),
-    getAllKeys: () => deferCall(() => storage.getAllKeys()),
-    removeMany: keys => deferCall(() => storage.removeMany(keys)),
-  });
-  store.dispatch(loadStoredData());
-  return { store, completeCalls };
-}
 
-function runCommand(store: AppStore, model: StorageModel, step: Step, stepIndex: number): void {
-  const { command, collection, recordIndex } = step;
-  const records = store.getState()[collection.name];
-  const id = command === 'save' ? `id-${stepIndex}` : records[recordIndex % records.length]?.id;
-  if (command === 'retry') {
-    store.dispatch(loadStoredData());
-  } else if (command === 'deleteAll') {
-    model.trackChange(model.getRecordIds(), null, store.dispatch(deleteAllData()));
-  } else if (id !== undefined) {
-    const createdAt = command === 'delete' ? null : new Date(stepIndex).toISOString();
-    const action =
-      createdAt === null
-        ? collection.createDeleteAction(id)
-        : collection.createSaveAction({ id, createdAt });
-    model.trackChange([id], createdAt, store.dispatch(storeChange(action)));
+  async recoverStorage(): Promise<void> {
+    Object.assign(this.storage.faults, { failReads: false, failWrites: false });
+    this.process.store.dispatch(loadStoredData());
+    await this.process.completeCalls();
+  }
+
+  private setExpected(ids: string[], value: RecordValue): void {
+    ids.forEach(id =>
+      value === null ? this.expectedRevisions.delete(id) : this.expectedRevisions.set(id, value),
+    );
+  }
+
+  private async trackDeletion(ids: string[], outcome: Promise<boolean>): Promise<void> {
+    await this.model.trackChange(ids, null, outcome);
+    this.setExpected((await outcome) ? ids : [], null);
+  }
+
+  private trackSave(id: string, value: RecordValue, outcome: Promise<boolean>): Promise<void> {
+    this.setExpected([id], value);
+    return this.model.trackChange([id], value, outcome);
+  }
+
+  private async runCommand(step: Step, stepIndex: number): Promise<void> {
+    const { command, collection, recordIndex } = step;
+    const { dispatch, getState } = this.process.store;
+    const records = getState()[collection.name];
+    const record = command === 'save' ? undefined : records[recordIndex % records.length];
+    const original = this.cancellableSave;
+    this.cancellableSave = command === 'retry' ? original : null;
+    if (command === 'restart') {
+      this.process = startProcess(this.storage);
+      this.expectedRevisions = this.getStoredRevisions();
+    } else if (command === 'retry') {
+      await dispatch(loadStoredData());
+    } else if (command === 'deleteAll') {
+      await this.trackDeletion(this.model.getRecordIds(), dispatch(deleteAllData()));
+    } else if (command === 'delete' && record !== undefined) {
+      const action = collection.createDeleteAction(record.id);
+      await this.trackDeletion([record.id], dispatch(commitChange(action)));
+    } else if (command === 'cancel' && original !== null) {
+      const outcome = dispatch(revertRecord(original)).then(() => false);
+      await this.trackSave(original.id, original.record?.createdAt ?? null, outcome);
+    } else if (command === 'save' || command === 'edit') {
+      const id = record?.id ?? `id-${stepIndex}`;
+      const createdAt = new Date(stepIndex).toISOString();
+      this.cancellableSave = { name: collection.name, id, record };
+      const action = collection.createSaveAction({ id, createdAt });
+      await this.trackSave(id, createdAt, dispatch(storeChange(action)));
+    }
   }
 }
 
-/** Returns the IDs of the records whose stored revision the model does not allow. */
-function findViolations(storage: MemoryStorage, model: StorageModel): string[] {
-  const records = COLLECTIONS.flatMap(
-    ({ name }): Revision[] => getStoredCollection(storage, name) ?? [],
-  );
-  return model.getRecordIds().filter(id => {
-    const revision = records.find(record => record.id === id)?.createdAt ?? null;
-    return !model.getAllowedValues(id).includes(revision);
+const sequences = fc.array(steps, { minLength: 1, maxLength: 30, size: 'max' });
+
+test('a restart at any step loses no acknowledged record and restores no deleted one', async () => {
+  const property = fc.asyncProperty(sequences, async sequence => {
+    const runner = new SequenceRunner();
+    for (const [stepIndex, step] of sequence.entries()) {
+      await runner.runStep(step, stepIndex);
+
+      const revisions = runner.getStoredRevisions();
+      const violatingIds = runner.model
+        .getRecordIds()
+        .filter(id => !runner.model.getAllowedValues(id).includes(revisions.get(id) ?? null));
+      expect(violatingIds).toEqual([]);
+    }
   });
-}
 
-test('no acknowledged record is lost and no deleted one returns', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(steps, { minLength: 1, maxLength: 30, size: 'max' }),
-      async sequence => {
-        const storage = createMemoryStorage();
-        const model = new StorageModel();
-        let appProcess = startProcess(storage);
+  await fc.assert(property, { numRuns: SEQUENCE_COUNT });
+});
 
-        for (const [stepIndex, step] of sequence.entries()) {
-          storage.faults.failReads = step.failReads;
-          storage.faults.failWrites = step.failWrites;
-          if (step.command === 'restart') {
-            appProcess = startProcess(storage);
-          } else {
-            runCommand(appProcess.store, model, step, stepIndex);
-          }
-          await appProcess.completeCalls(step.completedCallCount);
+test('recovered storage holds every save that was not cancelled or deleted', async () => {
+  const property = fc.asyncProperty(sequences, async sequence => {
+    const runner = new SequenceRunner();
+    for (const [stepIndex, step] of sequence.entries()) {
+      await runner.runStep(step, stepIndex);
+    }
 
-          expect(findViolations(storage, model)).toEqual([]);
-        }
-      },
-    ),
-    { numRuns: SEQUENCE_COUNT },
-  );
+    await runner.recoverStorage();
+
+    expect(runner.getStoredRevisions()).toEqual(runner.expectedRevisions);
+  });
+
+  await fc.assert(property, { numRuns: SEQUENCE_COUNT });
 });

@@ -68,7 +68,7 @@ test.each(Object.keys(FORMULAS).filter(formulaId => formulaId !== 'snell'))(
   },
 );
 
-describe.each(['{"version":1,"da', '', 'null', '{}', '[]', '7', '{"version":1,"data":{}}'])(
+describe.each(['{"version":1,"da', '', 'null', '{}', '[]', '7', '{"version":1,"data":7}'])(
   'the corrupt text %p',
   text => {
     test.each(['setups', 'settings'] as const)('resets %s', async name => {

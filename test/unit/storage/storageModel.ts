@@ -1,5 +1,5 @@
 /** The revision of a record, or null while the record does not exist. */
-type RecordValue = string | null;
+export type RecordValue = string | null;
 
 interface Change {
   sequenceNumber: number;

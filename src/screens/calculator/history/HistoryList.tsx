@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/records/recordLimits';
-import { UnloadedDataCard } from '../../shared/UnloadedDataCard';
+import { StorageStatusCard } from '../../shared/storage/StorageStatusCard';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
@@ -64,7 +64,7 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
             title="History"
             detail={isEmpty ? undefined : `${savedCount} of ${MAX_CALCULATION_COUNT}`}
           />
-          <UnloadedDataCard collectionName="calculations" />
+          <StorageStatusCard collectionName="calculations" />
         </View>
       }
       ListFooterComponent={

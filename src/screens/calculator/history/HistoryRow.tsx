@@ -11,13 +11,14 @@ import { formatRecordDate } from '../../../utils/text/dates';
 import { getCalculationInputs } from '../../../utils/formulas/calculations';
 import { summarizeProblem } from '../../../utils/formulas/summarizeProblem';
 import { useDependencies } from '../../shared/DependenciesContext';
+import { NotSavedMark, useNotSavedSuffix } from '../../shared/storage/NotSavedMark';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
 
 interface HistoryRowProps {
   calculation: Calculation;
-  onDelete(calculation: Calculation): void;
+  onDelete(calculation: Calculation): Promise<void>;
 }
 
 export const HistoryRow = memo(function HistoryRow({
@@ -26,6 +27,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { getCurrentDate } = useDependencies();
+  const notSavedSuffix = useNotSavedSuffix('calculations', calculation.id);
   const inputs = getCalculationInputs(calculation);
   const { symbol, outcome, knownValues, spokenSummary } = summarizeProblem(inputs);
   const date = formatRecordDate(calculation.createdAt, getCurrentDate());
@@ -40,7 +42,7 @@ export const HistoryRow = memo(function HistoryRow({
     // The key keeps a recycled row from inheriting the swipe of the calculation that it showed.
     <SwipeToDelete key={calculation.id} onDelete={() => onDelete(calculation)}>
       <Touchable
-        aria-label={`${spokenSummary}. ${date}`}
+        aria-label={`${spokenSummary}. ${date}${notSavedSuffix}`}
         accessibilityHint="Reloads the calculation"
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={handleAccessibilityAction}
@@ -64,6 +66,7 @@ export const HistoryRow = memo(function HistoryRow({
         <AppText variant="footnote" color="textMuted">
           {knownValues}
         </AppText>
+        <NotSavedMark collectionName="calculations" recordId={calculation.id} />
       </Touchable>
     </SwipeToDelete>
   );

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../../component/text/AppText';
 import { Icon } from '../../../component/text/Icon';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
@@ -10,12 +10,19 @@ import { RADII, SPACING } from '../../../component/theme/tokens';
 const DELETE_DISTANCE = 110;
 
 interface SwipeToDeleteProps {
-  onDelete(): void;
+  onDelete(): Promise<void>;
   children: ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteRow(): Promise<void> {
+    await onDelete();
+    // The row is still mounted after a deletion that failed.
+    swipeableRef.current?.close();
+  }
 
   function renderAction(): ReactElement {
     return (
@@ -30,10 +37,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   return (
     <Swipeable
+      ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpen={deleteRow}
       childrenContainerStyle={styles.content}
     >
       {children}

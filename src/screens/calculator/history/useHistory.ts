@@ -1,7 +1,10 @@
 import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { announceMessage } from '../../../component/hooks/useAnnouncement';
+import { useToast } from '../../../component/overlays/ToastProvider';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { commitChange } from '../../../store/persistence/persistenceThunks';
+import { selectStorageProblems } from '../../../store/persistence/storageStatusSlice';
 import {
   calculationDeleted,
   calculationRestored,
@@ -10,6 +13,7 @@ import {
   type HistoryEntry,
 } from '../../../store/records/calculationsSlice';
 import type { Calculation } from '../../../types/records';
+import { describeWriteFailure } from '../../../utils/records/storageProblems';
 import { useStoreChange } from '../../shared/useStoreChange';
 
 interface History {
@@ -18,7 +22,7 @@ interface History {
   rows: readonly Calculation[];
   /** The calculation that `undoDeletion` restores. Any other change to the history drops it. */
   deletedId?: string;
-  deleteCalculation(calculation: Calculation): void;
+  deleteCalculation(calculation: Calculation): Promise<void>;
   undoDeletion(): void;
 }
 
@@ -30,16 +34,21 @@ interface Deletion {
 
 export function useHistory(): History {
   const store = useAppStore();
+  const showToast = useToast();
   const storeChange = useStoreChange();
   const calculations = useAppSelector(selectCalculations);
   const [deletion, setDeletion] = useState<Deletion>();
   const deletedEntry =
     deletion?.remainingCalculations === calculations ? deletion.entry : undefined;
 
-  const deleteCalculation = useLatestCallback((calculation: Calculation) => {
+  const deleteCalculation = useLatestCallback(async (calculation: Calculation) => {
     const entry = { calculation, index: calculations.indexOf(calculation) };
+    if (!(await store.dispatch(commitChange(calculationDeleted(calculation.id))))) {
+      const problem = selectStorageProblems(store.getState()).calculations;
+      showToast(describeWriteFailure('delete', problem), 'top');
+      return;
+    }
     // A toast could cover the Undo button, whose row already confirms the deletion.
-    store.dispatch(calculationDeleted(calculation.id));
     announceMessage('Calculation deleted');
     setDeletion({ entry, remainingCalculations: selectCalculations(store.getState()) });
   });

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { ActionRow } from '../../../component/controls/ActionRow';
+import { Card } from '../../../component/layout/Card';
+import { Divider } from '../../../component/layout/Divider';
+import { useToast } from '../../../component/overlays/ToastProvider';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { retrySaves } from '../../../store/persistence/persistenceThunks';
+import {
+  selectIsCollectionUnloaded,
+  selectUnsavedIds,
+  storageNoticeToggled,
+} from '../../../store/persistence/storageStatusSlice';
+import type { CollectionName } from '../../../types/records';
+import { COLLECTION_NAMES } from '../../../utils/records/collections';
+import { joinCollectionLabels } from '../../../utils/records/storageProblems';
+
+interface StorageStatusCardProps {
+  /** Limits the card to one collection. */
+  collectionName?: CollectionName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Says what has not loaded or is not stored, with a retry. Otherwise it renders nothing. */
+export function StorageStatusCard({
+  collectionName,
+  style,
+}: StorageStatusCardProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const names = collectionName === undefined ? COLLECTION_NAMES : [collectionName];
+  const unloadedNames = useAppSelector(
+    state => names.filter(name => selectIsCollectionUnloaded(state, name)),
+    shallowEqual,
+  );
+  const unsavedNames = useAppSelector(
+    state => names.filter(name => selectUnsavedIds(state, name).length > 0),
+    shallowEqual,
+  );
+  const hasUnloadedData = unloadedNames.length > 0;
+  const hasUnsavedData = unsavedNames.length > 0;
+
+  async function retrySaving(): Promise<void> {
+    if (await dispatch(retrySaves(unsavedNames))) {
+      showToast('Changes saved');
+    }
+  }
+
+  if (!hasUnloadedData && !hasUnsavedData) {
+    return null;
+  }
+  return (
+    <Card padding="rows" style={style}>
+      {hasUnloadedData && (
+        <ActionRow
+          icon="alert-outline"
+          label="Not loaded"
+          description={`Your ${joinCollectionLabels(unloadedNames)} did not load. See why and try again.`}
+          onPress={() => dispatch(storageNoticeToggled(true))}
+        />
+      )}
+      {hasUnloadedData && hasUnsavedData && <Divider />}
+      {hasUnsavedData && (
+        <ActionRow
+          icon="content-save-alert-outline"
+          label="Try saving again"
+          description={`Changes to your ${joinCollectionLabels(unsavedNames)} are not saved yet.`}
+          onPress={retrySaving}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import type { CustomMaterial } from '../../../types/material';
+import {
+  finiteNumberSchema,
+  isoDateSchema,
+  namedEntries,
+  storedIndexSchema,
+  type Schema,
+} from '../../forms/valueSchemas';
+import { createIndexMedium } from '../../materials/media';
+
+export const customMaterialSchema: Schema<CustomMaterial> = v.pipe(
+  v.object({
+    ...namedEntries,
+    nD: storedIndexSchema,
+    cauchyB: v.optional(finiteNumberSchema),
+    category: v.optional(v.literal('Custom'), 'Custom'),
+    description: v.optional(v.string(), ''),
+    updatedAt: v.optional(isoDateSchema),
+  }),
+  v.transform(material => ({
+    ...material,
+    cauchyB: material.cauchyB ?? createIndexMedium(material.nD).cauchyB,
+    updatedAt: material.updatedAt ?? material.createdAt,
+  })),
+);
