@@ -53,3 +53,21 @@ test('clearing a search returns to the top of the list', async ({ page }) => {
 
   await expect(page.getByTestId('material-row-acetone')).toBeInViewport();
 });
+
+test('the list keeps its position and its few mounted rows under a material’s page', async ({ page }) => {
+  const row = page.getByTestId('material-row-diamond');
+  await openPreview(page);
+  await page.getByTestId('tab-materials').click();
+  await page.getByTestId('material-row-air').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await row.click();
+  await page.getByTestId('material-index').waitFor();
+  await pressButton(page, 'Back');
+
+  await expect(row).toBeInViewport();
+  expect(await page.getByTestId(/^material-row-/).count()).toBeLessThan(40);
+});

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useMemo, type ReactElement } from 'react';
+import { screensEnabled } from 'react-native-screens';
 import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { TRANSITION_DURATION_MS } from '../../component/theme/tokens';
@@ -39,7 +40,10 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ ...SCREEN_OPTIONS, animation: reducesMotion ? 'none' : undefined }}
+        // Without native screens or an animation, the stack detaches a screen with `display: none`.
+        // A list there measures its rows as empty, mounts them all and loses its scroll position.
+        detachInactiveScreens={screensEnabled()}
+        screenOptions={reducesMotion ? { ...SCREEN_OPTIONS, animation: 'none', detachPreviousScreen: false } : SCREEN_OPTIONS}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
