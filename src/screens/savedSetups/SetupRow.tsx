@@ -11,11 +11,10 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { Setup } from '../../types/records';
-import { formatRecordDate } from '../../utils/text/dates';
 import { restoreSimulation } from '../../utils/records/setupState';
 import { formatSpokenSummary, summarizeSimulation } from '../../utils/records/setupSummary';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
-import { useDependencies } from '../shared/DependenciesContext';
+import { useRecordDate } from '../shared/useRecordDate';
 
 interface SetupRowProps {
   setup: Setup;
@@ -30,12 +29,11 @@ export const SetupRow = memo(function SetupRow({
 }: SetupRowProps): ReactElement {
   const styles = useStyles();
   const { hasLargeText } = useWindowLayout();
-  const { getCurrentDate } = useDependencies();
   const materialsById = useAppSelector(selectMaterialsById);
   const precision = useAppSelector(selectPrecision);
   const simulation = restoreSimulation(setup, materialsById);
   const summary = summarizeSimulation(simulation, materialsById, precision);
-  const date = formatRecordDate(setup.createdAt, getCurrentDate());
+  const date = useRecordDate(setup.createdAt);
 
   return (
     <View style={styles.row}>
