@@ -13,12 +13,12 @@ import {
   MAX_DESCRIPTION_LENGTH,
   type MaterialFormValues,
 } from '../../utils/materials/materialForm';
-import { DEFAULT_CAUCHY_B, REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
+import { DEFAULT_CAUCHY_B, GAS_INDEX_LIMIT, REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 import { countCodePoints } from '../../utils/text/text';
 import { MaterialField } from './MaterialField';
 
 const INDEX_HINT = `From ${INDEX_RANGE.min} to ${INDEX_RANGE.max}, for yellow light of ${REFERENCE_WAVELENGTH_NM} nm.`;
-const CAUCHY_B_HINT = `How far the colours spread, from ${CAUCHY_B_RANGE.min} to ${CAUCHY_B_RANGE.max}. Leave it blank for ${DEFAULT_CAUCHY_B}, as in ordinary glass.`;
+const CAUCHY_B_HINT = `How far the colours spread, from ${CAUCHY_B_RANGE.min} to ${CAUCHY_B_RANGE.max}. Leave it blank for ${DEFAULT_CAUCHY_B}, as in ordinary glass, or for 0 if the index is below ${GAS_INDEX_LIMIT}.`;
 
 function formatCharacterCount(text: string, maxLength: number): string {
   return `${countCodePoints(text.trim())} of ${maxLength} characters`;

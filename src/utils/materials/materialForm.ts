@@ -5,7 +5,7 @@ import { createNumberSchema, nameSchema } from '../forms/fieldSchemas';
 import { createRangeRule, validateIndex } from '../forms/numberRules';
 import { formatDecimal } from '../text/formatting';
 import { parseDecimal } from '../text/parseDecimal';
-import { DEFAULT_CAUCHY_B } from '../optics/dispersion';
+import { getDefaultCauchyB } from '../optics/dispersion';
 import { countCodePoints } from '../text/text';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
@@ -38,7 +38,7 @@ export function createMaterialFormValues(material: CustomMaterial | undefined): 
   return {
     name: material.name,
     nD: formatDecimal(material.nD),
-    cauchyB: material.cauchyB === DEFAULT_CAUCHY_B ? '' : formatDecimal(material.cauchyB),
+    cauchyB: material.cauchyB === getDefaultCauchyB(material.nD) ? '' : formatDecimal(material.cauchyB),
     description: material.description,
   };
 }
@@ -52,7 +52,7 @@ export function parseMaterialForm(values: MaterialFormValues): EditableFields {
   return {
     name: values.name.trim(),
     nD,
-    cauchyB: parseDecimal(values.cauchyB) ?? DEFAULT_CAUCHY_B,
+    cauchyB: parseDecimal(values.cauchyB) ?? getDefaultCauchyB(nD),
     description: values.description.trim(),
   };
 }

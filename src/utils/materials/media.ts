@@ -4,7 +4,7 @@ import { isolateText } from '../text/text';
 import { countDecimals, roundToDecimals } from '../math/rounding';
 import {
   computeIndexAtWavelength,
-  DEFAULT_CAUCHY_B,
+  getDefaultCauchyB,
   REFERENCE_WAVELENGTH_NM,
 } from '../optics/dispersion';
 
@@ -27,10 +27,15 @@ export function createIndexMedium(refractiveIndex: number): Medium {
     materialId: null,
     name: null,
     refractiveIndex,
-    cauchyB: DEFAULT_CAUCHY_B,
+    cauchyB: getDefaultCauchyB(refractiveIndex),
     category: null,
     transmissionClass: 'visible',
   };
+}
+
+/** Returns false when `material` has been edited since `medium` copied its figures. */
+export function hasMaterialFigures(medium: MediumSnapshot, material: Material): boolean {
+  return medium.refractiveIndex === material.nD && medium.cauchyB === material.cauchyB;
 }
 
 export function isInfrared(medium: Medium): boolean {

@@ -3,8 +3,16 @@ import type { Dispersion } from '../../types/material';
 /** The sodium D line, at which indices are tabulated. */
 export const REFERENCE_WAVELENGTH_NM = 589;
 
-/** Cauchy coefficient B, in µm², of an index that has no material. It is typical of crown glass. */
+/** A Cauchy coefficient B, in µm², that is typical of crown glass. */
 export const DEFAULT_CAUCHY_B = 0.0042;
+
+/** An index below this is a gas's. `DEFAULT_CAUCHY_B` would raise 1.0003 to 1.0144 at 400 nm. */
+export const GAS_INDEX_LIMIT = 1.01;
+
+/** Returns the Cauchy coefficient B, in µm², of an index that is given without one. */
+export function getDefaultCauchyB(refractiveIndex: number): number {
+  return refractiveIndex < GAS_INDEX_LIMIT ? 0 : DEFAULT_CAUCHY_B;
+}
 
 function computeInverseSquareMicrons(wavelengthNm: number): number {
   return (1000 / wavelengthNm) ** 2;
