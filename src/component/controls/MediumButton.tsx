@@ -15,7 +15,7 @@ interface MediumButtonProps {
   label: string;
   mediumName: string;
   category: MaterialCategory | null;
-  /** Names the action at the end of the button, where there is room for it. */
+  /** Names the action at the end of the button, where it fits. */
   actionLabel?: string;
   testID?: string;
   onPress(): void;

@@ -30,7 +30,7 @@ interface KeyProps {
 function Key({ label, onPress, children }: KeyProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.key}>
+    <Touchable aria-label={label} isRepeatable onPress={onPress} style={styles.key}>
       <View style={styles.keyFace}>{children}</View>
     </Touchable>
   );

@@ -20,6 +20,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Called for the close button, the backdrop, Android's back button and VoiceOver's escape. */
   onClose(): void;
+  /** Called when the sheet has finished closing. */
+  onDismiss?(): void;
   /** Mounted while the sheet is open, so their state resets each time that it opens. */
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function Sheet({
   isFullHeight = false,
   footer,
   onClose,
+  onDismiss,
   children,
 }: SheetProps): ReactElement | null {
   const styles = useStyles();
@@ -40,6 +43,11 @@ export function Sheet({
   const { isFirst, leaveQueue } = useSheetQueue(isVisible);
   if (!isFirst) {
     return null;
+  }
+
+  function handleDismiss(): void {
+    leaveQueue();
+    onDismiss?.();
   }
 
   const safeArea = {
@@ -52,7 +60,7 @@ export function Sheet({
       isVisible={isVisible}
       reducesMotion={reducesMotion}
       onClose={onClose}
-      onDismiss={leaveQueue}
+      onDismiss={handleDismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"

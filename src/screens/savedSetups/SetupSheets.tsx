@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
 import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
+import { isolateText } from '../../utils/text/text';
 import { useStoreChange } from '../shared/useStoreChange';
 import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
 
@@ -71,7 +72,7 @@ export function SetupSheets({
       <ConfirmSheet
         isVisible={openSheet === 'delete'}
         title="Delete this set-up?"
-        message={`“${setup.name}” will be removed from this device. This cannot be undone.`}
+        message={`“${isolateText(setup.name)}” will be removed from this device. This cannot be undone.`}
         confirmLabel="Delete"
         error={hasDeletionFailed ? 'Could not delete the set-up. Try again' : undefined}
         onConfirm={deleteSetup}

@@ -64,6 +64,22 @@ describe('the Materials tab', () => {
     expect(screen.getByText('No material matches')).toBeOnTheScreen();
   });
 
+  test('an empty result names the category and offers to search without it', async () => {
+    await pressElement(screen.getByLabelText('Polymer'));
+    await typeText('materials-search', 'diamond');
+    expect(screen.getByText('No material matches in Polymer')).toBeOnTheScreen();
+
+    await pressButton('Search all categories');
+
+    expect(getRowIds()[0]).toBe('diamond');
+  });
+
+  test('names the limit for over-long text', async () => {
+    await typeText('materials-search', `1${' '.repeat(40_000)}x`);
+
+    expect(screen.getByText('Use 100 characters or fewer')).toBeOnTheScreen();
+  });
+
   test('"Clear search" restores the list', async () => {
     await typeText('materials-search', 'unobtainium');
     await pressButton('Clear search');
@@ -151,12 +167,21 @@ describe('the Lab’s picker', () => {
     expect(screen.getByTestId('lab-n2')).toHaveTextContent('1.450');
   });
 
-  test('refuses an entered index below 1', async () => {
+  test('rejects an entered index below 1', async () => {
     await pressButton('Enter an index');
     await typeText('entered-index-input', '0.8');
     await pressButton('Use index');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/n ≥ 1 for real media/);
+  });
+
+  test('opens with the list after it was closed during the entry of an index', async () => {
+    await pressButton('Enter an index');
+    await pressButton('Close');
+
+    await pressButton('Bottom: Water');
+
+    expect(screen.getByTestId('materials-search')).toBeOnTheScreen();
   });
 
   test('offers an index that was typed as a search', async () => {

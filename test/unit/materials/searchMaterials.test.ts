@@ -32,6 +32,13 @@ describe('the best match', () => {
     ['1.52', 'Crown glass'],
     ['2.417', 'Diamond'],
     ['2.42', 'Diamond'],
+    ['2.419', 'Diamond'],
+    ['1.309', 'Ice'],
+    ['n=1.33', 'Water'],
+    ['n2 = 1.52', 'Crown glass'],
+    ['index 2.42', 'Diamond'],
+    ['gas', 'Air'],
+    ['diamonds', 'Diamond'],
     ['1.49', 'Acrylic'],
     ['resine epoxy', 'Résine époxy'],
     ['diámond', 'Diamond'],
@@ -57,8 +64,18 @@ test('"ALUMINUM" matches the aliases in American spelling', () => {
   ]);
 });
 
-test('the name of a category matches its materials', () => {
-  expect(searchNames('semiconductor')).toContain('Germanium');
+test.each([
+  ['semiconductor', 'Germanium'],
+  ['semi', 'Germanium'],
+  ['liquids', 'Ethanol'],
+  ['gases', 'Helium'],
+  ['glasses', 'Crown glass'],
+])('%p matches the category of %s', (text, expectedName) => {
+  expect(searchNames(text)).toContain(expectedName);
+});
+
+test('text of over 100 characters is not searched', () => {
+  expect(searchNames('water'.padEnd(101))).toEqual([]);
 });
 
 test('an index matches the values that start with it or round to it', () => {

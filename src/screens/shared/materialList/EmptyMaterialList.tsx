@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Thumbnail } from '../../../component/canvas/Thumbnail';
+import { PillButton } from '../../../component/controls/PillButton';
 import { EmptyState } from '../../../component/layout/EmptyState';
 import type { MaterialCategory } from '../../../types/material';
 import { createBoundaryInputs } from '../../../utils/simulations/boundary/boundaryInputs';
@@ -15,6 +16,8 @@ function CategoryDrawing({ category }: { category: MaterialCategory | null }): R
 interface EmptyMaterialListProps {
   category: MaterialCategory | null;
   hasText: boolean;
+  onClearCategory(): void;
+  /** Clears the text and the category. */
   onClearSearch(): void;
   /** Absent where the editor cannot be opened. */
   onAddMaterial?(): void;
@@ -23,11 +26,25 @@ interface EmptyMaterialListProps {
 export function EmptyMaterialList({
   category,
   hasText,
+  onClearCategory,
   onClearSearch,
   onAddMaterial,
 }: EmptyMaterialListProps): ReactElement {
   const drawing = <CategoryDrawing category={category} />;
 
+  if (hasText && category !== null) {
+    return (
+      <>
+        <EmptyState
+          drawing={drawing}
+          message={`No material matches in ${category}`}
+          actionLabel="Search all categories"
+          onAction={onClearCategory}
+        />
+        <PillButton variant="link" label="Clear search" onPress={onClearSearch} />
+      </>
+    );
+  }
   if (hasText) {
     return (
       <EmptyState

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../component/controls/Button';
 import { TextField } from '../../../component/controls/TextField';
 import { Columns } from '../../../component/layout/Columns';
 import { AppText } from '../../../component/text/AppText';
-import { SPACING } from '../../../component/theme/tokens';
 import { INDEX_RANGE } from '../../../utils/forms/numberRules';
 import { useIndexForm } from '../useIndexForm';
 
@@ -17,7 +15,7 @@ interface IndexEntryProps {
 export function IndexEntry({ onSubmit, onCancel }: IndexEntryProps): ReactElement {
   const { fieldProps, submitForm } = useIndexForm(onSubmit);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <>
       <TextField {...fieldProps} testID="entered-index-input" />
       <Columns>
         <Button label="Back to list" variant="secondary" onPress={onCancel} />
@@ -26,10 +24,6 @@ export function IndexEntry({ onSubmit, onCancel }: IndexEntryProps): ReactElemen
       <AppText variant="footnote" color="textMuted">
         {`Any value from ${INDEX_RANGE.min} to ${INDEX_RANGE.max}. To keep it under a name, add it in the Materials tab.`}
       </AppText>
-    </ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-});

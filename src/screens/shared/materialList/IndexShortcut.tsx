@@ -4,6 +4,7 @@ import { ActionRow } from '../../../component/controls/ActionRow';
 import { Card } from '../../../component/layout/Card';
 import { SPACING } from '../../../component/theme/tokens';
 import { validateIndex, validateNumberText } from '../../../utils/forms/numberRules';
+import { removeIndexLabel } from '../../../utils/materials/searchMatchers';
 import { formatIndex } from '../../../utils/text/formatting';
 import type { MaterialSearch } from './useMaterialSearch';
 
@@ -19,7 +20,7 @@ export function IndexShortcut({
   onOpenEntry,
   onSelect,
 }: IndexShortcutProps): ReactElement | null {
-  const typedIndex = validateNumberText(search.text, validateIndex);
+  const typedIndex = validateNumberText(removeIndexLabel(search.text), validateIndex);
   if (typedIndex.kind === 'invalid' && search.hasText && search.results.length > 0) {
     return null;
   }

@@ -49,6 +49,7 @@ export function MaterialList({
         renderRow={renderRow}
         header={header}
         onCycleSortOrder={search.cycleSortOrder}
+        onChangeCategory={search.changeCategory}
         onClearSearch={search.clearSearch}
         onAddMaterial={onAddMaterial}
       />

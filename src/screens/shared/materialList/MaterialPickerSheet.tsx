@@ -26,10 +26,10 @@ function MaterialPicker({
   allowsEnteredIndex = false,
   getUnavailableReason,
   onPick,
-}: MaterialPickerProps): ReactElement {
+  onOpenIndexEntry,
+}: MaterialPickerProps & { onOpenIndexEntry(): void }): ReactElement {
   const search = useMaterialSearch();
   const { hasLargeText } = useWindowLayout();
-  const [isEnteringIndex, setIsEnteringIndex] = useState(false);
   const pickMaterial = useLatestCallback((material: Material) =>
     onPick(createMaterialMedium(material)),
   );
@@ -47,13 +47,6 @@ function MaterialPicker({
     [selectedMaterialId, getUnavailableReason, hasLargeText, pickMaterial],
   );
 
-  function pickIndex(refractiveIndex: number): void {
-    onPick(createIndexMedium(refractiveIndex));
-  }
-
-  if (isEnteringIndex) {
-    return <IndexEntry onSubmit={pickIndex} onCancel={() => setIsEnteringIndex(false)} />;
-  }
   const shortcuts = (
     <>
       {!search.hasText && search.category === null && (
@@ -66,8 +59,8 @@ function MaterialPicker({
       {allowsEnteredIndex && (
         <IndexShortcut
           search={search}
-          onOpenEntry={() => setIsEnteringIndex(true)}
-          onSelect={pickIndex}
+          onOpenEntry={onOpenIndexEntry}
+          onSelect={refractiveIndex => onPick(createIndexMedium(refractiveIndex))}
         />
       )}
     </>
@@ -89,14 +82,20 @@ export function MaterialPickerSheet({
   onClose,
   ...pickerProps
 }: MaterialPickerSheetProps): ReactElement {
+  const [isEnteringIndex, setIsEnteringIndex] = useState(false);
+
   function handlePick(medium: Medium): void {
     onPick(medium);
     onClose();
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} isFullHeight onClose={onClose}>
-      <MaterialPicker {...pickerProps} onPick={handlePick} />
+    <Sheet isVisible={isVisible} title={title} isFullHeight={!isEnteringIndex} onClose={onClose} onDismiss={() => setIsEnteringIndex(false)}>
+      {isEnteringIndex ? (
+        <IndexEntry onSubmit={refractiveIndex => handlePick(createIndexMedium(refractiveIndex))} onCancel={() => setIsEnteringIndex(false)} />
+      ) : (
+        <MaterialPicker {...pickerProps} onPick={handlePick} onOpenIndexEntry={() => setIsEnteringIndex(true)} />
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { MediumButton } from '../../../component/controls/MediumButton';
+import { PillButton } from '../../../component/controls/PillButton';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCustomMaterials } from '../../../store/records/customMaterialsSlice';
 import type { Medium } from '../../../types/material';
-import { getMediumName, isInfrared } from '../../../utils/materials/media';
+import { createMaterialMedium, getMediumName, hasMaterialFigures, isInfrared } from '../../../utils/materials/media';
+import { formatIndex } from '../../../utils/text/formatting';
 import { MaterialPickerSheet, type MaterialPickerSheetProps } from './MaterialPickerSheet';
 
 type PickOptions = Pick<
@@ -20,7 +25,20 @@ interface MediumPickerProps extends PickOptions {
   testID?: string;
 }
 
-/** A button that shows `medium`, and the list of materials that it opens. */
+/** Returns the current figures of `medium`'s material if it has been edited, and otherwise null. */
+function useUpdatedMedium(medium: Medium): Medium | null {
+  const material = useAppSelector(state => selectCustomMaterials(state).find(({ id }) => id === medium.materialId));
+  return material === undefined || hasMaterialFigures(medium, material) ? null : createMaterialMedium(material);
+}
+
+function formatUpdateLabel(medium: Medium, { refractiveIndex }: Medium): string {
+  return refractiveIndex === medium.refractiveIndex ? 'Update dispersion' : `Update to ${formatIndex(refractiveIndex)}`;
+}
+
+/**
+ * A button that shows `medium`, and the list of materials that it opens. After an edit of the
+ * material, `medium` keeps its figures until the user updates it.
+ */
 export function MediumPicker({
   label,
   sheetTitle,
@@ -31,23 +49,26 @@ export function MediumPicker({
   ...pickOptions
 }: MediumPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const updatedMedium = useUpdatedMedium(medium);
+  const roleLabel = isInfrared(medium) ? `${label} (infrared)` : label;
   return (
-    <>
+    <View>
       <MediumButton
-        label={isInfrared(medium) ? `${label} (infrared)` : label}
+        label={updatedMedium === null ? roleLabel : `${label} (changed)`}
         mediumName={mediumName}
         category={medium.category}
         actionLabel={actionLabel}
         testID={testID}
         onPress={() => setIsOpen(true)}
       />
+      {updatedMedium !== null && <PillButton label={formatUpdateLabel(medium, updatedMedium)} onPress={() => pickOptions.onPick(updatedMedium)} />}
       <MaterialPickerSheet
         isVisible={isOpen}
         title={sheetTitle}
-        selectedMaterialId={medium.materialId}
+        selectedMaterialId={updatedMedium === null ? medium.materialId : null}
         onClose={() => setIsOpen(false)}
         {...pickOptions}
       />
-    </>
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SPACING } from '../../../component/theme/tokens';
-import type { Material } from '../../../types/material';
+import type { Material, MaterialCategory } from '../../../types/material';
 import { EmptyMaterialList } from './EmptyMaterialList';
 import { SortBar } from './SortBar';
 import type { MaterialSearch } from './useMaterialSearch';
@@ -26,6 +26,7 @@ interface SearchResultsProps extends Pick<
   renderRow: ListRenderItem<Material>;
   header?: ReactNode;
   onCycleSortOrder(): void;
+  onChangeCategory(category: MaterialCategory | null): void;
   onClearSearch(): void;
   onAddMaterial?(): void;
 }
@@ -40,12 +41,13 @@ export const SearchResults = memo(function SearchResults({
   renderRow,
   header,
   onCycleSortOrder,
+  onChangeCategory,
   onClearSearch,
   onAddMaterial,
 }: SearchResultsProps): ReactElement {
   const { isShort } = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  // In landscape the keyboard leaves room for about one row, which the best match needs.
+  // In landscape the keyboard leaves space for about one row, which the best match needs.
   const hasSortBar = results.length > 0 && !(isShort && isKeyboardVisible);
   return (
     <FlashList
@@ -67,6 +69,7 @@ export const SearchResults = memo(function SearchResults({
         <EmptyMaterialList
           category={category}
           hasText={hasText}
+          onClearCategory={() => onChangeCategory(null)}
           onClearSearch={onClearSearch}
           onAddMaterial={onAddMaterial}
         />

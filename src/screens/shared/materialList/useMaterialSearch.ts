@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import { useDebouncedValue } from '../../../component/hooks/useDebouncedValue';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSearchIndex } from '../../../store/materialSelectors';
 import { selectCustomMaterials } from '../../../store/records/customMaterialsSlice';
@@ -13,12 +12,6 @@ import {
   type SortOrder,
 } from '../../../utils/materials/searchMaterials';
 
-/**
- * Two frames. The field is drawn before the list, and keystrokes that queue up behind a slow render
- * share one search. `useDeferredValue` is unsafe here: FlashList mutates its layout during render.
- */
-const SEARCH_DELAY_MS = 32;
-
 const NEXT_SEARCH_ORDER: Record<SortOrder, SortOrder> = {
   relevance: 'name',
   name: 'refractiveIndex',
@@ -26,7 +19,7 @@ const NEXT_SEARCH_ORDER: Record<SortOrder, SortOrder> = {
 };
 
 export interface MaterialSearch extends MaterialQuery {
-  /** The content of the field. `text` follows it after `SEARCH_DELAY_MS`. */
+  /** The content of the field. `text` follows it once the field has been drawn. */
   typedText: string;
   hasText: boolean;
   results: Material[];
@@ -34,6 +27,17 @@ export interface MaterialSearch extends MaterialQuery {
   changeCategory(category: MaterialCategory | null): void;
   cycleSortOrder(): void;
   clearSearch(): void;
+}
+
+/**
+ * Follows `typedText` when React is idle. FlashList mutates its layout while it renders, so it gets
+ * the text through state: React can interrupt or discard the deferred render itself.
+ */
+function useDeferredText(typedText: string): string {
+  const deferredText = useDeferredValue(typedText);
+  const [text, setText] = useState(deferredText);
+  useEffect(() => setText(deferredText), [deferredText]);
+  return typedText === '' ? '' : text;
 }
 
 /** Many keystrokes leave the results as they were. These then keep their identity. */
@@ -51,9 +55,11 @@ function useSearchResults({ text, category, sortOrder }: MaterialQuery): Materia
 /** A search starts with the best match, and clearing it restores the order of the whole list. */
 export function useMaterialSearch(): MaterialSearch {
   const [typedText, setTypedText] = useState('');
-  const debouncedText = useDebouncedValue(typedText, SEARCH_DELAY_MS);
-  const text = typedText === '' ? '' : debouncedText;
-  const [category, changeCategory] = useState<MaterialCategory | null>(null);
+  const text = useDeferredText(typedText);
+  const [chosenCategory, setChosenCategory] = useState<MaterialCategory | null>(null);
+  // A new material is shown under Custom until the user types or chooses a category.
+  const [showsNewMaterial, setShowsNewMaterial] = useState(false);
+  const category = showsNewMaterial ? 'Custom' : chosenCategory;
   const [listOrder, setListOrder] = useState<SortOrder>('name');
   const [searchOrder, setSearchOrder] = useState<SortOrder>('relevance');
   const hasText = text.trim() !== '';
@@ -66,16 +72,22 @@ export function useMaterialSearch(): MaterialSearch {
     setPreviousCustomCount(customCount);
   }
   if (customCount > previousCustomCount) {
-    // The list shows the material that the user has just added.
     setTypedText('');
-    changeCategory('Custom');
+    setChosenCategory(null);
+    setShowsNewMaterial(true);
   }
+
+  const changeCategory = useLatestCallback((newCategory: MaterialCategory | null) => {
+    setChosenCategory(newCategory);
+    setShowsNewMaterial(false);
+  });
 
   const changeText = useLatestCallback((newText: string) => {
     if (!hasText) {
       setSearchOrder('relevance');
     }
     setTypedText(newText);
+    setShowsNewMaterial(false);
   });
 
   const cycleSortOrder = useLatestCallback(() => {
