@@ -13,6 +13,7 @@ import { customMaterialDeleted } from '../../store/records/customMaterialsSlice'
 import type { Material } from '../../types/material';
 import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
+import { isolateText } from '../../utils/text/text';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { NotSavedMark } from '../shared/storage/NotSavedMark';
 import { useDeletion } from '../shared/storage/useDeletion';
@@ -86,7 +87,7 @@ export function MaterialDetailScreen({
       <ConfirmSheet
         isVisible={isConfirmingDeletion}
         title="Delete this material?"
-        message={`“${material.name}” will be removed from your library. Saved set-ups that use it keep their numbers.`}
+        message={`“${isolateText(material.name)}” will be removed from your library. Saved set-ups that use it keep their numbers.`}
         confirmLabel="Delete"
         error={error}
         onConfirm={deleteMaterial}

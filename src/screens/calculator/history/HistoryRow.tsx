@@ -7,10 +7,9 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
 import type { Calculation } from '../../../types/records';
-import { formatRecordDate } from '../../../utils/text/dates';
 import { getCalculationInputs } from '../../../utils/formulas/calculations';
 import { summarizeProblem } from '../../../utils/formulas/summarizeProblem';
-import { useDependencies } from '../../shared/DependenciesContext';
+import { useRecordDate } from '../../shared/useRecordDate';
 import { NotSavedMark, useNotSavedSuffix } from '../../shared/storage/NotSavedMark';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -26,11 +25,10 @@ export const HistoryRow = memo(function HistoryRow({
   onDelete,
 }: HistoryRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { getCurrentDate } = useDependencies();
   const notSavedSuffix = useNotSavedSuffix('calculations', calculation.id);
   const inputs = getCalculationInputs(calculation);
   const { symbol, outcome, knownValues, spokenSummary } = summarizeProblem(inputs);
-  const date = formatRecordDate(calculation.createdAt, getCurrentDate());
+  const date = useRecordDate(calculation.createdAt);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === DELETE_ACTION.name) {
