@@ -54,7 +54,9 @@ test('clearing a search returns to the top of the list', async ({ page }) => {
   await expect(page.getByTestId('material-row-acetone')).toBeInViewport();
 });
 
-test('the list keeps its position and its few mounted rows under a material’s page', async ({ page }) => {
+test('the list keeps its position and its few mounted rows under a material’s page', async ({
+  page,
+}) => {
   const row = page.getByTestId('material-row-diamond');
   await openPreview(page);
   await page.getByTestId('tab-materials').click();

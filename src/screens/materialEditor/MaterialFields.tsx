@@ -13,7 +13,11 @@ import {
   MAX_DESCRIPTION_LENGTH,
   type MaterialFormValues,
 } from '../../utils/materials/materialForm';
-import { DEFAULT_CAUCHY_B, GAS_INDEX_LIMIT, REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
+import {
+  DEFAULT_CAUCHY_B,
+  GAS_INDEX_LIMIT,
+  REFERENCE_WAVELENGTH_NM,
+} from '../../utils/optics/dispersion';
 import { countCodePoints } from '../../utils/text/text';
 import { MaterialField } from './MaterialField';
 

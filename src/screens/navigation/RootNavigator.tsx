@@ -43,7 +43,11 @@ export function RootNavigator(): ReactElement {
         // Without native screens or an animation, the stack detaches a screen with `display: none`.
         // A list there measures its rows as empty, mounts them all and loses its scroll position.
         detachInactiveScreens={screensEnabled()}
-        screenOptions={reducesMotion ? { ...SCREEN_OPTIONS, animation: 'none', detachPreviousScreen: false } : SCREEN_OPTIONS}
+        screenOptions={
+          reducesMotion
+            ? { ...SCREEN_OPTIONS, animation: 'none', detachPreviousScreen: false }
+            : SCREEN_OPTIONS
+        }
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={{ gestureEnabled: false }}>

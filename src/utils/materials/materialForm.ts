@@ -38,7 +38,8 @@ export function createMaterialFormValues(material: CustomMaterial | undefined): 
   return {
     name: material.name,
     nD: formatDecimal(material.nD),
-    cauchyB: material.cauchyB === getDefaultCauchyB(material.nD) ? '' : formatDecimal(material.cauchyB),
+    cauchyB:
+      material.cauchyB === getDefaultCauchyB(material.nD) ? '' : formatDecimal(material.cauchyB),
     description: material.description,
   };
 }

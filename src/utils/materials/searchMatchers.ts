@@ -36,7 +36,11 @@ function createIndexMatchers(text: string): Matcher[] {
     entry => entry.isCommon && isInRange(entry),
     ({ material }) => material.nD === value,
     isInRange,
-    ...INDEX_TOLERANCES.map((tolerance): Matcher => entry => Math.abs(entry.material.nD - value) < tolerance),
+    ...INDEX_TOLERANCES.map(
+      (tolerance): Matcher =>
+        entry =>
+          Math.abs(entry.material.nD - value) < tolerance,
+    ),
   ];
 }
 
@@ -52,8 +56,13 @@ function createTextMatchers(text: string): Matcher[] {
   const phrasePrefix = ` ${phrase}`;
   const wordPrefixes = words.map(word => ` ${word}`);
   const singularPhrase = phrase.replace(PLURAL_SUFFIX, '$1');
-  const namedCategory = MATERIAL_CATEGORIES.find(category => [phrase, singularPhrase].includes(category.toLowerCase()));
-  const abbreviatedCategory = MATERIAL_CATEGORIES.find(category => phrase.length >= MIN_CATEGORY_PREFIX_LENGTH && category.toLowerCase().startsWith(phrase));
+  const namedCategory = MATERIAL_CATEGORIES.find(category =>
+    [phrase, singularPhrase].includes(category.toLowerCase()),
+  );
+  const abbreviatedCategory = MATERIAL_CATEGORIES.find(
+    category =>
+      phrase.length >= MIN_CATEGORY_PREFIX_LENGTH && category.toLowerCase().startsWith(phrase),
+  );
   return [
     ({ name }) => name === phrase,
     ({ synonyms }) => synonyms.includes(phrase),

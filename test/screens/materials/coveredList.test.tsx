@@ -5,7 +5,10 @@ import { renderApp } from '../../support/renderApp';
 import { openTab, pressElement } from '../../support/userActions';
 
 function isLaidOut(element: ReactTestInstance | null): boolean {
-  return element === null || (StyleSheet.flatten(element.props.style)?.display !== 'none' && isLaidOut(element.parent));
+  return (
+    element === null ||
+    (StyleSheet.flatten(element.props.style)?.display !== 'none' && isLaidOut(element.parent))
+  );
 }
 
 test('with Reduce Motion, the list keeps its layout under a material’s page', async () => {

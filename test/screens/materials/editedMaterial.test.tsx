@@ -2,11 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { createCustomMaterial } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { openTab, pickMaterial, pressButton, pressElement, typeText } from '../../support/userActions';
+import {
+  openTab,
+  pickMaterial,
+  pressButton,
+  pressElement,
+  typeText,
+} from '../../support/userActions';
 
 describe('after an edit of the Lab’s material', () => {
   beforeEach(async () => {
-    await renderApp({ storage: createSeededStorage({ customMaterials: [createCustomMaterial()] }) });
+    await renderApp({
+      storage: createSeededStorage({ customMaterials: [createCustomMaterial()] }),
+    });
     await pickMaterial('lab-bottom-picker', 'test-resin');
     await openTab('Materials');
     await typeText('materials-search', 'test resin');

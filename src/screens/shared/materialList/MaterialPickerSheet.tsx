@@ -90,11 +90,24 @@ export function MaterialPickerSheet({
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} isFullHeight={!isEnteringIndex} onClose={onClose} onDismiss={() => setIsEnteringIndex(false)}>
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      isFullHeight={!isEnteringIndex}
+      onClose={onClose}
+      onDismiss={() => setIsEnteringIndex(false)}
+    >
       {isEnteringIndex ? (
-        <IndexEntry onSubmit={refractiveIndex => handlePick(createIndexMedium(refractiveIndex))} onCancel={() => setIsEnteringIndex(false)} />
+        <IndexEntry
+          onSubmit={refractiveIndex => handlePick(createIndexMedium(refractiveIndex))}
+          onCancel={() => setIsEnteringIndex(false)}
+        />
       ) : (
-        <MaterialPicker {...pickerProps} onPick={handlePick} onOpenIndexEntry={() => setIsEnteringIndex(true)} />
+        <MaterialPicker
+          {...pickerProps}
+          onPick={handlePick}
+          onOpenIndexEntry={() => setIsEnteringIndex(true)}
+        />
       )}
     </Sheet>
   );

@@ -5,7 +5,12 @@ import { PillButton } from '../../../component/controls/PillButton';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCustomMaterials } from '../../../store/records/customMaterialsSlice';
 import type { Medium } from '../../../types/material';
-import { createMaterialMedium, getMediumName, hasMaterialFigures, isInfrared } from '../../../utils/materials/media';
+import {
+  createMaterialMedium,
+  getMediumName,
+  hasMaterialFigures,
+  isInfrared,
+} from '../../../utils/materials/media';
 import { formatIndex } from '../../../utils/text/formatting';
 import { MaterialPickerSheet, type MaterialPickerSheetProps } from './MaterialPickerSheet';
 
@@ -27,12 +32,18 @@ interface MediumPickerProps extends PickOptions {
 
 /** Returns the current figures of `medium`'s material if it has been edited, and otherwise null. */
 function useUpdatedMedium(medium: Medium): Medium | null {
-  const material = useAppSelector(state => selectCustomMaterials(state).find(({ id }) => id === medium.materialId));
-  return material === undefined || hasMaterialFigures(medium, material) ? null : createMaterialMedium(material);
+  const material = useAppSelector(state =>
+    selectCustomMaterials(state).find(({ id }) => id === medium.materialId),
+  );
+  return material === undefined || hasMaterialFigures(medium, material)
+    ? null
+    : createMaterialMedium(material);
 }
 
 function formatUpdateLabel(medium: Medium, { refractiveIndex }: Medium): string {
-  return refractiveIndex === medium.refractiveIndex ? 'Update dispersion' : `Update to ${formatIndex(refractiveIndex)}`;
+  return refractiveIndex === medium.refractiveIndex
+    ? 'Update dispersion'
+    : `Update to ${formatIndex(refractiveIndex)}`;
 }
 
 /**
@@ -61,7 +72,12 @@ export function MediumPicker({
         testID={testID}
         onPress={() => setIsOpen(true)}
       />
-      {updatedMedium !== null && <PillButton label={formatUpdateLabel(medium, updatedMedium)} onPress={() => pickOptions.onPick(updatedMedium)} />}
+      {updatedMedium !== null && (
+        <PillButton
+          label={formatUpdateLabel(medium, updatedMedium)}
+          onPress={() => pickOptions.onPick(updatedMedium)}
+        />
+      )}
       <MaterialPickerSheet
         isVisible={isOpen}
         title={sheetTitle}

@@ -26,7 +26,9 @@ export const SearchToolbar = memo(function SearchToolbar({
     <View style={isShort ? styles.row : styles.column}>
       <View style={isShort ? styles.sideSearch : styles.topSearch}>
         <SearchField text={text} onChangeText={onChangeText} />
-        {text.length > MAX_SEARCH_TEXT_LENGTH && <ErrorText message={`Use ${MAX_SEARCH_TEXT_LENGTH} characters or fewer`} />}
+        {text.length > MAX_SEARCH_TEXT_LENGTH && (
+          <ErrorText message={`Use ${MAX_SEARCH_TEXT_LENGTH} characters or fewer`} />
+        )}
       </View>
       <View style={isShort && styles.sideFilter}>
         <CategoryFilter selectedCategory={category} onChange={onChangeCategory} />
