@@ -5,13 +5,13 @@ import { CANVAS_BUTTON_MARGIN, createViewport } from '../../utils/scene/viewport
 import { IconButton } from '../controls/IconButton';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import type { IconName } from '../text/Icon';
-import { CANVAS_COLORS, DARK_COLORS } from '../theme/colors';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
+import { CANVAS_PALETTES, type DrawingProps, type PaletteName } from './palettes';
 
 const FRAME_WIDTH = 1;
 
-const ViewportContext = createContext<Viewport | null>(null);
+const DrawingContext = createContext<DrawingProps | null>(null);
 
 export interface CanvasButton {
   icon: IconName;
@@ -28,6 +28,7 @@ interface CanvasProps {
   /** Without a height the canvas fills its parent. */
   height?: number;
   isRounded?: boolean;
+  palette?: PaletteName;
   buttons?: readonly CanvasButton[];
   testID?: string;
   /** Mounted once the canvas has a size, which they read with `useViewport`. */
@@ -39,28 +40,36 @@ export function Canvas({
   variant = 'standard',
   height,
   isRounded = true,
+  palette: paletteName = 'dark',
   buttons = [],
   testID,
   children,
 }: CanvasProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const viewport = useMemo(
-    () => size && createViewport(size, variant, buttons.length),
-    [size, variant, buttons.length],
+  const palette = CANVAS_PALETTES[paletteName];
+  const drawing = useMemo(
+    () => size && { viewport: createViewport(size, variant, buttons.length), palette },
+    [size, variant, buttons.length, palette],
   );
+  const colors = { backgroundColor: palette.background, borderColor: palette.border };
   const hasFrame = isRounded && variant === 'standard';
   return (
     <ThemeProvider preference="dark">
-      <View style={[height === undefined ? styles.fill : { height }, hasFrame && styles.frame]}>
+      <View
+        style={[
+          height === undefined ? styles.fill : { height },
+          hasFrame && [styles.frame, colors],
+        ]}
+      >
         <View
           accessible
           role="img"
           aria-label={description}
           testID={testID}
           onLayout={handleLayout}
-          style={[styles.drawing, isRounded && styles.rounded]}
+          style={[styles.drawing, colors, isRounded && styles.rounded]}
         >
-          {viewport !== null && <ViewportContext value={viewport}>{children}</ViewportContext>}
+          {drawing !== null && <DrawingContext value={drawing}>{children}</DrawingContext>}
         </View>
         <View style={styles.buttons}>
           {buttons.map((button, index) => (
@@ -72,12 +81,16 @@ export function Canvas({
   );
 }
 
-export function useViewport(): Viewport {
-  const viewport = useContext(ViewportContext);
-  if (viewport === null) {
-    throw new Error('useViewport requires a Canvas ancestor');
+export function useDrawing(): DrawingProps {
+  const drawing = useContext(DrawingContext);
+  if (drawing === null) {
+    throw new Error('useDrawing requires a Canvas ancestor');
   }
-  return viewport;
+  return drawing;
+}
+
+export function useViewport(): Viewport {
+  return useDrawing().viewport;
 }
 
 const styles = StyleSheet.create({
@@ -86,13 +99,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     overflow: 'hidden',
-    backgroundColor: CANVAS_COLORS.background,
   },
   frame: {
     borderRadius: RADII.canvas,
     borderWidth: FRAME_WIDTH,
-    borderColor: DARK_COLORS.border,
-    backgroundColor: CANVAS_COLORS.background,
   },
   rounded: { borderRadius: RADII.canvas - FRAME_WIDTH },
   buttons: {

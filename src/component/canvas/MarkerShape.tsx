@@ -1,14 +1,18 @@
-import { useId, type ReactElement } from 'react';
-import { Circle, Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
+import { memo, useId, type ReactElement } from 'react';
+import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { SceneMarker } from '../../types/scene';
+import type { Point } from '../../types/geometry';
 import { mixColors } from '../../utils/scene/colors';
-import { CANVAS_COLORS } from '../theme/colors';
+import { type CanvasPalette } from './palettes';
 
-type ShapeProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;
+type GlowProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;
+type ShapeProps = GlowProps & { palette: CanvasPalette };
 
 const COIN_ASPECT_RATIO = 0.3;
+/** A clockwise arrow, for a marker of radius 16 at the origin. */
+const ROTATE_ICON_PATH = 'M6.5 0A6.5 6.5 0 1 1 3.2 -5.6M1.6 -9L4.8 -5L0.2 -2.8';
 
-function Glow({ center, radius, color }: ShapeProps): ReactElement {
+export function Glow({ center, radius, color }: GlowProps): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -24,9 +28,9 @@ function Glow({ center, radius, color }: ShapeProps): ReactElement {
   );
 }
 
-function Coin({ center, radius, color }: ShapeProps): ReactElement {
+function Coin({ center, radius, color, palette }: ShapeProps): ReactElement {
   const face = { cx: center.x, cy: center.y, rx: radius, ry: radius * COIN_ASPECT_RATIO };
-  const edgeColor = mixColors(color, CANVAS_COLORS.background, 0.4);
+  const edgeColor = mixColors(color, palette.background, 0.4);
   return (
     <>
       <Ellipse {...face} cy={center.y + radius * 0.14} fill={edgeColor} />
@@ -43,7 +47,7 @@ function Coin({ center, radius, color }: ShapeProps): ReactElement {
   );
 }
 
-function CoinImage({ center, radius, color }: ShapeProps): ReactElement {
+function CoinImage({ center, radius, color, palette }: ShapeProps): ReactElement {
   return (
     <Ellipse
       cx={center.x}
@@ -52,23 +56,23 @@ function CoinImage({ center, radius, color }: ShapeProps): ReactElement {
       ry={radius * COIN_ASPECT_RATIO}
       fill={color}
       fillOpacity={0.4}
-      stroke={CANVAS_COLORS.refraction}
+      stroke={palette.refraction}
       strokeDasharray={[3, 2]}
     />
   );
 }
 
-function Eye({ center: { x, y }, radius, color }: ShapeProps): ReactElement {
+function Eye({ center: { x, y }, radius, color, palette }: ShapeProps): ReactElement {
   const lidHeight = radius * 1.15;
   const outline = `M${x - radius} ${y}Q${x} ${y - lidHeight} ${x + radius} ${y}Q${x} ${y + lidHeight} ${x - radius} ${y}Z`;
   return (
     <>
-      <Path d={outline} fill={CANVAS_COLORS.neutral} />
+      <Path d={outline} fill={palette.neutral} />
       <Circle
         cx={x}
         cy={y}
         r={radius * 0.44}
-        fill={CANVAS_COLORS.background}
+        fill={palette.background}
         stroke={color}
         strokeWidth={radius * 0.07}
       />
@@ -77,16 +81,44 @@ function Eye({ center: { x, y }, radius, color }: ShapeProps): ReactElement {
   );
 }
 
-/** SVG elements for a marker. The parent provides the `Svg`. */
-export function MarkerShape({ shape, ...props }: Omit<SceneMarker, 'id'>): ReactElement {
-  const circle = { cx: props.center.x, cy: props.center.y, r: props.radius };
+type MarkerShapeProps = Omit<ShapeProps, 'center'> & Point & Pick<SceneMarker, 'shape'>;
+
+export const MarkerShape = memo(function MarkerShape({
+  shape,
+  x,
+  y,
+  radius,
+  palette,
+  ...marker
+}: MarkerShapeProps): ReactElement | null {
+  const color = palette.getLightColor(marker.color);
+  const props = { center: { x, y }, radius, color, palette };
+  const circle = { cx: x, cy: y, r: radius };
   switch (shape) {
     case 'dot':
-      return <Circle {...circle} fill={props.color} />;
+      return <Circle {...circle} fill={color} />;
     case 'ring':
-      return <Circle {...circle} fill="none" stroke={props.color} strokeOpacity={0.7} />;
+      return <Circle {...circle} fill="none" stroke={color} strokeOpacity={0.7} />;
+    case 'halo':
+      return palette.isFlat ? null : <Circle {...circle} fill={color} fillOpacity={0.16} />;
     case 'glow':
-      return <Glow {...props} />;
+      return palette.isFlat ? null : <Glow {...props} />;
+    case 'knob':
+      return <Circle {...circle} fill={palette.background} stroke={color} strokeWidth={2.5} />;
+    case 'rotate':
+      return (
+        <G transform={[radius / 16, 0, 0, radius / 16, x, y]}>
+          <Circle r={16} fill={color} />
+          <Path
+            d={ROTATE_ICON_PATH}
+            fill="none"
+            stroke={palette.background}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </G>
+      );
     case 'coin':
       return <Coin {...props} />;
     case 'coinImage':
@@ -94,4 +126,4 @@ export function MarkerShape({ shape, ...props }: Omit<SceneMarker, 'id'>): React
     case 'eye':
       return <Eye {...props} />;
   }
-}
+});

@@ -2,16 +2,17 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Canvas, useViewport } from '../../component/canvas/Canvas';
 import { Figure } from '../../component/canvas/Figure';
 import { SceneView } from '../../component/canvas/SceneView';
-import { Wavefronts } from '../../component/canvas/Wavefronts';
 import { ChartCard } from '../../component/charts/ChartCard';
 import { ChartMarker } from '../../component/charts/ChartMarker';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
 import type { BoundaryInputs } from '../../types/simulation';
-import { createBoundaryDiagram } from '../../utils/simulations/boundary/boundaryModel';
+import {
+  buildInstrumentedScene,
+  createBoundaryDiagram,
+} from '../../utils/simulations/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../utils/simulations/boundary/describeBoundary';
-import { buildBoundaryScene } from '../../utils/simulations/boundary/boundaryScene';
 import { createPauseButton } from '../shared/pauseButton';
 
 const PHONE_CANVAS_HEIGHT = 240;
@@ -24,12 +25,10 @@ function WaveScene({
   inputs: BoundaryInputs;
   isPaused: boolean;
 }): ReactElement {
-  const diagram = { ...createBoundaryDiagram(inputs), hidesPartialReflection: true };
-  return (
-    <SceneView scene={buildBoundaryScene(diagram, useViewport())}>
-      <Wavefronts diagram={diagram} periodWavelengthNm={inputs.wavelengthNm} isPaused={isPaused} />
-    </SceneView>
-  );
+  const options = { ...inputs.options, showWavefronts: true, hidePartialReflection: true };
+  const diagram = createBoundaryDiagram(inputs);
+  const scene = buildInstrumentedScene(diagram, { ...inputs, options }, useViewport());
+  return <SceneView scene={scene} areWavesPaused={isPaused} />;
 }
 
 function WaveCanvas({ inputs, height }: { inputs: BoundaryInputs; height: number }): ReactElement {

@@ -24,8 +24,8 @@ function MysteryDrawing({ round, draft }: MysteryCanvasProps): ReactElement {
       buildScene={({ incidenceDeg }) =>
         buildBoundaryScene(createMysteryDiagram(round, incidenceDeg, precision), viewport)
       }
-      dragHandlers={createIncidenceDragHandlers(draft, viewport)}
-      handleTestID="mystery-source"
+      {...createIncidenceDragHandlers(draft, viewport)}
+      testIDPrefix="mystery"
     />
   );
 }

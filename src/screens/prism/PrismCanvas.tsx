@@ -9,15 +9,14 @@ import { buildStageScene, computeEntryPosition } from '../../utils/simulations/p
 import { snapToRange } from '../../utils/math/rounding';
 import { describePrismPassage } from '../../utils/simulations/prism/describePrismPassage';
 import { ENTRY_RANGE } from '../../utils/simulations/prism/prismControls';
-import { SpectrumInset } from './SpectrumInset';
 import type { PrismDraftProps } from './usePrismDraft';
 import { traceInputs } from './useTracedPrism';
 
 interface PrismDrawingProps extends PrismDraftProps {
-  sourceTestID: string;
+  testIDPrefix: string;
 }
 
-function PrismDrawing({ draft, sourceTestID }: PrismDrawingProps): ReactElement {
+function PrismDrawing({ draft, testIDPrefix }: PrismDrawingProps): ReactElement {
   const viewport = useViewport();
   const precision = useAppSelector(selectPrecision);
   const { apexDeg } = draft.committedValues;
@@ -25,7 +24,7 @@ function PrismDrawing({ draft, sourceTestID }: PrismDrawingProps): ReactElement 
   // the angle does not feed back into itself.
   const dragPivot = computeEntryPosition(apexDeg, traceInputs(draft.committedValues), viewport);
 
-  function handleDragMove(point: Point): void {
+  function handleDragMove(_handleId: string, point: Point): void {
     const entryDeg = computeDraggedEntry(point, dragPivot, apexDeg);
     if (entryDeg !== null) {
       draft.previewChanges({ entryDeg: snapToRange(entryDeg, ENTRY_RANGE) });
@@ -33,15 +32,13 @@ function PrismDrawing({ draft, sourceTestID }: PrismDrawingProps): ReactElement 
   }
 
   return (
-    <>
-      <DraftSceneView
-        draft={draft}
-        buildScene={inputs => buildStageScene(inputs, traceInputs(inputs), precision, viewport)}
-        dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
-        handleTestID={sourceTestID}
-      />
-      <SpectrumInset draft={draft} />
-    </>
+    <DraftSceneView
+      draft={draft}
+      buildScene={inputs => buildStageScene(inputs, traceInputs(inputs), precision, viewport)}
+      onDragMove={handleDragMove}
+      onDragEnd={draft.commitChanges}
+      testIDPrefix={testIDPrefix}
+    />
   );
 }
 
@@ -59,7 +56,7 @@ export function PrismCanvas({ draft, variant, buttons }: PrismCanvasProps): Reac
       buttons={buttons}
       testID={`${testID}-canvas`}
     >
-      <PrismDrawing draft={draft} sourceTestID={`${testID}-source`} />
+      <PrismDrawing draft={draft} testIDPrefix={testID} />
     </Canvas>
   );
 }

@@ -1,8 +1,8 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
-import { SceneThumbnail } from '../../component/canvas/Thumbnail';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { Artwork } from '../../types/lesson';
 import { buildArtworkScene } from '../../utils/lessons/artworkScenes';
+import { SceneThumbnail } from '../../component/canvas/SceneThumbnail';
 
 interface ArtworkThumbnailProps extends Omit<ComponentProps<typeof SceneThumbnail>, 'buildScene'> {
   artwork: Artwork;

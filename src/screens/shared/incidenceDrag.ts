@@ -1,4 +1,4 @@
-import type { DragHandlers } from '../../component/canvas/SourceHandle';
+import type { DragHandlers } from '../../component/canvas/DragHandle';
 import type { Draft } from '../../component/hooks/useDraft';
 import type { Viewport } from '../../types/geometry';
 import { INCIDENCE_RANGE } from '../../utils/simulations/boundary/boundaryControls';
@@ -11,7 +11,7 @@ export function createIncidenceDragHandlers(
   viewport: Viewport,
 ): DragHandlers {
   return {
-    onDragMove(point) {
+    onDragMove(_handleId, point) {
       const incidenceDeg = computeDraggedIncidence(point, viewport);
       if (incidenceDeg !== null) {
         draft.previewChanges({ incidenceDeg: snapToRange(incidenceDeg, INCIDENCE_RANGE) });

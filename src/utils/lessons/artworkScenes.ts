@@ -99,7 +99,11 @@ const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
   // A thumbnail omits a faint ray, so the reflection is drawn at full brightness.
   splitRay(getMedium, viewport) {
     const scene = buildEntryScene('water', 53.1, getMedium, viewport);
-    const rays = scene.rays.map(ray => ({ ...ray, brightness: 1, isThin: ray.id === 'reflected' }));
+    const rays = scene.rays.map(ray => ({
+      ...ray,
+      brightness: 1,
+      isThin: ray.id.startsWith('reflection'),
+    }));
     return { ...scene, rays };
   },
 

@@ -1,6 +1,6 @@
 import type { Point, Rectangle, Segment } from '../../types/geometry';
 import type { Ray } from '../optics/surfaces';
-import { computeCrossProduct, subtractPoints } from './vectors';
+import { clampValue } from './rounding';
 
 export function createSquare(center: Point, halfSide: number): Rectangle {
   return expandRectangle({ ...center, width: 0, height: 0 }, halfSide);
@@ -38,22 +38,25 @@ export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
   );
 }
 
-/** A segment crosses a rectangle when their bounds overlap and it has corners on both sides. */
+/** Returns the point of the rectangle that is nearest to `point`. */
+export function clampPoint(point: Point, { x, y, width, height }: Rectangle): Point {
+  return { x: clampValue(point.x, x, x + width), y: clampValue(point.y, y, y + height) };
+}
+
+/** A separating axis test on x, y and the segment's normal. Label layout calls it very often. */
 export function crossesRectangle({ start, end }: Segment, rectangle: Rectangle): boolean {
-  const segmentBounds = {
-    x: Math.min(start.x, end.x),
-    y: Math.min(start.y, end.y),
-    width: Math.abs(end.x - start.x),
-    height: Math.abs(end.y - start.y),
-  };
-  if (!overlapsRectangle(segmentBounds, rectangle)) {
-    return false;
-  }
-  const direction = subtractPoints(end, start);
-  const sides = getCorners(rectangle).map(corner =>
-    computeCrossProduct(direction, subtractPoints(corner, start)),
+  const { x, y, width, height } = rectangle;
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  // Twice the vector from the rectangle's center to the segment's midpoint.
+  const offsetX = start.x + end.x - 2 * x - width;
+  const offsetY = start.y + end.y - 2 * y - height;
+  return (
+    Math.abs(offsetX) < width + Math.abs(deltaX) &&
+    Math.abs(offsetY) < height + Math.abs(deltaY) &&
+    Math.abs(deltaX * offsetY - deltaY * offsetX) <=
+      width * Math.abs(deltaY) + height * Math.abs(deltaX)
   );
-  return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
 }
 
 /** Returns the multiple of `ray.direction` at which `ray` leaves the rectangle with these corners. */

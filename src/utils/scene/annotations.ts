@@ -1,5 +1,5 @@
 import type { Point, Segment, Viewport } from '../../types/geometry';
-import type { SceneGuide, SceneTone } from '../../types/scene';
+import type { SceneGuide, ScenePart, SceneTone } from '../../types/scene';
 import {
   computeAngleBetween,
   computeHeading,
@@ -9,12 +9,10 @@ import {
   scaleVector,
 } from '../math/vectors';
 import type { RayHit } from '../optics/traceRay';
-import type { ScenePart } from './composeScene';
 import { drawLabelAround } from './labels';
+import { drawAngleLabel } from './angleLabel';
+import { markAnswer } from './answers';
 
-/** The label of a narrower angle does not fit between its arms, and goes beside the first arm. */
-const MIN_ENCLOSING_ANGLE_DEG = 62;
-const BESIDE_ARM_DEG = 12;
 const TICK_HALF_LENGTH = 4;
 
 interface Annotation {
@@ -22,13 +20,15 @@ interface Annotation {
   tone: SceneTone;
   /** Absent for an annotation without a label. */
   text?: string;
+  /** Given for a result. It replaces `text` while values are hidden. */
+  hiddenText?: string;
 }
 
 interface AngleAnnotation extends Annotation {
   radius: number;
 }
 
-/** An angle at `vertex` between two directions. */
+/** An angle at `vertex`, between the normal `from` and the ray `to`. */
 interface AngleArms {
   vertex: Point;
   from: Point;
@@ -54,19 +54,17 @@ export function drawNormal(
 
 export function drawAngle(
   { vertex, from, to }: AngleArms,
-  { id, tone, text, radius }: AngleAnnotation,
+  { id, tone, text, hiddenText, radius }: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const startDeg = computeHeading(from);
   const sweepDeg = computeAngleBetween(from, to);
-  const arcs = [{ id, tone, center: vertex, radius, startDeg, sweepDeg }];
+  const arc = { id, tone, center: vertex, radius, startDeg, sweepDeg };
   if (text === undefined) {
-    return { arcs };
+    return { arcs: [arc] };
   }
-  const besideArmDeg = sweepDeg > 0 ? -BESIDE_ARM_DEG : BESIDE_ARM_DEG;
-  const turnDeg = Math.abs(sweepDeg) < MIN_ENCLOSING_ANGLE_DEG ? besideArmDeg : sweepDeg / 2;
-  const target = { center: vertex, radius, headingDeg: startDeg + turnDeg, side: from };
-  return { arcs, ...drawLabelAround({ id, text, tone, variant: 'value' }, target, viewport) };
+  const content = { id, text, hiddenText, tone, variant: 'value' } as const;
+  return { arcs: [arc], ...drawAngleLabel(content, arc, viewport) };
 }
 
 /** Marks the angle between the normal and the ray that arrives at `hit` along `direction`. */
@@ -84,20 +82,20 @@ export function drawIncomingAngle(
   );
 }
 
-/** Marks the angle of refraction at `hit`. A reflected ray has none. */
+/** Marks the angle of refraction at `hit`, as an answer. A reflected ray has none. */
 export function drawRefractedAngle(
   hit: RayHit,
   annotation: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const arms = { vertex: hit.point, from: hit.forwardNormal, to: hit.outgoingDirection };
-  return hit.kind === 'refracted' ? drawAngle(arms, annotation, viewport) : {};
+  return hit.kind === 'refracted' ? markAnswer('ray', drawAngle(arms, annotation, viewport)) : {};
 }
 
 /** Draws a measured length. Its label prefers the right of start → end on the screen. */
 export function drawDimension(
   segment: Segment,
-  { id, tone, text }: Annotation,
+  { id, tone, text, hiddenText }: Annotation,
   viewport: Viewport,
 ): ScenePart {
   const { midpoint, headingDeg } = measureSegment(segment);
@@ -115,5 +113,6 @@ export function drawDimension(
     return { guides };
   }
   const target = { center: midpoint, radius: TICK_HALF_LENGTH, headingDeg: headingDeg + 90 };
-  return { guides, ...drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport) };
+  const content = { id, text, hiddenText, tone, variant: 'name' } as const;
+  return { guides, ...drawLabelAround(content, target, viewport) };
 }

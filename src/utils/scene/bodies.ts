@@ -1,10 +1,9 @@
 import type { Point, Rectangle } from '../../types/geometry';
-import type { MediumTint, SceneBody } from '../../types/scene';
+import type { MediumTint, SceneBody, ScenePart } from '../../types/scene';
 import { createChords } from '../math/chords';
 import { createPolygonPath, formatPoint } from './paths';
 import { getCorners } from '../math/rectangles';
 import { AIR_INDEX } from '../optics/snell';
-import type { ScenePart } from './composeScene';
 
 type BodyStyle = Pick<SceneBody, 'isFaint'>;
 
@@ -23,15 +22,26 @@ export function drawBody(id: string, path: string, tint: MediumTint, style?: Bod
   return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true, ...style }] };
 }
 
+export function drawPolygonBody(
+  id: string,
+  corners: readonly Point[],
+  tint: MediumTint,
+  style?: BodyStyle,
+): ScenePart {
+  const outlines = corners.map((start, index) => ({
+    start,
+    end: corners[(index + 1) % corners.length] ?? start,
+  }));
+  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines };
+}
+
 export function drawRectangularBody(
   id: string,
   area: Rectangle,
   tint: MediumTint,
   style?: BodyStyle,
 ): ScenePart {
-  const corners = getCorners(area);
-  const outlines = corners.map((start, index) => ({ start, end: corners[index + 1] ?? area }));
-  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines };
+  return drawPolygonBody(id, getCorners(area), tint, style);
 }
 
 export function drawCircularBody(

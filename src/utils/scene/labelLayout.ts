@@ -1,94 +1,116 @@
 import type { Point, Rectangle, Segment, Size, Viewport } from '../../types/geometry';
-import type { SceneLabel, TextAlignment } from '../../types/scene';
+import type { HalfPlane, LabelAnchor, Scene, SceneLabel, TextAlignment } from '../../types/scene';
+import { clampPoint, getCorners } from '../math/rectangles';
+import { computeDistance, computeDotProduct, subtractPoints } from '../math/vectors';
+import { listObstacles, measureObstruction, OBSTRUCTION, type Obstacles } from './labelObstacles';
 import { estimateLabelSize } from './labelSize';
-import {
-  containsRectangle,
-  createSquare,
-  crossesRectangle,
-  expandRectangle,
-  overlapsRectangle,
-} from '../math/rectangles';
-
-/** The radius of the visible part of a scene's handle. */
-export const HANDLE_RADIUS = 20;
-/** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
-export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
-/** The distance of a label from the left or right edge of its canvas. */
-export const EDGE_MARGIN = 14;
-
-/** `y` is the label's vertical center. `x` is its left edge, center or right edge. */
-export interface LabelAnchor extends Point {
-  alignment: TextAlignment;
-}
-
-export interface LabelRequest extends Omit<SceneLabel, 'frame' | 'alignment'> {
-  /** Possible positions, in order of preference. Iterated once, up to the first free one. */
-  anchors: Iterable<LabelAnchor>;
-  /** Longer text ends in an ellipsis. */
-  maxWidth?: number;
-}
-
-export interface LabelObstacles {
-  segments: readonly Segment[];
-  handle: Point | null;
-  rectangles?: readonly Rectangle[];
-}
 
 const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+/** The number of rows, and of columns, of the positions for a label that has no free anchor. */
+const GRID_SIZE = 13;
+const GRID_MARGIN = 8;
 
-/** Returns the right end and then the left end of each of `rowYs`. */
-export function createRowAnchors(
-  rowYs: readonly number[],
-  { width }: Size,
-  inset = 0,
-): LabelAnchor[] {
-  const margin = inset + EDGE_MARGIN;
-  return rowYs.flatMap((y): LabelAnchor[] => [
-    { x: width - margin, y, alignment: 'right' },
-    { x: margin, y, alignment: 'left' },
-  ]);
+export interface PositionedLabel extends Pick<SceneLabel, 'id' | 'text' | 'tone' | 'variant'> {
+  frame: Rectangle;
+  alignment: TextAlignment;
+  /** True when the label covers part of the drawing. */
+  hasBackground: boolean;
+  leader: Segment | null;
 }
 
-function createFrame({ x, y, alignment }: LabelAnchor, size: Size): Rectangle {
-  return { x: x - size.width * ALIGNMENT_FRACTIONS[alignment], y: y - size.height / 2, ...size };
+interface Candidate {
+  anchor: LabelAnchor;
+  frame: Rectangle;
+  obstruction: number;
+}
+
+function createFrame({ x, y, alignment }: LabelAnchor, { width, height }: Size): Rectangle {
+  return { x: x - width * ALIGNMENT_FRACTIONS[alignment], y: y - height / 2, width, height };
+}
+
+function isInHalfPlane(frame: Rectangle, { origin, normal }: HalfPlane): boolean {
+  return getCorners(frame).every(
+    corner => computeDotProduct(subtractPoints(corner, origin), normal) >= 0,
+  );
+}
+
+/** Returns anchors all over the canvas for a label of `size`, the nearest to `target` first. */
+function createGridAnchors(target: Point, size: Size, viewport: Viewport): LabelAnchor[] {
+  const left = size.width / 2 + GRID_MARGIN;
+  const top = size.height / 2 + GRID_MARGIN;
+  return Array.from({ length: GRID_SIZE ** 2 }, (_, index) => {
+    const x = left + ((viewport.width - 2 * left) * (index % GRID_SIZE)) / (GRID_SIZE - 1);
+    const y = top + ((viewport.height - 2 * top) * Math.floor(index / GRID_SIZE)) / (GRID_SIZE - 1);
+    const distance = computeDistance({ x, y }, target);
+    return { x, y, alignment: 'center', hasLeader: true, distance } as const;
+  }).sort((first, second) => first.distance - second.distance);
+}
+
+function positionLabel(
+  label: SceneLabel,
+  obstacles: Obstacles,
+  viewport: Viewport,
+): PositionedLabel | null {
+  const { id, text, tone, variant, anchors, halfPlanes = [], maxWidth = Infinity } = label;
+  const textSize = estimateLabelSize(text, variant, viewport);
+  const size = { width: Math.min(textSize.width, maxWidth), height: textSize.height };
+
+  function evaluateAnchor(anchor: LabelAnchor): Candidate {
+    const frame = createFrame(anchor, size);
+    const isOnItsSide = halfPlanes.every(halfPlane => isInHalfPlane(frame, halfPlane));
+    const obstruction = Math.max(
+      measureObstruction(frame, obstacles, viewport),
+      isOnItsSide ? OBSTRUCTION.none : OBSTRUCTION.wrongSide,
+    );
+    return { anchor, frame, obstruction };
+  }
+
+  function improveCandidate(initial: Candidate, alternatives: Iterable<LabelAnchor>): Candidate {
+    let best = initial;
+    for (const anchor of alternatives) {
+      if (best.obstruction === OBSTRUCTION.none) {
+        break;
+      }
+      const candidate = evaluateAnchor(anchor);
+      best = candidate.obstruction < best.obstruction ? candidate : best;
+    }
+    return best;
+  }
+
+  const [firstAnchor] = anchors;
+  if (firstAnchor === undefined) {
+    return null;
+  }
+  const target = label.leaderTarget ?? firstAnchor;
+  let best = improveCandidate(evaluateAnchor(firstAnchor), anchors);
+  if (best.obstruction > OBSTRUCTION.line) {
+    if (label.isOptional) {
+      return null;
+    }
+    best = improveCandidate(best, createGridAnchors(target, size, viewport));
+  }
+  const { anchor, frame, obstruction } = best;
+  const leader =
+    anchor.hasLeader && label.leaderTarget
+      ? { start: clampPoint(target, frame), end: target }
+      : null;
+  const hasBackground = obstruction !== OBSTRUCTION.none;
+  return { id, text, tone, variant, frame, alignment: anchor.alignment, hasBackground, leader };
 }
 
 /**
- * Gives each request its first anchor at which it is inside `viewport` and clear of `obstacles`,
- * the buttons and the earlier labels. A request with no such anchor is omitted.
+ * Gives each label its first anchor that is inside `viewport` and clear of the drawing and of the
+ * earlier labels. Without one, a label covers a construction line, or moves to the nearest free
+ * position and gets a leader line. Only an optional label is omitted.
  */
-export function layOutLabels(
-  requests: readonly LabelRequest[],
-  { segments, handle, rectangles = [] }: LabelObstacles,
-  viewport: Viewport,
-): SceneLabel[] {
-  const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
-  const occupiedAreas = [...viewport.buttonAreas, ...rectangles];
-  if (handle !== null) {
-    occupiedAreas.push(createSquare(handle, HANDLE_RADIUS));
-  }
-
-  function isFrameFree(frame: Rectangle): boolean {
-    const clearedArea = expandRectangle(frame, viewport.rayWidth);
-    return (
-      containsRectangle(canvasArea, clearedArea) &&
-      !occupiedAreas.some(area => overlapsRectangle(area, frame)) &&
-      !segments.some(segment => crossesRectangle(segment, clearedArea))
-    );
-  }
-
-  const labels: SceneLabel[] = [];
-  for (const { anchors, maxWidth = Infinity, ...content } of requests) {
-    const { width, height } = estimateLabelSize(content.text, content.variant, viewport);
-    const size = { width: Math.min(width, maxWidth), height };
-    for (const anchor of anchors) {
-      const frame = createFrame(anchor, size);
-      if (isFrameFree(frame)) {
-        occupiedAreas.push(frame);
-        labels.push({ ...content, frame, alignment: anchor.alignment });
-        break;
-      }
+export function layOutLabels(scene: Scene, viewport: Viewport): PositionedLabel[] {
+  const obstacles = listObstacles(scene, viewport);
+  return scene.labels.flatMap(label => {
+    const positionedLabel = positionLabel(label, obstacles, viewport);
+    if (positionedLabel === null) {
+      return [];
     }
-  }
-  return labels;
+    obstacles.areas.push(positionedLabel.frame);
+    return [positionedLabel];
+  });
 }

@@ -2,7 +2,7 @@ import type { Size, Viewport } from '../../types/geometry';
 import type { LabelVariant } from '../../types/scene';
 
 const LINE_HEIGHT_EM = 1.3;
-const VALUE_FONT_RATIO = 15 / 13;
+const FONT_RATIOS = { caption: 11 / 13, name: 1, value: 15 / 13, banner: 1 };
 /** The space around a banner's text, including its icon. */
 const BANNER_PADDING_EM: Size = { width: 2.7, height: 1.1 };
 
@@ -32,7 +32,7 @@ function getCharacterWidth(character: string): number {
 }
 
 export function getLabelFontSize(variant: LabelVariant, { labelFontSize }: Viewport): number {
-  return variant === 'value' ? Math.round(labelFontSize * VALUE_FONT_RATIO) : labelFontSize;
+  return Math.round(labelFontSize * FONT_RATIOS[variant]);
 }
 
 /** Estimates a label's size, because a native measurement would arrive a frame too late. */

@@ -1,13 +1,20 @@
 import type { Point, Size, Viewport } from '../../types/geometry';
-import type { SceneTone } from '../../types/scene';
-import { createRowAnchors, EDGE_MARGIN, type LabelAnchor, type LabelRequest } from './labelLayout';
+import type { LabelAnchor, SceneLabel, ScenePart, SceneTone } from '../../types/scene';
 import { estimateLabelSize } from './labelSize';
-import { computeDotProduct, createDirection, movePoint, subtractPoints } from '../math/vectors';
+import {
+  computeDotProduct,
+  createDirection,
+  getPolarPoint,
+  movePoint,
+  subtractPoints,
+} from '../math/vectors';
 import { clampValue } from '../math/rounding';
 import { computeContentArea } from './canvasLayout';
-import type { ScenePart } from './composeScene';
 
+/** The distance of a label from the left or right edge of its canvas. */
+export const EDGE_MARGIN = 14;
 const LABEL_GAP = 5;
+const MIN_LEADER_OFFSET_EM = 3;
 const X_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.4, 3.4, -5, 5];
 const Y_OFFSETS_EM = [0, -0.6, 0.6, -1.3, 1.3, -2.2, 2.2, -3.2, 3.2];
 /** Offsets from a label's preferred position, the nearest first. */
@@ -16,7 +23,7 @@ const OFFSETS_EM = X_OFFSETS_EM.flatMap(x => Y_OFFSETS_EM.map(y => ({ x, y }))).
 );
 const LEVEL_OFFSETS_EM = OFFSETS_EM.filter(offset => Math.abs(offset.y) < 1);
 
-type LabelContent = Omit<LabelRequest, 'anchors'>;
+export type LabelContent = Omit<SceneLabel, 'anchors'>;
 
 interface LabelTarget {
   center: Point;
@@ -47,7 +54,8 @@ function* generateAnchors(
     for (const offset of isLevel ? LEVEL_OFFSETS_EM : OFFSETS_EM) {
       const point = movePoint(preferredCenter, offset, em);
       if (side === undefined || computeDotProduct(subtractPoints(point, center), side) > 0) {
-        yield { ...point, alignment: 'center' };
+        const hasLeader = Math.hypot(offset.x, offset.y) >= MIN_LEADER_OFFSET_EM;
+        yield { ...point, alignment: 'center', hasLeader };
       }
     }
   }
@@ -60,11 +68,29 @@ export function drawLabelAround(
   viewport: Viewport,
 ): ScenePart {
   const size = estimateLabelSize(content.text, content.variant, viewport);
-  const anchors = generateAnchors([targets].flat(), size, viewport.labelFontSize);
-  return { labels: [{ ...content, anchors }] };
+  const targetList = [targets].flat();
+  const anchors = {
+    [Symbol.iterator]: () => generateAnchors(targetList, size, viewport.labelFontSize),
+  };
+  const [first] = targetList;
+  const leaderTarget = first && getPolarPoint(first.center, first.headingDeg, first.radius);
+  return { labels: [{ leaderTarget, ...content, anchors }] };
 }
 
-/** Names a horizontal region at its right or left end, on the first of `rowYs` that has room. */
+/** Returns the right end and then the left end of each of `rowYs`. */
+export function createRowAnchors(
+  rowYs: readonly number[],
+  { width }: Size,
+  inset = 0,
+): LabelAnchor[] {
+  const margin = inset + EDGE_MARGIN;
+  return rowYs.flatMap((y): LabelAnchor[] => [
+    { x: width - margin, y, alignment: 'right' },
+    { x: margin, y, alignment: 'left' },
+  ]);
+}
+
+/** Names a horizontal region at its right or left end, on the first free one of `rowYs`. */
 export function drawRegionName(
   id: string,
   text: string,
@@ -74,10 +100,12 @@ export function drawRegionName(
 ): ScenePart {
   const anchors = createRowAnchors(rowYs, viewport, inset);
   const maxWidth = viewport.width * 0.4;
-  return { labels: [{ id, text, tone: 'neutral', variant: 'name', maxWidth, anchors }] };
+  return {
+    labels: [{ id, text, tone: 'neutral', variant: 'name', maxWidth, anchors, isOptional: true }],
+  };
 }
 
-/** States an outcome above the apparatus, or below it when there is no room above. */
+/** States an outcome above the apparatus, or below it when that position is taken. */
 export function drawBanner(text: string, tone: SceneTone, viewport: Viewport): ScenePart {
   const inset = viewport.labelFontSize * 1.9;
   const area = computeContentArea(viewport);
@@ -85,5 +113,5 @@ export function drawBanner(text: string, tone: SceneTone, viewport: Viewport): S
     { x: viewport.width / 2, y, alignment: 'center' },
     { x: viewport.width - EDGE_MARGIN, y, alignment: 'right' },
   ]);
-  return { labels: [{ id: 'banner', text, tone, variant: 'banner', anchors }] };
+  return { labels: [{ id: 'banner', text, tone, variant: 'banner', anchors, answer: 'value' }] };
 }

@@ -1,11 +1,11 @@
 import type { Segment, Viewport } from '../../types/geometry';
 import type { Medium } from '../../types/material';
-import type { Scene, SceneRay } from '../../types/scene';
+import type { Scene, SceneLabel, ScenePart, SceneRay } from '../../types/scene';
 import { getMediumLabel } from '../materials/media';
 import { RAY_COLOR } from '../optics/spectrum';
-import { layOutLabels, type LabelRequest } from './labelLayout';
 import { createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
+import { composeScene } from './composeScene';
 
 const MAX_TRACK_MARGIN = 18;
 const GLOW_RADIUS = 16;
@@ -48,7 +48,7 @@ function createCrests(lane: PositionedLane, color: string): SceneRay[] {
   });
 }
 
-function requestLabels(lane: PositionedLane, { width }: Viewport): LabelRequest[] {
+function createLabels(lane: PositionedLane, { width }: Viewport): SceneLabel[] {
   const { id, medium, valueText, start } = lane;
   const y = lane.y + lane.height * LABEL_POSITION;
   return [
@@ -85,9 +85,8 @@ export function buildLaneScene(
     const end = { ...start, x: margin + lane.lengthFraction * (width - 2 * margin) };
     return { ...lane, id: `lane${index}`, y, height, start, end };
   });
-  const labelRequests = positionedLanes.flatMap(lane => requestLabels(lane, viewport));
 
-  return {
+  const part: ScenePart = {
     bodies: positionedLanes.map(({ id, medium, y }) => ({
       id,
       path: createPolygonPath(getCorners({ x: 0, y, width, height })),
@@ -95,8 +94,6 @@ export function buildLaneScene(
       strongEdge: 'bottom',
       hasOutline: false,
     })),
-    guides: [],
-    arcs: [],
     rays: positionedLanes.flatMap(lane => [
       ...createCrests(lane, color),
       { id: lane.id, start: lane.start, end: lane.end, color, brightness: 1 },
@@ -105,7 +102,7 @@ export function buildLaneScene(
     markers: positionedLanes
       .filter(lane => lane.crestSpacingFraction === undefined)
       .map(({ id, end }) => ({ id, shape: 'glow', center: end, radius: GLOW_RADIUS, color })),
-    labels: layOutLabels(labelRequests, { segments: [], handle: null }, viewport),
-    handle: null,
+    labels: positionedLanes.flatMap(lane => createLabels(lane, viewport)),
   };
+  return composeScene([part]);
 }

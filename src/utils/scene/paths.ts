@@ -1,7 +1,6 @@
-import type { Arc, Point } from '../../types/geometry';
-import { getPolarPoint } from '../math/vectors';
-
 // These functions return SVG path data.
+import type { Arc, Point } from '../../types/geometry';
+import { getPolarPoint, movePoint } from '../math/vectors';
 
 export function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -20,4 +19,16 @@ export function createArcPath({ center, radius, startDeg, sweepDeg }: Arc): stri
   const start = formatPoint(getPolarPoint(center, startDeg, radius));
   const end = formatPoint(getPolarPoint(center, startDeg + sweepDeg, radius));
   return `M${start}A${radius} ${radius} 0 0 ${sweepDeg > 0 ? 1 : 0} ${end}`;
+}
+
+/** Returns a notched arrowhead that points along the unit vector `direction`. */
+export function createArrowheadPath(tip: Point, direction: Point, length: number): string {
+  const base = movePoint(tip, direction, -length);
+  const across = { x: -direction.y, y: direction.x };
+  return createPolygonPath([
+    tip,
+    movePoint(base, across, length * 0.42),
+    movePoint(base, direction, length * 0.25),
+    movePoint(base, across, -length * 0.42),
+  ]);
 }

@@ -1,5 +1,5 @@
 import type { Point, Viewport } from '../../types/geometry';
-import type { SceneRay } from '../../types/scene';
+import type { ScenePart, SceneRay } from '../../types/scene';
 import { crossesRectangle } from '../math/rectangles';
 import { computeDistance, movePoint } from '../math/vectors';
 import { computeDiagonal } from './viewport';
@@ -7,7 +7,8 @@ import { RAY_COLOR } from '../optics/spectrum';
 import type { Ray } from '../optics/surfaces';
 import type { RayTrace } from '../optics/traceRay';
 import { computeEdgeDistance } from './canvasLayout';
-import type { ScenePart } from './composeScene';
+import { markAnswer } from './answers';
+import { createLightPath, type LightPathOptions } from './lightPath';
 
 /** A ray that is visible for fewer ray widths has no arrowhead. */
 const MIN_ARROW_LENGTH_RATIO = 26;
@@ -61,16 +62,26 @@ export function drawOutgoingRay(
   return { rays: [{ ...style, id, start: ray.origin, end, arrowDistance }] };
 }
 
-/** Draws all of `trace`, which is in canvas coordinates and starts at `source`. */
+/**
+ * Draws all of `trace`, which is in canvas coordinates and starts at `source`, and offers it to the
+ * instruments. Everything after the first hit is an answer.
+ */
 export function drawTrace(
   id: string,
   source: Point,
   trace: RayTrace,
   viewport: Viewport,
+  traceReflection?: LightPathOptions['traceReflection'],
 ): ScenePart[] {
+  const hitPoints = getHitPoints(trace);
   return [
-    drawRayPath(id, [source, ...getHitPoints(trace)], viewport),
-    trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
+    drawRayPath(id, [source, ...hitPoints.slice(0, 1)], viewport),
+    markAnswer(
+      'ray',
+      drawRayPath(`${id}-inner`, hitPoints, viewport, { ...DEFAULT_RAY_STYLE, hasArrow: false }),
+      trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
+    ),
+    createLightPath(source, trace, viewport, { traceReflection }),
   ];
 }
 

@@ -1,6 +1,28 @@
 import type { Point } from '../../types/geometry';
+import type { ScenePart } from '../../types/scene';
 import { atan2Deg } from '../math/angles';
-import { HANDLE_INSET, HANDLE_RADIUS } from './labelLayout';
+import { computeHeading, movePoint } from '../math/vectors';
+import { RAY_COLOR } from '../optics/spectrum';
+
+/** The radius of the visible part of a handle. */
+export const HANDLE_RADIUS = 20;
+/** The least distance of a handle's center from an edge. The sides have a back-swipe area. */
+export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
+/** The distance from the center of a source's handle to the aperture of its lamp. */
+const APERTURE_OFFSET = 6;
+
+export function drawHandle(id: string, center: Point): ScenePart {
+  return { handles: [{ id, center }] };
+}
+
+/** Draws a lamp that points along the unit vector `direction`, with the handle `source` on it. */
+export function drawSource(center: Point, direction: Point, color = RAY_COLOR): ScenePart {
+  const position = movePoint(center, direction, APERTURE_OFFSET);
+  return {
+    lamps: [{ id: 'source', kind: 'ray', position, headingDeg: computeHeading(direction), color }],
+    ...drawHandle('source', center),
+  };
+}
 
 /** Returns the largest distance from `center` at which a handle fits above it and to its left. */
 export function computeSourceRadius(center: Point): number {

@@ -1,9 +1,9 @@
 import type { ExperimentResult } from '../../../src/types/experiment';
-import type { Scene } from '../../../src/types/scene';
 import type { TracedExperimentId } from '../../../src/types/simulation';
 import { EXPERIMENTS } from '../../../src/utils/simulations/registry/experiments';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { createIndexMedium } from '../../../src/utils/materials/media';
+import { layOutScene } from '../../support/sceneElements';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -21,9 +21,9 @@ export function traceExperiment(
   return EXPERIMENTS[experimentId].traceInputs({ values, media });
 }
 
-export function buildPhoneScene(...parameters: Parameters<typeof traceExperiment>): Scene {
+export function buildPhoneScene(...parameters: Parameters<typeof traceExperiment>) {
   const options = { viewport: PHONE_VIEWPORT, precision: 1, hasHandle: true };
-  return traceExperiment(...parameters).buildScene(options);
+  return layOutScene(traceExperiment(...parameters).buildScene(options), PHONE_VIEWPORT);
 }
 
 /** Returns the text of each readout by its ID, with angles to one decimal. */

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import type { Viewport } from '../../../src/types/geometry';
 import type { Scene } from '../../../src/types/scene';
 import type { PrismInputs } from '../../../src/types/simulation';
-import { buildInsetScene } from '../../../src/utils/simulations/prism/insetScene';
 import { computePrismLayout } from '../../../src/utils/simulations/prism/prismLayout';
 import { computeDraggedEntry } from '../../../src/utils/simulations/prism/prismSource';
 import {
@@ -19,26 +18,27 @@ import { measureSegment } from '../../../src/utils/math/vectors';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { buildPrismFigure } from '../../../src/utils/simulations/prism/prismFigure';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
+import { layOutScene } from '../../support/sceneElements';
 import { anyPrismInputs, createIndexPrism, traceInputs } from './prismSupport';
 
-const PHONE = createViewport({ width: 366, height: 300 }, 'standard', 2);
+const PHONE = createViewport({ width: 366, height: 300 }, 'standard');
 const VIEWPORTS: [string, Viewport][] = [
   ['a phone', PHONE],
-  ['a small phone', createViewport({ width: 296, height: 205 }, 'standard', 2)],
-  ['a phone in landscape', createViewport({ width: 320, height: 287 }, 'standard', 2)],
-  ['a tablet', createViewport({ width: 448, height: 1010 }, 'standard', 2)],
+  ['a small phone', createViewport({ width: 296, height: 205 }, 'standard')],
+  ['a phone in landscape', createViewport({ width: 320, height: 287 }, 'standard')],
+  ['a tablet', createViewport({ width: 448, height: 1010 }, 'standard')],
   ['a small presentation', createViewport({ width: 320, height: 440 }, 'presentation')],
   ['a presentation in landscape', createViewport({ width: 750, height: 272 }, 'presentation')],
 ];
 const DEFAULT_INPUTS = createIndexPrism(1.52, 60, 50);
 
-function buildStage(inputs: PrismInputs, viewport = PHONE): Scene {
-  return buildStageScene(inputs, traceInputs(inputs), 2, viewport);
+function buildStage(inputs: PrismInputs, viewport = PHONE) {
+  return layOutScene(buildStageScene(inputs, traceInputs(inputs), 2, viewport), viewport);
 }
 
-function buildInset(inputs: PrismInputs, viewport = PHONE): Scene {
+function buildInset(inputs: PrismInputs, viewport = PHONE) {
   const { width, height } = computePrismLayout(viewport).inset;
-  return buildInsetScene(traceInputs(inputs), { ...viewport, width, height, buttonAreas: [] });
+  return layOutScene(buildStage(inputs, viewport).insets[0].scene, { ...viewport, width, height });
 }
 
 function measureHeading({ rays }: Scene, rayId: string): number {
@@ -62,21 +62,21 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
   });
 
   test('the handle is on the stage and clear of the back-swipe edge', () => {
-    const { width, height } = computePrismLayout(viewport).stage;
+    const { width, height } = computePrismLayout(viewport).mainArea;
     const allowedArea = { x: 20, y: 0, width: width - 20, height };
 
     assertForAnyInputs(inputs => {
-      const { handle } = buildStage(inputs, viewport);
-      return handle !== null && containsRectangle(allowedArea, createSquare(handle, 19.9));
+      const handle = buildStage(inputs, viewport).handles[0].center;
+      return containsRectangle(allowedArea, createSquare(handle, 19.9));
     });
   });
 
   test('a drag to where the handle already is keeps the entry angle', () => {
     assertForAnyInputs(inputs => {
-      const { handle } = buildStage(inputs, viewport);
+      const handle = buildStage(inputs, viewport).handles[0].center;
       const entryPoint = computeEntryPosition(inputs.apexDeg, traceInputs(inputs), viewport);
 
-      expect(handle && computeDraggedEntry(handle, entryPoint, inputs.apexDeg)).toBeCloseTo(
+      expect(computeDraggedEntry(handle, entryPoint, inputs.apexDeg)).toBeCloseTo(
         inputs.entryDeg,
         6,
       );
@@ -150,7 +150,10 @@ describe('the inset', () => {
   test('says why it is empty when no color exits', () => {
     const { labels } = buildInset(createIndexPrism(2.4, 60, 50));
 
-    expect(labels.map(label => label.text)).toEqual(['No exit rays', 'Total internal reflection']);
+    expect(labels.map(label => label.text)).toEqual([
+      'No rays leave the far face',
+      'Total internal reflection',
+    ]);
   });
 });
 

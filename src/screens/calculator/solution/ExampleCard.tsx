@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SceneThumbnail } from '../../../component/canvas/Thumbnail';
 import { Button } from '../../../component/controls/Button';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
@@ -11,6 +10,7 @@ import { createExampleInputs, createFormValues } from '../../../utils/formulas/f
 import { FORMULAS } from '../../../utils/formulas/formulas';
 import { solveFormula } from '../../../utils/formulas/solveFormula';
 import { useCalculatorControls } from '../CalculatorProvider';
+import { SceneThumbnail } from '../../../component/canvas/SceneThumbnail';
 
 const PICTURE_HEIGHTS = { phone: 104, tablet: 320 };
 

@@ -2,56 +2,40 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Canvas, useViewport, type CanvasButton } from '../../../component/canvas/Canvas';
 import { DraftSceneView } from '../../../component/canvas/DraftSceneView';
-import { Protractor } from '../../../component/canvas/Protractor';
-import { Wavefronts } from '../../../component/canvas/Wavefronts';
-import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
-import { createLabDiagram } from '../../../utils/simulations/boundary/boundaryModel';
+import {
+  buildInstrumentedScene,
+  createLabDiagram,
+} from '../../../utils/simulations/boundary/boundaryModel';
 import { describeBoundaryInputs } from '../../../utils/simulations/boundary/describeBoundary';
-import { buildBoundaryScene } from '../../../utils/simulations/boundary/boundaryScene';
 import { createIncidenceDragHandlers } from '../../shared/incidenceDrag';
 import { createPauseButton } from '../../shared/pauseButton';
 import type { BoundaryDraftProps } from './useBoundaryDraft';
 
-interface DraftWavefrontsProps extends BoundaryDraftProps {
-  isPaused: boolean;
-}
-
-function DraftWavefronts({ draft, isPaused }: DraftWavefrontsProps): ReactElement {
-  return (
-    <Wavefronts
-      diagram={createLabDiagram(useDraftValues(draft), useAppSelector(selectPrecision))}
-      periodWavelengthNm={draft.committedValues.wavelengthNm}
-      isPaused={isPaused}
-    />
-  );
-}
-
 interface BoundaryDrawingProps extends BoundaryDraftProps {
   areWavesPaused: boolean;
-  sourceTestID: string;
+  testIDPrefix: string;
 }
 
 function BoundaryDrawing({
   draft,
   areWavesPaused,
-  sourceTestID,
+  testIDPrefix,
 }: BoundaryDrawingProps): ReactElement {
   const viewport = useViewport();
   const precision = useAppSelector(selectPrecision);
-  const { options } = draft.committedValues;
 
   return (
     <DraftSceneView
       draft={draft}
-      buildScene={inputs => buildBoundaryScene(createLabDiagram(inputs, precision), viewport)}
-      dragHandlers={createIncidenceDragHandlers(draft, viewport)}
-      handleTestID={sourceTestID}
-    >
-      {options.showProtractor && <Protractor />}
-      {options.showWavefronts && <DraftWavefronts draft={draft} isPaused={areWavesPaused} />}
-    </DraftSceneView>
+      buildScene={inputs =>
+        buildInstrumentedScene(createLabDiagram(inputs, precision), inputs, viewport)
+      }
+      areWavesPaused={areWavesPaused}
+      testIDPrefix={testIDPrefix}
+      {...createIncidenceDragHandlers(draft, viewport)}
+    />
   );
 }
 
@@ -85,7 +69,7 @@ export function BoundaryCanvas({
       <BoundaryDrawing
         draft={draft}
         areWavesPaused={areWavesPaused || !isFocused}
-        sourceTestID={`${testID}-source`}
+        testIDPrefix={testID}
       />
     </Canvas>
   );

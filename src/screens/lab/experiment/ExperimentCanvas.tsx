@@ -9,16 +9,16 @@ import type { Point } from '../../../types/geometry';
 import type { ExperimentDraftProps } from './useExperimentDraft';
 
 interface ExperimentDrawingProps extends ExperimentDraftProps {
-  sourceTestID: string;
+  testIDPrefix: string;
 }
 
-function ExperimentDrawing({ draft, sourceTestID }: ExperimentDrawingProps): ReactElement {
+function ExperimentDrawing({ draft, testIDPrefix }: ExperimentDrawingProps): ReactElement {
   const viewport = useViewport();
   const { traceInputs, sliders } = draft.experiment;
   const { computeDraggedValue } = traceInputs(draft.committedValues);
   const precision = useAppSelector(selectPrecision);
 
-  function handleDragMove(point: Point): void {
+  function handleDragMove(_handleId: string, point: Point): void {
     const value = computeDraggedValue(point, viewport);
     if (value !== null) {
       draft.previewValue(sliders[0].key, value);
@@ -31,8 +31,9 @@ function ExperimentDrawing({ draft, sourceTestID }: ExperimentDrawingProps): Rea
       buildScene={inputs =>
         traceInputs(inputs).buildScene({ viewport, precision, hasHandle: true })
       }
-      dragHandlers={{ onDragMove: handleDragMove, onDragEnd: draft.commitChanges }}
-      handleTestID={sourceTestID}
+      onDragMove={handleDragMove}
+      onDragEnd={draft.commitChanges}
+      testIDPrefix={testIDPrefix}
     />
   );
 }
@@ -53,7 +54,7 @@ export function ExperimentCanvas({ draft, variant, buttons }: ExperimentCanvasPr
       buttons={buttons}
       testID={`${testID}-canvas`}
     >
-      <ExperimentDrawing draft={draft} sourceTestID={`${testID}-source`} />
+      <ExperimentDrawing draft={draft} testIDPrefix={testID} />
     </Canvas>
   );
 }

@@ -1,16 +1,18 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { Scene, SceneRay } from '../../../types/scene';
+import type { Scene, SceneLabel } from '../../../types/scene';
 import type { BoundaryDiagram, DiagramMedium } from '../../simulations/boundary/boundaryDiagram';
-import { requestBoundaryLabels } from '../../simulations/boundary/boundaryLabels';
-import { createBoundaryRays } from '../../simulations/boundary/boundaryRays';
+import { convertToTrace } from '../../simulations/boundary/boundaryRays';
 import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
-import { layOutLabels, type LabelRequest } from '../../scene/labelLayout';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../../optics/spectrum';
 import { expandUnits } from '../../text/speech';
 import { formatResult } from '../valueText';
+import { filterAnswers, markAnswer } from '../../scene/answers';
+import { composeScene } from '../../scene/composeScene';
+import { drawOutgoingRay } from '../../scene/rays';
+import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 
 const AIR: DiagramMedium = { category: 'Gas', refractiveIndex: AIR_INDEX, label: 'Air' };
 
@@ -25,14 +27,15 @@ function describeOutcome({ name, result: { refraction } }: ColorOutcome): string
 }
 
 /** No ray reaches the lower left quadrant, where the outcomes are listed. */
-function requestOutcomeLabel(
+function createOutcomeLabel(
   outcome: ColorOutcome,
   rowIndex: number,
   { width, height, labelFontSize: em }: Viewport,
-): LabelRequest {
+): SceneLabel {
   return {
     id: outcome.name,
     text: describeOutcome(outcome),
+    hiddenText: `${outcome.name} = ?`,
     tone: 'refraction',
     variant: 'value',
     anchors: [
@@ -47,28 +50,21 @@ function buildTwoColorScene(
   outcomes: readonly ColorOutcome[],
   viewport: Viewport,
 ): Scene {
-  function createOutgoingRays({ name, color, result }: ColorOutcome): SceneRay[] {
-    return createBoundaryRays({ ...diagram, result, hidesPartialReflection: true }, viewport)
-      .filter(ray => ray.id !== 'incident')
-      .map(({ start, end }) => ({ id: name, start, end, color, brightness: 1, isThin: true }));
-  }
-
-  const incidenceDiagram = { ...diagram, hidesOutcome: true };
-  const scene = buildBoundaryScene(incidenceDiagram, viewport);
-  const rays = [
-    ...scene.rays.map(ray => ({ ...ray, color: WHITE_LIGHT_COLOR })),
-    ...outcomes.flatMap(createOutgoingRays),
-  ];
-  const labelRequests = [
-    ...outcomes.map((outcome, index) => requestOutcomeLabel(outcome, index, viewport)),
-    ...requestBoundaryLabels(incidenceDiagram, viewport),
-  ];
-  return {
-    ...scene,
-    rays,
-    markers: scene.markers.map(marker => ({ ...marker, color: WHITE_LIGHT_COLOR })),
-    labels: layOutLabels(labelRequests, { segments: rays, handle: null }, viewport),
-  };
+  const scene = filterAnswers(buildBoundaryScene(diagram, viewport), 'question');
+  const { center } = computeBoundaryLayout(viewport);
+  const outgoingRays = outcomes.map(({ name, color, result }) => {
+    const style = { color, brightness: 1, isThin: true, hasArrow: false };
+    return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
+  });
+  const labels = outcomes.map((outcome, index) => createOutcomeLabel(outcome, index, viewport));
+  return composeScene([
+    markAnswer('ray', { labels }, ...outgoingRays),
+    {
+      ...scene,
+      rays: scene.rays.map(ray => ({ ...ray, color: WHITE_LIGHT_COLOR })),
+      markers: scene.markers.map(marker => ({ ...marker, color: WHITE_LIGHT_COLOR })),
+    },
+  ]);
 }
 
 /** Draws red and violet at their true angles, which are usually less than a degree apart. */

@@ -2,11 +2,14 @@ import type { FigureSlider, LessonDrawing, LessonFigure } from '../../../types/l
 import type { Medium } from '../../../types/material';
 import type { BoundaryInputs } from '../../../types/simulation';
 import { createBoundaryInputs } from '../../simulations/boundary/boundaryInputs';
-import { createLabDiagram, solveBoundaryInputs } from '../../simulations/boundary/boundaryModel';
+import {
+  buildInstrumentedScene,
+  createLabDiagram,
+  solveBoundaryInputs,
+} from '../../simulations/boundary/boundaryModel';
 import { formatBoundaryReadout } from '../../simulations/boundary/boundaryReadout';
 import { describeBoundaryInputs } from '../../simulations/boundary/describeBoundary';
 import { sinDeg } from '../../math/angles';
-import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
 import { createIndexMedium } from '../../materials/media';
 import {
   formatAngle,
@@ -100,7 +103,7 @@ export const CRITICAL_ANGLE_FIGURE: LessonFigure = {
       drawing: {
         kind: 'scene',
         description: describeBoundaryInputs(inputs),
-        buildScene: viewport => buildBoundaryScene(diagram, viewport),
+        buildScene: viewport => buildInstrumentedScene(diagram, inputs, viewport),
       },
       caption:
         refraction.kind === 'refracted'

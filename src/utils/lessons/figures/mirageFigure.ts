@@ -1,8 +1,14 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { LessonFigure } from '../../../types/lessonFigure';
-import type { MediumTint, Scene, SceneRay, SceneTone } from '../../../types/scene';
+import type {
+  LabelAnchor,
+  MediumTint,
+  Scene,
+  SceneLabel,
+  SceneRay,
+  SceneTone,
+} from '../../../types/scene';
 import { tanDeg } from '../../math/angles';
-import { layOutLabels, type LabelAnchor, type LabelRequest } from '../../scene/labelLayout';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
 import {
@@ -15,6 +21,7 @@ import {
   type SightLinePoint,
 } from '../../optics/mirage';
 import { getWavelengthColor, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
+import { composeScene } from '../../scene/composeScene';
 
 const SKY_WAVELENGTH_NM = 470;
 const ROAD_HEIGHT = 40;
@@ -30,7 +37,7 @@ const OUTCOMES: Record<SightLine['source'], string> = {
   road: 'The air is not hot enough to turn light from the sky into this direction, so you just see the road.',
 };
 
-function requestLabel(text: string, tone: SceneTone, anchor: LabelAnchor): LabelRequest {
+function requestLabel(text: string, tone: SceneTone, anchor: LabelAnchor): SceneLabel {
   return { id: text, text, tone, variant: 'name', anchors: [anchor] };
 }
 
@@ -83,19 +90,19 @@ function buildMirageScene({ source, points }: SightLine, viewport: Viewport): Sc
     );
   }
 
-  return {
-    bodies: [{ id: 'road', path, tint: ROAD_TINT, strongEdge: 'top', hasOutline: false }],
-    guides: [{ id: 'sightLine', start: eye, end: image, tone: 'neutral', isDashed: true }],
-    arcs: [],
-    rays,
-    markers: [
-      { id: 'image', shape: 'glow', center: image, radius: 16, color },
-      { id: 'eye', shape: 'ring', center: eye, radius: 8, color: WHITE_LIGHT_COLOR },
-      { id: 'pupil', shape: 'dot', center: eye, radius: 4, color: WHITE_LIGHT_COLOR },
-    ],
-    labels: layOutLabels(labelRequests, { segments: rays, handle: null }, viewport),
-    handle: null,
-  };
+  return composeScene([
+    {
+      bodies: [{ id: 'road', path, tint: ROAD_TINT, strongEdge: 'top', hasOutline: false }],
+      guides: [{ id: 'sightLine', start: eye, end: image, tone: 'neutral', isDashed: true }],
+      rays,
+      markers: [
+        { id: 'image', shape: 'glow', center: image, radius: 16, color },
+        { id: 'eye', shape: 'ring', center: eye, radius: 8, color: WHITE_LIGHT_COLOR },
+        { id: 'pupil', shape: 'dot', center: eye, radius: 4, color: WHITE_LIGHT_COLOR },
+      ],
+      labels: labelRequests,
+    },
+  ]);
 }
 
 export const MIRAGE_FIGURE: LessonFigure = {

@@ -1,19 +1,11 @@
 import type { Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
-import type { Scene } from '../../../types/scene';
-import {
-  createRowAnchors,
-  layOutLabels,
-  type LabelAnchor,
-  type LabelRequest,
-} from '../../scene/labelLayout';
+import type { LabelAnchor, ScenePart } from '../../../types/scene';
 import { getMediumLabel } from '../../materials/media';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../../scene/annotations';
 import { drawRectangularBody, drawRegion } from '../../scene/bodies';
-import { computeContentArea } from '../../scene/canvasLayout';
-import type { ScenePart } from '../../scene/composeScene';
-import { drawRegionName } from '../../scene/labels';
+import { createRowAnchors, drawRegionName } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
 import { formatInputLength } from '../definition/readouts';
 import type { BlockModel } from './blockModel';
@@ -48,6 +40,29 @@ function drawThickness(
   ];
 }
 
+/** Where lines leave no space inside the block, the name moves out and gets a leader line. */
+function drawBlockName(
+  block: Medium,
+  inset: number,
+  projection: Projection,
+  viewport: Viewport,
+): ScenePart {
+  const { width, labelFontSize } = viewport;
+  const anchors = createRowAnchors(
+    listInnerRowYs(projection, labelFontSize * 1.15),
+    viewport,
+    inset,
+  );
+  const leaderTarget = { x: width - 3 * inset, y: projection.origin.y + projection.scale / 2 };
+  const label = {
+    id: 'block',
+    text: getMediumLabel(block),
+    tone: 'neutral',
+    variant: 'name',
+  } as const;
+  return { labels: [{ ...label, anchors, leaderTarget, maxWidth: width * 0.4 }] };
+}
+
 /** Draws the block and the media around it, with their names. `trace` is in canvas coordinates. */
 export function drawBlockMedia(
   { media, values }: BlockModel,
@@ -77,28 +92,8 @@ export function drawBlockMedia(
       media.block,
     ),
     ...drawThickness(values.thicknessCm, inset + labelFontSize * 0.8, projection, viewport),
-    drawName('block', listInnerRowYs(projection, rowOffset)),
+    drawBlockName(media.block, inset, projection, viewport),
     drawName('above', [topY - rowOffset]),
     drawName('below', [bottomY + rowOffset, height - rowOffset]),
   ];
-}
-
-/** Adds a caption that names the block, when lines left no room for its name inside it. */
-export function addBlockCaption(scene: Scene, block: Medium, viewport: Viewport): Scene {
-  const { labels, rays, handle } = scene;
-  if (labels.some(label => label.id === 'block')) {
-    return scene;
-  }
-  const { y, height } = computeContentArea(viewport);
-  const inset = viewport.labelFontSize * 1.6;
-  const request: LabelRequest = {
-    id: 'block',
-    text: `${getMediumLabel(block)} block`,
-    tone: 'neutral',
-    variant: 'name',
-    maxWidth: viewport.width * 0.7,
-    anchors: createRowAnchors([y + inset, y + height - inset], viewport),
-  };
-  const obstacles = { segments: rays, handle, rectangles: labels.map(label => label.frame) };
-  return { ...scene, labels: [...labels, ...layOutLabels([request], obstacles, viewport)] };
 }

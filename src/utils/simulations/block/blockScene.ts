@@ -1,6 +1,6 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
+import type { Scene, ScenePart } from '../../../types/scene';
 import { computeDotProduct, computeHeading, movePoint, subtractPoints } from '../../math/vectors';
 import { computeDiagonal } from '../../scene/viewport';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
@@ -12,13 +12,15 @@ import {
   drawRefractedAngle,
 } from '../../scene/annotations';
 import { computeArcRadius, computeEdgeDistance, locateSource } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectTrace, type Projection } from '../../scene/projection';
 import { drawGlow, drawTrace } from '../../scene/rays';
 import { formatLength } from '../definition/readouts';
+import { drawSource } from '../../scene/source';
+import { markAnswer } from '../../scene/answers';
 import { computeBlockProjection } from './blockLayout';
-import { addBlockCaption, drawBlockMedia } from './blockMedia';
+import { drawBlockMedia } from './blockMedia';
 import type { BlockModel } from './blockModel';
 
 function drawAngles(
@@ -44,14 +46,17 @@ function drawAngles(
       { ...outside, id: 'theta1', text: theta1 },
       viewport,
     ),
-    drawRefractedAngle(entryHit, { ...inside, id: 'theta2', text: theta2 }, viewport),
+    drawRefractedAngle(
+      entryHit,
+      { ...inside, id: 'theta2', text: theta2, hiddenText: 'θ₂ = ?' },
+      viewport,
+    ),
   ];
   if (exitHit === undefined) {
     return entryParts;
   }
   const theta3 = `θ₃ ${formatAngle(exitHit.outgoingDeg, precision)}`;
-  return [
-    ...entryParts,
+  const exitParts = [
     drawNormal(exitHit, radius * 1.3),
     drawIncomingAngle(
       exitHit,
@@ -59,8 +64,13 @@ function drawAngles(
       { ...inside, id: 'theta2-bottom' },
       viewport,
     ),
-    drawRefractedAngle(exitHit, { ...outside, id: 'theta3', text: theta3 }, viewport),
+    drawRefractedAngle(
+      exitHit,
+      { ...outside, id: 'theta3', text: theta3, hiddenText: 'θ₃ = ?' },
+      viewport,
+    ),
   ];
+  return [...entryParts, markAnswer('ray', ...exitParts)];
 }
 
 /** Measures the gap between the exit ray and the undeviated path, at right angles to both. */
@@ -88,7 +98,11 @@ function drawShift(
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [
     { guides: [{ id: 'shift', start, end, tone: 'success', isDashed: false }] },
-    drawLabelAround({ id: 'shift', text, tone: 'success', variant: 'name' }, targets, viewport),
+    drawLabelAround(
+      { id: 'shift', text, hiddenText: 'shift = ?', tone: 'success', variant: 'name' },
+      targets,
+      viewport,
+    ),
   ];
 }
 
@@ -105,11 +119,10 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
     drawGlow('entry', entry, viewport),
     isReflected
       ? drawBanner('Total internal reflection', 'danger', viewport)
-      : drawDashedLine('undeviated', entry, undeviatedEnd),
+      : markAnswer('ray', drawDashedLine('undeviated', entry, undeviatedEnd)),
     ...drawAngles(model, trace, projection.scale, options),
-    ...drawShift(model, trace, projection, viewport),
+    markAnswer('ray', ...drawShift(model, trace, projection, viewport)),
     ...drawBlockMedia(model, trace, projection, viewport),
   ];
-  const scene = composeScene(parts, hasHandle ? source : null, viewport);
-  return addBlockCaption(scene, model.media.block, viewport);
+  return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);
 }

@@ -19,16 +19,8 @@ export interface BoundaryDiagram {
   bottom: DiagramMedium;
   /** The number of decimals of the angle labels. */
   precision: number;
-  /** Decides the ray's color. The default is 589. */
-  wavelengthNm?: number;
   marks?: readonly AngleMark[];
-  /** Starts the incident ray at a handle, not at the edge. */
+  /** Starts the incident ray at a lamp, not at the edge. */
   hasSource?: boolean;
-  hasProtractor?: boolean;
-  /** Moves the angle labels clear of the crests. */
-  hasWavefronts?: boolean;
   hasReflectionBanner?: boolean;
-  hidesPartialReflection?: boolean;
-  /** Draws only the incident ray. */
-  hidesOutcome?: boolean;
 }

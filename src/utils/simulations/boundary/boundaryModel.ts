@@ -1,10 +1,15 @@
 import type { Medium } from '../../../types/material';
 import type { BoundaryInputs } from '../../../types/simulation';
+import type { Viewport } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
 import type { AngleMark, BoundaryDiagram, DiagramMedium } from './boundaryDiagram';
 import { computeShownIndex, getMediumLabel, isInfrared } from '../../materials/media';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { computeBrewsterAngle } from '../../optics/fresnel';
+import { applyInstruments } from '../../instruments/applyInstruments';
+import { filterAnswers } from '../../scene/answers';
+import { buildBoundaryScene } from './boundaryScene';
 
 /** A visible wavelength does not apply when either index is for infrared light. */
 export function hasInfraredMedium({ topMedium, bottomMedium }: BoundaryInputs): boolean {
@@ -47,8 +52,6 @@ export function createBoundaryDiagram(inputs: BoundaryInputs, precision = 1): Bo
     top: createDiagramMedium(inputs.topMedium),
     bottom: createDiagramMedium(inputs.bottomMedium),
     precision,
-    wavelengthNm: getEffectiveWavelength(inputs),
-    hidesOutcome: inputs.options.hideAnswers,
   };
 }
 
@@ -58,9 +61,27 @@ export function createLabDiagram(inputs: BoundaryInputs, precision: number): Bou
     ...diagram,
     marks: getAngleMarks(inputs, diagram.result),
     hasSource: true,
-    hasProtractor: inputs.options.showProtractor,
-    hasWavefronts: inputs.options.showWavefronts,
     hasReflectionBanner: true,
-    hidesPartialReflection: inputs.options.hidePartialReflection,
   };
+}
+
+/** Draws `diagram` with the instruments and the hidden answers of `inputs`. */
+export function buildInstrumentedScene(
+  diagram: BoundaryDiagram,
+  inputs: BoundaryInputs,
+  viewport: Viewport,
+): Scene {
+  const { showProtractor, showWavefronts, hidePartialReflection, hideAnswers } = inputs.options;
+  const settings = {
+    showProtractor,
+    showWaves: showWavefronts,
+    showPartialReflection: !hidePartialReflection,
+    wavelengthNm: getEffectiveWavelength(inputs),
+    polarization: inputs.polarization,
+  };
+  const scene = filterAnswers(
+    buildBoundaryScene(diagram, viewport),
+    hideAnswers ? 'question' : 'all',
+  );
+  return applyInstruments(scene, settings, viewport);
 }

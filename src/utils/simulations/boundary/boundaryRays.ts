@@ -1,63 +1,78 @@
-import type { Viewport } from '../../../types/geometry';
-import type { SceneRay } from '../../../types/scene';
-import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
-import { getWavelengthColor } from '../../optics/spectrum';
+import type { Point, Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import { getPolarPoint } from '../../math/vectors';
+import { createDirection, movePoint } from '../../math/vectors';
+import type { BoundaryResult } from '../../optics/boundary';
+import { RAY_COLOR } from '../../optics/spectrum';
+import type { RayTrace } from '../../optics/traceRay';
+import { composeScene } from '../../scene/composeScene';
+import { createLightPath } from '../../scene/lightPath';
+import { drawSource } from '../../scene/source';
 import { computeDiagonal } from '../../scene/viewport';
 import type { BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
-/** A weaker reflection is still drawn this bright, so that it is visible. */
-export const MIN_REFLECTION_BRIGHTNESS = 0.1;
 const MIN_REFRACTION_BRIGHTNESS = 0.5;
-/** A smaller reflectance is the rounding error of 0: equal media, or p light at Brewster's angle. */
-const ZERO_REFLECTANCE = 1e-24;
+const GLOW_RADIUS_RATIO = 11;
 
-export function getRayColor({ wavelengthNm = REFERENCE_WAVELENGTH_NM }: BoundaryDiagram): string {
-  return getWavelengthColor(wavelengthNm);
+/** Returns `result` as the trace of a ray that meets a horizontal boundary at `point`. */
+export function convertToTrace(result: BoundaryResult, point: Point): RayTrace {
+  const { n1, n2, incidenceDeg, refraction } = result;
+  const isRefracted = refraction.kind === 'refracted';
+  const outgoingDeg = isRefracted ? refraction.refractionDeg : incidenceDeg;
+  const direction = createDirection(isRefracted ? DOWN_DEG - outgoingDeg : UP_DEG + outgoingDeg);
+  const hit = {
+    kind: refraction.kind,
+    surfaceId: 'boundary',
+    point,
+    forwardNormal: { x: 0, y: 1 },
+    incidentIndex: n1,
+    transmittedIndex: n2,
+    incidenceDeg,
+    outgoingDeg,
+    outgoingDirection: direction,
+  };
+  return { kind: 'escaped', hits: [hit], finalRay: { origin: point, direction } };
 }
 
-function hasReflectedRay({ result, hidesPartialReflection }: BoundaryDiagram): boolean {
-  if (result.refraction.kind === 'totalInternalReflection') {
-    return true;
-  }
-  return !hidesPartialReflection && result.reflectance > ZERO_REFLECTANCE;
-}
-
-export function createBoundaryRays(diagram: BoundaryDiagram, viewport: Viewport): SceneRay[] {
-  const { incidenceDeg, refraction, reflectance } = diagram.result;
+/** Draws the incident ray, and the refracted or the totally reflected one. */
+export function drawBoundaryLight(
+  { result, hasSource }: BoundaryDiagram,
+  viewport: Viewport,
+): ScenePart {
   const { center, sourceRadius, arcRadius } = computeBoundaryLayout(viewport);
-  const color = getRayColor(diagram);
   const edgeDistance = computeDiagonal(viewport) / 2;
-  const incidentLength = diagram.hasSource ? sourceRadius : edgeDistance;
-  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.62);
+  const incidentLength = hasSource ? sourceRadius : edgeDistance;
+  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.56);
+  const direction = createDirection(DOWN_DEG - result.incidenceDeg);
+  const source = movePoint(center, direction, -incidentLength);
+  const trace = convertToTrace(result, center);
+  const isRefracted = result.refraction.kind === 'refracted';
+  const color = RAY_COLOR;
 
-  function createOutgoingRay(id: string, headingDeg: number, brightness: number): SceneRay {
-    const end = getPolarPoint(center, headingDeg, edgeDistance);
-    return { id, start: center, end, color, brightness, arrowDistance: arrowRadius };
-  }
-
-  const rays: SceneRay[] = [
-    {
-      id: 'incident',
-      start: getPolarPoint(center, UP_DEG - incidenceDeg, incidentLength),
-      end: center,
-      color,
-      brightness: 1,
-      arrowDistance: incidentLength - arrowRadius,
-    },
-  ];
-  if (diagram.hidesOutcome) {
-    return rays;
-  }
-  if (hasReflectedRay(diagram)) {
-    const brightness = Math.max(MIN_REFLECTION_BRIGHTNESS, reflectance);
-    rays.push(createOutgoingRay('reflected', UP_DEG + incidenceDeg, brightness));
-  }
-  if (refraction.kind === 'refracted') {
-    const brightness = Math.max(MIN_REFRACTION_BRIGHTNESS, 1 - reflectance);
-    rays.push(createOutgoingRay('refracted', DOWN_DEG - refraction.refractionDeg, brightness));
-  }
-  return rays;
+  const incidentRay = {
+    id: 'incident',
+    start: source,
+    end: center,
+    color,
+    brightness: 1,
+    arrowDistance: incidentLength - arrowRadius,
+  };
+  const outgoingRay = {
+    id: isRefracted ? 'refracted' : 'reflected',
+    answer: 'ray',
+    // A copy, so that the renderer does not join the two rays into one path.
+    start: { ...center },
+    end: movePoint(center, trace.finalRay.direction, edgeDistance),
+    color,
+    brightness: isRefracted ? Math.max(MIN_REFRACTION_BRIGHTNESS, 1 - result.reflectance) : 1,
+    arrowDistance: arrowRadius,
+  } as const;
+  const radius = viewport.rayWidth * GLOW_RADIUS_RATIO;
+  return composeScene([
+    { rays: [incidentRay, outgoingRay] },
+    { markers: [{ id: 'incidence', shape: 'glow', center, radius, color }] },
+    hasSource ? drawSource(source, direction) : {},
+    createLightPath(source, trace, viewport),
+  ]);
 }

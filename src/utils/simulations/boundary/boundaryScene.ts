@@ -1,15 +1,11 @@
 import type { Viewport } from '../../../types/geometry';
-import type { Scene, SceneArc, SceneBody, SceneGuide } from '../../../types/scene';
-import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import { layOutLabels } from '../../scene/labelLayout';
+import type { Scene, SceneBody, SceneGuide } from '../../../types/scene';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
-import { getPolarPoint } from '../../math/vectors';
 import type { BoundaryDiagram } from './boundaryDiagram';
-import { requestBoundaryLabels } from './boundaryLabels';
-import { computeBoundaryLayout } from './boundaryLayout';
-import { createBoundaryRays, getRayColor } from './boundaryRays';
-import { layOutProtractorLabels } from '../../instruments/protractor';
+import { drawAngleMark, drawIncidenceAngle, drawMediumName, drawOutcome } from './boundaryLabels';
+import { drawBoundaryLight } from './boundaryRays';
+import { composeScene } from '../../scene/composeScene';
 
 const NORMAL_MARGIN = 12;
 
@@ -42,53 +38,15 @@ function createAxes({ width, height }: Viewport): SceneGuide[] {
   ];
 }
 
-function createMarkGuides({ marks = [] }: BoundaryDiagram, viewport: Viewport): SceneGuide[] {
-  const { center, sourceRadius } = computeBoundaryLayout(viewport);
-  return marks.map(({ name, angleDeg, tone }) => {
-    const end = getPolarPoint(center, UP_DEG - angleDeg, sourceRadius * 1.15);
-    return { id: name, start: center, end, tone, isDashed: true };
-  });
-}
-
-function createArcs({ result, hidesOutcome }: BoundaryDiagram, viewport: Viewport): SceneArc[] {
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
-  const circle = { center, radius: arcRadius };
-  const arcs: SceneArc[] = [
-    {
-      ...circle,
-      id: 'theta1',
-      tone: 'incidence',
-      startDeg: UP_DEG,
-      sweepDeg: -result.incidenceDeg,
-    },
-  ];
-  if (result.refraction.kind === 'refracted' && !hidesOutcome) {
-    const sweepDeg = -result.refraction.refractionDeg;
-    arcs.push({ ...circle, id: 'theta2', tone: 'refraction', startDeg: DOWN_DEG, sweepDeg });
-  }
-  return arcs;
-}
-
 export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport): Scene {
-  const { center, sourceRadius } = computeBoundaryLayout(viewport);
-  const rays = createBoundaryRays(diagram, viewport);
-  const source = getPolarPoint(center, UP_DEG - diagram.result.incidenceDeg, sourceRadius);
-  const handle = diagram.hasSource ? source : null;
-
-  const obstacles = { segments: rays, handle };
-  const requests = requestBoundaryLabels(diagram, viewport);
-  const labels = diagram.hasProtractor
-    ? layOutProtractorLabels(requests, obstacles, viewport)
-    : layOutLabels(requests, obstacles, viewport);
-
-  const glow = { center, radius: viewport.rayWidth * 11, color: getRayColor(diagram) };
-  return {
-    bodies: createBodies(diagram, viewport),
-    guides: [...createAxes(viewport), ...createMarkGuides(diagram, viewport)],
-    arcs: createArcs(diagram, viewport),
-    rays,
-    markers: [{ id: 'incidence', shape: 'glow', ...glow }],
-    labels,
-    handle,
-  };
+  const { marks = [], precision } = diagram;
+  return composeScene([
+    { bodies: createBodies(diagram, viewport), guides: createAxes(viewport) },
+    drawBoundaryLight(diagram, viewport),
+    drawIncidenceAngle(diagram, viewport),
+    drawOutcome(diagram, viewport),
+    ...marks.map(mark => drawAngleMark(mark, precision, viewport)),
+    drawMediumName(diagram, 'top', viewport),
+    drawMediumName(diagram, 'bottom', viewport),
+  ]);
 }

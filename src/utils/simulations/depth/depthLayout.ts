@@ -1,11 +1,11 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import { atan2Deg } from '../../math/angles';
-import { HANDLE_INSET } from '../../scene/labelLayout';
 import { movePoint, scaleVector } from '../../math/vectors';
 import { clampValue } from '../../math/rounding';
 import type { Ray } from '../../optics/surfaces';
 import { computeContentArea, computeRangeFraction } from '../../scene/canvasLayout';
 import { projectPoint, type Projection } from '../../scene/projection';
+import { HANDLE_INSET } from '../../scene/source';
 import { DEPTH_RANGE, traceCoinRay, VIEWING_RANGE, type DepthModel } from './depthModel';
 
 /** The width of the depth scale and its labels, to the left of the coin. */

@@ -1,6 +1,6 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
-import type { Scene, SceneTone } from '../../../types/scene';
+import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
 import { computeDistance, movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { clampValue } from '../../math/rounding';
@@ -9,11 +9,13 @@ import { AIR } from '../definition/defaultMedia';
 import { drawDashedLine, drawDimension } from '../../scene/annotations';
 import { drawRegion } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround, drawRegionName } from '../../scene/labels';
 import { projectPoint } from '../../scene/projection';
 import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
 import { formatInputLength, formatLength } from '../definition/readouts';
+import { markAnswer } from '../../scene/answers';
+import { drawHandle } from '../../scene/source';
 import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type DepthModel } from './depthModel';
 
@@ -25,6 +27,7 @@ interface DepthObject {
   name: string;
   position: Point;
   depthText: string;
+  hiddenText?: string;
   tone: SceneTone;
 }
 
@@ -65,7 +68,7 @@ function drawLight(
 
 /** Draws `object` with its name, and its depth on a scale to the left. */
 function drawObject(
-  { shape, name, position, depthText, tone }: DepthObject,
+  { shape, name, position, depthText, hiddenText, tone }: DepthObject,
   layout: DepthLayout,
   viewport: Viewport,
 ): ScenePart[] {
@@ -83,7 +86,7 @@ function drawObject(
     drawDimension(scaleLine, { id: depthId, tone }, viewport),
     drawDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
     drawLabelAround(
-      { id: depthId, text: depthText, tone, variant: 'value' },
+      { id: depthId, text: depthText, hiddenText, tone, variant: 'value' },
       [
         { center: scalePoint, radius: 4, headingDeg: 180, isLevel: true },
         { center, radius, headingDeg: 0, isLevel: true },
@@ -114,14 +117,15 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
     name: 'Image',
     position: imagePosition,
     depthText: formatLength(apparentDepthCm),
+    hiddenText: '?',
     tone: 'refraction',
   };
   const parts: ScenePart[] = [
-    ...drawLight(model, layout, viewport),
+    markAnswer('ray', ...drawLight(model, layout, viewport)),
     ...drawObject(coin, layout, viewport),
-    ...(model.media.liquid.refractiveIndex === AIR.refractiveIndex
-      ? []
-      : drawObject(image, layout, viewport)),
+    model.media.liquid.refractiveIndex === AIR.refractiveIndex
+      ? {}
+      : markAnswer('ray', ...drawObject(image, layout, viewport)),
     {
       markers: [
         { id: 'eye', shape: 'eye', center: layout.eye, radius: layout.eyeRadius, color: RAY_COLOR },
@@ -129,5 +133,5 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
     },
     ...drawLiquid(model, layout.origin.y, viewport),
   ];
-  return composeScene(parts, hasHandle ? layout.eye : null, viewport);
+  return composeScene([...parts, hasHandle ? drawHandle('source', layout.eye) : {}]);
 }

@@ -1,8 +1,6 @@
 import type { Rectangle, Viewport } from '../../../types/geometry';
-import type { MediumTint } from '../../../types/scene';
-import type { LabelAnchor } from '../../scene/labelLayout';
+import type { LabelAnchor, MediumTint, ScenePart } from '../../../types/scene';
 import { drawRectangularBody } from '../../scene/bodies';
-import type { ScenePart } from '../../scene/composeScene';
 import type { Projection } from '../../scene/projection';
 import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
 

@@ -1,18 +1,18 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
-import { HANDLE_RADIUS } from '../../scene/labelLayout';
-import { computeSourceRadius } from '../../scene/source';
+import type { Scene, ScenePart } from '../../../types/scene';
+import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
 import { getPolarPoint, movePoint } from '../../math/vectors';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDashedLine, drawIncomingAngle, drawNormal } from '../../scene/annotations';
 import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectTrace } from '../../scene/projection';
-import { drawGlow, drawRayPath, drawTrace, getHitPoints } from '../../scene/rays';
+import { drawGlow, drawTrace } from '../../scene/rays';
 import { RIGHT } from '../definition/modelGeometry';
+import { markAnswer } from '../../scene/answers';
 import { drawFibreLayers } from './fibreLayers';
 import { computeFibreProjection } from './fibreLayout';
 import type { FibreModel } from './fibreModel';
@@ -97,7 +97,7 @@ function drawWallAngle(
       { ...angle, radius: coreRadius * 0.85 },
       viewport,
     ),
-    drawLabelAround({ ...angle, text, variant: 'value' }, targets, viewport),
+    drawLabelAround({ ...angle, text, hiddenText: '?', variant: 'value' }, targets, viewport),
   ];
 }
 
@@ -111,8 +111,9 @@ function drawLight(
     return drawTrace('light', source, trace, viewport);
   }
   return [
-    drawRayPath('light', [source, ...getHitPoints(trace)], viewport),
-    drawGlow('jacket', trace.finalRay.origin, viewport),
+    // The jacket absorbs the light, so the trace ends at its last hit.
+    ...drawTrace('light', source, { ...trace, kind: 'truncated' }, viewport),
+    markAnswer('ray', drawGlow('jacket', trace.finalRay.origin, viewport)),
     hasHandle ? drawBanner('Light leaks out', 'incidence', viewport) : {},
   ];
 }
@@ -128,9 +129,9 @@ export function buildFibreScene(model: FibreModel, options: DrawingOptions): Sce
     drawGlow('entry', entry, viewport),
     drawDashedLine('axis', { x: 0, y: entry.y }, entry),
     ...drawEntryAngle(model, trace, options),
-    ...drawWallAngle(trace, projection.scale, options),
-    ...drawAcceptanceCone(model, entry, options),
+    markAnswer('ray', ...drawWallAngle(trace, projection.scale, options)),
+    markAnswer('value', ...drawAcceptanceCone(model, entry, options)),
     ...drawFibreLayers(model, projection, viewport),
   ];
-  return composeScene(parts, hasHandle ? source : null, viewport);
+  return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);
 }

@@ -1,12 +1,10 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
+import type { Scene, ScenePart } from '../../../types/scene';
 import { atan2Deg, UP_DEG } from '../../math/angles';
-import { MIN_REFLECTION_BRIGHTNESS } from '../boundary/boundaryRays';
 import { createChords } from '../../math/chords';
-import { HANDLE_RADIUS } from '../../scene/labelLayout';
 import { createArcPath } from '../../scene/paths';
-import { computeSourceRadius } from '../../scene/source';
+import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
 import { getPolarPoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { formatAngle } from '../../text/formatting';
@@ -18,11 +16,12 @@ import {
 } from '../../scene/annotations';
 import { drawBody } from '../../scene/bodies';
 import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
-import { DEFAULT_RAY_STYLE, drawGlow, drawOutgoingRay, drawRayPath } from '../../scene/rays';
+import { drawGlow, drawTrace } from '../../scene/rays';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
+import { markAnswer } from '../../scene/answers';
 import { getCriticalSourceDeg, type HalfDiscModel } from './halfDiscModel';
 
 function computeProjection({ width, height }: Viewport, hasHandle: boolean): Projection {
@@ -62,25 +61,17 @@ function drawDisc(
 
 /** The light crosses the curved face along a radius, so it turns only at `center`. */
 function drawLight(
-  { trace, partialReflection }: HalfDiscModel,
+  { trace, centerHit }: HalfDiscModel,
   source: Point,
   center: Point,
   viewport: Viewport,
 ): ScenePart[] {
-  const parts = [
-    drawRayPath('light', [source, center], viewport),
-    drawOutgoingRay('light-exit', { ...trace.finalRay, origin: center }, viewport),
+  const hits = centerHit === null ? [] : [{ ...centerHit, point: center }];
+  const finalRay = { ...trace.finalRay, origin: centerHit === null ? source : center };
+  return [
+    ...drawTrace('light', source, { ...trace, hits, finalRay }, viewport),
     drawGlow('center', center, viewport),
   ];
-  if (partialReflection !== null) {
-    const { direction, reflectance } = partialReflection;
-    const style = {
-      ...DEFAULT_RAY_STYLE,
-      brightness: Math.max(MIN_REFLECTION_BRIGHTNESS, reflectance),
-    };
-    parts.push(drawOutgoingRay('reflected', { origin: center, direction }, viewport, style));
-  }
-  return parts;
 }
 
 function drawAngles(
@@ -105,7 +96,11 @@ function drawAngles(
       { id: 'theta1', tone: 'incidence', text: theta1, radius },
       viewport,
     ),
-    drawRefractedAngle(hit, { id: 'theta2', tone: 'refraction', text: theta2, radius }, viewport),
+    drawRefractedAngle(
+      hit,
+      { id: 'theta2', tone: 'refraction', text: theta2, hiddenText: 'θ₂ = ?', radius },
+      viewport,
+    ),
   ];
 }
 
@@ -138,8 +133,8 @@ export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions
   const parts = [
     ...drawLight(model, source, projection.origin, viewport),
     ...drawAngles(model, projection.origin, options),
-    ...drawCriticalAngle(model, projection, options),
+    markAnswer('value', ...drawCriticalAngle(model, projection, options)),
     ...drawDisc(model, projection, viewport),
   ];
-  return composeScene(parts, hasHandle ? source : null, viewport);
+  return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);
 }

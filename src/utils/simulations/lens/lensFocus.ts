@@ -1,7 +1,7 @@
 import type { Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { drawDashedLine, drawDimension } from '../../scene/annotations';
-import type { ScenePart } from '../../scene/composeScene';
 import { drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
 import { formatLength } from '../definition/readouts';
@@ -47,7 +47,12 @@ export function drawFocus(
     drawDashedLine('focal-plane', center, { x: center.x, y: lineY }),
     drawDimension(
       line,
-      { id: 'focal-length', tone: 'refraction', text: `f = ${formatLength(focus.focalLengthCm)}` },
+      {
+        id: 'focal-length',
+        tone: 'refraction',
+        text: `f = ${formatLength(focus.focalLengthCm)}`,
+        hiddenText: 'f = ?',
+      },
       viewport,
     ),
     drawLabelAround(

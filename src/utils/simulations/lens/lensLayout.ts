@@ -1,6 +1,6 @@
 import type { Point, Segment, Viewport } from '../../../types/geometry';
-import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/labelLayout';
 import type { Projection } from '../../scene/projection';
+import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
 import { CURVATURE_RANGE, type LensFocus } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
 

@@ -1,7 +1,6 @@
 import type { DrawingOptions } from '../../../types/experiment';
-import type { Segment, Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
-import { HANDLE_RADIUS } from '../../scene/labelLayout';
+import type { Point, Segment, Viewport } from '../../../types/geometry';
+import type { Scene, ScenePart } from '../../../types/scene';
 import { formatPoint } from '../../scene/paths';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
@@ -9,7 +8,7 @@ import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../../scene/annotations';
 import { drawBody, drawRegion } from '../../scene/bodies';
 import { computeRangeFraction } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawRegionName } from '../../scene/labels';
 import { projectPoint, projectTrace, type Projection } from '../../scene/projection';
 import {
@@ -19,6 +18,9 @@ import {
   drawVirtualRay,
   getHitPoints,
 } from '../../scene/rays';
+import { drawHandle, HANDLE_RADIUS } from '../../scene/source';
+import { markAnswer } from '../../scene/answers';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { drawFocus } from './lensFocus';
 import { computeFigureProjection, computeHandleTrack, computeLabProjection } from './lensLayout';
 import { CURVATURE_RANGE, findAxisCrossing, type LensModel } from './lensModel';
@@ -58,28 +60,15 @@ function drawLensRay(
   const trace = projectTrace(modelTrace, projection);
   const { origin: exit, direction } = trace.finalRay;
   const source = { x: 0, y: (trace.hits[0]?.point ?? exit).y };
+  const hitPoints = getHitPoints(trace);
   // A lens's rim is ground and blackened, so a ray that reflects onto it ends there.
   const rimIndex = trace.hits.findIndex(hit => hit.surfaceId === 'rim');
-  if (rimIndex >= 0) {
-    return [
-      drawRayPath(
-        id,
-        [source, ...getHitPoints(trace).slice(0, rimIndex + 1)],
-        viewport,
-        ENTRY_RAY_STYLE,
-      ),
-    ];
-  }
+  const innerPoints = rimIndex < 0 ? hitPoints : hitPoints.slice(0, rimIndex + 1);
   const crossing = findAxisCrossing(modelTrace);
   const passesBothFaces = trace.hits.length === 2 && trace.hits[1]?.surfaceId === 'back';
-  if (passesBothFaces && crossing === null && exit.y === source.y) {
-    // An undeviated ray is one segment, which a drag does not re-render.
-    const end = { x: viewport.width, y: source.y };
-    return [drawRayPath(id, [source, end], viewport, ENTRY_RAY_STYLE)];
-  }
   const parts = [
-    drawRayPath(id, [source, ...getHitPoints(trace)], viewport, ENTRY_RAY_STYLE),
-    trace.kind === 'escaped'
+    drawRayPath(`${id}-inner`, innerPoints, viewport, EXIT_RAY_STYLE),
+    trace.kind === 'escaped' && rimIndex < 0
       ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
       : {},
   ];
@@ -90,15 +79,20 @@ function drawLensRay(
     );
     parts.push(drawVirtualRay(`${id}-virtual`, exit, movePoint(exit, direction, -length)));
   }
-  return parts;
+  return [
+    drawRayPath(id, [source, hitPoints[0] ?? exit], viewport, ENTRY_RAY_STYLE),
+    markAnswer('ray', ...parts),
+  ];
 }
 
-function drawHandleTrack(track: Segment, viewport: Viewport): ScenePart {
+function drawHandleTrack(track: Segment, center: Point, viewport: Viewport): ScenePart {
   const { start, end } = track;
   const style = { tone: 'neutral', variant: 'name' } as const;
   const gap = HANDLE_RADIUS + 3;
   return {
     ...drawDimension(track, { id: 'track', tone: 'neutral' }, viewport),
+    ...drawHandle('source', center),
+    markers: [{ id: 'knob', shape: 'knob', center, radius: 10, color: WHITE_LIGHT_COLOR }],
     labels: [
       {
         ...style,
@@ -134,8 +128,8 @@ export function buildLensScene(model: LensModel, { viewport, hasHandle }: Drawin
     ...model.traces.flatMap((trace, index) =>
       drawLensRay(`light-${index}`, trace, projection, viewport),
     ),
-    hasHandle ? drawHandleTrack(track, viewport) : {},
-    ...drawFocus(model, projection, viewport),
+    hasHandle ? drawHandleTrack(track, handle, viewport) : {},
+    markAnswer('ray', ...drawFocus(model, projection, viewport)),
     drawRegionName(
       'surroundings',
       getMediumLabel(surroundings),
@@ -143,5 +137,5 @@ export function buildLensScene(model: LensModel, { viewport, hasHandle }: Drawin
       viewport,
     ),
   ];
-  return composeScene(parts, hasHandle ? handle : null, viewport);
+  return composeScene(parts);
 }

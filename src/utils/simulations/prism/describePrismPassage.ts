@@ -1,5 +1,5 @@
 import type { PrismInputs } from '../../../types/simulation';
-import { hasCoincidentColors } from './prismRays';
+import { hasCoincidentColors } from './exitRays';
 import { describeMedium } from '../../materials/media';
 import { formatIndex, formatSpokenAngle } from '../../text/formatting';
 import { traceSpectrum, type SpectralRay } from '../../optics/prismSpectrum';

@@ -1,123 +1,135 @@
-import type { Size, Viewport } from '../../../types/geometry';
-import type { Scene, SceneRay } from '../../../types/scene';
+import type { Point, Viewport } from '../../../types/geometry';
+import type { MediumTint, Scene, SceneLabel, ScenePart } from '../../../types/scene';
+import { tanDeg } from '../../math/angles';
 import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { tanDeg } from '../../math/angles';
-import { layOutLabels, type LabelRequest } from '../../scene/labelLayout';
-import { hasCoincidentColors } from './prismRays';
+import { drawBody } from '../../scene/bodies';
+import { composeScene } from '../../scene/composeScene';
+import { estimateLabelSize } from '../../scene/labelSize';
+import { createPolygonPath } from '../../scene/paths';
+import { DEFAULT_RAY_STYLE, drawGlow, drawRayPath } from '../../scene/rays';
+import { drawSpectrum } from '../../scene/spectrum';
+import { hasCoincidentColors } from './exitRays';
 
-const MAGNIFICATIONS = [100, 50, 30, 20, 15, 10, 5, 3, 2];
+/** Few and far apart, so that all ordinary glasses are compared at one magnification. */
+const MAGNIFICATIONS = [10, 3];
 /** A wider fan no longer looks like rays that leave in nearly one direction. */
 const MAX_MAGNIFIED_SPREAD_DEG = 50;
-const MIN_FAN_WIDTH_FRACTION = 0.85;
+/** The exit face leans by this fraction of the inset's height. */
+const FACE_SLOPE = 0.22;
+const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
 
 // These lengths are multiples of the label font size.
-const PADDING_EM = 0.85;
-const TITLE_CENTER_EM = 1.15;
-const FAN_TOP_EM = 2.55;
-const FAN_BOTTOM_MARGIN_EM = 1;
-const WAVELENGTH_COLUMN_EM = 5.2;
+const PADDING_EM = 1;
+const TITLE_CENTER_EM = 1.25;
+const MIN_GLASS_WIDTH_EM = 2;
+const WAVELENGTH_COLUMN_EM = 4.6;
 
-function requestTitle(text: string, { labelFontSize: em }: Viewport): LabelRequest {
-  const anchors = [{ x: em * PADDING_EM, y: em * TITLE_CENTER_EM, alignment: 'left' }] as const;
-  return { id: 'title', text, tone: 'neutral', variant: 'name', anchors };
-}
-
-function computeFanSize({ width, height, labelFontSize: em }: Viewport): Size {
-  return {
-    width: Math.max(1, width - em * (PADDING_EM + WAVELENGTH_COLUMN_EM)),
-    height: Math.max(1, height - em * (FAN_TOP_EM + FAN_BOTTOM_MARGIN_EM)),
-  };
-}
-
-/** A fan of `angleDeg` that is too tall at its full width is shortened. */
-function computeFanWidth(angleDeg: number, { width, height }: Size): number {
-  return Math.min(width, height / (2 * tanDeg(angleDeg / 2)));
-}
-
-function chooseMagnification(spreadDeg: number, fanSize: Size): number {
-  function fitsFan(magnification: number): boolean {
-    const angleDeg = spreadDeg * magnification;
-    return (
-      angleDeg <= MAX_MAGNIFIED_SPREAD_DEG &&
-      computeFanWidth(angleDeg, fanSize) >= fanSize.width * MIN_FAN_WIDTH_FRACTION
-    );
-  }
-  return spreadDeg === 0 ? 1 : (MAGNIFICATIONS.find(fitsFan) ?? 1);
-}
-
-function createScene(rays: SceneRay[], requests: LabelRequest[], viewport: Viewport): Scene {
-  const labels = layOutLabels(requests, { segments: rays, handle: null }, viewport);
-  return { bodies: [], guides: [], arcs: [], rays, markers: [], labels, handle: null };
-}
-
-function buildReflectionScene(viewport: Viewport): Scene {
-  const { width, height, labelFontSize: em } = viewport;
-  const message = {
-    id: 'message',
-    tone: 'danger',
-    anchors: [{ x: width / 2, y: (height + em * TITLE_CENTER_EM) / 2, alignment: 'center' }],
-  } as const;
-  const requests: LabelRequest[] = [
-    requestTitle('No exit rays', viewport),
-    // These share one anchor, so only the first that fits is shown.
-    { ...message, text: 'Total internal reflection', variant: 'banner' },
-    { ...message, text: 'Total internal reflection', variant: 'name' },
-    { ...message, text: 'Totally reflected', variant: 'name' },
-  ];
-  return createScene([], requests, viewport);
-}
-
-function buildCoincidentScene(viewport: Viewport): Scene {
-  const { width, height, labelFontSize: em } = viewport;
-  const start = { x: em * PADDING_EM, y: (height + em * TITLE_CENTER_EM) / 2 };
-  const end = { x: width - start.x, y: start.y };
-  const beam = { id: 'inset', start, end, color: WHITE_LIGHT_COLOR, brightness: 1 };
-  const title = requestTitle('Exit rays coincide', viewport);
-  return createScene([{ ...beam, arrowDistance: (end.x - start.x) / 2 }], [title], viewport);
-}
-
-function buildFanScene(exitedRays: readonly ExitedSpectralRay[], viewport: Viewport): Scene {
+/** Draws the first of `texts` that fits in `maxWidth`, or the last. */
+function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewport): ScenePart {
   const em = viewport.labelFontSize;
+  const text = texts.reduce((chosen, shorter) =>
+    estimateLabelSize(chosen, 'name', viewport).width <= maxWidth ? chosen : shorter,
+  );
+  const anchors = [{ x: em * PADDING_EM, y: em * TITLE_CENTER_EM, alignment: 'left' }] as const;
+  return { labels: [{ id: 'title', text, tone: 'neutral', variant: 'name', anchors }] };
+}
+
+function drawReflectionMessage(viewport: Viewport): ScenePart[] {
+  const { width, height, labelFontSize: em } = viewport;
+  const banner = { text: 'Total internal reflection', variant: 'banner' } as const;
+  const content =
+    estimateLabelSize(banner.text, banner.variant, viewport).width < width - em
+      ? banner
+      : ({ text: 'Totally reflected', variant: 'name' } as const);
+  const anchors = [{ x: width / 2, y: height / 2 + em * 0.8, alignment: 'center' }] as const;
+  return [
+    drawTitle(['No rays leave the far face', 'At the far face'], width - 2 * em, viewport),
+    { labels: [{ ...content, id: 'message', answer: 'value', tone: 'danger', anchors }] },
+  ];
+}
+
+/** Draws the last of the glass, and the beam inside it up to `exit`. */
+function drawExitFace(exit: Point, tint: MediumTint, viewport: Viewport): ScenePart[] {
+  const margin = viewport.labelFontSize;
+  const corners = [-margin, viewport.height + margin].map(y => ({
+    x: exit.x + (y - exit.y) * FACE_SLOPE,
+    y,
+  }));
+  const leftCorners = corners.map(({ y }) => ({ x: -viewport.height, y })).reverse();
+  return [
+    drawBody('glass', createPolygonPath([...corners, ...leftCorners]), tint),
+    drawRayPath('beam', [{ x: 0, y: exit.y }, exit], viewport, WHITE_RAY_STYLE),
+    drawGlow('exit', exit, viewport, WHITE_LIGHT_COLOR),
+  ];
+}
+
+function drawFan(
+  exitedRays: readonly ExitedSpectralRay[],
+  tint: MediumTint,
+  viewport: Viewport,
+): ScenePart[] {
+  const { width, height, labelFontSize: em } = viewport;
   const deviationsDeg = exitedRays.map(ray => ray.deviationDeg);
   const spreadDeg = Math.max(...deviationsDeg) - Math.min(...deviationsDeg);
   const middleDeg = Math.min(...deviationsDeg) + spreadDeg / 2;
-  const fanSize = computeFanSize(viewport);
-  const magnification = chooseMagnification(spreadDeg, fanSize);
-  const fanWidth = computeFanWidth(spreadDeg * magnification, fanSize);
-  const endX = em * PADDING_EM + fanSize.width;
-  const start = { x: endX - fanWidth, y: em * FAN_TOP_EM + fanSize.height / 2 };
+  const magnification =
+    MAGNIFICATIONS.find(factor => spreadDeg * factor <= MAX_MAGNIFIED_SPREAD_DEG) ?? 1;
 
-  const rays: SceneRay[] = [];
-  const labels: LabelRequest[] = [];
-  for (const { line, deviationDeg } of exitedRays) {
-    // A ray whose end stays on the same point is not rendered again during a drag.
-    const y = start.y + Math.round(fanWidth * tanDeg((deviationDeg - middleDeg) * magnification));
-    const id = `inset-${line.name}`;
-    rays.push({ id, start, end: { x: endX, y }, color: line.color, brightness: 1, isThin: true });
-    const anchors = [{ x: endX + em * 0.45, y, alignment: 'left' }] as const;
-    labels.push({ id, text: `${line.wavelengthNm} nm`, tone: 'neutral', variant: 'name', anchors });
-  }
+  // A fan that is too tall at its full length is shortened, which keeps its angles.
+  const endX = width - em * WAVELENGTH_COLUMN_EM;
+  const top = em * (TITLE_CENTER_EM + 1);
+  const halfHeight = Math.max(1, height - top - em * PADDING_EM) / 2;
+  const tallestLength = halfHeight / tanDeg((spreadDeg * magnification) / 2);
+  const length = Math.floor(Math.min(endX - em * MIN_GLASS_WIDTH_EM, tallestLength));
+  const start = { x: endX - length, y: top + halfHeight };
 
+  const rays = exitedRays.map(({ line, deviationDeg }) => {
+    // Rounding lets most moves of a drag leave a ray unchanged.
+    const offset = Math.round(2 * length * tanDeg((deviationDeg - middleDeg) * magnification)) / 2;
+    return { ...line, id: `inset-${line.name}`, start, end: { x: endX, y: start.y + offset } };
+  });
+  const labels = rays.map(({ id, wavelengthNm, end }): SceneLabel => {
+    const anchors = [{ x: endX + em * 0.5, y: end.y, alignment: 'left' }] as const;
+    return {
+      id,
+      text: `${wavelengthNm} nm`,
+      tone: 'neutral',
+      variant: 'caption',
+      anchors,
+      isOptional: true,
+    };
+  });
   const titles =
     magnification === 1
       ? ['Exit rays, true angles', 'True angles']
       : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`];
-  const requests = [
-    ...titles.map(title => requestTitle(title, viewport)),
-    // The outermost rays are labelled first.
-    ...labels.slice(-1),
-    ...labels.slice(0, -1),
+  return [
+    ...drawExitFace(start, tint, viewport),
+    drawSpectrum('inset', rays, viewport),
+    drawTitle(titles, endX - em, viewport),
+    // The outermost rays are labeled first.
+    { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },
   ];
-  return createScene(rays, requests, viewport);
 }
 
 /** Draws the exit rays with the angles between them magnified. `viewport` has the inset's size. */
-export function buildInsetScene(spectrum: PrismSpectrum, viewport: Viewport): Scene {
+export function buildInsetScene(
+  spectrum: PrismSpectrum,
+  tint: MediumTint,
+  viewport: Viewport,
+): Scene {
+  const { width, height, labelFontSize: em } = viewport;
   if (spectrum.exitedRays.length === 0) {
-    return buildReflectionScene(viewport);
+    return composeScene(drawReflectionMessage(viewport));
   }
-  return hasCoincidentColors(spectrum)
-    ? buildCoincidentScene(viewport)
-    : buildFanScene(spectrum.exitedRays, viewport);
+  if (!hasCoincidentColors(spectrum)) {
+    return composeScene(drawFan(spectrum.exitedRays, tint, viewport));
+  }
+  const exit = { x: em * MIN_GLASS_WIDTH_EM, y: (height + em * TITLE_CENTER_EM) / 2 };
+  return composeScene([
+    ...drawExitFace(exit, tint, viewport),
+    drawRayPath('inset', [exit, { ...exit, x: width }], viewport, WHITE_RAY_STYLE),
+    drawTitle(['Exit rays coincide'], width, viewport),
+  ]);
 }

@@ -1,47 +1,16 @@
-import type { Arc, Viewport } from '../../../types/geometry';
+import type { Viewport } from '../../../types/geometry';
+import type { LabelAnchor, SceneLabel } from '../../../types/scene';
 import { formatInputAngle } from '../../text/formatting';
 import { cosDeg, tanDeg } from '../../math/angles';
-import { EDGE_MARGIN, type LabelAnchor, type LabelRequest } from '../../scene/labelLayout';
 import { estimateLabelSize } from '../../scene/labelSize';
-import { getPolarPoint } from '../../math/vectors';
 import type { PrismDiagram } from './prismDiagram';
 
 const LINE_GAP = 6;
 
-export function requestEntryLabel(
-  { inputs, precision }: PrismDiagram,
-  { center, radius, startDeg, sweepDeg }: Arc,
-  { width, labelFontSize: em }: Viewport,
-): LabelRequest {
-  const besideArc = getPolarPoint(center, startDeg + sweepDeg / 2, radius + LINE_GAP * 1.5);
-  const normalEnd = getPolarPoint(center, startDeg, radius * 1.5);
-  const onBeam = getPolarPoint(center, startDeg + sweepDeg, radius);
-  const nearPoints = [
-    besideArc,
-    { x: besideArc.x - em, y: besideArc.y },
-    { x: center.x - LINE_GAP, y: normalEnd.y - em * 1.1 },
-    { x: onBeam.x, y: onBeam.y + em * 1.6 },
-    { x: center.x - LINE_GAP, y: normalEnd.y - em * 2 },
-    { x: onBeam.x - em, y: onBeam.y + em * 2.6 },
-  ];
-  return {
-    id: 'entry',
-    text: formatInputAngle(inputs.entryDeg, precision),
-    tone: 'incidence',
-    variant: 'value',
-    anchors: [
-      ...nearPoints.map((point): LabelAnchor => ({ ...point, alignment: 'right' })),
-      { x: EDGE_MARGIN, y: em * 1.4, alignment: 'left' },
-      { x: EDGE_MARGIN, y: center.y + em * 2, alignment: 'left' },
-      { x: width - EDGE_MARGIN, y: em * 1.4, alignment: 'right' },
-    ],
-  };
-}
-
-export function requestApexLabel(
+export function createApexLabel(
   { inputs: { apexDeg }, placement: { apex, faceLength } }: PrismDiagram,
   viewport: Viewport,
-): LabelRequest {
+): SceneLabel {
   const text = formatInputAngle(apexDeg, 0);
   const { width, height } = estimateLabelSize(text, 'name', viewport);
   const prismHeight = faceLength * cosDeg(apexDeg / 2);
@@ -59,5 +28,5 @@ export function requestApexLabel(
   if (depth < prismHeight / 2) {
     anchors.unshift({ x: apex.x, y: apex.y + depth, alignment: 'center' });
   }
-  return { id: 'apex', text, tone: 'neutral', variant: 'name', anchors };
+  return { id: 'apex', text, tone: 'neutral', variant: 'name', anchors, leaderTarget: apex };
 }

@@ -1,23 +1,20 @@
 import type { Segment, Viewport } from '../../../types/geometry';
-import type { SceneRay } from '../../../types/scene';
-import type { PrismSpectrum, SpectralRay } from '../../optics/prismSpectrum';
+import type { ScenePart, SceneRay } from '../../../types/scene';
+import { computeDistance, getPolarPoint, movePoint } from '../../math/vectors';
+import type { SpectralRay } from '../../optics/prismSpectrum';
 import { SPECTRUM } from '../../optics/spectrum';
-import { computeDistance, getPolarPoint, movePoint, rotateVector } from '../../math/vectors';
+import { markAnswer } from '../../scene/answers';
+import { createLightPath } from '../../scene/lightPath';
+import { projectTrace } from '../../scene/projection';
+import { drawGlow } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
+import { drawExitRays } from './exitRays';
 import { computeSourceHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
 
-/** A smaller spread reads as 0.00°, and is drawn as one undivided beam. */
-const MIN_VISIBLE_SPREAD_DEG = 0.005;
-/** The distance between neighboring colors as they exit, as a multiple of `rayWidth`. */
-const COLOR_SPACING_RATIO = 0.36;
 /** The brightness of a reflected ray after it next meets a face. */
 const LATER_PATH_BRIGHTNESS = 0.3;
-/** On a shorter beam the arrowhead would touch the handle. */
+/** On a shorter beam, the arrowhead would touch the lamp. */
 const MIN_ARROW_BEAM_LENGTH = 64;
-
-export function hasCoincidentColors({ spreadDeg }: PrismSpectrum): boolean {
-  return spreadDeg !== null && spreadDeg < MIN_VISIBLE_SPREAD_DEG;
-}
 
 function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay {
   const { inputs, spectrum, placement, beamColor, source } = diagram;
@@ -67,39 +64,23 @@ function createInternalRays(diagram: PrismDiagram, viewport: Viewport): SceneRay
   });
 }
 
-/**
- * Each color has its true direction. The colors lie side by side across the beam's width, because
- * on a common center line the last one drawn would hide the rest.
- */
-function createExitRays(diagram: PrismDiagram, viewport: Viewport): SceneRay[] {
+export function drawPrismLight(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
   const { spectrum, placement, beamColor } = diagram;
-
-  function createSegment({ trace }: SpectralRay, offset: number): Segment {
-    const { origin, direction } = trace.finalRay;
-    const exitPoint = projectPrismPoint(origin, placement);
-    const start = movePoint(exitPoint, rotateVector(direction, 90), offset);
-    return { start, end: movePoint(start, direction, computeDiagonal(viewport)) };
-  }
-
-  if (hasCoincidentColors(spectrum)) {
-    const arrowDistance = placement.faceLength * 0.35;
-    const segment = createSegment(spectrum.red, 0);
-    return [{ ...segment, id: 'exit', color: beamColor, brightness: 1, arrowDistance }];
-  }
-  const middleIndex = (spectrum.exitedRays.length - 1) / 2;
-  return spectrum.exitedRays.map((ray, index) => ({
-    ...createSegment(ray, (index - middleIndex) * viewport.rayWidth * COLOR_SPACING_RATIO),
-    id: `exit-${ray.line.name}`,
-    color: ray.line.color,
-    brightness: 1,
-    isThin: true,
-  }));
-}
-
-export function createPrismRays(diagram: PrismDiagram, viewport: Viewport): SceneRay[] {
+  const beam = createIncidentRay(diagram, viewport);
+  // Yellow is the nearest color to the wavelength for which an index is quoted.
+  const { trace } = spectrum.rays.find(ray => ray.line.name === 'yellow') ?? spectrum.red;
+  const measuredTrace = projectTrace(trace, {
+    origin: placement.apex,
+    scale: placement.faceLength,
+  });
   return [
-    createIncidentRay(diagram, viewport),
-    ...createInternalRays(diagram, viewport),
-    ...createExitRays(diagram, viewport),
+    { rays: [beam] },
+    drawGlow('entry', beam.end, viewport, beamColor),
+    markAnswer(
+      'ray',
+      { rays: createInternalRays(diagram, viewport) },
+      ...drawExitRays(diagram, viewport),
+    ),
+    createLightPath(beam.start, measuredTrace, viewport, { color: beamColor }),
   ];
 }

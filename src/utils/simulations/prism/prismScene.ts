@@ -1,21 +1,20 @@
-import type { Rectangle, Viewport } from '../../../types/geometry';
+import type { Viewport } from '../../../types/geometry';
 import type { Scene, SceneArc, SceneGuide } from '../../../types/scene';
-import { snapToRange } from '../../math/rounding';
 import { getPrismVertices } from '../../optics/prism';
-import { layOutLabels } from '../../scene/labelLayout';
-import { createPolygonPath } from '../../scene/paths';
-import { createSquare } from '../../math/rectangles';
-import { getPolarPoint } from '../../math/vectors';
-import { computeNormalHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
-import { requestApexLabel, requestEntryLabel } from './prismLabels';
-import { createPrismRays } from './prismRays';
-
-const TINT_INDEX_STEPS = { min: 1, max: 5, step: 0.05 };
-
-/** Further elements of a scene, which its labels keep clear of. */
-export interface PrismAnnotations extends Partial<Pick<Scene, 'guides' | 'markers'>> {
-  coveredAreas?: Rectangle[];
-}
+import { createDirection, getPolarPoint } from '../../math/vectors';
+import { drawAngleLabel } from '../../scene/angleLabel';
+import { drawPolygonBody } from '../../scene/bodies';
+import { composeScene } from '../../scene/composeScene';
+import { drawSource } from '../../scene/source';
+import { formatInputAngle } from '../../text/formatting';
+import {
+  computeNormalHeading,
+  computeSourceHeading,
+  projectPrismPoint,
+  type PrismDiagram,
+} from './prismDiagram';
+import { createApexLabel } from './prismLabels';
+import { drawPrismLight } from './prismRays';
 
 function createEntryArc({ inputs, spectrum, placement }: PrismDiagram): SceneArc {
   return {
@@ -30,7 +29,7 @@ function createEntryArc({ inputs, spectrum, placement }: PrismDiagram): SceneArc
 
 function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
   return {
-    id: 'entry-normal',
+    id: 'normal',
     start: getPolarPoint(center, startDeg, radius * 1.5),
     end: getPolarPoint(center, startDeg, -radius * 0.6),
     tone: 'neutral',
@@ -38,47 +37,20 @@ function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
   };
 }
 
-export function buildPrismScene(
-  diagram: PrismDiagram,
-  viewport: Viewport,
-  { guides = [], markers = [], coveredAreas = [] }: PrismAnnotations = {},
-): Scene {
-  const { inputs, placement, source } = diagram;
+export function buildPrismScene(diagram: PrismDiagram, viewport: Viewport): Scene {
+  const { inputs, placement, source, beamColor, precision } = diagram;
   const corners = getPrismVertices(inputs.apexDeg).map(vertex =>
     projectPrismPoint(vertex, placement),
   );
-  const faces = corners.map((start, index) => ({
-    start,
-    end: corners[index + 1] ?? placement.apex,
-  }));
   const arc = createEntryArc(diagram);
-  const allGuides = [createNormal(arc), ...guides];
-  const rays = createPrismRays(diagram, viewport);
-  const labels = layOutLabels(
-    [requestEntryLabel(diagram, arc, viewport), requestApexLabel(diagram, viewport)],
-    {
-      segments: [...rays, ...allGuides, ...faces],
-      handle: source,
-      rectangles: [
-        ...coveredAreas,
-        ...markers.map(({ center, radius }) => createSquare(center, radius)),
-      ],
-    },
-    viewport,
-  );
-  const path = createPolygonPath(corners);
-  // Coarse steps, because a change of tint redraws a layer as large as the canvas.
-  const tint = {
-    ...inputs.medium,
-    refractiveIndex: snapToRange(inputs.medium.refractiveIndex, TINT_INDEX_STEPS),
-  };
-  return {
-    bodies: [{ id: 'prism', path, tint, strongEdge: 'top', hasOutline: true }],
-    guides: allGuides,
-    arcs: [arc],
-    rays,
-    markers,
-    labels,
-    handle: source,
-  };
+  const text = formatInputAngle(inputs.entryDeg, precision);
+  const beamDirection = createDirection(computeSourceHeading(inputs) + 180);
+  return composeScene([
+    drawPolygonBody('prism', corners, inputs.medium),
+    { guides: [createNormal(arc)], arcs: [arc] },
+    ...drawPrismLight(diagram, viewport),
+    source === null ? {} : drawSource(source, beamDirection, beamColor),
+    drawAngleLabel({ id: 'entry', text, tone: 'incidence', variant: 'value' }, arc, viewport),
+    { labels: [createApexLabel(diagram, viewport)] },
+  ]);
 }

@@ -1,23 +1,26 @@
 import type { Point, Size } from '../../../types/geometry';
 import type { PrismInputs } from '../../../types/simulation';
-import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/labelLayout';
 import { computeDistanceToEdge } from '../../math/rectangles';
-import { computeSourceAngle } from '../../scene/source';
+import { computeSourceAngle, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../../math/vectors';
 import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
 
-/** The beam's length where the stage has room for it, as a fraction of the stage's width. */
+/** The beam's length where it fits, as a fraction of the main area's width. */
 const BEAM_LENGTH_FRACTION = 0.3;
 
-/** Returns the handle's position. The beam is shortened so that the handle stays on `stage`. */
-export function computeSourcePosition(inputs: PrismInputs, entryPoint: Point, stage: Size): Point {
+/** Returns the handle's position. The beam is shortened so that the handle stays on `mainArea`. */
+export function computeSourcePosition(
+  inputs: PrismInputs,
+  entryPoint: Point,
+  mainArea: Size,
+): Point {
   const direction = createDirection(computeSourceHeading(inputs));
   const availableLength = computeDistanceToEdge(
     { origin: entryPoint, direction },
     { x: HANDLE_INSET.x, y: HANDLE_RADIUS },
-    { x: stage.width, y: stage.height - HANDLE_RADIUS },
+    { x: mainArea.width, y: mainArea.height - HANDLE_RADIUS },
   );
-  const length = Math.min(availableLength, stage.width * BEAM_LENGTH_FRACTION);
+  const length = Math.min(availableLength, mainArea.width * BEAM_LENGTH_FRACTION);
   return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
 }
 

@@ -1,28 +1,27 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
+import type { Scene, ScenePart } from '../../../types/scene';
 import type { PrismInputs } from '../../../types/simulation';
-import { clampValue } from '../../math/rounding';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { computeDistanceToEdge, expandRectangle } from '../../math/rectangles';
+import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
+import { markAnswer } from '../../scene/answers';
+import { composeScene } from '../../scene/composeScene';
 import { projectPrismPoint, type PrismDiagram } from './prismDiagram';
-import { computePrismLayout, computeStagePlacement, type PrismLayout } from './prismLayout';
-import { buildPrismScene, type PrismAnnotations } from './prismScene';
+import { computePrismLayout, computeMainPlacement, type PrismLayout } from './prismLayout';
+import { buildPrismScene } from './prismScene';
 import { computeSourcePosition } from './prismSource';
-import { findVisibleEnd } from './rayLimits';
+import { buildInsetScene } from './insetScene';
 
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;
 const RING_MARGIN = 6;
-/** A line that meets the inset ends this far under it, which clears its rounded corners. */
-const INSET_OVERLAP = 6;
 
-/** Returns a ring around the exit rays and a line from it to the inset, where they have room. */
-function createInsetCallout(
+/** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
+function drawInsetCallout(
   { spectrum: { exitedRays }, placement }: PrismDiagram,
-  { stage, inset }: PrismLayout,
-): PrismAnnotations {
+  { mainArea, inset }: PrismLayout,
+): ScenePart {
   const finalRay = exitedRays[Math.floor(exitedRays.length / 2)]?.trace.finalRay;
   if (finalRay === undefined) {
     return {};
@@ -33,15 +32,14 @@ function createInsetCallout(
   const availableDistance = computeDistanceToEdge(
     { origin, direction: finalRay.direction },
     { x: margin, y: margin },
-    { x: stage.width - 2 * margin, y: stage.height - margin },
+    { x: mainArea.width - 2 * margin, y: mainArea.height - margin },
   );
   if (availableDistance < 2 * radius) {
     return {};
   }
   const distance = Math.min(availableDistance, placement.faceLength * 0.7);
   const center = movePoint(origin, finalRay.direction, distance);
-  const { x, y, width, height } = expandRectangle(inset, -INSET_OVERLAP);
-  const end = { x: clampValue(center.x, x, x + width), y: clampValue(center.y, y, y + height) };
+  const end = clampPoint(center, inset);
   const start = interpolatePoints(center, end, radius / computeDistance(center, end));
   return {
     guides: [{ id: 'callout', start, end, tone: 'neutral', isDashed: false }],
@@ -55,7 +53,7 @@ export function computeEntryPosition(
   spectrum: PrismSpectrum,
   viewport: Viewport,
 ): Point {
-  const placement = computeStagePlacement(apexDeg, computePrismLayout(viewport).stage);
+  const placement = computeMainPlacement(apexDeg, computePrismLayout(viewport).mainArea);
   return projectPrismPoint(spectrum.red.entryPoint, placement);
 }
 
@@ -72,17 +70,15 @@ export function buildStageScene(
     inputs,
     spectrum,
     precision,
-    placement: computeStagePlacement(inputs.apexDeg, layout.stage),
+    placement: computeMainPlacement(inputs.apexDeg, layout.mainArea),
     beamColor: WHITE_LIGHT_COLOR,
-    source: computeSourcePosition(inputs, entryPoint, layout.stage),
+    source: computeSourcePosition(inputs, entryPoint, layout.mainArea),
   };
-  const scene = buildPrismScene(diagram, viewport, {
-    ...createInsetCallout(diagram, layout),
-    coveredAreas: [layout.inset],
-  });
-  const hiddenArea = expandRectangle(layout.inset, -INSET_OVERLAP);
-  return {
-    ...scene,
-    rays: scene.rays.map(ray => ({ ...ray, end: findVisibleEnd(ray, hiddenArea) })),
-  };
+  const { width, height } = layout.inset;
+  const insetScene = buildInsetScene(spectrum, inputs.medium, { ...viewport, width, height });
+  const inset = { id: 'spectrum', frame: layout.inset, scene: insetScene };
+  return composeScene([
+    buildPrismScene(diagram, { ...viewport, ...layout.mainArea }),
+    markAnswer('ray', drawInsetCallout(diagram, layout), { insets: [inset] }),
+  ]);
 }

@@ -1,7 +1,7 @@
 import type { Point, Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
 import { computeAngleBetween, movePoint, rotateVector } from '../../math/vectors';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import type { ScenePart } from '../../scene/composeScene';
 import { projectTrace, type Projection } from '../../scene/projection';
 import {
   DEFAULT_RAY_STYLE,
@@ -10,6 +10,7 @@ import {
   drawRayPath,
   getHitPoints,
 } from '../../scene/rays';
+import { markAnswer } from '../../scene/answers';
 import type { RaindropModel } from './raindropModel';
 import { drawSpectrumInset } from './spectrumInset';
 
@@ -63,18 +64,17 @@ export function drawSunlight(
   const trace = projectTrace(model.referenceRay.trace, projection);
   const hitPoints = getHitPoints(trace);
   const [entry = source] = hitPoints;
-  const whiteParts = [
-    drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
-    drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
-    drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
-  ];
   const spreadDeg = measureSpread(model);
-  if (Math.abs(spreadDeg) < MIN_SPREAD_DEG) {
-    return [...whiteParts, drawOutgoingRay('white-exit', trace.finalRay, viewport, THIN_RAY_STYLE)];
-  }
+  const exitParts =
+    Math.abs(spreadDeg) < MIN_SPREAD_DEG
+      ? [drawOutgoingRay('white-exit', trace.finalRay, viewport, THIN_RAY_STYLE)]
+      : [
+          ...drawColors(model, spreadDeg, projection, viewport),
+          ...drawSpectrumInset(model, viewport),
+        ];
   return [
-    ...drawColors(model, spreadDeg, projection, viewport),
-    ...whiteParts,
-    ...drawSpectrumInset(model, viewport),
+    markAnswer('ray', ...exitParts, drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE)),
+    drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
+    drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
   ];
 }

@@ -1,7 +1,6 @@
 import type { DrawingOptions } from '../../../types/experiment';
 import type { Point, Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
-import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/labelLayout';
+import type { Scene, ScenePart } from '../../../types/scene';
 import { movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { formatAngle } from '../../text/formatting';
@@ -13,10 +12,13 @@ import {
   computeContentArea,
   computeEdgeDistance,
 } from '../../scene/canvasLayout';
-import { composeScene, type ScenePart } from '../../scene/composeScene';
+import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround } from '../../scene/labels';
 import { projectTrace, type Projection } from '../../scene/projection';
-import { LEFT } from '../definition/modelGeometry';
+import { LEFT, RIGHT } from '../definition/modelGeometry';
+import { drawSource, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
+import { markAnswer } from '../../scene/answers';
+import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
 import { drawSunlight } from './raindropRays';
 
@@ -67,7 +69,7 @@ function drawReturnAngle(
       viewport,
     ),
     drawLabelAround(
-      { id: 'return', text, tone: 'refraction', variant: 'value' },
+      { id: 'return', text, hiddenText: '?', tone: 'refraction', variant: 'value' },
       {
         center: vertex,
         radius,
@@ -88,7 +90,7 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
   const text = getMediumLabel(model.media.drop);
   const parts = [
     drawCircularBody('drop', center, radius, model.media.drop),
-    ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options),
+    markAnswer('ray', ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options)),
     ...drawSunlight(model, source, projection, viewport),
     drawLabelAround(
       { id: 'drop', text, tone: 'neutral', variant: 'name' },
@@ -96,5 +98,5 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
       viewport,
     ),
   ];
-  return composeScene(parts, hasHandle ? source : null, viewport);
+  return composeScene([...parts, hasHandle ? drawSource(source, RIGHT, WHITE_LIGHT_COLOR) : {}]);
 }

@@ -1,11 +1,10 @@
 import type { Point, Rectangle, Viewport } from '../../../types/geometry';
-import type { SceneRay } from '../../../types/scene';
+import type { ScenePart, SceneRay } from '../../../types/scene';
 import { cosDeg } from '../../math/angles';
 import { computeAngleBetween, computeHeading, getPolarPoint } from '../../math/vectors';
 import { AIR } from '../definition/defaultMedia';
 import { drawCircularBody } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
-import type { ScenePart } from '../../scene/composeScene';
 import { drawLabelAround } from '../../scene/labels';
 import { getEntrySide, type RaindropModel } from './raindropModel';
 

@@ -4,16 +4,19 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { Scene } from '../../../types/scene';
 import type { Simulation } from '../../../types/simulation';
-import { createBoundaryDiagram } from '../boundary/boundaryModel';
+import { buildInstrumentedScene, createBoundaryDiagram } from '../boundary/boundaryModel';
 import { describeBoundaryInputs } from '../boundary/describeBoundary';
 import { buildExperimentFigure, describeExperiment } from './experimentFigure';
-import { buildBoundaryScene } from '../boundary/boundaryScene';
 import { buildPrismFigure, describePrism } from '../prism/prismFigure';
 
 export function buildFigureScene(simulation: Simulation, viewport: Viewport): Scene {
   switch (simulation.kind) {
     case 'boundary':
-      return buildBoundaryScene(createBoundaryDiagram(simulation.inputs), viewport);
+      return buildInstrumentedScene(
+        createBoundaryDiagram(simulation.inputs),
+        simulation.inputs,
+        viewport,
+      );
     case 'prism':
       return buildPrismFigure(simulation.inputs, viewport);
     case 'experiment':

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Size, Viewport } from '../../types/geometry';
+import type { Scene, SceneMarker } from '../../types/scene';
+import { createViewport } from '../../utils/scene/viewport';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { CANVAS_COLORS } from '../theme/colors';
+import { RADII } from '../theme/tokens';
+import { composeScene } from '../../utils/scene/composeScene';
+import { BodyShape } from './BodyShape';
+import { CANVAS_PALETTES } from './palettes';
+import { renderMovingShapes } from './sceneShapes';
+import { SvgLayer } from './SvgLayer';
+
+/** A fainter ray is left out. */
+const MIN_BRIGHTNESS = 0.5;
+/** From this height, rays have the width that they have on a canvas. */
+const LARGE_MIN_HEIGHT = 100;
+/** The other markers are annotations, which are left out. */
+const OBJECT_SHAPES: readonly SceneMarker['shape'][] = ['coin', 'coinImage', 'eye'];
+
+function removeAnnotations({ guides, bands, rays, shapes, markers }: Scene): Scene {
+  const brightRays = rays.filter(ray => ray.brightness >= MIN_BRIGHTNESS);
+  return composeScene([
+    {
+      guides: guides.filter(guide => guide.isVirtualRay),
+      bands,
+      rays: brightRays.map(ray => ({ ...ray, arrowDistance: undefined })),
+      shapes,
+      markers: markers.filter(marker => OBJECT_SHAPES.includes(marker.shape)),
+    },
+  ]);
+}
+
+interface ThumbnailDrawingProps {
+  size: Size;
+  buildScene(viewport: Viewport): Scene;
+}
+
+function ThumbnailDrawing({ size, buildScene }: ThumbnailDrawingProps): ReactElement {
+  const viewport = createViewport(size, size.height < LARGE_MIN_HEIGHT ? 'thumbnail' : 'standard');
+  const drawing = { viewport, palette: CANVAS_PALETTES.dark };
+  const scene = buildScene(viewport);
+  return (
+    <SvgLayer size={size}>
+      {scene.bodies.map(body => (
+        <BodyShape key={body.id} body={body} {...drawing} />
+      ))}
+      {renderMovingShapes(removeAnnotations(scene), drawing)}
+    </SvgLayer>
+  );
+}
+
+export interface SceneThumbnailProps {
+  /** Without a width the thumbnail is as wide as its parent. */
+  width?: number;
+  height: number;
+  isRounded?: boolean;
+  buildScene(viewport: Viewport): Scene;
+}
+
+/** A decorative picture of a scene's media and rays, in a single `Svg`. */
+export function SceneThumbnail({
+  width,
+  height,
+  isRounded = true,
+  buildScene,
+}: SceneThumbnailProps): ReactElement {
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const size = width === undefined ? measuredSize : { width, height };
+  return (
+    <View
+      aria-hidden
+      onLayout={width === undefined ? handleLayout : undefined}
+      style={[styles.frame, isRounded && styles.rounded, { width, height }]}
+    >
+      {size !== null && <ThumbnailDrawing size={size} buildScene={buildScene} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: CANVAS_COLORS.background },
+  rounded: { borderRadius: RADII.control },
+});

@@ -1,0 +1,52 @@
+import { memo, type ReactElement } from 'react';
+import type { SceneBody, SceneShape } from '../../types/scene';
+import { renderShape } from './annotationShapes';
+import { BodyShape } from './BodyShape';
+import type { DrawingProps } from './palettes';
+import { SvgLayer } from './SvgLayer';
+
+interface StillLayerProps extends DrawingProps {
+  backdrops: readonly SceneShape[];
+  bodies: readonly SceneBody[];
+}
+
+function isSameBody(first: SceneBody, second: SceneBody | undefined): boolean {
+  return (
+    first.path === second?.path &&
+    first.tint.category === second.tint.category &&
+    first.tint.refractiveIndex === second.tint.refractiveIndex &&
+    first.isFaint === second.isFaint &&
+    first.isSelected === second.isSelected
+  );
+}
+
+/** Every move builds a new scene, so the elements are compared by what a control can change. */
+function hasSameContent(previous: StillLayerProps, next: StillLayerProps): boolean {
+  return (
+    previous.viewport === next.viewport &&
+    previous.palette === next.palette &&
+    previous.bodies.length === next.bodies.length &&
+    previous.backdrops.length === next.backdrops.length &&
+    previous.bodies.every((body, index) => isSameBody(body, next.bodies[index])) &&
+    previous.backdrops.every(({ path }, index) => path === next.backdrops[index]?.path)
+  );
+}
+
+/** The media, in their own `Svg`, because Android rasterizes all of an `Svg` on any change. */
+export const StillLayer = memo(function StillLayer({
+  backdrops,
+  bodies,
+  ...drawing
+}: StillLayerProps): ReactElement | null {
+  if (backdrops.length + bodies.length === 0) {
+    return null;
+  }
+  return (
+    <SvgLayer size={drawing.viewport}>
+      {backdrops.map(shape => renderShape(shape, drawing))}
+      {bodies.map(body => (
+        <BodyShape key={body.id} body={body} {...drawing} />
+      ))}
+    </SvgLayer>
+  );
+}, hasSameContent);

@@ -1,0 +1,70 @@
+import type { Viewport } from '../../types/geometry';
+import type { AnswerMode, Scene } from '../../types/scene';
+import type { Polarization } from '../../types/simulation';
+import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
+import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
+import { composeScene } from '../scene/composeScene';
+import { filterAnswers } from '../scene/answers';
+import { drawPartialReflections } from './partialReflections';
+import { addProtractor } from './protractor';
+import { addWaves } from './waves';
+
+export interface InstrumentSettings {
+  answerMode?: AnswerMode;
+  showProtractor?: boolean;
+  /** The protractor's position, counted along the light path. */
+  protractorIndex?: number;
+  showWaves?: boolean;
+  showPartialReflection?: boolean;
+  wavelengthNm?: number;
+  polarization?: Polarization;
+}
+
+/** Gives the color of `wavelengthNm` to all light whose wavelength the scene did not specify. */
+function colorLight(scene: Scene, wavelengthNm: number): Scene {
+  const color = getWavelengthColor(wavelengthNm);
+
+  function applyColor<Light extends { color: string }>(light: Light): Light {
+    return light.color === RAY_COLOR ? { ...light, color } : light;
+  }
+
+  return {
+    ...scene,
+    rays: scene.rays.map(applyColor),
+    lamps: scene.lamps.map(applyColor),
+    lightPath: scene.lightPath.map(applyColor),
+    markers: scene.markers.map(marker => (marker.shape === 'glow' ? applyColor(marker) : marker)),
+  };
+}
+
+/**
+ * Hides answers, and then adds the instruments that are switched on. They work from what remains
+ * of `scene.lightPath`, so none can reveal a hidden ray.
+ */
+export function applyInstruments(
+  scene: Scene,
+  settings: InstrumentSettings,
+  viewport: Viewport,
+): Scene {
+  const { wavelengthNm = REFERENCE_WAVELENGTH_NM, polarization = 'unpolarized' } = settings;
+  let result = filterAnswers(scene, settings.answerMode ?? 'all');
+  if (wavelengthNm !== REFERENCE_WAVELENGTH_NM) {
+    result = colorLight(result, wavelengthNm);
+  }
+  if (settings.showWaves) {
+    result = addWaves(result, wavelengthNm, viewport);
+  }
+  if (settings.showProtractor) {
+    result = addProtractor(result, settings.protractorIndex ?? 0, viewport);
+  }
+  if (settings.showPartialReflection) {
+    result = composeScene([
+      drawPartialReflections(result.lightPath, polarization, viewport),
+      result,
+    ]);
+  }
+  // A glow would hide the ticks and the crests beside a ray.
+  return settings.showProtractor || settings.showWaves
+    ? { ...result, rays: result.rays.map(ray => ({ ...ray, isThin: true })) }
+    : result;
+}

@@ -1,0 +1,54 @@
+import type { Size, Viewport } from '../../types/geometry';
+import type { Scene, SceneLabel, SceneTone } from '../../types/scene';
+import { composeScene } from '../scene/composeScene';
+import { createPolylinePath } from '../scene/paths';
+import { getTickFraction, getTickValue } from './protractorTicks';
+
+/** The part of the protractor's scale that a magnifier shows. */
+export const MAGNIFIER_SPAN_DEG = 14;
+
+// These positions are fractions of a magnifier's height.
+const NAME_Y = 0.21;
+const TICK_START_Y = 0.4;
+const TICK_END_Y = 0.65;
+const NUMBER_Y = 0.8;
+
+interface Reading {
+  name: string;
+  tone: SceneTone;
+  angleDeg: number;
+}
+
+export function computeMagnifierSize({ labelFontSize }: Viewport): Size {
+  return { width: Math.round(labelFontSize * 6.8), height: Math.round(labelFontSize * 4.2) };
+}
+
+/** Draws the scale around `angleDeg`, straightened. The ray is the line at its center. */
+export function buildMagnifierScene({ name, tone, angleDeg }: Reading, size: Size): Scene {
+  const { width, height } = size;
+
+  function createTickPath(x: number, lengthFraction: number): string {
+    const endY = TICK_START_Y + (TICK_END_Y - TICK_START_Y) * lengthFraction;
+    return createPolylinePath([TICK_START_Y, endY].map(y => ({ x, y: y * height })));
+  }
+
+  function createCaption(id: string, text: string, x: number, y: number): SceneLabel {
+    const anchors = [{ x, y: y * height, alignment: 'center' }] as const;
+    return { id, text, tone: 'neutral', variant: 'caption', anchors, isOptional: true };
+  }
+
+  const labels = [{ ...createCaption('name', name, width / 2, NAME_Y), tone }];
+  let tickPath = '';
+  const firstTickDeg = Math.ceil(angleDeg - MAGNIFIER_SPAN_DEG / 2);
+  for (let tickDeg = firstTickDeg; tickDeg < firstTickDeg + MAGNIFIER_SPAN_DEG; tickDeg += 1) {
+    const x = width * (0.5 + (tickDeg - angleDeg) / MAGNIFIER_SPAN_DEG);
+    tickPath += createTickPath(x, getTickFraction(tickDeg));
+    if (tickDeg % 5 === 0) {
+      labels.push(createCaption(`tick${tickDeg}`, String(getTickValue(tickDeg)), x, NUMBER_Y));
+    }
+  }
+  return composeScene([
+    { shapes: [{ id: 'ticks', path: tickPath, tone: 'neutral', strokeWidth: 1 }], labels },
+    { shapes: [{ id: 'pointer', path: createTickPath(width / 2, 1.1), tone, strokeWidth: 2 }] },
+  ]);
+}

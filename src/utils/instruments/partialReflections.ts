@@ -1,0 +1,38 @@
+import type { Viewport } from '../../types/geometry';
+import type { LightSegment } from '../../types/instruments';
+import type { ScenePart } from '../../types/scene';
+import type { Polarization } from '../../types/simulation';
+import { computeReflectance } from '../optics/fresnel';
+import { drawRayPath } from '../scene/rays';
+import { composeScene } from '../scene/composeScene';
+
+/** A weaker reflection is still drawn this bright, so that it is visible. */
+const MIN_REFLECTION_BRIGHTNESS = 0.1;
+/** A smaller share is the rounding error of 0: equal media, or p light at Brewster's angle. */
+const ZERO_POWER = 1e-24;
+
+/** Draws the share of the light that each surface reflects, by the Fresnel equations. */
+export function drawPartialReflections(
+  lightPath: readonly LightSegment[],
+  polarization: Polarization,
+  viewport: Viewport,
+): ScenePart {
+  let power = 1;
+  // A hit at the end of the path absorbs the light, or its outcome is hidden.
+  const parts = lightPath.slice(0, -1).map(({ refractiveIndex, color, hit }, index) => {
+    if (hit?.traceReflection === undefined) {
+      return {};
+    }
+    const reflectedPower =
+      power *
+      computeReflectance(refractiveIndex, hit.transmittedIndex, hit.incidenceDeg, polarization);
+    power -= reflectedPower;
+    if (reflectedPower < ZERO_POWER) {
+      return {};
+    }
+    const brightness = Math.max(MIN_REFLECTION_BRIGHTNESS, reflectedPower);
+    const style = { color, brightness, hasArrow: false };
+    return drawRayPath(`reflection${index}`, hit.traceReflection(), viewport, style);
+  });
+  return composeScene(parts);
+}

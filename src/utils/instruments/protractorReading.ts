@@ -1,0 +1,105 @@
+import type { Point, Rectangle, Segment, Size, Viewport } from '../../types/geometry';
+import type { ProtractorScale } from '../../types/instruments';
+import type { Scene, ScenePart, SceneTone } from '../../types/scene';
+import { normalizeAngle } from '../math/angles';
+import { getCorners } from '../math/rectangles';
+import { computeDistance, computeHeading, getPolarPoint, movePoint } from '../math/vectors';
+import { drawDashedLine } from '../scene/annotations';
+import { composeScene } from '../scene/composeScene';
+import { listObstacles, measureObstruction, OBSTRUCTION } from '../scene/labelObstacles';
+import { createArcPath } from '../scene/paths';
+import { buildMagnifierScene, computeMagnifierSize, MAGNIFIER_SPAN_DEG } from './magnifier';
+
+const MAGNIFIER_MARGIN = 8;
+/** On a long canvas, the magnifiers stay within this many radii of the scale's center. */
+const MAX_MAGNIFIER_DISTANCE_RATIO = 2.6;
+/** A grazing ray is this near to 90° after rounding. */
+const GRAZING_TOLERANCE_DEG = 1e-6;
+
+/** A ray that meets the center of a protractor. */
+interface ProtractorArm extends Segment {
+  /** The unit vector along the ray, away from the center. */
+  direction: Point;
+  isIncoming: boolean;
+}
+
+/** Returns the corner nearest to `target` at which a magnifier of `size` hides no ray or lamp. */
+function locateMagnifier(
+  scene: Scene,
+  target: Point,
+  { center, outerRadius }: ProtractorScale,
+  size: Size,
+  viewport: Viewport,
+): Rectangle {
+  const reach = outerRadius * MAX_MAGNIFIER_DISTANCE_RATIO;
+  const x = Math.max(MAGNIFIER_MARGIN, center.x - reach);
+  const y = Math.max(MAGNIFIER_MARGIN, center.y - reach);
+  const width = Math.min(viewport.width - MAGNIFIER_MARGIN, center.x + reach) - size.width - x;
+  const height = Math.min(viewport.height - MAGNIFIER_MARGIN, center.y + reach) - size.height - y;
+  const obstacles = listObstacles(scene, viewport);
+  const candidates = getCorners({ x, y, width, height }).map(corner => {
+    const frame = { ...corner, ...size };
+    const obstruction = measureObstruction(frame, obstacles, viewport);
+    return {
+      frame,
+      // Lesser obstructions count as equal, so that a magnifier rarely moves during a drag.
+      obstruction: Math.max(OBSTRUCTION.protractor, obstruction),
+      distance: computeDistance(corner, target),
+    };
+  });
+  return candidates.reduce((best, candidate) =>
+    (candidate.obstruction - best.obstruction || candidate.distance - best.distance) < 0
+      ? candidate
+      : best,
+  ).frame;
+}
+
+/** Marks where `arm` crosses the scale, and extends a ray that ends before it. */
+function drawCrossing(
+  id: string,
+  arm: ProtractorArm,
+  tone: SceneTone,
+  { center, tickRadius }: ProtractorScale,
+): ScenePart[] {
+  const length = computeDistance(arm.start, arm.end);
+  const rayEnd = movePoint(center, arm.direction, length);
+  const crossing = movePoint(center, arm.direction, tickRadius);
+  const startDeg = computeHeading(arm.direction) - MAGNIFIER_SPAN_DEG / 2;
+  const path = createArcPath({
+    center,
+    radius: tickRadius,
+    startDeg,
+    sweepDeg: MAGNIFIER_SPAN_DEG,
+  });
+  return [
+    { shapes: [{ id, path, tone, strokeWidth: 2 }] },
+    length < tickRadius ? drawDashedLine(id, rayEnd, crossing, tone) : {},
+  ];
+}
+
+/** Adds a magnified view of the part of `scale` that `arm` crosses. */
+export function addReading(
+  scene: Scene,
+  arm: ProtractorArm,
+  scale: ProtractorScale,
+  viewport: Viewport,
+): Scene {
+  const turnDeg = normalizeAngle(computeHeading(arm.direction) - scale.normalDeg);
+  const isRefracted = !arm.isIncoming && Math.abs(turnDeg) < 90 + GRAZING_TOLERANCE_DEG;
+  const outgoingName = isRefracted ? 'Refraction' : 'Reflection';
+  const name = arm.isIncoming ? 'Incidence' : outgoingName;
+  const tone = isRefracted ? 'refraction' : 'incidence';
+  const angleDeg = isRefracted ? Math.abs(turnDeg) : 180 - Math.abs(turnDeg);
+
+  // The quadrant across the normal from the ray is usually empty.
+  const emptyTurnDeg = (turnDeg > 0 ? -1 : 1) * (isRefracted ? 45 : 135);
+  const target = getPolarPoint(scale.center, scale.normalDeg + emptyTurnDeg, scale.outerRadius);
+  const size = computeMagnifierSize(viewport);
+  const id = arm.isIncoming ? 'incoming-reading' : 'outgoing-reading';
+  const inset = {
+    id,
+    frame: locateMagnifier(scene, target, scale, size, viewport),
+    scene: buildMagnifierScene({ name, tone, angleDeg }, size),
+  };
+  return composeScene([scene, ...drawCrossing(id, arm, tone, scale), { insets: [inset] }]);
+}

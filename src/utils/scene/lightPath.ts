@@ -1,0 +1,70 @@
+import type { Point, Viewport } from '../../types/geometry';
+import type { LightHit } from '../../types/instruments';
+import type { ScenePart } from '../../types/scene';
+import { createDirection, measureSegment, movePoint } from '../math/vectors';
+import { AIR_INDEX } from '../optics/snell';
+import { RAY_COLOR } from '../optics/spectrum';
+import { reflectDirection, type RayHit, type RayTrace } from '../optics/traceRay';
+import { computeDiagonal } from './viewport';
+
+export interface LightPathOptions {
+  color?: string;
+  /**
+   * Traces the source ray again, following the partial reflection at `hitIndex`. Without it, only
+   * the first hit has a partial reflection, which leaves the canvas in a straight line.
+   */
+  traceReflection?(hitIndex: number): RayTrace;
+}
+
+/** Returns the points of the hits, and then a point outside the canvas if the ray escapes. */
+function listTracePoints({ kind, hits, finalRay }: RayTrace, viewport: Viewport): Point[] {
+  const points = hits.map(hit => hit.point);
+  const end = movePoint(finalRay.origin, finalRay.direction, computeDiagonal(viewport));
+  return kind === 'escaped' ? [...points, end] : points;
+}
+
+/** Offers `trace`, which is in canvas coordinates, to the instruments. It draws nothing. */
+export function createLightPath(
+  source: Point,
+  trace: RayTrace,
+  viewport: Viewport,
+  { color = RAY_COLOR, traceReflection }: LightPathOptions = {},
+): ScenePart {
+  function convertHit(hit: RayHit, hitIndex: number, direction: Point): LightHit {
+    const { point, forwardNormal, incidenceDeg, transmittedIndex } = hit;
+
+    function listReflectionPoints(): Point[] {
+      if (traceReflection !== undefined) {
+        return listTracePoints(traceReflection(hitIndex), viewport).slice(hitIndex);
+      }
+      const reflected = reflectDirection(direction, forwardNormal);
+      return [point, movePoint(point, reflected, computeDiagonal(viewport))];
+    }
+
+    const hasReflection = hit.kind === 'refracted' && (hitIndex === 0 || traceReflection);
+    const lightHit = { forwardNormal, incidenceDeg, transmittedIndex };
+    return hasReflection ? { ...lightHit, traceReflection: listReflectionPoints } : lightHit;
+  }
+
+  const ends = listTracePoints(trace, viewport);
+  return {
+    lightPath: ends.map((end, index) => {
+      const start = ends[index - 1] ?? source;
+      const hit = trace.hits[index];
+      const previousHit = trace.hits[index - 1];
+      const direction =
+        previousHit?.outgoingDirection ??
+        createDirection(measureSegment({ start, end }).headingDeg);
+      return {
+        id: `segment${index}`,
+        answer: index === 0 ? undefined : 'ray',
+        start,
+        end,
+        direction,
+        color,
+        refractiveIndex: hit?.incidentIndex ?? previousHit?.transmittedIndex ?? AIR_INDEX,
+        hit: hit === undefined ? null : convertHit(hit, index, direction),
+      };
+    }),
+  };
+}

@@ -1,0 +1,44 @@
+import type { SceneRay } from '../../types/scene';
+import { createDirection, measureSegment, movePoint } from '../math/vectors';
+import { createArrowheadPath, formatPoint } from './paths';
+
+/** One or more consecutive rays, as SVG path data. It has the ID of the first. */
+export interface RayStroke extends Pick<SceneRay, 'id' | 'color' | 'brightness' | 'isThin'> {
+  path: string;
+  /** Empty when no ray has an arrowhead. */
+  arrowPath: string;
+}
+
+function continuesRay(ray: SceneRay, previous: SceneRay | undefined): boolean {
+  return (
+    ray.start === previous?.end &&
+    ray.color === previous.color &&
+    ray.brightness === previous.brightness &&
+    ray.isThin === previous.isThin
+  );
+}
+
+function createRayArrowPath(ray: SceneRay, arrowLength: number): string {
+  if (ray.arrowDistance === undefined) {
+    return '';
+  }
+  const direction = createDirection(measureSegment(ray).headingDeg);
+  const tip = movePoint(ray.start, direction, ray.arrowDistance + arrowLength / 2);
+  return createArrowheadPath(tip, direction, arrowLength);
+}
+
+/** Joins each run of connected rays of one style, so that a traced ray is one SVG element. */
+export function joinRays(rays: readonly SceneRay[], arrowLength: number): RayStroke[] {
+  const strokes: RayStroke[] = [];
+  rays.forEach((ray, index) => {
+    const { id, color, brightness, isThin } = ray;
+    let stroke = strokes[strokes.length - 1];
+    if (stroke === undefined || !continuesRay(ray, rays[index - 1])) {
+      stroke = { id, color, brightness, isThin, path: `M${formatPoint(ray.start)}`, arrowPath: '' };
+      strokes.push(stroke);
+    }
+    stroke.path += `L${formatPoint(ray.end)}`;
+    stroke.arrowPath += createRayArrowPath(ray, arrowLength);
+  });
+  return strokes;
+}
