@@ -1,0 +1,52 @@
+import type { ChartAxis } from '../../types/chart';
+import type { Point } from '../../types/geometry';
+import { asinDeg, sinDeg } from '../math/angles';
+import { clampValue } from '../math/rounding';
+import { createAxis } from '../scene/chart';
+import type { Analysis, Measurement } from './analyzeReadings';
+
+/** The axis grows with the readings only: a range fitted to a hidden index would reveal it. */
+const MIN_X_EXTENT = 0.6;
+/** A longer axis has too little space for a label at each tenth. */
+const MAX_FINE_X_EXTENT = 0.8;
+
+export interface GraphPoint {
+  center: Point;
+  /** The lower and upper ends of the two error bars. */
+  min: Point;
+  max: Point;
+  status: Measurement['status'];
+}
+
+/** All coordinates are sines. */
+export interface SineGraph {
+  xAxis: ChartAxis;
+  yAxis: ChartAxis;
+  points: GraphPoint[];
+  /** Where the best-fit line, which starts at the origin, leaves the plot. */
+  lineEnd: Point | null;
+}
+
+function offsetSines({ x, y }: Point, offsetDeg: number): Point {
+  const offsetSine = (sine: number) => sinDeg(clampValue(asinDeg(sine) + offsetDeg, 0, 90));
+  return { x: offsetSine(x), y: offsetSine(y) };
+}
+
+export function createSineGraph({ measurements, method, result }: Analysis): SineGraph {
+  const points = measurements
+    .filter(measurement => measurement !== null)
+    .map(({ sines, status }) => ({
+      center: sines,
+      min: offsetSines(sines, -method.resolutionDeg),
+      max: offsetSines(sines, method.resolutionDeg),
+      status,
+    }));
+  const maxX = Math.max(MIN_X_EXTENT, ...points.map(({ max }) => max.x));
+  const xAxis = createAxis({ min: 0, max: maxX }, maxX > MAX_FINE_X_EXTENT ? 0.2 : 0.1);
+  const yAxis = createAxis({ min: 0, max: 1 }, 0.2);
+  if (result === null) {
+    return { xAxis, yAxis, points, lineEnd: null };
+  }
+  const endX = Math.min(xAxis.max, yAxis.max / result.fit.slope);
+  return { xAxis, yAxis, points, lineEnd: { x: endX, y: result.fit.slope * endX } };
+}
