@@ -7,6 +7,7 @@ import { createAppStore } from '../src/store/createAppStore';
 import type { AppDependencies } from '../src/types/dependencies';
 import { createBrowserStorage } from './scenarios/browserStorage';
 import { SCENARIOS } from './scenarios/scenarios';
+import { showKeyRow } from './showKeyRow';
 
 const pageUrl = new URL(location.href);
 const scenarioName = pageUrl.searchParams.get('scenario') ?? 'default';
@@ -21,6 +22,10 @@ if (scenario === undefined) {
 const shouldReset = pageUrl.searchParams.has('reset');
 pageUrl.searchParams.delete('reset');
 history.replaceState(null, '', pageUrl);
+
+if (pageUrl.searchParams.has('keys')) {
+  showKeyRow();
+}
 
 const browserDependencies: AppDependencies = {
   storage: createBrowserStorage({

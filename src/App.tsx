@@ -4,7 +4,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { DoubleTapOverlay } from './component/controls/DoubleTapOverlay';
-import { SystemBars } from './component/layout/SystemBars';
+import { WindowKeyRowHost } from './component/keyboard/KeyRowHost';
+import { ThemedStatusBar } from './component/layout/ThemedStatusBar';
 import { SheetQueueProvider } from './component/overlays/SheetQueue';
 import { ToastProvider } from './component/overlays/ToastProvider';
 import { ThemeProvider } from './component/theme/ThemeProvider';
@@ -31,7 +32,9 @@ function AppContent({ isColdStart }: { isColdStart: boolean }): ReactElement {
   // Sheets that open together are presented in this order.
   return (
     <SheetQueueProvider>
-      <RootNavigator />
+      <WindowKeyRowHost>
+        <RootNavigator />
+      </WindowKeyRowHost>
       <StorageNoticeSheet />
       {isColdStart && <LaunchFactSheet />}
     </SheetQueueProvider>
@@ -54,7 +57,7 @@ function ThemedApp({ isFirstMount }: { isFirstMount: boolean }): ReactElement {
         </ErrorBoundary>
         <WriteFailureToast />
       </ToastProvider>
-      <SystemBars />
+      <ThemedStatusBar />
       <DoubleTapOverlay />
     </ThemeProvider>
   );

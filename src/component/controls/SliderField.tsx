@@ -51,7 +51,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { hasLargeText, isTablet } = useWindowLayout();
-  const { typedText, error, handleChangeText, handleBlur } = useTypedNumber({
+  const { typedText, error, hint, handleChangeText, handleBlur } = useTypedNumber({
     value,
     unit,
     rule,
@@ -61,6 +61,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
 
+  const labelText = hint === null ? label : `${label} ${hint}`;
   const valueWidth = unit.length > 1 ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
   const slider = <Slider {...sliderProps} testID={`${testID}-slider`} />;
   const input = (
@@ -68,8 +69,6 @@ const SliderFieldContent = memo(function SliderFieldContent({
       <View style={[styles.inputBackground, error !== null && styles.invalid]} />
       <AppTextInput
         {...DECIMAL_INPUT_PROPS}
-        // The decimal pad of iOS has no minus sign.
-        keyboardType={range.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
         // Safe only at a fixed size: Android also selects all when a focused input is laid out.
         selectTextOnFocus
         aria-label={`${label}, exact value`}
@@ -87,7 +86,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
       <View style={styles.field}>
         <View style={styles.row}>
           <AppText color="textMuted" style={styles.inlineLabel}>
-            {label}
+            {hint ?? label}
           </AppText>
           {slider}
           {input}
@@ -101,7 +100,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
       <View style={[styles.row, styles.field]}>
         <View style={styles.stackedLabel}>
           {error === null ? (
-            <AppText color="textMuted">{label}</AppText>
+            <AppText color="textMuted">{labelText}</AppText>
           ) : (
             <ErrorText message={error} />
           )}
