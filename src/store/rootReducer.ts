@@ -2,6 +2,7 @@ import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolki
 import { COLLECTION_NAMES } from '../utils/records/collections';
 import { boundarySlice } from './inputs/boundarySlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
+import { currentPracticalSlice } from './inputs/currentPracticalSlice';
 import { experimentsSlice } from './inputs/experimentsSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { prismSlice } from './inputs/prismSlice';
@@ -10,6 +11,7 @@ import { calculationsSlice } from './records/calculationsSlice';
 import { customMaterialsSlice } from './records/customMaterialsSlice';
 import { lessonProgressSlice } from './records/lessonProgressSlice';
 import { applyRevision, recordReverted } from './records/listActions';
+import { practicalsSlice } from './records/practicalsSlice';
 import { practiceProgressSlice } from './records/practiceProgressSlice';
 import { settingsSlice } from './records/settingsSlice';
 import { setupsSlice } from './records/setupsSlice';
@@ -18,12 +20,14 @@ import { setupsSlice } from './records/setupsSlice';
 const reduceSlices = combineSlices(
   boundarySlice,
   calculatorSlice,
+  currentPracticalSlice,
   experimentsSlice,
   practiceRoundsSlice,
   prismSlice,
   customMaterialsSlice,
   setupsSlice,
   calculationsSlice,
+  practicalsSlice,
   lessonProgressSlice,
   practiceProgressSlice,
   settingsSlice,

@@ -8,6 +8,8 @@ export type RootStackParamList = {
   ExperimentPresentation: undefined;
   PrismPresentation: undefined;
   MysteryMaterial: undefined;
+  Practical: undefined;
+  PracticalList: undefined;
   SavedSetups: undefined;
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */

@@ -1,6 +1,7 @@
 import type { AngleReference, CalculatorInputs, FormulaId, SnellVariableId } from './calculator';
 import type { CustomMaterial, MediumSnapshot } from './material';
 import type { TabName } from './navigation';
+import type { Practical } from './practical';
 import type { BoundaryOptions, Polarization, PrismOptions, TracedExperimentId } from './simulation';
 
 export interface RecordIdentity {
@@ -105,6 +106,7 @@ export interface StoredData {
   calculations: Calculation[];
   lessonProgress: LessonProgress[];
   practiceProgress: PracticeProgress[];
+  practicals: Practical[];
   settings: Settings;
 }
 

@@ -10,7 +10,9 @@ export function createReadings(pairsText: string): Reading[] {
 }
 
 // Three tables from students' published reports.
-export const SCATTERED_READINGS = createReadings('36:23.4 35:20.6 52:31.4 41:24.2 57:32 13:7.2 46:29.8');
+export const SCATTERED_READINGS = createReadings(
+  '36:23.4 35:20.6 52:31.4 41:24.2 57:32 13:7.2 46:29.8',
+);
 export const PRECISE_READINGS = createReadings('2:1.3 15:10 23.6:16 49.5:31 72.5:41.5');
 export const READINGS_WITH_OUTLIER = createReadings('30:20 45:29 75:41 60:36 30:42');
 

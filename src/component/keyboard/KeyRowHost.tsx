@@ -25,11 +25,13 @@ export function WindowKeyRowHost({ children }: { children: ReactNode }): ReactEl
 
 /** Shows the key row under `children`. For a modal, whose native window covers the main one. */
 export function InlineKeyRowHost({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const [target, setTarget] = useState<KeyRowTarget | null>(null);
   return (
     <>
       <KeyRowTargetContext value={setTarget}>{children}</KeyRowTargetContext>
-      {target?.isNumeric && <KeyRow target={target} />}
+      {/* The keyboard covers the bottom inset, so the row takes the parent's padding for it. */}
+      {target?.isNumeric && <KeyRow target={target} style={{ marginBottom: -bottom }} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { useReduceMotion } from '../hooks/useReduceMotion';
+import { InlineKeyRowHost } from '../keyboard/KeyRowHost';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_BAR_FONT_SCALE, RADII, READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
@@ -77,31 +78,33 @@ export function Sheet({
             { paddingBottom: insets.bottom },
           ]}
         >
-          {title !== undefined && (
-            <View style={styles.header}>
-              <AppText
-                variant="title"
-                role="heading"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                style={styles.title}
+          <InlineKeyRowHost>
+            {title !== undefined && (
+              <View style={styles.header}>
+                <AppText
+                  variant="title"
+                  role="heading"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" isFilled onPress={onClose} />
+              </View>
+            )}
+            {isFullHeight ? (
+              children
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={title !== undefined && styles.section}
               >
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" isFilled onPress={onClose} />
-            </View>
-          )}
-          {isFullHeight ? (
-            children
-          ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={title !== undefined && styles.section}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer !== undefined && <View style={styles.section}>{footer}</View>}
+                {children}
+              </ScrollView>
+            )}
+            {footer !== undefined && <View style={styles.section}>{footer}</View>}
+          </InlineKeyRowHost>
         </View>
       </KeyboardAvoidingView>
     </SheetModal>

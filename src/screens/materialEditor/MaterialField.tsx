@@ -1,6 +1,7 @@
 import type { FormikProps } from 'formik';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NumberField } from '../../component/controls/NumberField';
 import { TextField } from '../../component/controls/TextField';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
@@ -11,19 +12,22 @@ interface MaterialFieldProps extends ComponentProps<typeof TextField> {
   name: keyof MaterialFormValues;
   /** Shown under the field until an error replaces it. */
   hint: string;
+  isNumeric?: boolean;
 }
 
 export function MaterialField({
   form,
   name,
   hint,
+  isNumeric = false,
   ...fieldProps
 }: MaterialFieldProps): ReactElement {
+  const Field = isNumeric ? NumberField : TextField;
   const value = form.values[name];
   const error = value !== '' || form.touched[name] ? form.errors[name] : undefined;
   return (
     <View style={styles.field}>
-      <TextField
+      <Field
         {...fieldProps}
         value={value}
         error={error}

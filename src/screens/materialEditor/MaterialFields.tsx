@@ -1,7 +1,6 @@
 import type { FormikProps } from 'formik';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
 import { CategoryChip } from '../../component/materials/CategoryChip';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
@@ -51,7 +50,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         testID="material-name-input"
       />
       <MaterialField
-        {...DECIMAL_INPUT_PROPS}
+        isNumeric
         ref={indexInputRef}
         form={form}
         name="nD"
@@ -61,7 +60,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         testID="material-index-input"
       />
       <MaterialField
-        {...DECIMAL_INPUT_PROPS}
+        isNumeric
         form={form}
         name="cauchyB"
         label="Dispersion (B), optional"

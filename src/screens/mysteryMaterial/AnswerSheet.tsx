@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
-import { TextField } from '../../component/controls/TextField';
+import { NumberField } from '../../component/controls/NumberField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
 import { formatSine, type Reading } from '../../utils/practical/readings';
@@ -27,7 +27,7 @@ function AnswerForm({ readings, onSubmit }: AnswerFormProps): ReactElement {
   const { fieldProps, submitForm } = useIndexForm(onSubmit);
   return (
     <>
-      <TextField {...fieldProps} testID="mystery-answer-input" />
+      <NumberField {...fieldProps} testID="mystery-answer-input" />
       <AppText variant="footnote" color="textMuted">
         {formatHint(readings)}
       </AppText>

@@ -12,6 +12,8 @@ import { LessonScreen } from '../lesson/LessonScreen';
 import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
 import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
 import { MysteryMaterialScreen } from '../mysteryMaterial/MysteryMaterialScreen';
+import { PracticalScreen } from '../practical/PracticalScreen';
+import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
 import { PrismPresentationScreen } from '../prism/PrismPresentationScreen';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
@@ -62,6 +64,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PrismPresentation" getComponent={() => PrismPresentationScreen} />
         </Stack.Group>
         <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
+        <Stack.Screen name="Practical" getComponent={() => PracticalScreen} />
+        <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />
         <Stack.Screen name="SavedSetups" getComponent={() => SavedSetupsScreen} />
         <Stack.Screen name="MaterialDetail" getComponent={() => MaterialDetailScreen} />
         <Stack.Screen name="MaterialEditor" getComponent={() => MaterialEditorScreen} />

@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import type { TextInputProps } from 'react-native';
 import { object } from 'yup';
-import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
 import { createNumberSchema } from '../../utils/forms/fieldSchemas';
 import { validateIndex } from '../../utils/forms/numberRules';
 import { parseDecimal } from '../../utils/text/parseDecimal';
@@ -9,7 +8,7 @@ import { parseDecimal } from '../../utils/text/parseDecimal';
 const indexFormSchema = object({ refractiveIndex: createNumberSchema(validateIndex) });
 
 interface IndexForm {
-  /** The props of the form's `TextField`. */
+  /** The props of the form's `NumberField`. */
   fieldProps: TextInputProps & { label: string; error?: string };
   submitForm(): void;
 }
@@ -28,7 +27,6 @@ export function useIndexForm(onSubmit: (refractiveIndex: number) => void): Index
   });
   return {
     fieldProps: {
-      ...DECIMAL_INPUT_PROPS,
       label: 'Refractive index',
       autoFocus: true,
       value: values.refractiveIndex,

@@ -1,5 +1,8 @@
 import type { Schema } from '../../utils/forms/valueSchemas';
+import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
 import type { RootState } from '../rootReducer';
 
 /** The slices of unfinished work that a restart restores, each with the schema of its state. */
-export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootState[Name]> } = {};
+export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootState[Name]> } = {
+  currentPractical: currentPracticalStateSchema,
+};

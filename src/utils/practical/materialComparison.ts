@@ -37,11 +37,14 @@ export function findMatchingMaterials(
   const uncertainty = getReportedUncertainty(result);
   const tolerance =
     uncertainty === null ? SINGLE_READING_TOLERANCE : Math.max(MIN_TOLERANCE, 2 * uncertainty);
-  const getDistance = ({ nD }: Material) => Math.abs(nD - result.refractiveIndex);
-  const getRank = ({ id }: Material) => (COMMON_MATERIAL_IDS.includes(id) ? 0 : 1);
+  const getDistance = ({ nD }: Material): number => Math.abs(nD - result.refractiveIndex);
+  const getRank = ({ id }: Material): number => (COMMON_MATERIAL_IDS.includes(id) ? 0 : 1);
   return CANDIDATE_IDS.flatMap(id => materialsById.get(id) ?? [])
     .filter(material => getDistance(material) <= tolerance)
-    .sort((first, second) => getRank(first) - getRank(second) || getDistance(first) - getDistance(second))
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) || getDistance(first) - getDistance(second),
+    )
     .slice(0, MAX_MATCH_COUNT);
 }
 

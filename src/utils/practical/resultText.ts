@@ -12,7 +12,9 @@ const SUM_DIGIT_COUNT = 6;
 
 /** Returns null for an uncertainty that rounds to 0, as that of repeated equal readings does. */
 export function getReportedUncertainty({ uncertainty }: IndexResult): number | null {
-  return uncertainty !== null && uncertainty >= 0.5 * 10 ** -FULL_DECIMAL_COUNT ? uncertainty : null;
+  return uncertainty !== null && uncertainty >= 0.5 * 10 ** -FULL_DECIMAL_COUNT
+    ? uncertainty
+    : null;
 }
 
 /** Rounds the uncertainty to one digit, or two if the first is 1 or 2, and the index to match. */
@@ -22,7 +24,11 @@ export function formatIndexResult(result: IndexResult): string {
     return formatFixed(result.refractiveIndex, DEFAULT_DECIMAL_COUNT);
   }
   const digitCount = /^[12]/.test(uncertainty.toExponential(1)) ? 2 : 1;
-  const decimalCount = clampValue(countSignificantDecimals(uncertainty, digitCount), 0, FULL_DECIMAL_COUNT);
+  const decimalCount = clampValue(
+    countSignificantDecimals(uncertainty, digitCount),
+    0,
+    FULL_DECIMAL_COUNT,
+  );
   return `${formatFixed(result.refractiveIndex, decimalCount)} ± ${formatFixed(uncertainty, decimalCount)}`;
 }
 

@@ -3,6 +3,7 @@ import type { Point } from '../../types/geometry';
 import { asinDeg, sinDeg } from '../math/angles';
 import { clampValue } from '../math/rounding';
 import { createAxis } from '../scene/chart';
+import { formatCount } from '../text/text';
 import type { Analysis, Measurement } from './analyzeReadings';
 
 /** The axis grows with the readings only: a range fitted to a hidden index would reveal it. */
@@ -28,7 +29,7 @@ export interface SineGraph {
 }
 
 function offsetSines({ x, y }: Point, offsetDeg: number): Point {
-  const offsetSine = (sine: number) => sinDeg(clampValue(asinDeg(sine) + offsetDeg, 0, 90));
+  const offsetSine = (sine: number): number => sinDeg(clampValue(asinDeg(sine) + offsetDeg, 0, 90));
   return { x: offsetSine(x), y: offsetSine(y) };
 }
 
@@ -49,4 +50,14 @@ export function createSineGraph({ measurements, method, result }: Analysis): Sin
   }
   const endX = Math.min(xAxis.max, yAxis.max / result.fit.slope);
   return { xAxis, yAxis, points, lineEnd: { x: endX, y: result.fit.slope * endX } };
+}
+
+/** Describes the graph for screen readers, without its slope, which Mystery material hides. */
+export function describeSineGraph({ measurements, result }: Analysis): string {
+  const outlierCount = measurements.filter(measurement => measurement?.status === 'outlier').length;
+  const content =
+    result === null
+      ? 'It has no line yet.'
+      : `A line through the origin fits ${formatCount(result.fit.pointCount, 'reading')}, with ${outlierCount || 'none'} far from it.`;
+  return `Graph of the sine of the angle outside the material against the sine of the angle inside it. ${content}`;
 }

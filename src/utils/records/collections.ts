@@ -2,6 +2,8 @@
 import * as v from 'valibot';
 import type { CollectionName, ListName, ListRecord, StoredData } from '../../types/records';
 import type { Schema } from '../forms/valueSchemas';
+import { MAX_PRACTICAL_COUNT } from '../practical/practicals';
+import { practicalSchema } from '../practical/practicalSchemas';
 import { MAX_CALCULATION_COUNT, MAX_CUSTOM_MATERIAL_COUNT, MAX_SETUP_COUNT } from './recordLimits';
 import { calculationSchema } from './schemas/calculationSchema';
 import { customMaterialSchema } from './schemas/customMaterialSchema';
@@ -41,6 +43,13 @@ export const LIST_COLLECTIONS: { [Name in ListName]: ListCollection<ListRecord<N
     schema: calculationSchema,
     idField: 'id',
     maxCount: MAX_CALCULATION_COUNT,
+  },
+  practicals: {
+    label: 'practicals',
+    recordLabel: 'practical',
+    schema: practicalSchema,
+    idField: 'id',
+    maxCount: MAX_PRACTICAL_COUNT,
   },
   lessonProgress: {
     label: 'lesson progress',

@@ -7,9 +7,17 @@ import { DEFAULT_METHOD, swapAngleColumns } from '../../../src/utils/practical/p
 import { createResultSteps, formatIndexResult } from '../../../src/utils/practical/resultText';
 import { createSineGraph } from '../../../src/utils/practical/sineGraph';
 import { WATER } from '../../../src/utils/simulations/definition/defaultMedia';
-import { createReadings, PRECISE_READINGS, READINGS_WITH_OUTLIER, SCATTERED_READINGS } from '../../support/practicalFactories';
+import {
+  createReadings,
+  PRECISE_READINGS,
+  READINGS_WITH_OUTLIER,
+  SCATTERED_READINGS,
+} from '../../support/practicalFactories';
 
-const READINGS_WITH_EXCLUSION = READINGS_WITH_OUTLIER.map((reading, index) => ({ ...reading, isExcluded: index === 4 }));
+const READINGS_WITH_EXCLUSION = READINGS_WITH_OUTLIER.map((reading, index) => ({
+  ...reading,
+  isExcluded: index === 4,
+}));
 
 function computeResult(readings: Reading[], method?: Partial<MeasurementMethod>): IndexResult {
   return analyzeReadings(readings, { ...DEFAULT_METHOD, ...method }).result!;
@@ -25,7 +33,14 @@ describe.each([
   ['scattered readings', SCATTERED_READINGS, 1.538, 0.0282, '1.538 ± 0.028', []],
   ['precise readings', PRECISE_READINGS, 1.4546, 0.0091, '1.455 ± 0.009', []],
   ['readings with an outlier', READINGS_WITH_OUTLIER, 1.2637, 0.1627, '1.26 ± 0.16', [4]],
-  ['readings with the outlier excluded', READINGS_WITH_EXCLUSION, 1.4687, 0.0036, '1.469 ± 0.004', []],
+  [
+    'readings with the outlier excluded',
+    READINGS_WITH_EXCLUSION,
+    1.4687,
+    0.0036,
+    '1.469 ± 0.004',
+    [],
+  ],
 ])('%s', (_name, readings, expectedIndex, expectedUncertainty, expectedText, expectedOutliers) => {
   test('give the reference index and standard error', () => {
     expect(computeResult(readings)).toMatchObject({
@@ -53,19 +68,25 @@ test.each([
 });
 
 test('light out of the material gives the same index from exchanged angles', () => {
-  const result = computeResult(swapAngleColumns(SCATTERED_READINGS), { direction: 'outOfMaterial' });
+  const result = computeResult(swapAngleColumns(SCATTERED_READINGS), {
+    direction: 'outOfMaterial',
+  });
 
   expect(formatIndexResult(result)).toBe('1.538 ± 0.028');
 });
 
 test('angles from the surface are subtracted from 90°', () => {
-  const result = computeResult(createReadings('60:70 45:61 15:49 30:54'), { angleReference: 'surface' });
+  const result = computeResult(createReadings('60:70 45:61 15:49 30:54'), {
+    angleReference: 'surface',
+  });
 
   expect(formatIndexResult(result)).toBe('1.469 ± 0.004');
 });
 
 test('the other medium scales the index and its uncertainty', () => {
-  expect(formatIndexResult(computeResult(SCATTERED_READINGS, { otherMedium: WATER }))).toBe('2.05 ± 0.04');
+  expect(formatIndexResult(computeResult(SCATTERED_READINGS, { otherMedium: WATER }))).toBe(
+    '2.05 ± 0.04',
+  );
 });
 
 test.each(['45:30', '45:30 45:30', '0:0 45:30'])('%p has no uncertainty', pairsText => {
@@ -73,7 +94,9 @@ test.each(['45:30', '45:30 45:30', '0:0 45:30'])('%p has no uncertainty', pairsT
 });
 
 test.each(['0:0', '95:40', '30:', '30:abc', '-30:-19'])('the row %p does not count', pairText => {
-  expect(computeResult([...PRECISE_READINGS, ...createReadings(pairText)])).toEqual(computeResult(PRECISE_READINGS));
+  expect(computeResult([...PRECISE_READINGS, ...createReadings(pairText)])).toEqual(
+    computeResult(PRECISE_READINGS),
+  );
 });
 
 test('the working shows the slope and its error to four decimals', () => {
@@ -87,14 +110,22 @@ test('a common material that fits precedes a nearer rare one', () => {
 
   const materials = findMatchingMaterials(computeResult(SCATTERED_READINGS), materialsById);
 
-  expect(materials.map(({ id }) => id)).toEqual(['crown-glass', 'acrylic', 'quartz', 'polycarbonate']);
+  expect(materials.map(({ id }) => id)).toEqual([
+    'crown-glass',
+    'acrylic',
+    'quartz',
+    'polycarbonate',
+  ]);
 });
 
 test('an error bar spans the resolution on each side of the angle', () => {
   const [point] = createSineGraph(analyzeReadings(createReadings('30:20'), DEFAULT_METHOD)).points;
 
   // The sines of 29° and 31°.
-  expect([point?.min.y, point?.max.y]).toEqual([expect.closeTo(0.4848, 4), expect.closeTo(0.515, 4)]);
+  expect([point?.min.y, point?.max.y]).toEqual([
+    expect.closeTo(0.4848, 4),
+    expect.closeTo(0.515, 4),
+  ]);
 });
 
 test('the best-fit line ends inside the plot for any angles', () => {

@@ -1,18 +1,21 @@
 import fc from 'fast-check';
-import { detectColumns } from '../../../src/utils/practical/paste/detectColumns';
-import { extractReadings, type Extraction } from '../../../src/utils/practical/paste/extractReadings';
 import { parseTable } from '../../../src/utils/practical/paste/parseTable';
+import {
+  readPastedText,
+  type PastedContent,
+} from '../../../src/utils/practical/paste/readPastedText';
 import { DEFAULT_METHOD } from '../../../src/utils/practical/practicals';
 import { createSpreadsheetText } from '../../../src/utils/practical/spreadsheetText';
-import { createReadings, createTestPractical, PRECISE_READINGS, READINGS_WITH_OUTLIER, SCATTERED_READINGS } from '../../support/practicalFactories';
+import {
+  createReadings,
+  createTestPractical,
+  PRECISE_READINGS,
+  READINGS_WITH_OUTLIER,
+  SCATTERED_READINGS,
+} from '../../support/practicalFactories';
 
-function readText(text: string): (Extraction & { question: string | null }) | null {
-  const table = parseTable(text);
-  if (table.kind === 'invalid') {
-    return null;
-  }
-  const detection = detectColumns(table, DEFAULT_METHOD);
-  return detection && { ...extractReadings(table, detection.columns), question: detection.question };
+function readText(text: string): PastedContent {
+  return readPastedText(text, DEFAULT_METHOD);
 }
 
 // In a template, I and R are the angles, J and S the same with decimal commas, and N the trial.
@@ -40,25 +43,41 @@ describe.each([
   ['a message with labels', 'Here are my results\n', 'Trial N: i = I, r = R'],
   ['a message with arrows', '', 'N) I -> R'],
 ])('%s', (_format, prefix, template) => {
-  test.each([[SCATTERED_READINGS], [PRECISE_READINGS], [READINGS_WITH_OUTLIER]])('give the readings of table %#', readings => {
-    const lines = readings.map(({ incidenceText: I, refractionText: R }, index) => {
-      const values: Record<string, string> = { I, R, J: I.replace('.', ','), S: R.replace('.', ','), N: `${index + 1}` };
-      return template.replace(/[IRJSN]/g, key => values[key]!);
-    });
+  test.each([[SCATTERED_READINGS], [PRECISE_READINGS], [READINGS_WITH_OUTLIER]])(
+    'give the readings of table %#',
+    readings => {
+      const lines = readings.map(({ incidenceText: I, refractionText: R }, index) => {
+        const values: Record<string, string> = {
+          I,
+          R,
+          J: I.replace('.', ','),
+          S: R.replace('.', ','),
+          N: `${index + 1}`,
+        };
+        return template.replace(/[IRJSN]/g, key => values[key]!);
+      });
 
-    expect(readText(prefix + lines.join('\n'))).toMatchObject({ readings, unreadableLines: [], question: null });
-  });
+      expect(readText(prefix + lines.join('\n'))).toMatchObject({
+        readings,
+        unreadableLines: [],
+        question: null,
+      });
+    },
+  );
 });
 
-test.each(['30, 45, 75, 60, 30\n20, 29, 41, 36, 42', 'Angle of refraction 20 29 41 36 42\nIncidence 30 45 75 60 30'])(
-  'reads the transposed table %j',
-  text => {
-    expect(readText(text)?.readings).toEqual(READINGS_WITH_OUTLIER);
-  },
-);
+test.each([
+  '30, 45, 75, 60, 30\n20, 29, 41, 36, 42',
+  'Angle of refraction 20 29 41 36 42\nIncidence 30 45 75 60 30',
+])('reads the transposed table %j', text => {
+  expect(readText(text)).toHaveProperty('readings', READINGS_WITH_OUTLIER);
+});
 
 test('converts columns that are headed as radians', () => {
-  expect(readText('i (rad),r (rad)\n1,0.5')?.readings).toEqual(createReadings('57.2958:28.6479'));
+  expect(readText('i (rad),r (rad)\n1,0.5')).toHaveProperty(
+    'readings',
+    createReadings('57.2958:28.6479'),
+  );
 });
 
 test.each([
@@ -67,7 +86,7 @@ test.each([
   ['i,r 1,r 2\n30,20,21\n45,29,28', 'Which are θ₁ and θ₂?'],
   ['0.5 0.34\n0.71 0.48', 'Are these columns angles in degrees?'],
 ])('%j prompts %p', (text, expectedQuestion) => {
-  expect(readText(text)?.question).toContain(expectedQuestion);
+  expect(readText(text)).toHaveProperty('question', expect.stringContaining(expectedQuestion));
 });
 
 test.each([
@@ -77,12 +96,15 @@ test.each([
   ['30 20\n45 29\n60 none', 'Line 3', '60', 'none'],
   ['30;20\n45;29-28\n60;36', 'Line 2', '45', '29-28?'],
   ['30 20\n45 2 9\n60 36', 'Line 2', '45 2 9', ''],
-])('%j has an unreadable %s, which keeps its text', (text, label, incidenceText, refractionText) => {
-  expect(readText(text)).toMatchObject({
-    unreadableLines: [{ label }],
-    readings: expect.arrayContaining([{ incidenceText, refractionText, isExcluded: false }]),
-  });
-});
+])(
+  '%j has an unreadable %s, which keeps its text',
+  (text, label, incidenceText, refractionText) => {
+    expect(readText(text)).toMatchObject({
+      unreadableLines: [{ label }],
+      readings: expect.arrayContaining([{ incidenceText, refractionText, isExcluded: false }]),
+    });
+  },
+);
 
 test('a row of means is named and is not a reading', () => {
   expect(readText('1,30,20\n2,45,29\nMean,37.5,24.5')).toMatchObject({
@@ -100,20 +122,41 @@ test.each([
 });
 
 test('every row of any text is a reading or a named line', () => {
-  const token = fc.constantFrom('30', '4.5', '1', 'i', 'r', 'note', ',', ';', ' ', '\t', '"', '\n', '\n');
+  const token = fc.constantFrom(
+    '30',
+    '4.5',
+    '1',
+    'i',
+    'r',
+    'note',
+    ',',
+    ';',
+    ' ',
+    '\t',
+    '"',
+    '\n',
+    '\n',
+  );
 
   fc.assert(
     fc.property(fc.string({ unit: token, size: 'medium' }), text => {
       const table = parseTable(text);
       const extraction = readText(text);
-      return table.kind === 'invalid' || extraction === null || extraction.readings.length + extraction.textLines.length === table.rows.length;
+      return (
+        table.kind === 'invalid' ||
+        extraction.kind === 'invalid' ||
+        extraction.readings.length + extraction.textLines.length === table.rows.length
+      );
     }),
   );
 });
 
 describe('spreadsheet text', () => {
   test('pastes back as the same readings', () => {
-    const readings = createReadings('0:0 30:20 45:29 30:42').map((reading, index) => ({ ...reading, isExcluded: index === 3 }));
+    const readings = createReadings('0:0 30:20 45:29 30:42').map((reading, index) => ({
+      ...reading,
+      isExcluded: index === 3,
+    }));
 
     const text = createSpreadsheetText(createTestPractical({ readings }));
 
@@ -121,7 +164,9 @@ describe('spreadsheet text', () => {
   });
 
   test('has the index and its standard error in cells of their own', () => {
-    expect(createSpreadsheetText(createTestPractical())).toContain('Refractive index\t1.538\nStandard error\t0.0282\n');
+    expect(createSpreadsheetText(createTestPractical())).toContain(
+      'Refractive index\t1.538\nStandard error\t0.0282\n',
+    );
   });
 
   test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('escapes the name %p', name => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../component/controls/Button';
-import { TextField } from '../../../component/controls/TextField';
+import { NumberField } from '../../../component/controls/NumberField';
 import { Columns } from '../../../component/layout/Columns';
 import { AppText } from '../../../component/text/AppText';
 import { INDEX_RANGE } from '../../../utils/forms/numberRules';
@@ -16,7 +16,7 @@ export function IndexEntry({ onSubmit, onCancel }: IndexEntryProps): ReactElemen
   const { fieldProps, submitForm } = useIndexForm(onSubmit);
   return (
     <>
-      <TextField {...fieldProps} testID="entered-index-input" />
+      <NumberField {...fieldProps} testID="entered-index-input" />
       <Columns>
         <Button label="Back to list" variant="secondary" onPress={onCancel} />
         <Button label="Use index" onPress={submitForm} />

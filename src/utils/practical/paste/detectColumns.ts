@@ -39,7 +39,10 @@ function listNumericColumns({ dataRows, headingRow }: Table): Column[] {
 
 /** Trial numbers start near 1 and rise in steps of 1, or 2 after a row that is missing. */
 function isTrialColumn({ values }: Column): boolean {
-  return values.every((value, index) => [1, 2].includes(value - (values[index - 1] ?? 0)) || (index === 0 && value === 0));
+  return values.every(
+    (value, index) =>
+      [1, 2].includes(value - (values[index - 1] ?? 0)) || (index === 0 && value === 0),
+  );
 }
 
 function canHoldAngles(column: Column): boolean {
@@ -47,7 +50,8 @@ function canHoldAngles(column: Column): boolean {
   if (kind !== 'unknown') {
     return kind !== 'ignored';
   }
-  const hasRatios = !isRadianHeading(column.heading) && column.values.every(value => value < MAX_RATIO);
+  const hasRatios =
+    !isRadianHeading(column.heading) && column.values.every(value => value < MAX_RATIO);
   return !hasRatios && !isTrialColumn(column);
 }
 
@@ -61,19 +65,27 @@ export function detectColumns(table: Table, method: MeasurementMethod): ColumnDe
   const numericColumns = listNumericColumns(table);
   const angleColumns = numericColumns.filter(canHoldAngles);
   const candidates = angleColumns.length >= 2 ? angleColumns : numericColumns;
-  const namedIncidence = candidates.filter(({ heading }) => classifyHeading(heading) === 'incidence');
-  const namedRefraction = candidates.filter(({ heading }) => classifyHeading(heading) === 'refraction');
+  const namedIncidence = candidates.filter(
+    ({ heading }) => classifyHeading(heading) === 'incidence',
+  );
+  const namedRefraction = candidates.filter(
+    ({ heading }) => classifyHeading(heading) === 'refraction',
+  );
   const firstNamedAngle = findFirstNamedAngle(table.headingRow?.text ?? '');
   const orderedColumns = firstNamedAngle === 'refraction' ? [...candidates].reverse() : candidates;
 
-  const incidence = namedIncidence[0] ?? orderedColumns.find(column => column !== namedRefraction[0]);
+  const incidence =
+    namedIncidence[0] ?? orderedColumns.find(column => column !== namedRefraction[0]);
   const refraction = namedRefraction[0] ?? orderedColumns.find(column => column !== incidence);
   if (incidence === undefined || refraction === undefined) {
     return null;
   }
   const detection = { candidates, columns: { incidence, refraction } };
   if (angleColumns.length < 2) {
-    return { ...detection, question: 'Are these columns angles in degrees? They look like sines or trial numbers.' };
+    return {
+      ...detection,
+      question: 'Are these columns angles in degrees? They look like sines or trial numbers.',
+    };
   }
   if (candidates.length > 2 && (namedIncidence.length !== 1 || namedRefraction.length !== 1)) {
     return { ...detection, question: 'Several columns could be angles. Which are θ₁ and θ₂?' };
@@ -83,6 +95,8 @@ export function detectColumns(table: Table, method: MeasurementMethod): ColumnDe
   const isPlausible = isNamed || hasLargerIncidence === expectsLargerIncidence(method);
   return {
     ...detection,
-    question: isPlausible ? null : 'In this order the light bends the wrong way. Which column is θ₁?',
+    question: isPlausible
+      ? null
+      : 'In this order the light bends the wrong way. Which column is θ₁?',
   };
 }

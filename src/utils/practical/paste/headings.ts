@@ -1,8 +1,10 @@
 export type HeadingKind = 'incidence' | 'refraction' | 'ignored' | 'unknown';
 
-const IGNORED = /\b(sin|cos)|\b(ratio|index|trial|run|attempt|no|number|uncertainty|error)\b|^(n|#)$|^[δ±]/;
+const IGNORED =
+  /\b(sin|cos)|\b(ratio|index|trial|run|attempt|no|number|uncertainty|error)\b|^(n|#)$|^[δ±]/;
 const INCIDENCE = /incid|einfall|(θ|theta|angle)[ _]?[1i]\b|(^|[^a-z])(i|α|alpha)($|[^a-z])/;
-const REFRACTION = /r[eé]frac(?!tive)|brechung|(θ|theta|angle)[ _]?[2rt]\b|(^|[^a-z])(r|β|beta)($|[^a-z])/;
+const REFRACTION =
+  /r[eé]frac(?!tive)|brechung|(θ|theta|angle)[ _]?[2rt]\b|(^|[^a-z])(r|β|beta)($|[^a-z])/;
 
 /** Converts subscripts to plain characters: "θ₁" becomes "θ1". */
 function normalizeHeading(text: string): string {

@@ -34,7 +34,12 @@ function selectAlignedRows(rows: readonly Row[]): Row[] {
 
 /** Returns the last line before the data that names both angles, or else the last line of words. */
 function findHeadingRow(rows: readonly Row[], dataRows: readonly Row[]): Row | undefined {
-  const precedingRows = rows.slice(0, rows.findIndex(row => dataRows.includes(row))).reverse();
+  const precedingRows = rows
+    .slice(
+      0,
+      rows.findIndex(row => dataRows.includes(row)),
+    )
+    .reverse();
   return (
     precedingRows.find(row => findFirstNamedAngle(row.text) !== null) ??
     precedingRows.find(row => /\p{L}/u.test(row.text))
@@ -57,7 +62,10 @@ function isTransposed(numericRows: readonly Row[], headingRow: Row | undefined):
 /** Returns a row of the labels of `rows`, then one row for each of their columns of numbers. */
 function transposeRows(rows: readonly Row[]): Row[] {
   const columns = rows.map(({ cells }) => {
-    const labelCells = cells.slice(0, cells.findIndex(({ text, value }) => value !== null || text === ''));
+    const labelCells = cells.slice(
+      0,
+      cells.findIndex(({ text, value }) => value !== null || text === ''),
+    );
     const heading = { text: labelCells.map(cell => cell.text).join(' '), value: null };
     return [heading, ...cells.slice(labelCells.length)];
   });
@@ -86,7 +94,8 @@ function hasContent({ text }: { text: string }): boolean {
 
 function listNumericRows(rows: readonly Row[]): Row[] {
   // Split at spaces, the headings "Angle 1" and "Angle 2" contain two numbers.
-  const isHeading = ({ text }: Row) => findFirstNamedAngle(text) !== null && !/\d\d|[03-9]/.test(text);
+  const isHeading = ({ text }: Row): boolean =>
+    findFirstNamedAngle(text) !== null && !/\d\d|[03-9]/.test(text);
   return rows.filter(row => isNumericRow(row) && !isSummaryRow(row) && !isHeading(row));
 }
 
@@ -98,19 +107,28 @@ export function parseTable(text: string): ParsedTable {
     .map((lineText, index) => ({ label: `Line ${index + 1}`, text: lineText }))
     .filter(hasContent);
   if (text.length > MAX_TEXT_LENGTH || lines.length > MAX_LINE_COUNT) {
-    return { kind: 'invalid', message: `This text is too long. Paste up to ${MAX_READING_COUNT} readings.` };
+    return {
+      kind: 'invalid',
+      message: `This text is too long. Paste up to ${MAX_READING_COUNT} readings.`,
+    };
   }
   const { rows, delimiter } = splitRows(lines);
   const numericRows = listNumericRows(rows);
   if (numericRows.length === 0) {
-    return { kind: 'invalid', message: 'No line has two angles. Put θ₁ and θ₂ side by side, one reading on each line.' };
+    return {
+      kind: 'invalid',
+      message: 'No line has two angles. Put θ₁ and θ₂ side by side, one reading on each line.',
+    };
   }
   const headingRow = findHeadingRow(rows, numericRows);
   if (isTransposed(numericRows, headingRow)) {
     const transposedRows = transposeRows(numericRows);
     return {
       kind: 'table',
-      rows: [...rows.filter(row => !numericRows.includes(row)), ...transposedRows.filter(hasContent)],
+      rows: [
+        ...rows.filter(row => !numericRows.includes(row)),
+        ...transposedRows.filter(hasContent),
+      ],
       dataRows: transposedRows.filter(isNumericRow),
       headingRow: transposedRows[0],
     };
@@ -118,7 +136,8 @@ export function parseTable(text: string): ParsedTable {
   if (delimiter === ',' && hasAmbiguousCommas(numericRows, headingRow)) {
     return {
       kind: 'invalid',
-      message: 'Some lines have more commas than others. Are they decimal commas? Use decimal points, or put a space between the angles.',
+      message:
+        'Some lines have more commas than others. Are they decimal commas? Use decimal points, or put a space between the angles.',
     };
   }
   // A missing or extra space or comma shifts the following cells, which a tab never does.

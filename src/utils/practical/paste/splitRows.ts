@@ -54,7 +54,8 @@ export function isNumericRow(row: Row): boolean {
 
 /** Each row with two numbers scores 1, or less if the delimiter left digits in its other cells. */
 function scoreRows(rows: readonly Row[]): number {
-  const isFragment = ({ text, value }: Cell) => value === null && /^[\d\s.,;|°]+$/.test(text);
+  const isFragment = ({ text, value }: Cell): boolean =>
+    value === null && /^[\d\s.,;|°]+$/.test(text);
   return sumValues(rows.filter(isNumericRow).map(row => (row.cells.some(isFragment) ? 0.5 : 1)));
 }
 

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Card } from '../../component/layout/Card';
+import { AppText } from '../../component/text/AppText';
+import { Statistic } from '../../component/text/Statistic';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectMaterialsById } from '../../store/materialSelectors';
+import type { Analysis, IndexResult } from '../../utils/practical/analyzeReadings';
+import { findMatchingMaterials } from '../../utils/practical/materialComparison';
+import { formatIndexResult } from '../../utils/practical/resultText';
+import { SineGraphView } from '../shared/readings/SineGraphView';
+
+const MIN_GRAPH_HEIGHT = 210;
+const TABLET_GRAPH_HEIGHT = 430;
+const GRAPH_HEIGHT_FRACTION = 0.3;
+
+function ResultSummary({ result }: { result: IndexResult }): ReactElement {
+  const { isNarrow } = useWindowLayout();
+  const [material] = findMatchingMaterials(result, useAppSelector(selectMaterialsById));
+  const indexText = formatIndexResult(result);
+  useAnnouncement(`Refractive index ${indexText}`);
+  return (
+    <>
+      <Statistic
+        label="Refractive index"
+        value={indexText}
+        color="refractionAngle"
+        valueTestID="practical-index"
+      />
+      {!isNarrow && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
+      <Statistic label="Close to" value={material?.name ?? 'No match'}>
+        <AppText variant="bodyStrong" color={material ? 'text' : 'textMuted'}>
+          {material?.name ?? 'No match'}
+        </AppText>
+      </Statistic>
+    </>
+  );
+}
+
+export function GraphCard({ analysis }: { analysis: Analysis }): ReactElement {
+  const { isTablet } = useWindowLayout();
+  const phoneHeight = Math.max(
+    MIN_GRAPH_HEIGHT,
+    GRAPH_HEIGHT_FRACTION * useWindowDimensions().height,
+  );
+  return (
+    <Card>
+      <View style={styles.summary}>
+        {analysis.result === null ? (
+          <AppText color="textMuted" style={styles.instructions}>
+            Type the angles you measured. The slope of their line is the refractive index.
+          </AppText>
+        ) : (
+          <ResultSummary result={analysis.result} />
+        )}
+      </View>
+      <SineGraphView analysis={analysis} height={isTablet ? TABLET_GRAPH_HEIGHT : phoneHeight} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  instructions: { flex: 1 },
+});

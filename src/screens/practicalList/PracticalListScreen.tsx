@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { PillButton } from '../../component/controls/PillButton';
+import { EmptyState } from '../../component/layout/EmptyState';
+import { Screen } from '../../component/layout/Screen';
+import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { Icon } from '../../component/text/Icon';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { practicalOpened } from '../../store/inputs/currentPracticalSlice';
+import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
+import { practicalDeleted, selectPracticals } from '../../store/records/practicalsSlice';
+import type { Practical } from '../../types/practical';
+import { MAX_PRACTICAL_COUNT } from '../../utils/practical/practicals';
+import { isolateText } from '../../utils/text/text';
+import { useDependencies } from '../shared/DependenciesContext';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
+import { useDeletion } from '../shared/storage/useDeletion';
+import type { RootScreenProps } from '../shared/useAppNavigation';
+import { PracticalRow } from './PracticalRow';
+
+export function PracticalListScreen({
+  navigation,
+}: RootScreenProps<'PracticalList'>): ReactElement {
+  const { generateId } = useDependencies();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const deletion = useDeletion();
+  const practicals = useAppSelector(selectPracticals);
+  const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'practicals'));
+  // The selection outlasts its sheet, which shows the name while it closes.
+  const [selection, setSelection] = useState({ id: '', name: '' });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const openPractical = useLatestCallback((practicalId: string) => {
+    dispatch(practicalOpened(practicalId));
+    navigation.goBack();
+  });
+
+  const requestDeletion = useLatestCallback((practical: Practical) => {
+    deletion.clearError();
+    setSelection(practical);
+    setIsConfirming(true);
+  });
+
+  function startPractical(): void {
+    if (practicals.length < MAX_PRACTICAL_COUNT) {
+      openPractical(generateId());
+    } else {
+      showToast(
+        `You can keep up to ${MAX_PRACTICAL_COUNT} practicals. Delete one to start another.`,
+      );
+    }
+  }
+
+  async function deleteSelection(): Promise<void> {
+    if (await deletion.deleteRecord(practicalDeleted(selection.id), 'Practical deleted')) {
+      setIsConfirming(false);
+    }
+  }
+
+  const emptyState = (
+    <EmptyState
+      drawing={<Icon name="chart-scatter-plot" size={64} color="accentText" />}
+      message="Each practical is saved here as you type its readings."
+      actionLabel="Start a practical"
+      onAction={startPractical}
+    />
+  );
+  return (
+    <Screen
+      title="My practicals"
+      actions={
+        <PillButton icon="plus" label="New" spokenLabel="New practical" onPress={startPractical} />
+      }
+      hasReadableWidth
+      onBack={navigation.goBack}
+    >
+      <View style={styles.column}>
+        <FlashList
+          data={practicals}
+          keyExtractor={practical => practical.id}
+          renderItem={({ item }) => (
+            <PracticalRow practical={item} onOpen={openPractical} onDelete={requestDeletion} />
+          )}
+          ListHeaderComponent={<StorageStatusCard collectionName="practicals" />}
+          ListEmptyComponent={isUnloaded ? null : emptyState}
+          contentContainerStyle={styles.list}
+        />
+      </View>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Delete this practical?"
+        message={`“${isolateText(selection.name)}” and its readings will be removed from this device. This cannot be undone.`}
+        confirmLabel="Delete"
+        error={deletion.error}
+        onConfirm={deleteSelection}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
+  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
+});
