@@ -1,5 +1,5 @@
-// The tracer's inner loops. They are indexed and their vector arithmetic is written out, because
-// Hermes has no JIT to inline a call or to remove an iterator.
+// The tracer's loops are indexed and its vector arithmetic is written out, because Hermes has no
+// JIT to remove an iterator or to inline a call.
 import type { Face } from './faces';
 import type { OpticalElement } from './opticalSystem';
 import type { Ray } from './surfaces';
@@ -78,8 +78,13 @@ function crossCurvedFace(ray: Ray, element: OpticalElement, face: Face): Crossin
   return null;
 }
 
-function crossElement(ray: Ray, element: OpticalElement): Crossing | null {
-  const { faces } = element;
+/** `startsInside` is true when `element` is known to contain the ray's origin. */
+export function findCrossing(
+  ray: Ray,
+  element: OpticalElement,
+  startsInside: boolean,
+): Crossing | null {
+  const { faces, isConvex } = element;
   let nearest: Crossing | null = null;
   for (let faceIndex = 0; faceIndex < faces.length; faceIndex += 1) {
     const face = faces[faceIndex] as Face;
@@ -87,39 +92,14 @@ function crossElement(ray: Ray, element: OpticalElement): Crossing | null {
       face.curvature === 0
         ? crossFlatFace(ray, element, face)
         : crossCurvedFace(ray, element, face);
-    if (crossing !== null && (nearest === null || crossing.distance < nearest.distance)) {
-      nearest = crossing;
+    if (crossing === null) {
+      continue;
     }
+    // A line enters a convex element once and leaves it once.
+    if (isConvex && crossing.isLeaving === startsInside) {
+      return crossing;
+    }
+    nearest = nearest === null || crossing.distance < nearest.distance ? crossing : nearest;
   }
   return nearest;
-}
-
-/**
- * Returns the crossings in the order of `elements`. It may omit an element that lies wholly beyond
- * the nearest crossing, but never a body that contains the ray's origin.
- */
-export function findCrossings(ray: Ray, elements: readonly OpticalElement[]): Crossing[] {
-  const { x: directionX, y: directionY } = ray.direction;
-  const originAcross = ray.origin.x * directionY - ray.origin.y * directionX;
-  const originAlong = ray.origin.x * directionX + ray.origin.y * directionY;
-  const crossings: Crossing[] = [];
-  let nearestDistance = Infinity;
-  for (let elementIndex = 0; elementIndex < elements.length; elementIndex += 1) {
-    const element = elements[elementIndex] as OpticalElement;
-    const { center, boundingRadius } = element;
-    const across = center.x * directionY - center.y * directionX - originAcross;
-    if (across > boundingRadius || -across > boundingRadius) {
-      continue;
-    }
-    const along = center.x * directionX + center.y * directionY - originAlong;
-    if (-along > boundingRadius || along - boundingRadius > nearestDistance) {
-      continue;
-    }
-    const crossing = crossElement(ray, element);
-    if (crossing !== null) {
-      crossings.push(crossing);
-      nearestDistance = crossing.distance < nearestDistance ? crossing.distance : nearestDistance;
-    }
-  }
-  return crossings;
 }

@@ -6,9 +6,14 @@ import {
   scaleVector,
   subtractPoints,
 } from '../math/vectors';
-import { CONTACT_TOLERANCE, findCrossings, type Crossing } from './crossings';
+import { CONTACT_TOLERANCE, findCrossing, type Crossing } from './crossings';
 import { computeFaceNormal } from './faces';
-import type { OpticalBody, OpticalElement, OpticalSystem } from './opticalSystem';
+import {
+  getNeighbors,
+  type OpticalBody,
+  type OpticalElement,
+  type OpticalSystem,
+} from './opticalSystem';
 import type { Ray } from './surfaces';
 
 /** A ray that meets a face within this distance of a vertex is moved along that face. */
@@ -27,6 +32,8 @@ const PRECEDENCE: Record<OpticalElement['kind'], number> = {
 
 export interface Intersection {
   element: OpticalElement;
+  /** Whether the ray comes from the inside of `element`. */
+  isLeaving: boolean;
   point: Point;
   /** The unit normal that points away from the side of the incoming ray. */
   forwardNormal: Point;
@@ -35,14 +42,6 @@ export interface Intersection {
   transmittedBody: OpticalBody | null;
   incidentIndex: number;
   transmittedIndex: number;
-}
-
-function selectNearer(first: Crossing, second: Crossing): Crossing {
-  return second.distance < first.distance ? second : first;
-}
-
-function isAtVertex({ endClearance }: Crossing): boolean {
-  return endClearance < VERTEX_CLEARANCE;
 }
 
 /** Returns the ray from the same origin that meets the face of `crossing` clear of its end. */
@@ -55,48 +54,24 @@ function aimBesideVertex({ origin, direction }: Ray, { face, distance }: Crossin
   return { origin, direction: scaleVector(toTarget, 1 / computeDistance(origin, target)) };
 }
 
-/** Returns the distance between two crossings along the normal of the farther one. */
-function computeGap(nearer: Crossing, farther: Crossing): number {
-  return (farther.distance - nearer.distance) * (farther.cosine + MIN_COSINE);
-}
-
-/** Merges the crossings that coincide with the nearest one, so that a shared face is met once. */
-function mergeCrossings(
-  ray: Ray,
-  crossings: readonly Crossing[],
+function createIntersection(
+  { origin, direction }: Ray,
+  { element, face, distance, isLeaving }: Crossing,
+  incidentBody: OpticalBody | null,
+  transmittedBody: OpticalBody | null,
   ambientIndex: number,
 ): Intersection {
-  const nearest = crossings.reduce(selectNearer);
-  let acting = nearest;
-  let incidentBody: OpticalBody | null = null;
-  let transmittedBody: OpticalBody | null = null;
-  for (let index = 0; index < crossings.length; index += 1) {
-    const crossing = crossings[index] as Crossing;
-    const { element, isLeaving } = crossing;
-    const isCoincident = crossing === nearest || computeGap(nearest, crossing) <= CONTACT_TOLERANCE;
-    if (element.kind === 'body') {
-      incidentBody = isLeaving ? element : incidentBody;
-      transmittedBody = isLeaving === isCoincident ? transmittedBody : element;
-    }
-    if (
-      isCoincident &&
-      crossing !== acting &&
-      PRECEDENCE[element.kind] > PRECEDENCE[acting.element.kind]
-    ) {
-      acting = crossing;
-    }
-  }
-  const { element, face, isLeaving } = acting;
-  const point = movePoint(ray.origin, ray.direction, nearest.distance);
-  const outwardNormal = face.curvature === 0 ? face.normal : computeFaceNormal(face, point);
+  const point = { x: origin.x + direction.x * distance, y: origin.y + direction.y * distance };
+  const normal = face.curvature === 0 ? face.normal : computeFaceNormal(face, point);
   const intersection = {
     element,
+    isLeaving,
     point,
-    forwardNormal: isLeaving ? outwardNormal : scaleVector(outwardNormal, -1),
+    forwardNormal: isLeaving ? normal : { x: -normal.x, y: -normal.y },
     incidentBody,
     transmittedBody,
-    incidentIndex: incidentBody?.refractiveIndex ?? ambientIndex,
-    transmittedIndex: transmittedBody?.refractiveIndex ?? ambientIndex,
+    incidentIndex: incidentBody === null ? ambientIndex : incidentBody.refractiveIndex,
+    transmittedIndex: transmittedBody === null ? ambientIndex : transmittedBody.refractiveIndex,
   };
   if (element.kind === 'surface') {
     intersection.incidentIndex = isLeaving ? element.insideIndex : element.outsideIndex;
@@ -105,21 +80,97 @@ function mergeCrossings(
   return intersection;
 }
 
-/** Returns where `ray` next meets a face that no later body covers, or null when it escapes. */
-export function findIntersection(ray: Ray, system: OpticalSystem): Intersection | null {
-  let aimedRay = ray;
-  let crossings = findCrossings(ray, system.elements);
-  if (crossings.some(isAtVertex)) {
-    aimedRay = aimBesideVertex(ray, crossings.filter(isAtVertex).reduce(selectNearer));
-    crossings = findCrossings(aimedRay, system.elements);
+/**
+ * Returns where `ray` next meets a face that no upper body covers, or null when it escapes. Faces
+ * that coincide are one intersection. The media follow from the crossings alone: a body contains
+ * the ray's origin when the ray's first crossing of it is outward.
+ *
+ * @param enclosingBody A body that is known to contain the origin. It only narrows the search.
+ * @param excludedElement An element that the ray is known to miss. It only narrows the search.
+ * @param maxVertexDistance Only a vertex nearer than this redirects the ray.
+ */
+export function findIntersection(
+  ray: Ray,
+  system: OpticalSystem,
+  enclosingBody: OpticalBody | null,
+  excludedElement: OpticalElement | null,
+  maxVertexDistance = Infinity,
+): Intersection | null {
+  const elements = enclosingBody === null ? system.elements : getNeighbors(system, enclosingBody);
+  const { x: originX, y: originY } = ray.origin;
+  const { x: directionX, y: directionY } = ray.direction;
+  const originAcross = originX * directionY - originY * directionX;
+  let nearest: Crossing | null = null;
+  let nearestDistance = Infinity;
+  let incidentBody: OpticalBody | null = null;
+  let transmittedBody: OpticalBody | null = null;
+
+  // From the uppermost element down, so that the first body found on each side is its medium.
+  for (let elementIndex = elements.length - 1; elementIndex >= 0; elementIndex -= 1) {
+    const element = elements[elementIndex] as OpticalElement;
+    const { center, boundingRadius } = element;
+    const across = center.x * directionY - center.y * directionX - originAcross;
+    if (across > boundingRadius || -across > boundingRadius || element === excludedElement) {
+      continue;
+    }
+    const along = (center.x - originX) * directionX + (center.y - originY) * directionY;
+    const overshoot = along < 0 ? -along : along - nearestDistance;
+    if (
+      overshoot > 0 &&
+      overshoot * overshoot + across * across > boundingRadius * boundingRadius
+    ) {
+      continue;
+    }
+    const crossing = findCrossing(ray, element, element === enclosingBody);
+    if (crossing === null) {
+      continue;
+    }
+    if (crossing.endClearance < VERTEX_CLEARANCE && crossing.distance < maxVertexDistance) {
+      const aimedRay = aimBesideVertex(ray, crossing);
+      return findIntersection(aimedRay, system, null, null, crossing.distance / 2);
+    }
+    // The distance beyond the nearest crossing, along the normal.
+    const gap = (crossing.distance - nearestDistance) * (crossing.cosine + MIN_COSINE);
+    const isBeyond = gap > CONTACT_TOLERANCE;
+    if (nearest === null || gap < -CONTACT_TOLERANCE) {
+      nearest = crossing;
+      nearestDistance = crossing.distance;
+      transmittedBody = incidentBody;
+    } else if (!isBeyond && PRECEDENCE[element.kind] > PRECEDENCE[nearest.element.kind]) {
+      nearest = crossing;
+    }
+    if (element.kind === 'body' && crossing.isLeaving) {
+      incidentBody ??= element;
+    }
+    if (element.kind === 'body' && crossing.isLeaving === isBeyond) {
+      transmittedBody ??= element;
+    }
   }
-  if (crossings.length === 0) {
+
+  if (nearest === null) {
     return null;
   }
-  const intersection = mergeCrossings(aimedRay, crossings, system.ambientIndex);
-  const { element, point, incidentBody, transmittedBody } = intersection;
-  const isCovered = element.kind === 'body' && incidentBody === transmittedBody;
-  return isCovered
-    ? findIntersection({ origin: point, direction: ray.direction }, system)
-    : intersection;
+  if (incidentBody === transmittedBody && nearest.element.kind === 'body') {
+    // An upper body covers this face.
+    const origin = movePoint(ray.origin, ray.direction, nearestDistance);
+    return findIntersection({ origin, direction: ray.direction }, system, incidentBody, null);
+  }
+  return createIntersection(ray, nearest, incidentBody, transmittedBody, system.ambientIndex);
+}
+
+/** Continues a trace with `ray`, which leaves `previous` back into its medium or onward. */
+export function findNextIntersection(
+  ray: Ray,
+  system: OpticalSystem,
+  previous: Intersection,
+  isReflected: boolean,
+): Intersection | null {
+  const enclosingBody = isReflected ? previous.incidentBody : previous.transmittedBody;
+  const hasLeftConvexElement = previous.isLeaving !== isReflected && previous.element.isConvex;
+  return findIntersection(
+    ray,
+    system,
+    enclosingBody,
+    hasLeftConvexElement ? previous.element : null,
+  );
 }

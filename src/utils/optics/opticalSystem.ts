@@ -1,4 +1,5 @@
 import type { Point } from '../../types/geometry';
+import { computeDistance } from '../math/vectors';
 import type { Face } from './faces';
 
 export interface ElementGeometry {
@@ -7,6 +8,8 @@ export interface ElementGeometry {
   /** A circle that contains every face with a margin. A ray that misses it skips the element. */
   center: Point;
   boundingRadius: number;
+  /** False is always safe: true only lets the tracer skip faces. */
+  isConvex: boolean;
 }
 
 /** A region that its faces enclose. */
@@ -28,4 +31,26 @@ export type OpticalElement =
 export interface OpticalSystem {
   ambientIndex: number;
   elements: readonly OpticalElement[];
+  /** The cache of `getNeighbors`. */
+  neighborsByBody: Map<OpticalBody, readonly OpticalElement[]>;
+}
+
+export function createOpticalSystem(
+  elements: readonly OpticalElement[],
+  ambientIndex: number,
+): OpticalSystem {
+  return { ambientIndex, elements, neighborsByBody: new Map() };
+}
+
+/** Returns the elements that a ray inside `body` can reach, `body` included. */
+export function getNeighbors(system: OpticalSystem, body: OpticalBody): readonly OpticalElement[] {
+  let neighbors = system.neighborsByBody.get(body);
+  if (neighbors === undefined) {
+    neighbors = system.elements.filter(
+      ({ center, boundingRadius }) =>
+        computeDistance(center, body.center) <= boundingRadius + body.boundingRadius,
+    );
+    system.neighborsByBody.set(body, neighbors);
+  }
+  return neighbors;
 }

@@ -1,6 +1,6 @@
 import type { Arc, Point, Segment } from '../../types/geometry';
 import { createArcFace, createFlatFace } from './faces';
-import type { OpticalElement, OpticalSystem } from './opticalSystem';
+import { createOpticalSystem, type OpticalElement, type OpticalSystem } from './opticalSystem';
 import { AIR_INDEX } from './snell';
 
 /** `direction` is a unit vector. */
@@ -36,11 +36,12 @@ function createSurfaceElement(surface: Surface): OpticalElement {
     faces: [face],
     center: face.midpoint,
     boundingRadius: Infinity,
+    isConvex: false,
     insideIndex,
     outsideIndex,
   };
 }
 
 export function createSurfaceSystem(surfaces: readonly Surface[]): OpticalSystem {
-  return { ambientIndex: AIR_INDEX, elements: surfaces.map(createSurfaceElement) };
+  return createOpticalSystem(surfaces.map(createSurfaceElement), AIR_INDEX);
 }

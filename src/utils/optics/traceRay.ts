@@ -1,13 +1,13 @@
 import type { Point } from '../../types/geometry';
+import { atan2Deg, toRadians } from '../math/angles';
 import {
   computeAngleBetween,
   computeDotProduct,
   movePoint,
-  rotateVector,
   scaleVector,
   subtractPoints,
 } from '../math/vectors';
-import { findIntersection, type Intersection } from './intersections';
+import { findIntersection, findNextIntersection, type Intersection } from './intersections';
 import type { OpticalElement, OpticalSystem } from './opticalSystem';
 import { refractRay, type Refraction } from './snell';
 import { createSurfaceSystem, type Ray, type Surface } from './surfaces';
@@ -91,9 +91,11 @@ function computeHit(
   { element, point, forwardNormal, incidentIndex, transmittedIndex }: Intersection,
   followsReflection: boolean,
 ): RayHit {
-  const signedIncidenceDeg = computeAngleBetween(forwardNormal, direction);
-  const side = signedIncidenceDeg < 0 ? -1 : 1;
-  const incidenceDeg = Math.min(90, Math.abs(signedIncidenceDeg));
+  const { x: normalX, y: normalY } = forwardNormal;
+  const signedSine = normalX * direction.y - normalY * direction.x;
+  const cosine = normalX * direction.x + normalY * direction.y;
+  const side = signedSine < 0 ? -1 : 1;
+  const incidenceDeg = cosine > 0 ? atan2Deg(side * signedSine, cosine) : 90;
   const refraction = refractRay(incidentIndex, transmittedIndex, incidenceDeg);
   const kind = classifyHit(element.kind, refraction, followsReflection);
   const hit: RayHit = {
@@ -109,7 +111,13 @@ function computeHit(
   };
   if (kind === 'refracted' && refraction.kind === 'refracted') {
     hit.outgoingDeg = refraction.refractionDeg;
-    hit.outgoingDirection = rotateVector(forwardNormal, side * refraction.refractionDeg);
+    const outgoingRad = toRadians(side * refraction.refractionDeg);
+    const along = Math.cos(outgoingRad);
+    const across = Math.sin(outgoingRad);
+    hit.outgoingDirection = {
+      x: normalX * along - normalY * across,
+      y: normalY * along + normalX * across,
+    };
     return element.kind === 'thinLens'
       ? deflectAtThinLens(hit, element.center, element.focalLength)
       : hit;
@@ -129,7 +137,7 @@ export function traceRay(
   const system = 'elements' in optics ? optics : createSurfaceSystem(optics);
   const hits: RayHit[] = [];
   let ray = sourceRay;
-  let intersection = findIntersection(ray, system);
+  let intersection = findIntersection(ray, system, null, null);
   while (intersection !== null && hits.length < maxHitCount) {
     const followsReflection = partialReflectionIndexes?.includes(hits.length) ?? false;
     const hit = computeHit(ray.direction, intersection, followsReflection);
@@ -138,7 +146,8 @@ export function traceRay(
     if (hit.kind === 'absorbed') {
       return { kind: 'absorbed', hits, finalRay: ray };
     }
-    intersection = findIntersection(ray, system);
+    const isReflected = hit.kind !== 'refracted' && hit.kind !== 'thinLensDeflection';
+    intersection = findNextIntersection(ray, system, intersection, isReflected);
   }
   return { kind: intersection === null ? 'escaped' : 'truncated', hits, finalRay: ray };
 }
