@@ -1,7 +1,7 @@
 import { memo, useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
 import type { SceneBody } from '../../types/scene';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { getCategoryColor } from '../theme/colors';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import type { Point } from '../../types/geometry';
 import type { SceneHandle } from '../../types/scene';
-import { applyOpacity } from '../../utils/scene/colors';
+import { applyOpacity } from '../../utils/math/colors';
 import { CANVAS_COLORS } from '../theme/colors';
 
 const TARGET_SIZE = 52;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Rectangle } from '../../types/geometry';
-import { applyOpacity, mixColors } from '../../utils/scene/colors';
+import { applyOpacity, mixColors } from '../../utils/math/colors';
 import type { PositionedLabel } from '../../utils/scene/labelLayout';
 import { getLabelFontSize } from '../../utils/scene/labelSize';
 import { Icon } from '../text/Icon';

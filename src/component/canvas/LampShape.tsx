@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { SceneLamp } from '../../types/scene';
 import { createDirection, scaleVector } from '../../utils/math/vectors';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { Glow } from './MarkerShape';
 import type { CanvasPalette, DrawingProps } from './palettes';
 

@@ -2,7 +2,7 @@ import { memo, useId, type ReactElement } from 'react';
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { SceneMarker } from '../../types/scene';
 import type { Point } from '../../types/geometry';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { type CanvasPalette } from './palettes';
 
 type GlowProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;

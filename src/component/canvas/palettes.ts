@@ -1,6 +1,6 @@
 import type { Viewport } from '../../types/geometry';
 import type { MediumTint, SceneTone } from '../../types/scene';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { CANVAS_COLORS, computeTintColor, DARK_COLORS, LIGHT_COLORS } from '../theme/colors';
 
 export interface CanvasPalette extends Record<SceneTone, string> {

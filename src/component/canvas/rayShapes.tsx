@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SceneRay } from '../../types/scene';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { joinRays, type RayStroke } from '../../utils/scene/rayStrokes';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediumTint } from '../../types/scene';
-import { applyOpacity } from '../../utils/scene/colors';
+import { applyOpacity } from '../../utils/math/colors';
 import { AIR_INDEX, refractRay } from '../../utils/optics/snell';
 import { CANVAS_COLORS, getCategoryColor } from '../theme/colors';
 import { RADII } from '../theme/tokens';

@@ -1,5 +1,5 @@
 import type { MaterialCategory } from '../../types/material';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 import { getCategoryColor } from '../theme/colors';
 import type { Theme } from '../theme/ThemeProvider';
 

@@ -1,6 +1,6 @@
 import type { MaterialCategory } from '../../types/material';
 import type { MediumTint } from '../../types/scene';
-import { mixColors } from '../../utils/scene/colors';
+import { mixColors } from '../../utils/math/colors';
 
 const ACCENT = '#FFC53D';
 

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../component/text/Icon';
 import type { ColorName } from '../../component/theme/colors';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { RADII, SPACING } from '../../component/theme/tokens';
-import { applyOpacity } from '../../utils/scene/colors';
+import { applyOpacity } from '../../utils/math/colors';
 
 type CalloutKind = 'workedExample' | 'commonMistake' | 'tryIt';
 

@@ -6,7 +6,7 @@ import {
   createDispersionChart,
   describeDispersionBasis,
   describeDispersionChart,
-} from '../../utils/materials/dispersionChart';
+} from '../../utils/scene/dispersionChart';
 import { formatIndex } from '../../utils/text/formatting';
 import { REFERENCE_WAVELENGTH_NM } from '../../utils/optics/dispersion';
 

@@ -1,4 +1,4 @@
-import { mixColors } from '../scene/colors';
+import { mixColors } from '../math/colors';
 import { REFERENCE_WAVELENGTH_NM } from './dispersion';
 
 export interface SpectralLine {

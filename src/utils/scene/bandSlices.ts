@@ -7,7 +7,7 @@ import {
   movePoint,
   subtractPoints,
 } from '../math/vectors';
-import { mixColors } from './colors';
+import { mixColors } from '../math/colors';
 import { createPolygonPath } from './paths';
 
 /** A linear gradient matches a widening slice at only one distance: this fraction of its length. */

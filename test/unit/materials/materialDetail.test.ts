@@ -6,7 +6,7 @@ import {
   createDispersionChart,
   describeDispersionBasis,
   describeDispersionChart,
-} from '../../../src/utils/materials/dispersionChart';
+} from '../../../src/utils/scene/dispersionChart';
 import {
   getTransmissionNotice,
   listMaterialProperties,

@@ -1,13 +1,13 @@
 import type { ChartAxis, ChartData, ChartSeries } from '../../types/chart';
 import type { Material } from '../../types/material';
 import type { NumberRange } from '../../types/simulation';
-import { createAxis, fitAxis, sampleCurve } from '../scene/chart';
-import { createMaterialMedium } from './media';
+import { createAxis, fitAxis, sampleCurve } from './chart';
+import { createMaterialMedium } from '../materials/media';
 import { formatFixed } from '../text/formatting';
 import { countDecimals } from '../math/rounding';
 import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from '../optics/dispersion';
 import { RED_LINE, VIOLET_LINE } from '../optics/spectrum';
-import { isBuiltIn } from './materialGroups';
+import { isBuiltIn } from '../materials/materialGroups';
 
 const VISIBLE_RANGE: NumberRange = { min: VIOLET_LINE.wavelengthNm, max: RED_LINE.wavelengthNm };
 /** Resolves the dispersion of a gas. */
