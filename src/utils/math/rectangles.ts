@@ -59,7 +59,11 @@ export function crossesRectangle({ start, end }: Segment, rectangle: Rectangle):
 }
 
 /** Returns the multiple of `ray.direction` at which `ray` leaves the rectangle with these corners. */
-export function computeDistanceToEdge(ray: { origin: Point; direction: Point }, topLeft: Point, bottomRight: Point): number {
+export function computeDistanceToEdge(
+  ray: { origin: Point; direction: Point },
+  topLeft: Point,
+  bottomRight: Point,
+): number {
   const distances = (['x', 'y'] as const).map(axis => {
     const limit = ray.direction[axis] < 0 ? topLeft[axis] : bottomRight[axis];
     return ray.direction[axis] === 0 ? Infinity : (limit - ray.origin[axis]) / ray.direction[axis];

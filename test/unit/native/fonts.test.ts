@@ -3,8 +3,8 @@ import {
   APP_GRADLE_PATH,
   INFO_PLIST_PATH,
   listXcodePhaseFiles,
+  readCode,
   readPlist,
-  readText,
   resolveProjectPath,
 } from './projectFiles';
 
@@ -30,5 +30,5 @@ test.each([...textFonts, ...iconFonts])('Info.plist registers %s', fileName => {
 });
 
 test('Gradle copies the fonts of assets/fonts', () => {
-  expect(readText(APP_GRADLE_PATH)).toContain('from(rootProject.file("../assets/fonts"))');
+  expect(readCode(APP_GRADLE_PATH)).toContain('from(rootProject.file("../assets/fonts"))');
 });

@@ -3,6 +3,7 @@ import {
   INFO_PLIST_PATH,
   MAIN_ACTIVITY_PATH,
   readAndroidResource,
+  readCode,
   readPlist,
   readText,
   readXcodeSettingValues,
@@ -13,7 +14,7 @@ const rootComponentName: string = JSON.parse(readText('app.json')).name;
 
 describe('Android identity', () => {
   test('uses the application ID app.snellscope', () => {
-    expect(readText(APP_GRADLE_PATH)).toContain('applicationId "app.snellscope"');
+    expect(readCode(APP_GRADLE_PATH)).toContain('applicationId "app.snellscope"');
   });
 
   test('displays the name Snellscope', () => {
@@ -21,11 +22,11 @@ describe('Android identity', () => {
   });
 
   test('has the version of package.json', () => {
-    expect(readText(APP_GRADLE_PATH)).toContain(`versionName "${packageVersion}"`);
+    expect(readCode(APP_GRADLE_PATH)).toContain(`versionName "${packageVersion}"`);
   });
 
   test('starts the root component named in app.json', () => {
-    expect(readText(MAIN_ACTIVITY_PATH)).toContain(
+    expect(readCode(MAIN_ACTIVITY_PATH)).toContain(
       `getMainComponentName(): String = "${rootComponentName}"`,
     );
   });
@@ -45,13 +46,13 @@ describe('iOS identity', () => {
   });
 
   test('has the build number of the Android app', () => {
-    const versionCode = readText(APP_GRADLE_PATH).match(/versionCode (\d+)/)?.[1];
+    const versionCode = readCode(APP_GRADLE_PATH).match(/versionCode (\d+)/)?.[1];
 
     expect(readXcodeSettingValues('CURRENT_PROJECT_VERSION')).toEqual([versionCode]);
   });
 
   test('starts the root component named in app.json', () => {
-    expect(readText('ios/Snellscope/SceneDelegate.swift')).toContain(
+    expect(readCode('ios/Snellscope/SceneDelegate.swift')).toContain(
       `withModuleName: "${rootComponentName}"`,
     );
   });

@@ -4,9 +4,9 @@ import {
   INFO_PLIST_PATH,
   MAIN_ACTIVITY_PATH,
   listXcodePhaseFiles,
+  readCode,
   readManifestAttribute,
   readPlist,
-  readText,
   resolveProjectPath,
 } from './projectFiles';
 
@@ -20,11 +20,11 @@ describe('Android launch', () => {
   });
 
   test('initializes the launch screen before super.onCreate', () => {
-    expect(readText(MAIN_ACTIVITY_PATH)).toMatch(/RNBootSplash\.init\(.*super\.onCreate\(/s);
+    expect(readCode(MAIN_ACTIVITY_PATH)).toMatch(/RNBootSplash\.init\(.*super\.onCreate\(/s);
   });
 
   test('sets the fragment factory of react-native-screens before super.onCreate', () => {
-    expect(readText(MAIN_ACTIVITY_PATH)).toMatch(
+    expect(readCode(MAIN_ACTIVITY_PATH)).toMatch(
       /fragmentFactory = RNScreensFragmentFactory\(\).*super\.onCreate\(/s,
     );
   });
@@ -36,7 +36,7 @@ describe('iOS launch', () => {
   });
 
   test('covers the root view with the same storyboard', () => {
-    expect(readText(APP_DELEGATE_PATH)).toContain('RNBootSplash.initWithStoryboard("BootSplash"');
+    expect(readCode(APP_DELEGATE_PATH)).toContain('RNBootSplash.initWithStoryboard("BootSplash"');
   });
 
   test.each(['BootSplash.storyboard', 'Colors.xcassets', 'Images.xcassets'])(

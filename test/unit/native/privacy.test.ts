@@ -2,9 +2,9 @@ import {
   ANDROID_RESOURCE_DIRECTORY,
   APP_DELEGATE_PATH,
   listXcodePhaseFiles,
+  readCode,
   readManifestAttribute,
   readPlist,
-  readText,
   readXmlElements,
 } from './projectFiles';
 
@@ -33,7 +33,7 @@ describe('Android backup', () => {
 
 describe('iOS backup', () => {
   test('AppDelegate excludes the records at launch', () => {
-    expect(readText(APP_DELEGATE_PATH)).toContain('excludeRecordsFromBackup()');
+    expect(readCode(APP_DELEGATE_PATH)).toContain('excludeRecordsFromBackup()');
   });
 });
 

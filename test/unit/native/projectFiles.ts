@@ -21,6 +21,14 @@ export function readText(relativePath: string): string {
   return readFileSync(resolveProjectPath(relativePath), 'utf8');
 }
 
+/** Captures a string literal, in which a comment's delimiters are plain text. */
+const STRING_OR_COMMENT = /("(?:\\.|[^"\\\n])*")|\/\/.*|\/\*[^]*?\*\//g;
+
+/** Reads a Kotlin, Swift, Gradle or Xcode file without its comments, so that only code can match. */
+export function readCode(relativePath: string): string {
+  return readText(relativePath).replace(STRING_OR_COMMENT, '$1');
+}
+
 export function readPlist(relativePath: string): Record<string, unknown> {
   return plist.parse(readText(relativePath));
 }
@@ -48,7 +56,7 @@ export function readAndroidResource(
 
 /** Returns the distinct values of `settingName` over all Xcode build configurations. */
 export function readXcodeSettingValues(settingName: string): string[] {
-  const matches = readText(XCODE_PROJECT_PATH).matchAll(
+  const matches = readCode(XCODE_PROJECT_PATH).matchAll(
     new RegExp(`${settingName} = "?([^";]+)`, 'g'),
   );
   return [...new Set(Array.from(matches, ([, value = '']) => value))];
@@ -56,7 +64,7 @@ export function readXcodeSettingValues(settingName: string): string[] {
 
 export function listXcodePhaseFiles(phaseName: 'Resources' | 'Sources'): string[] {
   const matches = readText(XCODE_PROJECT_PATH).matchAll(
-    new RegExp(`(\\S+) in ${phaseName} \\*/,`, 'g'),
+    new RegExp(`^\\s*\\w+ /\\* (\\S+) in ${phaseName} \\*/,`, 'gm'),
   );
   return Array.from(matches, ([, fileName = '']) => fileName);
 }

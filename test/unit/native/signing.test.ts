@@ -1,7 +1,7 @@
-import { APP_GRADLE_PATH, readText } from './projectFiles';
+import { APP_GRADLE_PATH, readCode, readText } from './projectFiles';
 
 describe('Android release signing', () => {
-  const buildScript = readText(APP_GRADLE_PATH);
+  const buildScript = readCode(APP_GRADLE_PATH);
 
   test.each([
     'SNELLSCOPE_UPLOAD_STORE_FILE',

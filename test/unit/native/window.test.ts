@@ -2,6 +2,7 @@ import {
   APP_DELEGATE_PATH,
   INFO_PLIST_PATH,
   readAndroidResource,
+  readCode,
   readManifestAttribute,
   readPlist,
   readText,
@@ -67,7 +68,7 @@ describe('iOS window', () => {
   });
 
   test('replaces the default background color of the root view', () => {
-    expect(readText(APP_DELEGATE_PATH)).toContain(
+    expect(readCode(APP_DELEGATE_PATH)).toContain(
       'rootView.backgroundColor = UIColor(named: "WindowBackground")',
     );
   });
