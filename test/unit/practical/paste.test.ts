@@ -32,6 +32,9 @@ describe.each([
   ['detached units', '', 'I degrees R °'],
   ['a title and empty rows', 'Experiment 3\n\nθ₁ θ₂\n', 'I R\r\n'],
   ['a title with two numbers', 'Year 10 group 3\n', 'I R'],
+  ['a title that names an angle', 'Refraction practical\n', 'I R'],
+  ['a title that names both angles', 'Refraction against incidence\nA\tB\n', 'I\tR'],
+  ['bullets and slashes', '', '- I/R'],
   ['an unnamed trial column', '', 'N\tI\tR'],
   ['a named trial column', 'Trial,Angle of incidence (°),Angle of refraction (°)\n', 'N,I,R'],
   ['reversed headings', 'r\ti\n', 'R\tI'],
@@ -73,6 +76,10 @@ test.each([
   expect(readText(text)).toHaveProperty('readings', READINGS_WITH_OUTLIER);
 });
 
+test('ignores a code fence', () => {
+  expect(readText('```\n30,20\n```')).toHaveProperty('readings', createReadings('30:20'));
+});
+
 test('converts columns that are headed as radians', () => {
   expect(readText('i (rad),r (rad)\n1,0.5')).toHaveProperty(
     'readings',
@@ -91,6 +98,8 @@ test.each([
 
 test.each([
   ['30,20\n45,2g\n60,36', 'Line 2', '45', '2g'],
+  ['i,r\nabout 30,20\n45,29', 'Line 2', 'about 30', '20'],
+  ['30\t#DIV/0!\n45\t29', 'Line 1', '30', '#DIV/0!'],
   ['3O,20\n45,29\n60,36', 'Line 1', '3O', '20'],
   ['30\t20\n\n45\t\n60\t36', 'Line 3', '45', ''],
   ['30 20\n45 29\n60 none', 'Line 3', '60', 'none'],

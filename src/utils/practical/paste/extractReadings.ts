@@ -3,9 +3,9 @@ import { formatDecimal } from '../../text/formatting';
 import { MAX_NUMBER_TEXT_LENGTH, parseDecimal } from '../../text/parseDecimal';
 import { EXCLUDED_NOTE } from '../spreadsheetText';
 import type { AngleColumns, Column } from './detectColumns';
-import { isRadianHeading } from './headings';
+import { findFirstNamedAngle, isRadianHeading } from './headings';
 import { isSummaryRow, type Table } from './parseTable';
-import { countNumbers, isNumericRow, type Line, type Row } from './splitRows';
+import { isNumericRow, type Cell, type Line, type Row } from './splitRows';
 
 const MAX_DECIMAL_COUNT = 4;
 const WORD = /\p{L}{3}/u;
@@ -40,16 +40,28 @@ function createReading(row: Row, incidenceText: string, refractionText: string):
   };
 }
 
+function startsWithDigit(cell?: Cell): boolean {
+  return /^\p{Nd}/u.test(cell?.text ?? '');
+}
+
+function startsLikeDataRow({ cells }: Row, { dataRows }: Table): boolean {
+  return startsWithDigit(cells[0]) && cells.length === dataRows[0]?.cells.length;
+}
+
 /** Assigns each row of `table` to the readings, the unreadable lines or the lines of text. */
 export function extractReadings(table: Table, { incidence, refraction }: AngleColumns): Extraction {
   const extraction: Extraction = { readings: [], unreadableLines: [], textLines: [] };
+  let isBelowHeadings = false;
   for (const row of table.rows) {
     const isDataRow = table.dataRows.includes(row);
     const isReadable = isDataRow && hasNumber(row, incidence) && hasNumber(row, refraction);
-    const isAfterData = extraction.readings.length > 0;
+    const isInsideTable = isBelowHeadings || startsLikeDataRow(row, table);
+    isBelowHeadings ||=
+      isReadable || (row === table.headingRow && findFirstNamedAngle(row.text) !== null);
+    const hasAngle = hasNumber(row, incidence) || hasNumber(row, refraction);
     const isText = WORD.test(row.text)
-      ? !(isAfterData && (hasNumber(row, incidence) || hasNumber(row, refraction)))
-      : countNumbers(row) === 0 && !isAfterData;
+      ? !(isInsideTable && hasAngle)
+      : !row.cells.some(startsWithDigit);
     if (!isReadable && (isText || isSummaryRow(row))) {
       extraction.textLines.push(row);
       continue;

@@ -6,6 +6,7 @@ const MAX_TEXT_LENGTH = 15000;
 const MAX_LINE_COUNT = 3 * MAX_READING_COUNT;
 /** Two rows with at least this many numbers each are a table on its side. */
 const MIN_TRANSPOSED_NUMBER_COUNT = 4;
+const BULLET = /^[-–*•] /;
 const SUMMARY_LABEL = /^\W*(grand )?(mean|average|avg|(sub)?total|sum)\b/i;
 
 export interface Table {
@@ -89,7 +90,7 @@ function hasAmbiguousCommas(numericRows: readonly Row[], headingRow: Row | undef
 }
 
 function hasContent({ text }: { text: string }): boolean {
-  return /[^\s,;|:"-]/.test(text);
+  return /[\p{L}\p{N}]/u.test(text);
 }
 
 function listNumericRows(rows: readonly Row[]): Row[] {
@@ -104,7 +105,7 @@ export function parseTable(text: string): ParsedTable {
   const lines = text
     .slice(0, MAX_TEXT_LENGTH)
     .split(/\r\n?|\n/)
-    .map((lineText, index) => ({ label: `Line ${index + 1}`, text: lineText }))
+    .map((lineText, index) => ({ label: `Line ${index + 1}`, text: lineText.replace(BULLET, '') }))
     .filter(hasContent);
   if (text.length > MAX_TEXT_LENGTH || lines.length > MAX_LINE_COUNT) {
     return {

@@ -23,8 +23,8 @@ export interface SplitTable {
   rows: Row[];
 }
 
-/** By priority. The bare comma is last, because it may also be a decimal mark. */
-const DELIMITERS = ['\t', ';', '|', ', ', ' ', ','];
+/** By priority. The bare comma follows the space, because it may also be a decimal mark. */
+const DELIMITERS = ['\t', ';', '|', ', ', ' ', ',', '/', '-'];
 /** What separates the numbers in a message such as "i = 30, r = 19" or "30 -> 19". */
 const MESSAGE_SEPARATORS = /(?:(?:\s[-–—/]|[,;])(?=\s)|-+>|[\s:=→()])+/g;
 const DETACHED_DEGREE_UNIT = /(\d) (?:[°º˚]|deg(?:rees?|s)?\b)/gi;
