@@ -23,10 +23,10 @@ const BodyGradient = memo(function BodyGradient({
   weakColor,
 }: GradientProps): ReactElement {
   const [y1, y2] = strongEdge === 'top' ? [0, 1] : [1, 0];
-  const highlightColor = mixColors(strongColor, '#FFFFFF', 0.14);
-  const rimColor = mixColors(weakColor, strongColor, 0.45);
+  const highlightColor = mixColors(strongColor, '#FFFFFF', 0.08);
+  const rimColor = mixColors(weakColor, strongColor, 0.5);
   const colors = hasOutline
-    ? [highlightColor, strongColor, rimColor, weakColor, rimColor]
+    ? [highlightColor, rimColor, weakColor, weakColor, rimColor]
     : [strongColor, weakColor];
   return (
     <Defs>

@@ -28,7 +28,7 @@ const Casing = memo(function Casing({
     strokeOpacity: isSelected || palette.isFlat ? 1 : 0.65,
   };
   const lightColor = palette.getLightColor(mixColors(color, '#FFFFFF', 0.25));
-  const glow = !palette.isFlat && <Glow center={ORIGIN} radius={19} color={color} />;
+  const glow = !palette.isFlat && <Glow center={ORIGIN} radius={15} color={color} />;
   switch (kind) {
     case 'ray':
       return (

@@ -3,7 +3,7 @@ import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-nati
 import type { SceneMarker } from '../../types/scene';
 import type { Point } from '../../types/geometry';
 import { mixColors } from '../../utils/math/colors';
-import { type CanvasPalette } from './palettes';
+import type { CanvasPalette } from './palettes';
 
 type GlowProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;
 type ShapeProps = GlowProps & { palette: CanvasPalette };

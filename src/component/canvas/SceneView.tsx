@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Scene, SceneInset } from '../../types/scene';
 import { layOutLabels } from '../../utils/scene/labelLayout';
 import { RADII } from '../theme/tokens';
-import { renderGuide } from './annotationShapes';
+import { renderLeader } from './annotationShapes';
 import { useDrawing } from './Canvas';
 import { DragHandle, type DragHandlers } from './DragHandle';
 import { LabelView } from './LabelView';
@@ -35,11 +35,7 @@ function SceneLayers({ scene, areWavesPaused = true, ...drawing }: SceneLayersPr
       ))}
       <SvgLayer size={drawing.viewport}>
         {renderMovingShapes(scene, drawing)}
-        {labels.map(
-          ({ id, tone, leader }) =>
-            leader &&
-            renderGuide({ ...leader, id: `${id}-leader`, tone, isDashed: false }, drawing),
-        )}
+        {labels.map(label => renderLeader(label, drawing))}
       </SvgLayer>
       {scene.insets.map(inset => (
         <InsetView key={inset.id} inset={inset} {...drawing} />

@@ -1,7 +1,8 @@
 // Each function returns keyed SVG elements for one element of a scene.
 import { Fragment, type ReactElement } from 'react';
 import type { SceneArc, SceneGuide, SceneShape } from '../../types/scene';
-import { createArcPath, createPolylinePath, formatPoint } from '../../utils/scene/paths';
+import { createArcPath, createCirclePath, createPolylinePath, formatPoint } from '../../utils/scene/paths';
+import type { PositionedLabel } from '../../utils/scene/labelLayout';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';
 
@@ -61,4 +62,18 @@ export function renderShape(shape: SceneShape, { viewport, palette }: DrawingPro
       strokeLinejoin="round"
     />
   );
+}
+
+/** A leader line is faint and ends in a dot, so that it is not taken for a ray. */
+export function renderLeader(
+  { id, tone, leader }: PositionedLabel,
+  drawing: DrawingProps,
+): ReactElement | null {
+  if (leader === null) {
+    return null;
+  }
+  const { rayWidth } = drawing.viewport;
+  const path = createPolylinePath([leader.start, leader.end]) + createCirclePath(leader.end, rayWidth * 0.7);
+  const style = { fillOpacity: 1, strokeOpacity: 0.65, strokeWidth: rayWidth * 0.33 };
+  return renderShape({ ...style, id: `${id}-leader`, path, tone }, drawing);
 }

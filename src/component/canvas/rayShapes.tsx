@@ -16,7 +16,7 @@ const GLOW_LAYERS = [
 /** The glow of a fainter ray would be invisible. */
 const MIN_GLOW_BRIGHTNESS = 0.35;
 /** Converts power to opacity, so that a tenth of the light is still visible. */
-const OPACITY_EXPONENT = 0.6;
+const OPACITY_EXPONENT = 0.5;
 
 function renderStroke(stroke: RayStroke, { viewport, palette }: DrawingProps): ReactElement[] {
   const { id, path, arrowPath, brightness, isThin } = stroke;
@@ -38,10 +38,9 @@ function renderStroke(stroke: RayStroke, { viewport, palette }: DrawingProps): R
     );
   }
 
-  const isPlain = isThin || palette.isFlat;
   const elements =
-    isPlain || brightness < MIN_GLOW_BRIGHTNESS
-      ? [renderLine('ray', color, isPlain ? THIN_WIDTH : 1, 1)]
+    isThin || palette.isFlat || brightness < MIN_GLOW_BRIGHTNESS
+      ? [renderLine('ray', color, THIN_WIDTH, 1)]
       : [
           ...GLOW_LAYERS.map(layer => renderLine(layer.name, color, layer.width, layer.opacity)),
           renderLine('ray', mixColors(color, '#FFFFFF', 0.35), 1, 1),

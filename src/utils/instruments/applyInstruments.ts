@@ -37,6 +37,16 @@ function colorLight(scene: Scene, wavelengthNm: number): Scene {
   };
 }
 
+/** Removes the glows and shrinks the labels, both of which would hide ticks and crests. */
+function compactScene(scene: Scene): Scene {
+  return {
+    ...scene,
+    rays: scene.rays.map(ray => ({ ...ray, isThin: true })),
+    markers: scene.markers.filter(marker => marker.shape !== 'glow'),
+    labels: scene.labels.map(label => (label.variant === 'value' ? { ...label, variant: 'name' } : label)),
+  };
+}
+
 /**
  * Hides answers, and then adds the instruments that are switched on. They work from what remains
  * of `scene.lightPath`, so none can reveal a hidden ray.
@@ -63,8 +73,5 @@ export function applyInstruments(
       result,
     ]);
   }
-  // A glow would hide the ticks and the crests beside a ray.
-  return settings.showProtractor || settings.showWaves
-    ? { ...result, rays: result.rays.map(ray => ({ ...ray, isThin: true })) }
-    : result;
+  return settings.showProtractor || settings.showWaves ? compactScene(result) : result;
 }

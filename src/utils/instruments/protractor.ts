@@ -17,6 +17,7 @@ const TARGET_RADIUS_EM = 0.6;
 
 /** A new radius redraws the scale, so a drag changes it in steps. */
 const RADIUS_STEP = 4;
+const SCALE_MARGIN = 1.25;
 
 type PathSegment = Scene['lightPath'][number];
 
@@ -45,7 +46,7 @@ function fitScale(
   const edgeDistance = Math.min(center.x, center.y, width - center.x, height - center.y);
   const lampDistances = lamps.map(lamp => computeDistance(center, lamp.position));
   const maxRadius = Math.max(em * MIN_RADIUS_EM, Math.min(edgeDistance, ...lampDistances));
-  const outerRadius = Math.floor(maxRadius / RADIUS_STEP - 0.1) * RADIUS_STEP;
+  const outerRadius = Math.floor((maxRadius - SCALE_MARGIN) / RADIUS_STEP) * RADIUS_STEP;
   const tickRadius = outerRadius - em * NUMBER_BAND_EM;
   const innerRadius = tickRadius - em * TICK_BAND_EM;
   return { center, normalDeg: computeHeading(normal), innerRadius, tickRadius, outerRadius };

@@ -53,7 +53,7 @@ function* generateAnchors(arc: Arc, size: Size, em: number): Generator<LabelAnch
     yield { x, y, alignment: 'center', hasLeader: offsetEm >= MIN_LEADER_OFFSET_EM };
   }
   const outerSide = getSweptSide(arc, startDeg + sweepDeg);
-  for (const armGap of [gap * 2, gap * 6]) {
+  for (const armGap of [gap * 1.4, gap * 6]) {
     for (const offsetEm of OUTER_OFFSETS_EM) {
       const onArm = getPolarPoint(center, startDeg + sweepDeg, radius + offsetEm * em);
       const start = moveInto(getSurfaceSide(arc), onArm);

@@ -1,7 +1,7 @@
 import type { Point, Segment, Viewport } from '../../types/geometry';
 import type { ScenePart, SceneTone } from '../../types/scene';
 import { createDirection, getPolarPoint, measureSegment, movePoint } from '../math/vectors';
-import { createArcPath, createArrowheadPath, createPolylinePath } from './paths';
+import { createArrowheadPath, createCirclePath, createPolylinePath } from './paths';
 
 // These lengths are multiples of the viewport's `rayWidth`.
 const ARROW_WIDTH = 1.6;
@@ -76,9 +76,6 @@ export function drawScreen(
 
 /** Marks a point of a construction, such as a focus. */
 export function drawDot(id: string, center: Point, { rayWidth }: Viewport): ScenePart {
-  const radius = rayWidth * DOT_RADIUS;
-  const halves = [0, 180].map(startDeg =>
-    createArcPath({ center, radius, startDeg, sweepDeg: 180 }),
-  );
-  return { shapes: [{ id, path: halves.join(''), tone: 'neutral', fillOpacity: 1 }] };
+  const path = createCirclePath(center, rayWidth * DOT_RADIUS);
+  return { shapes: [{ id, path, tone: 'neutral', fillOpacity: 1 }] };
 }

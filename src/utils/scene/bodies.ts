@@ -1,7 +1,7 @@
 import type { Point, Rectangle } from '../../types/geometry';
 import type { MediumTint, SceneBody, ScenePart } from '../../types/scene';
 import { createChords } from '../math/chords';
-import { createPolygonPath, formatPoint } from './paths';
+import { createCirclePath, createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
 import { AIR_INDEX } from '../optics/snell';
 
@@ -50,10 +50,6 @@ export function drawCircularBody(
   radius: number,
   tint: MediumTint,
 ): ScenePart {
-  const left = formatPoint({ x: center.x - radius, y: center.y });
-  const right = formatPoint({ x: center.x + radius, y: center.y });
-  const halfTurn = `A${radius} ${radius} 0 0 1 `;
-  const path = `M${left}${halfTurn}${right}${halfTurn}${left}Z`;
   const outlines = createChords({ center, radius, startDeg: 0, sweepDeg: 360 });
-  return { ...drawBody(id, path, tint), outlines };
+  return { ...drawBody(id, createCirclePath(center, radius), tint), outlines };
 }

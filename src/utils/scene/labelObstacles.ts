@@ -14,7 +14,7 @@ import {
 import { computeDistance, getPolarPoint, measureSegment } from '../math/vectors';
 import { cosDeg, sinDeg } from '../math/angles';
 
-const ARROW_RADIUS_RATIO = 2.5;
+const ARROW_RADIUS_RATIO = 2;
 const LAMP_RADIUS = 14;
 /** The height of a marker as a fraction of its width, where it is not 1. */
 const MARKER_ASPECT_RATIOS: Partial<Record<SceneMarker['shape'], number>> = {

@@ -21,6 +21,13 @@ export function createArcPath({ center, radius, startDeg, sweepDeg }: Arc): stri
   return `M${start}A${radius} ${radius} 0 0 ${sweepDeg > 0 ? 1 : 0} ${end}`;
 }
 
+export function createCirclePath(center: Point, radius: number): string {
+  const left = formatPoint({ x: center.x - radius, y: center.y });
+  const right = formatPoint({ x: center.x + radius, y: center.y });
+  const halfTurn = `A${radius} ${radius} 0 0 1 `;
+  return `M${left}${halfTurn}${right}${halfTurn}${left}Z`;
+}
+
 /** Returns a notched arrowhead that points along the unit vector `direction`. */
 export function createArrowheadPath(tip: Point, direction: Point, length: number): string {
   const base = movePoint(tip, direction, -length);

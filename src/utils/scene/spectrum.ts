@@ -2,7 +2,7 @@ import type { Viewport } from '../../types/geometry';
 import type { ColoredSegment, SceneElement, ScenePart } from '../../types/scene';
 import { computeDistance } from '../math/vectors';
 
-const BAND_BRIGHTNESS = 0.62;
+const BAND_BRIGHTNESS = 0.8;
 /** Rays that end within this many ray widths of each other leave no gap for a band to fill. */
 const MIN_GAP_RATIO = 1;
 

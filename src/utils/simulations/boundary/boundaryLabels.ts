@@ -81,7 +81,6 @@ export function drawMediumName(
     ...createRowAnchors([center.y + sign * (center.y - inset - 4)], viewport),
   ];
   const label = { id: side, text: diagram[side].label, tone: 'neutral', variant: 'name' } as const;
-  const halfPlanes = [{ origin: center, normal: { x: 0, y: sign } }];
   const maxWidth = center.x - EDGE_MARGIN - NORMAL_GAP;
-  return { labels: [{ ...label, anchors, halfPlanes, maxWidth }] };
+  return { labels: [{ ...label, anchors, maxWidth, isOptional: true }] };
 }

@@ -1,14 +1,13 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import type { MediumTint, Scene, SceneLabel, ScenePart } from '../../../types/scene';
+import type { ColoredSegment, MediumTint, Scene, SceneElement, SceneLabel, ScenePart, SceneRay } from '../../../types/scene';
 import { tanDeg } from '../../math/angles';
 import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { drawBody } from '../../scene/bodies';
+import { drawPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { estimateLabelSize } from '../../scene/labelSize';
-import { createPolygonPath } from '../../scene/paths';
 import { DEFAULT_RAY_STYLE, drawGlow, drawRayPath } from '../../scene/rays';
-import { drawSpectrum } from '../../scene/spectrum';
+import { mixColors } from '../../math/colors';
 import { hasCoincidentColors } from './exitRays';
 
 /** Few and far apart, so that all ordinary glasses are compared at one magnification. */
@@ -22,6 +21,8 @@ const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
 // These lengths are multiples of the label font size.
 const PADDING_EM = 1;
 const TITLE_CENTER_EM = 1.25;
+/** The title takes the first of these at which the exit face does not cross it. */
+const TITLE_LEFTS_EM = [1, 2.2, 4, 6, 8, 10, 12, 14];
 const MIN_GLASS_WIDTH_EM = 2;
 const WAVELENGTH_COLUMN_EM = 4.6;
 
@@ -31,7 +32,8 @@ function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewpor
   const text = texts.reduce((chosen, shorter) =>
     estimateLabelSize(chosen, 'name', viewport).width <= maxWidth ? chosen : shorter,
   );
-  const anchors = [{ x: em * PADDING_EM, y: em * TITLE_CENTER_EM, alignment: 'left' }] as const;
+  const y = em * TITLE_CENTER_EM;
+  const anchors = TITLE_LEFTS_EM.map(left => ({ x: em * left, y, alignment: 'left' }) as const);
   return { labels: [{ id: 'title', text, tone: 'neutral', variant: 'name', anchors }] };
 }
 
@@ -58,10 +60,15 @@ function drawExitFace(exit: Point, tint: MediumTint, viewport: Viewport): SceneP
   }));
   const leftCorners = corners.map(({ y }) => ({ x: -viewport.height, y })).reverse();
   return [
-    drawBody('glass', createPolygonPath([...corners, ...leftCorners]), tint),
+    drawPolygonBody('glass', [...corners, ...leftCorners], tint),
     drawRayPath('beam', [{ x: 0, y: exit.y }, exit], viewport, WHITE_RAY_STYLE),
     drawGlow('exit', exit, viewport, WHITE_LIGHT_COLOR),
   ];
+}
+
+/** A paler ray stands out from the band of its own color. */
+function highlightRay({ id, start, end, color }: SceneElement & ColoredSegment): SceneRay {
+  return { id, start, end, color: mixColors(color, WHITE_LIGHT_COLOR, 0.4), brightness: 1, isThin: true };
 }
 
 function drawFan(
@@ -106,7 +113,8 @@ function drawFan(
       : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`];
   return [
     ...drawExitFace(start, tint, viewport),
-    drawSpectrum('inset', rays, viewport),
+    { bands: [{ id: 'inset', edges: rays, brightness: 0.9 }] },
+    { rays: rays.map(highlightRay) },
     drawTitle(titles, endX - em, viewport),
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import type { Point } from '../../../src/types/geometry';
+import type { WaveTrain } from '../../../src/types/instruments';
+import { indexArbitrary } from '../../support/arbitraries';
+import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));
+
+function createTrains(values: readonly number[], wavelengthNm = 589): WaveTrain[] {
+  return buildTestScene(values, { showWaves: true, wavelengthNm }).waves;
+}
+
+/** Returns the number of wavelengths from the first crest of `train` to `point`. */
+function countCycles({ start, headingDeg, crestOffset, spacing }: WaveTrain, point: Point): number {
+  const heading = headingDeg * RADIANS_PER_DEGREE;
+  const distance = (point.x - start.x) * Math.cos(heading) + (point.y - start.y) * Math.sin(heading);
+  return (distance - crestOffset) / spacing;
+}
+
+test('the crests of both beams join all along the boundary', () => {
+  fc.assert(
+    fc.property(anyCase, fc.integer({ min: 0, max: 334 }), (values, x) => {
+      const point = { x, y: PHONE_VIEWPORT.height / 2 };
+      const [incoming, outgoing] = createTrains(values).map(train => countCycles(train, point));
+
+      expect(Math.sin(Math.PI * (incoming - outgoing))).toBeCloseTo(0, 6);
+    }),
+  );
+});
+
+test('both beams cover the same length of the boundary', () => {
+  const [incoming, outgoing] = createTrains([1, 1.5, 60]).map(
+    train => train.beamWidth / Math.sin(train.headingDeg * RADIANS_PER_DEGREE),
+  );
+
+  expect(outgoing).toBeCloseTo(incoming, 9);
+});
+
+test('the spacing halves in a medium of index 2', () => {
+  const [incoming, outgoing] = createTrains([1, 2, 30]);
+
+  expect(outgoing.spacing).toBeCloseTo(incoming.spacing / 2, 9);
+});
+
+test('red and violet crests have one speed in a vacuum', () => {
+  const [violetSpeed, redSpeed] = [400, 700].map(wavelengthNm => {
+    const [{ spacing, periodMs }] = createTrains([1, 2, 30], wavelengthNm);
+    return spacing / periodMs;
+  });
+
+  expect(violetSpeed).toBeCloseTo(redSpeed, 9);
+});
+
+test('a totally reflected beam is clipped to the upper medium', () => {
+  const [, reflected] = createTrains([1.5, 1, 60]);
+
+  expect(Math.sin(reflected.startNormalDeg * RADIANS_PER_DEGREE)).toBeCloseTo(-1, 9);
+});

@@ -1,0 +1,45 @@
+import { sliceBand } from '../../../src/utils/scene/bandSlices';
+import { joinRays } from '../../../src/utils/scene/rayStrokes';
+
+const [A, B, C] = [
+  { x: 0, y: 0 },
+  { x: 100, y: 0 },
+  { x: 100, y: 50 },
+];
+const STYLE = { color: '#FF0000', brightness: 1 };
+
+describe('joinRays', () => {
+  const first = { ...STYLE, id: 'first', start: A, end: B };
+  const second = { ...STYLE, id: 'second', start: B, end: C };
+
+  test('joins connected rays of one style into one path', () => {
+    const paths = joinRays([first, second], 10).map(stroke => stroke.path);
+
+    expect(paths).toEqual(['M0.00 0.00L100.00 0.00L100.00 50.00']);
+  });
+
+  test('starts a new path where the brightness changes', () => {
+    expect(joinRays([first, { ...second, brightness: 0.5 }], 10)).toHaveLength(2);
+  });
+
+  test('points an arrowhead toward the end of its ray', () => {
+    const [{ arrowPath }] = joinRays([{ ...first, arrowDistance: 50 }], 10);
+
+    expect(arrowPath).toBe('M55.00 0.00L45.00 4.20L47.50 0.00L45.00 -4.20Z');
+  });
+});
+
+describe('sliceBand', () => {
+  const redEdge = { start: A, end: B, color: '#FF0000' };
+
+  test('runs the gradient across the slice, from the first edge to the second', () => {
+    const [{ axis }] = sliceBand([redEdge, { start: A, end: C, color: '#0000FF' }]);
+
+    expect(axis).toEqual({ x1: 70, y1: 0, x2: expect.closeTo(70), y2: expect.closeTo(35) });
+  });
+
+  // A gradient whose ends coincide is undefined in the native libraries.
+  test('gives coincident edges no gradient', () => {
+    expect(sliceBand([redEdge, { ...redEdge, color: '#0000FF' }])[0].axis).toBeNull();
+  });
+});
