@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { SceneBody, SceneShape } from '../../types/scene';
+import { getTintIndex } from '../theme/colors';
 import { renderShape } from './annotationShapes';
 import { BodyShape } from './BodyShape';
 import type { DrawingProps } from './palettes';
@@ -14,7 +15,7 @@ function isSameBody(first: SceneBody, second: SceneBody | undefined): boolean {
   return (
     first.path === second?.path &&
     first.tint.category === second.tint.category &&
-    first.tint.refractiveIndex === second.tint.refractiveIndex &&
+    getTintIndex(first.tint) === getTintIndex(second.tint) &&
     first.isFaint === second.isFaint &&
     first.isSelected === second.isSelected
   );

@@ -1,7 +1,12 @@
 // Each function returns keyed SVG elements for one element of a scene.
 import { Fragment, type ReactElement } from 'react';
 import type { SceneArc, SceneGuide, SceneShape } from '../../types/scene';
-import { createArcPath, createCirclePath, createPolylinePath, formatPoint } from '../../utils/scene/paths';
+import {
+  createArcPath,
+  createCirclePath,
+  createPolylinePath,
+  formatPoint,
+} from '../../utils/scene/paths';
 import type { PositionedLabel } from '../../utils/scene/labelLayout';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';
@@ -73,7 +78,8 @@ export function renderLeader(
     return null;
   }
   const { rayWidth } = drawing.viewport;
-  const path = createPolylinePath([leader.start, leader.end]) + createCirclePath(leader.end, rayWidth * 0.7);
+  const path =
+    createPolylinePath([leader.start, leader.end]) + createCirclePath(leader.end, rayWidth * 0.7);
   const style = { fillOpacity: 1, strokeOpacity: 0.65, strokeWidth: rayWidth * 0.33 };
   return renderShape({ ...style, id: `${id}-leader`, path, tone }, drawing);
 }

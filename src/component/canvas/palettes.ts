@@ -1,7 +1,13 @@
 import type { Viewport } from '../../types/geometry';
 import type { MediumTint, SceneTone } from '../../types/scene';
 import { mixColors } from '../../utils/math/colors';
-import { CANVAS_COLORS, computeTintColor, DARK_COLORS, LIGHT_COLORS } from '../theme/colors';
+import {
+  CANVAS_COLORS,
+  computeTintColor,
+  DARK_COLORS,
+  getTintIndex,
+  LIGHT_COLORS,
+} from '../theme/colors';
 
 export interface CanvasPalette extends Record<SceneTone, string> {
   background: string;
@@ -50,8 +56,8 @@ const PAPER_PALETTE: CanvasPalette = {
   success: INK,
   isFlat: true,
   getLightColor: () => INK,
-  getTintColor: ({ refractiveIndex }, strength) =>
-    mixColors(PAPER, INK, MAX_INK_FRACTION * strength * Math.max(0, 1 - refractiveIndex ** -2)),
+  getTintColor: (tint, strength) =>
+    mixColors(PAPER, INK, MAX_INK_FRACTION * strength * Math.max(0, 1 - getTintIndex(tint) ** -2)),
 };
 
 export const CANVAS_PALETTES = { dark: DARK_PALETTE, paper: PAPER_PALETTE };

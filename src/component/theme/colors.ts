@@ -87,8 +87,16 @@ export function getCategoryColor(category: MaterialCategory | null): string {
 /** Any stronger, and labels on the brightest category fall below a contrast of 4.5. */
 const MAX_TINT_FRACTION = 0.36;
 
+/** Below the index of ice and water, so that gray never reveals a hidden index. */
+const MAX_NEUTRAL_TINT_INDEX = 1.3;
+
+/** Returns the index that decides the strength of a medium's tint. */
+export function getTintIndex({ category, refractiveIndex }: MediumTint): number {
+  return category === null ? Math.min(refractiveIndex, MAX_NEUTRAL_TINT_INDEX) : refractiveIndex;
+}
+
 /** Returns a medium's color on a canvas. It has no tint at an index of 1. `strength` is in [0, 1]. */
-export function computeTintColor({ category, refractiveIndex }: MediumTint, strength = 1): string {
-  const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - refractiveIndex ** -6);
-  return mixColors(CANVAS_COLORS.background, getCategoryColor(category), fraction * strength);
+export function computeTintColor(tint: MediumTint, strength = 1): string {
+  const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - getTintIndex(tint) ** -6);
+  return mixColors(CANVAS_COLORS.background, getCategoryColor(tint.category), fraction * strength);
 }

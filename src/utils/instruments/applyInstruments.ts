@@ -43,7 +43,9 @@ function compactScene(scene: Scene): Scene {
     ...scene,
     rays: scene.rays.map(ray => ({ ...ray, isThin: true })),
     markers: scene.markers.filter(marker => marker.shape !== 'glow'),
-    labels: scene.labels.map(label => (label.variant === 'value' ? { ...label, variant: 'name' } : label)),
+    labels: scene.labels.map(label =>
+      label.variant === 'value' ? { ...label, variant: 'name' } : label,
+    ),
   };
 }
 

@@ -3,7 +3,7 @@ import type { ProtractorScale } from '../../types/instruments';
 import type { Scene, ScenePart, SceneTone } from '../../types/scene';
 import { normalizeAngle } from '../math/angles';
 import { getCorners } from '../math/rectangles';
-import { computeDistance, computeHeading, getPolarPoint, movePoint } from '../math/vectors';
+import { computeDistance, computeHeading, movePoint } from '../math/vectors';
 import { drawDashedLine } from '../scene/annotations';
 import { composeScene } from '../scene/composeScene';
 import { listObstacles, measureObstruction, OBSTRUCTION } from '../scene/labelObstacles';
@@ -11,6 +11,7 @@ import { createArcPath } from '../scene/paths';
 import { buildMagnifierScene, computeMagnifierSize, MAGNIFIER_SPAN_DEG } from './magnifier';
 
 const MAGNIFIER_MARGIN = 8;
+const TOP_LEFT_DEG = -135;
 /** On a long canvas, the magnifiers stay within this many radii of the scale's center. */
 const MAX_MAGNIFIER_DISTANCE_RATIO = 2.6;
 /** A grazing ray is this near to 90° after rounding. */
@@ -23,10 +24,10 @@ interface ProtractorArm extends Segment {
   isIncoming: boolean;
 }
 
-/** Returns the corner nearest to `target` at which a magnifier of `size` hides no ray or lamp. */
+/** Returns the corner nearest to `headingDeg` at which a magnifier hides no ray or lamp. */
 function locateMagnifier(
   scene: Scene,
-  target: Point,
+  headingDeg: number,
   { center, outerRadius }: ProtractorScale,
   size: Size,
   viewport: Viewport,
@@ -37,18 +38,18 @@ function locateMagnifier(
   const width = Math.min(viewport.width - MAGNIFIER_MARGIN, center.x + reach) - size.width - x;
   const height = Math.min(viewport.height - MAGNIFIER_MARGIN, center.y + reach) - size.height - y;
   const obstacles = listObstacles(scene, viewport);
-  const candidates = getCorners({ x, y, width, height }).map(corner => {
+  const candidates = getCorners({ x, y, width, height }).map((corner, index) => {
     const frame = { ...corner, ...size };
     const obstruction = measureObstruction(frame, obstacles, viewport);
     return {
       frame,
       // Lesser obstructions count as equal, so that a magnifier rarely moves during a drag.
       obstruction: Math.max(OBSTRUCTION.protractor, obstruction),
-      distance: computeDistance(corner, target),
+      turnDeg: Math.abs(normalizeAngle(TOP_LEFT_DEG + 90 * index - headingDeg)),
     };
   });
   return candidates.reduce((best, candidate) =>
-    (candidate.obstruction - best.obstruction || candidate.distance - best.distance) < 0
+    (candidate.obstruction - best.obstruction || candidate.turnDeg - best.turnDeg) < 0
       ? candidate
       : best,
   ).frame;
@@ -91,14 +92,13 @@ export function addReading(
   const tone = isRefracted ? 'refraction' : 'incidence';
   const angleDeg = isRefracted ? Math.abs(turnDeg) : 180 - Math.abs(turnDeg);
 
-  // The quadrant across the normal from the ray is usually empty.
-  const emptyTurnDeg = (turnDeg > 0 ? -1 : 1) * (isRefracted ? 45 : 135);
-  const target = getPolarPoint(scale.center, scale.normalDeg + emptyTurnDeg, scale.outerRadius);
+  // No angle is marked across the normal from the incoming ray, or from the refracted one.
+  const emptyTurnDeg = (turnDeg > 0 ? -1 : 1) * (arm.isIncoming ? 120 : 45);
   const size = computeMagnifierSize(viewport);
   const id = arm.isIncoming ? 'incoming-reading' : 'outgoing-reading';
   const inset = {
     id,
-    frame: locateMagnifier(scene, target, scale, size, viewport),
+    frame: locateMagnifier(scene, scale.normalDeg + emptyTurnDeg, scale, size, viewport),
     scene: buildMagnifierScene({ name, tone, angleDeg }, size),
   };
   return composeScene([scene, ...drawCrossing(id, arm, tone, scale), { insets: [inset] }]);

@@ -23,6 +23,13 @@ function listTracePoints({ kind, hits, finalRay }: RayTrace, viewport: Viewport)
   return kind === 'escaped' ? [...points, end] : points;
 }
 
+function getOutgoingIndex(hit: RayHit | undefined): number {
+  if (hit === undefined) {
+    return AIR_INDEX;
+  }
+  return hit.kind === 'refracted' ? hit.transmittedIndex : hit.incidentIndex;
+}
+
 /** Offers `trace`, which is in canvas coordinates, to the instruments. It draws nothing. */
 export function createLightPath(
   source: Point,
@@ -62,7 +69,7 @@ export function createLightPath(
         end,
         direction,
         color,
-        refractiveIndex: hit?.incidentIndex ?? previousHit?.transmittedIndex ?? AIR_INDEX,
+        refractiveIndex: hit?.incidentIndex ?? getOutgoingIndex(previousHit),
         hit: hit === undefined ? null : convertHit(hit, index, direction),
       };
     }),

@@ -9,7 +9,9 @@ import { measureTilt, readPathEnds, readPathNumbers } from '../../support/render
 const CENTER = { x: 183, y: 160 };
 
 function BoundaryDrawing({ values }: { values: number[] }) {
-  return <SceneView scene={buildTestScene(values, { showPartialReflection: true }, useViewport())} />;
+  return (
+    <SceneView scene={buildTestScene(values, { showPartialReflection: true }, useViewport())} />
+  );
 }
 
 function createCanvas(values: number[]) {
@@ -39,7 +41,10 @@ describe('from air into water at 30°', () => {
   });
 
   test('the rays meet at the center', () => {
-    expect([readPathEnds('ray-incident')[1], readPathEnds('ray-refracted')[0]]).toEqual([CENTER, CENTER]);
+    expect([readPathEnds('ray-incident')[1], readPathEnds('ray-refracted')[0]]).toEqual([
+      CENTER,
+      CENTER,
+    ]);
   });
 
   test('the normal passes through the center', () => {

@@ -29,5 +29,7 @@ test('rays, lamp and waves take the color of the wavelength', () => {
   const settings = { wavelengthNm: 530, showWaves: true, showPartialReflection: true };
   const { rays, lamps, waves } = buildTestScene([1, 1.5, 30], settings);
 
-  expect(new Set([...rays, ...lamps, ...waves].map(light => light.color))).toEqual(new Set(['#3DEB6E']));
+  expect(new Set([...rays, ...lamps, ...waves].map(light => light.color))).toEqual(
+    new Set(['#3DEB6E']),
+  );
 });

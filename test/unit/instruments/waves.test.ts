@@ -14,7 +14,8 @@ function createTrains(values: readonly number[], wavelengthNm = 589): WaveTrain[
 /** Returns the number of wavelengths from the first crest of `train` to `point`. */
 function countCycles({ start, headingDeg, crestOffset, spacing }: WaveTrain, point: Point): number {
   const heading = headingDeg * RADIANS_PER_DEGREE;
-  const distance = (point.x - start.x) * Math.cos(heading) + (point.y - start.y) * Math.sin(heading);
+  const distance =
+    (point.x - start.x) * Math.cos(heading) + (point.y - start.y) * Math.sin(heading);
   return (distance - crestOffset) / spacing;
 }
 

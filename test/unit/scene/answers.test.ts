@@ -8,7 +8,14 @@ function drawLine(id: string): ScenePart {
 }
 
 function drawLabel(text: string, hiddenText?: string): ScenePart {
-  const label: SceneLabel = { id: text, text, hiddenText, tone: 'neutral', variant: 'name', anchors: [] };
+  const label: SceneLabel = {
+    id: text,
+    text,
+    hiddenText,
+    tone: 'neutral',
+    variant: 'name',
+    anchors: [],
+  };
   return { labels: [label] };
 }
 
@@ -40,7 +47,11 @@ test.each<[AnswerMode, string[]]>([
 
 test('answers are hidden inside an inset', () => {
   const frame = { x: 0, y: 0, width: 10, height: 10 };
-  const inset = { id: 'inset', frame, scene: composeScene([markAnswer('value', drawLine('value'))]) };
+  const inset = {
+    id: 'inset',
+    frame,
+    scene: composeScene([markAnswer('value', drawLine('value'))]),
+  };
 
   const { insets } = filterAnswers(composeScene([{ insets: [inset] }]), 'rays');
 

@@ -25,7 +25,11 @@ function layOutParts(...parts: ScenePart[]) {
 }
 
 function layOutAngle(normalDeg: number, sweepDeg: number) {
-  const arms = { vertex: CENTER, from: createDirection(normalDeg), to: createDirection(normalDeg + sweepDeg) };
+  const arms = {
+    vertex: CENTER,
+    from: createDirection(normalDeg),
+    to: createDirection(normalDeg + sweepDeg),
+  };
   const annotation = { id: 'angle', tone: 'incidence', text: 'θ₁ 45.0°', radius: 50 } as const;
   return layOutParts(
     drawOutgoingRay('ray', { origin: CENTER, direction: arms.to }, VIEWPORT),
@@ -57,13 +61,16 @@ test.each([
 });
 
 describe.each([0, 30, 90, 135, 210, 270])('for a normal at %d°', normalDeg => {
-  test.each([-85, -40, -3, 3, 40, 85])('the label of a sweep of %d° is on the side of its arc', sweepDeg => {
-    const normal = createDirection(normalDeg);
+  test.each([-85, -40, -3, 3, 40, 85])(
+    'the label of a sweep of %d° is on the side of its arc',
+    sweepDeg => {
+      const normal = createDirection(normalDeg);
 
-    const sides = getCorners(layOutAngle(normalDeg, sweepDeg).frame).map(({ x, y }) =>
-      Math.sign(normal.x * (y - CENTER.y) - normal.y * (x - CENTER.x)),
-    );
+      const sides = getCorners(layOutAngle(normalDeg, sweepDeg).frame).map(({ x, y }) =>
+        Math.sign(normal.x * (y - CENTER.y) - normal.y * (x - CENTER.x)),
+      );
 
-    expect(sides).toEqual(Array(4).fill(Math.sign(sweepDeg)));
-  });
+      expect(sides).toEqual(Array(4).fill(Math.sign(sweepDeg)));
+    },
+  );
 });

@@ -1,5 +1,13 @@
 import type { Point, Viewport } from '../../../types/geometry';
-import type { ColoredSegment, MediumTint, Scene, SceneElement, SceneLabel, ScenePart, SceneRay } from '../../../types/scene';
+import type {
+  ColoredSegment,
+  MediumTint,
+  Scene,
+  SceneElement,
+  SceneLabel,
+  ScenePart,
+  SceneRay,
+} from '../../../types/scene';
 import { tanDeg } from '../../math/angles';
 import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
@@ -68,7 +76,14 @@ function drawExitFace(exit: Point, tint: MediumTint, viewport: Viewport): SceneP
 
 /** A paler ray stands out from the band of its own color. */
 function highlightRay({ id, start, end, color }: SceneElement & ColoredSegment): SceneRay {
-  return { id, start, end, color: mixColors(color, WHITE_LIGHT_COLOR, 0.4), brightness: 1, isThin: true };
+  return {
+    id,
+    start,
+    end,
+    color: mixColors(color, WHITE_LIGHT_COLOR, 0.4),
+    brightness: 1,
+    isThin: true,
+  };
 }
 
 function drawFan(
