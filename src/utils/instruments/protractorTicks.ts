@@ -5,8 +5,8 @@ import { normalizeAngle, toRadians } from '../math/angles';
 import { createDirection, scaleVector } from '../math/vectors';
 import { createPolylinePath } from '../scene/paths';
 
-const NUMBER_STEPS_DEG = [10, 30];
-const MIN_NUMBER_SPACING_EM = 1.55;
+const NUMBER_STEPS_DEG = [10, 20, 30];
+const MIN_NUMBER_SPACING_EM = 1.45;
 
 export type ScaleGeometry = Omit<ProtractorScale, 'center'>;
 
