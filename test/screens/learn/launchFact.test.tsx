@@ -80,8 +80,8 @@ test('the card stays closed when the app resumes', async () => {
   await renderApp();
 
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-    act(() => listener('background'));
-    act(() => listener('active'));
+    await act(async () => listener('background'));
+    await act(async () => listener('active'));
   }
   await flushUpdates();
 
