@@ -1,6 +1,12 @@
 import * as v from 'valibot';
-import type { Practical, Reading } from '../../types/practical';
-import { flagSchema, namedEntries, type Schema } from '../forms/valueSchemas';
+import type { MysteryRound, Practical, Reading } from '../../types/practical';
+import {
+  flagSchema,
+  namedEntries,
+  storedAngleSchema,
+  storedIndexSchema,
+  type Schema,
+} from '../forms/valueSchemas';
 import { mediumSchema } from '../materials/mediumSchemas';
 import { MAX_NUMBER_TEXT_LENGTH } from '../text/parseDecimal';
 import { MAX_READING_COUNT, RESOLUTIONS_DEG } from './practicals';
@@ -28,4 +34,11 @@ export const practicalSchema: Schema<Practical> = v.object({
   }),
   readings: readingsSchema,
   referenceMedium: v.nullish(mediumSchema, null),
+});
+
+export const mysteryRoundSchema: Schema<MysteryRound> = v.object({
+  medium: mediumSchema,
+  incidenceDeg: storedAngleSchema,
+  readings: readingsSchema,
+  answer: v.nullable(storedIndexSchema),
 });

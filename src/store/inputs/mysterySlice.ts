@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { Medium } from '../../types/material';
+import type { MysteryRound } from '../../types/practical';
+import { countSchema, flagSchema, type Schema } from '../../utils/forms/valueSchemas';
+import { mysteryRoundSchema } from '../../utils/practical/practicalSchemas';
+
+const INITIAL_INCIDENCE_DEG = 30;
+
+interface MysteryState {
+  /** Null until the screen first opens. */
+  round: MysteryRound | null;
+  roundCount: number;
+  /** The easier mode, in which the app reads θ2 for the pupil. */
+  isAssisted: boolean;
+}
+
+export const mysteryStateSchema: Schema<MysteryState> = v.object({
+  round: v.nullable(mysteryRoundSchema),
+  roundCount: countSchema,
+  isAssisted: flagSchema,
+});
+
+const initialState: MysteryState = { round: null, roundCount: 0, isAssisted: false };
+
+export const mysterySlice = createSlice({
+  name: 'mystery',
+  initialState,
+  reducers: {
+    mysteryRoundStarted(state, { payload: medium }: PayloadAction<Medium>) {
+      state.round = { medium, incidenceDeg: INITIAL_INCIDENCE_DEG, readings: [], answer: null };
+      state.roundCount += 1;
+    },
+    mysteryRoundChanged(state, { payload }: PayloadAction<Partial<MysteryRound>>) {
+      state.round &&= { ...state.round, ...payload };
+    },
+    mysteryAssistanceToggled(state, { payload }: PayloadAction<boolean>) {
+      state.isAssisted = payload;
+    },
+  },
+  selectors: {
+    selectMystery: state => state,
+  },
+});
+
+export const { mysteryRoundStarted, mysteryRoundChanged, mysteryAssistanceToggled } =
+  mysterySlice.actions;
+export const { selectMystery } = mysterySlice.selectors;
