@@ -42,6 +42,7 @@ export function createTimedStorage(
     getItem: key => applyTimeout(storage.getItem(key)),
     getAllKeys: () => applyTimeout(storage.getAllKeys()),
     setItem: (key, value) => runWrite([key], () => storage.setItem(key, value)),
-    removeMany: keys => runWrite(keys, () => storage.removeMany(keys)),
+    // Any locked key blocks a removal, because its write can create a key that `keys` lacks.
+    removeMany: keys => runWrite([...keys, ...lockedKeys], () => storage.removeMany(keys)),
   };
 }

@@ -10,6 +10,7 @@ import { SPECTRUM_ARTWORK } from '../../utils/lessons/facts/artwork';
 import { estimateReadingMinutes } from '../../utils/lessons/lessonText';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { NextStepCard } from '../shared/NextStepCard';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { LessonProgressBar } from './LessonProgressBar';
 import { LessonRow } from './LessonRow';
 
@@ -25,6 +26,7 @@ export function LessonsSection({ onPractice }: { onPractice(): void }): ReactEle
 
   const header = (
     <View style={styles.header}>
+      <StorageStatusCard collectionName="lessonProgress" />
       {nextLesson === undefined ? (
         <NextStepCard
           artwork={SPECTRUM_ARTWORK}

@@ -17,7 +17,7 @@ export function MaterialEditorScreen({
   route,
 }: RootScreenProps<'MaterialEditor'>): ReactElement {
   const { materialId } = route.params;
-  const { form, hasUnsavedEdits, isAtLimit, isStored } = useMaterialEditor(materialId);
+  const { form, hasUnsavedEdits, isAtLimit, isStored, discardChanges } = useMaterialEditor(materialId);
   const leaveConfirmation = useLeaveConfirmation(hasUnsavedEdits);
   // In an effect, because the leave confirmation stays active until the render after the save.
   useEffect(() => {
@@ -25,6 +25,11 @@ export function MaterialEditorScreen({
       navigation.goBack();
     }
   }, [isStored, navigation]);
+
+  function discardAndLeave(): void {
+    discardChanges();
+    leaveConfirmation.onConfirm();
+  }
 
   return (
     <Screen
@@ -60,6 +65,7 @@ export function MaterialEditorScreen({
         message="What you typed has not been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
+        onConfirm={discardAndLeave}
       />
     </Screen>
   );

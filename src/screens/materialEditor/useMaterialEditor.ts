@@ -14,12 +14,12 @@ import {
 } from '../../utils/materials/materialForm';
 import { MAX_CUSTOM_MATERIAL_COUNT } from '../../utils/records/recordLimits';
 import { useDependencies } from '../shared/DependenciesContext';
-import { useStoreChange } from '../shared/useStoreChange';
+import { useFormSave, type FormSave } from '../shared/storage/useFormSave';
 
-interface MaterialEditor {
+interface MaterialEditor extends Pick<FormSave, 'discardChanges'> {
   form: FormikProps<MaterialFormValues>;
   hasUnsavedEdits: boolean;
-  /** The library has no room for another material. */
+  /** Another material would exceed MAX_CUSTOM_MATERIAL_COUNT. */
   isAtLimit: boolean;
   isStored: boolean;
 }
@@ -27,7 +27,7 @@ interface MaterialEditor {
 /** `editedMaterialId` is null for a new material. */
 export function useMaterialEditor(editedMaterialId: string | null): MaterialEditor {
   const { generateId, getCurrentDate } = useDependencies();
-  const storeChange = useStoreChange();
+  const { saveChange, discardChanges } = useFormSave();
   const customMaterials = useAppSelector(selectCustomMaterials);
   // Every save uses one ID, so that neither a retry nor a double tap creates a duplicate.
   const [id] = useState(() => editedMaterialId ?? generateId());
@@ -44,10 +44,13 @@ export function useMaterialEditor(editedMaterialId: string | null): MaterialEdit
       createdAt: material?.createdAt ?? timestamp,
       updatedAt: timestamp,
     });
-    // The store keeps the material even when the write fails, so nothing is left to discard.
-    setSavedValues(values);
     setIsStored(false);
-    setIsStored(await storeChange(action, 'Material saved'));
+    const isSaved = await saveChange(action, 'Material saved');
+    // After a failure, leaving keeps a new material as "Not saved", but asks to discard an edit.
+    if (isSaved || editedMaterialId === null) {
+      setSavedValues(values);
+    }
+    setIsStored(isSaved);
   }
 
   const form = useFormik({
@@ -60,5 +63,6 @@ export function useMaterialEditor(editedMaterialId: string | null): MaterialEdit
     hasUnsavedEdits: !isEqual(form.values, savedValues),
     isAtLimit: material === undefined && customMaterials.length >= MAX_CUSTOM_MATERIAL_COUNT,
     isStored,
+    discardChanges,
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { Divider } from '../../component/layout/Divider';
@@ -9,6 +9,7 @@ import type { Setup } from '../../types/records';
 import { isolateText } from '../../utils/text/text';
 import { useStoreChange } from '../shared/useStoreChange';
 import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
+import { useDeletion } from '../shared/storage/useDeletion';
 
 export type SetupSheetName = 'menu' | 'rename' | 'delete';
 
@@ -27,10 +28,11 @@ export function SetupSheets({
   onLoad,
 }: SetupSheetsProps): ReactElement {
   const storeChange = useStoreChange();
-  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
+  const { deleteRecord, error, clearError } = useDeletion();
 
   function closeSheet(): void {
     onChangeSheet(null);
+    clearError();
   }
 
   function loadSetup(): void {
@@ -39,9 +41,7 @@ export function SetupSheets({
   }
 
   async function deleteSetup(): Promise<void> {
-    const isStored = await storeChange(setupDeleted(setup.id), 'Set-up deleted');
-    setHasDeletionFailed(!isStored);
-    if (isStored) {
+    if (await deleteRecord(setupDeleted(setup.id), 'Set-up deleted')) {
       closeSheet();
     }
   }
@@ -74,7 +74,7 @@ export function SetupSheets({
         title="Delete this set-up?"
         message={`“${isolateText(setup.name)}” will be removed from this device. This cannot be undone.`}
         confirmLabel="Delete"
-        error={hasDeletionFailed ? 'Could not delete the set-up. Try again' : undefined}
+        error={error}
         onConfirm={deleteSetup}
         onCancel={closeSheet}
       />

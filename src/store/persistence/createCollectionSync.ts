@@ -44,8 +44,8 @@ export function createCollectionSync(
     return rootReducer({ ...store.getState(), [name]: data }, action)[name];
   }
 
-  function replayPendingActions(data: CollectionData): void {
-    store.dispatch(slicesReplaced({ [name]: pendingActions.reduce(applyAction, data) }));
+  function replayPendingActions(data: CollectionData, state = store.getState()): void {
+    store.dispatch(slicesReplaced({ ...state, [name]: pendingActions.reduce(applyAction, data) }));
   }
 
   function reportUnsavedIds(data: CollectionData): void {
@@ -96,7 +96,8 @@ export function createCollectionSync(
       const data = applyAction(store.getState()[name], action);
       const isStored = await writeData(data);
       if (isStored) {
-        replayPendingActions(data);
+        // Other slices may also handle `action`.
+        replayPendingActions(data, rootReducer(store.getState(), action));
       }
       return isStored;
     },

@@ -19,7 +19,10 @@ describe('Android backup', () => {
     );
   });
 
-  test.each(['cloud-backup', 'device-transfer'])('%s excludes the app data', sectionName => {
+  test.each([
+    ['cloud-backup', ['root', 'file', 'database', 'sharedpref']],
+    ['device-transfer', []],
+  ])('%s excludes the domains %j', (sectionName, expectedDomains) => {
     const rulesPath = `${ANDROID_RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`;
 
     const excludedDomains = readXmlElements(rulesPath, 'exclude')
@@ -27,7 +30,7 @@ describe('Android backup', () => {
       .filter(rule => rule.getAttribute('path') === '.')
       .map(rule => rule.getAttribute('domain'));
 
-    expect(excludedDomains).toEqual(['root', 'file', 'database', 'sharedpref']);
+    expect(excludedDomains).toEqual(expectedDomains);
   });
 });
 

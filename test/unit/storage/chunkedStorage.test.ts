@@ -70,6 +70,16 @@ test('a shorter value leaves none of the previous text', async () => {
   expect([...rows.values()].join('')).toBe('text');
 });
 
+test('a truncated first chunk is backed up together with the second', async () => {
+  const { rows, storage } = createDatabase();
+  rows.set('setups', '{"version":1,"data":[');
+  rows.set('setups.chunk.1', 'second chunk');
+
+  await readCollection(storage, 'setups');
+
+  expect(rows.get('setups.backup.1')).toBe('{"version":1,"data":[second chunk');
+});
+
 test('holds 2,000 set-ups with the longest names and numbers', async () => {
   const { storage } = createDatabase();
   const medium = createMaterialMedium(LARGEST_MATERIAL);

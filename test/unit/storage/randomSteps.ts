@@ -53,3 +53,8 @@ export const steps = fc.record({
 });
 
 export type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Whether a write of `step` can be committed although it is reported as failed. */
+export function isAmbiguous({ timesOut, faults }: Step): boolean {
+  return timesOut || (faults.failWrites && faults.commitFailedWrites);
+}

@@ -1,10 +1,9 @@
-// Requires fake timers.
 import { STORAGE_TIMEOUT_MS } from '../../../src/api/storage/timedStorage';
 import { createAppStore, type AppStore } from '../../../src/store/createAppStore';
 import { loadStoredData } from '../../../src/store/persistence/persistenceThunks';
 import type { KeyValueStorage } from '../../../src/types/dependencies';
 
-const { setImmediate: setRealImmediate } = jest.requireActual('timers');
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
 export interface SimulatedProcess {
   store: AppStore;
@@ -15,11 +14,12 @@ export interface SimulatedProcess {
 }
 
 function flushPromises(): Promise<void> {
-  return new Promise(setRealImmediate);
+  return new Promise(resolve => setImmediate(resolve));
 }
 
 /** Starts a store whose storage calls wait for `completeCalls`. A restart abandons the rest. */
 export function startProcess(storage: KeyValueStorage): SimulatedProcess {
+  jest.clearAllTimers();
   const pendingCalls: (() => void)[] = [];
 
   function deferCall<Result>(call: () => Promise<Result>): Promise<Result> {

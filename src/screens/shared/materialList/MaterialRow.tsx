@@ -10,6 +10,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import type { Material } from '../../../types/material';
 import { hasInfraredIndex } from '../../../utils/materials/materialGroups';
 import { formatIndex } from '../../../utils/text/formatting';
+import { NotSavedMark, useNotSavedSuffix } from '../storage/NotSavedMark';
 
 interface MaterialRowProps {
   material: Material;
@@ -38,7 +39,8 @@ export const MaterialRow = memo(function MaterialRow(props: MaterialRowProps): R
   const styles = useStyles();
   const isInfrared = hasInfraredIndex(material);
   const indexText = formatIndex(nD);
-  const label = `${name}, ${category}, ${isInfrared ? 'infrared index' : 'index'} ${indexText}`;
+  const notSavedSuffix = useNotSavedSuffix('customMaterials', id);
+  const label = `${name}, ${category}, ${isInfrared ? 'infrared index' : 'index'} ${indexText}${notSavedSuffix}`;
   const rowProps = { testID: `material-row-${id}`, style: styles.row };
 
   const indexValue = <AppText variant="number">{indexText}</AppText>;
@@ -58,6 +60,7 @@ export const MaterialRow = memo(function MaterialRow(props: MaterialRowProps): R
       <View style={styles.identity}>
         <AppText variant="bodyStrong">{name}</AppText>
         <CategoryChip category={category} />
+        <NotSavedMark collectionName="customMaterials" recordId={id} />
         {unavailableReason !== null && (
           <AppText variant="footnote" color="textMuted">
             {unavailableReason}

@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- From Android 12, allowBackup="false" does not stop a device-to-device transfer. -->
+<!-- From Android 12. A device-to-device transfer has no rules here, so it carries all the data. -->
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="root" path="." />
@@ -7,10 +7,4 @@
         <exclude domain="database" path="." />
         <exclude domain="sharedpref" path="." />
     </cloud-backup>
-    <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-    </device-transfer>
 </data-extraction-rules>
