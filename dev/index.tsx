@@ -5,6 +5,7 @@ import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createAppStore } from '../src/store/createAppStore';
 import type { AppDependencies } from '../src/types/dependencies';
+import { browserSharing } from './scenarios/browserSharing';
 import { createBrowserStorage } from './scenarios/browserStorage';
 import { SCENARIOS } from './scenarios/scenarios';
 import { showKeyRow } from './showKeyRow';
@@ -28,6 +29,7 @@ if (pageUrl.searchParams.has('keys')) {
 }
 
 const browserDependencies: AppDependencies = {
+  ...browserSharing,
   storage: createBrowserStorage({
     namespace: scenarioName,
     shouldReset,

@@ -8,8 +8,15 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
+export interface Sharing {
+  /** Opens the system's share sheet. Resolves to false if the user dismisses it. */
+  shareText(text: string): Promise<boolean>;
+  /** Reports the link that opened the app, and each later one. Returns a function to unsubscribe. */
+  subscribeToLinks(onLink: (link: string) => void): () => void;
+}
+
 /** What an entry point hands to `App`. */
-export interface AppDependencies {
+export interface AppDependencies extends Sharing {
   storage: KeyValueStorage;
   getCurrentDate(): Date;
   generateId(): string;

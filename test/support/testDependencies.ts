@@ -25,6 +25,8 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     generateRandom: createSeededRandom(589),
     setSystemTheme: jest.fn(),
     hideLaunchScreen: jest.fn(),
+    shareText: jest.fn(async () => true),
+    subscribeToLinks: jest.fn(() => () => {}),
     ...overrides,
   };
 }

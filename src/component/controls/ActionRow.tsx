@@ -9,6 +9,7 @@ interface ActionRowProps {
   description?: string;
   isDestructive?: boolean;
   disabled?: boolean;
+  testID?: string;
   onPress(): void;
 }
 
@@ -19,6 +20,7 @@ export function ActionRow({
   description,
   isDestructive = false,
   disabled,
+  testID,
   onPress,
 }: ActionRowProps): ReactElement {
   return (
@@ -26,6 +28,7 @@ export function ActionRow({
       aria-label={label}
       accessibilityHint={description}
       disabled={disabled}
+      testID={testID}
       onPress={() => onPress()}
     >
       <RowContent icon={icon} label={label} description={description} isDestructive={isDestructive}>

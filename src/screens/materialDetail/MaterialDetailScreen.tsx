@@ -14,6 +14,7 @@ import type { Material } from '../../types/material';
 import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
 import { isolateText } from '../../utils/text/text';
+import { ShareButton } from '../shared/sharing/ShareButton';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { NotSavedMark } from '../shared/storage/NotSavedMark';
 import { useDeletion } from '../shared/storage/useDeletion';
@@ -54,16 +55,19 @@ export function MaterialDetailScreen({
     }
   }
 
-  const editButton = isEditable && (
-    <PillButton
-      icon="pencil-outline"
-      label="Edit"
-      spokenLabel="Edit material"
-      onPress={() => navigation.navigate('MaterialEditor', { materialId })}
-    />
+  const actions = material.category === 'Custom' && (
+    <>
+      <ShareButton name={material.name} records={{ customMaterials: [material] }} />
+      <PillButton
+        icon="pencil-outline"
+        label="Edit"
+        spokenLabel="Edit material"
+        onPress={() => navigation.navigate('MaterialEditor', { materialId })}
+      />
+    </>
   );
   return (
-    <Screen title="Materials" hasReadableWidth actions={editButton} onBack={navigation.goBack}>
+    <Screen title="Materials" hasReadableWidth actions={actions} onBack={navigation.goBack}>
       <ScrollPage>
         <NotSavedMark collectionName="customMaterials" recordId={materialId} />
         <MaterialSummary material={material} />

@@ -17,7 +17,8 @@ export function MaterialEditorScreen({
   route,
 }: RootScreenProps<'MaterialEditor'>): ReactElement {
   const { materialId } = route.params;
-  const { form, hasUnsavedEdits, isAtLimit, isStored, discardChanges } = useMaterialEditor(materialId);
+  const { form, hasUnsavedEdits, isAtLimit, isStored, discardChanges } =
+    useMaterialEditor(materialId);
   const leaveConfirmation = useLeaveConfirmation(hasUnsavedEdits);
   // In an effect, because the leave confirmation stays active until the render after the save.
   useEffect(() => {

@@ -9,9 +9,10 @@ import type { Setup } from '../../types/records';
 import { isolateText } from '../../utils/text/text';
 import { useStoreChange } from '../shared/useStoreChange';
 import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
+import { ShareSheet } from '../shared/sharing/ShareSheet';
 import { useDeletion } from '../shared/storage/useDeletion';
 
-export type SetupSheetName = 'menu' | 'rename' | 'delete';
+export type SetupSheetName = 'menu' | 'share' | 'rename' | 'delete';
 
 interface SetupSheetsProps {
   setup: Setup;
@@ -52,6 +53,13 @@ export function SetupSheets({
         <View>
           <ActionRow icon="play-circle-outline" label="Load" onPress={loadSetup} />
           <Divider />
+          <ActionRow
+            icon="export-variant"
+            label="Share"
+            testID="setup-share"
+            onPress={() => onChangeSheet('share')}
+          />
+          <Divider />
           <ActionRow icon="pencil-outline" label="Rename" onPress={() => onChangeSheet('rename')} />
           <Divider />
           <ActionRow
@@ -62,6 +70,12 @@ export function SetupSheets({
           />
         </View>
       </Sheet>
+      <ShareSheet
+        isVisible={openSheet === 'share'}
+        name={setup.name}
+        records={{ setups: [setup] }}
+        onClose={closeSheet}
+      />
       <SetupNameSheet
         isVisible={openSheet === 'rename'}
         title="Rename set-up"

@@ -25,3 +25,8 @@ export const nameSchema: StringSchema = string()
     `Use ${MAX_NAME_LENGTH} characters or fewer`,
     (text = '') => countCodePoints(text.trim()) <= MAX_NAME_LENGTH,
   );
+
+/** Checks a stored name. `nameSchema` is too slow for the hundreds of names in a link. */
+export function isValidName(text: string): boolean {
+  return VISIBLE_CHARACTER.test(text) && countCodePoints(text) <= MAX_NAME_LENGTH;
+}

@@ -6,7 +6,10 @@ import {
   revertRecord,
   storeChange,
 } from '../../../src/store/persistence/persistenceThunks';
-import { selectHasUnloadedData, selectIsHydrated } from '../../../src/store/persistence/storageStatusSlice';
+import {
+  selectHasUnloadedData,
+  selectIsHydrated,
+} from '../../../src/store/persistence/storageStatusSlice';
 import type { RecordRevision } from '../../../src/store/records/listActions';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { getStoredCollection } from '../../support/seededStorage';

@@ -1,0 +1,60 @@
+import { strToU8 } from 'fflate';
+import type { SharedRecords } from '../../types/sharing';
+import { compressText, MAX_CONTENT_BYTE_COUNT } from './compression';
+import { formatLink, MAX_DATA_LENGTH } from './linkText';
+import { groupEntries, listEntries, type SharedEntry } from './sharedRecords';
+
+/** Keeps the compression of one part, which blocks the thread, short. */
+const MAX_PART_RECORD_COUNT = 600;
+
+/** Returns null when `records` exceed a limit of a link. */
+function encodeRecords(records: SharedRecords): string | null {
+  const json = JSON.stringify(records);
+  if (strToU8(json).length > MAX_CONTENT_BYTE_COUNT) {
+    return null;
+  }
+  const data = compressText(json);
+  return data.length > MAX_DATA_LENGTH ? null : data;
+}
+
+/** Returns null when `records` are too large for one link. */
+export function createLink(records: SharedRecords): string | null {
+  const data = encodeRecords(records);
+  return data === null ? null : formatLink(data);
+}
+
+/** Encodes the first of `entries`, as many as fit one link, in reverse order. */
+function encodePart(entries: SharedEntry[]): { data: string; entryCount: number } {
+  const data = encodeRecords(groupEntries([...entries].reverse()));
+  if (data !== null) {
+    return { data, entryCount: entries.length };
+  }
+  if (entries.length === 1) {
+    throw new Error(`A record of "${entries[0]?.name}" exceeds the size of a link`);
+  }
+  return encodePart(entries.slice(0, Math.ceil(entries.length / 2)));
+}
+
+/**
+ * Divides `records` among links that each open on their own. `onProgress` is awaited before each
+ * link, with the completed fraction, so that the caller can draw a frame.
+ */
+export async function createLinkParts(
+  records: SharedRecords,
+  onProgress: (fraction: number) => Promise<void>,
+): Promise<string[]> {
+  // An import prepends, so the oldest records go first: opening the parts in turn keeps the order.
+  const entries = listEntries(groupEntries(listEntries(records).reverse()));
+  const parts: string[] = [];
+  let startIndex = 0;
+  while (startIndex < entries.length) {
+    await onProgress(startIndex / entries.length);
+    const part = encodePart(entries.slice(startIndex, startIndex + MAX_PART_RECORD_COUNT));
+    parts.push(part.data);
+    startIndex += part.entryCount;
+  }
+  const count = parts.length;
+  return parts.map((data, index) =>
+    formatLink(data, count === 1 ? null : { number: index + 1, count }),
+  );
+}

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import type { LinkContent, LinkProblem, LinkResult, SharedRecords } from '../../types/sharing';
+import { getCalculationInputs } from '../formulas/calculations';
+import { summarizeProblem } from '../formulas/summarizeProblem';
+import { LIST_NAMES } from '../records/collections';
+import { validateList } from '../records/validateCollection';
+import { decompressText } from './compression';
+import { isWithinFormRanges } from './formRanges';
+import { parseLink } from './linkText';
+import { groupEntries } from './sharedRecords';
+
+export const LINK_PROBLEM_MESSAGES: Record<LinkProblem, string> = {
+  incomplete: 'This link is incomplete. Copy all of it, or ask for it again.',
+  altered: 'This link has been changed or damaged. Ask for it again.',
+  tooLarge: 'This is too large to be a Snellscope link.',
+  newerVersion: 'This link was made by a newer version. Update the app to open it.',
+  invalidContent: 'This link holds values that Snellscope cannot use.',
+};
+
+const contentSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.record(v.picklist(LIST_NAMES), v.pipe(v.array(v.unknown()), v.nonEmpty())),
+  v.minEntries(1),
+);
+
+/** Throws unless every record in `json` is valid. */
+function parseRecords(json: string, version: number): SharedRecords {
+  const content = v.parse(contentSchema, json);
+  const records = groupEntries(
+    LIST_NAMES.flatMap(name => {
+      const { data, problem } = validateList(name, content[name] ?? [], version);
+      if (problem !== null || !isWithinFormRanges(data)) {
+        throw new Error(`Invalid record in the collection "${name}"`);
+      }
+      return data.map(record => ({ name, record }));
+    }),
+  );
+  // A history row solves its calculation again, which throws for values that the formula lacks.
+  records.calculations?.map(getCalculationInputs).forEach(inputs => summarizeProblem(inputs));
+  return records;
+}
+
+/** Decodes the first link in the untrusted `text`. It accepts all of the link's records or none. */
+export function decodeLink(text: string): LinkResult<LinkContent> {
+  const link = parseLink(text);
+  if (link.kind === 'invalid') {
+    return link;
+  }
+  try {
+    const json = decompressText(link.data);
+    return json === null
+      ? { kind: 'invalid', problem: 'tooLarge' }
+      : { kind: 'valid', records: parseRecords(json, link.version), part: link.part };
+  } catch {
+    return { kind: 'invalid', problem: 'invalidContent' };
+  }
+}
