@@ -1,5 +1,6 @@
 import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import { createMaterialMedium } from '../../src/utils/materials/media';
+import { depthSimulation } from '../../src/utils/simulations/depth/depthSimulation';
 import {
   createBoundarySimulation,
   createCalculation,
@@ -31,14 +32,9 @@ export function createSampleData(): SeedData {
     'Demo 1': createBoundarySimulation(),
     'Year 10 dispersion': createPrismSimulation(),
     'Resin puzzle': createBoundarySimulation(removedResin, air, 55),
-    'Why the pool looks shallow from the side': {
-      kind: 'experiment',
-      experimentId: 'depth',
-      inputs: {
-        values: { depthCm: 60, viewingDeg: 40 },
-        media: { liquid: getBuiltInMedium('water') },
-      },
-    },
+    'Why the pool looks shallow from the side': depthSimulation.createSimulation({
+      values: { depthCm: 60, viewingDeg: 40 },
+    }),
     'Syrup tank': createBoundarySimulation(air, changedSyrup, 50),
     'Thermal camera lens': createBoundarySimulation(air, getBuiltInMedium('germanium'), 60),
   } as const;

@@ -1,11 +1,9 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { COLLECTION_NAMES } from '../utils/records/collections';
-import { boundarySlice } from './inputs/boundarySlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
-import { experimentsSlice } from './inputs/experimentsSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
-import { prismSlice } from './inputs/prismSlice';
+import { simulationsSlice } from './inputs/simulationsSlice';
 import { inputsReset, storageStatusSlice } from './persistence/storageStatusSlice';
 import { calculationsSlice } from './records/calculationsSlice';
 import { customMaterialsSlice } from './records/customMaterialsSlice';
@@ -18,12 +16,10 @@ import { setupsSlice } from './records/setupsSlice';
 
 // The slice of a stored collection has the name of that collection.
 const reduceSlices = combineSlices(
-  boundarySlice,
   calculatorSlice,
   currentPracticalSlice,
-  experimentsSlice,
   practiceRoundsSlice,
-  prismSlice,
+  simulationsSlice,
   customMaterialsSlice,
   setupsSlice,
   calculationsSlice,

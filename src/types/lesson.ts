@@ -1,34 +1,13 @@
 import type { CalculatorInputs } from './calculator';
-import type { BoundaryOptions, Polarization, PrismOptions, TracedExperimentId } from './simulation';
+import type { InputValues } from './simulation';
 
-/** An absent field has the value that it has after a fresh install. */
-export interface BoundaryPreset {
-  kind: 'boundary';
-  topMaterialId: string;
-  bottomMaterialId: string;
-  incidenceDeg: number;
-  wavelengthNm?: number;
-  polarization?: Polarization;
-  options?: Partial<BoundaryOptions>;
+/** A `Simulation` that names its media by the IDs of built-in materials. Absent inputs have defaults. */
+export interface SimulationPreset {
+  kind: 'simulation';
+  simulationId: string;
+  values?: InputValues;
+  materialIds?: Record<string, string>;
 }
-
-interface PrismPreset {
-  kind: 'prism';
-  materialId: string;
-  apexDeg: number;
-  entryDeg: number;
-  options?: Partial<PrismOptions>;
-}
-
-interface ExperimentPreset {
-  kind: 'experiment';
-  experimentId: TracedExperimentId;
-  values: Record<string, number>;
-  materialIds: Record<string, string>;
-}
-
-/** A `Simulation` that names its media by the IDs of built-in materials. */
-export type SimulationPreset = BoundaryPreset | PrismPreset | ExperimentPreset;
 
 export type IllustrationId =
   | 'lightRace'
@@ -43,8 +22,7 @@ export type IllustrationId =
 export type Artwork = SimulationPreset | { kind: 'illustration'; illustrationId: IllustrationId };
 
 type TryItTarget =
-  | { screen: 'Lab'; preset: BoundaryPreset | ExperimentPreset }
-  | { screen: 'Prism'; preset: PrismPreset }
+  | { screen: 'Lab' | 'Prism'; preset: SimulationPreset }
   | { screen: 'Calculator'; preset: CalculatorInputs };
 
 /** `prompt` tells the reader what opens and what to do there. */

@@ -2,7 +2,7 @@ import type { ChartData } from './chart';
 import type { Point, Viewport } from './geometry';
 import type { Medium } from './material';
 import type { Scene } from './scene';
-import type { BoundaryInputs, Simulation, SliderRange } from './simulation';
+import type { Simulation, SliderRange } from './simulation';
 
 /** Returns the medium of a built-in material. */
 export type MediumLookup = (materialId: string) => Medium;
@@ -24,10 +24,7 @@ export interface ChartDrawing {
 }
 
 export type LessonDrawing =
-  | { kind: 'simulation'; simulation: Simulation }
-  | { kind: 'wavefronts'; inputs: BoundaryInputs }
-  | SceneDrawing
-  | ChartDrawing;
+  { kind: 'simulation' | 'wavefronts'; simulation: Simulation } | SceneDrawing | ChartDrawing;
 
 export interface FigureSlider extends SliderRange {
   label: string;

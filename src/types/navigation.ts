@@ -4,9 +4,7 @@ export type TabParamList = Record<TabName, undefined>;
 
 export type RootStackParamList = {
   Tabs: { screen: TabName } | undefined;
-  BoundaryPresentation: undefined;
-  ExperimentPresentation: undefined;
-  PrismPresentation: undefined;
+  Presentation: { simulationId: string };
   MysteryMaterial: undefined;
   Practical: undefined;
   PracticalList: undefined;

@@ -2,7 +2,7 @@ import type { AngleReference, CalculatorInputs, FormulaId, SnellVariableId } fro
 import type { CustomMaterial, MediumSnapshot } from './material';
 import type { TabName } from './navigation';
 import type { Practical } from './practical';
-import type { BoundaryOptions, Polarization, PrismOptions, TracedExperimentId } from './simulation';
+import type { InputValues } from './simulation';
 
 export interface RecordIdentity {
   id: string;
@@ -22,27 +22,28 @@ export interface BoundarySetupState {
   n2: number;
   bottomCauchyB: number;
   incidenceDeg: number;
-  wavelengthNm: number;
-  polarization: Polarization;
-  options: BoundaryOptions;
+  /** The other inputs. */
+  values: InputValues;
 }
 
 export interface ExperimentSetupState {
   type: 'lab';
-  experimentId: TracedExperimentId;
-  values: Record<string, number>;
+  experimentId: string;
+  values: InputValues;
   media: Record<string, MediumSnapshot>;
 }
 
 export interface PrismSetupState {
   type: 'prism';
+  experimentId: 'prism';
   materialId: string | null;
   materialName: string | null;
   nD: number;
   cauchyB: number;
   apexDeg: number;
   entryDeg: number;
-  options: PrismOptions;
+  /** The other inputs. */
+  values: InputValues;
 }
 
 /** The part of a set-up that a screen provides. */

@@ -1,4 +1,5 @@
 import type { Medium } from './material';
+import type { AnswerMode } from './scene';
 
 export type Polarization = 'unpolarized' | 's' | 'p';
 
@@ -11,53 +12,40 @@ export interface SliderRange extends NumberRange {
   step: number;
 }
 
-export interface BoundaryOptions {
+/** The state of a slider, a choice or a tool. */
+export type InputValue = number | string | boolean;
+
+export type InputValues = Record<string, InputValue>;
+
+/** Every simulation has these values. Those of a tool that it lacks keep their defaults. */
+export type InstrumentValues = {
+  answerMode: AnswerMode;
   showProtractor: boolean;
-  showWavelengthControl: boolean;
-  showWavefronts: boolean;
-  showPolarizationControl: boolean;
-  showRefractionChart: boolean;
-  showReflectanceChart: boolean;
-  hidePartialReflection: boolean;
-  hideAnswers: boolean;
-}
-
-/** The inputs of the Lab's Boundary experiment. */
-export interface BoundaryInputs {
-  topMedium: Medium;
-  bottomMedium: Medium;
-  incidenceDeg: number;
-  /** Wavelength in a vacuum. */
+  /** The protractor's position, counted along the light's path. */
+  protractorIndex: number;
+  showWaves: boolean;
+  areWavesPaused: boolean;
+  showPartialReflection: boolean;
+  showWavelength: boolean;
+  /** In a vacuum. */
   wavelengthNm: number;
+  showPolarization: boolean;
   polarization: Polarization;
-  options: BoundaryOptions;
+};
+
+export interface SimulationInputs<Values = InputValues, MediumKey extends string = string> {
+  values: Values & InstrumentValues;
+  media: Record<MediumKey, Medium>;
 }
 
-export interface PrismOptions {
-  showColorTable: boolean;
-  showDeviationChart: boolean;
+export interface InputChanges<Values = InputValues, MediumKey extends string = string> {
+  values?: Partial<Values & InstrumentValues>;
+  media?: Partial<Record<MediumKey, Medium>>;
 }
 
-export interface PrismInputs {
-  medium: Medium;
-  apexDeg: number;
-  entryDeg: number;
-  options: PrismOptions;
+/** The complete state of one simulation, as plain data. */
+export interface Simulation {
+  /** The ID of a definition in the registry. */
+  id: string;
+  inputs: SimulationInputs;
 }
-
-/** The Lab's experiments that are defined as surfaces for the ray tracer. */
-export type TracedExperimentId = 'block' | 'halfDisc' | 'depth' | 'fibre' | 'lens' | 'raindrop';
-
-export type ExperimentId = 'boundary' | TracedExperimentId;
-
-/** The inputs of a traced experiment, keyed by the IDs of its controls. */
-export interface ExperimentInputs {
-  values: Record<string, number>;
-  media: Record<string, Medium>;
-}
-
-/** A complete state of the Lab or the Prism, as a set-up, a lesson or a diagram describes one. */
-export type Simulation =
-  | { kind: 'boundary'; inputs: BoundaryInputs }
-  | { kind: 'prism'; inputs: PrismInputs }
-  | { kind: 'experiment'; experimentId: TracedExperimentId; inputs: ExperimentInputs };

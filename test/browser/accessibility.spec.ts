@@ -25,7 +25,7 @@ async function pressButtonInTab(page: Page, tabTestID: string, name: string): Pr
 
 const SCREENS: Record<string, (page: Page) => Promise<void>> = {
   Lab: page => pressButton(page, 'Swap media'),
-  Instruments: page => pressButton(page, 'Instruments'),
+  Instruments: page => pressButton(page, 'More'),
   'Material picker': page => clickTestIDs(page, 'lab-top-picker'),
   'Experiment picker': page => clickTestIDs(page, 'lab-experiment-picker'),
   Raindrop: page => selectExperiment(page, 'raindrop'),

@@ -3,9 +3,9 @@ import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import type { CustomMaterial } from '../../src/types/material';
 import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
 import type { Simulation } from '../../src/types/simulation';
-import { createBoundaryInputs } from '../../src/utils/simulations/boundary/boundaryInputs';
+import { boundarySimulation } from '../../src/utils/simulations/boundary/boundarySimulation';
 import { createMaterialMedium } from '../../src/utils/materials/media';
-import { createPrismInputs } from '../../src/utils/simulations/prism/prismInputs';
+import { prismSimulation } from '../../src/utils/simulations/prism/prismSimulation';
 import {
   MAX_CALCULATION_COUNT,
   MAX_CUSTOM_MATERIAL_COUNT,
@@ -36,14 +36,17 @@ export function createBoundarySimulation(
   bottomMedium = getBuiltInMedium('water'),
   incidenceDeg = 30,
 ): Simulation {
-  return { kind: 'boundary', inputs: createBoundaryInputs(topMedium, bottomMedium, incidenceDeg) };
+  return boundarySimulation.createSimulation({
+    values: { incidenceDeg },
+    media: { top: topMedium, bottom: bottomMedium },
+  });
 }
 
 export function createPrismSimulation(
   medium = getBuiltInMedium('dense-flint-glass'),
   entryDeg = 55,
 ): Simulation {
-  return { kind: 'prism', inputs: createPrismInputs(medium, 60, entryDeg) };
+  return prismSimulation.createSimulation({ values: { entryDeg }, media: { material: medium } });
 }
 
 export function createSetup(

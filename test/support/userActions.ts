@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
@@ -63,8 +63,17 @@ export async function pickMaterial(
 }
 
 export async function enableInstrument(name: string): Promise<void> {
-  await pressButton('Instruments');
-  // A switch on the canvas can have the same role and name, but has no visible text.
-  await pressElement(screen.getByText(name));
+  await pressButton('More');
+  await pressElement(within(screen.getByTestId('sheet-area')).getByRole('switch', { name }));
   await pressButton('Close');
+}
+
+export async function selectAnswerMode(name: string): Promise<void> {
+  await pressElement(screen.getByTestId('tool-answers'));
+  await selectOption(name);
+}
+
+export async function selectExperiment(experimentId: string): Promise<void> {
+  await pressElement(screen.getByTestId('lab-experiment-picker'));
+  await pressElement(screen.getByTestId(`lab-experiment-${experimentId}`));
 }

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import type { TracedExperimentId } from '../../../src/types/simulation';
 import { selectExperiment } from '../../../test/browser/experimentActions';
 import { openPreview, pickMaterial, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 interface ExperimentState {
-  experimentId: TracedExperimentId;
+  experimentId: string;
   /** Text to type, by control key. */
   values?: Record<string, string>;
   /** Material IDs, by control key. */

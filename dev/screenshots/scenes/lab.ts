@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  closeSheet,
-  openPreview,
-  pickMaterial,
-  pressButton,
-} from '../../../test/browser/previewActions';
+import { selectAnswerMode, toggleInstruments } from '../../../test/browser/experimentActions';
+import { openPreview, pickMaterial, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 interface LabState {
@@ -19,11 +15,7 @@ async function openLab(page: Page, { angle, isSwapped, instruments }: LabState):
     await pressButton(page, 'Swap media');
   }
   if (instruments) {
-    await pressButton(page, 'Instruments');
-    for (const name of instruments) {
-      await page.getByRole('dialog').getByRole('switch', { name }).click();
-    }
-    await closeSheet(page);
+    await toggleInstruments(page, instruments);
   }
   if (angle) {
     await page.getByTestId('lab-incidence-input').fill(angle);
@@ -31,7 +23,7 @@ async function openLab(page: Page, { angle, isSwapped, instruments }: LabState):
   }
 }
 
-const OVERLAYS = ['Protractor', 'Wavefronts'];
+const OVERLAYS = ['Protractor', 'Waves'];
 const ALL_INSTRUMENTS = [
   ...OVERLAYS,
   'Wavelength',
@@ -45,11 +37,10 @@ const LAB_STATES: Record<string, LabState> = {
   reflection: { angle: '60', isSwapped: true },
   'invalid-angle': { angle: '95' },
   protractor: { angle: '30', instruments: ['Protractor'] },
-  wavefronts: { instruments: ['Wavefronts'] },
+  wavefronts: { instruments: ['Waves'] },
   polarization: { angle: '20', isSwapped: true, instruments: ['Polarisation'] },
   'angle-chart': { angle: '40', isSwapped: true, instruments: ['Angle chart'] },
   'reflectance-chart': { angle: '70', instruments: ['Reflectance chart'] },
-  'hidden-answers': { instruments: ['Hide answers'] },
   'instruments-0': { angle: '0', instruments: ALL_INSTRUMENTS },
   'instruments-45': { instruments: ALL_INSTRUMENTS },
   'instruments-89.9': { angle: '89.9', instruments: ALL_INSTRUMENTS },
@@ -76,9 +67,14 @@ captureScene('lab-infrared', async page => {
   await pickMaterial(page, 'lab-bottom-picker', 'silicon');
 });
 
+captureScene('lab-rays-only', async page => {
+  await openLab(page, { angle: '50', instruments: OVERLAYS });
+  await selectAnswerMode(page, 'Rays only');
+});
+
 captureScene('lab-options', async page => {
   await openLab(page, { instruments: OVERLAYS });
-  await pressButton(page, 'Instruments');
+  await pressButton(page, 'More');
 });
 
 captureScene('lab-presentation', async page => {

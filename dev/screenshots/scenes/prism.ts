@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  closeSheet,
-  openPreview,
-  pickMaterial,
-  pressButton,
-} from '../../../test/browser/previewActions';
+import { selectAnswerMode, toggleInstruments } from '../../../test/browser/experimentActions';
+import { openPreview, pickMaterial, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 interface PrismState {
@@ -20,11 +16,7 @@ async function openPrism(page: Page, state: PrismState = {}): Promise<void> {
     await pickMaterial(page, 'prism-material-picker', state.materialId);
   }
   if (state.instruments) {
-    await pressButton(page, 'Instruments');
-    for (const name of state.instruments) {
-      await page.getByRole('dialog').getByRole('switch', { name }).click();
-    }
-    await closeSheet(page);
+    await toggleInstruments(page, state.instruments);
   }
   for (const [control, text] of Object.entries(state.values ?? {})) {
     await page.getByTestId(`prism-${control}-input`).fill(text);
@@ -53,14 +45,13 @@ captureScene('prism-color-table', async page => {
 });
 
 captureScene('prism-minimum-deviation', async page => {
-  await openPrism(page, { instruments: ['Deviation chart'] });
+  await openPrism(page, { instruments: ['Chart'] });
   await pressButton(page, 'Go to minimum deviation');
   return page.getByRole('button', { name: 'Go to minimum deviation' });
 });
 
 captureScene('prism-no-minimum', async page => {
-  await openPrism(page, { instruments: ['Deviation chart'], values: { index: '2.4' } });
-  return page.getByRole('button', { name: 'Go to minimum deviation' });
+  await openPrism(page, { instruments: ['Chart'], values: { index: '2.4' } });
 });
 
 captureScene('prism-opaque-material', async page => {
@@ -69,9 +60,14 @@ captureScene('prism-opaque-material', async page => {
   await page.getByRole('dialog').getByTestId('materials-search').fill('silicon');
 });
 
+captureScene('prism-question-only', async page => {
+  await openPrism(page);
+  await selectAnswerMode(page, 'Question only');
+});
+
 captureScene('prism-options', async page => {
   await openPrism(page);
-  await pressButton(page, 'Instruments');
+  await pressButton(page, 'More');
 });
 
 captureScene('prism-presentation', async page => {

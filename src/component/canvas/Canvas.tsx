@@ -1,10 +1,8 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../types/geometry';
-import { CANVAS_BUTTON_MARGIN, createViewport } from '../../utils/scene/viewport';
-import { IconButton } from '../controls/IconButton';
+import { createViewport } from '../../utils/scene/viewport';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import type { IconName } from '../text/Icon';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
 import { CANVAS_PALETTES, type DrawingProps, type PaletteName } from './palettes';
@@ -12,14 +10,6 @@ import { CANVAS_PALETTES, type DrawingProps, type PaletteName } from './palettes
 const FRAME_WIDTH = 1;
 
 const DrawingContext = createContext<DrawingProps | null>(null);
-
-export interface CanvasButton {
-  icon: IconName;
-  label: string;
-  /** Given for a button that is a switch. */
-  isChecked?: boolean;
-  onPress(): void;
-}
 
 interface CanvasProps {
   /** One sentence on the present state, for screen readers. */
@@ -29,7 +19,6 @@ interface CanvasProps {
   height?: number;
   isRounded?: boolean;
   palette?: PaletteName;
-  buttons?: readonly CanvasButton[];
   testID?: string;
   /** Mounted once the canvas has a size, which they read with `useViewport`. */
   children: ReactNode;
@@ -41,15 +30,14 @@ export function Canvas({
   height,
   isRounded = true,
   palette: paletteName = 'dark',
-  buttons = [],
   testID,
   children,
 }: CanvasProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const palette = CANVAS_PALETTES[paletteName];
   const drawing = useMemo(
-    () => size && { viewport: createViewport(size, variant, buttons.length), palette },
-    [size, variant, buttons.length, palette],
+    () => size && { viewport: createViewport(size, variant), palette },
+    [size, variant, palette],
   );
   const colors = { backgroundColor: palette.background, borderColor: palette.border };
   const hasFrame = isRounded && variant === 'standard';
@@ -70,11 +58,6 @@ export function Canvas({
           style={[styles.drawing, colors, isRounded && styles.rounded]}
         >
           {drawing !== null && <DrawingContext value={drawing}>{children}</DrawingContext>}
-        </View>
-        <View style={styles.buttons}>
-          {buttons.map((button, index) => (
-            <IconButton key={index} isFilled {...button} />
-          ))}
         </View>
       </View>
     </ThemeProvider>
@@ -105,10 +88,4 @@ const styles = StyleSheet.create({
     borderWidth: FRAME_WIDTH,
   },
   rounded: { borderRadius: RADII.canvas - FRAME_WIDTH },
-  buttons: {
-    position: 'absolute',
-    left: CANVAS_BUTTON_MARGIN,
-    bottom: CANVAS_BUTTON_MARGIN,
-    flexDirection: 'row',
-  },
 });

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Simulation } from '../../types/simulation';
+import { changeSimulation } from '../../utils/simulations/definition/inputs';
 import { buildFigureScene } from '../../utils/simulations/registry/figures';
 import { SceneThumbnail, type SceneThumbnailProps } from './SceneThumbnail';
+
+const NO_OVERLAYS = { values: { showProtractor: false, showWaves: false } };
 
 interface ThumbnailProps extends Omit<SceneThumbnailProps, 'buildScene'> {
   simulation: Simulation;
@@ -11,7 +14,7 @@ export function Thumbnail({ simulation, ...frameProps }: ThumbnailProps): ReactE
   return (
     <SceneThumbnail
       {...frameProps}
-      buildScene={viewport => buildFigureScene(simulation, viewport)}
+      buildScene={viewport => buildFigureScene(changeSimulation(simulation, NO_OVERLAYS), viewport)}
     />
   );
 }

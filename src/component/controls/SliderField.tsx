@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
-import isEqual from 'react-fast-compare';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { NumberRule } from '../../utils/forms/numberRules';
+import { snapDraggedValue } from '../../utils/math/detents';
 import { snapToRange } from '../../utils/math/rounding';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
@@ -14,7 +14,7 @@ import { IconButton } from './IconButton';
 import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
 
-/** The room for the value at a font scale of 1. */
+/** The width of the value at a font scale of 1. */
 const VALUE_WIDTH = 64;
 /** For a unit of several characters, such as "cm". */
 const WIDE_VALUE_WIDTH = 79;
@@ -22,9 +22,9 @@ const WIDE_VALUE_WIDTH = 79;
 interface SliderFieldProps extends SliderProps {
   /** The unit at the end of `valueText`, without a space. Typed text may end with it. */
   unit: string;
-  /** Validates a typed value. It must keep its identity between renders. */
+  /** Validates a typed value. */
   rule: NumberRule;
-  /** `stacked` has the label above the slider, and step buttons. `inline` is one row on a phone. */
+  /** `stacked` has the label above the slider, and step buttons. `inline` is one row, where that fits. */
   layout?: 'stacked' | 'inline';
   /** The text input's ID is `<testID>-input` and the slider's is `<testID>-slider`. */
   testID: string;
@@ -35,35 +35,40 @@ interface SliderFieldProps extends SliderProps {
   createUndo?(): () => void;
 }
 
-interface SliderFieldContentProps extends SliderFieldProps {
-  createUndo(): () => void;
-}
-
-const SliderFieldContent = memo(function SliderFieldContent({
+/** A slider with a text field for an exact value. A slider of degrees has detents. */
+export function SliderField({
   unit,
   rule,
   layout = 'stacked',
   testID,
   createUndo,
   ...sliderProps
-}: SliderFieldContentProps): ReactElement {
-  const { label, value, valueText, range, onCommit } = sliderProps;
+}: SliderFieldProps): ReactElement {
+  const { label, value, valueText, range, onPreview } = sliderProps;
+  const onCommit = useLatestCallback(sliderProps.onCommit);
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { hasLargeText, isTablet } = useWindowLayout();
+  const { hasLargeText, isTablet, isNarrow, isShort } = useWindowLayout();
   const { typedText, error, hint, handleChangeText, handleBlur } = useTypedNumber({
     value,
     unit,
     rule,
     onCommit,
-    createUndo,
+    createUndo: createUndo ?? (() => () => onCommit(value)),
   });
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
 
   const labelText = hint === null ? label : `${label} ${hint}`;
   const valueWidth = unit.length > 1 ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
-  const slider = <Slider {...sliderProps} testID={`${testID}-slider`} />;
+  const slider = (
+    <Slider
+      {...sliderProps}
+      testID={`${testID}-slider`}
+      onPreview={draggedValue => onPreview(snapDraggedValue(draggedValue, { range, unit }))}
+      onCommit={draggedValue => onCommit(snapDraggedValue(draggedValue, { range, unit }))}
+    />
+  );
   const input = (
     <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm }}>
       <View style={[styles.inputBackground, error !== null && styles.invalid]} />
@@ -81,7 +86,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
     </View>
   );
 
-  if (layout === 'inline' && !hasLargeText && !isTablet) {
+  if (layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort) {
     return (
       <View style={styles.field}>
         <View style={styles.row}>
@@ -97,7 +102,7 @@ const SliderFieldContent = memo(function SliderFieldContent({
   }
   return (
     <View>
-      <View style={[styles.row, styles.field]}>
+      <View style={[styles.row, styles.field, styles.header]}>
         <View style={styles.stackedLabel}>
           {error === null ? (
             <AppText color="textMuted">{labelText}</AppText>
@@ -128,36 +133,13 @@ const SliderFieldContent = memo(function SliderFieldContent({
       </View>
     </View>
   );
-}, isEqual);
-
-/** A slider with a text field for an exact value. It does not re-render for new callbacks. */
-export function SliderField({
-  onPreview,
-  onCommit,
-  createUndo,
-  ...props
-}: SliderFieldProps): ReactElement {
-  const handlePreview = useLatestCallback(onPreview);
-  const handleCommit = useLatestCallback(onCommit);
-
-  function createValueUndo(): () => void {
-    return () => handleCommit(props.value);
-  }
-
-  const createLatestUndo = useLatestCallback(createUndo ?? createValueUndo);
-  return (
-    <SliderFieldContent
-      {...props}
-      createUndo={createLatestUndo}
-      onPreview={handlePreview}
-      onCommit={handleCommit}
-    />
-  );
 }
 
 const useStyles = createThemedStyles(colors => ({
   field: { paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The input's touch target is taller than its background.
+  header: { marginTop: -SPACING.xs, marginBottom: -SPACING.xs },
   inlineLabel: { width: 92 },
   stackedLabel: { flex: 1 },
   inputBackground: {

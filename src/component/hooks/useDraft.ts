@@ -1,42 +1,67 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { createDraftStore, type DraftStore } from '../../utils/scene/draftStore';
 
 /** Committed values, and the uncommitted changes of the drag in progress. */
-export interface Draft<Values> {
+export interface Draft<Values, Changes = Partial<Values>> {
   committedValues: Values;
-  store: DraftStore<Partial<Values>>;
-  /** Re-renders only the components that read the draft's values with a hook below. */
-  previewChanges(changes: Partial<Values>): void;
-  /** Ends the drag and passes the previewed changes, with `changes` applied, to `onCommit`. */
-  commitChanges(changes?: Partial<Values>): void;
+  /** Returns `committedValues` with the previewed changes. */
+  getValues(): Values;
+  subscribe(listener: () => void): () => void;
+  /** Re-renders only the components that read the draft with a hook below. */
+  previewChanges(changes: Changes): void;
+  /** Ends the drag. It commits `changes`, or else the changes that were last previewed. */
+  commitChanges(changes?: Changes): void;
 }
 
-/** Creates a draft. A drag does not re-render the calling component or its layout. */
-export function useDraft<Values>(
+function mergeChanges<Values, Changes>(values: Values, changes: Changes): Values {
+  return { ...values, ...changes };
+}
+
+/** Creates a draft, whose drags do not re-render the caller. `applyChanges` must be stable. */
+export function useDraft<Values, Changes = Partial<Values>>(
   committedValues: Values,
-  onCommit: (changes: Partial<Values>) => void,
-): Draft<Values> {
-  const [store] = useState(createDraftStore<Partial<Values>>);
-  const commitChanges = useLatestCallback((changes: Partial<Values> = {}) => {
-    onCommit({ ...store.getChanges(), ...changes });
-    store.clearChanges();
-  });
-  return useMemo(
-    () => ({ committedValues, store, previewChanges: store.setChanges, commitChanges }),
-    [committedValues, store, commitChanges],
-  );
+  onCommit: (changes: Changes) => void,
+  applyChanges: (values: Values, changes: Changes) => Values = mergeChanges,
+): Draft<Values, Changes> {
+  const handleCommit = useLatestCallback(onCommit);
+  return useMemo(() => {
+    const listeners = new Set<() => void>();
+    let values = committedValues;
+    let previewedChanges: Changes | undefined;
+
+    function setPreview(changes: Changes | undefined): void {
+      previewedChanges = changes;
+      values = changes === undefined ? committedValues : applyChanges(values, changes);
+      listeners.forEach(listener => listener());
+    }
+
+    return {
+      committedValues,
+      getValues: () => values,
+      subscribe(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+      previewChanges: setPreview,
+      commitChanges(changes = previewedChanges) {
+        if (changes !== undefined) {
+          handleCommit(changes);
+        }
+        setPreview(undefined);
+      },
+    };
+  }, [committedValues, handleCommit, applyChanges]);
 }
 
 /** Returns the values of `draft` and re-renders on every move of a drag. */
-export function useDraftValues<Values>({ committedValues, store }: Draft<Values>): Values {
-  return { ...committedValues, ...useSyncExternalStore(store.subscribe, store.getChanges) };
+export function useDraftValues<Values, Changes>(draft: Draft<Values, Changes>): Values {
+  return useSyncExternalStore(draft.subscribe, draft.getValues);
 }
 
-/** Like `useDraftValues`, but throttled. For text and controls. */
-export function useThrottledDraftValues<Values>({ committedValues, store }: Draft<Values>): Values {
-  return {
-    ...committedValues,
-    ...useSyncExternalStore(store.subscribe, store.getThrottledChanges),
-  };
+/** Re-renders only on the moves that change the identity of the selected value. */
+export function useDraftSelector<Values, Changes, Selection>(
+  draft: Draft<Values, Changes>,
+  selectValue: (values: Values) => Selection,
+): Selection {
+  return useSyncExternalStore(draft.subscribe, () => selectValue(draft.getValues()));
 }

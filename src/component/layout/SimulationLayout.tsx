@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,20 +7,22 @@ import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
 import { ScrollPage } from './ScrollPage';
 
 // In portrait the canvas keeps the smaller of these two heights, and the controls scroll.
-const MIN_CANVAS_HEIGHT = 250;
+const MIN_CANVAS_HEIGHT = 236;
 const MIN_CANVAS_FRACTION = 0.362;
+const MIN_TABLET_CANVAS_FRACTION = 0.45;
 
 interface SimulationLayoutProps {
   canvas: ReactNode;
-  /**
-   * The height that the controls need in portrait. The canvas takes the rest. It is a constant, not
-   * a measurement, so that a note that appears during a drag moves neither canvas nor slider.
-   */
-  controlsHeight: number;
-  /** Shown only on a tablet, at the bottom of the column of controls. */
-  tabletFooter?: ReactNode;
-  /** The controls and the readout. */
+  /** A `Toolbar`, which does not scroll. */
+  toolbar?: ReactNode;
+  /** The controls. In portrait they get the height that they need, and the canvas the rest. */
   children: ReactNode;
+  /** Shown under the controls, or beside them on a tablet in portrait. */
+  results?: ReactNode;
+  /** Shown last. It may change height during a drag without moving the canvas or a control. */
+  footer?: ReactNode;
+  /** The height that is kept in view for `footer`. */
+  footerHeight?: number;
 }
 
 /** Returns the height between the screen's header and the keyboard, or undefined without one. */
@@ -34,39 +36,59 @@ function useHeightAboveKeyboard(): number | undefined {
   return height - insets.top - HEADER_HEIGHT - KEYBOARD_CLEARANCE - keyboardHeight;
 }
 
-/** A fixed canvas above its scrolling controls, or beside them in a wide window. */
+/** A fixed canvas above its scrolling controls, or beside them in landscape. */
 export function SimulationLayout({
   canvas,
-  controlsHeight,
-  tabletFooter,
+  toolbar,
   children,
+  results,
+  footer,
+  footerHeight = SPACING.sm,
 }: SimulationLayoutProps): ReactElement {
-  const { isWide, isTablet } = useWindowLayout();
-  const { height } = useWindowDimensions();
-  const minHeight = Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
+  const { isTablet } = useWindowLayout();
+  const { width, height } = useWindowDimensions();
   const maxHeight = useHeightAboveKeyboard();
+  const [controlsHeight, setControlsHeight] = useState<number | null>(null);
+  const isLandscape = width > height;
+  const hasTwoColumns = isTablet && !isLandscape && results !== undefined;
+  const minHeight = isTablet
+    ? height * MIN_TABLET_CANVAS_FRACTION
+    : Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+
   return (
     <KeyboardAvoidingView
       // In portrait the keyboard would cover all the controls, so the whole layout moves up.
       behavior="position"
       automaticOffset
       // The negative offset cancels the move. `enabled={false}` would keep it after a rotation.
-      keyboardVerticalOffset={isWide ? -height : KEYBOARD_CLEARANCE}
+      keyboardVerticalOffset={isLandscape ? -height : KEYBOARD_CLEARANCE}
       style={styles.container}
-      contentContainerStyle={isWide ? styles.row : styles.column}
+      contentContainerStyle={isLandscape ? styles.row : styles.column}
     >
-      <View style={isWide ? styles.sideCanvas : [styles.topCanvas, { minHeight }]}>{canvas}</View>
+      <View style={isLandscape ? styles.sideCanvas : [styles.topCanvas, { minHeight }]}>
+        {canvas}
+      </View>
       <View
         testID="simulation-controls"
-        style={
-          isWide
-            ? styles.sideControls
-            : [styles.bottomControls, { height: controlsHeight, maxHeight }]
-        }
+        style={isLandscape ? styles.sideControls : [styles.bottomControls, { maxHeight }]}
       >
-        <ScrollPage enabled={isWide} contentContainerStyle={styles.controls}>
-          {children}
-          {isTablet && tabletFooter && <View style={styles.footer}>{tabletFooter}</View>}
+        {toolbar}
+        <ScrollPage
+          enabled={isLandscape}
+          style={controlsHeight !== null && { height: controlsHeight + footerHeight }}
+          contentContainerStyle={styles.content}
+        >
+          <View
+            onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+            style={hasTwoColumns ? styles.columns : styles.stack}
+          >
+            <View style={columnStyle}>{children}</View>
+            {results !== undefined && <View style={columnStyle}>{results}</View>}
+          </View>
+          <View testID="simulation-footer" style={{ minHeight: footerHeight }}>
+            {footer}
+          </View>
         </ScrollPage>
       </View>
     </KeyboardAvoidingView>
@@ -80,7 +102,8 @@ const styles = StyleSheet.create({
   topCanvas: { flex: 1, paddingHorizontal: SPACING.md },
   sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
   bottomControls: { flexShrink: 1 },
-  sideControls: { width: '48%', minWidth: 280, maxWidth: 360 },
-  controls: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.sm },
-  footer: { marginTop: 'auto', paddingVertical: SPACING.xs },
+  sideControls: { width: '48%', minWidth: 280, maxWidth: 380 },
+  content: { maxWidth: '100%', gap: 0, paddingBottom: 0 },
+  stack: { gap: SPACING.xs },
+  columns: { flexDirection: 'row', gap: SPACING.xl, paddingTop: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import type { Simulation } from '../../types/simulation';
 import { Thumbnail } from '../canvas/Thumbnail';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII, SPACING } from '../theme/tokens';
 
@@ -13,24 +14,24 @@ interface SimulationTileProps {
   name: string;
   summary: string;
   simulation: Simulation;
+  /** Drawn in the bottom left corner of the thumbnail. */
+  icon?: IconName;
   /** The number of tiles that share a row. */
   columnCount: number;
   isSelected: boolean;
   testID: string;
   onPress(): void;
-  /** Drawn in the bottom left corner of the thumbnail. */
-  children?: ReactNode;
 }
 
 export function SimulationTile({
   name,
   summary,
   simulation,
+  icon,
   columnCount,
   isSelected,
   testID,
   onPress,
-  children,
 }: SimulationTileProps): ReactElement {
   const styles = useStyles();
   return (
@@ -43,7 +44,9 @@ export function SimulationTile({
     >
       <View style={styles.picture}>
         <Thumbnail height={THUMBNAIL_HEIGHT} simulation={simulation} />
-        <View style={[styles.frame, isSelected && styles.selectedFrame]}>{children}</View>
+        <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+          {icon !== undefined && <Icon name={icon} color="accent" size={26} />}
+        </View>
       </View>
       <AppText variant="bodyStrong">{name}</AppText>
       <AppText variant="caption" color="textMuted">
@@ -53,11 +56,28 @@ export function SimulationTile({
   );
 }
 
-export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().grid}>{children}</View>;
+export function TileGrid({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      {title !== undefined && (
+        <AppText variant="footnoteStrong" color="textMuted" role="heading">
+          {title}
+        </AppText>
+      )}
+      <View style={styles.grid}>{children}</View>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  group: { gap: SPACING.sm },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,10 +15,10 @@ import { NextStepCard } from '../shared/NextStepCard';
 import { TopicRow } from './TopicRow';
 
 const MIXED_ARTWORK: SimulationPreset = {
-  kind: 'prism',
-  materialId: 'sf11-glass',
-  apexDeg: 45,
-  entryDeg: 38,
+  kind: 'simulation',
+  simulationId: 'prism',
+  values: { apexDeg: 45, entryDeg: 38 },
+  materialIds: { material: 'sf11-glass' },
 };
 const MIXED_DESCRIPTION = 'Five problems on five topics';
 

@@ -1,43 +1,37 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Canvas, useViewport } from '../../component/canvas/Canvas';
 import { Figure } from '../../component/canvas/Figure';
-import { SceneView } from '../../component/canvas/SceneView';
 import { ChartCard } from '../../component/charts/ChartCard';
 import { ChartMarker } from '../../component/charts/ChartMarker';
+import { PillButton } from '../../component/controls/PillButton';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
-import type { BoundaryInputs } from '../../types/simulation';
-import {
-  buildInstrumentedScene,
-  createBoundaryDiagram,
-} from '../../utils/simulations/boundary/boundaryModel';
-import { describeBoundaryInputs } from '../../utils/simulations/boundary/describeBoundary';
-import { createPauseButton } from '../shared/pauseButton';
+import type { Simulation } from '../../types/simulation';
+import { createPauseAction } from '../../utils/simulations/definition/instrumentTools';
 
 const PHONE_CANVAS_HEIGHT = 240;
 const TABLET_CANVAS_HEIGHT = 320;
 
-function WaveScene({
-  inputs,
-  isPaused,
+function WaveFigure({
+  simulation,
+  height,
 }: {
-  inputs: BoundaryInputs;
-  isPaused: boolean;
+  simulation: Simulation;
+  height: number;
 }): ReactElement {
-  const options = { ...inputs.options, showWavefronts: true, hidePartialReflection: true };
-  const diagram = createBoundaryDiagram(inputs);
-  const scene = buildInstrumentedScene(diagram, { ...inputs, options }, useViewport());
-  return <SceneView scene={scene} areWavesPaused={isPaused} />;
-}
-
-function WaveCanvas({ inputs, height }: { inputs: BoundaryInputs; height: number }): ReactElement {
   const [isPaused, setIsPaused] = useState(false);
-  const pauseButton = createPauseButton(isPaused, () => setIsPaused(!isPaused));
+  const { icon, label } = createPauseAction(isPaused);
   return (
-    <Canvas description={describeBoundaryInputs(inputs)} height={height} buttons={[pauseButton]}>
-      <WaveScene inputs={inputs} isPaused={isPaused} />
-    </Canvas>
+    <>
+      <Figure diagram={simulation} height={height} areWavesPaused={isPaused} />
+      <PillButton
+        variant="link"
+        icon={icon}
+        label={label}
+        isRepeatable
+        onPress={() => setIsPaused(!isPaused)}
+      />
+    </>
   );
 }
 
@@ -57,7 +51,7 @@ export function LessonDrawingView({ drawing }: { drawing: LessonDrawing }): Reac
     case 'simulation':
       return <Figure diagram={drawing.simulation} height={height} />;
     case 'wavefronts':
-      return <WaveCanvas inputs={drawing.inputs} height={height} />;
+      return <WaveFigure simulation={drawing.simulation} height={height} />;
     case 'scene':
       return <Figure diagram={drawing} height={height} />;
     case 'chart':

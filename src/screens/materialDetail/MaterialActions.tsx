@@ -3,29 +3,25 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { Notice } from '../../component/text/Notice';
-import { useAppDispatch } from '../../store/hooks';
-import { boundaryLoaded } from '../../store/inputs/boundarySlice';
-import { prismChanged } from '../../store/inputs/prismSlice';
+import { useAppStore } from '../../store/hooks';
+import { selectSimulation } from '../../store/inputs/simulationsSlice';
 import type { Material } from '../../types/material';
-import type { BoundaryInputs } from '../../types/simulation';
 import { getSpectrumUnavailableReason } from '../../utils/materials/materialGroups';
 import { createMaterialMedium } from '../../utils/materials/media';
-import { useOpenTab } from '../shared/useOpenTab';
+import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
+import { changeSimulation } from '../../utils/simulations/definition/inputs';
+import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
+import { useOpenSimulation } from '../shared/useOpenSimulation';
 
 export function MaterialActions({ material }: { material: Material }): ReactElement {
-  const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const store = useAppStore();
+  const openSimulation = useOpenSimulation();
   const medium = createMaterialMedium(material);
   const prismUnavailableReason = getSpectrumUnavailableReason(material);
 
-  function openLab(changes: Partial<BoundaryInputs>): void {
-    dispatch(boundaryLoaded(changes));
-    openTab('Lab');
-  }
-
-  function openPrism(): void {
-    dispatch(prismChanged({ medium }));
-    openTab('Prism');
+  function setMedium({ id }: { id: string }, mediumKey: string): void {
+    const simulation = selectSimulation(store.getState(), id);
+    openSimulation(changeSimulation(simulation, { media: { [mediumKey]: medium } }));
   }
 
   return (
@@ -34,20 +30,20 @@ export function MaterialActions({ material }: { material: Material }): ReactElem
         <ActionRow
           icon="format-vertical-align-top"
           label="Set as Lab top medium"
-          onPress={() => openLab({ topMedium: medium })}
+          onPress={() => setMedium(boundarySimulation, 'top')}
         />
         <Divider />
         <ActionRow
           icon="format-vertical-align-bottom"
           label="Set as Lab bottom medium"
-          onPress={() => openLab({ bottomMedium: medium })}
+          onPress={() => setMedium(boundarySimulation, 'bottom')}
         />
         <Divider />
         <ActionRow
           icon="triangle-outline"
           label="Set as prism material"
           disabled={prismUnavailableReason !== null}
-          onPress={openPrism}
+          onPress={() => setMedium(prismSimulation, 'material')}
         />
       </Card>
       {prismUnavailableReason !== null && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Canvas, useViewport } from '../../component/canvas/Canvas';
-import { DraftSceneView } from '../../component/canvas/DraftSceneView';
+import { SceneView } from '../../component/canvas/SceneView';
+import { useDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import { buildBoundaryScene } from '../../utils/simulations/boundary/boundaryScene';
@@ -17,13 +18,11 @@ interface MysteryCanvasProps {
 function MysteryDrawing({ round, draft }: MysteryCanvasProps): ReactElement {
   const viewport = useViewport();
   const precision = useAppSelector(selectPrecision);
+  const { incidenceDeg } = useDraftValues(draft);
 
   return (
-    <DraftSceneView
-      draft={draft}
-      buildScene={({ incidenceDeg }) =>
-        buildBoundaryScene(createMysteryDiagram(round, incidenceDeg, precision), viewport)
-      }
+    <SceneView
+      scene={buildBoundaryScene(createMysteryDiagram(round, incidenceDeg, precision), viewport)}
       {...createIncidenceDragHandlers(draft, viewport)}
       testIDPrefix="mystery"
     />

@@ -2,20 +2,18 @@ import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { SliderField } from '../../component/controls/SliderField';
 import { announceMessage } from '../../component/hooks/useAnnouncement';
-import { useThrottledDraftValues } from '../../component/hooks/useDraft';
+import { useDraftValues } from '../../component/hooks/useDraft';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import {
-  INCIDENCE_RANGE,
-  validateSliderIncidence,
-} from '../../utils/simulations/boundary/boundaryControls';
+import { createRangeRule } from '../../utils/forms/numberRules';
+import { INCIDENCE_RANGE } from '../../utils/simulations/definition/sliders';
 import type { MysteryRound } from '../../utils/practical/mysteryRound';
 import { takeReading, type Reading } from '../../utils/practical/readings';
 import { formatInputAngle, formatSpokenAngle } from '../../utils/text/formatting';
 import type { IncidenceDraft } from './useIncidenceDraft';
 
 export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactElement {
-  const values = useThrottledDraftValues(draft);
+  const values = useDraftValues(draft);
   const precision = useAppSelector(selectPrecision);
   return (
     <SliderField
@@ -24,7 +22,7 @@ export function IncidenceField({ draft }: { draft: IncidenceDraft }): ReactEleme
       valueText={formatInputAngle(values.incidenceDeg, precision)}
       range={INCIDENCE_RANGE}
       unit="°"
-      rule={validateSliderIncidence}
+      rule={createRangeRule('Angle', INCIDENCE_RANGE, '°')}
       testID="mystery-incidence"
       onPreview={incidenceDeg => draft.previewChanges({ incidenceDeg })}
       onCommit={incidenceDeg => draft.commitChanges({ incidenceDeg })}

@@ -28,8 +28,6 @@ import { ReadingsTable } from './ReadingsTable';
 import { ResultCard } from './ResultCard';
 import { useIncidenceDraft } from './useIncidenceDraft';
 
-/** Includes the headings of the table, which show that there is more to scroll to. */
-const CONTROLS_HEIGHT = 444;
 const TABLET_MIN_ROW_COUNT = 6;
 const INSTRUCTIONS =
   'Record readings at several angles. The slope of their line is the hidden index.';
@@ -69,10 +67,7 @@ export function MysteryMaterialScreen({
   );
   return (
     <Screen title="Mystery material" actions={newRoundButton} onBack={navigation.goBack}>
-      <SimulationLayout
-        canvas={<MysteryCanvas round={round} draft={draft} />}
-        controlsHeight={CONTROLS_HEIGHT}
-      >
+      <SimulationLayout canvas={<MysteryCanvas round={round} draft={draft} />}>
         {answer !== null && (
           <ResultCard
             medium={medium}

@@ -6,8 +6,6 @@ import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { TRANSITION_DURATION_MS } from '../../component/theme/tokens';
 import type { RootStackParamList } from '../../types/navigation';
-import { BoundaryPresentationScreen } from '../lab/boundary/BoundaryPresentationScreen';
-import { ExperimentPresentationScreen } from '../lab/experiment/ExperimentPresentationScreen';
 import { LessonScreen } from '../lesson/LessonScreen';
 import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
 import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
@@ -15,7 +13,7 @@ import { MysteryMaterialScreen } from '../mysteryMaterial/MysteryMaterialScreen'
 import { PracticalScreen } from '../practical/PracticalScreen';
 import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
-import { PrismPresentationScreen } from '../prism/PrismPresentationScreen';
+import { PresentationScreen } from '../presentation/PresentationScreen';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { TabNavigator } from './TabNavigator';
@@ -52,17 +50,11 @@ export function RootNavigator(): ReactElement {
         }
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen
-            name="BoundaryPresentation"
-            getComponent={() => BoundaryPresentationScreen}
-          />
-          <Stack.Screen
-            name="ExperimentPresentation"
-            getComponent={() => ExperimentPresentationScreen}
-          />
-          <Stack.Screen name="PrismPresentation" getComponent={() => PrismPresentationScreen} />
-        </Stack.Group>
+        <Stack.Screen
+          name="Presentation"
+          getComponent={() => PresentationScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
         <Stack.Screen name="Practical" getComponent={() => PracticalScreen} />
         <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />

@@ -6,10 +6,9 @@ import { selectResetCount } from '../../store/persistence/storageStatusSlice';
 import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
 import type { TabParamList } from '../../types/navigation';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
-import { LabScreen } from '../lab/LabScreen';
 import { LearnScreen } from '../learn/LearnScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
-import { PrismScreen } from '../prism/PrismScreen';
+import { LabScreen, PrismScreen } from '../simulation/SimulationScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();

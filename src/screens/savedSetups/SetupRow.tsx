@@ -11,10 +11,10 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { Setup } from '../../types/records';
-import { restoreSimulation } from '../../utils/records/setupState';
 import { formatSpokenSummary, summarizeSimulation } from '../../utils/records/setupSummary';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useRecordDate } from '../shared/useRecordDate';
+import { useRestoreSetup } from '../shared/useRestoreSetup';
 
 interface SetupRowProps {
   setup: Setup;
@@ -31,7 +31,8 @@ export const SetupRow = memo(function SetupRow({
   const { hasLargeText } = useWindowLayout();
   const materialsById = useAppSelector(selectMaterialsById);
   const precision = useAppSelector(selectPrecision);
-  const simulation = restoreSimulation(setup, materialsById);
+  const restoreSetup = useRestoreSetup();
+  const simulation = restoreSetup(setup);
   const summary = summarizeSimulation(simulation, materialsById, precision);
   const date = useRecordDate(setup.createdAt);
 

@@ -7,8 +7,7 @@ import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
-import { getBuiltInMedium } from '../../store/builtInMedia';
-import { createBoundaryInputs } from '../../utils/simulations/boundary/boundaryInputs';
+import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
 
 const LOGO_SIZE = 56;
 
@@ -39,11 +38,11 @@ const ABOUT_ROWS: ComponentProps<typeof RowContent>[] = [
 ];
 
 export function AboutCard(): ReactElement {
-  const inputs = createBoundaryInputs(getBuiltInMedium('air'), getBuiltInMedium('water'), 55);
+  const simulation = boundarySimulation.createSimulation({ values: { incidenceDeg: 55 } });
   return (
     <Card padding="rows">
       <View accessible style={styles.identity}>
-        <Thumbnail width={LOGO_SIZE} height={LOGO_SIZE} simulation={{ kind: 'boundary', inputs }} />
+        <Thumbnail width={LOGO_SIZE} height={LOGO_SIZE} simulation={simulation} />
         <View style={styles.name}>
           <AppText variant="title">Snellscope</AppText>
           <AppText variant="footnote" color="textMuted">

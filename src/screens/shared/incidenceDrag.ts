@@ -1,7 +1,7 @@
 import type { DragHandlers } from '../../component/canvas/DragHandle';
 import type { Draft } from '../../component/hooks/useDraft';
 import type { Viewport } from '../../types/geometry';
-import { INCIDENCE_RANGE } from '../../utils/simulations/boundary/boundaryControls';
+import { INCIDENCE_RANGE } from '../../utils/simulations/definition/sliders';
 import { computeDraggedIncidence } from '../../utils/simulations/boundary/boundaryLayout';
 import { snapToRange } from '../../utils/math/rounding';
 

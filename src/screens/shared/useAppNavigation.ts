@@ -7,4 +7,6 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
   Name
 >;
 
-export const useAppNavigation = useNavigation<StackNavigationProp<RootStackParamList>>;
+export type AppNavigation = StackNavigationProp<RootStackParamList>;
+
+export const useAppNavigation = useNavigation<AppNavigation>;

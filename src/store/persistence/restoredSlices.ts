@@ -1,8 +1,10 @@
 import type { Schema } from '../../utils/forms/valueSchemas';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
+import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
 
 /** The slices of unfinished work that a restart restores, each with the schema of its state. */
 export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootState[Name]> } = {
+  simulations: simulationsStateSchema,
   currentPractical: currentPracticalStateSchema,
 };

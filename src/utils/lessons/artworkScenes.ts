@@ -3,11 +3,11 @@ import type { Viewport } from '../../types/geometry';
 import type { Artwork, IllustrationId } from '../../types/lesson';
 import type { MediumLookup } from '../../types/lessonFigure';
 import type { Scene, SceneRay } from '../../types/scene';
-import { createBoundaryInputs } from '../simulations/boundary/boundaryInputs';
+import { boundarySimulation } from '../simulations/boundary/boundarySimulation';
 import { buildFigureScene } from '../simulations/registry/figures';
 import { getPolarPoint, measureSegment } from '../math/vectors';
 import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
-import { createPrismInputs } from '../simulations/prism/prismInputs';
+import { prismSimulation } from '../simulations/prism/prismSimulation';
 import { buildRaceScene, MAX_TIME_NS, RACE_MATERIAL_IDS } from './figures/lightRaceFigure';
 import { resolvePreset } from './resolvePreset';
 
@@ -27,8 +27,11 @@ function buildEntryScene(
   getMedium: MediumLookup,
   viewport: Viewport,
 ): Scene {
-  const inputs = createBoundaryInputs(getMedium('air'), getMedium(materialId), incidenceDeg);
-  return buildFigureScene({ kind: 'boundary', inputs }, viewport);
+  const simulation = boundarySimulation.createSimulation({
+    values: { incidenceDeg },
+    media: { bottom: getMedium(materialId) },
+  });
+  return buildFigureScene(simulation, viewport);
 }
 
 /** Returns lines across `ray`, `spacing` apart. None touches either end of `ray`. */
@@ -91,9 +94,12 @@ const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
 
   // The scene is taller than the viewport, which crops the empty lower medium.
   totalReflection(getMedium, viewport) {
-    const inputs = createBoundaryInputs(getMedium('water'), getMedium('air'), 52);
+    const simulation = boundarySimulation.createSimulation({
+      values: { incidenceDeg: 52 },
+      media: { top: getMedium('water'), bottom: getMedium('air') },
+    });
     const tallViewport = { ...viewport, height: viewport.height * 1.45 };
-    return buildFigureScene({ kind: 'boundary', inputs }, tallViewport);
+    return buildFigureScene(simulation, tallViewport);
   },
 
   // A thumbnail omits a faint ray, so the reflection is drawn at full brightness.
@@ -109,8 +115,11 @@ const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
 
   // A medium without dispersion is drawn with one yellow ray.
   minimumDeviation(getMedium, viewport) {
-    const inputs = createPrismInputs({ ...getMedium('flint-glass'), cauchyB: 0 }, 60, 54);
-    return buildFigureScene({ kind: 'prism', inputs }, viewport);
+    const simulation = prismSimulation.createSimulation({
+      values: { entryDeg: 54 },
+      media: { material: { ...getMedium('flint-glass'), cauchyB: 0 } },
+    });
+    return buildFigureScene(simulation, viewport);
   },
 };
 

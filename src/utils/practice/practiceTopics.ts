@@ -1,6 +1,5 @@
 import type { FormulaId } from '../../types/calculator';
 import type { Artwork, IllustrationId } from '../../types/lesson';
-import type { TracedExperimentId } from '../../types/simulation';
 import { FORMULAS } from '../formulas/formulas';
 import type { ProblemTemplate } from './problemSource';
 import { APPARENT_DEPTH_TEMPLATES } from './topics/apparentDepthProblems';
@@ -24,8 +23,8 @@ function createIllustrationArtwork(illustrationId: IllustrationId): Artwork {
   return { kind: 'illustration', illustrationId };
 }
 
-function createExperimentArtwork(experimentId: TracedExperimentId): Artwork {
-  return { kind: 'experiment', experimentId, values: {}, materialIds: {} };
+function createExperimentArtwork(simulationId: string): Artwork {
+  return { kind: 'simulation', simulationId };
 }
 
 export const PRACTICE_TOPICS: readonly PracticeTopic[] = [

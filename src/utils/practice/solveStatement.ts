@@ -58,7 +58,7 @@ export function solveStatement(
     mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
     steps: removeStepsAfter(markResult(answer, unit), steps),
     // The store holds the problem, and a drawing that builds its own scene is not serializable.
-    diagram: diagram === undefined || diagram.kind === 'scene' ? null : diagram,
+    diagram: diagram !== undefined && 'inputs' in diagram ? diagram : null,
   };
   return hasAcceptableMistake(problem) ? null : problem;
 }

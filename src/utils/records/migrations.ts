@@ -1,4 +1,5 @@
 import type { CollectionName } from '../../types/records';
+import { migrateVersion1Setup } from './migrateVersion1Setup';
 
 /** The version of the records that this release stores and shares. */
 export const SCHEMA_VERSION = 2;
@@ -12,7 +13,7 @@ type Migration = Partial<Record<CollectionName, (record: RawRecord) => RawRecord
  * no entry when its records are unchanged, or have gained only fields with defaults.
  */
 const MIGRATIONS: Record<number, Migration> = {
-  1: {},
+  1: { setups: migrateVersion1Setup },
 };
 
 export function migrateRecord(name: CollectionName, record: RawRecord, version: number): RawRecord {

@@ -1,4 +1,4 @@
-import type { DrawingOptions } from '../../types/experiment';
+import type { DrawingOptions } from '../../types/simulationResult';
 import type { Point, Rectangle, Size } from '../../types/geometry';
 import type { NumberRange } from '../../types/simulation';
 import { computeDistanceToEdge } from '../math/rectangles';
@@ -6,7 +6,6 @@ import { computeSourceRadius } from './source';
 import { movePoint } from '../math/vectors';
 import { clampValue } from '../math/rounding';
 import type { Ray } from '../optics/surfaces';
-import { ORIGIN } from '../simulations/definition/modelGeometry';
 
 const MAX_CONTENT_ASPECT_RATIO = 1.2;
 
@@ -27,7 +26,7 @@ export function computeRangeFraction(value: number, { min, max }: NumberRange): 
 
 /** Returns the distance after which `ray` has left the canvas for good. */
 export function computeEdgeDistance(ray: Ray, { width, height }: Size): number {
-  return Math.max(0, computeDistanceToEdge(ray, ORIGIN, { x: width, y: height }));
+  return Math.max(0, computeDistanceToEdge(ray, { x: 0, y: 0 }, { x: width, y: height }));
 }
 
 /** Returns where light that reaches `target` along `direction` starts: at the handle or the edge. */

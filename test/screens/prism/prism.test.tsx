@@ -5,6 +5,7 @@ import {
   dragHandle,
   openTab,
   pickMaterial,
+  pressButton,
   pressElement,
   slideTo,
   typeText,
@@ -81,6 +82,14 @@ describe('the controls', () => {
     expect(screen.getByTestId('prism-index-input')).toHaveDisplayValue('1.620');
   });
 
+  test('have step buttons on a tablet', async () => {
+    setWindow({ width: 820, height: 1180 });
+
+    await pressButton('Increase apex angle');
+
+    expect(screen.getByTestId('prism-apex-input')).toHaveDisplayValue('61°');
+  });
+
   test('a typed index may be above the end of the slider', async () => {
     await typeText('prism-index-input', '3,2');
 
@@ -92,7 +101,7 @@ describe('the controls', () => {
     ['apex', '85', 'Apex angle must be from 20° to 80°'],
     ['entry', '90', 'Entry angle must be from 0° to 89°'],
     ['entry', 'abc', 'Enter a number'],
-  ])('an %s of "%s" is refused and the result stays', async (control, text, expectedError) => {
+  ])('an %s of "%s" is rejected and the result stays', async (control, text, expectedError) => {
     await typeText(`prism-${control}-input`, text);
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
@@ -145,7 +154,7 @@ describe('Use material', () => {
     expect(screen.getByTestId('prism-spread')).toHaveTextContent('1.6°');
   });
 
-  test('a refused index restores the material', async () => {
+  test('a rejected index restores the material', async () => {
     await pickPrismMaterial('moissanite');
 
     await typeText('prism-index-input', '1');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
-import type { Experiment } from '../../../src/types/experiment';
-import type { ExperimentInputs, NumberRange } from '../../../src/types/simulation';
+import type { InputChanges, InputValue, NumberRange } from '../../../src/types/simulation';
+import type { SimulationControls } from '../../../src/types/simulationControls';
 import { createIndexMedium, createMaterialMedium } from '../../../src/utils/materials/media';
 import { generateDecimal } from '../../support/arbitraries';
 
@@ -20,13 +20,16 @@ export const ANY_MEDIUM = fc.oneof(
 
 export function generateInputs({
   sliders,
-  choice,
+  choices,
   mediumControls,
-}: Experiment): fc.Arbitrary<ExperimentInputs> {
-  const values = Object.fromEntries(sliders.map(({ key, range }) => [key, generateValue(range)]));
-  if (choice !== undefined) {
-    values[choice.key] = fc.constantFrom(...choice.options.map(option => option.value));
-  }
+}: SimulationControls): fc.Arbitrary<InputChanges> {
+  const values: Record<string, fc.Arbitrary<InputValue>> = Object.fromEntries([
+    ...sliders.map(({ key, range }) => [key, generateValue(range)]),
+    ...choices.map(({ key, options }) => [
+      key,
+      fc.constantFrom(...options.map(({ value }) => value)),
+    ]),
+  ]);
   const media = Object.fromEntries(mediumControls.map(({ key }) => [key, ANY_MEDIUM]));
   return fc.record({ values: fc.record(values), media: fc.record(media) });
 }

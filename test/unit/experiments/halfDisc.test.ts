@@ -22,9 +22,9 @@ test.each([
 });
 
 test('the slider marks the critical angle on the side of the source', () => {
-  const { marks } = traceExperiment('halfDisc', { sourceDeg: 200 }, DISC);
+  const { readouts } = traceExperiment('halfDisc', { sourceDeg: 200 }, DISC);
 
-  expect(marks[0]?.value).toBeCloseTo(222.16, 2);
+  expect(readouts.find(({ target }) => target)?.target?.value).toBeCloseTo(222.16, 2);
 });
 
 test('a ray from any direction, corners included, enters once and leaves once', () => {

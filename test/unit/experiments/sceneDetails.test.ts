@@ -2,7 +2,7 @@ import { createViewport } from '../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../support/sceneElements';
 import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
 
-test('the real depth is labelled at the level of the coin when a button is beside the scale', () => {
+test('the real depth is labelled at the level of the coin', () => {
   const { labels, markers } = buildPhoneScene('depth', { depthCm: 60, viewingDeg: 0 });
 
   const { frame } = getSceneElement(labels, 'coin-depth');
@@ -15,7 +15,7 @@ test('the eye is inside the presentation canvas of a tablet', () => {
   const viewport = createViewport({ width: 820, height: 1084 }, 'presentation');
   const result = traceExperiment('depth', { viewingDeg: 70 });
 
-  const { markers } = result.buildScene({ viewport, precision: 1, hasHandle: true });
+  const { markers } = result.buildScene(viewport, true);
   const { center, radius } = getSceneElement(markers, 'eye');
 
   expect(center.x + radius).toBeLessThan(viewport.width);

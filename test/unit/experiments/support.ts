@@ -1,35 +1,37 @@
-import type { ExperimentResult } from '../../../src/types/experiment';
-import type { TracedExperimentId } from '../../../src/types/simulation';
-import { EXPERIMENTS } from '../../../src/utils/simulations/registry/experiments';
-import { createViewport } from '../../../src/utils/scene/viewport';
+import type { InputValues } from '../../../src/types/simulation';
+import type { SimulationResult } from '../../../src/types/simulationResult';
 import { createIndexMedium } from '../../../src/utils/materials/media';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { mapValues } from '../../../src/utils/simulations/definition/inputs';
+import {
+  getDefinition,
+  traceSimulation,
+} from '../../../src/utils/simulations/registry/simulations';
 import { layOutScene } from '../../support/sceneElements';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export const PHONE_VIEWPORT = createViewport({ width: 364, height: 306 }, 'standard', 1);
+export const PHONE_VIEWPORT = createViewport({ width: 364, height: 306 }, 'standard');
 
-/** Traces an experiment whose media are given as indices. A missing key has its default. */
+/** Traces a simulation whose media are given as indices. A missing key has its default. */
 export function traceExperiment(
-  experimentId: TracedExperimentId,
-  values: Record<string, number>,
+  simulationId: string,
+  values: InputValues,
   indices: Record<string, number> = {},
-): ExperimentResult {
-  const media = Object.fromEntries(
-    Object.entries(indices).map(([key, index]) => [key, createIndexMedium(index)]),
-  );
-  return EXPERIMENTS[experimentId].traceInputs({ values, media });
+): SimulationResult {
+  const media = mapValues(indices, index => createIndexMedium(index));
+  return traceSimulation(getDefinition(simulationId).createSimulation({ values, media }));
 }
 
 export function buildPhoneScene(...parameters: Parameters<typeof traceExperiment>) {
-  const options = { viewport: PHONE_VIEWPORT, precision: 1, hasHandle: true };
-  return layOutScene(traceExperiment(...parameters).buildScene(options), PHONE_VIEWPORT);
+  const scene = traceExperiment(...parameters).buildScene(PHONE_VIEWPORT, true);
+  return layOutScene(scene, PHONE_VIEWPORT);
 }
 
 /** Returns the text of each readout by its ID, with angles to one decimal. */
 export function getReadouts(
   ...parameters: Parameters<typeof traceExperiment>
 ): Record<string, string> {
-  const readouts = traceExperiment(...parameters).formatReadouts(1);
+  const { readouts } = traceExperiment(...parameters);
   return Object.fromEntries(readouts.map(({ id, value }) => [id, value]));
 }

@@ -86,7 +86,7 @@ test('the diagram for an index solved from a critical angle shows a ray along th
 test('a diagram names a solved index as the result shows it', () => {
   const { diagram } = solveProblem('snell', 'n1', { theta1: 30, n2: 1, theta2: 48.59 });
 
-  expect(diagram).toMatchObject({ inputs: { topMedium: { name: 'n = 1.500' } } });
+  expect(diagram).toMatchObject({ inputs: { media: { top: { name: 'n = 1.500' } } } });
 });
 
 test.each<[string, Problem]>([

@@ -19,9 +19,8 @@ function listSliderValues(slider: FigureSlider): number[] {
 function computeGeometry(drawing: LessonDrawing): object {
   switch (drawing.kind) {
     case 'simulation':
-      return buildFigureScene(drawing.simulation, SMALL_VIEWPORT);
     case 'wavefronts':
-      return buildFigureScene({ kind: 'boundary', inputs: drawing.inputs }, SMALL_VIEWPORT);
+      return buildFigureScene(drawing.simulation, SMALL_VIEWPORT);
     case 'scene':
       return drawing.buildScene(SMALL_VIEWPORT);
     case 'chart':

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { Viewport } from '../../../src/types/geometry';
 import type { Scene } from '../../../src/types/scene';
-import type { PrismInputs } from '../../../src/types/simulation';
+import type { PrismParameters } from '../../../src/utils/simulations/prism/prismDiagram';
 import { computePrismLayout } from '../../../src/utils/simulations/prism/prismLayout';
 import { computeDraggedEntry } from '../../../src/utils/simulations/prism/prismSource';
 import {
@@ -32,11 +32,11 @@ const VIEWPORTS: [string, Viewport][] = [
 ];
 const DEFAULT_INPUTS = createIndexPrism(1.52, 60, 50);
 
-function buildStage(inputs: PrismInputs, viewport = PHONE) {
+function buildStage(inputs: PrismParameters, viewport = PHONE) {
   return layOutScene(buildStageScene(inputs, traceInputs(inputs), 2, viewport), viewport);
 }
 
-function buildInset(inputs: PrismInputs, viewport = PHONE) {
+function buildInset(inputs: PrismParameters, viewport = PHONE) {
   const { width, height } = computePrismLayout(viewport).inset;
   return layOutScene(buildStage(inputs, viewport).insets[0].scene, { ...viewport, width, height });
 }
@@ -50,7 +50,7 @@ function hasFiniteCoordinates(scene: Scene): boolean {
   return !/NaN|Infinity/.test(serializeNonFinite(scene));
 }
 
-function assertForAnyInputs(predicate: (inputs: PrismInputs) => boolean | void): void {
+function assertForAnyInputs(predicate: (inputs: PrismParameters) => boolean | void): void {
   fc.assert(fc.property(anyPrismInputs, predicate));
 }
 

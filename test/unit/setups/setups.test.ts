@@ -9,6 +9,7 @@ import {
   type MaterialsById,
 } from '../../../src/utils/records/setupState';
 import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
+import { fibreSimulation } from '../../../src/utils/simulations/fibre/fibreSimulation';
 import {
   createBoundarySimulation,
   createCustomMaterial,
@@ -18,11 +19,10 @@ import {
 const AIR = getBuiltInMedium('air');
 const RESIN = createCustomMaterial();
 const RESIN_OVER_AIR = createBoundarySimulation(createMaterialMedium(RESIN), AIR);
-const RESIN_DISC: Simulation = {
-  kind: 'experiment',
-  experimentId: 'halfDisc',
-  inputs: { values: { sourceDeg: 30 }, media: { disc: createMaterialMedium(RESIN) } },
-};
+const RESIN_FIBRE = fibreSimulation.createSimulation({
+  values: { entryDeg: 30 },
+  media: { core: createMaterialMedium(RESIN) },
+});
 
 function indexMaterials(...customMaterials: CustomMaterial[]): MaterialsById {
   return new Map(
@@ -43,7 +43,7 @@ test.each([
   ['a boundary', RESIN_OVER_AIR],
   ['an entered index', createPrismSimulation(createIndexMedium(1.52))],
   ['a vacuum, whose B is 0', createPrismSimulation(getBuiltInMedium('vacuum'))],
-  ['a traced experiment', RESIN_DISC],
+  ['an experiment', RESIN_FIBRE],
 ])('restores %s exactly', (_description, simulation) => {
   expect(restoreSimulation(createSetupState(simulation), indexMaterials(RESIN))).toEqual(
     simulation,
@@ -84,11 +84,13 @@ describe('the summary', () => {
     );
   });
 
-  test('names a traced experiment, its media and its angle', () => {
-    expect(summarizeSaved(RESIN_DISC, RESIN)).toBe('Lab · Half disc · Test resin · 30.0°');
+  test('names an experiment, its media and its angle', () => {
+    expect(summarizeSaved(RESIN_FIBRE, RESIN)).toBe(
+      'Lab · Fibre · Test resin and Fused silica · 30.0°',
+    );
   });
 
-  test('marks a removed material of a traced experiment', () => {
-    expect(summarizeSaved(RESIN_DISC)).toContain('(material removed)');
+  test('marks a removed material of an experiment', () => {
+    expect(summarizeSaved(RESIN_FIBRE)).toContain('(material removed)');
   });
 });

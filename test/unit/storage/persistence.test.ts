@@ -1,5 +1,5 @@
 import { createAppStore } from '../../../src/store/createAppStore';
-import { boundaryChanged } from '../../../src/store/inputs/boundarySlice';
+import { experimentSelected } from '../../../src/store/inputs/simulationsSlice';
 import {
   deleteAllData,
   loadStoredData,
@@ -41,7 +41,7 @@ describe('writing', () => {
   });
 
   test.each([
-    ['a changed input', boundaryChanged({ incidenceDeg: 10 })],
+    ['a changed input', experimentSelected('block')],
     ['an unchanged setting', settingsChanged({ lastTab: 'Lab' })],
   ])('%s writes nothing', async (_description, action) => {
     const storage = createMemoryStorage();

@@ -11,7 +11,7 @@ import { useCalculatorValues } from '../CalculatorProvider';
 import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
 
-const PHONE_DIAGRAM_HEIGHTS = { boundary: 136, prism: 180, experiment: 190, scene: 156 };
+const PHONE_DIAGRAM_HEIGHT = 170;
 const TABLET_DIAGRAM_HEIGHT = 360;
 
 /** The diagram and the steps of the solution, or a hint until there is one. */
@@ -37,7 +37,7 @@ export function SolutionCard(): ReactElement | null {
         <>
           <Figure
             diagram={diagram}
-            height={isTablet ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHTS[diagram.kind]}
+            height={isTablet ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHT}
             isRounded={false}
           />
           <Divider />

@@ -3,14 +3,15 @@ import { Thumbnail } from '../../../component/canvas/Thumbnail';
 import { PillButton } from '../../../component/controls/PillButton';
 import { EmptyState } from '../../../component/layout/EmptyState';
 import type { MaterialCategory } from '../../../types/material';
-import { createBoundaryInputs } from '../../../utils/simulations/boundary/boundaryInputs';
+import { boundarySimulation } from '../../../utils/simulations/boundary/boundarySimulation';
 import { createIndexMedium } from '../../../utils/materials/media';
-import { AIR_INDEX } from '../../../utils/optics/snell';
 
 function CategoryDrawing({ category }: { category: MaterialCategory | null }): ReactElement {
-  const bottomMedium = { ...createIndexMedium(1.5), category };
-  const inputs = createBoundaryInputs(createIndexMedium(AIR_INDEX), bottomMedium, 55);
-  return <Thumbnail width={132} height={88} simulation={{ kind: 'boundary', inputs }} />;
+  const simulation = boundarySimulation.createSimulation({
+    values: { incidenceDeg: 55 },
+    media: { bottom: { ...createIndexMedium(1.5), category } },
+  });
+  return <Thumbnail width={132} height={88} simulation={simulation} />;
 }
 
 interface EmptyMaterialListProps {

@@ -4,7 +4,7 @@ import { PillButton } from '../../../component/controls/PillButton';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { useAppStore } from '../../../store/hooks';
 import { selectSetups } from '../../../store/records/setupsSlice';
-import type { Setup } from '../../../types/records';
+import type { Simulation } from '../../../types/simulation';
 import { MAX_SETUP_COUNT } from '../../../utils/records/recordLimits';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDependencies } from '../DependenciesContext';
@@ -13,12 +13,12 @@ import { SetupNameSheet } from './SetupNameSheet';
 import { useSaveSetup } from './useSaveSetup';
 
 /** The header buttons of the Lab and the Prism. */
-export function SetupActions({ setupType }: { setupType: Setup['type'] }): ReactElement {
+export function SetupActions({ simulation }: { simulation: Simulation }): ReactElement {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const { generateId } = useDependencies();
   const { isNarrow } = useWindowLayout();
-  const saveSetup = useSaveSetup(setupType);
+  const saveSetup = useSaveSetup(simulation);
   const [openSheet, setOpenSheet] = useState<'name' | 'limit' | null>(null);
   // The ID belongs to the form, so that a double tap or a retry saves one record.
   const [setupId, setSetupId] = useState<string | null>(null);

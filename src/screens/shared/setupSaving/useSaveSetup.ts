@@ -1,9 +1,8 @@
 import { useRef } from 'react';
 import isEqual from 'react-fast-compare';
-import { useAppStore } from '../../../store/hooks';
-import { selectCurrentSimulation } from '../../../store/records/selectCurrentSimulation';
 import { setupSaved } from '../../../store/records/setupsSlice';
-import type { Setup, SetupState } from '../../../types/records';
+import type { SetupState } from '../../../types/records';
+import type { Simulation } from '../../../types/simulation';
 import { createSetupState } from '../../../utils/records/setupState';
 import { useDependencies } from '../DependenciesContext';
 import { useStoreChange } from '../useStoreChange';
@@ -15,16 +14,15 @@ interface SaveAttempt {
 
 /** Returns a function that saves the current inputs and resolves to whether they were stored. */
 export function useSaveSetup(
-  setupType: Setup['type'],
+  simulation: Simulation,
 ): (setupId: string, name: string) => Promise<boolean> {
-  const store = useAppStore();
   const storeChange = useStoreChange();
   const { getCurrentDate } = useDependencies();
   const failedAttemptRef = useRef<SaveAttempt | null>(null);
 
   return async function saveSetup(setupId, name) {
     const content = {
-      ...createSetupState(selectCurrentSimulation(store.getState(), setupType)),
+      ...createSetupState(simulation),
       name,
     };
     // The record of a failed attempt is still in memory, and a repeat must replace it.

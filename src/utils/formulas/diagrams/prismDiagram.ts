@@ -2,18 +2,21 @@ import type { Diagram, SolverContext } from '../../../types/formula';
 import type { Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { Scene, SceneBody } from '../../../types/scene';
-import type { PrismInputs } from '../../../types/simulation';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
 import { describeMedium } from '../../materials/media';
 import { formatSpokenAngle } from '../../text/formatting';
 import { AIR_INDEX } from '../../optics/snell';
 import { buildPrismFigure } from '../../simulations/prism/prismFigure';
-import { createPrismInputs } from '../../simulations/prism/prismInputs';
+import type { PrismParameters } from '../../simulations/prism/prismDiagram';
 import { isDrawableIndex } from './simulations';
 
 /** The ray takes the path that it has in air through a prism of the relative index. */
-function buildImmersedScene(inputs: PrismInputs, surroundings: Medium, viewport: Viewport): Scene {
+function buildImmersedScene(
+  inputs: PrismParameters,
+  surroundings: Medium,
+  viewport: Viewport,
+): Scene {
   const { medium } = inputs;
   const refractiveIndex = medium.refractiveIndex / surroundings.refractiveIndex;
   const scene = buildPrismFigure({ ...inputs, medium: { ...medium, refractiveIndex } }, viewport);
@@ -43,11 +46,8 @@ export function createPrismDiagram(
   }
   // A formula's index is for one wavelength, so the prism has no dispersion.
   const medium = { ...createMedium(refractiveIndex), cauchyB: 0 };
-  const inputs = createPrismInputs(medium, apexDeg, entryDeg);
-  if (ambientIndex === AIR_INDEX) {
-    return { kind: 'prism', inputs };
-  }
-  if (refractiveIndex <= ambientIndex) {
+  const inputs = { medium, apexDeg, entryDeg };
+  if (ambientIndex !== AIR_INDEX && refractiveIndex <= ambientIndex) {
     return undefined;
   }
   const surroundings = createMedium(ambientIndex);

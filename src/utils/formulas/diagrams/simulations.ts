@@ -1,9 +1,7 @@
 // Each function returns undefined for values that are outside its canvas's range.
 import type { SolverContext } from '../../../types/formula';
-import type { ExperimentInputs, Simulation, TracedExperimentId } from '../../../types/simulation';
-import { createBoundaryInputs } from '../../simulations/boundary/boundaryInputs';
-import { solveBoundaryInputs } from '../../simulations/boundary/boundaryModel';
-import { EXPERIMENTS } from '../../simulations/registry/experiments';
+import type { InputChanges, Simulation } from '../../../types/simulation';
+import { getDefinition } from '../../simulations/registry/simulations';
 import { validateIndex } from '../../forms/numberRules';
 import { refractRay } from '../../optics/snell';
 import { roundResult } from '../intermediateValues';
@@ -20,15 +18,15 @@ function convertToCm(depth: number, { choices }: SolverContext): number {
 }
 
 function createExperimentSimulation(
-  experimentId: TracedExperimentId,
-  inputs: ExperimentInputs,
+  experimentId: string,
+  inputs: InputChanges,
 ): Simulation | undefined {
-  // `completeInputs` clamps a value outside its control's limits.
-  const { values } = EXPERIMENTS[experimentId].completeInputs(inputs);
-  const isWithinLimits = Object.entries(inputs.values).every(
-    ([key, value]) => values[key] === value,
+  // `createSimulation` clamps a value outside its control's limits.
+  const simulation = getDefinition(experimentId).createSimulation(inputs);
+  const isWithinLimits = Object.entries(inputs.values ?? {}).every(
+    ([key, value]) => simulation.inputs.values[key] === value,
   );
-  return isWithinLimits ? { kind: 'experiment', experimentId, inputs } : undefined;
+  return isWithinLimits ? simulation : undefined;
 }
 
 /** An undefined argument is an unknown that has no solution. */
@@ -41,16 +39,21 @@ export function createBoundarySimulation(
   if (!isDrawableIndex(n1) || !isDrawableIndex(n2) || incidenceDeg === undefined) {
     return undefined;
   }
-  const inputs = createBoundaryInputs(createMedium(n1), createMedium(n2), incidenceDeg);
-  const drawnRefraction = solveBoundaryInputs(inputs).refraction;
+  const values = { incidenceDeg };
+  const media = { top: createMedium(n1), bottom: createMedium(n2) };
+  const drawnRefraction = refractRay(
+    media.top.refractiveIndex,
+    media.bottom.refractiveIndex,
+    incidenceDeg,
+  );
   // The canvas rounds a solved index, which must not turn a grazing ray into a total reflection.
   if (
     drawnRefraction.kind !== 'refracted' &&
     refractRay(n1, n2, incidenceDeg).kind === 'refracted'
   ) {
-    inputs.incidenceDeg = drawnRefraction.criticalAngleDeg;
+    values.incidenceDeg = drawnRefraction.criticalAngleDeg;
   }
-  return { kind: 'boundary', inputs };
+  return createExperimentSimulation('boundary', { values, media });
 }
 
 export function createDepthSimulation(

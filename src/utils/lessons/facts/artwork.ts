@@ -3,21 +3,21 @@ import type { SimulationPreset } from '../../../types/lesson';
 
 /** This glass disperses enough for the colors to separate at true scale. */
 export const SPECTRUM_ARTWORK: SimulationPreset = {
-  kind: 'prism',
-  materialId: 'sf11-glass',
-  apexDeg: 60,
-  entryDeg: 66,
+  kind: 'simulation',
+  simulationId: 'prism',
+  values: { apexDeg: 60, entryDeg: 66 },
+  materialIds: { material: 'sf11-glass' },
 };
 
 export const TOPIC_ARTWORK: Record<FactTopic, SimulationPreset> = {
-  Sky: { kind: 'experiment', experimentId: 'raindrop', values: {}, materialIds: {} },
+  Sky: { kind: 'simulation', simulationId: 'raindrop' },
   Materials: {
-    kind: 'boundary',
-    topMaterialId: 'air',
-    bottomMaterialId: 'diamond',
-    incidenceDeg: 55,
+    kind: 'simulation',
+    simulationId: 'boundary',
+    values: { incidenceDeg: 55 },
+    materialIds: { bottom: 'diamond' },
   },
-  Life: { kind: 'experiment', experimentId: 'lens', values: {}, materialIds: {} },
+  Life: { kind: 'simulation', simulationId: 'lens' },
   History: SPECTRUM_ARTWORK,
-  Technology: { kind: 'experiment', experimentId: 'fibre', values: {}, materialIds: {} },
+  Technology: { kind: 'simulation', simulationId: 'fibre' },
 };

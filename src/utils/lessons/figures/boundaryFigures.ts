@@ -1,14 +1,6 @@
-import type { FigureSlider, LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
+import type { FigureSlider, LessonFigure } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
-import type { BoundaryInputs } from '../../../types/simulation';
-import { createBoundaryInputs } from '../../simulations/boundary/boundaryInputs';
-import {
-  buildInstrumentedScene,
-  createLabDiagram,
-  solveBoundaryInputs,
-} from '../../simulations/boundary/boundaryModel';
-import { formatBoundaryReadout } from '../../simulations/boundary/boundaryReadout';
-import { describeBoundaryInputs } from '../../simulations/boundary/describeBoundary';
+import type { InputChanges, Simulation } from '../../../types/simulation';
 import { sinDeg } from '../../math/angles';
 import { createIndexMedium } from '../../materials/media';
 import {
@@ -18,7 +10,10 @@ import {
   formatSpeed,
   SPEED_UNIT,
 } from '../../text/formatting';
-import { computeLightSpeed } from '../../optics/waves';
+import type { BoundaryResult } from '../../optics/boundary';
+import { computeFrequency, computeLightSpeed, computeWavelengthInMedium } from '../../optics/waves';
+import { traceBoundary, type BoundaryValues } from '../../simulations/boundary/boundaryModel';
+import { boundarySimulation } from '../../simulations/boundary/boundarySimulation';
 
 export const INCIDENCE_SLIDER: FigureSlider = {
   label: 'Angle of incidence',
@@ -43,24 +38,27 @@ function createGlassMedium(refractiveIndex: number): Medium {
   return { ...createIndexMedium(refractiveIndex), category: 'Glass' };
 }
 
-function createDrawing(inputs: BoundaryInputs): LessonDrawing {
-  return { kind: 'simulation', simulation: { kind: 'boundary', inputs } };
-}
-
-/** Returns θ2, which stays at 90° from the critical angle onward. */
-function computeRefractionAngle(inputs: BoundaryInputs): number {
-  const { refraction } = solveBoundaryInputs(inputs);
-  return refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+function traceFigure(
+  changes: InputChanges<BoundaryValues>,
+): BoundaryResult & { simulation: Simulation; refractionDeg: number } {
+  const simulation = boundarySimulation.createSimulation(changes);
+  const { result } = traceBoundary(simulation.inputs);
+  const { refraction } = result;
+  const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+  return { ...result, simulation, refractionDeg };
 }
 
 export const INDEX_AND_BEND_FIGURE: LessonFigure = {
   slider: INDEX_SLIDER,
-  computeContent(refractiveIndex, getMedium) {
-    const inputs = createBoundaryInputs(getMedium('air'), createGlassMedium(refractiveIndex), 60);
+  computeContent(refractiveIndex) {
+    const { simulation, incidenceDeg, refractionDeg } = traceFigure({
+      values: { incidenceDeg: 60 },
+      media: { bottom: createGlassMedium(refractiveIndex) },
+    });
     const speed = formatSpeed(computeLightSpeed(refractiveIndex));
-    const deviation = formatAngle(inputs.incidenceDeg - computeRefractionAngle(inputs), 1);
+    const deviation = formatAngle(incidenceDeg - refractionDeg, 1);
     return {
-      drawing: createDrawing(inputs),
+      drawing: { kind: 'simulation', simulation },
       caption: `Below the surface, light travels at ${speed} ${SPEED_UNIT}. The ray turns by ${deviation}.`,
     };
   },
@@ -68,13 +66,12 @@ export const INDEX_AND_BEND_FIGURE: LessonFigure = {
 
 export const SINE_RATIO_FIGURE: LessonFigure = {
   slider: { ...INCIDENCE_SLIDER, min: 5 },
-  computeContent(incidenceDeg, getMedium) {
-    const inputs = createBoundaryInputs(getMedium('air'), getMedium('water'), incidenceDeg);
-    const refractionDeg = computeRefractionAngle(inputs);
+  computeContent(incidenceDeg) {
+    const { simulation, refractionDeg } = traceFigure({ values: { incidenceDeg } });
     const angleRatio = formatFixed(incidenceDeg / refractionDeg, 3);
     const sineRatio = formatFixed(sinDeg(incidenceDeg) / sinDeg(refractionDeg), 3);
     return {
-      drawing: createDrawing(inputs),
+      drawing: { kind: 'simulation', simulation },
       caption: `Move the slider. The ratio of the two angles, now ${angleRatio}, keeps changing. The ratio of their sines stays at ${sineRatio}, the index of water.`,
     };
   },
@@ -82,12 +79,20 @@ export const SINE_RATIO_FIGURE: LessonFigure = {
 
 export const WAVEFRONTS_FIGURE: LessonFigure = {
   slider: INDEX_SLIDER,
-  computeContent(refractiveIndex, getMedium) {
-    const inputs = createBoundaryInputs(getMedium('air'), createGlassMedium(refractiveIndex), 45);
-    const { top, bottom } = formatBoundaryReadout(inputs, solveBoundaryInputs(inputs), 1);
+  computeContent(refractiveIndex) {
+    const { simulation } = traceFigure({
+      values: { showWaves: true, showPartialReflection: false },
+      media: { bottom: createGlassMedium(refractiveIndex) },
+    });
+    const { wavelengthNm } = simulation.inputs.values;
+    const lowerWavelength = formatFixed(
+      computeWavelengthInMedium(wavelengthNm, refractiveIndex),
+      0,
+    );
+    const frequency = formatFixed(computeFrequency(wavelengthNm) / 1e12, 0);
     return {
-      drawing: { kind: 'wavefronts', inputs },
-      caption: `The crests are ${top.wavelengthNm} nm apart above the surface and ${bottom.wavelengthNm} nm apart below it. On both sides, ${top.frequencyTHz} trillion of them pass each second.`,
+      drawing: { kind: 'wavefronts', simulation },
+      caption: `The crests are ${wavelengthNm} nm apart above the surface and ${lowerWavelength} nm apart below it. On both sides, ${frequency} trillion of them pass each second.`,
     };
   },
 };
@@ -95,16 +100,13 @@ export const WAVEFRONTS_FIGURE: LessonFigure = {
 export const CRITICAL_ANGLE_FIGURE: LessonFigure = {
   slider: { ...INCIDENCE_SLIDER, min: 20, max: 70, step: 0.5, initialValue: 40 },
   computeContent(incidenceDeg, getMedium) {
-    const inputs = createBoundaryInputs(getMedium('water'), getMedium('air'), incidenceDeg);
-    // The Lab's diagram marks the critical angle and has the total internal reflection banner.
-    const diagram = { ...createLabDiagram(inputs, 1), hasSource: false };
-    const { refraction, reflectance } = diagram.result;
+    const media = { top: getMedium('water'), bottom: getMedium('air') };
+    const { simulation, refraction, reflectance } = traceFigure({
+      values: { incidenceDeg },
+      media,
+    });
     return {
-      drawing: {
-        kind: 'scene',
-        description: describeBoundaryInputs(inputs),
-        buildScene: viewport => buildInstrumentedScene(diagram, inputs, viewport),
-      },
+      drawing: { kind: 'simulation', simulation },
       caption:
         refraction.kind === 'refracted'
           ? `${formatPercent(1 - reflectance)} of the light escapes into the air, at ${formatAngle(refraction.refractionDeg, 1)} to the normal. The rest is reflected.`

@@ -1,7 +1,7 @@
 import type { ChartData } from '../../../types/chart';
 import type { LessonFigure, MediumLookup } from '../../../types/lessonFigure';
-import { createReflectanceChart } from '../../simulations/boundary/boundaryCharts';
-import { WAVELENGTH_RANGE } from '../../simulations/boundary/boundaryControls';
+import { createReflectanceData } from '../../simulations/boundary/boundaryCharts';
+import { WAVELENGTH_SLIDER } from '../../simulations/definition/instrumentTools';
 import { createAxis, fitAxis, sampleCurve } from '../../scene/chart';
 import { formatFixed, formatPercent, formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import { computeIndexAtWavelength, REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
@@ -12,8 +12,8 @@ import { INCIDENCE_SLIDER } from './boundaryFigures';
 
 function createPolarizationChart(getMedium: MediumLookup): ChartData {
   const { refractiveIndex } = getMedium('water');
-  const sChart = createReflectanceChart(AIR_INDEX, refractiveIndex, 's');
-  const pChart = createReflectanceChart(AIR_INDEX, refractiveIndex, 'p');
+  const sChart = createReflectanceData(AIR_INDEX, refractiveIndex, 's');
+  const pChart = createReflectanceData(AIR_INDEX, refractiveIndex, 'p');
   const sSeries = sChart.series.map(
     series => ({ ...series, id: 's', color: 'refractionAngle', style: 'dashed' }) as const,
   );
@@ -43,12 +43,12 @@ export const REFLECTANCE_FIGURE: LessonFigure = {
 
 function createFlintIndexChart(getMedium: MediumLookup): ChartData {
   const medium = getMedium('flint-glass');
-  const points = sampleCurve(WAVELENGTH_RANGE, wavelengthNm =>
+  const points = sampleCurve(WAVELENGTH_SLIDER.range, wavelengthNm =>
     computeIndexAtWavelength(medium, wavelengthNm),
   );
   const indices = points.map(point => point.y);
   return {
-    xAxis: createAxis(WAVELENGTH_RANGE, 100, ' nm'),
+    xAxis: createAxis(WAVELENGTH_SLIDER.range, 100, ' nm'),
     yAxis: fitAxis(indices, 0.01),
     series: [{ id: 'index', points, color: 'spectrum', style: 'solid' }],
   };
@@ -56,7 +56,7 @@ function createFlintIndexChart(getMedium: MediumLookup): ChartData {
 
 export const DISPERSION_CURVE_FIGURE: LessonFigure = {
   slider: {
-    ...WAVELENGTH_RANGE,
+    ...WAVELENGTH_SLIDER.range,
     label: 'Wavelength',
     unit: ' nm',
     initialValue: REFERENCE_WAVELENGTH_NM,

@@ -1,11 +1,12 @@
 import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
-import type { ExperimentInputs, TracedExperimentId } from '../../../types/simulation';
+import type { InputChanges } from '../../../types/simulation';
 import { traceBlock } from '../../simulations/block/blockModel';
 import { traceDepth } from '../../simulations/depth/depthModel';
 import { traceFibre, type FibreOutcome } from '../../simulations/fibre/fibreModel';
 import { CURVATURE_RANGE, traceLens, type LensFocus } from '../../simulations/lens/lensModel';
 import { traceRaindrop } from '../../simulations/raindrop/raindropModel';
 import { formatInputLength, formatLength } from '../../simulations/definition/readouts';
+import { getDefinition } from '../../simulations/registry/simulations';
 import { formatAngle } from '../../text/formatting';
 import { INCIDENCE_SLIDER } from './boundaryFigures';
 
@@ -17,8 +18,8 @@ const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
   leaking: 'The ray meets the wall at less than the critical angle and leaks into the cladding.',
 };
 
-function createDrawing(experimentId: TracedExperimentId, inputs: ExperimentInputs): LessonDrawing {
-  return { kind: 'simulation', simulation: { kind: 'experiment', experimentId, inputs } };
+function createDrawing(simulationId: string, inputs: InputChanges): LessonDrawing {
+  return { kind: 'simulation', simulation: getDefinition(simulationId).createSimulation(inputs) };
 }
 
 function describeFocus(focus: LensFocus | null): string {

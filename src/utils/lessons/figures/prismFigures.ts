@@ -1,12 +1,13 @@
 import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
-import type { PrismInputs } from '../../../types/simulation';
+import type { Medium } from '../../../types/material';
 import { formatAngle } from '../../text/formatting';
 import { tracePrism } from '../../optics/prism';
 import { traceSpectrum } from '../../optics/prismSpectrum';
-import { createPrismInputs } from '../../simulations/prism/prismInputs';
+import { prismSimulation } from '../../simulations/prism/prismSimulation';
 
-function createDrawing(inputs: PrismInputs): LessonDrawing {
-  return { kind: 'simulation', simulation: { kind: 'prism', inputs } };
+function createDrawing(material: Medium, apexDeg: number, entryDeg: number): LessonDrawing {
+  const inputs = { values: { apexDeg, entryDeg }, media: { material } };
+  return { kind: 'simulation', simulation: prismSimulation.createSimulation(inputs) };
 }
 
 export const SPECTRUM_FIGURE: LessonFigure = {
@@ -19,10 +20,10 @@ export const SPECTRUM_FIGURE: LessonFigure = {
     initialValue: 60,
   },
   computeContent(apexDeg, getMedium) {
-    const inputs = createPrismInputs(getMedium('sf11-glass'), apexDeg, 60);
-    const { spreadDeg } = traceSpectrum(inputs.medium, apexDeg, inputs.entryDeg);
+    const material = getMedium('sf11-glass');
+    const { spreadDeg } = traceSpectrum(material, apexDeg, 60);
     return {
-      drawing: createDrawing(inputs),
+      drawing: createDrawing(material, apexDeg, 60),
       caption:
         spreadDeg === null
           ? 'Violet is totally reflected inside the prism.'
@@ -35,10 +36,10 @@ export const PRISM_DEVIATION_FIGURE: LessonFigure = {
   slider: { label: 'Entry angle', unit: '°', min: 25, max: 80, step: 0.5, initialValue: 35 },
   computeContent(entryDeg, getMedium) {
     // A medium without dispersion is drawn with one yellow ray.
-    const inputs = createPrismInputs({ ...getMedium('crown-glass'), cauchyB: 0 }, 60, entryDeg);
-    const ray = tracePrism(inputs.medium.refractiveIndex, inputs.apexDeg, entryDeg);
+    const material = { ...getMedium('crown-glass'), cauchyB: 0 };
+    const ray = tracePrism(material.refractiveIndex, 60, entryDeg);
     return {
-      drawing: createDrawing(inputs),
+      drawing: createDrawing(material, 60, entryDeg),
       caption:
         ray.kind === 'exited'
           ? `The ray leaves at ${formatAngle(ray.exitDeg, 1)}, so the deviation is ${formatAngle(ray.deviationDeg, 1)}. How small can you make it?`

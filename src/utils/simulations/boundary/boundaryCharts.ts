@@ -1,16 +1,17 @@
 import type { ChartData } from '../../../types/chart';
 import type { Polarization } from '../../../types/simulation';
+import type { SimulationChart } from '../../../types/simulationResult';
 import { createAxis, sampleCurve } from '../../scene/chart';
-import { formatPercent, formatSpokenAngle } from '../../text/formatting';
-import type { BoundaryResult } from '../../optics/boundary';
+import { formatAngle, formatPercent, formatSpokenAngle } from '../../text/formatting';
 import { computeReflectance } from '../../optics/fresnel';
 import { computeCriticalAngle, refractRay } from '../../optics/snell';
+import type { BoundaryModel } from './boundaryModel';
 
 const ANGLE_AXIS = createAxis({ min: 0, max: 90 }, 30, '°');
 const PERCENT_AXIS = createAxis({ min: 0, max: 100 }, 25, '%');
 
 /** Plots θ2 against θ1. The curve ends at the critical angle. */
-export function createRefractionChart(n1: number, n2: number): ChartData {
+function createRefractionData(n1: number, n2: number): ChartData {
   const points = sampleCurve({ min: 0, max: computeCriticalAngle(n1, n2) ?? 90 }, incidenceDeg => {
     const refraction = refractRay(n1, n2, incidenceDeg);
     return refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
@@ -23,7 +24,7 @@ export function createRefractionChart(n1: number, n2: number): ChartData {
 }
 
 /** Plots the reflected percentage against θ1. */
-export function createReflectanceChart(
+export function createReflectanceData(
   n1: number,
   n2: number,
   polarization: Polarization,
@@ -41,14 +42,35 @@ export function createReflectanceChart(
   };
 }
 
-export function describeRefractionChart({ incidenceDeg, refraction }: BoundaryResult): string {
-  const outcome =
-    refraction.kind === 'refracted'
-      ? formatSpokenAngle(refraction.refractionDeg)
-      : 'no refracted ray';
-  return `Chart of the angle of refraction against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${outcome}.`;
+function createRefractionChart({ result }: BoundaryModel, precision: number): SimulationChart {
+  const { n1, n2, incidenceDeg, refraction } = result;
+  const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : null;
+  const outcome = refractionDeg === null ? 'no refracted ray' : formatSpokenAngle(refractionDeg);
+  return {
+    title: 'θ₂ against θ₁',
+    detail: refractionDeg === null ? 'Reflected' : `θ₂ = ${formatAngle(refractionDeg, precision)}`,
+    description: `Chart of the angle of refraction against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${outcome}.`,
+    dataKey: `${n1} ${n2}`,
+    createData: () => createRefractionData(n1, n2),
+    marker: refractionDeg === null ? null : { x: incidenceDeg, y: refractionDeg },
+  };
 }
 
-export function describeReflectanceChart({ incidenceDeg, reflectance }: BoundaryResult): string {
-  return `Chart of the reflectance against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${formatPercent(reflectance)}.`;
+function createReflectanceChart({ values, result }: BoundaryModel): SimulationChart {
+  const { n1, n2, incidenceDeg, reflectance } = result;
+  return {
+    title: 'Reflectance',
+    detail: formatPercent(reflectance),
+    description: `Chart of the reflectance against the angle of incidence: ${formatSpokenAngle(incidenceDeg)} gives ${formatPercent(reflectance)}.`,
+    dataKey: `${n1} ${n2} ${values.polarization}`,
+    createData: () => createReflectanceData(n1, n2, values.polarization),
+    marker: { x: incidenceDeg, y: 100 * reflectance },
+  };
+}
+
+export function createBoundaryCharts(model: BoundaryModel, precision: number): SimulationChart[] {
+  return [
+    ...(model.values.showRefractionChart ? [createRefractionChart(model, precision)] : []),
+    ...(model.values.showReflectanceChart ? [createReflectanceChart(model)] : []),
+  ];
 }

@@ -1,8 +1,7 @@
-import type { BoundaryInputs } from '../../../types/simulation';
 import { describeMedium } from '../../materials/media';
 import { formatSpokenAngle } from '../../text/formatting';
 import type { BoundaryResult } from '../../optics/boundary';
-import { solveBoundaryInputs } from './boundaryModel';
+import type { BoundaryModel } from './boundaryModel';
 
 function describeIncidence(incidenceDeg: number, topName: string, bottomName: string): string {
   return `Light in ${topName} meets ${bottomName} at ${formatSpokenAngle(incidenceDeg)}`;
@@ -28,11 +27,11 @@ export function describeBoundary(
   return `${passage} and bends ${direction} the normal, to ${refractionAngle}.`;
 }
 
-/** Describes the Lab, without the outcome while the answers are hidden. */
-export function describeBoundaryInputs(inputs: BoundaryInputs): string {
-  const topName = describeMedium(inputs.topMedium);
-  const bottomName = describeMedium(inputs.bottomMedium);
-  return inputs.options.hideAnswers
-    ? `${describeIncidence(inputs.incidenceDeg, topName, bottomName)}. The answers are hidden.`
-    : describeBoundary(solveBoundaryInputs(inputs), topName, bottomName);
+export function describeBoundaryQuestion({ values, media }: BoundaryModel): string {
+  const { top, bottom } = media;
+  return describeIncidence(values.incidenceDeg, describeMedium(top), describeMedium(bottom));
+}
+
+export function describeBoundaryOutcome({ result, media }: BoundaryModel): string {
+  return describeBoundary(result, describeMedium(media.top), describeMedium(media.bottom));
 }

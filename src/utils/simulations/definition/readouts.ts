@@ -1,5 +1,13 @@
-import type { Readout } from '../../../types/experiment';
-import { formatAngle, formatDecimal, formatFixed } from '../../text/formatting';
+import type { Medium } from '../../../types/material';
+import type { MediumControl } from '../../../types/simulationControls';
+import type { Readout } from '../../../types/simulationResult';
+import {
+  formatAngle,
+  formatDecimal,
+  formatFixed,
+  formatIndex,
+  formatInputAngle,
+} from '../../text/formatting';
 import { roundToSignificant } from '../../math/rounding';
 
 /** Formats a computed length with two decimals, or with two significant figures below 0.1 cm. */
@@ -24,4 +32,32 @@ export function createAngleReadout(
   return typeof angleDeg === 'number'
     ? { ...readout, value: formatAngle(angleDeg, precision) }
     : { ...readout, value: 'None', tone: 'neutral' };
+}
+
+/**
+ * Creates the readout of a notable angle of a slider, which is at `sliderDeg`. It has extra digits
+ * while the two angles differ but would read the same.
+ */
+export function createTargetReadout(
+  readout: Omit<Readout, 'value'> & Required<Pick<Readout, 'target'>>,
+  sliderDeg: number,
+  precision: number,
+): Readout {
+  const targetDeg = readout.target.value;
+  const text = formatAngle(targetDeg, precision);
+  const isAmbiguous = sliderDeg !== targetDeg && formatAngle(sliderDeg, precision) === text;
+  return { ...readout, value: isAmbiguous ? formatInputAngle(targetDeg, precision) : text };
+}
+
+/** Creates the row under a medium's picker that gives its index. */
+export function createIndexReadout({ key, label }: MediumControl, medium: Medium): Readout {
+  return {
+    id: `${key}-index`,
+    label: `${label}, refractive index`,
+    symbol: 'n',
+    value: formatIndex(medium.refractiveIndex),
+    tone: 'neutral',
+    mediumKey: key,
+    isGiven: true,
+  };
 }

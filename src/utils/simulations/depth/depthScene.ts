@@ -1,4 +1,4 @@
-import type { DrawingOptions } from '../../../types/experiment';
+import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
 import { computeDistance, movePoint } from '../../math/vectors';

@@ -1,4 +1,4 @@
-import type { DrawingOptions } from '../../../types/experiment';
+import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
 import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';

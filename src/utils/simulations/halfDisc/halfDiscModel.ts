@@ -1,7 +1,6 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import { computeDistance } from '../../math/vectors';
-import { computeReflectance } from '../../optics/fresnel';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import { traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
@@ -23,7 +22,6 @@ export interface HalfDiscModel extends HalfDiscInputs {
   centerHit: RayHit | null;
   /** The light reaches the flat face from inside the disc. */
   isLeaving: boolean;
-  partialReflection: { direction: Point; reflectance: number } | null;
   criticalAngleDeg: number | null;
 }
 
@@ -54,20 +52,12 @@ export function traceHalfDisc(inputs: HalfDiscInputs): HalfDiscModel {
   const centerHit = trace.hits[centerIndex] ?? null;
   const isLeaving = centerIndex > 0;
 
-  function tracePartialReflection({ incidenceDeg }: RayHit): HalfDiscModel['partialReflection'] {
-    const { finalRay } = traceRay(sourceRay, surfaces, { partialReflectionIndexes: [centerIndex] });
-    const [n1, n2] = isLeaving ? [discIndex, AIR_INDEX] : [AIR_INDEX, discIndex];
-    return { direction: finalRay.direction, reflectance: computeReflectance(n1, n2, incidenceDeg) };
-  }
-
-  const reflectsPartly = centerHit?.kind === 'refracted' && discIndex !== AIR_INDEX;
   return {
     ...inputs,
     sourceDirection: sourceRay.direction,
     trace,
     centerHit,
     isLeaving,
-    partialReflection: reflectsPartly ? tracePartialReflection(centerHit) : null,
     criticalAngleDeg: computeCriticalAngle(discIndex, AIR_INDEX),
   };
 }

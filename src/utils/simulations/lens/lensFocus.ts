@@ -20,7 +20,7 @@ export function drawFocus(
   const { origin, scale } = projection;
   const center = projectPoint(focus.position, projection);
   const name = focus.kind === 'real' ? 'Real focus' : 'Virtual focus';
-  const label = { id: 'focus', tone: 'refraction', variant: 'name' } as const;
+  const label = { id: 'focus', hiddenText: 'Focus', tone: 'refraction', variant: 'name' } as const;
   const lineY = origin.y + LENS_HALF_HEIGHT_CM * scale + 8;
   if (center.x < 0 || center.x > viewport.width) {
     const [text, headingDeg] = center.x < 0 ? [`← ${name}`, 180] : [`${name} →`, 0];

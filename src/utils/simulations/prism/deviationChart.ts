@@ -1,10 +1,12 @@
 import type { ChartData } from '../../../types/chart';
+import type { SimulationChart } from '../../../types/simulationResult';
 import { createAxis, fitAxis, sampleCurve } from '../../scene/chart';
-import { formatAngle } from '../../text/formatting';
+import { formatAngle, formatSpokenAngle } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { computeMinimumDeviation, computeMinimumEntryAngle, tracePrism } from '../../optics/prism';
-import { ENTRY_RANGE } from './prismControls';
+import { ENTRY_RANGE, type PrismModel } from './prismModel';
+import { formatDeviation } from './prismReadouts';
 
 const ENTRY_AXIS = createAxis({ min: 0, max: 90 }, 30, '°');
 /** Keeps the first sample off the critical angle, where rounding decides whether the ray exits. */
@@ -12,11 +14,11 @@ const CRITICAL_OFFSET_DEG = 1e-6;
 /** The curve is nearly level at its minimum, so that point is given more exactly than the rest. */
 const MINIMUM_DECIMAL_COUNT = 2;
 
-/** Plots the deviation over the entry angles at which a ray exits. Returns null when none does. */
-export function createDeviationChart(refractiveIndex: number, apexDeg: number): ChartData | null {
+/** Plots the deviation over the entry angles at which a ray exits. */
+export function createDeviationData(refractiveIndex: number, apexDeg: number): ChartData {
   const minEntryDeg = computeMinimumEntryAngle(refractiveIndex, apexDeg);
   if (minEntryDeg === null || minEntryDeg >= ENTRY_RANGE.max) {
-    return null;
+    return { xAxis: ENTRY_AXIS, yAxis: ENTRY_AXIS, series: [] };
   }
   const entryRange = { min: minEntryDeg + CRITICAL_OFFSET_DEG, max: ENTRY_RANGE.max };
   const points = sampleCurve(entryRange, entryDeg => {
@@ -58,8 +60,35 @@ export function findMinimumDeviationTarget(
   }
   const entryDeg = roundToDecimals(minimum.entryDeg, MINIMUM_DECIMAL_COUNT);
   const deviation = formatAngle(minimum.deviationDeg, MINIMUM_DECIMAL_COUNT);
-  const statement = `At ${wavelength} the minimum is ${deviation}, at an entry angle of ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
+  const statement = `The minimum for ${wavelength} is ${deviation}, at ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
   return entryDeg > ENTRY_RANGE.max
     ? { entryDeg: null, explanation: `${statement}, which is past the end of the slider.` }
-    : { entryDeg, explanation: `${statement}, where the ray crosses the prism symmetrically.` };
+    : { entryDeg, explanation: `${statement}, where the path is symmetric.` };
+}
+
+export function createDeviationChart(
+  { values: { apexDeg, entryDeg }, media }: PrismModel,
+  precision: number,
+): SimulationChart {
+  const { refractiveIndex } = media.material;
+  const ray = tracePrism(refractiveIndex, apexDeg, entryDeg);
+  const minimum = findMinimumDeviationTarget(refractiveIndex, apexDeg);
+  const outcome = ray.kind === 'exited' ? formatSpokenAngle(ray.deviationDeg) : 'no exit ray';
+  return {
+    title: 'Deviation against entry',
+    detail: formatDeviation(ray, precision),
+    caption: minimum.explanation,
+    description: `Chart of the deviation against the entry angle: ${formatSpokenAngle(entryDeg)} gives ${outcome}.`,
+    dataKey: `${refractiveIndex} ${apexDeg}`,
+    createData: () => createDeviationData(refractiveIndex, apexDeg),
+    marker: ray.kind === 'exited' ? { x: entryDeg, y: ray.deviationDeg } : null,
+    action:
+      minimum.entryDeg === null
+        ? undefined
+        : {
+            label: 'Go to minimum deviation',
+            icon: 'target',
+            changes: { values: { entryDeg: minimum.entryDeg } },
+          },
+  };
 }

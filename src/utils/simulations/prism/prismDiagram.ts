@@ -1,7 +1,13 @@
 import type { Point } from '../../../types/geometry';
-import type { PrismInputs } from '../../../types/simulation';
+import type { Medium } from '../../../types/material';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import { movePoint } from '../../math/vectors';
+
+export interface PrismParameters {
+  medium: Medium;
+  apexDeg: number;
+  entryDeg: number;
+}
 
 /** Where a prism is on a canvas, and how large. */
 export interface PrismPlacement {
@@ -11,7 +17,7 @@ export interface PrismPlacement {
 
 /** What a drawing of a prism shows. */
 export interface PrismDiagram {
-  inputs: PrismInputs;
+  inputs: PrismParameters;
   spectrum: PrismSpectrum;
   placement: PrismPlacement;
   /** The color of the light wherever its wavelengths have not separated. */
@@ -33,6 +39,6 @@ export function computeNormalHeading(apexDeg: number): number {
 }
 
 /** Returns the heading from the entry point to the source. */
-export function computeSourceHeading({ apexDeg, entryDeg }: PrismInputs): number {
+export function computeSourceHeading({ apexDeg, entryDeg }: PrismParameters): number {
   return computeNormalHeading(apexDeg) - entryDeg;
 }

@@ -1,20 +1,18 @@
 import type { Size, Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { Scene } from '../../../types/scene';
-import type { PrismInputs } from '../../../types/simulation';
 import { cosDeg, sinDeg } from '../../math/angles';
-import type { PrismPlacement } from './prismDiagram';
+import type { PrismParameters, PrismPlacement } from './prismDiagram';
 import { buildPrismScene } from './prismScene';
 import { traceSpectrum } from '../../optics/prismSpectrum';
 import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { describePrismPassage } from './describePrismPassage';
 
 /** The largest fractions of a figure's height and width that the prism covers. */
 const HEIGHT_FRACTION = 0.74;
 const WIDTH_FRACTION = 0.56;
 
 /** A medium without dispersion stands for one wavelength, unless it is a vacuum. */
-function isMonochromatic({ cauchyB, refractiveIndex }: Medium): boolean {
+export function isMonochromatic({ cauchyB, refractiveIndex }: Medium): boolean {
   return cauchyB === 0 && refractiveIndex > 1;
 }
 
@@ -28,17 +26,16 @@ function computePlacement(apexDeg: number, { width, height }: Size): PrismPlacem
   return { apex, faceLength };
 }
 
-export function buildPrismFigure(inputs: PrismInputs, viewport: Viewport): Scene {
-  const { medium, apexDeg, entryDeg } = inputs;
+export function buildPrismFigure(
+  inputs: PrismParameters,
+  viewport: Viewport,
+  spectrum = traceSpectrum(inputs.medium, inputs.apexDeg, inputs.entryDeg),
+): Scene {
+  const { medium, apexDeg } = inputs;
   const beamColor = isMonochromatic(medium) ? RAY_COLOR : WHITE_LIGHT_COLOR;
-  const spectrum = traceSpectrum(medium, apexDeg, entryDeg);
   const placement = computePlacement(apexDeg, viewport);
   return buildPrismScene(
     { inputs, spectrum, placement, beamColor, precision: 1, source: null },
     viewport,
   );
-}
-
-export function describePrism(inputs: PrismInputs): string {
-  return describePrismPassage(isMonochromatic(inputs.medium) ? 'Light' : 'White light', inputs);
 }

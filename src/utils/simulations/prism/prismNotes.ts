@@ -1,52 +1,55 @@
-import type { PrismInputs } from '../../../types/simulation';
+import type { SimulationNote } from '../../../types/simulationResult';
 import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { computeMinimumEntryAngle } from '../../optics/prism';
-import type { PrismSpectrum } from '../../optics/prismSpectrum';
+import type { SpectralRay } from '../../optics/prismSpectrum';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE } from '../../optics/spectrum';
 import { capitalizeFirstLetter, joinWithAnd } from '../../text/text';
-import { ENTRY_RANGE } from './prismControls';
-
-export interface PrismNote {
-  id: 'noBending' | 'reflection' | 'absorption';
-  tone: 'info' | 'warning';
-  message: string;
-}
+import { ENTRY_RANGE, type PrismModel } from './prismModel';
 
 const REFLECTION_CLAUSE = 'reflects inside and does not exit through the second face.';
+const FACE_NAMES: Record<string, string> = { base: 'the base', first: 'the first face' };
 
 /** Names the change that lets red light out. */
-function suggestRemedy({ medium, apexDeg }: PrismInputs): string {
-  const redIndex = computeIndexAtWavelength(medium, RED_LINE.wavelengthNm);
-  const entryDeg = computeMinimumEntryAngle(redIndex, apexDeg);
+function createExitHint({ values, media }: PrismModel): string {
+  const redIndex = computeIndexAtWavelength(media.material, RED_LINE.wavelengthNm);
+  const entryDeg = computeMinimumEntryAngle(redIndex, values.apexDeg);
   const canExit = entryDeg !== null && entryDeg <= ENTRY_RANGE.max;
   return canExit ? 'Try a larger entry angle.' : 'Try a smaller apex angle.';
 }
 
-function describeReflection(inputs: PrismInputs, spectrum: PrismSpectrum): string {
-  if (spectrum.exitedRays.length === 0) {
-    return `Light ${REFLECTION_CLAUSE} ${suggestRemedy(inputs)}`;
-  }
-  const colorNames = joinWithAnd(spectrum.reflectedRays.map(ray => ray.line.name));
-  return `${capitalizeFirstLetter(colorNames)} light ${REFLECTION_CLAUSE}`;
+function getExitFaceName({ trace }: SpectralRay): string | undefined {
+  return trace.kind === 'escaped' ? FACE_NAMES[trace.hits.at(-1)?.surfaceId ?? ''] : undefined;
 }
 
-export function createPrismNotes(inputs: PrismInputs, spectrum: PrismSpectrum): PrismNote[] {
-  const notes: PrismNote[] = [];
-  if (inputs.medium.refractiveIndex === AIR_INDEX) {
-    notes.push({ id: 'noBending', tone: 'info', message: 'No bending: same index as air' });
+function describeReflection(model: PrismModel): string {
+  const { exitedRays, reflectedRays } = model.spectrum;
+  const faceNames = [...new Set(reflectedRays.flatMap(ray => getExitFaceName(ray) ?? []))];
+  const exit = faceNames.length === 0 ? '' : ` It leaves by ${joinWithAnd(faceNames)}.`;
+  if (exitedRays.length === 0) {
+    return `Light ${REFLECTION_CLAUSE}${exit} ${createExitHint(model)}`;
   }
-  if (spectrum.reflectedRays.length > 0) {
-    notes.push({
-      id: 'reflection',
-      tone: 'warning',
-      message: describeReflection(inputs, spectrum),
-    });
+  const colorNames = joinWithAnd(reflectedRays.map(ray => ray.line.name));
+  return `${capitalizeFirstLetter(colorNames)} light ${REFLECTION_CLAUSE}${exit}`;
+}
+
+export function createPrismNotes(model: PrismModel): SimulationNote[] {
+  const { refractiveIndex, cauchyB, materialId, transmissionClass } = model.media.material;
+  if (refractiveIndex === AIR_INDEX) {
+    return [{ tone: 'info', message: 'No bending: same index as air' }];
   }
-  if (inputs.medium.transmissionClass === 'absorbsBlue') {
+  const notes: SimulationNote[] = [];
+  if (model.spectrum.reflectedRays.length > 0) {
+    notes.push({ tone: 'warning', message: describeReflection(model) });
+  }
+  if (materialId === null && cauchyB > 0) {
+    const message = 'An index set by hand has ordinary glass’s dispersion.';
+    notes.push({ tone: 'info', message, isGiven: true });
+  }
+  if (transmissionClass === 'absorbsBlue') {
     const message =
       'This material absorbs blue light, so a real prism would lose that end of the spectrum.';
-    notes.push({ id: 'absorption', tone: 'info', message });
+    notes.push({ tone: 'info', message, isGiven: true });
   }
   return notes;
 }

@@ -1,16 +1,15 @@
 import type { Point, Size } from '../../../types/geometry';
-import type { PrismInputs } from '../../../types/simulation';
 import { computeDistanceToEdge } from '../../math/rectangles';
 import { computeSourceAngle, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../../math/vectors';
-import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
+import { computeNormalHeading, computeSourceHeading, type PrismParameters } from './prismDiagram';
 
 /** The beam's length where it fits, as a fraction of the main area's width. */
 const BEAM_LENGTH_FRACTION = 0.3;
 
 /** Returns the handle's position. The beam is shortened so that the handle stays on `mainArea`. */
 export function computeSourcePosition(
-  inputs: PrismInputs,
+  inputs: PrismParameters,
   entryPoint: Point,
   mainArea: Size,
 ): Point {

@@ -1,13 +1,12 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import type { PrismInputs } from '../../../types/simulation';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { projectPrismPoint, type PrismDiagram } from './prismDiagram';
+import { projectPrismPoint, type PrismDiagram, type PrismParameters } from './prismDiagram';
 import { computePrismLayout, computeMainPlacement, type PrismLayout } from './prismLayout';
 import { buildPrismScene } from './prismScene';
 import { computeSourcePosition } from './prismSource';
@@ -59,7 +58,7 @@ export function computeEntryPosition(
 
 /** Draws the prism with its source, in the part of the canvas that the inset leaves free. */
 export function buildStageScene(
-  inputs: PrismInputs,
+  inputs: PrismParameters,
   spectrum: PrismSpectrum,
   precision: number,
   viewport: Viewport,

@@ -1,4 +1,4 @@
-import type { DrawingOptions } from '../../../types/experiment';
+import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
 import { movePoint } from '../../math/vectors';

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
+import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
+
+export interface ToolbarItem {
+  icon: IconName;
+  label: string;
+  /** The accessible name, where `label` needs its context. */
+  spokenLabel?: string;
+  /** Makes the item a switch. */
+  isChecked?: boolean;
+  testID?: string;
+  onPress(): void;
+}
+
+function ToolbarButton({
+  icon,
+  label,
+  spokenLabel = label,
+  isChecked,
+  testID,
+  onPress,
+}: ToolbarItem): ReactElement {
+  const color = isChecked ? 'accentText' : 'textMuted';
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={spokenLabel}
+      aria-checked={isChecked}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      testID={testID}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} color={color} />
+      <AppText
+        variant={isChecked ? 'footnoteStrong' : 'caption'}
+        color={color}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A row of labeled tools beside a canvas. Like the tab bar, it has a fixed text size. */
+export function Toolbar({ items }: { items: readonly ToolbarItem[] }): ReactElement {
+  return (
+    <View role="toolbar" style={styles.toolbar}>
+      {items.map(item => (
+        <ToolbarButton key={item.label} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { ...READABLE_WIDTH_STYLE, flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 6 },
+  label: { fontSize: 11, lineHeight: 16 },
+});

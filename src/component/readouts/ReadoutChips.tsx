@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Readout } from '../../types/simulationResult';
+import { AppText } from '../text/AppText';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADII, SPACING } from '../theme/tokens';
+import { TONE_COLOR_NAMES } from './toneColorNames';
+
+interface ReadoutChipsProps {
+  readouts: readonly Readout[];
+  testIDPrefix: string;
+}
+
+/** A row of those `readouts` that are chips. */
+export function ReadoutChips({ readouts, testIDPrefix }: ReadoutChipsProps): ReactElement | null {
+  const styles = useStyles();
+  const chips = readouts.filter(readout => readout.isChip);
+  if (chips.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {chips.map(({ id, label, value, tone }) => (
+        <AppText
+          key={id}
+          variant="footnoteStrong"
+          color={TONE_COLOR_NAMES[tone]}
+          aria-label={`${label}: ${value}`}
+          testID={`${testIDPrefix}-${id}`}
+          style={styles.chip}
+        >
+          {value}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: SPACING.xs },
+  chip: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Readout } from '../../types/simulationResult';
+import { expandUnits } from '../../utils/text/speech';
+import { AppText } from '../text/AppText';
+import { SPACING } from '../theme/tokens';
+import { TONE_COLOR_NAMES } from './toneColorNames';
+
+interface ReadoutRowProps extends Readout {
+  testIDPrefix: string;
+}
+
+/** A readout on one line: its symbol or label, then its value. */
+export const ReadoutRow = memo(function ReadoutRow({
+  id,
+  label,
+  symbol,
+  value,
+  unit = '',
+  tone,
+  testIDPrefix,
+}: ReadoutRowProps): ReactElement {
+  return (
+    <View
+      accessible
+      aria-label={expandUnits(`${label}: ${value} ${unit}`).trim()}
+      style={styles.row}
+    >
+      <AppText variant={symbol ? 'symbol' : 'footnote'} color="textMuted" style={styles.label}>
+        {symbol ?? label}
+      </AppText>
+      <AppText variant="number" color={TONE_COLOR_NAMES[tone]} testID={`${testIDPrefix}-${id}`}>
+        {value}
+      </AppText>
+      {unit !== '' && (
+        <AppText variant="caption" color="textMuted">
+          {unit}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xs },
+  label: { flexGrow: 1, lineHeight: 21 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionRow } from '../../../component/controls/ActionRow';
+import { SwitchRow } from '../../../component/controls/SwitchRow';
+import { Divider } from '../../../component/layout/Divider';
+import { Sheet } from '../../../component/overlays/Sheet';
+import { useAppDispatch } from '../../../store/hooks';
+import { simulationReset } from '../../../store/inputs/simulationsSlice';
+import { isControlActive } from '../../../utils/simulations/definition/inputs';
+import { useRunAction } from './useRunAction';
+import type { SimulationDraftProps } from './useSimulationDraft';
+
+interface MoreSheetProps extends SimulationDraftProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** A switch for every tool of a simulation, and its less common actions. */
+export function MoreSheet({ draft, isVisible, onClose }: MoreSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction(draft);
+  const { id, tools } = draft.definition;
+  const { inputs, listActions } = draft.committedValues;
+
+  function closeAndRun(callback: () => void): void {
+    onClose();
+    callback();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title="Instruments" onClose={onClose}>
+      <View>
+        {tools
+          .filter(tool => isControlActive(tool, inputs.values))
+          .map(({ key, icon, label, description }) => (
+            <SwitchRow
+              key={key}
+              icon={icon}
+              label={label}
+              description={description}
+              value={inputs.values[key] === true}
+              onChange={value => draft.commitChanges({ values: { [key]: value } })}
+            />
+          ))}
+        <Divider />
+        {listActions()
+          .filter(action => 'simulation' in action)
+          .map(action => (
+            <ActionRow
+              key={action.label}
+              icon={action.icon}
+              label={action.label}
+              onPress={() => closeAndRun(() => runAction(action))}
+            />
+          ))}
+        <ActionRow
+          icon="restore"
+          label="Reset"
+          description="Returns to the starting values"
+          onPress={() => closeAndRun(() => dispatch(simulationReset(id)))}
+        />
+      </View>
+    </Sheet>
+  );
+}

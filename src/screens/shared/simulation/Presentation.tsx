@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SimulationLayout } from '../../../component/layout/SimulationLayout';
+import { CANVAS_COLORS } from '../../../component/theme/colors';
+import { ThemeProvider } from '../../../component/theme/ThemeProvider';
+import { useAppNavigation } from '../useAppNavigation';
+import { ActionLinks } from './ActionLinks';
+import { PresentationValues } from './PresentationValues';
+import { SimulationCanvas } from './SimulationCanvas';
+import { SimulationFields } from './SimulationFields';
+import { SimulationToolbar } from './SimulationToolbar';
+import type { SimulationDraftProps } from './useSimulationDraft';
+
+const TEST_ID_PREFIX = 'presentation';
+
+interface PresentationProps extends SimulationDraftProps {
+  /** Shown after the simulation's own actions. */
+  actions?: ReactNode;
+}
+
+/** A simulation that fills the screen, with its givens and results. It is dark in both themes. */
+export function Presentation({ draft, actions }: PresentationProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ThemeProvider preference="dark">
+      {Platform.OS === 'android' && <StatusBar hidden />}
+      <SafeAreaView style={styles.screen}>
+        <SimulationLayout
+          key={draft.definition.id}
+          canvas={
+            <>
+              <SimulationCanvas
+                draft={draft}
+                variant="presentation"
+                testIDPrefix={TEST_ID_PREFIX}
+              />
+              <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />
+            </>
+          }
+          toolbar={
+            <SimulationToolbar
+              draft={draft}
+              testIDPrefix={`${TEST_ID_PREFIX}-tool`}
+              lastItem={{
+                icon: 'arrow-collapse',
+                label: 'Leave',
+                spokenLabel: 'Leave presentation',
+                onPress: navigation.goBack,
+              }}
+            />
+          }
+        >
+          <SimulationFields draft={draft} hasStepButtons testIDPrefix={TEST_ID_PREFIX} />
+          <View style={styles.actions}>
+            <ActionLinks draft={draft} />
+            {actions}
+          </View>
+        </SimulationLayout>
+      </SafeAreaView>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: CANVAS_COLORS.background },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraftValues } from '../../../component/hooks/useDraft';
+import { ReadoutChips } from '../../../component/readouts/ReadoutChips';
+import { ReadoutStatistics } from '../../../component/readouts/ReadoutStatistics';
+import { AppText } from '../../../component/text/AppText';
+import { SPACING } from '../../../component/theme/tokens';
+import type { Medium } from '../../../types/material';
+import type { Readout } from '../../../types/simulationResult';
+import { getMediumLabel } from '../../../utils/materials/media';
+import { formatIndex } from '../../../utils/text/formatting';
+import type { SimulationDraftProps } from './useSimulationDraft';
+
+function formatGiven(medium: Medium): string {
+  const index = `n\u00A0=\u00A0${formatIndex(medium.refractiveIndex)}`;
+  return medium.name === null ? index : `${getMediumLabel(medium)}, ${index}`;
+}
+
+/** The sliders and the media show the givens, and a medium's other values are detail. */
+function isResult({ isGiven, isChip, mediumKey, isPrimary }: Readout): boolean {
+  return isPrimary ?? (!isGiven && !isChip && mediumKey === undefined);
+}
+
+/** The media and the results of a simulation, large enough to read across a room. */
+export function PresentationValues({
+  draft,
+  testIDPrefix,
+}: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
+  const { tracedMedia, readouts } = useDraftValues(draft);
+  const givens = new Set(Object.values(tracedMedia).map(formatGiven));
+  return (
+    <View style={styles.values}>
+      <View style={styles.row}>
+        {[...givens].map((text, index) => (
+          <AppText key={index} variant="heading" allowFontScaling={false}>
+            {text}
+          </AppText>
+        ))}
+      </View>
+      <View style={styles.row}>
+        <ReadoutStatistics
+          readouts={readouts.filter(isResult)}
+          variant="numberLarge"
+          testIDPrefix={testIDPrefix}
+          onChange={draft.commitChanges}
+        />
+      </View>
+      <ReadoutChips readouts={readouts} testIDPrefix={testIDPrefix} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Toolbar, type ToolbarItem } from '../../../component/layout/Toolbar';
+import { READABLE_WIDTH_STYLE, SPACING } from '../../../component/theme/tokens';
+import { AnswerModeControl } from './AnswerModeControl';
+import { MoreSheet } from './MoreSheet';
+import type { SimulationDraftProps } from './useSimulationDraft';
+
+interface SimulationToolbarProps extends SimulationDraftProps {
+  /** Enters or leaves presentation mode. */
+  lastItem: ToolbarItem;
+  testIDPrefix?: string;
+}
+
+/** The tools of a simulation, and the row of answer modes that the Answers tool opens. */
+export function SimulationToolbar({
+  draft,
+  lastItem,
+  testIDPrefix = 'tool',
+}: SimulationToolbarProps): ReactElement {
+  const { values } = draft.committedValues.inputs;
+  const [isMoreOpen, setIsMoreOpen] = useState(false);
+  const [areModesOpen, setAreModesOpen] = useState(false);
+  const hidesAnswers = values.answerMode !== 'all';
+
+  const items: ToolbarItem[] = [
+    ...draft.definition.tools
+      .filter(tool => tool.isInToolbar)
+      .map(({ key, icon, label }) => ({
+        icon,
+        label,
+        isChecked: values[key] === true,
+        onPress: () => draft.commitChanges({ values: { [key]: !values[key] } }),
+      })),
+    {
+      icon: hidesAnswers ? 'eye-off-outline' : 'eye-outline',
+      label: 'Answers',
+      isChecked: areModesOpen || hidesAnswers,
+      onPress: () => setAreModesOpen(!areModesOpen),
+    },
+    { icon: 'tune-variant', label: 'More', onPress: () => setIsMoreOpen(true) },
+    lastItem,
+  ];
+
+  return (
+    <>
+      <Toolbar
+        items={items.map(item => ({
+          ...item,
+          testID: `${testIDPrefix}-${item.label.toLowerCase()}`,
+        }))}
+      />
+      {areModesOpen && (
+        <View style={styles.modes}>
+          <AnswerModeControl
+            value={values.answerMode}
+            onChange={answerMode => draft.commitChanges({ values: { answerMode } })}
+          />
+        </View>
+      )}
+      <MoreSheet draft={draft} isVisible={isMoreOpen} onClose={() => setIsMoreOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraftValues } from '../../component/hooks/useDraft';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Columns } from '../../component/layout/Columns';
+import { ReadoutRow } from '../../component/readouts/ReadoutRow';
+import type { MediumControl } from '../../types/simulationControls';
+import { MediumPicker } from '../shared/materialList/MediumPicker';
+import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
+
+interface MediumProps extends SimulationDraftProps {
+  control: MediumControl;
+}
+
+function MediumReadouts({ draft, control }: MediumProps): ReactElement[] {
+  return useDraftValues(draft)
+    .readouts.filter(readout => readout.mediumKey === control.key)
+    .map(readout => (
+      <ReadoutRow key={readout.id} {...readout} testIDPrefix={draft.definition.testIDPrefix} />
+    ));
+}
+
+function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
+  const { hasLargeText } = useWindowLayout();
+  const { key, label, sheetTitle, isHiddenAtDefault, getUnavailableReason } = control;
+  const { sliders, testIDPrefix, createSimulation } = draft.definition;
+  const medium = draft.committedValues.inputs.media[key];
+  const defaultMedium = createSimulation().inputs.media[key];
+  const isDefault = medium?.refractiveIndex === defaultMedium?.refractiveIndex;
+  if (medium === undefined || (isHiddenAtDefault && isDefault)) {
+    return null;
+  }
+  // Where a slider sets the index, a material is an optional way to fill that slider in.
+  const pickerProps = sliders.some(slider => slider.key === key)
+    ? {
+        label: hasLargeText ? 'Use material' : label,
+        actionLabel: hasLargeText ? undefined : 'Use material',
+        mediumName: medium.name ?? 'Index set by hand',
+      }
+    : { label, allowsEnteredIndex: true };
+
+  return (
+    <View style={styles.column}>
+      <MediumPicker
+        {...pickerProps}
+        sheetTitle={sheetTitle}
+        medium={medium}
+        getUnavailableReason={getUnavailableReason}
+        testID={`${testIDPrefix}-${key}-picker`}
+        onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
+      />
+      <View>
+        <MediumReadouts draft={draft} control={control} />
+      </View>
+    </View>
+  );
+}
+
+/** The picker of each medium, above the readouts that belong to that medium. */
+export function MediumColumns({ draft }: SimulationDraftProps): ReactElement {
+  const { mediumControls } = draft.definition;
+
+  function renderColumn(control: MediumControl): ReactElement {
+    return <MediumColumn key={control.key} draft={draft} control={control} />;
+  }
+
+  return (
+    <>
+      {mediumControls.filter(control => control.isHiddenAtDefault).map(renderColumn)}
+      <Columns>
+        {mediumControls.filter(control => !control.isHiddenAtDefault).map(renderColumn)}
+      </Columns>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: 2, paddingBottom: 2 },
+});

@@ -1,0 +1,75 @@
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraftValues } from '../../component/hooks/useDraft';
+import { AppText } from '../../component/text/AppText';
+import { Icon } from '../../component/text/Icon';
+import { SPACING } from '../../component/theme/tokens';
+import type { SimulationDefinition } from '../../types/simulationDefinition';
+import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
+
+const LINE_HEIGHT = 16;
+
+const NOTE_STYLES = {
+  suggestion: { icon: 'lightbulb-on-outline', iconColor: 'accentText', textColor: 'textMuted' },
+  info: { icon: 'information-outline', iconColor: 'textMuted', textColor: 'text' },
+  warning: { icon: 'alert-outline', iconColor: 'accentText', textColor: 'text' },
+} as const;
+
+/** Returns the height of the two lines of a suggestion, or else of one line of a note. */
+export function computeNotesHeight({ suggestion }: SimulationDefinition): number {
+  return suggestion === undefined ? LINE_HEIGHT + SPACING.sm : 2 * LINE_HEIGHT + SPACING.md;
+}
+
+interface NoteProps {
+  tone: keyof typeof NOTE_STYLES;
+  message: string;
+}
+
+const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
+  const { icon, iconColor, textColor } = NOTE_STYLES[tone];
+  return (
+    <View accessible role="note" style={styles.note}>
+      <Icon name={icon} color={iconColor} size={LINE_HEIGHT} />
+      <AppText variant="caption" color={textColor} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+});
+
+function Notes({ draft }: SimulationDraftProps): ReactNode {
+  const { notes } = useDraftValues(draft);
+  const { suggestion } = draft.definition;
+  if (notes.length === 0 && suggestion !== undefined) {
+    return <Note tone="suggestion" message={suggestion} />;
+  }
+  return notes.map(({ tone, message }, index) => (
+    <Note key={index} tone={tone} message={message} />
+  ));
+}
+
+/**
+ * The notes of a simulation, or else its suggestion, above `children`. The column keeps the greatest
+ * height that it has had: in a page scrolled to its end, shrinking would move the controls.
+ */
+export function SimulationNotes({
+  draft,
+  children,
+}: SimulationDraftProps & { children: ReactNode }): ReactElement {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      onLayout={event => setMinHeight(Math.round(event.nativeEvent.layout.height))}
+      style={[styles.column, { minHeight }]}
+    >
+      <Notes draft={draft} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.sm, paddingTop: 6, paddingBottom: 2 },
+  note: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Screen } from '../../component/layout/Screen';
+import { SimulationLayout } from '../../component/layout/SimulationLayout';
+import { useAppSelector } from '../../store/hooks';
+import { selectExperimentId } from '../../store/inputs/simulationsSlice';
+import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
+import { SetupActions } from '../shared/setupSaving/SetupActions';
+import { SimulationCanvas } from '../shared/simulation/SimulationCanvas';
+import { SimulationFields } from '../shared/simulation/SimulationFields';
+import { SimulationToolbar } from '../shared/simulation/SimulationToolbar';
+import { useStoredSimulationDraft } from '../shared/simulation/useSimulationDraft';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { ChartsCard } from './ChartsCard';
+import { ExperimentPicker } from './ExperimentPicker';
+import { ReadoutCard } from './ReadoutCard';
+import { computeNotesHeight, SimulationNotes } from './SimulationNotes';
+import { TableCards } from './TableCards';
+
+interface SimulationScreenProps {
+  simulationId: string;
+  titleAccessory?: ReactNode;
+}
+
+function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProps): ReactElement {
+  const navigation = useAppNavigation();
+  const draft = useStoredSimulationDraft(simulationId);
+  const { inputs, charts, tables } = draft.committedValues;
+  const hasChart = charts.length > 0;
+
+  return (
+    <Screen
+      title={draft.definition.screenName}
+      titleAccessory={titleAccessory}
+      actions={<SetupActions simulation={{ id: simulationId, inputs }} />}
+    >
+      <SimulationLayout
+        key={simulationId}
+        canvas={<SimulationCanvas draft={draft} />}
+        toolbar={
+          <SimulationToolbar
+            draft={draft}
+            lastItem={{
+              icon: 'arrow-expand',
+              label: 'Present',
+              spokenLabel: 'Presentation mode',
+              onPress: () => navigation.navigate('Presentation', { simulationId }),
+            }}
+          />
+        }
+        // A chart takes the position of the readouts, so that it and the notes stay in view.
+        results={hasChart ? <ChartsCard draft={draft} /> : <ReadoutCard draft={draft} />}
+        footer={
+          <SimulationNotes key={`${charts.length} ${tables.length}`} draft={draft}>
+            {hasChart && <ReadoutCard draft={draft} />}
+            {tables.length > 0 && <TableCards draft={draft} />}
+          </SimulationNotes>
+        }
+        footerHeight={computeNotesHeight(draft.definition)}
+      >
+        <SimulationFields draft={draft} />
+      </SimulationLayout>
+    </Screen>
+  );
+}
+
+export function LabScreen(): ReactElement {
+  const simulationId = useAppSelector(selectExperimentId);
+  return <SimulationScreen simulationId={simulationId} titleAccessory={<ExperimentPicker />} />;
+}
+
+export function PrismScreen(): ReactElement {
+  return <SimulationScreen simulationId={prismSimulation.id} />;
+}

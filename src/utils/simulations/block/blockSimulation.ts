@@ -1,0 +1,113 @@
+import type { Readout } from '../../../types/simulationResult';
+import { describeMedium } from '../../materials/media';
+import { formatSpokenAngle } from '../../text/formatting';
+import { expandUnits } from '../../text/speech';
+import { AIR, CROWN_GLASS } from '../definition/defaultMedia';
+import { defineSimulation } from '../definition/defineSimulation';
+import {
+  PARTIAL_REFLECTION_TOOL,
+  PROTRACTOR_TOOL,
+  WAVELENGTH_TOOL,
+  WAVES_TOOL,
+} from '../definition/instrumentTools';
+import { INCIDENCE_RANGE, LENGTH_LIMITS } from '../definition/sliders';
+import { createAngleReadout, formatLength } from '../definition/readouts';
+import { computeDraggedBlockIncidence } from './blockLayout';
+import {
+  THICKNESS_RANGE,
+  traceBlock,
+  type BlockExit,
+  type BlockInputs,
+  type BlockModel,
+} from './blockModel';
+import { buildBlockScene } from './blockScene';
+
+function formatExitReadout(exit: BlockExit | null, precision: number): Readout {
+  if (exit?.kind === 'deviated') {
+    return createAngleReadout(
+      { id: 'deviation', label: 'Deviation', tone: 'neutral' },
+      exit.deviationDeg,
+      precision,
+    );
+  }
+  const shift = { id: 'shift', label: 'Sideways shift' };
+  return exit === null
+    ? { ...shift, value: 'No exit', tone: 'danger' }
+    : { ...shift, value: formatLength(exit.shiftCm), tone: 'success' };
+}
+
+function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Readout[] {
+  return [
+    createAngleReadout(
+      { id: 'inside-angle', label: 'Angle inside', tone: 'refraction' },
+      insideDeg,
+      precision,
+    ),
+    createAngleReadout(
+      { id: 'exit-angle', label: 'Exit angle', tone: 'incidence' },
+      exit?.exitDeg,
+      precision,
+    ),
+    formatExitReadout(exit, precision),
+  ];
+}
+
+function describeQuestion({ values, media }: BlockModel): string {
+  return `Light in ${describeMedium(media.above)} meets a block of ${describeMedium(media.block)} at ${formatSpokenAngle(values.incidenceDeg)}`;
+}
+
+function describeOutcome(model: BlockModel): string {
+  const { media, insideDeg, exit } = model;
+  const arrival = describeQuestion(model);
+  if (insideDeg === null) {
+    return `${arrival} and is totally reflected.`;
+  }
+  const passage = `${arrival}, crosses it at ${formatSpokenAngle(insideDeg)}`;
+  if (exit === null) {
+    return `${passage} and does not leave through the bottom face.`;
+  }
+  const departure = `${passage} and leaves into ${describeMedium(media.below)} at ${formatSpokenAngle(exit.exitDeg)}`;
+  return exit.kind === 'parallel'
+    ? `${departure}, shifted sideways by ${expandUnits(formatLength(exit.shiftCm))}.`
+    : `${departure}.`;
+}
+
+export const blockSimulation = defineSimulation<
+  BlockInputs['values'],
+  keyof BlockInputs['media'],
+  BlockModel
+>({
+  id: 'block',
+  name: 'Block',
+  tile: { group: 'Surfaces', summary: 'Sideways shift' },
+  suggestion: 'Make the block thicker. The shift grows, but does the exit angle change?',
+  defaultInputs: {
+    values: { incidenceDeg: 45, thicknessCm: 10 },
+    media: { above: AIR, block: CROWN_GLASS, below: AIR },
+  },
+  sliders: [
+    { key: 'incidenceDeg', label: 'Angle of incidence', unit: '°', range: INCIDENCE_RANGE },
+    {
+      key: 'thicknessCm',
+      label: 'Thickness',
+      unit: ' cm',
+      decimalCount: 1,
+      range: THICKNESS_RANGE,
+      limits: LENGTH_LIMITS,
+    },
+  ],
+  mediumControls: [
+    { key: 'block', label: 'Block', sheetTitle: 'Block material' },
+    { key: 'below', label: 'Below', sheetTitle: 'Medium below' },
+    { key: 'above', label: 'Above', sheetTitle: 'Medium above', isHiddenAtDefault: true },
+  ],
+  tools: [PROTRACTOR_TOOL, WAVES_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  traceModel: traceBlock,
+  formatReadouts,
+  describeQuestion,
+  describeOutcome,
+  buildScene: buildBlockScene,
+  handles: {
+    source: (point, viewport) => ({ incidenceDeg: computeDraggedBlockIncidence(point, viewport) }),
+  },
+});

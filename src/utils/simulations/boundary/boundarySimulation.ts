@@ -1,0 +1,106 @@
+import type { SimulationNote } from '../../../types/simulationResult';
+import { formatInputAngle } from '../../text/formatting';
+import { AIR, WATER } from '../definition/defaultMedia';
+import { defineSimulation } from '../definition/defineSimulation';
+import {
+  PARTIAL_REFLECTION_TOOL,
+  POLARIZATION_TOOL,
+  PROTRACTOR_TOOL,
+  WAVELENGTH_TOOL,
+  WAVES_TOOL,
+} from '../definition/instrumentTools';
+import { INCIDENCE_RANGE } from '../definition/sliders';
+import { createBoundaryCharts } from './boundaryCharts';
+import { boundaryCodec } from './boundaryCodec';
+import { computeDraggedIncidence } from './boundaryLayout';
+import {
+  createBoundaryDiagram,
+  traceBoundary,
+  type BoundaryModel,
+  type BoundaryValues,
+} from './boundaryModel';
+import { formatBoundaryReadouts } from './boundaryReadouts';
+import { buildBoundaryScene } from './boundaryScene';
+import { describeBoundaryOutcome, describeBoundaryQuestion } from './describeBoundary';
+
+function createNotes({ result }: BoundaryModel): SimulationNote[] {
+  const { refraction } = result;
+  return refraction.kind === 'refracted' && refraction.refractionDeg === 90
+    ? [{ tone: 'info', message: 'A grazing ray carries no energy: 0% is transmitted.' }]
+    : [];
+}
+
+export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bottom', BoundaryModel>(
+  {
+    id: 'boundary',
+    name: 'Boundary',
+    tile: { group: 'Surfaces', summary: 'One surface, two media' },
+    testIDPrefix: 'lab',
+    defaultInputs: {
+      values: {
+        incidenceDeg: 45,
+        showPartialReflection: true,
+        showRefractionChart: false,
+        showReflectanceChart: false,
+      },
+      media: { top: AIR, bottom: WATER },
+    },
+    sliders: [
+      {
+        key: 'incidenceDeg',
+        label: 'Angle of incidence',
+        unit: '°',
+        range: INCIDENCE_RANGE,
+        limits: { min: 0, max: 90 },
+        testName: 'incidence',
+      },
+    ],
+    mediumControls: [
+      { key: 'top', label: 'Top', sheetTitle: 'Top medium' },
+      { key: 'bottom', label: 'Bottom', sheetTitle: 'Bottom medium' },
+    ],
+    tools: [
+      PROTRACTOR_TOOL,
+      WAVES_TOOL,
+      WAVELENGTH_TOOL,
+      POLARIZATION_TOOL,
+      PARTIAL_REFLECTION_TOOL,
+      {
+        key: 'showRefractionChart',
+        icon: 'chart-line',
+        label: 'Angle chart',
+        description: 'θ₂ against θ₁',
+      },
+      {
+        key: 'showReflectanceChart',
+        icon: 'chart-bell-curve-cumulative',
+        label: 'Reflectance chart',
+        description: 'The reflected share against θ₁',
+      },
+    ],
+    traceModel: traceBoundary,
+    buildScene: (model, options) =>
+      buildBoundaryScene(createBoundaryDiagram(model, options), options.viewport),
+    handles: {
+      source: (point, viewport) => ({ incidenceDeg: computeDraggedIncidence(point, viewport) }),
+    },
+    formatReadouts: formatBoundaryReadouts,
+    createNotes,
+    createCharts: createBoundaryCharts,
+    createActions: ({ media: { top, bottom } }) => [
+      {
+        label: 'Swap media',
+        icon: 'swap-vertical',
+        changes: { media: { top: bottom, bottom: top } },
+      },
+    ],
+    describeQuestion: describeBoundaryQuestion,
+    describeOutcome: describeBoundaryOutcome,
+    setupCodec: boundaryCodec,
+    summarizeInputs: ({ values, media }, { formatMedium, precision }) => [
+      'Lab',
+      `${formatMedium(media.top)} → ${formatMedium(media.bottom)}`,
+      formatInputAngle(values.incidenceDeg, precision),
+    ],
+  },
+);

@@ -1,0 +1,105 @@
+// A simulation supports an instrument by listing its tool.
+import type { InstrumentValues } from '../../../types/simulation';
+import type { ChoiceControl, SliderControl, ToolControl } from '../../../types/simulationControls';
+import type { SimulationAction } from '../../../types/simulationResult';
+import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
+
+type InstrumentKey = keyof InstrumentValues;
+
+export const DEFAULT_INSTRUMENT_VALUES: InstrumentValues = {
+  answerMode: 'all',
+  showProtractor: false,
+  protractorIndex: 0,
+  showWaves: false,
+  areWavesPaused: false,
+  showPartialReflection: false,
+  showWavelength: false,
+  wavelengthNm: REFERENCE_WAVELENGTH_NM,
+  showPolarization: false,
+  polarization: 'unpolarized',
+};
+
+export const PROTRACTOR_TOOL: ToolControl<InstrumentKey> = {
+  key: 'showProtractor',
+  icon: 'angle-acute',
+  label: 'Protractor',
+  description: 'Reads angles from the normal',
+  isInToolbar: true,
+};
+
+export const WAVES_TOOL: ToolControl<InstrumentKey> = {
+  key: 'showWaves',
+  icon: 'sine-wave',
+  label: 'Waves',
+  description: 'Crests close up where light is slower',
+  isInToolbar: true,
+};
+
+export const WAVELENGTH_TOOL: ToolControl<InstrumentKey> = {
+  key: 'showWavelength',
+  icon: 'palette-outline',
+  label: 'Wavelength',
+  description: 'Any colour, 400–700 nm',
+};
+
+export const PARTIAL_REFLECTION_TOOL: ToolControl<InstrumentKey> = {
+  key: 'showPartialReflection',
+  icon: 'call-split',
+  label: 'Partial reflection',
+  description: 'The faint ray that each surface reflects',
+};
+
+export const POLARIZATION_TOOL: ToolControl<InstrumentKey> = {
+  key: 'showPolarization',
+  icon: 'sunglasses',
+  label: 'Polarisation',
+  description: 's or p light, and Brewster’s angle',
+};
+
+// Every simulation has the controls below. Each appears while its tool is on.
+
+/** This value is set on the canvas, so its slider is never shown. */
+export const PROTRACTOR_POSITION: SliderControl<InstrumentKey> = {
+  key: 'protractorIndex',
+  toolKey: PROTRACTOR_TOOL.key,
+  label: 'Protractor position',
+  unit: '',
+  range: { min: 0, max: 99, step: 1 },
+};
+
+export const PAUSE_TOOL: ToolControl<InstrumentKey> = {
+  key: 'areWavesPaused',
+  toolKey: WAVES_TOOL.key,
+  icon: 'pause',
+  label: 'Pause waves',
+  description: 'Holds the crests still',
+};
+
+export const WAVELENGTH_SLIDER: SliderControl<InstrumentKey> = {
+  key: 'wavelengthNm',
+  toolKey: WAVELENGTH_TOOL.key,
+  label: 'Wavelength',
+  unit: ' nm',
+  range: { min: 400, max: 700, step: 1 },
+  decimalCount: 0,
+  testName: 'wavelength',
+};
+
+export const POLARIZATION_CHOICE: ChoiceControl<InstrumentKey> = {
+  key: 'polarization',
+  toolKey: POLARIZATION_TOOL.key,
+  label: 'Polarisation',
+  options: [
+    { value: 'unpolarized', label: 'Unpolarised' },
+    { value: 's', label: 's-polarised' },
+    { value: 'p', label: 'p-polarised' },
+  ],
+};
+
+export function createPauseAction(areWavesPaused: boolean): SimulationAction {
+  return {
+    icon: areWavesPaused ? 'play' : 'pause',
+    label: areWavesPaused ? 'Play waves' : 'Pause waves',
+    changes: { values: { areWavesPaused: !areWavesPaused } },
+  };
+}

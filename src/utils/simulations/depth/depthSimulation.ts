@@ -1,0 +1,93 @@
+import type { Readout } from '../../../types/simulationResult';
+import { describeMedium } from '../../materials/media';
+import { formatFixed, formatSpokenAngle } from '../../text/formatting';
+import { expandUnits } from '../../text/speech';
+import { WATER } from '../definition/defaultMedia';
+import { defineSimulation } from '../definition/defineSimulation';
+import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL } from '../definition/instrumentTools';
+import { LENGTH_LIMITS } from '../definition/sliders';
+import { createAngleReadout, formatInputLength, formatLength } from '../definition/readouts';
+import { computeDraggedViewingAngle } from './depthLayout';
+import {
+  DEPTH_RANGE,
+  traceDepth,
+  VIEWING_RANGE,
+  type DepthInputs,
+  type DepthModel,
+} from './depthModel';
+import { buildDepthScene } from './depthScene';
+
+function formatReadouts(
+  { apparentDepthCm, imagePosition, centralTrace }: DepthModel,
+  precision: number,
+): Readout[] {
+  return [
+    {
+      id: 'apparent-depth',
+      label: 'Apparent depth',
+      value: formatLength(apparentDepthCm),
+      tone: 'refraction',
+    },
+    {
+      id: 'depth-ratio',
+      label: 'Depth ratio',
+      value: formatFixed(1 / imagePosition.y, 3),
+      tone: 'neutral',
+    },
+    createAngleReadout(
+      { id: 'liquid-angle', label: 'Ray in liquid', tone: 'incidence' },
+      centralTrace.hits[0]?.incidenceDeg,
+      precision,
+    ),
+  ];
+}
+
+function describeQuestion({ values, media }: DepthModel): string {
+  const view =
+    values.viewingDeg === 0
+      ? 'from straight above'
+      : `at ${formatSpokenAngle(values.viewingDeg)} from the vertical`;
+  const realDepth = expandUnits(formatInputLength(values.depthCm));
+  return `A coin ${realDepth} deep in ${describeMedium(media.liquid)} is seen ${view}`;
+}
+
+function describeOutcome(model: DepthModel): string {
+  const apparentDepth = expandUnits(formatLength(model.apparentDepthCm));
+  return `${describeQuestion(model)}, and appears ${apparentDepth} deep.`;
+}
+
+export const depthSimulation = defineSimulation<
+  DepthInputs['values'],
+  keyof DepthInputs['media'],
+  DepthModel
+>({
+  id: 'depth',
+  name: 'Depth',
+  tile: { group: 'In nature', summary: 'Why pools look shallow' },
+  suggestion:
+    'Drag the eye straight above the coin. The depth ratio, real ÷ apparent, is then the index.',
+  defaultInputs: { values: { viewingDeg: 45, depthCm: 40 }, media: { liquid: WATER } },
+  sliders: [
+    { key: 'viewingDeg', label: 'Viewing angle', unit: '°', range: VIEWING_RANGE },
+    {
+      key: 'depthCm',
+      label: 'Real depth',
+      unit: ' cm',
+      decimalCount: 0,
+      range: DEPTH_RANGE,
+      limits: LENGTH_LIMITS,
+    },
+  ],
+  mediumControls: [{ key: 'liquid', label: 'Liquid', sheetTitle: 'Liquid' }],
+  tools: [WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  traceModel: traceDepth,
+  formatReadouts,
+  describeQuestion,
+  describeOutcome,
+  buildScene: buildDepthScene,
+  handles: {
+    source: (point, viewport, model) => ({
+      viewingDeg: computeDraggedViewingAngle(point, viewport, model),
+    }),
+  },
+});

@@ -1,0 +1,109 @@
+import type { Point, Viewport } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
+import { getSpectrumUnavailableReason } from '../../materials/materialGroups';
+import { createIndexMedium } from '../../materials/media';
+import { formatInputAngle } from '../../text/formatting';
+import { defineSimulation } from '../definition/defineSimulation';
+import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL } from '../definition/instrumentTools';
+import { describePrismOutcome, describePrismQuestion } from './describePrism';
+import { createDeviationChart } from './deviationChart';
+import { prismCodec } from './prismCodec';
+import { buildPrismFigure } from './prismFigure';
+import { ENTRY_RANGE, tracePrismModel, type PrismModel, type PrismValues } from './prismModel';
+import { createPrismNotes } from './prismNotes';
+import { createColorTable, formatPrismReadouts } from './prismReadouts';
+import { computeDraggedEntry } from './prismSource';
+import { buildStageScene, computeEntryPosition } from './stageScene';
+
+function buildScene(
+  { values: { apexDeg, entryDeg }, media, spectrum }: PrismModel,
+  { viewport, precision, hasHandle }: DrawingOptions,
+): Scene {
+  const parameters = { medium: media.material, apexDeg, entryDeg };
+  return hasHandle
+    ? buildStageScene(parameters, spectrum, precision, viewport)
+    : buildPrismFigure(parameters, viewport, spectrum);
+}
+
+function dragSource(
+  point: Point,
+  viewport: Viewport,
+  { values: { apexDeg }, spectrum }: PrismModel,
+): { entryDeg: number | null } {
+  const entryPoint = computeEntryPosition(apexDeg, spectrum, viewport);
+  return { entryDeg: computeDraggedEntry(point, entryPoint, apexDeg) };
+}
+
+export const prismSimulation = defineSimulation<PrismValues, 'material', PrismModel>({
+  id: 'prism',
+  name: 'Prism',
+  suggestion: 'Compare crown glass, flint glass and water. Which spreads the colours most?',
+  screenName: 'Prism',
+  testIDPrefix: 'prism',
+  defaultInputs: {
+    values: { apexDeg: 60, entryDeg: 50, showDeviationChart: false, showColorTable: false },
+    media: { material: createIndexMedium(1.52) },
+  },
+  sliders: [
+    // A material or a typed index may exceed this range.
+    {
+      key: 'material',
+      testName: 'index',
+      label: 'Index',
+      unit: '',
+      range: { min: 1, max: 2.5, step: 0.01 },
+    },
+    {
+      key: 'apexDeg',
+      testName: 'apex',
+      label: 'Apex angle',
+      unit: '°',
+      decimalCount: 0,
+      range: { min: 20, max: 80, step: 1 },
+    },
+    { key: 'entryDeg', testName: 'entry', label: 'Entry angle', unit: '°', range: ENTRY_RANGE },
+  ],
+  mediumControls: [
+    {
+      key: 'material',
+      label: 'Material',
+      sheetTitle: 'Prism material',
+      getUnavailableReason: getSpectrumUnavailableReason,
+    },
+  ],
+  tools: [
+    PROTRACTOR_TOOL,
+    {
+      key: 'showDeviationChart',
+      icon: 'chart-line',
+      label: 'Chart',
+      description: 'The deviation at every entry angle, and its minimum',
+      isInToolbar: true,
+    },
+    {
+      key: 'showColorTable',
+      icon: 'table',
+      label: 'Angles by colour',
+      description: 'Both faces, exit and deviation for all seven',
+    },
+    PARTIAL_REFLECTION_TOOL,
+  ],
+  traceModel: tracePrismModel,
+  buildScene,
+  handles: { source: dragSource },
+  formatReadouts: formatPrismReadouts,
+  createNotes: createPrismNotes,
+  createCharts: (model, precision) =>
+    model.values.showDeviationChart ? [createDeviationChart(model, precision)] : [],
+  createTables: (model, precision) =>
+    model.values.showColorTable ? [createColorTable(model, precision)] : [],
+  describeQuestion: describePrismQuestion,
+  describeOutcome: describePrismOutcome,
+  setupCodec: prismCodec,
+  summarizeInputs: ({ values, media }, { formatMedium }) => [
+    'Prism',
+    formatMedium(media.material),
+    formatInputAngle(values.apexDeg, 0),
+  ],
+});

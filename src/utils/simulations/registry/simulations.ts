@@ -1,0 +1,35 @@
+import type { Simulation } from '../../../types/simulation';
+import type { SimulationDefinition } from '../../../types/simulationDefinition';
+import type { SimulationResult } from '../../../types/simulationResult';
+import { blockSimulation } from '../block/blockSimulation';
+import { boundarySimulation } from '../boundary/boundarySimulation';
+import { depthSimulation } from '../depth/depthSimulation';
+import { fibreSimulation } from '../fibre/fibreSimulation';
+import { halfDiscSimulation } from '../halfDisc/halfDiscSimulation';
+import { lensSimulation } from '../lens/lensSimulation';
+import { prismSimulation } from '../prism/prismSimulation';
+import { raindropSimulation } from '../raindrop/raindropSimulation';
+
+/** In the order of the Lab's picker. */
+export const SIMULATIONS: readonly SimulationDefinition[] = [
+  boundarySimulation,
+  blockSimulation,
+  halfDiscSimulation,
+  fibreSimulation,
+  lensSimulation,
+  depthSimulation,
+  raindropSimulation,
+  prismSimulation,
+];
+
+export function getDefinition(simulationId: string): SimulationDefinition {
+  const definition = SIMULATIONS.find(({ id }) => id === simulationId);
+  if (definition === undefined) {
+    throw new Error(`Unknown simulationId "${simulationId}"`);
+  }
+  return definition;
+}
+
+export function traceSimulation({ id, inputs }: Simulation, precision = 1): SimulationResult {
+  return getDefinition(id).traceInputs(inputs, precision);
+}

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { createSetup } from '../../support/recordFactories';
+import { renderApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import {
+  openTab,
+  pressButton,
+  pressElement,
+  selectAnswerMode,
+  selectOption,
+} from '../../support/userActions';
+
+function queryRefractedRays() {
+  return screen.queryAllByTestId('ray-refracted', { includeHiddenElements: true });
+}
+
+beforeEach(async () => {
+  await renderApp({ storage: createSeededStorage({ setups: [createSetup()] }) });
+  await selectAnswerMode('Question only');
+});
+
+test('θ2 appears in no text and no accessible name', () => {
+  expect(screen.queryByText(/32/)).toBeNull();
+  expect(screen.queryByLabelText(/32/)).toBeNull();
+});
+
+test('Rays only draws the refracted ray without its value', async () => {
+  await selectOption('Rays only');
+
+  expect(queryRefractedRays()).not.toEqual([]);
+  expect(screen.getByTestId('lab-theta2')).toHaveTextContent('?');
+});
+
+test('the Prism also hides its answers', async () => {
+  await openTab('Prism');
+
+  expect(screen.getByTestId('prism-spread')).toHaveTextContent('?');
+});
+
+test('no tile of the picker draws a refracted ray', async () => {
+  await pressElement(screen.getByTestId('lab-experiment-picker'));
+
+  expect(
+    screen.getAllByTestId('ray-incident', { includeHiddenElements: true }).length,
+  ).toBeGreaterThan(1);
+  expect(queryRefractedRays()).toEqual([]);
+});
+
+describe('a set-up that was saved with its answers', () => {
+  beforeEach(() => pressButton('Saved set-ups'));
+
+  test('has a thumbnail without the refracted ray', () => {
+    expect(screen.getAllByTestId('ray-incident', { includeHiddenElements: true })).toHaveLength(2);
+    expect(queryRefractedRays()).toEqual([]);
+  });
+
+  test('loads with the answers hidden', async () => {
+    await pressButton(/^Demo 1,/);
+
+    expect(screen.getByTestId('lab-theta1')).toHaveTextContent('30.0°');
+    expect(screen.getByTestId('lab-theta2')).toHaveTextContent('?');
+  });
+});
