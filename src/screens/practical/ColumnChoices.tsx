@@ -28,7 +28,8 @@ export function ColumnChoices({ detection, onChange }: ColumnChoicesProps): Reac
   return (
     <>
       <Notice tone="warning" message={question} />
-      {ANGLES.map(({ angle, otherAngle, label }) => (
+      {/* Of two columns, the choice for θ1 also decides θ2. */}
+{ANGLES.slice(0, candidates.length - 1).map(({ angle, otherAngle, label }) => (
         <LabeledChoice
           key={angle}
           label={label}

@@ -16,10 +16,14 @@ import { SineGraphView } from '../shared/readings/SineGraphView';
 const MIN_GRAPH_HEIGHT = 210;
 const TABLET_GRAPH_HEIGHT = 430;
 const GRAPH_HEIGHT_FRACTION = 0.3;
+/** Above this, the result cannot distinguish even water from glass. */
+const MAX_CONCLUSIVE_UNCERTAINTY = 0.05;
 
 function ResultSummary({ result }: { result: IndexResult }): ReactElement {
   const { isNarrow } = useWindowLayout();
-  const [material] = findMatchingMaterials(result, useAppSelector(selectMaterialsById));
+  const materials = findMatchingMaterials(result, useAppSelector(selectMaterialsById));
+  const isInconclusive = materials.length > 1 && (result.uncertainty ?? 0) > MAX_CONCLUSIVE_UNCERTAINTY;
+  const matchText = isInconclusive ? 'Several' : (materials[0]?.name ?? 'No match');
   const indexText = formatIndexResult(result);
   useAnnouncement(`Refractive index ${indexText}`);
   return (
@@ -31,9 +35,9 @@ function ResultSummary({ result }: { result: IndexResult }): ReactElement {
         valueTestID="practical-index"
       />
       {!isNarrow && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
-      <Statistic label="Close to" value={material?.name ?? 'No match'}>
-        <AppText variant="bodyStrong" color={material ? 'text' : 'textMuted'}>
-          {material?.name ?? 'No match'}
+      <Statistic label="Close to" value={matchText}>
+        <AppText variant="bodyStrong">
+          {matchText}
         </AppText>
       </Statistic>
     </>

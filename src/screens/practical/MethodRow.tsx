@@ -19,7 +19,7 @@ export function MethodRow({
       <ActionRow
         icon="angle-acute"
         label={describeDirection(method)}
-        description={`Incidence and refraction from the ${method.angleReference}`}
+        description={`Angles from the ${method.angleReference}`}
         onPress={onPress}
       />
     </View>

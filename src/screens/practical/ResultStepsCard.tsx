@@ -31,7 +31,7 @@ export function ResultStepsCard({
       <AppText variant="footnote" color="textMuted">
         {getReportedUncertainty(result) === null
           ? 'An uncertainty needs at least two readings that scatter about the line.'
-          : 'The uncertainty comes from the scatter of the readings.'}
+          : 'The uncertainty is the standard error of the slope.'}
         {` The error bars show ±${method.resolutionDeg}°, one division of the protractor.`}
       </AppText>
     </Card>

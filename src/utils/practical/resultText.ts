@@ -66,7 +66,7 @@ export function createResultSteps(result: IndexResult, method: MeasurementMethod
   const standardError = formatFixed(fit.standardError, FULL_DECIMAL_COUNT);
   const variance = `\\frac{${formatSignificant(fit.residualSquareSum)}}{${fit.pointCount - 1} × ${squareSum}}`;
   const errorStep = {
-    label: 'Standard error',
+    label: 'Its error',
     notation: `Δm = \\sqrt{\\frac{Σ(y - mx)^2}{(N - 1) Σx^2}} = \\sqrt{${variance}} = ${standardError}`,
   };
   return [slopeStep, errorStep, createIndexStep(`(${slope} ± ${standardError})`)];

@@ -5,7 +5,7 @@ import { formatFixed } from '../text/formatting';
 import { validateAngleText, type Measurement } from './analyzeReadings';
 import { isBlankReading } from './practicals';
 
-const SYMBOLS: Record<AngleField, string> = { incidenceText: 'θ₁', refractionText: 'θ₂' };
+export const ANGLE_SYMBOLS: Record<AngleField, string> = { incidenceText: 'θ₁', refractionText: 'θ₂' };
 const MISSING_VALUE = '–';
 
 /** Returns sin θ1, sin θ2 and the reading's own index. */
@@ -34,7 +34,7 @@ export function findAngleError(
   }
   const isBeingTyped =
     text === '' ? focusedField !== null : focusedField === field && isIncompleteNumber(text, '°');
-  return isBeingTyped ? null : `${SYMBOLS[field]}: ${validation.message}`;
+  return isBeingTyped ? null : `${ANGLE_SYMBOLS[field]}: ${validation.message}`;
 }
 
 /** Returns why `reading` does not count, or else the values of its expressions. */
@@ -45,7 +45,7 @@ export function createRowNote(reading: Reading, isAlongNormal: boolean): string 
   if (isAlongNormal) {
     return 'Along the normal, so it does not count';
   }
-  const hints = (Object.keys(SYMBOLS) as AngleField[]).flatMap(field => {
+  const hints = (Object.keys(ANGLE_SYMBOLS) as AngleField[]).flatMap(field => {
     const hint = createNumberHint(reading[field], '°');
     return hint === null ? [] : `${reading[field]} ${hint}`;
   });

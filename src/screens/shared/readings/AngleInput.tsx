@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppTextInput,
   DECIMAL_INPUT_PROPS,
@@ -12,6 +12,7 @@ import { MAX_NUMBER_TEXT_LENGTH } from '../../../utils/text/parseDecimal';
 
 /** A number that leaves space for a degree sign in the narrowest cell. */
 const SHORT_NUMBER = /^\d[\d.,]{0,3}$/;
+const DEGREE_SIGN_WIDTH = 7;
 
 interface AngleInputProps extends AppTextInputProps {
   value: string;
@@ -29,16 +30,18 @@ export function AngleInput({
   ...inputProps
 }: AngleInputProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const hasDegreeSign = SHORT_NUMBER.test(inputProps.value);
   return (
     <View>
       <View
         aria-hidden
         style={[styles.background, isFocused && styles.focused, isInvalid && styles.invalid]}
       >
-        {SHORT_NUMBER.test(inputProps.value) && (
+        {hasDegreeSign && (
           // An invisible copy of the centered value moves the degree sign to the value's end.
           <>
-            <AppText style={[styles.text, styles.invisible]}>°{inputProps.value}</AppText>
+            <AppText style={[styles.text, styles.invisible]}>{inputProps.value}</AppText>
             <AppText color={isExcluded ? 'textMuted' : 'text'} style={styles.text}>
               °
             </AppText>
@@ -51,7 +54,7 @@ export function AngleInput({
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         submitBehavior="submit"
         onSubmitEditing={inputProps.onNext}
-        style={[styles.text, styles.input, isExcluded && styles.excluded]}
+        style={[styles.text, styles.input, isExcluded && styles.excluded, hasDegreeSign && { paddingRight: DEGREE_SIGN_WIDTH * fontScale }]}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../../component/theme/createThemedStyles'
 import { SPACING } from '../../../component/theme/tokens';
 import type { AngleField, Reading } from '../../../types/practical';
 import type { Measurement } from '../../../utils/practical/analyzeReadings';
-import { findAngleError, formatComputedValues } from '../../../utils/practical/rowText';
+import { ANGLE_SYMBOLS, findAngleError, formatComputedValues } from '../../../utils/practical/rowText';
 import { AngleInput } from './AngleInput';
 import { RowFooter } from './RowFooter';
 import { TableLine } from './TableLine';
@@ -42,7 +42,7 @@ export const ReadingRow = memo(function ReadingRow({
   onOpenMenu,
 }: ReadingRowProps): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const [focusedField, setFocusedField] = useState<AngleField | null>(null);
   const rowNumber = rowIndex + 1;
   const isMenuOpen = menuState === 'open';
@@ -57,6 +57,7 @@ export const ReadingRow = memo(function ReadingRow({
         aria-label={`Reading ${rowNumber}, angle of ${ANGLE_NAMES[field]}`}
         testID={`reading-${rowNumber}-${ANGLE_NAMES[field]}`}
         value={reading[field]}
+        placeholder={ANGLE_SYMBOLS[field]}
         isFocused={focusedField === field}
         isInvalid={findAngleError(reading, field, focusedField) !== null}
         isExcluded={reading.isExcluded}
@@ -88,7 +89,7 @@ export const ReadingRow = memo(function ReadingRow({
             ? values.map((value, index) => `${VALUE_NAMES[index]} ${value}`).join(', ')
             : undefined
         }
-        valueVariant={isNarrow ? 'footnote' : 'body'}
+        valueVariant={isNarrow || isShort ? 'footnote' : 'body'}
         valueColor={measurement === null || reading.isExcluded ? 'textMuted' : 'text'}
         button={menuState !== 'none' && menuButton}
       >

@@ -64,7 +64,7 @@ export function TableLine({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   angle: { flex: 1, marginRight: SPACING.xs },
-  values: { flex: 2.5 },
+  values: { flex: 2.7 },
   wrappedValues: { paddingBottom: SPACING.xs },
   value: { flex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
   button: { width: MIN_TOUCH_SIZE },
