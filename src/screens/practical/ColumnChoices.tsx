@@ -29,7 +29,7 @@ export function ColumnChoices({ detection, onChange }: ColumnChoicesProps): Reac
     <>
       <Notice tone="warning" message={question} />
       {/* Of two columns, the choice for θ1 also decides θ2. */}
-{ANGLES.slice(0, candidates.length - 1).map(({ angle, otherAngle, label }) => (
+      {ANGLES.slice(0, candidates.length - 1).map(({ angle, otherAngle, label }) => (
         <LabeledChoice
           key={angle}
           label={label}

@@ -22,7 +22,8 @@ const MAX_CONCLUSIVE_UNCERTAINTY = 0.05;
 function ResultSummary({ result }: { result: IndexResult }): ReactElement {
   const { isNarrow } = useWindowLayout();
   const materials = findMatchingMaterials(result, useAppSelector(selectMaterialsById));
-  const isInconclusive = materials.length > 1 && (result.uncertainty ?? 0) > MAX_CONCLUSIVE_UNCERTAINTY;
+  const isInconclusive =
+    materials.length > 1 && (result.uncertainty ?? 0) > MAX_CONCLUSIVE_UNCERTAINTY;
   const matchText = isInconclusive ? 'Several' : (materials[0]?.name ?? 'No match');
   const indexText = formatIndexResult(result);
   useAnnouncement(`Refractive index ${indexText}`);
@@ -36,9 +37,7 @@ function ResultSummary({ result }: { result: IndexResult }): ReactElement {
       />
       {!isNarrow && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
       <Statistic label="Close to" value={matchText}>
-        <AppText variant="bodyStrong">
-          {matchText}
-        </AppText>
+        <AppText variant="bodyStrong">{matchText}</AppText>
       </Statistic>
     </>
   );

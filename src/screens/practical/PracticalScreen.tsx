@@ -15,6 +15,7 @@ import {
 } from '../../utils/practical/practicals';
 import { ReadingsTable } from '../shared/readings/ReadingsTable';
 import { useReadingsEditor } from '../shared/readings/useReadingsEditor';
+import { ShareButton } from '../shared/sharing/ShareButton';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { ComparisonCard } from './ComparisonCard';
@@ -25,6 +26,7 @@ import { MethodRow } from './MethodRow';
 import { PasteSheet } from './PasteSheet';
 import { PracticalLayout } from './PracticalLayout';
 import { ResultStepsCard } from './ResultStepsCard';
+import { SendTableButton } from './SendTableButton';
 import { useCurrentPractical } from './useCurrentPractical';
 
 function PracticalEditor({ practical }: { practical: Practical }): ReactElement {
@@ -63,6 +65,9 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
         label="My practicals"
         onPress={() => navigation.navigate('PracticalList')}
       />
+      <ShareButton name={practical.name} records={{ practicals: [practical] }}>
+        <SendTableButton practical={practical} />
+      </ShareButton>
     </>
   );
   const table = (

@@ -5,7 +5,10 @@ import { formatFixed } from '../text/formatting';
 import { validateAngleText, type Measurement } from './analyzeReadings';
 import { isBlankReading } from './practicals';
 
-export const ANGLE_SYMBOLS: Record<AngleField, string> = { incidenceText: 'θ₁', refractionText: 'θ₂' };
+export const ANGLE_SYMBOLS: Record<AngleField, string> = {
+  incidenceText: 'θ₁',
+  refractionText: 'θ₂',
+};
 const MISSING_VALUE = '–';
 
 /** Returns sin θ1, sin θ2 and the reading's own index. */

@@ -54,7 +54,12 @@ export function AngleInput({
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         submitBehavior="submit"
         onSubmitEditing={inputProps.onNext}
-        style={[styles.text, styles.input, isExcluded && styles.excluded, hasDegreeSign && { paddingRight: DEGREE_SIGN_WIDTH * fontScale }]}
+        style={[
+          styles.text,
+          styles.input,
+          isExcluded && styles.excluded,
+          hasDegreeSign && { paddingRight: DEGREE_SIGN_WIDTH * fontScale },
+        ]}
       />
     </View>
   );

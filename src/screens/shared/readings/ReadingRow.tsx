@@ -7,7 +7,11 @@ import { createThemedStyles } from '../../../component/theme/createThemedStyles'
 import { SPACING } from '../../../component/theme/tokens';
 import type { AngleField, Reading } from '../../../types/practical';
 import type { Measurement } from '../../../utils/practical/analyzeReadings';
-import { ANGLE_SYMBOLS, findAngleError, formatComputedValues } from '../../../utils/practical/rowText';
+import {
+  ANGLE_SYMBOLS,
+  findAngleError,
+  formatComputedValues,
+} from '../../../utils/practical/rowText';
 import { AngleInput } from './AngleInput';
 import { RowFooter } from './RowFooter';
 import { TableLine } from './TableLine';
