@@ -30,6 +30,4 @@ export interface Viewport extends Size {
   labelFontSize: number;
   /** The width of a ray's bright core. */
   rayWidth: number;
-  /** The areas that the canvas's buttons cover. */
-  buttonAreas: readonly Rectangle[];
 }

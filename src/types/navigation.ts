@@ -1,3 +1,5 @@
+import type { Simulation } from './simulation';
+
 export type TabName = 'Lab' | 'Prism' | 'Calculator' | 'Materials' | 'Learn';
 
 export type TabParamList = Record<TabName, undefined>;
@@ -8,6 +10,7 @@ export type RootStackParamList = {
   MysteryMaterial: undefined;
   Practical: undefined;
   PracticalList: undefined;
+  PaperView: { simulation: Simulation };
   SavedSetups: undefined;
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */

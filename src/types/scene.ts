@@ -76,6 +76,8 @@ export interface SceneRay extends SceneElement, ColoredSegment {
   brightness: number;
   /** Draws one stroke and no glow, for the rays of a beam or a spectrum. */
   isThin?: boolean;
+  /** One of several adjacent colors, which need a hairline to stay distinct on paper. */
+  isSpectral?: boolean;
   /** The distance of the arrowhead from `start`. There is none when this is absent. */
   arrowDistance?: number;
 }
@@ -168,7 +170,7 @@ export interface Scene {
   handles: SceneHandle[];
   /** The edges of bodies and shapes, which labels avoid. Not drawn. */
   outlines: Segment[];
-  /** The ray on which the instruments work, from its source onward. Not drawn. */
+  /** The rays on which the instruments work, each from its source onward. Not drawn. */
   lightPath: (SceneElement & LightSegment)[];
 }
 

@@ -8,6 +8,7 @@ import type { CanvasPalette } from './palettes';
 type GlowProps = Pick<SceneMarker, 'center' | 'radius' | 'color'>;
 type ShapeProps = GlowProps & { palette: CanvasPalette };
 
+const SCREEN_ONLY_SHAPES: readonly SceneMarker['shape'][] = ['glow', 'halo', 'knob', 'rotate'];
 const COIN_ASPECT_RATIO = 0.3;
 /** A clockwise arrow, for a marker of radius 16 at the origin. */
 const ROTATE_ICON_PATH = 'M6.5 0A6.5 6.5 0 1 1 3.2 -5.6M1.6 -9L4.8 -5L0.2 -2.8';
@@ -91,6 +92,9 @@ export const MarkerShape = memo(function MarkerShape({
   palette,
   ...marker
 }: MarkerShapeProps): ReactElement | null {
+  if (palette.isFlat && SCREEN_ONLY_SHAPES.includes(shape)) {
+    return null;
+  }
   const color = palette.getLightColor(marker.color);
   const props = { center: { x, y }, radius, color, palette };
   const circle = { cx: x, cy: y, r: radius };
@@ -100,9 +104,9 @@ export const MarkerShape = memo(function MarkerShape({
     case 'ring':
       return <Circle {...circle} fill="none" stroke={color} strokeOpacity={0.7} />;
     case 'halo':
-      return palette.isFlat ? null : <Circle {...circle} fill={color} fillOpacity={0.16} />;
+      return <Circle {...circle} fill={color} fillOpacity={0.16} />;
     case 'glow':
-      return palette.isFlat ? null : <Glow {...props} />;
+      return <Glow {...props} />;
     case 'knob':
       return <Circle {...circle} fill={palette.background} stroke={color} strokeWidth={2.5} />;
     case 'rotate':

@@ -58,10 +58,7 @@ function InsetView({
   palette,
 }: DrawingProps & { inset: SceneInset }): ReactElement {
   const { x, y, width, height } = inset.frame;
-  const insetViewport = useMemo(
-    () => ({ ...viewport, width, height, buttonAreas: [] }),
-    [viewport, width, height],
-  );
+  const insetViewport = useMemo(() => ({ ...viewport, width, height }), [viewport, width, height]);
   const panelStyle = {
     left: x - INSET_BORDER_WIDTH,
     top: y - INSET_BORDER_WIDTH,

@@ -54,7 +54,7 @@ export function renderBand(band: SceneBand, { palette }: DrawingProps): ReactEle
   return sliceBand(band.edges).map(({ axis, ...slice }, index) => {
     const key = `${band.id}-${index}`;
     if (palette.isFlat) {
-      return renderSlice(key, slice.path, palette.neutral, FLAT_OPACITY);
+      return renderSlice(key, slice.path, palette.neutral, FLAT_OPACITY * band.brightness);
     }
     return axis === null ? (
       renderSlice(key, slice.path, slice.color, band.brightness)

@@ -8,6 +8,7 @@ import type { DrawingProps } from './palettes';
 // These lengths are multiples of the viewport's `rayWidth`.
 const ARROW_LENGTH = 5;
 const THIN_WIDTH = 0.62;
+const HAIRLINE_WIDTH = 0.2;
 const GLOW_LAYERS = [
   { name: 'halo', width: 4.4, opacity: 0.09 },
   { name: 'glow', width: 2.2, opacity: 0.27 },
@@ -38,9 +39,10 @@ function renderStroke(stroke: RayStroke, { viewport, palette }: DrawingProps): R
     );
   }
 
+  const thinWidth = stroke.isSpectral && palette.isFlat ? HAIRLINE_WIDTH : THIN_WIDTH;
   const elements =
     isThin || palette.isFlat || brightness < MIN_GLOW_BRIGHTNESS
-      ? [renderLine('ray', color, THIN_WIDTH, 1)]
+      ? [renderLine('ray', color, thinWidth, 1)]
       : [
           ...GLOW_LAYERS.map(layer => renderLine(layer.name, color, layer.width, layer.opacity)),
           renderLine('ray', mixColors(color, '#FFFFFF', 0.35), 1, 1),

@@ -10,6 +10,7 @@ import { LessonScreen } from '../lesson/LessonScreen';
 import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
 import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
 import { MysteryMaterialScreen } from '../mysteryMaterial/MysteryMaterialScreen';
+import { PaperViewScreen } from '../paperView/PaperViewScreen';
 import { PracticalScreen } from '../practical/PracticalScreen';
 import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
         <Stack.Screen name="Practical" getComponent={() => PracticalScreen} />
         <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />
+        <Stack.Screen name="PaperView" getComponent={() => PaperViewScreen} />
         <Stack.Screen name="SavedSetups" getComponent={() => SavedSetupsScreen} />
         <Stack.Screen name="MaterialDetail" getComponent={() => MaterialDetailScreen} />
         <Stack.Screen name="MaterialEditor" getComponent={() => MaterialEditorScreen} />

@@ -18,9 +18,13 @@ export function drawPartialReflections(
   viewport: Viewport,
 ): ScenePart {
   let power = 1;
-  // A hit at the end of the path absorbs the light, or its outcome is hidden.
-  const parts = lightPath.slice(0, -1).map(({ refractiveIndex, color, hit }, index) => {
-    if (hit?.traceReflection === undefined) {
+  const parts = lightPath.map(({ start, end, refractiveIndex, color, hit }, index) => {
+    if (start !== lightPath[index - 1]?.end) {
+      // A further ray of a beam starts here.
+      power = 1;
+    }
+    // A hit that no segment follows absorbs the light, or its outcome is hidden.
+    if (hit?.traceReflection === undefined || lightPath[index + 1]?.start !== end) {
       return {};
     }
     const reflectedPower =

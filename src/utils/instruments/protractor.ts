@@ -1,6 +1,6 @@
 import type { Point, Viewport } from '../../types/geometry';
 import type { ProtractorScale } from '../../types/instruments';
-import type { Scene, ScenePart } from '../../types/scene';
+import type { Scene, SceneLabel, ScenePart } from '../../types/scene';
 import { containsRectangle, createSquare } from '../math/rectangles';
 import { computeDistance, computeHeading, scaleVector } from '../math/vectors';
 import { WHITE_LIGHT_COLOR } from '../optics/spectrum';
@@ -64,6 +64,13 @@ function drawTargets(positions: readonly PathSegment[], viewport: Viewport): Sce
   });
 }
 
+/** Beside the scale, a name or a "?" is omitted where it would need a long leader line. */
+function lowerPriority(label: SceneLabel): SceneLabel {
+  const isMinor =
+    label.hiddenText === undefined ? label.tone === 'neutral' : label.text === label.hiddenText;
+  return isMinor ? { ...label, isOptional: true } : label;
+}
+
 /** Centers a protractor on one point of the light path. Past the last position, it uses that. */
 export function addProtractor(scene: Scene, positionIndex: number, viewport: Viewport): Scene {
   const positions = listProtractorPositions(scene, viewport);
@@ -74,7 +81,7 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
   const normal = incoming.hit.forwardNormal;
   const scale = fitScale(incoming.end, normal, scene, viewport);
   const sceneWithScale = composeScene([
-    scene,
+    { ...scene, labels: scene.labels.map(lowerPriority) },
     { protractors: [{ ...scale, id: 'protractor' }] },
     ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
   ]);

@@ -66,6 +66,12 @@ export function getMediumLabel(medium: Medium): string {
   return isInfrared(medium) ? `${getMediumName(medium)} (infrared)` : getMediumName(medium);
 }
 
+/** Returns "Water, n = 1.333", or only the index for an entered one. */
+export function formatMediumWithIndex(medium: Medium): string {
+  const index = `n\u00A0=\u00A0${formatIndex(medium.refractiveIndex)}`;
+  return medium.name === null ? index : `${getMediumLabel(medium)}, ${index}`;
+}
+
 /** Names `medium` inside a sentence: "water", "BK7 optical glass", "a medium of index 1.450". */
 export function describeMedium(medium: Medium): string {
   if (medium.name === null) {

@@ -111,6 +111,9 @@ export function layOutLabels(scene: Scene, viewport: Viewport): PositionedLabel[
       return [];
     }
     obstacles.areas.push(positionedLabel.frame);
+    if (positionedLabel.leader !== null) {
+      obstacles.lines.push(positionedLabel.leader);
+    }
     return [positionedLabel];
   });
 }

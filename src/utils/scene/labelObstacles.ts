@@ -71,7 +71,6 @@ export function listObstacles(scene: Scene, viewport: Viewport): Obstacles {
   const arrowRays = scene.rays.filter(ray => ray.arrowDistance !== undefined);
   return {
     areas: [
-      ...viewport.buttonAreas,
       ...scene.insets.map(inset => inset.frame),
       ...scene.lamps.map(getLampArea),
       ...scene.markers.filter(marker => marker.shape !== 'glow').map(getMarkerArea),

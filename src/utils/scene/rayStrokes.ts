@@ -3,7 +3,7 @@ import { createDirection, measureSegment, movePoint } from '../math/vectors';
 import { createArrowheadPath, formatPoint } from './paths';
 
 /** One or more consecutive rays, as SVG path data. It has the ID of the first. */
-export interface RayStroke extends Pick<SceneRay, 'id' | 'color' | 'brightness' | 'isThin'> {
+export interface RayStroke extends Omit<SceneRay, 'start' | 'end' | 'arrowDistance'> {
   path: string;
   /** Empty when no ray has an arrowhead. */
   arrowPath: string;
@@ -31,10 +31,9 @@ function createRayArrowPath(ray: SceneRay, arrowLength: number): string {
 export function joinRays(rays: readonly SceneRay[], arrowLength: number): RayStroke[] {
   const strokes: RayStroke[] = [];
   rays.forEach((ray, index) => {
-    const { id, color, brightness, isThin } = ray;
     let stroke = strokes[strokes.length - 1];
     if (stroke === undefined || !continuesRay(ray, rays[index - 1])) {
-      stroke = { id, color, brightness, isThin, path: `M${formatPoint(ray.start)}`, arrowPath: '' };
+      stroke = { ...ray, path: `M${formatPoint(ray.start)}`, arrowPath: '' };
       strokes.push(stroke);
     }
     stroke.path += `L${formatPoint(ray.end)}`;

@@ -18,6 +18,6 @@ export function drawSpectrum(
   );
   return {
     bands: hasGaps ? [{ id, edges: colors, brightness: BAND_BRIGHTNESS }] : [],
-    rays: colors.map(color => ({ ...color, brightness: 1, isThin: true })),
+    rays: colors.map(color => ({ ...color, brightness: 1, isThin: true, isSpectral: true })),
   };
 }

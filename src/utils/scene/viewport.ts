@@ -1,4 +1,4 @@
-import type { Rectangle, Size, Viewport } from '../../types/geometry';
+import type { Size, Viewport } from '../../types/geometry';
 
 export type CanvasVariant = 'thumbnail' | 'standard' | 'presentation';
 
@@ -11,24 +11,13 @@ const METRICS_BY_VARIANT = {
 /** The scale of labels and rays from `largeMinArea` up. */
 const LARGE_SCALE = 1.3;
 
-const CANVAS_BUTTON_SIZE = 44;
-export const CANVAS_BUTTON_MARGIN = 4;
-
-/** `buttonCount` buttons stand in a row in the canvas's bottom left corner. */
-export function createViewport(size: Size, variant: CanvasVariant, buttonCount = 0): Viewport {
-  const buttonRow: Rectangle = {
-    x: CANVAS_BUTTON_MARGIN,
-    y: size.height - CANVAS_BUTTON_MARGIN - CANVAS_BUTTON_SIZE,
-    width: buttonCount * CANVAS_BUTTON_SIZE,
-    height: CANVAS_BUTTON_SIZE,
-  };
+export function createViewport(size: Size, variant: CanvasVariant): Viewport {
   const { labelFontSize, rayWidth, largeMinArea } = METRICS_BY_VARIANT[variant];
   const scale = size.width * size.height >= largeMinArea ? LARGE_SCALE : 1;
   return {
     ...size,
     labelFontSize: Math.floor(labelFontSize * scale),
     rayWidth: rayWidth * scale,
-    buttonAreas: buttonCount > 0 ? [buttonRow] : [],
   };
 }
 

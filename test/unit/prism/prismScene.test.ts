@@ -5,9 +5,9 @@ import type { PrismParameters } from '../../../src/utils/simulations/prism/prism
 import { computePrismLayout } from '../../../src/utils/simulations/prism/prismLayout';
 import { computeDraggedEntry } from '../../../src/utils/simulations/prism/prismSource';
 import {
-  buildStageScene,
+  buildPrismCanvasScene,
   computeEntryPosition,
-} from '../../../src/utils/simulations/prism/stageScene';
+} from '../../../src/utils/simulations/prism/prismCanvasScene';
 import {
   containsRectangle,
   createSquare,
@@ -32,13 +32,17 @@ const VIEWPORTS: [string, Viewport][] = [
 ];
 const DEFAULT_INPUTS = createIndexPrism(1.52, 60, 50);
 
-function buildStage(inputs: PrismParameters, viewport = PHONE) {
-  return layOutScene(buildStageScene(inputs, traceInputs(inputs), 2, viewport), viewport);
+function buildCanvasScene(inputs: PrismParameters, viewport = PHONE) {
+  return layOutScene(buildPrismCanvasScene(inputs, traceInputs(inputs), 2, viewport), viewport);
 }
 
 function buildInset(inputs: PrismParameters, viewport = PHONE) {
   const { width, height } = computePrismLayout(viewport).inset;
-  return layOutScene(buildStage(inputs, viewport).insets[0].scene, { ...viewport, width, height });
+  return layOutScene(buildCanvasScene(inputs, viewport).insets[0].scene, {
+    ...viewport,
+    width,
+    height,
+  });
 }
 
 function measureHeading({ rays }: Scene, rayId: string): number {
@@ -57,23 +61,25 @@ function assertForAnyInputs(predicate: (inputs: PrismParameters) => boolean | vo
 describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport) => {
   test('all coordinates are finite', () => {
     assertForAnyInputs(inputs =>
-      [buildStage(inputs, viewport), buildInset(inputs, viewport)].every(hasFiniteCoordinates),
+      [buildCanvasScene(inputs, viewport), buildInset(inputs, viewport)].every(
+        hasFiniteCoordinates,
+      ),
     );
   });
 
-  test('the handle is on the stage and clear of the back-swipe edge', () => {
+  test('the handle is in the main area and clear of the back-swipe edge', () => {
     const { width, height } = computePrismLayout(viewport).mainArea;
     const allowedArea = { x: 20, y: 0, width: width - 20, height };
 
     assertForAnyInputs(inputs => {
-      const handle = buildStage(inputs, viewport).handles[0].center;
+      const handle = buildCanvasScene(inputs, viewport).handles[0].center;
       return containsRectangle(allowedArea, createSquare(handle, 19.9));
     });
   });
 
   test('a drag to where the handle already is keeps the entry angle', () => {
     assertForAnyInputs(inputs => {
-      const handle = buildStage(inputs, viewport).handles[0].center;
+      const handle = buildCanvasScene(inputs, viewport).handles[0].center;
       const entryPoint = computeEntryPosition(inputs.apexDeg, traceInputs(inputs), viewport);
 
       expect(computeDraggedEntry(handle, entryPoint, inputs.apexDeg)).toBeCloseTo(
@@ -85,22 +91,22 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
 
   test('the entry angle is labeled', () => {
     assertForAnyInputs(inputs =>
-      buildStage(inputs, viewport).labels.some(({ id }) => id === 'entry'),
+      buildCanvasScene(inputs, viewport).labels.some(({ id }) => id === 'entry'),
     );
   });
 
   test('the apex angle is labeled when every color exits', () => {
     assertForAnyInputs(inputs => {
       fc.pre(traceInputs(inputs).reflectedRays.length === 0);
-      return buildStage(inputs, viewport).labels.some(({ id }) => id === 'apex');
+      return buildCanvasScene(inputs, viewport).labels.some(({ id }) => id === 'apex');
     });
   });
 
-  test('no label overlaps a ray, a button or the inset', () => {
+  test('no label overlaps a ray or the inset', () => {
     const areas = [...viewport.buttonAreas, computePrismLayout(viewport).inset];
 
     assertForAnyInputs(inputs => {
-      const { labels, rays } = buildStage(inputs, viewport);
+      const { labels, rays } = buildCanvasScene(inputs, viewport);
       return !labels.some(
         ({ frame }) =>
           rays.some(ray => crossesRectangle(ray, frame)) ||
@@ -118,12 +124,12 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
   });
 });
 
-describe('the stage', () => {
+describe('the canvas', () => {
   test.each([
     ['exit-red', 38.62],
     ['exit-violet', 40.18],
   ])('draws %s at its true deviation', (rayId, expectedDeg) => {
-    const scene = buildStage(DEFAULT_INPUTS);
+    const scene = buildCanvasScene(DEFAULT_INPUTS);
 
     expect(measureHeading(scene, rayId) - measureHeading(scene, 'beam')).toBeCloseTo(
       expectedDeg,
@@ -132,7 +138,7 @@ describe('the stage', () => {
   });
 
   test('draws a reflection at full strength and its later path faintly', () => {
-    const { rays } = buildStage(createIndexPrism(1.5, 60, 0));
+    const { rays } = buildCanvasScene(createIndexPrism(1.5, 60, 0));
 
     expect(rays.map(ray => ray.brightness)).toEqual([1, 1, 1, 0.3]);
   });

@@ -7,6 +7,7 @@ import { Sheet } from '../../../component/overlays/Sheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { simulationReset } from '../../../store/inputs/simulationsSlice';
 import { isControlActive } from '../../../utils/simulations/definition/inputs';
+import { useAppNavigation } from '../useAppNavigation';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
@@ -18,6 +19,7 @@ interface MoreSheetProps extends SimulationDraftProps {
 /** A switch for every tool of a simulation, and its less common actions. */
 export function MoreSheet({ draft, isVisible, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const runAction = useRunAction(draft);
   const { id, tools } = draft.definition;
   const { inputs, listActions } = draft.committedValues;
@@ -53,6 +55,14 @@ export function MoreSheet({ draft, isVisible, onClose }: MoreSheetProps): ReactE
               onPress={() => closeAndRun(() => runAction(action))}
             />
           ))}
+        <ActionRow
+          icon="file-outline"
+          label="Paper view"
+          description="Dark lines on white, for a worksheet"
+          onPress={() =>
+            closeAndRun(() => navigation.navigate('PaperView', { simulation: { id, inputs } }))
+          }
+        />
         <ActionRow
           icon="restore"
           label="Reset"

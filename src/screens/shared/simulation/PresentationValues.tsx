@@ -5,16 +5,9 @@ import { ReadoutChips } from '../../../component/readouts/ReadoutChips';
 import { ReadoutStatistics } from '../../../component/readouts/ReadoutStatistics';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
-import type { Medium } from '../../../types/material';
 import type { Readout } from '../../../types/simulationResult';
-import { getMediumLabel } from '../../../utils/materials/media';
-import { formatIndex } from '../../../utils/text/formatting';
+import { formatMediumWithIndex } from '../../../utils/materials/media';
 import type { SimulationDraftProps } from './useSimulationDraft';
-
-function formatGiven(medium: Medium): string {
-  const index = `n\u00A0=\u00A0${formatIndex(medium.refractiveIndex)}`;
-  return medium.name === null ? index : `${getMediumLabel(medium)}, ${index}`;
-}
 
 /** The sliders and the media show the givens, and a medium's other values are detail. */
 function isResult({ isGiven, isChip, mediumKey, isPrimary }: Readout): boolean {
@@ -27,7 +20,7 @@ export function PresentationValues({
   testIDPrefix,
 }: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
   const { tracedMedia, readouts } = useDraftValues(draft);
-  const givens = new Set(Object.values(tracedMedia).map(formatGiven));
+  const givens = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
   return (
     <View style={styles.values}>
       <View style={styles.row}>

@@ -2,13 +2,23 @@ import type { InputValue, InputValues, SimulationInputs } from '../../../types/s
 import type { SliderControl } from '../../../types/simulationControls';
 import type { SimulationConfig } from '../../../types/simulationDefinition';
 import type { SimulationResult } from '../../../types/simulationResult';
+import type { Viewport } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
 import { applyInstruments } from '../../instruments/applyInstruments';
-import { findProtractorIndex, PROTRACTOR_HANDLE_ID } from '../../instruments/protractor';
+import {
+  findProtractorIndex,
+  listProtractorPositions,
+  PROTRACTOR_HANDLE_ID,
+} from '../../instruments/protractor';
 import { snapDraggedValue } from '../../math/detents';
+import { createViewport } from '../../scene/viewport';
 import { maskReadouts } from './answers';
 import { applyWavelength, mapValues } from './inputs';
-import { createPauseAction } from './instrumentTools';
+import { createNextSurfaceAction, createPauseAction } from './instrumentTools';
 import { createIndexReadout } from './readouts';
+
+/** A scene scales with its canvas, so any size gives the number of hits that are in view. */
+const NOMINAL_VIEWPORT = createViewport({ width: 360, height: 320 }, 'standard');
 
 function snapToSliders(
   values: Partial<Record<string, InputValue | null>>,
@@ -40,6 +50,11 @@ export function createResult<Values extends InputValues, MediumKey extends strin
   const readouts = [...indexReadouts, ...ownReadouts];
   const notes = config.createNotes?.(model, precision) ?? [];
 
+  function buildScene(viewport: Viewport, hasHandle: boolean): Scene {
+    const scene = config.buildScene(model, { viewport, precision, hasHandle });
+    return applyInstruments(scene, tracedInputs.values, viewport);
+  }
+
   return {
     inputs,
     readouts: showsAnswers ? readouts : maskReadouts(readouts),
@@ -47,11 +62,18 @@ export function createResult<Values extends InputValues, MediumKey extends strin
     charts: showsAnswers ? (config.createCharts?.(model, precision) ?? []) : [],
     tables: showsAnswers ? (config.createTables?.(model, precision) ?? []) : [],
     tracedMedia: tracedInputs.media,
+    buildScene,
 
     listActions() {
       const actions = config.createActions?.(inputs) ?? [];
       if (inputs.values.showWaves) {
         actions.unshift(createPauseAction(inputs.values.areWavesPaused));
+      }
+      const positionCount = inputs.values.showProtractor
+        ? listProtractorPositions(buildScene(NOMINAL_VIEWPORT, true), NOMINAL_VIEWPORT).length
+        : 0;
+      if (positionCount > 1) {
+        actions.unshift(createNextSurfaceAction(inputs.values.protractorIndex, positionCount));
       }
       return actions.filter(action => showsAnswers || !('calculatorInputs' in action));
     },
@@ -62,14 +84,9 @@ export function createResult<Values extends InputValues, MediumKey extends strin
         : `${config.describeQuestion(model)}. The answers are hidden.`;
     },
 
-    buildScene(viewport, hasHandle) {
-      const scene = config.buildScene(model, { viewport, precision, hasHandle });
-      return applyInstruments(scene, tracedInputs.values, viewport);
-    },
-
     dragHandle(handleId, point, viewport) {
       if (handleId.startsWith(PROTRACTOR_HANDLE_ID)) {
-        const scene = config.buildScene(model, { viewport, precision, hasHandle: true });
+        const scene = buildScene(viewport, true);
         return { values: { protractorIndex: findProtractorIndex(scene, point, viewport) } };
       }
       const values = config.handles?.[handleId]?.(point, viewport, model);

@@ -103,3 +103,16 @@ export function createPauseAction(areWavesPaused: boolean): SimulationAction {
     changes: { values: { areWavesPaused: !areWavesPaused } },
   };
 }
+
+/** Moves the protractor without a gesture. After the last position comes the first. */
+export function createNextSurfaceAction(
+  protractorIndex: number,
+  positionCount: number,
+): SimulationAction {
+  const nextIndex = protractorIndex + 1 < positionCount ? protractorIndex + 1 : 0;
+  return {
+    icon: 'angle-acute',
+    label: 'Next surface',
+    changes: { values: { protractorIndex: nextIndex } },
+  };
+}

@@ -14,7 +14,7 @@ import { ENTRY_RANGE, tracePrismModel, type PrismModel, type PrismValues } from 
 import { createPrismNotes } from './prismNotes';
 import { createColorTable, formatPrismReadouts } from './prismReadouts';
 import { computeDraggedEntry } from './prismSource';
-import { buildStageScene, computeEntryPosition } from './stageScene';
+import { buildPrismCanvasScene, computeEntryPosition } from './prismCanvasScene';
 
 function buildScene(
   { values: { apexDeg, entryDeg }, media, spectrum }: PrismModel,
@@ -22,7 +22,7 @@ function buildScene(
 ): Scene {
   const parameters = { medium: media.material, apexDeg, entryDeg };
   return hasHandle
-    ? buildStageScene(parameters, spectrum, precision, viewport)
+    ? buildPrismCanvasScene(parameters, spectrum, precision, viewport)
     : buildPrismFigure(parameters, viewport, spectrum);
 }
 

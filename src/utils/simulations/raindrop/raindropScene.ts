@@ -16,7 +16,7 @@ import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround } from '../../scene/labels';
 import { projectTrace, type Projection } from '../../scene/projection';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
-import { drawSource, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
+import { drawSource, HANDLE_INSET } from '../../scene/source';
 import { markAnswer } from '../../scene/answers';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
@@ -27,14 +27,6 @@ function computeProjection(viewport: Viewport): Projection {
   const scale = Math.min(height * 0.275, width * 0.26);
   const x = Math.min(width - scale * 1.15, width / 2 + scale * 0.85);
   return { origin: { x, y: y + height * 0.39 }, scale };
-}
-
-/** The handle moves down to the level of the drop's bottom, to the right of any button there. */
-function computeHandleX({ origin, scale }: Projection, { buttonAreas }: Viewport): number {
-  const buttonLimits = buttonAreas
-    .filter(area => area.y < origin.y + scale + HANDLE_RADIUS)
-    .map(area => area.x + area.width + HANDLE_RADIUS);
-  return Math.max(HANDLE_INSET.x, origin.x - scale * 2.8, ...buttonLimits);
 }
 
 export function computeDraggedEntryHeight(
@@ -86,7 +78,10 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
   const { origin: center, scale: radius } = projection;
   const { hits, finalRay } = projectTrace(model.referenceRay.trace, projection);
   const entry = hits[0]?.point ?? finalRay.origin;
-  const source = { x: hasHandle ? computeHandleX(projection, viewport) : 0, y: entry.y };
+  const source = {
+    x: hasHandle ? Math.max(HANDLE_INSET.x, center.x - radius * 2.8) : 0,
+    y: entry.y,
+  };
   const text = getMediumLabel(model.media.drop);
   const parts = [
     drawCircularBody('drop', center, radius, model.media.drop),

@@ -57,7 +57,7 @@ export function computeEntryPosition(
 }
 
 /** Draws the prism with its source, in the part of the canvas that the inset leaves free. */
-export function buildStageScene(
+export function buildPrismCanvasScene(
   inputs: PrismParameters,
   spectrum: PrismSpectrum,
   precision: number,

@@ -1,0 +1,51 @@
+import type { SceneDrawing } from '../../types/lessonFigure';
+import type { RootStackParamList } from '../../types/navigation';
+import type { AnswerMode } from '../../types/scene';
+import type { SimulationResult } from '../../types/simulationResult';
+import { changeSimulation, isControlActive } from '../../utils/simulations/definition/inputs';
+import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
+import { formatMediumWithIndex } from '../../utils/materials/media';
+import { formatDecimal } from '../../utils/text/formatting';
+
+const MAX_DECIMAL_COUNT = 3;
+
+type PaperSubject = RootStackParamList['PaperView'];
+
+export interface PaperContent extends Pick<SceneDrawing, 'description' | 'buildScene'> {
+  /** The media and the values of the sliders, which a drawing does not always label. */
+  givens: string[];
+}
+
+export function getInitialAnswerMode(subject: PaperSubject): AnswerMode {
+  return subject.simulation.inputs.values.answerMode;
+}
+
+function listGivens(
+  simulationId: string,
+  { inputs, tracedMedia }: SimulationResult,
+  precision: number,
+): string[] {
+  const sliderTexts = getDefinition(simulationId).sliders.flatMap(slider => {
+    const value = inputs.values[slider.key];
+    return typeof value === 'number' && isControlActive(slider, inputs.values)
+      ? [
+          `${slider.label} ${formatDecimal(value, slider.decimalCount ?? precision, MAX_DECIMAL_COUNT)}${slider.unit}`,
+        ]
+      : [];
+  });
+  return [...new Set(Object.values(tracedMedia).map(formatMediumWithIndex)), ...sliderTexts];
+}
+
+export function createPaperContent(
+  subject: PaperSubject,
+  answerMode: AnswerMode,
+  precision: number,
+): PaperContent {
+  const simulation = changeSimulation(subject.simulation, { values: { answerMode } });
+  const result = traceSimulation(simulation, precision);
+  return {
+    description: result.describeScene(),
+    givens: listGivens(simulation.id, result, precision),
+    buildScene: viewport => result.buildScene(viewport, true),
+  };
+}
