@@ -2,13 +2,19 @@ import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolki
 import { COLLECTION_NAMES } from '../utils/records/collections';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
+import { incomingLinkSlice } from './inputs/incomingLinkSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { simulationsSlice } from './inputs/simulationsSlice';
 import { inputsReset, storageStatusSlice } from './persistence/storageStatusSlice';
 import { calculationsSlice } from './records/calculationsSlice';
 import { customMaterialsSlice } from './records/customMaterialsSlice';
 import { lessonProgressSlice } from './records/lessonProgressSlice';
-import { applyRevision, recordReverted } from './records/listActions';
+import {
+  applyRevision,
+  prependRecords,
+  recordReverted,
+  recordsImported,
+} from './records/listActions';
 import { practicalsSlice } from './records/practicalsSlice';
 import { practiceProgressSlice } from './records/practiceProgressSlice';
 import { settingsSlice } from './records/settingsSlice';
@@ -18,6 +24,7 @@ import { setupsSlice } from './records/setupsSlice';
 const reduceSlices = combineSlices(
   calculatorSlice,
   currentPracticalSlice,
+  incomingLinkSlice,
   practiceRoundsSlice,
   simulationsSlice,
   customMaterialsSlice,
@@ -46,6 +53,10 @@ export function rootReducer(
   if (recordReverted.match(action)) {
     const { name } = action.payload;
     return { ...state, [name]: applyRevision(state[name], action.payload) };
+  }
+  if (recordsImported.match(action)) {
+    const { name } = action.payload;
+    return { ...state, [name]: prependRecords(state[name], action.payload) };
   }
   if (inputsReset.match(action)) {
     const collections = Object.fromEntries(COLLECTION_NAMES.map(name => [name, state[name]]));

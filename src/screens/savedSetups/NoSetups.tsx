@@ -24,7 +24,7 @@ export function NoSetups(): ReactElement {
       {areSetupsUnloaded ? (
         <EmptyState
           drawing={<ArtworkThumbnail artwork={UNLOADED_ARTWORK} {...DRAWING_SIZE} />}
-          message="Your set-ups have not loaded. Nothing has been deleted."
+          message="Not loaded. Your set-ups have not been deleted."
           actionLabel="See why and try again"
           onAction={() => dispatch(storageNoticeToggled(true))}
         />

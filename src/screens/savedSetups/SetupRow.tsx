@@ -7,14 +7,12 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
-import { useAppSelector } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialSelectors';
-import { selectPrecision } from '../../store/records/settingsSlice';
 import type { Setup } from '../../types/records';
-import { formatSpokenSummary, summarizeSimulation } from '../../utils/records/setupSummary';
+import { formatSpokenSummary } from '../../utils/records/setupSummary';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
+import { NotSavedMark, useNotSavedSuffix } from '../shared/storage/NotSavedMark';
 import { useRecordDate } from '../shared/useRecordDate';
-import { useRestoreSetup } from '../shared/useRestoreSetup';
+import { useSetupSummary } from '../shared/useSetupSummary';
 
 interface SetupRowProps {
   setup: Setup;
@@ -29,17 +27,14 @@ export const SetupRow = memo(function SetupRow({
 }: SetupRowProps): ReactElement {
   const styles = useStyles();
   const { hasLargeText } = useWindowLayout();
-  const materialsById = useAppSelector(selectMaterialsById);
-  const precision = useAppSelector(selectPrecision);
-  const restoreSetup = useRestoreSetup();
-  const simulation = restoreSetup(setup);
-  const summary = summarizeSimulation(simulation, materialsById, precision);
+  const { simulation, summary } = useSetupSummary(setup);
+  const notSavedSuffix = useNotSavedSuffix('setups', setup.id);
   const date = useRecordDate(setup.createdAt);
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${setup.name}, ${formatSpokenSummary(summary)}, ${date}`}
+        aria-label={`${setup.name}, ${formatSpokenSummary(summary)}, ${date}${notSavedSuffix}`}
         accessibilityHint="Loads this set-up"
         testID={`setup-row-${setup.id}`}
         onPress={() => onLoad(setup)}
@@ -54,12 +49,14 @@ export const SetupRow = memo(function SetupRow({
           <AppText variant="footnote" color="textMuted">
             {date}
           </AppText>
+          <NotSavedMark collectionName="setups" recordId={setup.id} />
         </View>
       </Touchable>
       <IconButton
         icon="dots-vertical"
         label={`Options for ${setup.name}`}
         color="textMuted"
+        testID="setup-menu"
         onPress={() => onOpenMenu(setup)}
       />
     </View>

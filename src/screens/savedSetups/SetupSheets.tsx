@@ -4,10 +4,9 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { Divider } from '../../component/layout/Divider';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
-import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
+import { setupDeleted } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
 import { isolateText } from '../../utils/text/text';
-import { useStoreChange } from '../shared/useStoreChange';
 import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
 import { ShareSheet } from '../shared/sharing/ShareSheet';
 import { useDeletion } from '../shared/storage/useDeletion';
@@ -28,7 +27,6 @@ export function SetupSheets({
   onChangeSheet,
   onLoad,
 }: SetupSheetsProps): ReactElement {
-  const storeChange = useStoreChange();
   const { deleteRecord, error, clearError } = useDeletion();
 
   function closeSheet(): void {
@@ -80,7 +78,8 @@ export function SetupSheets({
         isVisible={openSheet === 'rename'}
         title="Rename set-up"
         initialName={setup.name}
-        onSave={name => storeChange(setupSaved({ ...setup, name }), 'Set-up renamed')}
+        successMessage="Set-up renamed"
+        createSetup={name => ({ ...setup, name })}
         onClose={closeSheet}
       />
       <ConfirmSheet

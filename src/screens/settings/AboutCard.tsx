@@ -16,7 +16,7 @@ const ABOUT_ROWS: ComponentProps<typeof RowContent>[] = [
     icon: 'shield-check-outline',
     label: 'Privacy',
     description:
-      'Snellscope collects no data and shares none. It has no account and never uses the network. Everything you save stays on this device.',
+      'Snellscope collects no data. It has no account and never uses the network. What you save leaves this device only when you send it, and anyone with the link or QR code can read it.',
   },
   {
     icon: 'database-outline',

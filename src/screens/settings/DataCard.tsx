@@ -5,23 +5,36 @@ import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { useToast } from '../../component/overlays/ToastProvider';
+import type { RootState } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteAllData } from '../../store/persistence/persistenceThunks';
-import { selectCalculations } from '../../store/records/calculationsSlice';
-import { selectCustomMaterials } from '../../store/records/customMaterialsSlice';
-import { selectSetups } from '../../store/records/setupsSlice';
-import { formatCount, joinWithAnd } from '../../utils/text/text';
+import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
+import { LIST_COLLECTIONS } from '../../utils/records/collections';
+import { capitalizeFirstLetter, formatCount, joinWithAnd } from '../../utils/text/text';
+
+const COUNTED_NAMES = ['setups', 'customMaterials', 'calculations'] as const;
+
+function selectRecordCounts(state: RootState): string {
+  const counts = COUNTED_NAMES.map(name => {
+    const { label, recordLabel } = LIST_COLLECTIONS[name];
+    return selectIsCollectionUnloaded(state, name)
+      ? `${label} (not loaded)`
+      : formatCount(state[name].length, recordLabel);
+  });
+  return capitalizeFirstLetter(joinWithAnd(counts));
+}
 
 export function DataCard(): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const recordCounts = [
-    formatCount(useAppSelector(selectSetups).length, 'set-up'),
-    formatCount(useAppSelector(selectCustomMaterials).length, 'custom material'),
-    formatCount(useAppSelector(selectCalculations).length, 'calculation'),
-  ];
+  const recordCounts = useAppSelector(selectRecordCounts);
+
+  function closeConfirmation(): void {
+    setIsConfirming(false);
+    setHasFailed(false);
+  }
 
   async function deleteData(): Promise<void> {
     // Clears the error of a previous attempt, so that another failure is announced again.
@@ -39,7 +52,7 @@ export function DataCard(): ReactElement {
       <RowContent
         icon="bookmark-multiple-outline"
         label="In your lists"
-        description={joinWithAnd(recordCounts)}
+        description={recordCounts}
       />
       <Divider />
       <ActionRow
@@ -51,11 +64,11 @@ export function DataCard(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all your data?"
-        message="This removes your saved set-ups, custom materials, calculations, progress and settings from this device. It cannot be undone."
+        message="This removes your saved set-ups, custom materials, calculations, practicals, progress, unfinished work and settings from this device. It cannot be undone."
         confirmLabel="Delete all"
         error={hasFailed ? 'Could not delete all your data. Try again' : undefined}
         onConfirm={deleteData}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={closeConfirmation}
       />
     </Card>
   );

@@ -18,3 +18,18 @@ export function applyRevision(
 ): ListRecord[] {
   return records.flatMap(current => (getRecordId(name, current) === id ? (record ?? []) : current));
 }
+
+interface ImportedRecords {
+  name: ListName;
+  records: ListRecord[];
+}
+
+export const recordsImported = createAction<ImportedRecords>('recordsImported');
+
+export function prependRecords(
+  list: ListRecord[],
+  { name, records }: ImportedRecords,
+): ListRecord[] {
+  const importedIds = new Set(records.map(record => getRecordId(name, record)));
+  return [...records, ...list.filter(record => !importedIds.has(getRecordId(name, record)))];
+}

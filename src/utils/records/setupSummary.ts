@@ -10,8 +10,11 @@ import type { MaterialsById } from './setupState';
 const PART_SEPARATOR = ' · ';
 const MEDIA_SEPARATOR = ' → ';
 
+/** Why a material is not in the library. */
+type Absence = 'removed' | 'not loaded';
+
 /** Adds the saved index and a mark when the material no longer has the saved figures. */
-function summarizeMedium(medium: Medium, materialsById: MaterialsById): string {
+function summarizeMedium(medium: Medium, materialsById: MaterialsById, absence: Absence): string {
   const label = getMediumLabel(medium);
   if (medium.materialId === null) {
     return label;
@@ -20,7 +23,7 @@ function summarizeMedium(medium: Medium, materialsById: MaterialsById): string {
   if (material?.nD === medium.refractiveIndex && material.cauchyB === medium.cauchyB) {
     return label;
   }
-  const mark = material === undefined ? '(material removed)' : '(material changed)';
+  const mark = `(material ${material === undefined ? absence : 'changed'})`;
   return `${label}, ${formatIndex(medium.refractiveIndex)} ${mark}`;
 }
 
@@ -29,10 +32,11 @@ export function summarizeSimulation(
   { id, inputs }: Simulation,
   materialsById: MaterialsById,
   precision: AnglePrecision,
+  absence: Absence = 'removed',
 ): string {
   const parts = getDefinition(id).summarizeInputs(inputs, {
     precision,
-    formatMedium: medium => summarizeMedium(medium, materialsById),
+    formatMedium: medium => summarizeMedium(medium, materialsById, absence),
   });
   return parts.join(PART_SEPARATOR);
 }

@@ -23,35 +23,32 @@ export function createLink(records: SharedRecords): string | null {
   return data === null ? null : formatLink(data);
 }
 
-/** Encodes the first of `entries`, as many as fit one link, in reverse order. */
-function encodePart(entries: SharedEntry[]): { data: string; entryCount: number } {
+/** Encodes, in reverse order, as many of the first `entries` as fit one link. */
+function encodePart(entries: SharedEntry[]): { data: string; entryCount: number } | null {
   const data = encodeRecords(groupEntries([...entries].reverse()));
   if (data !== null) {
     return { data, entryCount: entries.length };
   }
-  if (entries.length === 1) {
-    throw new Error(`A record of "${entries[0]?.name}" exceeds the size of a link`);
-  }
-  return encodePart(entries.slice(0, Math.ceil(entries.length / 2)));
+  return entries.length === 1 ? null : encodePart(entries.slice(0, Math.ceil(entries.length / 2)));
 }
 
 /**
- * Divides `records` among links that each open on their own. `onProgress` is awaited before each
- * link, with the completed fraction, so that the caller can draw a frame.
+ * Divides `records` among links that each open on their own, and yields the completed fraction
+ * after each. Returns null if one record alone is too large for a link.
  */
-export async function createLinkParts(
-  records: SharedRecords,
-  onProgress: (fraction: number) => Promise<void>,
-): Promise<string[]> {
+export function* createLinkParts(records: SharedRecords): Generator<number, string[] | null> {
   // An import prepends, so the oldest records go first: opening the parts in turn keeps the order.
   const entries = listEntries(groupEntries(listEntries(records).reverse()));
   const parts: string[] = [];
   let startIndex = 0;
   while (startIndex < entries.length) {
-    await onProgress(startIndex / entries.length);
     const part = encodePart(entries.slice(startIndex, startIndex + MAX_PART_RECORD_COUNT));
+    if (part === null) {
+      return null;
+    }
     parts.push(part.data);
     startIndex += part.entryCount;
+    yield startIndex / entries.length;
   }
   const count = parts.length;
   return parts.map((data, index) =>

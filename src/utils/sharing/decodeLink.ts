@@ -1,21 +1,13 @@
 import * as v from 'valibot';
-import type { LinkContent, LinkProblem, LinkResult, SharedRecords } from '../../types/sharing';
+import type { LinkContent, LinkResult, SharedRecords } from '../../types/sharing';
 import { getCalculationInputs } from '../formulas/calculations';
-import { summarizeProblem } from '../formulas/summarizeProblem';
+import { solveFormula } from '../formulas/solveFormula';
 import { LIST_NAMES } from '../records/collections';
 import { validateList } from '../records/validateCollection';
 import { decompressText } from './compression';
 import { isWithinFormRanges } from './formRanges';
 import { parseLink } from './linkText';
 import { groupEntries } from './sharedRecords';
-
-export const LINK_PROBLEM_MESSAGES: Record<LinkProblem, string> = {
-  incomplete: 'This link is incomplete. Copy all of it, or ask for it again.',
-  altered: 'This link has been changed or damaged. Ask for it again.',
-  tooLarge: 'This is too large to be a Snellscope link.',
-  newerVersion: 'This link was made by a newer version. Update the app to open it.',
-  invalidContent: 'This link holds values that Snellscope cannot use.',
-};
 
 const contentSchema = v.pipe(
   v.string(),
@@ -36,8 +28,9 @@ function parseRecords(json: string, version: number): SharedRecords {
       return data.map(record => ({ name, record }));
     }),
   );
-  // A history row solves its calculation again, which throws for values that the formula lacks.
-  records.calculations?.map(getCalculationInputs).forEach(inputs => summarizeProblem(inputs));
+  if (records.calculations?.some(record => solveFormula(getCalculationInputs(record)) === null)) {
+    throw new Error('A calculation has a missing value, or one that its formula rejects');
+  }
   return records;
 }
 

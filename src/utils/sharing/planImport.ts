@@ -12,6 +12,8 @@ export interface ImportPlan {
   existingRecords: SharedRecords;
   /** What would exceed the limit of its collection. */
   excessRecords: SharedRecords;
+  /** How many of `newRecords` are copies. */
+  copyCount: number;
 }
 
 /** A record that was only renamed, or saved again, is still the same record. */
@@ -80,7 +82,9 @@ export function planImport(records: SharedRecords, data: Pick<StoredData, ListNa
       }
     }
   }
+  const newIds = new Set(newEntries.map(({ name, record }) => getRecordId(name, record)));
   return {
+    copyCount: [...copyIds.values()].filter(id => newIds.has(id)).length,
     newRecords: groupEntries(newEntries),
     existingRecords: groupEntries(existingEntries),
     excessRecords: groupEntries(excessEntries),

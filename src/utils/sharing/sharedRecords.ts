@@ -26,6 +26,11 @@ export function listCollectionNames(records: SharedRecords): ListName[] {
   return LIST_NAMES.filter(name => records[name]?.length);
 }
 
+/** Returns the list collections of `data` that have records. */
+export function pickAllRecords(data: SharedRecords): SharedRecords {
+  return Object.fromEntries(listCollectionNames(data).map(name => [name, data[name]]));
+}
+
 /** Returns "2 custom materials and 1 set-up". */
 export function describeRecords(records: SharedRecords): string {
   return joinWithAnd(

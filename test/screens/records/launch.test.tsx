@@ -1,13 +1,27 @@
-import { screen } from '@testing-library/react-native';
-import { flushUpdates } from '../../support/deviceEvents';
+import { render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../../../src/App';
+import { createAppStore } from '../../../src/store/createAppStore';
+import { advanceTime, flushUpdates } from '../../support/deviceEvents';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
 import { launchApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { openTab, pressButton } from '../../support/userActions';
+import { createTestDependencies } from '../../support/testDependencies';
+import { fireSliderEvent, openTab, pressButton, typeText } from '../../support/userActions';
 
 const hideLaunchScreen = jest.fn();
 let storage: MemoryStorage;
+
+async function launchWithError(): Promise<void> {
+  // React logs every error that a boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const setSystemTheme = jest.fn().mockImplementationOnce(() => {
+    throw new Error('Injected failure of setSystemTheme');
+  });
+  await launchApp({ storage, hideLaunchScreen, setSystemTheme });
+  consoleError.mockRestore();
+}
 
 beforeEach(() => {
   storage = createSeededStorage({ setups: [createSetup()], settings: { showLaunchFact: false } });
@@ -30,6 +44,46 @@ test('the storage notice comes before the launch fact', async () => {
   await pressButton('Continue');
 
   expect(screen.getByTestId('fact-text')).toBeOnTheScreen();
+});
+
+test('unfinished work is written as the app goes to the background', async () => {
+  await launchApp({ storage });
+  fireSliderEvent('lab-incidence-slider', 'SlidingStart', 30);
+  fireSliderEvent('lab-incidence-slider', 'ValueChange', 30);
+  fireSliderEvent('lab-incidence-slider', 'SlidingComplete', 30);
+
+  jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.forEach(([, listener]) => listener('background'));
+  await advanceTime(0);
+
+  expect(storage.entries.get('work.simulations')).toContain('"incidenceDeg":30');
+});
+
+test('a recreated activity does not show the launch fact again', async () => {
+  const dependencies = createTestDependencies();
+  const app = <App dependencies={dependencies} store={createAppStore(dependencies.storage)} />;
+  render(app);
+  await flushUpdates();
+  await pressButton('Close');
+  screen.unmount();
+
+  render(app);
+  await flushUpdates();
+
+  expect(screen.queryByTestId('fact-text')).toBeNull();
+});
+
+test('work that was restored before a render error is not restored again', async () => {
+  await launchApp({ storage });
+  await typeText('lab-incidence-input', '30');
+  screen.unmount();
+  await launchWithError();
+  screen.unmount();
+
+  await launchApp({ storage });
+
+  expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(/^45/);
 });
 
 describe('with one corrupt key', () => {
@@ -105,14 +159,8 @@ describe.each([
 
 describe('when a component throws', () => {
   beforeEach(async () => {
-    // React logs every error that a boundary catches.
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    const setSystemTheme = jest.fn().mockImplementationOnce(() => {
-      throw new Error('Injected failure of setSystemTheme');
-    });
     storage = createSeededStorage({ setups: [createSetup()] });
-    await launchApp({ storage, hideLaunchScreen, setSystemTheme });
-    consoleError.mockRestore();
+    await launchWithError();
   });
 
   test('the recovery screen replaces the launch screen', () => {

@@ -10,22 +10,13 @@ import {
   createSetup,
 } from '../../support/recordFactories';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { createSeededStorage, getStoredCollection } from '../../support/seededStorage';
+import { createSeededStorage } from '../../support/seededStorage';
 import { openTab, pressButton, pressElement, typeText } from '../../support/userActions';
-
-async function saveSetup(name: string): Promise<void> {
-  await pressButton('Save set-up');
-  await typeText('setup-name-input', name);
-  await pressButton('Save');
-}
+import { getStoredNames, saveSetup } from './recordActions';
 
 async function loadSetup(name: string): Promise<void> {
   await pressButton('Saved set-ups');
   await pressButton(new RegExp(`^${name},`));
-}
-
-function getStoredNames(storage: MemoryStorage): string[] {
-  return (getStoredCollection(storage, 'setups') ?? []).map(setup => setup.name);
 }
 
 describe('after a restart', () => {
@@ -99,7 +90,7 @@ describe('the name sheet', () => {
   test.each([
     ['Enter a name', ' \u200B'],
     ['Use 40 characters or fewer', 'x'.repeat(41)],
-  ])('refuses a name with "%s"', async (expectedError, typedName) => {
+  ])('rejects a name with "%s"', async (expectedError, typedName) => {
     await saveSetup(typedName);
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
@@ -144,41 +135,6 @@ describe('the name sheet', () => {
 
     await flushUpdates();
     expect(getAnnouncements()).toContain('Set-up saved');
-  });
-
-  describe('when the write fails', () => {
-    beforeEach(async () => {
-      storage.faults.failWrites = true;
-      await saveSetup('Demo 1');
-      storage.faults.failWrites = false;
-    });
-
-    test('shows the failure toast and no success message', () => {
-      expect(
-        screen.getByText('Could not save. Try again', { includeHiddenElements: true }),
-      ).toBeOnTheScreen();
-      expect(getAnnouncements()).not.toContain('Set-up saved');
-    });
-
-    test('keeps the set-up in the list', async () => {
-      await pressButton('Cancel');
-      await pressButton('Saved set-ups');
-
-      expect(screen.getByText('Demo 1')).toBeOnTheScreen();
-    });
-
-    test('stores one record on a retry', async () => {
-      await pressButton('Save');
-
-      expect(getStoredNames(storage)).toEqual(['Demo 1']);
-    });
-
-    test('stores one record on a retry from a reopened sheet', async () => {
-      await pressButton('Cancel');
-      await saveSetup('Demo 1');
-
-      expect(getStoredNames(storage)).toEqual(['Demo 1']);
-    });
   });
 });
 
@@ -239,7 +195,7 @@ test('a set-up whose material was removed loads the saved index', async () => {
   expect(screen.getByTestId('lab-n1')).toHaveTextContent('1.560');
 });
 
-test('the 2,001st set-up is refused', async () => {
+test('the 2,001st set-up is rejected', async () => {
   await renderApp({ storage: createSeededStorage(createLargeData()) });
 
   await pressButton('Save set-up');

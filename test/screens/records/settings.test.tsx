@@ -18,14 +18,10 @@ import {
   selectOption,
   typeText,
 } from '../../support/userActions';
+import { openSettings } from './recordActions';
 
 let storage: MemoryStorage;
 let dependencies: AppDependencies;
-
-async function openSettings(): Promise<void> {
-  await openTab('Learn');
-  await pressButton('Settings');
-}
 
 async function deleteAllData(): Promise<void> {
   await openSettings();
@@ -137,6 +133,28 @@ describe('Delete all my data', () => {
     await openTab('Calculator');
 
     expect(screen.getByTestId('calculator-input-n1')).toHaveDisplayValue('');
+  });
+
+  test('clears the search text', async () => {
+    await openTab('Materials');
+    await typeText('materials-search', 'Test resin');
+    await deleteAllData();
+    await pressButton('Back');
+    await openTab('Materials');
+
+    expect(screen.getByTestId('materials-search')).toHaveDisplayValue('');
+  });
+
+  test('clears a name that was not saved', async () => {
+    await pressButton('Save set-up');
+    await typeText('setup-name-input', 'Private');
+    await pressButton('Close');
+    await deleteAllData();
+    await pressButton('Back');
+    await openTab('Lab');
+    await pressButton('Save set-up');
+
+    expect(screen.getByTestId('setup-name-input')).toHaveDisplayValue('');
   });
 
   test('leaves the launch fact for the next cold start', async () => {

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Thumbnail } from '../../../component/canvas/Thumbnail';
 import { PillButton } from '../../../component/controls/PillButton';
 import { EmptyState } from '../../../component/layout/EmptyState';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsCollectionUnloaded } from '../../../store/persistence/storageStatusSlice';
 import type { MaterialCategory } from '../../../types/material';
 import { boundarySimulation } from '../../../utils/simulations/boundary/boundarySimulation';
 import { createIndexMedium } from '../../../utils/materials/media';
@@ -31,6 +33,7 @@ export function EmptyMaterialList({
   onClearSearch,
   onAddMaterial,
 }: EmptyMaterialListProps): ReactElement {
+  const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'customMaterials'));
   const drawing = <CategoryDrawing category={category} />;
 
   if (hasText && category !== null) {
@@ -57,10 +60,14 @@ export function EmptyMaterialList({
     );
   }
   // Custom is the only category that can be empty.
-  return onAddMaterial === undefined ? (
+  return isUnloaded || onAddMaterial === undefined ? (
     <EmptyState
       drawing={drawing}
-      message="No custom materials yet. Add your own in the Materials tab."
+      message={
+        isUnloaded
+          ? 'Not loaded. Your custom materials have not been deleted.'
+          : 'No custom materials yet. Add your own in the Materials tab.'
+      }
       actionLabel="Show all materials"
       onAction={onClearSearch}
     />

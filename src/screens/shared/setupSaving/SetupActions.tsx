@@ -10,7 +10,7 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useDependencies } from '../DependenciesContext';
 import { SetupLimitSheet } from './SetupLimitSheet';
 import { SetupNameSheet } from './SetupNameSheet';
-import { useSaveSetup } from './useSaveSetup';
+import { useCreateSetup } from './useCreateSetup';
 
 /** The header buttons of the Lab and the Prism. */
 export function SetupActions({ simulation }: { simulation: Simulation }): ReactElement {
@@ -18,7 +18,7 @@ export function SetupActions({ simulation }: { simulation: Simulation }): ReactE
   const navigation = useAppNavigation();
   const { generateId } = useDependencies();
   const { isNarrow } = useWindowLayout();
-  const saveSetup = useSaveSetup(simulation);
+  const createSetup = useCreateSetup(simulation);
   const [openSheet, setOpenSheet] = useState<'name' | 'limit' | null>(null);
   // The ID belongs to the form, so that a double tap or a retry saves one record.
   const [setupId, setSetupId] = useState<string | null>(null);
@@ -51,9 +51,10 @@ export function SetupActions({ simulation }: { simulation: Simulation }): ReactE
             isVisible={openSheet === 'name'}
             title="Save set-up"
             initialName=""
-            onSave={name => {
+            successMessage="Set-up saved"
+            createSetup={name => {
               submittedIdRef.current = setupId;
-              return saveSetup(setupId, name);
+              return createSetup(setupId, name);
             }}
             onClose={() => setOpenSheet(null)}
           />

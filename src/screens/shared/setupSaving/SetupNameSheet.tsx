@@ -5,7 +5,10 @@ import { Button } from '../../../component/controls/Button';
 import { Columns } from '../../../component/layout/Columns';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { ErrorText } from '../../../component/text/ErrorText';
+import { setupSaved } from '../../../store/records/setupsSlice';
+import type { Setup } from '../../../types/records';
 import { nameSchema } from '../../../utils/forms/fieldSchemas';
+import { useFormSave } from '../storage/useFormSave';
 import { SetupNameField } from './SetupNameField';
 
 const validationSchema = object({ name: nameSchema });
@@ -14,43 +17,47 @@ interface SetupNameSheetProps {
   isVisible: boolean;
   title: string;
   initialName: string;
-  /** Receives the trimmed name and resolves to whether it was stored. */
-  onSave(name: string): Promise<boolean>;
+  successMessage: string;
+  /** Returns the record to save under the trimmed `name`. */
+  createSetup(name: string): Setup;
   onClose(): void;
 }
 
-/** Asks for a name. Cancel discards the typed text, and any other way of closing keeps it. */
+/** Asks for a name. Cancel discards the text and a failed save; other ways of closing keep both. */
 export function SetupNameSheet({
   isVisible,
   title,
   initialName,
-  onSave,
+  successMessage,
+  createSetup,
   onClose,
 }: SetupNameSheetProps): ReactElement {
+  const { saveChange, discardChanges, keepChanges, error } = useFormSave();
   const form = useFormik({
     initialValues: { name: initialName },
     validationSchema,
-    async onSubmit({ name }, { setStatus }) {
-      setStatus(undefined);
-      if (await onSave(name.trim())) {
+    async onSubmit({ name }) {
+      if (await saveChange(setupSaved(createSetup(name.trim())), successMessage)) {
         onClose();
-      } else {
-        setStatus('writeFailed');
       }
     },
   });
 
+  function closeSheet(): void {
+    keepChanges();
+    onClose();
+  }
+
   function cancelEdit(): void {
+    discardChanges();
     form.resetForm({ values: { name: initialName } });
     onClose();
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} onClose={closeSheet}>
       <SetupNameField form={form} />
-      {form.status === 'writeFailed' && (
-        <ErrorText message="This is not stored yet. Tap Save to try again." />
-      )}
+      {error !== undefined && <ErrorText message={error} />}
       <Columns>
         <Button label="Cancel" variant="secondary" onPress={cancelEdit} />
         <Button label="Save" onPress={form.submitForm} />

@@ -18,6 +18,8 @@ export interface FormSave {
   saveChange(action: SaveAction, successMessage: string): Promise<boolean>;
   /** Reverts the record to its state before the saves that failed or are in progress. */
   discardChanges(): void;
+  /** Leaves the record as it is, marked if it is unsaved, for a form that stays mounted. */
+  keepChanges(): void;
   /** Why the last save failed. */
   error: string | undefined;
 }
@@ -57,14 +59,18 @@ export function useFormSave(): FormSave {
     return isStored;
   }
 
+  function resetAttempts(): void {
+    originalRef.current = null;
+    setError(undefined);
+  }
+
   function discardChanges(): void {
     if (originalRef.current !== null) {
       store.dispatch(revertRecord(originalRef.current));
-      originalRef.current = null;
       discardCountRef.current += 1;
-      setError(undefined);
+      resetAttempts();
     }
   }
 
-  return { saveChange, discardChanges, error };
+  return { saveChange, discardChanges, keepChanges: resetAttempts, error };
 }

@@ -1,0 +1,39 @@
+import { LIST_COLLECTIONS } from '../records/collections';
+import { formatCount } from '../text/text';
+import type { ImportPlan } from './planImport';
+import { describeRecords, listCollectionNames } from './sharedRecords';
+
+interface ImportNotice {
+  tone: 'info' | 'warning';
+  title: string;
+  message: string;
+}
+
+/** Explains each way in which an import differs from adding every record as it is. */
+export function listImportNotices(plan: ImportPlan): ImportNotice[] {
+  const { newRecords, existingRecords, excessRecords, copyCount } = plan;
+  const notices = listCollectionNames(excessRecords).map((name): ImportNotice => {
+    const { maxCount = 0, recordLabel } = LIST_COLLECTIONS[name];
+    return {
+      tone: 'warning',
+      title: `${formatCount(excessRecords[name]?.length ?? 0, recordLabel)} will not fit`,
+      message: `You can keep up to ${formatCount(maxCount, recordLabel)}. Delete some, then open this link again to add the rest.`,
+    };
+  });
+  if (listCollectionNames(existingRecords).length > 0) {
+    notices.push({
+      tone: 'info',
+      title:
+        listCollectionNames(newRecords).length === 0 ? 'Nothing to add' : 'Partly here already',
+      message: `You already have ${describeRecords(existingRecords)} from this link.`,
+    });
+  }
+  if (copyCount > 0) {
+    notices.push({
+      tone: 'info',
+      title: 'Your version is kept',
+      message: `You have a different version of ${formatCount(copyCount, 'item')}. The link’s is added beside yours.`,
+    });
+  }
+  return notices;
+}
