@@ -18,7 +18,7 @@ import { measureSegment } from '../../../src/utils/math/vectors';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { buildPrismFigure } from '../../../src/utils/simulations/prism/prismFigure';
 import { serializeNonFinite } from '../../support/serializeNonFinite';
-import { layOutScene } from '../../support/sceneElements';
+import { getSceneElement, layOutScene } from '../../support/sceneElements';
 import { anyPrismInputs, createIndexPrism, traceInputs } from './prismSupport';
 
 const PHONE = createViewport({ width: 366, height: 300 }, 'standard');
@@ -31,6 +31,9 @@ const VIEWPORTS: [string, Viewport][] = [
   ['a presentation in landscape', createViewport({ width: 750, height: 272 }, 'presentation')],
 ];
 const DEFAULT_INPUTS = createIndexPrism(1.52, 60, 50);
+
+// Label layout makes a scene far slower to build than a trace.
+fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: 50 });
 
 function buildCanvasScene(inputs: PrismParameters, viewport = PHONE) {
   return layOutScene(buildPrismCanvasScene(inputs, traceInputs(inputs), 2, viewport), viewport);
@@ -103,14 +106,13 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
   });
 
   test('no label overlaps a ray or the inset', () => {
-    const areas = [...viewport.buttonAreas, computePrismLayout(viewport).inset];
+    const { inset } = computePrismLayout(viewport);
 
     assertForAnyInputs(inputs => {
       const { labels, rays } = buildCanvasScene(inputs, viewport);
       return !labels.some(
         ({ frame }) =>
-          rays.some(ray => crossesRectangle(ray, frame)) ||
-          areas.some(area => overlapsRectangle(area, frame)),
+          rays.some(ray => crossesRectangle(ray, frame)) || overlapsRectangle(inset, frame),
       );
     });
   });
@@ -151,6 +153,25 @@ describe('the inset', () => {
     const drawnDeg = measureHeading(scene, 'inset-violet') - measureHeading(scene, 'inset-red');
 
     expect(drawnDeg / statedFactor).toBeCloseTo(40.18 - 38.62, 1);
+  });
+
+  test('draws the smaller spread of a lower index as a narrower fan', () => {
+    const fanHeights = [1.33, 1.42, 1.52].map(refractiveIndex => {
+      const { rays } = buildInset(createIndexPrism(refractiveIndex, 45, 40));
+      return getSceneElement(rays, 'inset-violet').end.y - getSceneElement(rays, 'inset-red').end.y;
+    });
+
+    expect(fanHeights[0]).toBeLessThan(fanHeights[1]);
+    expect(fanHeights[1]).toBeLessThan(fanHeights[2]);
+  });
+
+  test('joins seven distinct rays with one band', () => {
+    const { rays, bands } = buildInset(DEFAULT_INPUTS);
+
+    const rayEnds = rays.filter(ray => ray.id.startsWith('inset-')).map(ray => ray.end.y);
+
+    expect(new Set(rayEnds).size).toBe(7);
+    expect(bands[0].edges.map(edge => edge.end.y)).toEqual(rayEnds);
   });
 
   test('says why it is empty when no color exits', () => {

@@ -52,7 +52,7 @@ function drawDisc(
     drawBody('disc', `${createArcPath(arc)}Z`, media.disc),
     { outlines: [flatFace, ...createChords(arc)] },
     drawLabelAround(
-      { id: 'disc', text, tone: 'neutral', variant: 'name' },
+      { id: 'disc', text, tone: 'neutral', variant: 'name', maxWidth: viewport.width * 0.42 },
       { ...arc, headingDeg: 40 },
       viewport,
     ),
