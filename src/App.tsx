@@ -11,6 +11,7 @@ import { ToastProvider } from './component/overlays/ToastProvider';
 import { ThemeProvider } from './component/theme/ThemeProvider';
 import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
 import { RootNavigator } from './screens/navigation/RootNavigator';
+import { useLinkSubscription } from './screens/openLink/incomingLinks';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
 import { StorageNoticeSheet } from './screens/storage/StorageNoticeSheet';
@@ -68,6 +69,7 @@ function HydratedApp(): ReactElement | null {
   const isHydrated = useAppSelector(selectIsHydrated);
   const [isFirstMount] = useState(!isHydrated);
   useStorageLifecycle();
+  useLinkSubscription();
   return isHydrated ? <ThemedApp isFirstMount={isFirstMount} /> : null;
 }
 

@@ -6,6 +6,7 @@ import {
   createCalculation,
   createCustomMaterial,
   createPrismSimulation,
+  createSamplePractical,
   createSetup,
 } from '../../test/support/recordFactories';
 import type { SeedData } from '../../test/support/seededStorage';
@@ -57,6 +58,7 @@ export function createSampleData(): SeedData {
         createdAt: createPastTimestamp(26),
       }),
     ],
+    practicals: [createSamplePractical({ createdAt: createPastTimestamp(50) })],
     practiceProgress: [
       { topicId: 'snell', answerCount: 10, correctCount: 8 },
       { topicId: 'criticalAngle', answerCount: 5, correctCount: 3 },

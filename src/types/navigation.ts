@@ -19,4 +19,7 @@ export type RootStackParamList = {
   /** `topicId` is null for a round of mixed topics. */
   PracticeRound: { topicId: string | null };
   Settings: undefined;
+  Transfer: undefined;
+  /** `link` is one that the system delivered. */
+  OpenLink: { link: string } | undefined;
 };

@@ -1,10 +1,12 @@
 // Also used by the preview's scenarios, so nothing here may depend on Jest.
 import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import type { CustomMaterial } from '../../src/types/material';
+import type { Practical } from '../../src/types/practical';
 import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
 import type { Simulation } from '../../src/types/simulation';
 import { boundarySimulation } from '../../src/utils/simulations/boundary/boundarySimulation';
 import { createMaterialMedium } from '../../src/utils/materials/media';
+import { DEFAULT_METHOD, MAX_PRACTICAL_COUNT } from '../../src/utils/practical/practicals';
 import { prismSimulation } from '../../src/utils/simulations/prism/prismSimulation';
 import {
   MAX_CALCULATION_COUNT,
@@ -79,6 +81,23 @@ export function createCalculation(overrides?: Partial<SnellCalculation>): SnellC
   };
 }
 
+/** Seven readings from air into acrylic. */
+export function createSamplePractical(overrides?: Partial<Practical>): Practical {
+  return {
+    id: 'glass-block',
+    createdAt: CREATED_AT,
+    name: 'My glass block',
+    method: DEFAULT_METHOD,
+    readings: [7, 13, 19.5, 26, 30.5, 35, 39].map((refractionDeg, index) => ({
+      incidenceText: String(10 * (index + 1)),
+      refractionText: String(refractionDeg),
+      isExcluded: false,
+    })),
+    referenceMedium: null,
+    ...overrides,
+  };
+}
+
 /** Creates the fraction `scale` of the greatest number of records that the app accepts. */
 export function createLargeData(scale = 1): SeedData {
   function createList<Item>(maxCount: number, createItem: (itemNumber: number) => Item): Item[] {
@@ -107,5 +126,8 @@ export function createLargeData(scale = 1): SeedData {
   const calculations = createList(MAX_CALCULATION_COUNT, itemNumber =>
     createCalculation({ id: `calculation-${itemNumber}` }),
   );
-  return { customMaterials, setups, calculations };
+  const practicals = createList(MAX_PRACTICAL_COUNT, itemNumber =>
+    createSamplePractical({ id: `practical-${itemNumber}`, name: `Group ${itemNumber}` }),
+  );
+  return { customMaterials, setups, calculations, practicals };
 }

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { launchPreview, openPreview, pressButton } from '../../../test/browser/previewActions';
+import {
+  closeSheet,
+  launchPreview,
+  openPreview,
+  pressButton,
+} from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 async function openSetups(page: Page, scenario?: string): Promise<void> {
@@ -51,6 +56,13 @@ captureScene('setups-long-name', async page => {
 captureScene('setups-failed-save', async page => {
   await openPreview(page, 'failing-write');
   await saveSetup(page, 'Demo 2');
+});
+
+captureScene('setups-not-saved', async page => {
+  await openPreview(page, 'failing-write');
+  await saveSetup(page, 'Demo 2');
+  await closeSheet(page);
+  await pressButton(page, 'Saved set-ups');
 });
 
 captureScene('setups-limit', async page => {

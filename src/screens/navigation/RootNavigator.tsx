@@ -10,6 +10,7 @@ import { LessonScreen } from '../lesson/LessonScreen';
 import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
 import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
 import { MysteryMaterialScreen } from '../mysteryMaterial/MysteryMaterialScreen';
+import { OpenLinkScreen } from '../openLink/OpenLinkScreen';
 import { PaperViewScreen } from '../paperView/PaperViewScreen';
 import { PracticalScreen } from '../practical/PracticalScreen';
 import { PracticalListScreen } from '../practicalList/PracticalListScreen';
@@ -17,6 +18,7 @@ import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
 import { PresentationScreen } from '../presentation/PresentationScreen';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { TransferScreen } from '../transfer/TransferScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -66,6 +68,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
         <Stack.Screen name="PracticeRound" getComponent={() => PracticeRoundScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
+        <Stack.Screen name="OpenLink" getComponent={() => OpenLinkScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import type { TabParamList } from '../../types/navigation';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
 import { LearnScreen } from '../learn/LearnScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
+import { useOpenIncomingLink } from '../openLink/incomingLinks';
 import { LabScreen, PrismScreen } from '../simulation/SimulationScreen';
 import { TabBar } from './TabBar';
 
@@ -30,6 +31,7 @@ export function TabNavigator(): ReactElement {
   const store = useAppStore();
   const { isShort } = useWindowLayout();
   const [initialTab] = useState(() => selectSettings(store.getState()).lastTab);
+  useOpenIncomingLink();
   return (
     <Tab.Navigator
       initialRouteName={initialTab}

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PillButton } from '../../component/controls/PillButton';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +17,7 @@ import { useLoadSetup } from './useLoadSetup';
 
 export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>): ReactElement {
   const setups = useAppSelector(selectSetups);
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const loadSetup = useLoadSetup();
   // The selection outlasts its sheet, which shows the set-up's name while it closes.
   const [selectedSetup, setSelectedSetup] = useState<Setup | null>(null);
@@ -25,8 +28,22 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
     setOpenSheet('menu');
   }, []);
 
+  const openLinkButton = (
+    <PillButton
+      icon="link-variant"
+      label={isNarrow || hasLargeText ? 'Open link' : 'Open a link or code'}
+      spokenLabel="Open a link or code"
+      testID="link-open"
+      onPress={() => navigation.push('OpenLink')}
+    />
+  );
   return (
-    <Screen title="Saved set-ups" hasReadableWidth onBack={navigation.goBack}>
+    <Screen
+      title="Saved set-ups"
+      hasReadableWidth
+      actions={openLinkButton}
+      onBack={navigation.goBack}
+    >
       {setups.length === 0 ? (
         <NoSetups />
       ) : (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
+import { Button } from '../../component/controls/Button';
 import { Divider } from '../../component/layout/Divider';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
@@ -10,6 +11,8 @@ import { isolateText } from '../../utils/text/text';
 import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
 import { ShareSheet } from '../shared/sharing/ShareSheet';
 import { useDeletion } from '../shared/storage/useDeletion';
+import { useAppNavigation } from '../shared/useAppNavigation';
+import { useRestoreSetup } from '../shared/useRestoreSetup';
 
 export type SetupSheetName = 'menu' | 'share' | 'rename' | 'delete';
 
@@ -27,6 +30,8 @@ export function SetupSheets({
   onChangeSheet,
   onLoad,
 }: SetupSheetsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const restoreSetup = useRestoreSetup();
   const { deleteRecord, error, clearError } = useDeletion();
 
   function closeSheet(): void {
@@ -37,6 +42,11 @@ export function SetupSheets({
   function loadSetup(): void {
     closeSheet();
     onLoad(setup);
+  }
+
+  function openPaperView(): void {
+    closeSheet();
+    navigation.navigate('PaperView', { simulation: restoreSetup(setup) });
   }
 
   async function deleteSetup(): Promise<void> {
@@ -73,7 +83,9 @@ export function SetupSheets({
         name={setup.name}
         records={{ setups: [setup] }}
         onClose={closeSheet}
-      />
+      >
+        <Button label="Paper view" variant="secondary" onPress={openPaperView} />
+      </ShareSheet>
       <SetupNameSheet
         isVisible={openSheet === 'rename'}
         title="Rename set-up"

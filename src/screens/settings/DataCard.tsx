@@ -11,6 +11,7 @@ import { deleteAllData } from '../../store/persistence/persistenceThunks';
 import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
 import { LIST_COLLECTIONS } from '../../utils/records/collections';
 import { capitalizeFirstLetter, formatCount, joinWithAnd } from '../../utils/text/text';
+import { useAppNavigation } from '../shared/useAppNavigation';
 
 const COUNTED_NAMES = ['setups', 'customMaterials', 'calculations'] as const;
 
@@ -26,6 +27,7 @@ function selectRecordCounts(state: RootState): string {
 
 export function DataCard(): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -53,6 +55,13 @@ export function DataCard(): ReactElement {
         icon="bookmark-multiple-outline"
         label="In your lists"
         description={recordCounts}
+      />
+      <Divider />
+      <ActionRow
+        icon="cellphone-arrow-down"
+        label="Move to a new phone"
+        description="Send your records and progress as a link"
+        onPress={() => navigation.navigate('Transfer')}
       />
       <Divider />
       <ActionRow

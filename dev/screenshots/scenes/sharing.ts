@@ -1,0 +1,36 @@
+import { createLink } from '../../../src/utils/sharing/createLinks';
+import { openPreview } from '../../../test/browser/previewActions';
+import { openTransfer, pasteLink, shareSetup } from '../../../test/browser/sharingActions';
+import { createSampleData } from '../../scenarios/sampleData';
+import { captureScene } from '../captureScene';
+
+const SAMPLE_LINK = createLink(createSampleData()) ?? '';
+
+captureScene('sharing-sheet', async page => {
+  await openPreview(page, 'sample');
+  await shareSetup(page, 'Syrup tank');
+});
+
+for (const [state, scenario, text] of [
+  ['incomplete', 'default', SAMPLE_LINK.slice(0, 600)],
+  ['preview', 'default', SAMPLE_LINK],
+  ['duplicate', 'sample', SAMPLE_LINK],
+  ['limit', 'large', SAMPLE_LINK],
+] as const) {
+  captureScene(`sharing-link-${state}`, async page => {
+    await openPreview(page, scenario);
+    await pasteLink(page, text);
+  });
+}
+
+for (const [state, scenario, expectedText] of [
+  ['empty', 'default', /^Nothing to send/],
+  ['link', 'sample', 'Send link'],
+  ['parts', 'large', /^Send part 1 /],
+] as const) {
+  captureScene(`sharing-transfer-${state}`, async page => {
+    await openPreview(page, scenario);
+    await openTransfer(page);
+    await page.getByText(expectedText).waitFor();
+  });
+}

@@ -1,0 +1,43 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import type { ListName, ListRecord } from '../../types/records';
+import type { SharedRecords } from '../../types/sharing';
+import { LIST_COLLECTIONS } from '../../utils/records/collections';
+import { capitalizeFirstLetter } from '../../utils/text/text';
+import { RecordPreview } from './RecordPreview';
+
+const MAX_ROW_COUNT = 8;
+
+interface CollectionPreviewProps {
+  name: ListName;
+  records: SharedRecords;
+}
+
+/** Lists the first records of the collection `name`. Records without names are only counted. */
+export function CollectionPreview({ name, records }: CollectionPreviewProps): ReactElement | null {
+  const list: ListRecord[] = records[name] ?? [];
+  const rows = list.slice(0, MAX_ROW_COUNT).filter(record => 'name' in record);
+  if (rows.length === 0) {
+    return null;
+  }
+  const title = `${LIST_COLLECTIONS[name].recordLabel}${list.length === 1 ? '' : 's'}`;
+  return (
+    <View>
+      <SectionHeading
+        title={capitalizeFirstLetter(title)}
+        detail={list.length > rows.length ? `First ${rows.length} of ${list.length}` : undefined}
+      />
+      <Card padding="rows">
+        {rows.map((record, index) => (
+          <Fragment key={record.id}>
+            {index > 0 && <Divider />}
+            <RecordPreview record={record} sharedMaterials={records.customMaterials ?? []} />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../component/controls/Button';
+import { RowContent } from '../../component/controls/RowContent';
+import { TextField } from '../../component/controls/TextField';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+
+interface LinkFormProps {
+  text: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+  onSubmit(): void;
+}
+
+export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps): ReactElement {
+  return (
+    <ScrollPage>
+      <TextField
+        label="Link or class code"
+        placeholder="Paste a link or a whole message, or type a code"
+        multiline
+        numberOfLines={4}
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="go"
+        submitBehavior="submit"
+        testID="link-input"
+        value={text}
+        error={error}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+      />
+      <Button label="Open" testID="link-submit" onPress={onSubmit} />
+      <Card padding="rows">
+        <RowContent
+          icon="eye-outline"
+          label="You see it first"
+          description="Nothing is added until you confirm, and nothing of yours is replaced."
+        />
+        <Divider />
+        <RowContent
+          icon="qrcode"
+          label="Have a QR code?"
+          description="Point your phone’s camera app at it."
+        />
+      </Card>
+    </ScrollPage>
+  );
+}

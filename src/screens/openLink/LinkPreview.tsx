@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { AppText } from '../../component/text/AppText';
+import { Notice } from '../../component/text/Notice';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { importRecords, selectCanImport } from '../../store/records/importRecords';
+import type { LinkContent } from '../../types/sharing';
+import { listImportNotices } from '../../utils/sharing/importNotices';
+import { planImport } from '../../utils/sharing/planImport';
+import { describeRecords, listCollectionNames } from '../../utils/sharing/sharedRecords';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
+import { CollectionPreview } from './CollectionPreview';
+import { PreviewLayout } from './PreviewLayout';
+import { useShowRecords } from './useShowRecords';
+
+interface LinkPreviewProps {
+  content: LinkContent;
+  /** Called after a part that is not the last. */
+  onNextPart(): void;
+}
+
+function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewProps): ReactElement {
+  const store = useAppStore();
+  const showToast = useToast();
+  const showRecords = useShowRecords();
+  // The plan is fixed, so that the preview does not change while its records are being added.
+  const [plan] = useState(() => planImport(records, store.getState()));
+  const [status, setStatus] = useState<'idle' | 'importing' | 'failed'>('idle');
+  const hasNewRecords = listCollectionNames(plan.newRecords).length > 0;
+  const hasExcessRecords = listCollectionNames(plan.excessRecords).length > 0;
+  const subject = part === null ? 'This link' : `Part ${part.number} of ${part.count}`;
+  const summary = `${subject} holds ${describeRecords(records)}.`;
+  useAnnouncement(summary);
+
+  async function confirmImport(): Promise<void> {
+    setStatus('importing');
+    if (!(await store.dispatch(importRecords(records)))) {
+      setStatus('failed');
+    } else if (part !== null && part.number < part.count) {
+      showToast(`Part ${part.number} is here. Now open part ${part.number + 1}`);
+      onNextPart();
+    } else {
+      if (hasNewRecords) {
+        showToast(`Added ${describeRecords(plan.newRecords)}`);
+      }
+      showRecords({ ...plan.existingRecords, ...plan.newRecords });
+    }
+  }
+
+  const addLabel = hasExcessRecords ? 'Add what fits' : 'Add to this phone';
+  const idleLabel = hasNewRecords ? addLabel : 'Continue';
+  return (
+    <PreviewLayout
+      confirmLabel={status === 'importing' && hasNewRecords ? 'Adding…' : idleLabel}
+      disabled={status === 'importing'}
+      error={status === 'failed' ? 'Could not save. Try again' : undefined}
+      onConfirm={confirmImport}
+    >
+      <AppText variant="reading">{summary}</AppText>
+      {listImportNotices(plan).map(notice => (
+        <Notice key={notice.message} {...notice} />
+      ))}
+      {listCollectionNames(records).map(name => (
+        <CollectionPreview key={name} name={name} records={records} />
+      ))}
+    </PreviewLayout>
+  );
+}
+
+export function LinkPreview(props: LinkPreviewProps): ReactElement {
+  const canImport = useAppSelector(state => selectCanImport(state, props.content.records));
+  if (canImport) {
+    return <ImportPreview {...props} />;
+  }
+  return (
+    <ScrollPage>
+      <AppText color="textMuted">This link can be opened once your saved data has loaded.</AppText>
+      <StorageStatusCard />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../component/text/AppText';
+import { Notice } from '../../component/text/Notice';
+import { createThemedStyles } from '../../component/theme/createThemedStyles';
+import { RADII, SPACING } from '../../component/theme/tokens';
+import type { SharedRecords } from '../../types/sharing';
+import { formatLinkMessage } from '../../utils/sharing/sharedRecords';
+import { SharedLink } from '../shared/sharing/SharedLink';
+import { PartList } from './PartList';
+import { useTransferLinks } from './useTransferLinks';
+
+const PROGRESS_LABEL = 'Preparing your data';
+
+function PreparationProgress({ fraction }: { fraction: number }): ReactElement {
+  const styles = useStyles();
+  const percentage = Math.round(100 * fraction);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={PROGRESS_LABEL}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.progress}
+    >
+      <AppText color="textMuted">
+        {PROGRESS_LABEL}… {percentage}%
+      </AppText>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percentage}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+export function TransferLinks({ records }: { records: SharedRecords }): ReactElement {
+  const state = useTransferLinks(records);
+  if (state.kind === 'preparing') {
+    return <PreparationProgress fraction={state.fraction} />;
+  }
+  if (state.kind === 'tooLarge') {
+    return <Notice tone="warning" message="One of your records is too large for a link." />;
+  }
+  const [link, ...otherLinks] = state.links;
+  if (link !== undefined && otherLinks.length === 0) {
+    return <SharedLink link={link} message={formatLinkMessage('My data', link)} />;
+  }
+  return <PartList links={state.links} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  progress: { gap: SPACING.sm, padding: SPACING.xs },
+  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised },
+  fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
+}));

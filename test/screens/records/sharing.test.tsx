@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+import { Thumbnail } from '../../../src/component/canvas/Thumbnail';
+import type { AppDependencies } from '../../../src/types/dependencies';
+import { createLink } from '../../../src/utils/sharing/createLinks';
+import { decodeLink } from '../../../src/utils/sharing/decodeLink';
+import { boundarySimulation } from '../../../src/utils/simulations/boundary/boundarySimulation';
+import { flushUpdates } from '../../support/deviceEvents';
+import { createMemoryStorage } from '../../support/memoryStorage';
+import { createSetup } from '../../support/recordFactories';
+import { renderApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
+import { pressButton, pressElement, typeText } from '../../support/userActions';
+import { getStoredNames, openSettings } from './recordActions';
+
+const RECORDS = { setups: [createSetup()] };
+const LINK = createLink(RECORDS) ?? '';
+
+function pressTestID(testID: string): Promise<void> {
+  return pressElement(screen.getByTestId(testID));
+}
+
+async function pasteText(text: string): Promise<void> {
+  await pressButton('Saved set-ups');
+  await pressTestID('link-open');
+  await typeText('link-input', text);
+  await pressTestID('link-submit');
+}
+
+function decodeSharedText({ shareText }: AppDependencies): unknown {
+  return decodeLink(jest.mocked(shareText).mock.lastCall?.[0] ?? '');
+}
+
+test('a set-up is sent as a message that contains its link', async () => {
+  const dependencies = await renderApp({ storage: createSeededStorage(RECORDS) });
+  await pressButton('Saved set-ups');
+  await pressTestID('setup-menu');
+  await pressTestID('setup-share');
+
+  await pressButton('Send link');
+
+  expect(decodeSharedText(dependencies)).toMatchObject({ records: RECORDS });
+});
+
+test('Move to a new phone sends records and progress', async () => {
+  const records = {
+    ...RECORDS,
+    practiceProgress: [{ topicId: 'snell', answerCount: 5, correctCount: 4 }],
+  };
+  const dependencies = await renderApp({ storage: createSeededStorage(records) });
+  await openSettings();
+  await pressButton('Move to a new phone');
+
+  await pressButton('Send link');
+
+  expect(decodeSharedText(dependencies)).toMatchObject({ records });
+});
+
+test('a pasted link is stored only when its preview is confirmed', async () => {
+  const storage = createMemoryStorage();
+  await renderApp({ storage });
+  await pasteText(LINK);
+  expect(getStoredNames(storage)).toEqual([]);
+
+  await pressTestID('link-confirm');
+
+  expect(getStoredNames(storage)).toEqual(['Demo 1']);
+  expect(screen.getByTestId('setup-row-demo-1')).toBeOnTheScreen();
+});
+
+test('a truncated link gets a message that names the cause', async () => {
+  await renderApp();
+
+  await pasteText(LINK.slice(0, -20));
+
+  expect(screen.getByText(/^This link is incomplete/)).toBeOnTheScreen();
+});
+
+test('the link of a cold start opens its preview', async () => {
+  await renderApp({
+    subscribeToLinks(onLink) {
+      onLink(LINK);
+      return () => {};
+    },
+  });
+
+  expect(screen.getByText('This link holds 1 set-up.')).toBeOnTheScreen();
+});
+
+test('the link of a warm start opens a preview that keeps its answers hidden', async () => {
+  const simulation = boundarySimulation.createSimulation({ values: { answerMode: 'question' } });
+  const link = createLink({ setups: [createSetup({}, simulation)] }) ?? '';
+  const { subscribeToLinks } = await renderApp();
+
+  act(() => jest.mocked(subscribeToLinks).mock.calls.forEach(([onLink]) => onLink(link)));
+  await flushUpdates();
+
+  const thumbnail = screen.UNSAFE_getByType(Thumbnail);
+  expect(thumbnail.props.simulation.inputs.values.answerMode).toBe('question');
+});
