@@ -27,13 +27,15 @@ export interface SummaryFormat {
   formatMedium(medium: Medium): string;
 }
 
-interface SimulationText {
+interface SimulationIdentity {
   id: string;
   name: string;
   /** One line on what to try. */
   suggestion?: string;
   /** The entry in the Lab's picker. `summary` is a few words under the name. */
   tile?: { group: 'Surfaces' | 'Lenses' | 'In nature'; summary: string };
+  /** Converts the values of a set-up in format version 1, where their keys or units have changed. */
+  migrateVersion1Values?(values: Record<string, number>): InputValues;
 }
 
 /** The properties for which `defineSimulation` has a default. */
@@ -73,7 +75,7 @@ export interface SimulationFunctions<Values, MediumKey extends string, Model> {
 /** The argument of `defineSimulation`. */
 export interface SimulationConfig<Values, MediumKey extends string, Model>
   extends
-    SimulationText,
+    SimulationIdentity,
     Partial<SimulationOptions<SimulationInputs<Values, MediumKey>>>,
     Partial<SimulationControls<keyof Values & string, MediumKey>>,
     SimulationFunctions<Values, MediumKey, Model> {
@@ -85,7 +87,7 @@ export interface SimulationConfig<Values, MediumKey extends string, Model>
 
 /** What the screens know of a simulation. It has no `Model` type, so one screen serves all. */
 export interface SimulationDefinition<Values = InputValues, MediumKey extends string = string>
-  extends SimulationText, SimulationOptions<SimulationInputs>, SimulationControls {
+  extends SimulationIdentity, SimulationOptions<SimulationInputs>, SimulationControls {
   /** Gives each missing input its default, and limits each value to what its control accepts. */
   createSimulation(
     changes?: InputChanges<Values, MediumKey>,

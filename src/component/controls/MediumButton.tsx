@@ -69,13 +69,12 @@ export function MediumButton({
 
 const useStyles = createThemedStyles(colors => ({
   button: {
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 3,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },

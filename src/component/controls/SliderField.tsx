@@ -139,7 +139,7 @@ const useStyles = createThemedStyles(colors => ({
   field: { paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // The input's touch target is taller than its background.
-  header: { marginTop: -SPACING.xs, marginBottom: -SPACING.xs },
+  header: { marginBottom: -SPACING.xs },
   inlineLabel: { width: 92 },
   stackedLabel: { flex: 1 },
   inputBackground: {

@@ -6,10 +6,12 @@ const NARROW_MAX_WIDTH = 360;
 const LARGE_FONT_SCALE = 1.3;
 
 export interface WindowLayout {
-  /** Landscape or a tablet: a canvas goes beside its controls. */
+  /** Landscape or a tablet, where two columns fit. */
   isWide: boolean;
-  /** A tablet in either orientation, which has room for what a phone keeps in a sheet. */
+  /** A tablet in either orientation, which has space for what a phone keeps in a sheet. */
   isTablet: boolean;
+  /** A small phone in either orientation. */
+  isSmall: boolean;
   /** A phone in landscape. */
   isShort: boolean;
   /** A small phone, or text so large that a row holds as little: labels are abbreviated. */
@@ -23,6 +25,7 @@ export function useWindowLayout(): WindowLayout {
   return {
     isWide: width > height || width >= TABLET_MIN_WIDTH,
     isTablet: Math.min(width, height) >= TABLET_MIN_WIDTH,
+    isSmall: Math.min(width, height) < NARROW_MAX_WIDTH,
     isShort: width > height && height < SHORT_MAX_HEIGHT,
     isNarrow: width / fontScale < NARROW_MAX_WIDTH,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,

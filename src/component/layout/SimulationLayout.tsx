@@ -1,25 +1,31 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeastHeight } from '../hooks/useLeastHeight';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
 import { ScrollPage } from './ScrollPage';
+import { TOOLBAR_HEIGHT } from './Toolbar';
 
-// In portrait the canvas keeps the smaller of these two heights, and the controls scroll.
-const MIN_CANVAS_HEIGHT = 236;
-const MIN_CANVAS_FRACTION = 0.362;
-const MIN_TABLET_CANVAS_FRACTION = 0.45;
+/** In portrait, a phone's canvas keeps the smaller of two heights while the controls scroll. */
+const MIN_CANVAS_HEIGHTS = {
+  small: { points: 210, windowFraction: 0.3 },
+  medium: { points: 260, windowFraction: 0.362 },
+  large: { points: 310, windowFraction: 0.44 },
+  largest: { points: 400, windowFraction: 0.54 },
+};
 
 interface SimulationLayoutProps {
   canvas: ReactNode;
+  minCanvasSize?: keyof typeof MIN_CANVAS_HEIGHTS;
   /** A `Toolbar`, which does not scroll. */
   toolbar?: ReactNode;
   /** The controls. In portrait they get the height that they need, and the canvas the rest. */
   children: ReactNode;
   /** Shown under the controls, or beside them on a tablet in portrait. */
   results?: ReactNode;
-  /** Shown last. It may change height during a drag without moving the canvas or a control. */
+  /** Shown last. */
   footer?: ReactNode;
   /** The height that is kept in view for `footer`. */
   footerHeight?: number;
@@ -39,6 +45,7 @@ function useHeightAboveKeyboard(): number | undefined {
 /** A fixed canvas above its scrolling controls, or beside them in landscape. */
 export function SimulationLayout({
   canvas,
+  minCanvasSize = 'medium',
   toolbar,
   children,
   results,
@@ -46,14 +53,18 @@ export function SimulationLayout({
   footerHeight = SPACING.sm,
 }: SimulationLayoutProps): ReactElement {
   const { isTablet } = useWindowLayout();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const maxHeight = useHeightAboveKeyboard();
-  const [controlsHeight, setControlsHeight] = useState<number | null>(null);
+  // A control, an error or a note that appears scrolls the page, and moves nothing above it.
+  const [contentHeight, handleContentLayout] = useLeastHeight(
+    `${width} ${fontScale} ${minCanvasSize}`,
+  );
+  const controlsHeight =
+    contentHeight && contentHeight + footerHeight + (toolbar ? TOOLBAR_HEIGHT : 0);
   const isLandscape = width > height;
   const hasTwoColumns = isTablet && !isLandscape && results !== undefined;
-  const minHeight = isTablet
-    ? height * MIN_TABLET_CANVAS_FRACTION
-    : Math.min(MIN_CANVAS_HEIGHT, height * MIN_CANVAS_FRACTION);
+  const { points, windowFraction } = MIN_CANVAS_HEIGHTS[minCanvasSize];
+  const minHeight = Math.min(height * windowFraction, isTablet ? Infinity : points);
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
 
   return (
@@ -71,16 +82,16 @@ export function SimulationLayout({
       </View>
       <View
         testID="simulation-controls"
-        style={isLandscape ? styles.sideControls : [styles.bottomControls, { maxHeight }]}
+        style={
+          isLandscape
+            ? styles.sideControls
+            : [styles.bottomControls, { height: controlsHeight, maxHeight }]
+        }
       >
         {toolbar}
-        <ScrollPage
-          enabled={isLandscape}
-          style={controlsHeight !== null && { height: controlsHeight + footerHeight }}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollPage enabled={isLandscape} contentContainerStyle={styles.content}>
           <View
-            onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+            onLayout={handleContentLayout}
             style={hasTwoColumns ? styles.columns : styles.stack}
           >
             <View style={columnStyle}>{children}</View>
@@ -102,7 +113,7 @@ const styles = StyleSheet.create({
   topCanvas: { flex: 1, paddingHorizontal: SPACING.md },
   sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
   bottomControls: { flexShrink: 1 },
-  sideControls: { width: '48%', minWidth: 280, maxWidth: 380 },
+  sideControls: { width: '40%', minWidth: 296, maxWidth: 380 },
   content: { maxWidth: '100%', gap: 0, paddingBottom: 0 },
   stack: { gap: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.xl, paddingTop: SPACING.sm },

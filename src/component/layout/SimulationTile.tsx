@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Simulation } from '../../types/simulation';
 import { Thumbnail } from '../canvas/Thumbnail';
 import { Touchable } from '../controls/Touchable';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII, SPACING } from '../theme/tokens';
 
-const THUMBNAIL_HEIGHT = 96;
+const THUMBNAIL_HEIGHT = 80;
+const PROMINENT_HEIGHT = 120;
 
 interface SimulationTileProps {
   name: string;
@@ -16,8 +18,8 @@ interface SimulationTileProps {
   simulation: Simulation;
   /** Drawn in the bottom left corner of the thumbnail. */
   icon?: IconName;
-  /** The number of tiles that share a row. */
-  columnCount: number;
+  /** Makes the thumbnail taller. */
+  isProminent?: boolean;
   isSelected: boolean;
   testID: string;
   onPress(): void;
@@ -28,7 +30,7 @@ export function SimulationTile({
   summary,
   simulation,
   icon,
-  columnCount,
+  isProminent,
   isSelected,
   testID,
   onPress,
@@ -40,10 +42,12 @@ export function SimulationTile({
       aria-selected={isSelected}
       testID={testID}
       onPress={() => onPress()}
-      style={[styles.tile, { width: `${100 / columnCount}%` }]}
     >
       <View style={styles.picture}>
-        <Thumbnail height={THUMBNAIL_HEIGHT} simulation={simulation} />
+        <Thumbnail
+          height={isProminent ? PROMINENT_HEIGHT : THUMBNAIL_HEIGHT}
+          simulation={simulation}
+        />
         <View style={[styles.frame, isSelected && styles.selectedFrame]}>
           {icon !== undefined && <Icon name={icon} color="accent" size={26} />}
         </View>
@@ -56,14 +60,19 @@ export function SimulationTile({
   );
 }
 
+/** A group of tiles, in as many columns as fill every row. */
 export function TileGrid({
   title,
   children,
 }: {
   title?: string;
-  children: ReactNode;
+  children: ReactElement[];
 }): ReactElement {
   const styles = useStyles();
+  const { isWide, isNarrow } = useWindowLayout();
+  const columnCounts = isNarrow ? [2] : [isWide ? 4 : 2, 3];
+  const columnCount =
+    columnCounts.find(count => children.length % count === 0) ?? Math.min(2, children.length);
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -71,7 +80,13 @@ export function TileGrid({
           {title}
         </AppText>
       )}
-      <View style={styles.grid}>{children}</View>
+      <View style={styles.grid}>
+        {children.map(tile => (
+          <View key={tile.key} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
+            {tile}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

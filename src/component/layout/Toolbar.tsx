@@ -5,6 +5,8 @@ import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
+export const TOOLBAR_HEIGHT = 46;
+
 export interface ToolbarItem {
   icon: IconName;
   label: string;
@@ -36,7 +38,7 @@ function ToolbarButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} size={20} />
       <AppText
         variant={isChecked ? 'footnoteStrong' : 'caption'}
         color={color}
@@ -62,7 +64,12 @@ export function Toolbar({ items }: { items: readonly ToolbarItem[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  toolbar: { ...READABLE_WIDTH_STYLE, flexDirection: 'row', paddingHorizontal: SPACING.xs },
-  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 6 },
+  toolbar: {
+    ...READABLE_WIDTH_STYLE,
+    height: TOOLBAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+  },
+  button: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 2 },
   label: { fontSize: 11, lineHeight: 16 },
 });

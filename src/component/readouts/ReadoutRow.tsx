@@ -7,6 +7,7 @@ import { SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
 
 interface ReadoutRowProps extends Readout {
+  isCompact: boolean;
   testIDPrefix: string;
 }
 
@@ -18,18 +19,24 @@ export const ReadoutRow = memo(function ReadoutRow({
   value,
   unit = '',
   tone,
+  isCompact,
   testIDPrefix,
 }: ReadoutRowProps): ReactElement {
   return (
     <View
       accessible
       aria-label={expandUnits(`${label}: ${value} ${unit}`).trim()}
-      style={styles.row}
+      style={[styles.row, !isCompact && styles.padded]}
     >
-      <AppText variant={symbol ? 'symbol' : 'footnote'} color="textMuted" style={styles.label}>
+      <AppText variant={symbol ? 'symbol' : 'caption'} color="textMuted" style={styles.label}>
         {symbol ?? label}
       </AppText>
-      <AppText variant="number" color={TONE_COLOR_NAMES[tone]} testID={`${testIDPrefix}-${id}`}>
+      <AppText
+        variant="number"
+        color={TONE_COLOR_NAMES[tone]}
+        testID={`${testIDPrefix}-${id}`}
+        style={[styles.value, isCompact && styles.compactValue]}
+      >
         {value}
       </AppText>
       {unit !== '' && (
@@ -42,6 +49,9 @@ export const ReadoutRow = memo(function ReadoutRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xs },
-  label: { flexGrow: 1, lineHeight: 21 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  padded: { paddingHorizontal: SPACING.xs },
+  label: { flexGrow: 1, lineHeight: 20 },
+  value: { lineHeight: 20 },
+  compactValue: { fontSize: 13 },
 });

@@ -9,6 +9,12 @@ import { Statistic } from '../text/Statistic';
 import { SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
 
+const TEXT_VARIANTS = {
+  small: { variant: 'number', labelVariant: 'caption' },
+  medium: { variant: 'numberLarge', labelVariant: 'caption' },
+  large: { variant: 'numberLarge', labelVariant: 'bodyMedium' },
+} as const;
+
 interface TargetButtonProps extends ComponentProps<typeof Statistic> {
   targetKey: string;
   targetValue: number;
@@ -36,7 +42,7 @@ const TargetButton = memo(function TargetButton({
 
 interface ReadoutStatisticsProps {
   readouts: readonly Readout[];
-  variant: 'number' | 'numberLarge';
+  size: keyof typeof TEXT_VARIANTS;
   testIDPrefix: string;
   /** Called for a tap on a readout that has a target. */
   onChange(changes: InputChanges): void;
@@ -45,13 +51,20 @@ interface ReadoutStatisticsProps {
 /** Each readout as a value under its label. Only those whose text changed re-render. */
 export function ReadoutStatistics({
   readouts,
-  variant,
+  size,
   testIDPrefix,
   onChange,
 }: ReadoutStatisticsProps): ReactElement[] {
   return readouts.map(({ id, label, value, tone, dotColor, target }) => {
     const color = TONE_COLOR_NAMES[tone];
-    const props = { label, value, dotColor, variant, color, valueTestID: `${testIDPrefix}-${id}` };
+    const props = {
+      label,
+      value,
+      dotColor,
+      ...TEXT_VARIANTS[size],
+      color,
+      valueTestID: `${testIDPrefix}-${id}`,
+    };
     return target === undefined ? (
       <Statistic key={id} {...props} />
     ) : (

@@ -10,16 +10,18 @@ interface StatisticLabelProps {
   label: string;
   /** A `#RRGGBB` color for a dot before the label. */
   dotColor?: string;
+  labelVariant?: 'caption' | 'bodyMedium';
 }
 
 const StatisticLabel = memo(function StatisticLabel({
   label,
   dotColor,
+  labelVariant = 'caption',
 }: StatisticLabelProps): ReactElement {
   return (
     <View style={styles.label}>
       {dotColor !== undefined && <ColorDot color={dotColor} />}
-      <AppText variant="caption" color="textMuted">
+      <AppText variant={labelVariant} color="textMuted">
         {label}
       </AppText>
     </View>
@@ -41,6 +43,7 @@ interface StatisticProps extends StatisticLabelProps {
 export const Statistic = memo(function Statistic({
   label,
   dotColor,
+  labelVariant,
   value,
   variant = 'numberLarge',
   color,
@@ -53,7 +56,7 @@ export const Statistic = memo(function Statistic({
       accessible={isAccessible}
       aria-label={isAccessible ? expandUnits(`${label}: ${value}`) : undefined}
     >
-      <StatisticLabel label={label} dotColor={dotColor} />
+      <StatisticLabel label={label} dotColor={dotColor} labelVariant={labelVariant} />
       <AppText variant={variant} color={color} testID={valueTestID}>
         {children}
       </AppText>

@@ -17,7 +17,14 @@ const ChartAction = memo(function ChartAction({
   action,
 }: SimulationDraftProps & { action: SimulationAction }): ReactElement {
   const runAction = useRunAction(draft);
-  return <PillButton icon={action.icon} label={action.label} onPress={() => runAction(action)} />;
+  return (
+    <PillButton
+      variant="link"
+      icon={action.icon}
+      label={action.label}
+      onPress={() => runAction(action)}
+    />
+  );
 });
 
 interface ChartViewProps {
@@ -77,9 +84,8 @@ export function ChartsCard({ draft }: SimulationDraftProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  card: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 2 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  // Three lines of caption, so that the card keeps its height during a drag.
-  footer: { minHeight: MIN_TOUCH_SIZE + SPACING.xs, flexDirection: 'row', alignItems: 'center' },
+  footer: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
 });

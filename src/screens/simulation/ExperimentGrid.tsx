@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { SimulationTile, TileGrid } from '../../component/layout/SimulationTile';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -19,10 +18,8 @@ const GROUPS = [...new Set(SIMULATIONS.flatMap(({ tile }) => tile?.group ?? []))
 export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { isWide, hasLargeText } = useWindowLayout();
   const activeId = useAppSelector(selectExperimentId);
   const answerMode = useAppSelector(selectAnswerMode);
-  const columnCount = isWide && !hasLargeText ? 4 : 2;
 
   function renderExperiment({
     id,
@@ -36,7 +33,6 @@ export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement
         name={name}
         summary={tile?.summary ?? ''}
         simulation={createSimulation({ values: { answerMode } })}
-        columnCount={columnCount}
         isSelected={id === activeId}
         testID={`lab-experiment-${id}`}
         onPress={() => {
@@ -55,7 +51,7 @@ export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement
         summary={activity.summary}
         simulation={changeSimulation(activity.simulation, { values: { answerMode } })}
         icon={activity.icon}
-        columnCount={activity.isProminent ? 1 : columnCount}
+        isProminent={activity.isProminent}
         isSelected={false}
         testID={`lab-experiment-${activity.id}`}
         onPress={() => {

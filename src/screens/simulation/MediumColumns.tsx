@@ -12,16 +12,25 @@ interface MediumProps extends SimulationDraftProps {
   control: MediumControl;
 }
 
-function MediumReadouts({ draft, control }: MediumProps): ReactElement[] {
+function MediumReadouts({
+  draft,
+  control,
+  isCompact,
+}: MediumProps & { isCompact: boolean }): ReactElement[] {
   return useDraftValues(draft)
     .readouts.filter(readout => readout.mediumKey === control.key)
     .map(readout => (
-      <ReadoutRow key={readout.id} {...readout} testIDPrefix={draft.definition.testIDPrefix} />
+      <ReadoutRow
+        key={readout.id}
+        {...readout}
+        isCompact={isCompact}
+        testIDPrefix={draft.definition.testIDPrefix}
+      />
     ));
 }
 
 function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isSmall, isShort } = useWindowLayout();
   const { key, label, sheetTitle, isHiddenAtDefault, getUnavailableReason } = control;
   const { sliders, testIDPrefix, createSimulation } = draft.definition;
   const medium = draft.committedValues.inputs.media[key];
@@ -50,7 +59,7 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
         onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
       />
       <View>
-        <MediumReadouts draft={draft} control={control} />
+        <MediumReadouts draft={draft} control={control} isCompact={isSmall || isShort} />
       </View>
     </View>
   );

@@ -11,16 +11,17 @@ import { ActionLinks } from '../shared/simulation/ActionLinks';
 import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
 import { MediumColumns } from './MediumColumns';
 
-function Results({ draft }: SimulationDraftProps): ReactElement {
-  const { isNarrow, isShort } = useWindowLayout();
+function Results({
+  draft,
+  isCompact,
+}: SimulationDraftProps & { isCompact: boolean }): ReactElement {
   const { readouts } = useDraftValues(draft);
   const { testIDPrefix } = draft.definition;
-  const hasRows = readouts.some(readout => readout.mediumKey !== undefined);
   return (
     <>
       <ReadoutStatistics
         readouts={readouts.filter(readout => readout.mediumKey === undefined && !readout.isChip)}
-        variant={isNarrow || isShort || hasRows ? 'number' : 'numberLarge'}
+        size={isCompact ? 'small' : 'medium'}
         testIDPrefix={testIDPrefix}
         onChange={draft.commitChanges}
       />
@@ -32,12 +33,16 @@ function Results({ draft }: SimulationDraftProps): ReactElement {
 /** The media of a simulation, its readouts and its actions. */
 export function ReadoutCard({ draft }: SimulationDraftProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow, isShort } = useWindowLayout();
+  // Where the main result is a row under a medium, the other results are no larger than that row.
+  const isCompact =
+    isNarrow || isShort || draft.committedValues.readouts.some(readout => readout.isPrimary);
   const hasMedia = draft.definition.mediumControls.length > 0;
   return (
     <Card padding="rows" style={styles.card}>
       <MediumColumns draft={draft} />
-      <View style={[styles.results, hasMedia && styles.divided]}>
-        <Results draft={draft} />
+      <View style={[styles.results, hasMedia && styles.divided, !isCompact && styles.padded]}>
+        <Results draft={draft} isCompact={isCompact} />
         <ActionLinks draft={draft} />
       </View>
     </Card>
@@ -55,5 +60,6 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
     marginHorizontal: 6,
   },
+  padded: { paddingVertical: SPACING.xs },
   divided: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -5,6 +5,7 @@ import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
 import type { SimulationDefinition } from '../../types/simulationDefinition';
+import { getHiddenAnswersHint } from '../../utils/simulations/definition/answers';
 import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
 
 const LINE_HEIGHT = 16;
@@ -17,7 +18,7 @@ const NOTE_STYLES = {
 
 /** Returns the height of the two lines of a suggestion, or else of one line of a note. */
 export function computeNotesHeight({ suggestion }: SimulationDefinition): number {
-  return suggestion === undefined ? LINE_HEIGHT + SPACING.sm : 2 * LINE_HEIGHT + SPACING.md;
+  return (suggestion === undefined ? 1 : 2) * LINE_HEIGHT + 2 * SPACING.xs;
 }
 
 interface NoteProps {
@@ -38,8 +39,8 @@ const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
 });
 
 function Notes({ draft }: SimulationDraftProps): ReactNode {
-  const { notes } = useDraftValues(draft);
-  const { suggestion } = draft.definition;
+  const { notes, inputs } = useDraftValues(draft);
+  const suggestion = getHiddenAnswersHint(inputs.values) ?? draft.definition.suggestion;
   if (notes.length === 0 && suggestion !== undefined) {
     return <Note tone="suggestion" message={suggestion} />;
   }
@@ -69,7 +70,7 @@ export function SimulationNotes({
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm, paddingTop: 6, paddingBottom: 2 },
+  column: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   note: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
   message: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectExperimentId } from '../../store/inputs/simulationsSlice';
+import type { SimulationResult } from '../../types/simulationResult';
 import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
 import { SetupActions } from '../shared/setupSaving/SetupActions';
 import { SimulationCanvas } from '../shared/simulation/SimulationCanvas';
@@ -15,6 +16,13 @@ import { ExperimentPicker } from './ExperimentPicker';
 import { ReadoutCard } from './ReadoutCard';
 import { computeNotesHeight, SimulationNotes } from './SimulationNotes';
 import { TableCards } from './TableCards';
+
+function getMinCanvasSize({ inputs, charts }: SimulationResult): 'small' | 'medium' | 'large' {
+  if (inputs.values.showProtractor) {
+    return 'large';
+  }
+  return charts.length > 0 ? 'small' : 'medium';
+}
 
 interface SimulationScreenProps {
   simulationId: string;
@@ -36,6 +44,7 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
       <SimulationLayout
         key={simulationId}
         canvas={<SimulationCanvas draft={draft} />}
+        minCanvasSize={getMinCanvasSize(draft.committedValues)}
         toolbar={
           <SimulationToolbar
             draft={draft}

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { SIMULATIONS } from '../simulations/registry/simulations';
 
+const valuesSchema = v.record(v.string(), v.number());
 const optionsSchema = v.fallback(v.record(v.string(), v.unknown()), {});
 
 /** Version 2 holds the `options`, wavelength and polarization of version 1 in `values`. */
@@ -9,7 +11,10 @@ export function migrateVersion1Setup(record: Record<string, unknown>): Record<st
     return { ...record, experimentId: 'prism', values: options };
   }
   if (record.experimentId !== 'boundary') {
-    return record;
+    const definition = SIMULATIONS.find(({ id }) => id === record.experimentId);
+    return definition?.migrateVersion1Values && v.is(valuesSchema, record.values)
+      ? { ...record, values: definition.migrateVersion1Values(record.values) }
+      : record;
   }
   const values = {
     answerMode: options.hideAnswers ? 'question' : 'all',

@@ -22,7 +22,7 @@ test.each([
   ['partial-reflection', 'lab', /from air into water at 75 degrees/],
   ['dispersion', 'prism', /of flint glass with an apex of 60 degrees at 60 degrees/],
   ['prisms', 'prism', /of flint glass with an apex of 60 degrees at 70 degrees/],
-  ['blocks-and-depth', 'experiment', /from straight above, a coin 40 centimetres deep in water/],
+  ['blocks-and-depth', 'experiment', /40 centimetres deep in water is seen from straight above/],
   ['optical-fibres', 'experiment', /flint glass clad in crown glass at 20 degrees and is guided/],
   ['lenses', 'experiment', /in air pass through a convex lens of crown glass.* is 7\.[89]/],
   ['rainbows-and-mirages', 'experiment', /drop of water after 1 reflection, 42.1 degrees/],

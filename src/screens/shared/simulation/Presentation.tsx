@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SimulationLayout } from '../../../component/layout/SimulationLayout';
 import { CANVAS_COLORS } from '../../../component/theme/colors';
 import { ThemeProvider } from '../../../component/theme/ThemeProvider';
@@ -15,13 +16,15 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 const TEST_ID_PREFIX = 'presentation';
 
 interface PresentationProps extends SimulationDraftProps {
-  /** Shown after the simulation's own actions. */
+  /** Shown before the simulation's own actions. */
   actions?: ReactNode;
 }
 
 /** A simulation that fills the screen, with its givens and results. It is dark in both themes. */
 export function Presentation({ draft, actions }: PresentationProps): ReactElement {
   const navigation = useAppNavigation();
+  // The labels of the presentation variant would cover a small canvas.
+  const { isSmall } = useWindowLayout();
   return (
     <ThemeProvider preference="dark">
       {Platform.OS === 'android' && <StatusBar hidden />}
@@ -32,12 +35,13 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
             <>
               <SimulationCanvas
                 draft={draft}
-                variant="presentation"
+                variant={isSmall ? 'standard' : 'presentation'}
                 testIDPrefix={TEST_ID_PREFIX}
               />
               <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />
             </>
           }
+          minCanvasSize="largest"
           toolbar={
             <SimulationToolbar
               draft={draft}
@@ -53,8 +57,8 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
         >
           <SimulationFields draft={draft} hasStepButtons testIDPrefix={TEST_ID_PREFIX} />
           <View style={styles.actions}>
-            <ActionLinks draft={draft} />
             {actions}
+            <ActionLinks draft={draft} />
           </View>
         </SimulationLayout>
       </SafeAreaView>

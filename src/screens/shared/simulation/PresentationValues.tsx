@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { ReadoutChips } from '../../../component/readouts/ReadoutChips';
 import { ReadoutStatistics } from '../../../component/readouts/ReadoutStatistics';
 import { AppText } from '../../../component/text/AppText';
@@ -20,6 +21,7 @@ export function PresentationValues({
   testIDPrefix,
 }: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
   const { tracedMedia, readouts } = useDraftValues(draft);
+  const { isNarrow, isSmall } = useWindowLayout();
   const givens = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
   return (
     <View style={styles.values}>
@@ -33,7 +35,7 @@ export function PresentationValues({
       <View style={styles.row}>
         <ReadoutStatistics
           readouts={readouts.filter(isResult)}
-          variant="numberLarge"
+          size={isNarrow || isSmall ? 'small' : 'large'}
           testIDPrefix={testIDPrefix}
           onChange={draft.commitChanges}
         />
@@ -44,7 +46,7 @@ export function PresentationValues({
 }
 
 const styles = StyleSheet.create({
-  values: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+  values: { gap: SPACING.xs, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

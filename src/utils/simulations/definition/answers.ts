@@ -1,4 +1,5 @@
 import type { AnswerMode } from '../../../types/scene';
+import type { InstrumentValues } from '../../../types/simulation';
 import type { Readout } from '../../../types/simulationResult';
 
 /** The options run from the most revealing to the least. */
@@ -18,11 +19,29 @@ export function getStricterAnswerMode(first: AnswerMode, second: AnswerMode): An
   return ANSWER_MODES.indexOf(first) > ANSWER_MODES.indexOf(second) ? first : second;
 }
 
-/** An answer's tone and target would reveal it, and so would the presence of a chip. */
+/** An answer's tone and target would reveal it, and so would the number of chips. */
 export function maskReadouts(readouts: readonly Readout[]): Readout[] {
+  const firstChip = readouts.find(readout => readout.isChip);
   return readouts
-    .filter(readout => readout.isGiven || !readout.isChip)
+    .filter(readout => !readout.isChip || readout === firstChip)
     .map(readout =>
       readout.isGiven ? readout : { ...readout, value: '?', tone: 'neutral', target: undefined },
     );
+}
+
+/** Returns the line that replaces a simulation's suggestion, which may hint at an answer. */
+export function getHiddenAnswersHint({
+  answerMode,
+  showProtractor,
+}: InstrumentValues): string | null {
+  switch (answerMode) {
+    case 'all':
+      return null;
+    case 'rays':
+      return showProtractor
+        ? 'Read the angles from the protractor.'
+        : 'Work out the values, then tap Answers to check.';
+    case 'question':
+      return 'Predict the light’s path, then tap Answers to check.';
+  }
 }

@@ -45,7 +45,7 @@ export function findMinimumDeviationTarget(
   apexDeg: number,
 ): MinimumDeviationTarget {
   const minimum = computeMinimumDeviation(refractiveIndex, apexDeg);
-  const wavelength = `${REFERENCE_WAVELENGTH_NM} nm`;
+  const wavelength = `${REFERENCE_WAVELENGTH_NM}\u00A0nm`;
   if (minimum.kind === 'totalInternalReflection') {
     const limit = formatAngle(minimum.maxApexDeg, MINIMUM_DECIMAL_COUNT);
     return {
@@ -60,10 +60,10 @@ export function findMinimumDeviationTarget(
   }
   const entryDeg = roundToDecimals(minimum.entryDeg, MINIMUM_DECIMAL_COUNT);
   const deviation = formatAngle(minimum.deviationDeg, MINIMUM_DECIMAL_COUNT);
-  const statement = `The minimum for ${wavelength} is ${deviation}, at ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
+  const statement = `Least deviation of ${wavelength}: ${deviation}, entering at ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
   return entryDeg > ENTRY_RANGE.max
     ? { entryDeg: null, explanation: `${statement}, which is past the end of the slider.` }
-    : { entryDeg, explanation: `${statement}, where the path is symmetric.` };
+    : { entryDeg, explanation: `${statement}.` };
 }
 
 export function createDeviationChart(
