@@ -29,6 +29,10 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a cold run also waits for Babel to transform the libraries.
   testTimeout: 120000,
+  // A worker's exit time grows with its memory, and Jest allows it 500 ms. With `--expose-gc`,
+  // `logHeapUsage` collects garbage after each file. The limit bounds the 10-20 MB that each retains.
+  logHeapUsage: true,
+  workerIdleMemoryLimit: '250MB',
   projects: [
     {
       displayName: 'unit',

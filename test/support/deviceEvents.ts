@@ -1,11 +1,13 @@
 // Simulations of what a phone does: time, layout, rotation, font scale and the back button.
 import { act, screen } from '@testing-library/react-native';
+import type { Component } from 'react';
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
   Dimensions,
   Modal,
   Platform,
+  type ModalProps,
   type ScaledSize,
 } from 'react-native';
 
@@ -31,9 +33,14 @@ function layOutDrawings(): void {
   }
 }
 
+// The spy lists the modals that have rendered. Searching the tree for them is far slower.
+const modalRenderSpy = jest.spyOn(Modal.prototype, 'render');
+
 /** Sends the event with which iOS reports that a hidden modal has been dismissed. */
 function dismissHiddenModals(): void {
-  for (const { props } of screen.UNSAFE_queryAllByType(Modal)) {
+  const modals = new Set<Component<ModalProps>>(modalRenderSpy.mock.contexts);
+  modalRenderSpy.mockClear();
+  for (const { props } of modals) {
     if (!props.visible) {
       props.onDismiss?.();
     }
