@@ -36,6 +36,13 @@ captureScene('materials-list', page => openMaterials(page));
 captureScene('materials-search', page => openMaterials(page, 'ium'));
 captureScene('materials-no-match', page => openMaterials(page, 'kryptonite'));
 
+captureScene('materials-long-search', page => openMaterials(page, 'glass '.repeat(20)));
+
+captureScene('materials-no-match-in-category', async page => {
+  await openMaterials(page, 'diamond');
+  await pressButton(page, 'Liquid');
+});
+
 captureScene('materials-no-custom', async page => {
   await openMaterials(page);
   await pressButton(page, 'Custom');
@@ -84,6 +91,21 @@ captureScene('material-picker-index', async page => {
   await page.getByTestId('lab-bottom-picker').click();
   await pressButton(page, 'Enter an index');
   await page.getByTestId('entered-index-input').fill('1.45');
+});
+
+captureScene('material-changed', async page => {
+  await openCustomDetail(page);
+  await pressButton(page, 'Set as Lab bottom medium');
+  await page.getByTestId('tab-materials').click();
+  await page.getByRole('button', { name: LONG_NAME }).click();
+  await pressButton(page, 'Edit material');
+  await page.getByTestId('material-index-input').fill('1.7');
+  await pressButton(page, 'Save material');
+  await page.getByTestId('material-index-input').waitFor({ state: 'detached' });
+  await pressButton(page, 'Back');
+  await page.getByTestId('tab-lab').click();
+  await page.getByText('Material saved').waitFor({ state: 'detached' });
+  return page.getByRole('button', { name: 'Update to 1.700' });
 });
 
 captureScene('material-picker-unavailable', async page => {

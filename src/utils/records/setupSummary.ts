@@ -1,7 +1,7 @@
 import type { Medium } from '../../types/material';
 import type { AnglePrecision } from '../../types/records';
 import type { Simulation } from '../../types/simulation';
-import { getMediumLabel } from '../materials/media';
+import { getMediumLabel, hasMaterialFigures } from '../materials/media';
 import { getDefinition } from '../simulations/registry/simulations';
 import { formatIndex } from '../text/formatting';
 import { expandUnits } from '../text/speech';
@@ -20,7 +20,7 @@ function summarizeMedium(medium: Medium, materialsById: MaterialsById, absence: 
     return label;
   }
   const material = materialsById.get(medium.materialId);
-  if (material?.nD === medium.refractiveIndex && material.cauchyB === medium.cauchyB) {
+  if (material !== undefined && hasMaterialFigures(medium, material)) {
     return label;
   }
   const mark = `(material ${material === undefined ? absence : 'changed'})`;
