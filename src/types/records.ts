@@ -1,4 +1,10 @@
-import type { AngleReference, CalculatorInputs, FormulaId, SnellVariableId } from './calculator';
+import type {
+  AngleReference,
+  CalculatorInputs,
+  FieldContents,
+  FormulaId,
+  SnellVariableId,
+} from './calculator';
 import type { CustomMaterial, MediumSnapshot } from './material';
 import type { TabName } from './navigation';
 import type { Practical } from './practical';
@@ -55,7 +61,7 @@ export interface SetupIdentity extends RecordIdentity {
 
 export type Setup = SetupState & SetupIdentity;
 
-export interface SnellCalculation extends RecordIdentity {
+export interface SnellCalculation extends RecordIdentity, Partial<FieldContents> {
   formulaId: 'snell';
   n1: number | null;
   theta1: number | null;

@@ -2,13 +2,15 @@ import {
   createContext,
   useCallback,
   useContext,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { ToastMessage, type ToastMessageProps, type ToastPosition } from './ToastMessage';
 
-type ShowToast = (message: string, position?: ToastPosition) => void;
+/** Returns a function that hides the toast early, unless another has replaced it. */
+type ShowToast = (message: string, position?: ToastPosition) => () => void;
 
 interface ShownToast extends ToastMessageProps {
   sequenceNumber: number;
@@ -18,12 +20,12 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ShownToast | null>(null);
+  const toastCount = useRef(0);
   const showToast = useCallback<ShowToast>((message, position = 'bottom') => {
-    setToast(previous => ({
-      message,
-      position,
-      sequenceNumber: (previous?.sequenceNumber ?? 0) + 1,
-    }));
+    toastCount.current += 1;
+    const shownToast = { message, position, sequenceNumber: toastCount.current };
+    setToast(shownToast);
+    return () => setToast(current => (current === shownToast ? null : current));
   }, []);
   return (
     <ToastContext value={showToast}>

@@ -5,29 +5,25 @@ import {
   useEffectEvent,
   useLayoutEffect,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ValidationError } from 'yup';
-import { useAppSelector } from '../../store/hooks';
-import { selectCalculatorState } from '../../store/inputs/calculatorSlice';
-import type { FormulaId } from '../../types/calculator';
-import type { Solution } from '../../types/formula';
-import { formSchema } from '../../utils/formulas/form/formSchema';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
-  createEmptyForm,
-  createExampleInputs,
-  createFormValues,
-  solveForm,
-  type FormValues,
-} from '../../utils/formulas/form/formValues';
-import type { ProblemSetting } from '../../utils/formulas/solveFormula';
+  formEdited,
+  selectCalculatorForm,
+  selectCalculatorLoadCount,
+} from '../../store/inputs/calculatorSlice';
+import type { FormValues, ProblemSetting } from '../../types/calculator';
+import type { Solution } from '../../types/solution';
+import { formSchema } from '../../utils/formulas/form/formSchema';
+import { solveForm } from '../../utils/formulas/form/readForm';
 
 /** Changes with every keystroke. */
-interface CalculatorValues {
+export interface CalculatorValues {
   form: FormValues;
   /** Messages by variable ID. */
   errors?: Record<string, string | undefined>;
@@ -39,7 +35,6 @@ interface CalculatorValues {
 interface CalculatorControls {
   setting: ProblemSetting;
   updateForm(update: (form: FormValues) => FormValues): void;
-  selectFormula(formulaId: FormulaId): void;
 }
 
 const ValuesContext = createContext<CalculatorValues | null>(null);
@@ -65,39 +60,29 @@ function evaluateForm(form: FormValues): CalculatorValues {
 
 /** Holds the form above the screen's layout, so that a keystroke does not re-render the history. */
 export function CalculatorProvider({ children }: { children: ReactNode }): ReactElement {
-  const { loadedInputs, loadCount } = useAppSelector(selectCalculatorState);
-  const [initialValues] = useState(() => createFormValues(loadedInputs));
+  const store = useAppStore();
+  const loadCount = useAppSelector(selectCalculatorLoadCount);
+  const [initialValues] = useState(() => selectCalculatorForm(store.getState()));
   // Results are live, so the form is never submitted.
   const formik = useFormik({ initialValues, validateOnChange: false, onSubmit: () => {} });
   const form = formik.values;
-  /** What was typed for the formulas that are not selected. */
-  const inactiveForms = useRef<Partial<Record<FormulaId, FormValues>>>({});
 
   const updateForm = useLatestCallback<CalculatorControls['updateForm']>(update => {
-    formik.setValues(update(form));
+    const updatedForm = update(form);
+    formik.setValues(updatedForm);
+    store.dispatch(formEdited(updatedForm));
   });
 
-  function replaceForm(nextForm: FormValues): void {
-    inactiveForms.current[form.formulaId] = form;
-    formik.setValues(nextForm);
-  }
-
-  const selectFormula = useLatestCallback((selectedId: FormulaId) => {
-    if (selectedId !== form.formulaId) {
-      replaceForm(
-        inactiveForms.current[selectedId] ?? createEmptyForm(createExampleInputs(selectedId)),
-      );
-    }
+  const showLoadedForm = useEffectEvent(() => {
+    formik.setValues(selectCalculatorForm(store.getState()));
   });
-
-  const showLoadedInputs = useEffectEvent(() => replaceForm(createFormValues(loadedInputs)));
-  useLayoutEffect(() => showLoadedInputs(), [loadCount]);
+  useLayoutEffect(() => showLoadedForm(), [loadCount]);
 
   const values = useMemo(() => evaluateForm(form), [form]);
   const { formulaId, solveFor, choices } = form;
   const controls = useMemo(
-    () => ({ setting: { formulaId, solveFor, choices }, updateForm, selectFormula }),
-    [formulaId, solveFor, choices, updateForm, selectFormula],
+    () => ({ setting: { formulaId, solveFor, choices }, updateForm }),
+    [formulaId, solveFor, choices, updateForm],
   );
   return (
     <ControlsContext value={controls}>

@@ -5,8 +5,7 @@ import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SPACING } from '../../component/theme/tokens';
-import { useAppSelector } from '../../store/hooks';
-import { selectCalculatorResetCount } from '../../store/inputs/calculatorSlice';
+import { FORMULA_TOPICS } from '../../utils/formulas/formulas';
 import { CalculatorProvider } from './CalculatorProvider';
 import { CalculatorForm } from './form/CalculatorForm';
 import { FormulaList } from './form/FormulaList';
@@ -21,7 +20,6 @@ const TWO_COLUMN_MIN_WIDTH = 740;
 const SIDEBAR_WIDTH = 280;
 
 export function CalculatorScreen(): ReactElement {
-  const resetCount = useAppSelector(selectCalculatorResetCount);
   const { width, fontScale } = useWindowDimensions();
   const { isTablet, hasLargeText } = useWindowLayout();
   const hasSidebar = isTablet && !hasLargeText;
@@ -35,14 +33,14 @@ export function CalculatorScreen(): ReactElement {
   );
 
   return (
-    <CalculatorProvider key={resetCount}>
+    <CalculatorProvider>
       <Screen title="Calculator" titleAccessory={<FormulaPicker />}>
         <View style={styles.columns}>
           {hasSidebar && (
             <View style={styles.sidebar}>
               <ScrollPage enabled={false} contentContainerStyle={styles.sidebarContent}>
                 <Card padding="none" style={styles.sidebarCard}>
-                  <FormulaList testID="calculator-sidebar" isStacked />
+                  <FormulaList topics={FORMULA_TOPICS} testID="calculator-sidebar" isStacked />
                 </Card>
               </ScrollPage>
             </View>

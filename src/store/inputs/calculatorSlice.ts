@@ -1,35 +1,88 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CalculatorInputs } from '../../types/calculator';
+import type {
+  CalculatorInputs,
+  CalculatorState,
+  Choices,
+  FormulaId,
+  FormValues,
+  ProblemSetting,
+} from '../../types/calculator';
+import {
+  createEmptyForm,
+  createExampleInputs,
+  createFormValues,
+  filterChoices,
+  hasTypedText,
+} from '../../utils/formulas/form/formValues';
 
-interface CalculatorState {
-  /** The inputs with which the form starts. What the user then types stays in Formik. */
-  loadedInputs: CalculatorInputs;
-  /** Increases with every load, so that loading equal inputs again also resets the form. */
-  loadCount: number;
-  /** Increases with every `inputsReset`, which discards the typed text of all formulas. */
-  resetCount: number;
-}
+const INITIAL_FORM = createEmptyForm(createExampleInputs('snell'));
 
 const initialState: CalculatorState = {
-  loadedInputs: { formulaId: 'snell', solveFor: 'theta2', values: {}, choices: {} },
+  formulaId: INITIAL_FORM.formulaId,
+  forms: {},
+  rememberedChoices: {},
   loadCount: 0,
-  resetCount: 0,
 };
 
+function getForm({ forms, formulaId }: CalculatorState): FormValues {
+  return forms[formulaId] ?? INITIAL_FORM;
+}
+
+function loadForm(state: CalculatorState, form: FormValues): void {
+  state.formulaId = form.formulaId;
+  state.forms[form.formulaId] = form;
+  state.loadCount += 1;
+}
+
+function loadEmptyForm(state: CalculatorState, setting: ProblemSetting): void {
+  const rememberedChoices = filterChoices(setting.formulaId, state.rememberedChoices);
+  const choices = { ...setting.choices, ...rememberedChoices };
+  loadForm(state, createEmptyForm({ ...setting, choices }));
+}
+
+/** Formik runs the displayed form. This copy survives a change of formula and a restart. */
 export const calculatorSlice = createSlice({
   name: 'calculator',
   initialState,
   reducers: {
     calculatorLoaded(state, { payload }: PayloadAction<CalculatorInputs>) {
-      state.loadedInputs = payload;
-      state.loadCount += 1;
+      loadForm(state, createFormValues(payload));
+    },
+    exampleLoaded(state) {
+      const inputs = createExampleInputs(state.formulaId, state.rememberedChoices);
+      loadForm(state, createFormValues(inputs));
+    },
+    formulaSelected(state, { payload: formulaId }: PayloadAction<FormulaId>) {
+      const form = state.forms[formulaId];
+      // Typed numbers keep the choices that give them their meaning.
+      if (form !== undefined && hasTypedText(form)) {
+        loadForm(state, form);
+      } else {
+        loadEmptyForm(state, form ?? createExampleInputs(formulaId));
+      }
+    },
+    formCleared(state) {
+      loadEmptyForm(state, getForm(state));
+    },
+    formEdited(state, { payload }: PayloadAction<FormValues>) {
+      state.forms[payload.formulaId] = payload;
+    },
+    choicesRemembered(state, { payload }: PayloadAction<Choices>) {
+      Object.assign(state.rememberedChoices, payload);
     },
   },
   selectors: {
-    selectCalculatorState: state => state,
-    selectCalculatorResetCount: state => state.resetCount,
+    selectCalculatorForm: getForm,
+    selectCalculatorLoadCount: state => state.loadCount,
   },
 });
 
-export const { calculatorLoaded } = calculatorSlice.actions;
-export const { selectCalculatorState, selectCalculatorResetCount } = calculatorSlice.selectors;
+export const {
+  calculatorLoaded,
+  exampleLoaded,
+  formulaSelected,
+  formCleared,
+  formEdited,
+  choicesRemembered,
+} = calculatorSlice.actions;
+export const { selectCalculatorForm, selectCalculatorLoadCount } = calculatorSlice.selectors;

@@ -1,10 +1,12 @@
 import type { Schema } from '../../utils/forms/valueSchemas';
+import { calculatorStateSchema } from '../../utils/formulas/problemSchemas';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
 import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
 
 /** The slices of unfinished work that a restart restores, each with the schema of its state. */
 export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootState[Name]> } = {
+  calculator: calculatorStateSchema,
   simulations: simulationsStateSchema,
   currentPractical: currentPracticalStateSchema,
 };

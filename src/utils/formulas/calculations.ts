@@ -1,11 +1,11 @@
 // Conversions between the Calculator's inputs and the records of its history.
 import type { CalculatorInputs, SnellVariableId } from '../../types/calculator';
-import type { Solution } from '../../types/formula';
+import type { Solution } from '../../types/solution';
 import type { Calculation, RecordIdentity } from '../../types/records';
 import { getSelectedOption } from './choices';
-import { getAngleReference } from './definitions/snell';
+import { getAngleReference } from './definitions/refraction/snell';
 import { FORMULAS } from './formulas';
-import { getKnownVariables } from './solveFormula';
+import { getKnownVariables } from './quantities';
 
 const SNELL_VARIABLE_IDS: readonly SnellVariableId[] = ['n1', 'theta1', 'n2', 'theta2'];
 
@@ -14,7 +14,7 @@ export function createCalculation(
   solution: Solution,
   identity: RecordIdentity,
 ): Calculation {
-  const { formulaId, values } = inputs;
+  const { formulaId, values, texts, media } = inputs;
   if (formulaId !== 'snell') {
     return { ...identity, ...inputs, formulaId };
   }
@@ -33,13 +33,16 @@ export function createCalculation(
     angleReference: getAngleReference(inputs.choices),
     result: solution.results[solveFor] ?? null,
     tir: solution.kind === 'totalInternalReflection',
+    texts,
+    media,
   };
 }
 
 export function getCalculationInputs(calculation: Calculation): CalculatorInputs {
-  const { formulaId, solveFor } = calculation;
+  const { formulaId, solveFor, texts, media } = calculation;
   if (calculation.formulaId !== 'snell') {
-    return { formulaId, solveFor, values: calculation.values, choices: calculation.choices };
+    const { values, choices } = calculation;
+    return { formulaId, solveFor, values, choices, texts, media };
   }
   const values: CalculatorInputs['values'] = {};
   for (const id of SNELL_VARIABLE_IDS) {
@@ -48,7 +51,8 @@ export function getCalculationInputs(calculation: Calculation): CalculatorInputs
       values[id] = value;
     }
   }
-  return { formulaId, solveFor, values, choices: { angleReference: calculation.angleReference } };
+  const choices = { angleReference: calculation.angleReference };
+  return { formulaId, solveFor, values, choices, texts, media };
 }
 
 export function isSameProblem(first: CalculatorInputs, second: CalculatorInputs): boolean {

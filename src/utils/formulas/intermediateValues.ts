@@ -1,7 +1,7 @@
-// A number that is carried into a later step gets as many figures as that step needs, so that
-// repeating the working on a pocket calculator gives the result that is shown.
-import { SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+// A number that a later step uses gets as many significant digits as that step needs, so that
+// repeating the steps on a pocket calculator gives the result that is shown.
 import { roundToDecimals, roundToSignificant } from '../math/rounding';
+import { SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
 import { MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
 
 const NOISE_FREE_DECIMAL_COUNT = 11;
@@ -10,50 +10,33 @@ export function roundResult(value: number): number {
   return roundToSignificant(value, SIGNIFICANT_FIGURE_COUNT);
 }
 
+/** Returns whether both values exist and are displayed as the same result. */
+export function isSameResult(first: number | undefined, second: number | undefined): boolean {
+  return first !== undefined && second !== undefined && roundResult(first) === roundResult(second);
+}
+
 /** Converts the residue of a difference of equal angles, such as 7e-15, to 0. */
 export function removeAngleNoise(angleDeg: number): number {
   return roundToDecimals(angleDeg, NOISE_FREE_DECIMAL_COUNT);
 }
 
-/** Returns the fewest significant figures, at least 4, that `isSufficient` accepts. */
-export function findSignificantDigitCount(
-  isSufficient: (significantDigitCount: number) => boolean,
-): number {
-  let significantDigitCount = SIGNIFICANT_FIGURE_COUNT;
-  while (
-    significantDigitCount < MAX_SIGNIFICANT_DIGIT_COUNT &&
-    !isSufficient(significantDigitCount)
-  ) {
-    significantDigitCount += 1;
+/**
+ * Returns the candidate with the fewest significant digits, at least 4, that `isSufficient`
+ * accepts, or undefined when it accepts none.
+ */
+export function findShortestCandidate<Candidate>(
+  createCandidate: (significantDigitCount: number) => Candidate,
+  isSufficient: (candidate: Candidate) => boolean,
+): Candidate | undefined {
+  for (let count = SIGNIFICANT_FIGURE_COUNT; count <= MAX_SIGNIFICANT_DIGIT_COUNT; count += 1) {
+    const candidate = createCandidate(count);
+    if (isSufficient(candidate)) {
+      return candidate;
+    }
   }
-  return significantDigitCount;
+  return undefined;
 }
 
 export function roundUntil(value: number, isSufficient: (roundedValue: number) => boolean): number {
-  const significantDigitCount = findSignificantDigitCount(count =>
-    isSufficient(roundToSignificant(value, count)),
-  );
-  return roundToSignificant(value, significantDigitCount);
-}
-
-/** Rounds `value` to the fewest figures from which `computeResult` reproduces `result`. */
-export function roundIntermediateValue(
-  value: number,
-  result: number,
-  computeResult: (roundedValue: number) => number,
-): number {
-  return roundUntil(value, rounded => roundResult(computeResult(rounded)) === roundResult(result));
-}
-
-/** Rounds both operands to the fewest figures, the same for each, that keep their difference. */
-export function roundDifference(minuend: number, subtrahend: number): [number, number] {
-  const significantDigitCount = findSignificantDigitCount(
-    count =>
-      roundResult(roundToSignificant(minuend, count) - roundToSignificant(subtrahend, count)) ===
-      roundResult(minuend - subtrahend),
-  );
-  return [
-    roundToSignificant(minuend, significantDigitCount),
-    roundToSignificant(subtrahend, significantDigitCount),
-  ];
+  return findShortestCandidate(count => roundToSignificant(value, count), isSufficient) ?? value;
 }

@@ -1,18 +1,37 @@
 // The outcomes that several formulas share.
-import type { SolutionNotice, Solution, Step } from '../../types/formula';
-import { formatSpeed, SPEED_UNIT } from '../text/formatting';
-import { roundToSignificant } from '../math/rounding';
-import { computeLightSpeed, SPEED_OF_LIGHT } from '../optics/waves';
-import { roundResult } from './intermediateValues';
-import { formatTex, markResult } from './steps';
+import type { SolverContext, Step } from '../../types/formula';
+import type { DerivedOutputs, Solution } from '../../types/solution';
+import { createSteps } from './steps';
 
-export const TOTAL_REFLECTION_TITLE = 'Total internal reflection';
+/** Creates the solution of an unknown that one expression gives. The texts are notation. */
+export function createDirectSolution(
+  value: number,
+  expression: string,
+  substitution: string,
+  { unknown: { id, symbol }, markUnknown }: SolverContext,
+): Solution {
+  const steps = createSteps(
+    `${symbol} = ${expression}`,
+    substitution,
+    `${symbol} = ${markUnknown(value)}`,
+  );
+  return { kind: 'solved', results: { [id]: value }, steps };
+}
 
-/** c to 3 significant figures, in m/s. */
-const TEXTBOOK_SPEED_OF_LIGHT = 3e8;
+/** Returns `later` with the `results` and `steps` from which it follows. */
+export function prependOutputs<Later extends DerivedOutputs>(
+  { results, steps = [] }: Partial<DerivedOutputs>,
+  later: Later,
+): Later {
+  return { ...later, results: { ...results, ...later.results }, steps: [...steps, ...later.steps] };
+}
 
-export function createTotalReflection(message: string, steps: readonly Step[]): Solution {
-  const notice: SolutionNotice = { tone: 'danger', title: TOTAL_REFLECTION_TITLE, message };
+export function createTotalReflection(
+  message: string,
+  steps: readonly Step[],
+  title = 'Total internal reflection',
+): Solution {
+  const notice = { tone: 'danger', title, message } as const;
   return { kind: 'totalInternalReflection', results: {}, steps, notice };
 }
 
@@ -24,29 +43,24 @@ export function createNoSolution(
   return { kind: 'noSolution', results: {}, steps, notice: { tone: 'danger', title, message } };
 }
 
-/** Creates the solution for an index that follows from a speed. A rounded c still gives 1.000. */
-export function createSpeedIndexSolution(
-  refractiveIndex: number,
-  steps: readonly Step[],
+/** Creates the outcome of a problem that every value of the unknown satisfies. */
+export function createIndeterminateSolution(title: string, message: string): Solution {
+  return { kind: 'noSolution', results: {}, steps: [], notice: { tone: 'info', title, message } };
+}
+
+/** Like `createDirectSolution`, for an expression that has no meaning unless it is positive. */
+export function createPositiveSolution(
+  ...directArguments: Parameters<typeof createDirectSolution>
 ): Solution {
-  if (roundResult(refractiveIndex) >= 1) {
-    return { kind: 'solved', results: { refractiveIndex }, steps };
-  }
-  const vacuumSpeed = `${formatSpeed(SPEED_OF_LIGHT)}\u00A0${SPEED_UNIT}`;
-  if (roundToSignificant(computeLightSpeed(refractiveIndex), 3) === TEXTBOOK_SPEED_OF_LIGHT) {
-    return {
-      kind: 'solved',
-      results: { refractiveIndex: 1 },
-      steps: [...steps, { label: 'Vacuum', notation: formatTex`n ≈ ${markResult(1)}` }],
-      notice: {
-        tone: 'info',
-        title: 'Taken as light in a vacuum',
-        message: `Textbooks round c up to 3.00. It is really ${vacuumSpeed}, so the working comes out just under 1.`,
-      },
-    };
-  }
+  const [value] = directArguments;
+  return value > 0 && Number.isFinite(value)
+    ? createDirectSolution(...directArguments)
+    : createInconsistentSolution();
+}
+
+export function createInconsistentSolution(): Solution {
   return createNoSolution(
-    'Faster than light in a vacuum',
-    `Light crosses no material faster than c, which is ${vacuumSpeed}. Check the numbers and their units.`,
+    'No value fits',
+    'The given values contradict each other. Check the numbers, their signs and their units.',
   );
 }

@@ -1,21 +1,19 @@
-import type { CalculatorInputs } from '../../types/calculator';
-import type {
-  Quantity,
-  SolutionNotice,
-  Solution,
-  Solver,
-  SolverContext,
-  Variable,
-} from '../../types/formula';
+import type { CalculatorInputs, ProblemSetting } from '../../types/calculator';
 import type { Medium } from '../../types/material';
+import type { QuantityValues, Solution, SolutionNotice } from '../../types/solution';
 import { validateIndex } from '../forms/numberRules';
 import { createIndexMedium } from '../materials/media';
-import { formatSignificant } from '../text/formatting';
-import { roundResult } from './intermediateValues';
+import { createDiagramContext } from './diagramContext';
 import { FORMULAS } from './formulas';
-
-/** The part of the inputs that decides which quantities are given and which are computed. */
-export type ProblemSetting = Omit<CalculatorInputs, 'values'>;
+import { roundResult } from './intermediateValues';
+import {
+  getKnownVariables,
+  getMissingVariables,
+  getModel,
+  getResultQuantities,
+  getVariables,
+} from './quantities';
+import { runSolver } from './runSolver';
 
 const INDEX_RANGE_NOTICE: SolutionNotice = {
   tone: 'warning',
@@ -23,78 +21,51 @@ const INDEX_RANGE_NOTICE: SolutionNotice = {
   message: 'Transparent materials have an index from 1 to 5. Check whether two values are swapped.',
 };
 
-export function getVariables({ formulaId, choices }: ProblemSetting): Variable[] {
-  return FORMULAS[formulaId].getVariables(choices);
-}
-
-export function getKnownVariables(setting: ProblemSetting): Variable[] {
-  return getVariables(setting).filter(({ id }) => id !== setting.solveFor);
-}
-
-export function getMissingVariables(inputs: CalculatorInputs): Variable[] {
-  return getKnownVariables(inputs).filter(({ id }) => !(id in inputs.values));
-}
-
-/** Returns the variables that "Solve for" offers: none for a formula with fixed outputs. */
-export function getSolvableVariables(setting: ProblemSetting): Variable[] {
-  const formula = FORMULAS[setting.formulaId];
-  return getVariables(setting).filter(({ id }) => 'solvers' in formula && id in formula.solvers);
-}
-
-export function getOutputs({ formulaId, choices }: ProblemSetting): Quantity[] {
-  return FORMULAS[formulaId].getOutputs?.(choices) ?? [];
-}
-
-/** Returns the computed quantities. The first is the main result. */
-export function getResultQuantities(setting: ProblemSetting): Quantity[] {
-  const unknowns = getVariables(setting).filter(({ id }) => id === setting.solveFor);
-  return [...unknowns, ...getOutputs(setting)];
-}
-
 /** Returns the unknown's value when it is a refractive index, otherwise undefined. */
 export function getSolvedIndex(setting: ProblemSetting, { results }: Solution): number | undefined {
   const unknown = getVariables(setting).find(({ id }) => id === setting.solveFor);
   return unknown?.kind === 'index' ? results[unknown.id] : undefined;
 }
 
-/** Names the medium by the rounded result, while a diagram traces the exact one. */
-export function createSolvedMedium(refractiveIndex: number): Medium {
-  return {
-    ...createIndexMedium(refractiveIndex),
-    name: `n = ${formatSignificant(refractiveIndex)}`,
-  };
-}
-
-function findSolver({ formulaId, solveFor }: ProblemSetting): Solver | undefined {
-  const formula = FORMULAS[formulaId];
-  return 'solve' in formula ? formula.solve : formula.solvers[solveFor ?? ''];
-}
-
-/** Returns null when a known value is missing or rejected, or `solveFor` cannot be solved for. */
-export function solveFormula(
-  inputs: CalculatorInputs,
-  createKnownMedium: SolverContext['createMedium'] = createIndexMedium,
-): Solution | null {
-  const knownValues: Record<string, number> = {};
+/** Completes `inputs.values` with defaults. Returns null when a value is missing or rejected. */
+function readKnownValues(inputs: CalculatorInputs): QuantityValues | null {
+  const values: Record<string, number> = {};
   for (const { id, defaultValue, validate } of getKnownVariables(inputs)) {
     const value = inputs.values[id] ?? defaultValue;
-    if (value === undefined || validate(value) !== null) {
-      return null;
+    if (value !== undefined) {
+      if (validate(value) !== null) {
+        return null;
+      }
+      values[id] = value;
     }
-    knownValues[id] = value;
   }
+  return getMissingVariables({ ...inputs, values }).length === 0 ? values : null;
+}
 
-  function createMedium(refractiveIndex: number): Medium {
-    const isKnown = Object.values(knownValues).includes(refractiveIndex);
-    return isKnown ? createKnownMedium(refractiveIndex) : createSolvedMedium(refractiveIndex);
-  }
-
-  const solution = findSolver(inputs)?.(knownValues, { choices: inputs.choices, createMedium });
-  if (solution === undefined) {
+/**
+ * Returns null when a known value is missing or rejected, or `solveFor` cannot be solved for.
+ * `createMedium` gives the diagram's medium for a known index that is not in `inputs.media`.
+ */
+export function solveFormula(
+  inputs: CalculatorInputs,
+  createMedium: (refractiveIndex: number) => Medium = createIndexMedium,
+): Solution | null {
+  const model = getModel(inputs);
+  const solve = 'solve' in model ? model.solve : model.solvers[inputs.solveFor ?? ''];
+  const [unknown] = getResultQuantities(inputs);
+  const knownValues = readKnownValues(inputs);
+  if (solve === undefined || unknown === undefined || knownValues === null) {
     return null;
   }
+
+  const solution = runSolver({ model, solve, choices: inputs.choices, unknown, knownValues });
+  if (solution.kind === 'noSolution') {
+    return solution;
+  }
   const solvedIndex = getSolvedIndex(inputs, solution);
-  const isOutOfRange =
-    solvedIndex !== undefined && validateIndex(roundResult(solvedIndex)) !== null;
-  return isOutOfRange ? { ...solution, notice: INDEX_RANGE_NOTICE } : solution;
+  if (solvedIndex !== undefined && validateIndex(roundResult(solvedIndex)) !== null) {
+    return { ...solution, notice: INDEX_RANGE_NOTICE };
+  }
+  const context = createDiagramContext({ ...inputs, values: knownValues }, solution, createMedium);
+  return { ...solution, diagram: FORMULAS[inputs.formulaId].createDiagram(context) };
 }

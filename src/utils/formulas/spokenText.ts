@@ -1,13 +1,16 @@
 // The Calculator's quantities and results in words, for screen readers.
-import type { Quantity, Solution } from '../../types/formula';
+import type { ProblemSetting } from '../../types/calculator';
+import type { Quantity } from '../../types/formula';
+import type { Solution } from '../../types/solution';
 import { speakNotation } from '../text/notation/speakNotation';
 import { expandUnits, speakUnit } from '../text/speech';
-import { getResultQuantities, type ProblemSetting } from './solveFormula';
+import { getResultQuantities } from './quantities';
+import { formatQuantityResult } from './resultText';
 import { markResult } from './steps';
 
 /** Returns "theta 1, incidence". */
 export function speakQuantity({ symbol, name }: Quantity): string {
-  return `${speakNotation(symbol)}, ${name}`;
+  return symbol === '' ? name : `${speakNotation(symbol)}, ${name}`;
 }
 
 /** Returns "theta 1, incidence, in degrees". */
@@ -18,18 +21,22 @@ export function speakVariable(variable: Quantity): string {
     : `${speakQuantity(variable)}, in ${spokenUnit}`;
 }
 
+function speakValue(value: number, unit: string): string {
+  return speakNotation(markResult(value, unit));
+}
+
 /** Returns "theta 2, refraction: 48.59 degrees". */
-export function speakResult(quantity: Quantity, value: number | undefined): string {
-  const spokenValue =
-    value === undefined ? 'no value' : speakNotation(markResult(value, quantity.unit));
+export function speakResult(quantity: Quantity, solution: Solution | null): string {
+  const spokenValue = formatQuantityResult(quantity, solution, speakValue) ?? 'no value';
   return `${speakQuantity(quantity)}: ${spokenValue}`;
 }
 
 /** Returns the results that have a value, followed by the notice. */
-export function speakSolution(setting: ProblemSetting, { results, notice }: Solution): string {
+export function speakSolution(setting: ProblemSetting, solution: Solution): string {
+  const { results, textResults = {}, notice } = solution;
   const sentences = getResultQuantities(setting)
-    .filter(({ id }) => id in results)
-    .map(quantity => speakResult(quantity, results[quantity.id]));
+    .filter(({ id }) => id in results || id in textResults)
+    .map(quantity => speakResult(quantity, solution));
   if (notice !== undefined) {
     sentences.push(notice.title, notice.message);
   }

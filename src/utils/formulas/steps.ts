@@ -1,6 +1,7 @@
 import type { Step } from '../../types/formula';
 import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
-import { formatInputValue, MAX_SIGNIFICANT_DIGIT_COUNT, splitExponent } from './valueText';
+import { roundResult } from './intermediateValues';
+import { formatPlainValue, MAX_SIGNIFICANT_DIGIT_COUNT, splitExponent } from './valueText';
 
 function formatPower(exponent: number): string {
   return exponent === 0 ? '' : ` × 10^{${exponent}}`;
@@ -8,10 +9,10 @@ function formatPower(exponent: number): string {
 
 function formatOperand(value: number): string {
   const { mantissa, exponent } = splitExponent(value, MAX_SIGNIFICANT_DIGIT_COUNT);
-  return formatInputValue(mantissa) + formatPower(exponent);
+  return formatPlainValue(mantissa) + formatPower(exponent);
 }
 
-/** A template tag for notation. Backslashes are literal, and numbers keep all their figures. */
+/** A template tag for notation. Backslashes are literal, and numbers keep all their digits. */
 export function formatTex(
   template: TemplateStringsArray,
   ...operands: (number | string)[]
@@ -22,23 +23,43 @@ export function formatTex(
   return String.raw(template, ...texts);
 }
 
-/** Returns the notation of a highlighted result, to 4 significant figures. */
+function formatUnit(unit: string): string {
+  return unit === '' || unit === '°' ? unit : formatTex` \text{${unit}}`;
+}
+
+/** Returns the notation of `value`, with all its digits, and of `unit`. */
+export function formatQuantity(value: number, unit: string): string {
+  return formatOperand(value) + formatUnit(unit);
+}
+
+/** Returns the notation of a value that follows an operator, in parentheses when negative. */
+export function formatTerm(value: number, unit: string): string {
+  return value < 0 ? `(${formatQuantity(value, unit)})` : formatQuantity(value, unit);
+}
+
+/** Returns the notation of a highlighted result, to 4 significant digits. */
 export function markResult(value: number, unit = ''): string {
   const { mantissa, exponent } = splitExponent(value, SIGNIFICANT_FIGURE_COUNT);
-  const unitNotation = unit === '' || unit === '°' ? unit : formatTex` \text{${unit}}`;
-  return formatTex`\result{${formatSignificant(mantissa)}${formatPower(exponent)}${unitNotation}}`;
+  return formatTex`\result{${formatSignificant(mantissa)}${formatPower(exponent)}${formatUnit(unit)}}`;
+}
+
+/** Like `markResult`, preceded by any further digits of `roundedValue` that a later step uses. */
+export function markIntermediateResult(roundedValue: number, unit = ''): string {
+  return roundResult(roundedValue) === roundedValue
+    ? markResult(roundedValue, unit)
+    : `${formatQuantity(roundedValue, unit)} ≈ ${markResult(roundedValue, unit)}`;
+}
+
+/** Creates a step that equates `notations`. */
+export function createStep(label: string, ...notations: string[]): Step {
+  return { label, notation: notations.join(' = ') };
 }
 
 /** Creates the three steps of most solutions. Each argument is notation. */
 export function createSteps(formula: string, substitution: string, solution: string): Step[] {
   return [
-    { label: 'Formula', notation: formula },
-    { label: 'Substitute', notation: substitution },
-    { label: 'Solve', notation: solution },
+    createStep('Formula', formula),
+    createStep('Substitute', substitution),
+    createStep('Solve', solution),
   ];
-}
-
-/** Returns the notation of an angle that follows an operator, in parentheses when negative. */
-export function formatSignedAngle(angleDeg: number): string {
-  return angleDeg < 0 ? formatTex`(${angleDeg}°)` : formatTex`${angleDeg}°`;
 }

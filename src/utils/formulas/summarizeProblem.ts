@@ -1,72 +1,77 @@
 import type { CalculatorInputs } from '../../types/calculator';
-import type { Quantity } from '../../types/formula';
-import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
+import { getMediumLabel } from '../materials/media';
 import { expandUnits, speakUnit } from '../text/speech';
-import { joinWithAnd } from '../text/text';
-import { getSelectedOption } from './choices';
+import { isolateText, joinWithAnd } from '../text/text';
+import { getSelectedOption, QUANTITY_CHOICE_ID } from './choices';
 import { FORMULAS } from './formulas';
 import {
   getKnownVariables,
   getMissingVariables,
+  getPlainLabel,
   getResultQuantities,
-  solveFormula,
-} from './solveFormula';
+} from './quantities';
+import { formatQuantityResult } from './resultText';
+import { solveFormula } from './solveFormula';
 import { speakResult } from './spokenText';
-import { appendUnit, formatInputValue, formatResult } from './valueText';
+import { formatKnownValue } from './valueText';
 
 interface ProblemSummary {
   /** The notation of the main result's symbol, or null when that result has no value. */
   symbol: string | null;
   /** "= 48.59°", or why there is no value. */
   outcome: string;
+  /** The title of the solution's warning. */
+  warning?: string;
   knownValues: string;
   spokenSummary: string;
 }
 
-/** Returns the symbol where plain text can show it, otherwise the name: "θ₁", "real depth". */
-function getPlainLabel({ symbol, name }: Quantity): string {
-  return convertToPlainSymbol(symbol) ?? name;
+function listKnownValues(inputs: CalculatorInputs, formatUnit: (unit: string) => string): string[] {
+  return getKnownVariables(inputs).flatMap(variable => {
+    const value = inputs.values[variable.id];
+    if (value === undefined) {
+      return [];
+    }
+    const text = `${getPlainLabel(variable)} ${formatKnownValue(value, formatUnit(variable.unit))}`;
+    const medium = inputs.media?.[variable.id];
+    return medium === undefined ? text : `${text} (${isolateText(getMediumLabel(medium))})`;
+  });
 }
 
-/** Lists the formula, the known values, and the choices that are neither a unit nor a default. */
-function listKnownValues(inputs: CalculatorInputs, formatUnit: (unit: string) => string): string[] {
-  const { name, choices = [] } = FORMULAS[inputs.formulaId];
-  const variables = getKnownVariables(inputs);
-  const valueTexts = variables.flatMap(variable => {
-    const value = inputs.values[variable.id];
-    return value === undefined
-      ? []
-      : `${getPlainLabel(variable)} ${appendUnit(formatInputValue(value), formatUnit(variable.unit))}`;
-  });
-  const choiceTexts = choices.flatMap(choice => {
+/** Leaves out the choices that the known values already show, and most defaults. */
+function listChoices(inputs: CalculatorInputs): string[] {
+  const units = getKnownVariables(inputs).map(({ unit }) => unit);
+  return (FORMULAS[inputs.formulaId].choices ?? []).flatMap(choice => {
     const option = getSelectedOption(choice, inputs.choices);
-    const isUnit = variables.some(({ unit }) => unit === option.id);
-    return isUnit || option === choice.defaultOption ? [] : option.summary;
+    const isEvident = choice.id === QUANTITY_CHOICE_ID || units.includes(option.id);
+    const isListed = choice.isAlwaysShown || (!isEvident && option !== choice.defaultOption);
+    return isListed ? option.summary : [];
   });
-  return [name, ...valueTexts, ...choiceTexts];
 }
 
 /** Returns the texts of a row of the history. */
 export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
+  function listTexts(formatUnit: (unit: string) => string): string[] {
+    const { name } = FORMULAS[inputs.formulaId];
+    return [name, ...listKnownValues(inputs, formatUnit), ...listChoices(inputs)];
+  }
+
   const solution = solveFormula(inputs);
   const [quantity] = getResultQuantities(inputs);
-  const value = quantity && solution?.results[quantity.id];
-  const knownValues = listKnownValues(inputs, unit => unit).join(' · ');
-  const spokenKnownValues = expandUnits(listKnownValues(inputs, speakUnit).join(', '));
-  if (quantity === undefined || value === undefined) {
+  const result = quantity && formatQuantityResult(quantity, solution);
+  const knownValues = listTexts(unit => unit).join(' · ');
+  const spokenValues = expandUnits(listTexts(speakUnit).join(', '));
+  if (quantity === undefined || solution === null || result === undefined) {
     const outcome = solution?.notice?.title ?? 'No result';
-    return {
-      symbol: null,
-      outcome,
-      knownValues,
-      spokenSummary: `${outcome}. ${spokenKnownValues}`,
-    };
+    return { symbol: null, outcome, knownValues, spokenSummary: `${outcome}. ${spokenValues}` };
   }
+  const warning = solution.notice?.tone === 'warning' ? solution.notice.title : undefined;
   return {
     symbol: quantity.symbol,
-    outcome: `= ${formatResult(value, quantity.unit)}`,
+    outcome: quantity.id in solution.results ? `= ${result}` : `is ${result.toLowerCase()}`,
+    warning,
     knownValues,
-    spokenSummary: `${speakResult(quantity, value)}. ${spokenKnownValues}`,
+    spokenSummary: [speakResult(quantity, solution), warning ?? [], spokenValues].flat().join('. '),
   };
 }
 

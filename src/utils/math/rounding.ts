@@ -1,8 +1,17 @@
 import type { SliderRange } from '../../types/simulation';
 
+/** Two terms whose sum is this small a fraction of the first cancel exactly. */
+const CANCELLATION_TOLERANCE = 1e-12;
+
 /** Drops the binary representation error of `value`: 1333.4999999999998 becomes 1333.5. */
 function removeBinaryError(value: number): number {
   return Number(value.toPrecision(14));
+}
+
+/** Returns `first + second`, or exactly 0 when only rounding error is left of the sum. */
+export function addWithCancellation(first: number, second: number): number {
+  const sum = first + second;
+  return Math.abs(sum) <= CANCELLATION_TOLERANCE * Math.abs(first) ? 0 : sum;
 }
 
 export function clampValue(value: number, min: number, max: number): number {

@@ -1,9 +1,7 @@
 // Paraxial imaging. The distance of a real object or image is positive, and so is the focal length
 // of a converging lens. A radius is positive when its center of curvature is on the outgoing side,
 // and infinite for a flat surface. All lengths of one call share a unit.
-
-/** Two terms whose sum is this small a fraction of the first cancel exactly. */
-const CANCELLATION_TOLERANCE = 1e-12;
+import { addWithCancellation } from '../math/rounding';
 
 /** A magnification this close to 1 is displayed as 1.000. */
 const SAME_SIZE_TOLERANCE = 5e-5;
@@ -26,12 +24,6 @@ export interface ImageNature {
   size: 'magnified' | 'diminished' | 'same size';
 }
 
-/** Returns `first + second`, or exactly 0 when only rounding error is left of the sum. */
-export function addVergences(first: number, second: number): number {
-  const sum = first + second;
-  return Math.abs(sum) <= CANCELLATION_TOLERANCE * Math.abs(first) ? 0 : sum;
-}
-
 function createFocus(inverseFocalLength: number): Focus {
   return inverseFocalLength === 0
     ? { kind: 'afocal' }
@@ -44,7 +36,7 @@ export function computeMagnification(objectDistance: number, imageDistance: numb
 
 /** Solves 1/u + 1/v = 1/f for v. The equation is symmetric, so passing v as u solves for u. */
 export function computeThinLensImage(focalLength: number, objectDistance: number): ParaxialImage {
-  const vergence = addVergences(1 / focalLength, -1 / objectDistance);
+  const vergence = addWithCancellation(1 / focalLength, -1 / objectDistance);
   if (vergence === 0) {
     return { kind: 'atInfinity' };
   }
@@ -55,7 +47,7 @@ export function computeThinLensImage(focalLength: number, objectDistance: number
 
 /** Solves 1/u + 1/v = 1/f for f. */
 export function computeThinLensFocus(objectDistance: number, imageDistance: number): Focus {
-  return createFocus(addVergences(1 / objectDistance, 1 / imageDistance));
+  return createFocus(addWithCancellation(1 / objectDistance, 1 / imageDistance));
 }
 
 export function classifyImage({
@@ -82,8 +74,8 @@ export function computeLensPairFocus(
   focalLength2: number,
   separation = 0,
 ): Focus {
-  const secondTerm = addVergences(1, -separation / focalLength1) / focalLength2;
-  return createFocus(addVergences(1 / focalLength1, secondTerm));
+  const secondTerm = addWithCancellation(1, -separation / focalLength1) / focalLength2;
+  return createFocus(addWithCancellation(1 / focalLength1, secondTerm));
 }
 
 /** Applies the lensmaker's equation. `relativeIndex` is the lens's index over its surroundings'. */
@@ -92,7 +84,9 @@ export function computeLensmakerFocus(
   radius1: number,
   radius2: number,
 ): Focus {
-  return createFocus(addVergences(relativeIndex, -1) * addVergences(1 / radius1, -1 / radius2));
+  return createFocus(
+    addWithCancellation(relativeIndex, -1) * addWithCancellation(1 / radius1, -1 / radius2),
+  );
 }
 
 /** Solves n1/u + n2/v = (n2 − n1)/R for v, with the object in the medium of index `n1`. */
@@ -102,7 +96,7 @@ export function computeSurfaceImage(
   radius: number,
   objectDistance: number,
 ): ParaxialImage {
-  const vergence = addVergences((n2 - n1) / radius, -n1 / objectDistance);
+  const vergence = addWithCancellation((n2 - n1) / radius, -n1 / objectDistance);
   if (vergence === 0) {
     return { kind: 'atInfinity' };
   }

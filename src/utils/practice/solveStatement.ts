@@ -2,9 +2,10 @@ import type { CalculatorInputs, FormulaId } from '../../types/calculator';
 import type { Step } from '../../types/formula';
 import type { Medium } from '../../types/material';
 import type { PracticeProblem } from '../../types/practice';
-import { FORMULAS } from '../formulas/formulas';
-import { createSolvedMedium, getResultQuantities, solveFormula } from '../formulas/solveFormula';
+import { findUnknownId, getResultQuantities } from '../formulas/quantities';
+import { solveFormula } from '../formulas/solveFormula';
 import { markResult } from '../formulas/steps';
+import { createIndexMedium } from '../materials/media';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../text/formatting';
 import { AIR_INDEX } from '../optics/snell';
 import { SPEED_OF_LIGHT } from '../optics/waves';
@@ -34,10 +35,10 @@ export function solveStatement(
 ): PracticeProblem | null {
   function getMedium(refractiveIndex: number): Medium {
     const named = [...media, air].find(medium => medium.refractiveIndex === refractiveIndex);
-    return named ?? createSolvedMedium(refractiveIndex);
+    return named ?? createIndexMedium(refractiveIndex);
   }
 
-  const solveFor = 'solvers' in FORMULAS[formulaId] ? unknownId : null;
+  const solveFor = findUnknownId({ formulaId, values, choices });
   const inputs: CalculatorInputs = { formulaId, solveFor, values, choices };
   const solution = solveFormula(inputs, getMedium);
   const quantity = getResultQuantities(inputs).find(({ id }) => id === unknownId);
@@ -46,7 +47,7 @@ export function solveStatement(
     return null;
   }
   const { id, symbol, name, unit } = quantity;
-  const { steps, diagram } = solution;
+  const { steps } = solution;
   const problem: PracticeProblem = {
     question,
     instruction: [...listConstants(inputs), describePrecision(quantity)].join(' '),
@@ -58,7 +59,7 @@ export function solveStatement(
     mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
     steps: removeStepsAfter(markResult(answer, unit), steps),
     // The store holds the problem, and a drawing that builds its own scene is not serializable.
-    diagram: diagram !== undefined && 'inputs' in diagram ? diagram : null,
+    diagram: null,
   };
   return hasAcceptableMistake(problem) ? null : problem;
 }

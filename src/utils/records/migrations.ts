@@ -1,4 +1,5 @@
 import type { CollectionName } from '../../types/records';
+import { migrateVersion1Calculation } from './migrateVersion1Calculation';
 import { migrateVersion1Setup } from './migrateVersion1Setup';
 
 /** The version of the records that this release stores and shares. */
@@ -13,7 +14,7 @@ type Migration = Partial<Record<CollectionName, (record: RawRecord) => RawRecord
  * no entry when its records are unchanged, or have gained only fields with defaults.
  */
 const MIGRATIONS: Record<number, Migration> = {
-  1: { setups: migrateVersion1Setup },
+  1: { setups: migrateVersion1Setup, calculations: migrateVersion1Calculation },
 };
 
 export function migrateRecord(name: CollectionName, record: RawRecord, version: number): RawRecord {

@@ -1,5 +1,5 @@
 import type { Point, Segment, Viewport } from '../../types/geometry';
-import type { SceneGuide, ScenePart, SceneTone } from '../../types/scene';
+import type { LabelVariant, SceneGuide, ScenePart, SceneTone } from '../../types/scene';
 import {
   computeAngleBetween,
   computeHeading,
@@ -15,13 +15,15 @@ import { markAnswer } from './answers';
 
 const TICK_HALF_LENGTH = 4;
 
-interface Annotation {
+export interface Annotation {
   id: string;
   tone: SceneTone;
   /** Absent for an annotation without a label. */
   text?: string;
   /** Given for a result. It replaces `text` while values are hidden. */
   hiddenText?: string;
+  /** By default `value` for an angle and `name` for a length. */
+  variant?: LabelVariant;
 }
 
 interface AngleAnnotation extends Annotation {
@@ -54,7 +56,7 @@ export function drawNormal(
 
 export function drawAngle(
   { vertex, from, to }: AngleArms,
-  { id, tone, text, hiddenText, radius }: AngleAnnotation,
+  { id, tone, text, hiddenText, variant = 'value', radius }: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const startDeg = computeHeading(from);
@@ -63,7 +65,7 @@ export function drawAngle(
   if (text === undefined) {
     return { arcs: [arc] };
   }
-  const content = { id, text, hiddenText, tone, variant: 'value' } as const;
+  const content = { id, text, hiddenText, tone, variant };
   return { arcs: [arc], ...drawAngleLabel(content, arc, viewport) };
 }
 
@@ -95,7 +97,7 @@ export function drawRefractedAngle(
 /** Draws a measured length. Its label prefers the right of start → end on the screen. */
 export function drawDimension(
   segment: Segment,
-  { id, tone, text, hiddenText }: Annotation,
+  { id, tone, text, hiddenText, variant = 'name' }: Annotation,
   viewport: Viewport,
 ): ScenePart {
   const { midpoint, headingDeg } = measureSegment(segment);
@@ -113,6 +115,6 @@ export function drawDimension(
     return { guides };
   }
   const target = { center: midpoint, radius: TICK_HALF_LENGTH, headingDeg: headingDeg + 90 };
-  const content = { id, text, hiddenText, tone, variant: 'name' } as const;
+  const content = { id, text, hiddenText, tone, variant };
   return { guides, ...drawLabelAround(content, target, viewport) };
 }

@@ -6,6 +6,7 @@ import { RAY_COLOR } from '../optics/spectrum';
 import { createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
 import { composeScene } from './composeScene';
+import type { LabelContent } from './labels';
 
 const MAX_TRACK_MARGIN = 18;
 const GLOW_RADIUS = 16;
@@ -18,6 +19,9 @@ const CREST_HALF_LENGTH = 0.16;
 export interface Lane {
   medium: Medium;
   valueText: string;
+  /** These replace properties of the labels of the value and of the medium's name. */
+  valueLabel?: Partial<LabelContent>;
+  nameLabel?: Partial<LabelContent>;
   /** The ray's length as a fraction of the track, in (0, 1]. */
   lengthFraction: number;
   /** The distance between wave crests as a fraction of the ray. Without it there are none. */
@@ -58,6 +62,7 @@ function createLabels(lane: PositionedLane, { width }: Viewport): SceneLabel[] {
       tone: 'incidence',
       variant: 'value',
       anchors: [{ x: width - start.x, y, alignment: 'right' }],
+      ...lane.valueLabel,
     },
     {
       id,
@@ -66,6 +71,7 @@ function createLabels(lane: PositionedLane, { width }: Viewport): SceneLabel[] {
       variant: 'name',
       maxWidth: width / 2 - start.x,
       anchors: [{ x: start.x, y, alignment: 'left' }],
+      ...lane.nameLabel,
     },
   ];
 }

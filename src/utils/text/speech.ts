@@ -29,5 +29,11 @@ export function expandUnits(text: string): string {
 
 /** Returns `unit` in words. Any other text is passed to `expandUnits`. */
 export function speakUnit(unit: string): string {
+  if (unit.endsWith('⁻¹')) {
+    return `per ${speakUnit(unit.slice(0, -2)).replace(/s$/, '')}`;
+  }
+  if (unit.endsWith('²')) {
+    return `square ${speakUnit(unit.slice(0, -1))}`;
+  }
   return STANDALONE_UNITS[unit.trim()] ?? expandUnits(unit).trim();
 }

@@ -1,24 +1,30 @@
+import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { Scene } from '../../../src/types/scene';
-import { convertToDrawing } from '../../../src/utils/simulations/registry/figures';
+import type { Solution } from '../../../src/types/solution';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
 import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import { getResultQuantities } from '../../../src/utils/formulas/quantities';
+import { formatQuantityResult } from '../../../src/utils/formulas/resultText';
 import { solveFormula } from '../../../src/utils/formulas/solveFormula';
 import { measureSegment } from '../../../src/utils/math/vectors';
+import { RED_LINE } from '../../../src/utils/optics/spectrum';
+import { filterAnswers } from '../../../src/utils/scene/answers';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../support/sceneElements';
-import { solveProblem } from './problems';
-
-type Problem = Parameters<typeof solveProblem>;
+import { solveProblem, type Problem } from './problems';
 
 /** The diagram's size on a phone 320 wide. */
-const VIEWPORT = createViewport({ width: 294, height: 156 }, 'standard');
+const VIEWPORT = createViewport({ width: 294, height: 196 }, 'standard');
+
+function buildSolutionScene(solution: Solution | null): Scene {
+  if (solution?.diagram === undefined) {
+    throw new Error(`No diagram for the results ${JSON.stringify(solution?.results)}`);
+  }
+  return solution.diagram.buildScene(VIEWPORT);
+}
 
 function buildDiagramScene(...problem: Problem): Scene {
-  const { diagram } = solveProblem(...problem);
-  if (diagram === undefined) {
-    throw new Error(`No diagram for ${JSON.stringify(problem)}`);
-  }
-  return convertToDrawing(diagram).buildScene(VIEWPORT);
+  return buildSolutionScene(solveProblem(...problem));
 }
 
 function measureRay({ rays }: Scene, id: string): ReturnType<typeof measureSegment> {
@@ -29,9 +35,86 @@ function getLabelTexts({ labels }: Scene): string[] {
   return labels.map(label => label.text);
 }
 
-test.each(Object.values(FORMULAS))('the example of $id has a diagram', ({ id }) => {
-  expect(solveFormula(createExampleInputs(id))?.diagram).toBeDefined();
+describe.each(Object.values(FORMULAS))('the diagram of the $id example', ({ id }) => {
+  const inputs = createExampleInputs(id);
+  const solution = solveFormula(inputs);
+  const [result = ''] = getResultQuantities(inputs).map(quantity =>
+    formatQuantityResult(quantity, solution),
+  );
+
+  test('frames the main result, with the unit and precision of the form', () => {
+    const framedLabels = buildSolutionScene(solution).labels.filter(
+      ({ variant }) => variant === 'banner',
+    );
+
+    expect(framedLabels).toMatchObject([{ text: expect.stringContaining(`= ${result}`) }]);
+  });
+
+  test('hides the main result with the answers', () => {
+    const scene = filterAnswers(buildSolutionScene(solution), 'rays');
+
+    expect(getLabelTexts(scene).join()).not.toContain(result);
+  });
 });
+
+test('depths in meters are labeled in meters', () => {
+  const values = { refractiveIndex: 1.5, realDepth: 12 };
+  const scene = buildDiagramScene('apparentDepth', 'apparentDepth', values, { lengthUnit: 'm' });
+
+  expect(getLabelTexts(scene).join()).toMatch(/8\.000 m.*= 12 m/);
+});
+
+test('vacuum and air each have their own name', () => {
+  const media = { n1: getBuiltInMedium('vacuum'), n2: getBuiltInMedium('air') };
+  const inputs = { ...createExampleInputs('snell'), values: { n1: 1, theta1: 30, n2: 1 }, media };
+
+  expect(getLabelTexts(buildSolutionScene(solveFormula(inputs)))).toEqual(
+    expect.arrayContaining(['n₁ = 1.000 · Vacuum', 'n₂ = 1.000 · Air']),
+  );
+});
+
+test('an angle from the surface is marked from the surface', () => {
+  const values = { n1: 1, theta1: 20, n2: 1.5 };
+  const { arcs } = buildDiagramScene('snell', 'theta2', values, { angleReference: 'surface' });
+
+  expect(getSceneElement(arcs, 'theta1').sweepDeg).toBeCloseTo(20);
+});
+
+test('a fibre’s ray enters at the acceptance angle itself', () => {
+  const scene = buildDiagramScene('fibre', 'acceptanceDeg', {
+    coreIndex: 1.48,
+    claddingIndex: 1.46,
+  });
+
+  expect(measureRay(scene, 'incident-0').headingDeg).toBeCloseTo(-14.03, 2);
+});
+
+test('a ray at the critical angle leaves a prism along its second face', () => {
+  const scene = buildDiagramScene('prism', 'exitDeg', {
+    refractiveIndex: 2,
+    apexDeg: 30,
+    entryDeg: 0,
+  });
+  const { start } = getSceneElement(scene.rays, 'exit');
+
+  expect([start, measureRay(scene, 'exit').headingDeg]).toEqual([
+    getSceneElement(scene.rays, 'inner-0').end,
+    expect.closeTo(75),
+  ]);
+});
+
+test.each([
+  [1.5, 8.48],
+  [1, -15.94],
+])(
+  'a 60° prism of index %d under water has a deviation arc of %d°',
+  (refractiveIndex, expectedDeg) => {
+    const values = { apexDeg: 60, refractiveIndex, ambientIndex: 1.333 };
+    const { arcs } = buildDiagramScene('minimumDeviation', 'deviationDeg', values);
+
+    expect(getSceneElement(arcs, 'deviationDeg').sweepDeg).toBeCloseTo(expectedDeg, 1);
+  },
+);
 
 test('light in an index of 2 is drawn half as far as in a vacuum', () => {
   const scene = buildDiagramScene('lightSpeed', 'lightSpeed', { refractiveIndex: 2 });
@@ -45,7 +128,7 @@ test('a travel time is compared with that in a vacuum', () => {
     pathLength: 3,
   });
 
-  expect(getLabelTexts(scene)).toEqual(['10.01 ns', 'Vacuum', '15.01 ns', 'n = 1.500']);
+  expect(getLabelTexts(scene)).toEqual(['L = 3 m', 'Vacuum 10.01 ns', 't = 15.01 ns', 'n = 1.500']);
 });
 
 test('crests in air are 1.5 times as far apart as in an index of 1.5', () => {
@@ -60,45 +143,28 @@ test('crests in air are 1.5 times as far apart as in an index of 1.5', () => {
   expect(measureSpacing('lane0') / measureSpacing('lane1')).toBeCloseTo(1.5);
 });
 
+test('infrared is not drawn as red', () => {
+  const { rays } = buildDiagramScene('wavelength', 'wavelength2Nm', {
+    n1: 1,
+    n2: 1.5,
+    wavelength1Nm: 1550,
+  });
+
+  expect(getSceneElement(rays, 'lane0').color).not.toBe(RED_LINE.color);
+});
+
 test('the diagram of two colors names the one that is totally reflected', () => {
   const values = { theta1: 41, redIndex: 1.5, violetIndex: 1.55 };
   const scene = buildDiagramScene('twoWavelengthRefraction', null, values, { direction: 'outOf' });
 
-  expect(getLabelTexts(scene)).toEqual(expect.arrayContaining(['red 79.77°', 'violet reflected']));
-});
-
-test('a 60° prism of index 1.5 under water is drawn with a deviation of 8.48°', () => {
-  const values = { apexDeg: 60, refractiveIndex: 1.5, ambientIndex: 1.333 };
-  const { rays } = buildDiagramScene('minimumDeviation', 'deviationDeg', values);
-  const headingsDeg = rays.map(ray => measureSegment(ray).headingDeg);
-
-  expect(Math.max(...headingsDeg) - Math.min(...headingsDeg)).toBeCloseTo(8.48, 1);
-});
-
-test('the diagram for an index solved from a critical angle shows a ray along the boundary', () => {
-  for (let criticalAngleDeg = 20; criticalAngleDeg < 90; criticalAngleDeg++) {
-    const { diagram } = solveProblem('criticalAngle', 'n1', { n2: 1, criticalAngleDeg });
-
-    expect(diagram && convertToDrawing(diagram).description).toContain('to 90 degrees');
-  }
-});
-
-test('a diagram names a solved index as the result shows it', () => {
-  const { diagram } = solveProblem('snell', 'n1', { theta1: 30, n2: 1, theta2: 48.59 });
-
-  expect(diagram).toMatchObject({ inputs: { media: { top: { name: 'n = 1.500' } } } });
+  expect(getLabelTexts(scene)).toEqual(
+    expect.arrayContaining(['red = 79.77°', 'violet reflected']),
+  );
 });
 
 test.each<[string, Problem]>([
-  [
-    'a prism of air under water',
-    ['minimumDeviation', 'deviationDeg', { apexDeg: 60, refractiveIndex: 1, ambientIndex: 1.333 }],
-  ],
+  ['a ray that does not exist', ['snell', 'theta1', { n1: 1, n2: 1.5, theta2: 60 }]],
   ['an index below 1', ['snell', 'n2', { n1: 1, theta1: 10, theta2: 40 }]],
-  [
-    'an angle beyond the limit of the canvas',
-    ['slab', null, { n1: 1, n2: 1.5, theta1: 89.95, slabThickness: 1 }],
-  ],
 ])('there is no diagram of %s', (_name, problem) => {
   expect(solveProblem(...problem).diagram).toBeUndefined();
 });

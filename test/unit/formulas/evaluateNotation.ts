@@ -14,19 +14,27 @@ const FUNCTIONS: Record<string, (argument: number) => number> = {
 };
 
 const SI_FACTORS: Record<string, number> = {
+  km: 1e3,
   m: 1,
   cm: 1e-2,
+  mm: 1e-3,
   nm: 1e-9,
   s: 1,
+  ms: 1e-3,
+  µs: 1e-6,
   ns: 1e-9,
   'm/s': 1,
+  Hz: 1,
   THz: 1e12,
+  D: 1,
 };
+const UNIT_POWERS: Record<string, number> = { '': 1, '²': 2, '⁻¹': -1 };
+const CONSTANTS: Record<string, number> = { π: Math.PI, '∞': Infinity };
 
-const QUANTITY = /([\d.]+)(?: × 10\^\{(-?\d+)\})?(\^2)?°?(?: \\text\{([^}]+)\})?/;
-const TOKEN = new RegExp(`${QUANTITY.source}|\\\\[a-z]+(?:\\^\\{-1\\})?|\\S`, 'g');
+const QUANTITY = /([\d.]+)(?: × 10\^\{(-?\d+)\})?°?(?: \\text\{([^}²⁻]+)(²|⁻¹)?\})?/;
+const TOKEN = new RegExp(`\\^2|${QUANTITY.source}|\\\\[a-z]+(?:\\^\\{-1\\})?|\\S`, 'g');
 
-function evaluateFactor(tokens: string[]): number {
+function evaluateOperand(tokens: string[]): number {
   const token = tokens.shift() ?? '';
   const applyFunction = FUNCTIONS[token];
   if (applyFunction !== undefined) {
@@ -40,8 +48,18 @@ function evaluateFactor(tokens: string[]): number {
     tokens.shift();
     return token === '|' ? Math.abs(value) : value;
   }
-  const [, mantissa, exponent = '0', square, unit = 'm'] = QUANTITY.exec(token) ?? [];
-  return Number(`${mantissa}e${exponent}`) ** (square ? 2 : 1) * (SI_FACTORS[unit] ?? NaN);
+  const [, mantissa, exponent = '0', unit = 'm', power = ''] = QUANTITY.exec(token) ?? [];
+  const unitFactor = (SI_FACTORS[unit] ?? NaN) ** (UNIT_POWERS[power] ?? NaN);
+  return CONSTANTS[token] ?? Number(`${mantissa}e${exponent}`) * unitFactor;
+}
+
+function evaluateFactor(tokens: string[]): number {
+  const value = evaluateOperand(tokens);
+  if (tokens[0] !== '^2') {
+    return value;
+  }
+  tokens.shift();
+  return value ** 2;
 }
 
 function evaluateProduct(tokens: string[]): number {
@@ -62,7 +80,9 @@ function evaluateSum(tokens: string[]): number {
 }
 
 export function isNumeric(expression: string): boolean {
-  return /\d/.test(expression) && !/\p{L}/u.test(expression.replace(/\\text\{.*?\}|\\[a-z]+/g, ''));
+  return (
+    /\d/.test(expression) && !/\p{L}/u.test(expression.replace(/\\text\{.*?\}|\\[a-z]+|π/g, ''))
+  );
 }
 
 /** Returns the value in SI units, with angles in degrees. */

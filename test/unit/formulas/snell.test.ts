@@ -53,12 +53,12 @@ describe('at the critical angle', () => {
   });
 });
 
-test('a θ2 that no incident ray gives is a total reflection with the sides reversed', () => {
-  expect(solveProblem('snell', 'theta1', { n1: 1, n2: 1.5, theta2: 45 })).toMatchObject({
-    kind: 'totalInternalReflection',
-    notice: {
-      message: expect.stringContaining('No incident ray gives this angle: θ₂ is at most 41.81°'),
-    },
+test('a θ2 that no incident ray gives has its own heading, and names the limit', () => {
+  expect(solveProblem('snell', 'theta1', { n1: 1, n2: 1.5, theta2: 60 }).notice).toEqual({
+    tone: 'danger',
+    title: 'No ray gives this angle',
+    message:
+      'θ₂ is at most 41.81°, and light sent back along this path meets total internal reflection.',
   });
 });
 
@@ -98,6 +98,20 @@ describe('with angles from the surface', () => {
 
   test('the first step converts the given angle', () => {
     expect(getNotations(solution)[0]).toBe('θ_1 = 90° − 60° = 30°');
+  });
+
+  test('the last step uses the digits that the step before it gives', () => {
+    const grazingSolution = solveProblem(
+      'snell',
+      'theta2',
+      { n1: 1.33, theta1: 42, n2: 1 },
+      { angleReference: 'surface' },
+    );
+
+    expect(getNotations(grazingSolution).slice(-2)).toEqual([
+      'θ_2 = \\sin^{-1}(0.988383) = 81.2581° ≈ \\result{81.26°}',
+      'α_2 = 90° − 81.2581° = \\result{8.742°}',
+    ]);
   });
 
   test('the result is given from both the surface and the normal', () => {

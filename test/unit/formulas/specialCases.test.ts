@@ -1,7 +1,5 @@
 import { formatResult } from '../../../src/utils/formulas/valueText';
-import { getNotations, solveProblem } from './problems';
-
-type Problem = Parameters<typeof solveProblem>;
+import { getNotations, solveProblem, type Problem } from './problems';
 
 test.each<[string, Problem]>([
   ['No critical angle', ['criticalAngle', 'criticalAngleDeg', { n1: 1, n2: 1.5 }]],
@@ -22,18 +20,24 @@ test.each<[string, Problem]>([
   ],
   [
     'Total internal reflection',
-    ['prism', null, { refractiveIndex: 1.5, apexDeg: 60, entryDeg: 0 }],
+    ['prism', 'exitDeg', { refractiveIndex: 1.5, apexDeg: 60, entryDeg: 0 }],
   ],
   [
     'The ray misses the second face',
-    ['prism', null, { refractiveIndex: 1.5, apexDeg: 120, entryDeg: 10 }],
+    ['prism', 'exitDeg', { refractiveIndex: 1.5, apexDeg: 120, entryDeg: 10 }],
   ],
-  ['Total internal reflection', ['slab', null, { n1: 1.5, n2: 1, theta1: 60, slabThickness: 1 }]],
+  [
+    'Total internal reflection',
+    ['slab', 'lateralShift', { n1: 1.5, n2: 1, theta1: 60, slabThickness: 1 }],
+  ],
   [
     'The ray does not cross the block',
-    ['slab', null, { n1: 2, n2: 1, theta1: 30, slabThickness: 1 }],
+    ['slab', 'lateralShift', { n1: 2, n2: 1, theta1: 30, slabThickness: 1 }],
   ],
-  ['The fibre does not guide light', ['fibre', null, { coreIndex: 1.4, claddingIndex: 1.5 }]],
+  [
+    'The fibre does not guide light',
+    ['fibre', 'acceptanceDeg', { coreIndex: 1.4, claddingIndex: 1.5 }],
+  ],
 ])('"%s" is the reason for no result of %j', (expectedTitle, problem) => {
   const { results, notice } = solveProblem(...problem);
 
@@ -59,20 +63,19 @@ test('the speed of light rounded to 2.998 gives an index of 1.000', () => {
 test('sodium light in water has the frequency that it has in a vacuum', () => {
   const values = { n1: 1, n2: 1.333, wavelength2Nm: 441.86 };
 
-  expect(solveProblem('wavelength', 'wavelength1Nm', values).results.frequencyTHz).toBeCloseTo(
-    509,
-    1,
-  );
+  expect(
+    solveProblem('wavelength', 'wavelength1Nm', values, { frequencyUnit: 'THz' }).results.frequency,
+  ).toBeCloseTo(509, 1);
 });
 
 test('a fibre with a numerical aperture above 1 accepts light up to 90°', () => {
-  const { results } = solveProblem('fibre', null, { coreIndex: 1.68, claddingIndex: 1 });
+  const { results } = solveProblem('fibre', 'acceptanceDeg', { coreIndex: 1.68, claddingIndex: 1 });
 
   expect(results.acceptanceDeg).toBe(90);
 });
 
 test('a prism of index 1 has a deviation of exactly 0', () => {
-  const { results } = solveProblem('prism', null, {
+  const { results } = solveProblem('prism', 'exitDeg', {
     refractiveIndex: 1,
     apexDeg: 60,
     entryDeg: 37,
@@ -82,7 +85,7 @@ test('a prism of index 1 has a deviation of exactly 0', () => {
 });
 
 test('a ray that leaves a prism toward the apex has a negative exit angle', () => {
-  const { results } = solveProblem('prism', null, {
+  const { results } = solveProblem('prism', 'exitDeg', {
     refractiveIndex: 1.5,
     apexDeg: 20,
     entryDeg: 60,

@@ -1,4 +1,4 @@
-import type { Solution } from '../../../src/types/formula';
+import type { Solution } from '../../../src/types/solution';
 import textbookCases from '../../fixtures/textbookCases.json';
 import { solveProblem } from './problems';
 
@@ -87,7 +87,7 @@ const SOLVERS: Record<string, (inputs: CaseInputs) => Answers> = {
     };
   },
   prism: ({ refractiveIndex, apexDeg, entryDeg }) =>
-    getResults('prism', null, { refractiveIndex, apexDeg, entryDeg }),
+    getResults('prism', 'exitDeg', { refractiveIndex, apexDeg, entryDeg }),
   minimumDeviation({ refractiveIndex, apexDeg, ambientIndex }) {
     const values = { refractiveIndex, apexDeg, ambientIndex };
     const results = getResults('minimumDeviation', 'deviationDeg', values);
@@ -106,9 +106,10 @@ const SOLVERS: Record<string, (inputs: CaseInputs) => Answers> = {
     return { ...results, apparentDepthCm: results.apparentDepth };
   },
   fibreAcceptance: ({ coreIndex, claddingIndex }) =>
-    getResults('fibre', null, { coreIndex, claddingIndex }),
+    getResults('fibre', 'acceptanceDeg', { coreIndex, claddingIndex }),
   slab: ({ n1, n2, theta1Deg: theta1, thicknessCm: slabThickness }) => ({
-    lateralShiftCm: getResults('slab', null, { n1, n2, theta1, slabThickness }).lateralShift,
+    lateralShiftCm: getResults('slab', 'lateralShift', { n1, n2, theta1, slabThickness })
+      .lateralShift,
   }),
 };
 

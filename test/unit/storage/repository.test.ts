@@ -12,7 +12,11 @@ import {
 } from '../../support/recordFactories';
 import { createSeededStorage } from '../../support/seededStorage';
 
-const { setups: version1Setups, ...unchangedCollections } = storageVersion1;
+const {
+  setups: version1Setups,
+  calculations: version1Calculations,
+  ...unchangedCollections
+} = storageVersion1;
 const UNCHANGED_NAMES = Object.keys(unchangedCollections) as (keyof typeof unchangedCollections)[];
 
 test('loads every set-up of version 1', async () => {
@@ -66,7 +70,7 @@ test('accepts any name, index and angle that the user can enter', async () => {
 test.each(Object.keys(FORMULAS).filter(formulaId => formulaId !== 'snell'))(
   'accepts a calculation of the formula %s',
   async formulaId => {
-    const data = [{ ...storageVersion1.calculations.data[1], formulaId }];
+    const data = [{ ...version1Calculations.data[1], formulaId, solveFor: 'n1' }];
     const storage = createMemoryStorage({ calculations: JSON.stringify({ version: 1, data }) });
 
     expect((await readCollection(storage, 'calculations')).data).toEqual(data);

@@ -2,9 +2,12 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
 import { AppText } from '../../../component/text/AppText';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
-import { createEmptyForm, hasTypedText } from '../../../utils/formulas/form/formValues';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppDispatch } from '../../../store/hooks';
+import { formCleared } from '../../../store/inputs/calculatorSlice';
+import { hasTypedText } from '../../../utils/formulas/form/formValues';
 import { FORMULAS } from '../../../utils/formulas/formulas';
+import { getModel } from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
 import { ChoicePicker } from './ChoicePicker';
 import { FieldGrid } from './FieldGrid';
@@ -14,8 +17,8 @@ const MemoizedPillButton = memo(PillButton);
 
 function ClearButton(): ReactElement {
   const { form, errors } = useCalculatorValues();
-  const { updateForm } = useCalculatorControls();
-  const clearForm = useCallback(() => updateForm(createEmptyForm), [updateForm]);
+  const dispatch = useAppDispatch();
+  const clearForm = useCallback(() => dispatch(formCleared()), [dispatch]);
   return (
     <MemoizedPillButton
       label="Clear"
@@ -28,28 +31,28 @@ function ClearButton(): ReactElement {
 }
 
 export function CalculatorForm(): ReactElement {
-  const { formulaId } = useCalculatorControls().setting;
-  const { choices, note } = FORMULAS[formulaId];
+  const { setting } = useCalculatorControls();
+  const { choices = [] } = FORMULAS[setting.formulaId];
+  const { note } = getModel(setting);
+
+  function renderChoices(isAlwaysShown: boolean): ReactElement[] {
+    return choices
+      .filter(choice => Boolean(choice.isAlwaysShown) === isAlwaysShown)
+      .map(choice => <ChoicePicker key={choice.id} choice={choice} />);
+  }
+
   return (
-    <View key={formulaId} style={styles.form}>
+    <View key={setting.formulaId} style={styles.form}>
+      {renderChoices(true)}
       <UnknownSelector />
       <FieldGrid />
+      {note !== undefined && (
+        <AppText variant="footnote" color="textMuted" style={styles.note}>
+          {note}
+        </AppText>
+      )}
       <View style={styles.actions}>
-        <View style={styles.choices}>
-          {choices?.map(choice => (
-            <ChoicePicker key={choice.id} choice={choice} />
-          ))}
-          {note !== undefined && (
-            <AppText
-              variant="footnote"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.note}
-            >
-              {note}
-            </AppText>
-          )}
-        </View>
+        <View style={styles.choices}>{renderChoices(false)}</View>
         <ClearButton />
       </View>
     </View>
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
   form: { gap: SPACING.sm },
   // The touch targets of the pills are taller than the pills.
   actions: { flexDirection: 'row', alignItems: 'flex-start', marginVertical: -SPACING.xs },
-  note: { paddingLeft: SPACING.xs },
+  note: { paddingHorizontal: SPACING.xs },
   choices: {
     flex: 1,
     alignSelf: 'center',

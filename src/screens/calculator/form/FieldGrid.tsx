@@ -2,9 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout, type WindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SPACING } from '../../../component/theme/tokens';
-import type { FormValues } from '../../../utils/formulas/form/formValues';
+import type { FormValues } from '../../../types/calculator';
+import { hasFieldText } from '../../../utils/formulas/form/readForm';
 import { FORMULAS } from '../../../utils/formulas/formulas';
-import { getKnownVariables, getOutputs, getVariables } from '../../../utils/formulas/solveFormula';
+import { getKnownVariables, getOutputs, getVariables } from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
 import { ResultField } from './ResultField';
 import { VariableField } from './VariableField';
@@ -30,6 +31,9 @@ export function FieldGrid(): ReactElement {
   const { setting } = useCalculatorControls();
   // With stable variables, a keystroke re-renders only its own `VariableField`.
   const variables = useMemo(() => getVariables(setting), [setting]);
+  const outputs = getOutputs(setting).filter(
+    ({ requiredVariableId: id }) => id === undefined || hasFieldText(form, id),
+  );
   const cellStyle = needsFullWidth(form, useWindowLayout()) ? styles.fullCell : styles.halfCell;
 
   return (
@@ -48,7 +52,7 @@ export function FieldGrid(): ReactElement {
           />
         ),
       )}
-      {getOutputs(setting).map(output => (
+      {outputs.map(output => (
         <ResultField key={output.id} quantity={output} style={cellStyle} />
       ))}
     </View>

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Formula } from '../../../component/math/Formula';
-import { TEXT_VARIANTS } from '../../../component/text/AppText';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
+import { SPACING } from '../../../component/theme/tokens';
+import { useAppDispatch } from '../../../store/hooks';
+import { formulaSelected } from '../../../store/inputs/calculatorSlice';
+import type { FormulaDefinition } from '../../../types/formula';
+import type { FormulaTopic } from '../../../utils/formulas/formulas';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { OptionRow } from './OptionRow';
 
 interface FormulaListProps {
+  topics: readonly FormulaTopic[];
   /** Shows each equation under its name, instead of the description. */
   isStacked?: boolean;
   /** A row's ID is `<testID>-<formula ID>`. */
@@ -16,27 +21,50 @@ interface FormulaListProps {
   onSelect?(): void;
 }
 
-export function FormulaList({ isStacked, testID, onSelect }: FormulaListProps): ReactElement {
-  const { setting, selectFormula } = useCalculatorControls();
+export function FormulaList({
+  topics,
+  isStacked,
+  testID,
+  onSelect,
+}: FormulaListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { setting } = useCalculatorControls();
   const { isNarrow } = useWindowLayout();
+  const equationSize = TEXT_VARIANTS[isStacked ? 'body' : 'footnote'].fontSize;
+
+  function renderRow({ id, name, description, equation }: FormulaDefinition): ReactElement {
+    return (
+      <OptionRow
+        key={id}
+        label={name}
+        description={isStacked ? undefined : description}
+        isSelected={id === setting.formulaId}
+        isStacked={isStacked}
+        testID={`${testID}-${id}`}
+        onPress={() => {
+          dispatch(formulaSelected(id));
+          onSelect?.();
+        }}
+      >
+        {!isNarrow && <Formula notation={equation} size={equationSize} />}
+      </OptionRow>
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label="Formulas">
-      {Object.values(FORMULAS).map(({ id, name, description, equation }) => (
-        <OptionRow
-          key={id}
-          label={name}
-          description={isStacked ? undefined : description}
-          isSelected={id === setting.formulaId}
-          isStacked={isStacked}
-          testID={`${testID}-${id}`}
-          onPress={() => {
-            selectFormula(id);
-            onSelect?.();
-          }}
-        >
-          {!isNarrow && <Formula notation={equation} size={TEXT_VARIANTS.body.fontSize} />}
-        </OptionRow>
+      {topics.map(({ title, formulas }) => (
+        <View key={title}>
+          <AppText variant="footnoteStrong" color="textMuted" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          {formulas.map(renderRow)}
+        </View>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

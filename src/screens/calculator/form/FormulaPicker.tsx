@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { FORMULAS } from '../../../utils/formulas/formulas';
 import { useCalculatorControls } from '../CalculatorProvider';
-import { FormulaList } from './FormulaList';
+import { FormulaSearch } from './FormulaSearch';
 
 export function FormulaPicker(): ReactElement {
   const { setting } = useCalculatorControls();
@@ -21,8 +21,8 @@ export function FormulaPicker(): ReactElement {
         testID="calculator-formula-picker"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isVisible={isOpen} title="Formulas" onClose={() => setIsOpen(false)}>
-        <FormulaList testID="calculator-formula" onSelect={() => setIsOpen(false)} />
+      <Sheet isVisible={isOpen} title="Formulas" isFullHeight onClose={() => setIsOpen(false)}>
+        <FormulaSearch onSelect={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

@@ -13,9 +13,11 @@ export const QuantityLabel = memo(function QuantityLabel({
   const { fontScale } = useWindowDimensions();
   return (
     <View aria-hidden style={[styles.row, { gap: SPACING.xs * fontScale }]}>
-      <View>
-        <Formula notation={symbol} size={TEXT_VARIANTS.body.fontSize} color="textMuted" />
-      </View>
+      {symbol !== '' && (
+        <View>
+          <Formula notation={symbol} size={TEXT_VARIANTS.body.fontSize} color="textMuted" />
+        </View>
+      )}
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>

@@ -4,9 +4,10 @@ import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
 import type { Quantity } from '../../../types/formula';
+import { formatInTypedUnit } from '../../../utils/formulas/form/readForm';
+import { getResultQuantities } from '../../../utils/formulas/quantities';
+import { formatQuantityResult } from '../../../utils/formulas/resultText';
 import { speakResult } from '../../../utils/formulas/spokenText';
-import { getResultQuantities } from '../../../utils/formulas/solveFormula';
-import { formatResult } from '../../../utils/formulas/valueText';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
 
@@ -18,28 +19,36 @@ interface ResultFieldProps {
 export function ResultField({ quantity, style }: ResultFieldProps): ReactElement {
   const styles = useStyles();
   const { form, solution } = useCalculatorValues();
-  const { id, symbol, unit } = quantity;
+  const { id, symbol } = quantity;
   const isMainResult = getResultQuantities(form)[0]?.id === id;
   const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;
   const name = specialName ?? quantity.name;
   const value = solution?.results[id];
+  const text = formatQuantityResult(quantity, solution);
+  const conversion = value === undefined ? null : formatInTypedUnit(form, quantity, value);
   const placeholder = solution === null ? '?' : 'None';
 
   return (
     <View style={style}>
       <View
         accessible
-        aria-label={speakResult({ ...quantity, name }, value)}
+        aria-label={speakResult({ ...quantity, name }, solution)}
+        accessibilityHint={conversion ?? undefined}
         style={[styles.frame, isMainResult && styles.main]}
       >
         <QuantityLabel symbol={symbol} name={name} />
         <AppText
-          variant="numberLarge"
-          color={value === undefined ? 'textMuted' : 'text'}
+          variant={symbol === '' ? 'bodyStrong' : 'numberLarge'}
+          color={text === undefined ? 'textMuted' : 'text'}
           testID={isMainResult ? 'calculator-result' : `calculator-result-${id}`}
         >
-          {value === undefined ? placeholder : formatResult(value, unit)}
+          {text ?? placeholder}
         </AppText>
+        {conversion !== null && (
+          <AppText variant="caption" color="textMuted">
+            {conversion}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -47,6 +56,7 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
+    minHeight: 62,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     gap: SPACING.xs / 2,

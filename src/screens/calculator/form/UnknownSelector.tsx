@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl, type SegmentOption } from '../../../component/controls/SegmentedControl';
 import { Formula } from '../../../component/math/Formula';
 import { AppText } from '../../../component/text/AppText';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
 import { speakQuantity } from '../../../utils/formulas/spokenText';
-import { changeUnknown } from '../../../utils/formulas/form/changeUnknown';
-import { getSolvableVariables } from '../../../utils/formulas/solveFormula';
+import { changeUnknown } from '../../../utils/formulas/form/changeSetting';
+import { getSolvableVariables } from '../../../utils/formulas/quantities';
 import { useCalculatorControls } from '../CalculatorProvider';
 
 function createOption(variable: Variable): SegmentOption<string> {
@@ -29,15 +29,16 @@ export function UnknownSelector(): ReactElement | null {
   if (setting.solveFor === null) {
     return null;
   }
+  const options = getSolvableVariables(setting).map(createOption);
   return (
     <View style={styles.row}>
-      <AppText color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         Solve for
       </AppText>
-      <View style={styles.control}>
+      <View style={[styles.control, { flexBasis: options.length * MIN_TOUCH_SIZE }]}>
         <SegmentedControl
           label="Solve for"
-          options={getSolvableVariables(setting).map(createOption)}
+          options={options}
           value={setting.solveFor}
           onChange={solveFor => updateForm(current => changeUnknown(current, solveFor))}
         />
@@ -47,6 +48,13 @@ export function UnknownSelector(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.xs },
-  control: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  label: { paddingLeft: SPACING.xs },
+  control: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { DECIMAL_INPUT_PROPS } from '../../../component/controls/AppTextInput';
-import { TextField } from '../../../component/controls/TextField';
+import { NumberField } from '../../../component/controls/NumberField';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
@@ -9,26 +8,24 @@ import type { Medium } from '../../../types/material';
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/materials/media';
-import { parseDecimal } from '../../../utils/text/parseDecimal';
+import { parseNumber } from '../../../utils/text/parseDecimal';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
 
-function renderAccessory(variable: Variable, medium?: Medium): ReactElement | undefined {
+function renderAccessory(variable: Variable, text = '', medium?: Medium): ReactElement | undefined {
   if (variable.kind === 'index') {
     return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
   }
+  const { unit } = variable;
+  const parsedNumber = parseNumber(text, unit);
+  const hasTypedUnit = parsedNumber.kind === 'valid' && parsedNumber.typedUnit !== null;
   // The degree sign is the field's suffix instead.
-  return variable.unit === '°' ? undefined : (
+  return hasTypedUnit || unit === '°' || unit === '' ? undefined : (
     <AppText aria-hidden variant="footnote" color="textMuted" style={styles.inset}>
-      {variable.unit}
+      {unit}
     </AppText>
   );
-}
-
-function needsDegreeSign({ unit }: Variable, text = ''): boolean {
-  // Text that already ends with a degree sign does not parse with a second one.
-  return unit === '°' && parseDecimal(`${text}°`) !== null;
 }
 
 interface VariableFieldProps {
@@ -63,12 +60,12 @@ export const VariableField = memo(function VariableField({
 
   return (
     <View style={style}>
-      <TextField
-        {...DECIMAL_INPUT_PROPS}
+      <NumberField
+        unit={variable.unit}
         label={speakVariable(variable)}
         labelContent={<QuantityLabel symbol={symbol} name={name} />}
-        suffix={needsDegreeSign(variable, text) ? '°' : undefined}
-        accessory={renderAccessory(variable, medium)}
+        placeholder={variable.isOptional ? 'Optional' : undefined}
+        accessory={renderAccessory(variable, text, medium)}
         value={text ?? ''}
         error={error}
         testID={`calculator-input-${id}`}

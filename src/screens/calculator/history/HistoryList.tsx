@@ -7,11 +7,10 @@ import { AppText } from '../../../component/text/AppText';
 import { SectionHeading } from '../../../component/text/SectionHeading';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
-import { selectCalculatorState } from '../../../store/inputs/calculatorSlice';
+import { selectCalculatorLoadCount } from '../../../store/inputs/calculatorSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/records/recordLimits';
 import { StorageStatusCard } from '../../shared/storage/StorageStatusCard';
-import { useCalculatorControls } from '../CalculatorProvider';
 import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
@@ -29,12 +28,11 @@ function getRowKey({ id }: Calculation): string {
 /** The saved calculations, which scroll together with the `children` above them. */
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
-  const { loadCount } = useAppSelector(selectCalculatorState);
-  const { formulaId } = useCalculatorControls().setting;
+  const loadCount = useAppSelector(selectCalculatorLoadCount);
   const listRef = useRef<FlashListRef<Calculation>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [loadCount, formulaId]);
+  }, [loadCount]);
 
   function renderRow({ item }: ListRenderItemInfo<Calculation>): ReactElement {
     return item.id === deletedId ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Touchable } from '../../../component/controls/Touchable';
 import { Formula } from '../../../component/math/Formula';
 import { AppText } from '../../../component/text/AppText';
+import { Icon } from '../../../component/text/Icon';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
@@ -27,7 +28,7 @@ export const HistoryRow = memo(function HistoryRow({
   const dispatch = useAppDispatch();
   const notSavedSuffix = useNotSavedSuffix('calculations', calculation.id);
   const inputs = getCalculationInputs(calculation);
-  const { symbol, outcome, knownValues, spokenSummary } = summarizeProblem(inputs);
+  const { symbol, outcome, warning, knownValues, spokenSummary } = summarizeProblem(inputs);
   const date = useRecordDate(calculation.createdAt);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -61,6 +62,14 @@ export const HistoryRow = memo(function HistoryRow({
             {date}
           </AppText>
         </View>
+        {warning !== undefined && (
+          <View style={styles.warning}>
+            <Icon name="alert-outline" color="accentText" size={14} />
+            <AppText variant="footnoteStrong" color="accentText" style={styles.outcome}>
+              {warning}
+            </AppText>
+          </View>
+        )}
         <AppText variant="footnote" color="textMuted">
           {knownValues}
         </AppText>
@@ -73,5 +82,6 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   outcome: { flexGrow: 1, flexShrink: 1 },
 });

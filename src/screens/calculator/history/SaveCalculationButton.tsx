@@ -9,7 +9,7 @@ import {
   getCalculationInputs,
   isSameProblem,
 } from '../../../utils/formulas/calculations';
-import { readInputs } from '../../../utils/formulas/form/formValues';
+import { readInputs } from '../../../utils/formulas/form/readForm';
 import { useDependencies } from '../../shared/DependenciesContext';
 import { useStoreChange } from '../../shared/useStoreChange';
 import { useCalculatorValues } from '../CalculatorProvider';

@@ -4,18 +4,17 @@ import { Card } from '../../../component/layout/Card';
 import { Formula } from '../../../component/math/Formula';
 import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../component/theme/tokens';
-import { readInputs } from '../../../utils/formulas/form/formValues';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { readInputs } from '../../../utils/formulas/form/readForm';
+import { getModel } from '../../../utils/formulas/quantities';
 import { describeMissingValues } from '../../../utils/formulas/summarizeProblem';
-import { useCalculatorValues } from '../CalculatorProvider';
+import type { CalculatorValues } from '../CalculatorProvider';
 
 /** The selected formula's equation, and what is missing for a result. */
-export function HintCard(): ReactElement {
-  const { form, errors } = useCalculatorValues();
+export function HintCard({ form, errors }: Omit<CalculatorValues, 'solution'>): ReactElement {
   return (
     <Card style={styles.card}>
       <Formula
-        notation={FORMULAS[form.formulaId].equation}
+        notation={getModel(form).equation}
         size={TEXT_VARIANTS.title.fontSize}
         maxFontScale={MAX_BAR_FONT_SCALE}
       />

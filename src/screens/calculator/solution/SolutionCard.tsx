@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../component/canvas/Figure';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
@@ -7,23 +7,24 @@ import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
-import { useCalculatorValues } from '../CalculatorProvider';
+import { useCalculatorValues, type CalculatorValues } from '../CalculatorProvider';
 import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
 
-const PHONE_DIAGRAM_HEIGHT = 170;
-const TABLET_DIAGRAM_HEIGHT = 360;
+const DIAGRAM_HEIGHTS = { phone: 196, tablet: 360 };
 
-/** The diagram and the steps of the solution, or a hint until there is one. */
-export function SolutionCard(): ReactElement | null {
-  const { form, solution } = useCalculatorValues();
+const SolutionContent = memo(function SolutionContent({
+  form,
+  errors,
+  solution,
+}: CalculatorValues): ReactElement | null {
   const { isTablet } = useWindowLayout();
   if (solution === null) {
     // The example is offered only while it would replace nothing typed.
     return (
       <>
-        <HintCard />
-        {!hasTypedText(form) && <ExampleCard />}
+        <HintCard form={form} errors={errors} />
+        {!hasTypedText(form) && <ExampleCard formulaId={form.formulaId} />}
       </>
     );
   }
@@ -37,20 +38,22 @@ export function SolutionCard(): ReactElement | null {
         <>
           <Figure
             diagram={diagram}
-            height={isTablet ? TABLET_DIAGRAM_HEIGHT : PHONE_DIAGRAM_HEIGHT}
+            height={DIAGRAM_HEIGHTS[isTablet ? 'tablet' : 'phone']}
             isRounded={false}
           />
           <Divider />
         </>
       )}
       <View style={styles.steps}>
-        <StepList
-          steps={steps}
-          resultColor={form.solveFor === 'theta1' ? 'incidenceAngle' : 'refractionAngle'}
-        />
+        <StepList steps={steps} />
       </View>
     </Card>
   );
+});
+
+/** The diagram and the steps, or a hint until there are any. They render after a keystroke's frame. */
+export function SolutionCard(): ReactElement {
+  return <SolutionContent {...useDeferredValue(useCalculatorValues())} />;
 }
 
 const styles = StyleSheet.create({

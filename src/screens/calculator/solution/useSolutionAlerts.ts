@@ -1,19 +1,27 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
 import { useToast } from '../../../component/overlays/ToastProvider';
 import { speakSolution } from '../../../utils/formulas/spokenText';
-import { TOTAL_REFLECTION_TITLE } from '../../../utils/formulas/solutions';
 import { useCalculatorValues } from '../CalculatorProvider';
 
-/** Announces each solution, and shows one toast on entering total internal reflection. */
+/** Longer than the interval between two digits, of which the first alone can give a reflection. */
+const TOAST_DELAY_MS = 800;
+
+/** Announces each solution, and shows one toast when typing stops in total internal reflection. */
 export function useSolutionAlerts(): void {
   const { form, solution } = useCalculatorValues();
   const showToast = useToast();
-  const isTotallyReflected = solution?.kind === 'totalInternalReflection';
+  const hideToast = useRef<() => void>(null);
   useAnnouncement(solution && speakSolution(form, solution));
   useEffect(() => {
-    if (isTotallyReflected) {
-      showToast(TOTAL_REFLECTION_TITLE);
+    if (solution?.kind !== 'totalInternalReflection') {
+      hideToast.current?.();
+      hideToast.current = null;
+      return;
     }
-  }, [isTotallyReflected, showToast]);
+    const timer = setTimeout(() => {
+      hideToast.current ??= showToast(solution.notice.title);
+    }, TOAST_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [solution, showToast]);
 }

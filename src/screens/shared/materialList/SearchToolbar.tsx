@@ -6,7 +6,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import type { MaterialCategory } from '../../../types/material';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../../utils/materials/searchMaterials';
 import { CategoryFilter } from './CategoryFilter';
-import { SearchField } from './SearchField';
+import { SearchField } from '../../../component/controls/SearchField';
 
 interface SearchToolbarProps {
   text: string;
@@ -25,7 +25,13 @@ export const SearchToolbar = memo(function SearchToolbar({
   return (
     <View style={isShort ? styles.row : styles.column}>
       <View style={isShort ? styles.sideSearch : styles.topSearch}>
-        <SearchField text={text} onChangeText={onChangeText} />
+        <SearchField
+          label="Search materials"
+          placeholder="Search by name or index"
+          testID="materials-search"
+          text={text}
+          onChangeText={onChangeText}
+        />
         {text.length > MAX_SEARCH_TEXT_LENGTH && (
           <ErrorText message={`Use ${MAX_SEARCH_TEXT_LENGTH} characters or fewer`} />
         )}

@@ -1,89 +1,111 @@
-// Each function returns undefined for an index outside the range of materials.
-import type { SolverContext } from '../../../types/formula';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import { buildLaneScene, type Lane } from '../../scene/laneScene';
-import { createIndexMedium, describeMedium } from '../../materials/media';
-import { speakNotation } from '../../text/notation/speakNotation';
+import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
+import { createIndexMedium } from '../../materials/media';
 import { getWavelengthColor } from '../../optics/spectrum';
-import { computeLightSpeed, computeWavelengthInMedium, SPEED_OF_LIGHT } from '../../optics/waves';
-import { joinWithAnd } from '../../text/text';
-import { getSelectedOption, TIME_UNIT } from '../choices';
-import { markResult } from '../steps';
+import { isVisibleWavelength } from '../../optics/waves';
+import { buildLaneScene, type Lane } from '../../scene/laneScene';
+import { formatSpeed, SPEED_UNIT } from '../../text/formatting';
+import { getSelectedOption, getVacuumSpeed, TIME_UNIT } from '../choices';
 import { formatResult } from '../valueText';
-import { isDrawableIndex } from './simulations';
 
 /** The number of waves that the denser medium shows. */
 const MAX_WAVE_COUNT = 12;
+const INVISIBLE_LIGHT_COLOR = '#8A93A6';
+const VACUUM = { ...createIndexMedium(1), name: 'Vacuum' };
 
-interface MeasuredLane extends Omit<Lane, 'valueText'> {
-  value: number;
+type LaneContent = Omit<Lane, 'lengthFraction'>;
+
+function createMediumLane(indexId: string, valueId: string, context: DiagramContext): LaneContent {
+  const valueLabel = context.createAnnotation(valueId);
+  const nameLabel = context.createAnnotation(indexId);
+  return { medium: context.getMedium(indexId), valueText: valueLabel.text, valueLabel, nameLabel };
 }
 
-function createLaneDiagram(
-  quantityName: string,
-  unit: string,
-  measuredLanes: readonly MeasuredLane[],
-  color?: string,
-): SceneDrawing {
-  const lanes = measuredLanes.map(lane => ({ ...lane, valueText: formatResult(lane.value, unit) }));
-  const spokenValues = measuredLanes.map(
-    ({ value, medium }) => `${speakNotation(markResult(value, unit))} in ${describeMedium(medium)}`,
-  );
+/** `vacuumValue` follows from the results, so it is hidden with them. */
+function createVacuumLane(vacuumValue: string, valueLabel: QuantityAnnotation): LaneContent {
+  const nameLabel = { text: `${VACUUM.name} ${vacuumValue}`, hiddenText: VACUUM.name };
+  return { medium: VACUUM, valueText: valueLabel.text, valueLabel, nameLabel };
+}
+
+function listIndices(lanes: readonly LaneContent[]): number[] {
+  return lanes.map(({ medium }) => medium.refractiveIndex);
+}
+
+/** Shows how far light gets in each medium while it crosses the whole track in the fastest. */
+function createRaceDiagram(contents: readonly LaneContent[]): SceneDrawing {
+  const lanes = contents.map(lane => ({
+    ...lane,
+    lengthFraction: Math.min(...listIndices(contents)) / lane.medium.refractiveIndex,
+  }));
   return {
     kind: 'scene',
-    description: `The ${quantityName} is ${joinWithAnd(spokenValues)}.`,
+    description: 'In the same time, light travels less far where the index is higher.',
+    buildScene: viewport => buildLaneScene(lanes, viewport),
+  };
+}
+
+function createWaveDiagram(contents: readonly LaneContent[], vacuumNm: number): SceneDrawing {
+  const highestIndex = Math.max(...listIndices(contents));
+  const lanes = contents.map(lane => ({
+    ...lane,
+    lengthFraction: 1,
+    crestSpacingFraction: highestIndex / lane.medium.refractiveIndex / MAX_WAVE_COUNT,
+  }));
+  const color = isVisibleWavelength(vacuumNm)
+    ? getWavelengthColor(vacuumNm)
+    : INVISIBLE_LIGHT_COLOR;
+  return {
+    kind: 'scene',
+    description: 'The crests of the wave are closer together where the index is higher.',
     buildScene: viewport => buildLaneScene(lanes, viewport, color),
   };
 }
 
-/** Shows how far light gets in the medium while it crosses the whole track in a vacuum. */
-function createRaceLanes(
-  refractiveIndex: number,
-  values: Record<'vacuum' | 'medium', number>,
-  { createMedium }: SolverContext,
-): MeasuredLane[] {
-  const vacuum = { ...createIndexMedium(1), name: 'Vacuum' };
-  const vacuumLane = { medium: vacuum, value: values.vacuum, lengthFraction: 1 };
-  const medium = createMedium(refractiveIndex);
-  const mediumLane = { medium, value: values.medium, lengthFraction: 1 / refractiveIndex };
-  return refractiveIndex === 1 ? [mediumLane] : [vacuumLane, mediumLane];
-}
+export const createRelativeIndexDiagram: DiagramFactory = context =>
+  createRaceDiagram([
+    createMediumLane('n1', 'reverseIndex', context),
+    createMediumLane('n2', 'relativeIndex', context),
+  ]);
 
-export function createSpeedDiagram(
-  refractiveIndex: number,
-  context: SolverContext,
-): SceneDrawing | undefined {
-  const speeds = { vacuum: SPEED_OF_LIGHT, medium: computeLightSpeed(refractiveIndex) };
-  return isDrawableIndex(refractiveIndex)
-    ? createLaneDiagram('speed', 'm/s', createRaceLanes(refractiveIndex, speeds, context))
-    : undefined;
-}
+export const createSpeedDiagram: DiagramFactory = context => {
+  const valueText = `c = ${formatSpeed(getVacuumSpeed(context.choices))} ${SPEED_UNIT}`;
+  return createRaceDiagram([
+    { medium: VACUUM, valueText, valueLabel: { variant: 'name' } },
+    createMediumLane('refractiveIndex', 'lightSpeed', context),
+  ]);
+};
 
-export function createTravelTimeDiagram(
-  refractiveIndex: number,
-  travelTime: number,
-  context: SolverContext,
-): SceneDrawing | undefined {
-  const unit = getSelectedOption(TIME_UNIT, context.choices).id;
-  const times = { vacuum: travelTime / refractiveIndex, medium: travelTime };
-  return isDrawableIndex(refractiveIndex)
-    ? createLaneDiagram('travel time', unit, createRaceLanes(refractiveIndex, times, context))
-    : undefined;
-}
-
-export function createWavelengthDiagram(
-  refractiveIndices: readonly number[],
-  vacuumWavelengthNm: number,
-  { createMedium }: SolverContext,
-): SceneDrawing | undefined {
-  if (!refractiveIndices.every(isDrawableIndex)) {
+export const createTravelTimeDiagram: DiagramFactory = context => {
+  const { refractiveIndex, travelTime } = context.values;
+  if (refractiveIndex === undefined || travelTime === undefined) {
     return undefined;
   }
-  const lanes = refractiveIndices.map(refractiveIndex => ({
-    medium: createMedium(refractiveIndex),
-    value: computeWavelengthInMedium(vacuumWavelengthNm, refractiveIndex),
-    lengthFraction: 1,
-    crestSpacingFraction: Math.max(...refractiveIndices) / refractiveIndex / MAX_WAVE_COUNT,
-  }));
-  return createLaneDiagram('wavelength', 'nm', lanes, getWavelengthColor(vacuumWavelengthNm));
-}
+  const unit = getSelectedOption(TIME_UNIT, context.choices).id;
+  const vacuumTime = formatResult(travelTime / refractiveIndex, unit);
+  return createRaceDiagram([
+    createVacuumLane(vacuumTime, context.createAnnotation('pathLength')),
+    createMediumLane('refractiveIndex', 'travelTime', context),
+  ]);
+};
+
+export const createWavelengthDiagram: DiagramFactory = context => {
+  const { n1, wavelength1Nm } = context.values;
+  if (n1 === undefined || wavelength1Nm === undefined) {
+    return undefined;
+  }
+  const lanes = [1, 2].map(side => createMediumLane(`n${side}`, `wavelength${side}Nm`, context));
+  return createWaveDiagram(lanes, n1 * wavelength1Nm);
+};
+
+export const createFrequencyDiagram: DiagramFactory = context => {
+  const { refractiveIndex, wavelengthNm } = context.values;
+  if (refractiveIndex === undefined || wavelengthNm === undefined) {
+    return undefined;
+  }
+  const frequencyLabel = context.createAnnotation('frequency');
+  const lanes = [
+    { medium: VACUUM, valueText: frequencyLabel.text, valueLabel: frequencyLabel },
+    createMediumLane('refractiveIndex', 'wavelengthNm', context),
+  ];
+  return createWaveDiagram(lanes, refractiveIndex * wavelengthNm);
+};

@@ -1,92 +1,89 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { Scene, SceneLabel } from '../../../types/scene';
-import type { BoundaryDiagram, DiagramMedium } from '../../simulations/boundary/boundaryDiagram';
-import { convertToTrace } from '../../simulations/boundary/boundaryRays';
-import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
+import type { MediumTint, ScenePart } from '../../../types/scene';
+import type { DiagramContext, QuantityAnnotation } from '../../../types/solution';
+import { UP_DEG } from '../../math/angles';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../../optics/spectrum';
-import { expandUnits } from '../../text/speech';
-import { formatResult } from '../valueText';
 import { filterAnswers, markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
+import { EDGE_MARGIN } from '../../scene/labels';
 import { drawOutgoingRay } from '../../scene/rays';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
+import { convertToTrace } from '../../simulations/boundary/boundaryRays';
+import { drawUnlabeledBoundary } from './boundaryDiagrams';
+import { createDrawing, drawHeadingAngle } from './diagramParts';
 
-const AIR: DiagramMedium = { category: 'Gas', refractiveIndex: AIR_INDEX, label: 'Air' };
+const AIR: MediumTint = { category: 'Gas', refractiveIndex: AIR_INDEX };
+
+/** The distances of the rows of red, violet and the spread below the boundary. */
+const ROW_OFFSETS_EM = [1.3, 2.8, 5.1];
 
 interface ColorOutcome extends SpectralLine {
   result: BoundaryResult;
 }
 
-function describeOutcome({ name, result: { refraction } }: ColorOutcome): string {
-  return refraction.kind === 'refracted'
-    ? `${name} ${formatResult(refraction.refractionDeg, '°')}`
-    : `${name} reflected`;
-}
-
-/** No ray reaches the lower left quadrant, where the outcomes are listed. */
-function createOutcomeLabel(
-  outcome: ColorOutcome,
-  rowIndex: number,
-  { width, height, labelFontSize: em }: Viewport,
-): SceneLabel {
+/** No ray reaches the lower left quadrant, where the results are listed. */
+function drawResults(
+  outcomes: readonly ColorOutcome[],
+  { values, createAnnotation }: DiagramContext,
+  { height, labelFontSize }: Viewport,
+): ScenePart {
+  const annotations = outcomes.map(({ name }): QuantityAnnotation =>
+    `${name}AngleDeg` in values
+      ? createAnnotation(`${name}AngleDeg`, name)
+      : { id: name, text: `${name} reflected`, hiddenText: name, tone: 'danger', variant: 'name' },
+  );
+  if ('spreadDeg' in values) {
+    annotations.push(createAnnotation('spreadDeg'));
+  }
   return {
-    id: outcome.name,
-    text: describeOutcome(outcome),
-    hiddenText: `${outcome.name} = ?`,
-    tone: 'refraction',
-    variant: 'value',
-    anchors: [
-      { x: width / 2 - em, y: height / 2 + (rowIndex + 1.5) * 1.6 * em, alignment: 'right' },
-    ],
+    labels: annotations.map((annotation, index) => {
+      const y = height / 2 + (ROW_OFFSETS_EM[index] ?? 0) * labelFontSize;
+      return { ...annotation, anchors: [{ x: EDGE_MARGIN, y, alignment: 'left' }] };
+    }),
   };
 }
 
-/** `diagram` gives the media and the incident ray, to which a ray is added for each outcome. */
-function buildTwoColorScene(
-  diagram: BoundaryDiagram,
-  outcomes: readonly ColorOutcome[],
-  viewport: Viewport,
-): Scene {
-  const scene = filterAnswers(buildBoundaryScene(diagram, viewport), 'question');
-  const { center } = computeBoundaryLayout(viewport);
-  const outgoingRays = outcomes.map(({ name, color, result }) => {
-    const style = { color, brightness: 1, isThin: true, hasArrow: false };
-    return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
-  });
-  const labels = outcomes.map((outcome, index) => createOutcomeLabel(outcome, index, viewport));
-  return composeScene([
-    markAnswer('ray', { labels }, ...outgoingRays),
-    {
-      ...scene,
-      rays: scene.rays.map(ray => ({ ...ray, color: WHITE_LIGHT_COLOR })),
-      markers: scene.markers.map(marker => ({ ...marker, color: WHITE_LIGHT_COLOR })),
-    },
-  ]);
+function drawWhiteRay(boundary: ScenePart): ScenePart {
+  const scene = filterAnswers(composeScene([boundary]), 'question');
+  return {
+    ...scene,
+    rays: scene.rays.map(ray => ({ ...ray, color: WHITE_LIGHT_COLOR })),
+    markers: scene.markers.map(marker => ({ ...marker, color: WHITE_LIGHT_COLOR })),
+  };
 }
 
 /** Draws red and violet at their true angles, which are usually less than a degree apart. */
 export function createTwoColorDiagram(
-  { theta1, redIndex, violetIndex }: Record<'theta1' | 'redIndex' | 'violetIndex', number>,
+  context: DiagramContext,
   isEntering: boolean,
-): SceneDrawing {
-  function solveColor(line: SpectralLine, materialIndex: number): ColorOutcome {
-    const [n1, n2] = isEntering ? [AIR_INDEX, materialIndex] : [materialIndex, AIR_INDEX];
-    return { ...line, result: solveBoundary(n1, n2, theta1, 'unpolarized') };
+): SceneDrawing | undefined {
+  const { theta1, redIndex, violetIndex } = context.values;
+  if (theta1 === undefined || redIndex === undefined || violetIndex === undefined) {
+    return undefined;
   }
-
-  const red = solveColor(RED_LINE, redIndex);
-  const violet = solveColor(VIOLET_LINE, violetIndex);
-  const material = { category: null, refractiveIndex: redIndex, label: 'Material' };
-  const [top, bottom] = isEntering ? [AIR, material] : [material, AIR];
-  const diagram = { top, bottom, result: red.result, precision: 1 };
-  return {
-    kind: 'scene',
-    description: expandUnits(
-      `White light splits at the boundary: ${describeOutcome(red)}, ${describeOutcome(violet)}.`,
-    ),
-    buildScene: viewport => buildTwoColorScene(diagram, [red, violet], viewport),
+  const solveColor = (line: SpectralLine, materialIndex: number): ColorOutcome => {
+    const [n1, n2] = isEntering ? [AIR_INDEX, materialIndex] : [materialIndex, AIR_INDEX];
+    return { ...line, result: solveBoundary(n1, n2, theta1) };
   };
+  const red = solveColor(RED_LINE, redIndex);
+  const outcomes = [red, solveColor(VIOLET_LINE, violetIndex)];
+  const material = context.getMedium('redIndex');
+  const tints = isEntering ? ([AIR, material] as const) : ([material, AIR] as const);
+
+  return createDrawing('White light splits into red and violet at the boundary.', viewport => {
+    const { center, arcRadius } = computeBoundaryLayout(viewport);
+    const outgoingRays = outcomes.map(({ name, color, result }) => {
+      const style = { color, brightness: 1, isThin: true, hasArrow: false };
+      return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
+    });
+    const incidence = context.createAnnotation('theta1');
+    return [
+      markAnswer('ray', drawResults(outcomes, context, viewport), ...outgoingRays),
+      drawWhiteRay(drawUnlabeledBoundary({ result: red.result, tints }, viewport)),
+      drawHeadingAngle(center, [UP_DEG, UP_DEG - theta1], incidence, viewport, arcRadius),
+    ];
+  });
 }

@@ -1,8 +1,7 @@
 import { lazy, object, string, type StringSchema } from 'yup';
+import type { FormValues } from '../../../types/calculator';
 import type { Variable } from '../../../types/formula';
-import { getKnownVariables } from '../solveFormula';
-import { validateFieldText } from './fieldValidation';
-import type { FormValues } from './formValues';
+import { getValidatedVariables, validateFieldText } from './readForm';
 
 function createFieldSchema(variable: Variable): StringSchema {
   // Formik converts an emptied field to undefined before validation, but keeps its key.
@@ -14,7 +13,7 @@ function createFieldSchema(variable: Variable): StringSchema {
 
 /** Validates the touched fields of the selected formula, except that of the unknown. */
 export const formSchema = lazy((form: FormValues) => {
-  const touchedVariables = getKnownVariables(form).filter(({ id }) => id in form.texts);
+  const touchedVariables = getValidatedVariables(form).filter(({ id }) => id in form.texts);
   const fields = touchedVariables.map(
     variable => [variable.id, createFieldSchema(variable)] as const,
   );

@@ -1,46 +1,50 @@
-import type { CalculatorInputs, FormulaId } from '../../../types/calculator';
-import type { Solution, Variable } from '../../../types/formula';
+import type {
+  CalculatorInputs,
+  Choices,
+  FormulaId,
+  FormValues,
+  ProblemSetting,
+} from '../../../types/calculator';
+import type { Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
-import { computeShownIndex, createIndexMedium } from '../../materials/media';
-import { formatIndex } from '../../text/formatting';
+import { computeShownIndex } from '../../materials/media';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
+import { formatIndex } from '../../text/formatting';
 import { FORMULAS } from '../formulas';
-import {
-  getKnownVariables,
-  getMissingVariables,
-  solveFormula,
-  type ProblemSetting,
-} from '../solveFormula';
-import { formatInputValue } from '../valueText';
-import { validateFieldText } from './fieldValidation';
+import { getKnownVariables } from '../quantities';
+import { applySignConvention } from '../signConvention';
+import { formatInputValue, isTerminatingDecimal } from '../valueText';
 
-export interface FormValues extends ProblemSetting {
-  /** The text of each field by variable ID. An untouched field is absent. */
-  texts: Record<string, string>;
-  /** The material that each index field was filled from, by variable ID. */
-  media: Record<string, Medium | undefined>;
-}
-
-/** Keeps every figure, because a rounded critical angle would give a different result. */
+/** Keeps every digit, because a rounded critical angle would give a different result. */
 function formatLoadedValue(value: number): string {
-  const text = String(value);
-  return text.includes('e') ? formatInputValue(value) : text;
+  return isTerminatingDecimal(value) ? formatInputValue(value) : String(value);
 }
 
-export function createFormValues({ values, ...setting }: CalculatorInputs): FormValues {
+export function createFormValues(inputs: CalculatorInputs): FormValues {
+  const { formulaId, solveFor, choices, values, media = {} } = inputs;
   const texts: FormValues['texts'] = {};
-  for (const { id, defaultValue } of getKnownVariables(setting)) {
+  for (const { id, defaultValue } of getKnownVariables(inputs)) {
     const value = values[id] ?? defaultValue;
     if (value !== undefined) {
-      texts[id] = formatLoadedValue(value);
+      texts[id] = inputs.texts?.[id] ?? formatLoadedValue(value);
     }
   }
-  return { ...setting, texts, media: {} };
+  return { formulaId, solveFor, choices, texts, media };
 }
 
-export function createExampleInputs(formulaId: FormulaId): CalculatorInputs {
+/** Returns those of `rememberedChoices` that the formula has. */
+export function filterChoices(formulaId: FormulaId, rememberedChoices: Choices): Choices {
+  const choiceIds = (FORMULAS[formulaId].choices ?? []).map(({ id }) => id);
+  return filterEntries(rememberedChoices, id => choiceIds.includes(id));
+}
+
+export function createExampleInputs(
+  formulaId: FormulaId,
+  rememberedChoices: Choices = {},
+): CalculatorInputs {
   const { solveFor, values } = FORMULAS[formulaId].example;
-  return { formulaId, solveFor, values, choices: {} };
+  const choices = filterChoices(formulaId, rememberedChoices);
+  return { formulaId, solveFor, values: applySignConvention(values, choices), choices };
 }
 
 /** Creates a form with untouched fields. */
@@ -56,51 +60,37 @@ export function hasTypedText(form: FormValues): boolean {
   );
 }
 
-export function setFieldText(form: FormValues, variableId: string, text: string): FormValues {
+function filterEntries<Value>(
+  record: Readonly<Record<string, Value>>,
+  isKept: (key: string) => boolean,
+): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => isKept(key)));
+}
+
+export function filterFields(
+  form: FormValues,
+  isKept: (variableId: string) => boolean,
+): FormValues {
   return {
     ...form,
-    texts: { ...form.texts, [variableId]: text },
-    media: { ...form.media, [variableId]: undefined },
+    texts: filterEntries(form.texts, isKept),
+    media: filterEntries(form.media, isKept),
   };
 }
 
-/** Returns `form` with the field `variableId` empty and untouched. */
-export function resetField(form: FormValues, variableId: string): FormValues {
-  const texts = { ...form.texts };
-  delete texts[variableId];
-  return { ...form, texts, media: { ...form.media, [variableId]: undefined } };
+/** Called for every edit, after which the text of a hidden field no longer fits the others. */
+export function removeHiddenFields(form: FormValues): FormValues {
+  const knownIds = getKnownVariables(form).map(({ id }) => id);
+  return filterFields(form, id => knownIds.includes(id));
+}
+
+export function setFieldText(form: FormValues, variableId: string, text: string): FormValues {
+  const otherFields = filterFields(removeHiddenFields(form), id => id !== variableId);
+  return { ...otherFields, texts: { ...otherFields.texts, [variableId]: text } };
 }
 
 export function fillFromMaterial(form: FormValues, variable: Variable, medium: Medium): FormValues {
   const { id, wavelengthNm = REFERENCE_WAVELENGTH_NM } = variable;
-  const text = formatIndex(computeShownIndex(medium, wavelengthNm));
-  return { ...setFieldText(form, id, text), media: { ...form.media, [id]: medium } };
-}
-
-/** Returns the inputs of `form`, without the values of empty or invalid fields. */
-export function readInputs(form: FormValues): CalculatorInputs {
-  const values: CalculatorInputs['values'] = {};
-  for (const variable of getKnownVariables(form)) {
-    const validation = validateFieldText(form.texts[variable.id] ?? '', variable);
-    if (validation.kind === 'valid') {
-      values[variable.id] = validation.value;
-    }
-  }
-  return { formulaId: form.formulaId, solveFor: form.solveFor, choices: form.choices, values };
-}
-
-/** Returns null while a field is empty or invalid. */
-export function solveForm(form: FormValues): Solution | null {
-  const inputs = readInputs(form);
-  // `solveFormula` would replace a missing value with its variable's `defaultValue`.
-  if (getMissingVariables(inputs).length > 0) {
-    return null;
-  }
-  const media = Object.values(form.media);
-  return solveFormula(
-    inputs,
-    refractiveIndex =>
-      media.find(medium => medium?.refractiveIndex === refractiveIndex) ??
-      createIndexMedium(refractiveIndex),
-  );
+  const filledForm = setFieldText(form, id, formatIndex(computeShownIndex(medium, wavelengthNm)));
+  return { ...filledForm, media: { ...filledForm.media, [id]: medium } };
 }

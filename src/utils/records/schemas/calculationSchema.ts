@@ -7,8 +7,11 @@ import {
   nullableStringSchema,
   type Schema,
 } from '../../forms/valueSchemas';
+import { FORMULA_IDS, mediumRecordSchema, textRecordSchema } from '../../formulas/problemSchemas';
 
 const nullableNumberSchema = v.nullish(finiteNumberSchema, null);
+
+const fieldEntries = { texts: v.optional(textRecordSchema), media: v.optional(mediumRecordSchema) };
 
 const snellCalculationSchema = v.object({
   formulaId: v.literal('snell'),
@@ -21,26 +24,16 @@ const snellCalculationSchema = v.object({
   angleReference: v.optional(v.picklist(['normal', 'surface']), 'normal'),
   result: nullableNumberSchema,
   tir: flagSchema,
+  ...fieldEntries,
 });
 
 const formulaCalculationSchema = v.object({
-  formulaId: v.picklist([
-    'criticalAngle',
-    'lightSpeed',
-    'wavelength',
-    'travelTime',
-    'apparentDepth',
-    'brewster',
-    'minimumDeviation',
-    'prism',
-    'twoWavelengthRefraction',
-    'slab',
-    'fibre',
-  ]),
+  formulaId: v.picklist(FORMULA_IDS.filter(id => id !== 'snell')),
   ...identityEntries,
   solveFor: nullableStringSchema,
   values: v.record(v.string(), finiteNumberSchema),
-  choices: v.optional(v.record(v.string(), v.string()), {}),
+  choices: v.optional(textRecordSchema, {}),
+  ...fieldEntries,
 });
 
 export const calculationSchema: Schema<Calculation> = v.variant('formulaId', [

@@ -1,0 +1,136 @@
+// The steps and outcomes that the lens formulas share.
+import type { SolverContext } from '../../../../types/formula';
+import type { DerivedOutputs, Solution, SolutionNotice } from '../../../../types/solution';
+import {
+  classifyImage,
+  type FiniteImage,
+  type Focus,
+  type ParaxialImage,
+} from '../../../optics/thinLens';
+import { capitalizeFirstLetter } from '../../../text/text';
+import { getSignConvention } from '../../signConvention';
+import { createSteps, formatQuantity, formatTex } from '../../steps';
+
+/** An equation that gives `numerator` over the unknown. The texts are notation. */
+export interface ReciprocalEquation {
+  formula: string;
+  /** The right side of `formula`, in numbers. */
+  substitution: string;
+  /** 1 by default. */
+  numerator?: number;
+}
+
+/** The result in words, and its explanation, for an infinite unknown. */
+interface InfiniteOutcome extends Omit<SolutionNotice, 'tone'> {
+  text: string;
+}
+
+export const IMAGE_AT_INFINITY: InfiniteOutcome = {
+  text: 'At infinity',
+  title: 'The image is at infinity',
+  message: 'The object is at the focus, so the rays from each of its points leave parallel.',
+};
+
+const OBJECT_AT_INFINITY: InfiniteOutcome = {
+  text: 'At infinity',
+  title: 'The object is at infinity',
+  message: 'Only the parallel rays from a very distant object meet at the focus.',
+};
+
+export const NO_FOCUS: InfiniteOutcome = {
+  text: 'Infinite',
+  title: 'There is no focus',
+  message: 'The power is zero, so parallel rays stay parallel.',
+};
+
+export const FLAT_SURFACE: InfiniteOutcome = {
+  text: 'Infinite',
+  title: 'The surface is flat',
+  message: 'A flat surface has an infinite radius of curvature.',
+};
+
+export function createInfiniteSolution(
+  unknownId: string,
+  { text, title, message }: InfiniteOutcome,
+): Solution {
+  const notice = { tone: 'info', title, message } as const;
+  return { kind: 'solved', results: {}, textResults: { [unknownId]: text }, steps: [], notice };
+}
+
+/** `value` is the unknown, or null when it is infinite. */
+export function createReciprocalSolution(
+  value: number | null,
+  { formula, substitution, numerator = 1 }: ReciprocalEquation,
+  infiniteOutcome: InfiniteOutcome,
+  { unknown: { id, symbol, unit }, roundValue, markUnknown }: SolverContext,
+): Solution {
+  if (value === null) {
+    const steps = createSteps(formula, `${substitution} = 0`, `${symbol} = ∞`);
+    return { ...createInfiniteSolution(id, infiniteOutcome), steps };
+  }
+  const reciprocal = roundValue(numerator / value);
+  const reciprocalTerm = formatQuantity(reciprocal, `${unit}⁻¹`);
+  const result = numerator / reciprocal;
+  const inversion = formatTex`${symbol} = \frac{${numerator}}{${reciprocalTerm}} = ${markUnknown(result)}`;
+  const steps = createSteps(formula, `${substitution} = ${reciprocalTerm}`, inversion);
+  return { kind: 'solved', results: { [id]: result }, steps };
+}
+
+export function createImageSolution(
+  image: ParaxialImage,
+  equation: ReciprocalEquation,
+  context: SolverContext,
+): Solution {
+  const imageDistance = image.kind === 'finite' ? image.imageDistance : null;
+  return createReciprocalSolution(imageDistance, equation, IMAGE_AT_INFINITY, context);
+}
+
+/** Light paths are reversible, so the object is the `reversedImage` of the image. */
+export function createObjectSolution(
+  reversedImage: ParaxialImage,
+  equation: ReciprocalEquation,
+  context: SolverContext,
+): Solution {
+  const { objectSign } = getSignConvention(context.choices);
+  const distance =
+    reversedImage.kind === 'finite' ? objectSign * reversedImage.imageDistance : null;
+  return createReciprocalSolution(distance, equation, OBJECT_AT_INFINITY, context);
+}
+
+export function createFocusSolution(
+  focus: Focus,
+  equation: ReciprocalEquation,
+  context: SolverContext,
+): Solution {
+  const focalLength = focus.kind === 'finite' ? focus.focalLength : null;
+  return createReciprocalSolution(focalLength, equation, NO_FOCUS, context);
+}
+
+/** `signedValue` is a focal length or a power. */
+export function describeLensType(signedValue: number): DerivedOutputs['textResults'] {
+  return { lensType: signedValue > 0 ? 'Converging' : 'Diverging' };
+}
+
+/** `objectDistance` is in the selected convention. Its sign is the commonest mistake. */
+export function describeImage(
+  image: Omit<FiniteImage, 'kind'>,
+  objectDistance: number,
+  { choices }: SolverContext,
+): Pick<DerivedOutputs, 'textResults' | 'notice'> {
+  const { type, orientation, size } = classifyImage(image);
+  const { objectSign, label } = getSignConvention(choices);
+  const virtualObjectNotice: SolutionNotice = {
+    tone: 'warning',
+    title: 'The object is virtual',
+    message: `With “${label}”, a real object has a ${objectSign > 0 ? 'positive' : 'negative'} distance. This sign means that the light arrives converging towards a point beyond.`,
+  };
+  return {
+    textResults: { nature: capitalizeFirstLetter(`${type}, ${orientation}, ${size}`) },
+    notice: objectSign * objectDistance < 0 ? virtualObjectNotice : undefined,
+  };
+}
+
+/** Returns the notation of a sum or difference of two reciprocals. */
+export function formatReciprocals(first: string, operator: '+' | '−', second: string): string {
+  return formatTex`\frac{1}{${first}} ${operator} \frac{1}{${second}}`;
+}

@@ -1,0 +1,131 @@
+import type { FormulaModel, KnownValues, SolverContext, Step } from '../../../../types/formula';
+import type { Solution } from '../../../../types/solution';
+import { addWithCancellation } from '../../../math/rounding';
+import { computeThinLensImage } from '../../../optics/thinLens';
+import { defineModel } from '../../defineFormula';
+import { getSignConvention, type SignConvention } from '../../signConvention';
+import { prependOutputs } from '../../solutions';
+import {
+  createStep,
+  formatQuantity,
+  formatTerm,
+  formatTex,
+  markIntermediateResult,
+  markResult,
+} from '../../steps';
+import {
+  createImageDistance,
+  createObjectDistance,
+  IMAGE_NATURE,
+  MAGNIFICATION,
+} from './lensQuantities';
+import { createImageSolution, describeImage, formatReciprocals } from './lensSolutions';
+import { createPairVariables, type PairId } from './pairQuantities';
+
+type KnownId = PairId | 'objectDistance';
+
+/** The first lens's image, as the second lens's object. Both distances can be infinite. */
+interface IntermediateImage {
+  imageDistance: number;
+  /** In the selected convention. */
+  objectDistance: number;
+  steps: Step[];
+}
+
+function solveFirstLens(
+  values: KnownValues<KnownId>,
+  { terms, choices, roundValue, unknown: { unit } }: SolverContext<KnownId>,
+): IntermediateImage {
+  const { objectSign, minus } = getSignConvention(choices);
+  const image = computeThinLensImage(values.focalLength1, objectSign * values.objectDistance);
+  const expression = `v_1 = 1 / (${formatReciprocals(terms.focalLength1, minus, terms.objectDistance)})`;
+  if (image.kind === 'atInfinity') {
+    const steps = [createStep('Lens 1', expression, '∞')];
+    return { imageDistance: Infinity, objectDistance: Infinity, steps };
+  }
+  const imageDistance = roundValue(image.imageDistance);
+  const objectDistance = objectSign * addWithCancellation(values.separation, -imageDistance);
+  const operands = [terms.separation, formatTerm(imageDistance, unit)];
+  const difference = (objectSign > 0 ? operands : operands.reverse()).join(' − ');
+  const steps = [
+    createStep('Lens 1', expression, formatQuantity(imageDistance, unit)),
+    createStep('Lens 2', 'u_2', difference, formatQuantity(objectDistance, unit)),
+  ];
+  return { imageDistance, objectDistance, steps };
+}
+
+function solveSecondLens(
+  focalLength: number,
+  objectDistance: number,
+  context: SolverContext<KnownId>,
+): Solution {
+  const { terms, choices, roundValue, unknown } = context;
+  const { objectSign, minus } = getSignConvention(choices);
+  if (objectDistance === 0) {
+    const steps = [createStep('Solve', 'v = u_2', markResult(0, unknown.unit))];
+    return { kind: 'solved', results: { imageDistance: 0 }, steps };
+  }
+  const objectTerm = objectDistance === Infinity ? '∞' : formatTerm(objectDistance, unknown.unit);
+  return createImageSolution(
+    computeThinLensImage(focalLength, objectSign * objectDistance),
+    {
+      formula: formatTex`\frac{1}{v} = ${formatReciprocals('f_2', minus, 'u_2')}`,
+      substitution: formatReciprocals(terms.focalLength2, minus, objectTerm),
+    },
+    { ...context, markUnknown: value => markIntermediateResult(roundValue(value), unknown.unit) },
+  );
+}
+
+/** Returns the magnification of the pair, and its notation in numbers. */
+function computePairMagnification(
+  { objectDistance, focalLength1, focalLength2 }: KnownValues<KnownId>,
+  intermediate: IntermediateImage,
+  imageDistance: number,
+  { objectSign }: SignConvention,
+): [magnification: number, notation: string] {
+  if (intermediate.imageDistance === Infinity) {
+    return [-focalLength2 / focalLength1, formatTex`−\frac{${focalLength2}}{${focalLength1}}`];
+  }
+  const firstRatio = intermediate.imageDistance / objectDistance;
+  const firstFraction = formatTex`\frac{${intermediate.imageDistance}}{${objectDistance}}`;
+  if (intermediate.objectDistance === 0) {
+    return [-objectSign * firstRatio, objectSign > 0 ? `−${firstFraction}` : firstFraction];
+  }
+  return [
+    (firstRatio * imageDistance) / intermediate.objectDistance,
+    formatTex`\frac{v_1}{u} · \frac{v}{u_2} = ${firstFraction} · \frac{${imageDistance}}{${intermediate.objectDistance}}`,
+  ];
+}
+
+/** Follows an object through both lenses. */
+export function createPairImageModel(convention: SignConvention): FormulaModel {
+  return defineModel<KnownId>({
+    equation: formatTex`\frac{1}{f} = ${formatReciprocals('v', convention.plus, 'u')}`,
+    note: `${convention.note}. u is from the first lens, and v from the second`,
+    getVariables: choices => [...createPairVariables(choices), createObjectDistance(choices)],
+    getOutputs: choices => [createImageDistance(choices), MAGNIFICATION, IMAGE_NATURE],
+    solve(values, context) {
+      const intermediate = solveFirstLens(values, context);
+      const solution = prependOutputs(
+        { steps: intermediate.steps },
+        solveSecondLens(values.focalLength2, intermediate.objectDistance, context),
+      );
+      if (solution.results.imageDistance === undefined) {
+        return solution;
+      }
+      const imageDistance = context.roundValue(solution.results.imageDistance);
+      const [magnification, notation] = computePairMagnification(
+        values,
+        intermediate,
+        imageDistance,
+        convention,
+      );
+      return {
+        kind: 'solved',
+        ...describeImage({ imageDistance, magnification }, values.objectDistance, context),
+        results: { imageDistance, magnification },
+        steps: [...solution.steps, createStep('Scale', 'm', notation, markResult(magnification))],
+      };
+    },
+  });
+}

@@ -1,0 +1,110 @@
+import type { KnownValues, SolverContext } from '../../../../types/formula';
+import type { DerivedOutputs, Solution, SolutionNotice } from '../../../../types/solution';
+import { asinDeg, sinDeg } from '../../../math/angles';
+import { computeCriticalAngle } from '../../../optics/snell';
+import { createDirectSolution, createNoSolution, prependOutputs } from '../../solutions';
+import { createStep, formatTex, markIntermediateResult, markResult } from '../../steps';
+
+type FibreIndices = KnownValues<'coreIndex' | 'claddingIndex'>;
+
+export const NUMERICAL_APERTURE = {
+  id: 'numericalAperture',
+  symbol: formatTex`\text{NA}`,
+  name: 'aperture',
+  unit: '',
+} as const;
+
+const FULL_ACCEPTANCE_NOTICE: SolutionNotice = {
+  tone: 'info',
+  title: 'Every ray is guided',
+  message:
+    'The numerical aperture is at least the index of the surroundings, so the fibre accepts light at any angle.',
+};
+
+export function solveAperture(
+  { coreIndex, claddingIndex }: FibreIndices,
+  context: SolverContext,
+): Solution {
+  if (coreIndex <= claddingIndex) {
+    return createNoSolution(
+      'The fibre does not guide light',
+      'Total internal reflection needs a core with a higher index than its cladding.',
+    );
+  }
+  return createDirectSolution(
+    context.roundValue(Math.sqrt(coreIndex ** 2 - claddingIndex ** 2)),
+    formatTex`\sqrt{n_1^2 − n_2^2}`,
+    formatTex`\sqrt{${coreIndex}^2 − ${claddingIndex}^2}`,
+    { ...context, unknown: NUMERICAL_APERTURE, markUnknown: markIntermediateResult },
+  );
+}
+
+export function solveCoreIndex(
+  claddingIndex: number,
+  numericalAperture: number,
+  context: SolverContext,
+): Solution {
+  return createDirectSolution(
+    Math.hypot(claddingIndex, numericalAperture),
+    formatTex`\sqrt{n_2^2 + \text{NA}^2}`,
+    formatTex`\sqrt{${claddingIndex}^2 + (${numericalAperture})^2}`,
+    context,
+  );
+}
+
+export function solveCladdingIndex(
+  coreIndex: number,
+  numericalAperture: number,
+  context: SolverContext,
+): Solution {
+  if (numericalAperture >= coreIndex) {
+    return createNoSolution(
+      'No cladding gives this aperture',
+      'The numerical aperture is always below the index of the core.',
+    );
+  }
+  return createDirectSolution(
+    Math.sqrt(coreIndex ** 2 - numericalAperture ** 2),
+    formatTex`\sqrt{n_1^2 − \text{NA}^2}`,
+    formatTex`\sqrt{${coreIndex}^2 − (${numericalAperture})^2}`,
+    context,
+  );
+}
+
+/** Computes the aperture from the acceptance angle, and passes it to `solveIndex`. */
+export function solveFromAcceptance(
+  { ambientIndex, acceptanceDeg }: KnownValues<'ambientIndex' | 'acceptanceDeg'>,
+  { roundValue }: SolverContext,
+  solveIndex: (numericalAperture: number) => Solution,
+): Solution {
+  const numericalAperture = roundValue(ambientIndex * sinDeg(acceptanceDeg));
+  const expression = formatTex`\text{NA} = ${ambientIndex} · \sin ${acceptanceDeg}°`;
+  const step = createStep('Aperture', expression, markIntermediateResult(numericalAperture));
+  return prependOutputs(
+    { results: { numericalAperture }, steps: [step] },
+    solveIndex(numericalAperture),
+  );
+}
+
+export function deriveAcceptance(numericalAperture: number, ambientIndex: number): DerivedOutputs {
+  const ratio = formatTex`${numericalAperture} / ${ambientIndex}`;
+  if (numericalAperture >= ambientIndex) {
+    const step = createStep('Angle', `${ratio} ≥ 1 → θ_a`, markResult(90, '°'));
+    return { results: { acceptanceDeg: 90 }, steps: [step], notice: FULL_ACCEPTANCE_NOTICE };
+  }
+  const acceptanceDeg = asinDeg(numericalAperture / ambientIndex);
+  const inversion = formatTex`θ_a = \sin^{-1}(${ratio})`;
+  return {
+    results: { acceptanceDeg },
+    steps: [createStep('Angle', inversion, markResult(acceptanceDeg, '°'))],
+  };
+}
+
+export function deriveCriticalAngle({ coreIndex, claddingIndex }: FibreIndices): DerivedOutputs {
+  const criticalAngleDeg = computeCriticalAngle(coreIndex, claddingIndex) ?? 90;
+  const inversion = formatTex`θ_c = \sin^{-1}(${claddingIndex} / ${coreIndex})`;
+  return {
+    results: { criticalAngleDeg },
+    steps: [createStep('Critical', inversion, markResult(criticalAngleDeg, '°'))],
+  };
+}

@@ -1,0 +1,74 @@
+import type { CalculatorInputs } from '../../types/calculator';
+import type { Quantity } from '../../types/formula';
+import type { Medium } from '../../types/material';
+import type { DiagramContext, QuantityAnnotation, Solution } from '../../types/solution';
+import { createIndexMedium, getMediumLabel } from '../materials/media';
+import { AIR_INDEX } from '../optics/snell';
+import { formatIndex } from '../text/formatting';
+import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
+import { getOutputs, getResultQuantities, getVariables } from './quantities';
+import { formatKnownValue, formatResult, isTerminatingDecimal } from './valueText';
+
+/** A canvas label is plain text, so a subscript of letters stays on the line: "θc". */
+function flattenSymbol(symbol: string): string {
+  return convertToPlainSymbol(symbol) ?? symbol.replace(/\\text|[_{}]/g, '');
+}
+
+/** `inputs.values` holds exactly the known values, defaults included. */
+export function createDiagramContext(
+  inputs: CalculatorInputs,
+  { results }: Solution,
+  createMedium: (refractiveIndex: number) => Medium,
+): DiagramContext {
+  const values = { ...results, ...inputs.values };
+
+  function isGiven(quantityId: string): boolean {
+    return quantityId in inputs.values;
+  }
+
+  function getMedium(variableId: string): Medium {
+    const refractiveIndex = values[variableId] ?? AIR_INDEX;
+    return isGiven(variableId)
+      ? (inputs.media?.[variableId] ?? createMedium(refractiveIndex))
+      : createIndexMedium(refractiveIndex);
+  }
+
+  function getQuantity(quantityId: string): Quantity & { value: number } {
+    const quantities = [...getVariables(inputs), ...getOutputs(inputs)];
+    const quantity = quantities.find(({ id }) => id === quantityId);
+    const value = values[quantityId];
+    if (quantity === undefined || value === undefined) {
+      throw new Error(`Formula "${inputs.formulaId}" has no value for quantityId "${quantityId}"`);
+    }
+    return { ...quantity, value };
+  }
+
+  function formatGivenValue({ id, value, unit }: Quantity & { value: number }): string {
+    const isIndex = getVariables(inputs).some(
+      variable => variable.id === id && variable.kind === 'index',
+    );
+    if (!isIndex || !isTerminatingDecimal(value)) {
+      return formatKnownValue(value, unit);
+    }
+    const medium = getMedium(id);
+    return formatIndex(value) + (medium.name === null ? '' : ` · ${getMediumLabel(medium)}`);
+  }
+
+  function createAnnotation(id: string, name?: string): QuantityAnnotation {
+    const quantity = getQuantity(id);
+    const label = name ?? flattenSymbol(quantity.symbol);
+    if (isGiven(id)) {
+      const tone = quantity.unit === '' ? 'neutral' : 'incidence';
+      return { id, tone, variant: 'name', text: `${label} = ${formatGivenValue(quantity)}` };
+    }
+    return {
+      id,
+      tone: 'refraction',
+      variant: id === getResultQuantities(inputs)[0]?.id ? 'banner' : 'name',
+      text: `${label} = ${formatResult(quantity.value, quantity.unit)}`,
+      hiddenText: `${label} = ?`,
+    };
+  }
+
+  return { choices: inputs.choices, values, isGiven, getMedium, createAnnotation };
+}

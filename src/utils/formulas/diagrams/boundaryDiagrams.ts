@@ -1,0 +1,152 @@
+import type { Viewport } from '../../../types/geometry';
+import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { MediumTint, ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { INDEX_RANGE } from '../../forms/numberRules';
+import { DOWN_DEG, UP_DEG } from '../../math/angles';
+import { createDirection } from '../../math/vectors';
+import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
+import { markAnswer } from '../../scene/answers';
+import { DEFAULT_RAY_STYLE, drawOutgoingRay } from '../../scene/rays';
+import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
+import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
+import { createDrawing, drawHeadingAngle, drawRowLabel, getBandRows } from './diagramParts';
+
+const POLARIZED_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.6 };
+
+interface BoundaryProblem {
+  result: BoundaryResult;
+  tints: readonly [top: MediumTint, bottom: MediumTint];
+  /** The quantities that label the media. */
+  mediumIds: readonly [top: string, bottom: string];
+  incidenceId: string;
+  /** True when the values of `incidenceId` and `theta2` are measured from the surface. */
+  isFromSurface?: boolean;
+}
+
+/** Returns the Lab's drawing of the boundary and the ray, without its marks and labels. */
+export function drawUnlabeledBoundary(
+  { result, tints: [top, bottom] }: Pick<BoundaryProblem, 'result' | 'tints'>,
+  viewport: Viewport,
+): ScenePart {
+  const media = { top: { ...top, label: '' }, bottom: { ...bottom, label: '' } };
+  return {
+    ...buildBoundaryScene({ result, ...media, precision: 0 }, viewport),
+    arcs: [],
+    labels: [],
+  };
+}
+
+function drawBoundaryProblem(
+  problem: BoundaryProblem,
+  { values, createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const { result, mediumIds, incidenceId, isFromSurface } = problem;
+  const { incidenceDeg, refraction } = result;
+  const { center, arcRadius } = computeBoundaryLayout(viewport);
+
+  function drawRayAngle(id: string, normalDeg: number, angleDeg: number): ScenePart {
+    const headings = [isFromSurface ? normalDeg - 90 : normalDeg, normalDeg - angleDeg] as const;
+    return drawHeadingAngle(center, headings, createAnnotation(id), viewport, arcRadius);
+  }
+
+  return [
+    drawUnlabeledBoundary(problem, viewport),
+    drawRayAngle(incidenceId, UP_DEG, incidenceDeg),
+    refraction.kind === 'refracted' && 'theta2' in values
+      ? markAnswer('ray', drawRayAngle('theta2', DOWN_DEG, refraction.refractionDeg))
+      : {},
+    ...mediumIds.map((id, index) =>
+      drawRowLabel(
+        createAnnotation(id),
+        getBandRows(index * viewport.height, center.y, viewport),
+        viewport,
+      ),
+    ),
+  ];
+}
+
+/** Returns undefined when an index or `incidenceDeg` has no value. */
+function readIndexProblem(
+  { values, getMedium }: DiagramContext,
+  incidenceId: string,
+  incidenceDeg = values[incidenceId],
+): BoundaryProblem | undefined {
+  const { n1, n2 } = values;
+  if (n1 === undefined || n2 === undefined || incidenceDeg === undefined) {
+    return undefined;
+  }
+  const tints = [getMedium('n1'), getMedium('n2')] as const;
+  return {
+    result: solveBoundary(n1, n2, incidenceDeg),
+    tints,
+    mediumIds: ['n1', 'n2'],
+    incidenceId,
+  };
+}
+
+function describeRay({ incidenceDeg, refraction }: BoundaryResult): string {
+  if (refraction.kind === 'totalInternalReflection') {
+    return 'The ray is totally reflected at the boundary.';
+  }
+  if (refraction.refractionDeg === 90) {
+    return 'The refracted ray runs along the boundary.';
+  }
+  if (refraction.refractionDeg === incidenceDeg) {
+    return 'The ray crosses the boundary without bending.';
+  }
+  const direction = refraction.refractionDeg < incidenceDeg ? 'towards' : 'away from';
+  return `The ray bends ${direction} the normal as it crosses the boundary.`;
+}
+
+function createBoundaryDrawing(problem: BoundaryProblem, context: DiagramContext): SceneDrawing {
+  return createDrawing(describeRay(problem.result), viewport =>
+    drawBoundaryProblem(problem, context, viewport),
+  );
+}
+
+export const createSnellDiagram: DiagramFactory = context => {
+  const { theta1FromNormal } = context.values;
+  const problem = readIndexProblem(context, 'theta1', theta1FromNormal);
+  const isFromSurface = theta1FromNormal !== undefined;
+  return problem && createBoundaryDrawing({ ...problem, isFromSurface }, context);
+};
+
+export const createCriticalAngleDiagram: DiagramFactory = context => {
+  const problem = readIndexProblem(context, 'criticalAngleDeg');
+  return problem && createBoundaryDrawing(problem, context);
+};
+
+export const createBrewsterDiagram: DiagramFactory = context => {
+  const problem = readIndexProblem(context, 'brewsterAngleDeg');
+  if (problem === undefined) {
+    return undefined;
+  }
+  const direction = createDirection(UP_DEG + problem.result.incidenceDeg);
+  return createDrawing('The reflected and the refracted ray are at right angles.', viewport => {
+    const ray = { origin: computeBoundaryLayout(viewport).center, direction };
+    const reflection = drawOutgoingRay('reflected', ray, viewport, POLARIZED_RAY_STYLE);
+    return [...drawBoundaryProblem(problem, context, viewport), markAnswer('ray', reflection)];
+  });
+};
+
+export const createWaveSpeedsDiagram: DiagramFactory = context => {
+  const { speed1, speed2, theta1 } = context.values;
+  if (speed1 === undefined || speed2 === undefined || theta1 === undefined) {
+    return undefined;
+  }
+  const fastestSpeed = Math.max(speed1, speed2);
+  function createTint(speed: number): MediumTint {
+    return { category: null, refractiveIndex: Math.min(fastestSpeed / speed, INDEX_RANGE.max) };
+  }
+  return createBoundaryDrawing(
+    {
+      result: solveBoundary(fastestSpeed / speed1, fastestSpeed / speed2, theta1),
+      tints: [createTint(speed1), createTint(speed2)],
+      mediumIds: ['speed1', 'speed2'],
+      incidenceId: 'theta1',
+    },
+    context,
+  );
+};

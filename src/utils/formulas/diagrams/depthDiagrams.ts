@@ -1,0 +1,140 @@
+import type { Point, Viewport } from '../../../types/geometry';
+import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { SceneMarker, ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
+import { interpolatePoints } from '../../math/vectors';
+import { RAY_COLOR } from '../../optics/spectrum';
+import { drawDimension } from '../../scene/annotations';
+import { markAnswer } from '../../scene/answers';
+import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { drawRayPath } from '../../scene/rays';
+import { readLayers } from '../layers';
+import { createDrawing, drawLabeledBand, drawMediumBand, drawSurface } from './diagramParts';
+
+// These are fractions of the canvas's height, from the observer's edge.
+const EYE_FRACTION = 0.1;
+const SURFACE_FRACTION = 0.23;
+const FARTHEST_FRACTION = 0.91;
+const MARKER_RADIUS_EM = 1;
+
+interface DepthLayer {
+  indexId: string;
+  depth: number;
+  depthAnnotation: QuantityAnnotation;
+}
+
+interface DepthLayout {
+  /** Returns the point `depth` beyond the surface, `column` marker widths right of the ray. */
+  locate(depth: number, column?: number): Point;
+  eye: Point;
+  /** The y of the canvas's edges behind the observer and behind the object. */
+  nearY: number;
+  farY: number;
+}
+
+/** An observer in the denser medium looks up. */
+function computeDepthLayout(
+  realDepth: number,
+  apparentDepth: number,
+  viewport: Viewport,
+): DepthLayout {
+  const { width, height, labelFontSize } = viewport;
+  const [nearY, farY] = apparentDepth > realDepth ? [height, 0] : [0, height];
+  const x = width * 0.42;
+  function locate(depth: number, column = 0): Point {
+    const depthFraction = depth / Math.max(realDepth, apparentDepth);
+    const fraction = SURFACE_FRACTION + depthFraction * (FARTHEST_FRACTION - SURFACE_FRACTION);
+    return {
+      x: x + column * 1.5 * MARKER_RADIUS_EM * labelFontSize,
+      y: nearY + fraction * (farY - nearY),
+    };
+  }
+  return { locate, eye: { x, y: nearY + EYE_FRACTION * (farY - nearY) }, nearY, farY };
+}
+
+function drawLayers(
+  layers: readonly DepthLayer[],
+  { locate, farY }: DepthLayout,
+  context: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  let topDepth = 0;
+  return layers.flatMap(({ indexId, depth, depthAnnotation }, index) => {
+    const start = locate(topDepth, -1);
+    topDepth += depth;
+    const end = locate(topDepth, -1);
+    const target = { center: interpolatePoints(start, end, 0.5), radius: 4, headingDeg: 180 };
+    const indexLabel = { ...context.createAnnotation(indexId), maxWidth: start.x - EDGE_MARGIN };
+    return [
+      drawMediumBand(
+        indexId,
+        [start.y, index === layers.length - 1 ? farY : end.y],
+        context,
+        viewport,
+      ),
+      drawSurface(`surface${index}`, start.y, viewport),
+      drawDimension({ start, end }, depthAnnotation, viewport),
+      drawLabelAround(indexLabel, target, viewport),
+    ];
+  });
+}
+
+function createDepthDrawing(
+  layers: readonly DepthLayer[],
+  apparentDepth: number,
+  context: DiagramContext,
+): SceneDrawing {
+  const realDepth = layers.reduce((sum, { depth }) => sum + depth, 0);
+  return createDrawing(
+    'An observer looks along the normal at an object and its image.',
+    viewport => {
+      const layout = computeDepthLayout(realDepth, apparentDepth, viewport);
+      const { locate, eye, nearY } = layout;
+      function drawMarker(shape: SceneMarker['shape'], center: Point): ScenePart {
+        const radius = MARKER_RADIUS_EM * viewport.labelFontSize;
+        return { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] };
+      }
+      const apparentLine = { start: locate(apparentDepth, 1), end: locate(0, 1) };
+      return [
+        markAnswer(
+          'ray',
+          drawDimension(apparentLine, context.createAnnotation('apparentDepth', 'seen'), viewport),
+          drawMarker('coinImage', locate(apparentDepth)),
+        ),
+        ...drawLayers(layers, layout, context, viewport),
+        'observerIndex' in context.values
+          ? drawLabeledBand('observerIndex', [nearY, locate(0).y], context, viewport)
+          : {},
+        drawRayPath('sight', [locate(realDepth), eye], viewport),
+        drawMarker('coin', locate(realDepth)),
+        drawMarker('eye', eye),
+      ];
+    },
+  );
+}
+
+export const createApparentDepthDiagram: DiagramFactory = context => {
+  const { realDepth: depth, apparentDepth } = context.values;
+  if (depth === undefined || apparentDepth === undefined) {
+    return undefined;
+  }
+  const depthAnnotation = context.createAnnotation('realDepth', 'real');
+  return createDepthDrawing(
+    [{ indexId: 'refractiveIndex', depth, depthAnnotation }],
+    apparentDepth,
+    context,
+  );
+};
+
+export const createLayeredDepthDiagram: DiagramFactory = context => {
+  const { apparentDepth, shift } = context.values;
+  if (apparentDepth === undefined || shift === undefined) {
+    return undefined;
+  }
+  const layers = readLayers(context.values).map(({ layerNumber, depth }) => ({
+    indexId: `n${layerNumber}`,
+    depth,
+    depthAnnotation: context.createAnnotation(`depth${layerNumber}`),
+  }));
+  return createDepthDrawing(layers, apparentDepth, context);
+};

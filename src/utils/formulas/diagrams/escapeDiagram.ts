@@ -1,0 +1,75 @@
+import type { Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { atan2Deg, UP_DEG } from '../../math/angles';
+import { RAY_COLOR } from '../../optics/spectrum';
+import { drawDashedLine, drawDimension } from '../../scene/annotations';
+import { markAnswer } from '../../scene/answers';
+import { EDGE_MARGIN } from '../../scene/labels';
+import { createPolygonPath } from '../../scene/paths';
+import { drawRayPath } from '../../scene/rays';
+import { createDrawing, drawHeadingAngle, drawLabeledBand, drawSurface } from './diagramParts';
+
+// These are fractions of the canvas's height, or of its width for the radius.
+const SURFACE_FRACTION = 0.32;
+const MAX_DEPTH_FRACTION = 0.54;
+const MAX_RADIUS_FRACTION = 0.3;
+const CONE_OPACITY = 0.14;
+
+function drawEscapeCone(
+  depth: number,
+  radius: number,
+  context: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const { createAnnotation } = context;
+  const { width, height, labelFontSize } = viewport;
+  const scale = Math.min(
+    (height * MAX_DEPTH_FRACTION) / depth,
+    (width * MAX_RADIUS_FRACTION) / radius,
+  );
+  const center = { x: width * 0.6, y: height * SURFACE_FRACTION };
+  const lamp = { x: center.x, y: center.y + depth * scale };
+  const leftRim = { x: center.x - radius * scale, y: center.y };
+  const rightRim = { x: center.x + radius * scale, y: center.y };
+  const radiusY = center.y - labelFontSize;
+  const radiusLine = { start: { x: rightRim.x, y: radiusY }, end: { x: center.x, y: radiusY } };
+  const depthLine = { start: { x: EDGE_MARGIN, y: lamp.y }, end: { x: EDGE_MARGIN, y: center.y } };
+  const path = createPolygonPath([lamp, leftRim, rightRim]);
+  const headings = [UP_DEG, UP_DEG + atan2Deg(radius, depth)] as const;
+  return [
+    markAnswer(
+      'ray',
+      {
+        shapes: [
+          { id: 'cone', path, tone: 'incidence', fillOpacity: CONE_OPACITY, strokeOpacity: 0 },
+        ],
+      },
+      drawRayPath('left', [lamp, leftRim, { x: 0, y: center.y }], viewport),
+      drawRayPath('right', [lamp, rightRim, { x: width, y: center.y }], viewport),
+      drawDimension(radiusLine, createAnnotation('radius'), viewport),
+    ),
+    drawDimension(depthLine, createAnnotation('depth'), viewport),
+    drawLabeledBand('refractiveIndex', [height, center.y], context, viewport),
+    markAnswer(
+      'ray',
+      drawHeadingAngle(lamp, headings, createAnnotation('criticalAngleDeg'), viewport),
+    ),
+    drawLabeledBand('ambientIndex', [0, center.y], context, viewport),
+    drawSurface('surface', center.y, viewport),
+    drawDashedLine('normal', center, lamp),
+    {
+      lamps: [{ id: 'lamp', kind: 'point', position: lamp, headingDeg: UP_DEG, color: RAY_COLOR }],
+    },
+  ];
+}
+
+export const createEscapeDiagram: DiagramFactory = context => {
+  const { depth, radius } = context.values;
+  if (depth === undefined || radius === undefined) {
+    return undefined;
+  }
+  return createDrawing('Light from the lamp escapes only inside a cone.', viewport =>
+    drawEscapeCone(depth, radius, context, viewport),
+  );
+};

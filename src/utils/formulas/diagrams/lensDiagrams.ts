@@ -1,0 +1,166 @@
+import type { Viewport } from '../../../types/geometry';
+import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { computeThinLensImage, type ParaxialImage } from '../../optics/thinLens';
+import { markAnswer } from '../../scene/answers';
+import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
+import {
+  drawAxis,
+  drawAxisDistance,
+  drawAxisPoint,
+  drawLens,
+  getSymmetricBulges,
+} from '../../simulations/images/axisParts';
+import {
+  buildImageScene,
+  fitImageLayout,
+  type DistanceAnnotations,
+} from '../../simulations/images/imageScene';
+import { drawParaxialRay, type ParaxialElement } from '../../simulations/images/paraxialRays';
+import { getSignConvention } from '../signConvention';
+import { createDrawing, drawMediumBand, drawRowLabel } from './diagramParts';
+
+/** The heights of the rays of a parallel beam, as fractions of its half width. */
+const BEAM_HEIGHTS = [-1, -0.5, 0.5, 1];
+export const BEAM_WIDTH_FRACTION = 0.5;
+/** The space on the far side of the lens from its focus, as a fraction of the focal length. */
+const LEAD_FRACTION = 0.7;
+
+/** Lists, in the corners of the canvas, those of `quantityIds` that have a value. */
+export function drawCornerLabels(
+  quantityIds: readonly string[],
+  { values, createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const { height, labelFontSize: em } = viewport;
+  const rowYs = [1.2 * em, 1.6 * em, height - 1.2 * em, height - 1.6 * em, 2.8 * em];
+  return quantityIds
+    .filter(id => id in values)
+    .map(id => drawRowLabel(createAnnotation(id), rowYs, viewport));
+}
+
+export function createDistanceAnnotations({
+  values,
+  createAnnotation,
+}: DiagramContext): DistanceAnnotations {
+  return {
+    objectDistance: createAnnotation('objectDistance'),
+    imageDistance: 'imageDistance' in values ? createAnnotation('imageDistance') : undefined,
+  };
+}
+
+export function describeRays(image: ParaxialImage): string {
+  if (image.kind === 'atInfinity') {
+    return 'Rays from the tip of the object leave parallel.';
+  }
+  return image.imageDistance > 0
+    ? 'Rays from the tip of the object meet at the tip of the image.'
+    : 'Rays from the tip of the object seem to come from the tip of the image.';
+}
+
+export const createThinLensDiagram: DiagramFactory = context => {
+  const { focalLength, objectDistance: signedDistance } = context.values;
+  if (focalLength === undefined || signedDistance === undefined) {
+    return undefined;
+  }
+  const objectDistance = getSignConvention(context.choices).objectSign * signedDistance;
+  const model = {
+    focalLength,
+    objectDistance,
+    image: computeThinLensImage(focalLength, objectDistance),
+  };
+  return createDrawing(describeRays(model.image), viewport => [
+    buildImageScene(
+      model,
+      createDistanceAnnotations(context),
+      fitImageLayout(model, viewport),
+      viewport,
+    ),
+    ...drawCornerLabels(['focalLength', 'magnification'], context, viewport),
+  ]);
+};
+
+/** A parallel beam of half width `beamRadius`, in points, that has its focus at `focusPosition`. */
+export interface FocusedBeam {
+  elements: readonly ParaxialElement[];
+  focalLength: number;
+  focusPosition: number;
+  beamRadius: number;
+}
+
+export function drawFocusedBeam(
+  { elements, focalLength, focusPosition, beamRadius }: FocusedBeam,
+  layout: AxisLayout,
+  { createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const system = { elements, objectPosition: -Infinity, imagePosition: focusPosition };
+  const span = [focusPosition - focalLength, focusPosition] as const;
+  return [
+    drawAxis(layout, viewport),
+    ...BEAM_HEIGHTS.map((fraction, index) => {
+      const ray = { position: 0, height: fraction * beamRadius, slope: 0 };
+      return drawParaxialRay(`ray${index}`, ray, system, layout, viewport);
+    }),
+    drawAxisDistance(span, createAnnotation('focalLength'), layout, viewport),
+    markAnswer('ray', drawAxisPoint('focus', 'F', locateOnAxis(layout, focusPosition), viewport)),
+  ];
+}
+
+export function describeBeam(focalLength: number): string {
+  return focalLength > 0
+    ? 'Parallel rays converge to the focus.'
+    : 'Parallel rays diverge from the focus.';
+}
+
+function createFocusDrawing(
+  focalLength: number,
+  context: DiagramContext,
+  drawMedia: (layout: AxisLayout, viewport: Viewport) => ScenePart[],
+): SceneDrawing {
+  return createDrawing(describeBeam(focalLength), viewport => {
+    const layout = fitAxisLayout([focalLength, -LEAD_FRACTION * focalLength], viewport);
+    const beam = {
+      elements: [{ position: 0, focalLength }],
+      focalLength,
+      focusPosition: focalLength,
+      beamRadius: layout.apertureRadius * BEAM_WIDTH_FRACTION,
+    };
+    return [...drawFocusedBeam(beam, layout, context, viewport), ...drawMedia(layout, viewport)];
+  });
+}
+
+export const createFocusDiagram: DiagramFactory = context => {
+  const { focalLength } = context.values;
+  if (focalLength === undefined) {
+    return undefined;
+  }
+  return createFocusDrawing(focalLength, context, (layout, viewport) => [
+    drawLens('lens', layout.origin, getSymmetricBulges(focalLength), layout),
+    ...drawCornerLabels(['power'], context, viewport),
+  ]);
+};
+
+/** Without a value for `radius2`, the second face is flat unless the lens `isSymmetric`. */
+export function createLensmakerDiagram(
+  context: DiagramContext,
+  isSymmetric: boolean,
+): SceneDrawing | undefined {
+  const { focalLength, radius1 } = context.values;
+  if (focalLength === undefined || radius1 === undefined) {
+    return undefined;
+  }
+  const radius2 = context.values.radius2 ?? (isSymmetric ? -radius1 : Infinity);
+  const shortestRadius = Math.min(Math.abs(radius1), Math.abs(radius2));
+  const bulges = [shortestRadius / radius1, -shortestRadius / radius2] as const;
+  return createFocusDrawing(focalLength, context, (layout, viewport) => [
+    drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
+    drawLens('lens', layout.origin, bulges, layout, context.getMedium('refractiveIndex')),
+    ...drawCornerLabels(
+      ['radius2', 'radius1', 'refractiveIndex', 'ambientIndex'],
+      context,
+      viewport,
+    ),
+  ]);
+}

@@ -1,0 +1,172 @@
+import type { Viewport } from '../../../types/geometry';
+import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { markAnswer } from '../../scene/answers';
+import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
+import {
+  drawAxis,
+  drawAxisArrow,
+  drawAxisDistance,
+  drawLens,
+  getSymmetricBulges,
+  LENS_THICKNESS_RATIO,
+} from '../../simulations/images/axisParts';
+import {
+  aimFromObject,
+  drawParaxialRay,
+  traceParaxialRay,
+  type ParaxialElement,
+} from '../../simulations/images/paraxialRays';
+import { getSelectedOption, LENGTH_UNIT } from '../choices';
+import { getSignConvention } from '../signConvention';
+import { createDrawing } from './diagramParts';
+import {
+  BEAM_WIDTH_FRACTION,
+  describeRays,
+  drawCornerLabels,
+  drawFocusedBeam,
+} from './lensDiagrams';
+
+/** Lengths that differ by a larger factor do not fit one scale. */
+const MAX_LENGTH_RATIO = 1e4;
+const MAX_HEIGHT_FRACTION = 0.6;
+const LEAD_FRACTION = 0.5;
+const CORNER_IDS = ['focalLength2', 'focalLength1', 'power2', 'power1'];
+
+type LensPair = readonly [ParaxialElement, ParaxialElement];
+
+function readLenses({ values, choices }: DiagramContext): LensPair {
+  const { siFactor } = getSelectedOption(LENGTH_UNIT, choices);
+  const { power1 = 0, power2 = 0, separation = 0 } = values;
+  const { focalLength1 = 1 / (power1 * siFactor), focalLength2 = 1 / (power2 * siFactor) } = values;
+  return [
+    { position: 0, focalLength: focalLength1 },
+    { position: separation, focalLength: focalLength2 },
+  ];
+}
+
+/** Lenses in contact are drawn side by side. */
+function drawLenses(lenses: LensPair, layout: AxisLayout): ScenePart[] {
+  const halfGap = (lenses[1].position * layout.scale) / 2;
+  const offset = Math.max(0, layout.apertureRadius * LENS_THICKNESS_RATIO - halfGap);
+  return lenses.map(({ position, focalLength }, index) => {
+    const { x, y } = locateOnAxis(layout, position);
+    const center = { x: x + (index === 0 ? -offset : offset), y };
+    return drawLens(`lens${index}`, center, getSymmetricBulges(1 / focalLength), layout);
+  });
+}
+
+function createBeamDrawing(
+  lenses: LensPair,
+  focalLength: number,
+  context: DiagramContext,
+): SceneDrawing {
+  const separation = lenses[1].position;
+  const widthRatio = 1 - separation / lenses[0].focalLength;
+  const focusPosition = separation + focalLength * widthRatio;
+  const lead = LEAD_FRACTION * Math.abs(focalLength);
+  const positions = [-lead, separation + lead, focusPosition, focusPosition - focalLength];
+  return createDrawing('Parallel rays pass through both lenses.', viewport => {
+    const layout = fitAxisLayout(positions, viewport);
+    const beamRadius =
+      (layout.apertureRadius * BEAM_WIDTH_FRACTION) / Math.max(1, Math.abs(widthRatio));
+    const beam = { elements: lenses, focalLength, focusPosition, beamRadius };
+    return [
+      ...drawFocusedBeam(beam, layout, context, viewport),
+      ...drawLenses(lenses, layout),
+      ...drawCornerLabels([...CORNER_IDS, 'power'], context, viewport),
+    ];
+  });
+}
+
+function drawImaging(
+  lenses: LensPair,
+  {
+    objectDistance,
+    imageDistance,
+    magnification,
+  }: Record<'objectDistance' | 'imageDistance' | 'magnification', number>,
+  context: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const separation = lenses[1].position;
+  const system = {
+    elements: lenses,
+    objectPosition: -objectDistance,
+    imagePosition: separation + imageDistance,
+  };
+  const layout = fitAxisLayout([system.objectPosition, separation, system.imagePosition], viewport);
+  // The heights, in object heights, at which the parallel and the central ray meet the first lens.
+  const aims = [1, 0];
+  const relativeHeights = aims.flatMap(aim =>
+    traceParaxialRay(aimFromObject(objectDistance, 1, aim), lenses).map(ray =>
+      Math.abs(ray.height),
+    ),
+  );
+  const height =
+    (layout.apertureRadius * MAX_HEIGHT_FRACTION) /
+    Math.max(Math.abs(magnification), ...relativeHeights);
+  const object = { position: system.objectPosition, height, isVirtual: objectDistance < 0 };
+  const image = {
+    position: system.imagePosition,
+    height: height * magnification,
+    isVirtual: imageDistance < 0,
+  };
+  const objectRow = image.position < 0 || object.isVirtual ? 1 : 0;
+  return [
+    drawAxis(layout, viewport),
+    ...drawLenses(lenses, layout),
+    ...aims.map(aim =>
+      drawParaxialRay(
+        `ray${aim}`,
+        aimFromObject(objectDistance, height, aim * height),
+        system,
+        layout,
+        viewport,
+      ),
+    ),
+    markAnswer(
+      'ray',
+      drawAxisDistance(
+        [separation, image.position],
+        context.createAnnotation('imageDistance'),
+        layout,
+        viewport,
+      ),
+      drawAxisArrow({ name: 'Image', ...image }, layout, viewport),
+    ),
+    drawAxisDistance(
+      [0, object.position],
+      context.createAnnotation('objectDistance'),
+      layout,
+      viewport,
+      objectRow,
+    ),
+    drawAxisArrow({ name: 'Object', ...object }, layout, viewport),
+    ...drawCornerLabels(CORNER_IDS, context, viewport),
+  ];
+}
+
+export const createLensPairDiagram: DiagramFactory = context => {
+  const { focalLength, objectDistance, imageDistance, magnification } = context.values;
+  const lenses = readLenses(context);
+  const lengths = [
+    ...lenses.flatMap(lens => [lens.position, lens.focalLength]),
+    focalLength,
+    objectDistance,
+  ]
+    .map(length => Math.abs(length ?? 0))
+    .filter(length => length > 0);
+  if (Math.max(...lengths) > MAX_LENGTH_RATIO * Math.min(...lengths)) {
+    return undefined;
+  }
+  if (objectDistance === undefined || imageDistance === undefined || magnification === undefined) {
+    return focalLength === undefined ? undefined : createBeamDrawing(lenses, focalLength, context);
+  }
+  const { objectSign } = getSignConvention(context.choices);
+  const imaging = { objectDistance: objectSign * objectDistance, imageDistance, magnification };
+  return createDrawing(describeRays({ kind: 'finite', ...imaging }), viewport =>
+    drawImaging(lenses, imaging, context, viewport),
+  );
+};

@@ -1,0 +1,72 @@
+import type { Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { computeSurfaceImage } from '../../optics/thinLens';
+import { drawBody } from '../../scene/bodies';
+import { createPolylinePath, formatPoint } from '../../scene/paths';
+import { locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
+import { drawAxis, drawAxisPoint } from '../../simulations/images/axisParts';
+import {
+  drawObjectAndImage,
+  drawPrincipalRays,
+  fitImageLayout,
+  type ImageModel,
+} from '../../simulations/images/imageScene';
+import { getSignConvention } from '../signConvention';
+import { createDrawing, drawMediumBand } from './diagramParts';
+import { createDistanceAnnotations, describeRays, drawCornerLabels } from './lensDiagrams';
+
+/** The rays bend in the plane of the vertex, so the curve is only a shallow sign of the shape. */
+const SAG_FRACTION = 0.08;
+
+function drawSecondMedium(
+  radius: number,
+  { origin }: AxisLayout,
+  { getMedium }: DiagramContext,
+  { width, height }: Viewport,
+): ScenePart {
+  // The body overhangs the canvas, which leaves only its curved face outlined.
+  const sag = Math.sign(radius) * height * SAG_FRACTION * 4;
+  const top = { x: origin.x + sag, y: origin.y - height };
+  const bottom = { x: top.x, y: origin.y + height };
+  const sides = createPolylinePath([
+    top,
+    { ...top, x: 2 * width },
+    { ...bottom, x: 2 * width },
+    bottom,
+  ]);
+  const face = `Q${formatPoint({ x: origin.x - sag, y: origin.y })} ${formatPoint(top)}Z`;
+  return drawBody('n2', sides + face, getMedium('n2'));
+}
+
+export const createSurfaceDiagram: DiagramFactory = context => {
+  const { n1, n2, radius, objectDistance: signedDistance } = context.values;
+  if (
+    n1 === undefined ||
+    n2 === undefined ||
+    radius === undefined ||
+    signedDistance === undefined
+  ) {
+    return undefined;
+  }
+  const objectDistance = getSignConvention(context.choices).objectSign * signedDistance;
+  const model: ImageModel = {
+    focalLength: (n2 * radius) / (n2 - n1),
+    indexRatio: n1 / n2,
+    objectDistance,
+    image: computeSurfaceImage(n1, n2, radius, objectDistance),
+  };
+  return createDrawing(describeRays(model.image), viewport => {
+    const layout = fitImageLayout(model, viewport, [radius, -radius]);
+    return [
+      drawMediumBand('n1', [0, viewport.height], context, viewport),
+      drawSecondMedium(radius, layout, context, viewport),
+      drawAxis(layout, viewport),
+      drawPrincipalRays(model, layout, viewport),
+      ...drawCornerLabels(['n2', 'n1'], context, viewport),
+      drawObjectAndImage(model, createDistanceAnnotations(context), layout, viewport),
+      drawAxisPoint('center', 'C', locateOnAxis(layout, radius), viewport),
+      ...drawCornerLabels(['radius'], context, viewport),
+    ];
+  });
+};

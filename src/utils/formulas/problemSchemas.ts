@@ -1,0 +1,32 @@
+// The schemas of the Calculator's stored data.
+import * as v from 'valibot';
+import type { CalculatorState, FormValues } from '../../types/calculator';
+import { countSchema, nullableStringSchema, type Schema } from '../forms/valueSchemas';
+import { mediumSchema } from '../materials/mediumSchemas';
+import { FORMULAS } from './formulas';
+import { getSolvableVariables } from './quantities';
+
+export const FORMULA_IDS = Object.values(FORMULAS).map(({ id }) => id);
+
+export const textRecordSchema = v.record(v.string(), v.string());
+export const mediumRecordSchema = v.record(v.string(), mediumSchema);
+
+function hasSolvableUnknown(form: FormValues): boolean {
+  const solvableIds = getSolvableVariables(form).map(({ id }) => id);
+  return form.solveFor === null ? solvableIds.length === 0 : solvableIds.includes(form.solveFor);
+}
+
+const formValuesSchema: Schema<FormValues> = v.object({
+  formulaId: v.picklist(FORMULA_IDS),
+  solveFor: nullableStringSchema,
+  choices: textRecordSchema,
+  texts: textRecordSchema,
+  media: mediumRecordSchema,
+});
+
+export const calculatorStateSchema: Schema<CalculatorState> = v.object({
+  formulaId: v.picklist(FORMULA_IDS),
+  forms: v.record(v.picklist(FORMULA_IDS), v.pipe(formValuesSchema, v.check(hasSolvableUnknown))),
+  rememberedChoices: textRecordSchema,
+  loadCount: countSchema,
+});

@@ -1,0 +1,64 @@
+// Which quantities a problem gives, and which it computes.
+import type { CalculatorInputs, ProblemSetting } from '../../types/calculator';
+import type { FormulaModel, Output, Quantity, Variable } from '../../types/formula';
+import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
+import { FORMULAS } from './formulas';
+
+type FormulaSetting = Omit<ProblemSetting, 'solveFor'>;
+
+export function getModel({ formulaId, choices }: FormulaSetting): FormulaModel {
+  return FORMULAS[formulaId].getModel(choices);
+}
+
+export function getVariables(setting: FormulaSetting): Variable[] {
+  return getModel(setting).getVariables(setting.choices);
+}
+
+export function getKnownVariables(setting: ProblemSetting): Variable[] {
+  return getVariables(setting).filter(({ id }) => id !== setting.solveFor);
+}
+
+export function isVariableRequired(
+  { isOptional, partnerId }: Variable,
+  { solveFor, values }: CalculatorInputs,
+): boolean {
+  return (
+    !isOptional || (partnerId !== undefined && (partnerId === solveFor || partnerId in values))
+  );
+}
+
+export function getMissingVariables(inputs: CalculatorInputs): Variable[] {
+  return getKnownVariables(inputs).filter(
+    variable => !(variable.id in inputs.values) && isVariableRequired(variable, inputs),
+  );
+}
+
+/** Returns the variables that "Solve for" offers: none for a formula with fixed outputs. */
+export function getSolvableVariables(setting: FormulaSetting): Variable[] {
+  const model = getModel(setting);
+  return getVariables(setting).filter(({ id }) => 'solvers' in model && id in model.solvers);
+}
+
+/** Returns the `solveFor` of a problem that gives `values`. */
+export function findUnknownId(inputs: Omit<CalculatorInputs, 'solveFor'>): string | null {
+  const unknown = getSolvableVariables(inputs).find(
+    ({ id, defaultValue, isOptional }) =>
+      !(id in inputs.values) && defaultValue === undefined && !isOptional,
+  );
+  return unknown?.id ?? null;
+}
+
+export function getOutputs(setting: FormulaSetting): Output[] {
+  return getModel(setting).getOutputs?.(setting.choices) ?? [];
+}
+
+/** Returns the computed quantities. The first is the main result. */
+export function getResultQuantities(setting: ProblemSetting): Quantity[] {
+  const unknowns = getVariables(setting).filter(({ id }) => id === setting.solveFor);
+  return [...unknowns, ...getOutputs(setting)];
+}
+
+/** Returns the symbol where plain text can show it, otherwise the name: "θ₁", "real depth". */
+export function getPlainLabel({ symbol, name }: Quantity): string {
+  return convertToPlainSymbol(symbol) ?? name;
+}

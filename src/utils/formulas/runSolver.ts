@@ -1,0 +1,98 @@
+import type { Choices } from '../../types/calculator';
+import type { FormulaModel, Quantity, Solver, SolverContext } from '../../types/formula';
+import type { DerivedOutputs, QuantityValues, Solution } from '../../types/solution';
+import { roundToSignificant } from '../math/rounding';
+import { findShortestCandidate, isSameResult } from './intermediateValues';
+import { formatTerm, markIntermediateResult, markResult } from './steps';
+import { isTerminatingDecimal } from './valueText';
+
+export interface SolverTask {
+  model: FormulaModel;
+  solve: Solver;
+  choices: Choices;
+  unknown: Quantity;
+  knownValues: QuantityValues;
+}
+
+type RoundValue = SolverContext['roundValue'];
+
+function createContext(
+  { model, choices, unknown }: SolverTask,
+  values: QuantityValues,
+  roundValue: RoundValue,
+): SolverContext<string> {
+  const terms = model.getVariables(choices).flatMap(({ id, unit }) => {
+    const value = values[id];
+    return value === undefined ? [] : [[id, formatTerm(value, unit)] as const];
+  });
+  function markUnknown(value: number): string {
+    return model.deriveOutputs === undefined
+      ? markResult(value, unknown.unit)
+      : markIntermediateResult(roundValue(value), unknown.unit);
+  }
+  return { choices, unknown, terms: Object.fromEntries(terms), roundValue, markUnknown };
+}
+
+/** Solves for the unknown, then derives the model's outputs from it. */
+function solveWithRounding(task: SolverTask, roundValue: RoundValue): Solution {
+  const { model, solve, unknown } = task;
+  const knownValues = Object.fromEntries(
+    Object.entries(task.knownValues).map(([id, value]) => [
+      id,
+      isTerminatingDecimal(value) ? value : roundValue(value),
+    ]),
+  );
+
+  function deriveOutputs(results: QuantityValues = {}): DerivedOutputs | undefined {
+    const result = results[unknown.id];
+    if (result === undefined) {
+      return undefined;
+    }
+    const values = { ...knownValues, [unknown.id]: roundValue(result) };
+    return model.deriveOutputs?.(values, createContext(task, values, roundValue));
+  }
+
+  const solution = solve(knownValues, createContext(task, knownValues, roundValue));
+  const outputs = deriveOutputs(solution.results);
+  if (solution.kind !== 'solved' || outputs === undefined) {
+    return solution;
+  }
+  const { alternativeResults } = solution;
+  return {
+    ...solution,
+    results: { ...solution.results, ...outputs.results },
+    alternativeResults: alternativeResults && {
+      ...alternativeResults,
+      ...deriveOutputs(alternativeResults)?.results,
+    },
+    textResults: outputs.textResults,
+    steps: [...solution.steps, ...outputs.steps],
+    notice: solution.notice ?? outputs.notice,
+  };
+}
+
+function hasSameResults(first: QuantityValues = {}, second: QuantityValues = {}): boolean {
+  return Object.keys({ ...first, ...second }).every(id => isSameResult(first[id], second[id]));
+}
+
+function isDisplayedAlike(first: Solution, second: Solution): boolean {
+  return (
+    first.notice?.title === second.notice?.title &&
+    hasSameResults(first.results, second.results) &&
+    hasSameResults(first.alternativeResults, second.alternativeResults)
+  );
+}
+
+/**
+ * Returns exact results, with the steps of a run in which every step uses the rounded numbers of
+ * the steps before it. That run has the fewest digits that give the same displayed results.
+ */
+export function runSolver(task: SolverTask): Solution {
+  const exactSolution = solveWithRounding(task, value => value);
+  const roundedSolution = findShortestCandidate(
+    count => solveWithRounding(task, value => roundToSignificant(value, count)),
+    candidate => isDisplayedAlike(candidate, exactSolution),
+  );
+  const { results, alternativeResults, textResults } = exactSolution;
+  return { ...(roundedSolution ?? exactSolution), results, alternativeResults, textResults };
+}

@@ -1,0 +1,136 @@
+import type { Point, Viewport } from '../../../types/geometry';
+import type { LabelAnchor, MediumTint, ScenePart, SceneTone } from '../../../types/scene';
+import { UP_DEG } from '../../math/angles';
+import { clampValue } from '../../math/rounding';
+import { movePoint } from '../../math/vectors';
+import { drawDimension, type Annotation } from '../../scene/annotations';
+import { drawArrow, drawDot } from '../../scene/apparatus';
+import { drawBody } from '../../scene/bodies';
+import { composeScene } from '../../scene/composeScene';
+import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { formatPoint } from '../../scene/paths';
+import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
+
+/** Half the greatest thickness of a lens, as a fraction of its half height. */
+export const LENS_THICKNESS_RATIO = 0.13;
+const WAIST_FRACTION = 0.2;
+const POINT_LABEL_OFFSETS_EM = [0, -0.6, 0.6].flatMap(x => [1.1, -1.1].map(y => ({ x, y })));
+const GLASS_TINT: MediumTint = { category: 'Glass', refractiveIndex: 1.5 };
+
+/** An object or an image. `height` is in points, and negative below the axis. */
+export interface AxisArrow {
+  name: 'Object' | 'Image';
+  position: number;
+  height: number;
+  isVirtual: boolean;
+}
+
+const ARROW_TONES: Record<AxisArrow['name'], SceneTone> = {
+  Object: 'success',
+  Image: 'refraction',
+};
+
+export function drawAxis({ origin: { y } }: AxisLayout, { width }: Viewport): ScenePart {
+  const axis = { start: { x: 0, y }, end: { x: width, y } };
+  return { guides: [{ id: 'axis', ...axis, tone: 'neutral', isDashed: false }] };
+}
+
+/**
+ * Draws a lens at `center`. Each of `bulges` is for one face: 1 for a convex one, 0 for a flat one
+ * and -1 for a concave one, or a fraction of that for the weaker face.
+ */
+export function drawLens(
+  id: string,
+  center: Point,
+  [leftBulge, rightBulge]: readonly [number, number],
+  { apertureRadius }: AxisLayout,
+  tint = GLASS_TINT,
+): ScenePart {
+  const sag = apertureRadius * LENS_THICKNESS_RATIO;
+  const totalBulge = leftBulge + rightBulge;
+  const halfRim = totalBulge > 0 ? 0 : sag * (WAIST_FRACTION - totalBulge / 2);
+  const rimX = center.x + (sag * (leftBulge - rightBulge)) / 4;
+  function formatOffset(x: number, y: number): string {
+    return formatPoint({ x: rimX + x, y: center.y + y * apertureRadius });
+  }
+  const path = [
+    `M${formatOffset(halfRim, -1)}`,
+    `Q${formatOffset(halfRim + 2 * sag * rightBulge, 0)} ${formatOffset(halfRim, 1)}`,
+    `L${formatOffset(-halfRim, 1)}`,
+    `Q${formatOffset(-halfRim - 2 * sag * leftBulge, 0)} ${formatOffset(-halfRim, -1)}Z`,
+  ].join('');
+  const outlines = [center.x - sag / 2, center.x + sag / 2].map(x => ({
+    start: { x, y: center.y - apertureRadius },
+    end: { x, y: center.y + apertureRadius },
+  }));
+  return { ...drawBody(id, path, tint), outlines };
+}
+
+/** Returns the `bulges` of a symmetric lens whose focal length or power is `signedValue`. */
+export function getSymmetricBulges(signedValue: number): [number, number] {
+  return [Math.sign(signedValue), Math.sign(signedValue)];
+}
+
+/** Marks and names a point on the axis, such as a focus, when it is in view. */
+export function drawAxisPoint(
+  id: string,
+  text: string,
+  center: Point,
+  viewport: Viewport,
+): ScenePart {
+  if (!isInView(center, viewport)) {
+    return {};
+  }
+  const content = { id, text, tone: 'neutral', variant: 'name', isOptional: true } as const;
+  const anchors = POINT_LABEL_OFFSETS_EM.map((offset): LabelAnchor => ({
+    ...movePoint(center, offset, viewport.labelFontSize),
+    alignment: 'center',
+  }));
+  return { ...drawDot(id, center, viewport), labels: [{ ...content, anchors }] };
+}
+
+/** Draws an object or an image, or points to it from the edge when it is out of view. */
+export function drawAxisArrow(
+  { name, position, height, isVirtual }: AxisArrow,
+  layout: AxisLayout,
+  viewport: Viewport,
+): ScenePart {
+  const id = name.toLowerCase();
+  const content = { id, text: name, tone: ARROW_TONES[name], variant: 'name' } as const;
+  const start = locateOnAxis(layout, position);
+  if (!isInView(start, viewport)) {
+    const isLeft = start.x < 0;
+    const center = { x: isLeft ? 0 : viewport.width, y: start.y - viewport.labelFontSize };
+    const target = { center, radius: EDGE_MARGIN / 2, headingDeg: isLeft ? 0 : 180 };
+    return drawLabelAround(
+      { ...content, text: isLeft ? `← ${name}` : `${name} →` },
+      target,
+      viewport,
+    );
+  }
+  const end = locateOnAxis(layout, position, height);
+  const target = { center: height > 0 ? end : start, radius: 0, headingDeg: UP_DEG };
+  return composeScene([
+    drawArrow(id, { start, end }, content.tone, viewport, isVirtual),
+    drawLabelAround(content, target, viewport),
+  ]);
+}
+
+/** Marks the distance between two positions. `rowIndex` 1 is just above 0, for an overlap. */
+export function drawAxisDistance(
+  positions: readonly [number, number],
+  annotation: Annotation,
+  layout: AxisLayout,
+  viewport: Viewport,
+  rowIndex = 0,
+): ScenePart {
+  const xs = positions.map(position =>
+    clampValue(locateOnAxis(layout, position).x, 0, viewport.width),
+  );
+  const y = layout.dimensionY - rowIndex * viewport.labelFontSize * 0.7;
+  const left = { x: Math.min(...xs), y };
+  const right = { x: Math.max(...xs), y };
+  // The label is below the lower row and above the upper one.
+  const segment = rowIndex === 0 ? { start: left, end: right } : { start: right, end: left };
+  return drawDimension(segment, annotation, viewport);
+}

@@ -1,0 +1,168 @@
+// The ray diagram of one thin lens or curved surface, at position 0. Distances are real-is-positive.
+import type { Viewport } from '../../../types/geometry';
+import type { Scene, ScenePart } from '../../../types/scene';
+import type { ParaxialImage } from '../../optics/thinLens';
+import type { Annotation } from '../../scene/annotations';
+import { markAnswer } from '../../scene/answers';
+import { composeScene } from '../../scene/composeScene';
+import { drawBanner } from '../../scene/labels';
+import { fitAxisLayout, locateOnAxis, type AxisLayout } from './axisLayout';
+import {
+  drawAxis,
+  drawAxisArrow,
+  drawAxisDistance,
+  drawAxisPoint,
+  drawLens,
+  getSymmetricBulges,
+} from './axisParts';
+import { aimFromObject, drawParaxialRay, type ParaxialSystem } from './paraxialRays';
+
+/** A distance is left out of view when it is this many times the second longest. */
+const MAX_DISTANCE_RATIO = 5;
+// These are fractions of the lens's half height.
+const MAX_OBJECT_HEIGHT = 0.55;
+const MAX_IMAGE_HEIGHT = 0.75;
+
+export interface ImageModel {
+  focalLength: number;
+  /** See `ParaxialElement`. */
+  indexRatio?: number;
+  objectDistance: number;
+  image: ParaxialImage;
+}
+
+export interface ImageLayout extends AxisLayout {
+  /** In points. */
+  objectHeight: number;
+}
+
+/** The labels of the marked distances. A distance without one is not marked. */
+export interface DistanceAnnotations {
+  objectDistance?: Annotation;
+  imageDistance?: Annotation;
+}
+
+/** Frames the object, the image and the `landmarks`, except the one of them that is far away. */
+export function fitImageLayout(
+  { focalLength, objectDistance, image }: ImageModel,
+  viewport: Viewport,
+  landmarks = [-focalLength, focalLength],
+): ImageLayout {
+  const imageDistance = image.kind === 'finite' ? image.imageDistance : Infinity;
+  const distances = [objectDistance, imageDistance, ...landmarks.slice(0, 1)].map(Math.abs);
+  const [, middleDistance = 0] = distances.sort((first, second) => first - second);
+  function isFramed(position: number): boolean {
+    return Math.abs(position) <= MAX_DISTANCE_RATIO * middleDistance;
+  }
+  const layout = fitAxisLayout(
+    [-objectDistance, imageDistance, ...landmarks].filter(isFramed),
+    viewport,
+  );
+  const heightFraction = Math.min(
+    isFramed(objectDistance) ? MAX_OBJECT_HEIGHT : Infinity,
+    image.kind === 'finite' && isFramed(imageDistance)
+      ? MAX_IMAGE_HEIGHT / Math.abs(image.magnification)
+      : Infinity,
+  );
+  return { ...layout, objectHeight: heightFraction * layout.apertureRadius };
+}
+
+export function createImageSystem(model: ImageModel): ParaxialSystem {
+  const { focalLength, indexRatio, objectDistance, image } = model;
+  return {
+    elements: [{ position: 0, focalLength, indexRatio }],
+    objectPosition: -objectDistance,
+    imagePosition: image.kind === 'finite' ? image.imageDistance : Infinity,
+  };
+}
+
+/** Draws the rays that arrive parallel, cross the center and leave parallel, where they fit. */
+export function drawPrincipalRays(
+  model: ImageModel,
+  layout: ImageLayout,
+  viewport: Viewport,
+): ScenePart {
+  const { objectDistance, image } = model;
+  const { objectHeight, apertureRadius } = layout;
+  const imageHeight = image.kind === 'finite' ? objectHeight * image.magnification : Infinity;
+  const system = createImageSystem(model);
+  return composeScene(
+    Object.entries({ parallel: objectHeight, central: 0, focal: imageHeight })
+      .filter(([, height]) => Math.abs(height) <= apertureRadius)
+      .map(([id, height]) =>
+        drawParaxialRay(
+          id,
+          aimFromObject(objectDistance, objectHeight, height),
+          system,
+          layout,
+          viewport,
+        ),
+      ),
+  );
+}
+
+/** Draws the object and the image, and marks their distances. */
+export function drawObjectAndImage(
+  { objectDistance, image }: ImageModel,
+  annotations: DistanceAnnotations,
+  layout: ImageLayout,
+  viewport: Viewport,
+): ScenePart {
+  function drawDistance(position: number, annotation?: Annotation, otherPosition = 0): ScenePart {
+    const isInsideOther = otherPosition / position >= 1;
+    return annotation
+      ? drawAxisDistance([0, position], annotation, layout, viewport, isInsideOther ? 1 : 0)
+      : {};
+  }
+
+  const height = layout.objectHeight;
+  const object = { position: -objectDistance, height, isVirtual: objectDistance < 0 };
+  const objectArrow = drawAxisArrow({ name: 'Object', ...object }, layout, viewport);
+  if (image.kind === 'atInfinity') {
+    return composeScene([
+      drawDistance(object.position, annotations.objectDistance),
+      objectArrow,
+      drawBanner('Image at infinity', 'refraction', viewport),
+    ]);
+  }
+  const { imageDistance: position, magnification } = image;
+  const imageArrow = { position, height: height * magnification, isVirtual: position < 0 };
+  return composeScene([
+    markAnswer('ray', drawDistance(position, annotations.imageDistance, object.position)),
+    drawDistance(object.position, annotations.objectDistance, position),
+    objectArrow,
+    markAnswer('ray', drawAxisArrow({ name: 'Image', ...imageArrow }, layout, viewport)),
+  ]);
+}
+
+/** Draws the axis, the lens, and F and 2F on both sides. */
+export function drawThinLens(
+  focalLength: number,
+  layout: AxisLayout,
+  viewport: Viewport,
+): ScenePart {
+  const foci = [-1, 1, -2, 2].map(multiple => {
+    const center = locateOnAxis(layout, multiple * Math.abs(focalLength));
+    return drawAxisPoint(
+      `focus${multiple}`,
+      Math.abs(multiple) === 1 ? 'F' : '2F',
+      center,
+      viewport,
+    );
+  });
+  const lens = drawLens('lens', layout.origin, getSymmetricBulges(focalLength), layout);
+  return composeScene([drawAxis(layout, viewport), lens, ...foci]);
+}
+
+export function buildImageScene(
+  model: ImageModel,
+  annotations: DistanceAnnotations,
+  layout: ImageLayout,
+  viewport: Viewport,
+): Scene {
+  return composeScene([
+    drawPrincipalRays(model, layout, viewport),
+    drawObjectAndImage(model, annotations, layout, viewport),
+    drawThinLens(model.focalLength, layout, viewport),
+  ]);
+}
