@@ -2,6 +2,7 @@ import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolki
 import { COLLECTION_NAMES } from '../utils/records/collections';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
+import { mysterySlice } from './inputs/mysterySlice';
 import { incomingLinkSlice } from './inputs/incomingLinkSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { simulationsSlice } from './inputs/simulationsSlice';
@@ -24,6 +25,7 @@ import { setupsSlice } from './records/setupsSlice';
 const reduceSlices = combineSlices(
   calculatorSlice,
   currentPracticalSlice,
+  mysterySlice,
   incomingLinkSlice,
   practiceRoundsSlice,
   simulationsSlice,

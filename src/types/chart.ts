@@ -16,7 +16,7 @@ export interface ChartSeries {
   points: readonly Point[];
   /** `spectrum` colors the line by x, which must be a wavelength in nm. */
   color: 'accentText' | 'refractionAngle' | 'textMuted' | 'spectrum';
-  style: 'solid' | 'dashed' | 'dots';
+  style: 'solid' | 'dashed';
 }
 
 export interface ChartData {

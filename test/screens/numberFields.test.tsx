@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { focusField } from '../support/keyboard';
 import { renderApp } from '../support/renderApp';
-import { pressButton, typeText } from '../support/userActions';
+import { pressButton, pressElement, selectExperiment, typeText } from '../support/userActions';
 
 const ANGLE_INPUT = 'lab-incidence-input';
 
@@ -26,6 +26,18 @@ test('incomplete text shows its error only after the field is left', async () =>
   fireEvent(screen.getByTestId(ANGLE_INPUT), 'blur');
 
   expect(screen.getByRole('alert')).toHaveTextContent('A number is missing at the end');
+});
+
+test('loading a set-up with the current angle discards rejected text', async () => {
+  await pressButton('Save set-up');
+  await typeText('setup-name-input', 'Same angle');
+  await pressButton('Save');
+  await typeText(ANGLE_INPUT, '95');
+
+  await pressButton('Saved set-ups');
+  await pressButton(/^Same angle/);
+
+  expect(screen.getByTestId(ANGLE_INPUT)).toHaveDisplayValue('45.0°');
 });
 
 describe('the key row', () => {
@@ -59,4 +71,31 @@ describe('the key row', () => {
 
     expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
   });
+});
+
+describe('a field in a sheet', () => {
+  const INDEX_INPUT = 'entered-index-input';
+
+  beforeEach(async () => {
+    await pressElement(screen.getByTestId('lab-top-picker'));
+    await pressButton(/Enter an index/);
+    await focusField(INDEX_INPUT);
+  });
+
+  test('has a key row, whose root sign alone is no error', async () => {
+    await pressButton('Square root');
+
+    expect(screen.getByTestId(INDEX_INPUT)).toHaveDisplayValue('√');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+test('a field with negative values uses the decimal pad', async () => {
+  await selectExperiment('lens');
+
+  const keyboardTypes = screen
+    .getAllByTestId(/^experiment-.*-input$/)
+    .map(input => input.props.keyboardType);
+
+  expect(new Set(keyboardTypes)).toEqual(new Set(['decimal-pad']));
 });

@@ -8,6 +8,9 @@ const ANGLES = ['10', '20', '30', '40', '50'];
 async function openMystery(page: Page, recordedAngles: string[] = []): Promise<void> {
   await openPreview(page);
   await selectExperiment(page, 'mystery');
+  if (recordedAngles.length > 0) {
+    await page.getByRole('switch', { name: 'Read θ₂ for me' }).click();
+  }
   for (const angle of recordedAngles) {
     await page.getByTestId('mystery-incidence-input').fill(angle);
     await pressButton(page, 'Record reading');
@@ -26,7 +29,7 @@ captureScene('mystery-answer', typeAnswer);
 
 captureScene('mystery-table', async page => {
   await openMystery(page, ANGLES);
-  return page.getByTestId('mystery-reading').nth(1);
+  return page.getByTestId('reading-2-incidence');
 });
 
 captureScene('mystery-result', async page => {
@@ -41,5 +44,6 @@ captureScene('mystery-new-round', async page => {
 
 captureScene('mystery-discard', async page => {
   await openMystery(page, ANGLES);
-  await pressButton(page, 'Back');
+  await pressButton(page, 'New round');
+  await pressButton(page, 'Random material');
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
 import { Chart, type ChartProps } from './Chart';
@@ -7,17 +6,11 @@ import { Chart, type ChartProps } from './Chart';
 interface ChartCardProps extends ChartProps {
   /** Shown under the chart. */
   caption?: string;
-  /** Takes the spare height of the parent. */
-  fillsHeight?: boolean;
 }
 
-export function ChartCard({
-  caption,
-  fillsHeight = false,
-  ...chartProps
-}: ChartCardProps): ReactElement {
+export function ChartCard({ caption, ...chartProps }: ChartCardProps): ReactElement {
   return (
-    <Card style={fillsHeight && styles.fill}>
+    <Card>
       <Chart {...chartProps} />
       {caption !== undefined && (
         <AppText variant="caption" color="textMuted">
@@ -27,7 +20,3 @@ export function ChartCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-});

@@ -1,5 +1,5 @@
 import { Fragment, memo, useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import type { ChartData, ChartSeries } from '../../types/chart';
 import type { Point, Rectangle, Size } from '../../types/geometry';
 import { projectChartPoint } from '../../utils/scene/chart';
@@ -45,13 +45,7 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
   function renderSeries({ id, points, color, style }: ChartSeries): ReactElement {
     const positions = points.map(getPosition);
     const stroke = color === 'spectrum' ? `url(#${spectrumId})` : colors[color];
-    return style === 'dots' ? (
-      <Fragment key={id}>
-        {positions.map(({ x, y }, index) => (
-          <Circle key={index} cx={x} cy={y} r={5} fill={colors.accent} stroke={stroke} />
-        ))}
-      </Fragment>
-    ) : (
+    return (
       <Path
         key={id}
         d={createPolylinePath(positions)}

@@ -3,19 +3,25 @@ import { Button } from '../../component/controls/Button';
 import { NumberField } from '../../component/controls/NumberField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
-import { formatSine, type Reading } from '../../utils/practical/readings';
+import type { Reading } from '../../types/practical';
+import { analyzeReadings, listFittedMeasurements } from '../../utils/practical/analyzeReadings';
+import { DEFAULT_METHOD } from '../../utils/practical/practicals';
+import { formatComputedValues } from '../../utils/practical/rowText';
 import { useIndexForm } from '../shared/useIndexForm';
 
 const METHOD_HINT = 'Divide sin θ₁ by sin θ₂.';
 
-/** Repeats the last row of the table, which the sheet covers. */
+/** Repeats one row of the table, which the sheet covers. */
 function formatHint(readings: readonly Reading[]): string {
-  const reading = readings.at(-1);
-  if (reading === undefined) {
+  const { measurements } = analyzeReadings(readings, DEFAULT_METHOD);
+  const [measurement] = listFittedMeasurements(measurements).sort(
+    (first, second) => second.incidenceDeg - first.incidenceDeg,
+  );
+  if (measurement === undefined) {
     return METHOD_HINT;
   }
-  const sines = `${formatSine(reading.incidenceDeg)} and ${formatSine(reading.refractionDeg)}`;
-  return `${METHOD_HINT} At your largest angle they are ${sines}.`;
+  const [incidenceSine, refractionSine] = formatComputedValues(measurement);
+  return `${METHOD_HINT} At your largest angle they are ${incidenceSine} and ${refractionSine}.`;
 }
 
 interface AnswerFormProps {

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { Divider } from '../../component/layout/Divider';
+import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
 import type { Medium } from '../../types/material';
 import { MaterialPickerSheet } from '../shared/materialList/MaterialPickerSheet';
-import { DiscardReadingsSheet } from './DiscardReadingsSheet';
 
 interface NewRoundSheetsProps {
   isMenuOpen: boolean;
@@ -72,8 +72,12 @@ export function NewRoundSheets({
         onPick={requestRound}
         onClose={() => setIsPickerOpen(false)}
       />
-      <DiscardReadingsSheet
+      <ConfirmSheet
         isVisible={pendingMedium !== null}
+        title="Discard your readings?"
+        message="This ends the round, and its table and graph are not kept."
+        confirmLabel="Discard"
+        cancelLabel="Keep them"
         onConfirm={startPendingRound}
         onCancel={() => setPendingMedium(null)}
       />

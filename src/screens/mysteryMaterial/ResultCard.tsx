@@ -11,26 +11,35 @@ import type { ColorName } from '../../component/theme/colors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 import type { Medium } from '../../types/material';
 import { getMediumLabel } from '../../utils/materials/media';
-import { gradeAnswer, type Accuracy } from '../../utils/practical/gradeAnswer';
+import type { Analysis } from '../../utils/practical/analyzeReadings';
+import { createFeedback, type Accuracy } from '../../utils/practical/mystery/feedback';
 import { formatFixed, formatIndex } from '../../utils/text/formatting';
 
-const FEEDBACK: Record<Accuracy, { message: string; color: ColorName }> = {
-  excellent: { message: 'An excellent measurement.', color: 'success' },
-  close: { message: 'Close. Readings at large angles are the most precise.', color: 'accentText' },
-  inaccurate: { message: 'Not quite. Divide the sines, not the angles.', color: 'danger' },
+const ACCURACY_COLORS: Record<Accuracy, ColorName> = {
+  excellent: 'success',
+  close: 'accentText',
+  inaccurate: 'danger',
 };
 
 interface ResultCardProps {
   medium: Medium;
   answer: number;
-  /** The slope of the best-fit line, or null when there is no line. */
-  slope: number | null;
+  analysis: Analysis;
   onNextRound(): void;
 }
 
-export function ResultCard({ medium, answer, slope, onNextRound }: ResultCardProps): ReactElement {
-  const { errorPercent, accuracy } = gradeAnswer(answer, medium.refractiveIndex);
-  const { message, color } = FEEDBACK[accuracy];
+export function ResultCard({
+  medium,
+  answer,
+  analysis,
+  onNextRound,
+}: ResultCardProps): ReactElement {
+  const { errorPercent, accuracy, message } = createFeedback(
+    answer,
+    medium.refractiveIndex,
+    analysis,
+  );
+  const color = ACCURACY_COLORS[accuracy];
   const name = getMediumLabel(medium);
   const indexText = formatIndex(medium.refractiveIndex);
   const errorText = `${formatFixed(errorPercent, 1)}%`;
@@ -59,9 +68,7 @@ export function ResultCard({ medium, answer, slope, onNextRound }: ResultCardPro
         <Statistic label="Actual index" value={indexText} valueTestID="mystery-index" />
         <Statistic label="Error" value={errorText} color={color} valueTestID="mystery-error" />
       </View>
-      <AppText variant="footnote" color="textMuted">
-        {slope === null ? message : `${message} Your line has a slope of ${formatFixed(slope, 3)}.`}
-      </AppText>
+      <AppText>{message}</AppText>
       <Button label="Next round" trailingIcon="arrow-right" onPress={onNextRound} />
     </Card>
   );

@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../component/controls/Button';
+import { NumberField } from '../../component/controls/NumberField';
+import { SwitchRow } from '../../component/controls/SwitchRow';
+import { announceMessage } from '../../component/hooks/useAnnouncement';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { Columns } from '../../component/layout/Columns';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { mysteryAssistanceToggled } from '../../store/inputs/mysterySlice';
+import { selectPrecision } from '../../store/records/settingsSlice';
+import type { MysteryRound, Reading } from '../../types/practical';
+import { validateAngleText } from '../../utils/practical/analyzeReadings';
+import { computeRefractionDeg } from '../../utils/practical/mystery/mysteryRound';
+import { MAX_READING_COUNT, READING_LIMIT_MESSAGE } from '../../utils/practical/practicals';
+import { formatDecimal, formatFixed, formatSpokenAngle } from '../../utils/text/formatting';
+
+/** The most decimals that the angle's own field shows. */
+const INCIDENCE_DECIMAL_COUNT = 3;
+
+interface ReadingFormProps {
+  round: MysteryRound;
+  isAssisted: boolean;
+  onRecord(reading: Reading): void;
+  onEnterAnswer(): void;
+}
+
+/** Records θ2 at the current angle of incidence: as typed, or as traced when `isAssisted`. */
+export function ReadingForm({
+  round,
+  isAssisted,
+  onRecord,
+  onEnterAnswer,
+}: ReadingFormProps): ReactElement {
+  const { medium, incidenceDeg, readings } = round;
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { isNarrow } = useWindowLayout();
+  const precision = useAppSelector(selectPrecision);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const incidenceText = formatDecimal(incidenceDeg, 0, INCIDENCE_DECIMAL_COUNT);
+  const refractionText = isAssisted
+    ? formatFixed(computeRefractionDeg(medium.refractiveIndex, incidenceDeg), precision)
+    : (typedText ?? '');
+  const validation = validateAngleText(refractionText);
+  const isRecorded =
+    isAssisted &&
+    readings.some(
+      reading =>
+        reading.incidenceText === incidenceText && reading.refractionText === refractionText,
+    );
+
+  function recordReading(): void {
+    if (readings.length >= MAX_READING_COUNT) {
+      showToast(READING_LIMIT_MESSAGE);
+    } else if (validation.kind === 'invalid') {
+      // Shows the error of an untouched field.
+      setTypedText(refractionText);
+    } else {
+      onRecord({ incidenceText, refractionText, isExcluded: false });
+      setTypedText(null);
+      // The keyboard hides part of the protractor, which the next reading needs.
+      Keyboard.dismiss();
+      announceMessage(
+        `Recorded: ${formatSpokenAngle(incidenceDeg, precision)} gives ${formatSpokenAngle(validation.value, precision)}`,
+      );
+    }
+  }
+
+  return (
+    <>
+      {!isAssisted && (
+        <NumberField
+          label="θ₂ on the protractor"
+          unit="°"
+          testID="mystery-refraction-input"
+          value={refractionText}
+          error={
+            typedText !== null && validation.kind === 'invalid' ? validation.message : undefined
+          }
+          onChangeText={setTypedText}
+          onSubmitEditing={recordReading}
+        />
+      )}
+      <View style={styles.buttons}>
+        <Columns>
+          <Button
+            label={isNarrow ? 'My answer' : 'Enter my answer'}
+            variant="secondary"
+            onPress={onEnterAnswer}
+          />
+          <Button
+            label={isRecorded ? 'Recorded' : 'Record reading'}
+            trailingIcon={isRecorded ? 'check' : undefined}
+            disabled={isRecorded}
+            onPress={recordReading}
+          />
+        </Columns>
+      </View>
+      <SwitchRow
+        icon="auto-fix"
+        label="Read θ₂ for me"
+        value={isAssisted}
+        onChange={value => dispatch(mysteryAssistanceToggled(value))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,46 @@
+import type { Medium } from '../../../types/material';
+import type { MysteryRound } from '../../../types/practical';
+import type { Simulation } from '../../../types/simulation';
+import { createIndexMedium } from '../../materials/media';
+import { AIR_INDEX, refractRay } from '../../optics/snell';
+import { boundarySimulation } from '../../simulations/boundary/boundarySimulation';
+import { FAMILIAR_MATERIAL_IDS } from '../materialComparison';
+
+/** Never returns `previousMaterialId`. `randomValue` is in [0, 1). */
+export function pickMysteryMaterialId(
+  randomValue: number,
+  previousMaterialId: string | null,
+): string {
+  const candidateIds = FAMILIAR_MATERIAL_IDS.filter(id => id !== previousMaterialId);
+  return candidateIds[Math.floor(randomValue * candidateIds.length)] ?? FAMILIAR_MATERIAL_IDS[0];
+}
+
+/** Returns θ2 of a ray from air. */
+export function computeRefractionDeg(refractiveIndex: number, incidenceDeg: number): number {
+  const refraction = refractRay(AIR_INDEX, refractiveIndex, incidenceDeg);
+  if (refraction.kind !== 'refracted') {
+    throw new Error(`Expected refractiveIndex >= ${AIR_INDEX}; received ${refractiveIndex}`);
+  }
+  return refraction.refractionDeg;
+}
+
+/** Keeps only the index: a category's color or an infrared mark would identify the material. */
+function hideMedium({ refractiveIndex }: Medium): Medium {
+  return { ...createIndexMedium(refractiveIndex), name: 'Unknown block' };
+}
+
+export function createMysterySimulation(
+  { medium, incidenceDeg, answer }: MysteryRound,
+  isAssisted: boolean,
+): Simulation {
+  const isRevealed = answer !== null;
+  return boundarySimulation.createSimulation({
+    values: {
+      incidenceDeg,
+      showProtractor: true,
+      showPartialReflection: false,
+      answerMode: isAssisted || isRevealed ? 'all' : 'rays',
+    },
+    media: { bottom: isRevealed ? medium : hideMedium(medium) },
+  });
+}
