@@ -14,3 +14,24 @@ test('a double tap on Next problem does not reveal the next solution', async ({ 
 
   await expect(page.getByRole('button', { name: 'Show solution' })).toBeVisible();
 });
+
+test('a double tap on the editor’s Save does not open an empty editor', async ({ page }) => {
+  await openPreview(page);
+  await page.getByTestId('tab-materials').click();
+  await pressButton(page, 'Add material');
+  await page.getByTestId('material-name-input').fill('Test resin');
+  await page.getByTestId('material-index-input').fill('1.56');
+
+  await page.getByRole('button', { name: 'Save material' }).dblclick();
+
+  await expect(page.getByRole('button', { name: /^Test resin, Custom/ })).toBeVisible();
+});
+
+test('a later tap on a sheet’s backdrop closes the sheet', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Save set-up');
+
+  await page.getByTestId('sheet-backdrop').click({ position: { x: 100, y: 100 } });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
