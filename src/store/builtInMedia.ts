@@ -1,5 +1,5 @@
-import { findBuiltInMaterial } from '../api/builtInMaterials';
-import type { Medium } from '../types/material';
+import { BUILT_IN_MATERIALS, findBuiltInMaterial } from '../api/builtInMaterials';
+import type { Material, Medium } from '../types/material';
 import { createMaterialMedium } from '../utils/materials/media';
 
 /** Returns the medium for a `materialId` that the app's own code or bundled data names. */
@@ -9,4 +9,8 @@ export function getBuiltInMedium(materialId: string): Medium {
     throw new Error(`Unknown built-in materialId "${materialId}"`);
   }
   return createMaterialMedium(material);
+}
+
+export function getBuiltInMaterials(): readonly Material[] {
+  return BUILT_IN_MATERIALS;
 }

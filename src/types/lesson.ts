@@ -1,4 +1,5 @@
 import type { CalculatorInputs } from './calculator';
+import type { SceneDrawing } from './lessonFigure';
 import type { InputValues } from './simulation';
 
 /** A `Simulation` that names its media by the IDs of built-in materials. Absent inputs have defaults. */
@@ -19,7 +20,8 @@ export type IllustrationId =
   | 'minimumDeviation';
 
 /** The subject of a decorative picture. */
-export type Artwork = SimulationPreset | { kind: 'illustration'; illustrationId: IllustrationId };
+export type Artwork =
+  SimulationPreset | SceneDrawing | { kind: 'illustration'; illustrationId: IllustrationId };
 
 type TryItTarget =
   | { screen: 'Lab' | 'Prism'; preset: SimulationPreset }

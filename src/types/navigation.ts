@@ -16,8 +16,8 @@ export type RootStackParamList = {
   /** `materialId` is null for a new material. */
   MaterialEditor: { materialId: string | null };
   Lesson: { lessonId: string };
-  /** `topicId` is null for a round of mixed topics. */
-  PracticeRound: { topicId: string | null };
+  /** Without `seed`, the topic's unfinished round is continued, or a new one is started. */
+  PracticeRound: { topicId: string; seed?: number };
   Settings: undefined;
   Transfer: undefined;
   /** `link` is one that the system delivered. */

@@ -1,29 +1,49 @@
 import { expect, test } from '@playwright/test';
-import { openPreview, pressButton } from './previewActions';
+import { enterClassCode, openPractice, openRound, submitAnswer } from './practiceActions';
+import { closeSheet, dragTouch, findCenter, pressButton } from './previewActions';
 
-test.beforeEach(async ({ page }) => {
-  await page.setViewportSize({ width: 568, height: 320 });
-  await openPreview(page);
-  await page.getByTestId('tab-learn').click();
-  await page.getByRole('radio', { name: 'Practice' }).click();
-  await page.getByTestId('practice-topic-snell').click();
-  await page.getByTestId('practice-answer').fill('500');
+test.describe('in landscape', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await openRound(page, 'snell');
+    await pressButton(page, 'Show hint');
+    await submitAnswer(page, '500');
+  });
+
+  test('feedback above an open hint is in view beside the question', async ({ page }) => {
+    await expect(page.getByRole('note')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('practice-question')).toBeInViewport({ ratio: 0.5 });
+  });
+
+  test('the answer is in view when the solution replaces the feedback', async ({ page }) => {
+    await pressButton(page, 'Show solution');
+
+    await expect(page.getByText(/^The answer is/)).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a ray dragged across the normal is graded', async ({ page }) => {
+  await openRound(page, 'drawRay');
+  const center = await findCenter(page.getByTestId('practice-canvas'));
+  const handle = await findCenter(page.getByTestId('practice-handle'));
+  await dragTouch(page, 'practice-handle', { x: 2 * (center.x - handle.x), y: 0 });
   await pressButton(page, 'Check answer');
+
+  await expect(page.getByText('Your ray is on the wrong side of the normal')).toBeVisible();
 });
 
-test('the explanation of a wrong answer scrolls into view in landscape', async ({ page }) => {
-  await expect(page.getByText(/^Write the formula down/)).toBeInViewport({ ratio: 1 });
-});
+test('a class code gives another browser profile the same question', async ({ page, browser }) => {
+  await openPractice(page);
+  await pressButton(page, /Mixed round/);
+  await pressButton(page, 'Class code');
+  const code = await page.getByTestId('class-code').innerText();
+  await closeSheet(page);
+  const pupilContext = await browser.newContext();
+  const pupilPage = await pupilContext.newPage();
+  await enterClassCode(pupilPage, code.toLowerCase());
 
-test('the question stays in view beside an explanation and a hint', async ({ page }) => {
-  await pressButton(page, 'Show hint');
-
-  await expect(page.getByRole('math')).toBeInViewport();
-  await expect(page.getByTestId('practice-question')).toBeInViewport({ ratio: 0.5 });
-});
-
-test('the answer is in view when the solution replaces the advice', async ({ page }) => {
-  await pressButton(page, 'Show solution');
-
-  await expect(page.getByText(/^The answer is/)).toBeInViewport({ ratio: 1 });
+  await expect(pupilPage.getByTestId('practice-question')).toHaveText(
+    await page.getByTestId('practice-question').innerText(),
+  );
+  await pupilContext.close();
 });

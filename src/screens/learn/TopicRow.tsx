@@ -5,10 +5,9 @@ import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectPracticeProgress } from '../../store/records/practiceProgressSlice';
+import type { PracticeTopic } from '../../types/practice';
 import type { PracticeProgress } from '../../types/records';
-import { FORMULAS } from '../../utils/formulas/formulas';
 import { describeScore } from '../../utils/practice/practiceRound';
-import type { PracticeTopic } from '../../utils/practice/practiceTopics';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { ThumbnailRow } from '../shared/ThumbnailRow';
 
@@ -27,7 +26,7 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
   const progress = useAppSelector(state =>
     selectPracticeProgress(state).find(entry => entry.topicId === topic.id),
   );
-  const { name } = FORMULAS[topic.id];
+  const { name } = topic;
   const detail = progress === undefined ? topic.summary : describeScore(progress);
   return (
     <ThumbnailRow

@@ -1,23 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { DECIMAL_INPUT_PROPS } from '../../component/controls/AppTextInput';
 import { Button } from '../../component/controls/Button';
 import { PillButton } from '../../component/controls/PillButton';
-import { TextField } from '../../component/controls/TextField';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Card } from '../../component/layout/Card';
 import { Formula } from '../../component/math/Formula';
 import { AppText } from '../../component/text/AppText';
-import { Notice } from '../../component/text/Notice';
 import { SPACING } from '../../component/theme/tokens';
-import type { PracticeProblem, RoundEntry } from '../../types/practice';
-import { validateNumberText } from '../../utils/forms/numberRules';
+import { useAppDispatch } from '../../store/hooks';
+import { answerChanged } from '../../store/inputs/practiceRoundsSlice';
+import type { CalculatedProblem, PracticeProblem } from '../../types/practice';
+import type { Answer, ProblemResponse } from '../../types/practiceRound';
 import { FORMULAS } from '../../utils/formulas/formulas';
-import { diagnoseAnswer } from '../../utils/practice/gradeAnswer';
-import { speakUnit } from '../../utils/text/speech';
-import type { EntryActions } from './useEntryActions';
+import { gradeAnswer } from '../../utils/practice/gradeAnswer';
+import { AnswerInput } from './answers/AnswerInput';
+import { ScrollTarget } from './AutoScrollPage';
+import { DiagnosisList } from './DiagnosisList';
+import { useRecordAttempt } from './useRecordAttempt';
 
-function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {
+function HintCard({ problem }: { problem: CalculatedProblem }): ReactElement {
   useAnnouncement(problem.hint);
   return (
     <Card>
@@ -30,88 +31,76 @@ function HintCard({ problem }: { problem: PracticeProblem }): ReactElement {
 }
 
 interface AnswerFormProps {
-  entry: RoundEntry;
-  actions: EntryActions;
-  /** Called when a diagnosis or a hint is laid out, which may be below the visible area. */
-  onAdviceLayout(): void;
+  problem: PracticeProblem;
+  response: ProblemResponse;
 }
 
-export function AnswerForm({ entry, actions, onAdviceLayout }: AnswerFormProps): ReactElement {
-  const { problem, answerText, lastWrongAnswer } = entry;
-  const { unit } = problem.unknown;
+export function AnswerForm({ problem, response }: AnswerFormProps): ReactElement {
+  const { answer, isChecked, attemptCount } = response;
+  const dispatch = useAppDispatch();
+  const recordAttempt = useRecordAttempt(problem);
   const [error, setError] = useState<string>();
   const [isHintShown, setIsHintShown] = useState(false);
-  const validation = validateNumberText(answerText, () => null, unit);
-  // A diagnosis is shown for as long as the field holds the answer that it explains.
-  const diagnosis =
-    validation.kind === 'valid' && validation.value === lastWrongAnswer
-      ? diagnoseAnswer(problem, lastWrongAnswer)
-      : null;
-  useAnnouncement(diagnosis && `${diagnosis.title}. ${diagnosis.message}`);
+  const checkedResult = isChecked ? gradeAnswer(problem, answer) : null;
+  const hasHint = problem.kind !== 'concept';
 
-  function handleChangeText(text: string): void {
+  function handleChange(changes: Answer): void {
     setError(undefined);
-    actions.changeAnswerText(text);
+    dispatch(answerChanged(changes));
   }
 
   function handleSubmit(): void {
-    if (validation.kind === 'invalid') {
-      setError(validation.message);
+    const result = gradeAnswer(problem, answer);
+    if (result.kind === 'invalid') {
+      setError(result.message);
       return;
     }
-    // The keyboard would cover the verdict.
+    // The keyboard would cover the feedback.
     Keyboard.dismiss();
-    actions.submitAnswer(validation.value);
+    recordAttempt(result.kind);
   }
 
   return (
     <>
-      <TextField
-        {...DECIMAL_INPUT_PROPS}
-        label="Your answer"
-        aria-label={unit === '' ? 'Your answer' : `Your answer, in ${speakUnit(unit)}`}
-        testID="practice-answer"
-        value={answerText}
+      <AnswerInput
+        problem={problem}
+        answer={answer}
         error={error}
-        accessory={
-          <AppText color="textMuted" aria-hidden style={styles.unit}>
-            {unit === '°' ? 'degrees' : unit}
-          </AppText>
-        }
-        onChangeText={handleChangeText}
-        onSubmitEditing={handleSubmit}
+        onChange={handleChange}
+        onSubmit={handleSubmit}
       />
       <Button label="Check answer" onPress={handleSubmit} />
-      {diagnosis !== null && (
-        <View onLayout={onAdviceLayout}>
-          <Notice tone="warning" title={diagnosis.title} message={diagnosis.message} />
-        </View>
+      {checkedResult?.kind === 'wrong' && (
+        <ScrollTarget key={attemptCount}>
+          <DiagnosisList diagnoses={checkedResult.diagnoses} />
+        </ScrollTarget>
       )}
-      <View style={styles.aids}>
-        <PillButton
-          variant="link"
-          icon="lightbulb-on-outline"
-          label={isHintShown ? 'Hide hint' : 'Show hint'}
-          onPress={() => setIsHintShown(!isHintShown)}
-        />
+      <View style={styles.helpButtons}>
+        {hasHint && (
+          <PillButton
+            variant="link"
+            icon="lightbulb-on-outline"
+            label={isHintShown ? 'Hide hint' : 'Show hint'}
+            onPress={() => setIsHintShown(!isHintShown)}
+          />
+        )}
         <PillButton
           variant="link"
           icon="eye-outline"
           label="Show solution"
-          onPress={actions.revealSolution}
+          onPress={() => recordAttempt('revealed')}
         />
       </View>
-      {isHintShown && (
-        <View onLayout={onAdviceLayout}>
+      {hasHint && isHintShown && (
+        <ScrollTarget>
           <HintCard problem={problem} />
-        </View>
+        </ScrollTarget>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  unit: { paddingRight: SPACING.md },
-  aids: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  helpButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   equation: { alignItems: 'center', paddingVertical: SPACING.xs },
 });

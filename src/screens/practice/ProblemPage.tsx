@@ -1,28 +1,25 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
-import { Notice } from '../../component/text/Notice';
 import { SPACING } from '../../component/theme/tokens';
-import type { PracticeRound, RoundEntry } from '../../types/practice';
-import { preventUnitBreaks } from '../../utils/text/text';
-import { formatAnswer } from '../../utils/practice/gradeAnswer';
+import { useAppDispatch } from '../../store/hooks';
+import { nextProblemRequested } from '../../store/inputs/practiceRoundsSlice';
+import type { PracticeProblem } from '../../types/practice';
+import type { PracticeRound, ProblemResponse } from '../../types/practiceRound';
 import { describePosition } from '../../utils/practice/practiceRound';
-import { expandUnits } from '../../utils/text/speech';
 import { AnswerForm } from './AnswerForm';
+import { AutoScrollPage } from './AutoScrollPage';
 import { OutcomeIcons } from './OutcomeIcons';
+import { ProblemSolution } from './ProblemSolution';
 import { QuestionCard } from './QuestionCard';
 import { RoundFooter } from './RoundFooter';
-import { useEntryActions } from './useEntryActions';
-import { WorkedSolution } from './WorkedSolution';
 
 function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
-  const position = describePosition(round);
+  const position = describePosition(round.currentIndex);
   useAnnouncement(position);
   return (
     <View style={styles.progress}>
@@ -34,44 +31,24 @@ function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
   );
 }
 
-function Verdict({ entry: { problem, outcome } }: { entry: RoundEntry }): ReactElement {
-  const title = outcome === 'revealed' ? 'Solution' : 'Correct';
-  const message = `The answer is ${formatAnswer(problem)}.`;
-  useAnnouncement(expandUnits(`${title}. ${message}`));
-  return (
-    <Notice
-      tone={outcome === 'revealed' ? 'info' : 'success'}
-      title={title}
-      message={preventUnitBreaks(message)}
-    />
-  );
-}
-
 interface ProblemPageProps {
   round: PracticeRound;
-  /** The current entry of `round`. */
-  entry: RoundEntry;
+  /** The current problem of `round`. */
+  problem: PracticeProblem;
+  response: ProblemResponse;
 }
 
-export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
-  const actions = useEntryActions(round.topicId, entry);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const reducesMotion = useReduceMotion();
+export function ProblemPage({ round, problem, response }: ProblemPageProps): ReactElement {
+  const dispatch = useAppDispatch();
   const { isShort, hasLargeText } = useWindowLayout();
-  // In a short window the question has its own column, so that advice cannot scroll it away.
+  // In a short window the question has its own column, so that feedback cannot scroll it away.
   const isSideBySide = isShort && !hasLargeText;
-  const isLast = round.currentIndex === round.entries.length - 1;
-  const isOpen = entry.outcome === null;
-  useEffect(() => {
-    // The verdict is at the top of its column, which advice may have scrolled.
-    if (isSideBySide && !isOpen) {
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [isSideBySide, isOpen]);
+  const isLast = round.currentIndex === round.responses.length - 1;
+  const { outcome } = response;
   const question = (
     <>
       <RoundProgress round={round} />
-      <QuestionCard problem={entry.problem} />
+      <QuestionCard problem={problem} showsAnswer={outcome !== null} />
     </>
   );
 
@@ -85,27 +62,20 @@ export function ProblemPage({ round, entry }: ProblemPageProps): ReactElement {
         </View>
       )}
       <View style={styles.answerColumn}>
-        <ScrollPage ref={scrollRef}>
+        <AutoScrollPage>
           {!isSideBySide && question}
-          {isOpen ? (
-            <AnswerForm
-              entry={entry}
-              actions={actions}
-              onAdviceLayout={() => scrollRef.current?.scrollToEnd({ animated: !reducesMotion })}
-            />
+          {outcome === null ? (
+            <AnswerForm problem={problem} response={response} />
           ) : (
-            <>
-              <Verdict entry={entry} />
-              <WorkedSolution problem={entry.problem} />
-            </>
+            <ProblemSolution problem={problem} outcome={outcome} />
           )}
-        </ScrollPage>
-        {!isOpen && (
+        </AutoScrollPage>
+        {outcome !== null && (
           <RoundFooter>
             <Button
               label={isLast ? 'See results' : 'Next problem'}
               trailingIcon="arrow-right"
-              onPress={actions.showNextProblem}
+              onPress={() => dispatch(nextProblemRequested())}
             />
           </RoundFooter>
         )}

@@ -9,15 +9,20 @@ import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
-import type { PracticeRound, RoundEntry } from '../../types/practice';
+import type { PracticeProblem } from '../../types/practice';
+import type { PracticeRound, ProblemOutcome } from '../../types/practiceRound';
 import { preventUnitBreaks } from '../../utils/text/text';
-import { formatAnswer } from '../../utils/practice/gradeAnswer';
 import { describeScore } from '../../utils/practice/practiceRound';
 import { OutcomeIcons } from './OutcomeIcons';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { RoundFooter } from './RoundFooter';
 
-function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): ReactElement {
+interface SummaryRowProps {
+  problem: PracticeProblem;
+  outcome?: ProblemOutcome | null;
+}
+
+function SummaryRow({ problem, outcome }: SummaryRowProps): ReactElement {
   const { label, icon, color } = OUTCOME_STYLES[outcome ?? 'open'];
   return (
     <View accessible style={styles.row}>
@@ -25,8 +30,8 @@ function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): Rea
       <View style={styles.rowText}>
         <View style={styles.rowHeading}>
           <AppText variant="bodyStrong">{label}</AppText>
-          <AppText variant="number" color="refractionAngle">
-            {formatAnswer(problem)}
+          <AppText variant="number" color="refractionAngle" style={styles.answer}>
+            {preventUnitBreaks(problem.answerText)}
           </AppText>
         </View>
         <AppText variant="footnote" color="textMuted">
@@ -39,15 +44,21 @@ function SummaryRow({ entry: { problem, outcome } }: { entry: RoundEntry }): Rea
 
 interface RoundSummaryProps {
   round: PracticeRound;
-  onRestart(): void;
+  problems: readonly PracticeProblem[];
+  /** Absent when there is nothing from which to make another round. */
+  onRestart?(): void;
   onClose(): void;
 }
 
-export function RoundSummary({ round, onRestart, onClose }: RoundSummaryProps): ReactElement {
-  const { entries } = round;
-  const correctCount = entries.filter(entry => entry.outcome === 'correct').length;
-  const score = describeScore({ correctCount, answerCount: entries.length });
-  const title = correctCount === entries.length ? 'Full marks' : 'Round complete';
+export function RoundSummary({
+  round,
+  problems,
+  onRestart,
+  onClose,
+}: RoundSummaryProps): ReactElement {
+  const correctCount = round.responses.filter(({ outcome }) => outcome === 'correct').length;
+  const score = describeScore({ correctCount, answerCount: problems.length });
+  const title = correctCount === problems.length ? 'Full marks' : 'Round complete';
   useAnnouncement(`${title}. ${score}`);
   return (
     <>
@@ -62,10 +73,10 @@ export function RoundSummary({ round, onRestart, onClose }: RoundSummaryProps): 
           </AppText>
         </View>
         <Card padding="rows">
-          {entries.map((entry, index) => (
+          {problems.map((problem, index) => (
             <Fragment key={index}>
               {index > 0 && <Divider />}
-              <SummaryRow entry={entry} />
+              <SummaryRow problem={problem} outcome={round.responses[index]?.outcome} />
             </Fragment>
           ))}
         </Card>
@@ -73,7 +84,7 @@ export function RoundSummary({ round, onRestart, onClose }: RoundSummaryProps): 
       <RoundFooter>
         <Columns>
           <Button label="Done" variant="secondary" onPress={onClose} />
-          <Button label="New round" onPress={onRestart} />
+          {onRestart && <Button label="New round" onPress={onRestart} />}
         </Columns>
       </RoundFooter>
     </>
@@ -85,6 +96,7 @@ const styles = StyleSheet.create({
   title: { marginTop: SPACING.sm, textAlign: 'center' },
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   rowText: { flex: 1, gap: SPACING.xs },
+  answer: { flexShrink: 1 },
   rowHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Figure } from '../../component/canvas/Figure';
 import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/layout/Card';
 import { StepList } from '../../component/math/StepList';
 import { SectionHeading } from '../../component/text/SectionHeading';
-import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch } from '../../store/hooks';
 import { calculatorLoaded } from '../../store/inputs/calculatorSlice';
-import type { PracticeProblem } from '../../types/practice';
+import type { CalculatedProblem } from '../../types/practice';
 import { useOpenTab } from '../shared/useOpenTab';
 
-const DIAGRAM_HEIGHT = 190;
-
-export function WorkedSolution({ problem }: { problem: PracticeProblem }): ReactElement {
+export function WorkedSolution({ problem }: { problem: CalculatedProblem }): ReactElement {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
 
@@ -25,13 +20,8 @@ export function WorkedSolution({ problem }: { problem: PracticeProblem }): React
   return (
     <>
       <SectionHeading title="Worked solution" />
-      <Card padding="none">
-        <View style={styles.steps}>
-          <StepList steps={problem.steps} />
-        </View>
-        {problem.diagram !== null && (
-          <Figure diagram={problem.diagram} height={DIAGRAM_HEIGHT} isRounded={false} />
-        )}
+      <Card>
+        <StepList steps={problem.steps} />
       </Card>
       <Button
         label="Open in Calculator"
@@ -42,7 +32,3 @@ export function WorkedSolution({ problem }: { problem: PracticeProblem }): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { padding: SPACING.md },
-});

@@ -1,6 +1,6 @@
 import type { IconName } from '../../component/text/Icon';
 import type { ColorName } from '../../component/theme/colors';
-import type { ProblemOutcome } from '../../types/practice';
+import type { ProblemOutcome } from '../../types/practiceRound';
 
 interface OutcomeStyle {
   label: string;

@@ -1,35 +1,55 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect, useMemo } from 'react';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
-  roundResumed,
-  roundStarted,
-  selectPracticeRound,
+  roundOpened,
+  selectMissedTemplateIds,
+  selectOpenRound,
+  selectUnfinishedRound,
 } from '../../store/inputs/practiceRoundsSlice';
-import type { PracticeRound } from '../../types/practice';
+import type { PracticeProblem } from '../../types/practice';
+import type { PracticeRound } from '../../types/practiceRound';
 import { generateRoundProblems } from '../../utils/practice/generateProblems';
-import { isFinished } from '../../utils/practice/practiceRound';
-import { createProblemSource } from '../../utils/practice/problemSource';
+import { createRoundDefinition } from '../../utils/practice/practiceRound';
 import { useDependencies } from '../shared/DependenciesContext';
 
-/** Continues the unfinished round of `topicId` or starts one. The function starts another. */
-export function usePracticeRound(topicId: string | null): [PracticeRound | undefined, () => void] {
+interface OpenRound {
+  /** Undefined until the round is opened, before the first frame. */
+  round: PracticeRound | undefined;
+  problems: PracticeProblem[];
+  startNewRound(): void;
+}
+
+/** Opens the round of `seed`. Without one, continues the unfinished round or starts a new one. */
+export function usePracticeRound(topicId: string, seed: number | undefined): OpenRound {
   const store = useAppStore();
   const { generateRandom } = useDependencies();
 
-  const startRound = useCallback(() => {
-    const source = createProblemSource(generateRandom, getBuiltInMedium);
-    store.dispatch(roundStarted({ topicId, problems: generateRoundProblems(topicId, source) }));
+  const startNewRound = useCallback(() => {
+    const missedTemplateIds = selectMissedTemplateIds(store.getState());
+    store.dispatch(
+      roundOpened(createRoundDefinition(topicId, generateRandom(), missedTemplateIds)),
+    );
   }, [store, topicId, generateRandom]);
 
   useLayoutEffect(() => {
-    const latestRound = selectPracticeRound(store.getState(), topicId);
-    if (latestRound === undefined || isFinished(latestRound)) {
-      startRound();
+    const definition =
+      seed === undefined
+        ? selectUnfinishedRound(store.getState(), topicId)?.definition
+        : { topicId, seed };
+    if (definition === undefined) {
+      startNewRound();
     } else {
-      store.dispatch(roundResumed({ topicId }));
+      store.dispatch(roundOpened(definition));
     }
-  }, [store, topicId, startRound]);
+  }, [store, topicId, seed, startNewRound]);
 
-  return [useAppSelector(state => selectPracticeRound(state, topicId)), startRound];
+  const openRound = useAppSelector(selectOpenRound);
+  const round = openRound?.definition.topicId === topicId ? openRound : undefined;
+  const definition = round?.definition;
+  const problems = useMemo(
+    () => (definition === undefined ? [] : generateRoundProblems(definition, getBuiltInMedium)),
+    [definition],
+  );
+  return { round, problems, startNewRound };
 }

@@ -1,59 +1,91 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PracticeProblem, PracticeRound, RoundEntry } from '../../types/practice';
+import type {
+  Answer,
+  PracticeState,
+  ProblemResponse,
+  RoundDefinition,
+} from '../../types/practiceRound';
+import { createRound, isFinished, isInProgress } from '../../utils/practice/practiceRound';
 
-type RoundAction<Fields = unknown> = PayloadAction<Pick<PracticeRound, 'topicId'> & Fields>;
+/** The round that was opened longest ago is dropped beyond this count. */
+const MAX_ROUND_COUNT = 30;
 
-/** One round per topic, the last opened first. A round outlives its screen but is not stored. */
-const initialState: PracticeRound[] = [];
+const initialState: PracticeState = { rounds: [], missedTemplateIds: [] };
 
-function findRound(rounds: PracticeRound[], topicId: string | null): PracticeRound | undefined {
-  return rounds.find(round => round.topicId === topicId);
+export type AttemptResult = 'correct' | 'wrong' | 'revealed';
+
+interface Attempt {
+  templateId: string;
+  result: AttemptResult;
 }
 
-/** Returns `round` followed by the rounds of the other topics. */
-function prependRound(rounds: PracticeRound[], round: PracticeRound): PracticeRound[] {
-  return [round, ...rounds.filter(({ topicId }) => topicId !== round.topicId)];
+function findCurrentResponse({ rounds: [round] }: PracticeState): ProblemResponse | undefined {
+  return round?.responses[round.currentIndex];
 }
 
+/** Every action but `roundOpened` applies to the round that was opened last. */
 export const practiceRoundsSlice = createSlice({
   name: 'practiceRounds',
   initialState,
   reducers: {
-    roundStarted(state, { payload }: RoundAction<{ problems: PracticeProblem[] }>) {
-      const { topicId, problems } = payload;
-      const entries = problems.map(problem => ({
-        problem,
-        answerText: '',
-        lastWrongAnswer: null,
-        outcome: null,
-      }));
-      return prependRound(state, { topicId, entries, currentIndex: 0 });
+    /** Resumes the round of that topic and seed, or starts it. */
+    roundOpened(state, { payload }: PayloadAction<RoundDefinition>) {
+      const openedRound =
+        state.rounds.find(
+          ({ definition }) =>
+            definition.topicId === payload.topicId && definition.seed === payload.seed,
+        ) ?? createRound(payload);
+      const otherRounds = state.rounds.filter(round => round !== openedRound && !isFinished(round));
+      const rounds = [isFinished(openedRound) ? createRound(payload) : openedRound, ...otherRounds];
+      state.rounds = rounds.slice(0, MAX_ROUND_COUNT);
     },
-    roundResumed(state, { payload }: RoundAction) {
-      const round = findRound(state, payload.topicId);
-      return round === undefined ? state : prependRound(state, round);
-    },
-    currentEntryChanged(state, { payload }: RoundAction<{ changes: Partial<RoundEntry> }>) {
-      const round = findRound(state, payload.topicId);
-      const entry = round?.entries[round.currentIndex];
-      if (entry !== undefined) {
-        Object.assign(entry, payload.changes);
+    answerChanged(state, { payload }: PayloadAction<Answer>) {
+      const response = findCurrentResponse(state);
+      if (response?.outcome === null) {
+        response.answer = { ...response.answer, ...payload };
+        response.isChecked = false;
       }
     },
-    nextProblemRequested(state, { payload }: RoundAction) {
-      const round = findRound(state, payload.topicId);
+    attemptMade(state, { payload: { templateId, result } }: PayloadAction<Attempt>) {
+      const response = findCurrentResponse(state);
+      if (response?.outcome !== null) {
+        return;
+      }
+      const isFirstAttempt = response.attemptCount === 0;
+      if (isFirstAttempt) {
+        const otherIds = state.missedTemplateIds.filter(id => id !== templateId);
+        state.missedTemplateIds = result === 'correct' ? otherIds : [templateId, ...otherIds];
+      }
+      response.attemptCount += 1;
+      response.isChecked = true;
+      if (result !== 'wrong') {
+        response.outcome = result === 'correct' && !isFirstAttempt ? 'corrected' : result;
+      }
+    },
+    nextProblemRequested(state) {
+      const [round] = state.rounds;
       // The second tap of a double tap finds an open problem, and must not skip it.
-      if (round?.entries[round.currentIndex]?.outcome) {
+      if (round && findCurrentResponse(state)?.outcome) {
         round.currentIndex += 1;
       }
     },
   },
   selectors: {
-    selectPracticeRounds: state => state,
-    selectPracticeRound: findRound,
+    selectOpenRound: state => state.rounds[0],
+    selectCurrentResponse: findCurrentResponse,
+    selectRoundInProgress: state => state.rounds.find(isInProgress),
+    selectUnfinishedRound: (state, topicId: string) =>
+      state.rounds.find(round => round.definition.topicId === topicId && !isFinished(round)),
+    selectMissedTemplateIds: state => state.missedTemplateIds,
   },
 });
 
-export const { roundStarted, roundResumed, currentEntryChanged, nextProblemRequested } =
+export const { roundOpened, answerChanged, attemptMade, nextProblemRequested } =
   practiceRoundsSlice.actions;
-export const { selectPracticeRounds, selectPracticeRound } = practiceRoundsSlice.selectors;
+export const {
+  selectOpenRound,
+  selectCurrentResponse,
+  selectRoundInProgress,
+  selectUnfinishedRound,
+  selectMissedTemplateIds,
+} = practiceRoundsSlice.selectors;

@@ -1,5 +1,6 @@
 import type { Schema } from '../../utils/forms/valueSchemas';
 import { calculatorStateSchema } from '../../utils/formulas/problemSchemas';
+import { practiceStateSchema } from '../../utils/practice/practiceStateSchema';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
 import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
@@ -9,4 +10,5 @@ export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootSt
   calculator: calculatorStateSchema,
   simulations: simulationsStateSchema,
   currentPractical: currentPracticalStateSchema,
+  practiceRounds: practiceStateSchema,
 };

@@ -128,7 +128,12 @@ export function buildArtworkScene(
   getMedium: MediumLookup,
   viewport: Viewport,
 ): Scene {
-  return artwork.kind === 'illustration'
-    ? ILLUSTRATION_BUILDERS[artwork.illustrationId](getMedium, viewport)
-    : buildFigureScene(resolvePreset(artwork, getMedium), viewport);
+  switch (artwork.kind) {
+    case 'illustration':
+      return ILLUSTRATION_BUILDERS[artwork.illustrationId](getMedium, viewport);
+    case 'simulation':
+      return buildFigureScene(resolvePreset(artwork, getMedium), viewport);
+    case 'scene':
+      return artwork.buildScene(viewport);
+  }
 }

@@ -1,59 +1,99 @@
-import type { PracticeProblem } from '../../types/practice';
-import { formatAnswer } from './gradeAnswer';
-import { findTopic, PRACTICE_TOPICS, type PracticeTopic } from './practiceTopics';
-import type { ProblemSource, ProblemTemplate } from './problemSource';
-import { solveStatement } from './solveStatement';
+import type { MediumLookup } from '../../types/lessonFigure';
+import type { PracticeProblem, ProblemContent, ProblemSource } from '../../types/practice';
+import type { RoundDefinition } from '../../types/practiceRound';
+import { MIXED_TOPIC_ID, TEMPLATES, TOPIC_GROUPS, type Template } from './practiceTopics';
+import { createProblemSource } from './problemSource';
 
-const ROUND_LENGTH = 5;
+/**
+ * Increment this when any seed gives different problems or a different Mystery material. Class
+ * codes and stored rounds of another version are rejected.
+ */
+export const GENERATOR_VERSION = 1;
 
-/** Most statements are usable, so only a faulty template reaches this count. */
+/** A round's seed is an integer in [0, `ROUND_SEED_COUNT`), which fits in a class code. */
+export const ROUND_SEED_COUNT = 5000;
+
+const MIXED_GROUPS = ['calculation', 'concept', 'calculation', 'drawing', 'calculation'] as const;
+export const ROUND_LENGTH = MIXED_GROUPS.length;
+
+/** Most random choices are usable, so only a faulty template reaches this count. */
 const MAX_ATTEMPT_COUNT = 200;
 
-function revealsAnswer(earlier: PracticeProblem, problem: PracticeProblem): boolean {
-  const answerText = formatAnswer(problem);
-  return formatAnswer(earlier) === answerText || earlier.question.includes(answerText);
+function listTemplates(topicId: string): Template[] {
+  return TEMPLATES.filter(template => template.topicId === topicId);
+}
+
+/** Truncates or repeats `templates` to `ROUND_LENGTH`. */
+function fillRound(templates: Template[]): Template[] {
+  return Array<Template[]>(ROUND_LENGTH).fill(templates).flat().slice(0, ROUND_LENGTH);
+}
+
+function pickMixedTemplates({ pickItem }: ProblemSource): Template[] {
+  const templates: Template[] = [];
+  for (const group of MIXED_GROUPS) {
+    const unusedTopics = TOPIC_GROUPS[group].topics.filter(
+      topic => !templates.some(({ topicId }) => topicId === topic.id),
+    );
+    templates.push(pickItem(listTemplates(pickItem(unusedTopics).id)));
+  }
+  return templates;
+}
+
+/** Fewer than `ROUND_LENGTH` missed templates are followed by others of the same topics. */
+function pickReviewTemplates(templateIds: readonly string[], source: ProblemSource): Template[] {
+  const missedTemplates = templateIds.flatMap(id =>
+    TEMPLATES.filter(template => template.id === id),
+  );
+  const relatedTemplates = TEMPLATES.filter(
+    ({ id, topicId }) =>
+      !templateIds.includes(id) && missedTemplates.some(missed => missed.topicId === topicId),
+  );
+  return fillRound([...missedTemplates, ...source.shuffleItems(relatedTemplates)]);
+}
+
+function pickTemplates(
+  { topicId, reviewTemplateIds }: RoundDefinition,
+  source: ProblemSource,
+): Template[] {
+  if (reviewTemplateIds !== undefined) {
+    return pickReviewTemplates(reviewTemplateIds, source);
+  }
+  return topicId === MIXED_TOPIC_ID
+    ? pickMixedTemplates(source)
+    : fillRound(source.shuffleItems(listTemplates(topicId)));
+}
+
+function revealsAnswer(earlier: ProblemContent, { kind, answerText }: ProblemContent): boolean {
+  // A concept question has no other variant, and its answer means nothing without it.
+  return (
+    kind !== 'concept' &&
+    (earlier.answerText === answerText || earlier.question.includes(answerText))
+  );
 }
 
 function generateProblem(
-  topic: PracticeTopic,
-  template: ProblemTemplate,
+  { id, topicId, createProblem }: Template,
   source: ProblemSource,
-  earlierProblems: readonly PracticeProblem[],
+  earlierProblems: readonly ProblemContent[],
 ): PracticeProblem {
-  const air = source.pickMedium(['air']);
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-    const statement = template(source);
-    const problem = statement && solveStatement(topic.id, statement, air);
+    const problem = createProblem(source);
     if (problem !== null && !earlierProblems.some(earlier => revealsAnswer(earlier, problem))) {
-      return problem;
+      return { ...problem, topicId, templateId: id };
     }
   }
-  throw new Error(`No usable problem for topic "${topic.id}" in ${MAX_ATTEMPT_COUNT} attempts`);
+  throw new Error(`No usable problem for template "${id}" in ${MAX_ATTEMPT_COUNT} attempts`);
 }
 
-/** Picks one of `items` that `history` contains least often, and appends it to `history`. */
-function pickLeastUsed<Item>(items: readonly Item[], history: Item[], source: ProblemSource): Item {
-  const useCounts = items.map(item => history.filter(used => used === item).length);
-  const item = source.pickItem(
-    items.filter((_, index) => useCounts[index] === Math.min(...useCounts)),
-  );
-  history.push(item);
-  return item;
-}
-
-/** Generates a round that repeats topics and templates as little as possible. */
+/** A pure function of `definition`, which is therefore all that storage or a class code holds. */
 export function generateRoundProblems(
-  topicId: string | null,
-  source: ProblemSource,
+  definition: RoundDefinition,
+  getMedium: MediumLookup,
 ): PracticeProblem[] {
-  const selectedTopic = findTopic(topicId);
-  const usedTopics: PracticeTopic[] = [];
-  const usedTemplates: ProblemTemplate[] = [];
+  const source = createProblemSource(definition.seed, getMedium);
   const problems: PracticeProblem[] = [];
-  while (problems.length < ROUND_LENGTH) {
-    const topic = selectedTopic ?? pickLeastUsed(PRACTICE_TOPICS, usedTopics, source);
-    const template = pickLeastUsed(topic.templates, usedTemplates, source);
-    problems.push(generateProblem(topic, template, source, problems));
+  for (const template of pickTemplates(definition, source)) {
+    problems.push(generateProblem(template, source, problems));
   }
   return problems;
 }

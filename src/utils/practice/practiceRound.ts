@@ -1,30 +1,47 @@
-import type { PracticeRound, RoundEntry } from '../../types/practice';
+import type { PracticeRound, ProblemResponse, RoundDefinition } from '../../types/practiceRound';
 import type { PracticeProgress } from '../../types/records';
-import { isCorrectAnswer } from './gradeAnswer';
+import { GENERATOR_VERSION, ROUND_LENGTH, ROUND_SEED_COUNT } from './generateProblems';
+import { REVIEW_TOPIC_ID } from './practiceTopics';
 
-/** Only the first attempt at a problem counts toward a topic's progress. */
-export function isAttempted({ lastWrongAnswer, outcome }: RoundEntry): boolean {
-  return lastWrongAnswer !== null || outcome !== null;
+const EMPTY_RESPONSE: ProblemResponse = {
+  answer: {},
+  isChecked: false,
+  attemptCount: 0,
+  outcome: null,
+};
+
+/** `randomValue` is in [0, 1). A review round requires at least one of `missedTemplateIds`. */
+export function createRoundDefinition(
+  topicId: string,
+  randomValue: number,
+  missedTemplateIds: readonly string[],
+): RoundDefinition {
+  const definition = { topicId, seed: Math.floor(randomValue * ROUND_SEED_COUNT) };
+  return topicId === REVIEW_TOPIC_ID
+    ? { ...definition, reviewTemplateIds: missedTemplateIds.slice(0, ROUND_LENGTH) }
+    : definition;
 }
 
-export function isFinished({ entries, currentIndex }: PracticeRound): boolean {
-  return currentIndex === entries.length;
+export function createRound(definition: RoundDefinition): PracticeRound {
+  const responses = Array.from({ length: ROUND_LENGTH }, () => ({ ...EMPTY_RESPONSE }));
+  return { definition, generatorVersion: GENERATOR_VERSION, responses, currentIndex: 0 };
+}
+
+export function isFinished({ responses, currentIndex }: PracticeRound): boolean {
+  return currentIndex === responses.length;
 }
 
 export function isInProgress(round: PracticeRound): boolean {
-  return !isFinished(round) && round.entries.some(isAttempted);
+  return (
+    !isFinished(round) &&
+    round.responses.some(
+      ({ answer, outcome }) => outcome !== null || Object.keys(answer).length > 0,
+    )
+  );
 }
 
-/** Returns the changes to `entry` after the user submits `value`. */
-export function applyAnswer(entry: RoundEntry, value: number): Partial<RoundEntry> {
-  if (!isCorrectAnswer(entry.problem, value)) {
-    return { lastWrongAnswer: value };
-  }
-  return { outcome: isAttempted(entry) ? 'corrected' : 'correct' };
-}
-
-export function describePosition({ entries, currentIndex }: PracticeRound): string {
-  return `Problem ${currentIndex + 1} of ${entries.length}`;
+export function describePosition(problemIndex: number): string {
+  return `Problem ${problemIndex + 1} of ${ROUND_LENGTH}`;
 }
 
 export function describeScore({

@@ -1,95 +1,97 @@
-import type { FormulaId } from '../../types/calculator';
-import type { Artwork, IllustrationId } from '../../types/lesson';
-import { FORMULAS } from '../formulas/formulas';
-import type { ProblemTemplate } from './problemSource';
-import { APPARENT_DEPTH_TEMPLATES } from './topics/apparentDepthProblems';
-import { BREWSTER_TEMPLATES } from './topics/brewsterProblems';
-import { CRITICAL_ANGLE_TEMPLATES } from './topics/criticalAngleProblems';
-import { FIBRE_TEMPLATES } from './topics/fibreProblems';
-import { LIGHT_SPEED_TEMPLATES } from './topics/lightSpeedProblems';
-import { MINIMUM_DEVIATION_TEMPLATES } from './topics/minimumDeviationProblems';
-import { SNELL_TEMPLATES } from './topics/snellProblems';
-import { TRAVEL_TIME_TEMPLATES } from './topics/travelTimeProblems';
-import { WAVELENGTH_TEMPLATES } from './topics/wavelengthProblems';
+import type { PracticeTopic, ProblemTemplates } from '../../types/practice';
+import { BOUNDARY_QUESTIONS } from './concepts/boundaryQuestions';
+import { COLOR_QUESTIONS } from './concepts/colorQuestions';
+import { createConceptTemplates } from './concepts/conceptTemplates';
+import { LENS_QUESTIONS } from './concepts/lensQuestions';
+import { REFLECTION_QUESTIONS } from './concepts/reflectionQuestions';
+import { CALCULATION_TOPICS } from './topics/calculationTopics';
+import { IMAGE_TEMPLATES } from './topics/imageProblems';
+import { RAY_TEMPLATES } from './topics/rayProblems';
+import { createExperimentArtwork, createLensArtwork } from './topics/topicArtwork';
 
-export interface PracticeTopic {
-  id: FormulaId;
-  summary: string;
-  templates: readonly ProblemTemplate[];
-  artwork: Artwork;
-}
+export const MIXED_TOPIC_ID = 'mixed';
+export const REVIEW_TOPIC_ID = 'review';
 
-function createIllustrationArtwork(illustrationId: IllustrationId): Artwork {
-  return { kind: 'illustration', illustrationId };
-}
-
-function createExperimentArtwork(simulationId: string): Artwork {
-  return { kind: 'simulation', simulationId };
-}
-
-export const PRACTICE_TOPICS: readonly PracticeTopic[] = [
+const DRAWING_TOPICS: readonly PracticeTopic[] = [
   {
-    id: 'snell',
-    summary: 'Find an angle or an index',
-    templates: SNELL_TEMPLATES,
-    artwork: createIllustrationArtwork('rayFan'),
+    id: 'drawRay',
+    name: 'Draw the ray',
+    summary: 'Drag it to where the light goes',
+    templates: RAY_TEMPLATES,
+    artwork: createExperimentArtwork('boundary'),
   },
   {
-    id: 'criticalAngle',
-    summary: 'Where total reflection begins',
-    templates: CRITICAL_ANGLE_TEMPLATES,
-    artwork: createIllustrationArtwork('totalReflection'),
-  },
-  {
-    id: 'lightSpeed',
-    summary: 'How much a medium slows it',
-    templates: LIGHT_SPEED_TEMPLATES,
-    artwork: createIllustrationArtwork('lightRace'),
-  },
-  {
-    id: 'wavelength',
-    summary: 'How it shrinks in a medium',
-    templates: WAVELENGTH_TEMPLATES,
-    artwork: createIllustrationArtwork('wavefronts'),
-  },
-  {
-    id: 'travelTime',
-    summary: 'Through water, ice and fibres',
-    templates: TRAVEL_TIME_TEMPLATES,
-    artwork: createIllustrationArtwork('lightPulses'),
-  },
-  {
-    id: 'apparentDepth',
-    summary: 'How deep things really are',
-    templates: APPARENT_DEPTH_TEMPLATES,
-    artwork: createExperimentArtwork('depth'),
-  },
-  {
-    id: 'brewster',
-    summary: 'Where a reflection is polarised',
-    templates: BREWSTER_TEMPLATES,
-    artwork: createIllustrationArtwork('splitRay'),
-  },
-  {
-    id: 'minimumDeviation',
-    summary: 'The smallest turn in a prism',
-    templates: MINIMUM_DEVIATION_TEMPLATES,
-    artwork: createIllustrationArtwork('minimumDeviation'),
-  },
-  {
-    id: 'fibre',
-    summary: 'Which rays a fibre accepts',
-    templates: FIBRE_TEMPLATES,
-    artwork: createExperimentArtwork('fibre'),
+    id: 'placeImage',
+    name: 'Place the image',
+    summary: 'Complete a lens’s ray diagram',
+    templates: IMAGE_TEMPLATES,
+    artwork: createLensArtwork(10, 30, 5),
   },
 ];
 
-/** Returns undefined for the mixed round, whose `topicId` is null. */
-export function findTopic(topicId: string | null): PracticeTopic | undefined {
+const CONCEPT_TOPICS: readonly PracticeTopic[] = [
+  {
+    id: 'boundaryConcepts',
+    name: 'At a boundary',
+    summary: 'What changes, what stays and why',
+    templates: createConceptTemplates(BOUNDARY_QUESTIONS),
+    artwork: createExperimentArtwork('block'),
+  },
+  {
+    id: 'reflectionConcepts',
+    name: 'Total reflection',
+    summary: 'Diamonds, fibres and periscopes',
+    templates: createConceptTemplates(REFLECTION_QUESTIONS),
+    artwork: createExperimentArtwork('halfDisc'),
+  },
+  {
+    id: 'colorConcepts',
+    name: 'Colours and illusions',
+    summary: 'Prisms, rainbows, pools and mirages',
+    templates: createConceptTemplates(COLOR_QUESTIONS),
+    artwork: createExperimentArtwork('raindrop'),
+  },
+  {
+    id: 'lensConcepts',
+    name: 'Lenses and the eye',
+    summary: 'How images really form',
+    templates: createConceptTemplates(LENS_QUESTIONS),
+    artwork: createLensArtwork(-10, 25, 5),
+  },
+];
+
+export const TOPIC_GROUPS = {
+  calculation: { title: 'Calculate', topics: CALCULATION_TOPICS },
+  drawing: { title: 'Draw', topics: DRAWING_TOPICS },
+  concept: { title: 'Explain', topics: CONCEPT_TOPICS },
+};
+
+export const PRACTICE_TOPICS = Object.values(TOPIC_GROUPS).flatMap(group => group.topics);
+
+/** The rounds that a seed alone defines. A class code holds an index of this list. */
+export const SEEDED_TOPIC_IDS = [MIXED_TOPIC_ID, ...PRACTICE_TOPICS.map(topic => topic.id)];
+
+export interface Template {
+  id: string;
+  topicId: string;
+  createProblem: ProblemTemplates[string];
+}
+
+export const TEMPLATES: readonly Template[] = PRACTICE_TOPICS.flatMap(topic =>
+  Object.entries(topic.templates).map(([name, createProblem]) => ({
+    id: `${topic.id}/${name}`,
+    topicId: topic.id,
+    createProblem,
+  })),
+);
+
+/** Returns undefined for `MIXED_TOPIC_ID` and `REVIEW_TOPIC_ID`. */
+export function findTopic(topicId: string): PracticeTopic | undefined {
   return PRACTICE_TOPICS.find(topic => topic.id === topicId);
 }
 
-export function getRoundTitle(topicId: string | null): string {
-  const topic = findTopic(topicId);
-  return topic === undefined ? 'Mixed round' : FORMULAS[topic.id].name;
+export function getRoundTitle(topicId: string): string {
+  return topicId === REVIEW_TOPIC_ID
+    ? 'Review my mistakes'
+    : (findTopic(topicId)?.name ?? 'Mixed round');
 }

@@ -1,97 +1,39 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
-import type { PracticeProblem } from '../../../src/types/practice';
-import { solveFormula } from '../../../src/utils/formulas/solveFormula';
 import { generateRoundProblems } from '../../../src/utils/practice/generateProblems';
+import { PRACTICE_TOPICS, TEMPLATES } from '../../../src/utils/practice/practiceTopics';
 import {
-  diagnoseAnswer,
-  formatAnswer,
-  isCorrectAnswer,
-} from '../../../src/utils/practice/gradeAnswer';
-import { PRACTICE_TOPICS } from '../../../src/utils/practice/practiceTopics';
-import { createProblemSource } from '../../../src/utils/practice/problemSource';
-import { createSeededRandom } from '../../support/testDependencies';
+  findViolations,
+  formatAsInstructed,
+  generateNumericProblems,
+  generateRounds,
+  runTemplate,
+} from './practiceSupport';
 
-function generateRounds(topicId: string | null, roundCount: number): PracticeProblem[][] {
-  const source = createProblemSource(createSeededRandom(589), getBuiltInMedium);
-  return Array.from({ length: roundCount }, () => generateRoundProblems(topicId, source));
+function listNumbers(text: string): number[] {
+  return (text.match(/\d+(\.\d+)?/g) ?? []).map(Number);
 }
 
-/** Rounds `value` as the problem's instruction asks. */
-function roundToRequestedPrecision({ instruction }: PracticeProblem, value: number): number {
-  return Number(instruction.includes('1 decimal place') ? value.toFixed(1) : value.toPrecision(3));
-}
-
-test('the working for a critical angle does not go on to the angle from the surface', () => {
-  const lastLabels = generateRounds('criticalAngle', 4)
-    .flat()
-    .map(({ steps }) => steps.at(-1)?.label);
-
-  expect(new Set(lastLabels)).toEqual(new Set(['Solve']));
-});
-
-describe('1,000 seeded problems', () => {
-  const rounds = generateRounds(null, 200);
-  const problems = rounds.flat();
-
-  /** Returns the questions of the problems for which `predicate` is false. */
-  function findViolations(predicate: (problem: PracticeProblem) => boolean): string[] {
-    return problems.filter(problem => !predicate(problem)).map(problem => problem.question);
-  }
-
-  test('come in mixed rounds of five different topics', () => {
-    const topicCounts = rounds.map(
-      round => new Set(round.map(({ inputs }) => inputs.formulaId)).size,
-    );
-
-    expect(topicCounts).toEqual(Array(200).fill(5));
-  });
-
-  test('cover nine topics', () => {
-    expect(new Set(problems.map(({ inputs }) => inputs.formulaId)).size).toBe(9);
-  });
-
-  test('are all solved by the Calculator, with a positive answer', () => {
-    expect(
-      findViolations(
-        ({ inputs, unknown, answer }) =>
-          answer > 0 && solveFormula(inputs)?.results[unknown.id] === answer,
-      ),
-    ).toEqual([]);
-  });
+describe('600 numeric problems', () => {
+  const problems = generateNumericProblems(10);
 
   test('state every value that the solution uses', () => {
     expect(
-      findViolations(({ question, instruction, inputs }) => {
-        const statedNumbers = `${question} ${instruction}`.match(/\d+(\.\d+)?/g)?.map(Number);
-        return Object.values(inputs.values).every(value => statedNumbers?.includes(value));
-      }),
-    ).toEqual([]);
-  });
-
-  test('accept the answer at the precision that they ask for', () => {
-    expect(
-      findViolations(problem =>
-        isCorrectAnswer(problem, roundToRequestedPrecision(problem, problem.answer)),
+      findViolations(problems, ({ question, instruction, inputs }) =>
+        Object.values(inputs.values).every(value =>
+          listNumbers(`${question} ${instruction}`).includes(Math.abs(value)),
+        ),
       ),
     ).toEqual([]);
   });
 
-  test('accept no mistake’s value, exact or rounded', () => {
+  test('end their steps on a result that rounds to the stated answer', () => {
     expect(
-      findViolations(problem =>
-        problem.mistakes
-          .flatMap(({ value }) => [value, roundToRequestedPrecision(problem, value)])
-          .every(value => !isCorrectAnswer(problem, value)),
-      ),
-    ).toEqual([]);
-  });
-
-  test('recognize every mistake from its rounded value', () => {
-    expect(
-      findViolations(problem => {
-        const titles = problem.mistakes.map(mistake => mistake.title);
-        return problem.mistakes.every(({ value }) =>
-          titles.includes(diagnoseAnswer(problem, roundToRequestedPrecision(problem, value)).title),
+      findViolations(problems, problem => {
+        const resultNotation = problem.steps.at(-1)?.notation.split('\\result').at(-1) ?? '';
+        const [result = NaN] = listNumbers(resultNotation);
+        // The offset makes a final 5 round up, as a reader rounds it.
+        return (
+          Number(formatAsInstructed(problem, result + 1e-9)) === listNumbers(problem.answerText)[0]
         );
       }),
     ).toEqual([]);
@@ -99,40 +41,90 @@ describe('1,000 seeded problems', () => {
 
   test('give the answer away in no hint or mistake', () => {
     expect(
-      findViolations(problem => {
-        const texts = [problem.hint, ...problem.mistakes.map(mistake => mistake.message)];
-        return texts.every(text => !text.includes(formatAnswer(problem)));
-      }),
+      findViolations(problems, ({ hint, mistakes, answerText }) =>
+        [hint, ...mistakes.map(mistake => mistake.message)].every(
+          text => !text.includes(answerText),
+        ),
+      ),
     ).toEqual([]);
+  });
+});
+
+test.each([
+  ['thinLens/diverging', 20, '−10.0 cm'],
+  ['thinLens/focalLength', 30, '15.0 cm'],
+  ['magnification/diverging', 20, '0.500'],
+  ['lensPower/convergingPower', 25, '4.00 D'],
+  ['lensPower/shortSight', 4.5, '−22.2 cm'],
+])('%s with every number %d has the answer %s', (templateId, pickedNumber, expectedText) => {
+  expect(runTemplate(templateId, 1.5, pickedNumber)?.answerText).toBe(expectedText);
+});
+
+describe('a mixed round', () => {
+  const rounds = generateRounds('mixed', 100);
+
+  test('has five different topics', () => {
+    const topicCounts = rounds.map(round => new Set(round.map(({ topicId }) => topicId)).size);
+
+    expect(topicCounts).toEqual(Array(100).fill(5));
+  });
+
+  test('can have any topic', () => {
+    expect(new Set(rounds.flat().map(({ topicId }) => topicId)).size).toBe(18);
   });
 });
 
 describe.each(PRACTICE_TOPICS.map(topic => topic.id))('a round on %s', topicId => {
   const rounds = generateRounds(topicId, 20);
 
-  test('has five different questions on that topic', () => {
-    for (const round of rounds) {
-      const questions = round
-        .filter(({ inputs }) => inputs.formulaId === topicId)
-        .map(({ question }) => question);
+  test('has five different questions', () => {
+    const questionCounts = rounds.map(round => new Set(round.map(({ question }) => question)).size);
 
-      expect(new Set(questions).size).toBe(5);
-    }
+    expect(questionCounts).toEqual(Array(20).fill(5));
   });
 
-  test('states no answer in an earlier question', () => {
-    for (const round of rounds) {
-      const revealedProblems = round.filter((problem, index) =>
-        round.slice(0, index).some(({ question }) => question.includes(formatAnswer(problem))),
-      );
+  test('states no calculated answer in an earlier question', () => {
+    const revealedProblems = rounds.flatMap(round =>
+      round.filter(
+        ({ kind, answerText }, index) =>
+          kind !== 'concept' &&
+          round.slice(0, index).some(({ question }) => question.includes(answerText)),
+      ),
+    );
 
-      expect(revealedProblems).toEqual([]);
-    }
+    expect(revealedProblems).toEqual([]);
+  });
+});
+
+describe('a review round', () => {
+  function generateReview(reviewTemplateIds: string[]) {
+    return generateRoundProblems(
+      { topicId: 'review', seed: 7, reviewTemplateIds },
+      getBuiltInMedium,
+    );
+  }
+
+  test('starts with the missed kinds of problem', () => {
+    const templateIds = ['fibre/numericalAperture', 'lensConcepts/cornea', 'drawRay/intoAir'];
+
+    expect(
+      generateReview(templateIds)
+        .slice(0, 3)
+        .map(({ templateId }) => templateId),
+    ).toEqual(templateIds);
   });
 
-  test('asks for more than one unknown', () => {
-    for (const round of rounds) {
-      expect(new Set(round.map(({ unknown }) => unknown.id)).size).toBeGreaterThan(1);
-    }
+  test('is completed from the same topics', () => {
+    expect(generateReview(['snell/index']).map(({ topicId }) => topicId)).toEqual(
+      Array(5).fill('snell'),
+    );
+  });
+
+  test('has five different questions after any single mistake', () => {
+    const questionCounts = TEMPLATES.map(
+      ({ id }) => new Set(generateReview([id]).map(({ question }) => question)).size,
+    );
+
+    expect(new Set(questionCounts)).toEqual(new Set([5]));
   });
 });

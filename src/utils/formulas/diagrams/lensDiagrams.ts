@@ -77,7 +77,11 @@ export const createThinLensDiagram: DiagramFactory = context => {
       fitImageLayout(model, viewport),
       viewport,
     ),
-    ...drawCornerLabels(['focalLength', 'magnification'], context, viewport),
+    ...drawCornerLabels(
+      ['focalLength', 'magnification', 'objectHeight', 'imageHeight'],
+      context,
+      viewport,
+    ),
   ]);
 };
 

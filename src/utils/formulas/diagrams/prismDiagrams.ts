@@ -164,18 +164,16 @@ function createPrismDrawing(
           ? drawReflection(angles, geometry, context, viewport)
           : drawExit({ ...angles, exitDeg }, geometry, context, viewport)),
       ),
-      ...('entryDeg' in values
-        ? [
-            drawNormalAt('entryNormal', entry, backwardDeg, viewport),
-            markAnswer('ray', drawNormalAt('exitNormal', exit, -apexDeg / 2, viewport)),
-            drawHeadingAngle(
-              entry,
-              [backwardDeg, backwardDeg - entryDeg],
-              createAnnotation('entryDeg'),
-              viewport,
-            ),
-          ]
-        : []),
+      drawNormalAt('entryNormal', entry, backwardDeg, viewport),
+      markAnswer('ray', drawNormalAt('exitNormal', exit, -apexDeg / 2, viewport)),
+      'entryDeg' in values
+        ? drawHeadingAngle(
+            entry,
+            [backwardDeg, backwardDeg - entryDeg],
+            createAnnotation('entryDeg'),
+            viewport,
+          )
+        : {},
       ...drawPrism(apexDeg, geometry, context, viewport),
       { labels: surroundings.labels },
     ];

@@ -1,7 +1,8 @@
 import { formatFixed } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
-import { defineMistake, invertIndex } from '../mistakes';
-import { describeWithIndex, LIQUID_IDS, SOLID_IDS, type ProblemTemplate } from '../problemSource';
+import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, LIQUID_IDS, SOLID_IDS } from '../problemMedia';
 
 const swapDepths = defineMistake(
   'The depths are swapped',
@@ -13,7 +14,7 @@ const giveShift = defineMistake(
   'You found how far the image is raised. The question asks for a depth, measured down from the surface.',
 );
 
-const askApparentDepth: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createApparentDepthProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const liquid = pickMedium(LIQUID_IDS);
   const { refractiveIndex } = liquid;
   const realDepth = pickNumber(8, 45);
@@ -33,7 +34,7 @@ const askApparentDepth: ProblemTemplate = ({ pickItem, pickMedium, pickNumber })
   };
 };
 
-const askRealDepth: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createRealDepthProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const water = pickMedium(['water', 'sea-water']);
   const { refractiveIndex } = water;
   const apparentDepth = pickNumber(12, 70, 2);
@@ -53,14 +54,14 @@ const askRealDepth: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => 
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const realDepth = pickNumber(5, 12);
   const apparentDepth = roundToDecimals(realDepth / pickMedium(SOLID_IDS).refractiveIndex, 2);
-  const seenDepth = `${formatFixed(apparentDepth, 2)} cm`;
+  const apparentDepthText = `${formatFixed(apparentDepth, 2)} cm`;
   return {
     question: pickItem([
-      `A clear block ${realDepth} cm thick rests on a newspaper. From above, the print seems to be ${seenDepth} below the top face. Find the block’s refractive index.`,
-      `A travelling microscope is focused on the top of a slab ${realDepth} cm thick, then lowered by ${seenDepth} to focus on a mark underneath it. What is the slab’s refractive index?`,
+      `A clear block ${realDepth} cm thick rests on a newspaper. From above, the print seems to be ${apparentDepthText} below the top face. Find the block’s refractive index.`,
+      `A travelling microscope is focused on the top of a slab ${realDepth} cm thick, then lowered by ${apparentDepthText} to focus on a mark underneath it. What is the slab’s refractive index?`,
     ]),
     hint: 'The thickness is the real depth, and the other distance is the apparent depth.',
     unknownId: 'refractiveIndex',
@@ -70,4 +71,8 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   };
 };
 
-export const APPARENT_DEPTH_TEMPLATES = [askApparentDepth, askRealDepth, askIndex];
+export const APPARENT_DEPTH_TEMPLATES = createNumericTemplates('apparentDepth', {
+  apparentDepth: createApparentDepthProblem,
+  realDepth: createRealDepthProblem,
+  index: createIndexProblem,
+});

@@ -8,21 +8,20 @@ import {
   calculateInRadians,
   defineMistake,
   invertIndex,
-  omitInverse,
+  measureFromSurface,
   swapIndices,
-} from '../mistakes';
-import {
-  describeWithIndex,
-  GEM_IDS,
-  GLASS_IDS,
-  MATERIAL_IDS,
-  SOLID_IDS,
-  type ProblemTemplate,
-} from '../problemSource';
+} from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, GEM_IDS, GLASS_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
 const giveCriticalAngle = defineMistake(
   'That is the critical angle’s formula',
   'A sine gives the angle at which total internal reflection begins. Brewster’s angle comes from a tangent.',
+);
+
+const omitInverseTangent = defineMistake(
+  'The inverse tangent is missing',
+  'That is the tangent of the angle, not yet the angle. Apply tan⁻¹ to it, with your calculator set to degrees.',
 );
 
 /** `n1` is below `n2`. */
@@ -30,12 +29,13 @@ function listAngleMistakes(n1: number, n2: number): KnownMistake[] {
   return [
     giveCriticalAngle(asinDeg(n1 / n2)),
     swapIndices(computeBrewsterAngle(n2, n1)),
-    calculateInRadians(Math.atan(n2 / n1)),
-    omitInverse(n2 / n1),
+    measureFromSurface(90 - computeBrewsterAngle(n1, n2)),
+    ...calculateInRadians(Math.atan(n2 / n1)),
+    omitInverseTangent(n2 / n1),
   ];
 }
 
-const askAngleInAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createAngleInAirProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const medium = pickMedium(MATERIAL_IDS);
   return {
     question: pickItem([
@@ -50,7 +50,7 @@ const askAngleInAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askAngleInLiquid: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createAngleInLiquidProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const liquid = pickMedium(['water', 'sea-water', 'ethanol']);
   const glass = pickMedium(GLASS_IDS);
   return {
@@ -66,7 +66,7 @@ const askAngleInLiquid: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const { refractiveIndex } = pickMedium([...SOLID_IDS, ...GEM_IDS]);
   const brewsterAngleDeg = roundToDecimals(computeBrewsterAngle(AIR_INDEX, refractiveIndex), 1);
   const angle = formatAngle(brewsterAngleDeg, 1);
@@ -82,9 +82,14 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
     mistakes: [
       giveCriticalAngle(1 / sinDeg(brewsterAngleDeg)),
       invertIndex(1 / tanDeg(brewsterAngleDeg)),
-      calculateInRadians(Math.tan(brewsterAngleDeg)),
+      measureFromSurface(tanDeg(90 - brewsterAngleDeg)),
+      ...calculateInRadians(Math.tan(brewsterAngleDeg)),
     ],
   };
 };
 
-export const BREWSTER_TEMPLATES = [askAngleInAir, askAngleInLiquid, askIndex];
+export const BREWSTER_TEMPLATES = createNumericTemplates('brewster', {
+  angleInAir: createAngleInAirProblem,
+  angleInLiquid: createAngleInLiquidProblem,
+  index: createIndexProblem,
+});

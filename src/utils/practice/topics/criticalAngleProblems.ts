@@ -9,16 +9,10 @@ import {
   defineMistake,
   invertIndex,
   measureFromSurface,
-  omitInverse,
-} from '../mistakes';
-import {
-  describeWithIndex,
-  GEM_IDS,
-  LIQUID_IDS,
-  MATERIAL_IDS,
-  SOLID_IDS,
-  type ProblemTemplate,
-} from '../problemSource';
+  omitInverseSine,
+} from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, GEM_IDS, LIQUID_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
 const giveBrewsterAngle = defineMistake(
   'That is Brewster’s angle',
@@ -34,12 +28,12 @@ function listAngleMistakes(n1: number, n2: number): KnownMistake[] {
   return [
     giveBrewsterAngle(computeBrewsterAngle(n1, n2)),
     measureFromSurface(90 - asinDeg(n2 / n1)),
-    calculateInRadians(Math.asin(n2 / n1)),
-    omitInverse(n2 / n1),
+    ...calculateInRadians(Math.asin(n2 / n1)),
+    omitInverseSine(n2 / n1),
   ];
 }
 
-const askAngleInAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createAngleInAirProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const medium = pickMedium(MATERIAL_IDS);
   return {
     question: pickItem([
@@ -54,7 +48,7 @@ const askAngleInAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askAngleInLiquid: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createAngleInLiquidProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const solid = pickMedium([...SOLID_IDS, ...GEM_IDS]);
   const liquid = pickMedium(LIQUID_IDS);
   const n1 = solid.refractiveIndex;
@@ -72,7 +66,7 @@ const askAngleInLiquid: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const exactDeg = computeCriticalAngle(pickMedium(GEM_IDS).refractiveIndex, AIR_INDEX);
   if (exactDeg === null) {
     return null;
@@ -91,9 +85,13 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
     mistakes: [
       invertIndex(sinDeg(criticalAngleDeg)),
       measureFromSurface(1 / cosDeg(criticalAngleDeg)),
-      calculateInRadians(1 / Math.sin(criticalAngleDeg)),
+      ...calculateInRadians(1 / Math.sin(criticalAngleDeg)),
     ],
   };
 };
 
-export const CRITICAL_ANGLE_TEMPLATES = [askAngleInAir, askAngleInLiquid, askIndex];
+export const CRITICAL_ANGLE_TEMPLATES = createNumericTemplates('criticalAngle', {
+  angleInAir: createAngleInAirProblem,
+  angleInLiquid: createAngleInLiquidProblem,
+  index: createIndexProblem,
+});

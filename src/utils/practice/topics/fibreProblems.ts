@@ -1,14 +1,11 @@
+import type { Medium } from '../../../types/material';
+import type { ProblemSource } from '../../../types/practice';
 import { asinDeg } from '../../math/angles';
 import { formatIndex } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
-import { calculateInRadians, defineMistake } from '../mistakes';
-import {
-  describeWithIndex,
-  SOLID_IDS,
-  type ProblemSource,
-  type ProblemStatement,
-  type ProblemTemplate,
-} from '../problemSource';
+import { calculateInRadians, defineMistake, omitInverseSine } from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
 const giveCriticalAngle = defineMistake(
   'That is the critical angle',
@@ -30,7 +27,8 @@ const omitSquares = defineMistake(
   'Square each index before you subtract, and take the square root last.',
 );
 
-interface Fibre extends Pick<ProblemStatement, 'media'> {
+interface Fibre {
+  media: Medium[];
   description: string;
   values: { coreIndex: number; claddingIndex: number };
 }
@@ -39,13 +37,13 @@ function pickFibre({ pickMedium, pickNumber }: ProblemSource): Fibre {
   const core = pickMedium(SOLID_IDS);
   const claddingIndex = roundToDecimals(core.refractiveIndex - pickNumber(0.02, 0.09, 0.01), 2);
   return {
+    media: [core],
     description: `An optical fibre has a core of ${describeWithIndex(core)} and a cladding of index ${formatIndex(claddingIndex)}.`,
     values: { coreIndex: core.refractiveIndex, claddingIndex },
-    media: [core],
   };
 }
 
-const askAcceptanceAngle: ProblemTemplate = source => {
+const createAcceptanceAngleProblem: NumericTemplate = source => {
   const { description, values, media } = pickFibre(source);
   const { coreIndex, claddingIndex } = values;
   const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
@@ -63,12 +61,14 @@ const askAcceptanceAngle: ProblemTemplate = source => {
       giveCriticalAngle(criticalAngleDeg),
       giveInternalAngle(90 - criticalAngleDeg),
       omitSquareRoot(asinDeg(squaredAperture)),
-      calculateInRadians(Math.asin(Math.sqrt(squaredAperture))),
+      omitSquares(asinDeg(Math.sqrt(coreIndex - claddingIndex))),
+      omitInverseSine(Math.sqrt(squaredAperture)),
+      ...calculateInRadians(Math.asin(Math.sqrt(squaredAperture))),
     ],
   };
 };
 
-const askNumericalAperture: ProblemTemplate = source => {
+const createNumericalApertureProblem: NumericTemplate = source => {
   const { description, values, media } = pickFibre(source);
   const { coreIndex, claddingIndex } = values;
   return {
@@ -87,4 +87,7 @@ const askNumericalAperture: ProblemTemplate = source => {
   };
 };
 
-export const FIBRE_TEMPLATES = [askAcceptanceAngle, askNumericalAperture];
+export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
+  acceptanceAngle: createAcceptanceAngleProblem,
+  numericalAperture: createNumericalApertureProblem,
+});

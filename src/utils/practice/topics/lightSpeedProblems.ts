@@ -1,8 +1,9 @@
 import { formatFixed, SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
-import { defineMistake, invertIndex } from '../mistakes';
-import { describeWithIndex, MATERIAL_IDS, type ProblemTemplate } from '../problemSource';
+import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, MATERIAL_IDS } from '../problemMedia';
 
 /** In the formula's unit of 10⁸ m/s. */
 const VACUUM_SPEED = SPEED_OF_LIGHT / SPEED_UNIT_FACTOR;
@@ -17,7 +18,7 @@ const giveVacuumSpeed = defineMistake(
   'Inside a material light is slower, by the factor that the index gives.',
 );
 
-const askSpeed: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createSpeedProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const medium = pickMedium(MATERIAL_IDS);
   const { refractiveIndex } = medium;
   return {
@@ -34,7 +35,7 @@ const askSpeed: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const lightSpeed = roundToDecimals(VACUUM_SPEED / pickMedium(MATERIAL_IDS).refractiveIndex, 2);
   const speed = `${formatFixed(lightSpeed, 2)} ${SPEED_UNIT}`;
   return {
@@ -50,4 +51,7 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-export const LIGHT_SPEED_TEMPLATES = [askSpeed, askIndex];
+export const LIGHT_SPEED_TEMPLATES = createNumericTemplates('lightSpeed', {
+  speed: createSpeedProblem,
+  index: createIndexProblem,
+});

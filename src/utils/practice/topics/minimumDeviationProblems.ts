@@ -3,8 +3,14 @@ import { formatAngle } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { computeMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX } from '../../optics/snell';
-import { calculateInRadians, defineMistake, invertIndex } from '../mistakes';
-import { describeWithIndex, SOLID_IDS, type ProblemTemplate } from '../problemSource';
+import {
+  calculateInRadians,
+  defineMistake,
+  invertIndex,
+  omitInverseSine,
+} from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
 const assumeThinPrism = defineMistake(
   'That is the thin-prism formula',
@@ -26,7 +32,7 @@ const omitHalves = defineMistake(
   'Each face takes half of the apex angle and half of the deviation. The halves are inside the sines, so they do not cancel.',
 );
 
-const askDeviation: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createDeviationProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const medium = pickMedium(SOLID_IDS);
   const { refractiveIndex } = medium;
   const apexDeg = pickNumber(30, 60, 5);
@@ -42,14 +48,15 @@ const askDeviation: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => 
     media: [medium],
     mistakes: [
       assumeThinPrism((refractiveIndex - 1) * apexDeg),
+      omitInverseSine(sinDeg(entryDeg)),
       giveEntryAngle(entryDeg),
       countOneFace(entryDeg - apexDeg / 2),
-      calculateInRadians(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
+      ...calculateInRadians(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
     ],
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const apexDeg = pickNumber(30, 60, 5);
   const minimum = computeMinimumDeviation(pickMedium(SOLID_IDS).refractiveIndex, apexDeg);
   if (minimum.kind !== 'exited') {
@@ -71,9 +78,12 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
       assumeThinPrism(sumDeg / apexDeg),
       omitHalves(sinDeg(sumDeg) / sinDeg(apexDeg)),
       invertIndex(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
-      calculateInRadians(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
+      ...calculateInRadians(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
     ],
   };
 };
 
-export const MINIMUM_DEVIATION_TEMPLATES = [askDeviation, askIndex];
+export const MINIMUM_DEVIATION_TEMPLATES = createNumericTemplates('minimumDeviation', {
+  deviation: createDeviationProblem,
+  index: createIndexProblem,
+});

@@ -9,23 +9,18 @@ import {
   defineMistake,
   invertIndex,
   measureFromSurface,
-  omitInverse,
+  omitInverseSine,
   swapIndices,
-} from '../mistakes';
-import {
-  describeWithIndex,
-  GEM_IDS,
-  LIQUID_IDS,
-  SOLID_IDS,
-  type ProblemTemplate,
-} from '../problemSource';
+} from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, GEM_IDS, LIQUID_IDS, SOLID_IDS } from '../problemMedia';
 
 const divideAngles = defineMistake(
   'That is a ratio of angles',
   'Snell’s law relates the sines of the angles, not the angles themselves. Take the sine first.',
 );
 
-/** Lists the wrong angles for a ray at `knownDeg` in `knownIndex` that is sought in `otherIndex`. */
+/** Lists the wrong angles for a ray at `knownDeg` in `knownIndex` that continues in `otherIndex`. */
 function listAngleMistakes(
   knownIndex: number,
   otherIndex: number,
@@ -37,13 +32,13 @@ function listAngleMistakes(
     divideAngles((knownDeg * knownIndex) / otherIndex),
     measureFromSurface(asinDeg(computeRefractionSine(knownIndex, otherIndex, 90 - knownDeg))),
     measureFromSurface(90 - asinDeg(sine)),
-    omitInverse(sine),
-    calculateInRadians(Math.asin(sine)),
-    calculateInRadians(Math.asin((knownIndex * Math.sin(knownDeg)) / otherIndex)),
+    omitInverseSine(sine),
+    ...calculateInRadians(Math.asin(sine)),
+    ...calculateInRadians(Math.asin((knownIndex * Math.sin(knownDeg)) / otherIndex)),
   ];
 }
 
-const askRefractionFromAir: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createRefractionFromAirProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const medium = pickMedium([...SOLID_IDS, ...GEM_IDS]);
   const theta1 = pickNumber(20, 70);
   return {
@@ -59,7 +54,11 @@ const askRefractionFromAir: ProblemTemplate = ({ pickItem, pickMedium, pickNumbe
   };
 };
 
-const askRefractionBetweenMaterials: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createRefractionBetweenMaterialsProblem: NumericTemplate = ({
+  pickItem,
+  pickMedium,
+  pickNumber,
+}) => {
   const solid = pickMedium(SOLID_IDS);
   const liquid = pickMedium(LIQUID_IDS);
   const theta1 = pickNumber(20, 52);
@@ -76,7 +75,7 @@ const askRefractionBetweenMaterials: ProblemTemplate = ({ pickItem, pickMedium, 
   };
 };
 
-const askIncidence: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createIncidenceProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const water = pickMedium(['water', 'sea-water']);
   const theta2 = pickNumber(15, 44);
   return {
@@ -92,7 +91,7 @@ const askIncidence: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => 
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const theta1 = pickNumber(30, 70, 5);
   const { refractiveIndex } = pickMedium(SOLID_IDS);
   const refraction = refractRay(AIR_INDEX, refractiveIndex, theta1);
@@ -113,14 +112,14 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
       invertIndex(sinDeg(theta2) / sinDeg(theta1)),
       divideAngles(theta1 / theta2),
       measureFromSurface(cosDeg(theta1) / cosDeg(theta2)),
-      calculateInRadians(Math.sin(theta1) / Math.sin(theta2)),
+      ...calculateInRadians(Math.sin(theta1) / Math.sin(theta2)),
     ],
   };
 };
 
-export const SNELL_TEMPLATES = [
-  askRefractionFromAir,
-  askRefractionBetweenMaterials,
-  askIncidence,
-  askIndex,
-];
+export const SNELL_TEMPLATES = createNumericTemplates('snell', {
+  refractionFromAir: createRefractionFromAirProblem,
+  refractionBetweenMaterials: createRefractionBetweenMaterialsProblem,
+  incidence: createIncidenceProblem,
+  index: createIndexProblem,
+});

@@ -1,6 +1,7 @@
 import { SPEED_OF_LIGHT } from '../../optics/waves';
-import { defineMistake } from '../mistakes';
-import { describeWithIndex, type ProblemTemplate } from '../problemSource';
+import { defineMistake } from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex } from '../problemMedia';
 
 /** In m/ns, which equals km/µs. */
 const VACUUM_SPEED = SPEED_OF_LIGHT / 1e9;
@@ -15,7 +16,7 @@ const omitIndex = defineMistake(
   'That would be right in a vacuum. Find the speed in the material first.',
 );
 
-const askTimeInWater: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createTimeInWaterProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const water = pickMedium(['water', 'sea-water']);
   const { refractiveIndex } = water;
   const pathLength = pickNumber(5, 50);
@@ -33,7 +34,7 @@ const askTimeInWater: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) =
   };
 };
 
-const askTimeInFibre: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createTimeInFibreProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const glass = pickMedium(['fused-silica']);
   const { refractiveIndex } = glass;
   const pathLength = pickNumber(4, 90, 2);
@@ -52,7 +53,7 @@ const askTimeInFibre: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) =
   };
 };
 
-const askDistance: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createDistanceProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const medium = pickMedium(['water', 'sea-water', 'ice']);
   const { refractiveIndex } = medium;
   const travelTime = pickNumber(20, 200, 5);
@@ -70,4 +71,8 @@ const askDistance: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   };
 };
 
-export const TRAVEL_TIME_TEMPLATES = [askTimeInWater, askTimeInFibre, askDistance];
+export const TRAVEL_TIME_TEMPLATES = createNumericTemplates('travelTime', {
+  timeInWater: createTimeInWaterProblem,
+  timeInFibre: createTimeInFibreProblem,
+  distance: createDistanceProblem,
+});

@@ -1,13 +1,8 @@
 import { AIR_INDEX } from '../../optics/snell';
 import { computeWavelengthInMedium } from '../../optics/waves';
-import { defineMistake, invertIndex } from '../mistakes';
-import {
-  describeWithIndex,
-  LIQUID_IDS,
-  MATERIAL_IDS,
-  SOLID_IDS,
-  type ProblemTemplate,
-} from '../problemSource';
+import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { describeWithIndex, LIQUID_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
 const LIGHT_SOURCES = [
   { name: 'a sodium lamp', wavelengthNm: 589 },
@@ -31,7 +26,7 @@ const assumeAir = defineMistake(
   'The wavelength given is the one in the liquid, not in air, so both indices are needed.',
 );
 
-const askWavelengthFromAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createWavelengthFromAirProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
   const medium = pickMedium(MATERIAL_IDS);
   const n2 = medium.refractiveIndex;
@@ -48,7 +43,11 @@ const askWavelengthFromAir: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-const askWavelengthBetweenMaterials: ProblemTemplate = ({ pickItem, pickMedium, pickNumber }) => {
+const createWavelengthBetweenMaterialsProblem: NumericTemplate = ({
+  pickItem,
+  pickMedium,
+  pickNumber,
+}) => {
   const liquid = pickMedium(LIQUID_IDS);
   const solid = pickMedium(SOLID_IDS);
   const n1 = liquid.refractiveIndex;
@@ -71,7 +70,7 @@ const askWavelengthBetweenMaterials: ProblemTemplate = ({ pickItem, pickMedium, 
   };
 };
 
-const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
+const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
   const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
   const { refractiveIndex } = pickMedium(MATERIAL_IDS);
   const wavelength2Nm = Math.round(computeWavelengthInMedium(wavelengthNm, refractiveIndex));
@@ -88,4 +87,8 @@ const askIndex: ProblemTemplate = ({ pickItem, pickMedium }) => {
   };
 };
 
-export const WAVELENGTH_TEMPLATES = [askWavelengthFromAir, askWavelengthBetweenMaterials, askIndex];
+export const WAVELENGTH_TEMPLATES = createNumericTemplates('wavelength', {
+  wavelengthFromAir: createWavelengthFromAirProblem,
+  wavelengthBetweenMaterials: createWavelengthBetweenMaterialsProblem,
+  index: createIndexProblem,
+});

@@ -1,5 +1,5 @@
 // Mistakes that several topics share. Each function takes the answer to which the mistake leads.
-import type { KnownMistake } from '../../types/practice';
+import type { KnownMistake } from '../../../types/practice';
 
 export function defineMistake(title: string, message: string): (value: number) => KnownMistake {
   return value => ({ value, title, message });
@@ -15,14 +15,19 @@ export const measureFromSurface = defineMistake(
   'The formula uses angles from the normal, the line at right angles to the surface. The two kinds of angle add up to a right angle.',
 );
 
-export const calculateInRadians = defineMistake(
+const createRadiansMistake = defineMistake(
   'Your calculator is in radians mode',
   'These angles are in degrees. Switch from RAD to DEG and work it through again.',
 );
 
-export const omitInverse = defineMistake(
-  'One step is missing',
-  'That is a trigonometric ratio, not yet an angle. Apply the inverse function to it, with your calculator set to degrees.',
+/** Radians mode often gives a negative value, which a student may type without its sign. */
+export function calculateInRadians(value: number): KnownMistake[] {
+  return [value, Math.abs(value)].map(createRadiansMistake);
+}
+
+export const omitInverseSine = defineMistake(
+  'The inverse sine is missing',
+  'That is the sine of an angle, not yet the angle. Apply sin⁻¹ to it, with your calculator set to degrees.',
 );
 
 export const invertIndex = defineMistake(

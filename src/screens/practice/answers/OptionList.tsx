@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../component/controls/Touchable';
+import { SPACING } from '../../../component/theme/tokens';
+import type { ConceptOption } from '../../../types/practice';
+import { expandUnits } from '../../../utils/text/speech';
+import { OptionCard } from './OptionCard';
+
+interface OptionListProps {
+  options: readonly ConceptOption[];
+  selectedIndex: number | undefined;
+  onSelect(index: number): void;
+}
+
+export function OptionList({ options, selectedIndex, onSelect }: OptionListProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Your answer" style={styles.list}>
+      {options.map(({ text }, index) => (
+        <Touchable
+          key={text}
+          role="radio"
+          aria-label={expandUnits(text)}
+          aria-checked={index === selectedIndex}
+          testID={`practice-option-${index}`}
+          onPress={() => onSelect(index)}
+        >
+          <OptionCard text={text} state={index === selectedIndex ? 'selected' : 'unselected'} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+});

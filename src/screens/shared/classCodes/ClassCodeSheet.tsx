@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Sheet } from '../../../component/overlays/Sheet';
+import { AppText } from '../../../component/text/AppText';
+import { CANVAS_COLORS, DARK_COLORS } from '../../../component/theme/colors';
+import { RADII, READABLE_WIDTH_STYLE, SPACING } from '../../../component/theme/tokens';
+
+/** The width of the widest code, WWW-WWW, with a margin. */
+const MAX_CODE_WIDTH_EM = 6.8;
+
+export interface ClassCodeProps {
+  code: string;
+  /** What the code gives: "these five problems". */
+  subject: string;
+}
+
+interface ClassCodeSheetProps extends ClassCodeProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function ClassCodeSheet({
+  code,
+  subject,
+  isVisible,
+  onClose,
+}: ClassCodeSheetProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const panelWidth = Math.min(width, READABLE_WIDTH_STYLE.maxWidth) - 2 * SPACING.lg;
+  const fontSize = Math.floor(panelWidth / MAX_CODE_WIDTH_EM);
+  return (
+    <Sheet isVisible={isVisible} title="Class code" onClose={onClose}>
+      <View style={styles.panel}>
+        <AppText
+          variant="numberLarge"
+          selectable
+          // The code already fills the sheet's width.
+          allowFontScaling={false}
+          aria-label={Array.from(code.replace('-', '')).join(', ')}
+          testID="class-code"
+          style={[styles.code, { fontSize, lineHeight: Math.ceil(fontSize * 1.25) }]}
+        >
+          {code}
+        </AppText>
+      </View>
+      <AppText>Every phone that enters this code gets {subject}. No connection is needed.</AppText>
+      <AppText variant="footnote" color="textMuted">
+        Pupils open Learn, then Practice, then “Enter a class code”.
+      </AppText>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingVertical: SPACING.xl,
+    borderRadius: RADII.canvas,
+    backgroundColor: CANVAS_COLORS.background,
+  },
+  code: { textAlign: 'center', color: DARK_COLORS.accent },
+});

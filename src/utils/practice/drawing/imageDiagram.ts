@@ -1,0 +1,76 @@
+import type { Viewport } from '../../../types/geometry';
+import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { ImagePlacement, LensSetup } from '../../../types/practice';
+import type { ScenePart } from '../../../types/scene';
+import { createDirection, measureSegment } from '../../math/vectors';
+import { composeScene } from '../../scene/composeScene';
+import { drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import { drawAxisArrow, type AxisArrow } from '../../simulations/images/axisParts';
+import { drawThinLens } from '../../simulations/images/imageScene';
+import { formatDecimal } from '../../text/formatting';
+import { expandUnits } from '../../text/speech';
+import { computeHeightScale, createAxisLayout, locateTip } from './imageLayout';
+
+/**
+ * Draws `setup` with `image`, whether or not the lens would form it. Two rays from the object are
+ * turned toward its tip, so that a wrong image visibly breaks the rule of one of them.
+ */
+export function drawLensSetup(
+  setup: LensSetup,
+  image: ImagePlacement,
+  viewport: Viewport,
+): ScenePart[] {
+  const layout = createAxisLayout(setup, viewport);
+  const object = { distanceCm: -setup.objectDistanceCm, heightCm: setup.objectHeightCm };
+  const objectTip = locateTip(object, layout);
+  const imageTip = locateTip(image, layout);
+  const isVirtual = image.distanceCm < 0;
+
+  function drawRay(id: string, heightCm: number): ScenePart[] {
+    const origin = locateTip({ distanceCm: 0, heightCm }, layout);
+    const { headingDeg } = measureSegment({ start: origin, end: imageTip });
+    const direction = createDirection(isVirtual ? headingDeg + 180 : headingDeg);
+    return [
+      drawRayPath(id, [objectTip, origin], viewport),
+      drawOutgoingRay(`${id}-exit`, { origin, direction }, viewport),
+      isVirtual ? drawVirtualRay(id, origin, imageTip) : {},
+    ];
+  }
+
+  function drawArrow(name: AxisArrow['name'], { distanceCm, heightCm }: ImagePlacement): ScenePart {
+    const height = heightCm * computeHeightScale(layout);
+    const arrow = { name, position: distanceCm, height, isVirtual: isVirtual && name === 'Image' };
+    return drawAxisArrow(arrow, layout, viewport);
+  }
+
+  return [
+    drawThinLens(setup.focalLengthCm, layout, viewport),
+    ...drawRay('parallel', setup.objectHeightCm),
+    ...drawRay('central', 0),
+    drawArrow('Object', object),
+    drawArrow('Image', image),
+  ];
+}
+
+function formatLength(lengthCm: number): string {
+  return `${formatDecimal(Math.abs(lengthCm), 0, 1)} cm`;
+}
+
+export function describeImagePosition({ distanceCm }: ImagePlacement): string {
+  return `${formatLength(distanceCm)} ${distanceCm < 0 ? 'in front of' : 'beyond'} the lens`;
+}
+
+export function describeImage(image: ImagePlacement): string {
+  const orientation = image.heightCm < 0 ? 'inverted' : 'upright';
+  return expandUnits(
+    `The image is drawn ${describeImagePosition(image)}, ${orientation} and ${formatLength(image.heightCm)} tall.`,
+  );
+}
+
+export function createImageDiagram(setup: LensSetup, image: ImagePlacement): SceneDrawing {
+  return {
+    kind: 'scene',
+    description: describeImage(image),
+    buildScene: viewport => composeScene(drawLensSetup(setup, image, viewport)),
+  };
+}

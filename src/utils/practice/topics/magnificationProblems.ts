@@ -1,0 +1,91 @@
+import type { KnownMistake, ProblemSource } from '../../../types/practice';
+import { computeThinLensImage } from '../../optics/thinLens';
+import { defineMistake } from '../numeric/mistakes';
+import { createNumericTemplates, type ProblemStatement } from '../numeric/numericTemplates';
+import { describeLens } from './thinLensProblems';
+
+const CONVENTION = 'Upright is positive, and inverted is negative.';
+
+const reverseOrientation = defineMistake(
+  'The sign is wrong',
+  'The size is right. With one lens, a real image is inverted and a virtual image is upright.',
+);
+
+const invertRatio = defineMistake(
+  'The fraction is upside down',
+  'The image distance goes on top: the further the image is from the lens, the larger it is.',
+);
+
+const omitHeight = defineMistake(
+  'That is the magnification',
+  'Multiply it by the height of the object to get the height of the image.',
+);
+
+type LensValues = { focalLength: number; objectDistance: number };
+
+/** `minRatio` and `maxRatio` limit the object distance, in focal lengths. */
+function pickConvergingLens(
+  { pickNumber }: ProblemSource,
+  minRatio: number,
+  maxRatio: number,
+): LensValues {
+  const focalLength = pickNumber(10, 20);
+  return {
+    focalLength,
+    objectDistance: Math.round(focalLength * pickNumber(minRatio, maxRatio, 0.05)),
+  };
+}
+
+function listMistakes(magnification: number, objectHeight = 1): KnownMistake[] {
+  return [
+    reverseOrientation(-magnification * objectHeight),
+    invertRatio(objectHeight / magnification),
+    invertRatio(Math.abs(objectHeight / magnification)),
+  ];
+}
+
+function createMagnificationProblem(values: LensValues): ProblemStatement | null {
+  const image = computeThinLensImage(values.focalLength, values.objectDistance);
+  if (image.kind !== 'finite') {
+    return null;
+  }
+  return {
+    question: `An object is ${values.objectDistance} cm from ${describeLens(values.focalLength)}. Find the magnification.`,
+    hint: 'Find the image distance v first. The magnification is −v/u.',
+    unknownId: 'magnification',
+    values,
+    convention: CONVENTION,
+    media: [],
+    mistakes: listMistakes(image.magnification),
+  };
+}
+
+function createHeightProblem(values: LensValues, objectHeight: number): ProblemStatement | null {
+  const image = computeThinLensImage(values.focalLength, values.objectDistance);
+  if (image.kind !== 'finite') {
+    return null;
+  }
+  return {
+    question: `A flame ${objectHeight} cm tall is ${values.objectDistance} cm from ${describeLens(values.focalLength)}. Find the height of its image.`,
+    hint: 'Find the image distance v, then multiply the object’s height by the magnification, −v/u.',
+    unknownId: 'imageHeight',
+    values: { ...values, objectHeight },
+    convention: CONVENTION,
+    media: [],
+    mistakes: [...listMistakes(image.magnification, objectHeight), omitHeight(image.magnification)],
+  };
+}
+
+export const MAGNIFICATION_TEMPLATES = createNumericTemplates('thinLens', {
+  realImage: source => createMagnificationProblem(pickConvergingLens(source, 1.3, 3.5)),
+  magnifier: source => createMagnificationProblem(pickConvergingLens(source, 0.35, 0.7)),
+  diverging: ({ pickNumber }) =>
+    createMagnificationProblem({
+      focalLength: -pickNumber(10, 25),
+      objectDistance: pickNumber(12, 40),
+    }),
+  realHeight: source =>
+    createHeightProblem(pickConvergingLens(source, 1.3, 3.5), source.pickNumber(2, 5)),
+  virtualHeight: source =>
+    createHeightProblem(pickConvergingLens(source, 0.35, 0.7), source.pickNumber(2, 4)),
+});

@@ -1,0 +1,70 @@
+import type { NumericProblem } from '../../../src/types/practice';
+import type { Scene } from '../../../src/types/scene';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { findViolations, generateNumericProblems } from './practiceSupport';
+
+const VIEWPORT = createViewport({ width: 364, height: 190 }, 'standard');
+const problems = generateNumericProblems(2);
+
+function buildScene({ questionDiagram }: NumericProblem): Scene {
+  return questionDiagram.buildScene(VIEWPORT);
+}
+
+function listLabeledNumbers(problem: NumericProblem): number[] {
+  return buildScene(problem)
+    .labels.flatMap(({ text }) => text.match(/\d+(\.\d+)?/g) ?? [])
+    .map(Number);
+}
+
+test('a picture has a question mark', () => {
+  expect(
+    findViolations(problems, problem =>
+      buildScene(problem).labels.some(({ text }) => text.includes('?')),
+    ),
+  ).toEqual([]);
+});
+
+test('a picture labels every known value but the index of air', () => {
+  expect(
+    findViolations(problems, problem =>
+      Object.values(problem.inputs.values).every(
+        value => value === 1 || listLabeledNumbers(problem).includes(Math.abs(value)),
+      ),
+    ),
+  ).toEqual([]);
+});
+
+test('no label of a picture has a computed number within 0.5% of the answer', () => {
+  expect(
+    findViolations(problems, problem => {
+      const knownValues = Object.values(problem.inputs.values).map(Math.abs);
+      return listLabeledNumbers(problem).every(
+        value =>
+          knownValues.includes(value) || Math.abs(value / Math.abs(problem.answer) - 1) > 0.005,
+      );
+    }),
+  ).toEqual([]);
+});
+
+test.each(['snell', 'criticalAngle', 'brewster', 'minimumDeviation'])(
+  'a picture on %s has a normal',
+  topicId => {
+    const topicProblems = problems.filter(problem => problem.topicId === topicId);
+
+    expect(
+      findViolations(topicProblems, problem =>
+        buildScene(problem).guides.some(({ id }) => /normal/i.test(id)),
+      ),
+    ).toEqual([]);
+  },
+);
+
+test('a picture of Brewster’s angle has a ray that leaves upward', () => {
+  const brewsterProblems = problems.filter(({ topicId }) => topicId === 'brewster');
+
+  expect(
+    findViolations(brewsterProblems, problem =>
+      buildScene(problem).rays.some(({ start, end }) => end.y < start.y),
+    ),
+  ).toEqual([]);
+});
