@@ -15,6 +15,7 @@ import { pickMysteryMaterialId } from '../../utils/practical/mystery/mysteryRoun
 import { useDependencies } from '../shared/DependenciesContext';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { AnswerSheet } from './AnswerSheet';
+import { MysteryCodeButton } from './MysteryCodeButton';
 import { MysteryRoundView } from './MysteryRoundView';
 import { NewRoundSheets } from './NewRoundSheets';
 
@@ -46,11 +47,14 @@ export function MysteryMaterialScreen({
   });
 
   const headerButtons = (
-    <PillButton
-      label={isNarrow ? 'New' : 'New round'}
-      spokenLabel="New round"
-      onPress={() => setOpenSheet('newRound')}
-    />
+    <>
+      {round !== null && <MysteryCodeButton medium={round.medium} />}
+      <PillButton
+        label={isNarrow ? 'New' : 'New round'}
+        spokenLabel="New round"
+        onPress={() => setOpenSheet('newRound')}
+      />
+    </>
   );
   return (
     <Screen title="Mystery material" actions={headerButtons} onBack={navigation.goBack}>

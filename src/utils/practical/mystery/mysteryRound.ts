@@ -26,7 +26,7 @@ export function computeRefractionDeg(refractiveIndex: number, incidenceDeg: numb
 
 /** Keeps only the index: a category's color or an infrared mark would identify the material. */
 function hideMedium({ refractiveIndex }: Medium): Medium {
-  return { ...createIndexMedium(refractiveIndex), name: 'Unknown block' };
+  return { ...createIndexMedium(refractiveIndex), name: 'Unknown' };
 }
 
 export function createMysterySimulation(
