@@ -20,7 +20,9 @@ export const LabelView = memo(function LabelView(props: LabelViewProps): ReactEl
   const frame = { width, height, transform: [{ translateX: x }, { translateY: y }] };
 
   if (variant !== 'banner') {
-    const backgroundColor = props.hasBackground ? applyOpacity(palette.background, 0.8) : undefined;
+    const backgroundColor = props.hasBackground
+      ? applyOpacity(palette.background, 0.62)
+      : undefined;
     const textStyle = { ...font, ...frame, lineHeight: height, textAlign: alignment };
     return (
       <Text

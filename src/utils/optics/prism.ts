@@ -52,12 +52,16 @@ export function computeEntryFraction(
   return apexDeg - refractionDeg < 90 ? Math.min(0.5, 0.9 * cornerFraction) : 0.5;
 }
 
-/** Traces one wavelength. `apexDeg` is in (0, 180) and `entryDeg` in [0, 90). */
+/**
+ * Traces one wavelength. `apexDeg` is in (0, 180) and `entryDeg` in [0, 90). The trace follows the
+ * partial reflection at each hit of `partialReflectionIndexes`.
+ */
 export function tracePrism(
   refractiveIndex: number,
   apexDeg: number,
   entryDeg: number,
   entryFraction = computeEntryFraction(refractiveIndex, apexDeg, entryDeg),
+  partialReflectionIndexes: readonly number[] = [],
 ): PrismRay {
   const [apex, right, left] = getPrismVertices(apexDeg);
   const face = { kind: 'flat', insideIndex: refractiveIndex, outsideIndex: AIR_INDEX } as const;
@@ -69,7 +73,10 @@ export function tracePrism(
   const entryPoint = scaleVector(left, entryFraction);
   const direction = createDirection(apexDeg / 2 - entryDeg);
   const sourceRay = { origin: movePoint(entryPoint, direction, -1), direction };
-  const trace = traceRay(sourceRay, surfaces, { maxHitCount: MAX_HIT_COUNT });
+  const trace = traceRay(sourceRay, surfaces, {
+    maxHitCount: MAX_HIT_COUNT,
+    partialReflectionIndexes,
+  });
 
   const [firstHit, secondHit] = trace.hits;
   const firstRefractionDeg = firstHit?.outgoingDeg ?? entryDeg;

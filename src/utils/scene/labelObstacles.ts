@@ -15,6 +15,8 @@ import { computeDistance, getPolarPoint, measureSegment } from '../math/vectors'
 import { cosDeg, sinDeg } from '../math/angles';
 
 const ARROW_RADIUS_RATIO = 2;
+/** The margin between a label's frame and its glyphs. */
+const TEXT_INSET = 3;
 const LAMP_RADIUS = 14;
 /** The height of a marker as a fraction of its width, where it is not 1. */
 const MARKER_ASPECT_RATIOS: Partial<Record<SceneMarker['shape'], number>> = {
@@ -103,7 +105,7 @@ export function measureObstruction(
   if (rays.some(ray => crossesRectangle(ray, clearedArea))) {
     return OBSTRUCTION.ray;
   }
-  if (protractors.some(scale => overlapsScale(frame, scale))) {
+  if (protractors.some(scale => overlapsScale(expandRectangle(frame, -TEXT_INSET), scale))) {
     return OBSTRUCTION.protractor;
   }
   return lines.some(line => crossesRectangle(line, frame)) ? OBSTRUCTION.line : OBSTRUCTION.none;

@@ -69,15 +69,15 @@ export function drawMediumName(
   side: 'top' | 'bottom',
   viewport: Viewport,
 ): ScenePart {
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const sign = side === 'top' ? -1 : 1;
   const inset = viewport.labelFontSize * 1.15;
   const y = center.y + sign * inset;
   const anchors: LabelAnchor[] = [
     ...createRowAnchors([y], viewport),
     // These two are inside a protractor's scale.
-    { x: center.x + arcRadius * 1.55, y, alignment: 'right' },
-    { x: center.x - arcRadius * 1.55, y, alignment: 'left' },
+    { x: center.x + sourceRadius * 0.62, y, alignment: 'right' },
+    { x: center.x - sourceRadius * 0.62, y, alignment: 'left' },
     ...createRowAnchors([center.y + sign * (center.y - inset - 4)], viewport),
   ];
   const label = { id: side, text: diagram[side].label, tone: 'neutral', variant: 'name' } as const;

@@ -16,7 +16,7 @@ export function computeBoundaryLayout({ width, height }: Size): BoundaryLayout {
   return {
     center,
     sourceRadius,
-    arcRadius: Math.round(clampValue(sourceRadius * 0.42, 30, 90)),
+    arcRadius: Math.round(clampValue(sourceRadius * 0.36, 28, 90)),
   };
 }
 

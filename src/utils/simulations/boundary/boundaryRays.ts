@@ -43,7 +43,7 @@ export function drawBoundaryLight(
   const { center, sourceRadius, arcRadius } = computeBoundaryLayout(viewport);
   const edgeDistance = computeDiagonal(viewport) / 2;
   const incidentLength = hasSource ? sourceRadius : edgeDistance;
-  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.56);
+  const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.6);
   const direction = createDirection(DOWN_DEG - result.incidenceDeg);
   const source = movePoint(center, direction, -incidentLength);
   const trace = convertToTrace(result, center);

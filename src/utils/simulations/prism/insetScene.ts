@@ -130,9 +130,9 @@ function drawFan(
     ...drawExitFace(start, tint, viewport),
     { bands: [{ id: 'inset', edges: rays, brightness: 0.9 }] },
     { rays: rays.map(highlightRay) },
-    drawTitle(titles, endX - em, viewport),
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },
+    drawTitle(titles, endX - em, viewport),
   ];
 }
 

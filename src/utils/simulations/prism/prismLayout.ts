@@ -7,7 +7,7 @@ const PRISM_MARGIN = 7;
 /** From this ratio of width to height, the inset is beside the prism. */
 const SIDE_INSET_ASPECT_RATIO = 1.7;
 /** The longest that a face grows, as a fraction of the main area's width. */
-const MAX_FACE_FRACTION = 0.52;
+const MAX_FACE_FRACTION = 0.54;
 
 export interface PrismLayout {
   /** The area for the prism and the source. It starts at the canvas's top left corner. */
@@ -21,7 +21,8 @@ export function computePrismLayout({ width, height, labelFontSize: em }: Viewpor
     const x = width - Math.min(width * 0.42, em * 20);
     return { mainArea: { width: x, height }, inset: { x, y: 0, width: width - x, height } };
   }
-  const y = height - clampValue(height * 0.37, em * 5.7, width * 0.5);
+  const spareHeight = height - width * MAX_FACE_FRACTION - 6 * PRISM_MARGIN;
+  const y = height - clampValue(Math.max(height * 0.37, spareHeight), em * 5.7, width * 0.5);
   return { mainArea: { width, height: y }, inset: { x: 0, y, width, height: height - y } };
 }
 

@@ -1,4 +1,4 @@
-import type { Segment, Viewport } from '../../../types/geometry';
+import type { Point, Segment, Viewport } from '../../../types/geometry';
 import type { ScenePart, SceneRay } from '../../../types/scene';
 import { computeDistance, getPolarPoint, movePoint } from '../../math/vectors';
 import type { SpectralRay } from '../../optics/prismSpectrum';
@@ -8,6 +8,9 @@ import { createLightPath } from '../../scene/lightPath';
 import { projectTrace } from '../../scene/projection';
 import { drawGlow } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
+import { computeIndexAtWavelength } from '../../optics/dispersion';
+import { tracePrism } from '../../optics/prism';
+import type { RayTrace } from '../../optics/traceRay';
 import { drawExitRays } from './exitRays';
 import { computeSourceHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
 
@@ -64,23 +67,36 @@ function createInternalRays(diagram: PrismDiagram, viewport: Viewport): SceneRay
   });
 }
 
-export function drawPrismLight(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
-  const { spectrum, placement, beamColor } = diagram;
-  const beam = createIncidentRay(diagram, viewport);
-  // Yellow is the nearest color to the wavelength for which an index is quoted.
-  const { trace } = spectrum.rays.find(ray => ray.line.name === 'yellow') ?? spectrum.red;
-  const measuredTrace = projectTrace(trace, {
-    origin: placement.apex,
-    scale: placement.faceLength,
+/** The instruments use yellow, the nearest color to the wavelength for which an index is quoted. */
+function createYellowPath(source: Point, diagram: PrismDiagram, viewport: Viewport): ScenePart {
+  const { inputs, spectrum, placement, beamColor: color } = diagram;
+  const { trace, line, entryPoint } =
+    spectrum.rays.find(ray => ray.line.name === 'yellow') ?? spectrum.red;
+  const projection = { origin: placement.apex, scale: placement.faceLength };
+
+  function traceReflection(hitIndex: number): RayTrace {
+    const index = computeIndexAtWavelength(inputs.medium, line.wavelengthNm);
+    const entryFraction = Math.hypot(entryPoint.x, entryPoint.y);
+    const ray = tracePrism(index, inputs.apexDeg, inputs.entryDeg, entryFraction, [hitIndex]);
+    return projectTrace(ray.trace, projection);
+  }
+
+  return createLightPath(source, projectTrace(trace, projection), viewport, {
+    color,
+    traceReflection,
   });
+}
+
+export function drawPrismLight(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
+  const beam = createIncidentRay(diagram, viewport);
   return [
     { rays: [beam] },
-    drawGlow('entry', beam.end, viewport, beamColor),
+    drawGlow('entry', beam.end, viewport, diagram.beamColor),
     markAnswer(
       'ray',
       { rays: createInternalRays(diagram, viewport) },
       ...drawExitRays(diagram, viewport),
     ),
-    createLightPath(beam.start, measuredTrace, viewport, { color: beamColor }),
+    createYellowPath(beam.start, diagram, viewport),
   ];
 }
