@@ -9,8 +9,8 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
 const VALUE_FONT = { fontFamily: FONTS.semiBold, fontSize: 21 };
 
-/** The narrowest field has space for this many characters of value and hint on one line. */
-const MAX_INLINE_CHARACTER_COUNT = 11;
+/** A half-width field has space for this many characters of value and hint on one line. */
+const MAX_INLINE_LENGTHS = { withAccessory: 11, withoutAccessory: 14 };
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   label: string;
@@ -43,10 +43,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // The input extends behind the label, so that a tap anywhere in the frame focuses it.
   const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const maxInlineLength = MAX_INLINE_LENGTHS[accessory ? 'withAccessory' : 'withoutAccessory'];
   const hasInlineHint =
     valueHint !== undefined &&
     !isNarrow &&
-    `${inputProps.value}${valueHint}`.length <= MAX_INLINE_CHARACTER_COUNT;
+    `${inputProps.value}${valueHint}`.length <= maxInlineLength;
 
   return (
     <View style={styles.field}>

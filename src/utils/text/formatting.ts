@@ -47,9 +47,13 @@ export function formatSpokenAngle(angleDeg: number, maxDecimalCount = 1): string
   return text === '1' ? '1 degree' : `${text} degrees`;
 }
 
-/** Formats an index with three decimals, and with more where the value has more. */
+/**
+ * Formats an index with three decimals, and with more where the value has more. A value whose
+ * decimals do not terminate, such as 4/3, has four.
+ */
 export function formatIndex(refractiveIndex: number): string {
-  return formatDecimal(refractiveIndex, 3);
+  const terminates = countDecimals(refractiveIndex, 13) <= 10;
+  return terminates ? formatDecimal(refractiveIndex, 3) : formatFixed(refractiveIndex, 4);
 }
 
 /** Formats a fraction in [0, 1] as a percentage with one decimal, or as exactly 0% or 100%. */

@@ -39,6 +39,8 @@ test.each([
   [1, '1.000'],
   [1.333, '1.333'],
   [1.000277, '1.000277'],
+  [4 / 3, '1.3333'],
+  [Math.SQRT2, '1.4142'],
 ])('formatIndex(%d) is %p', (refractiveIndex, expectedText) => {
   expect(formatIndex(refractiveIndex)).toBe(expectedText);
 });
