@@ -50,7 +50,7 @@ export interface DiagramContext {
   /** Every known and computed value. */
   values: QuantityValues;
   isGiven(quantityId: string): boolean;
-  /** Returns the medium of the index `variableId`. */
+  /** Returns the medium of the index `variableId`, or air when the formula has no such index. */
   getMedium(variableId: string): Medium;
   /** Labels a quantity in the form's unit and precision. `name` replaces its symbol. */
   createAnnotation(quantityId: string, name?: string): QuantityAnnotation;

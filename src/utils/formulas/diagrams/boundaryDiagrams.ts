@@ -10,7 +10,8 @@ import { markAnswer } from '../../scene/answers';
 import { DEFAULT_RAY_STYLE, drawOutgoingRay } from '../../scene/rays';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
-import { createDrawing, drawHeadingAngle, drawRowLabel, getBandRows } from './diagramParts';
+import { drawAngleMark } from './angleMarks';
+import { createDrawing, drawRowLabel, getBandRows } from './diagramParts';
 
 const POLARIZED_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.6 };
 
@@ -48,7 +49,8 @@ function drawBoundaryProblem(
 
   function drawRayAngle(id: string, normalDeg: number, angleDeg: number): ScenePart {
     const headings = [isFromSurface ? normalDeg - 90 : normalDeg, normalDeg - angleDeg] as const;
-    return drawHeadingAngle(center, headings, createAnnotation(id), viewport, arcRadius);
+    const annotation = createAnnotation(id);
+    return drawAngleMark({ vertex: center, headings, annotation, radius: arcRadius }, viewport);
   }
 
   return [

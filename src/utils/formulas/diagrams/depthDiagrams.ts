@@ -1,12 +1,12 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { SceneMarker, ScenePart } from '../../../types/scene';
+import type { SceneLabel, SceneMarker, ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
 import { interpolatePoints } from '../../math/vectors';
 import { RAY_COLOR } from '../../optics/spectrum';
 import { drawDimension } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { EDGE_MARGIN } from '../../scene/labels';
 import { drawRayPath } from '../../scene/rays';
 import { readLayers } from '../layers';
 import { createDrawing, drawLabeledBand, drawMediumBand, drawSurface } from './diagramParts';
@@ -16,6 +16,10 @@ const EYE_FRACTION = 0.1;
 const SURFACE_FRACTION = 0.23;
 const FARTHEST_FRACTION = 0.91;
 const MARKER_RADIUS_EM = 1;
+const ROW_HEIGHT_EM = 1.4;
+const LABEL_GAP = 9;
+/** A narrower canvas abbreviates the label of the apparent depth. */
+const MIN_UNABBREVIATED_WIDTH_EM = 27;
 
 interface DepthLayer {
   indexId: string;
@@ -40,7 +44,7 @@ function computeDepthLayout(
 ): DepthLayout {
   const { width, height, labelFontSize } = viewport;
   const [nearY, farY] = apparentDepth > realDepth ? [height, 0] : [0, height];
-  const x = width * 0.42;
+  const x = width * 0.4;
   function locate(depth: number, column = 0): Point {
     const depthFraction = depth / Math.max(realDepth, apparentDepth);
     const fraction = SURFACE_FRACTION + depthFraction * (FARTHEST_FRACTION - SURFACE_FRACTION);
@@ -63,18 +67,23 @@ function drawLayers(
     const start = locate(topDepth, -1);
     topDepth += depth;
     const end = locate(topDepth, -1);
-    const target = { center: interpolatePoints(start, end, 0.5), radius: 4, headingDeg: 180 };
-    const indexLabel = { ...context.createAnnotation(indexId), maxWidth: start.x - EDGE_MARGIN };
+    const bandEndY = index === layers.length - 1 ? farY : end.y;
+    const annotations = [depthAnnotation, context.createAnnotation(indexId)];
+    const labels = annotations.map((annotation, rowIndex): SceneLabel => {
+      const y = (start.y + end.y) / 2 + (rowIndex - 0.5) * ROW_HEIGHT_EM * viewport.labelFontSize;
+      const maxWidth = annotation.tone === 'neutral' ? start.x - EDGE_MARGIN : undefined;
+      return {
+        ...annotation,
+        maxWidth,
+        anchors: [{ x: start.x - LABEL_GAP, y, alignment: 'right' }],
+        leaderTarget: interpolatePoints(start, end, 0.5),
+      };
+    });
     return [
-      drawMediumBand(
-        indexId,
-        [start.y, index === layers.length - 1 ? farY : end.y],
-        context,
-        viewport,
-      ),
+      drawMediumBand(indexId, [start.y, bandEndY], context, viewport),
       drawSurface(`surface${index}`, start.y, viewport),
-      drawDimension({ start, end }, depthAnnotation, viewport),
-      drawLabelAround(indexLabel, target, viewport),
+      drawDimension({ start, end }, { ...depthAnnotation, text: undefined }, viewport),
+      { labels },
     ];
   });
 }
@@ -94,11 +103,13 @@ function createDepthDrawing(
         const radius = MARKER_RADIUS_EM * viewport.labelFontSize;
         return { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] };
       }
+      const name =
+        viewport.width / viewport.labelFontSize < MIN_UNABBREVIATED_WIDTH_EM ? 'app.' : 'apparent';
       const apparentLine = { start: locate(apparentDepth, 1), end: locate(0, 1) };
       return [
         markAnswer(
           'ray',
-          drawDimension(apparentLine, context.createAnnotation('apparentDepth', 'seen'), viewport),
+          drawDimension(apparentLine, context.createAnnotation('apparentDepth', name), viewport),
           drawMarker('coinImage', locate(apparentDepth)),
         ),
         ...drawLayers(layers, layout, context, viewport),

@@ -2,16 +2,16 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, QuantityAnnotation } from '../../../types/solution';
-import { createDirection, getPolarPoint, movePoint, scaleVector } from '../../math/vectors';
-import { drawAngle, drawDashedLine } from '../../scene/annotations';
+import { movePoint, scaleVector } from '../../math/vectors';
 import { drawRegion } from '../../scene/bodies';
-import { computeArcRadius, computeEdgeDistance } from '../../scene/canvasLayout';
+import { computeEdgeDistance } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { createRowAnchors } from '../../scene/labels';
 import { drawRayPath } from '../../scene/rays';
 
 const MAX_ROW_LABEL_FRACTION = 0.46;
-const NORMAL_LENGTH_RATIO = 1.9;
+/** The distances of the rows of a corner's labels from the top edge, or if negative the bottom. */
+const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6];
 
 /** `drawParts` lists first the parts whose labels matter most. */
 export function createDrawing(
@@ -21,38 +21,32 @@ export function createDrawing(
   return { kind: 'scene', description, buildScene: viewport => composeScene(drawParts(viewport)) };
 }
 
-/** Marks the angle at `vertex` from the heading `fromDeg` to the heading `toDeg`. */
-export function drawHeadingAngle(
-  vertex: Point,
-  [fromDeg, toDeg]: readonly [number, number],
-  annotation: QuantityAnnotation,
-  viewport: Viewport,
-  radius = computeArcRadius(viewport),
-): ScenePart {
-  const arms = { vertex, from: createDirection(fromDeg), to: createDirection(toDeg) };
-  return drawAngle(arms, { ...annotation, radius }, viewport);
-}
-
-export function drawNormalAt(
-  id: string,
-  point: Point,
-  headingDeg: number,
-  viewport: Viewport,
-): ScenePart {
-  const halfLength = computeArcRadius(viewport) * NORMAL_LENGTH_RATIO;
-  const start = getPolarPoint(point, headingDeg, -halfLength);
-  return drawDashedLine(id, start, getPolarPoint(point, headingDeg, halfLength));
-}
-
-/** Puts `annotation` at the right or left end of the first free one of `rowYs`. */
+/** Puts `annotation` at an end of the first free one of `rowYs`. Without `side`, right is first. */
 export function drawRowLabel(
   annotation: QuantityAnnotation,
   rowYs: readonly number[],
   viewport: Viewport,
+  side?: 'left' | 'right',
 ): ScenePart {
   // Only a material's name can be too long, and a result has none.
   const maxWidth = annotation.hiddenText ? undefined : viewport.width * MAX_ROW_LABEL_FRACTION;
-  return { labels: [{ ...annotation, maxWidth, anchors: createRowAnchors(rowYs, viewport) }] };
+  const anchors = createRowAnchors(rowYs, viewport).filter(
+    ({ alignment }) => alignment === (side ?? alignment),
+  );
+  return { labels: [{ ...annotation, maxWidth, anchors }] };
+}
+
+/** Labels, in the corners on `side`, those of `quantityIds` that have a value. */
+export function drawCornerLabels(
+  side: 'left' | 'right',
+  quantityIds: readonly string[],
+  { values, createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart {
+  const { height, labelFontSize } = viewport;
+  const rowYs = CORNER_ROWS_EM.map(rowEm => rowEm * labelFontSize + (rowEm < 0 ? height : 0));
+  const annotations = quantityIds.filter(id => id in values).map(id => createAnnotation(id));
+  return composeScene(annotations.map(label => drawRowLabel(label, rowYs, viewport, side)));
 }
 
 /** Returns the y of the label rows just inside a band from `top` to `bottom`. */

@@ -8,7 +8,8 @@ import { markAnswer } from '../../scene/answers';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
 import { drawRayPath } from '../../scene/rays';
-import { createDrawing, drawHeadingAngle, drawLabeledBand, drawSurface } from './diagramParts';
+import { drawAngleMark } from './angleMarks';
+import { createDrawing, drawLabeledBand, drawSurface } from './diagramParts';
 
 // These are fractions of the canvas's height, or of its width for the radius.
 const SURFACE_FRACTION = 0.32;
@@ -36,6 +37,7 @@ function drawEscapeCone(
   const radiusLine = { start: { x: rightRim.x, y: radiusY }, end: { x: center.x, y: radiusY } };
   const depthLine = { start: { x: EDGE_MARGIN, y: lamp.y }, end: { x: EDGE_MARGIN, y: center.y } };
   const path = createPolygonPath([lamp, leftRim, rightRim]);
+  const annotation = createAnnotation('criticalAngleDeg');
   const headings = [UP_DEG, UP_DEG + atan2Deg(radius, depth)] as const;
   return [
     markAnswer(
@@ -51,10 +53,7 @@ function drawEscapeCone(
     ),
     drawDimension(depthLine, createAnnotation('depth'), viewport),
     drawLabeledBand('refractiveIndex', [height, center.y], context, viewport),
-    markAnswer(
-      'ray',
-      drawHeadingAngle(lamp, headings, createAnnotation('criticalAngleDeg'), viewport),
-    ),
+    markAnswer('ray', drawAngleMark({ vertex: lamp, headings, annotation }, viewport)),
     drawLabeledBand('ambientIndex', [0, center.y], context, viewport),
     drawSurface('surface', center.y, viewport),
     drawDashedLine('normal', center, lamp),

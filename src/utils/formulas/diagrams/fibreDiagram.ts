@@ -3,23 +3,25 @@ import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { DOWN_DEG, tanDeg } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
-import { createDirection } from '../../math/vectors';
+import { createDirection, getPolarPoint, movePoint } from '../../math/vectors';
 import { refractRay } from '../../optics/snell';
 import { drawDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { drawRectangularBody } from '../../scene/bodies';
+import { computeArcRadius } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { EDGE_MARGIN } from '../../scene/labels';
 import { drawRayPath } from '../../scene/rays';
+import { drawAngleWithLeader } from './angleMarks';
 import {
   createDrawing,
-  drawHeadingAngle,
+  drawCornerLabels,
   drawIncidentRay,
   drawMediumBand,
-  drawNormalAt,
   drawRowLabel,
 } from './diagramParts';
 
+const CRITICAL_LABEL_OFFSET_EM = { x: 0, y: -1.1 };
 const MAX_REFLECTION_COUNT = 60;
 // These are fractions of the canvas's width.
 const END_FACE_FRACTION = 0.3;
@@ -41,19 +43,25 @@ function listReflections(entry: Point, slope: number, coreRadius: number, width:
   }));
 }
 
-/** Marks an angle that is too narrow or too enclosed for its label, which goes above `labelY`. */
-function drawRemoteAngle(
-  id: string,
-  vertex: Point,
-  headings: readonly [number, number],
-  labelPoint: Point,
+/** `point` is where a ray that rises at `innerDeg` first meets the cladding. */
+function drawCriticalAngle(
+  point: Point,
+  innerDeg: number,
   { createAnnotation }: DiagramContext,
   viewport: Viewport,
 ): ScenePart {
-  const annotation = createAnnotation(id);
-  const { arcs } = drawHeadingAngle(vertex, headings, annotation, viewport);
-  const target = { center: labelPoint, radius: 0, headingDeg: labelPoint.y < vertex.y ? -90 : 90 };
-  return { arcs, ...drawLabelAround(annotation, target, viewport) };
+  const headings = [DOWN_DEG, 180 - innerDeg] as const;
+  const mark = { vertex: point, headings, annotation: createAnnotation('criticalAngleDeg') };
+  const labelPoint = movePoint(point, CRITICAL_LABEL_OFFSET_EM, viewport.labelFontSize);
+  return markAnswer(
+    'ray',
+    drawDashedLine(
+      'normal',
+      point,
+      getPolarPoint(point, DOWN_DEG, 1.5 * computeArcRadius(viewport)),
+    ),
+    drawAngleWithLeader(mark, labelPoint, viewport),
+  );
 }
 
 function drawFibre(
@@ -80,52 +88,30 @@ function drawFibre(
     const area = { x: entry.x, y: entry.y - radius, width, height: 2 * radius };
     return composeScene([
       drawRectangularBody(id, area, getMedium(id), { isFaint: radius > coreRadius }),
-      drawRowLabel(createAnnotation(id), [rowY], viewport),
+      drawRowLabel(createAnnotation(id), [rowY], viewport, 'right'),
     ]);
   }
 
-  const acceptancePoint = { x: entry.x / 2, y: entry.y + outerRadius };
+  const headings = [180, 180 - acceptanceDeg] as const;
+  const acceptanceMark = {
+    vertex: entry,
+    headings,
+    annotation: createAnnotation('acceptanceDeg'),
+    radius: entry.x / 2,
+  };
+  const labelPoint = { x: entry.x / 2, y: entry.y + outerRadius + 1.6 * labelFontSize };
   // A fibre that accepts every ray has none that meets the cladding at the critical angle.
   const hasCriticalRay = acceptanceDeg < 90 && reflection.x < width - EDGE_MARGIN;
-  const ambientAnchor = { x: EDGE_MARGIN, y: labelFontSize * 1.6, alignment: 'left' } as const;
   return [
     drawMediumBand('ambientIndex', [0, height], context, viewport),
-    drawRemoteAngle(
-      'acceptanceDeg',
-      entry,
-      [180, 180 - acceptanceDeg],
-      acceptancePoint,
-      context,
-      viewport,
-    ),
+    drawAngleWithLeader(acceptanceMark, labelPoint, viewport),
     drawLayer('claddingIndex', outerRadius, entry.y + (coreRadius + outerRadius) / 2),
     drawLayer('coreIndex', coreRadius, entry.y + coreRadius / 2),
     drawDashedLine('axis', { x: 0, y: entry.y }, { x: entry.x * 1.5, y: entry.y }),
     drawIncidentRay(entry, createDirection(-acceptanceDeg), viewport),
     markAnswer('ray', drawRayPath('guided', [entry, ...reflections], viewport)),
-    hasCriticalRay
-      ? markAnswer(
-          'ray',
-          drawNormalAt('normal', reflection, DOWN_DEG, viewport),
-          drawRemoteAngle(
-            'criticalAngleDeg',
-            reflection,
-            [DOWN_DEG, 180 - innerDeg],
-            { ...reflection, y: reflection.y - 1 },
-            context,
-            viewport,
-          ),
-        )
-      : {},
-    {
-      labels: [
-        {
-          ...createAnnotation('ambientIndex'),
-          anchors: [ambientAnchor],
-          maxWidth: entry.x - EDGE_MARGIN,
-        },
-      ],
-    },
+    hasCriticalRay ? drawCriticalAngle(reflection, innerDeg, context, viewport) : {},
+    drawCornerLabels('left', ['ambientIndex'], context, viewport),
   ];
 }
 

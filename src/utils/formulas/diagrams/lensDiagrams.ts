@@ -19,26 +19,13 @@ import {
 } from '../../simulations/images/imageScene';
 import { drawParaxialRay, type ParaxialElement } from '../../simulations/images/paraxialRays';
 import { getSignConvention } from '../signConvention';
-import { createDrawing, drawMediumBand, drawRowLabel } from './diagramParts';
+import { createDrawing, drawCornerLabels, drawMediumBand } from './diagramParts';
 
 /** The heights of the rays of a parallel beam, as fractions of its half width. */
 const BEAM_HEIGHTS = [-1, -0.5, 0.5, 1];
 export const BEAM_WIDTH_FRACTION = 0.5;
 /** The space on the far side of the lens from its focus, as a fraction of the focal length. */
 const LEAD_FRACTION = 0.7;
-
-/** Lists, in the corners of the canvas, those of `quantityIds` that have a value. */
-export function drawCornerLabels(
-  quantityIds: readonly string[],
-  { values, createAnnotation }: DiagramContext,
-  viewport: Viewport,
-): ScenePart[] {
-  const { height, labelFontSize: em } = viewport;
-  const rowYs = [1.2 * em, 1.6 * em, height - 1.2 * em, height - 1.6 * em, 2.8 * em];
-  return quantityIds
-    .filter(id => id in values)
-    .map(id => drawRowLabel(createAnnotation(id), rowYs, viewport));
-}
 
 export function createDistanceAnnotations({
   values,
@@ -77,11 +64,8 @@ export const createThinLensDiagram: DiagramFactory = context => {
       fitImageLayout(model, viewport),
       viewport,
     ),
-    ...drawCornerLabels(
-      ['focalLength', 'magnification', 'objectHeight', 'imageHeight'],
-      context,
-      viewport,
-    ),
+    drawCornerLabels('left', ['objectHeight'], context, viewport),
+    drawCornerLabels('right', ['focalLength', 'magnification', 'imageHeight'], context, viewport),
   ]);
 };
 
@@ -142,7 +126,7 @@ export const createFocusDiagram: DiagramFactory = context => {
   }
   return createFocusDrawing(focalLength, context, (layout, viewport) => [
     drawLens('lens', layout.origin, getSymmetricBulges(focalLength), layout),
-    ...drawCornerLabels(['power'], context, viewport),
+    drawCornerLabels('left', ['power'], context, viewport),
   ]);
 };
 
@@ -161,10 +145,7 @@ export function createLensmakerDiagram(
   return createFocusDrawing(focalLength, context, (layout, viewport) => [
     drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
     drawLens('lens', layout.origin, bulges, layout, context.getMedium('refractiveIndex')),
-    ...drawCornerLabels(
-      ['radius2', 'radius1', 'refractiveIndex', 'ambientIndex'],
-      context,
-      viewport,
-    ),
+    drawCornerLabels('left', ['radius1', 'ambientIndex'], context, viewport),
+    drawCornerLabels('right', ['radius2', 'refractiveIndex'], context, viewport),
   ]);
 }

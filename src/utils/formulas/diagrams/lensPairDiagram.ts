@@ -20,19 +20,13 @@ import {
 } from '../../simulations/images/paraxialRays';
 import { getSelectedOption, LENGTH_UNIT } from '../choices';
 import { getSignConvention } from '../signConvention';
-import { createDrawing } from './diagramParts';
-import {
-  BEAM_WIDTH_FRACTION,
-  describeRays,
-  drawCornerLabels,
-  drawFocusedBeam,
-} from './lensDiagrams';
+import { createDrawing, drawCornerLabels } from './diagramParts';
+import { BEAM_WIDTH_FRACTION, describeRays, drawFocusedBeam } from './lensDiagrams';
 
 /** Lengths that differ by a larger factor do not fit one scale. */
 const MAX_LENGTH_RATIO = 1e4;
 const MAX_HEIGHT_FRACTION = 0.6;
 const LEAD_FRACTION = 0.5;
-const CORNER_IDS = ['focalLength2', 'focalLength1', 'power2', 'power1'];
 
 type LensPair = readonly [ParaxialElement, ParaxialElement];
 
@@ -75,7 +69,8 @@ function createBeamDrawing(
     return [
       ...drawFocusedBeam(beam, layout, context, viewport),
       ...drawLenses(lenses, layout),
-      ...drawCornerLabels([...CORNER_IDS, 'power'], context, viewport),
+      drawCornerLabels('left', ['focalLength1', 'power1', 'power'], context, viewport),
+      drawCornerLabels('right', ['focalLength2', 'power2'], context, viewport),
     ];
   });
 }
@@ -113,7 +108,7 @@ function drawImaging(
     height: height * magnification,
     isVirtual: imageDistance < 0,
   };
-  const objectRow = image.position < 0 || object.isVirtual ? 1 : 0;
+  const overlaps = image.position < 0 || object.isVirtual;
   return [
     drawAxis(layout, viewport),
     ...drawLenses(lenses, layout),
@@ -141,10 +136,11 @@ function drawImaging(
       context.createAnnotation('objectDistance'),
       layout,
       viewport,
-      objectRow,
+      overlaps,
     ),
     drawAxisArrow({ name: 'Object', ...object }, layout, viewport),
-    ...drawCornerLabels(CORNER_IDS, context, viewport),
+    drawCornerLabels('left', ['focalLength1'], context, viewport),
+    drawCornerLabels('right', ['focalLength2'], context, viewport),
   ];
 }
 

@@ -3,114 +3,32 @@ import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import {
-  computeDistance,
-  createDirection,
-  getPolarPoint,
-  interpolatePoints,
-} from '../../math/vectors';
+import { createDirection, interpolatePoints } from '../../math/vectors';
 import { AIR_INDEX, refractRay } from '../../optics/snell';
-import type { Surface } from '../../optics/surfaces';
-import { reflectDirection, traceRay } from '../../optics/traceRay';
-import { drawDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { drawPolygonBody } from '../../scene/bodies';
 import { computeArcRadius } from '../../scene/canvasLayout';
 import { drawLabelAround } from '../../scene/labels';
-import { DEFAULT_RAY_STYLE, drawOutgoingRay, drawRayPath, getHitPoints } from '../../scene/rays';
-import {
-  createDrawing,
-  drawHeadingAngle,
-  drawIncidentRay,
-  drawLabeledBand,
-  drawNormalAt,
-} from './diagramParts';
-import {
-  computePrismGeometry,
-  locateDeviation,
-  type PrismAngles,
-  type PrismGeometry,
-} from './prismGeometry';
+import { drawRayPath } from '../../scene/rays';
+import { drawAngleMark, drawAngleWithLeader, drawNormalAt } from './angleMarks';
+import { createDrawing, drawCornerLabels, drawIncidentRay, drawMediumBand } from './diagramParts';
+import { computePrismGeometry, type PrismAngles, type PrismGeometry } from './prismGeometry';
+import { drawExit, drawReflection } from './prismRays';
 
-const MAX_REFLECTION_COUNT = 3;
-const FAINT_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.35, hasArrow: false };
-/** The distance of the deviation's arc beyond the second face, in radii of the other arcs. */
-const DEVIATION_ARC_RATIO = 2.2;
+/** In radii of the entry angle's arc. */
+const ENTRY_LABEL_DISTANCE = 3.9;
 
-/** Follows a ray that the second face reflects. The prism is in air. */
-function drawReflection(
-  { apexDeg, firstRefractionDeg }: PrismAngles,
-  { corners, exit }: PrismGeometry,
-  { getMedium }: DiagramContext,
+function drawEntryAngle(
+  { apexDeg, entryDeg }: PrismAngles,
+  { entry }: PrismGeometry,
+  { createAnnotation }: DiagramContext,
   viewport: Viewport,
-): ScenePart[] {
-  const media = {
-    insideIndex: getMedium('refractiveIndex').refractiveIndex,
-    outsideIndex: AIR_INDEX,
-  };
-  const surfaces = corners.map((start, index): Surface => {
-    return {
-      kind: 'flat',
-      id: `face${index}`,
-      start,
-      end: corners[index + 1] ?? corners[0],
-      ...media,
-    };
-  });
-  const innerDirection = createDirection(apexDeg / 2 - firstRefractionDeg);
-  const direction = reflectDirection(innerDirection, createDirection(-apexDeg / 2));
-  const trace = traceRay({ origin: exit, direction }, surfaces, {
-    maxHitCount: MAX_REFLECTION_COUNT,
-  });
-  const points = getHitPoints(trace);
-  return [
-    drawRayPath('reflected', [exit, ...points.slice(0, 1)], viewport),
-    drawRayPath('later', points, viewport, FAINT_RAY_STYLE),
-    trace.kind === 'escaped'
-      ? drawOutgoingRay('escaped', trace.finalRay, viewport, FAINT_RAY_STYLE)
-      : {},
-  ];
-}
-
-function drawExit(
-  angles: PrismAngles & { exitDeg: number },
-  geometry: PrismGeometry,
-  { values, createAnnotation }: DiagramContext,
-  viewport: Viewport,
-): ScenePart[] {
-  const { apexDeg, entryDeg, exitDeg } = angles;
-  const { entry, exit } = geometry;
-  const incidentHeadingDeg = apexDeg / 2 - entryDeg;
-  const exitHeadingDeg = exitDeg - apexDeg / 2;
-  const vertex = locateDeviation(angles, exitHeadingDeg - incidentHeadingDeg, geometry);
-  const radius = computeDistance(vertex, exit) + computeArcRadius(viewport) * DEVIATION_ARC_RATIO;
-  const deviation = createAnnotation('deviationDeg');
-  const { arcs } = drawHeadingAngle(
-    vertex,
-    [incidentHeadingDeg, exitHeadingDeg],
-    deviation,
-    viewport,
-    radius,
-  );
-  const target = {
-    center: vertex,
-    radius,
-    headingDeg: (3 * incidentHeadingDeg + exitHeadingDeg) / 4,
-  };
-  return [
-    drawOutgoingRay('exit', { origin: exit, direction: createDirection(exitHeadingDeg) }, viewport),
-    drawDashedLine('straightLine', entry, getPolarPoint(vertex, incidentHeadingDeg, radius)),
-    drawDashedLine('exitLine', vertex, exit),
-    { arcs, ...drawLabelAround(deviation, target, viewport) },
-    'exitDeg' in values
-      ? drawHeadingAngle(
-          exit,
-          [-apexDeg / 2, exitHeadingDeg],
-          createAnnotation('exitDeg'),
-          viewport,
-        )
-      : {},
-  ];
+): ScenePart {
+  const normalDeg = 180 + apexDeg / 2;
+  const headings = [normalDeg, normalDeg - entryDeg] as const;
+  const mark = { vertex: entry, headings, annotation: createAnnotation('entryDeg') };
+  const labelPoint = { ...entry, x: entry.x - ENTRY_LABEL_DISTANCE * computeArcRadius(viewport) };
+  return drawAngleWithLeader(mark, labelPoint, viewport);
 }
 
 function drawPrism(
@@ -125,7 +43,7 @@ function drawPrism(
   const base = { center: interpolatePoints(left, right, 0.5), radius: 0, headingDeg: UP_DEG };
   return [
     drawPolygonBody('prism', corners, getMedium('refractiveIndex')),
-    { arcs: drawHeadingAngle(apex, headings, annotation, viewport).arcs },
+    { arcs: drawAngleMark({ vertex: apex, headings, annotation }, viewport).arcs },
     drawLabelAround(annotation, { center: apex, radius: 0, headingDeg: -150 }, viewport),
     drawLabelAround(
       { ...createAnnotation('refractiveIndex'), maxWidth: viewport.width / 2 },
@@ -141,7 +59,6 @@ function createPrismDrawing(
   context: DiagramContext,
 ): SceneDrawing | undefined {
   const { apexDeg, entryDeg, firstRefractionDeg, exitDeg } = angles;
-  const { values, createAnnotation } = context;
   if (apexDeg - firstRefractionDeg >= 90 || Math.abs(entryDeg) > 90) {
     return undefined;
   }
@@ -149,13 +66,8 @@ function createPrismDrawing(
   return createDrawing(`The ray enters the prism and ${outcome} its second face.`, viewport => {
     const geometry = computePrismGeometry(angles, viewport);
     const { entry, exit } = geometry;
-    const backwardDeg = 180 + apexDeg / 2;
-    const surroundings =
-      'ambientIndex' in values
-        ? drawLabeledBand('ambientIndex', [viewport.height, 0], context, viewport)
-        : {};
     return [
-      { bodies: surroundings.bodies },
+      drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
       drawIncidentRay(entry, createDirection(apexDeg / 2 - entryDeg), viewport),
       markAnswer(
         'ray',
@@ -164,18 +76,11 @@ function createPrismDrawing(
           ? drawReflection(angles, geometry, context, viewport)
           : drawExit({ ...angles, exitDeg }, geometry, context, viewport)),
       ),
-      drawNormalAt('entryNormal', entry, backwardDeg, viewport),
+      drawNormalAt('entryNormal', entry, apexDeg / 2, viewport),
       markAnswer('ray', drawNormalAt('exitNormal', exit, -apexDeg / 2, viewport)),
-      'entryDeg' in values
-        ? drawHeadingAngle(
-            entry,
-            [backwardDeg, backwardDeg - entryDeg],
-            createAnnotation('entryDeg'),
-            viewport,
-          )
-        : {},
+      'entryDeg' in context.values ? drawEntryAngle(angles, geometry, context, viewport) : {},
       ...drawPrism(apexDeg, geometry, context, viewport),
-      { labels: surroundings.labels },
+      drawCornerLabels('left', ['ambientIndex'], context, viewport),
     ];
   });
 }

@@ -1,4 +1,4 @@
-import type { Viewport } from '../../../types/geometry';
+import type { Point, Segment, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { DOWN_DEG, tanDeg, UP_DEG } from '../../math/angles';
@@ -9,13 +9,12 @@ import { drawRectangularBody } from '../../scene/bodies';
 import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
 import { drawOutgoingRay, drawRayPath } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
+import { drawAngleMark, drawNormalAt } from './angleMarks';
 import { createSnellDiagram } from './boundaryDiagrams';
 import {
   createDrawing,
-  drawHeadingAngle,
   drawIncidentRay,
   drawMediumBand,
-  drawNormalAt,
   drawRowLabel,
   getBandRows,
 } from './diagramParts';
@@ -25,6 +24,31 @@ const TOP_FRACTION = 0.28;
 const MAX_THICKNESS_FRACTION = 0.38;
 const MAX_RUN_FRACTION = 0.5;
 const SHIFT_DISTANCE_FRACTION = 0.16;
+
+/** Marks the gap between the lines along `direction` through the ends of the inner ray. */
+function drawShift(
+  { start: entry, end: exit }: Segment,
+  direction: Point,
+  { createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const end = movePoint(exit, direction, viewport.height * SHIFT_DISTANCE_FRACTION);
+  const start = movePoint(
+    entry,
+    direction,
+    computeDotProduct(subtractPoints(end, entry), direction),
+  );
+  const annotation = createAnnotation('lateralShift');
+  const center = end.x < start.x ? end : start;
+  return [
+    drawDimension({ start, end }, { ...annotation, text: undefined }, viewport),
+    drawLabelAround(
+      annotation,
+      { center, radius: viewport.labelFontSize, headingDeg: 170 },
+      viewport,
+    ),
+  ];
+}
 
 function drawSlab(
   theta1: number,
@@ -42,12 +66,7 @@ function drawSlab(
   const entry = { x: width * 0.45 - run / 2, y: height * TOP_FRACTION };
   const exit = { x: entry.x + run, y: entry.y + thickness };
   const direction = createDirection(DOWN_DEG - theta1);
-  const onExitRay = movePoint(exit, direction, height * SHIFT_DISTANCE_FRACTION);
-  const onStraightLine = movePoint(
-    entry,
-    direction,
-    computeDotProduct(subtractPoints(onExitRay, entry), direction),
-  );
+  const headings = [UP_DEG, UP_DEG - theta1] as const;
   // The block overhangs the canvas, which hides the outline of its ends.
   const block = { x: -2, y: entry.y, width: width + 4, height: thickness };
   const side = { start: { x: EDGE_MARGIN, y: exit.y }, end: { x: EDGE_MARGIN, y: entry.y } };
@@ -61,24 +80,9 @@ function drawSlab(
       'ray',
       drawRayPath('inner', [entry, exit], viewport),
       drawOutgoingRay('exit', { origin: exit, direction }, viewport),
-      drawDimension(
-        { start: onStraightLine, end: onExitRay },
-        { ...createAnnotation('lateralShift'), text: undefined },
-        viewport,
-      ),
-      drawLabelAround(
-        createAnnotation('lateralShift'),
-        [
-          {
-            center: theta1 > theta2 ? onExitRay : onStraightLine,
-            radius: viewport.labelFontSize,
-            headingDeg: 170,
-          },
-        ],
-        viewport,
-      ),
+      ...drawShift({ start: entry, end: exit }, direction, context, viewport),
     ),
-    drawHeadingAngle(entry, [UP_DEG, UP_DEG - theta1], createAnnotation('theta1'), viewport),
+    drawAngleMark({ vertex: entry, headings, annotation: createAnnotation('theta1') }, viewport),
     drawDimension(side, createAnnotation('slabThickness'), viewport),
     drawRowLabel(createAnnotation('n2'), getBandRows(entry.y, exit.y, viewport), viewport),
     drawRowLabel(createAnnotation('n1'), getBandRows(0, entry.y, viewport), viewport),

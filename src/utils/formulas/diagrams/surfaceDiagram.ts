@@ -13,8 +13,8 @@ import {
   type ImageModel,
 } from '../../simulations/images/imageScene';
 import { getSignConvention } from '../signConvention';
-import { createDrawing, drawMediumBand } from './diagramParts';
-import { createDistanceAnnotations, describeRays, drawCornerLabels } from './lensDiagrams';
+import { createDrawing, drawCornerLabels, drawMediumBand } from './diagramParts';
+import { createDistanceAnnotations, describeRays } from './lensDiagrams';
 
 /** The rays bend in the plane of the vertex, so the curve is only a shallow sign of the shape. */
 const SAG_FRACTION = 0.08;
@@ -63,10 +63,10 @@ export const createSurfaceDiagram: DiagramFactory = context => {
       drawSecondMedium(radius, layout, context, viewport),
       drawAxis(layout, viewport),
       drawPrincipalRays(model, layout, viewport),
-      ...drawCornerLabels(['n2', 'n1'], context, viewport),
       drawObjectAndImage(model, createDistanceAnnotations(context), layout, viewport),
       drawAxisPoint('center', 'C', locateOnAxis(layout, radius), viewport),
-      ...drawCornerLabels(['radius'], context, viewport),
+      drawCornerLabels('left', ['n1'], context, viewport),
+      drawCornerLabels('right', ['n2', 'radius'], context, viewport),
     ];
   });
 };

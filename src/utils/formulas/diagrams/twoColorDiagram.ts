@@ -12,8 +12,9 @@ import { EDGE_MARGIN } from '../../scene/labels';
 import { drawOutgoingRay } from '../../scene/rays';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { convertToTrace } from '../../simulations/boundary/boundaryRays';
+import { drawAngleMark } from './angleMarks';
 import { drawUnlabeledBoundary } from './boundaryDiagrams';
-import { createDrawing, drawHeadingAngle } from './diagramParts';
+import { createDrawing } from './diagramParts';
 
 const AIR: MediumTint = { category: 'Gas', refractiveIndex: AIR_INDEX };
 
@@ -79,11 +80,12 @@ export function createTwoColorDiagram(
       const style = { color, brightness: 1, isThin: true, hasArrow: false };
       return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
     });
-    const incidence = context.createAnnotation('theta1');
+    const annotation = context.createAnnotation('theta1');
+    const headings = [UP_DEG, UP_DEG - theta1] as const;
     return [
       markAnswer('ray', drawResults(outcomes, context, viewport), ...outgoingRays),
       drawWhiteRay(drawUnlabeledBoundary({ result: red.result, tints }, viewport)),
-      drawHeadingAngle(center, [UP_DEG, UP_DEG - theta1], incidence, viewport, arcRadius),
+      drawAngleMark({ vertex: center, headings, annotation, radius: arcRadius }, viewport),
     ];
   });
 }

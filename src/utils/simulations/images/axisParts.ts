@@ -13,8 +13,11 @@ import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
 
 /** Half the greatest thickness of a lens, as a fraction of its half height. */
 export const LENS_THICKNESS_RATIO = 0.13;
+const RAISED_ROW_EM = 0.7;
 const WAIST_FRACTION = 0.2;
-const POINT_LABEL_OFFSETS_EM = [0, -0.6, 0.6].flatMap(x => [1.1, -1.1].map(y => ({ x, y })));
+const POINT_LABEL_OFFSETS_EM = [0, -0.6, 0.6, -1.2, 1.2].flatMap(x =>
+  [1.1, -1.1].map(y => ({ x, y })),
+);
 const GLASS_TINT: MediumTint = { category: 'Glass', refractiveIndex: 1.5 };
 
 /** An object or an image. `height` is in points, and negative below the axis. */
@@ -116,21 +119,21 @@ export function drawAxisArrow(
   ]);
 }
 
-/** Marks the distance between two positions. `rowIndex` 1 is just above 0, for an overlap. */
+/** Marks the distance between two positions. A mark that `isRaised` can overlap another. */
 export function drawAxisDistance(
   positions: readonly [number, number],
   annotation: Annotation,
   layout: AxisLayout,
   viewport: Viewport,
-  rowIndex = 0,
+  isRaised = false,
 ): ScenePart {
   const xs = positions.map(position =>
     clampValue(locateOnAxis(layout, position).x, 0, viewport.width),
   );
-  const y = layout.dimensionY - rowIndex * viewport.labelFontSize * 0.7;
+  const y = layout.dimensionY - (isRaised ? RAISED_ROW_EM * viewport.labelFontSize : 0);
   const left = { x: Math.min(...xs), y };
   const right = { x: Math.max(...xs), y };
   // The label is below the lower row and above the upper one.
-  const segment = rowIndex === 0 ? { start: left, end: right } : { start: right, end: left };
+  const segment = isRaised ? { start: right, end: left } : { start: left, end: right };
   return drawDimension(segment, annotation, viewport);
 }

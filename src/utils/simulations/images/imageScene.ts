@@ -20,7 +20,7 @@ import { aimFromObject, drawParaxialRay, type ParaxialSystem } from './paraxialR
 /** A distance is left out of view when it is this many times the second longest. */
 const MAX_DISTANCE_RATIO = 5;
 // These are fractions of the lens's half height.
-const MAX_OBJECT_HEIGHT = 0.55;
+const MAX_OBJECT_HEIGHT = 0.45;
 const MAX_IMAGE_HEIGHT = 0.75;
 
 export interface ImageModel {
@@ -108,10 +108,9 @@ export function drawObjectAndImage(
   layout: ImageLayout,
   viewport: Viewport,
 ): ScenePart {
-  function drawDistance(position: number, annotation?: Annotation, otherPosition = 0): ScenePart {
-    const isInsideOther = otherPosition / position >= 1;
+  function drawDistance(position: number, annotation?: Annotation, isRaised = false): ScenePart {
     return annotation
-      ? drawAxisDistance([0, position], annotation, layout, viewport, isInsideOther ? 1 : 0)
+      ? drawAxisDistance([0, position], annotation, layout, viewport, isRaised)
       : {};
   }
 
@@ -127,9 +126,15 @@ export function drawObjectAndImage(
   }
   const { imageDistance: position, magnification } = image;
   const imageArrow = { position, height: height * magnification, isVirtual: position < 0 };
+  // Only the lower row has space for a framed label.
+  const overlaps = position * object.position > 0;
+  const isObjectFramed = annotations.objectDistance?.variant === 'banner';
   return composeScene([
-    markAnswer('ray', drawDistance(position, annotations.imageDistance, object.position)),
-    drawDistance(object.position, annotations.objectDistance, position),
+    markAnswer(
+      'ray',
+      drawDistance(position, annotations.imageDistance, overlaps && isObjectFramed),
+    ),
+    drawDistance(object.position, annotations.objectDistance, overlaps && !isObjectFramed),
     objectArrow,
     markAnswer('ray', drawAxisArrow({ name: 'Image', ...imageArrow }, layout, viewport)),
   ]);
