@@ -81,7 +81,8 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline ? styles.multiline : styles.singleLine,
-            { paddingTop },
+            // Several lines can scroll, and would pass under the label.
+            inputProps.multiline ? { marginTop: paddingTop } : { paddingTop },
           ]}
           onFocus={event => {
             setIsFocused(true);
@@ -125,7 +126,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   singleLine: { ...VALUE_FONT, minHeight: 60 },
-  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  multiline: { minHeight: 108, textAlignVertical: 'top' },
   suffixRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
 import { SectionHeading } from '../../component/text/SectionHeading';
@@ -25,7 +24,7 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
   }
   const title = `${LIST_COLLECTIONS[name].recordLabel}${list.length === 1 ? '' : 's'}`;
   return (
-    <View>
+    <>
       <SectionHeading
         title={capitalizeFirstLetter(title)}
         detail={list.length > rows.length ? `First ${rows.length} of ${list.length}` : undefined}
@@ -38,6 +37,6 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
           </Fragment>
         ))}
       </Card>
-    </View>
+    </>
   );
 }

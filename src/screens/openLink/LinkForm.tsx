@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
+import { IconButton } from '../../component/controls/IconButton';
 import { RowContent } from '../../component/controls/RowContent';
 import { TextField } from '../../component/controls/TextField';
 import { Card } from '../../component/layout/Card';
@@ -29,6 +30,15 @@ export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps)
         testID="link-input"
         value={text}
         error={error}
+        accessory={
+          <IconButton
+            icon="close-circle"
+            label="Clear"
+            color="textMuted"
+            disabled={text === ''}
+            onPress={() => onChangeText('')}
+          />
+        }
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
       />

@@ -1,19 +1,26 @@
 import { useState, type ReactElement } from 'react';
+import { Figure } from '../../component/canvas/Figure';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { AppText } from '../../component/text/AppText';
 import { Notice } from '../../component/text/Notice';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { importRecords, selectCanImport } from '../../store/records/importRecords';
+import {
+  importRecords,
+  selectCanImport,
+  selectImportPlan,
+} from '../../store/records/importRecords';
 import type { LinkContent } from '../../types/sharing';
 import { listImportNotices } from '../../utils/sharing/importNotices';
-import { planImport } from '../../utils/sharing/planImport';
 import { describeRecords, listCollectionNames } from '../../utils/sharing/sharedRecords';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
+import { useRestoreSetup } from '../shared/useRestoreSetup';
 import { CollectionPreview } from './CollectionPreview';
 import { PreviewLayout } from './PreviewLayout';
 import { useShowRecords } from './useShowRecords';
+
+const FIGURE_HEIGHT = 240;
 
 interface LinkPreviewProps {
   content: LinkContent;
@@ -25,8 +32,10 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
   const store = useAppStore();
   const showToast = useToast();
   const showRecords = useShowRecords();
+  const restoreSetup = useRestoreSetup();
+  const onlySetup = records.setups?.length === 1 ? records.setups[0] : undefined;
   // The plan is fixed, so that the preview does not change while its records are being added.
-  const [plan] = useState(() => planImport(records, store.getState()));
+  const [plan] = useState(() => selectImportPlan(store.getState(), records));
   const [status, setStatus] = useState<'idle' | 'importing' | 'failed'>('idle');
   const hasNewRecords = listCollectionNames(plan.newRecords).length > 0;
   const hasExcessRecords = listCollectionNames(plan.excessRecords).length > 0;
@@ -58,13 +67,17 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
       error={status === 'failed' ? 'Could not save. Try again' : undefined}
       onConfirm={confirmImport}
     >
-      <AppText variant="reading">{summary}</AppText>
+      {onlySetup && <Figure diagram={restoreSetup(onlySetup)} height={FIGURE_HEIGHT} />}
+      <AppText color="textMuted">{summary}</AppText>
       {listImportNotices(plan).map(notice => (
         <Notice key={notice.message} {...notice} />
       ))}
-      {listCollectionNames(records).map(name => (
-        <CollectionPreview key={name} name={name} records={records} />
-      ))}
+      {/* Reversed, so that the materials follow the records that use them. */}
+      {listCollectionNames(records)
+        .reverse()
+        .map(name => (
+          <CollectionPreview key={name} name={name} records={records} />
+        ))}
     </PreviewLayout>
   );
 }

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { Screen } from '../../component/layout/Screen';
 import { decodePastedText } from '../../utils/sharing/decodePastedText';
 import type { RootScreenProps } from '../shared/useAppNavigation';
+import { ClassCodePreview } from './ClassCodePreview';
 import { LinkForm } from './LinkForm';
 import { LinkPreview } from './LinkPreview';
 
@@ -34,6 +35,7 @@ export function OpenLinkScreen({ navigation, route }: RootScreenProps<'OpenLink'
       {result?.kind === 'link' && (
         <LinkPreview content={result.content} onNextPart={() => changeText('')} />
       )}
+      {result?.kind === 'classCode' && <ClassCodePreview content={result.content} />}
     </Screen>
   );
 }

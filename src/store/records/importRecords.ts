@@ -1,5 +1,6 @@
+import { BUILT_IN_MATERIALS } from '../../api/builtInMaterials';
 import type { SharedRecords } from '../../types/sharing';
-import { planImport } from '../../utils/sharing/planImport';
+import { planImport, type ImportPlan } from '../../utils/sharing/planImport';
 import { listCollectionNames } from '../../utils/sharing/sharedRecords';
 import type { PersistenceThunk } from '../persistence/persistenceThunks';
 import { selectIsCollectionUnloaded } from '../persistence/storageStatusSlice';
@@ -11,13 +12,17 @@ export function selectCanImport(state: RootState, records: SharedRecords): boole
   return listCollectionNames(records).every(name => !selectIsCollectionUnloaded(state, name));
 }
 
+export function selectImportPlan(state: RootState, records: SharedRecords): ImportPlan {
+  return planImport(records, state, new Set(BUILT_IN_MATERIALS.map(({ id }) => id)));
+}
+
 /** Resolves to whether every new record is stored. After a failure, a repeat adds the rest. */
 export function importRecords(records: SharedRecords): PersistenceThunk<boolean> {
   return async (_dispatch, getState, persistence) => {
     if (!selectCanImport(getState(), records)) {
       return false;
     }
-    const { newRecords } = planImport(records, getState());
+    const { newRecords } = selectImportPlan(getState(), records);
     for (const name of listCollectionNames(newRecords)) {
       const action = recordsImported({ name, records: newRecords[name] ?? [] });
       if (!(await persistence.commitAction(name, action))) {

@@ -5,7 +5,7 @@ import { formatLink, MAX_DATA_LENGTH } from './linkText';
 import { groupEntries, listEntries, type SharedEntry } from './sharedRecords';
 
 /** Keeps the compression of one part, which blocks the thread, short. */
-const MAX_PART_RECORD_COUNT = 600;
+const MAX_PART_RECORD_COUNT = 500;
 
 /** Returns null when `records` exceed a limit of a link. */
 function encodeRecords(records: SharedRecords): string | null {

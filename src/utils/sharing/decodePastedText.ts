@@ -1,9 +1,13 @@
+import type { ClassCodeContent } from '../../types/classCode';
 import type { LinkContent, LinkProblem } from '../../types/sharing';
+import { decodeClassCode, findClassCode } from '../practice/classCodes/classCode';
 import { decodeLink } from './decodeLink';
 import { containsLink, MAX_PASTED_LENGTH } from './linkText';
 
 export type PastedContent =
-  { kind: 'link'; content: LinkContent } | { kind: 'invalid'; message: string };
+  | { kind: 'link'; content: LinkContent }
+  | { kind: 'classCode'; content: ClassCodeContent }
+  | { kind: 'invalid'; message: string };
 
 const LINK_PROBLEM_MESSAGES: Record<LinkProblem, string> = {
   incomplete: 'This link is incomplete. Copy all of it, or ask for it again.',
@@ -23,5 +27,10 @@ export function decodePastedText(text: string): PastedContent {
       ? { kind: 'link', content: result }
       : { kind: 'invalid', message: LINK_PROBLEM_MESSAGES[result.problem] };
   }
-  return { kind: 'invalid', message: NOT_FOUND_MESSAGE };
+  const code = findClassCode(text);
+  if (code === null) {
+    return { kind: 'invalid', message: NOT_FOUND_MESSAGE };
+  }
+  const result = decodeClassCode(code);
+  return result.kind === 'valid' ? { kind: 'classCode', content: result.content } : result;
 }

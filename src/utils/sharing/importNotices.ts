@@ -1,5 +1,5 @@
 import { LIST_COLLECTIONS } from '../records/collections';
-import { formatCount } from '../text/text';
+import { formatCount, joinWithAnd } from '../text/text';
 import type { ImportPlan } from './planImport';
 import { describeRecords, listCollectionNames } from './sharedRecords';
 
@@ -12,14 +12,18 @@ interface ImportNotice {
 /** Explains each way in which an import differs from adding every record as it is. */
 export function listImportNotices(plan: ImportPlan): ImportNotice[] {
   const { newRecords, existingRecords, excessRecords, copyCount } = plan;
-  const notices = listCollectionNames(excessRecords).map((name): ImportNotice => {
+  const notices: ImportNotice[] = [];
+  const limits = listCollectionNames(excessRecords).map(name => {
     const { maxCount = 0, recordLabel } = LIST_COLLECTIONS[name];
-    return {
-      tone: 'warning',
-      title: `${formatCount(excessRecords[name]?.length ?? 0, recordLabel)} will not fit`,
-      message: `You can keep up to ${formatCount(maxCount, recordLabel)}. Delete some, then open this link again to add the rest.`,
-    };
+    return formatCount(maxCount, recordLabel);
   });
+  if (limits.length > 0) {
+    notices.push({
+      tone: 'warning',
+      title: `${describeRecords(excessRecords)} will not fit`,
+      message: `You can keep up to ${joinWithAnd(limits)}. Delete some, then open this link again to add the rest.`,
+    });
+  }
   if (listCollectionNames(existingRecords).length > 0) {
     notices.push({
       tone: 'info',

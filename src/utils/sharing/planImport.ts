@@ -16,6 +16,9 @@ export interface ImportPlan {
   copyCount: number;
 }
 
+/** A record's own ID, or its reference to another record. */
+const ID_FIELD = /^id$|(material|setup)Id$/i;
+
 /** A record that was only renamed, or saved again, is still the same record. */
 function hasSameContent(first: ListRecord, second: ListRecord): boolean {
   const ignoredFields = { name: '', createdAt: '', updatedAt: '' };
@@ -35,7 +38,9 @@ function replaceIds(record: ListRecord, copyIds: Map<string, string>): ListRecor
   if (copyIds.size === 0) {
     return record;
   }
-  return JSON.parse(JSON.stringify(record), (_key, value) => copyIds.get(value) ?? value);
+  return JSON.parse(JSON.stringify(record), (key, value) =>
+    ID_FIELD.test(key) ? (copyIds.get(value) ?? value) : value,
+  );
 }
 
 /** Progress has no `createdAt`: its ID names a lesson or a topic, so it is never copied. */
@@ -53,10 +58,14 @@ function needsCopy(
 }
 
 /**
- * Decides how `records` join `data`. A record whose ID exists with other content becomes a copy.
- * The copy's ID derives from that content, so a second import finds it, and references follow it.
+ * Decides how `records` join `data`. A record whose ID is reserved, or exists with other content,
+ * becomes a copy. Its ID derives from that content, so that a second import finds it.
  */
-export function planImport(records: SharedRecords, data: Pick<StoredData, ListName>): ImportPlan {
+export function planImport(
+  records: SharedRecords,
+  data: Pick<StoredData, ListName>,
+  reservedIds: ReadonlySet<string>,
+): ImportPlan {
   const newEntries: SharedEntry[] = [];
   const existingEntries: SharedEntry[] = [];
   const excessEntries: SharedEntry[] = [];
@@ -67,7 +76,7 @@ export function planImport(records: SharedRecords, data: Pick<StoredData, ListNa
     let availableCount = (LIST_COLLECTIONS[name].maxCount ?? Infinity) - data[name].length;
     for (const sharedRecord of records[name] ?? []) {
       const id = getRecordId(name, sharedRecord);
-      if (needsCopy(sharedRecord, recordsById.get(id), copyIds)) {
+      if (reservedIds.has(id) || needsCopy(sharedRecord, recordsById.get(id), copyIds)) {
         copyIds.set(id, `${id}.${computeChecksum(JSON.stringify(sharedRecord))}`);
       }
       const record = replaceIds(sharedRecord, copyIds);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Thumbnail } from '../../../src/component/canvas/Thumbnail';
 import type { AppDependencies } from '../../../src/types/dependencies';
+import { encodeClassCode } from '../../../src/utils/practice/classCodes/classCode';
 import { createLink } from '../../../src/utils/sharing/createLinks';
 import { decodeLink } from '../../../src/utils/sharing/decodeLink';
 import { boundarySimulation } from '../../../src/utils/simulations/boundary/boundarySimulation';
@@ -75,6 +76,15 @@ test('a truncated link gets a message that names the cause', async () => {
   expect(screen.getByText(/^This link is incomplete/)).toBeOnTheScreen();
 });
 
+test('a class code starts its round', async () => {
+  await renderApp();
+  await pasteText(encodeClassCode({ kind: 'practice', topicId: 'snell', seed: 7 }).toLowerCase());
+
+  await pressTestID('link-confirm');
+
+  expect(screen.getByRole('button', { name: 'Show solution' })).toBeOnTheScreen();
+});
+
 test('the link of a cold start opens its preview', async () => {
   await renderApp({
     subscribeToLinks(onLink) {
@@ -94,6 +104,9 @@ test('the link of a warm start opens a preview that keeps its answers hidden', a
   act(() => jest.mocked(subscribeToLinks).mock.calls.forEach(([onLink]) => onLink(link)));
   await flushUpdates();
 
-  const thumbnail = screen.UNSAFE_getByType(Thumbnail);
-  expect(thumbnail.props.simulation.inputs.values.answerMode).toBe('question');
+  // Air to water at 45° refracts to 32°.
+  expect(screen.getByRole('img', { name: /45/ })).not.toHaveAccessibleName(/32/);
+  expect(screen.UNSAFE_getByType(Thumbnail).props.simulation.inputs.values.answerMode).toBe(
+    'question',
+  );
 });

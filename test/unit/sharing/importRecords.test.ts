@@ -1,4 +1,5 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
+import { selectMaterialsById } from '../../../src/store/materialSelectors';
 import { importRecords } from '../../../src/store/records/importRecords';
 import type { SharedRecords } from '../../../src/types/sharing';
 import { createMaterialMedium } from '../../../src/utils/materials/media';
@@ -48,6 +49,12 @@ test('a set-up that the user renamed is not added again', async () => {
   expect((await importInto({ setups }, RECORDS)).setups).toEqual(setups);
 });
 
+test('a material cannot replace a built-in one', async () => {
+  const state = await importInto({}, { customMaterials: [{ ...RESIN, id: 'water' }] });
+
+  expect(selectMaterialsById(state).get('water')?.nD).toBe(1.333);
+});
+
 describe('a material that exists with another index', () => {
   const ownResin = { ...RESIN, nD: 1.4 };
 
@@ -88,7 +95,7 @@ describe('an import of 3 set-ups into 1,999', () => {
   const records = { setups: ['a', 'b', 'c'].map(id => createSetup({ id })) };
 
   test('says first that 2 will not fit', () => {
-    const notices = listImportNotices(planImport(records, { ...INITIAL_DATA, setups }));
+    const notices = listImportNotices(planImport(records, { ...INITIAL_DATA, setups }, new Set()));
 
     expect(notices).toMatchObject([{ title: '2 set-ups will not fit' }]);
   });

@@ -65,7 +65,7 @@ export function StorageStatusCard({
         <ActionRow
           icon="content-save-alert-outline"
           label="Try saving again"
-          description={`Changes to your ${joinCollectionLabels(unsavedNames)} are not saved yet.`}
+          description={`Changes to your ${joinCollectionLabels(unsavedNames)} will be lost if the app closes.`}
           onPress={retrySaving}
         />
       )}
