@@ -36,24 +36,29 @@ function ResultSummary({ result }: { result: IndexResult }): ReactElement {
         valueTestID="practical-index"
       />
       {!isNarrow && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
-      <Statistic label="Close to" value={matchText}>
-        <AppText variant="bodyStrong">{matchText}</AppText>
-      </Statistic>
+      <View accessible style={styles.shrinking}>
+        <AppText variant="caption" color="textMuted">
+          Close to
+        </AppText>
+        <AppText variant="heading" numberOfLines={1} style={styles.match}>
+          {matchText}
+        </AppText>
+      </View>
     </>
   );
 }
 
 export function GraphCard({ analysis }: { analysis: Analysis }): ReactElement {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, hasLargeText } = useWindowLayout();
   const phoneHeight = Math.max(
     MIN_GRAPH_HEIGHT,
     GRAPH_HEIGHT_FRACTION * useWindowDimensions().height,
   );
   return (
     <Card>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !hasLargeText && styles.row]}>
         {analysis.result === null ? (
-          <AppText color="textMuted" style={styles.instructions}>
+          <AppText color="textMuted" style={styles.shrinking}>
             Type the angles you measured. The slope of their line is the refractive index.
           </AppText>
         ) : (
@@ -66,11 +71,9 @@ export function GraphCard({ analysis }: { analysis: Analysis }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  instructions: { flex: 1 },
+  summary: { gap: SPACING.md },
+  // It does not wrap, because a second line would move the cell that is being typed in.
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  shrinking: { flexShrink: 1 },
+  match: { marginTop: 3 },
 });

@@ -127,5 +127,5 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  flagged: { backgroundColor: colors.dangerSurface },
+  flagged: { paddingLeft: SPACING.sm, borderLeftWidth: SPACING.xs, borderLeftColor: colors.danger },
 }));

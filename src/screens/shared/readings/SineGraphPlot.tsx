@@ -12,8 +12,8 @@ import { createPolylinePath } from '../../../utils/scene/paths';
 
 const FONT_SIZE = 12;
 const MARGIN = { top: 10, right: 12, bottom: 42, left: 46 };
-const POINT_RADIUS = 3.5;
-const CAP_HALF_LENGTH = 2.5;
+const POINT_RADIUS = 3;
+const CAP_HALF_LENGTH = 3;
 
 const POINT_COLORS: Record<GraphPoint['status'], { fill: ColorName; stroke: ColorName }> = {
   fitted: { fill: 'accent', stroke: 'accentText' },
