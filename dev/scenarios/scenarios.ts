@@ -1,6 +1,7 @@
 import type { AppDependencies } from '../../src/types/dependencies';
 import { createLargeData } from '../../test/support/recordFactories';
 import { serializeSeedData } from '../../test/support/seededStorage';
+import { createBenchSetups } from './sampleBenches';
 import { createSampleData } from './sampleData';
 
 interface Scenario {
@@ -33,6 +34,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   sample: { createEntries: createSampleEntries },
   large: { createEntries: () => serializeSeedData(createLargeData()) },
   'large-tenth': { createEntries: () => serializeSeedData(createLargeData(0.1)) },
+  benches: { createEntries: () => serializeSeedData({ setups: createBenchSetups() }) },
   corrupt: { createEntries: createCorruptEntries },
   'newer-version': {
     createEntries: () => ({ ...createSampleEntries(), setups: '{"version":99,"data":[]}' }),

@@ -1,5 +1,6 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { COLLECTION_NAMES } from '../utils/records/collections';
+import { benchSlice } from './inputs/benchSlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
 import { mysterySlice } from './inputs/mysterySlice';
@@ -20,9 +21,11 @@ import { practicalsSlice } from './records/practicalsSlice';
 import { practiceProgressSlice } from './records/practiceProgressSlice';
 import { settingsSlice } from './records/settingsSlice';
 import { setupsSlice } from './records/setupsSlice';
+import { solvedChallengesSlice } from './records/solvedChallengesSlice';
 
 // The slice of a stored collection has the name of that collection.
 const reduceSlices = combineSlices(
+  benchSlice,
   calculatorSlice,
   currentPracticalSlice,
   mysterySlice,
@@ -35,6 +38,7 @@ const reduceSlices = combineSlices(
   practicalsSlice,
   lessonProgressSlice,
   practiceProgressSlice,
+  solvedChallengesSlice,
   settingsSlice,
   storageStatusSlice,
 );

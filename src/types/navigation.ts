@@ -7,6 +7,7 @@ export type TabParamList = Record<TabName, undefined>;
 export type RootStackParamList = {
   Tabs: { screen: TabName } | undefined;
   Presentation: { simulationId: string };
+  Bench: undefined;
   MysteryMaterial: undefined;
   Practical: undefined;
   PracticalList: undefined;

@@ -1,3 +1,4 @@
+import type { Bench, SolvedChallenge } from './bench';
 import type {
   AngleReference,
   CalculatorInputs,
@@ -39,6 +40,13 @@ export interface ExperimentSetupState {
   media: Record<string, MediumSnapshot>;
 }
 
+export interface BenchSetupState {
+  type: 'lab';
+  experimentId: 'bench';
+  values: InputValues;
+  bench: Bench;
+}
+
 export interface PrismSetupState {
   type: 'prism';
   experimentId: 'prism';
@@ -53,7 +61,7 @@ export interface PrismSetupState {
 }
 
 /** The part of a set-up that a screen provides. */
-export type SetupState = BoundarySetupState | ExperimentSetupState | PrismSetupState;
+export type SetupState = BoundarySetupState | ExperimentSetupState | BenchSetupState | PrismSetupState;
 
 export interface SetupIdentity extends RecordIdentity {
   name: string;
@@ -114,6 +122,7 @@ export interface StoredData {
   lessonProgress: LessonProgress[];
   practiceProgress: PracticeProgress[];
   practicals: Practical[];
+  solvedChallenges: SolvedChallenge[];
   settings: Settings;
 }
 

@@ -1,3 +1,4 @@
+import type { Bench } from './bench';
 import type { Medium } from './material';
 import type { AnswerMode } from './scene';
 
@@ -36,11 +37,14 @@ export type InstrumentValues = {
 export interface SimulationInputs<Values = InputValues, MediumKey extends string = string> {
   values: Values & InstrumentValues;
   media: Record<MediumKey, Medium>;
+  /** Freely placed objects, which only the Bench has. */
+  bench?: Bench;
 }
 
 export interface InputChanges<Values = InputValues, MediumKey extends string = string> {
   values?: Partial<Values & InstrumentValues>;
   media?: Partial<Record<MediumKey, Medium>>;
+  bench?: Bench;
 }
 
 /** The complete state of one simulation, as plain data. */

@@ -41,7 +41,7 @@ interface SimulationIdentity {
 /** The properties for which `defineSimulation` has a default. */
 interface SimulationOptions<Inputs> {
   /** The screen that edits the simulation. */
-  screenName: 'Lab' | 'Prism';
+  screenName: 'Lab' | 'Prism' | 'Bench';
   testIDPrefix: string;
   setupCodec: SetupCodec<Inputs>;
   /** Returns the parts of the line under a set-up's name. They must contain no answer. */

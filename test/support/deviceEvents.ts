@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 
 export const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 2, fontScale: 1 };
-const CANVAS_SIZE = { width: 366, height: 320 };
+export const CANVAS_SIZE = { width: 366, height: 320 };
 
 const TIMER_STEP_MS = 250;
 /** Enough for one sheet to close and the next to open, and shorter than a toast. */

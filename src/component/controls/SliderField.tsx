@@ -33,6 +33,8 @@ interface SliderFieldProps extends SliderProps {
    * where `onCommit` changes more than `value`. The default commits the current `value` again.
    */
   createUndo?(): () => void;
+  /** Called instead of `onCommit` for each valid keystroke. */
+  onType?(value: number): void;
 }
 
 /** A slider with a text field for an exact value. A slider of degrees has detents. */
@@ -42,6 +44,7 @@ export function SliderField({
   layout = 'stacked',
   testID,
   createUndo,
+  onType,
   ...sliderProps
 }: SliderFieldProps): ReactElement {
   const { label, value, valueText, range, onPreview } = sliderProps;
@@ -53,7 +56,7 @@ export function SliderField({
     value,
     unit,
     rule,
-    onCommit,
+    onCommit: onType ?? onCommit,
     createUndo: createUndo ?? (() => () => onCommit(value)),
   });
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));

@@ -6,6 +6,7 @@ import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useTheme } from '../../component/theme/ThemeProvider';
 import { TRANSITION_DURATION_MS } from '../../component/theme/tokens';
 import type { RootStackParamList } from '../../types/navigation';
+import { BenchScreen } from '../bench/BenchScreen';
 import { LessonScreen } from '../lesson/LessonScreen';
 import { MaterialDetailScreen } from '../materialDetail/MaterialDetailScreen';
 import { MaterialEditorScreen } from '../materialEditor/MaterialEditorScreen';
@@ -58,7 +59,9 @@ export function RootNavigator(): ReactElement {
           getComponent={() => PresentationScreen}
           options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
+        {/* A swipe from the edge would take the drag of an object that lies there. */}
+<Stack.Screen name="Bench" getComponent={() => BenchScreen} options={{ gestureEnabled: false }} />
+<Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
         <Stack.Screen name="Practical" getComponent={() => PracticalScreen} />
         <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />
         <Stack.Screen name="PaperView" getComponent={() => PaperViewScreen} />

@@ -1,6 +1,7 @@
 import type { IconName } from '../../component/text/Icon';
 import type { Simulation } from '../../types/simulation';
 import { createIndexMedium } from '../../utils/materials/media';
+import { BENCH_ARTWORK } from '../../utils/simulations/bench/benchArtwork';
 import { blockSimulation } from '../../utils/simulations/block/blockSimulation';
 import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
 import type { AppNavigation } from '../shared/useAppNavigation';
@@ -20,6 +21,8 @@ interface ActivityTile {
 }
 
 export const ACTIVITY_TILES: readonly ActivityTile[] = [
+{
+id: 'bench', name: 'Bench', summary: 'Build anything from lamps, prisms, lenses and mirrors', simulation: BENCH_ARTWORK, isProminent: true, openScreen: navigation => navigation.navigate('Bench') },
   {
     id: 'practical',
     name: 'Practical',

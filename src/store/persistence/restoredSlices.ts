@@ -1,6 +1,7 @@
 import type { Schema } from '../../utils/forms/valueSchemas';
 import { calculatorStateSchema } from '../../utils/formulas/problemSchemas';
 import { practiceStateSchema } from '../../utils/practice/practiceStateSchema';
+import { benchStateSchema } from '../inputs/benchSlice';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
 import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
@@ -9,6 +10,7 @@ import type { RootState } from '../rootReducer';
 export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootState[Name]> } = {
   calculator: calculatorStateSchema,
   simulations: simulationsStateSchema,
+  bench: benchStateSchema,
   currentPractical: currentPracticalStateSchema,
   practiceRounds: practiceStateSchema,
 };

@@ -1,11 +1,9 @@
 // The tracer's loops are indexed and its vector arithmetic is written out, because Hermes has no
 // JIT to remove an iterator or to inline a call.
-import type { Face } from './faces';
+import { CONTACT_TOLERANCE, type Face } from './faces';
 import type { OpticalElement } from './opticalSystem';
 import type { Ray } from './surfaces';
 
-/** A point within this distance of a face lies on it. */
-export const CONTACT_TOLERANCE = 1e-7;
 /** Extends a face at both ends, so that rounding cannot let a ray pass between two faces. */
 const MIN_END_CLEARANCE = -1e-9;
 /** A discriminant within this distance of 0 is a tangent ray. */
@@ -71,7 +69,16 @@ function crossCurvedFace(ray: Ray, element: OpticalElement, face: Face): Crossin
       const endClearance = face.endDistance - offset;
       if (endClearance >= MIN_END_CLEARANCE) {
         const isLeaving = rootIndex === 0 ? linearTerm > 0 : linearTerm <= 0;
-        return { element, face, distance, cosine, isLeaving, endClearance };
+        // A ray that only touches a body neither enters nor leaves it, as at a vertex.
+        const touchesBody = cosine === 0 && element.kind === 'body';
+        return {
+          element,
+          face,
+          distance,
+          cosine,
+          isLeaving,
+          endClearance: touchesBody ? 0 : endClearance,
+        };
       }
     }
   }

@@ -2,6 +2,9 @@ import type { Arc, Point, Segment } from '../../types/geometry';
 import { sinDeg } from '../math/angles';
 import { computeDistance, createDirection, interpolatePoints, movePoint } from '../math/vectors';
 
+/** A point within this distance of a face lies on it. */
+export const CONTACT_TOLERANCE = 1e-7;
+
 /**
  * A segment or a circular arc. It is described from its midpoint, not from a center of curvature,
  * so that one equation covers both and a nearly flat arc loses no precision.
@@ -40,8 +43,21 @@ export function createArcFace({ center, radius, startDeg, sweepDeg }: Arc): Face
 
 /** Returns the outward unit normal of `face` at `point`, which lies on it. */
 export function computeFaceNormal({ midpoint, normal, curvature }: Face, point: Point): Point {
+  const x = normal.x + curvature * (point.x - midpoint.x);
+  const y = normal.y + curvature * (point.y - midpoint.y);
+  // The length differs from 1 only by rounding, but each reflection would multiply that error.
+  const length = Math.sqrt(x * x + y * y);
+  return { x: x / length, y: y / length };
+}
+
+/** Returns the chord of `face`, which is not a full circle, with the inside to its right. */
+export function computeFaceChord({ midpoint, normal, curvature, endDistance }: Face): Segment {
+  const sagitta = (curvature * endDistance ** 2) / 2;
+  const halfLength = Math.sqrt(endDistance ** 2 - sagitta ** 2);
+  const middle = movePoint(midpoint, normal, -sagitta);
+  const tangent = { x: -normal.y, y: normal.x };
   return {
-    x: normal.x + curvature * (point.x - midpoint.x),
-    y: normal.y + curvature * (point.y - midpoint.y),
+    start: movePoint(middle, tangent, -halfLength),
+    end: movePoint(middle, tangent, halfLength),
   };
 }

@@ -1,13 +1,7 @@
 import type { Point } from '../../types/geometry';
-import {
-  computeCrossProduct,
-  computeDistance,
-  movePoint,
-  scaleVector,
-  subtractPoints,
-} from '../math/vectors';
-import { CONTACT_TOLERANCE, findCrossing, type Crossing } from './crossings';
-import { computeFaceNormal } from './faces';
+import { movePoint } from '../math/vectors';
+import { findCrossing, type Crossing } from './crossings';
+import { computeFaceNormal, CONTACT_TOLERANCE } from './faces';
 import {
   getNeighbors,
   type OpticalBody,
@@ -15,9 +9,8 @@ import {
   type OpticalSystem,
 } from './opticalSystem';
 import type { Ray } from './surfaces';
+import { aimBesideVertex, meetAtAngle, VERTEX_CLEARANCE } from './vertices';
 
-/** A ray that meets a face within this distance of a vertex is moved along that face. */
-const VERTEX_CLEARANCE = 1e-5;
 /** Keeps a tangent crossing, whose cosine is 0, from coinciding with every other crossing. */
 const MIN_COSINE = 1e-4;
 
@@ -42,16 +35,6 @@ export interface Intersection {
   transmittedBody: OpticalBody | null;
   incidentIndex: number;
   transmittedIndex: number;
-}
-
-/** Returns the ray from the same origin that meets the face of `crossing` clear of its end. */
-function aimBesideVertex({ origin, direction }: Ray, { face, distance }: Crossing): Ray {
-  const vertex = movePoint(origin, direction, distance);
-  const normal = computeFaceNormal(face, vertex);
-  const side = Math.sign(computeCrossProduct(normal, subtractPoints(face.midpoint, vertex)));
-  const target = movePoint(vertex, { x: -normal.y, y: normal.x }, 2 * side * VERTEX_CLEARANCE);
-  const toTarget = subtractPoints(target, origin);
-  return { origin, direction: scaleVector(toTarget, 1 / computeDistance(origin, target)) };
 }
 
 function createIntersection(
@@ -125,18 +108,22 @@ export function findIntersection(
     if (crossing === null) {
       continue;
     }
-    if (crossing.endClearance < VERTEX_CLEARANCE && crossing.distance < maxVertexDistance) {
-      const aimedRay = aimBesideVertex(ray, crossing);
-      return findIntersection(aimedRay, system, null, null, crossing.distance / 2);
-    }
     // The distance beyond the nearest crossing, along the normal.
     const gap = (crossing.distance - nearestDistance) * (crossing.cosine + MIN_COSINE);
     const isBeyond = gap > CONTACT_TOLERANCE;
-    if (nearest === null || gap < -CONTACT_TOLERANCE) {
+    const coincident: Crossing | null = isBeyond || gap < -CONTACT_TOLERANCE ? null : nearest;
+    const isAtVertex =
+      crossing.endClearance < VERTEX_CLEARANCE ||
+      (coincident !== null && meetAtAngle(ray, crossing, coincident));
+    if (isAtVertex && crossing.distance < maxVertexDistance) {
+      const aimedRay = aimBesideVertex(ray, crossing);
+      return findIntersection(aimedRay, system, null, null, crossing.distance / 2);
+    }
+    if (gap < -CONTACT_TOLERANCE) {
       nearest = crossing;
       nearestDistance = crossing.distance;
       transmittedBody = incidentBody;
-    } else if (!isBeyond && PRECEDENCE[element.kind] > PRECEDENCE[nearest.element.kind]) {
+    } else if (coincident && PRECEDENCE[element.kind] > PRECEDENCE[coincident.element.kind]) {
       nearest = crossing;
     }
     if (element.kind === 'body' && crossing.isLeaving) {

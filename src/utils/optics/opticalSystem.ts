@@ -1,6 +1,11 @@
 import type { Point } from '../../types/geometry';
-import { computeDistance } from '../math/vectors';
-import type { Face } from './faces';
+import {
+  computeCrossProduct,
+  computeDistance,
+  computeDotProduct,
+  subtractPoints,
+} from '../math/vectors';
+import { CONTACT_TOLERANCE, type Face } from './faces';
 
 export interface ElementGeometry {
   id: string;
@@ -18,12 +23,17 @@ export interface OpticalBody extends ElementGeometry {
   refractiveIndex: number;
 }
 
+/** Its focal length is the same in every medium. */
+interface IdealLens extends ElementGeometry {
+  kind: 'thinLens';
+  focalLength: number;
+}
+
 export type OpticalElement =
   | OpticalBody
+  | IdealLens
   // An open face that states the media on its two sides.
   | (ElementGeometry & { kind: 'surface'; insideIndex: number; outsideIndex: number })
-  // An ideal lens, whose focal length is the same in every medium.
-  | (ElementGeometry & { kind: 'thinLens'; focalLength: number })
   // Both act on either side.
   | (ElementGeometry & { kind: 'mirror' | 'screen' });
 
@@ -53,4 +63,22 @@ export function getNeighbors(system: OpticalSystem, body: OpticalBody): readonly
     system.neighborsByBody.set(body, neighbors);
   }
   return neighbors;
+}
+
+/** Returns the thin lenses that pass through `point` and lie across `normal`. */
+export function listThinLensesAt(
+  { elements }: OpticalSystem,
+  point: Point,
+  normal: Point,
+): IdealLens[] {
+  function coversPoint(face: Face): boolean {
+    const depth = computeDotProduct(subtractPoints(point, face.midpoint), normal);
+    const tilt = computeCrossProduct(face.normal, normal);
+    const overhang = computeDistance(point, face.midpoint) - face.endDistance;
+    return Math.max(Math.abs(depth), Math.abs(tilt), overhang) <= CONTACT_TOLERANCE;
+  }
+
+  return elements
+    .filter(element => element.kind === 'thinLens')
+    .filter(lens => lens.faces.some(coversPoint));
 }

@@ -8,7 +8,7 @@ import {
   subtractPoints,
 } from '../math/vectors';
 import { findIntersection, findNextIntersection, type Intersection } from './intersections';
-import type { OpticalElement, OpticalSystem } from './opticalSystem';
+import { listThinLensesAt, type OpticalElement, type OpticalSystem } from './opticalSystem';
 import { refractRay, type Refraction } from './snell';
 import { createSurfaceSystem, type Ray, type Surface } from './surfaces';
 
@@ -60,13 +60,20 @@ export function reflectDirection(direction: Point, normal: Point): Point {
   return movePoint(direction, normal, -2 * computeDotProduct(direction, normal));
 }
 
-/** An ideal lens lowers a ray's slope by height / `focalLength`, so the ray never turns back. */
-function deflectAtThinLens(hit: RayHit, center: Point, focalLength: number): RayHit {
-  const cosine = computeDotProduct(hit.outgoingDirection, hit.forwardNormal);
-  const height = subtractPoints(hit.point, center);
-  const deflected = movePoint(hit.outgoingDirection, height, -cosine / focalLength);
+/**
+ * An ideal lens lowers a ray's slope by height / focal length, so the ray never turns back. Lenses
+ * in contact each do so.
+ */
+function deflectAtThinLenses(hit: RayHit, system: OpticalSystem): RayHit {
+  const { point, forwardNormal } = hit;
+  const cosine = computeDotProduct(hit.outgoingDirection, forwardNormal);
+  const deflected = listThinLensesAt(system, point, forwardNormal).reduce(
+    (direction, lens) =>
+      movePoint(direction, subtractPoints(point, lens.center), -cosine / lens.focalLength),
+    hit.outgoingDirection,
+  );
   const outgoingDirection = scaleVector(deflected, 1 / Math.hypot(deflected.x, deflected.y));
-  const outgoingDeg = Math.abs(computeAngleBetween(hit.forwardNormal, outgoingDirection));
+  const outgoingDeg = Math.abs(computeAngleBetween(forwardNormal, outgoingDirection));
   return { ...hit, kind: 'thinLensDeflection', outgoingDeg, outgoingDirection };
 }
 
@@ -118,11 +125,7 @@ function computeHit(
       x: normalX * along - normalY * across,
       y: normalY * along + normalX * across,
     };
-    return element.kind === 'thinLens'
-      ? deflectAtThinLens(hit, element.center, element.focalLength)
-      : hit;
-  }
-  if (kind !== 'absorbed') {
+  } else if (kind !== 'absorbed') {
     hit.outgoingDirection = reflectDirection(direction, forwardNormal);
   }
   return hit;
@@ -140,7 +143,9 @@ export function traceRay(
   let intersection = findIntersection(ray, system, null, null);
   while (intersection !== null && hits.length < maxHitCount) {
     const followsReflection = partialReflectionIndexes?.includes(hits.length) ?? false;
-    const hit = computeHit(ray.direction, intersection, followsReflection);
+    const faceHit = computeHit(ray.direction, intersection, followsReflection);
+    const passesThinLens = intersection.element.kind === 'thinLens' && faceHit.kind === 'refracted';
+    const hit = passesThinLens ? deflectAtThinLenses(faceHit, system) : faceHit;
     hits.push(hit);
     ray = { origin: hit.point, direction: hit.outgoingDirection };
     if (hit.kind === 'absorbed') {

@@ -10,6 +10,7 @@ import { customMaterialSchema } from './schemas/customMaterialSchema';
 import { lessonProgressSchema, practiceProgressSchema } from './schemas/progressSchemas';
 import { settingsSchema } from './schemas/settingsSchema';
 import { setupSchema } from './schemas/setupSchema';
+import { solvedChallengeSchema } from './schemas/solvedChallengeSchema';
 
 interface ListCollection<Item> {
   /** Follows "your" in a message. */
@@ -63,6 +64,8 @@ export const LIST_COLLECTIONS: { [Name in ListName]: ListCollection<ListRecord<N
     schema: practiceProgressSchema,
     idField: 'topicId',
   },
+  solvedChallenges: {
+ label: 'solved challenges', recordLabel: 'solved challenge', schema: solvedChallengeSchema, idField: 'challengeId' },
 };
 
 export const LIST_NAMES = Object.keys(LIST_COLLECTIONS) as ListName[];

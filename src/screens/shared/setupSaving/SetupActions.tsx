@@ -1,37 +1,12 @@
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '../../../component/controls/IconButton';
-import { PillButton } from '../../../component/controls/PillButton';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
-import { useAppStore } from '../../../store/hooks';
-import { selectSetups } from '../../../store/records/setupsSlice';
 import type { Simulation } from '../../../types/simulation';
-import { MAX_SETUP_COUNT } from '../../../utils/records/recordLimits';
 import { useAppNavigation } from '../useAppNavigation';
-import { useDependencies } from '../DependenciesContext';
-import { SetupLimitSheet } from './SetupLimitSheet';
-import { SetupNameSheet } from './SetupNameSheet';
-import { useCreateSetup } from './useCreateSetup';
+import { SaveSetupButton } from './SaveSetupButton';
 
 /** The header buttons of the Lab and the Prism. */
 export function SetupActions({ simulation }: { simulation: Simulation }): ReactElement {
-  const store = useAppStore();
   const navigation = useAppNavigation();
-  const { generateId } = useDependencies();
-  const { isNarrow } = useWindowLayout();
-  const createSetup = useCreateSetup(simulation);
-  const [openSheet, setOpenSheet] = useState<'name' | 'limit' | null>(null);
-  // The ID belongs to the form, so that a double tap or a retry saves one record.
-  const [setupId, setSetupId] = useState<string | null>(null);
-  const submittedIdRef = useRef<string | null>(null);
-
-  function startSaving(): void {
-    // A form that closed before it was submitted reopens with its text.
-    if (setupId === null || setupId === submittedIdRef.current) {
-      setSetupId(generateId());
-    }
-    setOpenSheet(selectSetups(store.getState()).length < MAX_SETUP_COUNT ? 'name' : 'limit');
-  }
-
   return (
     <>
       <IconButton
@@ -39,28 +14,7 @@ export function SetupActions({ simulation }: { simulation: Simulation }): ReactE
         label="Saved set-ups"
         onPress={() => navigation.navigate('SavedSetups')}
       />
-      <PillButton
-        label={isNarrow ? 'Save' : 'Save set-up'}
-        spokenLabel="Save set-up"
-        onPress={startSaving}
-      />
-      {setupId !== null && (
-        <>
-          <SetupNameSheet
-            key={setupId}
-            isVisible={openSheet === 'name'}
-            title="Save set-up"
-            initialName=""
-            successMessage="Set-up saved"
-            createSetup={name => {
-              submittedIdRef.current = setupId;
-              return createSetup(setupId, name);
-            }}
-            onClose={() => setOpenSheet(null)}
-          />
-          <SetupLimitSheet isVisible={openSheet === 'limit'} onClose={() => setOpenSheet(null)} />
-        </>
-      )}
+      <SaveSetupButton simulation={simulation} />
     </>
   );
 }

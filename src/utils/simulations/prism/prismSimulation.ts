@@ -4,6 +4,7 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { getSpectrumUnavailableReason } from '../../materials/materialGroups';
 import { createIndexMedium } from '../../materials/media';
 import { formatInputAngle } from '../../text/formatting';
+import { createPrismBench } from '../bench/prismBench';
 import { defineSimulation } from '../definition/defineSimulation';
 import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL } from '../definition/instrumentTools';
 import { describePrismOutcome, describePrismQuestion } from './describePrism';
@@ -98,6 +99,7 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
     model.values.showDeviationChart ? [createDeviationChart(model, precision)] : [],
   createTables: (model, precision) =>
     model.values.showColorTable ? [createColorTable(model, precision)] : [],
+  createActions: ({ values, media }) => [{ icon: 'shape-outline', label: 'Open in Bench', simulation: createPrismBench(media.material, values) }],
   describeQuestion: describePrismQuestion,
   describeOutcome: describePrismOutcome,
   setupCodec: prismCodec,

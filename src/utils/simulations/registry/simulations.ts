@@ -1,6 +1,7 @@
 import type { Simulation } from '../../../types/simulation';
 import type { SimulationDefinition } from '../../../types/simulationDefinition';
 import type { SimulationResult } from '../../../types/simulationResult';
+import { benchSimulation } from '../bench/benchSimulation';
 import { blockSimulation } from '../block/blockSimulation';
 import { boundarySimulation } from '../boundary/boundarySimulation';
 import { depthSimulation } from '../depth/depthSimulation';
@@ -20,6 +21,7 @@ export const SIMULATIONS: readonly SimulationDefinition[] = [
   depthSimulation,
   raindropSimulation,
   prismSimulation,
+  benchSimulation,
 ];
 
 export function getDefinition(simulationId: string): SimulationDefinition {

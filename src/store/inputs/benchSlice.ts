@@ -1,0 +1,100 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { Bench, HitReference } from '../../types/bench';
+import type { Schema } from '../../utils/forms/valueSchemas';
+import { findGalleryEntry } from '../../utils/simulations/bench/gallery/gallery';
+import { benchSchema } from '../../utils/simulations/bench/model/benchSchema';
+import { EMPTY_BENCH } from '../../utils/simulations/bench/model/createBench';
+import { setupSaved } from '../records/setupsSlice';
+import { simulationLoaded } from './simulationsSlice';
+
+/** The user's own Bench, which nothing that is opened replaces. */
+export const OWN_BENCH_ID = 'own';
+/** The Bench that came last from a set-up, a link or the Prism. */
+export const LOADED_BENCH_ID = 'loaded';
+
+interface BenchState {
+  /** One of the IDs above, or that of a gallery entry. */
+  activeId: string;
+  /** A gallery entry is here only once it has been changed. */
+  benchesById: Record<string, Bench>;
+  hasUnsavedLoadedBench: boolean;
+  /** A loaded Bench that waits for consent, because it would replace unsaved changes. */
+  pendingBench: Bench | null;
+  isSnapping: boolean;
+}
+
+const initialState: BenchState = {
+  activeId: OWN_BENCH_ID,
+  benchesById: {},
+  hasUnsavedLoadedBench: false,
+  pendingBench: null,
+  isSnapping: true,
+};
+
+export const benchStateSchema: Schema<BenchState> = v.object({
+  activeId: v.string(),
+  benchesById: v.record(v.string(), benchSchema),
+  hasUnsavedLoadedBench: v.boolean(),
+  pendingBench: v.nullable(benchSchema),
+  isSnapping: v.boolean(),
+});
+
+function getActiveBench({ activeId, benchesById }: BenchState): Bench {
+  return benchesById[activeId] ?? findGalleryEntry(activeId)?.bench ?? EMPTY_BENCH;
+}
+
+export const benchSlice = createSlice({
+  name: 'bench',
+  initialState,
+  reducers: {
+    benchOpened(state, { payload: benchId }: PayloadAction<string>) {
+      state.activeId = benchId;
+      state.pendingBench = null;
+    },
+    benchEdited(state, { payload }: PayloadAction<Bench>) {
+      state.benchesById[state.activeId] = payload;
+      state.hasUnsavedLoadedBench ||= state.activeId === LOADED_BENCH_ID;
+    },
+    hitMarked(state, { payload: markedHit }: PayloadAction<HitReference | null>) {
+      state.benchesById[state.activeId] = { ...getActiveBench(state), markedHit };
+    },
+    pendingBenchAccepted(state) {
+      state.benchesById[LOADED_BENCH_ID] = state.pendingBench ?? getActiveBench(state);
+      state.hasUnsavedLoadedBench = false;
+      state.pendingBench = null;
+    },
+    pendingBenchRejected(state) {
+      state.pendingBench = null;
+    },
+    snappingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isSnapping = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(simulationLoaded, (state, { payload }) => {
+        const { bench } = payload.inputs;
+        if (bench === undefined) {
+          return;
+        }
+        state.activeId = LOADED_BENCH_ID;
+        if (state.hasUnsavedLoadedBench) {
+          state.pendingBench = bench;
+        } else {
+          state.benchesById[LOADED_BENCH_ID] = bench;
+        }
+      })
+      .addCase(setupSaved, (state, { payload }) => {
+        if ('bench' in payload && payload.bench === original(state)?.benchesById[LOADED_BENCH_ID]) {
+          state.hasUnsavedLoadedBench = false;
+        }
+      }),
+  selectors: {
+    selectBenchState: state => state,
+    selectActiveBench: getActiveBench,
+  },
+});
+
+export const { benchOpened, benchEdited, hitMarked, pendingBenchAccepted, pendingBenchRejected, snappingChanged } = benchSlice.actions;
+export const { selectBenchState, selectActiveBench } = benchSlice.selectors;
