@@ -61,7 +61,8 @@ export interface PrismSetupState {
 }
 
 /** The part of a set-up that a screen provides. */
-export type SetupState = BoundarySetupState | ExperimentSetupState | BenchSetupState | PrismSetupState;
+export type SetupState =
+  BoundarySetupState | ExperimentSetupState | BenchSetupState | PrismSetupState;
 
 export interface SetupIdentity extends RecordIdentity {
   name: string;

@@ -60,8 +60,12 @@ export function RootNavigator(): ReactElement {
           options={{ gestureEnabled: false }}
         />
         {/* A swipe from the edge would take the drag of an object that lies there. */}
-<Stack.Screen name="Bench" getComponent={() => BenchScreen} options={{ gestureEnabled: false }} />
-<Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
+        <Stack.Screen
+          name="Bench"
+          getComponent={() => BenchScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="MysteryMaterial" getComponent={() => MysteryMaterialScreen} />
         <Stack.Screen name="Practical" getComponent={() => PracticalScreen} />
         <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />
         <Stack.Screen name="PaperView" getComponent={() => PaperViewScreen} />

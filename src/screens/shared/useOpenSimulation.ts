@@ -14,12 +14,12 @@ export function useOpenSimulation(): (simulation: Simulation) => void {
   return useCallback(
     simulation => {
       dispatch(simulationLoaded(simulation));
-const { screenName } = getDefinition(simulation.id);
-if (screenName === 'Bench') {
-navigation.navigate('Bench', undefined, { pop: true });
-} else {
-openTab(screenName);
-}
+      const { screenName } = getDefinition(simulation.id);
+      if (screenName === 'Bench') {
+        navigation.navigate('Bench', undefined, { pop: true });
+      } else {
+        openTab(screenName);
+      }
     },
     [dispatch, navigation, openTab],
   );

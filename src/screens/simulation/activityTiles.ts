@@ -21,8 +21,14 @@ interface ActivityTile {
 }
 
 export const ACTIVITY_TILES: readonly ActivityTile[] = [
-{
-id: 'bench', name: 'Bench', summary: 'Build anything from lamps, prisms, lenses and mirrors', simulation: BENCH_ARTWORK, isProminent: true, openScreen: navigation => navigation.navigate('Bench') },
+  {
+    id: 'bench',
+    name: 'Bench',
+    summary: 'Build anything from lamps, prisms, lenses and mirrors',
+    simulation: BENCH_ARTWORK,
+    isProminent: true,
+    openScreen: navigation => navigation.navigate('Bench'),
+  },
   {
     id: 'practical',
     name: 'Practical',

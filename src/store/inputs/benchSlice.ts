@@ -96,5 +96,12 @@ export const benchSlice = createSlice({
   },
 });
 
-export const { benchOpened, benchEdited, hitMarked, pendingBenchAccepted, pendingBenchRejected, snappingChanged } = benchSlice.actions;
+export const {
+  benchOpened,
+  benchEdited,
+  hitMarked,
+  pendingBenchAccepted,
+  pendingBenchRejected,
+  snappingChanged,
+} = benchSlice.actions;
 export const { selectBenchState, selectActiveBench } = benchSlice.selectors;

@@ -3,6 +3,7 @@ import { calculatorStateSchema } from '../../utils/formulas/problemSchemas';
 import { practiceStateSchema } from '../../utils/practice/practiceStateSchema';
 import { benchStateSchema } from '../inputs/benchSlice';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
+import { mysteryStateSchema } from '../inputs/mysterySlice';
 import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
 
@@ -11,6 +12,7 @@ export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootSt
   calculator: calculatorStateSchema,
   simulations: simulationsStateSchema,
   bench: benchStateSchema,
+  mystery: mysteryStateSchema,
   currentPractical: currentPracticalStateSchema,
   practiceRounds: practiceStateSchema,
 };

@@ -7,10 +7,13 @@ export const solvedChallengesSlice = createSlice({
   initialState: INITIAL_DATA.solvedChallenges,
   reducers: {
     challengeSolved: (state, { payload }: PayloadAction<SolvedChallenge>) =>
-      state.some(({ challengeId }) => challengeId === payload.challengeId) ? state : [...state, payload],
+      state.some(({ challengeId }) => challengeId === payload.challengeId)
+        ? state
+        : [...state, payload],
   },
   selectors: {
-    selectIsChallengeSolved: (state, id: string) => state.some(({ challengeId }) => challengeId === id),
+    selectIsChallengeSolved: (state, id: string) =>
+      state.some(({ challengeId }) => challengeId === id),
   },
 });
 

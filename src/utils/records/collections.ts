@@ -65,7 +65,11 @@ export const LIST_COLLECTIONS: { [Name in ListName]: ListCollection<ListRecord<N
     idField: 'topicId',
   },
   solvedChallenges: {
- label: 'solved challenges', recordLabel: 'solved challenge', schema: solvedChallengeSchema, idField: 'challengeId' },
+    label: 'solved challenges',
+    recordLabel: 'solved challenge',
+    schema: solvedChallengeSchema,
+    idField: 'challengeId',
+  },
 };
 
 export const LIST_NAMES = Object.keys(LIST_COLLECTIONS) as ListName[];

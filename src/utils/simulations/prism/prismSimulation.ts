@@ -99,7 +99,13 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
     model.values.showDeviationChart ? [createDeviationChart(model, precision)] : [],
   createTables: (model, precision) =>
     model.values.showColorTable ? [createColorTable(model, precision)] : [],
-  createActions: ({ values, media }) => [{ icon: 'shape-outline', label: 'Open in Bench', simulation: createPrismBench(media.material, values) }],
+  createActions: ({ values, media }) => [
+    {
+      icon: 'shape-outline',
+      label: 'Open in Bench',
+      simulation: createPrismBench(media.material, values),
+    },
+  ],
   describeQuestion: describePrismQuestion,
   describeOutcome: describePrismOutcome,
   setupCodec: prismCodec,
