@@ -100,7 +100,8 @@ export function Slider({
         accessibilityRole="none"
         importantForAccessibility="no"
         testID={testID}
-        value={clampValue(slideStartValue ?? value, range.min, range.max)}
+        // The library drops a value of 0, which in a signed range can leave the thumb at the minimum.
+        value={clampValue(slideStartValue ?? value, range.min, range.max) || Number.EPSILON}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}
