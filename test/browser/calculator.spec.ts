@@ -92,3 +92,13 @@ test('another formula starts with its fields in view', async ({ page }) => {
 
   await expect(page.getByTestId('calculator-input-n1')).toBeInViewport({ ratio: 1 });
 });
+
+test('a lens problem is typed as its book prints it', async ({ page }) => {
+  await openCalculator(page);
+  await selectFormula(page, 'thinLens');
+  await page.getByRole('radio', { name: 'Cartesian' }).click();
+
+  await fillFields(page, { focalLength: '+0.10 m', objectDistance: '−25 cm' });
+
+  await expect(page.getByTestId('calculator-result')).toHaveText('16.67 cm');
+});

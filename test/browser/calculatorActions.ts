@@ -23,6 +23,6 @@ export async function selectFormula(page: Page, formulaId: FormulaId): Promise<v
 
 export async function selectChoice(page: Page, choiceId: string, name: string): Promise<void> {
   await page.getByTestId(`calculator-choice-${choiceId}`).click();
-  await page.getByRole('radio', { name }).click();
+  await page.getByRole('dialog').getByRole('radio', { name }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }

@@ -18,7 +18,7 @@ async function showExample(page: Page, formulaId: FormulaId): Promise<void> {
 const SNELL_STATES: Record<string, Record<string, string>> = {
   empty: {},
   incomplete: { n1: '1.5' },
-  invalid: { n1: '0.8', theta1: '4/3', n2: '1' },
+  invalid: { n1: '0.8', theta1: '4/0', n2: '1' },
   solved: { n1: '1.5', theta1: '30', n2: '1' },
   'long-values': { n1: '1.5', theta1: '41.8103148', n2: '1.000293' },
   reflection: { n1: '1.5', theta1: '45', n2: '1' },
@@ -42,6 +42,53 @@ for (const { id } of Object.values(FORMULAS)) {
 captureScene('calculator-formulas', async page => {
   await openCalculator(page);
   await page.getByTestId('calculator-formula-picker').click();
+});
+
+for (const [name, query] of Object.entries({ search: 'fish', 'search-empty': 'zebra' })) {
+  captureScene(`calculator-formulas-${name}`, async page => {
+    await openCalculator(page);
+    await page.getByTestId('calculator-formula-picker').click();
+    await page.getByTestId('calculator-search').fill(query);
+  });
+}
+
+const LENS_STATES: Record<string, Record<string, string>> = {
+  'virtual-image': { focalLength: '10', objectDistance: '−6', objectHeight: '2' },
+  'image-at-infinity': { focalLength: '10', objectDistance: '−10' },
+  'virtual-object': { focalLength: '20', objectDistance: '12' },
+};
+
+for (const [name, texts] of Object.entries(LENS_STATES)) {
+  captureScene(`calculator-${name}`, async page => {
+    await openCalculator(page);
+    await selectFormula(page, 'thinLens');
+    await page.getByTestId('calculator-option-cartesian').click();
+    await fillFields(page, texts);
+  });
+}
+
+captureScene('calculator-two-solutions', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'prism');
+  await selectChoice(page, 'quantity', 'Deviation');
+  await page.getByTestId('calculator-solve-entryDeg').click();
+  await fillFields(page, { refractiveIndex: '1.5', apexDeg: '60', deviationDeg: '42' });
+  return page.getByLabel(/^Step 5/);
+});
+
+captureScene('calculator-typed-units', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'apparentDepth');
+  await fillFields(page, { refractiveIndex: '1', observerIndex: '4/3', realDepth: '12 m' });
+});
+
+captureScene('calculator-saved-warning', async page => {
+  await openCalculator(page);
+  await page.getByTestId('calculator-solve-n2').click();
+  await pickMaterial(page, 'calculator-fill-n1', 'water');
+  await fillFields(page, { theta1: '10', theta2: '14.9' });
+  await pressButton(page, 'Save calculation');
+  return page.getByText('Tap to reload. Swipe left to delete.');
 });
 
 captureScene('calculator-nearest-materials', async page => {

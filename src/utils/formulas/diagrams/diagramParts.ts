@@ -11,7 +11,7 @@ import { drawRayPath } from '../../scene/rays';
 
 const MAX_ROW_LABEL_FRACTION = 0.46;
 /** The distances of the rows of a corner's labels from the top edge, or if negative the bottom. */
-const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6];
+const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6, -5, 4.2];
 
 /** `drawParts` lists first the parts whose labels matter most. */
 export function createDrawing(

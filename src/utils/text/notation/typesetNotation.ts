@@ -19,7 +19,7 @@ export const LINE_HEIGHT_EM = 1.35;
 export const RADICAL_GAP_EM = 0.08;
 
 const FALLBACK_GLYPH = /[≈≤≥≠→⇒√∞]/;
-const BREAKING_OPERATOR = /^[=≈<>≤≥≠→⇒+−·/]$/;
+const BREAKING_OPERATOR = /^[=≈<>≤≥≠→⇒+−±·/] $/;
 const NO_BREAK_SPACE = '\u00A0';
 
 function createTextBox(text: string, face: Face): Box {
@@ -37,11 +37,11 @@ function getSymbolText(node: NotationNode | undefined): string {
   return node?.kind === 'symbol' ? node.text : '';
 }
 
-/** A line may break at a space before an operator or after a comma. */
+/** A line may break at a space before a binary operator or after a comma. */
 function isLineBreak(nodes: readonly NotationNode[], index: number): boolean {
   return (
     getSymbolText(nodes[index]) === ' ' &&
-    (BREAKING_OPERATOR.test(getSymbolText(nodes[index + 1])) ||
+    (BREAKING_OPERATOR.test(getSymbolText(nodes[index + 1]) + getSymbolText(nodes[index + 2])) ||
       getSymbolText(nodes[index - 1]) === ',')
   );
 }
