@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { NumberRule } from '../../utils/forms/numberRules';
@@ -37,6 +37,15 @@ interface SliderFieldProps extends SliderProps {
   onType?(value: number): void;
 }
 
+const InputBackground = memo(function InputBackground({
+  isInvalid,
+}: {
+  isInvalid: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.inputBackground, isInvalid && styles.invalid]} />;
+});
+
 /** A slider with a text field for an exact value. A slider of degrees has detents. */
 export function SliderField({
   unit,
@@ -62,6 +71,7 @@ export function SliderField({
   const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
   const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
 
+  const isInline = layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort;
   const labelText = hint === null ? label : `${label} ${hint}`;
   const valueWidth = unit.length > 1 ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
   const slider = (
@@ -72,79 +82,71 @@ export function SliderField({
       onCommit={draggedValue => onCommit(snapDraggedValue(draggedValue, { range, unit }))}
     />
   );
-  const input = (
-    <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm }}>
-      <View style={[styles.inputBackground, error !== null && styles.invalid]} />
-      <AppTextInput
-        {...DECIMAL_INPUT_PROPS}
-        // Safe only at a fixed size: Android also selects all when a focused input is laid out.
-        selectTextOnFocus
-        aria-label={`${label}, exact value`}
-        testID={`${testID}-input`}
-        value={typedText ?? valueText}
-        onChangeText={handleChangeText}
-        onBlur={handleBlur}
-        style={styles.input}
-      />
-    </View>
-  );
 
-  if (layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort) {
-    return (
-      <View style={styles.field}>
-        <View style={styles.row}>
-          <AppText color="textMuted" style={styles.inlineLabel}>
-            {hint ?? label}
-          </AppText>
-          {slider}
-          {input}
-        </View>
-        {error !== null && <ErrorText message={error} />}
-      </View>
-    );
-  }
+  // Each `View` here renders on every move of a drag, so one wrapping row serves both layouts.
   return (
-    <View>
-      <View style={[styles.row, styles.field, styles.header]}>
+    <View style={styles.field}>
+      {error === null || isInline ? (
+        <AppText color="textMuted" style={isInline ? styles.inlineLabel : styles.stackedLabel}>
+          {isInline ? (hint ?? label) : labelText}
+        </AppText>
+      ) : (
         <View style={styles.stackedLabel}>
-          {error === null ? (
-            <AppText color="textMuted">{labelText}</AppText>
-          ) : (
-            <ErrorText message={error} />
-          )}
+          <ErrorText message={error} />
         </View>
-        {input}
-      </View>
-      <View style={styles.row}>
-        <IconButton
-          icon="minus"
-          label={`Decrease ${label.toLowerCase()}`}
-          isFilled
-          isRepeatable
-          disabled={value <= range.min}
-          onPress={decreaseValue}
-        />
-        {slider}
-        <IconButton
-          icon="plus"
-          label={`Increase ${label.toLowerCase()}`}
-          isFilled
-          isRepeatable
-          disabled={value >= range.max}
-          onPress={increaseValue}
+      )}
+      {isInline && slider}
+      <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm, marginRight: SPACING.xs }}>
+        <InputBackground isInvalid={error !== null} />
+        <AppTextInput
+          {...DECIMAL_INPUT_PROPS}
+          // Safe only at a fixed size: Android also selects all when a focused input is laid out.
+          selectTextOnFocus
+          aria-label={`${label}, exact value`}
+          testID={`${testID}-input`}
+          value={typedText ?? valueText}
+          onChangeText={handleChangeText}
+          onBlur={handleBlur}
+          style={styles.input}
         />
       </View>
+      {isInline && error !== null && (
+        <View style={styles.line}>
+          <ErrorText message={error} />
+        </View>
+      )}
+      {!isInline && (
+        <View style={styles.stepRow}>
+          <IconButton
+            icon="minus"
+            label={`Decrease ${label.toLowerCase()}`}
+            isFilled
+            isRepeatable
+            disabled={value <= range.min}
+            onPress={decreaseValue}
+          />
+          {slider}
+          <IconButton
+            icon="plus"
+            label={`Increase ${label.toLowerCase()}`}
+            isFilled
+            isRepeatable
+            disabled={value >= range.max}
+            onPress={increaseValue}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  field: { paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  // The input's touch target is taller than its background.
-  header: { marginBottom: -SPACING.xs },
-  inlineLabel: { width: 92 },
-  stackedLabel: { flex: 1 },
+  field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  line: { width: '100%', paddingHorizontal: SPACING.xs },
+  // The margin is negative because the input's touch target is taller than its background.
+  stepRow: { width: '100%', flexDirection: 'row', gap: SPACING.sm, marginTop: -SPACING.xs },
+  inlineLabel: { width: 92, marginLeft: SPACING.xs },
+  stackedLabel: { flex: 1, marginLeft: SPACING.xs },
   inputBackground: {
     position: 'absolute',
     top: 6,
