@@ -31,6 +31,7 @@ export interface ProtractorScale {
   /** Ticks run inward from here, and the numbers are outside it. */
   tickRadius: number;
   outerRadius: number;
+  fontSize: number;
 }
 
 /** The crests of a wide beam along one straight part of a ray. */

@@ -1,3 +1,4 @@
+import type { FormValues } from './calculator';
 import type { Simulation } from './simulation';
 
 export type TabName = 'Lab' | 'Prism' | 'Calculator' | 'Materials' | 'Learn';
@@ -11,7 +12,8 @@ export type RootStackParamList = {
   MysteryMaterial: undefined;
   Practical: undefined;
   PracticalList: undefined;
-  PaperView: { simulation: Simulation };
+  /** `calculatorForm` must have a solution with a diagram. */
+  PaperView: { simulation: Simulation } | { calculatorForm: FormValues };
   SavedSetups: undefined;
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */

@@ -150,6 +150,8 @@ export interface SceneLabel extends SceneElement {
 export interface SceneInset extends SceneElement {
   frame: Rectangle;
   scene: Scene;
+  /** The default is that of the canvas. */
+  labelFontSize?: number;
   isRound?: boolean;
 }
 

@@ -21,3 +21,13 @@ test('the source stays at 45° after a rotation', async ({ page }) => {
 
   await expect.poll(() => measureAngle(page, 'lab-source')).toBeCloseTo(45, 0);
 });
+
+test('a tap moves the protractor to the second face of the prism', async ({ page }) => {
+  await page.getByTestId('tab-prism').click();
+  await page.getByRole('switch', { name: 'Protractor' }).click();
+
+  await page.getByTestId('prism-protractor-1').tap();
+
+  // The yellow ray leaves the default prism at 48.9°.
+  await expect(page.getByTestId('inset-outgoing-reading')).toContainText('50');
+});

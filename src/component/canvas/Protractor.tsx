@@ -7,9 +7,8 @@ import {
   listScaleNumbers,
   type ScaleGeometry,
 } from '../../utils/instruments/protractorTicks';
-import { getLabelFontSize } from '../../utils/scene/labelSize';
 import { FONTS } from '../theme/tokens';
-import type { DrawingProps } from './palettes';
+import type { CanvasPalette } from './palettes';
 
 /** A tick covers this fraction of the distance to the next. */
 const TICK_WIDTH_FRACTION = 0.36;
@@ -17,12 +16,10 @@ const TICK_WIDTH_FRACTION = 0.36;
 const BASELINE_OFFSET_EM = 0.36;
 
 const Scale = memo(function Scale({
-  viewport,
   palette,
   ...geometry
-}: ScaleGeometry & DrawingProps): ReactElement {
-  const { innerRadius, tickRadius, outerRadius } = geometry;
-  const fontSize = getLabelFontSize('caption', viewport);
+}: ScaleGeometry & { palette: CanvasPalette }): ReactElement {
+  const { innerRadius, tickRadius, outerRadius, fontSize } = geometry;
   const rimWidth = (tickRadius - innerRadius) * 2.2;
   const size = 2 * outerRadius;
   return (
@@ -40,7 +37,7 @@ const Scale = memo(function Scale({
         stroke={palette.neutral}
         strokeWidth={Math.min(1, ((Math.PI * tickRadius) / 180) * TICK_WIDTH_FRACTION)}
       />
-      {listScaleNumbers(geometry, fontSize).map(({ x, y, value }, index) => (
+      {listScaleNumbers(geometry).map(({ x, y, value }, index) => (
         <Text
           key={index}
           x={x}
@@ -59,16 +56,19 @@ const Scale = memo(function Scale({
 
 /** The scale is drawn once and moved by a transform, because it follows its ray during a drag. */
 export function Protractor({
-  scale: { center, normalDeg, innerRadius, tickRadius, outerRadius },
-  ...drawing
-}: DrawingProps & { scale: ProtractorScale }): ReactElement {
+  scale: { center, normalDeg, innerRadius, tickRadius, outerRadius, fontSize },
+  palette,
+}: {
+  scale: ProtractorScale;
+  palette: CanvasPalette;
+}): ReactElement {
   const transform = [
     { translateX: center.x - outerRadius },
     { translateY: center.y - outerRadius },
   ];
   return (
     <View testID="protractor" style={[styles.frame, { transform }]}>
-      <Scale {...{ normalDeg, innerRadius, tickRadius, outerRadius }} {...drawing} />
+      <Scale {...{ normalDeg, innerRadius, tickRadius, outerRadius, fontSize }} palette={palette} />
     </View>
   );
 }

@@ -31,7 +31,7 @@ function SceneLayers({ scene, areWavesPaused = true, ...drawing }: SceneLayersPr
         <Waves trains={scene.waves} isPaused={areWavesPaused} palette={drawing.palette} />
       )}
       {scene.protractors.map(scale => (
-        <Protractor key={scale.id} scale={scale} {...drawing} />
+        <Protractor key={scale.id} scale={scale} palette={drawing.palette} />
       ))}
       <SvgLayer size={drawing.viewport}>
         {renderMovingShapes(scene, drawing)}
@@ -58,7 +58,11 @@ function InsetView({
   palette,
 }: DrawingProps & { inset: SceneInset }): ReactElement {
   const { x, y, width, height } = inset.frame;
-  const insetViewport = useMemo(() => ({ ...viewport, width, height }), [viewport, width, height]);
+  const { labelFontSize = viewport.labelFontSize } = inset;
+  const insetViewport = useMemo(
+    () => ({ ...viewport, width, height, labelFontSize }),
+    [viewport, width, height, labelFontSize],
+  );
   const panelStyle = {
     left: x - INSET_BORDER_WIDTH,
     top: y - INSET_BORDER_WIDTH,

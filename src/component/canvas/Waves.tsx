@@ -8,8 +8,8 @@ import { getPolarPoint, rotateVector, subtractPoints } from '../../utils/math/ve
 import type { CanvasPalette } from './palettes';
 import { useWavePhase, type WavePhase } from './useWavePhase';
 
-/** The crests are drawn at this spacing and height, and then scaled. */
-const IMAGE_SPACING = 12;
+/** The crests are drawn this small and then scaled, so that Android's bitmap fits in a texture. */
+const IMAGE_SPACING = 6;
 const IMAGE_HEIGHT = 16;
 /** A new crest count redraws the image, so a drag changes it in steps. */
 const CREST_COUNT_STEP = 16;

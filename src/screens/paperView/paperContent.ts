@@ -2,6 +2,8 @@ import type { SceneDrawing } from '../../types/lessonFigure';
 import type { RootStackParamList } from '../../types/navigation';
 import type { AnswerMode } from '../../types/scene';
 import type { SimulationResult } from '../../types/simulationResult';
+import { solveForm } from '../../utils/formulas/form/readForm';
+import { filterAnswers } from '../../utils/scene/answers';
 import { changeSimulation, isControlActive } from '../../utils/simulations/definition/inputs';
 import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
 import { formatMediumWithIndex } from '../../utils/materials/media';
@@ -17,7 +19,7 @@ export interface PaperContent extends Pick<SceneDrawing, 'description' | 'buildS
 }
 
 export function getInitialAnswerMode(subject: PaperSubject): AnswerMode {
-  return subject.simulation.inputs.values.answerMode;
+  return 'simulation' in subject ? subject.simulation.inputs.values.answerMode : 'all';
 }
 
 function listGivens(
@@ -41,11 +43,22 @@ export function createPaperContent(
   answerMode: AnswerMode,
   precision: number,
 ): PaperContent {
-  const simulation = changeSimulation(subject.simulation, { values: { answerMode } });
-  const result = traceSimulation(simulation, precision);
+  if ('simulation' in subject) {
+    const simulation = changeSimulation(subject.simulation, { values: { answerMode } });
+    const result = traceSimulation(simulation, precision);
+    return {
+      description: result.describeScene(),
+      givens: listGivens(simulation.id, result, precision),
+      buildScene: viewport => result.buildScene(viewport, true),
+    };
+  }
+  const diagram = solveForm(subject.calculatorForm)?.diagram;
+  if (diagram === undefined) {
+    throw new Error(`calculatorForm of "${subject.calculatorForm.formulaId}" has no diagram`);
+  }
   return {
-    description: result.describeScene(),
-    givens: listGivens(simulation.id, result, precision),
-    buildScene: viewport => result.buildScene(viewport, true),
+    description: answerMode === 'all' ? diagram.description : 'A diagram whose answers are hidden.',
+    givens: [],
+    buildScene: viewport => filterAnswers(diagram.buildScene(viewport), answerMode),
   };
 }

@@ -5,14 +5,18 @@ import { containsRectangle, createSquare } from '../math/rectangles';
 import { computeDistance, computeHeading, scaleVector } from '../math/vectors';
 import { WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import { composeScene } from '../scene/composeScene';
+import { clampValue } from '../math/rounding';
 import { addReading } from './protractorReading';
 
 export const PROTRACTOR_HANDLE_ID = 'protractor';
 
-// These lengths are multiples of the label font size.
-const MIN_RADIUS_EM = 5;
-const NUMBER_BAND_EM = 1.4;
-const TICK_BAND_EM = 0.8;
+const MIN_RADIUS = 66;
+const MIN_FONT_SIZE = 11;
+const FONT_SIZE_FRACTION = 0.09;
+
+// These lengths are multiples of a font size.
+const NUMBER_BAND_EM = 1.65;
+const TICK_BAND_EM = 0.95;
 const TARGET_RADIUS_EM = 0.6;
 
 /** A new radius redraws the scale, so a drag changes it in steps. */
@@ -41,15 +45,25 @@ function fitScale(
   center: Point,
   normal: Point,
   { lamps }: Scene,
-  { width, height, labelFontSize: em }: Viewport,
+  { width, height, labelFontSize }: Viewport,
 ): ProtractorScale {
   const edgeDistance = Math.min(center.x, center.y, width - center.x, height - center.y);
   const lampDistances = lamps.map(lamp => computeDistance(center, lamp.position));
-  const maxRadius = Math.max(em * MIN_RADIUS_EM, Math.min(edgeDistance, ...lampDistances));
+  const maxRadius = Math.max(MIN_RADIUS, Math.min(edgeDistance, ...lampDistances));
   const outerRadius = Math.floor((maxRadius - SCALE_MARGIN) / RADIUS_STEP) * RADIUS_STEP;
-  const tickRadius = outerRadius - em * NUMBER_BAND_EM;
-  const innerRadius = tickRadius - em * TICK_BAND_EM;
-  return { center, normalDeg: computeHeading(normal), innerRadius, tickRadius, outerRadius };
+  const fontSize = Math.round(
+    clampValue(outerRadius * FONT_SIZE_FRACTION, MIN_FONT_SIZE, labelFontSize),
+  );
+  const tickRadius = outerRadius - fontSize * NUMBER_BAND_EM;
+  const innerRadius = tickRadius - fontSize * TICK_BAND_EM;
+  return {
+    center,
+    normalDeg: computeHeading(normal),
+    innerRadius,
+    tickRadius,
+    outerRadius,
+    fontSize,
+  };
 }
 
 /** Marks every position, so that a tap or a drag can move the protractor there. */

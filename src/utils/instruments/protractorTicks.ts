@@ -36,10 +36,12 @@ export function createTickPath({ normalDeg, innerRadius, tickRadius }: ScaleGeom
 }
 
 /** Returns the center and value of each number, at the smallest step at which they do not touch. */
-export function listScaleNumbers(
-  { normalDeg, tickRadius, outerRadius }: ScaleGeometry,
-  fontSize: number,
-): (Point & { value: number })[] {
+export function listScaleNumbers({
+  normalDeg,
+  tickRadius,
+  outerRadius,
+  fontSize,
+}: ScaleGeometry): (Point & { value: number })[] {
   const radius = (tickRadius + outerRadius) / 2;
   const minSpacing = fontSize * MIN_NUMBER_SPACING_EM;
   const stepDeg = NUMBER_STEPS_DEG.find(step => radius * toRadians(step) >= minSpacing) ?? 90;

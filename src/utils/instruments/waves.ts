@@ -4,6 +4,7 @@ import type { Scene } from '../../types/scene';
 import { computeDistance, computeDotProduct, computeHeading } from '../math/vectors';
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { computeWavelengthInMedium } from '../optics/waves';
+import { computeEdgeDistance } from '../scene/canvasLayout';
 
 // These lengths are fractions of the shorter side of the canvas.
 const REFERENCE_SPACING_FRACTION = 0.056;
@@ -13,6 +14,8 @@ const BEAM_WIDTH_FRACTION = 0.135;
 const MAX_FOOTPRINT_RATIO = 2.2;
 /** Limits the width of the beam that follows grazing incidence. */
 const MIN_COSINE = 1e-3;
+/** The last beam continues this many widths past the canvas's edge, which it may meet obliquely. */
+const END_MARGIN_RATIO = 2;
 const MAX_TRAIN_COUNT = 6;
 /** The period is proportional to the wavelength, so that every color has one speed in a vacuum. */
 const PERIOD_MS_PER_NM = 1.5;
@@ -61,7 +64,10 @@ export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport)
   let cycleCount = 0;
   const waves = segments.map((segment, index) => {
     const { id, start, direction, color, hit } = segment;
-    const length = computeDistance(start, segment.end);
+    const length =
+      hit === null
+        ? computeEdgeDistance({ origin: start, direction }, viewport) + END_MARGIN_RATIO * fullWidth
+        : computeDistance(start, segment.end);
     const spacing = computeWavelengthInMedium(wavelengthNm, segment.refractiveIndex) * pointsPerNm;
     const startCycleCount = index === 0 ? -length / spacing : cycleCount;
     cycleCount = startCycleCount + length / spacing;

@@ -77,7 +77,7 @@ describe.each(CANVAS_VIEWPORTS)('on a canvas of $width×$height', viewport => {
 test('on a 360 pt phone the numbers count in tens from the normal', () => {
   const [scale] = buildTestScene([1, 1.5, 40], SETTINGS).protractors;
 
-  const values = listScaleNumbers(scale, 11).map(number => number.value);
+  const values = listScaleNumbers(scale).map(number => number.value);
 
   expect(values.slice(0, 12)).toEqual([0, 10, 20, 30, 40, 50, 60, 70, 80, 90, 80, 70]);
 });

@@ -40,12 +40,8 @@ function buildCanvasScene(inputs: PrismParameters, viewport = PHONE) {
 }
 
 function buildInset(inputs: PrismParameters, viewport = PHONE) {
-  const { width, height } = computePrismLayout(viewport).inset;
-  return layOutScene(buildCanvasScene(inputs, viewport).insets[0].scene, {
-    ...viewport,
-    width,
-    height,
-  });
+  const [{ scene, frame, labelFontSize }] = buildCanvasScene(inputs, viewport).insets;
+  return layOutScene(scene, { ...viewport, ...frame, labelFontSize });
 }
 
 function measureHeading({ rays }: Scene, rayId: string): number {
@@ -149,7 +145,7 @@ describe('the canvas', () => {
 describe('the inset', () => {
   test('magnifies the spread by the factor that it states', () => {
     const scene = buildInset(DEFAULT_INPUTS);
-    const statedFactor = Number(scene.labels[0]?.text.split('×')[1]);
+    const statedFactor = Number(getSceneElement(scene.labels, 'title').text.split('×')[1]);
     const drawnDeg = measureHeading(scene, 'inset-violet') - measureHeading(scene, 'inset-red');
 
     expect(drawnDeg / statedFactor).toBeCloseTo(40.18 - 38.62, 1);

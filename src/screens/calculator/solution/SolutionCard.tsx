@@ -10,6 +10,7 @@ import { hasTypedText } from '../../../utils/formulas/form/formValues';
 import { useCalculatorValues, type CalculatorValues } from '../CalculatorProvider';
 import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
+import { PaperViewLink } from './PaperViewLink';
 
 const DIAGRAM_HEIGHTS = { phone: 196, tablet: 360 };
 
@@ -46,6 +47,7 @@ const SolutionContent = memo(function SolutionContent({
       )}
       <View style={styles.steps}>
         <StepList steps={steps} />
+        {diagram !== undefined && <PaperViewLink form={form} />}
       </View>
     </Card>
   );

@@ -27,7 +27,8 @@ const FACE_SLOPE = 0.22;
 const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
 
 // These lengths are multiples of the label font size.
-const PADDING_EM = 1;
+const PADDING_EM = 1.4;
+const FAN_OFFSET_EM = 0.4;
 const TITLE_CENTER_EM = 1.25;
 /** The title takes the first of these at which the exit face does not cross it. */
 const TITLE_LEFTS_EM = [1, 2.2, 4, 6, 8, 10, 12, 14];
@@ -100,11 +101,10 @@ function drawFan(
 
   // A fan that is too tall at its full length is shortened, which keeps its angles.
   const endX = width - em * WAVELENGTH_COLUMN_EM;
-  const top = em * (TITLE_CENTER_EM + 1);
-  const halfHeight = Math.max(1, height - top - em * PADDING_EM) / 2;
+  const halfHeight = Math.max(1, height / 2 - em * PADDING_EM);
   const tallestLength = halfHeight / tanDeg((spreadDeg * magnification) / 2);
   const length = Math.floor(Math.min(endX - em * MIN_GLASS_WIDTH_EM, tallestLength));
-  const start = { x: endX - length, y: top + halfHeight };
+  const start = { x: endX - length, y: height / 2 + em * FAN_OFFSET_EM };
 
   const rays = exitedRays.map(({ line, deviationDeg }) => {
     // Rounding lets most moves of a drag leave a ray unchanged.
@@ -126,13 +126,14 @@ function drawFan(
     magnification === 1
       ? ['Exit rays, true angles', 'True angles']
       : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`];
+  const isFanBelowTitle = rays.every(ray => ray.end.y > em * 2 * TITLE_CENTER_EM);
   return [
     ...drawExitFace(start, tint, viewport),
     { bands: [{ id: 'inset', edges: rays, brightness: 0.9 }] },
     { rays: rays.map(highlightRay) },
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },
-    drawTitle(titles, endX - em, viewport),
+    drawTitle(titles, (isFanBelowTitle ? endX : start.x + length * 0.7) - em * 2.2, viewport),
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { Point, Viewport } from '../../../types/geometry';
+import type { Point, Size, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
@@ -6,6 +6,7 @@ import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
+import { clampValue } from '../../math/rounding';
 import { projectPrismPoint, type PrismDiagram, type PrismParameters } from './prismDiagram';
 import { computePrismLayout, computeMainPlacement, type PrismLayout } from './prismLayout';
 import { buildPrismScene } from './prismScene';
@@ -15,6 +16,9 @@ import { buildInsetScene } from './insetScene';
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;
 const RING_MARGIN = 6;
+/** A lower inset gets smaller text, which leaves space for the fan. */
+const MIN_INSET_HEIGHT_EM = 9;
+const MIN_FONT_SIZE = 13;
 
 /** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
 function drawInsetCallout(
@@ -46,38 +50,55 @@ function drawInsetCallout(
   };
 }
 
+/** Without the inset, the prism has the whole canvas. */
+function getMainArea(viewport: Viewport, hasInset: boolean): Size {
+  return hasInset ? computePrismLayout(viewport).mainArea : viewport;
+}
+
 /** Returns the point of the canvas at which the beam enters the prism. */
 export function computeEntryPosition(
   apexDeg: number,
   spectrum: PrismSpectrum,
   viewport: Viewport,
+  hasInset = true,
 ): Point {
-  const placement = computeMainPlacement(apexDeg, computePrismLayout(viewport).mainArea);
+  const placement = computeMainPlacement(apexDeg, getMainArea(viewport, hasInset));
   return projectPrismPoint(spectrum.red.entryPoint, placement);
 }
 
-/** Draws the prism with its source, in the part of the canvas that the inset leaves free. */
+function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
+  const layout = computePrismLayout(viewport);
+  const frame = layout.inset;
+  const labelFontSize = Math.floor(
+    clampValue(frame.height / MIN_INSET_HEIGHT_EM, MIN_FONT_SIZE, viewport.labelFontSize),
+  );
+  const insetViewport = { ...viewport, width: frame.width, height: frame.height, labelFontSize };
+  const scene = buildInsetScene(diagram.spectrum, diagram.inputs.medium, insetViewport);
+  return markAnswer('ray', drawInsetCallout(diagram, layout), {
+    insets: [{ id: 'spectrum', frame, labelFontSize, scene }],
+  });
+}
+
+/** Draws the prism with its lamp, above an inset that magnifies the spectrum. */
 export function buildPrismCanvasScene(
   inputs: PrismParameters,
   spectrum: PrismSpectrum,
   precision: number,
   viewport: Viewport,
+  hasInset = true,
 ): Scene {
-  const layout = computePrismLayout(viewport);
-  const entryPoint = computeEntryPosition(inputs.apexDeg, spectrum, viewport);
+  const mainArea = getMainArea(viewport, hasInset);
+  const entryPoint = computeEntryPosition(inputs.apexDeg, spectrum, viewport, hasInset);
   const diagram: PrismDiagram = {
     inputs,
     spectrum,
     precision,
-    placement: computeMainPlacement(inputs.apexDeg, layout.mainArea),
+    placement: computeMainPlacement(inputs.apexDeg, mainArea),
     beamColor: WHITE_LIGHT_COLOR,
-    source: computeSourcePosition(inputs, entryPoint, layout.mainArea),
+    source: computeSourcePosition(inputs, entryPoint, mainArea),
   };
-  const { width, height } = layout.inset;
-  const insetScene = buildInsetScene(spectrum, inputs.medium, { ...viewport, width, height });
-  const inset = { id: 'spectrum', frame: layout.inset, scene: insetScene };
   return composeScene([
-    buildPrismScene(diagram, { ...viewport, ...layout.mainArea }),
-    markAnswer('ray', drawInsetCallout(diagram, layout), { insets: [inset] }),
+    buildPrismScene(diagram, { ...viewport, ...mainArea }),
+    hasInset ? drawInset(diagram, viewport) : {},
   ]);
 }

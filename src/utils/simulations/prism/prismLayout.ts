@@ -4,8 +4,6 @@ import { clampValue } from '../../math/rounding';
 import type { PrismPlacement } from './prismDiagram';
 
 const PRISM_MARGIN = 7;
-/** From this ratio of width to height, the inset is beside the prism. */
-const SIDE_INSET_ASPECT_RATIO = 1.7;
 /** The longest that a face grows, as a fraction of the main area's width. */
 const MAX_FACE_FRACTION = 0.54;
 
@@ -17,12 +15,9 @@ export interface PrismLayout {
 }
 
 export function computePrismLayout({ width, height, labelFontSize: em }: Viewport): PrismLayout {
-  if (width >= height * SIDE_INSET_ASPECT_RATIO) {
-    const x = width - Math.min(width * 0.42, em * 20);
-    return { mainArea: { width: x, height }, inset: { x, y: 0, width: width - x, height } };
-  }
   const spareHeight = height - width * MAX_FACE_FRACTION - 6 * PRISM_MARGIN;
-  const y = height - clampValue(Math.max(height * 0.37, spareHeight), em * 5.7, width * 0.5);
+  const maxHeight = Math.min(width * 0.5, height * 0.42);
+  const y = height - clampValue(Math.max(height * 0.37, spareHeight), em * 5.7, maxHeight);
   return { mainArea: { width, height: y }, inset: { x: 0, y, width, height: height - y } };
 }
 

@@ -17,22 +17,23 @@ import { createColorTable, formatPrismReadouts } from './prismReadouts';
 import { computeDraggedEntry } from './prismSource';
 import { buildPrismCanvasScene, computeEntryPosition } from './prismCanvasScene';
 
+/** The protractor's magnifiers replace the inset. */
 function buildScene(
-  { values: { apexDeg, entryDeg }, media, spectrum }: PrismModel,
+  { values: { apexDeg, entryDeg, showProtractor }, media, spectrum }: PrismModel,
   { viewport, precision, hasHandle }: DrawingOptions,
 ): Scene {
   const parameters = { medium: media.material, apexDeg, entryDeg };
   return hasHandle
-    ? buildPrismCanvasScene(parameters, spectrum, precision, viewport)
+    ? buildPrismCanvasScene(parameters, spectrum, precision, viewport, !showProtractor)
     : buildPrismFigure(parameters, viewport, spectrum);
 }
 
 function dragSource(
   point: Point,
   viewport: Viewport,
-  { values: { apexDeg }, spectrum }: PrismModel,
+  { values: { apexDeg, showProtractor }, spectrum }: PrismModel,
 ): { entryDeg: number | null } {
-  const entryPoint = computeEntryPosition(apexDeg, spectrum, viewport);
+  const entryPoint = computeEntryPosition(apexDeg, spectrum, viewport, !showProtractor);
   return { entryDeg: computeDraggedEntry(point, entryPoint, apexDeg) };
 }
 
