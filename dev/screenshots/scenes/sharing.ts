@@ -1,6 +1,8 @@
+import { encodeClassCode } from '../../../src/utils/practice/classCodes/classCode';
 import { createLink } from '../../../src/utils/sharing/createLinks';
 import { openPreview } from '../../../test/browser/previewActions';
 import { openTransfer, pasteLink, shareSetup } from '../../../test/browser/sharingActions';
+import { createSetup } from '../../../test/support/recordFactories';
 import { createSampleData } from '../../scenarios/sampleData';
 import { captureScene } from '../captureScene';
 
@@ -14,6 +16,8 @@ captureScene('sharing-sheet', async page => {
 for (const [state, scenario, text] of [
   ['incomplete', 'default', SAMPLE_LINK.slice(0, 600)],
   ['preview', 'default', SAMPLE_LINK],
+  ['setup', 'default', createLink({ setups: [createSetup()] }) ?? ''],
+  ['class-code', 'default', encodeClassCode({ kind: 'practice', topicId: 'snell', seed: 7 })],
   ['duplicate', 'sample', SAMPLE_LINK],
   ['limit', 'large', SAMPLE_LINK],
 ] as const) {

@@ -33,6 +33,11 @@ export function SetupSheets({
   const navigation = useAppNavigation();
   const restoreSetup = useRestoreSetup();
   const { deleteRecord, error, clearError } = useDeletion();
+  const simulation = restoreSetup(setup);
+  const { answerMode } = simulation.inputs.values;
+  // Answers that are hidden now are hidden in the link too, however the set-up was saved.
+  const sharedSetup =
+    answerMode === 'all' ? setup : { ...setup, values: { ...setup.values, answerMode } };
 
   function closeSheet(): void {
     onChangeSheet(null);
@@ -46,7 +51,7 @@ export function SetupSheets({
 
   function openPaperView(): void {
     closeSheet();
-    navigation.navigate('PaperView', { simulation: restoreSetup(setup) });
+    navigation.navigate('PaperView', { simulation });
   }
 
   async function deleteSetup(): Promise<void> {
@@ -81,7 +86,7 @@ export function SetupSheets({
       <ShareSheet
         isVisible={openSheet === 'share'}
         name={setup.name}
-        records={{ setups: [setup] }}
+        records={{ setups: [sharedSetup] }}
         onClose={closeSheet}
       >
         <Button label="Paper view" variant="secondary" onPress={openPaperView} />

@@ -10,7 +10,7 @@ import { createMemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
 import { renderApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { pressButton, pressElement, typeText } from '../../support/userActions';
+import { pressButton, pressElement, selectAnswerMode, typeText } from '../../support/userActions';
 import { getStoredNames, openSettings } from './recordActions';
 
 const RECORDS = { setups: [createSetup()] };
@@ -27,19 +27,35 @@ async function pasteText(text: string): Promise<void> {
   await pressTestID('link-submit');
 }
 
+async function sendSetup(): Promise<void> {
+  await pressButton('Saved set-ups');
+  await pressTestID('setup-menu');
+  await pressTestID('setup-share');
+  await pressButton('Send link');
+}
+
 function decodeSharedText({ shareText }: AppDependencies): unknown {
   return decodeLink(jest.mocked(shareText).mock.lastCall?.[0] ?? '');
 }
 
 test('a set-up is sent as a message that contains its link', async () => {
   const dependencies = await renderApp({ storage: createSeededStorage(RECORDS) });
-  await pressButton('Saved set-ups');
-  await pressTestID('setup-menu');
-  await pressTestID('setup-share');
 
-  await pressButton('Send link');
+  await sendSetup();
 
   expect(decodeSharedText(dependencies)).toMatchObject({ records: RECORDS });
+});
+
+test('a set-up that is sent while answers are hidden hides them', async () => {
+  const dependencies = await renderApp({ storage: createSeededStorage(RECORDS) });
+  await selectAnswerMode('Question only');
+
+  await sendSetup();
+
+  expect(decodeSharedText(dependencies)).toHaveProperty(
+    'records.setups.0.values.answerMode',
+    'question',
+  );
 });
 
 test('Move to a new phone sends records and progress', async () => {

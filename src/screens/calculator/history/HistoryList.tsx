@@ -8,6 +8,7 @@ import { SectionHeading } from '../../../component/text/SectionHeading';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCalculatorLoadCount } from '../../../store/inputs/calculatorSlice';
+import { selectIsCollectionUnloaded } from '../../../store/persistence/storageStatusSlice';
 import type { Calculation } from '../../../types/records';
 import { MAX_CALCULATION_COUNT } from '../../../utils/records/recordLimits';
 import { StorageStatusCard } from '../../shared/storage/StorageStatusCard';
@@ -29,6 +30,7 @@ function getRowKey({ id }: Calculation): string {
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
   const loadCount = useAppSelector(selectCalculatorLoadCount);
+  const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'calculations'));
   const listRef = useRef<FlashListRef<Calculation>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -66,9 +68,13 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
         </View>
       }
       ListFooterComponent={
-        <AppText variant={isEmpty ? 'body' : 'footnote'} color="textMuted" style={styles.note}>
-          {isEmpty ? 'Calculations you save appear here.' : 'Tap to reload. Swipe left to delete.'}
-        </AppText>
+        isEmpty && isUnloaded ? null : (
+          <AppText variant={isEmpty ? 'body' : 'footnote'} color="textMuted" style={styles.note}>
+            {isEmpty
+              ? 'Calculations you save appear here.'
+              : 'Tap to reload. Swipe left to delete.'}
+          </AppText>
+        )
       }
     />
   );
