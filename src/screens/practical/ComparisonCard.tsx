@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { Card } from '../../component/layout/Card';
@@ -44,7 +44,7 @@ interface ComparisonCardProps {
   onPick(medium: Medium): void;
 }
 
-export function ComparisonCard({
+export const ComparisonCard = memo(function ComparisonCard({
   result,
   referenceMedium,
   onPick,
@@ -87,7 +87,7 @@ export function ComparisonCard({
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

@@ -73,7 +73,7 @@ export function PasteSheet({
         error={content?.kind === 'invalid' ? content.message : limitError}
         onChangeText={changeText}
       />
-      {content?.kind === 'readings' ? (
+      {content?.kind === 'readings' && limitError === undefined ? (
         <>
           <ColumnChoices detection={content} onChange={setChosenColumns} />
           <PastePreview extraction={content} />

@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../component/controls/Button';
 import { IconButton } from '../../component/controls/IconButton';
 import { Columns } from '../../component/layout/Columns';
@@ -6,6 +7,7 @@ import { Screen } from '../../component/layout/Screen';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppDispatch } from '../../store/hooks';
 import { practicalSaved } from '../../store/records/practicalsSlice';
+import type { Medium } from '../../types/material';
 import type { Practical } from '../../types/practical';
 import { analyzeReadings } from '../../utils/practical/analyzeReadings';
 import {
@@ -40,6 +42,11 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
   );
   const analysis = useMemo(() => analyzeReadings(readings, method), [readings, method]);
   const { result } = analysis;
+  // The report is rendered after the frame of the keystroke that changed it.
+  const reportResult = useDeferredValue(result);
+  const saveReference = useLatestCallback((referenceMedium: Medium) =>
+    saveChanges({ referenceMedium }),
+  );
 
   function saveChanges(changes: Partial<Practical>): void {
     dispatch(practicalSaved({ ...practical, ...changes }));
@@ -86,14 +93,14 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
       />
     </>
   );
-  const report = result !== null && (
+  const report = reportResult !== null && (
     <>
       <ComparisonCard
-        result={result}
+        result={reportResult}
         referenceMedium={practical.referenceMedium}
-        onPick={referenceMedium => saveChanges({ referenceMedium })}
+        onPick={saveReference}
       />
-      <ResultStepsCard result={result} method={method} />
+      <ResultStepsCard result={reportResult} method={method} />
     </>
   );
   const buttons = (

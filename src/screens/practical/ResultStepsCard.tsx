@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '../../component/layout/Card';
 import { StepList } from '../../component/math/StepList';
 import { AppText } from '../../component/text/AppText';
@@ -11,7 +11,7 @@ import {
 } from '../../utils/practical/resultText';
 import { formatCount } from '../../utils/text/text';
 
-export function ResultStepsCard({
+export const ResultStepsCard = memo(function ResultStepsCard({
   result,
   method,
 }: {
@@ -36,4 +36,4 @@ export function ResultStepsCard({
       </AppText>
     </Card>
   );
-}
+});

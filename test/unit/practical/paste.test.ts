@@ -125,9 +125,10 @@ test('a row of means is named and is not a reading', () => {
 test.each([
   ['a single column', '30\n45', 'No line has two angles'],
   ['commas of both kinds', '36,23,4\n57,32', 'Are they decimal commas?'],
+  ['seven columns of angles', '10 20 30 40 50 60 70', 'Too many columns'],
   ['over-long text', '30 20\n'.repeat(10000), 'This text is too long'],
 ])('rejects %s', (_description, text, expectedMessage) => {
-  expect(parseTable(text)).toMatchObject({ message: expect.stringContaining(expectedMessage) });
+  expect(readText(text)).toMatchObject({ message: expect.stringContaining(expectedMessage) });
 });
 
 test('every row of any text is a reading or a named line', () => {

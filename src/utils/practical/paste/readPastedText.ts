@@ -3,6 +3,9 @@ import { detectColumns, type AngleColumns, type ColumnDetection } from './detect
 import { extractReadings, type Extraction } from './extractReadings';
 import { parseTable } from './parseTable';
 
+/** The most columns that the preview can offer side by side. */
+const MAX_CANDIDATE_COUNT = 6;
+
 export type PastedContent =
   ({ kind: 'readings' } & ColumnDetection & Extraction) | { kind: 'invalid'; message: string };
 
@@ -19,6 +22,12 @@ export function readPastedText(
   const detection = detectColumns(table, method);
   if (detection === null) {
     return { kind: 'invalid', message: 'The angles are not in the same columns on each line.' };
+  }
+  if (detection.candidates.length > MAX_CANDIDATE_COUNT) {
+    return {
+      kind: 'invalid',
+      message: 'Too many columns could be angles. Paste only θ₁ and θ₂, one reading on each line.',
+    };
   }
   const columns = chosenColumns ?? detection.columns;
   return { kind: 'readings', ...detection, columns, ...extractReadings(table, columns) };
