@@ -2,6 +2,7 @@ import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import { createMaterialMedium } from '../../src/utils/materials/media';
 import { depthSimulation } from '../../src/utils/simulations/depth/depthSimulation';
 import {
+  createBenchSimulation,
   createBoundarySimulation,
   createCalculation,
   createCustomMaterial,
@@ -38,6 +39,7 @@ export function createSampleData(): SeedData {
     }),
     'Syrup tank': createBoundarySimulation(air, changedSyrup, 50),
     'Thermal camera lens': createBoundarySimulation(air, getBuiltInMedium('germanium'), 60),
+    'Jelly prism': createBenchSimulation(createMaterialMedium(jelly)),
   } as const;
 
   return {
@@ -59,6 +61,7 @@ export function createSampleData(): SeedData {
       }),
     ],
     practicals: [createSamplePractical({ createdAt: createPastTimestamp(50) })],
+    solvedChallenges: [{ challengeId: 'corner', solvedAt: createPastTimestamp(3) }],
     practiceProgress: [
       { topicId: 'snell', answerCount: 10, correctCount: 8 },
       { topicId: 'criticalAngle', answerCount: 5, correctCount: 3 },

@@ -58,6 +58,12 @@ export const SCENARIOS: Record<string, Scenario> = {
       storage: { ...storage, setItem: rejectOperation, removeMany: rejectOperation },
     }),
   },
+  unresponsive: {
+    createEntries: createSampleEntries,
+    createFaults: ({ storage }) => ({
+      storage: { ...storage, getItem: () => new Promise(() => {}) },
+    }),
+  },
   // An effect throws once after each page load.
   crash: {
     createEntries: createSampleEntries,

@@ -1,6 +1,7 @@
 // Also used by the preview's scenarios, so nothing here may depend on Jest.
 import { getBuiltInMedium } from '../../src/store/builtInMedia';
-import type { CustomMaterial } from '../../src/types/material';
+import type { BenchObject } from '../../src/types/bench';
+import type { CustomMaterial, Medium } from '../../src/types/material';
 import type { Practical } from '../../src/types/practical';
 import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
 import type { Simulation } from '../../src/types/simulation';
@@ -14,6 +15,8 @@ import {
   MAX_SETUP_COUNT,
 } from '../../src/utils/records/recordLimits';
 import { createSetupState } from '../../src/utils/records/setupState';
+import { benchSimulation } from '../../src/utils/simulations/bench/benchSimulation';
+import { EMPTY_BENCH } from '../../src/utils/simulations/bench/model/createBench';
 import type { SeedData } from './seededStorage';
 
 /** 7 January 2027, 14:05 local time. */
@@ -49,6 +52,24 @@ export function createPrismSimulation(
   entryDeg = 55,
 ): Simulation {
   return prismSimulation.createSimulation({ values: { entryDeg }, media: { material: medium } });
+}
+
+/** White light through a prism of `medium`, onto a screen. */
+export function createBenchSimulation(medium = getBuiltInMedium('crown-glass')): Simulation {
+  const objects: BenchObject[] = [
+    { id: '1', kind: 'ray', center: { x: -12, y: 3 }, headingDeg: 0, wavelengthNm: null },
+    {
+      id: '2',
+      kind: 'prism',
+      center: { x: -2, y: 4 },
+      headingDeg: 15,
+      apexDeg: 60,
+      sideLength: 8,
+      medium,
+    },
+    { id: '3', kind: 'screen', center: { x: 10, y: 9 }, headingDeg: 25, length: 10 },
+  ];
+  return benchSimulation.createSimulation({ bench: { ...EMPTY_BENCH, objects } });
 }
 
 export function createSetup(
@@ -98,6 +119,16 @@ export function createSamplePractical(overrides?: Partial<Practical>): Practical
   };
 }
 
+function createNumberedSimulation(itemNumber: number, medium: Medium): Simulation {
+  const angleDeg = (itemNumber * 17) % 90;
+  if (itemNumber % 10 === 0) {
+    return createBenchSimulation(medium);
+  }
+  return itemNumber % 3 === 0
+    ? createPrismSimulation(medium, angleDeg)
+    : createBoundarySimulation(getBuiltInMedium('air'), medium, angleDeg);
+}
+
 /** Creates the fraction `scale` of the greatest number of records that the app accepts. */
 export function createLargeData(scale = 1): SeedData {
   function createList<Item>(maxCount: number, createItem: (itemNumber: number) => Item): Item[] {
@@ -116,11 +147,7 @@ export function createLargeData(scale = 1): SeedData {
     const medium = createMaterialMedium(
       createCustomMaterial(customMaterials[itemNumber % customMaterials.length]),
     );
-    const angleDeg = (itemNumber * 17) % 90;
-    const simulation =
-      itemNumber % 3 === 0
-        ? createPrismSimulation(medium, angleDeg)
-        : createBoundarySimulation(getBuiltInMedium('air'), medium, angleDeg);
+    const simulation = createNumberedSimulation(itemNumber, medium);
     return createSetup({ id: `setup-${itemNumber}`, name: `Demo ${itemNumber}` }, simulation);
   });
   const calculations = createList(MAX_CALCULATION_COUNT, itemNumber =>

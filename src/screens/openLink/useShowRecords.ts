@@ -17,7 +17,7 @@ export function useShowRecords(): (records: SharedRecords) => void {
       dispatch(practicalOpened(practical.id));
       navigation.popTo('Practical');
     } else if (material !== undefined) {
-      navigation.replace('MaterialDetail', { materialId: material.id });
+      navigation.popTo('MaterialDetail', { materialId: material.id });
     } else {
       navigation.goBack();
     }
