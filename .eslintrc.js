@@ -23,7 +23,7 @@ const UTILS_ORDER = [
 ].flat();
 
 /** The directories of src/utils/simulations that other simulations build on, likewise in order. */
-const SHARED_SIMULATIONS_ORDER = ['definition', 'bench', 'boundary'];
+const SHARED_SIMULATIONS_ORDER = ['definition', 'bench', 'boundary', 'images'];
 
 function listDirectories(parentPath) {
   return readdirSync(path.join(__dirname, parentPath), { withFileTypes: true })

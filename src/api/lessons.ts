@@ -10,7 +10,9 @@ import prisms from './data/lessons/08-prisms.json';
 import blocksAndDepth from './data/lessons/09-blocks-and-depth.json';
 import opticalFibres from './data/lessons/10-optical-fibres.json';
 import lenses from './data/lessons/11-lenses.json';
-import rainbowsAndMirages from './data/lessons/12-rainbows-and-mirages.json';
+import images from './data/lessons/12-images.json';
+import eyeAndSpectacles from './data/lessons/13-eye-and-spectacles.json';
+import rainbowsAndMirages from './data/lessons/14-rainbows-and-mirages.json';
 
 /** JSON has no multiline strings, so a file lists the markdown blocks of its body. */
 interface LessonFile extends Omit<Lesson, 'body'> {
@@ -30,6 +32,8 @@ const LESSON_FILES = [
   blocksAndDepth,
   opticalFibres,
   lenses,
+  images,
+  eyeAndSpectacles,
   rainbowsAndMirages,
 ] as readonly LessonFile[];
 

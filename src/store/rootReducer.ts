@@ -5,6 +5,7 @@ import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
 import { mysterySlice } from './inputs/mysterySlice';
 import { incomingLinkSlice } from './inputs/incomingLinkSlice';
+import { lessonTaskSlice } from './inputs/lessonTaskSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { simulationsSlice } from './inputs/simulationsSlice';
 import { inputsReset, storageStatusSlice } from './persistence/storageStatusSlice';
@@ -30,6 +31,7 @@ const reduceSlices = combineSlices(
   currentPracticalSlice,
   mysterySlice,
   incomingLinkSlice,
+  lessonTaskSlice,
   practiceRoundsSlice,
   simulationsSlice,
   customMaterialsSlice,

@@ -27,8 +27,8 @@ type TryItTarget =
   | { screen: 'Lab' | 'Prism'; preset: SimulationPreset }
   | { screen: 'Calculator'; preset: CalculatorInputs };
 
-/** `prompt` tells the reader what opens and what to do there. */
-export type TryIt = TryItTarget & { prompt: string };
+/** `prompt` tells the reader what opens. `task` says what to do there, and is shown there too. */
+export type TryIt = TryItTarget & { prompt: string; task: string };
 
 export interface Lesson {
   id: string;
@@ -40,4 +40,7 @@ export interface Lesson {
   /** Markdown. A `formula` fence holds one notation per line, and a `figure` fence a figure's ID. */
   body: string;
   tryIt: TryIt;
+  /** The worked example, where "Try it" opens another screen. */
+  calculatorExample?: CalculatorInputs;
+  practiceTopicIds: string[];
 }

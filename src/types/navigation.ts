@@ -18,7 +18,8 @@ export type RootStackParamList = {
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */
   MaterialEditor: { materialId: string | null };
-  Lesson: { lessonId: string };
+  /** `distanceFromEnd` is the height of the lesson that starts below the viewport. */
+  Lesson: { lessonId: string; distanceFromEnd?: number };
   /** Without `seed`, the topic's unfinished round is continued, or a new one is started. */
   PracticeRound: { topicId: string; seed?: number };
   Settings: undefined;

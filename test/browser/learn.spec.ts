@@ -43,7 +43,7 @@ test('acceptance check 11: all five tabs work offline with no request', async ({
     await expect(page.getByRole('alert')).toHaveCount(0);
   }
   await pressButton(page, /^Up next/);
-  await expect(page.getByText('Lesson 1 of 12')).toBeVisible();
+  await expect(page.getByText('Lesson 1 of 14')).toBeVisible();
 
   const otherUrls = requestUrls.filter(
     url => url.origin !== baseURL || !APP_FILE_PATH.test(url.pathname),
@@ -71,5 +71,5 @@ test('scrolling to the end of a lesson marks it as read', async ({ page }) => {
 
   await page.getByText('Next lesson').scrollIntoViewIfNeeded();
 
-  await expect(page.getByText('1 of 12 read')).toBeAttached();
+  await expect(page.getByText('1 of 14 read')).toBeAttached();
 });

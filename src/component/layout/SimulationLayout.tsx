@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInitialScroll } from '../hooks/useInitialScroll';
 import { useLeastHeight } from '../hooks/useLeastHeight';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
@@ -25,6 +26,8 @@ interface SimulationLayoutProps {
   children: ReactNode;
   /** Shown under the controls, or beside them on a tablet in portrait. */
   results?: ReactNode;
+  /** Scrolls `results` into view. It is read only when the layout mounts. */
+  startsAtResults?: boolean;
   /** Shown last. */
   footer?: ReactNode;
   /** The height that is kept in view for `footer`. */
@@ -49,6 +52,7 @@ export function SimulationLayout({
   toolbar,
   children,
   results,
+  startsAtResults = false,
   footer,
   footerHeight = SPACING.sm,
 }: SimulationLayoutProps): ReactElement {
@@ -59,6 +63,8 @@ export function SimulationLayout({
   const [contentHeight, handleContentLayout] = useLeastHeight(
     `${width} ${fontScale} ${minCanvasSize}`,
   );
+  const [scrollsToResults] = useState(startsAtResults);
+  const scrollProps = useInitialScroll(contentHeight);
   const controlsHeight =
     contentHeight && contentHeight + footerHeight + (toolbar ? TOOLBAR_HEIGHT : 0);
   const isLandscape = width > height;
@@ -89,7 +95,11 @@ export function SimulationLayout({
         }
       >
         {toolbar}
-        <ScrollPage enabled={isLandscape} contentContainerStyle={styles.content}>
+        <ScrollPage
+          {...(scrollsToResults && scrollProps)}
+          enabled={isLandscape}
+          contentContainerStyle={styles.content}
+        >
           <View
             onLayout={handleContentLayout}
             style={hasTwoColumns ? styles.columns : styles.stack}

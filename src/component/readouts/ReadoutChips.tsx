@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: SPACING.xs },
   chip: {
     overflow: 'hidden',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceRaised,

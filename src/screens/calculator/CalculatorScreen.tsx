@@ -5,13 +5,16 @@ import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SPACING } from '../../component/theme/tokens';
+import { CALCULATOR_TARGET_ID } from '../../store/inputs/lessonTaskSlice';
 import { FORMULA_TOPICS } from '../../utils/formulas/formulas';
+import { LessonTaskBar } from '../shared/LessonTaskBar';
 import { CalculatorProvider } from './CalculatorProvider';
 import { CalculatorForm } from './form/CalculatorForm';
 import { FormulaList } from './form/FormulaList';
 import { FormulaPicker } from './form/FormulaPicker';
 import { HistoryList } from './history/HistoryList';
 import { SaveCalculationButton } from './history/SaveCalculationButton';
+import { PracticeCard } from './solution/PracticeCard';
 import { SolutionNoticeCard } from './solution/SolutionNoticeCard';
 import { SolutionCard } from './solution/SolutionCard';
 
@@ -35,6 +38,7 @@ export function CalculatorScreen(): ReactElement {
   return (
     <CalculatorProvider>
       <Screen title="Calculator" titleAccessory={<FormulaPicker />}>
+        <LessonTaskBar targetId={CALCULATOR_TARGET_ID} />
         <View style={styles.columns}>
           {hasSidebar && (
             <View style={styles.sidebar}>
@@ -50,6 +54,7 @@ export function CalculatorScreen(): ReactElement {
               <CalculatorForm />
               {!hasTwoColumns && solutionDetails}
               <SaveCalculationButton />
+              <PracticeCard />
             </HistoryList>
           </View>
           {hasTwoColumns && (

@@ -10,20 +10,31 @@ import { getLesson, getLessons } from '../../store/lessonSelectors';
 import { splitSections } from '../../utils/lessons/lessonText';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
+import { FollowUpCard } from './FollowUpCard';
 import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
 import { NextLessonLink } from './NextLessonLink';
 import { TryItSection } from './TryItSection';
-import { useEndReached } from './useEndReached';
+import { useIsTransitionOver } from './useIsTransitionOver';
+import { useLessonScroll } from './useLessonScroll';
 import { useMarkLessonRead } from './useMarkLessonRead';
 
 const ARTWORK_HEIGHT = 140;
+/** These sections fill a phone's screen. The others are mounted after the screen has opened. */
+const INITIAL_SECTION_COUNT = 2;
 
 export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactElement {
   const { isShort } = useWindowLayout();
   const lessons = getLessons();
-  const { id, order, title, thumbnail, body, tryIt } = getLesson(route.params.lessonId);
-  const markLessonRead = useMarkLessonRead(id);
-  const scrollProps = useEndReached(markLessonRead);
+  const { lessonId, distanceFromEnd } = route.params;
+  const lesson = getLesson(lessonId);
+  const { order, title, thumbnail, body } = lesson;
+  const isComplete = useIsTransitionOver() || distanceFromEnd !== undefined;
+  const sections = splitSections(body).slice(0, isComplete ? undefined : INITIAL_SECTION_COUNT);
+  const markLessonRead = useMarkLessonRead(lessonId);
+  const { scrollProps, getDistanceFromEnd } = useLessonScroll(
+    distanceFromEnd,
+    isComplete ? markLessonRead : undefined,
+  );
   useLayoutEffect(() => {
     // The default back-swipe area of iOS covers the left end of a figure's slider.
     navigation.setOptions({ gestureResponseDistance: SPACING.xl });
@@ -50,14 +61,19 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
             {title}
           </AppText>
         </View>
-        {splitSections(body).map(section => (
+        {sections.map(section => (
           <LessonSectionView key={section.title} {...section} />
         ))}
-        <TryItSection tryIt={tryIt} onOpen={markLessonRead} />
-        <NextLessonLink
-          lesson={lessons.find(lesson => lesson.order === order + 1)}
-          onLeave={markLessonRead}
-        />
+        {isComplete && (
+          <>
+            <TryItSection lesson={lesson} getDistanceFromEnd={getDistanceFromEnd} />
+            <FollowUpCard lesson={lesson} />
+            <NextLessonLink
+              lesson={lessons.find(next => next.order === order + 1)}
+              onLeave={markLessonRead}
+            />
+          </>
+        )}
       </ScrollPage>
     </Screen>
   );

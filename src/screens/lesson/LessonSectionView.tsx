@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
@@ -9,7 +9,11 @@ import { LessonMarkdown } from './LessonMarkdown';
 /** At a larger scale, a long word of a heading is wider than a phone. */
 export const MAX_HEADING_FONT_SCALE = 1.7;
 
-export function LessonSectionView({ kind, title, markdown }: LessonSection): ReactElement {
+export const LessonSectionView = memo(function LessonSectionView({
+  kind,
+  title,
+  markdown,
+}: LessonSection): ReactElement {
   const content = (
     <View style={styles.section}>
       {title !== null && (
@@ -21,7 +25,7 @@ export function LessonSectionView({ kind, title, markdown }: LessonSection): Rea
     </View>
   );
   return kind === 'text' ? content : <Callout kind={kind}>{content}</Callout>;
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },

@@ -5,40 +5,46 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppDispatch } from '../../store/hooks';
-import { calculatorLoaded } from '../../store/inputs/calculatorSlice';
-import type { TryIt } from '../../types/lesson';
+import { CALCULATOR_TARGET_ID, taskStarted } from '../../store/inputs/lessonTaskSlice';
+import type { Lesson } from '../../types/lesson';
 import { resolvePreset } from '../../utils/lessons/resolvePreset';
+import { useOpenCalculator } from '../shared/useOpenCalculator';
 import { useOpenSimulation } from '../shared/useOpenSimulation';
-import { useOpenTab } from '../shared/useOpenTab';
 import { Callout } from './Callout';
+import { useMarkLessonRead } from './useMarkLessonRead';
 
 interface TryItSectionProps {
-  tryIt: TryIt;
-  /** Called before the preset opens. */
-  onOpen(): void;
+  lesson: Lesson;
+  getDistanceFromEnd(): number;
 }
 
-export function TryItSection({ tryIt, onOpen }: TryItSectionProps): ReactElement {
+export function TryItSection({
+  lesson: { id: lessonId, tryIt },
+  getDistanceFromEnd,
+}: TryItSectionProps): ReactElement {
   const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const markLessonRead = useMarkLessonRead(lessonId);
+  const openCalculator = useOpenCalculator();
   const openSimulation = useOpenSimulation();
 
-  function openPreset(): void {
-    onOpen();
+  function startTask(): void {
+    markLessonRead();
     if (tryIt.screen === 'Calculator') {
-      dispatch(calculatorLoaded(tryIt.preset));
-      openTab('Calculator');
+      openCalculator(tryIt.preset);
     } else {
       openSimulation(resolvePreset(tryIt.preset, getBuiltInMedium));
     }
+    const targetId =
+      tryIt.screen === 'Calculator' ? CALCULATOR_TARGET_ID : tryIt.preset.simulationId;
+    dispatch(taskStarted({ lessonId, targetId, distanceFromEnd: getDistanceFromEnd() }));
   }
 
   return (
     <Callout kind="tryIt">
       <AppText variant="reading" style={styles.prompt}>
-        {tryIt.prompt}
+        {tryIt.prompt} {tryIt.task}
       </AppText>
-      <Button label="Try it" trailingIcon="arrow-right" onPress={openPreset} />
+      <Button label="Try it" trailingIcon="arrow-right" onPress={startTask} />
     </Callout>
   );
 }

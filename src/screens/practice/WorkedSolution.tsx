@@ -3,19 +3,11 @@ import { Button } from '../../component/controls/Button';
 import { Card } from '../../component/layout/Card';
 import { StepList } from '../../component/math/StepList';
 import { SectionHeading } from '../../component/text/SectionHeading';
-import { useAppDispatch } from '../../store/hooks';
-import { calculatorLoaded } from '../../store/inputs/calculatorSlice';
 import type { CalculatedProblem } from '../../types/practice';
-import { useOpenTab } from '../shared/useOpenTab';
+import { useOpenCalculator } from '../shared/useOpenCalculator';
 
 export function WorkedSolution({ problem }: { problem: CalculatedProblem }): ReactElement {
-  const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
-
-  function openInCalculator(): void {
-    dispatch(calculatorLoaded(problem.inputs));
-    openTab('Calculator');
-  }
+  const openCalculator = useOpenCalculator();
 
   return (
     <>
@@ -27,7 +19,7 @@ export function WorkedSolution({ problem }: { problem: CalculatedProblem }): Rea
         label="Open in Calculator"
         variant="secondary"
         trailingIcon="calculator-variant-outline"
-        onPress={openInCalculator}
+        onPress={() => openCalculator(problem.inputs)}
       />
     </>
   );

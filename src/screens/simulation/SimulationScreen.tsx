@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { useAppSelector } from '../../store/hooks';
+import { selectLessonTask, selectTaskStartCount } from '../../store/inputs/lessonTaskSlice';
 import { selectExperimentId } from '../../store/inputs/simulationsSlice';
 import type { SimulationResult } from '../../types/simulationResult';
 import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
+import { LessonTaskBar } from '../shared/LessonTaskBar';
 import { SetupActions } from '../shared/setupSaving/SetupActions';
 import { SimulationCanvas } from '../shared/simulation/SimulationCanvas';
 import { SimulationFields } from '../shared/simulation/SimulationFields';
@@ -34,6 +36,8 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
   const draft = useStoredSimulationDraft(simulationId);
   const { inputs, charts, tables } = draft.committedValues;
   const hasChart = charts.length > 0;
+  const hasTask = useAppSelector(state => selectLessonTask(state, simulationId) !== null);
+  const taskStartCount = useAppSelector(selectTaskStartCount);
 
   return (
     <Screen
@@ -41,8 +45,10 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
       titleAccessory={titleAccessory}
       actions={<SetupActions simulation={{ id: simulationId, inputs }} />}
     >
+      <LessonTaskBar targetId={simulationId} />
       <SimulationLayout
-        key={simulationId}
+        key={`${simulationId} ${taskStartCount}`}
+        startsAtResults={hasTask && hasChart}
         canvas={<SimulationCanvas draft={draft} />}
         minCanvasSize={getMinCanvasSize(draft.committedValues)}
         toolbar={

@@ -4,6 +4,7 @@ import { practiceStateSchema } from '../../utils/practice/practiceStateSchema';
 import { benchStateSchema } from '../inputs/benchSlice';
 import { currentPracticalStateSchema } from '../inputs/currentPracticalSlice';
 import { mysteryStateSchema } from '../inputs/mysterySlice';
+import { lessonTaskStateSchema } from '../inputs/lessonTaskSlice';
 import { simulationsStateSchema } from '../inputs/simulationsSlice';
 import type { RootState } from '../rootReducer';
 
@@ -14,5 +15,6 @@ export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootSt
   bench: benchStateSchema,
   mystery: mysteryStateSchema,
   currentPractical: currentPracticalStateSchema,
+  lessonTask: lessonTaskStateSchema,
   practiceRounds: practiceStateSchema,
 };

@@ -45,6 +45,11 @@ export function computeThinLensImage(focalLength: number, objectDistance: number
   return { kind: 'finite', imageDistance, magnification };
 }
 
+/** Returns `Infinity` for an image at infinity. */
+export function getImageDistance(image: ParaxialImage): number {
+  return image.kind === 'finite' ? image.imageDistance : Infinity;
+}
+
 /** Solves 1/u + 1/v = 1/f for f. */
 export function computeThinLensFocus(objectDistance: number, imageDistance: number): Focus {
   return createFocus(addWithCancellation(1 / objectDistance, 1 / imageDistance));

@@ -7,6 +7,7 @@ const UNIT_PATTERNS: readonly [RegExp, string][] = [
   [/ \/m\b/g, ' per metre'],
   [/\bns\b/g, 'nanoseconds'],
   [/\bTHz\b/g, 'terahertz'],
+  [/(\d) D\b/g, '$1 dioptres'],
 ];
 
 /** Symbols that running text can also contain as variables or words. */

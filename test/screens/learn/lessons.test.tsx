@@ -53,7 +53,7 @@ describe('the lesson list', () => {
   test('starts with no lesson read', async () => {
     await openLearn();
 
-    expect(screen.getByText('0 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 14 read')).toBeOnTheScreen();
   });
 
   test('offers the first unread lesson', async () => {
@@ -61,13 +61,13 @@ describe('the lesson list', () => {
 
     await pressButton(/^Up next/);
 
-    expect(screen.getByText('Lesson 2 of 12')).toBeOnTheScreen();
+    expect(screen.getByText('Lesson 2 of 14')).toBeOnTheScreen();
   });
 
   test('does not count progress for an unknown lesson', async () => {
     await openLearn(['speed-of-light', 'removed-lesson']);
 
-    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 14 read')).toBeOnTheScreen();
   });
 
   test('leads to Practice when every lesson is read', async () => {
@@ -100,34 +100,34 @@ describe('a lesson', () => {
     await scrollLesson(LESSON_HEIGHT / 2);
     await pressButton('Back');
 
-    expect(screen.getByText('0 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 14 read')).toBeOnTheScreen();
   });
 
   test('is read when it fits the window without scrolling', async () => {
     await layOutLesson(LESSON_HEIGHT);
     await pressButton('Back');
 
-    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 14 read')).toBeOnTheScreen();
   });
 
   test('is read when "Try it" is pressed', async () => {
     await pressButton('Try it');
     await openTab('Learn');
 
-    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 14 read')).toBeOnTheScreen();
   });
 
   test('is read when "Next lesson" is pressed before a scroll event reports the end', async () => {
     await pressButton('Next lesson: Snell’s law');
     await pressButton('Back');
 
-    expect(screen.getByText('1 of 12 read')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 14 read')).toBeOnTheScreen();
   });
 
   test('leads to the next lesson', async () => {
     await pressButton('Next lesson: Snell’s law');
 
-    expect(screen.getByText('Lesson 3 of 12')).toBeOnTheScreen();
+    expect(screen.getByText('Lesson 3 of 14')).toBeOnTheScreen();
   });
 
   test('redraws its figure when the slider moves', async () => {

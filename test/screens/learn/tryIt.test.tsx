@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, restartApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
 import { openTab, pressButton, pressElement, typeText } from '../../support/userActions';
 
@@ -8,11 +8,13 @@ async function pressTryIt(lessonId: string): Promise<void> {
   await pressButton('Try it');
 }
 
-beforeEach(() =>
-  renderApp({
+let dependencies: Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(async () => {
+  dependencies = await renderApp({
     storage: createSeededStorage({ settings: { lastTab: 'Learn', showLaunchFact: false } }),
-  }),
-);
+  });
+});
 
 test.each([
   ['speed-of-light', 'lab', /from air into diamond at 0 degrees/],
@@ -25,6 +27,8 @@ test.each([
   ['blocks-and-depth', 'experiment', /40 centimetres deep in water is seen from straight above/],
   ['optical-fibres', 'experiment', /flint glass clad in crown glass at 20 degrees and is guided/],
   ['lenses', 'experiment', /in air pass through a convex lens of crown glass.* is 7\.[89]/],
+  ['images', 'experiment', /15 centimetres from a converging lens of focal length 10 /],
+  ['eye-and-spectacles', 'experiment', /long-sighted eye looks at an object 25 centimetres/],
   ['rainbows-and-mirages', 'experiment', /drop of water after 1 reflection, 42.1 degrees/],
 ])(
   '%s opens the state that it describes on the %s canvas',
@@ -73,4 +77,50 @@ test('a preset turns off the instruments of the previous one', async () => {
   await pressTryIt('refractive-index');
 
   expect(screen.queryByTestId('lab-wavelength-input')).toBeNull();
+});
+
+test('a second press plays waves that were paused', async () => {
+  await pressTryIt('speed-of-light');
+  await pressButton('Pause waves');
+  await pressButton('Back to the lesson');
+
+  await pressButton('Try it');
+
+  expect(screen.getByRole('button', { name: 'Pause waves' })).toBeOnTheScreen();
+});
+
+describe('the task', () => {
+  test.each([
+    ['images', /make a magnifying glass/],
+    ['prisms', /find the turning point/],
+    ['snells-law', /the answer for 70°/],
+  ])('of %s is shown on the screen that opens', async (lessonId, expectedText) => {
+    await pressTryIt(lessonId);
+
+    expect(screen.getByTestId('lesson-task')).toHaveTextContent(expectedText);
+  });
+
+  test('is not shown with another simulation', async () => {
+    await pressTryIt('images');
+
+    await openTab('Prism');
+
+    expect(screen.queryByTestId('lesson-task')).toBeNull();
+  });
+
+  test('can be hidden', async () => {
+    await pressTryIt('images');
+
+    await pressButton('Hide the task');
+
+    expect(screen.queryByTestId('lesson-task')).toBeNull();
+  });
+
+  test('is kept across a restart', async () => {
+    await pressTryIt('images');
+
+    await restartApp(dependencies);
+
+    expect(screen.getByTestId('lesson-task')).toBeOnTheScreen();
+  });
 });

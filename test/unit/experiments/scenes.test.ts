@@ -40,6 +40,8 @@ const MAIN_LABEL_IDS: Record<string, string[]> = {
   depth: ['coin', 'coin-depth', 'coinImage', 'coinImage-depth'],
   fibre: ['entry', 'wall', 'cone', 'Core', 'Cladding'],
   lens: ['focus', 'focal-length', 'concave', 'convex'],
+  images: ['object', 'image', 'object-distance', 'image-distance'],
+  eye: ['object', 'image', 'retina', 'lens-power', 'object-distance'],
   raindrop: ['return', 'inset', 'drop'],
 };
 

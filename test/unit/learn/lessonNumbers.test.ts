@@ -1,6 +1,12 @@
 import { LESSONS } from '../../../src/api/lessons';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import { traceDepth } from '../../../src/utils/simulations/depth/depthModel';
+import {
+  computeRequiredPower,
+  NORMAL_NEAR_POINT_CM,
+  RETINA_DISTANCE_CM,
+  SPECTACLE_DISTANCE_CM,
+} from '../../../src/utils/simulations/eye/eyeOptics';
 import { traceFibre } from '../../../src/utils/simulations/fibre/fibreModel';
 import { traceLens } from '../../../src/utils/simulations/lens/lensModel';
 import { traceRaindrop } from '../../../src/utils/simulations/raindrop/raindropModel';
@@ -16,6 +22,13 @@ import {
   computeRefractionSine,
   refractRay,
 } from '../../../src/utils/optics/snell';
+import {
+  computeLensPower,
+  computeMagnification,
+  computeThinLensFocus,
+  computeThinLensImage,
+  getImageDistance,
+} from '../../../src/utils/optics/thinLens';
 import {
   computeFrequency,
   computeLightSpeed,
@@ -58,6 +71,13 @@ function traceWaterDrop(
   return traceRaindrop({ values: { entryHeight, reflectionCount }, media: { drop: water } });
 }
 
+/** Returns the power of a lens at `gapCm` from the eye that moves an object to `sharpDistanceCm`. */
+function computePrescription(objectDistanceCm: number, sharpDistanceCm: number, gapCm = 0): number {
+  const focus = computeThinLensFocus(objectDistanceCm - gapCm, gapCm - sharpDistanceCm);
+  return focus.kind === 'finite' ? computeLensPower(focus.focalLength / 100) : NaN;
+}
+
+const candleImageCm = getImageDistance(computeThinLensImage(10, 15));
 const pool = traceDepth({ values: { viewingDeg: 0, depthCm: 100 }, media: { liquid: water } });
 const fibre = traceFibre({
   values: { entryDeg: 20 },
@@ -81,6 +101,8 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
     ['Olive oil | [1.468]', getBuiltInMedium('olive-oil').refractiveIndex],
     ['Crown glass | [1.522]', CROWN_INDEX],
     ['Diamond | [2.417]', DIAMOND_INDEX],
+    ['1.522 ÷ 1.333 = [1.142]', computeLightSpeed(WATER_INDEX) / computeLightSpeed(CROWN_INDEX)],
+    ['1 ÷ 1.142 = [0.876]', computeLightSpeed(CROWN_INDEX) / computeLightSpeed(WATER_INDEX)],
   ],
   'snells-law': [
     ['= [0.4223]', computeRefractionSine(1, CROWN_INDEX, 40)],
@@ -127,6 +149,22 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
   lenses: [
     ['result{[7.7]', computeThinFocalLengthCm(8)],
     ['result{[13]', 100 / computeThinFocalLengthCm(8)],
+  ],
+  images: [
+    ['= \\frac{1}{[30]}', candleImageCm],
+    ['result{[30]', candleImageCm],
+    ['result{−[2]', -computeMagnification(15, candleImageCm)],
+    ['If you got [0.033]', 1 / candleImageCm],
+  ],
+  'eye-and-spectacles': [
+    ['[2] cm from the retina', RETINA_DISTANCE_CM],
+    ['distant object needs [50] D', computeRequiredPower(Infinity)],
+    ['giving [54] D', computeRequiredPower(25)],
+    ['taken as [25] cm', NORMAL_NEAR_POINT_CM],
+    ['result{−[2.0]', -computePrescription(Infinity, 50)],
+    ['result{+[3.0]', computePrescription(25, 100)],
+    ['about [1.5] cm from the eye', SPECTACLE_DISTANCE_CM],
+    ['then need +[3.24] D', computePrescription(25, 100, SPECTACLE_DISTANCE_CM)],
   ],
   'rainbows-and-mirages': [
     ['= [40.5]', refractFromAir(WATER_INDEX, 60)],

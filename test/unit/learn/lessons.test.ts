@@ -3,6 +3,7 @@ import { LESSONS } from '../../../src/api/lessons';
 import { FONTS } from '../../../src/component/theme/tokens';
 import { LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
 import { countWords, splitSections } from '../../../src/utils/lessons/lessonText';
+import { findTopic } from '../../../src/utils/practice/practiceTopics';
 import { speakNotation } from '../../../src/utils/text/notation/speakNotation';
 import {
   typesetNotation,
@@ -26,8 +27,10 @@ function listSpans(box: Box): Span[] {
   return children.flatMap(listSpans);
 }
 
-test('the lessons are numbered from 1 to 12', () => {
-  expect(LESSONS.map(lesson => lesson.order)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+test('the lessons are numbered from 1 to 14', () => {
+  expect(LESSONS.map(lesson => lesson.order)).toEqual([
+    1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14,
+  ]);
 });
 
 test('the lesson IDs are unique', () => {
@@ -49,7 +52,15 @@ test.each([
   expect(ALL_BODIES).toContain(`## Common mistake: ${title}`);
 });
 
-describe.each(LESSONS)('$id', ({ body }) => {
+describe.each(LESSONS)('$id', ({ body, tryIt, practiceTopicIds }) => {
+  test('has a task that fits three lines of a small phone', () => {
+    expect(tryIt.task.length).toBeLessThanOrEqual(85);
+  });
+
+  test.each(practiceTopicIds)('links to an existing Practice topic, %s', topicId => {
+    expect(findTopic(topicId)).toBeDefined();
+  });
+
   test('has 300 to 500 words', () => {
     expect(countWords(body)).toBeGreaterThanOrEqual(300);
     expect(countWords(body)).toBeLessThanOrEqual(500);

@@ -1,13 +1,10 @@
-import { useAppDispatch } from '../../../store/hooks';
-import { calculatorLoaded } from '../../../store/inputs/calculatorSlice';
 import type { SimulationAction } from '../../../types/simulationResult';
+import { useOpenCalculator } from '../useOpenCalculator';
 import { useOpenSimulation } from '../useOpenSimulation';
-import { useOpenTab } from '../useOpenTab';
 import type { SimulationDraft } from './useSimulationDraft';
 
 export function useRunAction(draft: SimulationDraft): (action: SimulationAction) => void {
-  const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const openCalculator = useOpenCalculator();
   const openSimulation = useOpenSimulation();
 
   return function runAction(action) {
@@ -16,8 +13,7 @@ export function useRunAction(draft: SimulationDraft): (action: SimulationAction)
     } else if ('simulation' in action) {
       openSimulation(action.simulation);
     } else {
-      dispatch(calculatorLoaded(action.calculatorInputs));
-      openTab('Calculator');
+      openCalculator(action.calculatorInputs);
     }
   };
 }

@@ -13,6 +13,12 @@ import {
   LENS_FIGURE,
   RAINDROP_FIGURE,
 } from './experimentFigures';
+import {
+  ACCOMMODATION_FIGURE,
+  IMAGE_FORMATION_FIGURE,
+  SCREEN_FOCUS_FIGURE,
+  SPECTACLES_FIGURE,
+} from './imageFigures';
 import { LIGHT_RACE_FIGURE } from './lightRaceFigure';
 import { MIRAGE_FIGURE } from './mirageFigure';
 import { PRISM_DEVIATION_FIGURE, SPECTRUM_FIGURE } from './prismFigures';
@@ -32,6 +38,10 @@ export const LESSON_FIGURES: Record<string, LessonFigure> = {
   lateralShift: LATERAL_SHIFT_FIGURE,
   fibre: FIBRE_FIGURE,
   lens: LENS_FIGURE,
+  imageFormation: IMAGE_FORMATION_FIGURE,
+  screenFocus: SCREEN_FOCUS_FIGURE,
+  accommodation: ACCOMMODATION_FIGURE,
+  spectacles: SPECTACLES_FIGURE,
   raindrop: RAINDROP_FIGURE,
   mirage: MIRAGE_FIGURE,
 };

@@ -45,8 +45,14 @@ export function changeSimulation({ id, inputs }: Simulation, changes: InputChang
   return { id, inputs: changeInputs(inputs, changes) };
 }
 
-export function isControlActive({ toolKey }: ValueControl, values: Partial<InputValues>): boolean {
-  return toolKey === undefined || values[toolKey] === true;
+export function isControlActive(
+  { toolKey, choice }: ValueControl,
+  values: Partial<InputValues>,
+): boolean {
+  return (
+    (toolKey === undefined || values[toolKey] === true) &&
+    (choice === undefined || values[choice.key] === choice.value)
+  );
 }
 
 /** Returns the entries of `values` that have an active control, limited to what it accepts. */
@@ -61,17 +67,17 @@ export function pickAcceptedValues(
       acceptedValues[tool.key] = value;
     }
   }
+  for (const choice of [...choices, ANSWER_MODE_CHOICE]) {
+    const option = choice.options.find(({ value }) => value === values[choice.key]);
+    if (isControlActive(choice, acceptedValues) && option !== undefined) {
+      acceptedValues[choice.key] = option.value;
+    }
+  }
   for (const slider of [...sliders, PROTRACTOR_POSITION]) {
     const value = values[slider.key];
     const { min, max } = slider.limits ?? slider.range;
     if (isControlActive(slider, acceptedValues) && typeof value === 'number' && !isNaN(value)) {
       acceptedValues[slider.key] = clampValue(value, min, max);
-    }
-  }
-  for (const choice of [...choices, ANSWER_MODE_CHOICE]) {
-    const option = choice.options.find(({ value }) => value === values[choice.key]);
-    if (isControlActive(choice, acceptedValues) && option !== undefined) {
-      acceptedValues[choice.key] = option.value;
     }
   }
   return acceptedValues;

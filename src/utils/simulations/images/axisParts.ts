@@ -12,13 +12,13 @@ import { formatPoint } from '../../scene/paths';
 import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
 
 /** Half the greatest thickness of a lens, as a fraction of its half height. */
-export const LENS_THICKNESS_RATIO = 0.13;
+export const LENS_THICKNESS_RATIO = 0.11;
 const RAISED_ROW_EM = 0.7;
 const WAIST_FRACTION = 0.2;
 const POINT_LABEL_OFFSETS_EM = [0, -0.6, 0.6, -1.2, 1.2].flatMap(x =>
   [1.1, -1.1].map(y => ({ x, y })),
 );
-const GLASS_TINT: MediumTint = { category: 'Glass', refractiveIndex: 1.5 };
+export const GLASS_TINT: MediumTint = { category: 'Glass', refractiveIndex: 1.5 };
 
 /** An object or an image. `height` is in points, and negative below the axis. */
 export interface AxisArrow {
@@ -26,6 +26,8 @@ export interface AxisArrow {
   position: number;
   height: number;
   isVirtual: boolean;
+  /** 1 by default. */
+  opacity?: number;
 }
 
 const ARROW_TONES: Record<AxisArrow['name'], SceneTone> = {
@@ -33,7 +35,10 @@ const ARROW_TONES: Record<AxisArrow['name'], SceneTone> = {
   Image: 'refraction',
 };
 
-export function drawAxis({ origin: { y } }: AxisLayout, { width }: Viewport): ScenePart {
+export function drawAxis(
+  { origin: { y } }: Pick<AxisLayout, 'origin'>,
+  { width }: Viewport,
+): ScenePart {
   const axis = { start: { x: 0, y }, end: { x: width, y } };
   return { guides: [{ id: 'axis', ...axis, tone: 'neutral', isDashed: false }] };
 }
@@ -46,7 +51,7 @@ export function drawLens(
   id: string,
   center: Point,
   [leftBulge, rightBulge]: readonly [number, number],
-  { apertureRadius }: AxisLayout,
+  { apertureRadius }: Pick<AxisLayout, 'apertureRadius'>,
   tint = GLASS_TINT,
 ): ScenePart {
   const sag = apertureRadius * LENS_THICKNESS_RATIO;
@@ -94,7 +99,7 @@ export function drawAxisPoint(
 
 /** Draws an object or an image, or points to it from the edge when it is out of view. */
 export function drawAxisArrow(
-  { name, position, height, isVirtual }: AxisArrow,
+  { name, position, height, isVirtual, opacity = 1 }: AxisArrow,
   layout: AxisLayout,
   viewport: Viewport,
 ): ScenePart {
@@ -113,10 +118,13 @@ export function drawAxisArrow(
   }
   const end = locateOnAxis(layout, position, height);
   const target = { center: height > 0 ? end : start, radius: 0, headingDeg: UP_DEG };
-  return composeScene([
-    drawArrow(id, { start, end }, content.tone, viewport, isVirtual),
-    drawLabelAround(content, target, viewport),
-  ]);
+  const arrow = drawArrow(id, { start, end }, content.tone, viewport, isVirtual);
+  const shapes = arrow.shapes?.map(shape => ({
+    ...shape,
+    strokeOpacity: opacity,
+    fillOpacity: shape.fillOpacity && opacity,
+  }));
+  return composeScene([{ ...arrow, shapes }, drawLabelAround(content, target, viewport)]);
 }
 
 /** Marks the distance between two positions. A mark that `isRaised` can overlap another. */

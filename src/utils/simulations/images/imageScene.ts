@@ -1,7 +1,7 @@
 // The ray diagram of one thin lens or curved surface, at position 0. Distances are real-is-positive.
 import type { Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import type { ParaxialImage } from '../../optics/thinLens';
+import { getImageDistance, type ParaxialImage } from '../../optics/thinLens';
 import type { Annotation } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
@@ -29,6 +29,14 @@ export interface ImageModel {
   indexRatio?: number;
   objectDistance: number;
   image: ParaxialImage;
+  /** The fraction of the lens's light that reaches the image: 1 by default. */
+  imageBrightness?: number;
+}
+
+/** A ray from the tip of the object. It meets the lens `height` points above the axis. */
+export interface LensRay {
+  id: string;
+  height: number;
 }
 
 export interface ImageLayout extends AxisLayout {
@@ -48,7 +56,7 @@ export function fitImageLayout(
   viewport: Viewport,
   landmarks = [-focalLength, focalLength],
 ): ImageLayout {
-  const imageDistance = image.kind === 'finite' ? image.imageDistance : Infinity;
+  const imageDistance = getImageDistance(image);
   const distances = [objectDistance, imageDistance, ...landmarks.slice(0, 1)].map(Math.abs);
   const [, middleDistance = 0] = distances.sort((first, second) => first - second);
   function isFramed(position: number): boolean {
@@ -72,38 +80,40 @@ export function createImageSystem(model: ImageModel): ParaxialSystem {
   return {
     elements: [{ position: 0, focalLength, indexRatio }],
     objectPosition: -objectDistance,
-    imagePosition: image.kind === 'finite' ? image.imageDistance : Infinity,
+    imagePosition: getImageDistance(image),
   };
 }
 
-/** Draws the rays that arrive parallel, cross the center and leave parallel, where they fit. */
+/** Returns the rays that arrive parallel, cross the center and leave parallel, where they fit. */
+export function listPrincipalRays(
+  { image }: ImageModel,
+  { objectHeight, apertureRadius }: ImageLayout,
+): LensRay[] {
+  const imageHeight = image.kind === 'finite' ? objectHeight * image.magnification : Infinity;
+  return [
+    { id: 'parallel', height: objectHeight },
+    { id: 'central', height: 0 },
+    { id: 'focal', height: imageHeight },
+  ].filter(({ height }) => Math.abs(height) <= apertureRadius);
+}
+
 export function drawPrincipalRays(
   model: ImageModel,
   layout: ImageLayout,
   viewport: Viewport,
 ): ScenePart {
-  const { objectDistance, image } = model;
-  const { objectHeight, apertureRadius } = layout;
-  const imageHeight = image.kind === 'finite' ? objectHeight * image.magnification : Infinity;
   const system = createImageSystem(model);
   return composeScene(
-    Object.entries({ parallel: objectHeight, central: 0, focal: imageHeight })
-      .filter(([, height]) => Math.abs(height) <= apertureRadius)
-      .map(([id, height]) =>
-        drawParaxialRay(
-          id,
-          aimFromObject(objectDistance, objectHeight, height),
-          system,
-          layout,
-          viewport,
-        ),
-      ),
+    listPrincipalRays(model, layout).map(({ id, height }) => {
+      const incidentRay = aimFromObject(model.objectDistance, layout.objectHeight, height);
+      return drawParaxialRay(id, incidentRay, system, layout, viewport);
+    }),
   );
 }
 
 /** Draws the object and the image, and marks their distances. */
 export function drawObjectAndImage(
-  { objectDistance, image }: ImageModel,
+  { objectDistance, image, imageBrightness }: ImageModel,
   annotations: DistanceAnnotations,
   layout: ImageLayout,
   viewport: Viewport,
@@ -125,7 +135,12 @@ export function drawObjectAndImage(
     ]);
   }
   const { imageDistance: position, magnification } = image;
-  const imageArrow = { position, height: height * magnification, isVirtual: position < 0 };
+  const imageArrow = {
+    position,
+    height: height * magnification,
+    isVirtual: position < 0,
+    opacity: imageBrightness,
+  };
   // Only the lower row has space for a framed label.
   const overlaps = position * object.position > 0;
   const isObjectFramed = annotations.objectDistance?.variant === 'banner';

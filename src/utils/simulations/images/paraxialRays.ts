@@ -31,7 +31,10 @@ export interface ParaxialSystem {
   imagePosition: number;
 }
 
-function computeHeight({ position, height, slope }: ParaxialRay, targetPosition: number): number {
+export function computeHeight(
+  { position, height, slope }: ParaxialRay,
+  targetPosition: number,
+): number {
   return height + slope * (targetPosition - position);
 }
 

@@ -5,8 +5,10 @@ import { benchSimulation } from '../bench/benchSimulation';
 import { blockSimulation } from '../block/blockSimulation';
 import { boundarySimulation } from '../boundary/boundarySimulation';
 import { depthSimulation } from '../depth/depthSimulation';
+import { eyeSimulation } from '../eye/eyeSimulation';
 import { fibreSimulation } from '../fibre/fibreSimulation';
 import { halfDiscSimulation } from '../halfDisc/halfDiscSimulation';
+import { imagesSimulation } from '../images/imagesSimulation';
 import { lensSimulation } from '../lens/lensSimulation';
 import { prismSimulation } from '../prism/prismSimulation';
 import { raindropSimulation } from '../raindrop/raindropSimulation';
@@ -18,6 +20,8 @@ export const SIMULATIONS: readonly SimulationDefinition[] = [
   halfDiscSimulation,
   fibreSimulation,
   lensSimulation,
+  imagesSimulation,
+  eyeSimulation,
   depthSimulation,
   raindropSimulation,
   prismSimulation,

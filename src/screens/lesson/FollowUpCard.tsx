@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ActionRow } from '../../component/controls/ActionRow';
+import { Card } from '../../component/layout/Card';
+import type { Lesson } from '../../types/lesson';
+import { findTopic } from '../../utils/practice/practiceTopics';
+import { PracticeLink } from '../shared/PracticeLink';
+import { useOpenCalculator } from '../shared/useOpenCalculator';
+
+/** Leads from a lesson to its worked example in the Calculator, and to its Practice topics. */
+export function FollowUpCard({ lesson }: { lesson: Lesson }): ReactElement {
+  const openCalculator = useOpenCalculator();
+  const { calculatorExample, practiceTopicIds } = lesson;
+  const topics = practiceTopicIds.flatMap(topicId => findTopic(topicId) ?? []);
+  return (
+    <Card padding="rows">
+      {calculatorExample !== undefined && (
+        <ActionRow
+          icon="calculator-variant-outline"
+          label="Open in Calculator"
+          description="The worked example, step by step"
+          onPress={() => openCalculator(calculatorExample)}
+        />
+      )}
+      {topics.map(topic => (
+        <PracticeLink key={topic.id} topic={topic} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import type { Point, Viewport } from '../../../types/geometry';
+import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
+import { drawDimension } from '../../scene/annotations';
+import { markAnswer } from '../../scene/answers';
+import { composeScene } from '../../scene/composeScene';
+import { createRowAnchors, drawLabelAround } from '../../scene/labels';
+import { createCirclePath } from '../../scene/paths';
+import { formatInputLength } from '../definition/readouts';
+import { drawAxis } from '../images/axisParts';
+import { drawHaloHandle } from '../images/haloHandle';
+import { drawPictureInset, INSET_MARGIN } from '../images/pictureInset';
+import { computeEyeLayout, type EyeLayout } from './eyeLayout';
+import type { EyeModel } from './eyeModel';
+import { drawCorrectiveLens, drawEyeball } from './eyeParts';
+import { drawEyeRays } from './eyeRays';
+
+const LETTER_E_LINES = [
+  [
+    { x: 0.36, y: -0.5 },
+    { x: -0.36, y: -0.5 },
+    { x: -0.36, y: 0.5 },
+    { x: 0.36, y: 0.5 },
+  ],
+  [
+    { x: -0.36, y: 0 },
+    { x: 0.26, y: 0 },
+  ],
+];
+// These are fractions of the height of the panel's picture area.
+const LETTER_HEIGHT = 0.56;
+const BLUR_PER_DIOPTER = 0.17;
+
+const MIN_PANEL_WIDTH_EM = 5.6;
+const MAX_PANEL_HEIGHT_EM = 7.4;
+
+/** Shows a letter of an optician's chart as the eye sees it. */
+function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Viewport): ScenePart {
+  const em = viewport.labelFontSize;
+  const height = Math.min(MAX_PANEL_HEIGHT_EM * em, center.y * 0.62);
+  const width = Math.max(height, MIN_PANEL_WIDTH_EM * em);
+  return drawPictureInset(
+    {
+      caption: 'Eye sees',
+      lines: LETTER_E_LINES,
+      tone: 'success',
+      height: LETTER_HEIGHT,
+      blurDiameter: BLUR_PER_DIOPTER * Math.abs(focusErrorD),
+      brightness: 1,
+    },
+    { x: INSET_MARGIN, y: INSET_MARGIN, width, height },
+    viewport,
+  );
+}
+
+function drawNamedPoint(
+  text: string,
+  center: Point,
+  tone: SceneTone,
+  viewport: Viewport,
+): ScenePart {
+  const id = text.toLowerCase();
+  const radius = viewport.rayWidth * 1.9;
+  const target = { center, radius: 3 * radius, headingDeg: 90 };
+  return {
+    shapes: [{ id, path: createCirclePath(center, radius), tone, fillOpacity: 1 }],
+    ...drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport),
+  };
+}
+
+function drawObjectDistance(
+  { values }: EyeModel,
+  layout: EyeLayout,
+  viewport: Viewport,
+): ScenePart {
+  const { objectX, eyeLensX, dimensionY: y } = layout;
+  const text = formatInputLength(values.objectDistanceCm);
+  const anchors = createRowAnchors([y + 1.4 * viewport.labelFontSize], viewport);
+  return composeScene([
+    drawDimension(
+      { start: { x: objectX, y }, end: { x: eyeLensX, y } },
+      { id: 'object-distance', tone: 'success', text },
+      viewport,
+    ),
+    {
+      labels: [{ id: 'scale', text: 'Not to scale', tone: 'neutral', variant: 'caption', anchors }],
+    },
+  ]);
+}
+
+export function buildEyeScene(model: EyeModel, { viewport, hasHandle }: DrawingOptions): Scene {
+  const layout = computeEyeLayout(model, viewport);
+  const object = { x: layout.objectX, y: layout.center.y };
+  const image = { x: layout.imageX, y: layout.center.y };
+  // In the Lab, a lens of no power shows what the slider will change.
+  const hasLens = hasHandle || model.values.lensPowerD !== 0;
+  return composeScene([
+    drawAxis({ origin: layout.center }, viewport),
+    drawEyeRays(model, layout, viewport),
+    drawObjectDistance(model, layout, viewport),
+    drawEyeball(model, layout, viewport),
+    hasLens ? drawCorrectiveLens(model, layout, viewport) : {},
+    drawNamedPoint('Object', object, 'success', viewport),
+    markAnswer('ray', drawNamedPoint('Image', image, 'refraction', viewport)),
+    drawView(model, layout, viewport),
+    hasHandle ? drawHaloHandle('object', object) : {},
+  ]);
+}

@@ -1,0 +1,81 @@
+import type { DrawingOptions } from '../../../types/simulationResult';
+import type { Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
+import { clampValue } from '../../math/rounding';
+import { drawScreen } from '../../scene/apparatus';
+import { composeScene } from '../../scene/composeScene';
+import { drawLabelAround } from '../../scene/labels';
+import { locateOnAxis, type AxisLayout } from './axisLayout';
+import { drawHaloHandle } from './haloHandle';
+import type { ScreenPicture } from './imagesModel';
+import { drawPictureInset, INSET_MARGIN } from './pictureInset';
+
+const INVERTED_ARROW_LINES = [
+  [
+    { x: 0, y: -0.5 },
+    { x: 0, y: 0.5 },
+  ],
+  [
+    { x: -0.3, y: 0.16 },
+    { x: 0, y: 0.5 },
+    { x: 0.3, y: 0.16 },
+  ],
+];
+
+// These are fractions of the height of the panel's picture area.
+const OBJECT_HEIGHT = 0.36;
+const LENS_DIAMETER = 1.2;
+const MIN_PICTURE_HEIGHT = 0.22;
+const MAX_PICTURE_HEIGHT = 0.72;
+
+const MIN_PANEL_WIDTH_EM = 5.6;
+/** The height of the panel, as a fraction of the lens's half height. */
+const PANEL_HEIGHT_RATIO = 0.78;
+
+/** Draws the screen from the side, with the handle `screen`. */
+export function drawMovableScreen(
+  { distanceCm }: ScreenPicture,
+  layout: AxisLayout,
+  { viewport, hasHandle }: DrawingOptions,
+): ScenePart {
+  const { apertureRadius } = layout;
+  const start = locateOnAxis(layout, distanceCm, apertureRadius);
+  const end = locateOnAxis(layout, distanceCm, -apertureRadius);
+  const labelCenter = { ...start, y: start.y + viewport.labelFontSize / 2 };
+  const targets = [0, 180].map(headingDeg => ({
+    center: labelCenter,
+    radius: viewport.rayWidth * 2,
+    headingDeg,
+    isLevel: true,
+  }));
+  const content = { id: 'screen', text: 'Screen', tone: 'neutral', variant: 'name' } as const;
+  const handleCenter = locateOnAxis(layout, distanceCm, apertureRadius * 0.55);
+  return composeScene([
+    drawScreen('screen', { start, end }, { ...viewport, rayWidth: viewport.rayWidth / 2 }),
+    drawLabelAround(content, targets, viewport),
+    hasHandle ? drawHaloHandle('screen', handleCenter) : {},
+  ]);
+}
+
+/** Draws the screen face on, in the corner under the object, where no ray passes. */
+export function drawScreenPicture(
+  { sizeRatio, blurRatio }: ScreenPicture,
+  brightness: number,
+  { origin, apertureRadius }: AxisLayout,
+  viewport: Viewport,
+): ScenePart {
+  const height = apertureRadius * PANEL_HEIGHT_RATIO;
+  const width = Math.max(height, viewport.labelFontSize * MIN_PANEL_WIDTH_EM);
+  return drawPictureInset(
+    {
+      caption: 'On screen',
+      lines: INVERTED_ARROW_LINES,
+      tone: 'refraction',
+      height: clampValue(OBJECT_HEIGHT * sizeRatio, MIN_PICTURE_HEIGHT, MAX_PICTURE_HEIGHT),
+      blurDiameter: LENS_DIAMETER * blurRatio,
+      brightness,
+    },
+    { x: INSET_MARGIN, y: origin.y + apertureRadius - height, width, height },
+    viewport,
+  );
+}
