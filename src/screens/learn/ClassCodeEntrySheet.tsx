@@ -3,6 +3,7 @@ import { Button } from '../../component/controls/Button';
 import { TextField } from '../../component/controls/TextField';
 import { Sheet } from '../../component/overlays/Sheet';
 import { decodeClassCode, findClassCode } from '../../utils/practice/classCodes/classCode';
+import { ReadingsWarning } from '../shared/classCodes/ReadingsWarning';
 import { useOpenClassCode } from '../shared/classCodes/useOpenClassCode';
 
 /** Enough for a pasted message that contains a code. */
@@ -20,6 +21,7 @@ export function ClassCodeEntrySheet({
   const openClassCode = useOpenClassCode();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const decoded = decodeClassCode(findClassCode(text) ?? text);
 
   function handleChangeText(newText: string): void {
     setText(newText);
@@ -27,7 +29,6 @@ export function ClassCodeEntrySheet({
   }
 
   function handleSubmit(): void {
-    const decoded = decodeClassCode(findClassCode(text) ?? text);
     if (decoded.kind === 'invalid') {
       setError(decoded.message);
       return;
@@ -53,6 +54,7 @@ export function ClassCodeEntrySheet({
         onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}
       />
+      {decoded.kind === 'valid' && <ReadingsWarning content={decoded.content} />}
       <Button label="Open" testID="class-code-submit" onPress={handleSubmit} />
     </Sheet>
   );

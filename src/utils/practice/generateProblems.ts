@@ -18,6 +18,8 @@ export const ROUND_LENGTH = MIXED_GROUPS.length;
 
 /** Most random choices are usable, so only a faulty template reaches this count. */
 const MAX_ATTEMPT_COUNT = 200;
+/** Later attempts accept a revealed answer: earlier problems can reveal all of a small template's. */
+const STRICT_ATTEMPT_COUNT = 100;
 
 function listTemplates(topicId: string): Template[] {
   return TEMPLATES.filter(template => template.topicId === topicId);
@@ -78,7 +80,8 @@ function generateProblem(
 ): PracticeProblem {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const problem = createProblem(source);
-    if (problem !== null && !earlierProblems.some(earlier => revealsAnswer(earlier, problem))) {
+    const comparedProblems = attemptIndex < STRICT_ATTEMPT_COUNT ? earlierProblems : [];
+    if (problem !== null && !comparedProblems.some(earlier => revealsAnswer(earlier, problem))) {
       return { ...problem, topicId, templateId: id };
     }
   }

@@ -25,7 +25,7 @@ const DRAWING_TOPICS: readonly PracticeTopic[] = [
     name: 'Place the image',
     summary: 'Complete a lens’s ray diagram',
     templates: IMAGE_TEMPLATES,
-    artwork: createLensArtwork(10, 30, 5),
+    artwork: createLensArtwork(10, 16),
   },
 ];
 
@@ -56,7 +56,7 @@ const CONCEPT_TOPICS: readonly PracticeTopic[] = [
     name: 'Lenses and the eye',
     summary: 'How images really form',
     templates: createConceptTemplates(LENS_QUESTIONS),
-    artwork: createLensArtwork(-10, 25, 5),
+    artwork: createLensArtwork(-10, 15),
   },
 ];
 

@@ -172,6 +172,7 @@ describe('a round on Snell’s law', () => {
     await pressButton('Delete all my data');
     await pressButton('Delete all');
     await pressButton('Back');
+    await openPractice();
 
     expect(screen.queryByText(/right first time|Continue/)).toBeNull();
     expect(screen.getByText('Start')).toBeOnTheScreen();

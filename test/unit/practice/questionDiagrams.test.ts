@@ -16,10 +16,11 @@ function listLabeledNumbers(problem: NumericProblem): number[] {
     .map(Number);
 }
 
-test('a picture has a question mark', () => {
+test('a picture has exactly one question mark', () => {
   expect(
-    findViolations(problems, problem =>
-      buildScene(problem).labels.some(({ text }) => text.includes('?')),
+    findViolations(
+      problems,
+      problem => buildScene(problem).labels.filter(({ text }) => text.includes('?')).length === 1,
     ),
   ).toEqual([]);
 });

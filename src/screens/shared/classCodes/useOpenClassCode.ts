@@ -1,24 +1,44 @@
 import { getBuiltInMaterials } from '../../../store/builtInMedia';
-import { useAppDispatch } from '../../../store/hooks';
-import { mysteryRoundStarted } from '../../../store/inputs/mysterySlice';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { mysteryRoundStarted, selectMystery } from '../../../store/inputs/mysterySlice';
+import type { RootState } from '../../../store/rootReducer';
 import type { ClassCodeContent } from '../../../types/classCode';
 import { getMysteryMedium } from '../../../utils/practice/classCodes/mysterySeed';
 import { useAppNavigation } from '../useAppNavigation';
 
-/** Returns a function that starts the round of a class code and opens its screen. */
+/** Returns whether the unanswered Mystery round already hides the material of `seed`. */
+function isMysteryOpen(state: RootState, seed: number): boolean {
+  const { round } = selectMystery(state);
+  const { materialId, refractiveIndex } = getMysteryMedium(seed, getBuiltInMaterials());
+  return (
+    round?.answer === null &&
+    round.medium.materialId === materialId &&
+    round.medium.refractiveIndex === refractiveIndex
+  );
+}
+
+/** Returns whether opening `content` would discard the readings of an unanswered Mystery round. */
+export function useDiscardsReadings(content: ClassCodeContent): boolean {
+  return useAppSelector(state => {
+    const { round } = selectMystery(state);
+    const hasReadings = round?.answer === null && round.readings.length > 0;
+    return content.kind === 'mystery' && hasReadings && !isMysteryOpen(state, content.seed);
+  });
+}
+
+/** Returns a function that starts or continues the round of a class code, and opens its screen. */
 export function useOpenClassCode(): (content: ClassCodeContent) => void {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   return content => {
+    const { seed } = content;
     if (content.kind === 'practice') {
-      navigation.navigate(
-        'PracticeRound',
-        { topicId: content.topicId, seed: content.seed },
-        { pop: true },
-      );
-    } else {
-      dispatch(mysteryRoundStarted(getMysteryMedium(content.seed, getBuiltInMaterials())));
-      navigation.navigate('MysteryMaterial', undefined, { pop: true });
+      navigation.navigate('PracticeRound', { topicId: content.topicId, seed }, { pop: true });
+      return;
     }
+    if (!isMysteryOpen(getState(), seed)) {
+      dispatch(mysteryRoundStarted(getMysteryMedium(seed, getBuiltInMaterials())));
+    }
+    navigation.navigate('MysteryMaterial', undefined, { pop: true });
   };
 }

@@ -112,6 +112,7 @@ function drawFibre(
     markAnswer('ray', drawRayPath('guided', [entry, ...reflections], viewport)),
     hasCriticalRay ? drawCriticalAngle(reflection, innerDeg, context, viewport) : {},
     drawCornerLabels('left', ['ambientIndex'], context, viewport),
+    drawCornerLabels('right', ['numericalAperture'], context, viewport),
   ];
 }
 

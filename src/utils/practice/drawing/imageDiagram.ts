@@ -2,6 +2,7 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ImagePlacement, LensSetup } from '../../../types/practice';
 import type { ScenePart } from '../../../types/scene';
+import { drawRowLabel } from '../../formulas/diagrams/diagramParts';
 import { createDirection, measureSegment } from '../../math/vectors';
 import { composeScene } from '../../scene/composeScene';
 import { drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
@@ -10,6 +11,30 @@ import { drawThinLens } from '../../simulations/images/imageScene';
 import { formatDecimal } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { computeHeightScale, createAxisLayout, locateTip } from './imageLayout';
+
+const ROW_HEIGHT_EM = 1.7;
+
+function formatLength(lengthCm: number): string {
+  return `${formatDecimal(Math.abs(lengthCm), 0, 1)} cm`;
+}
+
+/** States the size and position of `image`, for a student who has calculated them. */
+function drawMeasurements(
+  { distanceCm, heightCm }: ImagePlacement,
+  viewport: Viewport,
+): ScenePart[] {
+  const texts = [`Distance ${formatLength(distanceCm)}`, `Height ${formatLength(heightCm)}`];
+  return texts.map((text, index) => {
+    const rowY = viewport.height - (texts.length - index) * ROW_HEIGHT_EM * viewport.labelFontSize;
+    const content = {
+      id: `measurement${index}`,
+      text,
+      tone: 'refraction',
+      variant: 'name',
+    } as const;
+    return drawRowLabel(content, [rowY], viewport, 'left');
+  });
+}
 
 /**
  * Draws `setup` with `image`, whether or not the lens would form it. Two rays from the object are
@@ -49,11 +74,8 @@ export function drawLensSetup(
     ...drawRay('central', 0),
     drawArrow('Object', object),
     drawArrow('Image', image),
+    ...drawMeasurements(image, viewport),
   ];
-}
-
-function formatLength(lengthCm: number): string {
-  return `${formatDecimal(Math.abs(lengthCm), 0, 1)} cm`;
 }
 
 export function describeImagePosition({ distanceCm }: ImagePlacement): string {

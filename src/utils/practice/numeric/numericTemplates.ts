@@ -1,6 +1,5 @@
 import type { CalculatorInputs, FormulaId } from '../../../types/calculator';
 import type { Step } from '../../../types/formula';
-import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
 import type { NumericProblem, ProblemSource, ProblemTemplates } from '../../../types/practice';
 import { findUnknownId, getResultQuantities } from '../../formulas/quantities';
@@ -9,7 +8,6 @@ import { markResult } from '../../formulas/steps';
 import { createIndexMedium } from '../../materials/media';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
-import { filterAnswers } from '../../scene/answers';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import {
   describePrecision,
@@ -17,6 +15,7 @@ import {
   hasDoubleRoundingError,
   isWithinTolerance,
 } from './precision';
+import { createQuestionDiagram } from './questionDiagram';
 
 /** A numeric problem before it is solved. */
 export interface ProblemStatement extends Pick<NumericProblem, 'question' | 'hint' | 'mistakes'> {
@@ -48,17 +47,15 @@ function removeStepsAfter(answerNotation: string, steps: readonly Step[]): reado
   return answerIndex === -1 ? steps : steps.slice(0, answerIndex + 1);
 }
 
-function hideAnswers({ buildScene }: SceneDrawing): SceneDrawing {
-  return {
-    kind: 'scene',
-    description: 'A diagram of the question, with a question mark at the unknown.',
-    buildScene: viewport => filterAnswers(buildScene(viewport), 'rays'),
-  };
-}
-
 /** The margin of two tolerances also rejects a mistake's value after it is rounded. */
 function acceptsMistake({ answer, unknown, mistakes }: NumericProblem): boolean {
   return mistakes.some(({ value }) => isWithinTolerance(value, answer, unknown, 2));
+}
+
+/** Keeps a material's tint and omits its name, which the question gives and a label would truncate. */
+function getDiagramMedium(media: readonly Medium[], refractiveIndex: number): Medium {
+  const medium = media.find(candidate => candidate.refractiveIndex === refractiveIndex);
+  return { ...createIndexMedium(refractiveIndex), category: medium?.category ?? null };
 }
 
 /** Returns null when `statement` has no plain solution, or cannot be graded unambiguously. */
@@ -70,11 +67,8 @@ function solveStatement(
   const { question, hint, unknownId, values, choices = {}, convention = [], mistakes } = statement;
   const solveFor = findUnknownId({ formulaId, values, choices });
   const inputs: CalculatorInputs = { formulaId, solveFor, values, choices };
-  const solution = solveFormula(
-    inputs,
-    refractiveIndex =>
-      [...statement.media, air].find(medium => medium.refractiveIndex === refractiveIndex) ??
-      createIndexMedium(refractiveIndex),
+  const solution = solveFormula(inputs, refractiveIndex =>
+    getDiagramMedium([...statement.media, air], refractiveIndex),
   );
   const unknown = getResultQuantities(inputs).find(({ id }) => id === unknownId);
   const answer = solution?.results[unknownId];
@@ -95,7 +89,7 @@ function solveStatement(
     // A mistake can lead to the inverse sine of more than 1, which gives no answer to type.
     mistakes: mistakes.filter(mistake => Number.isFinite(mistake.value)),
     steps: removeStepsAfter(markResult(answer, unknown.unit), solution.steps),
-    questionDiagram: hideAnswers(solution.diagram),
+    questionDiagram: createQuestionDiagram(solution.diagram, unknownId),
     solutionDiagram: solution.diagram,
   };
   return acceptsMistake(problem) || hasDoubleRoundingError(answer, unknown) ? null : problem;

@@ -86,14 +86,14 @@ export const CALCULATION_TOPICS: readonly PracticeTopic[] = [
     name: 'Lens equation',
     summary: 'Where the image forms',
     templates: THIN_LENS_TEMPLATES,
-    artwork: createLensArtwork(10, 20, 4),
+    artwork: createLensArtwork(10, 20),
   },
   {
     id: 'magnification',
     name: 'Magnification',
     summary: 'How tall the image is',
     templates: MAGNIFICATION_TEMPLATES,
-    artwork: createLensArtwork(10, 15, 2.5),
+    artwork: createLensArtwork(10, 5),
   },
   {
     id: 'lensPower',

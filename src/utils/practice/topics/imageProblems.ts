@@ -13,9 +13,9 @@ import type { CalculatorInputs } from '../../../types/calculator';
 import { describeLens } from './thinLensProblems';
 
 /** The tip of a shorter image is too near the axis to be placed with a finger. */
-const MIN_IMAGE_HEIGHT_CM = 1;
+const MIN_IMAGE_HEIGHT_CM = 1.6;
 /** An image at the end of the range could not be drawn too tall. */
-const MAX_IMAGE_HEIGHT_CM = 0.85 * HEIGHT_RANGE.max;
+const MAX_IMAGE_HEIGHT_CM = 0.87 * HEIGHT_RANGE.max;
 
 export function createImageProblem(setup: LensSetup): ImageProblem | null {
   const { focalLengthCm, objectDistanceCm, objectHeightCm } = setup;
@@ -49,7 +49,7 @@ export function createImageProblem(setup: LensSetup): ImageProblem | null {
     ...setup,
     expectedImage,
     question: `An object ${objectHeightCm} cm tall stands ${objectDistanceCm} cm from ${describeLens(focalLengthCm)}. Where is its image?`,
-    instruction: 'Drag the tip of the image until both rays follow their rules.',
+    instruction: 'Drag the tip of the image. The two rays follow it.',
     hint: 'The ray through the centre of the lens goes straight on. The ray parallel to the axis leaves in line with a focal point.',
     answerText: `${capitalizeFirstLetter(type)}, ${position}`,
     explanation: `The image is ${type}, ${orientation} and ${size === 'same size' ? 'the same size' : size}, ${position}.`,
@@ -69,7 +69,7 @@ function pickLensSetup(
   return {
     focalLengthCm: focalSign * focalDistanceCm,
     objectDistanceCm: Math.round(focalDistanceCm * pickItem(distanceRatios)),
-    objectHeightCm: pickNumber(2, 4),
+    objectHeightCm: pickNumber(2, 5),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Artwork, IllustrationId } from '../../../types/lesson';
 import { computeThinLensImage } from '../../optics/thinLens';
-import { createImageDiagram } from '../drawing/imageDiagram';
+import { buildImageScene, fitImageLayout } from '../../simulations/images/imageScene';
 
 export const MIXED_ARTWORK: Artwork = {
   kind: 'simulation',
@@ -17,17 +17,19 @@ export function createExperimentArtwork(simulationId: string): Artwork {
   return { kind: 'simulation', simulationId };
 }
 
-export function createLensArtwork(
-  focalLengthCm: number,
-  objectDistanceCm: number,
-  objectHeightCm: number,
-): Artwork {
-  const image = computeThinLensImage(focalLengthCm, objectDistanceCm);
-  if (image.kind !== 'finite') {
-    throw new RangeError(`objectDistanceCm ${objectDistanceCm} must differ from focalLengthCm`);
-  }
-  return createImageDiagram(
-    { focalLengthCm, objectDistanceCm, objectHeightCm },
-    { distanceCm: image.imageDistance, heightCm: image.magnification * objectHeightCm },
-  );
+export function createLensArtwork(focalLength: number, objectDistance: number): Artwork {
+  const model = {
+    focalLength,
+    objectDistance,
+    image: computeThinLensImage(focalLength, objectDistance),
+  };
+  return {
+    kind: 'scene',
+    description: 'Rays from an object pass through a lens.',
+    buildScene(viewport) {
+      const scene = buildImageScene(model, {}, fitImageLayout(model, viewport), viewport);
+      // The dots of the focal points would cover a thumbnail's rays.
+      return { ...scene, shapes: scene.shapes.filter(({ id }) => !id.startsWith('focus')) };
+    },
+  };
 }
