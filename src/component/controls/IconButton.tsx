@@ -12,8 +12,6 @@ interface IconButtonProps {
   label: string;
   color?: ColorName;
   isFilled?: boolean;
-  /** Makes the button a switch, filled with the accent color while it is on. */
-  isChecked?: boolean;
   /** See `Touchable`. */
   isRepeatable?: boolean;
   disabled?: boolean;
@@ -26,19 +24,16 @@ export const IconButton = memo(function IconButton({
   label,
   color = 'text',
   isFilled = false,
-  isChecked,
   isRepeatable,
   disabled,
   testID,
   onPress,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = isChecked ? colors.accent : colors.surfaceRaised;
+  const backgroundColor = colors.surfaceRaised;
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
-      aria-checked={isChecked}
       isRepeatable={isRepeatable}
       disabled={disabled}
       testID={testID}
@@ -46,7 +41,7 @@ export const IconButton = memo(function IconButton({
       style={styles.centered}
     >
       <View style={[styles.centered, styles.circle, isFilled && { backgroundColor }]}>
-        <Icon name={icon} size={isFilled ? 20 : 24} color={isChecked ? 'onAccent' : color} />
+        <Icon name={icon} size={isFilled ? 20 : 24} color={color} />
       </View>
     </Touchable>
   );

@@ -51,7 +51,7 @@ function ChartView({ chart, isHalfWidth, isCompact, action }: ChartViewProps): R
       </Chart>
       {chart.caption !== undefined && (
         <View style={styles.footer}>
-          <AppText variant="caption" color="textMuted" style={styles.column}>
+          <AppText variant="caption" color="textMuted" style={styles.caption}>
             {chart.caption}
           </AppText>
           {action}
@@ -87,5 +87,11 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 2 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  footer: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  footer: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  caption: { flexGrow: 1, flexBasis: 140 },
 });

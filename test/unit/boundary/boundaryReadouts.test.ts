@@ -6,6 +6,7 @@ const CRITICAL_ANGLE_DEG = Math.asin(1 / 1.522) / RADIANS_PER_DEGREE;
 test.each([
   [50, '41.1°'],
   [41.1, '41.074°'],
+  [41.074, `${CRITICAL_ANGLE_DEG.toFixed(5)}°`],
   [CRITICAL_ANGLE_DEG, '41.1°'],
 ])('at %d°, the critical angle of 1.522 reads %s', (incidenceDeg, expectedText) => {
   expect(getReadouts('boundary', { incidenceDeg }, GLASS_OVER_AIR)['critical-angle']).toBe(

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { traceBlock } from '../../../src/utils/simulations/block/blockModel';
 import { AIR } from '../../../src/utils/simulations/definition/defaultMedia';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
+import { buildPhoneScene, getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
 
 test('a 10 cm block of index 1.5 shifts a ray at 45° by 3.29 cm', () => {
   const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 10 }, { block: 1.5 });
@@ -63,4 +63,12 @@ test('total internal reflection at the bottom face is described', () => {
   const result = traceExperiment('block', { incidenceDeg: 60 }, { above: 1.333 });
 
   expect(result.describeScene()).toMatch(/does not leave through the bottom face/);
+});
+
+test('the reflection from the bottom face leaves the top face at the angle of incidence', () => {
+  const { rays } = buildPhoneScene('block', { incidenceDeg: 30, showPartialReflection: true });
+
+  const { start, end } = rays.filter(ray => ray.id.startsWith('reflection1')).at(-1)!;
+
+  expect(Math.atan2(end.x - start.x, start.y - end.y) / RADIANS_PER_DEGREE).toBeCloseTo(30, 6);
 });

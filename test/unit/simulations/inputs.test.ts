@@ -1,8 +1,9 @@
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import { boundarySimulation } from '../../../src/utils/simulations/boundary/boundarySimulation';
 import * as defaultMedia from '../../../src/utils/simulations/definition/defaultMedia';
+import { isControlActive } from '../../../src/utils/simulations/definition/inputs';
 import { SIMULATIONS, traceSimulation } from '../../../src/utils/simulations/registry/simulations';
-import { getReadouts, traceExperiment } from '../experiments/support';
+import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../experiments/support';
 
 test.each(Object.values(defaultMedia))('the default medium $name equals its material', medium => {
   expect(medium).toEqual(getBuiltInMedium(String(medium.materialId)));
@@ -60,3 +61,31 @@ describe('the wavelength', () => {
     expect(traceSimulation(simulation).tracedMedia).toEqual(media);
   });
 });
+
+// The Bench starts empty.
+test.each(SIMULATIONS.filter(({ screenName }) => screenName !== 'Bench'))(
+  'every tool of $name changes what is shown',
+  definition => {
+    function serializeViews(key: string, isOn: boolean): string {
+      const values = { [key]: isOn };
+      const result = traceSimulation(definition.createSimulation({ values }));
+      const { readouts, charts, tables } = result;
+      const controls = [...definition.sliders, ...definition.choices].filter(control =>
+        isControlActive(control, result.inputs.values),
+      );
+      return JSON.stringify([
+        result.buildScene(PHONE_VIEWPORT, true),
+        controls,
+        readouts,
+        charts,
+        tables,
+      ]);
+    }
+
+    const inertTools = definition.tools
+      .filter(({ toolKey }) => toolKey === undefined)
+      .filter(({ key }) => serializeViews(key, true) === serializeViews(key, false));
+
+    expect(inertTools.map(tool => tool.label)).toEqual([]);
+  },
+);

@@ -5,6 +5,7 @@ import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SimulationLayout } from '../../../component/layout/SimulationLayout';
 import { CANVAS_COLORS } from '../../../component/theme/colors';
 import { ThemeProvider } from '../../../component/theme/ThemeProvider';
+import { SPACING } from '../../../component/theme/tokens';
 import { useAppNavigation } from '../useAppNavigation';
 import { ActionLinks } from './ActionLinks';
 import { PresentationValues } from './PresentationValues';
@@ -24,7 +25,8 @@ interface PresentationProps extends SimulationDraftProps {
 export function Presentation({ draft, actions }: PresentationProps): ReactElement {
   const navigation = useAppNavigation();
   // The labels of the presentation variant would cover a small canvas.
-  const { isSmall } = useWindowLayout();
+  const { isSmall, isShort } = useWindowLayout();
+  const values = <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />;
   return (
     <ThemeProvider preference="dark">
       {Platform.OS === 'android' && <StatusBar hidden />}
@@ -38,21 +40,24 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
                 variant={isSmall ? 'standard' : 'presentation'}
                 testIDPrefix={TEST_ID_PREFIX}
               />
-              <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />
+              {!isShort && values}
             </>
           }
           minCanvasSize="largest"
           toolbar={
-            <SimulationToolbar
-              draft={draft}
-              testIDPrefix={`${TEST_ID_PREFIX}-tool`}
-              lastItem={{
-                icon: 'arrow-collapse',
-                label: 'Leave',
-                spokenLabel: 'Leave presentation',
-                onPress: navigation.goBack,
-              }}
-            />
+            <>
+              {isShort && <View style={styles.sideValues}>{values}</View>}
+              <SimulationToolbar
+                draft={draft}
+                testIDPrefix={`${TEST_ID_PREFIX}-tool`}
+                lastItem={{
+                  icon: 'arrow-collapse',
+                  label: 'Leave',
+                  spokenLabel: 'Leave presentation',
+                  onPress: navigation.goBack,
+                }}
+              />
+            </>
           }
         >
           <SimulationFields draft={draft} hasStepButtons testIDPrefix={TEST_ID_PREFIX} />
@@ -68,5 +73,6 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: CANVAS_COLORS.background },
+  sideValues: { paddingHorizontal: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

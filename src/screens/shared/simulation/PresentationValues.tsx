@@ -21,7 +21,7 @@ export function PresentationValues({
   testIDPrefix,
 }: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
   const { tracedMedia, readouts } = useDraftValues(draft);
-  const { isNarrow, isSmall } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const givens = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
   return (
     <View style={styles.values}>
@@ -35,7 +35,7 @@ export function PresentationValues({
       <View style={styles.row}>
         <ReadoutStatistics
           readouts={readouts.filter(isResult)}
-          size={isNarrow || isSmall ? 'small' : 'large'}
+          size={isNarrow || isShort ? 'medium' : 'large'}
           testIDPrefix={testIDPrefix}
           onChange={draft.commitChanges}
         />
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    columnGap: SPACING.xs,
   },
 });

@@ -21,6 +21,8 @@ export type BlockExit =
 export interface BlockModel extends BlockInputs {
   sourceDirection: Point;
   trace: RayTrace;
+  /** Traces the same ray, following the partial reflection at `hitIndex`. */
+  traceReflection(hitIndex: number): RayTrace;
   /** Null when the top face reflects all the light. */
   insideDeg: number | null;
   /** Null when no light passes the bottom face. */
@@ -47,15 +49,18 @@ function measureExit(
 export function traceBlock(inputs: BlockInputs): BlockModel {
   const { above, block, below } = inputs.media;
   const sourceRay = aimRayAtOrigin(90 - inputs.values.incidenceDeg, 1);
-  const trace = traceRay(sourceRay, [
+  const surfaces = [
     createHorizontalSurface('top', 0, above.refractiveIndex, block.refractiveIndex),
     createHorizontalSurface('bottom', 1, block.refractiveIndex, below.refractiveIndex),
-  ]);
+  ];
+  const trace = traceRay(sourceRay, surfaces);
   const [entryHit] = trace.hits;
   return {
     ...inputs,
     sourceDirection: sourceRay.direction,
     trace,
+    traceReflection: hitIndex =>
+      traceRay(sourceRay, surfaces, { partialReflectionIndexes: [hitIndex] }),
     insideDeg: entryHit?.kind === 'refracted' ? entryHit.outgoingDeg : null,
     exit: measureExit(inputs, sourceRay.direction, trace),
   };

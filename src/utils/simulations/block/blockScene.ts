@@ -115,7 +115,9 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
   const undeviatedEnd = movePoint(entry, model.sourceDirection, computeDiagonal(viewport) * 0.7);
   const isReflected = trace.hits.some(hit => hit.kind === 'totalInternalReflection');
   const parts = [
-    ...drawTrace('light', source, trace, viewport),
+    ...drawTrace('light', source, trace, viewport, hitIndex =>
+      projectTrace(model.traceReflection(hitIndex), projection),
+    ),
     drawGlow('entry', entry, viewport),
     isReflected
       ? drawBanner('Total internal reflection', 'danger', viewport)

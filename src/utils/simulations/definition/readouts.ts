@@ -1,14 +1,8 @@
 import type { Medium } from '../../../types/material';
 import type { MediumControl } from '../../../types/simulationControls';
 import type { Readout } from '../../../types/simulationResult';
-import {
-  formatAngle,
-  formatDecimal,
-  formatFixed,
-  formatIndex,
-  formatInputAngle,
-} from '../../text/formatting';
-import { roundToSignificant } from '../../math/rounding';
+import { formatAngle, formatDecimal, formatFixed, formatIndex } from '../../text/formatting';
+import { roundToDecimals, roundToSignificant } from '../../math/rounding';
 
 /** Formats a computed length with two decimals, or with two significant figures below 0.1 cm. */
 export function formatLength(lengthCm: number): string {
@@ -44,9 +38,10 @@ export function createTargetReadout(
   precision: number,
 ): Readout {
   const targetDeg = readout.target.value;
-  const text = formatAngle(targetDeg, precision);
-  const isAmbiguous = sliderDeg !== targetDeg && formatAngle(sliderDeg, precision) === text;
-  return { ...readout, value: isAmbiguous ? formatInputAngle(targetDeg, precision) : text };
+  const decimalCount = [precision, 3, 5].find(
+    count => roundToDecimals(sliderDeg, count) !== roundToDecimals(targetDeg, count),
+  );
+  return { ...readout, value: formatAngle(targetDeg, decimalCount ?? precision) };
 }
 
 /** Creates the row under a medium's picker that gives its index. */

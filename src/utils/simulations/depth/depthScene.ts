@@ -11,7 +11,8 @@ import { drawRegion } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround, drawRegionName } from '../../scene/labels';
-import { projectPoint } from '../../scene/projection';
+import { createLightPath } from '../../scene/lightPath';
+import { projectPoint, projectTrace } from '../../scene/projection';
 import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
 import { formatInputLength, formatLength } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
@@ -55,13 +56,15 @@ function drawLight(
 ): ScenePart[] {
   const coin = projectPoint(COIN_POSITION, layout);
   const liquidStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
-  return edgeTraces.flatMap(({ finalRay }, index) => {
+  return edgeTraces.flatMap((trace, index) => {
+    const { finalRay } = trace;
     const exit = projectPoint(finalRay.origin, layout);
     const end = movePoint(exit, finalRay.direction, computeDistance(exit, layout.eye));
     return [
       drawRayPath(`liquid-${index}`, [coin, exit], viewport, liquidStyle),
       drawRayPath(`air-${index}`, [exit, end], viewport),
       drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
+      createLightPath(coin, projectTrace(trace, layout), viewport),
     ];
   });
 }

@@ -10,6 +10,7 @@ import { drawBody, drawRegion } from '../../scene/bodies';
 import { computeRangeFraction } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawRegionName } from '../../scene/labels';
+import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace, type Projection } from '../../scene/projection';
 import {
   DEFAULT_RAY_STYLE,
@@ -82,6 +83,7 @@ function drawLensRay(
   return [
     drawRayPath(id, [source, hitPoints[0] ?? exit], viewport, ENTRY_RAY_STYLE),
     markAnswer('ray', ...parts),
+    createLightPath(source, trace, viewport),
   ];
 }
 

@@ -2,6 +2,7 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import { computeAngleBetween, movePoint, rotateVector } from '../../math/vectors';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
+import { createLightPath } from '../../scene/lightPath';
 import { projectTrace, type Projection } from '../../scene/projection';
 import {
   DEFAULT_RAY_STYLE,
@@ -75,6 +76,7 @@ export function drawSunlight(
   return [
     markAnswer('ray', ...exitParts, drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE)),
     drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
+    createLightPath(source, trace, viewport, { color: WHITE_LIGHT_COLOR }),
     drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
   ];
 }
