@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Card } from '../../component/layout/Card';
 import type { ClassCodeContent } from '../../types/classCode';
 import { describeClassCode } from '../../utils/practice/classCodes/classCode';
+import { ReadingsWarning } from '../shared/classCodes/ReadingsWarning';
 import { useOpenClassCode } from '../shared/classCodes/useOpenClassCode';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { PreviewLayout } from './PreviewLayout';
@@ -28,6 +29,7 @@ export function ClassCodePreview({ content }: { content: ClassCodeContent }): Re
           description="Everyone with this code gets the same one."
         />
       </Card>
+      <ReadingsWarning content={content} />
     </PreviewLayout>
   );
 }
