@@ -5,12 +5,12 @@ export function defineMistake(title: string, message: string): (value: number) =
   return value => ({ value, title, message });
 }
 
-export const swapIndices = defineMistake(
+export const createSwappedIndicesMistake = defineMistake(
   'The indices are swapped',
   'n₁ belongs to the medium that the light starts in, and n₂ to the medium beyond the boundary. Check which one went on top of your fraction.',
 );
 
-export const measureFromSurface = defineMistake(
+export const createSurfaceAngleMistake = defineMistake(
   'An angle was taken from the surface',
   'The formula uses angles from the normal, the line at right angles to the surface. The two kinds of angle add up to a right angle.',
 );
@@ -21,16 +21,16 @@ const createRadiansMistake = defineMistake(
 );
 
 /** Radians mode often gives a negative value, which a student may type without its sign. */
-export function calculateInRadians(value: number): KnownMistake[] {
+export function listRadiansMistakes(value: number): KnownMistake[] {
   return [value, Math.abs(value)].map(createRadiansMistake);
 }
 
-export const omitInverseSine = defineMistake(
+export const createInverseSineMistake = defineMistake(
   'The inverse sine is missing',
   'That is the sine of an angle, not yet the angle. Apply sin⁻¹ to it, with your calculator set to degrees.',
 );
 
-export const invertIndex = defineMistake(
+export const createInvertedIndexMistake = defineMistake(
   'The fraction is upside down',
   'Light is never faster in a material than in a vacuum, so an index cannot be below 1.',
 );

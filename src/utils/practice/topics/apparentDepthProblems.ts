@@ -1,15 +1,15 @@
 import { formatFixed } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
-import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { defineMistake, createInvertedIndexMistake } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, LIQUID_IDS, SOLID_IDS } from '../problemMedia';
 
-const swapDepths = defineMistake(
+const createSwappedDepthsMistake = defineMistake(
   'The depths are swapped',
   'Seen from the air, things look nearer to the surface than they are, so the real depth is the larger one.',
 );
 
-const giveShift = defineMistake(
+const createShiftMistake = defineMistake(
   'That is the difference of the depths',
   'You found how far the image is raised. The question asks for a depth, measured down from the surface.',
 );
@@ -28,8 +28,8 @@ const createApparentDepthProblem: NumericTemplate = ({ pickItem, pickMedium, pic
     values: { refractiveIndex, realDepth },
     media: [liquid],
     mistakes: [
-      swapDepths(realDepth * refractiveIndex),
-      giveShift(realDepth - realDepth / refractiveIndex),
+      createSwappedDepthsMistake(realDepth * refractiveIndex),
+      createShiftMistake(realDepth - realDepth / refractiveIndex),
     ],
   };
 };
@@ -48,8 +48,8 @@ const createRealDepthProblem: NumericTemplate = ({ pickItem, pickMedium, pickNum
     values: { refractiveIndex, apparentDepth },
     media: [water],
     mistakes: [
-      swapDepths(apparentDepth / refractiveIndex),
-      giveShift(apparentDepth * (refractiveIndex - 1)),
+      createSwappedDepthsMistake(apparentDepth / refractiveIndex),
+      createShiftMistake(apparentDepth * (refractiveIndex - 1)),
     ],
   };
 };
@@ -67,7 +67,7 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber 
     unknownId: 'refractiveIndex',
     values: { realDepth, apparentDepth },
     media: [],
-    mistakes: [invertIndex(apparentDepth / realDepth)],
+    mistakes: [createInvertedIndexMistake(apparentDepth / realDepth)],
   };
 };
 

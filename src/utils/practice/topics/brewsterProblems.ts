@@ -5,21 +5,21 @@ import { roundToDecimals } from '../../math/rounding';
 import { computeBrewsterAngle } from '../../optics/fresnel';
 import { AIR_INDEX } from '../../optics/snell';
 import {
-  calculateInRadians,
+  listRadiansMistakes,
   defineMistake,
-  invertIndex,
-  measureFromSurface,
-  swapIndices,
+  createInvertedIndexMistake,
+  createSurfaceAngleMistake,
+  createSwappedIndicesMistake,
 } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, GEM_IDS, GLASS_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
-const giveCriticalAngle = defineMistake(
+const createCriticalAngleMistake = defineMistake(
   'That is the critical angle’s formula',
   'A sine gives the angle at which total internal reflection begins. Brewster’s angle comes from a tangent.',
 );
 
-const omitInverseTangent = defineMistake(
+const createInverseTangentMistake = defineMistake(
   'The inverse tangent is missing',
   'That is the tangent of the angle, not yet the angle. Apply tan⁻¹ to it, with your calculator set to degrees.',
 );
@@ -27,11 +27,11 @@ const omitInverseTangent = defineMistake(
 /** `n1` is below `n2`. */
 function listAngleMistakes(n1: number, n2: number): KnownMistake[] {
   return [
-    giveCriticalAngle(asinDeg(n1 / n2)),
-    swapIndices(computeBrewsterAngle(n2, n1)),
-    measureFromSurface(90 - computeBrewsterAngle(n1, n2)),
-    ...calculateInRadians(Math.atan(n2 / n1)),
-    omitInverseTangent(n2 / n1),
+    createCriticalAngleMistake(asinDeg(n1 / n2)),
+    createSwappedIndicesMistake(computeBrewsterAngle(n2, n1)),
+    createSurfaceAngleMistake(90 - computeBrewsterAngle(n1, n2)),
+    ...listRadiansMistakes(Math.atan(n2 / n1)),
+    createInverseTangentMistake(n2 / n1),
   ];
 }
 
@@ -80,10 +80,10 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
     values: { n1: AIR_INDEX, brewsterAngleDeg },
     media: [],
     mistakes: [
-      giveCriticalAngle(1 / sinDeg(brewsterAngleDeg)),
-      invertIndex(1 / tanDeg(brewsterAngleDeg)),
-      measureFromSurface(tanDeg(90 - brewsterAngleDeg)),
-      ...calculateInRadians(Math.tan(brewsterAngleDeg)),
+      createCriticalAngleMistake(1 / sinDeg(brewsterAngleDeg)),
+      createInvertedIndexMistake(1 / tanDeg(brewsterAngleDeg)),
+      createSurfaceAngleMistake(tanDeg(90 - brewsterAngleDeg)),
+      ...listRadiansMistakes(Math.tan(brewsterAngleDeg)),
     ],
   };
 };

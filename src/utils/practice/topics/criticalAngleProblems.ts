@@ -5,31 +5,31 @@ import { roundToDecimals } from '../../math/rounding';
 import { computeBrewsterAngle } from '../../optics/fresnel';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import {
-  calculateInRadians,
+  listRadiansMistakes,
   defineMistake,
-  invertIndex,
-  measureFromSurface,
-  omitInverseSine,
+  createInvertedIndexMistake,
+  createSurfaceAngleMistake,
+  createInverseSineMistake,
 } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, GEM_IDS, LIQUID_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
-const giveBrewsterAngle = defineMistake(
+const createBrewsterAngleMistake = defineMistake(
   'That is Brewster’s angle',
   'A tangent gives the angle at which a reflection is polarised. The critical angle comes from a sine.',
 );
 
-const assumeAir = defineMistake(
+const createAirIndexMistake = defineMistake(
   'That is the critical angle in air',
   'Here the second medium is a liquid, so its index takes the place of air’s.',
 );
 
 function listAngleMistakes(n1: number, n2: number): KnownMistake[] {
   return [
-    giveBrewsterAngle(computeBrewsterAngle(n1, n2)),
-    measureFromSurface(90 - asinDeg(n2 / n1)),
-    ...calculateInRadians(Math.asin(n2 / n1)),
-    omitInverseSine(n2 / n1),
+    createBrewsterAngleMistake(computeBrewsterAngle(n1, n2)),
+    createSurfaceAngleMistake(90 - asinDeg(n2 / n1)),
+    ...listRadiansMistakes(Math.asin(n2 / n1)),
+    createInverseSineMistake(n2 / n1),
   ];
 }
 
@@ -62,7 +62,7 @@ const createAngleInLiquidProblem: NumericTemplate = ({ pickItem, pickMedium }) =
     unknownId: 'criticalAngleDeg',
     values: { n1, n2 },
     media: [solid, liquid],
-    mistakes: [assumeAir(asinDeg(AIR_INDEX / n1)), ...listAngleMistakes(n1, n2)],
+    mistakes: [createAirIndexMistake(asinDeg(AIR_INDEX / n1)), ...listAngleMistakes(n1, n2)],
   };
 };
 
@@ -83,9 +83,9 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
     values: { n2: AIR_INDEX, criticalAngleDeg },
     media: [],
     mistakes: [
-      invertIndex(sinDeg(criticalAngleDeg)),
-      measureFromSurface(1 / cosDeg(criticalAngleDeg)),
-      ...calculateInRadians(1 / Math.sin(criticalAngleDeg)),
+      createInvertedIndexMistake(sinDeg(criticalAngleDeg)),
+      createSurfaceAngleMistake(1 / cosDeg(criticalAngleDeg)),
+      ...listRadiansMistakes(1 / Math.sin(criticalAngleDeg)),
     ],
   };
 };

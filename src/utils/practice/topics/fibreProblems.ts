@@ -3,26 +3,26 @@ import type { ProblemSource } from '../../../types/practice';
 import { asinDeg } from '../../math/angles';
 import { formatIndex } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
-import { calculateInRadians, defineMistake, omitInverseSine } from '../numeric/mistakes';
+import { listRadiansMistakes, defineMistake, createInverseSineMistake } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
-const giveCriticalAngle = defineMistake(
+const createCriticalAngleMistake = defineMistake(
   'That is the critical angle',
   'It applies at the wall of the core. The question asks for the angle in the air, at the end of the fibre.',
 );
 
-const giveInternalAngle = defineMistake(
+const createInternalAngleMistake = defineMistake(
   'That is the angle inside the core',
   'The ray is also refracted as it enters the end of the fibre, so the angle in the air is larger.',
 );
 
-const omitSquareRoot = defineMistake(
+const createSquareRootMistake = defineMistake(
   'The square root is missing',
   'The difference of the squared indices is the square of the numerical aperture.',
 );
 
-const omitSquares = defineMistake(
+const createSquaringMistake = defineMistake(
   'The indices were not squared',
   'Square each index before you subtract, and take the square root last.',
 );
@@ -58,12 +58,12 @@ const createAcceptanceAngleProblem: NumericTemplate = source => {
     values,
     media,
     mistakes: [
-      giveCriticalAngle(criticalAngleDeg),
-      giveInternalAngle(90 - criticalAngleDeg),
-      omitSquareRoot(asinDeg(squaredAperture)),
-      omitSquares(asinDeg(Math.sqrt(coreIndex - claddingIndex))),
-      omitInverseSine(Math.sqrt(squaredAperture)),
-      ...calculateInRadians(Math.asin(Math.sqrt(squaredAperture))),
+      createCriticalAngleMistake(criticalAngleDeg),
+      createInternalAngleMistake(90 - criticalAngleDeg),
+      createSquareRootMistake(asinDeg(squaredAperture)),
+      createSquaringMistake(asinDeg(Math.sqrt(coreIndex - claddingIndex))),
+      createInverseSineMistake(Math.sqrt(squaredAperture)),
+      ...listRadiansMistakes(Math.asin(Math.sqrt(squaredAperture))),
     ],
   };
 };
@@ -81,8 +81,8 @@ const createNumericalApertureProblem: NumericTemplate = source => {
     values,
     media,
     mistakes: [
-      omitSquareRoot(coreIndex ** 2 - claddingIndex ** 2),
-      omitSquares(Math.sqrt(coreIndex - claddingIndex)),
+      createSquareRootMistake(coreIndex ** 2 - claddingIndex ** 2),
+      createSquaringMistake(Math.sqrt(coreIndex - claddingIndex)),
     ],
   };
 };

@@ -11,12 +11,12 @@ const SHARED_FIELDS = {
   media: [],
 };
 
-const reverseLensKind = defineMistake(
+const createSignMistake = defineMistake(
   'The sign is wrong',
   'The size is right. Power and focal length have the same sign, which is negative for a diverging lens.',
 );
 
-const omitReciprocal = defineMistake(
+const createReciprocalMistake = defineMistake(
   'That is the focal length in metres',
   'The power is one over that: the shorter the focal length, the stronger the lens.',
 );
@@ -28,7 +28,10 @@ function createPowerProblem(focalLength: number): ProblemStatement {
     hint: 'Convert the focal length to metres and give it its sign before you take the reciprocal.',
     unknownId: 'power',
     values: { focalLength },
-    mistakes: [reverseLensKind(-CM_PER_M / focalLength), omitReciprocal(focalLength / CM_PER_M)],
+    mistakes: [
+      createSignMistake(-CM_PER_M / focalLength),
+      createReciprocalMistake(focalLength / CM_PER_M),
+    ],
   };
 }
 
@@ -43,7 +46,7 @@ function createFocalLengthProblem(power: number): ProblemStatement {
     hint: 'One over the power is the focal length in metres.',
     unknownId: 'focalLength',
     values: { power },
-    mistakes: [reverseLensKind(-CM_PER_M / power)],
+    mistakes: [createSignMistake(-CM_PER_M / power)],
   };
 }
 

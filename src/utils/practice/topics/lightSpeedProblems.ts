@@ -1,19 +1,19 @@
 import { formatFixed, SPEED_UNIT, SPEED_UNIT_FACTOR } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
-import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { defineMistake, createInvertedIndexMistake } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, MATERIAL_IDS } from '../problemMedia';
 
 /** In the formula's unit of 10⁸ m/s. */
 const VACUUM_SPEED = SPEED_OF_LIGHT / SPEED_UNIT_FACTOR;
 
-const multiplyByIndex = defineMistake(
+const createMultiplicationMistake = defineMistake(
   'You multiplied c by n',
   'That is faster than light in a vacuum. A material slows light down, so a higher index must give a lower speed.',
 );
 
-const giveVacuumSpeed = defineMistake(
+const createVacuumSpeedMistake = defineMistake(
   'That is the speed in a vacuum',
   'Inside a material light is slower, by the factor that the index gives.',
 );
@@ -31,7 +31,10 @@ const createSpeedProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
     unknownId: 'lightSpeed',
     values: { refractiveIndex },
     media: [medium],
-    mistakes: [multiplyByIndex(VACUUM_SPEED * refractiveIndex), giveVacuumSpeed(VACUUM_SPEED)],
+    mistakes: [
+      createMultiplicationMistake(VACUUM_SPEED * refractiveIndex),
+      createVacuumSpeedMistake(VACUUM_SPEED),
+    ],
   };
 };
 
@@ -47,7 +50,7 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
     unknownId: 'refractiveIndex',
     values: { lightSpeed },
     media: [],
-    mistakes: [invertIndex(lightSpeed / VACUUM_SPEED)],
+    mistakes: [createInvertedIndexMistake(lightSpeed / VACUUM_SPEED)],
   };
 };
 

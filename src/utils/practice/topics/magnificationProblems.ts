@@ -6,17 +6,17 @@ import { describeLens } from './thinLensProblems';
 
 const CONVENTION = 'Upright is positive, and inverted is negative.';
 
-const reverseOrientation = defineMistake(
+const createSignMistake = defineMistake(
   'The sign is wrong',
   'The size is right. With one lens, a real image is inverted and a virtual image is upright.',
 );
 
-const invertRatio = defineMistake(
+const createInvertedRatioMistake = defineMistake(
   'The fraction is upside down',
   'The image distance goes on top: the further the image is from the lens, the larger it is.',
 );
 
-const omitHeight = defineMistake(
+const createMissingHeightMistake = defineMistake(
   'That is the magnification',
   'Multiply it by the height of the object to get the height of the image.',
 );
@@ -38,9 +38,9 @@ function pickConvergingLens(
 
 function listMistakes(magnification: number, objectHeight = 1): KnownMistake[] {
   return [
-    reverseOrientation(-magnification * objectHeight),
-    invertRatio(objectHeight / magnification),
-    invertRatio(Math.abs(objectHeight / magnification)),
+    createSignMistake(-magnification * objectHeight),
+    createInvertedRatioMistake(objectHeight / magnification),
+    createInvertedRatioMistake(Math.abs(objectHeight / magnification)),
   ];
 }
 
@@ -72,7 +72,10 @@ function createHeightProblem(values: LensValues, objectHeight: number): ProblemS
     values: { ...values, objectHeight },
     convention: CONVENTION,
     media: [],
-    mistakes: [...listMistakes(image.magnification, objectHeight), omitHeight(image.magnification)],
+    mistakes: [
+      ...listMistakes(image.magnification, objectHeight),
+      createMissingHeightMistake(image.magnification),
+    ],
   };
 }
 

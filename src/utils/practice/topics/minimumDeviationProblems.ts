@@ -4,30 +4,30 @@ import { roundToDecimals } from '../../math/rounding';
 import { computeMinimumDeviation } from '../../optics/prism';
 import { AIR_INDEX } from '../../optics/snell';
 import {
-  calculateInRadians,
+  listRadiansMistakes,
   defineMistake,
-  invertIndex,
-  omitInverseSine,
+  createInvertedIndexMistake,
+  createInverseSineMistake,
 } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
-const assumeThinPrism = defineMistake(
+const createThinPrismMistake = defineMistake(
   'That is the thin-prism formula',
   'δ = (n − 1)·A holds only for an apex of a few degrees. This prism needs the sines.',
 );
 
-const giveEntryAngle = defineMistake(
+const createEntryAngleMistake = defineMistake(
   'That is the entry angle',
   'You are one step short. The ray is bent equally at both faces, and the deviation is the sum of the two bends.',
 );
 
-const countOneFace = defineMistake(
+const createSingleFaceMistake = defineMistake(
   'That is the bend at one face',
   'The ray is bent again, by the same amount, when it leaves the prism.',
 );
 
-const omitHalves = defineMistake(
+const createHalvingMistake = defineMistake(
   'The angles were not halved',
   'Each face takes half of the apex angle and half of the deviation. The halves are inside the sines, so they do not cancel.',
 );
@@ -47,11 +47,11 @@ const createDeviationProblem: NumericTemplate = ({ pickItem, pickMedium, pickNum
     values: { refractiveIndex, apexDeg, ambientIndex: AIR_INDEX },
     media: [medium],
     mistakes: [
-      assumeThinPrism((refractiveIndex - 1) * apexDeg),
-      omitInverseSine(sinDeg(entryDeg)),
-      giveEntryAngle(entryDeg),
-      countOneFace(entryDeg - apexDeg / 2),
-      ...calculateInRadians(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
+      createThinPrismMistake((refractiveIndex - 1) * apexDeg),
+      createInverseSineMistake(sinDeg(entryDeg)),
+      createEntryAngleMistake(entryDeg),
+      createSingleFaceMistake(entryDeg - apexDeg / 2),
+      ...listRadiansMistakes(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
     ],
   };
 };
@@ -75,10 +75,10 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber 
     values: { deviationDeg, apexDeg, ambientIndex: AIR_INDEX },
     media: [],
     mistakes: [
-      assumeThinPrism(sumDeg / apexDeg),
-      omitHalves(sinDeg(sumDeg) / sinDeg(apexDeg)),
-      invertIndex(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
-      ...calculateInRadians(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
+      createThinPrismMistake(sumDeg / apexDeg),
+      createHalvingMistake(sinDeg(sumDeg) / sinDeg(apexDeg)),
+      createInvertedIndexMistake(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
+      ...listRadiansMistakes(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
     ],
   };
 };

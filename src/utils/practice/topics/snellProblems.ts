@@ -5,17 +5,17 @@ import { formatAngle } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { AIR_INDEX, computeRefractionSine, refractRay } from '../../optics/snell';
 import {
-  calculateInRadians,
+  listRadiansMistakes,
   defineMistake,
-  invertIndex,
-  measureFromSurface,
-  omitInverseSine,
-  swapIndices,
+  createInvertedIndexMistake,
+  createSurfaceAngleMistake,
+  createInverseSineMistake,
+  createSwappedIndicesMistake,
 } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, GEM_IDS, LIQUID_IDS, SOLID_IDS } from '../problemMedia';
 
-const divideAngles = defineMistake(
+const createAngleRatioMistake = defineMistake(
   'That is a ratio of angles',
   'Snell’s law relates the sines of the angles, not the angles themselves. Take the sine first.',
 );
@@ -28,13 +28,15 @@ function listAngleMistakes(
 ): KnownMistake[] {
   const sine = computeRefractionSine(knownIndex, otherIndex, knownDeg);
   return [
-    swapIndices(asinDeg(computeRefractionSine(otherIndex, knownIndex, knownDeg))),
-    divideAngles((knownDeg * knownIndex) / otherIndex),
-    measureFromSurface(asinDeg(computeRefractionSine(knownIndex, otherIndex, 90 - knownDeg))),
-    measureFromSurface(90 - asinDeg(sine)),
-    omitInverseSine(sine),
-    ...calculateInRadians(Math.asin(sine)),
-    ...calculateInRadians(Math.asin((knownIndex * Math.sin(knownDeg)) / otherIndex)),
+    createSwappedIndicesMistake(asinDeg(computeRefractionSine(otherIndex, knownIndex, knownDeg))),
+    createAngleRatioMistake((knownDeg * knownIndex) / otherIndex),
+    createSurfaceAngleMistake(
+      asinDeg(computeRefractionSine(knownIndex, otherIndex, 90 - knownDeg)),
+    ),
+    createSurfaceAngleMistake(90 - asinDeg(sine)),
+    createInverseSineMistake(sine),
+    ...listRadiansMistakes(Math.asin(sine)),
+    ...listRadiansMistakes(Math.asin((knownIndex * Math.sin(knownDeg)) / otherIndex)),
   ];
 }
 
@@ -109,10 +111,10 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber 
     values: { n1: AIR_INDEX, theta1, theta2 },
     media: [],
     mistakes: [
-      invertIndex(sinDeg(theta2) / sinDeg(theta1)),
-      divideAngles(theta1 / theta2),
-      measureFromSurface(cosDeg(theta1) / cosDeg(theta2)),
-      ...calculateInRadians(Math.sin(theta1) / Math.sin(theta2)),
+      createInvertedIndexMistake(sinDeg(theta2) / sinDeg(theta1)),
+      createAngleRatioMistake(theta1 / theta2),
+      createSurfaceAngleMistake(cosDeg(theta1) / cosDeg(theta2)),
+      ...listRadiansMistakes(Math.sin(theta1) / Math.sin(theta2)),
     ],
   };
 };

@@ -8,27 +8,27 @@ import {
 
 const SIGN_CONVENTION = 'Real is positive, and virtual is negative.';
 
-const omitReciprocal = defineMistake(
+const createReciprocalMistake = defineMistake(
   'The last step is missing',
   'The lens equation gives one over the distance. Turn your result upside down.',
 );
 
-const reverseSign = defineMistake(
+const createSignMistake = defineMistake(
   'The sign is wrong',
   'The size is right. A distance is positive when light really passes through the point, and negative when it only seems to.',
 );
 
-const swapOperation = defineMistake(
+const createRearrangementMistake = defineMistake(
   'Check the rearrangement',
   '1/f is the sum of 1/u and 1/v, so finding a distance needs a subtraction and finding f an addition.',
 );
 
-const combineDistances = defineMistake(
+const createPlainDistanceMistake = defineMistake(
   'The distances were used without their reciprocals',
   'The equation links 1/u, 1/v and 1/f. It does not hold for the distances themselves.',
 );
 
-const assumeConverging = defineMistake(
+const createConvergingLensMistake = defineMistake(
   'That is the image in a converging lens',
   'The focal length of a diverging lens is negative.',
 );
@@ -43,10 +43,10 @@ export function describeLens(focalLengthCm: number): string {
 function listDistanceMistakes(focalLength: number, knownDistance: number): KnownMistake[] {
   const vergence = 1 / focalLength - 1 / knownDistance;
   return [
-    omitReciprocal(vergence),
-    reverseSign(-1 / vergence),
-    swapOperation(1 / (1 / focalLength + 1 / knownDistance)),
-    combineDistances(focalLength - knownDistance),
+    createReciprocalMistake(vergence),
+    createSignMistake(-1 / vergence),
+    createRearrangementMistake(1 / (1 / focalLength + 1 / knownDistance)),
+    createPlainDistanceMistake(focalLength - knownDistance),
   ];
 }
 
@@ -100,7 +100,10 @@ const createDivergingProblem: NumericTemplate = ({ pickItem, pickNumber }) => {
       `You look at a page through ${describeLens(focalLength)}, held ${objectDistance} cm above it. What is the image distance?`,
     ]),
     hint: 'A diverging lens has a virtual focus, so put a negative f into the equation.',
-    mistakes: [...fields.mistakes, assumeConverging(1 / (-1 / focalLength - 1 / objectDistance))],
+    mistakes: [
+      ...fields.mistakes,
+      createConvergingLensMistake(1 / (-1 / focalLength - 1 / objectDistance)),
+    ],
   };
 };
 
@@ -134,10 +137,10 @@ const createFocalLengthProblem: NumericTemplate = ({ pickItem, pickNumber }) => 
     values: { objectDistance, imageDistance },
     media: [],
     mistakes: [
-      omitReciprocal(1 / objectDistance + 1 / imageDistance),
-      swapOperation(1 / (1 / imageDistance - 1 / objectDistance)),
-      swapOperation(1 / (1 / objectDistance - 1 / imageDistance)),
-      combineDistances(objectDistance + imageDistance),
+      createReciprocalMistake(1 / objectDistance + 1 / imageDistance),
+      createRearrangementMistake(1 / (1 / imageDistance - 1 / objectDistance)),
+      createRearrangementMistake(1 / (1 / objectDistance - 1 / imageDistance)),
+      createPlainDistanceMistake(objectDistance + imageDistance),
     ],
   };
 };

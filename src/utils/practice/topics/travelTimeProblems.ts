@@ -6,12 +6,12 @@ import { describeWithIndex } from '../problemMedia';
 /** In m/ns, which equals km/µs. */
 const VACUUM_SPEED = SPEED_OF_LIGHT / 1e9;
 
-const multiplyByIndex = defineMistake(
+const createMultiplicationMistake = defineMistake(
   'You multiplied c by n',
   'That makes light faster in the material than in a vacuum. It is slower there, so divide instead.',
 );
 
-const omitIndex = defineMistake(
+const createMissingIndexMistake = defineMistake(
   'The index is missing',
   'That would be right in a vacuum. Find the speed in the material first.',
 );
@@ -30,7 +30,10 @@ const createTimeInWaterProblem: NumericTemplate = ({ pickItem, pickMedium, pickN
     unknownId: 'travelTime',
     values: { refractiveIndex, pathLength },
     media: [water],
-    mistakes: [multiplyByIndex(vacuumTime / refractiveIndex), omitIndex(vacuumTime)],
+    mistakes: [
+      createMultiplicationMistake(vacuumTime / refractiveIndex),
+      createMissingIndexMistake(vacuumTime),
+    ],
   };
 };
 
@@ -49,7 +52,10 @@ const createTimeInFibreProblem: NumericTemplate = ({ pickItem, pickMedium, pickN
     values: { refractiveIndex, pathLength },
     choices: { lengthUnit: 'km', timeUnit: 'µs' },
     media: [glass],
-    mistakes: [multiplyByIndex(vacuumTime / refractiveIndex), omitIndex(vacuumTime)],
+    mistakes: [
+      createMultiplicationMistake(vacuumTime / refractiveIndex),
+      createMissingIndexMistake(vacuumTime),
+    ],
   };
 };
 
@@ -67,7 +73,10 @@ const createDistanceProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumb
     unknownId: 'pathLength',
     values: { refractiveIndex, travelTime },
     media: [medium],
-    mistakes: [multiplyByIndex(vacuumDistance * refractiveIndex), omitIndex(vacuumDistance)],
+    mistakes: [
+      createMultiplicationMistake(vacuumDistance * refractiveIndex),
+      createMissingIndexMistake(vacuumDistance),
+    ],
   };
 };
 

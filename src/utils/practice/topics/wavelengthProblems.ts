@@ -1,6 +1,6 @@
 import { AIR_INDEX } from '../../optics/snell';
 import { computeWavelengthInMedium } from '../../optics/waves';
-import { defineMistake, invertIndex } from '../numeric/mistakes';
+import { defineMistake, createInvertedIndexMistake } from '../numeric/mistakes';
 import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
 import { describeWithIndex, LIQUID_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
@@ -11,17 +11,17 @@ const LIGHT_SOURCES = [
   { name: 'a red laser pointer', wavelengthNm: 650 },
 ];
 
-const invertRatio = defineMistake(
+const createInvertedRatioMistake = defineMistake(
   'The indices are swapped',
   'The frequency stays the same, so the crests are closer together wherever the index is higher. Check which way your answer went.',
 );
 
-const keepWavelength = defineMistake(
+const createConstantWavelengthMistake = defineMistake(
   'The wavelength does change',
   'It is the frequency that stays the same at a boundary. The speed changes, and the wavelength with it.',
 );
 
-const assumeAir = defineMistake(
+const createAirIndexMistake = defineMistake(
   'One index is missing',
   'The wavelength given is the one in the liquid, not in air, so both indices are needed.',
 );
@@ -39,7 +39,10 @@ const createWavelengthFromAirProblem: NumericTemplate = ({ pickItem, pickMedium 
     unknownId: 'wavelength2Nm',
     values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, n2 },
     media: [medium],
-    mistakes: [invertRatio(wavelengthNm * n2), keepWavelength(wavelengthNm)],
+    mistakes: [
+      createInvertedRatioMistake(wavelengthNm * n2),
+      createConstantWavelengthMistake(wavelengthNm),
+    ],
   };
 };
 
@@ -63,9 +66,9 @@ const createWavelengthBetweenMaterialsProblem: NumericTemplate = ({
     values: { n1, wavelength1Nm, n2 },
     media: [liquid, solid],
     mistakes: [
-      invertRatio((wavelength1Nm * n2) / n1),
-      keepWavelength(wavelength1Nm),
-      assumeAir(wavelength1Nm / n2),
+      createInvertedRatioMistake((wavelength1Nm * n2) / n1),
+      createConstantWavelengthMistake(wavelength1Nm),
+      createAirIndexMistake(wavelength1Nm / n2),
     ],
   };
 };
@@ -83,7 +86,7 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
     unknownId: 'n2',
     values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, wavelength2Nm },
     media: [],
-    mistakes: [invertIndex(wavelength2Nm / wavelengthNm)],
+    mistakes: [createInvertedIndexMistake(wavelength2Nm / wavelengthNm)],
   };
 };
 
