@@ -41,3 +41,17 @@ test('entering total internal reflection does not move the slider', async ({ pag
 
   expect(await slider.boundingBox()).toEqual(initialBox);
 });
+
+for (const screenName of ['lab', 'prism']) {
+  test(`the ${screenName} fits a 390×844 phone with a canvas of 310 pt`, async ({ page }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+
+    await page.getByTestId(`tab-${screenName}`).click();
+
+    const canvas = page.getByTestId(`${screenName}-canvas`);
+    await expect.poll(async () => (await canvas.boundingBox())?.y).toBeGreaterThan(100);
+    await expect(page.getByTestId('simulation-footer').last()).toBeInViewport({ ratio: 1 });
+    expect((await canvas.boundingBox())?.height).toBeGreaterThanOrEqual(310);
+  });
+}

@@ -67,3 +67,19 @@ test('a note that disappears from the end of a scrolled page moves no slider', a
   await expect(note).toBeHidden();
   expect(await input.boundingBox()).toEqual(initialBox);
 });
+
+for (const size of [
+  { width: 390, height: 844 },
+  { width: 844, height: 390 },
+]) {
+  test(`the chart opens in view with its button and the note at a width of ${size.width}`, async ({ page }) => {
+    await page.setViewportSize(size);
+    await page.getByTestId('prism-entry-input').fill('10');
+
+    await page.getByRole('switch', { name: 'Chart' }).click();
+
+    await expect(page.getByRole('img', { name: /^Chart/ })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText('Go to minimum deviation')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText(/reflects inside/)).toBeInViewport({ ratio: 0.6 });
+  });
+}

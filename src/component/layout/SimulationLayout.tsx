@@ -1,8 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useInitialScroll } from '../hooks/useInitialScroll';
+import { useRevealScroll } from '../hooks/useRevealScroll';
 import { useLeastHeight } from '../hooks/useLeastHeight';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
@@ -26,8 +26,8 @@ interface SimulationLayoutProps {
   children: ReactNode;
   /** Shown under the controls, or beside them on a tablet in portrait. */
   results?: ReactNode;
-  /** Scrolls `results` into view. It is read only when the layout mounts. */
-  startsAtResults?: boolean;
+  /** Scrolls `results` into view when it becomes true. */
+  revealsResults?: boolean;
   /** Shown last. */
   footer?: ReactNode;
   /** The height that is kept in view for `footer`. */
@@ -52,19 +52,20 @@ export function SimulationLayout({
   toolbar,
   children,
   results,
-  startsAtResults = false,
+  revealsResults = false,
   footer,
   footerHeight = SPACING.sm,
 }: SimulationLayoutProps): ReactElement {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isSmall } = useWindowLayout();
   const { width, height, fontScale } = useWindowDimensions();
   const maxHeight = useHeightAboveKeyboard();
   // A control, an error or a note that appears scrolls the page, and moves nothing above it.
   const [contentHeight, handleContentLayout] = useLeastHeight(
     `${width} ${fontScale} ${minCanvasSize}`,
   );
-  const [scrollsToResults] = useState(startsAtResults);
-  const scrollProps = useInitialScroll(contentHeight);
+  // On a small phone, the footer would push the top of the results out of view.
+  const revealedY = contentHeight && contentHeight + (isSmall ? 0 : footerHeight);
+  const scrollProps = useRevealScroll(revealsResults ? revealedY : undefined);
   const controlsHeight =
     contentHeight && contentHeight + footerHeight + (toolbar ? TOOLBAR_HEIGHT : 0);
   const isLandscape = width > height;
@@ -96,7 +97,7 @@ export function SimulationLayout({
       >
         {toolbar}
         <ScrollPage
-          {...(scrollsToResults && scrollProps)}
+          {...scrollProps}
           enabled={isLandscape}
           contentContainerStyle={styles.content}
         >

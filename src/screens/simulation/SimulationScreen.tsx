@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { useAppSelector } from '../../store/hooks';
-import { selectLessonTask, selectTaskStartCount } from '../../store/inputs/lessonTaskSlice';
+import { selectTaskStartCount } from '../../store/inputs/lessonTaskSlice';
 import { selectExperimentId } from '../../store/inputs/simulationsSlice';
 import type { SimulationResult } from '../../types/simulationResult';
 import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
@@ -36,7 +37,9 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
   const draft = useStoredSimulationDraft(simulationId);
   const { inputs, charts, tables } = draft.committedValues;
   const hasChart = charts.length > 0;
-  const hasTask = useAppSelector(state => selectLessonTask(state, simulationId) !== null);
+  const { isTablet } = useWindowLayout();
+  // On a phone, a chart takes the position of the readouts, so that it and the notes stay in view.
+  const areReadoutsLast = hasChart && !isTablet;
   const taskStartCount = useAppSelector(selectTaskStartCount);
 
   return (
@@ -48,7 +51,7 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
       <LessonTaskBar targetId={simulationId} />
       <SimulationLayout
         key={`${simulationId} ${taskStartCount}`}
-        startsAtResults={hasTask && hasChart}
+        revealsResults={hasChart}
         canvas={<SimulationCanvas draft={draft} />}
         minCanvasSize={getMinCanvasSize(draft.committedValues)}
         toolbar={
@@ -62,11 +65,10 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
             }}
           />
         }
-        // A chart takes the position of the readouts, so that it and the notes stay in view.
-        results={hasChart ? <ChartsCard draft={draft} /> : <ReadoutCard draft={draft} />}
+        results={<>{hasChart && <ChartsCard draft={draft} />}{!areReadoutsLast && <ReadoutCard draft={draft} />}</>}
         footer={
           <SimulationNotes key={`${charts.length} ${tables.length}`} draft={draft}>
-            {hasChart && <ReadoutCard draft={draft} />}
+            {areReadoutsLast && <ReadoutCard draft={draft} />}
             {tables.length > 0 && <TableCards draft={draft} />}
           </SimulationNotes>
         }
