@@ -72,7 +72,9 @@ for (const size of [
   { width: 390, height: 844 },
   { width: 844, height: 390 },
 ]) {
-  test(`the chart opens in view with its button and the note at a width of ${size.width}`, async ({ page }) => {
+  test(`the chart opens in view with its button and the note at a width of ${size.width}`, async ({
+    page,
+  }) => {
     await page.setViewportSize(size);
     await page.getByTestId('prism-entry-input').fill('10');
 

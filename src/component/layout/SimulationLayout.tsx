@@ -96,11 +96,7 @@ export function SimulationLayout({
         }
       >
         {toolbar}
-        <ScrollPage
-          {...scrollProps}
-          enabled={isLandscape}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollPage {...scrollProps} enabled={isLandscape} contentContainerStyle={styles.content}>
           <View
             onLayout={handleContentLayout}
             style={hasTwoColumns ? styles.columns : styles.stack}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Readout } from '../../types/simulationResult';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADII, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
 
 interface ReadoutChipsProps {
@@ -37,7 +37,16 @@ export function ReadoutChips({ readouts, testIDPrefix }: ReadoutChipsProps): Rea
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: SPACING.xs },
+  // The minimum size keeps the row on a line of its own, however many chips it has.
+  row: {
+    minWidth: '55%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    gap: SPACING.xs,
+  },
   chip: {
     overflow: 'hidden',
     paddingHorizontal: 10,

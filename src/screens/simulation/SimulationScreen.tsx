@@ -14,11 +14,11 @@ import { SimulationFields } from '../shared/simulation/SimulationFields';
 import { SimulationToolbar } from '../shared/simulation/SimulationToolbar';
 import { useStoredSimulationDraft } from '../shared/simulation/useSimulationDraft';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { ChartsCard } from './ChartsCard';
+import { ChartsCard } from '../shared/simulation/ChartsCard';
 import { ExperimentPicker } from './ExperimentPicker';
 import { ReadoutCard } from './ReadoutCard';
 import { computeNotesHeight, SimulationNotes } from './SimulationNotes';
-import { TableCards } from './TableCards';
+import { TableCards } from '../shared/simulation/TableCards';
 
 function getMinCanvasSize({ inputs, charts }: SimulationResult): 'small' | 'medium' | 'large' {
   if (inputs.values.showProtractor) {
@@ -65,7 +65,12 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
             }}
           />
         }
-        results={<>{hasChart && <ChartsCard draft={draft} />}{!areReadoutsLast && <ReadoutCard draft={draft} />}</>}
+        results={
+          <>
+            {hasChart && <ChartsCard draft={draft} />}
+            {!areReadoutsLast && <ReadoutCard draft={draft} />}
+          </>
+        }
         footer={
           <SimulationNotes key={`${charts.length} ${tables.length}`} draft={draft}>
             {areReadoutsLast && <ReadoutCard draft={draft} />}

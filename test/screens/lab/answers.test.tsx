@@ -38,6 +38,12 @@ test('the Prism also hides its answers', async () => {
   expect(screen.getByTestId('prism-spread')).toHaveTextContent('?');
 });
 
+test('only the toolbar in view has test IDs', async () => {
+  await openTab('Prism');
+
+  expect(screen.getAllByTestId('tool-answers', { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('every tile of the picker hides its answers', async () => {
   await pressElement(screen.getByTestId('lab-experiment-picker'));
 

@@ -8,10 +8,12 @@ import { ThemeProvider } from '../../../component/theme/ThemeProvider';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppNavigation } from '../useAppNavigation';
 import { ActionLinks } from './ActionLinks';
+import { ChartsCard } from './ChartsCard';
 import { PresentationValues } from './PresentationValues';
 import { SimulationCanvas } from './SimulationCanvas';
 import { SimulationFields } from './SimulationFields';
 import { SimulationToolbar } from './SimulationToolbar';
+import { TableCards } from './TableCards';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
 const TEST_ID_PREFIX = 'presentation';
@@ -26,6 +28,7 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
   const navigation = useAppNavigation();
   // The labels of the presentation variant would cover a small canvas.
   const { isSmall, isShort } = useWindowLayout();
+  const hasChart = draft.committedValues.charts.length > 0;
   const values = <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />;
   return (
     <ThemeProvider preference="dark">
@@ -44,12 +47,14 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
             </>
           }
           minCanvasSize="largest"
+          results={hasChart ? <ChartsCard draft={draft} /> : undefined}
+          revealsResults={hasChart}
+          footer={<TableCards draft={draft} />}
           toolbar={
             <>
               {isShort && <View style={styles.sideValues}>{values}</View>}
               <SimulationToolbar
                 draft={draft}
-                testIDPrefix={`${TEST_ID_PREFIX}-tool`}
                 lastItem={{
                   icon: 'arrow-collapse',
                   label: 'Leave',
@@ -73,6 +78,6 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: CANVAS_COLORS.background },
-  sideValues: { paddingHorizontal: SPACING.md },
+  sideValues: { paddingHorizontal: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Toolbar, type ToolbarItem } from '../../../component/layout/Toolbar';
@@ -9,15 +10,11 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 interface SimulationToolbarProps extends SimulationDraftProps {
   /** Enters or leaves presentation mode. */
   lastItem: ToolbarItem;
-  testIDPrefix?: string;
 }
 
 /** The tools of a simulation, and the row of answer modes that the Answers tool opens. */
-export function SimulationToolbar({
-  draft,
-  lastItem,
-  testIDPrefix = 'tool',
-}: SimulationToolbarProps): ReactElement {
+export function SimulationToolbar({ draft, lastItem }: SimulationToolbarProps): ReactElement {
+  const isFocused = useIsFocused();
   const { values } = draft.committedValues.inputs;
   const [isMoreOpen, setIsMoreOpen] = useState(false);
   const [areModesOpen, setAreModesOpen] = useState(false);
@@ -47,7 +44,8 @@ export function SimulationToolbar({
       <Toolbar
         items={items.map(item => ({
           ...item,
-          testID: `${testIDPrefix}-${item.label.toLowerCase()}`,
+          // Several screens with a toolbar stay mounted, and a test ID must be unique.
+          testID: isFocused ? `tool-${item.label.toLowerCase()}` : undefined,
         }))}
       />
       {areModesOpen && (

@@ -1,16 +1,16 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chart } from '../../component/charts/Chart';
-import { ChartMarker } from '../../component/charts/ChartMarker';
-import { PillButton } from '../../component/controls/PillButton';
-import { useDraftValues } from '../../component/hooks/useDraft';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { Card } from '../../component/layout/Card';
-import { AppText } from '../../component/text/AppText';
-import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
-import type { SimulationAction, SimulationChart } from '../../types/simulationResult';
-import { useRunAction } from '../shared/simulation/useRunAction';
-import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
+import { Chart } from '../../../component/charts/Chart';
+import { ChartMarker } from '../../../component/charts/ChartMarker';
+import { PillButton } from '../../../component/controls/PillButton';
+import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { Card } from '../../../component/layout/Card';
+import { AppText } from '../../../component/text/AppText';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../component/theme/tokens';
+import type { SimulationAction, SimulationChart } from '../../../types/simulationResult';
+import { useRunAction } from './useRunAction';
+import type { SimulationDraftProps } from './useSimulationDraft';
 
 const ChartAction = memo(function ChartAction({
   draft,

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDraftValues } from '../../component/hooks/useDraft';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
-import { AppText } from '../../component/text/AppText';
-import { ColorDot } from '../../component/text/ColorDot';
-import { SPACING } from '../../component/theme/tokens';
-import type { SimulationTable } from '../../types/simulationResult';
-import { expandUnits } from '../../utils/text/speech';
-import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
+import { useDraftValues } from '../../../component/hooks/useDraft';
+import { Card } from '../../../component/layout/Card';
+import { Divider } from '../../../component/layout/Divider';
+import { AppText } from '../../../component/text/AppText';
+import { ColorDot } from '../../../component/text/ColorDot';
+import { SPACING } from '../../../component/theme/tokens';
+import type { SimulationTable } from '../../../types/simulationResult';
+import { expandUnits } from '../../../utils/text/speech';
+import type { SimulationDraftProps } from './useSimulationDraft';
 
 type Row = SimulationTable['rows'][number];
 
