@@ -49,7 +49,6 @@ export interface DiagramContext {
   choices: Choices;
   /** Every known and computed value. */
   values: QuantityValues;
-  isGiven(quantityId: string): boolean;
   /** Returns the medium of the index `variableId`, or air when the formula has no such index. */
   getMedium(variableId: string): Medium;
   /** Labels a quantity in the form's unit and precision. `name` replaces its symbol. */

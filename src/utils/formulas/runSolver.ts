@@ -6,7 +6,7 @@ import { findShortestCandidate, isSameResult } from './intermediateValues';
 import { formatTerm, markIntermediateResult, markResult } from './steps';
 import { isTerminatingDecimal } from './valueText';
 
-export interface SolverTask {
+interface SolverTask {
   model: FormulaModel;
   solve: Solver;
   choices: Choices;

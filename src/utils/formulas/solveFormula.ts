@@ -3,8 +3,6 @@ import type { Medium } from '../../types/material';
 import type { QuantityValues, Solution, SolutionNotice } from '../../types/solution';
 import { validateIndex } from '../forms/numberRules';
 import { createIndexMedium } from '../materials/media';
-import { createDiagramContext } from './diagramContext';
-import { FORMULAS } from './formulas';
 import { roundResult } from './intermediateValues';
 import {
   getKnownVariables,
@@ -14,6 +12,7 @@ import {
   getVariables,
 } from './quantities';
 import { runSolver } from './runSolver';
+import { createSolutionDiagram } from './solutionDiagram';
 
 const INDEX_RANGE_NOTICE: SolutionNotice = {
   tone: 'warning',
@@ -66,6 +65,6 @@ export function solveFormula(
   if (solvedIndex !== undefined && validateIndex(roundResult(solvedIndex)) !== null) {
     return { ...solution, notice: INDEX_RANGE_NOTICE };
   }
-  const context = createDiagramContext({ ...inputs, values: knownValues }, solution, createMedium);
-  return { ...solution, diagram: FORMULAS[inputs.formulaId].createDiagram(context) };
+  const diagram = createSolutionDiagram({ ...inputs, values: knownValues }, solution, createMedium);
+  return { ...solution, diagram };
 }

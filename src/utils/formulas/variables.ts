@@ -19,11 +19,11 @@ export function createAngleRule(validateRange: NumberRule): NumberRule {
 
 export const validateAngle = createAngleRule(validateAngleRange);
 
-export const validateDeviation = createAngleRule(
+const validateDeviation = createAngleRule(
   createRangeRule('Deviation', { min: -180, max: 180 }, '°'),
 );
 
-export function validateIncidence(angleDeg: number): string | null {
+function validateIncidence(angleDeg: number): string | null {
   return angleDeg === 90 ? 'Angle of incidence must be below 90°' : validateAngle(angleDeg);
 }
 

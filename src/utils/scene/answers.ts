@@ -23,6 +23,13 @@ export function markAnswer(answer: AnswerKind, ...parts: ScenePart[]): ScenePart
   );
 }
 
+/** Makes the answer rays of `scene` givens, for a question that works backward from them. */
+export function unmarkAnswerRays(scene: Scene): Scene {
+  return mapFields(scene, elements =>
+    elements.map(element => (element.answer === 'ray' ? { ...element, answer: undefined } : element)),
+  );
+}
+
 function hideValue(label: SceneLabel): SceneLabel {
   const { hiddenText, answer } = label;
   return hiddenText === undefined ? label : { ...label, text: hiddenText, answer: answer && 'ray' };

@@ -57,6 +57,12 @@ describe.each(Object.values(FORMULAS))('the diagram of the $id example', ({ id }
   });
 });
 
+test('a question keeps the refracted ray’s angle when it is given', () => {
+  const scene = buildDiagramScene('snell', 'n2', { n1: 1, theta1: 45, theta2: 30 });
+
+  expect(getLabelTexts(filterAnswers(scene, 'question'))).toContain('θ₂ = 30°');
+});
+
 test('depths in meters are labeled in meters', () => {
   const values = { refractiveIndex: 1.5, realDepth: 12 };
   const scene = buildDiagramScene('apparentDepth', 'apparentDepth', values, { lengthUnit: 'm' });

@@ -70,7 +70,7 @@ export const createThinLensDiagram: DiagramFactory = context => {
 };
 
 /** A parallel beam of half width `beamRadius`, in points, that has its focus at `focusPosition`. */
-export interface FocusedBeam {
+interface FocusedBeam {
   elements: readonly ParaxialElement[];
   focalLength: number;
   focusPosition: number;
@@ -96,7 +96,7 @@ export function drawFocusedBeam(
   ];
 }
 
-export function describeBeam(focalLength: number): string {
+function describeBeam(focalLength: number): string {
   return focalLength > 0
     ? 'Parallel rays converge to the focus.'
     : 'Parallel rays diverge from the focus.';

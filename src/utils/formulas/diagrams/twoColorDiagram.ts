@@ -14,7 +14,7 @@ import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout
 import { convertToTrace } from '../../simulations/boundary/boundaryRays';
 import { drawAngleMark } from './angleMarks';
 import { drawUnlabeledBoundary } from './boundaryDiagrams';
-import { createDrawing } from './diagramParts';
+import { createDrawing, drawCornerLabels } from './diagramParts';
 
 const AIR: MediumTint = { category: 'Gas', refractiveIndex: AIR_INDEX };
 
@@ -86,6 +86,7 @@ export function createTwoColorDiagram(
       markAnswer('ray', drawResults(outcomes, context, viewport), ...outgoingRays),
       drawWhiteRay(drawUnlabeledBoundary({ result: red.result, tints }, viewport)),
       drawAngleMark({ vertex: center, headings, annotation, radius: arcRadius }, viewport),
+      drawCornerLabels('right', ['redIndex', 'violetIndex'], context, viewport),
     ];
   });
 }

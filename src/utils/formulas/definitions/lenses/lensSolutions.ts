@@ -12,7 +12,7 @@ import { getSignConvention } from '../../signConvention';
 import { createSteps, formatQuantity, formatTex } from '../../steps';
 
 /** An equation that gives `numerator` over the unknown. The texts are notation. */
-export interface ReciprocalEquation {
+interface ReciprocalEquation {
   formula: string;
   /** The right side of `formula`, in numbers. */
   substitution: string;

@@ -1,11 +1,14 @@
 import type { CalculatorInputs } from '../../types/calculator';
 import type { Quantity } from '../../types/formula';
+import type { SceneDrawing } from '../../types/lessonFigure';
 import type { Medium } from '../../types/material';
 import type { DiagramContext, QuantityAnnotation, Solution } from '../../types/solution';
 import { createIndexMedium, getMediumLabel } from '../materials/media';
 import { AIR_INDEX } from '../optics/snell';
+import { unmarkAnswerRays } from '../scene/answers';
 import { formatIndex } from '../text/formatting';
 import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
+import { FORMULAS } from './formulas';
 import { getOutputs, getResultQuantities, getVariables } from './quantities';
 import { formatKnownValue, formatResult, isTerminatingDecimal } from './valueText';
 
@@ -14,8 +17,7 @@ function flattenSymbol(symbol: string): string {
   return convertToPlainSymbol(symbol) ?? symbol.replace(/\\text|[_{}]/g, '');
 }
 
-/** `inputs.values` holds exactly the known values, defaults included. */
-export function createDiagramContext(
+function createDiagramContext(
   inputs: CalculatorInputs,
   { results }: Solution,
   createMedium: (refractiveIndex: number) => Medium,
@@ -70,5 +72,23 @@ export function createDiagramContext(
     };
   }
 
-  return { choices: inputs.choices, values, isGiven, getMedium, createAnnotation };
+  return { choices: inputs.choices, values, getMedium, createAnnotation };
+}
+
+/** `inputs.values` holds exactly the known values, defaults included. */
+export function createSolutionDiagram(
+  inputs: CalculatorInputs,
+  solution: Solution,
+  createMedium: (refractiveIndex: number) => Medium,
+): SceneDrawing | undefined {
+  const context = createDiagramContext(inputs, solution, createMedium);
+  const drawing = FORMULAS[inputs.formulaId].createDiagram(context);
+  return drawing && {
+    ...drawing,
+    buildScene(viewport) {
+      const scene = drawing.buildScene(viewport);
+      const hidesGiven = scene.labels.some(({ id, answer }) => answer === 'ray' && id in inputs.values);
+      return hidesGiven ? unmarkAnswerRays(scene) : scene;
+    },
+  };
 }
