@@ -83,12 +83,16 @@ export function createSolutionDiagram(
 ): SceneDrawing | undefined {
   const context = createDiagramContext(inputs, solution, createMedium);
   const drawing = FORMULAS[inputs.formulaId].createDiagram(context);
-  return drawing && {
-    ...drawing,
-    buildScene(viewport) {
-      const scene = drawing.buildScene(viewport);
-      const hidesGiven = scene.labels.some(({ id, answer }) => answer === 'ray' && id in inputs.values);
-      return hidesGiven ? unmarkAnswerRays(scene) : scene;
-    },
-  };
+  return (
+    drawing && {
+      ...drawing,
+      buildScene(viewport) {
+        const scene = drawing.buildScene(viewport);
+        const hidesGiven = scene.labels.some(
+          ({ id, answer }) => answer === 'ray' && id in inputs.values,
+        );
+        return hidesGiven ? unmarkAnswerRays(scene) : scene;
+      },
+    }
+  );
 }

@@ -26,7 +26,9 @@ export function markAnswer(answer: AnswerKind, ...parts: ScenePart[]): ScenePart
 /** Makes the answer rays of `scene` givens, for a question that works backward from them. */
 export function unmarkAnswerRays(scene: Scene): Scene {
   return mapFields(scene, elements =>
-    elements.map(element => (element.answer === 'ray' ? { ...element, answer: undefined } : element)),
+    elements.map(element =>
+      element.answer === 'ray' ? { ...element, answer: undefined } : element,
+    ),
   );
 }
 
