@@ -7,6 +7,8 @@ export interface LightHit {
   incidenceDeg: number;
   /** The refractive index beyond the surface. */
   transmittedIndex: number;
+  /** Makes this hit the protractor's first position. */
+  isMain: boolean;
   /** Returns the path of the partial reflection, from the hit onward. Absent where none is drawn. */
   traceReflection?(): Point[];
 }

@@ -14,12 +14,12 @@ test('a touch drag round the half disc reaches total internal reflection', async
   await expect(page.getByTestId('experiment-refraction')).toHaveText('None');
 });
 
-test('a touch drag takes the eye to straight above the coin', async ({ page }) => {
+test('a touch drag to an oblique view explains the smaller depth', async ({ page }) => {
   await selectExperiment(page, 'depth');
 
-  await dragTouch(page, 'experiment-source', { x: -220, y: 0 });
+  await dragTouch(page, 'experiment-source', { x: 120, y: 0 });
 
-  await expect(page.getByTestId('experiment-apparent-depth')).toHaveText('30.01 cm');
+  await expect(page.getByText(/30.01 cm, holds only from above/)).toBeVisible();
 });
 
 test('every experiment fits a 390×844 phone without scrolling', async ({ page }) => {

@@ -91,7 +91,7 @@ describe('a field in a sheet', () => {
 });
 
 test('a field with negative values uses the decimal pad', async () => {
-  await selectExperiment('lens');
+  await selectExperiment('mirage');
 
   const keyboardTypes = screen
     .getAllByTestId(/^experiment-.*-input$/)

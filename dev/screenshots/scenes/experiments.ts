@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { selectExperiment } from '../../../test/browser/experimentActions';
+import { selectExperiment, toggleInstruments } from '../../../test/browser/experimentActions';
 import { openPreview, pickMaterial, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
@@ -10,10 +10,11 @@ interface ExperimentState {
   /** Material IDs, by control key. */
   materials?: Record<string, string>;
   optionName?: string;
+  toolNames?: string[];
 }
 
 async function openExperiment(page: Page, state: ExperimentState): Promise<void> {
-  const { experimentId, values = {}, materials = {}, optionName } = state;
+  const { experimentId, values = {}, materials = {}, optionName, toolNames } = state;
   await openPreview(page);
   await selectExperiment(page, experimentId);
   for (const [key, materialId] of Object.entries(materials)) {
@@ -26,6 +27,9 @@ async function openExperiment(page: Page, state: ExperimentState): Promise<void>
   if (optionName !== undefined) {
     await page.getByRole('radio', { name: optionName }).click();
   }
+  if (toolNames !== undefined) {
+    await toggleInstruments(page, toolNames);
+  }
 }
 
 const EXPERIMENT_STATES: Record<string, ExperimentState> = {
@@ -35,17 +39,37 @@ const EXPERIMENT_STATES: Record<string, ExperimentState> = {
     values: { incidenceDeg: '89.9', thicknessCm: '15' },
     materials: { below: 'water' },
   },
+  'block-instruments': {
+    experimentId: 'block',
+    toolNames: ['Protractor', 'Waves', 'Partial reflection'],
+  },
   'block-thin': { experimentId: 'block', values: { thicknessCm: '2' } },
   'block-invalid': { experimentId: 'block', values: { thicknessCm: '99' } },
   'half-disc': { experimentId: 'halfDisc' },
-  'half-disc-reflection': { experimentId: 'halfDisc', values: { sourceDeg: '125' } },
+  'half-disc-reflection': {
+    experimentId: 'halfDisc',
+    values: { incidenceDeg: '55' },
+    optionName: 'Curved side',
+  },
+  'half-disc-protractor': {
+    experimentId: 'halfDisc',
+    values: { incidenceDeg: '30' },
+    optionName: 'Curved side',
+    toolNames: ['Protractor'],
+  },
   depth: { experimentId: 'depth' },
-  'depth-from-above': { experimentId: 'depth', values: { viewingDeg: '0' } },
+  'depth-oblique': { experimentId: 'depth', values: { viewingDeg: '45' } },
   fibre: { experimentId: 'fibre' },
   'fibre-leaking': { experimentId: 'fibre', values: { entryDeg: '70' } },
+  'fibre-shallow': { experimentId: 'fibre', values: { entryDeg: '9' } },
+  'fibre-protractor': { experimentId: 'fibre', toolNames: ['Protractor'] },
   lens: { experimentId: 'lens' },
-  'lens-concave': { experimentId: 'lens', values: { curvature: '-20' } },
+  'lens-concave': { experimentId: 'lens', optionName: 'Concave' },
+  'lens-ruler': { experimentId: 'lens', values: { radiusCm: '20' }, toolNames: ['Ruler'] },
   'lens-air-in-water': { experimentId: 'lens', materials: { lens: 'air', surroundings: 'water' } },
+  mirage: { experimentId: 'mirage' },
+  'mirage-superior': { experimentId: 'mirage', values: { roadTemperatureC: '-10' } },
+  'mirage-uniform-air': { experimentId: 'mirage', values: { roadTemperatureC: '15' } },
   raindrop: { experimentId: 'raindrop' },
   'raindrop-secondary': {
     experimentId: 'raindrop',

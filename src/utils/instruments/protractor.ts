@@ -25,12 +25,17 @@ const SCALE_MARGIN = 1.25;
 
 type PathSegment = Scene['lightPath'][number];
 
-/** Returns the segments at whose end the protractor can stand. */
+/** Returns the segments at whose end the protractor can stand, from the main hit onward. */
 export function listProtractorPositions({ lightPath }: Scene, viewport: Viewport): PathSegment[] {
   const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
-  return lightPath.filter(
+  const segments = lightPath.filter(
     ({ hit, end }) => hit !== null && containsRectangle(canvasArea, createSquare(end, 0)),
   );
+  const firstIndex = Math.max(
+    0,
+    segments.findIndex(({ hit }) => hit?.isMain),
+  );
+  return [...segments.slice(firstIndex), ...segments.slice(0, firstIndex)];
 }
 
 /** Returns the index of the protractor position that is nearest to `point`. */

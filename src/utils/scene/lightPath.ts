@@ -7,6 +7,9 @@ import { RAY_COLOR } from '../optics/spectrum';
 import { reflectDirection, type RayHit, type RayTrace } from '../optics/traceRay';
 import { computeDiagonal } from './viewport';
 
+/** Along the normal, a reflection lies under the incoming ray and ends at the lamp. */
+const NORMAL_TOLERANCE_DEG = 1e-6;
+
 export interface LightPathOptions {
   color?: string;
   /**
@@ -14,6 +17,8 @@ export interface LightPathOptions {
    * the first hit has a partial reflection, which leaves the canvas in a straight line.
    */
   traceReflection?(hitIndex: number): RayTrace;
+  /** The hit at which a protractor starts, by default the first. No earlier hit may bend the ray. */
+  mainHitIndex?: number;
 }
 
 /** Returns the points of the hits, and then a point outside the canvas if the ray escapes. */
@@ -35,7 +40,7 @@ export function createLightPath(
   source: Point,
   trace: RayTrace,
   viewport: Viewport,
-  { color = RAY_COLOR, traceReflection }: LightPathOptions = {},
+  { color = RAY_COLOR, traceReflection, mainHitIndex = 0 }: LightPathOptions = {},
 ): ScenePart {
   function convertHit(hit: RayHit, hitIndex: number, direction: Point): LightHit {
     const { point, forwardNormal, incidenceDeg, transmittedIndex } = hit;
@@ -48,8 +53,12 @@ export function createLightPath(
       return [point, movePoint(point, reflected, computeDiagonal(viewport))];
     }
 
-    const hasReflection = hit.kind === 'refracted' && (hitIndex === 0 || traceReflection);
-    const lightHit = { forwardNormal, incidenceDeg, transmittedIndex };
+    const hasReflection =
+      hit.kind === 'refracted' &&
+      incidenceDeg > NORMAL_TOLERANCE_DEG &&
+      (hitIndex === 0 || traceReflection);
+    const isMain = hitIndex === mainHitIndex;
+    const lightHit = { forwardNormal, incidenceDeg, transmittedIndex, isMain };
     return hasReflection ? { ...lightHit, traceReflection: listReflectionPoints } : lightHit;
   }
 
@@ -64,7 +73,7 @@ export function createLightPath(
         createDirection(measureSegment({ start, end }).headingDeg);
       return {
         id: `segment${index}`,
-        answer: index === 0 ? undefined : 'ray',
+        answer: index <= mainHitIndex ? undefined : 'ray',
         start,
         end,
         direction,

@@ -64,24 +64,28 @@ export function drawOutgoingRay(
 
 /**
  * Draws all of `trace`, which is in canvas coordinates and starts at `source`, and offers it to the
- * instruments. Everything after the first hit is an answer.
+ * instruments. Everything after the main hit is an answer.
  */
 export function drawTrace(
   id: string,
   source: Point,
   trace: RayTrace,
   viewport: Viewport,
-  traceReflection?: LightPathOptions['traceReflection'],
+  options: LightPathOptions = {},
 ): ScenePart[] {
   const hitPoints = getHitPoints(trace);
+  const { mainHitIndex = 0 } = options;
   return [
-    drawRayPath(id, [source, ...hitPoints.slice(0, 1)], viewport),
+    drawRayPath(id, [source, ...hitPoints.slice(mainHitIndex, mainHitIndex + 1)], viewport),
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, hitPoints, viewport, { ...DEFAULT_RAY_STYLE, hasArrow: false }),
+      drawRayPath(`${id}-inner`, hitPoints.slice(mainHitIndex), viewport, {
+        ...DEFAULT_RAY_STYLE,
+        hasArrow: false,
+      }),
       trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
     ),
-    createLightPath(source, trace, viewport, { traceReflection }),
+    createLightPath(source, trace, viewport, options),
   ];
 }
 

@@ -51,7 +51,7 @@ test.each([
     'Light in air meets a block of crown glass at 45 degrees, crosses it at 27.7 degrees and leaves into air at 45 degrees, shifted sideways by 3.36 centimetres.',
   ],
   ['halfDisc', /flat face of a half disc of acrylic at 40 degrees, continues at 25.5 degrees/],
-  ['depth', /coin 40 centimetres deep in water .* appears 17.42 centimetres deep/],
+  ['depth', /coin 40 centimetres deep in water .* appears 30.01 centimetres deep/],
   ['fibre', /at 40 degrees and is guided by total internal reflection/],
   ['lens', /convex lens of crown glass and meet at a real focus/],
   ['raindrop', /The rainbow angle is 42.1 degrees/],
@@ -98,12 +98,29 @@ test('a fibre that starts to leak is announced', async () => {
   expect(getAnnouncements().at(-1)).toMatch(/leaks into the cladding/);
 });
 
-test('a negative curvature gives the lens a virtual focus', async () => {
+test('concave faces give the lens a virtual focus', async () => {
   await renderExperiment('lens');
 
-  await typeText('experiment-curvature-input', '-12');
+  await selectOption('Concave');
 
   expect(screen.getByTestId('experiment-focus')).toHaveTextContent('Virtual');
+});
+
+test('a tap on the critical angle of the half disc makes the ray graze', async () => {
+  await renderExperiment('halfDisc');
+  await selectOption('Curved side');
+
+  await pressButton(/Critical angle/);
+
+  expect(screen.getByTestId('experiment-refraction')).toHaveTextContent('90.0°');
+});
+
+test('a road below freezing gives a superior mirage', async () => {
+  await renderExperiment('mirage');
+
+  await typeText('experiment-roadTemperatureC-input', '-10 °C');
+
+  expect(screen.getByTestId('experiment-image-kind')).toHaveTextContent('Superior');
 });
 
 test('two reflections give the secondary rainbow', async () => {
@@ -119,7 +136,7 @@ test('angles have the precision of the settings', async () => {
 
   await selectExperiment('halfDisc');
 
-  expect(screen.getByTestId('experiment-critical-angle')).toHaveTextContent('42.12°');
+  expect(screen.getByTestId('experiment-refraction')).toHaveTextContent('25.54°');
 });
 
 test('a change in presentation mode remains in the Lab', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { traceDepth, VIEWING_RANGE } from '../../../src/utils/simulations/depth/depthModel';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts, RADIANS_PER_DEGREE } from './support';
+import { getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
 
 test('a coin 40 cm deep in index 1.33 appears 30.08 cm deep from above', () => {
   const readouts = getReadouts('depth', { viewingDeg: 0, depthCm: 40 }, { liquid: 1.33 });
@@ -29,4 +29,18 @@ test('an oblique view gives the tangential image', () => {
       expect(imagePosition.y).toBeCloseTo((Math.cos(airAngle) / Math.cos(liquidAngle)) ** 3 / n, 4);
     }),
   );
+});
+
+test('the default view gives 40 cm ÷ 1.333', () => {
+  expect(getReadouts('depth', {})['apparent-depth']).toBe('30.01 cm');
+});
+
+test('a vertical view has no note', () => {
+  expect(traceExperiment('depth', { viewingDeg: 0 }).notes).toEqual([]);
+});
+
+test('an oblique view says why it differs from depth ÷ index', () => {
+  const [note] = traceExperiment('depth', { viewingDeg: 45 }).notes;
+
+  expect(note?.message).toMatch(/Slanting rays bend more.*30\.01 cm/);
 });

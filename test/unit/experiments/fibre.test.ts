@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { MIN_TRACED_LENGTH, traceFibre } from '../../../src/utils/simulations/fibre/fibreModel';
+import { getSceneElement } from '../../support/sceneElements';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts, RADIANS_PER_DEGREE } from './support';
+import {
+  buildPhoneScene,
+  getReadouts,
+  getTargetValue,
+  PHONE_VIEWPORT,
+  RADIANS_PER_DEGREE,
+  traceExperiment,
+} from './support';
 
 const FIBRE = { core: 1.68, cladding: 1.44 };
 
@@ -58,4 +66,45 @@ test('a guided ray is traced to beyond the visible length', () => {
       expect(trace.finalRay.origin.x).toBeGreaterThan(MIN_TRACED_LENGTH);
     }),
   );
+});
+
+// The acceptance angle is asin √(1.522² − 1.458²) = 25.894°.
+describe('a crown glass core', () => {
+  const indices = { core: 1.522, cladding: 1.458 };
+
+  test('shows by extra digits why a ray at 25.9° leaks', () => {
+    expect(getReadouts('fibre', { entryDeg: 25.9 }, indices)).toMatchObject({
+      'acceptance-angle': '25.894°',
+      outcome: 'Leaks',
+    });
+  });
+
+  test('has a grazing ray at the target of its acceptance angle', () => {
+    const entryDeg = getTargetValue(traceExperiment('fibre', {}, indices), 'acceptance-angle');
+
+    expect(getReadouts('fibre', { entryDeg }, indices).outcome).toBe('Grazes');
+  });
+});
+
+test('a leak at 9° from a core of 1.468 into 1.463 crosses half of the cladding in view', () => {
+  const { lightPath } = buildPhoneScene('fibre', { entryDeg: 9 }, { core: 1.468, cladding: 1.463 });
+
+  const { start, end } = getSceneElement(lightPath, 'segment2');
+
+  expect((start.x + end.x) / 2).toBeLessThan(PHONE_VIEWPORT.width);
+});
+
+test('the banner says when a leak is beyond the view', () => {
+  const { labels } = buildPhoneScene('fibre', { entryDeg: 0.5 }, { core: 1.5, cladding: 1.6 });
+
+  expect(getSceneElement(labels, 'banner').text).toBe('Light leaks out further along');
+});
+
+test('Question only frames a guided and a leaking ray alike', () => {
+  const [guided, leaking] = [1.3, 1.463].map(cladding => {
+    const values = { entryDeg: 9, answerMode: 'question' };
+    return buildPhoneScene('fibre', values, { core: 1.468, cladding }).outlines;
+  });
+
+  expect(guided).toEqual(leaking);
 });

@@ -1,3 +1,4 @@
+import type { InputValues } from '../../../src/types/simulation';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../support/sceneElements';
 import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
@@ -37,4 +38,35 @@ test('the entry normal of the block does not change with the angle of incidence'
   );
 
   expect(new Set(normals).size).toBe(1);
+});
+
+test('the raindrop’s exit light and its magnified view are continuous bands', () => {
+  expect(buildPhoneScene('raindrop', {}).bands.map(band => band.id)).toEqual(['exit', 'inset']);
+});
+
+test.each<{ simulationId: string; values: InputValues; hitCount: number }>([
+  { simulationId: 'block', values: {}, hitCount: 2 },
+  { simulationId: 'halfDisc', values: { side: 'flat' }, hitCount: 2 },
+  { simulationId: 'halfDisc', values: { side: 'curved', incidenceDeg: 60 }, hitCount: 3 },
+  { simulationId: 'fibre', values: {}, hitCount: 3 },
+])(
+  'the protractor has $hitCount positions in $simulationId with $values',
+  ({ simulationId, values, hitCount }) => {
+    const { handles } = buildPhoneScene(simulationId, { ...values, showProtractor: true });
+
+    expect(handles.filter(handle => handle.respondsToTap)).toHaveLength(hitCount);
+  },
+);
+
+test('in Question only, the block’s length does not depend on where the ray leaves it', () => {
+  const [dense, thin] = [2, 1.01].map(block => {
+    const { bodies } = buildPhoneScene(
+      'block',
+      { incidenceDeg: 85, answerMode: 'question' },
+      { block },
+    );
+    return bodies.map(body => body.path);
+  });
+
+  expect(dense).toEqual(thin);
 });

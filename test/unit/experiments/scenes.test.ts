@@ -39,9 +39,10 @@ const MAIN_LABEL_IDS: Record<string, string[]> = {
   halfDisc: ['theta1', 'theta2', 'disc'],
   depth: ['coin', 'coin-depth', 'coinImage', 'coinImage-depth'],
   fibre: ['entry', 'wall', 'cone', 'Core', 'Cladding'],
-  lens: ['focus', 'focal-length', 'concave', 'convex'],
+  lens: ['focus', 'focal-length', 'thickness'],
   images: ['object', 'image', 'object-distance', 'image-distance'],
   eye: ['object', 'image', 'retina', 'lens-power', 'object-distance'],
+  mirage: ['tree', 'image', 'road-air', 'wet-road', 'scale'],
   raindrop: ['return', 'inset', 'drop'],
 };
 

@@ -12,10 +12,11 @@ describe('a partial reflection', () => {
   });
 
   test('of 4% is raised to a visible brightness', () => {
-    expect(listReflections([1, 1.5, 0])[0].brightness).toBe(0.1);
+    expect(listReflections([1, 1.5, 5])[0].brightness).toBe(0.1);
   });
 
   test.each<[string, number[], InstrumentSettings]>([
+    ['along the normal', [1, 1.5, 0], {}],
     ['between equal media', [1.5, 1.5, 40], {}],
     ['for p light at Brewster’s angle', [1, Math.sqrt(3), 60], { polarization: 'p' }],
     ['beside a total reflection', [1.5, 1, 60], {}],

@@ -59,7 +59,7 @@ function computeEquilateralDeviation(refractiveIndex: number): number {
 function computeThinFocalLengthCm(radiusCm: number): number {
   const media = { lens: crownGlass, surroundings: getBuiltInMedium('air') };
   const scale = 100;
-  const { focus } = traceLens({ values: { curvature: 100 / (radiusCm * scale) }, media });
+  const { focus } = traceLens({ values: { faces: 'convex', radiusCm: radiusCm * scale }, media });
   return (focus?.focalLengthCm ?? NaN) / scale;
 }
 

@@ -63,7 +63,8 @@ describe.each(SIMULATIONS)('$name', definition => {
       const { readouts } = traceInMode('all');
       const hidden = traceInMode(answerMode);
       const summary = summarizeSimulation({ id: definition.id, ...hidden }, new Map(), 1);
-      const givenNumbers = Object.values(hidden.inputs.values);
+      const indices = Object.values(hidden.tracedMedia).map(medium => medium.refractiveIndex);
+      const givenNumbers = [...Object.values(hidden.inputs.values), ...indices];
       const answers = readouts
         .filter(({ isGiven, value }) => !isGiven && !givenNumbers.includes(parseFloat(value)))
         .map(readout => readout.value);

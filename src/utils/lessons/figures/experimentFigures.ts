@@ -3,7 +3,10 @@ import type { InputChanges } from '../../../types/simulation';
 import { traceBlock } from '../../simulations/block/blockModel';
 import { traceDepth } from '../../simulations/depth/depthModel';
 import { traceFibre, type FibreOutcome } from '../../simulations/fibre/fibreModel';
-import { CURVATURE_RANGE, traceLens, type LensFocus } from '../../simulations/lens/lensModel';
+import { traceLens } from '../../simulations/lens/lensModel';
+import { describeView } from '../../simulations/mirage/describeMirage';
+import { TEMPERATURE_RANGE, traceMirage } from '../../simulations/mirage/mirageModel';
+import { mirageSimulation } from '../../simulations/mirage/mirageSimulation';
 import { traceRaindrop } from '../../simulations/raindrop/raindropModel';
 import { formatInputLength, formatLength } from '../../simulations/definition/readouts';
 import { getDefinition } from '../../simulations/registry/simulations';
@@ -20,16 +23,6 @@ const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
 
 function createDrawing(simulationId: string, inputs: InputChanges): LessonDrawing {
   return { kind: 'simulation', simulation: getDefinition(simulationId).createSimulation(inputs) };
-}
-
-function describeFocus(focus: LensFocus | null): string {
-  if (focus === null) {
-    return 'Flat: the rays stay parallel, as they do through a window.';
-  }
-  const distance = formatLength(Math.abs(focus.focalLengthCm));
-  return focus.kind === 'real'
-    ? `Convex: the focal length is ${distance}. Slide left to flatten the lens, then hollow it out.`
-    : `Concave: the rays seem to spread from a virtual focus ${distance} in front of the lens.`;
 }
 
 export const APPARENT_DEPTH_FIGURE: LessonFigure = {
@@ -73,23 +66,41 @@ export const FIBRE_FIGURE: LessonFigure = {
   },
 };
 
-export const LENS_FIGURE: LessonFigure = {
-  slider: {
-    ...CURVATURE_RANGE,
-    label: 'Curvature (1 ÷ radius)',
-    unit: ' /m',
-    step: 1,
-    initialValue: 15,
-  },
-  computeContent(curvature, getMedium) {
-    const media = { lens: getMedium('crown-glass'), surroundings: getMedium('air') };
-    const inputs = { values: { curvature }, media };
-    return {
-      drawing: createDrawing('lens', inputs),
-      caption: describeFocus(traceLens(inputs).focus),
-    };
-  },
-};
+function createLensFigure(
+  faces: 'convex' | 'concave',
+  describeFocus: (distance: string) => string,
+): LessonFigure {
+  return {
+    slider: {
+      label: 'Radius of each face',
+      unit: ' cm',
+      min: 5,
+      max: 20,
+      step: 1,
+      initialValue: 7,
+    },
+    computeContent(radiusCm, getMedium) {
+      const media = { lens: getMedium('crown-glass'), surroundings: getMedium('air') };
+      const inputs = { values: { faces, radiusCm }, media };
+      const focalLengthCm = traceLens(inputs).focus?.focalLengthCm ?? 0;
+      return {
+        drawing: createDrawing('lens', inputs),
+        caption: describeFocus(formatLength(Math.abs(focalLengthCm))),
+      };
+    },
+  };
+}
+
+export const CONVEX_LENS_FIGURE = createLensFigure(
+  'convex',
+  distance => `Convex: the focal length is ${distance}. Slide right to flatten the lens.`,
+);
+
+export const CONCAVE_LENS_FIGURE = createLensFigure(
+  'concave',
+  distance =>
+    `Concave: the rays seem to spread from a virtual focus ${distance} in front of the lens.`,
+);
 
 export const RAINDROP_FIGURE: LessonFigure = {
   slider: {
@@ -107,6 +118,17 @@ export const RAINDROP_FIGURE: LessonFigure = {
     return {
       drawing: createDrawing('raindrop', inputs),
       caption: `Yellow light comes back at ${formatAngle(returnDeg, 1)}. What is the largest angle that you can reach?`,
+    };
+  },
+};
+
+export const MIRAGE_FIGURE: LessonFigure = {
+  slider: { ...TEMPERATURE_RANGE, label: 'Road temperature', unit: ' °C', initialValue: 38 },
+  computeContent(roadTemperatureC) {
+    const simulation = mirageSimulation.createSimulation({ values: { roadTemperatureC } });
+    return {
+      drawing: { kind: 'simulation', simulation },
+      caption: describeView(traceMirage(simulation.inputs)),
     };
   },
 };

@@ -8,9 +8,11 @@ import {
 import { DISPERSION_CURVE_FIGURE, REFLECTANCE_FIGURE } from './chartFigures';
 import {
   APPARENT_DEPTH_FIGURE,
+  CONCAVE_LENS_FIGURE,
+  CONVEX_LENS_FIGURE,
   FIBRE_FIGURE,
   LATERAL_SHIFT_FIGURE,
-  LENS_FIGURE,
+  MIRAGE_FIGURE,
   RAINDROP_FIGURE,
 } from './experimentFigures';
 import {
@@ -20,7 +22,6 @@ import {
   SPECTACLES_FIGURE,
 } from './imageFigures';
 import { LIGHT_RACE_FIGURE } from './lightRaceFigure';
-import { MIRAGE_FIGURE } from './mirageFigure';
 import { PRISM_DEVIATION_FIGURE, SPECTRUM_FIGURE } from './prismFigures';
 
 /** Keyed by the IDs that the `figure` fences of the lessons contain. */
@@ -37,7 +38,8 @@ export const LESSON_FIGURES: Record<string, LessonFigure> = {
   apparentDepth: APPARENT_DEPTH_FIGURE,
   lateralShift: LATERAL_SHIFT_FIGURE,
   fibre: FIBRE_FIGURE,
-  lens: LENS_FIGURE,
+  convexLens: CONVEX_LENS_FIGURE,
+  concaveLens: CONCAVE_LENS_FIGURE,
   imageFormation: IMAGE_FORMATION_FIGURE,
   screenFocus: SCREEN_FOCUS_FIGURE,
   accommodation: ACCOMMODATION_FIGURE,

@@ -4,6 +4,7 @@ import type { LabelAnchor, ScenePart } from '../../../types/scene';
 import { getMediumLabel } from '../../materials/media';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDimension } from '../../scene/annotations';
+import { markAnswer } from '../../scene/answers';
 import { drawRectangularBody, drawRegion } from '../../scene/bodies';
 import { createRowAnchors, drawRegionName } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
@@ -77,7 +78,7 @@ export function drawBlockMedia(
   const rowOffset = labelFontSize * 1.15;
   // The traced block has no ends, so the drawn one continues off the canvas when the ray does.
   const isRayContained = trace.hits.every(hit => hit.point.x < width - inset);
-  const blockWidth = isRayContained ? width - 2 * inset : width;
+  const area = { x: inset, y: topY, width: width - 2 * inset, height: projection.scale };
 
   function drawName(key: keyof BlockModel['media'], rowYs: readonly number[]): ScenePart {
     return drawRegionName(key, getMediumLabel(media[key]), rowYs, viewport, inset);
@@ -86,11 +87,10 @@ export function drawBlockMedia(
   return [
     drawRegion('above', { x: 0, y: 0, width, height: bottomY }, media.above),
     drawRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
-    drawRectangularBody(
-      'block',
-      { x: inset, y: topY, width: blockWidth, height: projection.scale },
-      media.block,
-    ),
+    drawRectangularBody('block', area, media.block),
+    isRayContained
+      ? {}
+      : markAnswer('ray', drawRectangularBody('long-block', { ...area, width }, media.block)),
     ...drawThickness(values.thicknessCm, inset + labelFontSize * 0.8, projection, viewport),
     drawBlockName(media.block, inset, projection, viewport),
     drawName('above', [topY - rowOffset]),

@@ -2,8 +2,13 @@ import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { SliderRange } from '../../../types/simulation';
 import { computeAngleBetween, computeCrossProduct } from '../../math/vectors';
-import { traceRay, type RayTrace } from '../../optics/traceRay';
-import { aimRayAtOrigin, createHorizontalSurface } from '../definition/modelGeometry';
+import type { RayTrace } from '../../optics/traceRay';
+import {
+  aimRayAtOrigin,
+  createHorizontalSurface,
+  traceLight,
+  type TracedLight,
+} from '../definition/modelGeometry';
 
 export const THICKNESS_RANGE: SliderRange = { min: 2, max: 15, step: 0.1 };
 
@@ -18,11 +23,8 @@ export type BlockExit =
   | { kind: 'deviated'; exitDeg: number; deviationDeg: number };
 
 /** The light enters at the origin, and the unit of length is the block's thickness. */
-export interface BlockModel extends BlockInputs {
+export interface BlockModel extends BlockInputs, TracedLight {
   sourceDirection: Point;
-  trace: RayTrace;
-  /** Traces the same ray, following the partial reflection at `hitIndex`. */
-  traceReflection(hitIndex: number): RayTrace;
   /** Null when the top face reflects all the light. */
   insideDeg: number | null;
   /** Null when no light passes the bottom face. */
@@ -49,19 +51,16 @@ function measureExit(
 export function traceBlock(inputs: BlockInputs): BlockModel {
   const { above, block, below } = inputs.media;
   const sourceRay = aimRayAtOrigin(90 - inputs.values.incidenceDeg, 1);
-  const surfaces = [
+  const light = traceLight(sourceRay, [
     createHorizontalSurface('top', 0, above.refractiveIndex, block.refractiveIndex),
     createHorizontalSurface('bottom', 1, block.refractiveIndex, below.refractiveIndex),
-  ];
-  const trace = traceRay(sourceRay, surfaces);
-  const [entryHit] = trace.hits;
+  ]);
+  const [entryHit] = light.trace.hits;
   return {
     ...inputs,
+    ...light,
     sourceDirection: sourceRay.direction,
-    trace,
-    traceReflection: hitIndex =>
-      traceRay(sourceRay, surfaces, { partialReflectionIndexes: [hitIndex] }),
     insideDeg: entryHit?.kind === 'refracted' ? entryHit.outgoingDeg : null,
-    exit: measureExit(inputs, sourceRay.direction, trace),
+    exit: measureExit(inputs, sourceRay.direction, light.trace),
   };
 }

@@ -14,8 +14,9 @@ import {
 import { computeArcRadius, computeEdgeDistance, locateSource } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
-import { projectTrace, type Projection } from '../../scene/projection';
+import type { Projection } from '../../scene/projection';
 import { drawGlow, drawTrace } from '../../scene/rays';
+import { projectLight } from '../definition/modelGeometry';
 import { formatLength } from '../definition/readouts';
 import { drawSource } from '../../scene/source';
 import { markAnswer } from '../../scene/answers';
@@ -110,14 +111,12 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
   const { viewport, hasHandle } = options;
   const projection = computeBlockProjection(model.values.thicknessCm, viewport, hasHandle);
   const entry = projection.origin;
-  const trace = projectTrace(model.trace, projection);
+  const { trace, traceReflection } = projectLight(model, projection);
   const source = locateSource(entry, model.sourceDirection, options);
   const undeviatedEnd = movePoint(entry, model.sourceDirection, computeDiagonal(viewport) * 0.7);
   const isReflected = trace.hits.some(hit => hit.kind === 'totalInternalReflection');
   const parts = [
-    ...drawTrace('light', source, trace, viewport, hitIndex =>
-      projectTrace(model.traceReflection(hitIndex), projection),
-    ),
+    ...drawTrace('light', source, trace, viewport, { traceReflection }),
     drawGlow('entry', entry, viewport),
     isReflected
       ? drawBanner('Total internal reflection', 'danger', viewport)

@@ -1,4 +1,3 @@
-import type { SimulationNote } from '../../../types/simulationResult';
 import { formatInputAngle } from '../../text/formatting';
 import { AIR, WATER } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
@@ -9,6 +8,7 @@ import {
   WAVELENGTH_TOOL,
   WAVES_TOOL,
 } from '../definition/instrumentTools';
+import { GRAZING_NOTE } from '../definition/readouts';
 import { INCIDENCE_RANGE } from '../definition/sliders';
 import { createBoundaryCharts } from './boundaryCharts';
 import { boundaryCodec } from './boundaryCodec';
@@ -22,13 +22,6 @@ import {
 import { formatBoundaryReadouts } from './boundaryReadouts';
 import { buildBoundaryScene } from './boundaryScene';
 import { describeBoundaryOutcome, describeBoundaryQuestion } from './describeBoundary';
-
-function createNotes({ result }: BoundaryModel): SimulationNote[] {
-  const { refraction } = result;
-  return refraction.kind === 'refracted' && refraction.refractionDeg === 90
-    ? [{ tone: 'info', message: 'A grazing ray carries no energy: 0% is transmitted.' }]
-    : [];
-}
 
 export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bottom', BoundaryModel>(
   {
@@ -85,7 +78,8 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
       source: (point, viewport) => ({ incidenceDeg: computeDraggedIncidence(point, viewport) }),
     },
     formatReadouts: formatBoundaryReadouts,
-    createNotes,
+    createNotes: ({ result: { refraction } }) =>
+      refraction.kind === 'refracted' && refraction.refractionDeg === 90 ? [GRAZING_NOTE] : [],
     createCharts: createBoundaryCharts,
     createActions: ({ media: { top, bottom } }) => [
       {

@@ -51,7 +51,7 @@ export function isControlActive(
 ): boolean {
   return (
     (toolKey === undefined || values[toolKey] === true) &&
-    (choice === undefined || values[choice.key] === choice.value)
+    (choice === undefined || choice.values.some(value => value === values[choice.key]))
   );
 }
 

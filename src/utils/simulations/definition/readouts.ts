@@ -1,8 +1,13 @@
 import type { Medium } from '../../../types/material';
 import type { MediumControl } from '../../../types/simulationControls';
-import type { Readout } from '../../../types/simulationResult';
+import type { Readout, SimulationNote } from '../../../types/simulationResult';
 import { formatAngle, formatDecimal, formatFixed, formatIndex } from '../../text/formatting';
 import { roundToDecimals, roundToSignificant } from '../../math/rounding';
+
+export const GRAZING_NOTE: SimulationNote = {
+  tone: 'info',
+  message: 'A grazing ray carries no energy: 0% is transmitted.',
+};
 
 /** Formats a computed length with two decimals, or with two significant figures below 0.1 cm. */
 export function formatLength(lengthCm: number): string {

@@ -1,6 +1,7 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { SliderRange } from '../../../types/simulation';
+import { cosDeg } from '../../math/angles';
 import { scaleVector } from '../../math/vectors';
 import { AIR_INDEX } from '../../optics/snell';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
@@ -15,7 +16,7 @@ export const DEPTH_RANGE: SliderRange = { min: 10, max: 60, step: 1 };
 export const COIN_POSITION: Point = { x: 0, y: 1 };
 
 // Each is the angle between the line of sight and a ray to one side of it.
-const DRAWN_SPREAD_DEG = 2.5;
+const DRAWN_SPREAD_DEG = { vertical: 5.5, min: 2 };
 const MEASURED_SPREAD_DEG = 0.02;
 
 export interface DepthInputs {
@@ -52,6 +53,9 @@ export function traceDepth(inputs: DepthInputs): DepthModel {
     return traceCoinRay(inputs.media.liquid, viewingDeg + offsetDeg);
   }
 
+  // In an oblique view, rays that are far apart would not seem to start at one point.
+  const { vertical, min } = DRAWN_SPREAD_DEG;
+  const spreadDeg = Math.max(min, vertical * cosDeg(viewingDeg) ** 2);
   // The image is where two neighboring rays in the plane of the drawing seem to start.
   const imagePosition =
     intersectLines(
@@ -61,7 +65,7 @@ export function traceDepth(inputs: DepthInputs): DepthModel {
   return {
     ...inputs,
     centralTrace: traceOffsetRay(0),
-    edgeTraces: [-DRAWN_SPREAD_DEG, DRAWN_SPREAD_DEG].map(traceOffsetRay),
+    edgeTraces: [-spreadDeg, spreadDeg].map(traceOffsetRay),
     imagePosition,
     apparentDepthCm: imagePosition.y * depthCm,
   };

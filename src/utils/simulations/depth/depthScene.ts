@@ -6,9 +6,14 @@ import { getMediumLabel } from '../../materials/media';
 import { clampValue } from '../../math/rounding';
 import { RAY_COLOR } from '../../optics/spectrum';
 import { AIR } from '../definition/defaultMedia';
-import { drawDashedLine, drawDimension } from '../../scene/annotations';
+import {
+  drawDashedLine,
+  drawDimension,
+  drawNormal,
+  drawRefractedAngle,
+} from '../../scene/annotations';
 import { drawRegion } from '../../scene/bodies';
-import { computeContentArea } from '../../scene/canvasLayout';
+import { computeArcRadius, computeContentArea } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround, drawRegionName } from '../../scene/labels';
 import { createLightPath } from '../../scene/lightPath';
@@ -17,16 +22,21 @@ import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays
 import { formatInputLength, formatLength } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { drawHandle } from '../../scene/source';
+import { formatInputAngle } from '../../text/formatting';
 import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type DepthModel } from './depthModel';
 
 const SCALE_GAP = 10;
+/** The arc of a smaller viewing angle would lie between the two rays. */
+const MIN_MARKED_DEG = 10;
 
 /** The coin or its image. */
 interface DepthObject {
   shape: 'coin' | 'coinImage';
   name: string;
   position: Point;
+  /** The side on which `name` is. */
+  nameHeadingDeg: number;
   depthText: string;
   hiddenText?: string;
   tone: SceneTone;
@@ -69,9 +79,24 @@ function drawLight(
   });
 }
 
+function drawViewingAngle(
+  { values, centralTrace }: DepthModel,
+  layout: DepthLayout,
+  { viewport, precision }: DrawingOptions,
+): ScenePart[] {
+  const [hit] = projectTrace(centralTrace, layout).hits;
+  if (hit === undefined || values.viewingDeg < MIN_MARKED_DEG) {
+    return [];
+  }
+  const radius = computeArcRadius(viewport);
+  const text = formatInputAngle(values.viewingDeg, precision);
+  const angle = { id: 'viewing', tone: 'refraction', variant: 'name', text, radius } as const;
+  return [drawNormal(hit, radius * 1.3), drawRefractedAngle(hit, angle, viewport)];
+}
+
 /** Draws `object` with its name, and its depth on a scale to the left. */
 function drawObject(
-  { shape, name, position, depthText, hiddenText, tone }: DepthObject,
+  { shape, name, position, nameHeadingDeg, depthText, hiddenText, tone }: DepthObject,
   layout: DepthLayout,
   viewport: Viewport,
 ): ScenePart[] {
@@ -99,19 +124,21 @@ function drawObject(
     ),
     drawLabelAround(
       { id: shape, text: name, tone, variant: 'name' },
-      { center, radius: radius * 0.4, headingDeg: shape === 'coin' ? 90 : -95 },
+      { center, radius: radius * 0.4, headingDeg: nameHeadingDeg },
       viewport,
     ),
   ];
 }
 
-export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: DrawingOptions): Scene {
+export function buildDepthScene(model: DepthModel, options: DrawingOptions): Scene {
+  const { viewport, hasHandle } = options;
   const { centralTrace, values, imagePosition, apparentDepthCm } = model;
   const layout = computeDepthLayout(centralTrace.finalRay, values.depthCm, viewport, hasHandle);
   const coin: DepthObject = {
     shape: 'coin',
     name: 'Coin',
     position: COIN_POSITION,
+    nameHeadingDeg: 90,
     depthText: formatInputLength(values.depthCm),
     tone: 'incidence',
   };
@@ -119,6 +146,8 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
     shape: 'coinImage',
     name: 'Image',
     position: imagePosition,
+    // The rays of a steep view are above the image.
+    nameHeadingDeg: values.viewingDeg < 25 ? 0 : -95,
     depthText: formatLength(apparentDepthCm),
     hiddenText: '?',
     tone: 'refraction',
@@ -129,6 +158,7 @@ export function buildDepthScene(model: DepthModel, { viewport, hasHandle }: Draw
     model.media.liquid.refractiveIndex === AIR.refractiveIndex
       ? {}
       : markAnswer('ray', ...drawObject(image, layout, viewport)),
+    markAnswer('ray', ...drawViewingAngle(model, layout, options)),
     {
       markers: [
         { id: 'eye', shape: 'eye', center: layout.eye, radius: layout.eyeRadius, color: RAY_COLOR },

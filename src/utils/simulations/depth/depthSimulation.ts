@@ -1,4 +1,4 @@
-import type { Readout } from '../../../types/simulationResult';
+import type { Readout, SimulationNote } from '../../../types/simulationResult';
 import { describeMedium } from '../../materials/media';
 import { formatFixed, formatSpokenAngle } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
@@ -42,6 +42,14 @@ function formatReadouts(
   ];
 }
 
+/** Explains an apparent depth that differs from the textbook's real depth ÷ index. */
+function createNotes({ values, media, apparentDepthCm }: DepthModel): SimulationNote[] {
+  const verticalDepth = formatLength(values.depthCm / media.liquid.refractiveIndex);
+  const message = `Slanting rays bend more, so the image rises. Depth ÷ index, ${verticalDepth}, holds only from above.`;
+  const isOblique = values.viewingDeg > 0 && formatLength(apparentDepthCm) !== verticalDepth;
+  return isOblique ? [{ tone: 'info', message }] : [];
+}
+
 function describeQuestion({ values, media }: DepthModel): string {
   const view =
     values.viewingDeg === 0
@@ -65,8 +73,8 @@ export const depthSimulation = defineSimulation<
   name: 'Depth',
   tile: { group: 'In nature', summary: 'Why pools look shallow' },
   suggestion:
-    'Drag the eye straight above the coin. The depth ratio, real ÷ apparent, is then the index.',
-  defaultInputs: { values: { viewingDeg: 45, depthCm: 40 }, media: { liquid: WATER } },
+    'From straight above, real ÷ apparent depth is the index. Drag the eye aside: does that still hold?',
+  defaultInputs: { values: { viewingDeg: 0, depthCm: 40 }, media: { liquid: WATER } },
   sliders: [
     { key: 'viewingDeg', label: 'Viewing angle', unit: '°', range: VIEWING_RANGE },
     {
@@ -82,6 +90,7 @@ export const depthSimulation = defineSimulation<
   tools: [WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceDepth,
   formatReadouts,
+  createNotes,
   describeQuestion,
   describeOutcome,
   buildScene: buildDepthScene,

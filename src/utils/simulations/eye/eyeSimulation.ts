@@ -25,7 +25,7 @@ function createEyeSlider(
 ): Omit<SliderControl, 'key' | 'label' | 'range'> {
   return {
     toolKey: 'isEyeAdjustable',
-    choice: { key: 'eyeKind', value: eyeKind },
+    choice: { key: 'eyeKind', values: [eyeKind] },
     unit: ' cm',
     decimalCount: 0,
   };

@@ -12,21 +12,27 @@ const NAME_FRACTIONS = [0.95, 0.88, 0.8, 0.65, 0.5, 0.35];
 export function drawFibreLayers(
   { media }: FibreModel,
   { origin, scale }: Projection,
-  { width }: Viewport,
+  { width, labelFontSize }: Viewport,
 ): ScenePart[] {
   function computeLayerArea(radius: number): Rectangle {
     return { x: origin.x, y: origin.y - radius * scale, width, height: 2 * radius * scale };
   }
 
-  function drawLayerName(text: string, offsets: readonly number[]): ScenePart {
+  /** A name that does not fit in its layer is outside the fibre, on the side of `offset`. */
+  function drawLayerName(text: string, offset: number): ScenePart {
     const anchors = NAME_FRACTIONS.flatMap(fraction =>
-      offsets.map((offset): LabelAnchor => ({
+      [1, -1].map((side): LabelAnchor => ({
         x: origin.x + (width - origin.x) * fraction,
-        y: origin.y + offset * scale,
+        y: origin.y + side * offset * scale,
         alignment: 'right',
       })),
     );
-    return { labels: [{ id: text, text, tone: 'neutral', variant: 'name', anchors }] };
+    const leaderTarget = { x: width - labelFontSize * 3.2, y: origin.y + offset * scale };
+    const outsideY = origin.y + Math.sign(offset) * (JACKET_RADIUS * scale + labelFontSize * 1.3);
+    anchors.push({ x: leaderTarget.x, y: outsideY, alignment: 'center', hasLeader: true });
+    return {
+      labels: [{ id: text, text, tone: 'neutral', variant: 'name', anchors, leaderTarget }],
+    };
   }
 
   const indexStep = media.core.refractiveIndex - media.cladding.refractiveIndex;
@@ -37,7 +43,7 @@ export function drawFibreLayers(
       isFaint: indexStep > 0,
     }),
     drawRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
-    drawLayerName('Cladding', [-claddingOffset, claddingOffset]),
-    drawLayerName('Core', [-0.45, 0.45, -0.4, 0.4]),
+    drawLayerName('Cladding', -claddingOffset),
+    drawLayerName('Core', 0.42),
   ];
 }

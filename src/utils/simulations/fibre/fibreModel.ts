@@ -3,9 +3,16 @@ import type { Medium } from '../../../types/material';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import { traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
-import { aimRayAtOrigin, createHorizontalSurface } from '../definition/modelGeometry';
+import {
+  aimRayAtOrigin,
+  createHorizontalSurface,
+  mapTraces,
+  traceLight,
+  type TracedLight,
+} from '../definition/modelGeometry';
 
 export const CLADDING_RADIUS = 2.2;
+const JACKET_ID = 'jacket';
 const MAX_HIT_COUNT = 18;
 /** A guided ray is at most 45° from the axis, so its trace is at least this long. */
 export const MIN_TRACED_LENGTH = 2 * (MAX_HIT_COUNT - 2);
@@ -21,11 +28,12 @@ export interface FibreInputs {
 /** An `axial` ray never meets the wall, and a `grazing` ray meets it at the critical angle. */
 export type FibreOutcome = 'axial' | 'guided' | 'grazing' | 'leaking';
 
-/** The middle of the end face is the origin, and the unit of length is the core's radius. */
-export interface FibreModel extends FibreInputs {
+/**
+ * The middle of the end face is the origin, and the unit of length is the core's radius.
+ * The hits are the end face, then the wall. A leaking ray's last hit is the absorbing jacket.
+ */
+export interface FibreModel extends FibreInputs, TracedLight {
   sourceDirection: Point;
-  /** The hits are the end face, then the wall. A leaking ray's last hit is the absorbing jacket. */
-  trace: RayTrace;
   outcome: FibreOutcome;
   /** Both are null when the cladding's index is not below the core's. */
   criticalAngleDeg: number | null;
@@ -49,6 +57,10 @@ function traceAcceptanceAngle(endFace: Surface, criticalAngleDeg: number): numbe
   return hit?.kind === 'refracted' ? hit.outgoingDeg : 90;
 }
 
+function absorbAtJacket(trace: RayTrace): RayTrace {
+  return trace.hits.at(-1)?.surfaceId === JACKET_ID ? { ...trace, kind: 'absorbed' } : trace;
+}
+
 function classifyOutcome(wallHit: RayHit | undefined): FibreOutcome {
   if (wallHit === undefined) {
     return 'axial';
@@ -67,16 +79,17 @@ export function traceFibre(inputs: FibreInputs): FibreModel {
     endFace,
     createHorizontalSurface('top-wall', -1, claddingIndex, coreIndex),
     createHorizontalSurface('bottom-wall', 1, coreIndex, claddingIndex),
-    createHorizontalSurface('jacket', CLADDING_RADIUS, claddingIndex, claddingIndex),
+    createHorizontalSurface(JACKET_ID, -CLADDING_RADIUS, claddingIndex, claddingIndex),
+    createHorizontalSurface(JACKET_ID, CLADDING_RADIUS, claddingIndex, claddingIndex),
   ];
   const sourceRay = aimRayAtOrigin(inputs.values.entryDeg, SOURCE_DISTANCE);
-  const trace = traceRay(sourceRay, surfaces, { maxHitCount: MAX_HIT_COUNT });
+  const light = mapTraces(traceLight(sourceRay, surfaces, MAX_HIT_COUNT), absorbAtJacket);
   const criticalAngleDeg = computeCriticalAngle(coreIndex, claddingIndex);
   return {
     ...inputs,
+    ...light,
     sourceDirection: sourceRay.direction,
-    trace,
-    outcome: classifyOutcome(trace.hits[1]),
+    outcome: classifyOutcome(light.trace.hits[1]),
     criticalAngleDeg,
     acceptanceDeg:
       criticalAngleDeg === null ? null : traceAcceptanceAngle(endFace, criticalAngleDeg),

@@ -1,17 +1,16 @@
 import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
-import { getPolarPoint, movePoint } from '../../math/vectors';
+import { computeSourceRadius, drawSource } from '../../scene/source';
+import { getPolarPoint } from '../../math/vectors';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawDashedLine, drawIncomingAngle, drawNormal } from '../../scene/annotations';
 import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
-import { projectTrace } from '../../scene/projection';
 import { drawGlow, drawTrace } from '../../scene/rays';
-import { RIGHT } from '../definition/modelGeometry';
+import { projectLight } from '../definition/modelGeometry';
 import { markAnswer } from '../../scene/answers';
 import { drawFibreLayers } from './fibreLayers';
 import { computeFibreProjection } from './fibreLayout';
@@ -49,7 +48,6 @@ function drawAcceptanceCone(
   ];
 }
 
-/** The cone leaves no room beside the arc, so the label is where the ray crosses the cone's rim. */
 function drawEntryAngle(
   { values, sourceDirection }: FibreModel,
   { hits: [hit] }: RayTrace,
@@ -64,15 +62,7 @@ function drawEntryAngle(
   const text = hasHandle
     ? formatInputAngle(values.entryDeg, precision)
     : formatAngle(values.entryDeg, precision);
-  const target = {
-    center: movePoint(hit.point, sourceDirection, -computeConeRadius(hit.point, hasHandle)),
-    radius: hasHandle ? HANDLE_RADIUS : 0,
-    headingDeg: values.entryDeg < 55 ? -90 : 180,
-  };
-  return [
-    drawIncomingAngle(hit, sourceDirection, { ...angle, radius }, viewport),
-    drawLabelAround({ ...angle, text, variant: 'value' }, target, viewport),
-  ];
+  return [drawIncomingAngle(hit, sourceDirection, { ...angle, text, radius }, viewport)];
 }
 
 function drawWallAngle(
@@ -83,49 +73,36 @@ function drawWallAngle(
   if (entryHit === undefined || wallHit === undefined || wallHit.point.x > viewport.width) {
     return [];
   }
-  const angle = { id: 'wall', tone: 'refraction' } as const;
+  const angle = { id: 'wall', tone: 'refraction', hiddenText: '?' } as const;
   const text = formatAngle(wallHit.incidenceDeg, precision);
-  const targets = [
-    { center: wallHit.point, radius: coreRadius * 0.85, headingDeg: -75, side: RIGHT },
-    { center: wallHit.point, radius: coreRadius * 0.25, headingDeg: 50 },
-  ];
+  const radius = Math.max(coreRadius * 0.85, viewport.labelFontSize);
   return [
-    drawNormal(wallHit, coreRadius * 1.15),
-    drawIncomingAngle(
-      wallHit,
-      entryHit.outgoingDirection,
-      { ...angle, radius: coreRadius * 0.85 },
-      viewport,
-    ),
-    drawLabelAround({ ...angle, text, hiddenText: '?', variant: 'value' }, targets, viewport),
+    drawNormal(wallHit, radius * 1.35),
+    drawIncomingAngle(wallHit, entryHit.outgoingDirection, { ...angle, text, radius }, viewport),
   ];
 }
 
-function drawLight(
-  { outcome }: FibreModel,
-  source: Point,
-  trace: RayTrace,
+function drawLeak(
+  { hits, finalRay }: RayTrace,
   { viewport, hasHandle }: DrawingOptions,
 ): ScenePart[] {
-  if (outcome !== 'leaking') {
-    return drawTrace('light', source, trace, viewport);
-  }
+  const isInView = (hits[1]?.point.x ?? 0) < viewport.width;
+  const text = isInView ? 'Light leaks out' : 'Light leaks out further along';
   return [
-    // The jacket absorbs the light, so the trace ends at its last hit.
-    ...drawTrace('light', source, { ...trace, kind: 'truncated' }, viewport),
-    markAnswer('ray', drawGlow('jacket', trace.finalRay.origin, viewport)),
-    hasHandle ? drawBanner('Light leaks out', 'incidence', viewport) : {},
+    markAnswer('ray', drawGlow('jacket', finalRay.origin, viewport)),
+    hasHandle ? drawBanner(text, 'incidence', viewport) : {},
   ];
 }
 
 export function buildFibreScene(model: FibreModel, options: DrawingOptions): Scene {
   const { viewport, hasHandle } = options;
-  const projection = computeFibreProjection(viewport, hasHandle);
+  const projection = computeFibreProjection(model, viewport, hasHandle);
   const entry = projection.origin;
-  const trace = projectTrace(model.trace, projection);
+  const { trace, traceReflection } = projectLight(model, projection);
   const source = locateSource(entry, model.sourceDirection, options);
   const parts = [
-    ...drawLight(model, source, trace, options),
+    ...drawTrace('light', source, trace, viewport, { traceReflection }),
+    ...(model.outcome === 'leaking' ? drawLeak(trace, options) : []),
     drawGlow('entry', entry, viewport),
     drawDashedLine('axis', { x: 0, y: entry.y }, entry),
     ...drawEntryAngle(model, trace, options),

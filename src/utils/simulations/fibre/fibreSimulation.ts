@@ -8,7 +8,7 @@ import {
   PROTRACTOR_TOOL,
   WAVELENGTH_TOOL,
 } from '../definition/instrumentTools';
-import { createAngleReadout, createTargetReadout } from '../definition/readouts';
+import { createAngleReadout, createTargetReadout, GRAZING_NOTE } from '../definition/readouts';
 import { INCIDENCE_RANGE } from '../definition/sliders';
 import { computeDraggedFibreEntry } from './fibreLayout';
 import { traceFibre, type FibreInputs, type FibreModel, type FibreOutcome } from './fibreModel';
@@ -83,6 +83,7 @@ export const fibreSimulation = defineSimulation<
   tools: [PROTRACTOR_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceFibre,
   formatReadouts,
+  createNotes: ({ outcome }) => (outcome === 'grazing' ? [GRAZING_NOTE] : []),
   describeQuestion,
   describeOutcome,
   buildScene: buildFibreScene,

@@ -3,25 +3,33 @@ import type { Medium } from '../../../types/material';
 import { computeDistance } from '../../math/vectors';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
-import { traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
-import { aimRayAtOrigin, LEFT, ORIGIN, RIGHT } from '../definition/modelGeometry';
+import type { RayHit } from '../../optics/traceRay';
+import {
+  aimRayAtOrigin,
+  LEFT,
+  ORIGIN,
+  RIGHT,
+  traceLight,
+  type TracedLight,
+} from '../definition/modelGeometry';
 
 const CENTER_TOLERANCE = 1e-3;
 
+/** The side of the disc on which the lamp stands. */
+export type DiscSide = 'flat' | 'curved';
+
 export interface HalfDiscInputs {
-  /** `sourceDeg` is counterclockwise from above the flat face. The curved face spans 90 to 270. */
-  values: Record<'sourceDeg', number>;
+  /** `incidenceDeg` is at the flat face, which light from the curved side meets from inside. */
+  values: { side: DiscSide; incidenceDeg: number };
   media: Record<'disc', Medium>;
 }
 
 /** The middle of the flat face is the origin, and the unit of length is the disc's radius. */
-export interface HalfDiscModel extends HalfDiscInputs {
+export interface HalfDiscModel extends HalfDiscInputs, TracedLight {
   sourceDirection: Point;
-  trace: RayTrace;
   /** Null for light along the flat face. */
   centerHit: RayHit | null;
-  /** The light reaches the flat face from inside the disc. */
-  isLeaving: boolean;
+  /** Null from the flat side, where light enters the denser medium. */
   criticalAngleDeg: number | null;
 }
 
@@ -42,30 +50,25 @@ function createSurfaces(discIndex: number): Surface[] {
 }
 
 export function traceHalfDisc(inputs: HalfDiscInputs): HalfDiscModel {
+  const { side, incidenceDeg } = inputs.values;
   const discIndex = inputs.media.disc.refractiveIndex;
-  const surfaces = createSurfaces(discIndex);
-  const sourceRay = aimRayAtOrigin(90 - inputs.values.sourceDeg, 2);
-  const trace = traceRay(sourceRay, surfaces);
-  const centerIndex = trace.hits.findIndex(
+  const sourceRay = aimRayAtOrigin(side === 'flat' ? 90 - incidenceDeg : incidenceDeg - 90, 2);
+  const light = traceLight(sourceRay, createSurfaces(discIndex));
+  const centerHit = light.trace.hits.find(
     hit => computeDistance(hit.point, ORIGIN) < CENTER_TOLERANCE,
   );
-  const centerHit = trace.hits[centerIndex] ?? null;
-  const isLeaving = centerIndex > 0;
-
   return {
     ...inputs,
+    ...light,
     sourceDirection: sourceRay.direction,
-    trace,
-    centerHit,
-    isLeaving,
-    criticalAngleDeg: computeCriticalAngle(discIndex, AIR_INDEX),
+    centerHit: centerHit ?? null,
+    criticalAngleDeg: side === 'curved' ? computeCriticalAngle(discIndex, AIR_INDEX) : null,
   };
 }
 
-/** Returns the nearer of the two values of `sourceDeg` that give the critical angle. */
-export function getCriticalSourceDeg({ values, criticalAngleDeg }: HalfDiscModel): number | null {
-  if (criticalAngleDeg === null) {
-    return null;
-  }
-  return values.sourceDeg <= 180 ? 180 - criticalAngleDeg : 180 + criticalAngleDeg;
+/** `sourceDeg` is the lamp's angle from the flat face's outward normal, in [0, 180]. */
+export function convertSourceAngle(sourceDeg: number): HalfDiscInputs['values'] {
+  return sourceDeg <= 90
+    ? { side: 'flat', incidenceDeg: sourceDeg }
+    : { side: 'curved', incidenceDeg: 180 - sourceDeg };
 }

@@ -1,13 +1,13 @@
 import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import { atan2Deg, UP_DEG } from '../../math/angles';
+import { atan2Deg, DOWN_DEG } from '../../math/angles';
 import { createChords } from '../../math/chords';
 import { createArcPath } from '../../scene/paths';
 import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
-import { getPolarPoint } from '../../math/vectors';
+import { createDirection, getPolarPoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
-import { formatAngle } from '../../text/formatting';
+import { formatAngle, formatInputAngle } from '../../text/formatting';
 import {
   drawDashedLine,
   drawIncomingAngle,
@@ -19,10 +19,13 @@ import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
-import { drawGlow, drawTrace } from '../../scene/rays';
-import { LEFT, RIGHT } from '../definition/modelGeometry';
+import { drawGlow, drawOutgoingRay, drawTrace } from '../../scene/rays';
+import { LEFT, projectLight, RIGHT } from '../definition/modelGeometry';
 import { markAnswer } from '../../scene/answers';
-import { getCriticalSourceDeg, type HalfDiscModel } from './halfDiscModel';
+import { convertSourceAngle, type HalfDiscModel } from './halfDiscModel';
+
+/** Separates the lamp's handle from that of a protractor on the curved face. */
+const LAMP_GAP = 2 * HANDLE_RADIUS;
 
 function computeProjection({ width, height }: Viewport, hasHandle: boolean): Projection {
   if (!hasHandle) {
@@ -32,12 +35,14 @@ function computeProjection({ width, height }: Viewport, hasHandle: boolean): Pro
     };
   }
   const origin = { x: width / 2, y: height / 2 };
-  return { origin, scale: Math.max(1, computeSourceRadius(origin) - HANDLE_RADIUS) * 0.94 };
+  const sourceRadius = computeSourceRadius(origin);
+  return { origin, scale: Math.max(sourceRadius * 0.6, sourceRadius - LAMP_GAP) };
 }
 
-export function computeDraggedSource(point: Point, viewport: Viewport): number {
+/** The lamp stays to the left of the normal, and changes sides past the end of the flat face. */
+export function computeDraggedSource(point: Point, viewport: Viewport): HalfDiscModel['values'] {
   const { origin } = computeProjection(viewport, true);
-  return (atan2Deg(origin.x - point.x, origin.y - point.y) + 360) % 360;
+  return convertSourceAngle(atan2Deg(Math.max(0, origin.x - point.x), origin.y - point.y));
 }
 
 function drawDisc(
@@ -59,23 +64,26 @@ function drawDisc(
   ];
 }
 
-/** The light crosses the curved face along a radius, so it turns only at `center`. */
 function drawLight(
-  { trace, centerHit }: HalfDiscModel,
+  model: HalfDiscModel,
   source: Point,
-  center: Point,
+  projection: Projection,
   viewport: Viewport,
 ): ScenePart[] {
-  const hits = centerHit === null ? [] : [{ ...centerHit, point: center }];
-  const finalRay = { ...trace.finalRay, origin: centerHit === null ? source : center };
+  const { centerHit, sourceDirection: direction } = model;
+  if (centerHit === null) {
+    return [drawOutgoingRay('light', { origin: source, direction }, viewport)];
+  }
+  const { trace, traceReflection } = projectLight(model, projection);
+  const mainHitIndex = model.trace.hits.indexOf(centerHit);
   return [
-    ...drawTrace('light', source, { ...trace, hits, finalRay }, viewport),
-    drawGlow('center', center, viewport),
+    ...drawTrace('light', source, trace, viewport, { traceReflection, mainHitIndex }),
+    drawGlow('center', projection.origin, viewport),
   ];
 }
 
 function drawAngles(
-  { centerHit, sourceDirection }: HalfDiscModel,
+  { values, centerHit, sourceDirection }: HalfDiscModel,
   center: Point,
   { viewport, precision, hasHandle }: DrawingOptions,
 ): ScenePart[] {
@@ -84,7 +92,7 @@ function drawAngles(
   }
   const hit = { ...centerHit, point: center };
   const radius = computeArcRadius(viewport);
-  const theta1 = `θ₁ ${formatAngle(hit.incidenceDeg, precision)}`;
+  const theta1 = `θ₁ ${formatInputAngle(values.incidenceDeg, precision)}`;
   const theta2 = `θ₂ ${formatAngle(hit.outgoingDeg, precision)}`;
   const hasBanner = hasHandle && hit.kind === 'totalInternalReflection';
   return [
@@ -105,16 +113,20 @@ function drawAngles(
 }
 
 function drawCriticalAngle(
-  model: HalfDiscModel,
+  { criticalAngleDeg }: HalfDiscModel,
   { origin, scale }: Projection,
   { viewport, precision }: DrawingOptions,
 ): ScenePart[] {
-  const sourceDeg = getCriticalSourceDeg(model);
-  if (!model.isLeaving || sourceDeg === null || model.criticalAngleDeg === null) {
+  if (criticalAngleDeg === null) {
     return [];
   }
-  const target = { center: origin, radius: scale * 1.1, headingDeg: UP_DEG - sourceDeg };
-  const text = `critical ${formatAngle(model.criticalAngleDeg, precision)}`;
+  const target = {
+    center: origin,
+    radius: scale * 1.1,
+    headingDeg: DOWN_DEG + criticalAngleDeg,
+    side: createDirection(DOWN_DEG),
+  };
+  const text = `critical ${formatAngle(criticalAngleDeg, precision)}`;
   return [
     drawDashedLine(
       'critical',
@@ -131,9 +143,9 @@ export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions
   const projection = computeProjection(viewport, hasHandle);
   const source = locateSource(projection.origin, model.sourceDirection, options);
   const parts = [
-    ...drawLight(model, source, projection.origin, viewport),
-    ...drawAngles(model, projection.origin, options),
+    ...drawLight(model, source, projection, viewport),
     markAnswer('value', ...drawCriticalAngle(model, projection, options)),
+    ...drawAngles(model, projection.origin, options),
     ...drawDisc(model, projection, viewport),
   ];
   return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);

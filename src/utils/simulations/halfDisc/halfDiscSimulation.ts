@@ -1,60 +1,69 @@
 import type { Readout } from '../../../types/simulationResult';
 import { describeMedium } from '../../materials/media';
-import { formatSpokenAngle } from '../../text/formatting';
+import { normalizeAngle } from '../../math/angles';
+import { computeReflectance } from '../../optics/fresnel';
+import { formatPercent, formatSpokenAngle } from '../../text/formatting';
 import { ACRYLIC } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
 import {
   PARTIAL_REFLECTION_TOOL,
   PROTRACTOR_TOOL,
   WAVELENGTH_TOOL,
+  WAVES_TOOL,
 } from '../definition/instrumentTools';
-import { createAngleReadout } from '../definition/readouts';
+import { createAngleReadout, createTargetReadout, GRAZING_NOTE } from '../definition/readouts';
+import { INCIDENCE_RANGE } from '../definition/sliders';
 import {
-  getCriticalSourceDeg,
+  convertSourceAngle,
   traceHalfDisc,
   type HalfDiscInputs,
   type HalfDiscModel,
 } from './halfDiscModel';
 import { buildHalfDiscScene, computeDraggedSource } from './halfDiscScene';
 
-function formatReadouts(model: HalfDiscModel, precision: number): Readout[] {
-  const { centerHit, criticalAngleDeg } = model;
-  const criticalSourceDeg = getCriticalSourceDeg(model);
-  const target =
-    criticalSourceDeg === null ? undefined : { key: 'sourceDeg', value: criticalSourceDeg };
-  const incidenceDeg = centerHit?.incidenceDeg ?? 90;
-  const refractionDeg = centerHit?.kind === 'refracted' ? centerHit.outgoingDeg : null;
+function formatReadouts(
+  { values, centerHit, criticalAngleDeg }: HalfDiscModel,
+  precision: number,
+): Readout[] {
+  const isReflected = centerHit?.kind !== 'refracted';
+  const reflectance = isReflected
+    ? 1
+    : computeReflectance(
+        centerHit.incidentIndex,
+        centerHit.transmittedIndex,
+        centerHit.incidenceDeg,
+        'unpolarized',
+      );
+  const critical = { id: 'critical-angle', label: 'Critical angle', tone: 'danger' } as const;
   return [
     createAngleReadout(
-      { id: 'incidence', label: 'Incidence', tone: 'incidence', isGiven: true },
-      incidenceDeg,
-      precision,
-    ),
-    createAngleReadout(
       { id: 'refraction', label: 'Refraction', tone: 'refraction' },
-      refractionDeg,
+      isReflected ? null : centerHit.outgoingDeg,
       precision,
     ),
-    createAngleReadout(
-      { id: 'critical-angle', label: 'Critical angle', tone: 'danger', target },
-      criticalAngleDeg,
-      precision,
-    ),
+    { id: 'reflectance', label: 'Reflected', value: formatPercent(reflectance), tone: 'neutral' },
+    criticalAngleDeg === null
+      ? createAngleReadout(critical, null, precision)
+      : createTargetReadout(
+          { ...critical, target: { key: 'incidenceDeg', value: criticalAngleDeg } },
+          values.incidenceDeg,
+          precision,
+        ),
   ];
 }
 
 function describeQuestion({ values, media }: HalfDiscModel): string {
-  return `Light is aimed at the centre of a half disc of ${describeMedium(media.disc)}, from ${formatSpokenAngle(values.sourceDeg)}`;
+  return `Light is aimed at the centre of a half disc of ${describeMedium(media.disc)} from its ${values.side} side, ${formatSpokenAngle(values.incidenceDeg)} from the normal`;
 }
 
-function describeOutcome({ media, centerHit, isLeaving }: HalfDiscModel): string {
+function describeOutcome({ values, media, centerHit }: HalfDiscModel): string {
   const disc = `a half disc of ${describeMedium(media.disc)}`;
   if (centerHit === null) {
     return `Light runs along the flat face of ${disc} without bending.`;
   }
   const incidence = formatSpokenAngle(centerHit.incidenceDeg);
   const refraction = formatSpokenAngle(centerHit.outgoingDeg);
-  if (!isLeaving) {
+  if (values.side === 'flat') {
     return `Light enters the flat face of ${disc} at ${incidence}, continues at ${refraction} and leaves the curved face without bending.`;
   }
   const arrival = `Light enters the curved face of ${disc}, meets the flat face at ${incidence}`;
@@ -71,26 +80,40 @@ export const halfDiscSimulation = defineSimulation<
   id: 'halfDisc',
   name: 'Half disc',
   tile: { group: 'Surfaces', summary: 'Find the critical angle' },
-  suggestion:
-    'Drag the source round to the curved side. When does light stop leaving the flat face?',
+  suggestion: 'Drag the lamp round to the curved side. When does light stop leaving the flat face?',
   defaultInputs: {
-    values: { sourceDeg: 40, showPartialReflection: true },
+    values: { side: 'flat', incidenceDeg: 40, showPartialReflection: true },
     media: { disc: ACRYLIC },
   },
   sliders: [
     {
-      key: 'sourceDeg',
-      label: 'Source position',
+      key: 'incidenceDeg',
+      label: 'Angle of incidence',
       unit: '°',
-      range: { min: 0, max: 360, step: 0.2 },
+      range: INCIDENCE_RANGE,
+      limits: { min: 0, max: 90 },
+    },
+  ],
+  choices: [
+    {
+      key: 'side',
+      label: 'Side of the lamp',
+      options: [
+        { value: 'flat', label: 'Flat side' },
+        { value: 'curved', label: 'Curved side' },
+      ],
     },
   ],
   mediumControls: [{ key: 'disc', label: 'Disc', sheetTitle: 'Disc material' }],
-  tools: [PROTRACTOR_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  tools: [PROTRACTOR_TOOL, WAVES_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceHalfDisc,
   formatReadouts,
+  createNotes: ({ centerHit }) => (centerHit?.outgoingDeg === 90 ? [GRAZING_NOTE] : []),
   describeQuestion,
   describeOutcome,
   buildScene: buildHalfDiscScene,
-  handles: { source: (point, viewport) => ({ sourceDeg: computeDraggedSource(point, viewport) }) },
+  handles: { source: computeDraggedSource },
+  // A lamp to the right of the normal becomes its mirror image.
+  migrateVersion1Values: ({ sourceDeg = 40 }) =>
+    convertSourceAngle(Math.abs(normalizeAngle(sourceDeg))),
 });

@@ -17,6 +17,7 @@ import {
   type ImagesModel,
   type ImagesValues,
 } from './imagesModel';
+import { RULER_TOOL } from './ruler';
 
 const CENTIMETERS = { unit: ' cm', decimalCount: 0 };
 
@@ -67,13 +68,7 @@ export const imagesSimulation = defineSimulation<ImagesValues, never, ImagesMode
       description: 'The whole cone of light from the object’s tip',
       isInToolbar: true,
     },
-    {
-      key: 'showRuler',
-      icon: 'ruler',
-      label: 'Ruler',
-      description: 'Reads distances from the lens',
-      isInToolbar: true,
-    },
+    RULER_TOOL,
     {
       key: 'showScreen',
       icon: 'projector-screen-outline',

@@ -1,8 +1,17 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneLabel, ScenePart, SceneTone } from '../../../types/scene';
+import type { ToolControl } from '../../../types/simulationControls';
 import { drawDashedLine } from '../../scene/annotations';
 import { createPolylinePath } from '../../scene/paths';
 import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
+
+export const RULER_TOOL: ToolControl<'showRuler'> = {
+  key: 'showRuler',
+  icon: 'ruler',
+  label: 'Ruler',
+  description: 'Reads distances from the lens',
+  isInToolbar: true,
+};
 
 const MIN_NUMBER_SPACING_EM = 2.7;
 const COARSEST_GRADUATION = { tickCm: 10, ticksPerNumber: 10 };

@@ -1,64 +1,48 @@
 import type { Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
-import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { drawDashedLine, drawDimension } from '../../scene/annotations';
+import { drawDot } from '../../scene/apparatus';
 import { drawLabelAround } from '../../scene/labels';
-import { projectPoint, type Projection } from '../../scene/projection';
 import { formatLength } from '../definition/readouts';
-import type { LensModel } from './lensModel';
-import { LENS_HALF_HEIGHT_CM } from './lensShape';
+import { isInView, locateOnAxis } from '../images/axisLayout';
+import { drawAxisDistance } from '../images/axisParts';
+import { drawRulerGuide } from '../images/ruler';
+import type { LensLayout } from './lensLayout';
+import { BEAM_RADIUS_CM, type LensModel } from './lensModel';
 
 /** Marks the focus and the focal length, or points toward a focus that is off the canvas. */
 export function drawFocus(
-  { focus }: LensModel,
-  projection: Projection,
+  { focus, values }: LensModel,
+  layout: LensLayout,
   viewport: Viewport,
 ): ScenePart[] {
   if (focus === null) {
     return [];
   }
-  const { origin, scale } = projection;
-  const center = projectPoint(focus.position, projection);
-  const name = focus.kind === 'real' ? 'Real focus' : 'Virtual focus';
+  const { kind, position, focalLengthCm } = focus;
+  const center = locateOnAxis(layout, position.x);
+  const name = kind === 'real' ? 'Real focus' : 'Virtual focus';
   const label = { id: 'focus', hiddenText: 'Focus', tone: 'refraction', variant: 'name' } as const;
-  const lineY = origin.y + LENS_HALF_HEIGHT_CM * scale + 8;
-  if (center.x < 0 || center.x > viewport.width) {
+  if (!isInView(center, viewport)) {
     const [text, headingDeg] = center.x < 0 ? [`← ${name}`, 180] : [`${name} →`, 0];
-    const target = { center: { x: origin.x, y: lineY }, radius: scale, headingDeg };
+    const foot = locateOnAxis(layout, 0, -layout.apertureRadius * 0.8);
+    const target = { center: foot, radius: layout.heightScale, headingDeg };
     return [drawLabelAround({ ...label, text }, target, viewport)];
   }
-  const principalX = center.x - focus.focalLengthCm * scale;
-  const line = {
-    start: { x: Math.min(principalX, center.x), y: lineY },
-    end: { x: Math.max(principalX, center.x), y: lineY },
-  };
+  const text = `f = ${formatLength(focalLengthCm)}`;
+  const dimension = { id: 'focal-length', tone: 'refraction', text, hiddenText: 'f = ?' } as const;
+  // A virtual focus is inside the incoming beam.
+  const clearanceCm = kind === 'real' ? BEAM_RADIUS_CM / 2 : BEAM_RADIUS_CM;
+  const target = { center, radius: clearanceCm * layout.heightScale, headingDeg: -90 };
   return [
-    {
-      markers: [
-        {
-          id: 'focus',
-          shape: 'dot',
-          center,
-          radius: viewport.rayWidth * 1.6,
-          color: WHITE_LIGHT_COLOR,
-        },
-      ],
-    },
-    drawDashedLine('focal-plane', center, { x: center.x, y: lineY }),
-    drawDimension(
-      line,
-      {
-        id: 'focal-length',
-        tone: 'refraction',
-        text: `f = ${formatLength(focus.focalLengthCm)}`,
-        hiddenText: 'f = ?',
-      },
+    drawDot('focus', center, viewport),
+    drawRulerGuide('focus', position.x, 'refraction', layout, viewport),
+    drawAxisDistance(
+      [position.x - focalLengthCm, position.x],
+      dimension,
+      layout,
       viewport,
+      values.showRuler,
     ),
-    drawLabelAround(
-      { ...label, text: name },
-      { center, radius: scale * 1.6, headingDeg: -90 },
-      viewport,
-    ),
+    drawLabelAround({ ...label, text: name }, target, viewport),
   ];
 }

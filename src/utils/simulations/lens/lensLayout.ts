@@ -1,45 +1,60 @@
-import type { Point, Segment, Viewport } from '../../../types/geometry';
-import type { Projection } from '../../scene/projection';
-import { HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
-import { CURVATURE_RANGE, type LensFocus } from './lensModel';
+import type { Point, Viewport } from '../../../types/geometry';
+import { atan2Deg } from '../../math/angles';
+import { createDirection } from '../../math/vectors';
+import type { RayTrace } from '../../optics/traceRay';
+import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../images/axisLayout';
+import type { LensModel } from './lensModel';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
 
-// The least length of the axis that is visible.
-const LAB_WIDTH_CM = 16.5;
-const FIGURE_WIDTH_CM = 13;
+/** The ends of the view that has the lens in its middle. No other view is shorter. */
+const CENTERED_VIEW_CM = [-5.5, 5.5];
+/** The view extends at least this far to the side of the focus, and this far past the focus. */
+const MIN_REACH_CM = 9;
+const FOCUS_MARGIN_CM = 1.5;
+/** The extent of the view on the other side, as a fraction of that on the side of the focus. */
+const OPPOSITE_FRACTION = 0.23;
+/** A view of a farther focus would reduce the lens to a line. */
+const MAX_FRAMED_FOCUS_CM = 150;
 
-const TRACK_GAP = HANDLE_RADIUS * 2.2;
+/** The axis is compressed to keep the focus in view, while the lens keeps its height. */
+export interface LensLayout extends AxisLayout {
+  /** Points per centimeter across the axis. It is never less than `scale`. */
+  heightScale: number;
+}
 
-/** The Lab keeps the lens in the middle, because a drag takes the focus to either side. */
-export function computeLabProjection({ width, height }: Viewport): Projection {
-  const maxHalfHeight = Math.max(1, height / 2 - HANDLE_INSET.y - HANDLE_RADIUS - 4);
+function listViewEnds({ focus, values }: LensModel): number[] {
+  const focusX = focus?.position.x ?? Infinity;
+  // A fitted view would reveal the side and the distance of a hidden focus.
+  if (values.answerMode === 'question' || Math.abs(focusX) > MAX_FRAMED_FOCUS_CM) {
+    return CENTERED_VIEW_CM;
+  }
+  const reachCm = Math.max(MIN_REACH_CM, Math.abs(focusX) + FOCUS_MARGIN_CM);
+  const endCm = focusX < 0 ? -reachCm : reachCm;
+  return [endCm, -endCm * OPPOSITE_FRACTION];
+}
+
+export function computeLensLayout(model: LensModel, viewport: Viewport): LensLayout {
+  const layout = fitAxisLayout(listViewEnds(model), viewport);
+  const heightScale = Math.min(
+    fitAxisLayout(CENTERED_VIEW_CM, viewport).scale * 0.94,
+    (layout.apertureRadius * 0.82) / LENS_HALF_HEIGHT_CM,
+  );
+  return { ...layout, heightScale, scale: Math.min(layout.scale, heightScale) };
+}
+
+export function locateLensPoint({ x, y }: Point, layout: LensLayout): Point {
+  return locateOnAxis(layout, x, -y * layout.heightScale);
+}
+
+/** The angles and normals of the hits stay those of the model. */
+export function projectLensTrace({ kind, hits, finalRay }: RayTrace, layout: LensLayout): RayTrace {
+  const { x, y } = finalRay.direction;
   return {
-    origin: { x: width / 2, y: height / 2 },
-    scale: Math.min(width / LAB_WIDTH_CM, maxHalfHeight / LENS_HALF_HEIGHT_CM),
+    kind,
+    hits: hits.map(hit => ({ ...hit, point: locateLensPoint(hit.point, layout) })),
+    finalRay: {
+      origin: locateLensPoint(finalRay.origin, layout),
+      direction: createDirection(atan2Deg(y * layout.heightScale, x * layout.scale)),
+    },
   };
-}
-
-/** A figure gives most of its width to the side of the focus. */
-export function computeFigureProjection(
-  { width, height }: Viewport,
-  focus: LensFocus | null,
-): Projection {
-  return {
-    origin: { x: width * (focus?.kind === 'virtual' ? 0.64 : 0.33), y: height * 0.45 },
-    scale: Math.min(width / FIGURE_WIDTH_CM, (height * 0.32) / LENS_HALF_HEIGHT_CM),
-  };
-}
-
-/** Returns the line above the lens along which the handle moves, from concave to convex. */
-export function computeHandleTrack(viewport: Viewport): Segment {
-  const { origin, scale } = computeLabProjection(viewport);
-  const y = Math.max(HANDLE_INSET.y, origin.y - LENS_HALF_HEIGHT_CM * scale - TRACK_GAP);
-  const halfLength = viewport.width * 0.18;
-  return { start: { x: origin.x - halfLength, y }, end: { x: origin.x + halfLength, y } };
-}
-
-export function computeDraggedCurvature(point: Point, viewport: Viewport): number {
-  const { start, end } = computeHandleTrack(viewport);
-  const { min, max } = CURVATURE_RANGE;
-  return min + ((max - min) * (point.x - start.x)) / (end.x - start.x);
 }

@@ -1,21 +1,28 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
-import type { SliderRange } from '../../../types/simulation';
+import type { SimulationInputs, SliderRange } from '../../../types/simulation';
 import type { Surface } from '../../optics/surfaces';
-import { traceRay, type RayTrace } from '../../optics/traceRay';
-import { intersectLines, ORIGIN, RIGHT } from '../definition/modelGeometry';
+import type { RayTrace } from '../../optics/traceRay';
+import {
+  intersectLines,
+  ORIGIN,
+  RIGHT,
+  traceLight,
+  type TracedLight,
+} from '../definition/modelGeometry';
 import { computeLensShape, createLensSurfaces, type LensShape } from './lensShape';
 
-export const CURVATURE_RANGE: SliderRange = { min: -20, max: 20, step: 0.1 };
+export const RADIUS_RANGE: SliderRange = { min: 5, max: 40, step: 0.1 };
+export const BEAM_RADIUS_CM = 1.5;
 
-const RAY_HEIGHTS_CM = [-1.5, -0.75, 0, 0.75, 1.5];
+const RAY_HEIGHTS_CM = [-1, -0.5, 0, 0.5, 1].map(fraction => fraction * BEAM_RADIUS_CM);
 /** A ray this near the axis has no measurable spherical aberration. */
 const PARAXIAL_HEIGHT_CM = 1e-3;
 const SOURCE_X_CM = -3;
 
 export interface LensInputs {
-  /** `curvature` is per meter, and positive for a convex lens. */
-  values: Record<'curvature', number>;
+  /** `radiusCm` is the positive radius of both faces. A flat lens ignores it. */
+  values: { faces: 'convex' | 'flat' | 'concave'; radiusCm: number };
   media: Record<'lens' | 'surroundings', Medium>;
 }
 
@@ -26,15 +33,19 @@ export interface LensFocus {
   focalLengthCm: number;
 }
 
-export interface LensModel extends LensInputs {
+interface LensTrace {
   shape: LensShape;
-  traces: RayTrace[];
+  rays: TracedLight[];
   /** Null when parallel rays stay parallel. */
   focus: LensFocus | null;
 }
 
-function traceParallelRay(heightCm: number, surfaces: readonly Surface[]): RayTrace {
-  return traceRay({ origin: { x: SOURCE_X_CM, y: heightCm }, direction: RIGHT }, surfaces);
+export type LensValues = LensInputs['values'] & { showRuler: boolean };
+
+export type LensModel = SimulationInputs<LensValues, keyof LensInputs['media']> & LensTrace;
+
+function traceParallelRay(heightCm: number, surfaces: readonly Surface[]): TracedLight {
+  return traceLight({ origin: { x: SOURCE_X_CM, y: heightCm }, direction: RIGHT }, surfaces);
 }
 
 /** Returns where the line of the ray that leaves the lens crosses the axis. */
@@ -43,7 +54,7 @@ export function findAxisCrossing({ finalRay }: RayTrace): Point | null {
 }
 
 function traceFocus(surfaces: readonly Surface[]): LensFocus | null {
-  const trace = traceParallelRay(PARAXIAL_HEIGHT_CM, surfaces);
+  const { trace } = traceParallelRay(PARAXIAL_HEIGHT_CM, surfaces);
   const position = findAxisCrossing(trace);
   if (position === null) {
     return null;
@@ -53,14 +64,15 @@ function traceFocus(surfaces: readonly Surface[]): LensFocus | null {
   return { kind: focalLengthCm > 0 ? 'real' : 'virtual', position, focalLengthCm };
 }
 
-export function traceLens(inputs: LensInputs): LensModel {
+export function traceLens<Inputs extends LensInputs>(inputs: Inputs): Inputs & LensTrace {
+  const { faces, radiusCm } = inputs.values;
   const { lens, surroundings } = inputs.media;
-  const shape = computeLensShape(inputs.values.curvature);
+  const shape = computeLensShape({ convex: radiusCm, flat: null, concave: -radiusCm }[faces]);
   const surfaces = createLensSurfaces(shape, lens.refractiveIndex, surroundings.refractiveIndex);
   return {
     ...inputs,
     shape,
-    traces: RAY_HEIGHTS_CM.map(heightCm => traceParallelRay(heightCm, surfaces)),
+    rays: RAY_HEIGHTS_CM.map(heightCm => traceParallelRay(heightCm, surfaces)),
     focus: traceFocus(surfaces),
   };
 }

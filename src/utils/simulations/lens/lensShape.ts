@@ -5,8 +5,6 @@ import type { Surface } from '../../optics/surfaces';
 export const LENS_HALF_HEIGHT_CM = 3;
 /** At the rim of a convex lens, and at the middle of a concave one. */
 const MIN_HALF_THICKNESS_CM = 0.12;
-/** A smaller curvature, per meter, is displayed as 0. */
-const MIN_CURVATURE = 0.0005;
 
 export interface LensShape {
   /** The radius of both faces: positive when convex, negative when concave and null when flat. */
@@ -15,17 +13,14 @@ export interface LensShape {
   rimHalfThicknessCm: number;
 }
 
-/** `curvature` is the reciprocal of the faces' radius in meters. */
-export function computeLensShape(curvature: number): LensShape {
-  const radiusCm = Math.abs(curvature) < MIN_CURVATURE ? null : 100 / curvature;
+export function computeLensShape(radiusCm: number | null): LensShape {
+  // The sagitta has the sign of the radius.
   const sagittaCm =
-    radiusCm === null
-      ? 0
-      : Math.abs(radiusCm) - Math.sqrt(radiusCm ** 2 - LENS_HALF_HEIGHT_CM ** 2);
+    radiusCm === null ? 0 : radiusCm * (1 - Math.sqrt(1 - (LENS_HALF_HEIGHT_CM / radiusCm) ** 2));
   return {
     radiusCm,
-    centerHalfThicknessCm: MIN_HALF_THICKNESS_CM + (curvature > 0 ? sagittaCm : 0),
-    rimHalfThicknessCm: MIN_HALF_THICKNESS_CM + (curvature < 0 ? sagittaCm : 0),
+    centerHalfThicknessCm: MIN_HALF_THICKNESS_CM + Math.max(0, sagittaCm),
+    rimHalfThicknessCm: MIN_HALF_THICKNESS_CM + Math.max(0, -sagittaCm),
   };
 }
 

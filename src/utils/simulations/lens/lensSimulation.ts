@@ -1,3 +1,4 @@
+import type { InputValues } from '../../../types/simulation';
 import type { Readout } from '../../../types/simulationResult';
 import { describeMedium } from '../../materials/media';
 import { expandUnits } from '../../text/speech';
@@ -6,12 +7,14 @@ import { AIR, CROWN_GLASS } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
 import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL } from '../definition/instrumentTools';
 import { formatLength } from '../definition/readouts';
-import { computeDraggedCurvature } from './lensLayout';
-import { CURVATURE_RANGE, traceLens, type LensInputs, type LensModel } from './lensModel';
+import { RULER_TOOL } from '../images/ruler';
+import { RADIUS_RANGE, traceLens, type LensModel, type LensValues } from './lensModel';
 import { buildLensScene } from './lensScene';
-import type { LensShape } from './lensShape';
 
-function formatReadouts({ focus, shape: { radiusCm } }: LensModel): Readout[] {
+/** The largest radius that version 1 did not treat as flat. */
+const MAX_RADIUS_CM = 200_000;
+
+function formatReadouts({ focus, shape }: LensModel): Readout[] {
   return [
     {
       id: 'focal-length',
@@ -26,24 +29,17 @@ function formatReadouts({ focus, shape: { radiusCm } }: LensModel): Readout[] {
       tone: 'neutral',
     },
     {
-      id: 'radius',
-      label: 'Face radius',
-      value: radiusCm === null ? 'Flat' : formatLength(Math.abs(radiusCm)),
+      id: 'thickness',
+      label: 'Thickness',
+      value: formatLength(2 * shape.centerHalfThicknessCm),
       tone: 'neutral',
       isGiven: true,
     },
   ];
 }
 
-function describeShape({ radiusCm }: LensShape): string {
-  if (radiusCm === null) {
-    return 'flat';
-  }
-  return radiusCm > 0 ? 'convex' : 'concave';
-}
-
-function describeQuestion({ media, shape }: LensModel): string {
-  return `Parallel rays in ${describeMedium(media.surroundings)} pass through a ${describeShape(shape)} lens of ${describeMedium(media.lens)}`;
+function describeQuestion({ values, media }: LensModel): string {
+  return `Parallel rays in ${describeMedium(media.surroundings)} pass through a ${values.faces} lens of ${describeMedium(media.lens)}`;
 }
 
 function describeOutcome(model: LensModel): string {
@@ -57,31 +53,55 @@ function describeOutcome(model: LensModel): string {
   return `${passage} and ${outcome}. The focal length is ${expandUnits(formatLength(focus.focalLengthCm))}.`;
 }
 
-export const lensSimulation = defineSimulation<
-  LensInputs['values'],
-  keyof LensInputs['media'],
-  LensModel
->({
+/** `curvature` is per meter, and positive for a convex lens. */
+function convertCurvature(curvature: number): InputValues {
+  const radiusCm = 100 / Math.abs(curvature);
+  return radiusCm > MAX_RADIUS_CM
+    ? { faces: 'flat' }
+    : { faces: curvature > 0 ? 'convex' : 'concave', radiusCm };
+}
+
+export const lensSimulation = defineSimulation<LensValues, keyof LensModel['media'], LensModel>({
   id: 'lens',
   name: 'Lens',
   tile: { group: 'Lenses', summary: 'Bring rays to a focus' },
   suggestion:
     'Put the lens in water, then make it of air. Does a convex lens always bring rays together?',
-  defaultInputs: { values: { curvature: 16 }, media: { lens: CROWN_GLASS, surroundings: AIR } },
+  defaultInputs: {
+    values: { faces: 'convex', radiusCm: 8, showRuler: false },
+    media: { lens: CROWN_GLASS, surroundings: AIR },
+  },
   sliders: [
-    { key: 'curvature', label: 'Curvature', unit: ' /m', decimalCount: 1, range: CURVATURE_RANGE },
+    {
+      key: 'radiusCm',
+      choice: { key: 'faces', values: ['convex', 'concave'] },
+      label: 'Radius of each face',
+      unit: ' cm',
+      decimalCount: 1,
+      range: RADIUS_RANGE,
+      limits: { min: RADIUS_RANGE.min, max: MAX_RADIUS_CM },
+    },
+  ],
+  choices: [
+    {
+      key: 'faces',
+      label: 'Shape of the lens',
+      options: [
+        { value: 'convex', label: 'Convex' },
+        { value: 'flat', label: 'Flat' },
+        { value: 'concave', label: 'Concave' },
+      ],
+    },
   ],
   mediumControls: [
     { key: 'lens', label: 'Lens', sheetTitle: 'Lens material' },
     { key: 'surroundings', label: 'Outside', sheetTitle: 'Surrounding medium' },
   ],
-  tools: [WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  tools: [RULER_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceLens,
   formatReadouts,
   describeQuestion,
   describeOutcome,
   buildScene: buildLensScene,
-  handles: {
-    source: (point, viewport) => ({ curvature: computeDraggedCurvature(point, viewport) }),
-  },
+  migrateVersion1Values: ({ curvature = 16 }) => convertCurvature(curvature),
 });

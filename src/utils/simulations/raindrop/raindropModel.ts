@@ -4,7 +4,7 @@ import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { computeRainbowEntryHeight } from '../../optics/rainbow';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPECTRUM, type SpectralLine } from '../../optics/spectrum';
-import type { Surface } from '../../optics/surfaces';
+import type { Ray, Surface } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
 import { LEFT, ORIGIN, RIGHT } from '../definition/modelGeometry';
 
@@ -28,6 +28,8 @@ interface ColoredDropRay extends DropRay {
 export interface RaindropModel extends RaindropInputs {
   /** The ray at the wavelength of the material's listed index. */
   referenceRay: DropRay;
+  /** The light that leaves the drop at each reflection, none of which is total. */
+  transmittedRays: Ray[];
   coloredRays: ColoredDropRay[];
   rainbow: { entryHeight: number; angleDeg: number } | null;
 }
@@ -37,7 +39,7 @@ export function getEntrySide(reflectionCount: number): number {
   return reflectionCount === 1 ? -1 : 1;
 }
 
-function traceDropRay(dropIndex: number, entryHeight: number, reflectionCount: number): DropRay {
+function traceDropRay(dropIndex: number, entryY: number, reflectionCount: number): DropRay {
   const drop: Surface = {
     kind: 'curved',
     id: 'drop',
@@ -48,7 +50,7 @@ function traceDropRay(dropIndex: number, entryHeight: number, reflectionCount: n
     insideIndex: dropIndex,
     outsideIndex: AIR_INDEX,
   };
-  const origin = { x: -2, y: getEntrySide(reflectionCount) * entryHeight };
+  const origin = { x: -2, y: entryY };
   // Nothing reflects between equal media.
   const partialReflectionIndexes = dropIndex === AIR_INDEX ? [] : [1, 2].slice(0, reflectionCount);
   const trace = traceRay({ origin, direction: RIGHT }, [drop], { partialReflectionIndexes });
@@ -66,13 +68,18 @@ function traceRainbow(dropIndex: number, reflectionCount: number): RaindropModel
 export function traceRaindrop(inputs: RaindropInputs): RaindropModel {
   const { entryHeight, reflectionCount } = inputs.values;
   const { drop } = inputs.media;
+  const entryY = getEntrySide(reflectionCount) * entryHeight;
   const coloredRays = SPECTRUM.map(line => {
     const dropIndex = computeIndexAtWavelength(drop, line.wavelengthNm);
-    return { line, ...traceDropRay(dropIndex, entryHeight, reflectionCount) };
+    return { line, ...traceDropRay(dropIndex, entryY, reflectionCount) };
   });
   return {
     ...inputs,
-    referenceRay: traceDropRay(drop.refractiveIndex, entryHeight, reflectionCount),
+    referenceRay: traceDropRay(drop.refractiveIndex, entryY, reflectionCount),
+    transmittedRays: Array.from(
+      { length: reflectionCount },
+      (_, count) => traceDropRay(drop.refractiveIndex, entryY, count).trace.finalRay,
+    ),
     coloredRays,
     rainbow: traceRainbow(drop.refractiveIndex, reflectionCount),
   };

@@ -1,11 +1,12 @@
 import type { Point, Rectangle, Viewport } from '../../../types/geometry';
-import type { ScenePart, SceneRay } from '../../../types/scene';
+import type { ScenePart } from '../../../types/scene';
 import { cosDeg } from '../../math/angles';
 import { computeAngleBetween, computeHeading, getPolarPoint } from '../../math/vectors';
 import { AIR } from '../definition/defaultMedia';
 import { drawCircularBody } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
 import { drawLabelAround } from '../../scene/labels';
+import { drawSpectrum } from '../../scene/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
 
 const MAGNIFICATIONS = [20, 10, 5, 2];
@@ -48,15 +49,15 @@ export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): Sce
     MAGNIFICATIONS.find(factor => factor * (maxDeg - minDeg) <= MAX_FAN_DEG) ?? 1;
   const headingDeg = computeHeading(direction);
   const start = getPolarPoint(center, headingDeg, -radius);
-  const rays = offsets.map(({ line, offsetDeg }): SceneRay => {
+  const colors = offsets.map(({ line, offsetDeg }) => {
     const turnDeg = (offsetDeg - (minDeg + maxDeg) / 2) * magnification;
     const end = getPolarPoint(start, headingDeg + turnDeg, 2 * radius * cosDeg(turnDeg));
-    return { id: `inset-${line.name}`, start, end, color: line.color, brightness: 1 };
+    return { id: `inset-${line.name}`, start, end, color: line.color };
   });
   const text = `×${magnification}`;
   return [
     drawCircularBody('inset', center, radius, AIR),
-    { rays },
+    drawSpectrum('inset', colors, viewport),
     drawLabelAround(
       { id: 'inset', text, tone: 'neutral', variant: 'name' },
       { center, radius, headingDeg: center.x > area.width / 2 ? 150 : -20 },

@@ -10,6 +10,7 @@ import { fibreSimulation } from '../fibre/fibreSimulation';
 import { halfDiscSimulation } from '../halfDisc/halfDiscSimulation';
 import { imagesSimulation } from '../images/imagesSimulation';
 import { lensSimulation } from '../lens/lensSimulation';
+import { mirageSimulation } from '../mirage/mirageSimulation';
 import { prismSimulation } from '../prism/prismSimulation';
 import { raindropSimulation } from '../raindrop/raindropSimulation';
 
@@ -24,6 +25,7 @@ export const SIMULATIONS: readonly SimulationDefinition[] = [
   eyeSimulation,
   depthSimulation,
   raindropSimulation,
+  mirageSimulation,
   prismSimulation,
   benchSimulation,
 ];

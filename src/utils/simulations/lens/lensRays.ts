@@ -1,0 +1,101 @@
+import type { Viewport } from '../../../types/geometry';
+import type { ScenePart } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
+import { computeDistance, movePoint } from '../../math/vectors';
+import { RAY_COLOR } from '../../optics/spectrum';
+import type { RayTrace } from '../../optics/traceRay';
+import { markAnswer } from '../../scene/answers';
+import { createLightPath } from '../../scene/lightPath';
+import {
+  DEFAULT_RAY_STYLE,
+  drawOutgoingRay,
+  drawRayPath,
+  drawVirtualRay,
+  getHitPoints,
+} from '../../scene/rays';
+import { mapTraces, type TracedLight } from '../definition/modelGeometry';
+import { locateLensPoint, projectLensTrace, type LensLayout } from './lensLayout';
+import { BEAM_RADIUS_CM, findAxisCrossing, type LensModel } from './lensModel';
+
+const LAMP_X_EM = 1.6;
+/** The arrowheads are next to the lamp, away from a virtual focus. */
+const ENTRY_RAY_STYLE = { ...DEFAULT_RAY_STYLE, arrowDistance: 18 };
+const EXIT_RAY_STYLE = { ...DEFAULT_RAY_STYLE, hasArrow: false };
+
+/** A lens's rim is ground and blackened, so a ray that reflects onto it ends there. */
+function absorbAtRim(trace: RayTrace): RayTrace {
+  const rimIndex = trace.hits.findIndex(hit => hit.surfaceId === 'rim');
+  return rimIndex < 0
+    ? trace
+    : { ...trace, kind: 'absorbed', hits: trace.hits.slice(0, rimIndex + 1) };
+}
+
+/** Extends a diverging ray backward to the axis. `trace` is in the model's coordinates. */
+function drawExtension(
+  id: string,
+  trace: RayTrace,
+  layout: LensLayout,
+  viewport: Viewport,
+): ScenePart {
+  const crossing = findAxisCrossing(trace);
+  const passesBothFaces = trace.hits.length === 2 && trace.hits[1]?.surfaceId === 'back';
+  if (!passesBothFaces || crossing === null || crossing.x >= 0) {
+    return {};
+  }
+  const { origin, direction } = projectLensTrace(trace, layout).finalRay;
+  const length = Math.min(
+    computeDistance(origin, locateLensPoint(crossing, layout)),
+    viewport.width,
+  );
+  return drawVirtualRay(id, origin, movePoint(origin, direction, -length));
+}
+
+function drawLensRay(
+  id: string,
+  light: TracedLight,
+  sourceX: number,
+  layout: LensLayout,
+  viewport: Viewport,
+): ScenePart[] {
+  const { trace, traceReflection } = mapTraces(light, modelTrace =>
+    projectLensTrace(absorbAtRim(modelTrace), layout),
+  );
+  const hitPoints = getHitPoints(trace);
+  const [entry = trace.finalRay.origin] = hitPoints;
+  const source = { x: sourceX, y: entry.y };
+  return [
+    drawRayPath(id, [source, entry], viewport, ENTRY_RAY_STYLE),
+    markAnswer(
+      'ray',
+      drawRayPath(`${id}-inner`, hitPoints, viewport, EXIT_RAY_STYLE),
+      trace.kind === 'escaped'
+        ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
+        : {},
+      drawExtension(`${id}-virtual`, light.trace, layout, viewport),
+    ),
+    createLightPath(source, trace, viewport, { traceReflection }),
+  ];
+}
+
+export function drawBeam(
+  { rays }: LensModel,
+  layout: LensLayout,
+  { viewport, hasHandle }: DrawingOptions,
+): ScenePart[] {
+  const position = { x: hasHandle ? LAMP_X_EM * viewport.labelFontSize : 0, y: layout.origin.y };
+  const beamWidth = 2 * BEAM_RADIUS_CM * layout.heightScale;
+  const lamp = {
+    id: 'source',
+    kind: 'beam',
+    position,
+    headingDeg: 0,
+    color: RAY_COLOR,
+    beamWidth,
+  } as const;
+  return [
+    ...rays.flatMap((light, index) =>
+      drawLensRay(`light-${index}`, light, position.x, layout, viewport),
+    ),
+    hasHandle ? { lamps: [lamp] } : {},
+  ];
+}
