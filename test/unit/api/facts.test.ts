@@ -14,6 +14,7 @@ import {
 } from '../../../src/utils/optics/waves';
 
 const EQUATOR_LENGTH_M = 40_075_000;
+const FIBRE_LENGTH_M = 1_000_000;
 const INCIDENCE_ANGLES_DEG = Array.from({ length: 90 }, (_, index) => index);
 
 function getIndex(materialId: string, wavelengthNm = REFERENCE_WAVELENGTH_NM): number {
@@ -59,6 +60,7 @@ const WATER_INDEX = getIndex('water');
 const ICE_INDEX = getIndex('ice');
 const CROWN_INDEX = getIndex('crown-glass');
 const DIAMOND_INDEX = getIndex('diamond');
+const SILICA_SPEED_M_PER_S = computeLightSpeed(getIndex('fused-silica'));
 
 interface ComputedFigure {
   factId: string;
@@ -187,6 +189,18 @@ const COMPUTED_FIGURES: ComputedFigure[] = [
     value: (100 * computeLightSpeed(getIndex('germanium'))) / SPEED_OF_LIGHT,
     significantDigits: 2,
     suffix: '%',
+  },
+  {
+    factId: 'fibre-delay',
+    value: 100 * (1 - SILICA_SPEED_M_PER_S / SPEED_OF_LIGHT),
+    significantDigits: 1,
+    suffix: '%',
+  },
+  {
+    factId: 'fibre-delay',
+    value: (1000 * FIBRE_LENGTH_M) / SILICA_SPEED_M_PER_S,
+    significantDigits: 1,
+    suffix: ' thousandths',
   },
 ];
 
