@@ -80,8 +80,7 @@ const EXPECTED_NUMBERS: Record<string, (number | null)[]> = {
 test.each(Object.entries(QUESTIONS))(
   'the numbers of %s follow from the optics code',
   (name, question) => {
-    // The numerator of "1/u" is notation.
-    const printedNumbers = [...new Set(JSON.stringify(question).match(/\d+(\.\d+)?(?!\/)/g))];
+    const printedNumbers = [...new Set(JSON.stringify(question).match(/\d+(\.\d+)?/g))];
     const expectedNumbers = (EXPECTED_NUMBERS[name] ?? []).map((value, index) =>
       value?.toFixed(printedNumbers[index]?.split('.')[1]?.length),
     );
@@ -104,6 +103,14 @@ test('picking the longest option is right in under 40% of the questions', () => 
   );
 
   expect(guessableQuestions.length / 48).toBeLessThan(0.4);
+});
+
+test('no right option is over five characters longer than every wrong one', () => {
+  const guessableQuestions = Object.values(QUESTIONS).filter(({ answer, misconceptions }) =>
+    Object.keys(misconceptions).every(text => answer.length - text.length > 5),
+  );
+
+  expect(guessableQuestions).toEqual([]);
 });
 
 test('the right option can have any position', () => {

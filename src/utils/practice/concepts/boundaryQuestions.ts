@@ -17,7 +17,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
   },
   causeOfBending: {
     question: 'Why does a slanting ray change direction as it enters water?',
-    answer: 'One side of each wavefront slows down before the other',
+    answer: 'One side of each wavefront slows down first',
     explanation:
       'The side that is still in the air covers more ground in the same time, so the wavefront swings round. The ray is at right angles to it, and turns too.',
     misconceptions: {
@@ -36,7 +36,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
       'The whole of each wavefront enters at the same moment, so it slows without swinging round.',
     misconceptions: {
       'It keeps its speed and its direction':
-        'No bend does not mean no change. The speed depends on the material, whatever the angle.',
+        'Light can change speed without bending. The speed depends on the material, whatever the angle.',
       'It slows down and bends':
         'Which way would it bend? Neither side of the wavefront reaches the glass first.',
       'It is all reflected straight back':
@@ -77,7 +77,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
       'A ray entering glass (n = 1.5) at 30° is refracted at 19.5°. What happens to the angle of refraction if the angle of incidence is doubled?',
     answer: 'It grows, but to less than double',
     explanation:
-      'It is the sines that are in proportion, and a sine grows more slowly than its angle. The ray is now refracted at 35.3°.',
+      'It is the sines that are in proportion, and doubling an angle does not double its sine. The ray is now refracted at 35.3°.',
     misconceptions: {
       'It doubles too':
         'That is nearly true for very small angles only. Snell’s law keeps the ratio of the sines constant.',
@@ -90,9 +90,9 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
   indexAndAngle: {
     question:
       'A student increases the angle of incidence on a glass block. What happens to the block’s refractive index?',
-    answer: 'It stays the same',
+    answer: 'It stays the same, because both sines rise',
     explanation:
-      'The index is a property of the glass. Both sines grow by the same factor, so their graph is a straight line.',
+      'The index is a property of the glass. Both sines grow by the same factor, so their ratio does not change.',
     misconceptions: {
       'It rises, because the sine of that angle rises':
         'The sine of the angle of refraction rises too. Think about their ratio.',
@@ -105,7 +105,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
   opticalDensity: {
     question:
       'Olive oil floats on water, yet it has the higher refractive index. In which is light slower?',
-    answer: 'In the oil',
+    answer: 'In the oil, because its index is higher',
     explanation:
       'A higher index always means slower light. “Optically denser” refers to the index, not to mass per volume.',
     misconceptions: {
@@ -127,7 +127,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
       'Exactly along its original line':
         'Inside the block it heads another way, and nothing brings it back to that line.',
       'Bent twice as much as at the first face':
-        'Entering and leaving bend the ray in opposite senses. The bends can add up only when the faces are not parallel.',
+        'Entering and leaving bend the ray opposite ways. The bends can add up only when the faces are not parallel.',
       'In the direction that it had inside the glass':
         'The speed changes again at the second face, so the ray bends there too.',
     },
@@ -149,7 +149,7 @@ export const BOUNDARY_QUESTIONS: ConceptQuestions = {
   colorUnderWater: {
     question:
       'Red light of wavelength 650 nm in air has a wavelength of 488 nm in water. What colour does a diver see?',
-    answer: 'Red',
+    answer: 'Red, the same as in air',
     explanation:
       'The eye responds to frequency, which no boundary changes. Colour charts quote the wavelength in a vacuum.',
     misconceptions: {

@@ -19,12 +19,12 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
     question: 'Which colour does a glass prism turn most, and why?',
     answer: 'Violet, because it is slowest in glass',
     explanation:
-      'Glass has its highest visible index for violet. The greatest change of speed gives the greatest bend.',
+      'The index of glass is higher for violet than for any other colour. The greatest change of speed gives the greatest bend.',
     misconceptions: {
       'Violet, because it is fastest in glass':
         'A higher frequency does not mean a higher speed. A large bend needs a large drop in speed.',
       'Red, because its wavelength is longest':
-        'That is the rule for a diffraction grating. A prism works by refraction.',
+        'Long waves spread out most after a narrow gap, but a prism works by refraction. Ask which colour changes speed most.',
       'Red, because it has least energy to resist':
         'Light is not pushed off course like a ball. Only the index for that colour matters.',
     },
@@ -39,7 +39,7 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
       'Blue and yellow beams':
         'Paints mix like that. Pure green light is one frequency, not a mixture.',
       'One green beam, in the same direction':
-        'No dispersion does not mean no refraction. The light still changes speed at each face.',
+        'There are no colours to separate, but the light still changes speed at each face.',
     },
   },
   speedsInVacuum: {
@@ -70,14 +70,14 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
     },
   },
   prismDirection: {
-    question: 'A ray passes symmetrically through a glass prism in air. How is it turned?',
+    question: 'A ray goes through a triangular glass prism in air. Inside, it runs parallel to the base. How is it turned?',
     answer: 'Towards the base at both faces',
     explanation:
       'It bends towards one normal and away from the other. The normals are tilted opposite ways, so the two bends add up.',
     misconceptions: {
       'Towards the base, then back to its first direction':
         'That needs parallel faces. Draw the normal of each face separately.',
-      'Towards the apex at both faces':
+      'Towards the tip at both faces':
         'That would be a prism of lower index than its surroundings, such as air inside glass.',
       'Only at the first face':
         'It also meets the second face at a slant, and its speed changes there too.',
@@ -86,7 +86,7 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
   rainbowDirection: {
     question: 'Where must the Sun be when you see a rainbow in the rain ahead?',
     answer: 'Behind you, fairly low',
-    explanation: 'The drops send light back at about 42° from the direction of your own shadow.',
+    explanation: 'The drops send the sunlight back, so you see the bow about 42° from the shadow of your head.',
     misconceptions: {
       'In front of you, beyond the rain':
         'The drops are not prisms that you look through. The light of the bow is reflected inside them.',
@@ -155,7 +155,7 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
   },
   mirage: {
     question: 'What is the “water” that you see far ahead on a hot, dry road?',
-    answer: 'Light from the sky, curved upwards by hot air',
+    answer: 'Light from the sky, bent by hot air',
     explanation:
       'The hot air near the road has a lower index, so glancing rays curve up to your eye and seem to come from the ground.',
     misconceptions: {

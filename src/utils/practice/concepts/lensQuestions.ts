@@ -47,7 +47,7 @@ export const LENS_QUESTIONS: ConceptQuestions = {
   },
   removedScreen: {
     question: 'What happens to a real image when its screen is taken away?',
-    answer: 'It stays there, and can be seen from beyond it',
+    answer: 'It stays where it was, in mid-air',
     explanation:
       'The rays still cross at the same points. An eye in their path sees the image hanging in the air.',
     misconceptions: {
@@ -95,9 +95,9 @@ export const LENS_QUESTIONS: ConceptQuestions = {
       'The rays arrive spreading more, so they meet further on. The magnification rises from 0.5 to 2.',
     misconceptions: {
       'It moves towards the lens and grows':
-        'An image follows you in towards a flat mirror. With a lens, 1/u and 1/v have a fixed sum.',
+        'It is a flat mirror whose image comes closer as you do. Rays that spread more need a longer distance to meet.',
       'It moves away from the lens and shrinks':
-        'Distant things look smaller, but an image’s height is in proportion to v/u.',
+        'Distant things look smaller, but think of a projector: the further away its image, the larger it is.',
       'It stays at the focal point and grows': 'Only parallel rays meet at the focal point.',
     },
   },
@@ -112,7 +112,7 @@ export const LENS_QUESTIONS: ConceptQuestions = {
       'Real if the candle is beyond the focal point':
         'That rule is for a converging lens. These rays never meet.',
       'None, as the rays never meet':
-        'You can see through spectacles for short sight. Extend the rays backwards.',
+        'Spectacles for short sight are diverging lenses, and you can see things through them. Extend the rays backwards.',
     },
   },
   lensUnderWater: {
@@ -159,9 +159,9 @@ export const LENS_QUESTIONS: ConceptQuestions = {
   },
   cornea: {
     question: 'Where is light bent most on its way into your eye?',
-    answer: 'At the front of the cornea',
+    answer: 'At the cornea',
     explanation:
-      'The largest change of index is from air to cornea. Water almost removes it, which is why you see a blur when you swim.',
+      'The largest change of index is from the air to the cornea, the clear front of the eye. Water almost removes it, which is why you see a blur when you swim.',
     misconceptions: {
       'In the lens':
         'The lens lies between fluids of nearly its own index. It does the fine focusing.',

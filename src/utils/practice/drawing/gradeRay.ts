@@ -29,7 +29,7 @@ const DIAGNOSES = {
   },
   wrongSide: {
     title: 'Your ray is on the wrong side of the normal',
-    message: 'Light keeps moving the same way along the boundary, so it always crosses the normal.',
+    message: 'A ray that arrives on one side of the normal always leaves on the other side.',
   },
   alongNormal: {
     title: 'Your ray runs along the normal',

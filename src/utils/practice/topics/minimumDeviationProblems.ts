@@ -68,7 +68,7 @@ const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber 
   return {
     question: pickItem([
       `On a spectrometer, a prism with an apex angle of ${apexDeg}° gives a minimum deviation of ${deviation}. Find its refractive index.`,
-      `However a student turns a prism with an apex angle of ${apexDeg}°, a beam is never bent by less than ${deviation}. What is the prism’s refractive index?`,
+      `A student slowly turns a prism with an apex angle of ${apexDeg}° in a beam. The least that the beam is bent is ${deviation}. What is the prism’s refractive index?`,
     ]),
     hint: 'At minimum deviation, the angle outside each face is (A + δ)/2 and the angle inside is A/2. Apply Snell’s law to one face.',
     unknownId: 'refractiveIndex',

@@ -129,7 +129,7 @@ const createFocalLengthProblem: NumericTemplate = ({ pickItem, pickNumber }) => 
   const imageDistance = pickNumber(20, 50);
   return {
     question: pickItem([
-      `A lens ${objectDistance} cm from a lamp forms a sharp image on a screen ${imageDistance} cm beyond it. Find its focal length.`,
+      `A lamp is ${objectDistance} cm from a lens. Its image is sharp on a screen ${imageDistance} cm from the lens. Find the focal length.`,
       `On an optical bench, a student measures an object distance of ${objectDistance} cm and finds a real image ${imageDistance} cm from the lens. What is the focal length?`,
     ]),
     hint: 'Both distances are positive. Add their reciprocals to get 1/f.',

@@ -45,7 +45,7 @@ const createTimeInFibreProblem: NumericTemplate = ({ pickItem, pickMedium, pickN
   return {
     question: pickItem([
       `Two towns are linked by ${pathLength} km of optical fibre made of ${describeWithIndex(glass)}. How many microseconds does light take to travel along its axis?`,
-      `An engineer delays a beam by sending it through ${pathLength} km of coiled fibre made of ${describeWithIndex(glass)}. Find the delay in microseconds.`,
+      `An engineer delays a beam by sending it through ${pathLength} km of coiled fibre made of ${describeWithIndex(glass)}. How many microseconds does the light spend in the fibre?`,
     ]),
     hint: 'Convert the length to metres and divide it by the speed in the glass. A microsecond is 10⁻⁶ s.',
     unknownId: 'travelTime',
