@@ -70,7 +70,8 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
     },
   },
   prismDirection: {
-    question: 'A ray goes through a triangular glass prism in air. Inside, it runs parallel to the base. How is it turned?',
+    question:
+      'A ray goes through a triangular glass prism in air. Inside, it runs parallel to the base. How is it turned?',
     answer: 'Towards the base at both faces',
     explanation:
       'It bends towards one normal and away from the other. The normals are tilted opposite ways, so the two bends add up.',
@@ -86,7 +87,8 @@ export const COLOR_QUESTIONS: ConceptQuestions = {
   rainbowDirection: {
     question: 'Where must the Sun be when you see a rainbow in the rain ahead?',
     answer: 'Behind you, fairly low',
-    explanation: 'The drops send the sunlight back, so you see the bow about 42° from the shadow of your head.',
+    explanation:
+      'The drops send the sunlight back, so you see the bow about 42° from the shadow of your head.',
     misconceptions: {
       'In front of you, beyond the rain':
         'The drops are not prisms that you look through. The light of the bow is reflected inside them.',

@@ -34,7 +34,8 @@ export const REFLECTION_QUESTIONS: ConceptQuestions = {
     question:
       'A ray in glass (n = 1.5) meets the air at 30°. The critical angle is 41.8°. What happens to the light?',
     answer: 'Most is refracted and a little is reflected',
-    explanation: 'Even below the critical angle, the surface reflects a little of the light. Here it is 5.5%.',
+    explanation:
+      'Even below the critical angle, the surface reflects a little of the light. Here it is 5.5%.',
     misconceptions: {
       'All of it is refracted':
         'Reflection does not switch on at the critical angle. You can see yourself in a window even head-on.',

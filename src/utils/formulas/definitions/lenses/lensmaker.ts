@@ -38,7 +38,7 @@ function readTwoFaces(
 
 const twoRadiiModel = defineModel<VariableId | 'radius2'>({
   equation: formatTex`\frac{1}{f} = ${INDEX_FACTOR} · ${TWO_CURVATURES}`,
-  note: 'In both conventions, a biconvex lens has a positive R₁ and a negative R₂',
+  note: 'In both conventions, give a biconvex lens a positive R₁ and a negative R₂, even if your book does not',
   getVariables: choices => [
     ...INDICES,
     createRadius('radius1', 'R_1', 'first radius', choices),

@@ -132,7 +132,7 @@ export const prism = defineFormula({
   keywords: 'emergence emergent incidence limiting grazing apex refracting angle equilateral',
   choices: [QUANTITY],
   example: {
-    question: 'A ray enters a 60° prism of index 1.52 at 50°. How far is it turned?',
+    question: 'A ray enters a 60° prism of index 1.52 at 50°. At what angle does it leave?',
     solveFor: 'exitDeg',
     values: { refractiveIndex: 1.52, apexDeg: 60, entryDeg: 50 },
   },

@@ -101,7 +101,7 @@ export const twoWavelengthRefraction = defineFormula({
   choices: [DIRECTION],
   example: {
     question:
-      'White light enters crown glass at 45°. How far apart are red (1.512) and violet (1.530)?',
+      'White light enters crown glass at 45°. What is the angle between red (1.512) and violet (1.530)?',
     solveFor: null,
     values: { theta1: 45, redIndex: 1.512, violetIndex: 1.53 },
   },

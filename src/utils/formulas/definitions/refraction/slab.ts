@@ -41,7 +41,7 @@ export const slab = defineFormula({
   keywords: 'lateral displacement thickness rectangular glass plate window parallel emergent',
   choices: [LENGTH_UNIT],
   example: {
-    question: 'A ray meets a glass block 6 cm thick at 45°. How far is it shifted sideways?',
+    question: 'A ray meets a 6 cm thick block of index 1.5 at 45°. How far is it shifted sideways?',
     solveFor: 'lateralShift',
     values: { n1: 1, n2: 1.5, theta1: 45, slabThickness: 6 },
   },
