@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 import { LESSONS } from '../../../src/api/lessons';
+import { openLesson } from '../../../test/browser/lessonActions';
 import { launchPreview, openPreview, pressButton } from '../../../test/browser/previewActions';
 import { captureScene } from '../captureScene';
 
 async function openLearn(page: Page): Promise<void> {
   await openPreview(page);
   await page.getByTestId('tab-learn').click();
-}
-
-async function openLesson(page: Page, lessonId: string): Promise<void> {
-  // The list mounts every row only in a window this tall.
-  await page.setViewportSize({ width: 390, height: 1400 });
-  await openLearn(page);
-  await page.getByTestId(`lesson-row-${lessonId}`).click();
 }
 
 /** Reads the lessons in sequence until lesson `order` is open. */
@@ -70,5 +64,12 @@ for (const { id, body } of LESSONS) {
       await openLesson(page, id);
       return page.getByTestId('lesson-figure').nth(figureIndex);
     });
+  });
+}
+
+for (const lessonId of ['images', 'partial-reflection', 'prisms', 'snells-law']) {
+  captureScene(`lesson-task-${lessonId}`, async page => {
+    await openLesson(page, lessonId);
+    await pressButton(page, 'Try it');
   });
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, {
+  AstRenderer,
   MarkdownIt,
+  renderRules,
   type ASTNode,
   type RenderRules,
 } from 'react-native-markdown-display';
@@ -17,8 +19,8 @@ import { InteractiveFigure } from './InteractiveFigure';
 /** Gives the serif face the x-height of the text around it. */
 const VARIABLE_SIZE_RATIO = 1.18;
 
-// The typographer would print "sin(r)" as "sin®" and "(c)" as "©".
-const PARSER = MarkdownIt({ typographer: false });
+// Only the syntax that lessons use. The default typographer would print "sin(r)" as "sin®".
+const PARSER = MarkdownIt('zero').enable(['emphasis', 'fence', 'list', 'table']);
 
 /** The library's type omits `sourceInfo`, which is the word after a fence's opening backticks. */
 function renderFence({
@@ -34,7 +36,6 @@ function renderFence({
 }
 
 // The library's own rules set fontWeight and fontStyle, which drop the bundled fonts on Android.
-// These are constant because the library remounts every node when any of its props changes.
 const RULES: RenderRules = {
   body: ({ key }, children) => (
     <View key={key} style={styles.body}>
@@ -87,10 +88,13 @@ const RULES: RenderRules = {
   fence: renderFence,
 };
 
+// Without a shared renderer, the library builds its whole default style sheet for every section.
+const RENDERER = new AstRenderer({ ...renderRules, ...RULES }, {});
+
 /** Renders paragraphs, bullets, tables, `**key terms**`, `*variables*`, formulas and figures. */
 export function LessonMarkdown({ markdown }: { markdown: string }): ReactElement {
   return (
-    <Markdown markdownit={PARSER} rules={RULES}>
+    <Markdown markdownit={PARSER} renderer={RENDERER}>
       {markdown}
     </Markdown>
   );

@@ -4,6 +4,8 @@ import { useDraftValues } from '../../component/hooks/useDraft';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
 import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectLessonTask } from '../../store/inputs/lessonTaskSlice';
 import type { SimulationDefinition } from '../../types/simulationDefinition';
 import { getHiddenAnswersHint } from '../../utils/simulations/definition/answers';
 import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
@@ -40,8 +42,9 @@ const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
 
 function Notes({ draft }: SimulationDraftProps): ReactNode {
   const { notes, inputs } = useDraftValues(draft);
+  const hasTask = useAppSelector(state => selectLessonTask(state, draft.definition.id) !== null);
   const suggestion = getHiddenAnswersHint(inputs.values) ?? draft.definition.suggestion;
-  if (notes.length === 0 && suggestion !== undefined) {
+  if (notes.length === 0 && suggestion !== undefined && !hasTask) {
     return <Note tone="suggestion" message={suggestion} />;
   }
   return notes.map(({ tone, message }, index) => (

@@ -29,5 +29,5 @@ export function formatCount(count: number, noun: string): string {
 
 /** Joins each unit in `text` to its number with a no-break space. */
 export function preventUnitBreaks(text: string): string {
-  return text.replace(/ (?=×10|[ckn]?m\b|ns\b)/g, '\u00A0');
+  return text.replace(/ (?=×10|[ckn]?m\b|ns\b|D\b)/g, '\u00A0');
 }

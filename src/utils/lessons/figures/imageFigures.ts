@@ -8,7 +8,7 @@ import { imagesSimulation } from '../../simulations/images/imagesSimulation';
 import { formatFixed } from '../../text/formatting';
 
 export const IMAGE_FORMATION_FIGURE: LessonFigure = {
-  slider: { label: 'Object distance', unit: ' cm', min: 4, max: 40, step: 1, initialValue: 25 },
+  slider: { label: 'Object distance', unit: ' cm', min: 4, max: 40, step: 1, initialValue: 17 },
   computeContent(objectDistanceCm) {
     const simulation = imagesSimulation.createSimulation({
       values: { objectDistanceCm, focalLengthCm: 10 },

@@ -31,14 +31,11 @@ const LETTER_E_LINES = [
 const LETTER_HEIGHT = 0.56;
 const BLUR_PER_DIOPTER = 0.17;
 
-const MIN_PANEL_WIDTH_EM = 5.6;
 const MAX_PANEL_HEIGHT_EM = 7.4;
 
 /** Shows a letter of an optician's chart as the eye sees it. */
 function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Viewport): ScenePart {
-  const em = viewport.labelFontSize;
-  const height = Math.min(MAX_PANEL_HEIGHT_EM * em, center.y * 0.62);
-  const width = Math.max(height, MIN_PANEL_WIDTH_EM * em);
+  const height = Math.min(MAX_PANEL_HEIGHT_EM * viewport.labelFontSize, center.y * 0.62);
   return drawPictureInset(
     {
       caption: 'Eye sees',
@@ -48,7 +45,7 @@ function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Vi
       blurDiameter: BLUR_PER_DIOPTER * Math.abs(focusErrorD),
       brightness: 1,
     },
-    { x: INSET_MARGIN, y: INSET_MARGIN, width, height },
+    { y: INSET_MARGIN, height },
     viewport,
   );
 }

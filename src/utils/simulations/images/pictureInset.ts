@@ -11,6 +11,7 @@ const BLUR_LAYER_COUNT = 12;
 /** The width of a line of the picture, as a fraction of the picture's height. */
 const LINE_WIDTH_RATIO = 0.17;
 const CAPTION_HEIGHT_EM = 1.5;
+const MIN_PANEL_WIDTH_EM = 5.6;
 
 export interface Picture {
   caption: string;
@@ -50,12 +51,14 @@ function createBlurredStrokes(
   }));
 }
 
-/** Draws a panel that shows `picture` face on. It is an answer. */
+/** Draws a panel at the left edge that shows `picture` face on. It is an answer. */
 export function drawPictureInset(
   picture: Picture,
-  frame: Rectangle,
+  row: Pick<Rectangle, 'y' | 'height'>,
   viewport: Viewport,
 ): ScenePart {
+  const width = Math.max(row.height, viewport.labelFontSize * MIN_PANEL_WIDTH_EM);
+  const frame = { ...row, x: INSET_MARGIN, width };
   const captionHeight = viewport.labelFontSize * CAPTION_HEIGHT_EM;
   const areaHeight = Math.max(1, frame.height - captionHeight);
   const center = { x: frame.width / 2, y: captionHeight + areaHeight * 0.48 };

@@ -8,7 +8,7 @@ import { drawLabelAround } from '../../scene/labels';
 import { locateOnAxis, type AxisLayout } from './axisLayout';
 import { drawHaloHandle } from './haloHandle';
 import type { ScreenPicture } from './imagesModel';
-import { drawPictureInset, INSET_MARGIN } from './pictureInset';
+import { drawPictureInset } from './pictureInset';
 
 const INVERTED_ARROW_LINES = [
   [
@@ -28,7 +28,6 @@ const LENS_DIAMETER = 1.2;
 const MIN_PICTURE_HEIGHT = 0.22;
 const MAX_PICTURE_HEIGHT = 0.72;
 
-const MIN_PANEL_WIDTH_EM = 5.6;
 /** The height of the panel, as a fraction of the lens's half height. */
 const PANEL_HEIGHT_RATIO = 0.78;
 
@@ -65,7 +64,6 @@ export function drawScreenPicture(
   viewport: Viewport,
 ): ScenePart {
   const height = apertureRadius * PANEL_HEIGHT_RATIO;
-  const width = Math.max(height, viewport.labelFontSize * MIN_PANEL_WIDTH_EM);
   return drawPictureInset(
     {
       caption: 'On screen',
@@ -75,7 +73,7 @@ export function drawScreenPicture(
       blurDiameter: LENS_DIAMETER * blurRatio,
       brightness,
     },
-    { x: INSET_MARGIN, y: origin.y + apertureRadius - height, width, height },
+    { y: origin.y + apertureRadius - height, height },
     viewport,
   );
 }
