@@ -31,7 +31,7 @@ const PADDING_EM = 1.4;
 const FAN_OFFSET_EM = 0.4;
 const TITLE_CENTER_EM = 1.25;
 /** The title takes the first of these at which the exit face does not cross it. */
-const TITLE_LEFTS_EM = [1, 2.2, 4, 6, 8, 10, 12, 14];
+const TITLE_LEFTS_EM = [1.5, 2.2, 4, 6, 8, 10, 12, 14];
 const MIN_GLASS_WIDTH_EM = 2;
 const WAVELENGTH_COLUMN_EM = 4.6;
 
