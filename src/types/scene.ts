@@ -152,7 +152,6 @@ export interface SceneInset extends SceneElement {
   scene: Scene;
   /** The default is that of the canvas. */
   labelFontSize?: number;
-  isRound?: boolean;
 }
 
 /** Everything on a canvas, in points from its top left corner, in drawing order. */

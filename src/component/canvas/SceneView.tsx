@@ -68,7 +68,6 @@ function InsetView({
     top: y - INSET_BORDER_WIDTH,
     width: width + 2 * INSET_BORDER_WIDTH,
     height: height + 2 * INSET_BORDER_WIDTH,
-    borderRadius: inset.isRound ? RADII.pill : RADII.control,
     borderColor: palette.border,
     backgroundColor: palette.panel,
   };
@@ -118,6 +117,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     overflow: 'hidden',
     pointerEvents: 'none',
+    borderRadius: RADII.control,
     borderWidth: INSET_BORDER_WIDTH,
   },
 });

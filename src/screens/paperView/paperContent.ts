@@ -29,11 +29,11 @@ function listGivens(
 ): string[] {
   const sliderTexts = getDefinition(simulationId).sliders.flatMap(slider => {
     const value = inputs.values[slider.key];
-    return typeof value === 'number' && isControlActive(slider, inputs.values)
-      ? [
-          `${slider.label} ${formatDecimal(value, slider.decimalCount ?? precision, MAX_DECIMAL_COUNT)}${slider.unit}`,
-        ]
-      : [];
+    if (typeof value !== 'number' || !isControlActive(slider, inputs.values)) {
+      return [];
+    }
+    const text = formatDecimal(value, slider.decimalCount ?? precision, MAX_DECIMAL_COUNT);
+    return [`${slider.label} ${text}${slider.unit}`];
   });
   return [...new Set(Object.values(tracedMedia).map(formatMediumWithIndex)), ...sliderTexts];
 }

@@ -10,7 +10,9 @@ import { addReading } from './protractorReading';
 
 export const PROTRACTOR_HANDLE_ID = 'protractor';
 
-const MIN_RADIUS = 66;
+const MIN_RADIUS = 40;
+/** Nearer than this to an edge, the scale is cut off instead of shrinking further. */
+const MIN_EDGE_RADIUS = 66;
 const MIN_FONT_SIZE = 11;
 const FONT_SIZE_FRACTION = 0.09;
 
@@ -54,7 +56,10 @@ function fitScale(
 ): ProtractorScale {
   const edgeDistance = Math.min(center.x, center.y, width - center.x, height - center.y);
   const lampDistances = lamps.map(lamp => computeDistance(center, lamp.position));
-  const maxRadius = Math.max(MIN_RADIUS, Math.min(edgeDistance, ...lampDistances));
+  const maxRadius = Math.max(
+    MIN_RADIUS,
+    Math.min(Math.max(MIN_EDGE_RADIUS, edgeDistance), ...lampDistances),
+  );
   const outerRadius = Math.floor((maxRadius - SCALE_MARGIN) / RADIUS_STEP) * RADIUS_STEP;
   const fontSize = Math.round(
     clampValue(outerRadius * FONT_SIZE_FRACTION, MIN_FONT_SIZE, labelFontSize),
@@ -105,7 +110,7 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
     ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
   ]);
 
-  const outgoing = scene.lightPath[scene.lightPath.indexOf(incoming) + 1];
+  const outgoing = scene.lightPath.find(segment => segment.start === incoming.end);
   const arms = [
     { ...incoming, direction: scaleVector(incoming.direction, -1), isIncoming: true },
     ...(outgoing === undefined ? [] : [{ ...outgoing, isIncoming: false }]),

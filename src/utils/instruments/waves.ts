@@ -22,6 +22,12 @@ const PERIOD_MS_PER_NM = 1.5;
 /** A new period restarts the animation, so a drag of the wavelength changes it in steps. */
 const PERIOD_STEP_MS = 50;
 
+/** Returns the segments up to the first one that starts another ray. */
+function getFirstRay(lightPath: Scene['lightPath']): Scene['lightPath'] {
+  const lastIndex = lightPath.findIndex(({ end }, index) => lightPath[index + 1]?.start !== end);
+  return lightPath.slice(0, lastIndex + 1);
+}
+
 function computeCosine(normal: Point, { direction }: LightSegment): number {
   return Math.max(MIN_COSINE, Math.abs(computeDotProduct(normal, direction)));
 }
@@ -53,7 +59,7 @@ function computeForwardHeading(direction: Point, normal = direction): number {
  * medium divides the spacing by its index, so by Snell's law the crests join at every surface.
  */
 export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport): Scene {
-  const segments = scene.lightPath.slice(0, MAX_TRAIN_COUNT);
+  const segments = getFirstRay(scene.lightPath).slice(0, MAX_TRAIN_COUNT);
   const canvasSide = Math.min(viewport.width, viewport.height);
   const fullWidth = canvasSide * BEAM_WIDTH_FRACTION;
   const beamWidths = computeBeamWidths(segments, fullWidth);

@@ -21,7 +21,7 @@ function computePlacement(apexDeg: number, { width, height }: Size): PrismPlacem
     (height * HEIGHT_FRACTION) / cosDeg(apexDeg / 2),
     (width * WIDTH_FRACTION) / (2 * sinDeg(apexDeg / 2)),
   );
-  // The prism is left of the center, which leaves more room for the spectrum.
+  // The prism is left of the center, which leaves more space for the spectrum.
   const apex = { x: width * 0.44, y: (height - faceLength * cosDeg(apexDeg / 2)) / 2 };
   return { apex, faceLength };
 }
