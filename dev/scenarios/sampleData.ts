@@ -11,6 +11,7 @@ import {
   createSetup,
 } from '../../test/support/recordFactories';
 import type { SeedData } from '../../test/support/seededStorage';
+import { createSampleSequence } from './sampleSequence';
 
 const HOUR_MS = 3_600_000;
 
@@ -50,6 +51,7 @@ export function createSampleData(): SeedData {
         simulation,
       ),
     ),
+    sequences: [createSampleSequence(jelly, createPastTimestamp(20))],
     calculations: [
       createCalculation({ createdAt: createPastTimestamp(1) }),
       createCalculation({

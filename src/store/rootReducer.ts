@@ -20,6 +20,7 @@ import {
 } from './records/listActions';
 import { practicalsSlice } from './records/practicalsSlice';
 import { practiceProgressSlice } from './records/practiceProgressSlice';
+import { sequencesSlice } from './records/sequencesSlice';
 import { settingsSlice } from './records/settingsSlice';
 import { setupsSlice } from './records/setupsSlice';
 import { solvedChallengesSlice } from './records/solvedChallengesSlice';
@@ -36,6 +37,7 @@ const reduceSlices = combineSlices(
   simulationsSlice,
   customMaterialsSlice,
   setupsSlice,
+  sequencesSlice,
   calculationsSlice,
   practicalsSlice,
   lessonProgressSlice,

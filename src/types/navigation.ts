@@ -15,6 +15,8 @@ export type RootStackParamList = {
   /** `calculatorForm` must have a solution with a diagram. */
   PaperView: { simulation: Simulation } | { calculatorForm: FormValues };
   SavedSetups: undefined;
+  Sequence: { sequenceId: string };
+  SequencePresentation: { sequenceId: string; stepIndex: number };
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */
   MaterialEditor: { materialId: string | null };

@@ -70,6 +70,21 @@ export interface SetupIdentity extends RecordIdentity {
 
 export type Setup = SetupState & SetupIdentity;
 
+export interface SequenceStep {
+  /** Unique in its sequence. */
+  id: number;
+  name: string;
+  /** Empty when the step has none. */
+  caption: string;
+  /** A copy, so that the step outlasts the set-up from which it was made. */
+  setup: SetupState;
+}
+
+export interface Sequence extends RecordIdentity {
+  name: string;
+  steps: SequenceStep[];
+}
+
 export interface SnellCalculation extends RecordIdentity, Partial<FieldContents> {
   formulaId: 'snell';
   n1: number | null;
@@ -119,6 +134,7 @@ export interface Settings {
 export interface StoredData {
   customMaterials: CustomMaterial[];
   setups: Setup[];
+  sequences: Sequence[];
   calculations: Calculation[];
   lessonProgress: LessonProgress[];
   practiceProgress: PracticeProgress[];

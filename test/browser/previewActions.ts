@@ -15,6 +15,19 @@ export async function openPreview(page: Page, scenario?: string): Promise<void> 
   await page.getByTestId('fact-text').waitFor({ state: 'detached' });
 }
 
+/** Waits until the preview has stored `key`, and returns its data. */
+export async function readStoredData<Data>(
+  page: Page,
+  key: string,
+  scenario = 'default',
+): Promise<Data> {
+  const text = await page.waitForFunction(
+    name => localStorage[name],
+    `snellscope/${scenario}/${key}`,
+  );
+  return JSON.parse(await text.jsonValue()).data;
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }

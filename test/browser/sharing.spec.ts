@@ -1,14 +1,19 @@
 import { expect, test, type Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { openPreview } from './previewActions';
+import { openPreview, readStoredData } from './previewActions';
 import { openTransfer, pasteLink, shareSetup } from './sharingActions';
 
 function readCollections(page: Page, scenario: string): Promise<unknown[]> {
-  const keys = ['customMaterials', 'setups', 'calculations', 'practicals', 'practiceProgress'].map(
-    name => `snellscope/${scenario}/${name}`,
-  );
-  return page.evaluate(names => names.map(key => JSON.parse(localStorage[key])), keys);
+  const keys = [
+    'customMaterials',
+    'setups',
+    'sequences',
+    'calculations',
+    'practicals',
+    'practiceProgress',
+  ];
+  return Promise.all(keys.map(key => readStoredData(page, key, scenario)));
 }
 
 test('the rendered QR code decodes to the link', async ({ page }) => {

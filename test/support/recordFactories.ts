@@ -3,7 +3,7 @@ import { getBuiltInMedium } from '../../src/store/builtInMedia';
 import type { BenchObject } from '../../src/types/bench';
 import type { CustomMaterial, Medium } from '../../src/types/material';
 import type { Practical } from '../../src/types/practical';
-import type { Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
+import type { Sequence, Setup, SetupIdentity, SnellCalculation } from '../../src/types/records';
 import type { Simulation } from '../../src/types/simulation';
 import { boundarySimulation } from '../../src/utils/simulations/boundary/boundarySimulation';
 import { createMaterialMedium } from '../../src/utils/materials/media';
@@ -12,8 +12,11 @@ import { prismSimulation } from '../../src/utils/simulations/prism/prismSimulati
 import {
   MAX_CALCULATION_COUNT,
   MAX_CUSTOM_MATERIAL_COUNT,
+  MAX_SEQUENCE_COUNT,
   MAX_SETUP_COUNT,
+  MAX_STEP_COUNT,
 } from '../../src/utils/records/recordLimits';
+import { appendStep } from '../../src/utils/records/sequences';
 import { createSetupState } from '../../src/utils/records/setupState';
 import { benchSimulation } from '../../src/utils/simulations/bench/benchSimulation';
 import { EMPTY_BENCH } from '../../src/utils/simulations/bench/model/createBench';
@@ -85,6 +88,17 @@ export function createSetup(
   };
 }
 
+export function createSequence(
+  setups: Setup[],
+  captions: string[] = [],
+  identity?: Partial<SetupIdentity>,
+): Sequence {
+  const steps = setups
+    .reduce(appendStep, [])
+    .map((step, index) => ({ ...step, caption: captions[index] ?? '' }));
+  return { id: 'lesson-1', createdAt: CREATED_AT, name: 'Lesson 1', steps, ...identity };
+}
+
 export function createCalculation(overrides?: Partial<SnellCalculation>): SnellCalculation {
   return {
     id: 'calculation-1',
@@ -150,11 +164,19 @@ export function createLargeData(scale = 1): SeedData {
     const simulation = createNumberedSimulation(itemNumber, medium);
     return createSetup({ id: `setup-${itemNumber}`, name: `Demo ${itemNumber}` }, simulation);
   });
+  const sequences = createList(MAX_SEQUENCE_COUNT, itemNumber => {
+    const stepSetups = setups.slice((itemNumber - 1) * MAX_STEP_COUNT, itemNumber * MAX_STEP_COUNT);
+    const captions = stepSetups.map(({ name }) => `Predict the path of the light in ${name}.`);
+    return createSequence(stepSetups, captions, {
+      id: `sequence-${itemNumber}`,
+      name: `Lesson ${itemNumber}`,
+    });
+  });
   const calculations = createList(MAX_CALCULATION_COUNT, itemNumber =>
     createCalculation({ id: `calculation-${itemNumber}` }),
   );
   const practicals = createList(MAX_PRACTICAL_COUNT, itemNumber =>
     createSamplePractical({ id: `practical-${itemNumber}`, name: `Group ${itemNumber}` }),
   );
-  return { customMaterials, setups, calculations, practicals };
+  return { customMaterials, setups, sequences, calculations, practicals };
 }

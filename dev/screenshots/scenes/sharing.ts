@@ -6,6 +6,7 @@ import { createSetup } from '../../../test/support/recordFactories';
 import { createSampleData } from '../../scenarios/sampleData';
 import { captureScene } from '../captureScene';
 
+const { sequences, customMaterials } = createSampleData();
 const SAMPLE_LINK = createLink(createSampleData()) ?? '';
 
 captureScene('sharing-sheet', async page => {
@@ -17,6 +18,7 @@ for (const [state, scenario, text] of [
   ['incomplete', 'default', SAMPLE_LINK.slice(0, 600)],
   ['preview', 'default', SAMPLE_LINK],
   ['setup', 'default', createLink({ setups: [createSetup()] }) ?? ''],
+  ['sequence', 'default', createLink({ sequences, customMaterials }) ?? ''],
   ['class-code', 'default', encodeClassCode({ kind: 'practice', topicId: 'snell', seed: 7 })],
   ['duplicate', 'sample', SAMPLE_LINK],
   ['limit', 'large', SAMPLE_LINK],

@@ -18,6 +18,8 @@ import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
 import { PresentationScreen } from '../presentation/PresentationScreen';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
+import { SequenceScreen } from '../sequence/SequenceScreen';
+import { SequencePresentationScreen } from '../sequencePresentation/SequencePresentationScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { TransferScreen } from '../transfer/TransferScreen';
 import { TabNavigator } from './TabNavigator';
@@ -70,6 +72,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="PracticalList" getComponent={() => PracticalListScreen} />
         <Stack.Screen name="PaperView" getComponent={() => PaperViewScreen} />
         <Stack.Screen name="SavedSetups" getComponent={() => SavedSetupsScreen} />
+        <Stack.Screen name="Sequence" getComponent={() => SequenceScreen} />
+        <Stack.Screen
+          name="SequencePresentation"
+          getComponent={() => SequencePresentationScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="MaterialDetail" getComponent={() => MaterialDetailScreen} />
         <Stack.Screen name="MaterialEditor" getComponent={() => MaterialEditorScreen} />
         <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />

@@ -7,6 +7,7 @@ import type { SharedRecords } from '../../types/sharing';
 import { LIST_COLLECTIONS } from '../../utils/records/collections';
 import { capitalizeFirstLetter } from '../../utils/text/text';
 import { RecordPreview } from './RecordPreview';
+import { SequencePreview } from './SequencePreview';
 
 const MAX_ROW_COUNT = 8;
 
@@ -22,6 +23,11 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
   if (rows.length === 0) {
     return null;
   }
+  const sharedMaterials = records.customMaterials ?? [];
+  const onlyRecord = list.length === 1 ? rows[0] : undefined;
+  if (onlyRecord !== undefined && 'steps' in onlyRecord && onlyRecord.steps.length > 0) {
+    return <SequencePreview sequence={onlyRecord} sharedMaterials={sharedMaterials} />;
+  }
   const title = `${LIST_COLLECTIONS[name].recordLabel}${list.length === 1 ? '' : 's'}`;
   return (
     <>
@@ -33,7 +39,7 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
         {rows.map((record, index) => (
           <Fragment key={record.id}>
             {index > 0 && <Divider />}
-            <RecordPreview record={record} sharedMaterials={records.customMaterials ?? []} />
+            <RecordPreview record={record} sharedMaterials={sharedMaterials} />
           </Fragment>
         ))}
       </Card>

@@ -8,7 +8,7 @@ import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import type { CustomMaterial } from '../../types/material';
-import type { ListRecord, Setup } from '../../types/records';
+import type { ListRecord, SetupState } from '../../types/records';
 import { formatIndex } from '../../utils/text/formatting';
 import { formatCount } from '../../utils/text/text';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
@@ -16,7 +16,8 @@ import { useSetupSummary } from '../shared/useSetupSummary';
 
 interface PreviewRowProps {
   name: string;
-  detail?: string;
+  detail: string;
+  caption?: string;
   thumbnail?: ReactNode;
 }
 
@@ -26,24 +27,26 @@ interface RecordPreviewProps<Item = Extract<ListRecord, { name: string }>> {
   sharedMaterials: CustomMaterial[];
 }
 
-function PreviewRow({ name, detail, thumbnail }: PreviewRowProps): ReactElement {
+function PreviewRow({ name, detail, caption = '', thumbnail }: PreviewRowProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
   return (
     <View accessible style={styles.row}>
       {!hasLargeText && thumbnail}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{name}</AppText>
-        {detail !== undefined && (
-          <AppText variant="footnote" color="textMuted">
-            {detail}
-          </AppText>
-        )}
+        <AppText variant="footnote" color="textMuted">
+          {detail}
+        </AppText>
+        {caption !== '' && <AppText variant="footnote">{caption}</AppText>}
       </View>
     </View>
   );
 }
 
-function SetupPreview({ record, sharedMaterials }: RecordPreviewProps<Setup>): ReactElement {
+export function SetupPreview({
+  record,
+  sharedMaterials,
+}: RecordPreviewProps<SetupState & { name: string; caption?: string }>): ReactElement {
   const materialsById = new Map(useAppSelector(selectMaterialsById));
   sharedMaterials.forEach(material => materialsById.set(material.id, material));
   const { simulation, summary } = useSetupSummary(record, materialsById);
@@ -51,6 +54,7 @@ function SetupPreview({ record, sharedMaterials }: RecordPreviewProps<Setup>): R
     <PreviewRow
       name={record.name}
       detail={summary}
+      caption={record.caption}
       thumbnail={<Thumbnail simulation={simulation} {...ROW_THUMBNAIL_SIZE} />}
     />
   );
@@ -69,7 +73,10 @@ export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): 
       />
     );
   }
-  const detail = 'readings' in record ? formatCount(record.readings.length, 'reading') : undefined;
+  const detail =
+    'steps' in record
+      ? formatCount(record.steps.length, 'step')
+      : formatCount(record.readings.length, 'reading');
   return <PreviewRow name={record.name} detail={detail} />;
 }
 

@@ -9,10 +9,13 @@ export function useShowRecords(): (records: SharedRecords) => void {
   const navigation = useAppNavigation();
 
   return function showRecords(records) {
+    const [sequence] = records.sequences ?? [];
     const [practical] = records.practicals ?? [];
     const [material] = records.customMaterials ?? [];
     if (records.setups !== undefined) {
       navigation.popTo('SavedSetups');
+    } else if (sequence !== undefined) {
+      navigation.popTo('Sequence', { sequenceId: sequence.id });
     } else if (practical !== undefined) {
       dispatch(practicalOpened(practical.id));
       navigation.popTo('Practical');

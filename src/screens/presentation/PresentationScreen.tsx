@@ -11,6 +11,7 @@ export function PresentationScreen({
   return (
     <Presentation
       draft={useStoredSimulationDraft(route.params.simulationId)}
+      contentKey={route.params.simulationId}
       actions={
         <PillButton
           variant="link"

@@ -1,32 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
+import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
-import { selectSetups } from '../../store/records/setupsSlice';
-import type { Setup } from '../../types/records';
+import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
+import { selectSequences } from '../../store/records/sequencesSlice';
 import type { RootScreenProps } from '../shared/useAppNavigation';
-import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
-import { NoSetups } from './NoSetups';
-import { SetupRow } from './SetupRow';
-import { SetupSheets, type SetupSheetName } from './SetupSheets';
-import { useLoadSetup } from './useLoadSetup';
+import { SequencesSection } from './SequencesSection';
+import { SetupsSection } from './SetupsSection';
+
+type Section = 'setups' | 'sequences';
+
+const SECTION_OPTIONS = [
+  { value: 'setups', label: 'Set-ups' },
+  { value: 'sequences', label: 'Sequences' },
+] as const;
 
 export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>): ReactElement {
-  const setups = useAppSelector(selectSetups);
   const { isNarrow, hasLargeText } = useWindowLayout();
-  const loadSetup = useLoadSetup();
-  // The selection outlasts its sheet, which shows the set-up's name while it closes.
-  const [selectedSetup, setSelectedSetup] = useState<Setup | null>(null);
-  const [openSheet, setOpenSheet] = useState<SetupSheetName | null>(null);
-
-  const openMenu = useCallback((setup: Setup) => {
-    setSelectedSetup(setup);
-    setOpenSheet('menu');
-  }, []);
+  const [section, setSection] = useState<Section>('setups');
+  const mayHaveSequences = useAppSelector(
+    state => selectSequences(state).length > 0 || selectIsCollectionUnloaded(state, 'sequences'),
+  );
 
   const openLinkButton = (
     <PillButton
@@ -44,35 +42,21 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
       actions={openLinkButton}
       onBack={navigation.goBack}
     >
-      {setups.length === 0 ? (
-        <NoSetups />
-      ) : (
-        <View style={styles.column}>
-          <FlashList
-            data={setups}
-            keyExtractor={setup => setup.id}
-            renderItem={({ item }) => (
-              <SetupRow setup={item} onLoad={loadSetup} onOpenMenu={openMenu} />
-            )}
-            ListHeaderComponent={<StorageStatusCard collectionName="setups" />}
-            contentContainerStyle={styles.list}
+      {(mayHaveSequences || section === 'sequences') && (
+        <View style={styles.sections}>
+          <SegmentedControl<Section>
+            label="List"
+            options={SECTION_OPTIONS}
+            value={section}
+            onChange={setSection}
           />
         </View>
       )}
-      {selectedSetup !== null && (
-        <SetupSheets
-          key={selectedSetup.id}
-          setup={selectedSetup}
-          openSheet={openSheet}
-          onChangeSheet={setOpenSheet}
-          onLoad={loadSetup}
-        />
-      )}
+      {section === 'setups' ? <SetupsSection /> : <SequencesSection />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
+  sections: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

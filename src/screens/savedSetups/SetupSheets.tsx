@@ -5,16 +5,20 @@ import { Button } from '../../component/controls/Button';
 import { Divider } from '../../component/layout/Divider';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
-import { setupDeleted } from '../../store/records/setupsSlice';
+import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
+import { hideSetupAnswers } from '../../utils/records/setupState';
 import { isolateText } from '../../utils/text/text';
-import { SetupNameSheet } from '../shared/setupSaving/SetupNameSheet';
+import { NameSheet } from '../shared/setupSaving/NameSheet';
 import { ShareSheet } from '../shared/sharing/ShareSheet';
 import { useDeletion } from '../shared/storage/useDeletion';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useRestoreSetup } from '../shared/useRestoreSetup';
+import { AddToSequenceSheet } from './AddToSequenceSheet';
+import { NewSequenceSheet } from './NewSequenceSheet';
 
-export type SetupSheetName = 'menu' | 'share' | 'rename' | 'delete';
+export type SetupSheetName =
+  'menu' | 'share' | 'addToSequence' | 'newSequence' | 'rename' | 'delete';
 
 interface SetupSheetsProps {
   setup: Setup;
@@ -34,10 +38,8 @@ export function SetupSheets({
   const restoreSetup = useRestoreSetup();
   const { deleteRecord, error, clearError } = useDeletion();
   const simulation = restoreSetup(setup);
-  const { answerMode } = simulation.inputs.values;
   // Answers that are hidden now are hidden in the link too, however the set-up was saved.
-  const sharedSetup =
-    answerMode === 'all' ? setup : { ...setup, values: { ...setup.values, answerMode } };
+  const sharedSetup = hideSetupAnswers(setup, simulation.inputs.values.answerMode);
 
   function closeSheet(): void {
     onChangeSheet(null);
@@ -73,6 +75,12 @@ export function SetupSheets({
             onPress={() => onChangeSheet('share')}
           />
           <Divider />
+          <ActionRow
+            icon="playlist-plus"
+            label="Add to a sequence"
+            onPress={() => onChangeSheet('addToSequence')}
+          />
+          <Divider />
           <ActionRow icon="pencil-outline" label="Rename" onPress={() => onChangeSheet('rename')} />
           <Divider />
           <ActionRow
@@ -91,12 +99,23 @@ export function SetupSheets({
       >
         <Button label="Paper view" variant="secondary" onPress={openPaperView} />
       </ShareSheet>
-      <SetupNameSheet
+      <AddToSequenceSheet
+        isVisible={openSheet === 'addToSequence'}
+        setup={setup}
+        onCreate={() => onChangeSheet('newSequence')}
+        onClose={closeSheet}
+      />
+      <NewSequenceSheet
+        isVisible={openSheet === 'newSequence'}
+        firstSetup={setup}
+        onClose={closeSheet}
+      />
+      <NameSheet
         isVisible={openSheet === 'rename'}
         title="Rename set-up"
         initialName={setup.name}
         successMessage="Set-up renamed"
-        createSetup={name => ({ ...setup, name })}
+        createSaveAction={name => setupSaved({ ...setup, name })}
         onClose={closeSheet}
       />
       <ConfirmSheet

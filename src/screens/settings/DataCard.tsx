@@ -73,7 +73,7 @@ export function DataCard(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all your data?"
-        message="This removes your saved set-ups, custom materials, calculations, practicals, progress, unfinished work and settings from this device. It cannot be undone."
+        message="This removes your saved set-ups, sequences, custom materials, calculations, practicals, progress, unfinished work and settings from this device. It cannot be undone."
         confirmLabel="Delete all"
         error={hasFailed ? 'Could not delete all your data. Try again' : undefined}
         onConfirm={deleteData}

@@ -41,7 +41,12 @@ export function TransferLinks({ records }: { records: SharedRecords }): ReactEle
     return <PreparationProgress fraction={state.fraction} />;
   }
   if (state.kind === 'tooLarge') {
-    return <Notice tone="warning" message="One of your records is too large for a link." />;
+    return (
+      <Notice
+        tone="warning"
+        message="A sequence or practical is too large for a link. Shorten your longest, then come back."
+      />
+    );
   }
   const [link, ...otherLinks] = state.links;
   if (link !== undefined && otherLinks.length === 0) {

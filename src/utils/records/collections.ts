@@ -4,10 +4,16 @@ import type { CollectionName, ListName, ListRecord, StoredData } from '../../typ
 import type { Schema } from '../forms/valueSchemas';
 import { MAX_PRACTICAL_COUNT } from '../practical/practicals';
 import { practicalSchema } from '../practical/practicalSchemas';
-import { MAX_CALCULATION_COUNT, MAX_CUSTOM_MATERIAL_COUNT, MAX_SETUP_COUNT } from './recordLimits';
+import {
+  MAX_CALCULATION_COUNT,
+  MAX_CUSTOM_MATERIAL_COUNT,
+  MAX_SEQUENCE_COUNT,
+  MAX_SETUP_COUNT,
+} from './recordLimits';
 import { calculationSchema } from './schemas/calculationSchema';
 import { customMaterialSchema } from './schemas/customMaterialSchema';
 import { lessonProgressSchema, practiceProgressSchema } from './schemas/progressSchemas';
+import { sequenceSchema } from './schemas/sequenceSchema';
 import { settingsSchema } from './schemas/settingsSchema';
 import { setupSchema } from './schemas/setupSchema';
 import { solvedChallengeSchema } from './schemas/solvedChallengeSchema';
@@ -37,6 +43,13 @@ export const LIST_COLLECTIONS: { [Name in ListName]: ListCollection<ListRecord<N
     schema: setupSchema,
     idField: 'id',
     maxCount: MAX_SETUP_COUNT,
+  },
+  sequences: {
+    label: 'sequences',
+    recordLabel: 'sequence',
+    schema: sequenceSchema,
+    idField: 'id',
+    maxCount: MAX_SEQUENCE_COUNT,
   },
   calculations: {
     label: 'calculation history',

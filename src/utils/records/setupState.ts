@@ -1,8 +1,10 @@
 // Conversions between a simulation and the record that stores it.
 import type { Material, Medium, MediumSnapshot } from '../../types/material';
 import type { SetupState } from '../../types/records';
+import type { AnswerMode } from '../../types/scene';
 import type { Simulation } from '../../types/simulation';
 import { createMaterialMedium } from '../materials/media';
+import { ANSWER_MODES, getStricterAnswerMode } from '../simulations/definition/answers';
 import { getDefinition } from '../simulations/registry/simulations';
 
 export type MaterialsById = ReadonlyMap<string, Material>;
@@ -25,4 +27,34 @@ export function restoreSimulation(setup: SetupState, materialsById: MaterialsByI
   return createSimulation(
     setupCodec.decode(setup, snapshot => restoreMedium(snapshot, materialsById)),
   );
+}
+
+/** Lists the media of `setup` without the cost of restoring its other inputs. */
+export function listSetupMedia(setup: SetupState, materialsById: MaterialsById): Medium[] {
+  const media: Medium[] = [];
+  getDefinition(setup.experimentId).setupCodec.decode(setup, snapshot => {
+    const medium = restoreMedium(snapshot, materialsById);
+    media.push(medium);
+    return medium;
+  });
+  return media;
+}
+
+export function getSetupAnswerMode({ values }: SetupState): AnswerMode {
+  return ANSWER_MODES.find(mode => mode === values.answerMode) ?? 'all';
+}
+
+export function setSetupAnswerMode<State extends SetupState>(
+  setup: State,
+  answerMode: AnswerMode,
+): State {
+  return { ...setup, values: { ...setup.values, answerMode } };
+}
+
+/** Makes `setup` hide at least what `answerMode` hides. */
+export function hideSetupAnswers<State extends SetupState>(
+  setup: State,
+  answerMode: AnswerMode,
+): State {
+  return setSetupAnswerMode(setup, getStricterAnswerMode(answerMode, getSetupAnswerMode(setup)));
 }

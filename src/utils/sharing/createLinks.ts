@@ -23,6 +23,20 @@ export function createLink(records: SharedRecords): string | null {
   return data === null ? null : formatLink(data);
 }
 
+/** Returns the first of `entries` up to MAX_PART_RECORD_COUNT. Each step counts as a record. */
+function takePartEntries(entries: SharedEntry[]): SharedEntry[] {
+  const partEntries: SharedEntry[] = [];
+  let recordCount = 0;
+  for (const entry of entries) {
+    recordCount += 1 + ('steps' in entry.record ? entry.record.steps.length : 0);
+    if (recordCount > MAX_PART_RECORD_COUNT) {
+      break;
+    }
+    partEntries.push(entry);
+  }
+  return partEntries;
+}
+
 /** Encodes, in reverse order, as many of the first `entries` as fit one link. */
 function encodePart(entries: SharedEntry[]): { data: string; entryCount: number } | null {
   const data = encodeRecords(groupEntries([...entries].reverse()));
@@ -42,7 +56,7 @@ export function* createLinkParts(records: SharedRecords): Generator<number, stri
   const parts: string[] = [];
   let startIndex = 0;
   while (startIndex < entries.length) {
-    const part = encodePart(entries.slice(startIndex, startIndex + MAX_PART_RECORD_COUNT));
+    const part = encodePart(takePartEntries(entries.slice(startIndex)));
     if (part === null) {
       return null;
     }

@@ -6,7 +6,7 @@ export const LINK_DICTIONARY = [
   '{"practicals":[{"id":"","method":{"direction":"intoMaterial","otherMedium":{"materialId":"',
   '"},"angleReference":"normal","resolutionDeg":1},"readings":[{"incidenceText":"10",',
   '"refractionText":"","isExcluded":false}],"referenceMedium":null}]}',
-  '{"sequences":[{"id":"","steps":[{"id":"","caption":"","setup":{"',
+  '{"sequences":[{"id":"","steps":[{"id":1,"name":"","caption":"","setup":{"type":"lab",',
   '"bench":{"surroundings":{"materialId":"air","name":"Air","refractiveIndex":1,"cauchyB":0,',
   '"category":"Gas","transmissionClass":"visible"},"objects":[{"id":"","kind":"ray",',
   '"center":{"x":0,"y":0},"headingDeg":0,"wavelengthNm":null},"width":"height":"radius":',

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import { useDeferredText } from '../../../component/hooks/useDeferredText';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSearchIndex } from '../../../store/materialSelectors';
 import { selectCustomMaterials } from '../../../store/records/customMaterialsSlice';
@@ -27,17 +28,6 @@ export interface MaterialSearch extends MaterialQuery {
   changeCategory(category: MaterialCategory | null): void;
   cycleSortOrder(): void;
   clearSearch(): void;
-}
-
-/**
- * Follows `typedText` when React is idle. FlashList mutates its layout while it renders, so it gets
- * the text through state: React can interrupt or discard the deferred render itself.
- */
-function useDeferredText(typedText: string): string {
-  const deferredText = useDeferredValue(typedText);
-  const [text, setText] = useState(deferredText);
-  useEffect(() => setText(deferredText), [deferredText]);
-  return typedText === '' ? '' : text;
 }
 
 /** Many keystrokes leave the results as they were. These then keep their identity. */

@@ -2,12 +2,12 @@ import { useRef, useState, type ReactElement } from 'react';
 import { PillButton } from '../../../component/controls/PillButton';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { useAppStore } from '../../../store/hooks';
-import { selectSetups } from '../../../store/records/setupsSlice';
+import { selectSetups, setupSaved } from '../../../store/records/setupsSlice';
 import type { Simulation } from '../../../types/simulation';
 import { MAX_SETUP_COUNT } from '../../../utils/records/recordLimits';
 import { useDependencies } from '../DependenciesContext';
+import { NameSheet } from './NameSheet';
 import { SetupLimitSheet } from './SetupLimitSheet';
-import { SetupNameSheet } from './SetupNameSheet';
 import { useCreateSetup } from './useCreateSetup';
 
 export function SaveSetupButton({ simulation }: { simulation: Simulation }): ReactElement {
@@ -37,15 +37,15 @@ export function SaveSetupButton({ simulation }: { simulation: Simulation }): Rea
       />
       {setupId !== null && (
         <>
-          <SetupNameSheet
+          <NameSheet
             key={setupId}
             isVisible={openSheet === 'name'}
             title="Save set-up"
             initialName=""
             successMessage="Set-up saved"
-            createSetup={name => {
+            createSaveAction={name => {
               submittedIdRef.current = setupId;
-              return createSetup(setupId, name);
+              return setupSaved(createSetup(setupId, name));
             }}
             onClose={() => setOpenSheet(null)}
           />

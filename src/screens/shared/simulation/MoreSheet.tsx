@@ -13,16 +13,22 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 
 interface MoreSheetProps extends SimulationDraftProps {
   isVisible: boolean;
+  /** Replaces the reset of the store's inputs, for a draft whose inputs are held elsewhere. */
+  onReset?(): void;
   onClose(): void;
 }
 
 /** A switch for every tool of a simulation, and its less common actions. */
-export function MoreSheet({ draft, isVisible, onClose }: MoreSheetProps): ReactElement {
+export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const runAction = useRunAction(draft);
   const { id, tools } = draft.definition;
   const { inputs, listActions } = draft.committedValues;
+
+  function resetStoredInputs(): void {
+    dispatch(simulationReset(id));
+  }
 
   function closeAndRun(callback: () => void): void {
     onClose();
@@ -67,7 +73,7 @@ export function MoreSheet({ draft, isVisible, onClose }: MoreSheetProps): ReactE
           icon="restore"
           label="Reset"
           description="Returns to the starting values"
-          onPress={() => closeAndRun(() => dispatch(simulationReset(id)))}
+          onPress={() => closeAndRun(onReset ?? resetStoredInputs)}
         />
       </View>
     </Sheet>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { Key, ReactElement, ReactNode } from 'react';
 import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
@@ -21,10 +21,23 @@ const TEST_ID_PREFIX = 'presentation';
 interface PresentationProps extends SimulationDraftProps {
   /** Shown before the simulation's own actions. */
   actions?: ReactNode;
+  /** A change remounts the canvas and the controls, but not `header` and `footer`. */
+  contentKey: Key;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** See `MoreSheet`. */
+  onReset?(): void;
 }
 
 /** A simulation that fills the screen, with its givens and results. It is dark in both themes. */
-export function Presentation({ draft, actions }: PresentationProps): ReactElement {
+export function Presentation({
+  draft,
+  actions,
+  contentKey,
+  header,
+  footer,
+  onReset,
+}: PresentationProps): ReactElement {
   const navigation = useAppNavigation();
   // The labels of the presentation variant would cover a small canvas.
   const { isSmall, isShort } = useWindowLayout();
@@ -34,8 +47,9 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
     <ThemeProvider preference="dark">
       {Platform.OS === 'android' && <StatusBar hidden />}
       <SafeAreaView style={styles.screen}>
+        {header}
         <SimulationLayout
-          key={draft.definition.id}
+          key={contentKey}
           canvas={
             <>
               <SimulationCanvas
@@ -61,6 +75,7 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
                   spokenLabel: 'Leave presentation',
                   onPress: navigation.goBack,
                 }}
+                onReset={onReset}
               />
             </>
           }
@@ -71,6 +86,7 @@ export function Presentation({ draft, actions }: PresentationProps): ReactElemen
             <ActionLinks draft={draft} />
           </View>
         </SimulationLayout>
+        {footer}
       </SafeAreaView>
     </ThemeProvider>
   );

@@ -10,10 +10,16 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 interface SimulationToolbarProps extends SimulationDraftProps {
   /** Enters or leaves presentation mode. */
   lastItem: ToolbarItem;
+  /** See `MoreSheet`. */
+  onReset?(): void;
 }
 
 /** The tools of a simulation, and the row of answer modes that the Answers tool opens. */
-export function SimulationToolbar({ draft, lastItem }: SimulationToolbarProps): ReactElement {
+export function SimulationToolbar({
+  draft,
+  lastItem,
+  onReset,
+}: SimulationToolbarProps): ReactElement {
   const isFocused = useIsFocused();
   const { values } = draft.committedValues.inputs;
   const [isMoreOpen, setIsMoreOpen] = useState(false);
@@ -56,7 +62,12 @@ export function SimulationToolbar({ draft, lastItem }: SimulationToolbarProps): 
           />
         </View>
       )}
-      <MoreSheet draft={draft} isVisible={isMoreOpen} onClose={() => setIsMoreOpen(false)} />
+      <MoreSheet
+        draft={draft}
+        isVisible={isMoreOpen}
+        onReset={onReset}
+        onClose={() => setIsMoreOpen(false)}
+      />
     </>
   );
 }

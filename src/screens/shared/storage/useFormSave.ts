@@ -11,7 +11,7 @@ import { getRecordId } from '../../../utils/records/collections';
 import { describeWriteFailure } from '../../../utils/records/storageProblems';
 
 /** An action of a list collection that adds or changes the record `id`. */
-type SaveAction = PayloadAction<{ id: string }>;
+export type SaveAction = PayloadAction<{ id: string }>;
 
 export interface FormSave {
   /** Resolves to whether the change was stored. Only then does it show `successMessage`. */

@@ -6,7 +6,7 @@ import { SIMULATIONS } from '../../simulations/registry/simulations';
 const identifiedSchema = v.object({ experimentId: v.string() });
 
 /** The definition that a record names supplies the schema of its state. */
-const setupStateSchema = v.lazy(record => {
+export const setupStateSchema = v.lazy(record => {
   const experimentId = v.is(identifiedSchema, record) ? record.experimentId : null;
   return SIMULATIONS.find(({ id }) => id === experimentId)?.setupCodec.schema ?? v.never();
 });

@@ -1,0 +1,33 @@
+import { Fragment, type ReactElement } from 'react';
+import { Card } from '../../component/layout/Card';
+import { Divider } from '../../component/layout/Divider';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import type { CustomMaterial } from '../../types/material';
+import type { Sequence } from '../../types/records';
+import { formatCount, isolateText } from '../../utils/text/text';
+import { SetupPreview } from './RecordPreview';
+
+interface SequencePreviewProps {
+  sequence: Sequence;
+  sharedMaterials: CustomMaterial[];
+}
+
+/** Lists every step of `sequence`. */
+export function SequencePreview({ sequence, sharedMaterials }: SequencePreviewProps): ReactElement {
+  return (
+    <>
+      <SectionHeading title={sequence.name} detail={formatCount(sequence.steps.length, 'step')} />
+      <Card padding="rows">
+        {sequence.steps.map(({ id, name, caption, setup }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Divider />}
+            <SetupPreview
+              record={{ ...setup, name: `${index + 1}. ${isolateText(name)}`, caption }}
+              sharedMaterials={sharedMaterials}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

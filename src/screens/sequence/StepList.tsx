@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { Notice } from '../../component/text/Notice';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import { useAppDispatch } from '../../store/hooks';
+import { stepMoved } from '../../store/records/sequencesSlice';
+import type { Sequence, SequenceStep } from '../../types/records';
+import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
+import { EmptyList } from '../shared/setupList/EmptyList';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
+import { StepRow } from './StepRow';
+import { StepSheets, type StepSheetName } from './StepSheets';
+
+const LIMIT_MESSAGE = `A sequence holds up to ${MAX_STEP_COUNT} steps. Remove one to add another.`;
+
+interface StepListProps {
+  sequence: Sequence;
+  onAdd(): void;
+  onPresent(stepIndex: number): void;
+}
+
+export function StepList({
+  sequence: { id, steps },
+  onAdd,
+  onPresent,
+}: StepListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  // The selection outlasts its sheet, which shows the step's name while it closes.
+  const [selectedStep, setSelectedStep] = useState<SequenceStep | null>(null);
+  const [openSheet, setOpenSheet] = useState<StepSheetName | null>(null);
+
+  const openMenu = useLatestCallback((step: SequenceStep) => {
+    setSelectedStep(step);
+    setOpenSheet('menu');
+  });
+
+  const moveStep = useLatestCallback((step: SequenceStep, toIndex: number) => {
+    dispatch(stepMoved({ id, stepId: step.id, toIndex }));
+    AccessibilityInfo.announceForAccessibility(`${step.name} is now step ${toIndex + 1}`);
+  });
+
+  return (
+    <>
+      <ScrollPage>
+        <StorageStatusCard collectionName="sequences" />
+        {steps.length >= MAX_STEP_COUNT && <Notice tone="info" message={LIMIT_MESSAGE} />}
+        {steps.length === 0 ? (
+          <EmptyList
+            illustrationId="rayFan"
+            message="No steps yet. Add saved set-ups in the order that you will show them."
+            actionLabel="Add set-ups"
+            onAction={onAdd}
+          />
+        ) : (
+          <View>
+            <SectionHeading title="Steps" detail={`${steps.length} of ${MAX_STEP_COUNT}`} />
+            {steps.map((step, index) => (
+              <StepRow
+                key={step.id}
+                step={step}
+                index={index}
+                isLast={index === steps.length - 1}
+                onOpenMenu={openMenu}
+                onMove={moveStep}
+              />
+            ))}
+          </View>
+        )}
+      </ScrollPage>
+      {selectedStep !== null && (
+        <StepSheets
+          key={selectedStep.id}
+          sequenceId={id}
+          step={selectedStep}
+          openSheet={openSheet}
+          onChangeSheet={setOpenSheet}
+          onPresent={() => onPresent(steps.findIndex(step => step.id === selectedStep.id))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Sequence, SequenceStep, Setup } from '../../types/records';
+import type { AnswerMode } from '../../types/scene';
+import { countCodePoints } from '../text/text';
+import { MAX_CAPTION_LENGTH } from './recordLimits';
+import { hideSetupAnswers } from './setupState';
+
+/** A caption is one paragraph, because each line break would take space from the canvas. */
+export function normalizeCaption(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function isValidCaption(caption: string): boolean {
+  return countCodePoints(caption) <= MAX_CAPTION_LENGTH && caption === normalizeCaption(caption);
+}
+
+/** Returns the lowest unused ID. A UUID for each step would make a QR code much denser. */
+function findUnusedId(steps: SequenceStep[]): number {
+  const usedIds = new Set(steps.map(step => step.id));
+  let id = 1;
+  while (usedIds.has(id)) {
+    id += 1;
+  }
+  return id;
+}
+
+/** Returns `steps` followed by a copy of `setup`. */
+export function appendStep(steps: SequenceStep[], setup: Setup): SequenceStep[] {
+  const { id: _id, createdAt: _createdAt, name, ...state } = setup;
+  return [...steps, { id: findUnusedId(steps), name, caption: '', setup: state }];
+}
+
+/** Makes every step hide at least what `answerMode` hides. */
+export function hideSequenceAnswers(sequence: Sequence, answerMode: AnswerMode): Sequence {
+  const steps = sequence.steps.map(step => ({
+    ...step,
+    setup: hideSetupAnswers(step.setup, answerMode),
+  }));
+  return { ...sequence, steps };
+}
