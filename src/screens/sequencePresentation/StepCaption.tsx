@@ -1,19 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { AppText } from '../../component/text/AppText';
+import { useWindowLayout, type WindowLayout } from '../../component/hooks/useWindowLayout';
+import { AppText, type TEXT_VARIANTS } from '../../component/text/AppText';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
 
+function getVariant({ isTablet, isSmall, isShort }: WindowLayout): keyof typeof TEXT_VARIANTS {
+  if (isSmall) {
+    return 'footnoteStrong';
+  }
+  if (isShort) {
+    return 'bodyStrong';
+  }
+  return isTablet ? 'titleLarge' : 'heading';
+}
+
+/** It does not scroll, so its text size is limited. */
 export function StepCaption({ text }: { text: string }): ReactElement {
-  const { isTablet, isSmall, isShort } = useWindowLayout();
-  const phoneVariant = isSmall || isShort ? 'bodyStrong' : 'heading';
+  const layout = useWindowLayout();
   return (
     <AppText
       role="heading"
-      variant={isTablet ? 'titleLarge' : phoneVariant}
-      maxFontSizeMultiplier={isSmall ? 1 : MAX_BAR_FONT_SCALE}
+      variant={getVariant(layout)}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       testID="step-caption"
-      style={!isShort && styles.header}
+      style={!layout.isShort && styles.header}
     >
       {text}
     </AppText>

@@ -25,7 +25,8 @@ function findUnusedId(steps: SequenceStep[]): number {
 
 /** Returns `steps` followed by a copy of `setup`. */
 export function appendStep(steps: SequenceStep[], setup: Setup): SequenceStep[] {
-  const { id: _id, createdAt: _createdAt, name, ...state } = setup;
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Omits the set-up's identity.
+  const { id, createdAt, name, ...state } = setup;
   return [...steps, { id: findUnusedId(steps), name, caption: '', setup: state }];
 }
 

@@ -60,7 +60,7 @@ export function Presentation({
               {!isShort && values}
             </>
           }
-          minCanvasSize="largest"
+          minCanvasSize={isSmall && header ? 'large' : 'largest'}
           results={hasChart ? <ChartsCard draft={draft} /> : undefined}
           revealsResults={hasChart}
           footer={<TableCards draft={draft} />}
