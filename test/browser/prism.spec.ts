@@ -55,7 +55,7 @@ for (const size of [
 }
 
 test('a note that disappears from the end of a scrolled page moves no slider', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize({ width: 360, height: 600 });
   const input = page.getByTestId('prism-entry-input');
   const note = page.getByText(/does not exit through the second face/);
   await input.fill('10');

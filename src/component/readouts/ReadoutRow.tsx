@@ -51,7 +51,8 @@ export const ReadoutRow = memo(function ReadoutRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   padded: { paddingHorizontal: SPACING.xs },
-  label: { flexGrow: 1, lineHeight: 20 },
+  // A native text view would clip the subscript at a smaller line height, so the margin is negative.
+  label: { flexGrow: 1, marginVertical: -2 },
   value: { lineHeight: 20 },
   compactValue: { fontSize: 13 },
 });

@@ -21,7 +21,8 @@ export function PresentationValues({
   testIDPrefix,
 }: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
   const { tracedMedia, readouts } = useDraftValues(draft);
-  const { isNarrow, isShort } = useWindowLayout();
+  const { isNarrow, isShort, hasLargeText } = useWindowLayout();
+  const unscaledSize = isNarrow || isShort ? 'medium' : 'large';
   const givens = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
   return (
     <View style={styles.values}>
@@ -35,7 +36,7 @@ export function PresentationValues({
       <View style={styles.row}>
         <ReadoutStatistics
           readouts={readouts.filter(isResult)}
-          size={isNarrow || isShort ? 'medium' : 'large'}
+          size={hasLargeText ? 'small' : unscaledSize}
           testIDPrefix={testIDPrefix}
           onChange={draft.commitChanges}
         />
