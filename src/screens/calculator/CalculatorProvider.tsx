@@ -2,9 +2,11 @@ import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffectEvent,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -20,7 +22,7 @@ import {
 import type { FormValues, ProblemSetting } from '../../types/calculator';
 import type { Solution } from '../../types/solution';
 import { formSchema } from '../../utils/formulas/form/formSchema';
-import { solveForm } from '../../utils/formulas/form/readForm';
+import { readTypedUnits, solveForm, type TypedUnits } from '../../utils/formulas/form/readForm';
 
 /** Changes with every keystroke. */
 export interface CalculatorValues {
@@ -29,6 +31,7 @@ export interface CalculatorValues {
   errors?: Record<string, string | undefined>;
   /** Null while a field is empty or invalid. */
   solution: Solution | null;
+  typedUnits: TypedUnits;
 }
 
 /** Keeps its identity while the user types. */
@@ -55,7 +58,8 @@ function findErrors(form: FormValues): CalculatorValues['errors'] {
 
 function evaluateForm(form: FormValues): CalculatorValues {
   const solution = solveForm(form);
-  return { form, solution, errors: solution === null ? findErrors(form) : undefined };
+  const errors = solution === null ? findErrors(form) : undefined;
+  return { form, solution, errors, typedUnits: readTypedUnits(form) };
 }
 
 /** Holds the form above the screen's layout, so that a keystroke does not re-render the history. */
@@ -67,11 +71,19 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
   const formik = useFormik({ initialValues, validateOnChange: false, onSubmit: () => {} });
   const form = formik.values;
 
+  const editedForm = useRef<FormValues>(null);
   const updateForm = useLatestCallback<CalculatorControls['updateForm']>(update => {
-    const updatedForm = update(form);
-    formik.setValues(updatedForm);
-    store.dispatch(formEdited(updatedForm));
+    editedForm.current = update(form);
+    formik.setValues(editedForm.current);
   });
+
+  // A dispatch runs every mounted selector, so an edit is stored after its keystroke's frame.
+  const deferredForm = useDeferredValue(form);
+  useLayoutEffect(() => {
+    if (deferredForm === editedForm.current) {
+      store.dispatch(formEdited(deferredForm));
+    }
+  }, [deferredForm, store]);
 
   const showLoadedForm = useEffectEvent(() => {
     formik.setValues(selectCalculatorForm(store.getState()));

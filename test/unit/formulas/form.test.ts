@@ -7,6 +7,7 @@ import {
 } from '../../../src/utils/formulas/form/formValues';
 import {
   formatInTypedUnit,
+  readTypedUnits,
   solveForm,
   validateFieldText,
 } from '../../../src/utils/formulas/form/readForm';
@@ -86,7 +87,7 @@ test.each([
 ])('after a depth of "%s", a result of 1600 cm is repeated as %p', (realDepth, expectedText) => {
   const form = createTypedForm('apparentDepth', 'apparentDepth', { realDepth });
 
-  expect(formatInTypedUnit(form, getVariable('apparentDepth', 'apparentDepth'), 1600)).toBe(
+  expect(formatInTypedUnit(1600, 'cm', readTypedUnits(form))).toBe(
     expectedText,
   );
 });

@@ -18,14 +18,14 @@ interface ResultFieldProps {
 
 export function ResultField({ quantity, style }: ResultFieldProps): ReactElement {
   const styles = useStyles();
-  const { form, solution } = useCalculatorValues();
-  const { id, symbol } = quantity;
+  const { form, solution, typedUnits } = useCalculatorValues();
+  const { id, symbol, unit } = quantity;
   const isMainResult = getResultQuantities(form)[0]?.id === id;
   const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;
   const name = specialName ?? quantity.name;
   const value = solution?.results[id];
   const text = formatQuantityResult(quantity, solution);
-  const conversion = value === undefined ? null : formatInTypedUnit(form, quantity, value);
+  const conversion = value === undefined ? null : formatInTypedUnit(value, unit, typedUnits);
   const placeholder = solution === null ? '?' : 'None';
 
   return (

@@ -10,7 +10,7 @@ import { describeMissingValues } from '../../../utils/formulas/summarizeProblem'
 import type { CalculatorValues } from '../CalculatorProvider';
 
 /** The selected formula's equation, and what is missing for a result. */
-export function HintCard({ form, errors }: Omit<CalculatorValues, 'solution'>): ReactElement {
+export function HintCard({ form, errors }: Pick<CalculatorValues, 'form' | 'errors'>): ReactElement {
   return (
     <Card style={styles.card}>
       <Formula

@@ -83,7 +83,7 @@ export const createTravelTimeDiagram: DiagramFactory = context => {
   const unit = getSelectedOption(TIME_UNIT, context.choices).id;
   const vacuumTime = formatResult(travelTime / refractiveIndex, unit);
   return createRaceDiagram([
-    createVacuumLane(vacuumTime, context.createAnnotation('pathLength')),
+    createVacuumLane(vacuumTime, context.createAnnotation('pathLength', 'each path')),
     createMediumLane('refractiveIndex', 'travelTime', context),
   ]);
 };

@@ -1,5 +1,5 @@
 import type { CalculatorInputs, FormValues } from '../../../types/calculator';
-import type { Quantity, Variable } from '../../../types/formula';
+import type { Variable } from '../../../types/formula';
 import type { Solution } from '../../../types/solution';
 import { validateNumberText, type NumberValidation } from '../../forms/numberRules';
 import { parseNumber } from '../../text/parseDecimal';
@@ -44,19 +44,26 @@ export function solveForm(form: FormValues): Solution | null {
   return isComplete ? solveFormula(inputs) : null;
 }
 
-/** Repeats a result in the unit that was typed in place of its own: "= 16.00 m". */
-export function formatInTypedUnit(
-  form: FormValues,
-  { unit }: Quantity,
-  value: number,
-): string | null {
-  for (const variable of getKnownVariables(form).filter(known => known.unit === unit)) {
-    const parsedNumber = parseNumber(form.texts[variable.id] ?? '', unit);
-    const typedUnit = (parsedNumber.kind === 'valid' && parsedNumber.typedUnit) || unit;
-    const convertedValue = typedUnit === unit ? null : convertUnit(value, unit, typedUnit);
-    if (convertedValue !== null) {
-      return `= ${formatResult(convertedValue, typedUnit)}`;
+/** Maps the unit of a field to another unit that was typed in it, as "cm" to "m". */
+export type TypedUnits = Partial<Record<string, string>>;
+
+export function readTypedUnits(form: FormValues): TypedUnits {
+  const typedUnits: TypedUnits = {};
+  for (const { id, unit } of getKnownVariables(form).filter(variable => variable.unit !== '')) {
+    const parsedNumber = parseNumber(form.texts[id] ?? '', unit);
+    if (parsedNumber.kind === 'valid' && parsedNumber.typedUnit !== unit) {
+      typedUnits[unit] ??= parsedNumber.typedUnit ?? undefined;
     }
   }
-  return null;
+  return typedUnits;
+}
+
+/** Repeats a result in the unit that was typed in place of its own: "= 16.00 m". */
+export function formatInTypedUnit(value: number, unit: string, typedUnits: TypedUnits): string | null {
+  const typedUnit = typedUnits[unit];
+  if (typedUnit === undefined) {
+    return null;
+  }
+  const convertedValue = convertUnit(value, unit, typedUnit);
+  return convertedValue === null ? null : `= ${formatResult(convertedValue, typedUnit)}`;
 }
