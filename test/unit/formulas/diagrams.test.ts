@@ -134,7 +134,12 @@ test('a travel time is compared with that in a vacuum', () => {
     pathLength: 3,
   });
 
-  expect(getLabelTexts(scene)).toEqual(['each path = 3 m', 'Vacuum 10.01 ns', 't = 15.01 ns', 'n = 1.500']);
+  expect(getLabelTexts(scene)).toEqual([
+    'each path = 3 m',
+    'Vacuum 10.01 ns',
+    't = 15.01 ns',
+    'n = 1.500',
+  ]);
 });
 
 test('crests in air are 1.5 times as far apart as in an index of 1.5', () => {

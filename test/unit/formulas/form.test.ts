@@ -87,9 +87,7 @@ test.each([
 ])('after a depth of "%s", a result of 1600 cm is repeated as %p', (realDepth, expectedText) => {
   const form = createTypedForm('apparentDepth', 'apparentDepth', { realDepth });
 
-  expect(formatInTypedUnit(1600, 'cm', readTypedUnits(form))).toBe(
-    expectedText,
-  );
+  expect(formatInTypedUnit(1600, 'cm', readTypedUnits(form))).toBe(expectedText);
 });
 
 test('a wavelength typed in meters is rejected with the number to type', () => {

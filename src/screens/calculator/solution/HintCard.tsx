@@ -10,7 +10,10 @@ import { describeMissingValues } from '../../../utils/formulas/summarizeProblem'
 import type { CalculatorValues } from '../CalculatorProvider';
 
 /** The selected formula's equation, and what is missing for a result. */
-export function HintCard({ form, errors }: Pick<CalculatorValues, 'form' | 'errors'>): ReactElement {
+export function HintCard({
+  form,
+  errors,
+}: Pick<CalculatorValues, 'form' | 'errors'>): ReactElement {
   return (
     <Card style={styles.card}>
       <Formula

@@ -59,7 +59,11 @@ export function readTypedUnits(form: FormValues): TypedUnits {
 }
 
 /** Repeats a result in the unit that was typed in place of its own: "= 16.00 m". */
-export function formatInTypedUnit(value: number, unit: string, typedUnits: TypedUnits): string | null {
+export function formatInTypedUnit(
+  value: number,
+  unit: string,
+  typedUnits: TypedUnits,
+): string | null {
   const typedUnit = typedUnits[unit];
   if (typedUnit === undefined) {
     return null;

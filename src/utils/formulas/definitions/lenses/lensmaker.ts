@@ -48,19 +48,9 @@ const twoRadiiModel = defineModel<VariableId | 'radius2'>({
   getOutputs: () => [LENS_TYPE],
   solvers: {
     refractiveIndex: (values, context) =>
-      solveLensIndex(
-        values.ambientIndex,
-        values.focalLength,
-        readTwoFaces(values, context),
-        context,
-      ),
+      solveLensIndex(values.ambientIndex, values, readTwoFaces(values, context), context),
     ambientIndex: (values, context) =>
-      solveLensIndex(
-        values.refractiveIndex,
-        values.focalLength,
-        readTwoFaces(values, context),
-        context,
-      ),
+      solveLensIndex(values.refractiveIndex, values, readTwoFaces(values, context), context),
     radius1: (values, context) => solveRadius(1, values.radius2, values, context),
     radius2: (values, context) => solveRadius(2, values.radius1, values, context),
     focalLength: (values, context) =>
@@ -93,19 +83,9 @@ function createOneRadiusModel(curvatureRatio: -1 | 0): FormulaModel {
     getOutputs: () => [LENS_TYPE],
     solvers: {
       refractiveIndex: (values, context) =>
-        solveLensIndex(
-          values.ambientIndex,
-          values.focalLength,
-          readFaces(values, context),
-          context,
-        ),
+        solveLensIndex(values.ambientIndex, values, readFaces(values, context), context),
       ambientIndex: (values, context) =>
-        solveLensIndex(
-          values.refractiveIndex,
-          values.focalLength,
-          readFaces(values, context),
-          context,
-        ),
+        solveLensIndex(values.refractiveIndex, values, readFaces(values, context), context),
       radius1(values, context) {
         const [factor, factorNotation] = computeIndexFactor(values);
         return factor === 0

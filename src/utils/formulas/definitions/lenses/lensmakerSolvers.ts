@@ -54,7 +54,7 @@ export function solveFocalLength(
 /** Solves for either index. `knownIndex` is the other one. */
 export function solveLensIndex(
   knownIndex: number,
-  focalLength: number,
+  { focalLength }: KnownValues<'focalLength'>,
   { radius1, radius2, formula, substitution }: LensFaces,
   context: SolverContext<'focalLength'>,
 ): Solution {
