@@ -16,7 +16,8 @@ export function useOpenSimulation(): (simulation: Simulation) => void {
       dispatch(simulationLoaded(simulation));
       const { screenName } = getDefinition(simulation.id);
       if (screenName === 'Bench') {
-        navigation.navigate('Bench', undefined, { pop: true });
+        navigation.navigate('Tabs', undefined, { pop: true });
+        navigation.navigate('Bench');
       } else {
         openTab(screenName);
       }
