@@ -22,7 +22,7 @@ test('the chart of a task is in view on a small phone', async ({ page }) => {
 
   await pressButton(page, 'Try it');
 
-  await expect(page.getByTestId('simulation-controls').getByRole('img')).toBeInViewport({
+  await expect(page.getByRole('img', { name: /^Chart of the deviation/ })).toBeInViewport({
     ratio: 0.95,
   });
 });

@@ -18,9 +18,9 @@ const NOTE_STYLES = {
   warning: { icon: 'alert-outline', iconColor: 'accentText', textColor: 'text' },
 } as const;
 
-/** Returns the height of the two lines of a suggestion, or else of one line of a note. */
+/** Returns the height of two lines, which may be two notes, or of one line without a suggestion. */
 export function computeNotesHeight({ suggestion }: SimulationDefinition): number {
-  return (suggestion === undefined ? 1 : 2) * LINE_HEIGHT + 2 * SPACING.xs;
+  return (suggestion === undefined ? 1 : 2) * (LINE_HEIGHT + SPACING.xs) + SPACING.xs;
 }
 
 interface NoteProps {
