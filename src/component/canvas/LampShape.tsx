@@ -1,14 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { SceneLamp } from '../../types/scene';
-import { createDirection, scaleVector } from '../../utils/math/vectors';
+import { createDirection, ORIGIN, scaleVector } from '../../utils/math/vectors';
 import { mixColors } from '../../utils/math/colors';
 import { Glow } from './MarkerShape';
 import type { CanvasPalette, DrawingProps } from './palettes';
 
 /** The ray width at which a lamp has the size given below. */
 const REFERENCE_RAY_WIDTH = 2.25;
-const ORIGIN = { x: 0, y: 0 };
 
 interface CasingProps extends Pick<SceneLamp, 'kind' | 'color' | 'beamWidth' | 'isSelected'> {
   palette: CanvasPalette;

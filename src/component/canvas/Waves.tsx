@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Point } from '../../types/geometry';
 import type { WaveTrain } from '../../types/instruments';
-import { getPolarPoint, rotateVector, subtractPoints } from '../../utils/math/vectors';
+import { getPolarPoint, ORIGIN, rotateVector, subtractPoints } from '../../utils/math/vectors';
 import type { CanvasPalette } from './palettes';
 import { useWavePhase, type WavePhase } from './useWavePhase';
 
@@ -22,7 +22,7 @@ interface Frame {
   headingDeg: number;
 }
 
-const CANVAS_FRAME: Frame = { origin: { x: 0, y: 0 }, headingDeg: 0 };
+const CANVAS_FRAME: Frame = { origin: ORIGIN, headingDeg: 0 };
 
 interface CrestsProps {
   crestCount: number;

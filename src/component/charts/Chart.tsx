@@ -16,7 +16,7 @@ export interface ChartProps {
   description: string;
   /** Memoize it: the plot is redrawn when its identity changes. */
   data: ChartData;
-  /** Lowers the plot, to leave room for a readout. */
+  /** Lowers the plot, to leave space for a readout. */
   isCompact?: boolean;
   /** A `ChartMarker`. */
   children?: ReactNode;

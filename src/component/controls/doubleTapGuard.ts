@@ -1,5 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 import type { Point } from '../../types/geometry';
+import { computeDistance } from '../../utils/math/vectors';
 
 /** The longest interval between the two releases of a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -32,7 +33,7 @@ function readTap(event: GestureResponderEvent | undefined): Tap | null {
 function isDoubleTap(first: Tap, second: Tap): boolean {
   return (
     second.timeMs - first.timeMs < DOUBLE_TAP_TIMEOUT_MS &&
-    Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS
+    computeDistance(first, second) < DOUBLE_TAP_RADIUS
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { KEYBOARD_CLEARANCE, READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
-/** Leaves room for the error under the focused field. */
+/** Leaves space for the error under the focused field. */
 const FIELD_ERROR_HEIGHT = 40;
 
 /** A scrolling column of readable width that keeps the focused field above the keyboard. */

@@ -12,8 +12,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { mysteryAssistanceToggled } from '../../store/inputs/mysterySlice';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { MysteryRound, Reading } from '../../types/practical';
+import { AIR_INDEX, computeRefractionAngle } from '../../utils/optics/snell';
 import { validateAngleText } from '../../utils/practical/analyzeReadings';
-import { computeRefractionDeg } from '../../utils/practical/mystery/mysteryRound';
 import { MAX_READING_COUNT, READING_LIMIT_MESSAGE } from '../../utils/practical/practicals';
 import { formatDecimal, formatFixed, formatSpokenAngle } from '../../utils/text/formatting';
 
@@ -42,7 +42,10 @@ export function ReadingForm({
   const [typedText, setTypedText] = useState<string | null>(null);
   const incidenceText = formatDecimal(incidenceDeg, 0, INCIDENCE_DECIMAL_COUNT);
   const refractionText = isAssisted
-    ? formatFixed(computeRefractionDeg(medium.refractiveIndex, incidenceDeg), precision)
+    ? formatFixed(
+        computeRefractionAngle(AIR_INDEX, medium.refractiveIndex, incidenceDeg),
+        precision,
+      )
     : (typedText ?? '');
   const validation = validateAngleText(refractionText);
   const isRecorded =

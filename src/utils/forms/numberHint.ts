@@ -1,20 +1,18 @@
 import { roundToSignificant } from '../math/rounding';
-import { formatDecimal, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+import { appendUnit, formatDecimal, RESULT_DIGIT_COUNT, splitExponent } from '../text/formatting';
 import { convertToScriptGlyphs } from '../text/notation/scriptGlyphs';
 import { parseNumber } from '../text/parseDecimal';
 
 /** A value with at most this many significant digits is shown exactly: 1500.5, not 1501. */
 const MAX_EXACT_DIGIT_COUNT = 9;
-/** The powers of ten that are written without an exponent. */
-const POSITIONAL_EXPONENTS = { min: -4, max: 5 };
 
 function formatHintValue(value: number): string {
   const exactValue = roundToSignificant(value, MAX_EXACT_DIGIT_COUNT);
   const isExact = exactValue === roundToSignificant(value, MAX_EXACT_DIGIT_COUNT + 4);
-  const roundedValue = isExact ? exactValue : roundToSignificant(value, SIGNIFICANT_FIGURE_COUNT);
-  const [mantissa = 0, exponent = 0] = roundedValue.toExponential().split('e').map(Number);
-  return exponent >= POSITIONAL_EXPONENTS.min && exponent <= POSITIONAL_EXPONENTS.max
-    ? formatDecimal(roundedValue)
+  const digitCount = isExact ? MAX_EXACT_DIGIT_COUNT : RESULT_DIGIT_COUNT;
+  const { mantissa, exponent } = splitExponent(value, digitCount);
+  return exponent === 0
+    ? formatDecimal(mantissa)
     : `${formatDecimal(mantissa)}×10${convertToScriptGlyphs(formatDecimal(exponent), 'superscript')}`;
 }
 
@@ -24,9 +22,7 @@ export function createNumberHint(text: string, unit = ''): string | null {
   if (parsedNumber.kind === 'invalid' || parsedNumber.isPlain) {
     return null;
   }
-  const symbol = unit.trim();
-  const separator = ['', '°', '%'].includes(symbol) ? '' : ' ';
-  return `= ${formatHintValue(parsedNumber.value)}${separator}${symbol}`;
+  return `= ${appendUnit(formatHintValue(parsedNumber.value), unit.trim())}`;
 }
 
 /** Whether `text` is invalid only because the user has not finished it, as in "4/". */

@@ -23,6 +23,8 @@ export function createRangeRule(subject: string, { min, max }: NumberRange, unit
   return value => (value < min || value > max ? message : null);
 }
 
+export const validateAngleRange = createRangeRule('Angle', { min: 0, max: 90 }, '°');
+
 /** Parses `text` for a field of `unit`, and applies `rule` to the converted value. */
 export function validateNumberText(text: string, rule: NumberRule, unit = ''): NumberValidation {
   const parsedNumber = parseNumber(text, unit);

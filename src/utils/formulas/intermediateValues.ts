@@ -1,13 +1,13 @@
 // A number that a later step uses gets as many significant digits as that step needs, so that
 // repeating the steps on a pocket calculator gives the result that is shown.
 import { roundToDecimals, roundToSignificant } from '../math/rounding';
-import { SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+import { RESULT_DIGIT_COUNT } from '../text/formatting';
 import { MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
 
 const NOISE_FREE_DECIMAL_COUNT = 11;
 
 export function roundResult(value: number): number {
-  return roundToSignificant(value, SIGNIFICANT_FIGURE_COUNT);
+  return roundToSignificant(value, RESULT_DIGIT_COUNT);
 }
 
 /** Returns whether both values exist and are displayed as the same result. */
@@ -28,7 +28,7 @@ export function findShortestCandidate<Candidate>(
   createCandidate: (significantDigitCount: number) => Candidate,
   isSufficient: (candidate: Candidate) => boolean,
 ): Candidate | undefined {
-  for (let count = SIGNIFICANT_FIGURE_COUNT; count <= MAX_SIGNIFICANT_DIGIT_COUNT; count += 1) {
+  for (let count = RESULT_DIGIT_COUNT; count <= MAX_SIGNIFICANT_DIGIT_COUNT; count += 1) {
     const candidate = createCandidate(count);
     if (isSufficient(candidate)) {
       return candidate;

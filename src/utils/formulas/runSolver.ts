@@ -1,6 +1,7 @@
 import type { Choices } from '../../types/calculator';
 import type { FormulaModel, Quantity, Solver, SolverContext } from '../../types/formula';
 import type { DerivedOutputs, QuantityValues, Solution } from '../../types/solution';
+import { mapValues } from '../math/collections';
 import { roundToSignificant } from '../math/rounding';
 import { findShortestCandidate, isSameResult } from './intermediateValues';
 import { formatTerm, markIntermediateResult, markResult } from './steps';
@@ -36,11 +37,8 @@ function createContext(
 /** Solves for the unknown, then derives the model's outputs from it. */
 function solveWithRounding(task: SolverTask, roundValue: RoundValue): Solution {
   const { model, solve, unknown } = task;
-  const knownValues = Object.fromEntries(
-    Object.entries(task.knownValues).map(([id, value]) => [
-      id,
-      isTerminatingDecimal(value) ? value : roundValue(value),
-    ]),
+  const knownValues = mapValues(task.knownValues, value =>
+    isTerminatingDecimal(value) ? value : roundValue(value),
   );
 
   function deriveOutputs(results: QuantityValues = {}): DerivedOutputs | undefined {

@@ -1,7 +1,7 @@
 import type { Step } from '../../types/formula';
-import { formatSignificant, SIGNIFICANT_FIGURE_COUNT } from '../text/formatting';
+import { formatSignificant, RESULT_DIGIT_COUNT, splitExponent } from '../text/formatting';
 import { roundResult } from './intermediateValues';
-import { formatPlainValue, MAX_SIGNIFICANT_DIGIT_COUNT, splitExponent } from './valueText';
+import { formatPlainValue, MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
 
 function formatPower(exponent: number): string {
   return exponent === 0 ? '' : ` × 10^{${exponent}}`;
@@ -39,7 +39,7 @@ export function formatTerm(value: number, unit: string): string {
 
 /** Returns the notation of a highlighted result, to 4 significant digits. */
 export function markResult(value: number, unit = ''): string {
-  const { mantissa, exponent } = splitExponent(value, SIGNIFICANT_FIGURE_COUNT);
+  const { mantissa, exponent } = splitExponent(value, RESULT_DIGIT_COUNT);
   return formatTex`\result{${formatSignificant(mantissa)}${formatPower(exponent)}${formatUnit(unit)}}`;
 }
 

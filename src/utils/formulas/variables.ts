@@ -1,13 +1,16 @@
 import type { Quantity, Variable } from '../../types/formula';
-import { createRangeRule, validateIndex, type NumberRule } from '../forms/numberRules';
+import {
+  createRangeRule,
+  validateAngleRange,
+  validateIndex,
+  type NumberRule,
+} from '../forms/numberRules';
 import { AIR_INDEX } from '../optics/snell';
 
 /** These limits keep every result finite, and hold the results of any realistic problem. */
 const MIN_MAGNITUDE = 1e-24;
 const MAX_MAGNITUDE = 1e24;
 const MIN_POSITIVE_ANGLE_DEG = 1e-9;
-
-const validateAngleRange = createRangeRule('Angle', { min: 0, max: 90 }, '°');
 
 /** Extends `validateRange` to reject an angle that is too close to 0 to divide by its sine. */
 export function createAngleRule(validateRange: NumberRule): NumberRule {

@@ -1,11 +1,11 @@
 import type { Point, Viewport } from '../../types/geometry';
 import type { ProtractorScale } from '../../types/instruments';
 import type { Scene, SceneLabel, ScenePart } from '../../types/scene';
-import { containsRectangle, createSquare } from '../math/rectangles';
 import { computeDistance, computeHeading, scaleVector } from '../math/vectors';
 import { WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import { composeScene } from '../scene/composeScene';
 import { clampValue } from '../math/rounding';
+import { isOnCanvas } from '../scene/viewport';
 import { addReading } from './protractorReading';
 
 export const PROTRACTOR_HANDLE_ID = 'protractor';
@@ -29,10 +29,7 @@ type PathSegment = Scene['lightPath'][number];
 
 /** Returns the segments at whose end the protractor can stand, from the main hit onward. */
 export function listProtractorPositions({ lightPath }: Scene, viewport: Viewport): PathSegment[] {
-  const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
-  const segments = lightPath.filter(
-    ({ hit, end }) => hit !== null && containsRectangle(canvasArea, createSquare(end, 0)),
-  );
+  const segments = lightPath.filter(({ hit, end }) => hit !== null && isOnCanvas(end, viewport));
   const firstIndex = Math.max(
     0,
     segments.findIndex(({ hit }) => hit?.isMain),

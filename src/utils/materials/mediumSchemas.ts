@@ -6,6 +6,7 @@ import {
   storedIndexSchema,
   type Schema,
 } from '../forms/valueSchemas';
+import { MATERIAL_CATEGORIES } from './materialGroups';
 
 const snapshotEntries = {
   materialId: nullableStringSchema,
@@ -18,9 +19,6 @@ export const mediumSnapshotSchema: Schema<MediumSnapshot> = v.object(snapshotEnt
 
 export const mediumSchema: Schema<Medium> = v.object({
   ...snapshotEntries,
-  category: v.nullish(
-    v.picklist(['Liquid', 'Gas', 'Glass', 'Crystal', 'Semiconductor', 'Polymer', 'Custom']),
-    null,
-  ),
+  category: v.nullish(v.picklist(MATERIAL_CATEGORIES), null),
   transmissionClass: v.optional(v.picklist(['visible', 'absorbsBlue', 'opaque']), 'visible'),
 });

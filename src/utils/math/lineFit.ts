@@ -1,4 +1,5 @@
 import type { Point } from '../../types/geometry';
+import { sumValues } from './collections';
 
 export interface LineFit {
   slope: number;
@@ -11,10 +12,6 @@ export interface LineFit {
   squareSum: number;
   /** Σ(y − slope · x)². */
   residualSquareSum: number;
-}
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Fits y = slope · x by least squares. Returns null when every x is 0. */

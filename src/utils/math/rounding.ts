@@ -36,14 +36,14 @@ export function countDecimals(value: number, maxDecimalCount = 10): number {
   return decimalCount;
 }
 
-/** Returns the number of decimals, possibly negative, at which `value` has `figureCount` figures. */
-export function countSignificantDecimals(value: number, figureCount: number): number {
+/** Returns the number of decimals, possibly negative, that gives `digitCount` significant digits. */
+export function countSignificantDecimals(value: number, digitCount: number): number {
   const exponent = value === 0 ? 0 : Math.floor(Math.log10(Math.abs(value)));
-  return figureCount - 1 - exponent;
+  return digitCount - 1 - exponent;
 }
 
-export function roundToSignificant(value: number, figureCount: number): number {
-  return roundToDecimals(value, countSignificantDecimals(value, figureCount));
+export function roundToSignificant(value: number, digitCount: number): number {
+  return roundToDecimals(value, countSignificantDecimals(value, digitCount));
 }
 
 /** Returns the multiple of `step` nearest to `value`, limited to [`min`, `max`]. */

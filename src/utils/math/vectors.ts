@@ -1,6 +1,8 @@
 import type { Point, Segment } from '../../types/geometry';
 import { atan2Deg, cosDeg, sinDeg } from './angles';
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 /** Returns the unit vector at `headingDeg`, clockwise on the screen from the positive x axis. */
 export function createDirection(headingDeg: number): Point {
   return { x: cosDeg(headingDeg), y: sinDeg(headingDeg) };
@@ -17,6 +19,16 @@ export function subtractPoints(end: Point, start: Point): Point {
 
 export function scaleVector(vector: Point, factor: number): Point {
   return { x: vector.x * factor, y: vector.y * factor };
+}
+
+/** Returns the unit vector along `vector`, which must not be zero. */
+export function normalizeVector(vector: Point): Point {
+  return scaleVector(vector, 1 / Math.hypot(vector.x, vector.y));
+}
+
+/** Returns the unit vector from `start` to `end`, or the positive x axis when they coincide. */
+export function computeDirection({ start, end }: Segment): Point {
+  return createDirection(computeHeading(subtractPoints(end, start)));
 }
 
 /** Returns `origin + direction * distance`. */

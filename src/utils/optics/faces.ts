@@ -61,3 +61,11 @@ export function computeFaceChord({ midpoint, normal, curvature, endDistance }: F
     end: movePoint(middle, tangent, halfLength),
   };
 }
+
+/** Returns how far the middle of a lens face extends past its rim. It has the sign of `radius`. */
+export function computeSagitta(radius: number | null, diameter: number): number {
+  const halfDiameter = diameter / 2;
+  return radius === null
+    ? 0
+    : halfDiameter ** 2 / (radius * (1 + Math.sqrt(1 - (halfDiameter / radius) ** 2)));
+}

@@ -3,14 +3,20 @@
 import type { Point } from '../../types/geometry';
 import { cosDeg } from '../math/angles';
 import { computeAngleBetween, createDirection, movePoint, scaleVector } from '../math/vectors';
-import { AIR_INDEX, computeCriticalAngle, refractRay, solveIndex } from './snell';
+import {
+  AIR_INDEX,
+  computeCriticalAngle,
+  computeRefractionAngle,
+  refractRay,
+  solveIndex,
+} from './snell';
 import type { Surface } from './surfaces';
 import { traceRay, type RayTrace } from './traceRay';
 
 /** The entry and at most four reflections. */
 const MAX_HIT_COUNT = 5;
 
-interface PrismPassage {
+interface PrismTrace {
   entryPoint: Point;
   trace: RayTrace;
   firstRefractionDeg: number;
@@ -18,7 +24,7 @@ interface PrismPassage {
   secondIncidenceDeg: number;
 }
 
-export interface ExitedPrismRay extends PrismPassage {
+export interface ExitedPrismRay extends PrismTrace {
   kind: 'exited';
   /** From the second face's normal: positive toward the base, negative toward the apex. */
   exitDeg: number;
@@ -27,17 +33,31 @@ export interface ExitedPrismRay extends PrismPassage {
 
 export type PrismRay =
   | ExitedPrismRay
-  | (PrismPassage & { kind: 'totalInternalReflection' })
+  | (PrismTrace & { kind: 'totalInternalReflection' })
   // Possible only for an apex angle of 90° or more.
-  | (PrismPassage & { kind: 'missesSecondFace' });
+  | (PrismTrace & { kind: 'missesSecondFace' });
 
 type MinimumDeviation =
   | { kind: 'exited'; entryDeg: number; deviationDeg: number }
   // No entry angle lets a ray exit unless the apex angle is below `maxApexDeg`.
   | { kind: 'totalInternalReflection'; maxApexDeg: number };
 
-export function getPrismVertices(apexDeg: number): [apex: Point, right: Point, left: Point] {
+export type PrismVertices = [apex: Point, right: Point, left: Point];
+
+export function getPrismVertices(apexDeg: number): PrismVertices {
   return [{ x: 0, y: 0 }, createDirection(90 - apexDeg / 2), createDirection(90 + apexDeg / 2)];
+}
+
+export function createPrismSurfaces(
+  [apex, right, left]: PrismVertices,
+  insideIndex: number,
+): Surface[] {
+  const face = { kind: 'flat', insideIndex, outsideIndex: AIR_INDEX } as const;
+  return [
+    { ...face, id: 'first', start: left, end: apex },
+    { ...face, id: 'second', start: apex, end: right },
+    { ...face, id: 'base', start: right, end: left },
+  ];
 }
 
 /** Returns the distance from the apex at which a ray must enter to reach the second face. */
@@ -46,8 +66,7 @@ export function computeEntryFraction(
   apexDeg: number,
   entryDeg: number,
 ): number {
-  const refraction = refractRay(AIR_INDEX, refractiveIndex, entryDeg);
-  const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+  const refractionDeg = computeRefractionAngle(AIR_INDEX, refractiveIndex, entryDeg);
   const cornerFraction = cosDeg(apexDeg - refractionDeg) / cosDeg(refractionDeg);
   return apexDeg - refractionDeg < 90 ? Math.min(0.5, 0.9 * cornerFraction) : 0.5;
 }
@@ -64,12 +83,7 @@ export function tracePrism(
   partialReflectionIndexes: readonly number[] = [],
 ): PrismRay {
   const [apex, right, left] = getPrismVertices(apexDeg);
-  const face = { kind: 'flat', insideIndex: refractiveIndex, outsideIndex: AIR_INDEX } as const;
-  const surfaces: Surface[] = [
-    { ...face, id: 'first', start: left, end: apex },
-    { ...face, id: 'second', start: apex, end: right },
-    { ...face, id: 'base', start: right, end: left },
-  ];
+  const surfaces = createPrismSurfaces([apex, right, left], refractiveIndex);
   const entryPoint = scaleVector(left, entryFraction);
   const direction = createDirection(apexDeg / 2 - entryDeg);
   const sourceRay = { origin: movePoint(entryPoint, direction, -1), direction };
@@ -81,15 +95,15 @@ export function tracePrism(
   const [firstHit, secondHit] = trace.hits;
   const firstRefractionDeg = firstHit?.outgoingDeg ?? entryDeg;
   const secondIncidenceDeg = apexDeg - firstRefractionDeg;
-  const passage = { entryPoint, trace, firstRefractionDeg, secondIncidenceDeg };
+  const prismTrace = { entryPoint, trace, firstRefractionDeg, secondIncidenceDeg };
   if (secondHit?.surfaceId !== 'second') {
-    return { ...passage, kind: 'missesSecondFace' };
+    return { ...prismTrace, kind: 'missesSecondFace' };
   }
   if (secondHit.kind !== 'refracted') {
-    return { ...passage, kind: 'totalInternalReflection' };
+    return { ...prismTrace, kind: 'totalInternalReflection' };
   }
   return {
-    ...passage,
+    ...prismTrace,
     kind: 'exited',
     exitDeg: computeAngleBetween(secondHit.forwardNormal, secondHit.outgoingDirection),
     deviationDeg: computeAngleBetween(direction, secondHit.outgoingDirection),

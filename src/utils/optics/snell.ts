@@ -36,6 +36,12 @@ export function refractRay(n1: number, n2: number, incidenceDeg: number): Refrac
   return { kind: 'refracted', refractionDeg: asinDeg(sine) };
 }
 
+/** Returns θ2 of a ray that is known to cross the boundary. Past the critical angle it is 90. */
+export function computeRefractionAngle(n1: number, n2: number, incidenceDeg: number): number {
+  const refraction = refractRay(n1, n2, incidenceDeg);
+  return refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+}
+
 /** Returns null when n1 <= n2: no critical angle exists. */
 export function computeCriticalAngle(n1: number, n2: number): number | null {
   return n1 > n2 ? asinDeg(n2 / n1) : null;

@@ -10,6 +10,8 @@ export interface SpectralLine {
 export const RED_LINE: SpectralLine = { wavelengthNm: 700, name: 'red', color: '#FF3B3B' };
 export const VIOLET_LINE: SpectralLine = { wavelengthNm: 400, name: 'violet', color: '#A852FF' };
 
+export const SPECTRUM_RANGE_NM = { min: VIOLET_LINE.wavelengthNm, max: RED_LINE.wavelengthNm };
+
 /** The seven colors that stand for white light, by descending wavelength. */
 export const SPECTRUM: readonly SpectralLine[] = [
   RED_LINE,

@@ -4,7 +4,7 @@ import {
   computeAngleBetween,
   computeDotProduct,
   movePoint,
-  scaleVector,
+  normalizeVector,
   subtractPoints,
 } from '../math/vectors';
 import { findIntersection, findNextIntersection, type Intersection } from './intersections';
@@ -72,7 +72,7 @@ function deflectAtThinLenses(hit: RayHit, system: OpticalSystem): RayHit {
       movePoint(direction, subtractPoints(point, lens.center), -cosine / lens.focalLength),
     hit.outgoingDirection,
   );
-  const outgoingDirection = scaleVector(deflected, 1 / Math.hypot(deflected.x, deflected.y));
+  const outgoingDirection = normalizeVector(deflected);
   const outgoingDeg = Math.abs(computeAngleBetween(forwardNormal, outgoingDirection));
   return { ...hit, kind: 'thinLensDeflection', outgoingDeg, outgoingDirection };
 }

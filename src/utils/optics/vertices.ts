@@ -1,11 +1,5 @@
 // A vertex is the end of a face, or a point where two faces cross. It has no normal.
-import {
-  computeCrossProduct,
-  computeDistance,
-  movePoint,
-  scaleVector,
-  subtractPoints,
-} from '../math/vectors';
+import { computeCrossProduct, movePoint, normalizeVector, subtractPoints } from '../math/vectors';
 import type { Crossing } from './crossings';
 import { computeFaceNormal } from './faces';
 import type { Ray } from './surfaces';
@@ -38,6 +32,5 @@ export function aimBesideVertex({ origin, direction }: Ray, { face, distance }: 
     { x: -direction.y, y: direction.x },
     2 * side * VERTEX_CLEARANCE,
   );
-  const toTarget = subtractPoints(target, origin);
-  return { origin, direction: scaleVector(toTarget, 1 / computeDistance(origin, target)) };
+  return { origin, direction: normalizeVector(subtractPoints(target, origin)) };
 }

@@ -1,6 +1,10 @@
 import type { Point } from '../../types/geometry';
 import type { MeasurementMethod, Reading } from '../../types/practical';
-import { createRangeRule, validateNumberText, type NumberValidation } from '../forms/numberRules';
+import {
+  validateAngleRange,
+  validateNumberText,
+  type NumberValidation,
+} from '../forms/numberRules';
 import { sinDeg } from '../math/angles';
 import { fitLineThroughOrigin, type LineFit } from '../math/lineFit';
 import { roundToDecimals } from '../math/rounding';
@@ -8,8 +12,6 @@ import { findOutliers } from './outliers';
 
 /** Makes an angle such as 1e-200 zero, whose sine would overflow the slope. */
 const ANGLE_DECIMAL_COUNT = 6;
-
-const validateAngle = createRangeRule('Angle', { min: 0, max: 90 }, '°');
 
 /** A reading whose two angles are valid. They are measured from the normal. */
 export interface Measurement {
@@ -38,7 +40,7 @@ export interface Analysis {
 }
 
 export function validateAngleText(text: string): NumberValidation {
-  return validateNumberText(text, validateAngle, '°');
+  return validateNumberText(text, validateAngleRange, '°');
 }
 
 function parseAngleFromNormal(text: string, { angleReference }: MeasurementMethod): number | null {

@@ -1,6 +1,6 @@
 import type { Point } from '../../types/geometry';
 import { asinDeg } from '../math/angles';
-import { sumValues } from '../math/lineFit';
+import { findMinimum, sumValues } from '../math/collections';
 
 /** Of two readings that disagree, neither can be identified as the wrong one. */
 const MIN_POINT_COUNT = 3;
@@ -34,10 +34,10 @@ export function findOutliers(points: readonly Point[]): Point[] {
   if (points.length < MIN_POINT_COUNT || slopes.length === 0) {
     return [];
   }
-  const losses = slopes.map(slope =>
-    computeTruncatedLoss(points.map(point => computeResidualDeg(point, slope))),
-  );
-  const referenceSlope = slopes[losses.indexOf(Math.min(...losses))] ?? 1;
+  const referenceSlope =
+    findMinimum(slopes, slope =>
+      computeTruncatedLoss(points.map(point => computeResidualDeg(point, slope))),
+    ) ?? 1;
   const medianDeg = computeMedian(points.map(point => computeResidualDeg(point, referenceSlope)));
   const thresholdDeg = Math.max(MIN_OUTLIER_RESIDUAL_DEG, MEDIAN_RESIDUAL_FACTOR * medianDeg);
   return points.filter(point => computeResidualDeg(point, referenceSlope) > thresholdDeg);

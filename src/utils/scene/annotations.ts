@@ -9,7 +9,7 @@ import {
   scaleVector,
 } from '../math/vectors';
 import type { RayHit } from '../optics/traceRay';
-import { drawLabelAround } from './labels';
+import { drawLabelAround, type LabelTarget } from './labels';
 import { drawAngleLabel } from './angleLabel';
 import { markAnswer } from './answers';
 
@@ -44,6 +44,25 @@ export function drawDashedLine(
   tone: SceneTone = 'neutral',
 ): ScenePart {
   return { guides: [{ id, start, end, tone, isDashed: true }] };
+}
+
+/** Draws a surface or an axis across the whole canvas. */
+export function drawHorizontalLine(id: string, y: number, { width }: Viewport): ScenePart {
+  const line = { start: { x: 0, y }, end: { x: width, y } };
+  return { guides: [{ id, ...line, tone: 'neutral', isDashed: false }] };
+}
+
+/** Draws a dashed radius of `target`, such as that of a critical angle, and names its outer end. */
+export function drawRadialLine(
+  { id, text, tone }: Required<Pick<Annotation, 'id' | 'text' | 'tone'>>,
+  target: LabelTarget,
+  viewport: Viewport,
+): ScenePart {
+  const { center, headingDeg, radius } = target;
+  return {
+    ...drawDashedLine(id, center, getPolarPoint(center, headingDeg, radius), tone),
+    ...drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport),
+  };
 }
 
 export function drawNormal(

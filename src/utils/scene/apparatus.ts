@@ -1,6 +1,7 @@
 import type { Point, Segment, Viewport } from '../../types/geometry';
-import type { ScenePart, SceneTone } from '../../types/scene';
+import type { SceneMarker, ScenePart, SceneTone } from '../../types/scene';
 import { createDirection, getPolarPoint, measureSegment, movePoint } from '../math/vectors';
+import { RAY_COLOR } from '../optics/spectrum';
 import { createArrowheadPath, createCirclePath, createPolylinePath } from './paths';
 
 // These lengths are multiples of the viewport's `rayWidth`.
@@ -78,4 +79,9 @@ export function drawScreen(
 export function drawDot(id: string, center: Point, { rayWidth }: Viewport): ScenePart {
   const path = createCirclePath(center, rayWidth * DOT_RADIUS);
   return { shapes: [{ id, path, tone: 'neutral', fillOpacity: 1 }] };
+}
+
+/** Draws the only eye, coin or image of a coin in a scene. */
+export function drawMarker(shape: SceneMarker['shape'], center: Point, radius: number): ScenePart {
+  return { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] };
 }

@@ -1,6 +1,7 @@
 import type { Point, Rectangle } from '../../types/geometry';
 import type { MediumTint, SceneBody, ScenePart } from '../../types/scene';
 import { createChords } from '../math/chords';
+import { listEdges } from '../math/polygons';
 import { createCirclePath, createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
 import { AIR_INDEX } from '../optics/snell';
@@ -28,11 +29,7 @@ export function drawPolygonBody(
   tint: MediumTint,
   style?: BodyStyle,
 ): ScenePart {
-  const outlines = corners.map((start, index) => ({
-    start,
-    end: corners[(index + 1) % corners.length] ?? start,
-  }));
-  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines };
+  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines: listEdges(corners) };
 }
 
 export function drawRectangularBody(

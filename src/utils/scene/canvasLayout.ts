@@ -3,7 +3,7 @@ import type { Point, Rectangle, Size } from '../../types/geometry';
 import type { NumberRange } from '../../types/simulation';
 import { computeDistanceToEdge } from '../math/rectangles';
 import { computeSourceRadius } from './source';
-import { movePoint } from '../math/vectors';
+import { movePoint, ORIGIN, scaleVector } from '../math/vectors';
 import { clampValue } from '../math/rounding';
 import type { Ray } from '../optics/surfaces';
 
@@ -26,7 +26,7 @@ export function computeRangeFraction(value: number, { min, max }: NumberRange): 
 
 /** Returns the distance after which `ray` has left the canvas for good. */
 export function computeEdgeDistance(ray: Ray, { width, height }: Size): number {
-  return Math.max(0, computeDistanceToEdge(ray, { x: 0, y: 0 }, { x: width, y: height }));
+  return Math.max(0, computeDistanceToEdge(ray, ORIGIN, { x: width, y: height }));
 }
 
 /** Returns where light that reaches `target` along `direction` starts: at the handle or the edge. */
@@ -35,7 +35,7 @@ export function locateSource(
   direction: Point,
   { viewport, hasHandle }: DrawingOptions,
 ): Point {
-  const backward = { x: -direction.x, y: -direction.y };
+  const backward = scaleVector(direction, -1);
   const distance = hasHandle
     ? computeSourceRadius(target)
     : computeEdgeDistance({ origin: target, direction: backward }, viewport) +

@@ -6,10 +6,9 @@ import { createMaterialMedium } from '../materials/media';
 import { formatFixed } from '../text/formatting';
 import { countDecimals } from '../math/rounding';
 import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from '../optics/dispersion';
-import { RED_LINE, VIOLET_LINE } from '../optics/spectrum';
+import { RED_LINE, SPECTRUM_RANGE_NM, VIOLET_LINE } from '../optics/spectrum';
 import { isBuiltIn } from '../materials/materialGroups';
 
-const VISIBLE_RANGE: NumberRange = { min: VIOLET_LINE.wavelengthNm, max: RED_LINE.wavelengthNm };
 /** Resolves the dispersion of a gas. */
 const MIN_INDEX_STEP = 1e-6;
 const CONSTANT_INDEX_STEP = 0.001;
@@ -23,7 +22,7 @@ function computeIndex(material: Material, wavelengthNm: number): number {
 }
 
 function createWavelengthAxis(): ChartAxis {
-  const axis = createAxis(VISIBLE_RANGE, 100);
+  const axis = createAxis(SPECTRUM_RANGE_NM, 100);
   const ticks = axis.ticks.map(tick =>
     tick.value === axis.max ? { ...tick, label: `${tick.label} nm` } : tick,
   );
@@ -35,12 +34,12 @@ type CurveSection = NumberRange & Pick<ChartSeries, 'id' | 'style'>;
 function getCurveSections(material: Material): CurveSection[] {
   const fitRange = isBuiltIn(material) ? material.fitRangeNm : null;
   if (fitRange === null) {
-    return [{ id: 'estimate', style: 'dashed', ...VISIBLE_RANGE }];
+    return [{ id: 'estimate', style: 'dashed', ...SPECTRUM_RANGE_NM }];
   }
   const sections: CurveSection[] = [
-    { id: 'shortEstimate', style: 'dashed', min: VISIBLE_RANGE.min, max: fitRange.min },
+    { id: 'shortEstimate', style: 'dashed', min: SPECTRUM_RANGE_NM.min, max: fitRange.min },
     { id: 'fit', style: 'solid', ...fitRange },
-    { id: 'longEstimate', style: 'dashed', min: fitRange.max, max: VISIBLE_RANGE.max },
+    { id: 'longEstimate', style: 'dashed', min: fitRange.max, max: SPECTRUM_RANGE_NM.max },
   ];
   return sections.filter(({ min, max }) => min < max);
 }
@@ -75,7 +74,7 @@ export function describeDispersionBasis(material: Material): string {
       : 'An estimate that uses the dispersion of ordinary glass, because the source gives only one index.';
   }
   const { min, max } = fitRangeNm;
-  return min > VISIBLE_RANGE.min || max < VISIBLE_RANGE.max
+  return min > SPECTRUM_RANGE_NM.min || max < SPECTRUM_RANGE_NM.max
     ? `Fitted to measurements from ${min} to ${max} nm. The dashed line is an estimate.`
     : 'Fitted to measurements across the visible spectrum.';
 }

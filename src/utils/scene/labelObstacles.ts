@@ -11,7 +11,7 @@ import {
   getCorners,
   overlapsRectangle,
 } from '../math/rectangles';
-import { computeDistance, getPolarPoint, measureSegment } from '../math/vectors';
+import { computeDirection, computeDistance, getPolarPoint, movePoint } from '../math/vectors';
 import { cosDeg, sinDeg } from '../math/angles';
 
 const ARROW_RADIUS_RATIO = 2;
@@ -42,7 +42,7 @@ function getMarkerArea({ shape, center, radius }: SceneMarker): Rectangle {
 }
 
 function getArrowArea(ray: SceneRay, { rayWidth }: Viewport): Rectangle {
-  const center = getPolarPoint(ray.start, measureSegment(ray).headingDeg, ray.arrowDistance ?? 0);
+  const center = movePoint(ray.start, computeDirection(ray), ray.arrowDistance ?? 0);
   return createSquare(center, rayWidth * ARROW_RADIUS_RATIO);
 }
 

@@ -25,7 +25,7 @@ const LEVEL_OFFSETS_EM = OFFSETS_EM.filter(offset => Math.abs(offset.y) < 1);
 
 export type LabelContent = Omit<SceneLabel, 'anchors'>;
 
-interface LabelTarget {
+export interface LabelTarget {
   center: Point;
   /** The distance from `center` to the near edge of the label. */
   radius: number;

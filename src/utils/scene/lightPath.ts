@@ -1,7 +1,7 @@
 import type { Point, Viewport } from '../../types/geometry';
 import type { LightHit } from '../../types/instruments';
 import type { ScenePart } from '../../types/scene';
-import { createDirection, measureSegment, movePoint } from '../math/vectors';
+import { computeDirection, movePoint } from '../math/vectors';
 import { AIR_INDEX } from '../optics/snell';
 import { RAY_COLOR } from '../optics/spectrum';
 import { reflectDirection, type RayHit, type RayTrace } from '../optics/traceRay';
@@ -68,9 +68,7 @@ export function createLightPath(
       const start = ends[index - 1] ?? source;
       const hit = trace.hits[index];
       const previousHit = trace.hits[index - 1];
-      const direction =
-        previousHit?.outgoingDirection ??
-        createDirection(measureSegment({ start, end }).headingDeg);
+      const direction = previousHit?.outgoingDirection ?? computeDirection({ start, end });
       return {
         id: `segment${index}`,
         answer: index <= mainHitIndex ? undefined : 'ray',

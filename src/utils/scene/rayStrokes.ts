@@ -1,5 +1,5 @@
 import type { SceneRay } from '../../types/scene';
-import { createDirection, measureSegment, movePoint } from '../math/vectors';
+import { computeDirection, movePoint } from '../math/vectors';
 import { createArrowheadPath, formatPoint } from './paths';
 
 /** One or more consecutive rays, as SVG path data. It has the ID of the first. */
@@ -22,7 +22,7 @@ function createRayArrowPath(ray: SceneRay, arrowLength: number): string {
   if (ray.arrowDistance === undefined) {
     return '';
   }
-  const direction = createDirection(measureSegment(ray).headingDeg);
+  const direction = computeDirection(ray);
   const tip = movePoint(ray.start, direction, ray.arrowDistance + arrowLength / 2);
   return createArrowheadPath(tip, direction, arrowLength);
 }

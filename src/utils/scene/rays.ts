@@ -2,7 +2,7 @@ import type { Point, Viewport } from '../../types/geometry';
 import type { ScenePart, SceneRay } from '../../types/scene';
 import { crossesRectangle } from '../math/rectangles';
 import { computeDistance, movePoint } from '../math/vectors';
-import { computeDiagonal } from './viewport';
+import { computeDiagonal, getCanvasArea } from './viewport';
 import { RAY_COLOR } from '../optics/spectrum';
 import type { Ray } from '../optics/surfaces';
 import type { RayTrace } from '../optics/traceRay';
@@ -19,6 +19,7 @@ interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin' | 'a
 }
 
 export const DEFAULT_RAY_STYLE: RayStyle = { color: RAY_COLOR, brightness: 1, hasArrow: true };
+export const NO_ARROW_STYLE: RayStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
 function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolean {
   return visibleLength >= rayWidth * MIN_ARROW_LENGTH_RATIO;
@@ -31,7 +32,7 @@ export function drawRayPath(
   viewport: Viewport,
   { hasArrow, ...style }: RayStyle = DEFAULT_RAY_STYLE,
 ): ScenePart {
-  const canvasArea = { x: 0, y: 0, width: viewport.width, height: viewport.height };
+  const canvasArea = getCanvasArea(viewport);
   const rays = points.flatMap((start, index): SceneRay[] => {
     const end = points[index + 1];
     if (end === undefined || !crossesRectangle({ start, end }, canvasArea)) {
@@ -79,10 +80,7 @@ export function drawTrace(
     drawRayPath(id, [source, ...hitPoints.slice(mainHitIndex, mainHitIndex + 1)], viewport),
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, hitPoints.slice(mainHitIndex), viewport, {
-        ...DEFAULT_RAY_STYLE,
-        hasArrow: false,
-      }),
+      drawRayPath(`${id}-inner`, hitPoints.slice(mainHitIndex), viewport, NO_ARROW_STYLE),
       trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
     ),
     createLightPath(source, trace, viewport, options),

@@ -1,4 +1,4 @@
-import type { Size, Viewport } from '../../types/geometry';
+import type { Point, Rectangle, Size, Viewport } from '../../types/geometry';
 
 export type CanvasVariant = 'thumbnail' | 'standard' | 'presentation';
 
@@ -24,4 +24,16 @@ export function createViewport(size: Size, variant: CanvasVariant): Viewport {
 /** Returns a length at which a ray from any point of `size` ends outside it. */
 export function computeDiagonal({ width, height }: Size): number {
   return Math.hypot(width, height);
+}
+
+export function getCanvasArea({ width, height }: Size): Rectangle {
+  return { x: 0, y: 0, width, height };
+}
+
+export function getCanvasCenter({ width, height }: Size): Point {
+  return { x: width / 2, y: height / 2 };
+}
+
+export function isOnCanvas({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && x <= width && y >= 0 && y <= height;
 }

@@ -5,7 +5,8 @@ import {
   roundToSignificant,
 } from '../math/rounding';
 
-export const SIGNIFICANT_FIGURE_COUNT = 4;
+/** The number of significant digits of a result. */
+export const RESULT_DIGIT_COUNT = 4;
 
 /** The largest argument that `Number.prototype.toFixed` accepts. */
 const MAX_FIXED_DECIMAL_COUNT = 100;
@@ -25,10 +26,32 @@ export function formatDecimal(
 }
 
 /** Formats `value` without an exponent and keeps trailing zeros: 1.000, 48.59, 42970. */
-export function formatSignificant(value: number, figureCount = SIGNIFICANT_FIGURE_COUNT): string {
-  const rounded = roundToSignificant(value, figureCount);
-  const decimalCount = Math.max(0, countSignificantDecimals(rounded, figureCount));
+export function formatSignificant(value: number, digitCount = RESULT_DIGIT_COUNT): string {
+  const rounded = roundToSignificant(value, digitCount);
+  const decimalCount = Math.max(0, countSignificantDecimals(rounded, digitCount));
   return formatFixed(rounded, Math.min(decimalCount, MAX_FIXED_DECIMAL_COUNT));
+}
+
+const PLAIN_EXPONENT_RANGE = { min: -4, max: 5 };
+
+interface ScientificParts {
+  mantissa: number;
+  /** 0 for a value that is readable without a power of ten. */
+  exponent: number;
+}
+
+export function splitExponent(value: number, significantDigitCount: number): ScientificParts {
+  const roundedValue = roundToSignificant(value, significantDigitCount);
+  const [mantissa = 0, exponent = 0] = roundedValue
+    .toExponential(significantDigitCount - 1)
+    .split('e')
+    .map(Number);
+  const isPlain = exponent >= PLAIN_EXPONENT_RANGE.min && exponent <= PLAIN_EXPONENT_RANGE.max;
+  return isPlain ? { mantissa: roundedValue, exponent: 0 } : { mantissa, exponent };
+}
+
+export function appendUnit(text: string, unit: string): string {
+  return ['', '°', '%'].includes(unit) ? text + unit : `${text} ${unit}`;
 }
 
 /** Formats a computed angle with `decimalCount` decimals. */

@@ -234,7 +234,7 @@ describe('at the limit of 500', () => {
     expect(getStoredCollection(storage, 'customMaterials')).toHaveLength(500);
   });
 
-  test('one more is refused', async () => {
+  test('rejects one more material', async () => {
     await openCustomCategory(createResins(500));
     await pressButton('Add material');
 

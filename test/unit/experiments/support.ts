@@ -2,11 +2,11 @@ import * as v from 'valibot';
 import type { InputValues } from '../../../src/types/simulation';
 import type { SimulationResult } from '../../../src/types/simulationResult';
 import { createIndexMedium } from '../../../src/utils/materials/media';
+import { mapValues } from '../../../src/utils/math/collections';
 import { migrateRecord } from '../../../src/utils/records/migrations';
 import { setupSchema } from '../../../src/utils/records/schemas/setupSchema';
 import { restoreSimulation } from '../../../src/utils/records/setupState';
 import { createViewport } from '../../../src/utils/scene/viewport';
-import { mapValues } from '../../../src/utils/simulations/definition/inputs';
 import {
   getDefinition,
   traceSimulation,

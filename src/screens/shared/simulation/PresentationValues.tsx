@@ -15,7 +15,7 @@ function isResult({ isGiven, isChip, mediumKey, isPrimary }: Readout): boolean {
   return isPrimary ?? (!isGiven && !isChip && mediumKey === undefined);
 }
 
-/** The media and the results of a simulation, large enough to read across a room. */
+/** The media and the results of a simulation, in text that is legible from a distance. */
 export function PresentationValues({
   draft,
   testIDPrefix,

@@ -1,15 +1,15 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { SceneLabel, SceneMarker, ScenePart } from '../../../types/scene';
+import type { SceneLabel, ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
 import { interpolatePoints } from '../../math/vectors';
-import { RAY_COLOR } from '../../optics/spectrum';
-import { drawDimension } from '../../scene/annotations';
+import { drawDimension, drawHorizontalLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
+import { drawMarker } from '../../scene/apparatus';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { drawRayPath } from '../../scene/rays';
 import { readLayers } from '../layers';
-import { createDrawing, drawLabeledBand, drawMediumBand, drawSurface } from './diagramParts';
+import { createDrawing, drawLabeledBand, drawMediumBand } from './diagramParts';
 
 // These are fractions of the canvas's height, from the observer's edge.
 const EYE_FRACTION = 0.1;
@@ -29,7 +29,7 @@ interface DepthLayer {
 
 interface DepthLayout {
   /** Returns the point `depth` beyond the surface, `column` marker widths right of the ray. */
-  locate(depth: number, column?: number): Point;
+  locateDepth(depth: number, column?: number): Point;
   eye: Point;
   /** The y of the canvas's edges behind the observer and behind the object. */
   nearY: number;
@@ -45,7 +45,7 @@ function computeDepthLayout(
   const { width, height, labelFontSize } = viewport;
   const [nearY, farY] = apparentDepth > realDepth ? [height, 0] : [0, height];
   const x = width * 0.4;
-  function locate(depth: number, column = 0): Point {
+  function locateDepth(depth: number, column = 0): Point {
     const depthFraction = depth / Math.max(realDepth, apparentDepth);
     const fraction = SURFACE_FRACTION + depthFraction * (FARTHEST_FRACTION - SURFACE_FRACTION);
     return {
@@ -53,20 +53,20 @@ function computeDepthLayout(
       y: nearY + fraction * (farY - nearY),
     };
   }
-  return { locate, eye: { x, y: nearY + EYE_FRACTION * (farY - nearY) }, nearY, farY };
+  return { locateDepth, eye: { x, y: nearY + EYE_FRACTION * (farY - nearY) }, nearY, farY };
 }
 
 function drawLayers(
   layers: readonly DepthLayer[],
-  { locate, farY }: DepthLayout,
+  { locateDepth, farY }: DepthLayout,
   context: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
   let topDepth = 0;
   return layers.flatMap(({ indexId, depth, depthAnnotation }, index) => {
-    const start = locate(topDepth, -1);
+    const start = locateDepth(topDepth, -1);
     topDepth += depth;
-    const end = locate(topDepth, -1);
+    const end = locateDepth(topDepth, -1);
     const bandEndY = index === layers.length - 1 ? farY : end.y;
     const annotations = [depthAnnotation, context.createAnnotation(indexId)];
     const labels = annotations.map((annotation, rowIndex): SceneLabel => {
@@ -81,7 +81,7 @@ function drawLayers(
     });
     return [
       drawMediumBand(indexId, [start.y, bandEndY], context, viewport),
-      drawSurface(`surface${index}`, start.y, viewport),
+      drawHorizontalLine(`surface${index}`, start.y, viewport),
       drawDimension({ start, end }, { ...depthAnnotation, text: undefined }, viewport),
       { labels },
     ];
@@ -98,27 +98,24 @@ function createDepthDrawing(
     'An observer looks along the normal at an object and its image.',
     viewport => {
       const layout = computeDepthLayout(realDepth, apparentDepth, viewport);
-      const { locate, eye, nearY } = layout;
-      function drawMarker(shape: SceneMarker['shape'], center: Point): ScenePart {
-        const radius = MARKER_RADIUS_EM * viewport.labelFontSize;
-        return { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] };
-      }
+      const { locateDepth, eye, nearY } = layout;
+      const radius = MARKER_RADIUS_EM * viewport.labelFontSize;
       const name =
         viewport.width / viewport.labelFontSize < MIN_UNABBREVIATED_WIDTH_EM ? 'app.' : 'apparent';
-      const apparentLine = { start: locate(apparentDepth, 1), end: locate(0, 1) };
+      const apparentLine = { start: locateDepth(apparentDepth, 1), end: locateDepth(0, 1) };
       return [
         markAnswer(
           'ray',
           drawDimension(apparentLine, context.createAnnotation('apparentDepth', name), viewport),
-          drawMarker('coinImage', locate(apparentDepth)),
+          drawMarker('coinImage', locateDepth(apparentDepth), radius),
         ),
         ...drawLayers(layers, layout, context, viewport),
         'observerIndex' in context.values
-          ? drawLabeledBand('observerIndex', [nearY, locate(0).y], context, viewport)
+          ? drawLabeledBand('observerIndex', [nearY, locateDepth(0).y], context, viewport)
           : {},
-        drawRayPath('sight', [locate(realDepth), eye], viewport),
-        drawMarker('coin', locate(realDepth)),
-        drawMarker('eye', eye),
+        drawRayPath('sight', [locateDepth(realDepth), eye], viewport),
+        drawMarker('coin', locateDepth(realDepth), radius),
+        drawMarker('eye', eye, radius),
       ];
     },
   );

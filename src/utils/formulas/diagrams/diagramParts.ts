@@ -83,12 +83,6 @@ export function drawLabeledBand(
   };
 }
 
-export function drawSurface(id: string, y: number, { width }: Viewport): ScenePart {
-  return {
-    guides: [{ id, start: { x: 0, y }, end: { x: width, y }, tone: 'neutral', isDashed: false }],
-  };
-}
-
 /** Draws light that comes from the canvas's edge along `direction` and ends at `target`. */
 export function drawIncidentRay(target: Point, direction: Point, viewport: Viewport): ScenePart {
   const backward = scaleVector(direction, -1);

@@ -3,13 +3,13 @@ import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { atan2Deg, UP_DEG } from '../../math/angles';
 import { RAY_COLOR } from '../../optics/spectrum';
-import { drawDashedLine, drawDimension } from '../../scene/annotations';
+import { drawDashedLine, drawDimension, drawHorizontalLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
 import { drawRayPath } from '../../scene/rays';
 import { drawAngleMark } from './angleMarks';
-import { createDrawing, drawLabeledBand, drawSurface } from './diagramParts';
+import { createDrawing, drawLabeledBand } from './diagramParts';
 
 // These are fractions of the canvas's height, or of its width for the radius.
 const SURFACE_FRACTION = 0.32;
@@ -55,7 +55,7 @@ function drawEscapeCone(
     drawLabeledBand('refractiveIndex', [height, center.y], context, viewport),
     markAnswer('ray', drawAngleMark({ vertex: lamp, headings, annotation }, viewport)),
     drawLabeledBand('ambientIndex', [0, center.y], context, viewport),
-    drawSurface('surface', center.y, viewport),
+    drawHorizontalLine('surface', center.y, viewport),
     drawDashedLine('normal', center, lamp),
     {
       lamps: [{ id: 'lamp', kind: 'point', position: lamp, headingDeg: UP_DEG, color: RAY_COLOR }],

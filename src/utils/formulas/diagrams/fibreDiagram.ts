@@ -4,7 +4,7 @@ import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { DOWN_DEG, tanDeg } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
 import { createDirection, getPolarPoint, movePoint } from '../../math/vectors';
-import { refractRay } from '../../optics/snell';
+import { computeRefractionAngle } from '../../optics/snell';
 import { drawDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { drawRectangularBody } from '../../scene/bodies';
@@ -121,8 +121,7 @@ export const createFibreDiagram: DiagramFactory = context => {
   if (ambientIndex === undefined || coreIndex === undefined || acceptanceDeg === undefined) {
     return undefined;
   }
-  const refraction = refractRay(ambientIndex, coreIndex, acceptanceDeg);
-  const innerDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+  const innerDeg = computeRefractionAngle(ambientIndex, coreIndex, acceptanceDeg);
   return createDrawing('A ray at the acceptance angle is just kept inside the core.', viewport =>
     drawFibre(acceptanceDeg, innerDeg, context, viewport),
   );

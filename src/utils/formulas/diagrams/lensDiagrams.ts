@@ -2,7 +2,7 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
-import { computeThinLensImage, type ParaxialImage } from '../../optics/thinLens';
+import { type ParaxialImage } from '../../optics/thinLens';
 import { markAnswer } from '../../scene/answers';
 import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../../simulations/images/axisParts';
 import {
   buildImageScene,
+  createImageModel,
   fitImageLayout,
   type DistanceAnnotations,
 } from '../../simulations/images/imageScene';
@@ -52,11 +53,7 @@ export const createThinLensDiagram: DiagramFactory = context => {
     return undefined;
   }
   const objectDistance = getSignConvention(context.choices).objectSign * signedDistance;
-  const model = {
-    focalLength,
-    objectDistance,
-    image: computeThinLensImage(focalLength, objectDistance),
-  };
+  const model = createImageModel(focalLength, objectDistance);
   return createDrawing(describeRays(model.image), viewport => [
     buildImageScene(
       model,

@@ -4,7 +4,7 @@ import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { createDirection, interpolatePoints } from '../../math/vectors';
-import { AIR_INDEX, refractRay } from '../../optics/snell';
+import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
 import { markAnswer } from '../../scene/answers';
 import { drawPolygonBody } from '../../scene/bodies';
 import { computeArcRadius } from '../../scene/canvasLayout';
@@ -90,8 +90,7 @@ export const createPrismDiagram: DiagramFactory = context => {
   if (refractiveIndex === undefined || apexDeg === undefined || entryDeg === undefined) {
     return undefined;
   }
-  const refraction = refractRay(AIR_INDEX, refractiveIndex, entryDeg);
-  const firstRefractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
+  const firstRefractionDeg = computeRefractionAngle(AIR_INDEX, refractiveIndex, entryDeg);
   return createPrismDrawing({ apexDeg, entryDeg, firstRefractionDeg, exitDeg }, context);
 };
 

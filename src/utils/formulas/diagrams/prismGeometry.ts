@@ -1,7 +1,7 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import { cosDeg, sinDeg } from '../../math/angles';
 import { computeDistance, getPolarPoint, interpolatePoints, movePoint } from '../../math/vectors';
-import { getPrismVertices } from '../../optics/prism';
+import { getPrismVertices, type PrismVertices } from '../../optics/prism';
 
 /** The space above the apex, for its label. */
 const TOP_MARGIN_EM = 2.4;
@@ -22,7 +22,7 @@ export interface PrismAngles {
 }
 
 export interface PrismGeometry {
-  corners: [apex: Point, right: Point, left: Point];
+  corners: PrismVertices;
   entry: Point;
   exit: Point;
 }

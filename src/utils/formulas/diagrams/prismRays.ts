@@ -3,7 +3,7 @@ import type { Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext } from '../../../types/solution';
 import { computeDistance, createDirection, getPolarPoint } from '../../math/vectors';
-import { AIR_INDEX } from '../../optics/snell';
+import { createPrismSurfaces } from '../../optics/prism';
 import { reflectDirection, traceRay } from '../../optics/traceRay';
 import { drawDashedLine } from '../../scene/annotations';
 import { computeArcRadius } from '../../scene/canvasLayout';
@@ -20,17 +20,11 @@ const LABEL_OFFSET = { x: 4, y: 2.8 };
 /** Follows a ray that the second face reflects. The prism is in air. */
 export function drawReflection(
   { apexDeg, firstRefractionDeg }: PrismAngles,
-  { corners: [apex, right, left], exit }: PrismGeometry,
+  { corners, exit }: PrismGeometry,
   { getMedium }: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
-  const insideIndex = getMedium('refractiveIndex').refractiveIndex;
-  const face = { kind: 'flat', insideIndex, outsideIndex: AIR_INDEX } as const;
-  const surfaces = [
-    { ...face, id: 'first', start: left, end: apex },
-    { ...face, id: 'second', start: apex, end: right },
-    { ...face, id: 'base', start: right, end: left },
-  ];
+  const surfaces = createPrismSurfaces(corners, getMedium('refractiveIndex').refractiveIndex);
   const innerDirection = createDirection(apexDeg / 2 - firstRefractionDeg);
   const direction = reflectDirection(innerDirection, createDirection(-apexDeg / 2));
   const trace = traceRay({ origin: exit, direction }, surfaces, TRACE_OPTIONS);

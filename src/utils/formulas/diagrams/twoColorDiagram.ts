@@ -1,6 +1,6 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { MediumTint, ScenePart } from '../../../types/scene';
+import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, QuantityAnnotation } from '../../../types/solution';
 import { UP_DEG } from '../../math/angles';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
@@ -12,11 +12,10 @@ import { EDGE_MARGIN } from '../../scene/labels';
 import { drawOutgoingRay } from '../../scene/rays';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { convertToTrace } from '../../simulations/boundary/boundaryRays';
+import { AIR } from '../../simulations/definition/defaultMedia';
 import { drawAngleMark } from './angleMarks';
 import { drawUnlabeledBoundary } from './boundaryDiagrams';
 import { createDrawing, drawCornerLabels } from './diagramParts';
-
-const AIR: MediumTint = { category: 'Gas', refractiveIndex: AIR_INDEX };
 
 /** The distances of the rows of red, violet and the spread below the boundary. */
 const ROW_OFFSETS_EM = [1.3, 2.8, 5.1];

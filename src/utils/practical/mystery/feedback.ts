@@ -1,8 +1,8 @@
-import { sumValues } from '../../math/lineFit';
+import { sumValues } from '../../math/collections';
+import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
 import { formatAngle, formatFixed, formatInputAngle } from '../../text/formatting';
 import { listFittedMeasurements, type Analysis, type Measurement } from '../analyzeReadings';
 import { computePercentDifference } from '../materialComparison';
-import { computeRefractionDeg } from './mysteryRound';
 
 const MAX_EXCELLENT_ERROR_PERCENT = 1;
 const MAX_CLOSE_ERROR_PERCENT = 5;
@@ -38,7 +38,7 @@ function matchesValue(answer: number, value: number | null): boolean {
 function diagnoseReadings(measurements: readonly Measurement[], actualIndex: number): string {
   const worstReading = measurements
     .map(({ incidenceDeg, refractionDeg }) => {
-      const actualDeg = computeRefractionDeg(actualIndex, incidenceDeg);
+      const actualDeg = computeRefractionAngle(AIR_INDEX, actualIndex, incidenceDeg);
       return {
         incidenceDeg,
         refractionDeg,

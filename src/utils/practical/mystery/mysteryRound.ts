@@ -2,7 +2,6 @@ import type { Medium } from '../../../types/material';
 import type { MysteryRound } from '../../../types/practical';
 import type { Simulation } from '../../../types/simulation';
 import { createIndexMedium } from '../../materials/media';
-import { AIR_INDEX, refractRay } from '../../optics/snell';
 import { boundarySimulation } from '../../simulations/boundary/boundarySimulation';
 import { FAMILIAR_MATERIAL_IDS } from '../materialComparison';
 
@@ -13,15 +12,6 @@ export function pickMysteryMaterialId(
 ): string {
   const candidateIds = FAMILIAR_MATERIAL_IDS.filter(id => id !== previousMaterialId);
   return candidateIds[Math.floor(randomValue * candidateIds.length)] ?? FAMILIAR_MATERIAL_IDS[0];
-}
-
-/** Returns θ2 of a ray from air. */
-export function computeRefractionDeg(refractiveIndex: number, incidenceDeg: number): number {
-  const refraction = refractRay(AIR_INDEX, refractiveIndex, incidenceDeg);
-  if (refraction.kind !== 'refracted') {
-    throw new Error(`Expected refractiveIndex >= ${AIR_INDEX}; received ${refractiveIndex}`);
-  }
-  return refraction.refractionDeg;
 }
 
 /** Keeps only the index: a category's color or an infrared mark would identify the material. */

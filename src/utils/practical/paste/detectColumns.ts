@@ -1,5 +1,5 @@
 import type { MeasurementMethod } from '../../../types/practical';
-import { sumValues } from '../../math/lineFit';
+import { sumValues } from '../../math/collections';
 import {
   classifyHeading,
   findFirstNamedAngle,

@@ -1,5 +1,5 @@
 import { parse } from 'papaparse';
-import { sumValues } from '../../math/lineFit';
+import { sumValues } from '../../math/collections';
 import { parseDecimal } from '../../text/parseDecimal';
 
 export interface Cell {

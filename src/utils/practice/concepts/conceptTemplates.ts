@@ -1,4 +1,5 @@
 import type { ConceptProblem, ProblemSource, ProblemTemplates } from '../../../types/practice';
+import { mapValues } from '../../math/collections';
 
 export interface ConceptQuestion {
   question: string;
@@ -30,10 +31,5 @@ function createConceptProblem(
 }
 
 export function createConceptTemplates(questions: ConceptQuestions): ProblemTemplates {
-  return Object.fromEntries(
-    Object.entries(questions).map(([name, question]) => [
-      name,
-      source => createConceptProblem(question, source),
-    ]),
-  );
+  return mapValues(questions, question => source => createConceptProblem(question, source));
 }

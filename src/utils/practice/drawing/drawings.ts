@@ -6,10 +6,11 @@ import { subtractPoints } from '../../math/vectors';
 import { RAY_COLOR } from '../../optics/spectrum';
 import { composeScene } from '../../scene/composeScene';
 import { drawHandle, HANDLE_RADIUS } from '../../scene/source';
+import { getCanvasCenter } from '../../scene/viewport';
 import { describeImage, drawLensSetup } from './imageDiagram';
 import { computePlacement, createAxisLayout, locateTip } from './imageLayout';
 import { computeRayAngle } from './rayAngles';
-import { computeCenter, computeRayEnd, describeRay, drawRaySetup } from './rayDiagram';
+import { computeRayEnd, describeRay, drawRaySetup } from './rayDiagram';
 
 export type DrawingProblem = RayProblem | ImageProblem;
 
@@ -59,7 +60,7 @@ export function computeDraggedAnswer(
   viewport: Viewport,
 ): Answer {
   return problem.kind === 'ray'
-    ? { rayDeg: Math.round(computeRayAngle(subtractPoints(point, computeCenter(viewport)))) }
+    ? { rayDeg: Math.round(computeRayAngle(subtractPoints(point, getCanvasCenter(viewport)))) }
     : { image: computePlacement(point, problem, viewport) };
 }
 

@@ -2,9 +2,8 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ImagePlacement, LensSetup } from '../../../types/practice';
 import type { ScenePart } from '../../../types/scene';
-import { drawRowLabel } from '../../formulas/diagrams/diagramParts';
+import { createDrawing, drawRowLabel } from '../../formulas/diagrams/diagramParts';
 import { createDirection, measureSegment } from '../../math/vectors';
-import { composeScene } from '../../scene/composeScene';
 import { drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
 import { drawAxisArrow, type AxisArrow } from '../../simulations/images/axisParts';
 import { drawThinLens } from '../../simulations/images/imageScene';
@@ -90,9 +89,5 @@ export function describeImage(image: ImagePlacement): string {
 }
 
 export function createImageDiagram(setup: LensSetup, image: ImagePlacement): SceneDrawing {
-  return {
-    kind: 'scene',
-    description: describeImage(image),
-    buildScene: viewport => composeScene(drawLensSetup(setup, image, viewport)),
-  };
+  return createDrawing(describeImage(image), viewport => drawLensSetup(setup, image, viewport));
 }

@@ -3,26 +3,22 @@ import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { RaySetup } from '../../../types/practice';
 import type { ScenePart } from '../../../types/scene';
 import { drawUnlabeledBoundary } from '../../formulas/diagrams/boundaryDiagrams';
-import { getBandRows } from '../../formulas/diagrams/diagramParts';
+import { createDrawing, getBandRows } from '../../formulas/diagrams/diagramParts';
 import { describeMedium, getMediumName } from '../../materials/media';
 import { movePoint, scaleVector } from '../../math/vectors';
 import { solveBoundary } from '../../optics/boundary';
 import { drawAngle } from '../../scene/annotations';
-import { composeScene } from '../../scene/composeScene';
 import { drawRegionName } from '../../scene/labels';
 import { drawGlow, drawRayPath } from '../../scene/rays';
 import { computeSourceRadius, drawSource } from '../../scene/source';
+import { getCanvasCenter } from '../../scene/viewport';
 import { formatDecimal, formatSpokenAngle } from '../../text/formatting';
 import { computeNormalAngle, createRayDirection, isReflected } from './rayAngles';
 
 const ARC_RADIUS_FRACTION = 0.36;
 
-export function computeCenter({ width, height }: Viewport): Point {
-  return { x: width / 2, y: height / 2 };
-}
-
 export function computeRayEnd(rayDeg: number, viewport: Viewport): Point {
-  const center = computeCenter(viewport);
+  const center = getCanvasCenter(viewport);
   return movePoint(center, createRayDirection(rayDeg), computeSourceRadius(center));
 }
 
@@ -51,7 +47,7 @@ function drawNormalAngle(
   tone: 'incidence' | 'refraction',
   viewport: Viewport,
 ): ScenePart {
-  const vertex = computeCenter(viewport);
+  const vertex = getCanvasCenter(viewport);
   const from = createRayDirection(isReflected(rayDeg) ? 180 : 0);
   const text = `${formatDecimal(Math.abs(computeNormalAngle(rayDeg)), 0, 1)}°`;
   const radius = computeSourceRadius(vertex) * ARC_RADIUS_FRACTION;
@@ -64,7 +60,7 @@ function drawNormalAngle(
 
 /** Draws `setup` with an outgoing ray at `rayDeg`, whether or not light would go there. */
 export function drawRaySetup(setup: RaySetup, rayDeg: number, viewport: Viewport): ScenePart[] {
-  const center = computeCenter(viewport);
+  const center = getCanvasCenter(viewport);
   const sourceDeg = setup.incidenceDeg - 180;
   const source = computeRayEnd(sourceDeg, viewport);
   return [
@@ -88,9 +84,7 @@ export function describeRay(
 }
 
 export function createRayDiagram(setup: RaySetup, rayDeg: number): SceneDrawing {
-  return {
-    kind: 'scene',
-    description: describeRay(setup, rayDeg),
-    buildScene: viewport => composeScene(drawRaySetup(setup, rayDeg, viewport)),
-  };
+  return createDrawing(describeRay(setup, rayDeg), viewport =>
+    drawRaySetup(setup, rayDeg, viewport),
+  );
 }

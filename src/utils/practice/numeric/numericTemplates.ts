@@ -6,6 +6,7 @@ import { findUnknownId, getResultQuantities } from '../../formulas/quantities';
 import { solveFormula } from '../../formulas/solveFormula';
 import { markResult } from '../../formulas/steps';
 import { createIndexMedium } from '../../materials/media';
+import { mapValues } from '../../math/collections';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../../text/formatting';
@@ -99,13 +100,8 @@ export function createNumericTemplates(
   formulaId: FormulaId,
   templates: Record<string, NumericTemplate>,
 ): ProblemTemplates {
-  return Object.fromEntries(
-    Object.entries(templates).map(([name, createStatement]) => [
-      name,
-      source => {
-        const statement = createStatement(source);
-        return statement && solveStatement(formulaId, statement, source.air);
-      },
-    ]),
-  );
+  return mapValues(templates, createStatement => source => {
+    const statement = createStatement(source);
+    return statement && solveStatement(formulaId, statement, source.air);
+  });
 }

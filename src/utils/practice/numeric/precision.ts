@@ -1,8 +1,7 @@
 import type { Quantity } from '../../../types/formula';
 import { roundResult } from '../../formulas/intermediateValues';
-import { appendUnit } from '../../formulas/valueText';
 import { countSignificantDecimals } from '../../math/rounding';
-import { formatAngle, formatSignificant } from '../../text/formatting';
+import { appendUnit, formatAngle, formatSignificant } from '../../text/formatting';
 
 const ANGLE_TOLERANCE_DEG = 0.1;
 const RELATIVE_TOLERANCE = 0.005;

@@ -3,7 +3,7 @@ import { asinDeg, cosDeg, sinDeg } from '../../math/angles';
 import { describeMedium } from '../../materials/media';
 import { formatAngle } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
-import { AIR_INDEX, computeRefractionSine, refractRay } from '../../optics/snell';
+import { AIR_INDEX, computeRefractionAngle, computeRefractionSine } from '../../optics/snell';
 import {
   listRadiansMistakes,
   defineMistake,
@@ -96,11 +96,7 @@ const createIncidenceProblem: NumericTemplate = ({ pickItem, pickMedium, pickNum
 const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
   const theta1 = pickNumber(30, 70, 5);
   const { refractiveIndex } = pickMedium(SOLID_IDS);
-  const refraction = refractRay(AIR_INDEX, refractiveIndex, theta1);
-  if (refraction.kind !== 'refracted') {
-    return null;
-  }
-  const theta2 = roundToDecimals(refraction.refractionDeg, 1);
+  const theta2 = roundToDecimals(computeRefractionAngle(AIR_INDEX, refractiveIndex, theta1), 1);
   return {
     question: pickItem([
       `A student shines a ray from air into a clear block. The angle of incidence is ${theta1}° and the angle of refraction is ${formatAngle(theta2, 1)}. Find the block’s refractive index.`,

@@ -7,7 +7,7 @@ import {
   storedIndexSchema,
   type Schema,
 } from '../../forms/valueSchemas';
-import { createIndexMedium } from '../../materials/media';
+import { getDefaultCauchyB } from '../../optics/dispersion';
 
 export const customMaterialSchema: Schema<CustomMaterial> = v.pipe(
   v.object({
@@ -20,7 +20,7 @@ export const customMaterialSchema: Schema<CustomMaterial> = v.pipe(
   }),
   v.transform(material => ({
     ...material,
-    cauchyB: material.cauchyB ?? createIndexMedium(material.nD).cauchyB,
+    cauchyB: material.cauchyB ?? getDefaultCauchyB(material.nD),
     updatedAt: material.updatedAt ?? material.createdAt,
   })),
 );

@@ -94,7 +94,7 @@ function drawShift(
   const pathHeadingDeg = computeHeading(sourceDirection);
   const rightTarget = { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 };
   const leftTarget = { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
-  // There is most room to the right of a steep path, and under a shallow one.
+  // There is most space to the right of a steep path, and under a shallow one.
   const targets = pathHeadingDeg > 55 ? [rightTarget, leftTarget] : [leftTarget, rightTarget];
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [

@@ -4,7 +4,7 @@ import type { SimulationChart } from '../../../types/simulationResult';
 import { createAxis, sampleCurve } from '../../scene/chart';
 import { formatAngle, formatPercent, formatSpokenAngle } from '../../text/formatting';
 import { computeReflectance } from '../../optics/fresnel';
-import { computeCriticalAngle, refractRay } from '../../optics/snell';
+import { computeCriticalAngle, computeRefractionAngle } from '../../optics/snell';
 import type { BoundaryModel } from './boundaryModel';
 
 const ANGLE_AXIS = createAxis({ min: 0, max: 90 }, 30, '°');
@@ -12,10 +12,9 @@ const PERCENT_AXIS = createAxis({ min: 0, max: 100 }, 25, '%');
 
 /** Plots θ2 against θ1. The curve ends at the critical angle. */
 function createRefractionData(n1: number, n2: number): ChartData {
-  const points = sampleCurve({ min: 0, max: computeCriticalAngle(n1, n2) ?? 90 }, incidenceDeg => {
-    const refraction = refractRay(n1, n2, incidenceDeg);
-    return refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
-  });
+  const points = sampleCurve({ min: 0, max: computeCriticalAngle(n1, n2) ?? 90 }, incidenceDeg =>
+    computeRefractionAngle(n1, n2, incidenceDeg),
+  );
   return {
     xAxis: ANGLE_AXIS,
     yAxis: ANGLE_AXIS,

@@ -6,7 +6,7 @@ export interface DiagramMedium extends MediumTint {
 }
 
 /** A dashed line at a notable angle of incidence. */
-export interface AngleMark {
+export interface NotableAngle {
   angleDeg: number;
   name: 'critical' | 'Brewster';
   tone: 'danger' | 'success';
@@ -19,7 +19,7 @@ export interface BoundaryDiagram {
   bottom: DiagramMedium;
   /** The number of decimals of the angle labels. */
   precision: number;
-  marks?: readonly AngleMark[];
+  marks?: readonly NotableAngle[];
   /** Starts the incident ray at a lamp, not at the edge. */
   hasSource?: boolean;
   hasReflectionBanner?: boolean;

@@ -1,13 +1,13 @@
 import type { Viewport } from '../../../types/geometry';
 import type { LabelAnchor, ScenePart } from '../../../types/scene';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import { createDirection, getPolarPoint } from '../../math/vectors';
-import { drawAngle, drawDashedLine } from '../../scene/annotations';
+import { createDirection } from '../../math/vectors';
+import { drawAngle, drawRadialLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { createRowAnchors, drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { createRowAnchors, EDGE_MARGIN } from '../../scene/labels';
 import { HANDLE_RADIUS } from '../../scene/source';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
-import type { AngleMark, BoundaryDiagram } from './boundaryDiagram';
+import type { NotableAngle, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
 const NORMAL_GAP = 6;
@@ -52,16 +52,16 @@ export function drawOutcome(diagram: BoundaryDiagram, viewport: Viewport): Scene
   return markAnswer('ray', angle);
 }
 
-export function drawAngleMark(mark: AngleMark, precision: number, viewport: Viewport): ScenePart {
+export function drawNotableAngle(
+  mark: NotableAngle,
+  precision: number,
+  viewport: Viewport,
+): ScenePart {
   const { name: id, angleDeg, tone } = mark;
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const target = { center, radius: sourceRadius * 1.05, headingDeg: UP_DEG - angleDeg };
   const text = `${id} ${formatAngle(angleDeg, precision)}`;
-  return markAnswer(
-    'value',
-    drawDashedLine(id, center, getPolarPoint(center, target.headingDeg, target.radius), tone),
-    drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport),
-  );
+  return markAnswer('value', drawRadialLine({ id, text, tone }, target, viewport));
 }
 
 export function drawMediumName(

@@ -1,6 +1,7 @@
 import type { Point, Size } from '../../../types/geometry';
 import { clampValue } from '../../math/rounding';
 import { computeSourceAngle, computeSourceRadius } from '../../scene/source';
+import { getCanvasCenter } from '../../scene/viewport';
 
 export interface BoundaryLayout {
   /** The point of incidence. */
@@ -10,8 +11,8 @@ export interface BoundaryLayout {
   arcRadius: number;
 }
 
-export function computeBoundaryLayout({ width, height }: Size): BoundaryLayout {
-  const center = { x: width / 2, y: height / 2 };
+export function computeBoundaryLayout(size: Size): BoundaryLayout {
+  const center = getCanvasCenter(size);
   const sourceRadius = computeSourceRadius(center);
   return {
     center,

@@ -4,7 +4,7 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { getMediumLabel } from '../../materials/media';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { computeBrewsterAngle } from '../../optics/fresnel';
-import type { AngleMark, BoundaryDiagram, DiagramMedium } from './boundaryDiagram';
+import type { NotableAngle, BoundaryDiagram, DiagramMedium } from './boundaryDiagram';
 
 export type BoundaryValues = {
   incidenceDeg: number;
@@ -17,7 +17,7 @@ export type BoundaryInputs = SimulationInputs<BoundaryValues, 'top' | 'bottom'>;
 export interface BoundaryModel extends BoundaryInputs {
   result: BoundaryResult;
   /** The angles that are marked on the canvas and on the slider. */
-  marks: AngleMark[];
+  marks: NotableAngle[];
 }
 
 export function traceBoundary(inputs: BoundaryInputs): BoundaryModel {
@@ -25,7 +25,7 @@ export function traceBoundary(inputs: BoundaryInputs): BoundaryModel {
   const n1 = inputs.media.top.refractiveIndex;
   const n2 = inputs.media.bottom.refractiveIndex;
   const result = solveBoundary(n1, n2, incidenceDeg, polarization);
-  const marks: AngleMark[] = [];
+  const marks: NotableAngle[] = [];
   if (result.criticalAngleDeg !== null) {
     marks.push({ name: 'critical', angleDeg: result.criticalAngleDeg, tone: 'danger' });
   }

@@ -1,9 +1,16 @@
 import type { Viewport } from '../../../types/geometry';
-import type { Scene, SceneBody, SceneGuide } from '../../../types/scene';
+import type { Scene, SceneBody, ScenePart } from '../../../types/scene';
+import { drawDashedLine, drawHorizontalLine } from '../../scene/annotations';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
+import { getCanvasCenter } from '../../scene/viewport';
 import type { BoundaryDiagram } from './boundaryDiagram';
-import { drawAngleMark, drawIncidenceAngle, drawMediumName, drawOutcome } from './boundaryLabels';
+import {
+  drawNotableAngle,
+  drawIncidenceAngle,
+  drawMediumName,
+  drawOutcome,
+} from './boundaryLabels';
 import { drawBoundaryLight } from './boundaryRays';
 import { composeScene } from '../../scene/composeScene';
 
@@ -19,33 +26,23 @@ function createBodies({ top, bottom }: BoundaryDiagram, viewport: Viewport): Sce
   ];
 }
 
-function createAxes({ width, height }: Viewport): SceneGuide[] {
+function drawAxes(viewport: Viewport): ScenePart[] {
+  const { x, y } = getCanvasCenter(viewport);
   return [
-    {
-      id: 'boundary',
-      start: { x: 0, y: height / 2 },
-      end: { x: width, y: height / 2 },
-      tone: 'neutral',
-      isDashed: false,
-    },
-    {
-      id: 'normal',
-      start: { x: width / 2, y: NORMAL_MARGIN },
-      end: { x: width / 2, y: height - NORMAL_MARGIN },
-      tone: 'neutral',
-      isDashed: true,
-    },
+    drawHorizontalLine('boundary', y, viewport),
+    drawDashedLine('normal', { x, y: NORMAL_MARGIN }, { x, y: viewport.height - NORMAL_MARGIN }),
   ];
 }
 
 export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport): Scene {
   const { marks = [], precision } = diagram;
   return composeScene([
-    { bodies: createBodies(diagram, viewport), guides: createAxes(viewport) },
+    { bodies: createBodies(diagram, viewport) },
+    ...drawAxes(viewport),
     drawBoundaryLight(diagram, viewport),
     drawIncidenceAngle(diagram, viewport),
     drawOutcome(diagram, viewport),
-    ...marks.map(mark => drawAngleMark(mark, precision, viewport)),
+    ...marks.map(mark => drawNotableAngle(mark, precision, viewport)),
     drawMediumName(diagram, 'top', viewport),
     drawMediumName(diagram, 'bottom', viewport),
   ]);

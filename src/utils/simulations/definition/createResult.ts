@@ -10,10 +10,11 @@ import {
   listProtractorPositions,
   PROTRACTOR_HANDLE_ID,
 } from '../../instruments/protractor';
+import { mapValues } from '../../math/collections';
 import { snapDraggedValue } from '../../math/detents';
 import { createViewport } from '../../scene/viewport';
 import { maskReadouts } from './answers';
-import { applyWavelength, mapValues } from './inputs';
+import { applyWavelength } from './inputs';
 import { createNextSurfaceAction, createPauseAction } from './instrumentTools';
 import { createIndexReadout } from './readouts';
 

@@ -7,19 +7,11 @@ import type {
 } from '../../../types/simulation';
 import type { SimulationControls, ValueControl } from '../../../types/simulationControls';
 import { computeShownIndex, isInfrared } from '../../materials/media';
+import { mapValues } from '../../math/collections';
 import { clampValue } from '../../math/rounding';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { ANSWER_MODE_CHOICE } from './answers';
 import { PROTRACTOR_POSITION } from './instrumentTools';
-
-export function mapValues<Input, Output>(
-  record: Record<string, Input>,
-  convertValue: (value: Input, key: string) => Output,
-): Record<string, Output> {
-  return Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [key, convertValue(value, key)]),
-  );
-}
 
 /** Returns `record` with the entries of `changes` whose keys it has. */
 function changeRecord<Value, Entries extends Record<string, Value>>(

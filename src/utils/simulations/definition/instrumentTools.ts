@@ -3,6 +3,7 @@ import type { InstrumentValues } from '../../../types/simulation';
 import type { ChoiceControl, SliderControl, ToolControl } from '../../../types/simulationControls';
 import type { SimulationAction } from '../../../types/simulationResult';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
+import { SPECTRUM_RANGE_NM } from '../../optics/spectrum';
 
 type InstrumentKey = keyof InstrumentValues;
 
@@ -80,7 +81,7 @@ export const WAVELENGTH_SLIDER: SliderControl<InstrumentKey> = {
   toolKey: WAVELENGTH_TOOL.key,
   label: 'Wavelength',
   unit: ' nm',
-  range: { min: 400, max: 700, step: 1 },
+  range: { ...SPECTRUM_RANGE_NM, step: 1 },
   decimalCount: 0,
   testName: 'wavelength',
 };

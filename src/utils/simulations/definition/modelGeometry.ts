@@ -3,13 +3,13 @@ import {
   computeCrossProduct,
   createDirection,
   movePoint,
+  ORIGIN,
   subtractPoints,
 } from '../../math/vectors';
 import type { FlatSurface, Ray, Surface } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
 import { projectTrace, type Projection } from '../../scene/projection';
 
-export const ORIGIN: Point = { x: 0, y: 0 };
 export const RIGHT: Point = { x: 1, y: 0 };
 export const LEFT: Point = { x: -1, y: 0 };
 

@@ -5,7 +5,7 @@ import type { SimulationInputs } from '../../../types/simulation';
 import type { SetupCodec } from '../../../types/simulationDefinition';
 import { finiteNumberSchema, type Schema } from '../../forms/valueSchemas';
 import { mediumSnapshotSchema } from '../../materials/mediumSchemas';
-import { mapValues } from './inputs';
+import { mapValues } from '../../math/collections';
 
 const MAX_ENTRY_COUNT = 50;
 const identifierSchema = v.pipe(v.string(), v.maxLength(50));

@@ -4,11 +4,12 @@ import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
 import { computeDistance, movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { clampValue } from '../../math/rounding';
-import { RAY_COLOR } from '../../optics/spectrum';
+import { drawMarker } from '../../scene/apparatus';
 import { AIR } from '../definition/defaultMedia';
 import {
   drawDashedLine,
   drawDimension,
+  drawHorizontalLine,
   drawNormal,
   drawRefractedAngle,
 } from '../../scene/annotations';
@@ -18,7 +19,7 @@ import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround, drawRegionName } from '../../scene/labels';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
-import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import { drawRayPath, drawVirtualRay, NO_ARROW_STYLE } from '../../scene/rays';
 import { formatInputLength, formatLength } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { drawHandle } from '../../scene/source';
@@ -45,10 +46,9 @@ interface DepthObject {
 function drawLiquid({ media }: DepthModel, surfaceY: number, viewport: Viewport): ScenePart[] {
   const { width, height } = viewport;
   const rowOffset = viewport.labelFontSize * 1.15;
-  const surface = { start: { x: 0, y: surfaceY }, end: { x: width, y: surfaceY } };
   return [
-    drawRegion('liquid', { ...surface.start, width, height: height - surfaceY }, media.liquid),
-    { guides: [{ ...surface, id: 'surface', tone: 'neutral', isDashed: false }] },
+    drawRegion('liquid', { x: 0, y: surfaceY, width, height: height - surfaceY }, media.liquid),
+    drawHorizontalLine('surface', surfaceY, viewport),
     drawRegionName(
       'liquid',
       getMediumLabel(media.liquid),
@@ -65,13 +65,13 @@ function drawLight(
   viewport: Viewport,
 ): ScenePart[] {
   const coin = projectPoint(COIN_POSITION, layout);
-  const liquidStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
+
   return edgeTraces.flatMap((trace, index) => {
     const { finalRay } = trace;
     const exit = projectPoint(finalRay.origin, layout);
     const end = movePoint(exit, finalRay.direction, computeDistance(exit, layout.eye));
     return [
-      drawRayPath(`liquid-${index}`, [coin, exit], viewport, liquidStyle),
+      drawRayPath(`liquid-${index}`, [coin, exit], viewport, NO_ARROW_STYLE),
       drawRayPath(`air-${index}`, [exit, end], viewport),
       drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
       createLightPath(coin, projectTrace(trace, layout), viewport),
@@ -110,7 +110,7 @@ function drawObject(
   const scaleLine = { start: { x: scalePoint.x, y: layout.origin.y }, end: scalePoint };
   const depthId = `${shape}-depth`;
   return [
-    { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] },
+    drawMarker(shape, center, radius),
     drawDimension(scaleLine, { id: depthId, tone }, viewport),
     drawDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
     drawLabelAround(
@@ -159,11 +159,7 @@ export function buildDepthScene(model: DepthModel, options: DrawingOptions): Sce
       ? {}
       : markAnswer('ray', ...drawObject(image, layout, viewport)),
     markAnswer('ray', ...drawViewingAngle(model, layout, options)),
-    {
-      markers: [
-        { id: 'eye', shape: 'eye', center: layout.eye, radius: layout.eyeRadius, color: RAY_COLOR },
-      ],
-    },
+    drawMarker('eye', layout.eye, layout.eyeRadius),
     ...drawLiquid(model, layout.origin.y, viewport),
   ];
   return composeScene([...parts, hasHandle ? drawHandle('source', layout.eye) : {}]);

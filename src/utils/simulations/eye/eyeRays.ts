@@ -1,15 +1,9 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
-import {
-  computeDotProduct,
-  createDirection,
-  measureSegment,
-  movePoint,
-  subtractPoints,
-} from '../../math/vectors';
+import { computeDirection, computeDotProduct, movePoint, subtractPoints } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay, NO_ARROW_STYLE } from '../../scene/rays';
 import type { EyeLayout } from './eyeLayout';
 import type { EyeModel } from './eyeModel';
 
@@ -17,11 +11,10 @@ import type { EyeModel } from './eyeModel';
 const BEAM_RADIUS = 0.31;
 /** A corrective lens of this power is drawn with a focal length of one eyeball radius. */
 const UNIT_FOCUS_POWER_D = 12;
-const INNER_RAY_STYLE = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
 /** Returns where the line from `start`, inside the eyeball, through `end` meets the retina. */
 function findRetinaPoint(start: Point, end: Point, { center, radius }: EyeLayout): Point {
-  const direction = createDirection(measureSegment({ start, end }).headingDeg);
+  const direction = computeDirection({ start, end });
   const offset = subtractPoints(center, start);
   const projection = computeDotProduct(offset, direction);
   const halfChord = Math.sqrt(radius ** 2 - computeDotProduct(offset, offset) + projection ** 2);
@@ -54,7 +47,7 @@ export function drawEyeRays(
         }),
         markAnswer(
           'ray',
-          drawRayPath(`${id}-inner`, [entry, lensPoint, retinaPoint], viewport, INNER_RAY_STYLE),
+          drawRayPath(`${id}-inner`, [entry, lensPoint, retinaPoint], viewport, NO_ARROW_STYLE),
           focusErrorD < 0 ? drawVirtualRay(`${id}-virtual`, retinaPoint, image) : {},
         ),
       ];

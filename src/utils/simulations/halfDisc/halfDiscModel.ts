@@ -1,13 +1,12 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
-import { computeDistance } from '../../math/vectors';
+import { computeDistance, ORIGIN } from '../../math/vectors';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import type { RayHit } from '../../optics/traceRay';
 import {
   aimRayAtOrigin,
   LEFT,
-  ORIGIN,
   RIGHT,
   traceLight,
   type TracedLight,

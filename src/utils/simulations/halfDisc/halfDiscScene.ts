@@ -5,13 +5,13 @@ import { atan2Deg, DOWN_DEG } from '../../math/angles';
 import { createChords } from '../../math/chords';
 import { createArcPath } from '../../scene/paths';
 import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
-import { createDirection, getPolarPoint } from '../../math/vectors';
+import { createDirection } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
 import {
-  drawDashedLine,
   drawIncomingAngle,
   drawNormal,
+  drawRadialLine,
   drawRefractedAngle,
 } from '../../scene/annotations';
 import { drawBody } from '../../scene/bodies';
@@ -127,15 +127,7 @@ function drawCriticalAngle(
     side: createDirection(DOWN_DEG),
   };
   const text = `critical ${formatAngle(criticalAngleDeg, precision)}`;
-  return [
-    drawDashedLine(
-      'critical',
-      origin,
-      getPolarPoint(origin, target.headingDeg, target.radius),
-      'danger',
-    ),
-    drawLabelAround({ id: 'critical', text, tone: 'danger', variant: 'name' }, target, viewport),
-  ];
+  return [drawRadialLine({ id: 'critical', text, tone: 'danger' }, target, viewport)];
 }
 
 export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions): Scene {

@@ -3,7 +3,7 @@ import type { LabelAnchor, MediumTint, ScenePart, SceneTone } from '../../../typ
 import { UP_DEG } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
 import { movePoint } from '../../math/vectors';
-import { drawDimension, type Annotation } from '../../scene/annotations';
+import { drawDimension, drawHorizontalLine, type Annotation } from '../../scene/annotations';
 import { drawArrow, drawDot } from '../../scene/apparatus';
 import { drawBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
@@ -35,12 +35,8 @@ const ARROW_TONES: Record<AxisArrow['name'], SceneTone> = {
   Image: 'refraction',
 };
 
-export function drawAxis(
-  { origin: { y } }: Pick<AxisLayout, 'origin'>,
-  { width }: Viewport,
-): ScenePart {
-  const axis = { start: { x: 0, y }, end: { x: width, y } };
-  return { guides: [{ id: 'axis', ...axis, tone: 'neutral', isDashed: false }] };
+export function drawAxis({ origin }: Pick<AxisLayout, 'origin'>, viewport: Viewport): ScenePart {
+  return drawHorizontalLine('axis', origin.y, viewport);
 }
 
 /**

@@ -1,7 +1,7 @@
 // The ray diagram of one thin lens or curved surface, at position 0. Distances are real-is-positive.
 import type { Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import { getImageDistance, type ParaxialImage } from '../../optics/thinLens';
+import { computeThinLensImage, getImageDistance, type ParaxialImage } from '../../optics/thinLens';
 import type { Annotation } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
@@ -48,6 +48,10 @@ export interface ImageLayout extends AxisLayout {
 export interface DistanceAnnotations {
   objectDistance?: Annotation;
   imageDistance?: Annotation;
+}
+
+export function createImageModel(focalLength: number, objectDistance: number): ImageModel {
+  return { focalLength, objectDistance, image: computeThinLensImage(focalLength, objectDistance) };
 }
 
 /** Frames the object, the image and the `landmarks`, except the one of them that is far away. */

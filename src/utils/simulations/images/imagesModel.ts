@@ -1,6 +1,6 @@
 import type { SliderRange } from '../../../types/simulation';
-import { computeThinLensImage } from '../../optics/thinLens';
 import type { ImageModel } from './imageScene';
+import { createImageModel } from './imageScene';
 
 export const OBJECT_DISTANCE_RANGE: SliderRange = { min: 1, max: 80, step: 0.5 };
 export const FOCAL_LENGTH_RANGE: SliderRange = { min: 2, max: 50, step: 0.5 };
@@ -50,11 +50,7 @@ function computeScreenPicture(
 export function traceImages({ values }: { values: ImagesValues }): ImagesModel {
   const focalLength = (values.lensKind === 'converging' ? 1 : -1) * values.focalLengthCm;
   const objectDistance = values.objectDistanceCm;
-  const lens = {
-    focalLength,
-    objectDistance,
-    image: computeThinLensImage(focalLength, objectDistance),
-  };
+  const lens = createImageModel(focalLength, objectDistance);
   return {
     ...lens,
     values,

@@ -1,7 +1,7 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import { clampValue } from '../../math/rounding';
-import { scaleVector } from '../../math/vectors';
+import { normalizeVector } from '../../math/vectors';
 import { drawDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
@@ -78,8 +78,7 @@ export function drawParaxialRay(
   const entry = locateInView(incidentRay, 0);
   const exit = locateInView(exitRay, exitRay.position);
   const source = locateInView(incidentRay, objectPosition < 0 ? objectPosition : -Infinity);
-  const exitVector = { x: layout.scale, y: -exitRay.slope };
-  const direction = scaleVector(exitVector, 1 / Math.hypot(exitVector.x, exitVector.y));
+  const direction = normalizeVector({ x: layout.scale, y: -exitRay.slope });
   const innerPoints = rays.map(ray => locateInView(ray, ray.position));
   const plainStyle = { ...style, hasArrow: false };
   return composeScene([

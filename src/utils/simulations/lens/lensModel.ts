@@ -1,15 +1,10 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { SimulationInputs, SliderRange } from '../../../types/simulation';
+import { ORIGIN } from '../../math/vectors';
 import type { Surface } from '../../optics/surfaces';
 import type { RayTrace } from '../../optics/traceRay';
-import {
-  intersectLines,
-  ORIGIN,
-  RIGHT,
-  traceLight,
-  type TracedLight,
-} from '../definition/modelGeometry';
+import { intersectLines, RIGHT, traceLight, type TracedLight } from '../definition/modelGeometry';
 import { computeLensShape, createLensSurfaces, type LensShape } from './lensShape';
 
 export const RADIUS_RANGE: SliderRange = { min: 5, max: 40, step: 0.1 };

@@ -12,6 +12,7 @@ import {
   drawRayPath,
   drawVirtualRay,
   getHitPoints,
+  NO_ARROW_STYLE,
 } from '../../scene/rays';
 import { mapTraces, type TracedLight } from '../definition/modelGeometry';
 import { locateLensPoint, projectLensTrace, type LensLayout } from './lensLayout';
@@ -20,7 +21,6 @@ import { BEAM_RADIUS_CM, findAxisCrossing, type LensModel } from './lensModel';
 const LAMP_X_EM = 1.6;
 /** The arrowheads are next to the lamp, away from a virtual focus. */
 const ENTRY_RAY_STYLE = { ...DEFAULT_RAY_STYLE, arrowDistance: 18 };
-const EXIT_RAY_STYLE = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
 /** A lens's rim is ground and blackened, so a ray that reflects onto it ends there. */
 function absorbAtRim(trace: RayTrace): RayTrace {
@@ -67,9 +67,9 @@ function drawLensRay(
     drawRayPath(id, [source, entry], viewport, ENTRY_RAY_STYLE),
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, hitPoints, viewport, EXIT_RAY_STYLE),
+      drawRayPath(`${id}-inner`, hitPoints, viewport, NO_ARROW_STYLE),
       trace.kind === 'escaped'
-        ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, EXIT_RAY_STYLE)
+        ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, NO_ARROW_STYLE)
         : {},
       drawExtension(`${id}-virtual`, light.trace, layout, viewport),
     ),

@@ -1,5 +1,6 @@
 // A symmetric lens, centered on the origin with its axis along x. Lengths are in centimeters.
 import { asinDeg } from '../../math/angles';
+import { computeSagitta } from '../../optics/faces';
 import type { Surface } from '../../optics/surfaces';
 
 export const LENS_HALF_HEIGHT_CM = 3;
@@ -14,9 +15,7 @@ export interface LensShape {
 }
 
 export function computeLensShape(radiusCm: number | null): LensShape {
-  // The sagitta has the sign of the radius.
-  const sagittaCm =
-    radiusCm === null ? 0 : radiusCm * (1 - Math.sqrt(1 - (LENS_HALF_HEIGHT_CM / radiusCm) ** 2));
+  const sagittaCm = computeSagitta(radiusCm, 2 * LENS_HALF_HEIGHT_CM);
   return {
     radiusCm,
     centerHalfThicknessCm: MIN_HALF_THICKNESS_CM + Math.max(0, sagittaCm),

@@ -2,10 +2,10 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart, SceneShape } from '../../../types/scene';
 import type { NumberRange } from '../../../types/simulation';
 import { clampValue } from '../../math/rounding';
+import { ORIGIN } from '../../math/vectors';
 import { computeRangeFraction } from '../../scene/canvasLayout';
 import { drawLabelAround } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
-import { ORIGIN } from '../definition/modelGeometry';
 import { locateInAir, type MirageLayout } from './mirageLayout';
 import { computeApparentHeight, TREE_HEIGHT_M, type MirageModel } from './mirageModel';
 

@@ -1,12 +1,12 @@
 import type { Medium } from '../../../types/material';
-import { computeAngleBetween } from '../../math/vectors';
+import { computeAngleBetween, ORIGIN } from '../../math/vectors';
 import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { computeRainbowEntryHeight } from '../../optics/rainbow';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPECTRUM, type SpectralLine } from '../../optics/spectrum';
 import type { Ray, Surface } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
-import { LEFT, ORIGIN, RIGHT } from '../definition/modelGeometry';
+import { LEFT, RIGHT } from '../definition/modelGeometry';
 
 export interface RaindropInputs {
   /** `entryHeight` is the ray's distance from the drop's axis, as a fraction of the radius. */

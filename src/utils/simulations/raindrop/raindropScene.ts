@@ -50,7 +50,7 @@ function drawReturnAngle(
     exitRay.direction,
     Math.min(fullRadius, computeEdgeDistance(exitRay, viewport) * 0.2),
   );
-  // Light that leaves the far side of the drop has little room before the canvas's edge.
+  // Light that leaves the far side of the drop has little space before the canvas's edge.
   const radius = Math.min(fullRadius, (viewport.width - vertex.x) * 0.8);
   const text = formatAngle(returnDeg, precision);
   return [

@@ -23,7 +23,7 @@ const REWRITES: readonly [RegExp, string][] = [
 const MISSING_OPERAND = /([-+*/^√(]|(^|\D)\.)$/;
 const MALFORMED_MESSAGE = 'Check the order of the signs and brackets';
 
-function divide(dividend: number, divisor: number): number {
+function divideNumbers(dividend: number, divisor: number): number {
   if (divisor === 0) {
     throw new NumberTextError('A number cannot be divided by zero');
   }
@@ -48,7 +48,7 @@ const BINARY_OPERATIONS: Record<string, (left: number, right: number) => number>
   '-': (left, right) => left - right,
   '*': (left, right) => left * right,
   '·': (left, right) => left * right,
-  '/': divide,
+  '/': divideNumbers,
   '^': raiseToPower,
 };
 

@@ -1,6 +1,7 @@
 import type { Choices } from '../../../../types/calculator';
 import type { SolverContext, Variable } from '../../../../types/formula';
 import type { DerivedOutputs } from '../../../../types/solution';
+import { sumValues } from '../../../math/collections';
 import { addWithCancellation } from '../../../math/rounding';
 import { getLengthUnit } from '../../choices';
 import { createStep, formatQuantity, markResult } from '../../steps';
@@ -30,8 +31,7 @@ export function deriveShift(
   { choices }: SolverContext,
 ): DerivedOutputs {
   const unit = getLengthUnit(choices);
-  const totalDepth = realDepths.reduce((sum, depth) => sum + depth);
-  const shift = addWithCancellation(totalDepth, -apparentDepth);
+  const shift = addWithCancellation(sumValues(realDepths), -apparentDepth);
   const sum = realDepths.map(depth => formatQuantity(depth, unit)).join(' + ');
   const expression = `s = ${sum} − ${formatQuantity(apparentDepth, unit)}`;
   return { results: { shift }, steps: [createStep('Shift', expression, markResult(shift, unit))] };

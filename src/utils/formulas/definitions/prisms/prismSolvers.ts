@@ -2,7 +2,7 @@
 import type { KnownValues, SolverContext, Step } from '../../../../types/formula';
 import type { Solution } from '../../../../types/solution';
 import { cosDeg, sinDeg } from '../../../math/angles';
-import { AIR_INDEX, refractRay } from '../../../optics/snell';
+import { AIR_INDEX, computeRefractionAngle } from '../../../optics/snell';
 import { removeAngleNoise } from '../../intermediateValues';
 import {
   createRefractionDetails,
@@ -38,8 +38,7 @@ function solveInnerAngle(
   refractiveIndex: number,
   { roundValue }: SolverContext,
 ): [innerDeg: number, step: Step] {
-  const refraction = refractRay(AIR_INDEX, refractiveIndex, outerDeg);
-  const innerDeg = roundValue(refraction.kind === 'refracted' ? refraction.refractionDeg : 90);
+  const innerDeg = roundValue(computeRefractionAngle(AIR_INDEX, refractiveIndex, outerDeg));
   const sine = formatTex`\frac{\sin ${formatTerm(outerDeg, '°')}}{${refractiveIndex}}`;
   return [innerDeg, createStep(label, formatTex`${inner} = \sin^{-1}(${sine}) = ${innerDeg}°`)];
 }
