@@ -11,7 +11,7 @@ interface Control<Key> {
 export interface ValueControl<Key = string> extends Control<Key> {
   /** The key of a tool. While that tool is off, this control is hidden and has its default value. */
   toolKey?: string;
-  /** Likewise hides this control while the choice `key` has none of `values`. */
+  /** Likewise deactivates this control while the choice `key` has none of `values`. */
   choice?: { key: string; values: readonly InputValue[] };
 }
 

@@ -42,7 +42,7 @@ const CONCEPT_TOPICS: readonly PracticeTopic[] = [
     name: 'Total reflection',
     summary: 'Diamonds, fibres and periscopes',
     templates: createConceptTemplates(REFLECTION_QUESTIONS),
-    artwork: createExperimentArtwork('halfDisc'),
+    artwork: createExperimentArtwork('halfDisc', { side: 'curved', incidenceDeg: 55 }),
   },
   {
     id: 'colorConcepts',

@@ -4,7 +4,6 @@ const UNIT_PATTERNS: readonly [RegExp, string][] = [
   [/×10⁸ m\/s/g, 'times ten to the eighth metres per second'],
   [/\bnm\b/g, 'nanometres'],
   [/\bcm\b/g, 'centimetres'],
-  [/ \/m\b/g, ' per metre'],
   [/\bns\b/g, 'nanoseconds'],
   [/\bTHz\b/g, 'terahertz'],
   [/(\d) D\b/g, '$1 dioptres'],

@@ -106,6 +106,14 @@ test('concave faces give the lens a virtual focus', async () => {
   expect(screen.getByTestId('experiment-focus')).toHaveTextContent('Virtual');
 });
 
+test('a flat lens disables its radius', async () => {
+  await renderExperiment('lens');
+
+  await selectOption('Flat');
+
+  expect(screen.queryByTestId('experiment-radiusCm-input')).toBeNull();
+});
+
 test('a tap on the critical angle of the half disc makes the ray graze', async () => {
   await renderExperiment('halfDisc');
   await selectOption('Curved side');

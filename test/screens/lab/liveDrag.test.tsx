@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from '../../support/renderApp';
 import { measureTilt, readPathEnds } from '../../support/renderedPaths';
-import { fireSliderEvent, openTab, pressButton } from '../../support/userActions';
+import { fireSliderEvent, openTab, pressButton, selectExperiment } from '../../support/userActions';
 
 const WATER_INDEX = 1.333;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -74,6 +74,16 @@ describe('from water into air, with no time between moves', () => {
     expect(frames.map(frame => frame.hasBanner)).toEqual([false, true, true, false]);
     expect(frames).toEqual(frames.map(computeExpectedFrame));
   });
+});
+
+test('the side of the half disc follows a drag of the lamp before it ends', async () => {
+  await selectExperiment('halfDisc');
+  const { handlers } = getByGestureTestId('experiment-source');
+  act(() => handlers.onBegin());
+
+  act(() => handlers.onUpdate({ translationX: 0, translationY: 200 }));
+
+  expect(screen.getByRole('radio', { name: 'Curved side' })).toBeChecked();
 });
 
 test('the readout and the note of the Prism follow a slide before it ends', async () => {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { traceHalfDisc } from '../../../src/utils/simulations/halfDisc/halfDiscModel';
+import { halfDiscSimulation } from '../../../src/utils/simulations/halfDisc/halfDiscSimulation';
 import { getSceneElement, layOutScene } from '../../support/sceneElements';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import {
@@ -132,4 +134,10 @@ test('only a ray along the flat face misses its center', () => {
       expect(centerHit === null).toBe(values.incidenceDeg === 90);
     }),
   );
+});
+
+test('the summary of a set-up names the side', () => {
+  const simulation = halfDiscSimulation.createSimulation({ values: { side: 'curved' } });
+
+  expect(summarizeSimulation(simulation, new Map(), 1)).toMatch(/Curved side · 40\.0°$/);
 });

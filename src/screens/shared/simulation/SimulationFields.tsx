@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../../component/controls/SegmentedControl';
 import { Notice } from '../../../component/text/Notice';
-import { SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLoadCount } from '../../../store/inputs/simulationsSlice';
-import type { ChoiceControl, SliderControl } from '../../../types/simulationControls';
+import type { SliderControl } from '../../../types/simulationControls';
 import { hasInfraredMedium, isControlActive } from '../../../utils/simulations/definition/inputs';
 import { WAVELENGTH_SLIDER } from '../../../utils/simulations/definition/instrumentTools';
+import { SimulationChoice } from './SimulationChoice';
 import { SimulationSlider } from './SimulationSlider';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
@@ -34,42 +33,31 @@ export function SimulationFields({
   const permanentControls = [...sliders, ...choices].filter(({ toolKey }) => toolKey === undefined);
   const isFirstStacked = permanentControls.length <= MAX_STACKED_CONTROL_COUNT;
 
-  function renderChoice({ key, label, options }: ChoiceControl): ReactElement {
-    return (
-      <View key={key} style={styles.choice}>
-        <SegmentedControl
-          label={label}
-          options={options}
-          value={options.find(option => option.value === values[key])?.value ?? ''}
-          onChange={value => draft.commitChanges({ values: { [key]: value } })}
-        />
-      </View>
-    );
-  }
-
   function renderSlider(control: SliderControl, index: number): ReactElement {
     if (control === WAVELENGTH_SLIDER && hasInfraredMedium(media)) {
       return <Notice key={control.key} tone="info" message={INFRARED_MESSAGE} />;
     }
+    // Removing a permanent slider would move the choice that disabled it.
+    const isDisabled = !isControlActive(control, values);
     return (
+      <View key={control.key} aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
       <SimulationSlider
-        key={control.key}
         draft={draft}
         control={control}
         layout={hasStepButtons || (index === 0 && isFirstStacked) ? 'stacked' : 'inline'}
         testIDPrefix={testIDPrefix}
-      />
+      /></View>
     );
   }
 
   return (
     <View key={loadCount}>
-      {choices.filter(control => isControlActive(control, values)).map(renderChoice)}
-      {sliders.filter(control => isControlActive(control, values)).map(renderSlider)}
+      {choices.filter(control => isControlActive(control, values)).map(control => <SimulationChoice key={control.key} draft={draft} control={control} />)}
+      {sliders.filter(control => permanentControls.includes(control) || isControlActive(control, values)).map(renderSlider)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { marginVertical: SPACING.xs },
+  disabled: { opacity: 0.4, pointerEvents: 'none' },
 });

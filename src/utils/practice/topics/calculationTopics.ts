@@ -58,7 +58,7 @@ export const CALCULATION_TOPICS: readonly PracticeTopic[] = [
     name: 'Apparent depth',
     summary: 'How deep things really are',
     templates: APPARENT_DEPTH_TEMPLATES,
-    artwork: createExperimentArtwork('depth'),
+    artwork: createExperimentArtwork('depth', { viewingDeg: 45 }),
   },
   {
     id: 'brewster',

@@ -1,4 +1,5 @@
 import type { Artwork, IllustrationId } from '../../../types/lesson';
+import type { InputValues } from '../../../types/simulation';
 import { computeThinLensImage } from '../../optics/thinLens';
 import { buildImageScene, fitImageLayout } from '../../simulations/images/imageScene';
 
@@ -13,8 +14,8 @@ export function createIllustrationArtwork(illustrationId: IllustrationId): Artwo
   return { kind: 'illustration', illustrationId };
 }
 
-export function createExperimentArtwork(simulationId: string): Artwork {
-  return { kind: 'simulation', simulationId };
+export function createExperimentArtwork(simulationId: string, values?: InputValues): Artwork {
+  return { kind: 'simulation', simulationId, values };
 }
 
 export function createLensArtwork(focalLength: number, objectDistance: number): Artwork {

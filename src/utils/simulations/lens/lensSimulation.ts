@@ -88,8 +88,8 @@ export const lensSimulation = defineSimulation<LensValues, keyof LensModel['medi
       label: 'Shape of the lens',
       options: [
         { value: 'convex', label: 'Convex' },
-        { value: 'flat', label: 'Flat' },
         { value: 'concave', label: 'Concave' },
+        { value: 'flat', label: 'Flat' },
       ],
     },
   ],
