@@ -41,19 +41,26 @@ export function SimulationFields({
     const isDisabled = !isControlActive(control, values);
     return (
       <View key={control.key} aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
-      <SimulationSlider
-        draft={draft}
-        control={control}
-        layout={hasStepButtons || (index === 0 && isFirstStacked) ? 'stacked' : 'inline'}
-        testIDPrefix={testIDPrefix}
-      /></View>
+        <SimulationSlider
+          draft={draft}
+          control={control}
+          layout={hasStepButtons || (index === 0 && isFirstStacked) ? 'stacked' : 'inline'}
+          testIDPrefix={testIDPrefix}
+        />
+      </View>
     );
   }
 
   return (
     <View key={loadCount}>
-      {choices.filter(control => isControlActive(control, values)).map(control => <SimulationChoice key={control.key} draft={draft} control={control} />)}
-      {sliders.filter(control => permanentControls.includes(control) || isControlActive(control, values)).map(renderSlider)}
+      {choices
+        .filter(control => isControlActive(control, values))
+        .map(control => (
+          <SimulationChoice key={control.key} draft={draft} control={control} />
+        ))}
+      {sliders
+        .filter(control => permanentControls.includes(control) || isControlActive(control, values))
+        .map(renderSlider)}
     </View>
   );
 }

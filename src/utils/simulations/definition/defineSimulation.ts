@@ -40,14 +40,18 @@ export function defineSimulation<Values extends InputValues, MediumKey extends s
 
   function summarizeInputs(inputs: SimulationInputs, format: SummaryFormat): string[] {
     const mediumNames = new Set(Object.values(inputs.media).map(format.formatMedium));
-    const optionLabels = choices.map(({ key, options }) => options.find(({ value }) => value === inputs.values[key])?.label ?? '');
+    const optionLabels = choices.map(
+      ({ key, options }) => options.find(({ value }) => value === inputs.values[key])?.label ?? '',
+    );
     const valueTexts = sliders
       .filter(slider => slider.unit !== '' && slider.toolKey === undefined)
       .filter(slider => isControlActive(slider, inputs.values))
       .map(
         slider => bindSlider(slider, getSliderInput(slider, inputs), format.precision).valueText,
       );
-    return ['Lab', name, joinWithAnd([...mediumNames]), ...optionLabels, ...valueTexts].filter(part => part !== '');
+    return ['Lab', name, joinWithAnd([...mediumNames]), ...optionLabels, ...valueTexts].filter(
+      part => part !== '',
+    );
   }
 
   return {

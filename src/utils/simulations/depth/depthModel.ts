@@ -16,7 +16,7 @@ export const DEPTH_RANGE: SliderRange = { min: 10, max: 60, step: 1 };
 export const COIN_POSITION: Point = { x: 0, y: 1 };
 
 // Each is the angle between the line of sight and a ray to one side of it.
-const DRAWN_SPREAD_DEG = { vertical: 5.5, min: 2 };
+const DRAWN_SPREAD_DEG = { vertical: 4.5, min: 2 };
 const MEASURED_SPREAD_DEG = 0.02;
 
 export interface DepthInputs {

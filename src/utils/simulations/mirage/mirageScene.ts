@@ -1,5 +1,5 @@
 import type { Viewport } from '../../../types/geometry';
-import type { MediumTint, Scene, ScenePart, SceneShape } from '../../../types/scene';
+import type { LabelAnchor, MediumTint, Scene, ScenePart, SceneShape } from '../../../types/scene';
 import type { DrawingOptions } from '../../../types/simulationResult';
 import { getCorners } from '../../math/rectangles';
 import { roundToSignificant } from '../../math/rounding';
@@ -8,7 +8,7 @@ import { RAY_COLOR } from '../../optics/spectrum';
 import { markAnswer } from '../../scene/answers';
 import { drawRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { createRowAnchors, drawLabelAround, drawRegionName } from '../../scene/labels';
+import { createRowAnchors, drawLabelAround, drawRegionName, EDGE_MARGIN } from '../../scene/labels';
 import { createPolygonPath, createPolylinePath } from '../../scene/paths';
 import { drawHandle } from '../../scene/source';
 import { formatTemperature } from './describeMirage';
@@ -53,7 +53,11 @@ function drawAir(
     return { id: `air${fraction}`, path, tone, fillOpacity, strokeOpacity: 0 };
   });
   const text = excessC > 0 ? 'Hot air' : 'Cold air';
-  const anchors = createRowAnchors([roadY - em * 0.9], viewport);
+  const anchors = [width - EDGE_MARGIN, width * 0.65].map((x): LabelAnchor => ({
+    x,
+    y: roadY - em * 0.9,
+    alignment: 'right',
+  }));
   return [
     ambientName,
     { shapes, labels: [{ id: 'road-air', text, tone, variant: 'name', anchors }] },
