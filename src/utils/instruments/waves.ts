@@ -5,6 +5,7 @@ import { computeDistance, computeDotProduct, computeHeading } from '../math/vect
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { computeWavelengthInMedium } from '../optics/waves';
 import { computeEdgeDistance } from '../scene/canvasLayout';
+import { computeDiagonal } from '../scene/viewport';
 
 // These lengths are fractions of the shorter side of the canvas.
 const REFERENCE_SPACING_FRACTION = 0.056;
@@ -62,6 +63,8 @@ export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport)
   const segments = getFirstRay(scene.lightPath).slice(0, MAX_TRAIN_COUNT);
   const canvasSide = Math.min(viewport.width, viewport.height);
   const fullWidth = canvasSide * BEAM_WIDTH_FRACTION;
+  // A grazing ray can run for hundreds of canvas widths, and each crest takes native memory.
+  const maxLength = computeDiagonal(viewport) + END_MARGIN_RATIO * fullWidth;
   const beamWidths = computeBeamWidths(segments, fullWidth);
   const pointsPerNm = (canvasSide * REFERENCE_SPACING_FRACTION) / REFERENCE_WAVELENGTH_NM;
   const periodMs = Math.round((wavelengthNm * PERIOD_MS_PER_NM) / PERIOD_STEP_MS) * PERIOD_STEP_MS;
@@ -81,7 +84,7 @@ export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport)
       id,
       start,
       color,
-      length,
+      length: Math.min(length, maxLength),
       spacing,
       periodMs,
       headingDeg: computeHeading(direction),

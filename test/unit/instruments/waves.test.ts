@@ -3,6 +3,7 @@ import type { Point } from '../../../src/types/geometry';
 import type { WaveTrain } from '../../../src/types/instruments';
 import { indexArbitrary } from '../../support/arbitraries';
 import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
+import { traceExperiment } from '../experiments/support';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));
@@ -57,4 +58,17 @@ test('a totally reflected beam is clipped to the upper medium', () => {
   const [, reflected] = createTrains([1.5, 1, 60]);
 
   expect(Math.sin(reflected.startNormalDeg * RADIANS_PER_DEGREE)).toBeCloseTo(-1, 9);
+});
+
+test('a beam that grazes the faces of a block ends just outside the canvas', () => {
+  const result = traceExperiment(
+    'block',
+    { incidenceDeg: 89.9, showWaves: true },
+    { above: 1, block: 1 },
+  );
+
+  const lengths = result.buildScene(PHONE_VIEWPORT, true).waves.map(train => train.length);
+
+  expect(Math.max(...lengths)).toBeGreaterThan(PHONE_VIEWPORT.width);
+  expect(Math.max(...lengths)).toBeLessThan(2 * PHONE_VIEWPORT.width);
 });
