@@ -1,6 +1,7 @@
 import {
   ANDROID_MANIFEST_PATH,
   INFO_PLIST_PATH,
+  MAIN_ACTIVITY_PATH,
   readCode,
   readManifestAttribute,
   readPlist,
@@ -27,6 +28,16 @@ test('Android opens snellscope links from other apps', () => {
 
 test('Android delivers a link to the running activity', () => {
   expect(readManifestAttribute('activity', 'android:launchMode')).toBe('singleTask');
+});
+
+test('Android keeps a link that arrives before JavaScript runs', () => {
+  expect(readCode(MAIN_ACTIVITY_PATH)).toMatch(/fun onNewIntent[^}]*setIntent\(intent\)/);
+});
+
+test('a recreated Android activity does not open its first link again', () => {
+  expect(readCode(MAIN_ACTIVITY_PATH)).toMatch(
+    /savedInstanceState != null[^}]*intent\.data = null/,
+  );
 });
 
 test('iOS registers the scheme', () => {
