@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,10 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** Stays visible under the scrolling children. */
   footer?: ReactNode;
-  /** Called for the close button, the backdrop, Android's back button and VoiceOver's escape. */
+  /**
+   * Called for the close button, the backdrop, Android's back button and VoiceOver's escape, and
+   * when the sheet's screen loses the focus.
+   */
   onClose(): void;
   /** Called when the sheet has finished closing. */
   onDismiss?(): void;
@@ -42,6 +46,13 @@ export function Sheet({
   // The setting is read asynchronously, so it is requested before the modal mounts.
   const reducesMotion = useReduceMotion();
   const { isFirst, leaveQueue } = useSheetQueue(isVisible);
+  // A link can open a screen above the sheet's. Android then hides the modal without an event,
+  // which would block the queue.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
   if (!isFirst) {
     return null;
   }

@@ -126,3 +126,13 @@ test('the link of a warm start opens a preview that keeps its answers hidden', a
     'question',
   );
 });
+
+test('a link closes the sheet of the screen that it covers', async () => {
+  const { subscribeToLinks } = await renderApp();
+  await pressButton('More');
+
+  act(() => jest.mocked(subscribeToLinks).mock.calls.forEach(([onLink]) => onLink(LINK)));
+  await flushUpdates();
+
+  expect(screen.queryByTestId('sheet-area', { includeHiddenElements: true })).toBeNull();
+});
