@@ -10,6 +10,8 @@ import type { DrawingProps } from './palettes';
 
 /** A label keeps the size for which it was laid out. The readout repeats it in text that scales. */
 const TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1, selectable: false };
+/** Android rounds a font size up to whole pixels, which would truncate text that only just fits. */
+const OVERFLOW_WIDTH = 2;
 
 type LabelViewProps = Omit<PositionedLabel, 'frame' | 'leader'> & Rectangle & DrawingProps;
 
@@ -17,7 +19,8 @@ export const LabelView = memo(function LabelView(props: LabelViewProps): ReactEl
   const { id, text, tone, variant, alignment, x, y, width, height, palette } = props;
   const font = { fontSize: getLabelFontSize(variant, props.viewport), color: palette[tone] };
   // With a fixed size and a transform, neither new text nor a move needs a measurement.
-  const frame = { width, height, transform: [{ translateX: x }, { translateY: y }] };
+  const transform = [{ translateX: x - OVERFLOW_WIDTH / 2 }, { translateY: y }];
+  const frame = { width: width + OVERFLOW_WIDTH, height, transform };
 
   if (variant !== 'banner') {
     const backgroundColor = props.hasBackground

@@ -17,16 +17,16 @@ function QrModules({ text, size }: QrCodeProps): ReactElement {
   const drawing = useMemo(() => createQrDrawing(text), [text]);
   // A whole number of pixels for each module keeps its edges sharp.
   const pixelRatio = PixelRatio.get();
-  const side = (Math.floor((size * pixelRatio) / drawing.size) * drawing.size) / pixelRatio;
-  const margin = PixelRatio.roundToNearestPixel((size - side) / 2);
+  const moduleSize = Math.floor((size * pixelRatio) / drawing.size) / pixelRatio;
+  const margin = PixelRatio.roundToNearestPixel((size - moduleSize * drawing.size) / 2);
+  // A `viewBox` cannot set the scale, because the library truncates the size of an `Svg`.
   return (
-    <Svg
-      width={side}
-      height={side}
-      viewBox={`0 0 ${drawing.size} ${drawing.size}`}
-      style={{ margin }}
-    >
-      <Path d={drawing.path} fill={DARK_COLOR} />
+    <Svg width={size} height={size}>
+      <Path
+        d={drawing.path}
+        fill={DARK_COLOR}
+        transform={[moduleSize, 0, 0, moduleSize, margin, margin]}
+      />
     </Svg>
   );
 }
