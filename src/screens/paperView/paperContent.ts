@@ -5,11 +5,11 @@ import type { SimulationResult } from '../../types/simulationResult';
 import { solveForm } from '../../utils/formulas/form/readForm';
 import { filterAnswers } from '../../utils/scene/answers';
 import { changeSimulation, isControlActive } from '../../utils/simulations/definition/inputs';
+import { bindSlider } from '../../utils/simulations/definition/sliders';
 import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
 import { formatMediumWithIndex } from '../../utils/materials/media';
-import { formatDecimal } from '../../utils/text/formatting';
 
-const MAX_DECIMAL_COUNT = 3;
+
 
 type PaperSubject = RootStackParamList['PaperView'];
 
@@ -22,9 +22,9 @@ export function getInitialAnswerMode(subject: PaperSubject): AnswerMode {
   return 'simulation' in subject ? subject.simulation.inputs.values.answerMode : 'all';
 }
 
-function listGivens(
+function listKnownValues(
   simulationId: string,
-  { inputs, tracedMedia }: SimulationResult,
+  { inputs, tracedMedia, readouts }: SimulationResult,
   precision: number,
 ): string[] {
   const sliderTexts = getDefinition(simulationId).sliders.flatMap(slider => {
@@ -32,10 +32,11 @@ function listGivens(
     if (typeof value !== 'number' || !isControlActive(slider, inputs.values)) {
       return [];
     }
-    const text = formatDecimal(value, slider.decimalCount ?? precision, MAX_DECIMAL_COUNT);
-    return [`${slider.label} ${text}${slider.unit}`];
+    return [`${slider.label} ${bindSlider(slider, value, precision).valueText}`];
   });
-  return [...new Set(Object.values(tracedMedia).map(formatMediumWithIndex)), ...sliderTexts];
+  const mediumTexts = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
+  const givenChips = readouts.filter(({ isChip, isGiven }) => isChip && isGiven);
+  return [...mediumTexts, ...givenChips.map(chip => chip.value), ...sliderTexts];
 }
 
 export function createPaperContent(
@@ -48,7 +49,7 @@ export function createPaperContent(
     const result = traceSimulation(simulation, precision);
     return {
       description: result.describeScene(),
-      givens: listGivens(simulation.id, result, precision),
+      givens: listKnownValues(simulation.id, result, precision),
       buildScene: viewport => result.buildScene(viewport, true),
     };
   }

@@ -19,11 +19,11 @@ export function getStricterAnswerMode(first: AnswerMode, second: AnswerMode): An
   return ANSWER_MODES.indexOf(first) > ANSWER_MODES.indexOf(second) ? first : second;
 }
 
-/** An answer's tone and target would reveal it, and so would the number of chips. */
+/** An answer's tone and target would reveal it, and so would the number of answer chips. */
 export function maskReadouts(readouts: readonly Readout[]): Readout[] {
   const firstChip = readouts.find(readout => readout.isChip);
   return readouts
-    .filter(readout => !readout.isChip || readout === firstChip)
+    .filter(readout => !readout.isChip || readout.isGiven || readout === firstChip)
     .map(readout =>
       readout.isGiven ? readout : { ...readout, value: '?', tone: 'neutral', target: undefined },
     );
