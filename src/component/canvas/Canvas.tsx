@@ -1,8 +1,9 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../types/geometry';
 import { createViewport } from '../../utils/scene/viewport';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
 import { CANVAS_PALETTES, type DrawingProps, type PaletteName } from './palettes';
@@ -65,11 +66,7 @@ export function Canvas({
 }
 
 export function useDrawing(): DrawingProps {
-  const drawing = useContext(DrawingContext);
-  if (drawing === null) {
-    throw new Error('useDrawing requires a Canvas ancestor');
-  }
-  return drawing;
+  return useRequiredContext(DrawingContext, 'Canvas');
 }
 
 export function useViewport(): Viewport {

@@ -5,7 +5,8 @@ import { convertToDrawing } from '../../utils/simulations/registry/figures';
 import { Canvas, useViewport } from './Canvas';
 import { SceneView } from './SceneView';
 
-function BuiltScene({
+/** Draws the scene that `buildScene` returns for the enclosing `Canvas`. */
+export function BuiltScene({
   buildScene,
   areWavesPaused,
 }: Pick<SceneDrawing, 'buildScene'> & { areWavesPaused?: boolean }): ReactElement {

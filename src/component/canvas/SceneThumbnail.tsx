@@ -7,10 +7,7 @@ import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { CANVAS_COLORS } from '../theme/colors';
 import { RADII } from '../theme/tokens';
 import { composeScene } from '../../utils/scene/composeScene';
-import { BodyShape } from './BodyShape';
-import { CANVAS_PALETTES } from './palettes';
-import { renderMovingShapes } from './sceneShapes';
-import { SvgLayer } from './SvgLayer';
+import { SceneSvg } from './SceneSvg';
 
 /** A fainter ray is left out. */
 const MIN_BRIGHTNESS = 0.5;
@@ -19,10 +16,11 @@ const LARGE_MIN_HEIGHT = 100;
 /** The other markers are annotations, which are left out. */
 const OBJECT_SHAPES: readonly SceneMarker['shape'][] = ['coin', 'coinImage', 'eye'];
 
-function removeAnnotations({ guides, bands, rays, shapes, markers }: Scene): Scene {
+function removeAnnotations({ bodies, guides, bands, rays, shapes, markers }: Scene): Scene {
   const brightRays = rays.filter(ray => ray.brightness >= MIN_BRIGHTNESS);
   return composeScene([
     {
+      bodies,
       guides: guides.filter(guide => guide.isVirtualRay),
       bands,
       rays: brightRays.map(ray => ({ ...ray, arrowDistance: undefined })),
@@ -39,16 +37,7 @@ interface ThumbnailDrawingProps {
 
 function ThumbnailDrawing({ size, buildScene }: ThumbnailDrawingProps): ReactElement {
   const viewport = createViewport(size, size.height < LARGE_MIN_HEIGHT ? 'thumbnail' : 'standard');
-  const drawing = { viewport, palette: CANVAS_PALETTES.dark };
-  const scene = buildScene(viewport);
-  return (
-    <SvgLayer size={size}>
-      {scene.bodies.map(body => (
-        <BodyShape key={body.id} body={body} {...drawing} />
-      ))}
-      {renderMovingShapes(removeAnnotations(scene), drawing)}
-    </SvgLayer>
-  );
+  return <SceneSvg scene={removeAnnotations(buildScene(viewport))} viewport={viewport} />;
 }
 
 export interface SceneThumbnailProps {

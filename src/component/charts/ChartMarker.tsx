@@ -1,6 +1,7 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Point } from '../../types/geometry';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII } from '../theme/tokens';
 
@@ -12,10 +13,7 @@ export const ProjectionContext = createContext<((point: Point) => Point) | null>
 /** A dot at `x` and `y`, in data coordinates. It moves without a redraw of its `Chart`. */
 export function ChartMarker(point: Point): ReactElement {
   const styles = useStyles();
-  const projectPoint = useContext(ProjectionContext);
-  if (projectPoint === null) {
-    throw new Error('ChartMarker requires a Chart ancestor');
-  }
+  const projectPoint = useRequiredContext(ProjectionContext, 'Chart');
   const { x, y } = projectPoint(point);
   const transform = [{ translateX: x }, { translateY: y }];
   return <View testID="chart-marker" style={[styles.marker, { transform }]} />;

@@ -29,7 +29,7 @@ export function ActionRow({
       accessibilityHint={description}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <RowContent icon={icon} label={label} description={description} isDestructive={isDestructive}>
         {!isDestructive && <Icon name="chevron-right" color="textMuted" size={20} />}

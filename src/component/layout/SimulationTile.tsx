@@ -41,7 +41,7 @@ export function SimulationTile({
       aria-label={`${name}: ${summary}`}
       aria-selected={isSelected}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <View style={styles.picture}>
         <Thumbnail

@@ -35,7 +35,7 @@ function ToolbarButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon name={icon} color={color} size={20} />

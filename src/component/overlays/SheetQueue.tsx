@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useId,
   useState,
@@ -10,6 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 type SheetQueueState = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
 
@@ -27,11 +27,7 @@ interface SheetQueueEntry {
 }
 
 export function useSheetQueue(isRequested: boolean): SheetQueueEntry {
-  const queueState = useContext(SheetQueueContext);
-  if (queueState === null) {
-    throw new Error('useSheetQueue requires a SheetQueueProvider ancestor');
-  }
-  const [sheetIds, setSheetIds] = queueState;
+  const [sheetIds, setSheetIds] = useRequiredContext(SheetQueueContext, 'SheetQueueProvider');
   const sheetId = useId();
   const isFirst = sheetIds[0] === sheetId;
   const isQueued = sheetIds.includes(sheetId);

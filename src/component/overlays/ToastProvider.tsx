@@ -1,12 +1,12 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { ToastMessage, type ToastMessageProps, type ToastPosition } from './ToastMessage';
 
 /** Returns a function that hides the toast early, unless another has replaced it. */
@@ -43,9 +43,5 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (showToast === null) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }

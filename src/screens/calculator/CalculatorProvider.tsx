@@ -1,7 +1,6 @@
 import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import {
   createContext,
-  useContext,
   useDeferredValue,
   useEffectEvent,
   useLayoutEffect,
@@ -13,6 +12,7 @@ import {
 } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ValidationError } from 'yup';
+import { useRequiredContext } from '../../component/hooks/useRequiredContext';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
   formEdited,
@@ -104,17 +104,9 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
 }
 
 export function useCalculatorValues(): CalculatorValues {
-  const values = useContext(ValuesContext);
-  if (values === null) {
-    throw new Error('useCalculatorValues requires a CalculatorProvider ancestor');
-  }
-  return values;
+  return useRequiredContext(ValuesContext, 'CalculatorProvider');
 }
 
 export function useCalculatorControls(): CalculatorControls {
-  const controls = useContext(ControlsContext);
-  if (controls === null) {
-    throw new Error('useCalculatorControls requires a CalculatorProvider ancestor');
-  }
-  return controls;
+  return useRequiredContext(ControlsContext, 'CalculatorProvider');
 }

@@ -39,7 +39,7 @@ function Chart({ title, legend, description, createData, marker }: ChartDrawing)
   const data = useMemo(() => createData(getBuiltInMedium), [createData]);
   return (
     <ChartCard title={title} caption={legend} description={description} data={data}>
-      {marker && <ChartMarker {...marker} />}
+      <ChartMarker {...marker} />
     </ChartCard>
   );
 }

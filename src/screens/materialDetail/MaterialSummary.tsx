@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { StatisticsCard } from '../../component/layout/StatisticsCard';
+import { Card } from '../../component/layout/Card';
+import { StatisticRow } from '../../component/layout/StatisticRow';
 import { CategoryChip } from '../../component/materials/CategoryChip';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
@@ -36,26 +37,28 @@ export function MaterialSummary({ material }: { material: Material }): ReactElem
         </AppText>
         <CategoryChip category={category} />
       </View>
-      <StatisticsCard>
-        <Statistic
-          label={hasInfraredIndex(material) ? 'Infrared index' : indexLabel}
-          value={formatIndex(nD)}
-          variant={variant}
-          valueTestID="material-index"
-        />
-        <Statistic
-          label={hasShortLabels ? 'Critical angle' : criticalLabel}
-          value={criticalAngleDeg === null ? 'None' : formatAngle(criticalAngleDeg, 1)}
-          variant={variant}
-          valueTestID="material-critical-angle"
-        />
-        <Statistic
-          label={`Speed, ${SPEED_UNIT}`}
-          value={formatSpeed(computeLightSpeed(nD))}
-          variant={variant}
-          valueTestID="material-speed"
-        />
-      </StatisticsCard>
+      <Card>
+        <StatisticRow>
+          <Statistic
+            label={hasInfraredIndex(material) ? 'Infrared index' : indexLabel}
+            value={formatIndex(nD)}
+            variant={variant}
+            valueTestID="material-index"
+          />
+          <Statistic
+            label={hasShortLabels ? 'Critical angle' : criticalLabel}
+            value={criticalAngleDeg === null ? 'None' : formatAngle(criticalAngleDeg, 1)}
+            variant={variant}
+            valueTestID="material-critical-angle"
+          />
+          <Statistic
+            label={`Speed, ${SPEED_UNIT}`}
+            value={formatSpeed(computeLightSpeed(nD))}
+            variant={variant}
+            valueTestID="material-speed"
+          />
+        </StatisticRow>
+      </Card>
       {description !== '' && (
         <AppText color="textMuted" style={styles.description}>
           {description}

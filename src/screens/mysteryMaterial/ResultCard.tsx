@@ -4,6 +4,7 @@ import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
+import { StatisticRow } from '../../component/layout/StatisticRow';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
@@ -63,11 +64,11 @@ export function ResultCard({
         </View>
       </View>
       <Divider />
-      <View style={styles.statistics}>
+      <StatisticRow>
         <Statistic label="Your answer" value={formatIndex(answer)} />
         <Statistic label="Actual index" value={indexText} valueTestID="mystery-index" />
         <Statistic label="Error" value={errorText} color={color} valueTestID="mystery-error" />
-      </View>
+      </StatisticRow>
       <AppText>{message}</AppText>
       <Button label="Next round" trailingIcon="arrow-right" onPress={onNextRound} />
     </Card>
@@ -78,10 +79,4 @@ const styles = StyleSheet.create({
   card: { marginTop: SPACING.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1 },
-  statistics: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Canvas, useViewport } from '../../component/canvas/Canvas';
+import { Canvas } from '../../component/canvas/Canvas';
+import { BuiltScene } from '../../component/canvas/Figure';
 import { CANVAS_PALETTES } from '../../component/canvas/palettes';
-import { SceneView } from '../../component/canvas/SceneView';
 import { useMeasuredSize } from '../../component/hooks/useMeasuredSize';
 import { AppText } from '../../component/text/AppText';
 import { RADII, SPACING } from '../../component/theme/tokens';
@@ -11,10 +11,6 @@ import type { PaperContent } from './paperContent';
 /** The limits of the figure's width divided by its height. */
 const MIN_ASPECT_RATIO = 0.9;
 const MAX_ASPECT_RATIO = 1.6;
-
-function PaperScene({ buildScene }: Pick<PaperContent, 'buildScene'>): ReactElement {
-  return <SceneView scene={buildScene(useViewport())} />;
-}
 
 interface PaperFigureProps {
   content: PaperContent;
@@ -37,7 +33,7 @@ export function PaperFigure({ content, hasFrame }: PaperFigureProps): ReactEleme
           isRounded={false}
           testID="paper-canvas"
         >
-          <PaperScene buildScene={content.buildScene} />
+          <BuiltScene buildScene={content.buildScene} />
         </Canvas>
         {content.givens.length > 0 && (
           <View testID="paper-givens" style={styles.givens}>

@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,15 +11,15 @@ import { AppText } from '../../component/text/AppText';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
-import type { RootStackParamList } from '../../types/navigation';
 import { AnswerModeControl } from '../shared/simulation/AnswerModeControl';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { createPaperContent, getInitialAnswerMode } from './paperContent';
 import { PaperFigure } from './PaperFigure';
 
 export function PaperViewScreen({
   route: { params: subject },
   navigation,
-}: StackScreenProps<RootStackParamList, 'PaperView'>): ReactElement {
+}: RootScreenProps<'PaperView'>): ReactElement {
   const { isShort } = useWindowLayout();
   const [answerMode, setAnswerMode] = useState(getInitialAnswerMode(subject));
   const [hidesControls, setHidesControls] = useState(false);

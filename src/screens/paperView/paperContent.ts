@@ -9,8 +9,6 @@ import { bindSlider } from '../../utils/simulations/definition/sliders';
 import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
 import { formatMediumWithIndex } from '../../utils/materials/media';
 
-
-
 type PaperSubject = RootStackParamList['PaperView'];
 
 export interface PaperContent extends Pick<SceneDrawing, 'description' | 'buildScene'> {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
+import { StatisticRow } from '../../component/layout/StatisticRow';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
 import { SPACING } from '../../component/theme/tokens';
@@ -24,7 +25,7 @@ function Difference({ result, medium }: { result: IndexResult; medium: Medium })
     <>
       <Divider />
       <AppText variant="bodyMedium">{getMediumLabel(medium)}</AppText>
-      <View style={[styles.row, styles.statistics]}>
+      <StatisticRow>
         <Statistic label="Your index" value={formatFixed(result.refractiveIndex, 3)} />
         <Statistic label="Accepted index" value={formatIndex(medium.refractiveIndex)} />
         <Statistic
@@ -33,7 +34,7 @@ function Difference({ result, medium }: { result: IndexResult; medium: Medium })
           color="accentText"
           valueTestID="practical-difference"
         />
-      </View>
+      </StatisticRow>
     </>
   );
 }
@@ -91,5 +92,4 @@ export const ComparisonCard = memo(function ComparisonCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  statistics: { justifyContent: 'space-between' },
 });

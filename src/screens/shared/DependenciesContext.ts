@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../component/hooks/useRequiredContext';
 import type { AppDependencies } from '../../types/dependencies';
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
 
 export function useDependencies(): AppDependencies {
-  const dependencies = useContext(DependenciesContext);
-  if (dependencies === null) {
-    throw new Error('useDependencies requires a DependenciesContext ancestor');
-  }
-  return dependencies;
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
 }

@@ -34,7 +34,7 @@ export function NextStepCard({
   const isHorizontal = isShort && !hasLargeText;
   const artworkSize = isHorizontal ? SIDE_ARTWORK_SIZE : ARTWORK_SIZE;
   return (
-    <Touchable aria-label={`${overline}. ${title}. ${actionLabel}`} onPress={() => onPress()}>
+    <Touchable aria-label={`${overline}. ${title}. ${actionLabel}`} onPress={onPress}>
       <Card padding="none" style={isHorizontal && styles.row}>
         <ArtworkThumbnail artwork={artwork} isRounded={false} {...artworkSize} />
         <View style={[styles.content, !hasLargeText && styles.row]}>

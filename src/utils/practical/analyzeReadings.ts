@@ -52,7 +52,8 @@ function parseAngleFromNormal(text: string, { angleReference }: MeasurementMetho
   return roundToDecimals(angleDeg, ANGLE_DECIMAL_COUNT);
 }
 
-function measureReading(reading: Reading, method: MeasurementMethod): Measurement | null {
+/** Returns null for a blank or invalid angle. Only `analyzeReadings` gives the status `outlier`. */
+export function measureReading(reading: Reading, method: MeasurementMethod): Measurement | null {
   const incidenceDeg = parseAngleFromNormal(reading.incidenceText, method);
   const refractionDeg = parseAngleFromNormal(reading.refractionText, method);
   if (incidenceDeg === null || refractionDeg === null) {

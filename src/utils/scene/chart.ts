@@ -41,7 +41,7 @@ export function sampleCurve(
 /** Converts `point` from data coordinates to a position in `plotArea`. */
 export function projectChartPoint(
   point: Point,
-  { xAxis, yAxis }: ChartData,
+  { xAxis, yAxis }: Pick<ChartData, 'xAxis' | 'yAxis'>,
   plotArea: Rectangle,
 ): Point {
   return {

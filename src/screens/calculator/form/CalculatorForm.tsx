@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
 import { AppText } from '../../../component/text/AppText';
@@ -13,19 +13,16 @@ import { ChoicePicker } from './ChoicePicker';
 import { FieldGrid } from './FieldGrid';
 import { UnknownSelector } from './UnknownSelector';
 
-const MemoizedPillButton = memo(PillButton);
-
 function ClearButton(): ReactElement {
   const { form, errors } = useCalculatorValues();
   const dispatch = useAppDispatch();
-  const clearForm = useCallback(() => dispatch(formCleared()), [dispatch]);
   return (
-    <MemoizedPillButton
+    <PillButton
       label="Clear"
       spokenLabel="Clear the form"
       variant="link"
       disabled={!hasTypedText(form) && errors === undefined}
-      onPress={clearForm}
+      onPress={() => dispatch(formCleared())}
     />
   );
 }

@@ -36,7 +36,7 @@ export function OptionRow({
       aria-checked={isSelected}
       accessibilityHint={description}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Icon

@@ -1,6 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../component/controls/Button';
 import { useAppStore } from '../../../store/hooks';
 import { calculationSaved, selectCalculations } from '../../../store/records/calculationsSlice';
@@ -14,8 +13,6 @@ import { useDependencies } from '../../shared/DependenciesContext';
 import { useStoreChange } from '../../shared/useStoreChange';
 import { useCalculatorValues } from '../CalculatorProvider';
 
-const MemoizedButton = memo(Button);
-
 export function SaveCalculationButton(): ReactElement {
   const { form, solution } = useCalculatorValues();
   const { generateId, getCurrentDate } = useDependencies();
@@ -23,7 +20,7 @@ export function SaveCalculationButton(): ReactElement {
   const storeChange = useStoreChange();
   const canSave = solution?.kind === 'solved' || solution?.kind === 'totalInternalReflection';
 
-  const saveCalculation = useLatestCallback(() => {
+  function saveCalculation(): void {
     if (solution === null) {
       return;
     }
@@ -41,7 +38,7 @@ export function SaveCalculationButton(): ReactElement {
       calculationSaved(createCalculation(inputs, solution, identity)),
       'Calculation saved',
     );
-  });
+  }
 
-  return <MemoizedButton label="Save calculation" disabled={!canSave} onPress={saveCalculation} />;
+  return <Button label="Save calculation" disabled={!canSave} onPress={saveCalculation} />;
 }

@@ -1,12 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
-import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { IconButton } from '../../../component/controls/IconButton';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { SPACING } from '../../../component/theme/tokens';
-import type { AngleField, Reading } from '../../../types/practical';
-import type { Measurement } from '../../../utils/practical/analyzeReadings';
+import type { AngleField, MeasurementMethod, Reading } from '../../../types/practical';
+import { measureReading } from '../../../utils/practical/analyzeReadings';
 import {
   ANGLE_SYMBOLS,
   findAngleError,
@@ -26,7 +25,8 @@ const VALUE_NAMES = ['Sine of incidence', 'sine of refraction', 'index'];
 interface ReadingRowProps {
   rowIndex: number;
   reading: Reading;
-  measurement: Measurement | null;
+  method: MeasurementMethod;
+  isOutlier: boolean;
   /** The number of computed columns that are shown. */
   valueCount: number;
   /** The blank row after the last reading has no menu. */
@@ -39,7 +39,8 @@ interface ReadingRowProps {
 export const ReadingRow = memo(function ReadingRow({
   rowIndex,
   reading,
-  measurement,
+  method,
+  isOutlier,
   valueCount,
   menuState,
   actions,
@@ -50,9 +51,10 @@ export const ReadingRow = memo(function ReadingRow({
   const [focusedField, setFocusedField] = useState<AngleField | null>(null);
   const rowNumber = rowIndex + 1;
   const isMenuOpen = menuState === 'open';
+  const measurement = measureReading(reading, method);
   const values = formatComputedValues(measurement).slice(0, valueCount);
   // A half-typed angle is usually far from the line.
-  const isFlagged = measurement?.status === 'outlier' && focusedField === null;
+  const isFlagged = isOutlier && focusedField === null;
 
   function renderInput(field: AngleField, focusNext: () => void): ReactElement {
     return (
@@ -118,7 +120,7 @@ export const ReadingRow = memo(function ReadingRow({
       />
     </View>
   );
-}, isEqual);
+});
 
 const useStyles = createThemedStyles(colors => ({
   row: {

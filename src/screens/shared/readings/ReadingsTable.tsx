@@ -82,7 +82,8 @@ export function ReadingsTable({
             key={index}
             rowIndex={index}
             reading={reading}
-            measurement={analysis.measurements[index] ?? null}
+            method={analysis.method}
+            isOutlier={analysis.measurements[index]?.status === 'outlier'}
             valueCount={valueHeadings.length}
             menuState={index < readings.length ? menuState : 'none'}
             actions={rowActions}

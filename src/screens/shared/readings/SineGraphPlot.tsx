@@ -54,7 +54,7 @@ export const SineGraphPlot = memo(function SineGraphPlot({
   const titleStyle = { fill: colors.text, fontFamily: FONTS.semiBold, fontSize: FONT_SIZE };
 
   function getPosition(point: Point): Point {
-    return projectChartPoint(point, { xAxis, yAxis, series: [] }, plotArea);
+    return projectChartPoint(point, { xAxis, yAxis }, plotArea);
   }
 
   const xTicks = xAxis.ticks.map(({ value, label }) => ({

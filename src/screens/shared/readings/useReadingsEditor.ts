@@ -5,7 +5,7 @@ import { announceMessage } from '../../../component/hooks/useAnnouncement';
 import type { AngleField, Reading } from '../../../types/practical';
 import { setAngleText } from '../../../utils/practical/practicals';
 
-/** The operations of a table row. Each keeps its identity between renders. */
+/** The operations of a table row. The object keeps its identity between renders. */
 export interface RowActions {
   registerInput(rowIndex: number, field: AngleField, input: TextInput | null): void;
   focusInput(rowIndex: number, field: AngleField): void;
@@ -46,7 +46,8 @@ export function useReadingsEditor(
     onChange(history.at(-1) ?? readings);
   }
 
-  const rowActions: RowActions = {
+  // Each callback is stable and reads the latest render, so the first object serves every render.
+  const [rowActions] = useState<RowActions>({
     registerInput: useLatestCallback((rowIndex, field, input) => {
       inputsByKey.set(`${rowIndex}:${field}`, input);
     }),
@@ -73,6 +74,6 @@ export function useReadingsEditor(
       replaceReadings(readings.filter((_, index) => index !== rowIndex));
       announceMessage(`Reading ${rowIndex + 1} deleted`);
     }),
-  };
+  });
   return { readings, rowActions, canUndo: history.length > 0, replaceReadings, undoChange };
 }

@@ -4,8 +4,8 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { getCorners } from '../../math/rectangles';
 import { roundToSignificant } from '../../math/rounding';
 import { AMBIENT_TEMPERATURE_C, LAYER_THICKNESS_M } from '../../optics/mirage';
-import { RAY_COLOR } from '../../optics/spectrum';
 import { markAnswer } from '../../scene/answers';
+import { drawMarker } from '../../scene/apparatus';
 import { drawRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { createRowAnchors, drawLabelAround, drawRegionName, EDGE_MARGIN } from '../../scene/labels';
@@ -116,7 +116,7 @@ export function buildMirageScene(
       ...drawWetRoad(model, layout, viewport),
     ),
     ...drawTree(layout, viewport),
-    { markers: [{ id: 'eye', shape: 'eye', center: layout.eye, radius, color: RAY_COLOR }] },
+    drawMarker('eye', layout.eye, radius),
     hasHandle ? drawHandle('eye', layout.eye) : {},
   ]);
 }
