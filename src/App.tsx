@@ -12,6 +12,7 @@ import { ThemeProvider } from './component/theme/ThemeProvider';
 import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { useLinkSubscription } from './screens/openLink/incomingLinks';
+import { AppRecovery } from './screens/recovery/AppRecovery';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
 import { StorageNoticeSheet } from './screens/storage/StorageNoticeSheet';
@@ -50,10 +51,19 @@ function ThemedApp({ isFirstMount }: { isFirstMount: boolean }): ReactElement {
     hideLaunchScreen();
   }, [hideLaunchScreen]);
 
+  function restartContent(remountChildren: () => void): void {
+    setIsColdStart(false);
+    remountChildren();
+  }
+
   return (
     <ThemeProvider preference={themePreference}>
       <ToastProvider>
-        <ErrorBoundary onRestart={() => setIsColdStart(false)}>
+        <ErrorBoundary
+          renderFallback={remountChildren => (
+            <AppRecovery onRestart={() => restartContent(remountChildren)} />
+          )}
+        >
           <AppContent isColdStart={isColdStart} />
         </ErrorBoundary>
         <WriteFailureToast />

@@ -8,14 +8,14 @@ function getWorkKey(sliceName: string): string {
   return `work.${sliceName}`;
 }
 
-/** Resolves to undefined when the state is absent, unreadable or invalid. */
+/** Resolves to undefined when the state is absent or invalid. Rejects when the read fails. */
 export async function readWork<State>(
   storage: KeyValueStorage,
   sliceName: string,
   schema: Schema<State>,
 ): Promise<State | undefined> {
+  const text = await storage.getItem(getWorkKey(sliceName));
   try {
-    const text = await storage.getItem(getWorkKey(sliceName));
     return text === null ? undefined : v.parse(schema, v.parse(envelopeSchema, text).data);
   } catch {
     return undefined;

@@ -17,6 +17,8 @@ import { PracticalScreen } from '../practical/PracticalScreen';
 import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
 import { PresentationScreen } from '../presentation/PresentationScreen';
+import { ErrorBoundary } from '../recovery/ErrorBoundary';
+import { ScreenRecovery } from '../recovery/ScreenRecovery';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
 import { SequenceScreen } from '../sequence/SequenceScreen';
 import { SequencePresentationScreen } from '../sequencePresentation/SequencePresentationScreen';
@@ -34,6 +36,24 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
   transitionSpec: { open: TRANSITION, close: TRANSITION },
 };
 
+function renderScreenRecovery(remountChildren: () => void): ReactElement {
+  return <ScreenRecovery onRetry={remountChildren} />;
+}
+
+/** An error in the tabs passes on to the boundary in `App`. */
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  if (route.name === 'Tabs') {
+    return children;
+  }
+  return <ErrorBoundary renderFallback={renderScreenRecovery}>{children}</ErrorBoundary>;
+}
+
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const reducesMotion = useReduceMotion();
@@ -49,6 +69,7 @@ export function RootNavigator(): ReactElement {
         // Without native screens or an animation, the stack detaches a screen with `display: none`.
         // A list there measures its rows as empty, mounts them all and loses its scroll position.
         detachInactiveScreens={screensEnabled()}
+        screenLayout={renderScreenLayout}
         screenOptions={
           reducesMotion
             ? { ...SCREEN_OPTIONS, animation: 'none', detachPreviousScreen: false }

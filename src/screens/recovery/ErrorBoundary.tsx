@@ -1,8 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { RecoveryScreen } from './RecoveryScreen';
 
 interface ErrorBoundaryProps {
-  onRestart(): void;
+  renderFallback(remountChildren: () => void): ReactNode;
   children: ReactNode;
 }
 
@@ -10,7 +9,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Replaces `children` with the recovery screen after one throws. The store stays above it. */
+/** Replaces `children` with a fallback after one throws. The store stays above it. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
@@ -18,14 +17,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return { hasError: true };
   }
 
-  remountChildren = (): void => {
-    this.props.onRestart();
-    this.setState({ hasError: false });
-  };
-
   render(): ReactNode {
     if (this.state.hasError) {
-      return <RecoveryScreen onRestart={this.remountChildren} />;
+      return this.props.renderFallback(() => this.setState({ hasError: false }));
     }
     return this.props.children;
   }

@@ -24,7 +24,7 @@ export const WORK_WRITE_DELAY_MS = 400;
 export interface Persistence {
   /** Reads what has not loaded, and then writes what is not stored. */
   loadData(): Promise<void>;
-  /** Writes what is not stored, including unfinished work. */
+  /** Writes what is not stored, including unfinished work, and retries the failed reads of work. */
   saveData(): Promise<void>;
   /** Writes unfinished work within WORK_WRITE_DELAY_MS, if it has changed. */
   scheduleWorkSave(): void;
@@ -65,6 +65,8 @@ export function createPersistence(rawStorage: KeyValueStorage, store: PersistedS
   function saveData(): Promise<void> {
     return enqueueOperation(async () => {
       if (isHydrated()) {
+        // Not awaited: a key that does not respond must not delay the writes.
+        workSync.restoreWork();
         await Promise.all([saveCollections(), workSync.saveWork()]);
       }
     });
@@ -90,7 +92,7 @@ export function createPersistence(rawStorage: KeyValueStorage, store: PersistedS
     loadData: () =>
       enqueueOperation(async () => {
         const loads = syncs.map(sync => sync.loadCollection());
-        await Promise.all(isHydrated() ? loads : [...loads, workSync.restoreWork()]);
+        await Promise.all([...loads, workSync.restoreWork()]);
         store.dispatch(hydrationEnded());
         await saveCollections();
       }),

@@ -1,14 +1,18 @@
+import isEqual from 'react-fast-compare';
 import { readWork, writeWork } from '../../api/storage/workRepository';
 import type { KeyValueStorage } from '../../types/dependencies';
 import type { Schema } from '../../utils/forms/valueSchemas';
-import { slicesReplaced, type RootState } from '../rootReducer';
+import { rootReducer, slicesReplaced, type RootState } from '../rootReducer';
 import type { PersistedStore } from './createCollectionSync';
+import { mergeWork } from './mergeWork';
 import { RESTORED_SLICE_SCHEMAS } from './restoredSlices';
 import { inputsReset } from './storageStatusSlice';
 
+const INITIAL_STATE = rootReducer(undefined, inputsReset());
+
 /** Synchronizes the slices of unfinished work with their keys. A failure is not reported. */
 interface WorkSync {
-  /** A slice whose stored state is absent or invalid keeps its initial state. */
+  /** Reads the keys that have not been read. A slice that is absent or invalid stays as it is. */
   restoreWork(): Promise<void>;
   hasUnsavedWork(): boolean;
   saveWork(): Promise<void>;
@@ -21,21 +25,28 @@ interface WorkSync {
 export function createWorkSync(storage: KeyValueStorage, store: PersistedStore): WorkSync {
   const entries = Object.entries(RESTORED_SLICE_SCHEMAS) as [keyof RootState, Schema<unknown>][];
   const storedStates = new Map<keyof RootState, unknown>();
-
-  function markAllStored(): void {
-    entries.forEach(([name]) => storedStates.set(name, store.getState()[name]));
-  }
+  /** The keys of these slices are never written, because their content is unknown. */
+  const unreadNames = new Set(entries.map(([name]) => name));
 
   function listUnsavedSlices(): (keyof RootState)[] {
     const state = store.getState();
-    return entries.map(([name]) => name).filter(name => state[name] !== storedStates.get(name));
+    return entries
+      .map(([name]) => name)
+      .filter(name => !unreadNames.has(name) && state[name] !== storedStates.get(name));
   }
 
   async function restoreSlice(name: keyof RootState, schema: Schema<unknown>): Promise<void> {
-    const state = await readWork(storage, name, schema);
-    if (state !== undefined) {
-      store.dispatch(slicesReplaced({ [name]: state }));
+    const storedState = (await readWork(storage, name, schema)) ?? INITIAL_STATE[name];
+    // Another read, or the removal of all keys, may have completed meanwhile.
+    if (!unreadNames.delete(name)) {
+      return;
     }
+    storedStates.set(name, storedState);
+    const current = store.getState();
+    const state = isEqual(current[name], INITIAL_STATE[name])
+      ? storedState
+      : mergeWork(name, { ...current, [name]: storedState }, current);
+    store.dispatch(slicesReplaced({ [name]: state }));
   }
 
   async function saveSlice(name: keyof RootState): Promise<void> {
@@ -48,8 +59,8 @@ export function createWorkSync(storage: KeyValueStorage, store: PersistedStore):
 
   return {
     async restoreWork() {
-      await Promise.all(entries.map(([name, schema]) => restoreSlice(name, schema)));
-      markAllStored();
+      const unreadEntries = entries.filter(([name]) => unreadNames.has(name));
+      await Promise.allSettled(unreadEntries.map(([name, schema]) => restoreSlice(name, schema)));
     },
     hasUnsavedWork: () => listUnsavedSlices().length > 0,
     async saveWork() {
@@ -58,7 +69,8 @@ export function createWorkSync(storage: KeyValueStorage, store: PersistedStore):
     invalidateKeys: () => storedStates.clear(),
     resetWork() {
       store.dispatch(inputsReset());
-      markAllStored();
+      unreadNames.clear();
+      entries.forEach(([name]) => storedStates.set(name, store.getState()[name]));
     },
   };
 }

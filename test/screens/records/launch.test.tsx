@@ -2,7 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../../src/App';
 import { createAppStore } from '../../../src/store/createAppStore';
+import { benchEdited } from '../../../src/store/inputs/benchSlice';
+import { createBenchmarkBench } from '../../support/benchFixtures';
 import { advanceTime, flushUpdates } from '../../support/deviceEvents';
+import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
 import { launchApp } from '../../support/renderApp';
@@ -84,6 +87,17 @@ test('work that was restored before a render error is not restored again', async
   await launchApp({ storage });
 
   expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(/^45/);
+});
+
+test('an unsaved Bench outlasts a render error outside its screen', async () => {
+  const store = await createHydratedStore(storage);
+  store.dispatch(benchEdited(createBenchmarkBench()));
+  await restartStore(store, storage);
+
+  await launchWithError();
+  await flushUpdates();
+
+  expect((await createHydratedStore(storage)).getState().bench).toEqual(store.getState().bench);
 });
 
 describe('with one corrupt key', () => {

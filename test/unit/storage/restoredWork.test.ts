@@ -1,8 +1,11 @@
+import type { AppStore } from '../../../src/store/createAppStore';
+import { benchEdited, benchOpened } from '../../../src/store/inputs/benchSlice';
 import { practicalOpened } from '../../../src/store/inputs/currentPracticalSlice';
 import { WORK_WRITE_DELAY_MS } from '../../../src/store/persistence/createPersistence';
 import { deleteAllData, flushChanges } from '../../../src/store/persistence/persistenceThunks';
 import { RESTORED_SLICE_SCHEMAS } from '../../../src/store/persistence/restoredSlices';
 import { selectFailedCollectionName } from '../../../src/store/persistence/storageStatusSlice';
+import { createBenchmarkBench } from '../../support/benchFixtures';
 import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 
@@ -61,12 +64,59 @@ test('a failed write of work is not reported', async () => {
   expect(selectFailedCollectionName(store.getState())).toBeNull();
 });
 
-test('work that could not be read is kept for the next start', async () => {
-  storage.faults.failReads = ['work.currentPractical'];
-  const store = await restartStore(await createStoreWithWork(), storage);
-  storage.faults.failReads = false;
+describe('a Bench that could not be read at the start', () => {
+  const bench = createBenchmarkBench();
+  let store: AppStore;
 
-  expect((await restartStore(store, storage)).getState().currentPractical.id).toBe('block');
+  beforeEach(async () => {
+    store = await createHydratedStore(storage);
+    store.dispatch(benchEdited(bench));
+    storage.faults.failReads = ['work.bench'];
+    store = await restartStore(store, storage);
+  });
+
+  async function recoverStorage(): Promise<void> {
+    storage.faults.failReads = false;
+    await store.dispatch(flushChanges());
+    await jest.advanceTimersByTimeAsync(WORK_WRITE_DELAY_MS);
+  }
+
+  test('is not overwritten by the next change', async () => {
+    const storedText = storage.entries.get('work.bench');
+
+    store.dispatch(benchOpened('periscope'));
+    await store.dispatch(flushChanges());
+
+    expect(storage.entries.get('work.bench')).toBe(storedText);
+  });
+
+  test('returns when a read succeeds', async () => {
+    await recoverStorage();
+
+    expect(store.getState().bench.benchesById.own).toEqual(bench);
+  });
+
+  test('is stored together with a change that was made meanwhile', async () => {
+    store.dispatch(benchOpened('periscope'));
+
+    await recoverStorage();
+
+    expect((await createHydratedStore(storage)).getState().bench).toMatchObject({
+      activeId: 'periscope',
+      benchesById: { own: bench },
+    });
+  });
+
+  test('does not return when its read completes after all data was deleted', async () => {
+    const storedText = storage.entries.get('work.bench') ?? null;
+    storage.getItem = () => new Promise(resolve => setTimeout(() => resolve(storedText), 1000));
+    await store.dispatch(flushChanges());
+
+    await store.dispatch(deleteAllData());
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(store.getState().bench.benchesById).toEqual({});
+  });
 });
 
 test('deleting all data discards work whose write is scheduled', async () => {
