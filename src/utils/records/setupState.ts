@@ -2,7 +2,7 @@
 import type { Material, Medium, MediumSnapshot } from '../../types/material';
 import type { SetupState } from '../../types/records';
 import type { AnswerMode } from '../../types/scene';
-import type { Simulation } from '../../types/simulation';
+import type { InputChanges, Simulation } from '../../types/simulation';
 import { createMaterialMedium } from '../materials/media';
 import { ANSWER_MODES, getStricterAnswerMode } from '../simulations/definition/answers';
 import { getDefinition } from '../simulations/registry/simulations';
@@ -22,11 +22,14 @@ function restoreMedium(snapshot: MediumSnapshot, materialsById: MaterialsById): 
     : { ...createMaterialMedium(material), refractiveIndex, cauchyB };
 }
 
+/** Returns the inputs of `setup` as they are stored, without defaults or limits. */
+export function decodeSetup(setup: SetupState, materialsById: MaterialsById): InputChanges {
+  const { setupCodec } = getDefinition(setup.experimentId);
+  return setupCodec.decode(setup, snapshot => restoreMedium(snapshot, materialsById));
+}
+
 export function restoreSimulation(setup: SetupState, materialsById: MaterialsById): Simulation {
-  const { setupCodec, createSimulation } = getDefinition(setup.experimentId);
-  return createSimulation(
-    setupCodec.decode(setup, snapshot => restoreMedium(snapshot, materialsById)),
-  );
+  return getDefinition(setup.experimentId).createSimulation(decodeSetup(setup, materialsById));
 }
 
 /** Lists the media of `setup` without the cost of restoring its other inputs. */

@@ -5,6 +5,7 @@ import { solveFormula } from '../formulas/solveFormula';
 import { LIST_NAMES } from '../records/collections';
 import { validateList } from '../records/validateCollection';
 import { decompressText } from './compression';
+import { isWithinControlRanges } from './controlRanges';
 import { isWithinFormRanges } from './formRanges';
 import { parseLink } from './linkText';
 import { groupEntries } from './sharedRecords';
@@ -30,6 +31,9 @@ function parseRecords(json: string, version: number): SharedRecords {
   );
   if (records.calculations?.some(record => solveFormula(getCalculationInputs(record)) === null)) {
     throw new Error('A calculation has a missing value, or one that its formula rejects');
+  }
+  if (!isWithinControlRanges(records)) {
+    throw new Error('A set-up has a value that its control rejects');
   }
   return records;
 }

@@ -14,7 +14,7 @@ const LINK_PROBLEM_MESSAGES: Record<LinkProblem, string> = {
   altered: 'This link has been changed or damaged. Ask for it again.',
   tooLarge: 'This is too large to be a Snellscope link.',
   newerVersion: 'This link was made by a newer version. Update the app to open it.',
-  invalidContent: 'This link holds values that Snellscope cannot use.',
+  invalidContent: 'This link holds a value that is missing or out of range. Ask for it again.',
 };
 
 const NOT_FOUND_MESSAGE = 'Paste a link that starts with snellscope://, or type a class code.';

@@ -4,14 +4,20 @@ import { createLink } from '../../../src/utils/sharing/createLinks';
 import { decodeLink } from '../../../src/utils/sharing/decodeLink';
 import { LINK_DICTIONARY } from '../../../src/utils/sharing/linkDictionary';
 import { formatLink } from '../../../src/utils/sharing/linkText';
+import { depthSimulation } from '../../../src/utils/simulations/depth/depthSimulation';
 import {
   createCalculation,
   createCustomMaterial,
+  createSequence,
   createSetup,
 } from '../../support/recordFactories';
 
 const RECORDS = { customMaterials: [createCustomMaterial()], setups: [createSetup()] };
 const LINK = createLink(RECORDS) ?? '';
+const OUT_OF_RANGE_SETUP = {
+  ...createSetup({}, depthSimulation.createSimulation()),
+  values: { viewingDeg: 80 },
+};
 
 /** Builds a link with Node's zlib, without the app's limits. */
 function createRawLink(content: unknown): string {
@@ -80,6 +86,12 @@ test.each([
   ['a name of 41 characters', { setups: [createSetup({ name: 'x'.repeat(41) })] }],
   ['an invisible name', { setups: [createSetup({ name: '\u200B' })] }],
   ['an angle of 120°', { setups: [{ ...createSetup(), incidenceDeg: 120 }] }],
+  ['a viewing angle beyond its slider', { setups: [OUT_OF_RANGE_SETUP] }],
+  [
+    'a step with a viewing angle beyond its slider',
+    { sequences: [createSequence([OUT_OF_RANGE_SETUP])] },
+  ],
+  ['an unknown answer mode', { setups: [{ ...createSetup(), values: { answerMode: 'none' } }] }],
   ['a medium of index 6', { setups: [{ ...createSetup(), n2: 6 }] }],
   ['a material of index 6', { customMaterials: [createCustomMaterial({ nD: 6 })] }],
   ['a negative B', { customMaterials: [createCustomMaterial({ cauchyB: -1 })] }],
