@@ -1,18 +1,28 @@
 import type { ReactElement } from 'react';
-import { RowContent } from '../../component/controls/RowContent';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { Card } from '../../component/layout/Card';
+import { AppText } from '../../component/text/AppText';
+import { SPACING } from '../../component/theme/tokens';
 import type { ClassCodeContent } from '../../types/classCode';
+import type { Artwork } from '../../types/lesson';
 import { describeClassCode } from '../../utils/practice/classCodes/classCode';
+import { findTopic } from '../../utils/practice/practiceTopics';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import { ReadingsWarning } from '../shared/classCodes/ReadingsWarning';
 import { useOpenClassCode } from '../shared/classCodes/useOpenClassCode';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { PreviewLayout } from './PreviewLayout';
 
+const DRAWING_SIZE = { width: 208, height: 140 };
+/** For a round without a topic. It does not depend on the code, so it reveals no material. */
+const DEFAULT_ARTWORK: Artwork = { kind: 'illustration', illustrationId: 'rayFan' };
+
 export function ClassCodePreview({ content }: { content: ClassCodeContent }): ReactElement {
   const navigation = useAppNavigation();
   const openClassCode = useOpenClassCode();
   const title = describeClassCode(content);
+  const topic = content.kind === 'practice' ? findTopic(content.topicId) : undefined;
+  const subject = content.kind === 'practice' ? 'five problems' : 'hidden material';
   useAnnouncement(title);
 
   function startRound(): void {
@@ -22,14 +32,21 @@ export function ClassCodePreview({ content }: { content: ClassCodeContent }): Re
 
   return (
     <PreviewLayout confirmLabel="Start" onConfirm={startRound}>
-      <Card padding="rows">
-        <RowContent
-          icon="account-multiple-outline"
-          label={title}
-          description="Everyone with this code gets the same one."
-        />
-      </Card>
       <ReadingsWarning content={content} />
+      <View style={styles.summary}>
+        <ArtworkThumbnail artwork={topic?.artwork ?? DEFAULT_ARTWORK} {...DRAWING_SIZE} />
+        <AppText variant="title" role="heading" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textMuted" style={styles.text}>
+          Everyone with this code gets the same {subject}.
+        </AppText>
+      </View>
     </PreviewLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  text: { textAlign: 'center' },
+});

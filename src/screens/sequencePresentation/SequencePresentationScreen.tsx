@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { useAppSelector } from '../../store/hooks';
@@ -36,6 +37,14 @@ export function SequencePresentationScreen({
   const { sequenceId, stepIndex } = route.params;
   const steps = useAppSelector(state => selectSequence(state, sequenceId))?.steps ?? [];
   const step = steps[stepIndex];
+  const isFocused = useIsFocused();
+  // A link can open the sequence's editor above this screen, where the step can be removed.
+  useEffect(() => {
+    if (step === undefined && isFocused) {
+      navigation.goBack();
+    }
+  }, [step, isFocused, navigation]);
+
   if (step === undefined) {
     return null;
   }
