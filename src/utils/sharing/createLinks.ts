@@ -4,8 +4,8 @@ import { compressText, MAX_CONTENT_BYTE_COUNT } from './compression';
 import { formatLink, MAX_DATA_LENGTH } from './linkText';
 import { groupEntries, listEntries, type SharedEntry } from './sharedRecords';
 
-/** Keeps the compression of one part, which blocks the thread, short. */
-const MAX_PART_RECORD_COUNT = 500;
+/** About as many as fit a link, so that a part is seldom compressed twice. */
+const MAX_PART_RECORD_COUNT = 400;
 
 /** Returns null when `records` exceed a limit of a link. */
 function encodeRecords(records: SharedRecords): string | null {
