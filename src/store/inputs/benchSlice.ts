@@ -19,7 +19,7 @@ interface BenchState {
   /** A gallery entry is here only once it has been changed. */
   benchesById: Record<string, Bench>;
   hasUnsavedLoadedBench: boolean;
-  /** A loaded Bench that waits for consent, because it would replace unsaved changes. */
+  /** A loaded Bench that awaits confirmation, because it would replace unsaved changes. */
   pendingBench: Bench | null;
   isSnapping: boolean;
 }

@@ -3,6 +3,7 @@ import type { Sequence, SequenceStep, Setup } from '../../types/records';
 import { INITIAL_DATA } from '../../utils/records/collections';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
 import { appendStep } from '../../utils/records/sequences';
+import { upsertRecord } from './upsertRecord';
 
 /** `id` is the ID of the sequence. */
 type StepAction<Fields> = PayloadAction<{ id: string } & Fields>;
@@ -23,14 +24,9 @@ export const sequencesSlice = createSlice({
   name: 'sequences',
   initialState: INITIAL_DATA.sequences,
   reducers: {
-    /** Replaces the sequence with the same ID, or adds one. */
+    
     sequenceSaved(state, { payload }: PayloadAction<Sequence>) {
-      const index = state.findIndex(sequence => sequence.id === payload.id);
-      if (index === -1) {
-        state.unshift(payload);
-      } else {
-        state[index] = payload;
-      }
+      return upsertRecord(state, payload);
     },
     sequenceDeleted(state, { payload: sequenceId }: PayloadAction<string>) {
       return state.filter(sequence => sequence.id !== sequenceId);

@@ -1,19 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Setup } from '../../types/records';
 import { INITIAL_DATA } from '../../utils/records/collections';
+import { upsertRecord } from './upsertRecord';
 
 /** The saved set-ups, newest first. */
 export const setupsSlice = createSlice({
   name: 'setups',
   initialState: INITIAL_DATA.setups,
   reducers: {
-    /** Replaces the set-up with the same ID, or adds one. */
+    
     setupSaved(state, { payload }: PayloadAction<Setup>) {
-      const index = state.findIndex(setup => setup.id === payload.id);
-      if (index === -1) {
-        return [payload, ...state];
-      }
-      state[index] = payload;
+      return upsertRecord(state, payload);
     },
     setupDeleted(state, { payload: setupId }: PayloadAction<string>) {
       return state.filter(setup => setup.id !== setupId);

@@ -33,8 +33,8 @@ export function createIndexMedium(refractiveIndex: number): Medium {
   };
 }
 
-/** Returns false when `material` has been edited since `medium` copied its figures. */
-export function hasMaterialFigures(medium: MediumSnapshot, material: Material): boolean {
+/** Returns false when `material` has been edited since `medium` copied its index and Cauchy B. */
+export function hasMaterialDispersion(medium: MediumSnapshot, material: Material): boolean {
   return medium.refractiveIndex === material.nD && medium.cauchyB === material.cauchyB;
 }
 

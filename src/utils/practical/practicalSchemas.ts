@@ -13,7 +13,7 @@ import { MAX_READING_COUNT, RESOLUTIONS_DEG } from './practicals';
 
 const angleTextSchema = v.pipe(v.string(), v.maxLength(MAX_NUMBER_TEXT_LENGTH));
 
-export const readingsSchema: Schema<Reading[]> = v.pipe(
+const readingsSchema: Schema<Reading[]> = v.pipe(
   v.array(
     v.object({
       incidenceText: angleTextSchema,

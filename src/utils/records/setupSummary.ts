@@ -1,7 +1,7 @@
 import type { Medium } from '../../types/material';
 import type { AnglePrecision } from '../../types/records';
 import type { Simulation } from '../../types/simulation';
-import { getMediumLabel, hasMaterialFigures } from '../materials/media';
+import { getMediumLabel, hasMaterialDispersion } from '../materials/media';
 import { getDefinition } from '../simulations/registry/simulations';
 import { formatIndex } from '../text/formatting';
 import { expandUnits } from '../text/speech';
@@ -13,14 +13,14 @@ const MEDIA_SEPARATOR = ' → ';
 /** Why a material is not in the library. */
 type Absence = 'removed' | 'not loaded';
 
-/** Adds the saved index and a mark when the material no longer has the saved figures. */
+/** Adds the saved index and a mark when the material no longer has the saved values. */
 function summarizeMedium(medium: Medium, materialsById: MaterialsById, absence: Absence): string {
   const label = getMediumLabel(medium);
   if (medium.materialId === null) {
     return label;
   }
   const material = materialsById.get(medium.materialId);
-  if (material !== undefined && hasMaterialFigures(medium, material)) {
+  if (material !== undefined && hasMaterialDispersion(medium, material)) {
     return label;
   }
   const mark = `(material ${material === undefined ? absence : 'changed'})`;

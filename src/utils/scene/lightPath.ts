@@ -35,7 +35,7 @@ function getOutgoingIndex(hit: RayHit | undefined): number {
   return hit.kind === 'refracted' ? hit.transmittedIndex : hit.incidentIndex;
 }
 
-/** Offers `trace`, which is in canvas coordinates, to the instruments. It draws nothing. */
+/** Converts `trace`, which is in canvas coordinates, to the path that the instruments read. */
 export function createLightPath(
   source: Point,
   trace: RayTrace,

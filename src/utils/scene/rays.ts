@@ -3,7 +3,7 @@ import type { ScenePart, SceneRay } from '../../types/scene';
 import { crossesRectangle } from '../math/rectangles';
 import { computeDistance, movePoint } from '../math/vectors';
 import { computeDiagonal, getCanvasArea } from './viewport';
-import { RAY_COLOR } from '../optics/spectrum';
+import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import type { Ray } from '../optics/surfaces';
 import type { RayTrace } from '../optics/traceRay';
 import { computeEdgeDistance } from './canvasLayout';
@@ -19,6 +19,7 @@ interface RayStyle extends Pick<SceneRay, 'color' | 'brightness' | 'isThin' | 'a
 }
 
 export const DEFAULT_RAY_STYLE: RayStyle = { color: RAY_COLOR, brightness: 1, hasArrow: true };
+export const WHITE_RAY_STYLE: RayStyle = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
 export const NO_ARROW_STYLE: RayStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
 function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolean {
@@ -64,8 +65,8 @@ export function drawOutgoingRay(
 }
 
 /**
- * Draws all of `trace`, which is in canvas coordinates and starts at `source`, and offers it to the
- * instruments. Everything after the main hit is an answer.
+ * Draws all of `trace`, which is in canvas coordinates and starts at `source`, with its
+ * `lightPath`. Everything after the main hit is an answer.
  */
 export function drawTrace(
   id: string,

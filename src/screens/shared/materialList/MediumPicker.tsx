@@ -8,7 +8,7 @@ import type { Medium } from '../../../types/material';
 import {
   createMaterialMedium,
   getMediumName,
-  hasMaterialFigures,
+  hasMaterialDispersion,
   isInfrared,
 } from '../../../utils/materials/media';
 import { formatIndex } from '../../../utils/text/formatting';
@@ -30,12 +30,12 @@ interface MediumPickerProps extends PickOptions {
   testID?: string;
 }
 
-/** Returns the current figures of `medium`'s material if it has been edited, and otherwise null. */
+/** Returns the current values of `medium`'s material if it has been edited, and otherwise null. */
 function useUpdatedMedium(medium: Medium): Medium | null {
   const material = useAppSelector(state =>
     selectCustomMaterials(state).find(({ id }) => id === medium.materialId),
   );
-  return material === undefined || hasMaterialFigures(medium, material)
+  return material === undefined || hasMaterialDispersion(medium, material)
     ? null
     : createMaterialMedium(material);
 }
@@ -48,7 +48,7 @@ function formatUpdateLabel(medium: Medium, { refractiveIndex }: Medium): string 
 
 /**
  * A button that shows `medium`, and the list of materials that it opens. After an edit of the
- * material, `medium` keeps its figures until the user updates it.
+ * material, `medium` keeps its values until the user updates it.
  */
 export function MediumPicker({
   label,

@@ -63,7 +63,7 @@ export function describeImage({ image }: ImageModel): string {
   return `The image is ${nature}, ${formatDistance(Math.abs(image.imageDistance))} ${side} the lens.`;
 }
 
-export function describeScreenPicture(
+function describeScreenPicture(
   { isSharp, distanceCm }: ScreenPicture,
   { image }: ImageModel,
 ): string {

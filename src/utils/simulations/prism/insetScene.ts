@@ -14,7 +14,7 @@ import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { drawPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { estimateLabelSize } from '../../scene/labelSize';
-import { DEFAULT_RAY_STYLE, drawGlow, drawRayPath } from '../../scene/rays';
+import { drawGlow, drawRayPath, WHITE_RAY_STYLE } from '../../scene/rays';
 import { mixColors } from '../../math/colors';
 import { hasCoincidentColors } from './exitRays';
 
@@ -24,7 +24,7 @@ const MAGNIFICATIONS = [10, 3];
 const MAX_MAGNIFIED_SPREAD_DEG = 50;
 /** The exit face leans by this fraction of the inset's height. */
 const FACE_SLOPE = 0.22;
-const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
+
 
 // These lengths are multiples of the label font size.
 const PADDING_EM = 1.4;

@@ -4,20 +4,14 @@ import { computeAngleBetween, movePoint, rotateVector } from '../../math/vectors
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace, type Projection } from '../../scene/projection';
-import {
-  DEFAULT_RAY_STYLE,
-  drawGlow,
-  drawOutgoingRay,
-  drawRayPath,
-  getHitPoints,
-} from '../../scene/rays';
+import { drawGlow, drawOutgoingRay, drawRayPath, getHitPoints, WHITE_RAY_STYLE } from '../../scene/rays';
 import { markAnswer } from '../../scene/answers';
 import { drawSpectrum } from '../../scene/spectrum';
 import { computeDiagonal } from '../../scene/viewport';
 import type { RaindropModel } from './raindropModel';
 import { drawSpectrumInset } from './spectrumInset';
 
-const WHITE_RAY_STYLE = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
+
 const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
 /** This light is not part of the rainbow, so it is drawn fainter than it is. */
 const TRANSMITTED_RAY_STYLE = { ...THIN_RAY_STYLE, brightness: 0.2 };
