@@ -8,7 +8,6 @@ export const practicalsSlice = createSlice({
   name: 'practicals',
   initialState: INITIAL_DATA.practicals,
   reducers: {
-    
     practicalSaved(state, { payload }: PayloadAction<Practical>) {
       return upsertRecord(state, payload);
     },

@@ -24,7 +24,6 @@ export const sequencesSlice = createSlice({
   name: 'sequences',
   initialState: INITIAL_DATA.sequences,
   reducers: {
-    
     sequenceSaved(state, { payload }: PayloadAction<Sequence>) {
       return upsertRecord(state, payload);
     },

@@ -8,7 +8,6 @@ export const setupsSlice = createSlice({
   name: 'setups',
   initialState: INITIAL_DATA.setups,
   reducers: {
-    
     setupSaved(state, { payload }: PayloadAction<Setup>) {
       return upsertRecord(state, payload);
     },

@@ -3,7 +3,7 @@ import type { Point } from '../../../src/types/geometry';
 import type { WaveTrain } from '../../../src/types/instruments';
 import { indexArbitrary } from '../../support/arbitraries';
 import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
-import { traceExperiment } from '../experiments/support';
+import { traceExperiment } from '../simulations/experiments/support';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));

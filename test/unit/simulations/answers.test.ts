@@ -7,8 +7,8 @@ import { mapValues } from '../../../src/utils/math/collections';
 import { measureSegment } from '../../../src/utils/math/vectors';
 import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
 import { SIMULATIONS } from '../../../src/utils/simulations/registry/simulations';
-import { generateInputs } from '../experiments/arbitraries';
-import { PHONE_VIEWPORT } from '../experiments/support';
+import { generateInputs } from './experiments/arbitraries';
+import { PHONE_VIEWPORT } from './experiments/support';
 
 const HIDING_MODES = ['rays', 'question'] as const;
 const PROPERTY_OPTIONS = { numRuns: 25 };

@@ -3,7 +3,7 @@ import { boundarySimulation } from '../../../src/utils/simulations/boundary/boun
 import * as defaultMedia from '../../../src/utils/simulations/definition/defaultMedia';
 import { isControlActive } from '../../../src/utils/simulations/definition/inputs';
 import { SIMULATIONS, traceSimulation } from '../../../src/utils/simulations/registry/simulations';
-import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../experiments/support';
+import { getReadouts, PHONE_VIEWPORT, traceExperiment } from './experiments/support';
 
 test.each(Object.values(defaultMedia))('the default medium $name equals its material', medium => {
   expect(medium).toEqual(getBuiltInMedium(String(medium.materialId)));

@@ -25,7 +25,6 @@ const MAX_MAGNIFIED_SPREAD_DEG = 50;
 /** The exit face leans by this fraction of the inset's height. */
 const FACE_SLOPE = 0.22;
 
-
 // These lengths are multiples of the label font size.
 const PADDING_EM = 1.4;
 const FAN_OFFSET_EM = 0.4;

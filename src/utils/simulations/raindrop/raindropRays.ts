@@ -4,13 +4,18 @@ import { computeAngleBetween, movePoint, rotateVector } from '../../math/vectors
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace, type Projection } from '../../scene/projection';
-import { drawGlow, drawOutgoingRay, drawRayPath, getHitPoints, WHITE_RAY_STYLE } from '../../scene/rays';
+import {
+  drawGlow,
+  drawOutgoingRay,
+  drawRayPath,
+  getHitPoints,
+  WHITE_RAY_STYLE,
+} from '../../scene/rays';
 import { markAnswer } from '../../scene/answers';
 import { drawSpectrum } from '../../scene/spectrum';
 import { computeDiagonal } from '../../scene/viewport';
 import type { RaindropModel } from './raindropModel';
 import { drawSpectrumInset } from './spectrumInset';
-
 
 const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
 /** This light is not part of the rainbow, so it is drawn fainter than it is. */

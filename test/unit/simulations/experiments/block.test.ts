@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { traceBlock } from '../../../../src/utils/simulations/block/blockModel';
+import { AIR } from '../../../../src/utils/simulations/definition/defaultMedia';
+import { ANY_MEDIUM, generateValue } from './arbitraries';
+import { buildPhoneScene, getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
+
+test('a 10 cm block of index 1.5 shifts a ray at 45° by 3.29 cm', () => {
+  const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 10 }, { block: 1.5 });
+
+  expect(readouts.shift).toBe('3.29 cm');
+});
+
+test('a ray at 40° crosses index 1.52 at 25.0° and enters water at 28.8°', () => {
+  const readouts = getReadouts('block', { incidenceDeg: 40 }, { block: 1.52, below: 1.333 });
+
+  expect(readouts).toMatchObject({
+    'inside-angle': '25.0°',
+    'exit-angle': '28.8°',
+    deviation: '11.2°',
+  });
+});
+
+test('the shift in air equals t sin(θ1 − θ2) / cos θ2', () => {
+  fc.assert(
+    fc.property(generateValue({ min: 0, max: 89.9 }), ANY_MEDIUM, (incidenceDeg, block) => {
+      const theta1 = incidenceDeg * RADIANS_PER_DEGREE;
+      const theta2 = Math.asin(Math.sin(theta1) / block.refractiveIndex);
+      const expectedShiftCm = (7 * Math.sin(theta1 - theta2)) / Math.cos(theta2);
+
+      const { exit } = traceBlock({
+        values: { incidenceDeg, thicknessCm: 7 },
+        media: { above: AIR, block, below: AIR },
+      });
+
+      expect(exit).toMatchObject({ kind: 'parallel', shiftCm: expect.closeTo(expectedShiftCm, 6) });
+    }),
+  );
+});
+
+test('a thickness beyond the slider’s range is used as given', () => {
+  const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 1000 }, { block: 1.5 });
+
+  expect(readouts.shift).toBe('329.14 cm');
+});
+
+test('a shift under 0.1 cm keeps two significant figures', () => {
+  const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 0.01 }, { block: 1.5 });
+
+  expect(readouts.shift).toBe('0.0033 cm');
+});
+
+test('total internal reflection at the top face leaves no angles', () => {
+  const readouts = getReadouts('block', { incidenceDeg: 60 }, { above: 2, block: 1.5 });
+
+  expect(readouts).toMatchObject({
+    'inside-angle': 'None',
+    'exit-angle': 'None',
+    shift: 'No exit',
+  });
+});
+
+test('total internal reflection at the bottom face is described', () => {
+  const result = traceExperiment('block', { incidenceDeg: 60 }, { above: 1.333 });
+
+  expect(result.describeScene()).toMatch(/does not leave through the bottom face/);
+});
+
+test('the reflection from the bottom face leaves the top face at the angle of incidence', () => {
+  const { rays } = buildPhoneScene('block', { incidenceDeg: 30, showPartialReflection: true });
+
+  const { start, end } = rays.filter(ray => ray.id.startsWith('reflection1')).at(-1)!;
+
+  expect(Math.atan2(end.x - start.x, start.y - end.y) / RADIANS_PER_DEGREE).toBeCloseTo(30, 6);
+});
