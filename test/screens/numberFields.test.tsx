@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { focusField } from '../support/keyboard';
 import { renderApp } from '../support/renderApp';
@@ -38,6 +39,14 @@ test('loading a set-up with the current angle discards rejected text', async () 
   await pressButton(/^Same angle/);
 
   expect(screen.getByTestId(ANGLE_INPUT)).toHaveDisplayValue('45.0°');
+});
+
+test('only iOS needs a command to select the value of a slider when its field gets the focus', async () => {
+  const expectedRanges = Platform.OS === 'ios' ? [[0, '45.0°'.length]] : [];
+
+  await focusField(ANGLE_INPUT);
+
+  expect(jest.mocked(TextInput.prototype.setSelection).mock.calls).toEqual(expectedRanges);
 });
 
 describe('the key row', () => {

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import { TextInput } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -7,6 +8,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's mock of TextInput lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 jest.useFakeTimers();
 

@@ -39,8 +39,8 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const { scheme, colors } = useTheme();
-  const keyRowProps = useKeyRowInput(inputProps, onNext);
   const inputRef = useRef<TextInput>(null);
+  const keyRowProps = useKeyRowInput(inputRef, inputProps, onNext);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   // The native `autoFocus` acts before a sheet's window has focus, so Android opens no keyboard.

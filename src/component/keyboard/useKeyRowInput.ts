@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import type { Dispatch, SetStateAction } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { Dispatch, RefObject, SetStateAction } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 /** The focused input, as the key row operates it. */
@@ -18,8 +18,12 @@ export const KeyRowTargetContext = createContext<Dispatch<SetStateAction<KeyRowT
 type Selection = Required<NonNullable<TextInputProps['selection']>>;
 
 /** Returns the props that make an input the key row's target while it has the focus. */
-export function useKeyRowInput(inputProps: TextInputProps, onNext: () => void): TextInputProps {
-  const { value = '', keyboardType, onChangeText, onFocus, onBlur } = inputProps;
+export function useKeyRowInput(
+  inputRef: RefObject<TextInput | null>,
+  inputProps: TextInputProps,
+  onNext: () => void,
+): TextInputProps {
+  const { value = '', keyboardType, selectTextOnFocus, onChangeText, onFocus, onBlur } = inputProps;
   const setTarget = useContext(KeyRowTargetContext);
   const [isFocused, setIsFocused] = useState(false);
   const selectionRef = useRef<Selection>(null);
@@ -53,6 +57,11 @@ export function useKeyRowInput(inputProps: TextInputProps, onNext: () => void): 
       setControlledSelection(undefined);
     },
     onFocus: event => {
+      // iOS applies `selectTextOnFocus` only in its `focus` command, which Next does not use.
+      if (selectTextOnFocus && Platform.OS === 'ios') {
+        selectionRef.current = { start: 0, end: value.length };
+        inputRef.current?.setSelection(0, value.length);
+      }
       setIsFocused(true);
       onFocus?.(event);
     },
