@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
+import { AppList } from '../../component/layout/AppList';
 import { SPACING } from '../../component/theme/tokens';
 import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
@@ -34,7 +34,7 @@ export function FactsSection(): ReactElement {
         ))}
       </ScrollView>
       {/* The key returns the list to its top when the filter changes. */}
-      <FlashList
+      <AppList
         key={selectedFilter}
         data={facts}
         keyExtractor={fact => fact.id}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../component/layout/AppList';
 import { Divider } from '../../component/layout/Divider';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import { SPACING } from '../../component/theme/tokens';
@@ -50,7 +50,7 @@ export function LessonsSection({ onPractice }: { onPractice(): void }): ReactEle
   );
 
   return (
-    <FlashList
+    <AppList
       data={entries}
       keyExtractor={({ lesson }) => lesson.id}
       renderItem={({ item }) => <LessonRow {...item} onOpen={openLesson} />}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { PillButton } from '../../component/controls/PillButton';
+import { AppList } from '../../component/layout/AppList';
 import { EmptyState } from '../../component/layout/EmptyState';
 import { Screen } from '../../component/layout/Screen';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
@@ -80,7 +80,7 @@ export function PracticalListScreen({
       onBack={navigation.goBack}
     >
       <View style={styles.column}>
-        <FlashList
+        <AppList
           data={practicals}
           keyExtractor={practical => practical.id}
           renderItem={({ item }) => (

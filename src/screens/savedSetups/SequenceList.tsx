@@ -1,7 +1,8 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
+import { AppList } from '../../component/layout/AppList';
 import { Divider } from '../../component/layout/Divider';
 import { Notice } from '../../component/text/Notice';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
@@ -48,7 +49,7 @@ export function SequenceList({ renderRow, onCreate }: SequenceListProps): ReactE
   );
   return (
     <View style={styles.column}>
-      <FlashList
+      <AppList
         data={sequences}
         keyExtractor={sequence => sequence.id}
         renderItem={renderRow}

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../../component/layout/AppList';
 import { Divider } from '../../../component/layout/Divider';
 import { ScrollPage } from '../../../component/layout/ScrollPage';
 import { AppText } from '../../../component/text/AppText';
@@ -15,9 +16,6 @@ import { StorageStatusCard } from '../../shared/storage/StorageStatusCard';
 import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
-
-/** Anchoring the rows would move the fields whenever the solution changes its height. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** FlashList draws a window of rows and twice this distance, even while the form fills the window. */
 const DRAW_DISTANCE = 60;
@@ -46,14 +44,13 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
 
   const isEmpty = rows.length === 0;
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ScrollPage}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}
       // An element, not an inline component, which would remount the form and lose its focus.

@@ -1,16 +1,15 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { AppList } from '../../../component/layout/AppList';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Material, MaterialCategory } from '../../../types/material';
 import { EmptyMaterialList } from './EmptyMaterialList';
 import { SortBar } from './SortBar';
 import type { MaterialSearch } from './useMaterialSearch';
 
-/** FlashList otherwise follows the first visible row to its position among the new results. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 /** A keystroke also redraws the rows beyond the screen, so their number is kept small. */
 const DRAW_DISTANCE = 100;
 
@@ -50,14 +49,12 @@ export const SearchResults = memo(function SearchResults({
   // In landscape the keyboard leaves space for about one row, which the best match needs.
   const hasSortBar = results.length > 0 && !(isShort && isKeyboardVisible);
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={results}
       renderItem={renderRow}
       keyExtractor={getMaterialId}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>

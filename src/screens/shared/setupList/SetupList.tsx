@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   memo,
   useCallback,
@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../component/controls/SearchField';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
 import { useDeferredText } from '../../../component/hooks/useDeferredText';
+import { AppList } from '../../../component/layout/AppList';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMaterialsById } from '../../../store/materialSelectors';
@@ -21,9 +22,6 @@ import { searchSetups } from '../../../utils/records/searchSetups';
 import { formatCount } from '../../../utils/text/text';
 import { StorageStatusCard } from '../storage/StorageStatusCard';
 import { EmptyList } from './EmptyList';
-
-/** FlashList would otherwise scroll to follow a row whose index a search has changed. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface SetupListProps {
   renderRow: ListRenderItem<Setup>;
@@ -52,14 +50,12 @@ const SetupResults = memo(function SetupResults({
   }, [text]);
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={results}
       keyExtractor={setup => setup.id}
       renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={<StorageStatusCard collectionName="setups" />}
       ListEmptyComponent={
         <EmptyList
