@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { announceMessage } from '../../component/hooks/useAnnouncement';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { Notice } from '../../component/text/Notice';
 import { SectionHeading } from '../../component/text/SectionHeading';
@@ -38,7 +39,7 @@ export function StepList({
 
   const moveStep = useLatestCallback((step: SequenceStep, toIndex: number) => {
     dispatch(stepMoved({ id, stepId: step.id, toIndex }));
-    AccessibilityInfo.announceForAccessibility(`${step.name} is now step ${toIndex + 1}`);
+    announceMessage(`${step.name} is now step ${toIndex + 1}`);
   });
 
   return (

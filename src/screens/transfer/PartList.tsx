@@ -7,7 +7,7 @@ import { Notice } from '../../component/text/Notice';
 import { formatLinkMessage } from '../../utils/sharing/sharedRecords';
 import { useSendText } from '../shared/sharing/useSendText';
 
-/** One row for each of the numbered `links`, which is ticked once it has been sent. */
+/** One row for each of the numbered `links`, which is marked once it has been sent. */
 export function PartList({ links }: { links: string[] }): ReactElement {
   const { sendText, error } = useSendText();
   const [sentLinks, setSentLinks] = useState<string[]>([]);

@@ -20,3 +20,12 @@ export function mapValues<Input, Output>(
     Object.entries(record).map(([key, value]) => [key, convertValue(value, key)]),
   );
 }
+
+/** Returns the lowest positive integer that is not in `usedIds`. */
+export function findUnusedId(usedIds: readonly number[]): number {
+  let id = 1;
+  while (usedIds.includes(id)) {
+    id += 1;
+  }
+  return id;
+}

@@ -1,5 +1,6 @@
 import type { Sequence, SequenceStep, Setup } from '../../types/records';
 import type { AnswerMode } from '../../types/scene';
+import { findUnusedId } from '../math/collections';
 import { countCodePoints } from '../text/text';
 import { MAX_CAPTION_LENGTH } from './recordLimits';
 import { hideSetupAnswers } from './setupState';
@@ -13,21 +14,13 @@ export function isValidCaption(caption: string): boolean {
   return countCodePoints(caption) <= MAX_CAPTION_LENGTH && caption === normalizeCaption(caption);
 }
 
-/** Returns the lowest unused ID. A UUID for each step would make a QR code much denser. */
-function findUnusedId(steps: SequenceStep[]): number {
-  const usedIds = new Set(steps.map(step => step.id));
-  let id = 1;
-  while (usedIds.has(id)) {
-    id += 1;
-  }
-  return id;
-}
-
 /** Returns `steps` followed by a copy of `setup`. */
 export function appendStep(steps: SequenceStep[], setup: Setup): SequenceStep[] {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Omits the set-up's identity.
   const { id, createdAt, name, ...state } = setup;
-  return [...steps, { id: findUnusedId(steps), name, caption: '', setup: state }];
+  // A UUID for each step would make a QR code much denser.
+  const stepId = findUnusedId(steps.map(step => step.id));
+  return [...steps, { id: stepId, name, caption: '', setup: state }];
 }
 
 /** Makes every step hide at least what `answerMode` hides. */

@@ -188,7 +188,7 @@ describe('a solved index', () => {
   });
 });
 
-test('θ1 for θ2 = 90° is labelled as the critical angle', async () => {
+test('θ1 for θ2 = 90° is labeled as the critical angle', async () => {
   await selectUnknown('theta1');
   await fillFields({ n1: '1.5', n2: '1', theta2: '90' });
 

@@ -39,7 +39,7 @@ describe('the toast of total internal reflection', () => {
     expect(getAnnouncements()).not.toContain('Total internal reflection');
   });
 
-  test('goes as soon as the result is valid', async () => {
+  test('is hidden as soon as the result is valid', async () => {
     await fillFields({ entryDeg: '4' });
     fireEvent.changeText(getField('entryDeg'), '45');
     await advanceTime(0);

@@ -26,7 +26,7 @@ describe('after an edit of the Lab’s material', () => {
     await openTab('Lab');
   });
 
-  test('the picker says that it changed and does not tick it', async () => {
+  test('the picker says that it changed and does not mark it as selected', async () => {
     await pressButton('Bottom (changed): Test resin');
     await typeText('materials-search', 'test resin');
 

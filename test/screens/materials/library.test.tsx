@@ -98,7 +98,7 @@ describe('the Materials tab', () => {
 describe('the detail screen', () => {
   beforeEach(() => openTab('Materials'));
 
-  test('gives the figures of diamond', async () => {
+  test('gives the values of diamond', async () => {
     await openDetail('diamond');
 
     expect(screen.getByTestId('material-index')).toHaveTextContent('2.417');

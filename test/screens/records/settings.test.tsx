@@ -108,7 +108,7 @@ describe('Delete all my data', () => {
     expect(storage.entries.size).toBe(0);
   });
 
-  test('deletes nothing when cancelled', async () => {
+  test('deletes nothing when canceled', async () => {
     await openSettings();
     await pressButton('Delete all my data');
     await pressButton('Cancel');

@@ -43,7 +43,7 @@ describe('when writes fail', () => {
     expect(getAnnouncements()).not.toContain('Set-up saved');
   });
 
-  test('a cancelled save is never stored', async () => {
+  test('a canceled save is never stored', async () => {
     await saveSetup('Demo 2');
     await pressButton('Cancel');
 
@@ -76,7 +76,7 @@ describe('when writes fail', () => {
     expect(getStoredNames(storage)).toEqual(['Demo 2', 'Demo 1']);
   });
 
-  test('a cancelled rename is never stored', async () => {
+  test('a canceled rename is never stored', async () => {
     await pressButton('Saved set-ups');
     await pressButton('Options for Demo 1');
     await pressButton('Rename');

@@ -45,7 +45,7 @@ describe('at the critical angle', () => {
     expect(getNotations(solution)[1]).toContain('= 1.0001 > 1');
   });
 
-  test('θ1 for θ2 = 90° is labelled as the critical angle', () => {
+  test('θ1 for θ2 = 90° is labeled as the critical angle', () => {
     expect(solveProblem('snell', 'theta1', { n1: 1.5, n2: 1, theta2: 90 })).toMatchObject({
       resultName: 'critical angle',
       results: { theta1: expect.closeTo(41.81, 2) },

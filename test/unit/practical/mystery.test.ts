@@ -79,7 +79,7 @@ describe('the feedback for an index of 1.5', () => {
     expect(gradeAnswer(answer, pairsText).message).toContain(expectedText);
   });
 
-  test('does not blame the calculation for a misread angle', () => {
+  test('does not attribute a misread angle to the calculation', () => {
     expect(gradeAnswer(1.19, '50:40').message).not.toMatch(/divide/i);
   });
 });

@@ -125,14 +125,14 @@ test('no code is found in plain words', () => {
 });
 
 describe('a Mystery seed', () => {
-  test('gives back every built-in material', () => {
+  test('round-trips every built-in material', () => {
     const media = BUILT_IN_MATERIALS.map(createMaterialMedium);
     const seeds = media.map(medium => createMysterySeed(medium, BUILT_IN_MATERIALS, 0.99));
 
     expect(seeds.map(seed => getMysteryMedium(seed, BUILT_IN_MATERIALS))).toEqual(media);
   });
 
-  test.each([1, 1.457, 5])('gives back an entered index of %d', refractiveIndex => {
+  test.each([1, 1.457, 5])('round-trips an entered index of %d', refractiveIndex => {
     const seed = createMysterySeed(createIndexMedium(refractiveIndex), BUILT_IN_MATERIALS, 0.99);
 
     expect(getMysteryMedium(seed, BUILT_IN_MATERIALS).refractiveIndex).toBe(refractiveIndex);

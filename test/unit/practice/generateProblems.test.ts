@@ -39,7 +39,7 @@ describe('600 numeric problems', () => {
     ).toEqual([]);
   });
 
-  test('give the answer away in no hint or mistake', () => {
+  test('reveal the answer in no hint or mistake', () => {
     expect(
       findViolations(problems, ({ hint, mistakes, answerText }) =>
         [hint, ...mistakes.map(mistake => mistake.message)].every(

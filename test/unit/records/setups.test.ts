@@ -53,7 +53,7 @@ test.each([
 test.each([
   ['deleted', indexMaterials()],
   ['edited', indexMaterials({ ...RESIN, nD: 1.7, cauchyB: 0.01 })],
-])('restores the saved figures of a material that was %s', (_description, materialsById) => {
+])('restores the saved values of a material that was %s', (_description, materialsById) => {
   expect(restoreSimulation(createSetupState(RESIN_OVER_AIR), materialsById)).toEqual(
     RESIN_OVER_AIR,
   );

@@ -125,7 +125,7 @@ test('a restart at any step loses no acknowledged record and restores no deleted
   await fc.assert(property, { numRuns: SEQUENCE_COUNT });
 });
 
-test('recovered storage holds every save that was not cancelled or deleted', async () => {
+test('recovered storage holds every save that was not canceled or deleted', async () => {
   const property = fc.asyncProperty(sequences, async sequence => {
     const runner = new SequenceRunner();
     for (const [stepIndex, step] of sequence.entries()) {

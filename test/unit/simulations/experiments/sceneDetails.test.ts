@@ -3,7 +3,7 @@ import { createViewport } from '../../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../../support/sceneElements';
 import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
 
-test('the real depth is labelled at the level of the coin', () => {
+test('the real depth is labeled at the level of the coin', () => {
   const { labels, markers } = buildPhoneScene('depth', { depthCm: 60, viewingDeg: 0 });
 
   const { frame } = getSceneElement(labels, 'coin-depth');
