@@ -45,7 +45,7 @@ export function MediumButton({
       {!isNarrow && !isShort && <ColorDot color={getCategoryColor(category)} />}
       <View style={styles.text}>
         <View style={actionLabel === undefined && styles.wideLabel}>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
         </View>

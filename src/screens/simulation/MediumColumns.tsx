@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftValues } from '../../component/hooks/useDraft';
+import { useDraftSelector, useDraftValues } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Columns } from '../../component/layout/Columns';
 import { ReadoutRow } from '../../component/readouts/ReadoutRow';
 import type { MediumControl } from '../../types/simulationControls';
+import { formatIndex } from '../../utils/text/formatting';
 import { MediumPicker } from '../shared/materialList/MediumPicker';
 import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
 
@@ -36,20 +37,27 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
   const medium = draft.committedValues.inputs.media[key];
   const defaultMedium = createSimulation().inputs.media[key];
   const isDefault = medium?.refractiveIndex === defaultMedium?.refractiveIndex;
+  const hasSlider = sliders.some(slider => slider.key === key);
+  const hasReadouts = draft.committedValues.readouts.some(readout => readout.mediumKey === key);
+  const isIndexShown = hasSlider || hasReadouts || medium?.name === null;
+  // The traced index follows a drag of the wavelength.
+  const pickerIndex = useDraftSelector(draft, ({ tracedMedia }) =>
+    isIndexShown ? undefined : tracedMedia[key]?.refractiveIndex,
+  );
   if (medium === undefined || (isHiddenAtDefault && isDefault)) {
     return null;
   }
   // Where a slider sets the index, a material is an optional way to fill that slider in.
-  const pickerProps = sliders.some(slider => slider.key === key)
+  const pickerProps = hasSlider
     ? {
         label: hasLargeText ? 'Use material' : label,
         actionLabel: hasLargeText ? undefined : 'Use material',
         mediumName: medium.name ?? 'Index set by hand',
       }
-    : { label, allowsEnteredIndex: true };
+    : { label: pickerIndex === undefined ? label : `${label}, n = ${formatIndex(pickerIndex)}`, allowsEnteredIndex: true };
 
   return (
-    <View style={styles.column}>
+    <View style={isHiddenAtDefault && styles.ownRow}>
       <MediumPicker
         {...pickerProps}
         sheetTitle={sheetTitle}
@@ -58,9 +66,9 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
         testID={`${testIDPrefix}-${key}-picker`}
         onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
       />
-      <View>
+      {hasReadouts && <View style={styles.readouts}>
         <MediumReadouts draft={draft} control={control} isCompact={isSmall || isShort} />
-      </View>
+      </View>}
     </View>
   );
 }
@@ -84,5 +92,6 @@ export function MediumColumns({ draft }: SimulationDraftProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 2, paddingBottom: 2 },
+  ownRow: { marginBottom: 6 },
+  readouts: { padding: 2 },
 });

@@ -34,14 +34,13 @@ function Results({
 export function ReadoutCard({ draft }: SimulationDraftProps): ReactElement {
   const styles = useStyles();
   const { isNarrow, isShort } = useWindowLayout();
+  const hasMediumRows = draft.committedValues.readouts.some(({ mediumKey }) => mediumKey !== undefined);
   // Where the main result is a row under a medium, the other results are no larger than that row.
-  const isCompact =
-    isNarrow || isShort || draft.committedValues.readouts.some(readout => readout.isPrimary);
-  const hasMedia = draft.definition.mediumControls.length > 0;
+  const isCompact = isNarrow || isShort || hasMediumRows;
   return (
     <Card padding="rows" style={styles.card}>
       <MediumColumns draft={draft} />
-      <View style={[styles.results, hasMedia && styles.divided, !isCompact && styles.padded]}>
+      <View style={[styles.results, hasMediumRows ? styles.divided : styles.padded]}>
         <Results draft={draft} isCompact={isCompact} />
         <ActionLinks draft={draft} />
       </View>
@@ -60,6 +59,6 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
     marginHorizontal: 6,
   },
-  padded: { paddingVertical: SPACING.xs },
+  padded: { paddingVertical: SPACING.sm },
   divided: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -11,6 +11,8 @@ import { getHiddenAnswersHint } from '../../utils/simulations/definition/answers
 import type { SimulationDraftProps } from '../shared/simulation/useSimulationDraft';
 
 const LINE_HEIGHT = 16;
+/** The number of characters that fit one line on any phone. */
+const LINE_LENGTH = 44;
 
 const NOTE_STYLES = {
   suggestion: { icon: 'lightbulb-on-outline', iconColor: 'accentText', textColor: 'textMuted' },
@@ -18,9 +20,10 @@ const NOTE_STYLES = {
   warning: { icon: 'alert-outline', iconColor: 'accentText', textColor: 'text' },
 } as const;
 
-/** Returns the height of two lines, which may be two notes, or of one line without a suggestion. */
+/** Returns the height of two lines, which may be two notes, or of one for a short suggestion. */
 export function computeNotesHeight({ suggestion }: SimulationDefinition): number {
-  return (suggestion === undefined ? 1 : 2) * (LINE_HEIGHT + SPACING.xs) + SPACING.xs;
+  const lineCount = suggestion !== undefined && suggestion.length <= LINE_LENGTH ? 1 : 2;
+  return lineCount * (LINE_HEIGHT + SPACING.xs) + SPACING.xs;
 }
 
 interface NoteProps {

@@ -54,7 +54,7 @@ describe('after a restart', () => {
 
     await loadSetup('Pool');
 
-    expect(screen.getByRole('button', { name: 'Liquid: Water' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Liquid, n = 1.333: Water' })).toBeOnTheScreen();
   });
 
   test('a Prism set-up opens in the Prism', async () => {

@@ -6,7 +6,7 @@ import { Divider } from '../../../component/layout/Divider';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { simulationReset } from '../../../store/inputs/simulationsSlice';
-import { isControlActive } from '../../../utils/simulations/definition/inputs';
+import { PAUSE_TOOL } from '../../../utils/simulations/definition/instrumentTools';
 import { useAppNavigation } from '../useAppNavigation';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
@@ -18,7 +18,7 @@ interface MoreSheetProps extends SimulationDraftProps {
   onClose(): void;
 }
 
-/** A switch for every tool of a simulation, and its less common actions. */
+/** A switch for each instrument, and the less common actions. `ActionLinks` pauses the waves. */
 export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -39,7 +39,7 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
     <Sheet isVisible={isVisible} title="Instruments" onClose={onClose}>
       <View>
         {tools
-          .filter(tool => isControlActive(tool, inputs.values))
+          .filter(tool => tool !== PAUSE_TOOL)
           .map(({ key, icon, label, description }) => (
             <SwitchRow
               key={key}

@@ -1,7 +1,6 @@
 import type { Readout } from '../../../types/simulationResult';
 import { computeFrequency, computeLightSpeed, computeWavelengthInMedium } from '../../optics/waves';
 import {
-  formatAngle,
   formatFixed,
   formatIndex,
   formatInputAngle,
@@ -10,7 +9,7 @@ import {
   SPEED_UNIT,
 } from '../../text/formatting';
 import { hasInfraredMedium } from '../definition/inputs';
-import { createTargetReadout } from '../definition/readouts';
+import { createAngleReadout, createTargetReadout } from '../definition/readouts';
 import type { BoundaryModel } from './boundaryModel';
 
 type Row = Omit<Readout, 'tone'> & Partial<Readout>;
@@ -24,7 +23,7 @@ const SHORT_MARK_LABELS = { critical: 'Critical', Brewster: 'Brewster' };
 function formatSide(
   side: 'top' | 'bottom',
   { values, media }: BoundaryModel,
-  angle: Omit<Row, 'id'>,
+  angle: Row,
   share: Row,
 ): Readout[] {
   const { number, subscript } = SIDES[side];
@@ -37,7 +36,7 @@ function formatSide(
 
   const rows: Row[] = [
     { ...createRow('Index', 'n', formatIndex(refractiveIndex)), id: `n${number}`, isGiven: true },
-    { ...angle, id: `theta${number}`, symbol: `θ${subscript}` },
+    { ...angle, symbol: `θ${subscript}` },
     createRow('Speed', 'v', formatSpeed(computeLightSpeed(refractiveIndex)), SPEED_UNIT),
   ];
   if ((values.showWaves || values.showWavelength) && !hasInfraredMedium(media)) {
@@ -54,20 +53,23 @@ function formatSide(
 export function formatBoundaryReadouts(model: BoundaryModel, precision: number): Readout[] {
   const { incidenceDeg, refraction, reflectance } = model.result;
   const theta1 = formatInputAngle(incidenceDeg, precision);
-  const theta2 =
-    refraction.kind === 'refracted' ? formatAngle(refraction.refractionDeg, precision) : 'None';
+  const theta2 = createAngleReadout(
+    { id: 'theta2', label: 'Angle of refraction', tone: 'refraction', isPrimary: true },
+    refraction.kind === 'refracted' ? refraction.refractionDeg : null,
+    precision,
+  );
   const markLabels = model.marks.length > 1 ? SHORT_MARK_LABELS : MARK_LABELS;
   return [
     ...formatSide(
       'top',
       model,
-      { label: 'Angle of incidence', value: theta1, tone: 'incidence', isGiven: true },
+      { id: 'theta1', label: 'Angle of incidence', value: theta1, tone: 'incidence', isGiven: true },
       { id: 'reflectance', label: 'Reflected', value: formatPercent(reflectance) },
     ),
     ...formatSide(
       'bottom',
       model,
-      { label: 'Angle of refraction', value: theta2, tone: 'refraction', isPrimary: true },
+      theta2,
       { id: 'transmittance', label: 'Transmitted', value: formatPercent(1 - reflectance) },
     ),
     ...model.marks.map(({ name, angleDeg, tone }) => {

@@ -28,6 +28,7 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
     id: 'boundary',
     name: 'Boundary',
     tile: { group: 'Surfaces', summary: 'One surface, two media' },
+    suggestion: 'Swap the media. Can the light always cross?',
     testIDPrefix: 'lab',
     defaultInputs: {
       values: {

@@ -16,7 +16,6 @@ import { createViewport } from '../../scene/viewport';
 import { maskReadouts } from './answers';
 import { applyWavelength } from './inputs';
 import { createNextSurfaceAction, createPauseAction } from './instrumentTools';
-import { createIndexReadout } from './readouts';
 
 /** A scene scales with its canvas, so any size gives the number of hits that are in view. */
 const NOMINAL_VIEWPORT = createViewport({ width: 360, height: 320 }, 'standard');
@@ -39,16 +38,11 @@ export function createResult<Values extends InputValues, MediumKey extends strin
   inputs: SimulationInputs<Values, MediumKey>,
   precision: number,
 ): SimulationResult {
-  const { sliders = [], mediumControls = [] } = config;
+  const { sliders = [] } = config;
   const tracedInputs = applyWavelength(inputs);
   const model = config.traceModel(tracedInputs);
   const showsAnswers = inputs.values.answerMode === 'all';
-  const ownReadouts = config.formatReadouts(model, precision);
-  const indexReadouts = mediumControls
-    .filter(({ key }) => !ownReadouts.some(readout => readout.mediumKey === key))
-    .filter(({ key }) => !sliders.some(slider => slider.key === key))
-    .map(control => createIndexReadout(control, tracedInputs.media[control.key]));
-  const readouts = [...indexReadouts, ...ownReadouts];
+  const readouts = config.formatReadouts(model, precision);
   const notes = config.createNotes?.(model, precision) ?? [];
 
   function buildScene(viewport: Viewport, hasHandle: boolean): Scene {

@@ -1,7 +1,5 @@
-import type { Medium } from '../../../types/material';
-import type { MediumControl } from '../../../types/simulationControls';
 import type { Readout, SimulationNote } from '../../../types/simulationResult';
-import { formatAngle, formatDecimal, formatFixed, formatIndex } from '../../text/formatting';
+import { formatAngle, formatDecimal, formatFixed } from '../../text/formatting';
 import { roundToDecimals, roundToSignificant } from '../../math/rounding';
 
 export const GRAZING_NOTE: SimulationNote = {
@@ -47,17 +45,4 @@ export function createTargetReadout(
     count => roundToDecimals(sliderDeg, count) !== roundToDecimals(targetDeg, count),
   );
   return { ...readout, value: formatAngle(targetDeg, decimalCount ?? precision) };
-}
-
-/** Creates the row under a medium's picker that gives its index. */
-export function createIndexReadout({ key, label }: MediumControl, medium: Medium): Readout {
-  return {
-    id: `${key}-index`,
-    label: `${label}, refractive index`,
-    symbol: 'n',
-    value: formatIndex(medium.refractiveIndex),
-    tone: 'neutral',
-    mediumKey: key,
-    isGiven: true,
-  };
 }

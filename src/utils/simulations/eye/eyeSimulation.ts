@@ -35,7 +35,6 @@ export const eyeSimulation = defineSimulation<EyeValues, never, EyeModel>({
   id: 'eye',
   name: 'Eye',
   tile: { group: 'Lenses', summary: 'Sight and spectacles' },
-  suggestion: 'Change the lens power until the image is on the retina.',
   defaultInputs: {
     values: {
       eyeKind: 'shortSighted',

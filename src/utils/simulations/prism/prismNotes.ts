@@ -5,7 +5,7 @@ import type { SpectralRay } from '../../optics/prismSpectrum';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE } from '../../optics/spectrum';
 import { capitalizeFirstLetter, joinWithAnd } from '../../text/text';
-import { ENTRY_RANGE, type PrismModel } from './prismModel';
+import { DEFAULT_PRISM_INDEX, ENTRY_RANGE, type PrismModel } from './prismModel';
 
 const REFLECTION_CLAUSE = 'reflects inside and does not exit through the second face.';
 const FACE_NAMES: Record<string, string> = { base: 'the base', first: 'the first face' };
@@ -42,7 +42,7 @@ export function createPrismNotes(model: PrismModel): SimulationNote[] {
   if (model.spectrum.reflectedRays.length > 0) {
     notes.push({ tone: 'warning', message: describeReflection(model) });
   }
-  if (materialId === null && cauchyB > 0) {
+  if (materialId === null && cauchyB > 0 && refractiveIndex !== DEFAULT_PRISM_INDEX) {
     const message = 'An index set by hand has ordinary glass’s dispersion.';
     notes.push({ tone: 'info', message, isGiven: true });
   }

@@ -11,7 +11,7 @@ import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';
 import { buildPrismFigure } from './prismFigure';
-import { ENTRY_RANGE, tracePrismModel, type PrismModel, type PrismValues } from './prismModel';
+import { DEFAULT_PRISM_INDEX, ENTRY_RANGE, tracePrismModel, type PrismModel, type PrismValues } from './prismModel';
 import { createPrismNotes } from './prismNotes';
 import { createColorTable, formatPrismReadouts } from './prismReadouts';
 import { computeDraggedEntry } from './prismSource';
@@ -45,7 +45,7 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
   testIDPrefix: 'prism',
   defaultInputs: {
     values: { apexDeg: 60, entryDeg: 50, showDeviationChart: false, showColorTable: false },
-    media: { material: createIndexMedium(1.52) },
+    media: { material: createIndexMedium(DEFAULT_PRISM_INDEX) },
   },
   sliders: [
     // A material or a typed index may exceed this range.
