@@ -20,6 +20,8 @@ export interface LightSegment extends Segment {
   /** `#RRGGBB`. */
   color: string;
   refractiveIndex: number;
+  /** The greatest length of a surface that a beam along this segment may cover. */
+  aperture?: number;
   /** The surface at `end`, or null for the last segment. */
   hit: LightHit | null;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { Rectangle } from '../../types/geometry';
 import { applyOpacity, mixColors } from '../../utils/math/colors';
 import type { PositionedLabel } from '../../utils/scene/labelLayout';
-import { getLabelFontSize } from '../../utils/scene/labelSize';
+import { estimateLabelSize, getLabelFontSize } from '../../utils/scene/labelSize';
 import { Icon } from '../text/Icon';
 import { FONTS, RADII, SPACING } from '../theme/tokens';
 import type { DrawingProps } from './palettes';
@@ -39,9 +39,10 @@ export const LabelView = memo(function LabelView(props: LabelViewProps): ReactEl
   }
   const backgroundColor = mixColors(palette.background, font.color, palette.isFlat ? 0 : 0.18);
   const borderColor = applyOpacity(font.color, 0.45);
+  const fitsIcon = width >= estimateLabelSize(text, variant, props.viewport).width;
   return (
     <View style={[styles.label, styles.banner, { ...frame, backgroundColor, borderColor }]}>
-      {tone === 'danger' && !palette.isFlat && (
+      {tone === 'danger' && !palette.isFlat && fitsIcon && (
         <Icon name="arrow-u-left-top" color="danger" size={font.fontSize * 1.25} />
       )}
       <Text {...TEXT_PROPS} testID={`label-${id}`} style={[styles.value, font]}>

@@ -3,11 +3,9 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { SceneLamp } from '../../types/scene';
 import { createDirection, ORIGIN, scaleVector } from '../../utils/math/vectors';
 import { mixColors } from '../../utils/math/colors';
+import { computeLampScale } from '../../utils/scene/source';
 import { Glow } from './MarkerShape';
 import type { CanvasPalette, DrawingProps } from './palettes';
-
-/** The ray width at which a lamp has the size given below. */
-const REFERENCE_RAY_WIDTH = 2.25;
 
 interface CasingProps extends Pick<SceneLamp, 'kind' | 'color' | 'beamWidth' | 'isSelected'> {
   palette: CanvasPalette;
@@ -64,7 +62,7 @@ export function LampShape({
   viewport,
   palette,
 }: DrawingProps & { lamp: SceneLamp }): ReactElement {
-  const scale = Math.sqrt(viewport.rayWidth / REFERENCE_RAY_WIDTH);
+  const scale = computeLampScale(viewport);
   const { x, y } = scaleVector(createDirection(headingDeg), scale);
   return (
     <G testID="lamp" transform={[x, y, -y, x, position.x, position.y]}>

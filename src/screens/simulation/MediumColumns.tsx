@@ -54,7 +54,10 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
         actionLabel: hasLargeText ? undefined : 'Use material',
         mediumName: medium.name ?? 'Index set by hand',
       }
-    : { label: pickerIndex === undefined ? label : `${label}, n = ${formatIndex(pickerIndex)}`, allowsEnteredIndex: true };
+    : {
+        label: pickerIndex === undefined ? label : `${label}, n = ${formatIndex(pickerIndex)}`,
+        allowsEnteredIndex: true,
+      };
 
   return (
     <View style={isHiddenAtDefault && styles.ownRow}>
@@ -66,9 +69,11 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
         testID={`${testIDPrefix}-${key}-picker`}
         onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
       />
-      {hasReadouts && <View style={styles.readouts}>
-        <MediumReadouts draft={draft} control={control} isCompact={isSmall || isShort} />
-      </View>}
+      {hasReadouts && (
+        <View style={styles.readouts}>
+          <MediumReadouts draft={draft} control={control} isCompact={isSmall || isShort} />
+        </View>
+      )}
     </View>
   );
 }

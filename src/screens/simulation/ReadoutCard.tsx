@@ -33,14 +33,22 @@ function Results({
 /** The media of a simulation, its readouts and its actions. */
 export function ReadoutCard({ draft }: SimulationDraftProps): ReactElement {
   const styles = useStyles();
-  const { isNarrow, isShort } = useWindowLayout();
-  const hasMediumRows = draft.committedValues.readouts.some(({ mediumKey }) => mediumKey !== undefined);
+  const { isNarrow, isShort, hasLargeText } = useWindowLayout();
+  const hasMediumRows = draft.committedValues.readouts.some(
+    ({ mediumKey }) => mediumKey !== undefined,
+  );
   // Where the main result is a row under a medium, the other results are no larger than that row.
   const isCompact = isNarrow || isShort || hasMediumRows;
   return (
     <Card padding="rows" style={styles.card}>
       <MediumColumns draft={draft} />
-      <View style={[styles.results, hasMediumRows ? styles.divided : styles.padded]}>
+      <View
+        style={[
+          styles.results,
+          hasMediumRows ? styles.divided : styles.padded,
+          hasLargeText && styles.column,
+        ]}
+      >
         <Results draft={draft} isCompact={isCompact} />
         <ActionLinks draft={draft} />
       </View>
@@ -60,5 +68,6 @@ const useStyles = createThemedStyles(colors => ({
     marginHorizontal: 6,
   },
   padded: { paddingVertical: SPACING.sm },
+  column: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: SPACING.xs },
   divided: { borderTopWidth: 1, borderColor: colors.border },
 }));

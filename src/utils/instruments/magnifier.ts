@@ -6,6 +6,8 @@ import { getTickFraction, getTickValue } from './protractorTicks';
 
 /** The part of the protractor's scale that a magnifier shows. */
 export const MAGNIFIER_SPAN_DEG = 14;
+/** Holds a magnifier's name. */
+const MIN_WIDTH = 78;
 
 // These positions are fractions of a magnifier's height.
 const NAME_Y = 0.21;
@@ -19,8 +21,11 @@ interface Reading {
   angleDeg: number;
 }
 
-export function computeMagnifierSize({ labelFontSize }: Viewport): Size {
-  return { width: Math.round(labelFontSize * 6.8), height: Math.round(labelFontSize * 4.2) };
+export function computeMagnifierSize({ width, labelFontSize }: Viewport): Size {
+  return {
+    width: Math.round(Math.min(labelFontSize * 6.8, Math.max(MIN_WIDTH, width * 0.265))),
+    height: Math.round(labelFontSize * 4.2),
+  };
 }
 
 /** Draws the scale around `angleDeg`, straightened. The ray is the line at its center. */

@@ -20,6 +20,7 @@ const FONT_SIZE_FRACTION = 0.09;
 const NUMBER_BAND_EM = 1.65;
 const TICK_BAND_EM = 0.95;
 const TARGET_RADIUS_EM = 0.6;
+const MAX_NAME_WIDTH_EM = 6;
 
 /** A new radius redraws the scale, so a drag changes it in steps. */
 const RADIUS_STEP = 4;
@@ -92,6 +93,14 @@ function lowerPriority(label: SceneLabel): SceneLabel {
   return isMinor ? { ...label, isOptional: true } : label;
 }
 
+/** Shortens a medium's name to the space that the scale leaves. Only such names have a `maxWidth`. */
+function shortenName(label: SceneLabel, { labelFontSize }: Viewport): SceneLabel {
+  const { maxWidth } = label;
+  return maxWidth === undefined
+    ? label
+    : { ...label, maxWidth: Math.min(maxWidth, labelFontSize * MAX_NAME_WIDTH_EM) };
+}
+
 /** Centers a protractor on one point of the light path. Past the last position, it uses that. */
 export function addProtractor(scene: Scene, positionIndex: number, viewport: Viewport): Scene {
   const positions = listProtractorPositions(scene, viewport);
@@ -102,7 +111,7 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
   const normal = incoming.hit.forwardNormal;
   const scale = fitScale(incoming.end, normal, scene, viewport);
   const sceneWithScale = composeScene([
-    { ...scene, labels: scene.labels.map(lowerPriority) },
+    { ...scene, labels: scene.labels.map(label => lowerPriority(shortenName(label, viewport))) },
     { protractors: [{ ...scale, id: 'protractor' }] },
     ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
   ]);

@@ -10,7 +10,7 @@ import { listObstacles, measureObstruction, OBSTRUCTION } from '../scene/labelOb
 import { createArcPath } from '../scene/paths';
 import { buildMagnifierScene, computeMagnifierSize, MAGNIFIER_SPAN_DEG } from './magnifier';
 
-const MAGNIFIER_MARGIN = 8;
+const MAGNIFIER_MARGIN = 6;
 const TOP_LEFT_DEG = -135;
 /** On a long canvas, the magnifiers stay within this many radii of the scale's center. */
 const MAX_MAGNIFIER_DISTANCE_RATIO = 2.6;
@@ -24,7 +24,7 @@ interface ProtractorArm extends Segment {
   isIncoming: boolean;
 }
 
-/** Returns the corner nearest to `headingDeg` at which a magnifier hides no ray or lamp. */
+/** Returns the corner nearest to `headingDeg` at which a magnifier hides no ray, lamp or scale. */
 function locateMagnifier(
   scene: Scene,
   headingDeg: number,
@@ -44,7 +44,7 @@ function locateMagnifier(
     return {
       frame,
       // Lesser obstructions count as equal, so that a magnifier rarely moves during a drag.
-      obstruction: Math.max(OBSTRUCTION.protractor, obstruction),
+      obstruction: Math.max(OBSTRUCTION.line, obstruction),
       turnDeg: Math.abs(normalizeAngle(TOP_LEFT_DEG + 90 * index - headingDeg)),
     };
   });

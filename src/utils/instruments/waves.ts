@@ -62,7 +62,8 @@ function computeForwardHeading(direction: Point, normal = direction): number {
 export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport): Scene {
   const segments = getFirstRay(scene.lightPath).slice(0, MAX_TRAIN_COUNT);
   const canvasSide = Math.min(viewport.width, viewport.height);
-  const fullWidth = canvasSide * BEAM_WIDTH_FRACTION;
+  const aperture = segments[0]?.aperture ?? Infinity;
+  const fullWidth = Math.min(canvasSide * BEAM_WIDTH_FRACTION, aperture / MAX_FOOTPRINT_RATIO);
   // A grazing ray can run for hundreds of canvas widths, and each crest takes native memory.
   const maxLength = computeDiagonal(viewport) + END_MARGIN_RATIO * fullWidth;
   const beamWidths = computeBeamWidths(segments, fullWidth);

@@ -53,7 +53,8 @@ function positionLabel(
 ): PositionedLabel | null {
   const { id, text, tone, variant, anchors, halfPlanes = [], maxWidth = Infinity } = label;
   const textSize = estimateLabelSize(text, variant, viewport);
-  const size = { width: Math.min(textSize.width, maxWidth), height: textSize.height };
+  const width = Math.min(textSize.width, maxWidth, viewport.width - 2 * GRID_MARGIN);
+  const size = { width, height: textSize.height };
 
   function evaluateAnchor(anchor: LabelAnchor): Candidate {
     const frame = createFrame(anchor, size);

@@ -13,6 +13,7 @@ import {
 } from '../math/rectangles';
 import { computeDirection, computeDistance, getPolarPoint, movePoint } from '../math/vectors';
 import { cosDeg, sinDeg } from '../math/angles';
+import { computeLampScale } from './source';
 
 const ARROW_RADIUS_RATIO = 2;
 /** The margin between a label's frame and its glyphs. */
@@ -46,12 +47,16 @@ function getArrowArea(ray: SceneRay, { rayWidth }: Viewport): Rectangle {
   return createSquare(center, rayWidth * ARROW_RADIUS_RATIO);
 }
 
-function getLampArea({ kind, position, headingDeg, beamWidth = 0 }: SceneLamp): Rectangle {
-  const center = getPolarPoint(position, headingDeg, kind === 'ray' ? -LAMP_RADIUS : 0);
+function getLampArea(
+  { kind, position, headingDeg, beamWidth = 0 }: SceneLamp,
+  viewport: Viewport,
+): Rectangle {
+  const radius = LAMP_RADIUS * computeLampScale(viewport);
+  const center = getPolarPoint(position, headingDeg, kind === 'ray' ? -radius : 0);
   const width = Math.abs(sinDeg(headingDeg)) * beamWidth;
   const height = Math.abs(cosDeg(headingDeg)) * beamWidth;
   const aperture = { x: center.x - width / 2, y: center.y - height / 2, width, height };
-  return expandRectangle(aperture, LAMP_RADIUS);
+  return expandRectangle(aperture, radius);
 }
 
 function listWaveEdges({ start, headingDeg, length, beamWidth }: WaveTrain): Segment[] {
@@ -74,7 +79,7 @@ export function listObstacles(scene: Scene, viewport: Viewport): Obstacles {
   return {
     areas: [
       ...scene.insets.map(inset => inset.frame),
-      ...scene.lamps.map(getLampArea),
+      ...scene.lamps.map(lamp => getLampArea(lamp, viewport)),
       ...scene.markers.filter(marker => marker.shape !== 'glow').map(getMarkerArea),
       ...arrowRays.map(ray => getArrowArea(ray, viewport)),
     ],

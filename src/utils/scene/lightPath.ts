@@ -19,6 +19,8 @@ export interface LightPathOptions {
   traceReflection?(hitIndex: number): RayTrace;
   /** The hit at which a protractor starts, by default the first. No earlier hit may bend the ray. */
   mainHitIndex?: number;
+  /** See `LightSegment`. */
+  aperture?: number;
 }
 
 /** Returns the points of the hits, and then a point outside the canvas if the ray escapes. */
@@ -40,7 +42,7 @@ export function createLightPath(
   source: Point,
   trace: RayTrace,
   viewport: Viewport,
-  { color = RAY_COLOR, traceReflection, mainHitIndex = 0 }: LightPathOptions = {},
+  { color = RAY_COLOR, traceReflection, mainHitIndex = 0, aperture }: LightPathOptions = {},
 ): ScenePart {
   function convertHit(hit: RayHit, hitIndex: number, direction: Point): LightHit {
     const { point, forwardNormal, incidenceDeg, transmittedIndex } = hit;
@@ -76,6 +78,7 @@ export function createLightPath(
         end,
         direction,
         color,
+        aperture,
         refractiveIndex: hit?.incidentIndex ?? getOutgoingIndex(previousHit),
         hit: hit === undefined ? null : convertHit(hit, index, direction),
       };

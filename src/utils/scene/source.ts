@@ -1,4 +1,4 @@
-import type { Point } from '../../types/geometry';
+import type { Point, Viewport } from '../../types/geometry';
 import type { ScenePart } from '../../types/scene';
 import { atan2Deg } from '../math/angles';
 import { computeHeading, movePoint } from '../math/vectors';
@@ -10,6 +10,12 @@ export const HANDLE_RADIUS = 20;
 export const HANDLE_INSET: Point = { x: HANDLE_RADIUS + 20, y: HANDLE_RADIUS + 6 };
 /** The distance from the center of a source's handle to the aperture of its lamp. */
 const APERTURE_OFFSET = 6;
+/** The ray width at which a lamp's scale is 1. */
+const REFERENCE_RAY_WIDTH = 2.25;
+
+export function computeLampScale({ rayWidth }: Viewport): number {
+  return Math.sqrt(rayWidth / REFERENCE_RAY_WIDTH);
+}
 
 export function drawHandle(id: string, center: Point): ScenePart {
   return { handles: [{ id, center }] };

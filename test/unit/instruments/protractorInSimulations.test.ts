@@ -1,9 +1,12 @@
+import { clampPoint } from '../../../src/utils/math/rectangles';
 import { computeDistance } from '../../../src/utils/math/vectors';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { SIMULATIONS, traceSimulation } from '../../../src/utils/simulations/registry/simulations';
 
 /** The canvas of a 360 pt phone while the protractor is on. */
 const VIEWPORT = createViewport({ width: 334, height: 308 }, 'standard');
+/** The empty space between the scale's numbers and its outer radius. */
+const NUMBER_MARGIN = 4;
 const DEFINITIONS = SIMULATIONS.filter(
   ({ tools, sliders }) =>
     tools.some(tool => tool.key === 'showProtractor') &&
@@ -27,6 +30,14 @@ describe.each(DEFINITIONS)('$name, over the range of each angle', definition => 
     );
 
     expect(Math.min(...gaps)).toBeGreaterThan(0);
+  });
+
+  test('no magnifier covers the scale', () => {
+    const gaps = scenes.flatMap(({ protractors: [{ center, outerRadius }], insets }) =>
+      insets.map(({ frame }) => computeDistance(center, clampPoint(center, frame)) - outerRadius),
+    );
+
+    expect(Math.min(...gaps)).toBeGreaterThan(-NUMBER_MARGIN);
   });
 
   test('both rays have a magnifier', () => {

@@ -7,6 +7,7 @@ import { markAnswer } from '../../scene/answers';
 import { createRowAnchors, EDGE_MARGIN } from '../../scene/labels';
 import { HANDLE_RADIUS } from '../../scene/source';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
+import { formatTargetAngle } from '../definition/readouts';
 import type { NotableAngle, BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
@@ -54,13 +55,13 @@ export function drawOutcome(diagram: BoundaryDiagram, viewport: Viewport): Scene
 
 export function drawNotableAngle(
   mark: NotableAngle,
-  precision: number,
+  { result, precision }: BoundaryDiagram,
   viewport: Viewport,
 ): ScenePart {
   const { name: id, angleDeg, tone } = mark;
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const target = { center, radius: sourceRadius * 1.05, headingDeg: UP_DEG - angleDeg };
-  const text = `${id} ${formatAngle(angleDeg, precision)}`;
+  const text = `${id} ${formatTargetAngle(angleDeg, result.incidenceDeg, precision)}`;
   return markAnswer('value', drawRadialLine({ id, text, tone }, target, viewport));
 }
 

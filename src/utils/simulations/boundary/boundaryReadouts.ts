@@ -63,15 +63,20 @@ export function formatBoundaryReadouts(model: BoundaryModel, precision: number):
     ...formatSide(
       'top',
       model,
-      { id: 'theta1', label: 'Angle of incidence', value: theta1, tone: 'incidence', isGiven: true },
+      {
+        id: 'theta1',
+        label: 'Angle of incidence',
+        value: theta1,
+        tone: 'incidence',
+        isGiven: true,
+      },
       { id: 'reflectance', label: 'Reflected', value: formatPercent(reflectance) },
     ),
-    ...formatSide(
-      'bottom',
-      model,
-      theta2,
-      { id: 'transmittance', label: 'Transmitted', value: formatPercent(1 - reflectance) },
-    ),
+    ...formatSide('bottom', model, theta2, {
+      id: 'transmittance',
+      label: 'Transmitted',
+      value: formatPercent(1 - reflectance),
+    }),
     ...model.marks.map(({ name, angleDeg, tone }) => {
       const target = { key: 'incidenceDeg', value: angleDeg };
       const readout = { id: `${name.toLowerCase()}-angle`, label: markLabels[name], tone, target };

@@ -35,14 +35,14 @@ function drawAxes(viewport: Viewport): ScenePart[] {
 }
 
 export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport): Scene {
-  const { marks = [], precision } = diagram;
+  const { marks = [] } = diagram;
   return composeScene([
     { bodies: createBodies(diagram, viewport) },
     ...drawAxes(viewport),
     drawBoundaryLight(diagram, viewport),
     drawIncidenceAngle(diagram, viewport),
     drawOutcome(diagram, viewport),
-    ...marks.map(mark => drawNotableAngle(mark, precision, viewport)),
+    ...marks.map(mark => drawNotableAngle(mark, diagram, viewport)),
     drawMediumName(diagram, 'top', viewport),
     drawMediumName(diagram, 'bottom', viewport),
   ]);

@@ -31,18 +31,19 @@ export function createAngleReadout(
     : { ...readout, value: 'None', tone: 'neutral' };
 }
 
-/**
- * Creates the readout of a notable angle of a slider, which is at `sliderDeg`. It has extra digits
- * while the two angles differ but would read the same.
- */
+/** Formats a notable angle, with extra digits while it differs from `sliderDeg` but would read the same. */
+export function formatTargetAngle(targetDeg: number, sliderDeg: number, precision: number): string {
+  const decimalCount = [precision, 3, 5].find(
+    count => roundToDecimals(sliderDeg, count) !== roundToDecimals(targetDeg, count),
+  );
+  return formatAngle(targetDeg, decimalCount ?? precision);
+}
+
+/** Creates the readout of a notable angle of a slider, which is at `sliderDeg`. */
 export function createTargetReadout(
   readout: Omit<Readout, 'value'> & Required<Pick<Readout, 'target'>>,
   sliderDeg: number,
   precision: number,
 ): Readout {
-  const targetDeg = readout.target.value;
-  const decimalCount = [precision, 3, 5].find(
-    count => roundToDecimals(sliderDeg, count) !== roundToDecimals(targetDeg, count),
-  );
-  return { ...readout, value: formatAngle(targetDeg, decimalCount ?? precision) };
+  return { ...readout, value: formatTargetAngle(readout.target.value, sliderDeg, precision) };
 }

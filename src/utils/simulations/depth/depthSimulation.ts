@@ -45,7 +45,7 @@ function formatReadouts(
 /** Explains an apparent depth that differs from the textbook's real depth ÷ index. */
 function createNotes({ values, media, apparentDepthCm }: DepthModel): SimulationNote[] {
   const verticalDepth = formatLength(values.depthCm / media.liquid.refractiveIndex);
-  const message = `Slanting rays bend more, so the image rises. Depth ÷ index, ${verticalDepth}, holds only from above.`;
+  const message = `Slanting rays bend more, so the image rises. Depth\u00a0÷\u00a0index, ${verticalDepth}, holds only from above.`;
   const isOblique = values.viewingDeg > 0 && formatLength(apparentDepthCm) !== verticalDepth;
   return isOblique ? [{ tone: 'info', message }] : [];
 }

@@ -11,6 +11,7 @@ import { composeScene } from '../../scene/composeScene';
 import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { drawGlow, drawTrace } from '../../scene/rays';
 import { projectLight } from '../definition/modelGeometry';
+import { formatTargetAngle } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { drawFibreLayers } from './fibreLayers';
 import { computeFibreProjection } from './fibreLayout';
@@ -21,7 +22,7 @@ function computeConeRadius(center: Point, hasHandle: boolean): number {
 }
 
 function drawAcceptanceCone(
-  { acceptanceDeg }: FibreModel,
+  { values, acceptanceDeg }: FibreModel,
   center: Point,
   { viewport, precision, hasHandle }: DrawingOptions,
 ): ScenePart[] {
@@ -31,7 +32,7 @@ function drawAcceptanceCone(
   const radius = computeConeRadius(center, hasHandle);
   const startDeg = 180 - acceptanceDeg;
   const lowerEnd = getPolarPoint(center, startDeg, radius);
-  const text = `accepts ${formatAngle(acceptanceDeg, precision)}`;
+  const text = `accepts ${formatTargetAngle(acceptanceDeg, values.entryDeg, precision)}`;
   return [
     {
       arcs: [
@@ -100,8 +101,9 @@ export function buildFibreScene(model: FibreModel, options: DrawingOptions): Sce
   const entry = projection.origin;
   const { trace, traceReflection } = projectLight(model, projection);
   const source = locateSource(entry, model.sourceDirection, options);
+  const coreWidth = 2 * projection.scale;
   const parts = [
-    ...drawTrace('light', source, trace, viewport, { traceReflection }),
+    ...drawTrace('light', source, trace, viewport, { traceReflection, aperture: coreWidth }),
     ...(model.outcome === 'leaking' ? drawLeak(trace, options) : []),
     drawGlow('entry', entry, viewport),
     drawDashedLine('axis', { x: 0, y: entry.y }, entry),

@@ -7,6 +7,7 @@ import {
   PARTIAL_REFLECTION_TOOL,
   PROTRACTOR_TOOL,
   WAVELENGTH_TOOL,
+  WAVES_TOOL,
 } from '../definition/instrumentTools';
 import { createAngleReadout, createTargetReadout, GRAZING_NOTE } from '../definition/readouts';
 import { INCIDENCE_RANGE } from '../definition/sliders';
@@ -80,7 +81,7 @@ export const fibreSimulation = defineSimulation<
     { key: 'core', label: 'Core', sheetTitle: 'Core material' },
     { key: 'cladding', label: 'Cladding', sheetTitle: 'Cladding material' },
   ],
-  tools: [PROTRACTOR_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  tools: [PROTRACTOR_TOOL, WAVES_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceFibre,
   formatReadouts,
   createNotes: ({ outcome }) => (outcome === 'grazing' ? [GRAZING_NOTE] : []),

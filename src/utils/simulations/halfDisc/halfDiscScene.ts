@@ -21,6 +21,7 @@ import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
 import { drawGlow, drawOutgoingRay, drawTrace } from '../../scene/rays';
 import { LEFT, projectLight, RIGHT } from '../definition/modelGeometry';
+import { formatTargetAngle } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { convertSourceAngle, type HalfDiscModel } from './halfDiscModel';
 
@@ -113,7 +114,7 @@ function drawAngles(
 }
 
 function drawCriticalAngle(
-  { criticalAngleDeg }: HalfDiscModel,
+  { values, criticalAngleDeg }: HalfDiscModel,
   { origin, scale }: Projection,
   { viewport, precision }: DrawingOptions,
 ): ScenePart[] {
@@ -126,7 +127,7 @@ function drawCriticalAngle(
     headingDeg: DOWN_DEG + criticalAngleDeg,
     side: createDirection(DOWN_DEG),
   };
-  const text = `critical ${formatAngle(criticalAngleDeg, precision)}`;
+  const text = `critical ${formatTargetAngle(criticalAngleDeg, values.incidenceDeg, precision)}`;
   return [drawRadialLine({ id: 'critical', text, tone: 'danger' }, target, viewport)];
 }
 

@@ -80,7 +80,7 @@ function highlightRay({ id, start, end, color }: SceneElement & ColoredSegment):
     id,
     start,
     end,
-    color: mixColors(color, WHITE_LIGHT_COLOR, 0.4),
+    color: mixColors(color, WHITE_LIGHT_COLOR, 0.2),
     brightness: 1,
     isThin: true,
   };
@@ -128,7 +128,7 @@ function drawFan(
   const isFanBelowTitle = rays.every(ray => ray.end.y > em * 2 * TITLE_CENTER_EM);
   return [
     ...drawExitFace(start, tint, viewport),
-    { bands: [{ id: 'inset', edges: rays, brightness: 0.9 }] },
+    { bands: [{ id: 'inset', edges: rays, brightness: 0.6 }] },
     { rays: rays.map(highlightRay) },
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },

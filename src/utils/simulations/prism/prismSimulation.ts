@@ -11,7 +11,13 @@ import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';
 import { buildPrismFigure } from './prismFigure';
-import { DEFAULT_PRISM_INDEX, ENTRY_RANGE, tracePrismModel, type PrismModel, type PrismValues } from './prismModel';
+import {
+  DEFAULT_PRISM_INDEX,
+  ENTRY_RANGE,
+  tracePrismModel,
+  type PrismModel,
+  type PrismValues,
+} from './prismModel';
 import { createPrismNotes } from './prismNotes';
 import { createColorTable, formatPrismReadouts } from './prismReadouts';
 import { computeDraggedEntry } from './prismSource';

@@ -79,6 +79,12 @@ describe('a crown glass core', () => {
     });
   });
 
+  test('has the extra digits on the canvas too', () => {
+    const { labels } = buildPhoneScene('fibre', { entryDeg: 25.9 }, indices);
+
+    expect(getSceneElement(labels, 'cone').text).toBe('accepts 25.894°');
+  });
+
   test('has a grazing ray at the target of its acceptance angle', () => {
     const entryDeg = getTargetValue(traceExperiment('fibre', {}, indices), 'acceptance-angle');
 
@@ -107,4 +113,11 @@ test('Question only frames a guided and a leaking ray alike', () => {
   });
 
   expect(guided).toEqual(leaking);
+});
+
+// At these angles the core is 2 × 0.075 × 364 = 54.6 pt wide.
+test.each([40, 60, 85])('waves at %d° enter within the core', entryDeg => {
+  const [incoming] = buildPhoneScene('fibre', { entryDeg, showWaves: true }).waves;
+
+  expect(incoming.beamWidth / Math.cos((entryDeg * Math.PI) / 180)).toBeLessThan(54.61);
 });

@@ -90,6 +90,10 @@ describe('the notes', () => {
     ]);
   });
 
+  test('are absent at the starting index, which is that of ordinary glass', () => {
+    expect(getMessages(createIndexPrism(1.52, 60, 50))).toEqual([]);
+  });
+
   test('name the base as the exit of a 45° prism at an entry of 0°', () => {
     expect(getMessages(createIndexPrism(1.52, 45, 0))[0]).toContain('It leaves by the base.');
   });
