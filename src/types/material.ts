@@ -63,4 +63,6 @@ export interface MediumSnapshot extends Dispersion {
 export interface Medium extends MediumSnapshot {
   category: MaterialCategory | null;
   transmissionClass: TransmissionClass;
+  /** Draws the medium in a gray that does not reveal its index. */
+  isNeutral?: boolean;
 }

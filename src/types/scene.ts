@@ -12,7 +12,7 @@ export type AnswerKind = 'ray' | 'value';
 export type SceneTone = 'neutral' | 'incidence' | 'refraction' | 'danger' | 'success';
 
 /** What decides the color of a medium. */
-export type MediumTint = Pick<Medium, 'category' | 'refractiveIndex'>;
+export type MediumTint = Pick<Medium, 'category' | 'refractiveIndex' | 'isNeutral'>;
 
 export interface SceneElement {
   /** Unique among the elements of one kind, and constant during a drag. */

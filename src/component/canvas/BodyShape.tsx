@@ -2,7 +2,7 @@ import { memo, useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
 import type { SceneBody } from '../../types/scene';
 import { mixColors } from '../../utils/math/colors';
-import { getCategoryColor } from '../theme/colors';
+import { getTintBaseColor } from '../theme/colors';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';
 
@@ -52,7 +52,7 @@ export function BodyShape({
   }
   const edgeColor = isSelected
     ? palette.incidence
-    : mixColors(getCategoryColor(tint.category), '#FFFFFF', 0.55);
+    : mixColors(getTintBaseColor(tint), '#FFFFFF', 0.55);
   return (
     <>
       <BodyGradient

@@ -15,6 +15,7 @@ function isSameBody(first: SceneBody, second: SceneBody | undefined): boolean {
   return (
     first.path === second?.path &&
     first.tint.category === second.tint.category &&
+    first.tint.isNeutral === second.tint.isNeutral &&
     getTintIndex(first.tint) === getTintIndex(second.tint) &&
     first.isFaint === second.isFaint &&
     first.isSelected === second.isSelected

@@ -1,6 +1,7 @@
 import type { MaterialCategory } from '../../types/material';
 import type { MediumTint } from '../../types/scene';
 import { mixColors } from '../../utils/math/colors';
+import { clampValue } from '../../utils/math/rounding';
 
 const ACCENT = '#FFC53D';
 
@@ -79,9 +80,27 @@ const CATEGORY_COLORS: Record<MaterialCategory, string> = {
   Custom: '#B6E05C',
 };
 
-/** A medium with no `category`, such as an entered index or a hidden material, is neutral gray. */
+/** Returns gray for a medium with no `category`. */
 export function getCategoryColor(category: MaterialCategory | null): string {
   return CATEGORY_COLORS[category ?? 'Gas'];
+}
+
+/** An entered index has the color of a liquid, then blends into each of these over its range. */
+const INDEX_COLOR_RANGES = [
+  { color: CATEGORY_COLORS.Glass, min: 1.33, max: 1.48 },
+  { color: CATEGORY_COLORS.Crystal, min: 1.52, max: 2.1 },
+];
+
+/** Returns a medium's color at full strength. */
+export function getTintBaseColor({ category, refractiveIndex, isNeutral }: MediumTint): string {
+  if (category !== null || isNeutral) {
+    return getCategoryColor(category);
+  }
+  return INDEX_COLOR_RANGES.reduce(
+    (baseColor, { color, min, max }) =>
+      mixColors(baseColor, color, clampValue((refractiveIndex - min) / (max - min), 0, 1)),
+    CATEGORY_COLORS.Liquid,
+  );
 }
 
 /** Any stronger, and labels on the brightest category fall below a contrast of 4.5. */
@@ -91,12 +110,12 @@ const MAX_TINT_FRACTION = 0.36;
 const MAX_NEUTRAL_TINT_INDEX = 1.3;
 
 /** Returns the index that decides the strength of a medium's tint. */
-export function getTintIndex({ category, refractiveIndex }: MediumTint): number {
-  return category === null ? Math.min(refractiveIndex, MAX_NEUTRAL_TINT_INDEX) : refractiveIndex;
+export function getTintIndex({ isNeutral, refractiveIndex }: MediumTint): number {
+  return isNeutral ? Math.min(refractiveIndex, MAX_NEUTRAL_TINT_INDEX) : refractiveIndex;
 }
 
 /** Returns a medium's color on a canvas. It has no tint at an index of 1. `strength` is in [0, 1]. */
 export function computeTintColor(tint: MediumTint, strength = 1): string {
   const fraction = MAX_TINT_FRACTION * Math.max(0, 1 - getTintIndex(tint) ** -6);
-  return mixColors(CANVAS_COLORS.background, getCategoryColor(tint.category), fraction * strength);
+  return mixColors(CANVAS_COLORS.background, getTintBaseColor(tint), fraction * strength);
 }

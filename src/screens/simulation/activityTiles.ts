@@ -43,7 +43,7 @@ export const ACTIVITY_TILES: readonly ActivityTile[] = [
     summary: 'Measure a hidden index',
     simulation: boundarySimulation.createSimulation({
       values: { incidenceDeg: 55 },
-      media: { bottom: createIndexMedium(1.7) },
+      media: { bottom: { ...createIndexMedium(1.7), isNeutral: true } },
     }),
     icon: 'help-circle-outline',
     openScreen: navigation => navigation.navigate('MysteryMaterial'),

@@ -16,7 +16,7 @@ export function pickMysteryMaterialId(
 
 /** Keeps only the index: a category's color or an infrared mark would identify the material. */
 function hideMedium({ refractiveIndex }: Medium): Medium {
-  return { ...createIndexMedium(refractiveIndex), name: 'Unknown' };
+  return { ...createIndexMedium(refractiveIndex), name: 'Unknown', isNeutral: true };
 }
 
 export function createMysterySimulation(

@@ -5,7 +5,7 @@ import type { Projection } from '../../scene/projection';
 import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
 
 const JACKET_RADIUS = CLADDING_RADIUS + 0.2;
-const JACKET_TINT: MediumTint = { category: null, refractiveIndex: 2 };
+const JACKET_TINT: MediumTint = { category: null, refractiveIndex: 2, isNeutral: true };
 /** Positions for a layer's name, as fractions of the visible length of the fibre. */
 const NAME_FRACTIONS = [0.95, 0.88, 0.8, 0.65, 0.5, 0.35];
 
