@@ -8,8 +8,7 @@ import { getSolvableVariables } from './quantities';
 
 export const FORMULA_IDS = Object.values(FORMULAS).map(({ id }) => id);
 
-export const textRecordSchema = v.record(v.string(), v.string());
-export const mediumRecordSchema = v.record(v.string(), mediumSchema);
+const textRecordSchema = v.record(v.string(), v.string());
 
 function hasSolvableUnknown(form: FormValues): boolean {
   const solvableIds = getSolvableVariables(form).map(({ id }) => id);
@@ -21,7 +20,7 @@ const formValuesSchema: Schema<FormValues> = v.object({
   solveFor: nullableStringSchema,
   choices: textRecordSchema,
   texts: textRecordSchema,
-  media: mediumRecordSchema,
+  media: v.record(v.string(), mediumSchema),
 });
 
 export const calculatorStateSchema: Schema<CalculatorState> = v.object({

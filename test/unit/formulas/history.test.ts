@@ -2,7 +2,7 @@ import { readCollection } from '../../../src/api/storage/repository';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { CalculatorInputs, FormValues } from '../../../src/types/calculator';
 import { createCalculation, getCalculationInputs } from '../../../src/utils/formulas/calculations';
-import { createFormValues } from '../../../src/utils/formulas/form/formValues';
+import { createExampleInputs, createFormValues } from '../../../src/utils/formulas/form/formValues';
 import { readInputs } from '../../../src/utils/formulas/form/readForm';
 import { summarizeProblem } from '../../../src/utils/formulas/summarizeProblem';
 import { SCHEMA_VERSION } from '../../../src/utils/records/migrations';
@@ -97,4 +97,17 @@ describe('a saved calculation', () => {
       knownValues: 'Thin lens · f 10 cm · u 10 cm · Real is positive',
     });
   });
+});
+
+test.each([
+  ['a text of 101 characters', { texts: { apexDeg: '6'.padStart(101, '0') } }],
+  [
+    'a name of 41 characters',
+    { media: { refractiveIndex: { ...getBuiltInMedium('water'), name: 'a'.repeat(41) } } },
+  ],
+  ['a variable ID of 51 characters', { texts: { ['a'.repeat(51)]: '6' } }],
+])('a calculation with %s is rejected', async (_name, fields) => {
+  const record = { ...IDENTITY, ...createExampleInputs('thinPrism'), ...fields };
+
+  await expect(loadInputs(SCHEMA_VERSION, record)).rejects.toThrow('was rejected');
 });

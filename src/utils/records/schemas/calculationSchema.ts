@@ -1,17 +1,39 @@
 import * as v from 'valibot';
 import type { Calculation } from '../../../types/records';
+import { isValidName } from '../../forms/fieldSchemas';
 import {
   finiteNumberSchema,
   flagSchema,
   identityEntries,
-  nullableStringSchema,
   type Schema,
 } from '../../forms/valueSchemas';
-import { FORMULA_IDS, mediumRecordSchema, textRecordSchema } from '../../formulas/problemSchemas';
+import { FORMULA_IDS } from '../../formulas/problemSchemas';
+import { mediumSchema } from '../../materials/mediumSchemas';
+import { MAX_NUMBER_TEXT_LENGTH } from '../../text/parseDecimal';
+
+/** More than the variables or choices of any formula. */
+const MAX_ENTRY_COUNT = 20;
+
+const identifierSchema = v.pipe(v.string(), v.maxLength(50));
+
+function createEntriesSchema<Value>(valueSchema: Schema<Value>): Schema<Record<string, Value>> {
+  return v.pipe(v.record(identifierSchema, valueSchema), v.maxEntries(MAX_ENTRY_COUNT));
+}
 
 const nullableNumberSchema = v.nullish(finiteNumberSchema, null);
 
-const fieldEntries = { texts: v.optional(textRecordSchema), media: v.optional(mediumRecordSchema) };
+// An optional field can be saved with any amount of white space.
+const numberTextSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_NUMBER_TEXT_LENGTH));
+
+const namedMediumSchema = v.pipe(
+  mediumSchema,
+  v.check(({ name }) => name === null || isValidName(name)),
+);
+
+const fieldEntries = {
+  texts: v.optional(createEntriesSchema(numberTextSchema)),
+  media: v.optional(createEntriesSchema(namedMediumSchema)),
+};
 
 const snellCalculationSchema = v.object({
   formulaId: v.literal('snell'),
@@ -30,9 +52,9 @@ const snellCalculationSchema = v.object({
 const formulaCalculationSchema = v.object({
   formulaId: v.picklist(FORMULA_IDS.filter(id => id !== 'snell')),
   ...identityEntries,
-  solveFor: nullableStringSchema,
-  values: v.record(v.string(), finiteNumberSchema),
-  choices: v.optional(textRecordSchema, {}),
+  solveFor: v.nullish(identifierSchema, null),
+  values: createEntriesSchema(finiteNumberSchema),
+  choices: v.optional(createEntriesSchema(identifierSchema), {}),
   ...fieldEntries,
 });
 
