@@ -77,6 +77,7 @@ captureScene('practice-place-image', async page => {
 captureScene('practice-concept', async page => {
   await openRound(page, 'lensConcepts');
   await page.getByTestId('practice-option-0').click();
+  await pressButton(page, 'Check answer');
 });
 
 captureScene('practice-concept-solution', async page => {

@@ -66,6 +66,7 @@ export function AnswerForm({ problem, response }: AnswerFormProps): ReactElement
         problem={problem}
         answer={answer}
         error={error}
+        isRejected={checkedResult?.kind === 'wrong'}
         onChange={handleChange}
         onSubmit={handleSubmit}
       />

@@ -30,3 +30,9 @@ export function isIncompleteNumber(text: string, unit = ''): boolean {
   const parsedNumber = parseNumber(text, unit);
   return parsedNumber.kind === 'invalid' && parsedNumber.isIncomplete;
 }
+
+/** Whether a field shows a unit as part of `text`: one that was typed, or the degree sign. */
+export function isUnitShown(text: string, unit: string): boolean {
+  const parsedNumber = parseNumber(text, unit);
+  return parsedNumber.kind === 'valid' && (unit === '°' || parsedNumber.typedUnit !== null);
+}

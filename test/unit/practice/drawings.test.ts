@@ -62,6 +62,7 @@ describe('an object 2 cm tall, 15 cm from a 10 cm lens, whose image is −4 cm t
     [20, -4, 'Your image is too near the lens'],
     [34, -4, 'Your image is too far from the lens'],
     [30, 4, 'Your image is the wrong way up'],
+    [45, 4, 'Your image is the wrong way up'],
     [30, -2, 'Your image is too short'],
     [30, -5, 'Your image is too tall'],
   ])('an image at %d cm, %d cm tall, gives "%s"', (distanceCm, heightCm, expectedFeedback) => {

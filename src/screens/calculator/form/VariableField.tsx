@@ -5,10 +5,10 @@ import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
+import { isUnitShown } from '../../../utils/forms/numberHint';
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/materials/media';
-import { parseNumber } from '../../../utils/text/parseDecimal';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
@@ -18,10 +18,8 @@ function renderAccessory(variable: Variable, text = '', medium?: Medium): ReactE
     return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
   }
   const { unit } = variable;
-  const parsedNumber = parseNumber(text, unit);
-  const hasTypedUnit = parsedNumber.kind === 'valid' && parsedNumber.typedUnit !== null;
   // The degree sign is the field's suffix instead.
-  return hasTypedUnit || unit === '°' || unit === '' ? undefined : (
+  return unit === '°' || unit === '' || isUnitShown(text, unit) ? undefined : (
     <AppText aria-hidden variant="footnote" color="textMuted" style={styles.inset}>
       {unit}
     </AppText>

@@ -6,6 +6,7 @@ import { ErrorText } from '../../../component/text/ErrorText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { PracticeProblem } from '../../../types/practice';
 import type { Answer } from '../../../types/practiceRound';
+import { isUnitShown } from '../../../utils/forms/numberHint';
 import { speakUnit } from '../../../utils/text/speech';
 import { DrawingInput } from './DrawingInput';
 import { OptionList } from './OptionList';
@@ -14,6 +15,8 @@ interface AnswerInputProps {
   problem: PracticeProblem;
   answer: Answer;
   error: string | undefined;
+  /** Whether `answer` has been checked and is wrong. */
+  isRejected: boolean;
   onChange(changes: Answer): void;
   onSubmit(): void;
 }
@@ -23,6 +26,7 @@ export function AnswerInput({
   problem,
   answer,
   error,
+  isRejected,
   onChange,
   onSubmit,
 }: AnswerInputProps): ReactElement {
@@ -37,9 +41,11 @@ export function AnswerInput({
         value={answer.text}
         error={error}
         accessory={
-          <AppText color="textMuted" aria-hidden style={styles.unit}>
-            {unit === '°' ? 'degrees' : unit}
-          </AppText>
+          isUnitShown(answer.text ?? '', unit) ? undefined : (
+            <AppText color="textMuted" aria-hidden style={styles.unit}>
+              {unit === '°' ? 'degrees' : unit}
+            </AppText>
+          )
         }
         onChangeText={text => onChange({ text })}
         onSubmitEditing={onSubmit}
@@ -52,6 +58,7 @@ export function AnswerInput({
         <OptionList
           options={problem.options}
           selectedIndex={answer.optionIndex}
+          isRejected={isRejected}
           onSelect={optionIndex => onChange({ optionIndex })}
         />
       ) : (

@@ -6,11 +6,12 @@ import type { ColorName } from '../../../component/theme/colors';
 import { useTheme } from '../../../component/theme/ThemeProvider';
 import { RADII, SPACING } from '../../../component/theme/tokens';
 
-type OptionState = 'unselected' | 'selected' | 'correct' | 'wrong';
+type OptionState = 'unselected' | 'selected' | 'rejected' | 'correct' | 'wrong';
 
 const STATE_STYLES: Record<OptionState, { icon: IconName; color: ColorName; border: ColorName }> = {
   unselected: { icon: 'radiobox-blank', color: 'textMuted', border: 'border' },
   selected: { icon: 'radiobox-marked', color: 'accentText', border: 'accentText' },
+  rejected: { icon: 'close', color: 'danger', border: 'danger' },
   correct: { icon: 'check', color: 'success', border: 'success' },
   wrong: { icon: 'close', color: 'textMuted', border: 'border' },
 };

@@ -9,10 +9,18 @@ import { OptionCard } from './OptionCard';
 interface OptionListProps {
   options: readonly ConceptOption[];
   selectedIndex: number | undefined;
+  /** Whether the selected option has been checked and is wrong. */
+  isRejected: boolean;
   onSelect(index: number): void;
 }
 
-export function OptionList({ options, selectedIndex, onSelect }: OptionListProps): ReactElement {
+export function OptionList({
+  options,
+  selectedIndex,
+  isRejected,
+  onSelect,
+}: OptionListProps): ReactElement {
+  const selectedState = isRejected ? 'rejected' : 'selected';
   return (
     <View role="radiogroup" aria-label="Your answer" style={styles.list}>
       {options.map(({ text }, index) => (
@@ -24,7 +32,7 @@ export function OptionList({ options, selectedIndex, onSelect }: OptionListProps
           testID={`practice-option-${index}`}
           onPress={() => onSelect(index)}
         >
-          <OptionCard text={text} state={index === selectedIndex ? 'selected' : 'unselected'} />
+          <OptionCard text={text} state={index === selectedIndex ? selectedState : 'unselected'} />
         </Touchable>
       ))}
     </View>

@@ -6,6 +6,9 @@ const RELATIVE_TOLERANCE = 0.1;
 const MIN_DISTANCE_TOLERANCE_FOCAL_LENGTHS = 0.12;
 const MIN_HEIGHT_TOLERANCE_CM = 0.35;
 
+const CENTRAL_RAY_MESSAGE =
+  'The ray through the centre of the lens does not bend, and the tip of the image lies on its line.';
+
 function computeDistanceTolerance({ focalLengthCm }: ImageProblem, distanceCm: number): number {
   return Math.max(
     RELATIVE_TOLERANCE * Math.abs(distanceCm),
@@ -22,11 +25,19 @@ function explainImageSide({ focalLengthCm, expectedImage }: ImageProblem): strin
     : 'The object is outside the focal length, so the rays really meet, beyond the lens.';
 }
 
-function diagnoseDistance(problem: ImageProblem, distanceCm: number): Diagnosis | null {
-  const { focalLengthCm, expectedImage } = problem;
-  if (distanceCm * expectedImage.distanceCm < 0) {
+/** A wrong kind of image matters more than a wrong distance or size. */
+function diagnoseNature(problem: ImageProblem, image: ImagePlacement): Diagnosis | null {
+  const { expectedImage } = problem;
+  if (image.distanceCm * expectedImage.distanceCm < 0) {
     return { title: 'Your image is on the wrong side', message: explainImageSide(problem) };
   }
+  return image.heightCm * expectedImage.heightCm < 0
+    ? { title: 'Your image is the wrong way up', message: CENTRAL_RAY_MESSAGE }
+    : null;
+}
+
+function diagnoseDistance(problem: ImageProblem, distanceCm: number): Diagnosis | null {
+  const { focalLengthCm, expectedImage } = problem;
   const errorCm = Math.abs(distanceCm) - Math.abs(expectedImage.distanceCm);
   if (Math.abs(errorCm) <= computeDistanceTolerance(problem, expectedImage.distanceCm)) {
     return null;
@@ -46,17 +57,15 @@ function diagnoseDistance(problem: ImageProblem, distanceCm: number): Diagnosis 
 }
 
 function diagnoseHeight({ expectedImage }: ImageProblem, heightCm: number): Diagnosis | null {
-  const message =
-    'The ray through the centre of the lens does not bend, and the tip of the image lies on its line.';
-  if (heightCm * expectedImage.heightCm < 0) {
-    return { title: 'Your image is the wrong way up', message };
-  }
   const expectedSizeCm = Math.abs(expectedImage.heightCm);
   const errorCm = Math.abs(heightCm) - expectedSizeCm;
   const toleranceCm = Math.max(RELATIVE_TOLERANCE * expectedSizeCm, MIN_HEIGHT_TOLERANCE_CM);
   return Math.abs(errorCm) <= toleranceCm
     ? null
-    : { title: `Your image is too ${errorCm > 0 ? 'tall' : 'short'}`, message };
+    : {
+        title: `Your image is too ${errorCm > 0 ? 'tall' : 'short'}`,
+        message: CENTRAL_RAY_MESSAGE,
+      };
 }
 
 export function gradeImage(problem: ImageProblem, image: ImagePlacement | undefined): AnswerResult {
@@ -64,6 +73,8 @@ export function gradeImage(problem: ImageProblem, image: ImagePlacement | undefi
     return { kind: 'invalid', message: 'Move the image first' };
   }
   const diagnosis =
-    diagnoseDistance(problem, image.distanceCm) ?? diagnoseHeight(problem, image.heightCm);
+    diagnoseNature(problem, image) ??
+    diagnoseDistance(problem, image.distanceCm) ??
+    diagnoseHeight(problem, image.heightCm);
   return diagnosis === null ? { kind: 'correct' } : { kind: 'wrong', diagnoses: [diagnosis] };
 }
