@@ -9,6 +9,7 @@ import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { FONTS, SPACING } from '../../../component/theme/tokens';
 import { MAX_NUMBER_TEXT_LENGTH } from '../../../utils/text/parseDecimal';
+import { useDraftText } from './useDraftText';
 
 /** A number that leaves space for a degree sign in the narrowest cell. */
 const SHORT_NUMBER = /^\d[\d.,]{0,3}$/;
@@ -19,19 +20,25 @@ interface AngleInputProps extends AppTextInputProps {
   isFocused: boolean;
   isInvalid: boolean;
   isExcluded: boolean;
+  onChangeText(text: string): void;
+  onBlur(): void;
   onNext(): void;
 }
 
 /** A table cell for an angle. The return key moves on, as the key row's Next does. */
 export function AngleInput({
+  value,
   isFocused,
   isInvalid,
   isExcluded,
+  onChangeText,
+  onBlur,
   ...inputProps
 }: AngleInputProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const hasDegreeSign = SHORT_NUMBER.test(inputProps.value);
+  const { text, changeText, commitText } = useDraftText(value, onChangeText);
+  const hasDegreeSign = SHORT_NUMBER.test(text);
   return (
     <View>
       <View
@@ -41,7 +48,7 @@ export function AngleInput({
         {hasDegreeSign && (
           // An invisible copy of the centered value moves the degree sign to the value's end.
           <>
-            <AppText style={[styles.text, styles.invisible]}>{inputProps.value}</AppText>
+            <AppText style={[styles.text, styles.invisible]}>{text}</AppText>
             <AppText color={isExcluded ? 'textMuted' : 'text'} style={styles.text}>
               °
             </AppText>
@@ -51,6 +58,12 @@ export function AngleInput({
       <AppTextInput
         {...DECIMAL_INPUT_PROPS}
         {...inputProps}
+        value={text}
+        onChangeText={changeText}
+        onBlur={() => {
+          commitText();
+          onBlur();
+        }}
         maxLength={MAX_NUMBER_TEXT_LENGTH}
         submitBehavior="submit"
         onSubmitEditing={inputProps.onNext}
