@@ -76,6 +76,14 @@ captureScene('calculator-two-solutions', async page => {
   return page.getByLabel(/^Step 5/);
 });
 
+captureScene('calculator-spectacles', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'thinLens');
+  await selectChoice(page, 'quantity', 'Power');
+  await page.getByTestId('calculator-solve-power').click();
+  await fillFields(page, { objectDistance: '25 cm', imageDistance: '−1 m' });
+});
+
 captureScene('calculator-typed-units', async page => {
   await openCalculator(page);
   await selectFormula(page, 'apparentDepth');

@@ -22,25 +22,28 @@ import {
 import type { FormValues, ProblemSetting } from '../../types/calculator';
 import type { Solution } from '../../types/solution';
 import { formSchema } from '../../utils/formulas/form/formSchema';
-import { readTypedUnits, solveForm, type TypedUnits } from '../../utils/formulas/form/readForm';
+import { solveForm } from '../../utils/formulas/form/readForm';
+import { selectTypedUnits } from '../../utils/formulas/form/typedUnits';
 
 /** Changes with every keystroke. */
 export interface CalculatorValues {
+  /** Has the units of `solution`. The fields have those of `CalculatorControls.setting`. */
   form: FormValues;
   /** Messages by variable ID. */
   errors?: Record<string, string | undefined>;
   /** Null while a field is empty or invalid. */
   solution: Solution | null;
-  typedUnits: TypedUnits;
 }
 
 /** Keeps its identity while the user types. */
 interface CalculatorControls {
   setting: ProblemSetting;
+  getForm(): FormValues;
   updateForm(update: (form: FormValues) => FormValues): void;
 }
 
 const ValuesContext = createContext<CalculatorValues | null>(null);
+const DeferredValuesContext = createContext<CalculatorValues | null>(null);
 const ControlsContext = createContext<CalculatorControls | null>(null);
 
 /** Formik's own validation is asynchronous, which renders each keystroke a second time. */
@@ -59,7 +62,7 @@ function findErrors(form: FormValues): CalculatorValues['errors'] {
 function evaluateForm(form: FormValues): CalculatorValues {
   const solution = solveForm(form);
   const errors = solution === null ? findErrors(form) : undefined;
-  return { form, solution, errors, typedUnits: readTypedUnits(form) };
+  return { form: selectTypedUnits(form), solution, errors };
 }
 
 /** Holds the form above the screen's layout, so that a keystroke does not re-render the history. */
@@ -71,6 +74,7 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
   const formik = useFormik({ initialValues, validateOnChange: false, onSubmit: () => {} });
   const form = formik.values;
 
+  const getForm = useLatestCallback(() => form);
   const editedForm = useRef<FormValues>(null);
   const updateForm = useLatestCallback<CalculatorControls['updateForm']>(update => {
     editedForm.current = update(form);
@@ -91,20 +95,28 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
   useLayoutEffect(() => showLoadedForm(), [loadCount]);
 
   const values = useMemo(() => evaluateForm(form), [form]);
+  const deferredValues = useDeferredValue(values);
   const { formulaId, solveFor, choices } = form;
   const controls = useMemo(
-    () => ({ setting: { formulaId, solveFor, choices }, updateForm }),
-    [formulaId, solveFor, choices, updateForm],
+    () => ({ setting: { formulaId, solveFor, choices }, getForm, updateForm }),
+    [formulaId, solveFor, choices, getForm, updateForm],
   );
   return (
     <ControlsContext value={controls}>
-      <ValuesContext value={values}>{children}</ValuesContext>
+      <ValuesContext value={values}>
+        <DeferredValuesContext value={deferredValues}>{children}</DeferredValuesContext>
+      </ValuesContext>
     </ControlsContext>
   );
 }
 
 export function useCalculatorValues(): CalculatorValues {
   return useRequiredContext(ValuesContext, 'CalculatorProvider');
+}
+
+/** Like `useCalculatorValues`, for a component that renders after a keystroke's frame. */
+export function useDeferredCalculatorValues(): CalculatorValues {
+  return useRequiredContext(DeferredValuesContext, 'CalculatorProvider');
 }
 
 export function useCalculatorControls(): CalculatorControls {

@@ -63,7 +63,7 @@ function solveWithRounding(task: SolverTask, roundValue: RoundValue): Solution {
       ...alternativeResults,
       ...deriveOutputs(alternativeResults)?.results,
     },
-    textResults: outputs.textResults,
+    textResults: { ...solution.textResults, ...outputs.textResults },
     steps: [...solution.steps, ...outputs.steps],
     notice: solution.notice ?? outputs.notice,
   };

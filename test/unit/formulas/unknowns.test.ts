@@ -1,5 +1,5 @@
 import { tracePrism } from '../../../src/utils/optics/prism';
-import { solveProblem } from './problems';
+import { solveProblem, type Problem } from './problems';
 
 test('a deviation gives the traced ray’s entry and exit angle as its two entry angles', () => {
   const ray = tracePrism(1.5, 60, 35);
@@ -74,4 +74,24 @@ test('a step shows 4/3 with only the digits that the result needs', () => {
   });
 
   expect(steps[1]?.notation).toBe('1 · 16 \\text{cm} / 1.333');
+});
+
+test('a shift of 4√3 cm in 12 cm of index √3 needs an incidence of 60°', () => {
+  const values = { n2: Math.sqrt(3), slabThickness: 12, lateralShift: 4 * Math.sqrt(3) };
+
+  expect(solveProblem('slab', 'theta1', values).results.theta1).toBeCloseTo(60, 9);
+});
+
+test('no incidence shifts a ray by the thickness of a glass block', () => {
+  const values = { n2: 1.5, slabThickness: 6, lateralShift: 6 };
+
+  expect(solveProblem('slab', 'theta1', values).kind).toBe('noSolution');
+});
+
+test.each<Problem>([
+  ['thinPrism', 'ambientIndex', { refractiveIndex: 1.5, apexDeg: 8, deviationDeg: 1 }],
+  ['escapeCircle', 'ambientIndex', { refractiveIndex: 5 / 3, depth: 3, radius: 4 }],
+  ['fibre', 'ambientIndex', { coreIndex: 26 / 15, claddingIndex: 1.6, acceptanceDeg: 30 }],
+])('%s finds that its surroundings are water', (formulaId, solveFor, values) => {
+  expect(solveProblem(formulaId, solveFor, values).results.ambientIndex).toBeCloseTo(4 / 3, 9);
 });

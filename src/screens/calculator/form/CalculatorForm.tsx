@@ -8,13 +8,13 @@ import { formCleared } from '../../../store/inputs/calculatorSlice';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
 import { FORMULAS } from '../../../utils/formulas/formulas';
 import { getModel } from '../../../utils/formulas/quantities';
-import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
+import { useCalculatorControls, useDeferredCalculatorValues } from '../CalculatorProvider';
 import { ChoicePicker } from './ChoicePicker';
 import { FieldGrid } from './FieldGrid';
 import { UnknownSelector } from './UnknownSelector';
 
 function ClearButton(): ReactElement {
-  const { form, errors } = useCalculatorValues();
+  const { form, errors } = useDeferredCalculatorValues();
   const dispatch = useAppDispatch();
   return (
     <PillButton

@@ -31,7 +31,8 @@ export function FieldGrid(): ReactElement {
   const { setting } = useCalculatorControls();
   // With stable variables, a keystroke re-renders only its own `VariableField`.
   const variables = useMemo(() => getVariables(setting), [setting]);
-  const outputs = getOutputs(setting).filter(
+  const unknown = getVariables(form).find(({ id }) => id === form.solveFor);
+  const outputs = getOutputs(form).filter(
     ({ requiredVariableId: id }) => id === undefined || hasFieldText(form, id),
   );
   const cellStyle = needsFullWidth(form, useWindowLayout()) ? styles.fullCell : styles.halfCell;
@@ -39,8 +40,8 @@ export function FieldGrid(): ReactElement {
   return (
     <View style={styles.grid}>
       {variables.map(variable =>
-        variable.id === setting.solveFor ? (
-          <ResultField key={variable.id} quantity={variable} style={cellStyle} />
+        variable.id === unknown?.id ? (
+          <ResultField key={variable.id} quantity={unknown} style={cellStyle} />
         ) : (
           <VariableField
             key={variable.id}

@@ -4,9 +4,8 @@ import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
 import type { Quantity } from '../../../types/formula';
-import { formatInTypedUnit } from '../../../utils/formulas/form/readForm';
+import { formatFormResult } from '../../../utils/formulas/form/formatFormResult';
 import { getResultQuantities } from '../../../utils/formulas/quantities';
-import { formatQuantityResult } from '../../../utils/formulas/resultText';
 import { speakResult } from '../../../utils/formulas/spokenText';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
@@ -18,14 +17,12 @@ interface ResultFieldProps {
 
 export function ResultField({ quantity, style }: ResultFieldProps): ReactElement {
   const styles = useStyles();
-  const { form, solution, typedUnits } = useCalculatorValues();
-  const { id, symbol, unit } = quantity;
+  const { form, solution } = useCalculatorValues();
+  const { id, symbol } = quantity;
   const isMainResult = getResultQuantities(form)[0]?.id === id;
   const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;
   const name = specialName ?? quantity.name;
-  const value = solution?.results[id];
-  const text = formatQuantityResult(quantity, solution);
-  const conversion = value === undefined ? null : formatInTypedUnit(value, unit, typedUnits);
+  const { text, conversion } = formatFormResult(form, quantity, solution);
   const placeholder = solution === null ? '?' : 'None';
 
   return (
@@ -33,7 +30,7 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
       <View
         accessible
         aria-label={speakResult({ ...quantity, name }, solution)}
-        accessibilityHint={conversion ?? undefined}
+        accessibilityHint={conversion && `${text} = ${conversion}`}
         style={[styles.frame, isMainResult && styles.main]}
       >
         <QuantityLabel symbol={symbol} name={name} />
@@ -44,9 +41,9 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
         >
           {text ?? placeholder}
         </AppText>
-        {conversion !== null && (
+        {conversion !== undefined && (
           <AppText variant="caption" color="textMuted">
-            {conversion}
+            = {conversion}
           </AppText>
         )}
       </View>

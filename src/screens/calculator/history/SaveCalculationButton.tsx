@@ -3,25 +3,32 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../component/controls/Button';
 import { useAppStore } from '../../../store/hooks';
 import { calculationSaved, selectCalculations } from '../../../store/records/calculationsSlice';
+import type { Solution } from '../../../types/solution';
 import {
   createCalculation,
   getCalculationInputs,
   isSameProblem,
 } from '../../../utils/formulas/calculations';
-import { readInputs } from '../../../utils/formulas/form/readForm';
+import { readInputs, solveForm } from '../../../utils/formulas/form/readForm';
 import { useDependencies } from '../../shared/DependenciesContext';
 import { useStoreChange } from '../../shared/useStoreChange';
-import { useCalculatorValues } from '../CalculatorProvider';
+import { useCalculatorControls, useDeferredCalculatorValues } from '../CalculatorProvider';
+
+function isSavable(solution: Solution | null): solution is Solution {
+  return solution !== null && solution.kind !== 'noSolution';
+}
 
 export function SaveCalculationButton(): ReactElement {
-  const { form, solution } = useCalculatorValues();
+  const { getForm } = useCalculatorControls();
   const { generateId, getCurrentDate } = useDependencies();
   const store = useAppStore();
   const storeChange = useStoreChange();
-  const canSave = solution?.kind === 'solved' || solution?.kind === 'totalInternalReflection';
+  const canSave = isSavable(useDeferredCalculatorValues().solution);
 
   function saveCalculation(): void {
-    if (solution === null) {
+    const form = getForm();
+    const solution = solveForm(form);
+    if (!isSavable(solution)) {
       return;
     }
     const inputs = readInputs(form);

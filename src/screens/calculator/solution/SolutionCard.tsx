@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../component/canvas/Figure';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
@@ -7,18 +7,16 @@ import { Divider } from '../../../component/layout/Divider';
 import { StepList } from '../../../component/math/StepList';
 import { SPACING } from '../../../component/theme/tokens';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
-import { useCalculatorValues, type CalculatorValues } from '../CalculatorProvider';
+import { useDeferredCalculatorValues } from '../CalculatorProvider';
 import { ExampleCard } from './ExampleCard';
 import { HintCard } from './HintCard';
 import { PaperViewLink } from './PaperViewLink';
 
 const DIAGRAM_HEIGHTS = { phone: 196, tablet: 360 };
 
-const SolutionContent = memo(function SolutionContent({
-  form,
-  errors,
-  solution,
-}: CalculatorValues): ReactElement | null {
+/** The diagram and the steps, or a hint until there are any. */
+export function SolutionCard(): ReactElement | null {
+  const { form, errors, solution } = useDeferredCalculatorValues();
   const { isTablet } = useWindowLayout();
   if (solution === null) {
     // The example is offered only while it would replace nothing typed.
@@ -51,11 +49,6 @@ const SolutionContent = memo(function SolutionContent({
       </View>
     </Card>
   );
-});
-
-/** The diagram and the steps, or a hint until there are any. They render after a keystroke's frame. */
-export function SolutionCard(): ReactElement {
-  return <SolutionContent {...useDeferredValue(useCalculatorValues())} />;
 }
 
 const styles = StyleSheet.create({

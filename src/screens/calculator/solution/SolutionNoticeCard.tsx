@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../component/text/Notice';
 import { getSolvedIndex } from '../../../utils/formulas/solveFormula';
-import { useCalculatorValues } from '../CalculatorProvider';
+import { useDeferredCalculatorValues } from '../CalculatorProvider';
 import { NearestMaterials } from './NearestMaterials';
 import { useSolutionAlerts } from './useSolutionAlerts';
 
 /** Explains a special result, or names the materials that have a solved index. */
 export function SolutionNoticeCard(): ReactElement | null {
-  const { form, solution } = useCalculatorValues();
+  const { form, solution } = useDeferredCalculatorValues();
   useSolutionAlerts();
   if (solution === null) {
     return null;

@@ -2,14 +2,14 @@ import { useEffect, useRef } from 'react';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
 import { useToast } from '../../../component/overlays/ToastProvider';
 import { speakSolution } from '../../../utils/formulas/spokenText';
-import { useCalculatorValues } from '../CalculatorProvider';
+import { useDeferredCalculatorValues } from '../CalculatorProvider';
 
 /** Longer than the interval between two digits, of which the first alone can give a reflection. */
 const TOAST_DELAY_MS = 800;
 
 /** Announces each solution, and shows one toast when typing stops in total internal reflection. */
 export function useSolutionAlerts(): void {
-  const { form, solution } = useCalculatorValues();
+  const { form, solution } = useDeferredCalculatorValues();
   const showToast = useToast();
   const hideToast = useRef<() => void>(null);
   useAnnouncement(solution && speakSolution(form, solution));

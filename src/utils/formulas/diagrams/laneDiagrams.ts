@@ -1,15 +1,19 @@
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { createIndexMedium } from '../../materials/media';
 import { getWavelengthColor } from '../../optics/spectrum';
 import { isVisibleWavelength } from '../../optics/waves';
+import { drawDimension } from '../../scene/annotations';
 import { buildLaneScene, type Lane } from '../../scene/laneScene';
 import { formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import { getSelectedOption, getVacuumSpeed, TIME_UNIT } from '../choices';
 import { formatResult } from '../valueText';
+import { createDrawing } from './diagramParts';
 
 /** The number of waves that the denser medium shows. */
 const MAX_WAVE_COUNT = 12;
+/** The space under the lanes for the dimension of their length. */
+const DIMENSION_HEIGHT_EM = 3.6;
 const INVISIBLE_LIGHT_COLOR = '#8A93A6';
 const VACUUM = { ...createIndexMedium(1), name: 'Vacuum' };
 
@@ -19,12 +23,6 @@ function createMediumLane(indexId: string, valueId: string, context: DiagramCont
   const valueLabel = context.createAnnotation(valueId);
   const nameLabel = context.createAnnotation(indexId);
   return { medium: context.getMedium(indexId), valueText: valueLabel.text, valueLabel, nameLabel };
-}
-
-/** `vacuumValue` follows from the results, so it is hidden with them. */
-function createVacuumLane(vacuumValue: string, valueLabel: QuantityAnnotation): LaneContent {
-  const nameLabel = { text: `${VACUUM.name} ${vacuumValue}`, hiddenText: VACUUM.name };
-  return { medium: VACUUM, valueText: valueLabel.text, valueLabel, nameLabel };
 }
 
 function listIndices(lanes: readonly LaneContent[]): number[] {
@@ -82,10 +80,29 @@ export const createTravelTimeDiagram: DiagramFactory = context => {
   }
   const unit = getSelectedOption(TIME_UNIT, context.choices).id;
   const vacuumTime = formatResult(travelTime / refractiveIndex, unit);
-  return createRaceDiagram([
-    createVacuumLane(vacuumTime, context.createAnnotation('pathLength', 'each path')),
+  const vacuumLabel = { tone: 'neutral', variant: 'name', hiddenText: '?' } as const;
+  const lanes = [
+    { medium: VACUUM, valueText: vacuumTime, valueLabel: vacuumLabel },
     createMediumLane('refractiveIndex', 'travelTime', context),
-  ]);
+  ].map(lane => ({ ...lane, lengthFraction: 1 }));
+  return createDrawing(
+    'Light takes longer over the same length where the index is higher.',
+    viewport => {
+      const height = viewport.height - DIMENSION_HEIGHT_EM * viewport.labelFontSize;
+      const scene = buildLaneScene(lanes, { ...viewport, height });
+      const y = height + viewport.labelFontSize;
+      const dimensions = scene.rays
+        .slice(0, 1)
+        .map(({ start, end }) =>
+          drawDimension(
+            { start: { ...start, y }, end: { ...end, y } },
+            context.createAnnotation('pathLength'),
+            viewport,
+          ),
+        );
+      return [scene, ...dimensions];
+    },
+  );
 };
 
 export const createWavelengthDiagram: DiagramFactory = context => {

@@ -1,12 +1,14 @@
 import type { FormValues, ProblemSetting } from '../../../types/calculator';
 import type { QuantityValues } from '../../../types/solution';
 import { countSignificantDecimals, roundToSignificant } from '../../math/rounding';
+import { appendUnit } from '../../text/formatting';
 import { findShortestCandidate, isSameResult } from '../intermediateValues';
 import { getKnownVariables, getSolvableVariables, getVariables } from '../quantities';
 import { solveFormula } from '../solveFormula';
 import { formatInputValue } from '../valueText';
 import { createEmptyForm, filterFields, removeHiddenFields } from './formValues';
-import { readInputs, solveForm } from './readForm';
+import { hasFieldText, readInputs, solveForm } from './readForm';
+import { readUnitChoices } from './typedUnits';
 
 /** Counts the solvable variables whose value in `values` follows from the other values. */
 function countReproducedValues(setting: ProblemSetting, values: QuantityValues): number {
@@ -50,10 +52,13 @@ function fillRevealedFields(form: FormValues, changedForm: FormValues): FormValu
   const results = solveForm(form)?.results ?? {};
   const values = { ...results, ...readInputs(form).values };
   const texts = { ...createEmptyForm(changedForm).texts, ...changedForm.texts };
-  for (const { id } of getKnownVariables(changedForm)) {
+  const setting = { ...changedForm, choices: { ...changedForm.choices, ...readUnitChoices(form) } };
+  const fieldUnits = getKnownVariables(changedForm).map(({ unit }) => unit);
+  for (const { id, unit } of getKnownVariables(setting)) {
     const result = results[id];
     if (result !== undefined && !changedForm.texts[id]) {
-      texts[id] = formatInputValue(roundForField(id, result, changedForm, values));
+      const text = formatInputValue(roundForField(id, result, setting, values));
+      texts[id] = fieldUnits.includes(unit) ? text : appendUnit(text, unit);
     }
   }
   return { ...changedForm, texts };
@@ -76,7 +81,9 @@ export function changeChoice(form: FormValues, choiceId: string, optionId: strin
     return removeHiddenFields(changedForm);
   }
   const solvableIds = getSolvableVariables(changedForm).map(({ id }) => id);
-  const solveFor = solvableIds.find(id => id === form.solveFor) ?? solvableIds.at(-1) ?? null;
+  const emptyIds = solvableIds.filter(id => !hasFieldText(form, id));
+  const solveFor =
+    solvableIds.find(id => id === form.solveFor) ?? emptyIds.at(-1) ?? solvableIds.at(-1) ?? null;
   const knownFields = filterFields(changedForm, id => id !== form.solveFor);
   return fillRevealedFields(form, { ...knownFields, solveFor });
 }

@@ -2,12 +2,10 @@ import type { CalculatorInputs, FormValues } from '../../../types/calculator';
 import type { Variable } from '../../../types/formula';
 import type { Solution } from '../../../types/solution';
 import { validateNumberText, type NumberValidation } from '../../forms/numberRules';
-import { parseNumber } from '../../text/parseDecimal';
-import { convertUnit } from '../../text/units';
 import { getKnownVariables, isVariableRequired } from '../quantities';
 import { solveFormula } from '../solveFormula';
-import { formatResult } from '../valueText';
 import { removeHiddenFields } from './formValues';
+import { selectTypedUnits } from './typedUnits';
 
 export function validateFieldText(text: string, { unit, validate }: Variable): NumberValidation {
   return validateNumberText(text, validate, unit);
@@ -17,8 +15,9 @@ export function hasFieldText(form: FormValues, variableId: string): boolean {
   return (form.texts[variableId] ?? '').trim() !== '';
 }
 
-/** Returns the inputs of `form`, without the values of empty or invalid fields. */
-export function readInputs(form: FormValues): CalculatorInputs {
+/** Returns the values of the valid fields, in the units of `selectTypedUnits`. */
+export function readInputs(typedForm: FormValues): CalculatorInputs {
+  const form = selectTypedUnits(typedForm);
   const values: CalculatorInputs['values'] = {};
   for (const variable of getKnownVariables(form)) {
     const validation = validateFieldText(form.texts[variable.id] ?? '', variable);
@@ -36,38 +35,10 @@ export function getValidatedVariables(form: FormValues, inputs = readInputs(form
   );
 }
 
-/** Returns null while a field is invalid, or a required one is empty. */
+/** Solves in the units of `selectTypedUnits`. Returns null while a value is invalid or missing. */
 export function solveForm(form: FormValues): Solution | null {
   const inputs = readInputs(form);
   // `solveFormula` would ignore a missing optional value, and replace another with its default.
   const isComplete = getValidatedVariables(form, inputs).every(({ id }) => id in inputs.values);
   return isComplete ? solveFormula(inputs) : null;
-}
-
-/** Maps the unit of a field to another unit that was typed in it, as "cm" to "m". */
-export type TypedUnits = Partial<Record<string, string>>;
-
-export function readTypedUnits(form: FormValues): TypedUnits {
-  const typedUnits: TypedUnits = {};
-  for (const { id, unit } of getKnownVariables(form).filter(variable => variable.unit !== '')) {
-    const parsedNumber = parseNumber(form.texts[id] ?? '', unit);
-    if (parsedNumber.kind === 'valid' && parsedNumber.typedUnit !== unit) {
-      typedUnits[unit] ??= parsedNumber.typedUnit ?? undefined;
-    }
-  }
-  return typedUnits;
-}
-
-/** Repeats a result in the unit that was typed in place of its own: "= 16.00 m". */
-export function formatInTypedUnit(
-  value: number,
-  unit: string,
-  typedUnits: TypedUnits,
-): string | null {
-  const typedUnit = typedUnits[unit];
-  if (typedUnit === undefined) {
-    return null;
-  }
-  const convertedValue = convertUnit(value, unit, typedUnit);
-  return convertedValue === null ? null : `= ${formatResult(convertedValue, typedUnit)}`;
 }

@@ -1,5 +1,6 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import { atan2Deg } from '../../math/angles';
+import { bisectRange } from '../../math/bisection';
 import { movePoint, scaleVector } from '../../math/vectors';
 import { clampValue } from '../../math/rounding';
 import type { Ray } from '../../optics/surfaces';
@@ -64,19 +65,12 @@ export function computeDraggedViewingAngle(
   viewport: Viewport,
   { values, media }: DepthModel,
 ): number {
-  let { min: lowDeg, max: highDeg } = VIEWING_RANGE;
-  while (highDeg - lowDeg > VIEWING_RANGE.step / 2) {
-    const middleDeg = (lowDeg + highDeg) / 2;
-    const { finalRay } = traceCoinRay(media.liquid, middleDeg);
+  return bisectRange(VIEWING_RANGE, VIEWING_RANGE.step / 2, viewingDeg => {
+    const { finalRay } = traceCoinRay(media.liquid, viewingDeg);
     const { origin, eye } = computeDepthLayout(finalRay, values.depthCm, viewport, true);
-    if (
+    return (
       atan2Deg(eye.x - origin.x, origin.y - eye.y) <
       atan2Deg(point.x - origin.x, origin.y - point.y)
-    ) {
-      lowDeg = middleDeg;
-    } else {
-      highDeg = middleDeg;
-    }
-  }
-  return (lowDeg + highDeg) / 2;
+    );
+  });
 }

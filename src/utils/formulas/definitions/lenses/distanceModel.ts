@@ -1,46 +1,36 @@
 import type { FormulaModel } from '../../../../types/formula';
-import {
-  computeMagnification,
-  computeThinLensFocus,
-  computeThinLensImage,
-} from '../../../optics/thinLens';
+import { getLengthUnit } from '../../choices';
 import { defineModel } from '../../defineFormula';
 import type { SignConvention } from '../../signConvention';
-import { prependOutputs } from '../../solutions';
-import { createStep, formatTex, markIntermediateResult } from '../../steps';
-import { createImageOutputs, createObjectHeight, deriveImageOutputs } from './imageOutputs';
+import { createStep, formatQuantity, formatTex, markResult } from '../../steps';
+import { createNonZeroVariable } from '../../variables';
+import { deriveMagnification, DISTANCE_SOLVERS, type DistanceId } from './distanceSolvers';
+import {
+  createImageHeight,
+  createImageOutputs,
+  createObjectHeight,
+  deriveImageOutputs,
+} from './imageOutputs';
 import {
   createFocalLength,
   createImageDistance,
   createObjectDistance,
+  IMAGE_NATURE,
   MAGNIFICATION,
 } from './lensQuantities';
-import {
-  createFocusSolution,
-  createImageSolution,
-  createObjectSolution,
-  formatReciprocals,
-} from './lensSolutions';
+import { describeImage, formatReciprocals } from './lensSolutions';
 
-type VariableId = 'focalLength' | 'objectDistance' | 'imageDistance' | 'objectHeight';
-
-/** The thin lens equation in f, u and v. */
-export function createDistanceModel({
-  objectSign,
-  plus,
-  minus,
-  note,
-}: SignConvention): FormulaModel {
-  /** Returns the notation of 1/u, from that of f and v. */
-  function formatObjectVergence(focalLength: string, imageDistance: string): string {
-    return objectSign > 0
-      ? formatReciprocals(focalLength, '−', imageDistance)
-      : formatReciprocals(imageDistance, '−', focalLength);
-  }
-
-  return defineModel<VariableId, 'objectHeight'>({
+function describeEquation({ plus, note }: SignConvention): Pick<FormulaModel, 'equation' | 'note'> {
+  return {
     equation: formatTex`\frac{1}{f} = ${formatReciprocals('v', plus, 'u')}`,
     note: `${note}. A diverging lens has a negative f`,
+  };
+}
+
+/** The thin lens equation in f, u and v. The object's height gives the image's. */
+export function createDistanceModel(convention: SignConvention): FormulaModel {
+  return defineModel<DistanceId | 'focalLength' | 'objectHeight', 'objectHeight'>({
+    ...describeEquation(convention),
     getVariables: choices => [
       createFocalLength(choices),
       createObjectDistance(choices),
@@ -48,45 +38,37 @@ export function createDistanceModel({
       createImageDistance(choices),
     ],
     getOutputs: choices => [MAGNIFICATION, ...createImageOutputs(choices)],
-    solvers: {
-      focalLength({ objectDistance, imageDistance }, context) {
-        const { terms } = context;
-        const focus = computeThinLensFocus(objectSign * objectDistance, imageDistance);
-        const formula = formatTex`\frac{1}{f} = ${formatReciprocals('v', plus, 'u')}`;
-        const substitution = formatReciprocals(terms.imageDistance, plus, terms.objectDistance);
-        return createFocusSolution(focus, { formula, substitution }, context);
-      },
-      objectDistance({ focalLength, imageDistance }, context) {
-        const { terms } = context;
-        const reversedImage = computeThinLensImage(focalLength, imageDistance);
-        const formula = formatTex`\frac{1}{u} = ${formatObjectVergence('f', 'v')}`;
-        const substitution = formatObjectVergence(terms.focalLength, terms.imageDistance);
-        return createObjectSolution(reversedImage, { formula, substitution }, context);
-      },
-      imageDistance({ focalLength, objectDistance }, context) {
-        const { terms } = context;
-        const image = computeThinLensImage(focalLength, objectSign * objectDistance);
-        const formula = formatTex`\frac{1}{v} = ${formatReciprocals('f', minus, 'u')}`;
-        const substitution = formatReciprocals(terms.focalLength, minus, terms.objectDistance);
-        return createImageSolution(image, { formula, substitution }, context);
-      },
-    },
-    deriveOutputs(values, context) {
-      const { terms, roundValue } = context;
-      const magnification = roundValue(
-        computeMagnification(objectSign * values.objectDistance, values.imageDistance),
-      );
-      const sign = objectSign > 0 ? '−' : '';
-      const step = createStep(
-        'Scale',
-        formatTex`m = ${sign}\frac{v}{u}`,
-        formatTex`${sign}\frac{${terms.imageDistance}}{${terms.objectDistance}}`,
-        markIntermediateResult(magnification),
-      );
-      return prependOutputs(
-        { results: { magnification }, steps: [step] },
+    solvers: DISTANCE_SOLVERS,
+    deriveOutputs: (values, context) =>
+      deriveMagnification(values, context, magnification =>
         deriveImageOutputs({ ...values, magnification }, context),
-      );
-    },
+      ),
+  });
+}
+
+/** Like `createDistanceModel`, but the image's height, of either sign, gives the object's. */
+export function createImageHeightModel(convention: SignConvention): FormulaModel {
+  return defineModel<DistanceId | 'focalLength' | 'imageHeight'>({
+    ...describeEquation(convention),
+    getVariables: choices => [
+      createFocalLength(choices),
+      createObjectDistance(choices),
+      createNonZeroVariable(createImageHeight(choices), 'Height'),
+      createImageDistance(choices),
+    ],
+    getOutputs: choices => [MAGNIFICATION, createObjectHeight(choices), IMAGE_NATURE],
+    solvers: DISTANCE_SOLVERS,
+    deriveOutputs: (values, context) =>
+      deriveMagnification(values, context, magnification => {
+        const unit = getLengthUnit(context.choices);
+        const objectHeight = Math.abs(values.imageHeight / magnification);
+        const imageSize = formatQuantity(Math.abs(values.imageHeight), unit);
+        const ratio = formatTex`h = \frac{${imageSize}}{${Math.abs(magnification)}}`;
+        return {
+          ...describeImage({ ...values, magnification }, values.objectDistance, context),
+          results: { objectHeight },
+          steps: [createStep('Height', ratio, markResult(objectHeight, unit))],
+        };
+      }),
   });
 }

@@ -1,5 +1,11 @@
 import type { Choices } from '../../../../types/calculator';
-import type { KnownValues, Output, SolverContext, Variable } from '../../../../types/formula';
+import type {
+  KnownValues,
+  Output,
+  Quantity,
+  SolverContext,
+  Variable,
+} from '../../../../types/formula';
 import type { DerivedOutputs } from '../../../../types/solution';
 import { getLengthUnit } from '../../choices';
 import { createStep, formatTerm, markResult } from '../../steps';
@@ -13,10 +19,12 @@ export function createObjectHeight(choices: Choices): Variable<'objectHeight'> {
   return { ...createMagnitudeVariable(quantity, 'Height'), isOptional: true };
 }
 
+export function createImageHeight(choices: Choices): Quantity<'imageHeight'> {
+  return { id: 'imageHeight', symbol: 'h′', name: 'image height', unit: getLengthUnit(choices) };
+}
+
 export function createImageOutputs(choices: Choices): Output[] {
-  const unit = getLengthUnit(choices);
-  const imageHeight = { id: 'imageHeight', symbol: 'h′', name: 'image height', unit };
-  return [{ ...imageHeight, requiredVariableId: 'objectHeight' }, IMAGE_NATURE];
+  return [{ ...createImageHeight(choices), requiredVariableId: 'objectHeight' }, IMAGE_NATURE];
 }
 
 type ImageId = 'objectDistance' | 'imageDistance' | 'magnification' | 'objectHeight';

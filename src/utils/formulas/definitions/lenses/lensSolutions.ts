@@ -31,7 +31,7 @@ export const IMAGE_AT_INFINITY: InfiniteOutcome = {
   message: 'The object is at the focus, so the rays from each of its points leave parallel.',
 };
 
-const OBJECT_AT_INFINITY: InfiniteOutcome = {
+export const OBJECT_AT_INFINITY: InfiniteOutcome = {
   text: 'At infinity',
   title: 'The object is at infinity',
   message: 'Only the parallel rays from a very distant object meet at the focus.',

@@ -16,7 +16,7 @@ import { createInfiniteSolution, IMAGE_AT_INFINITY } from './lensSolutions';
 
 type VariableId = 'focalLength' | 'objectDistance' | 'magnification' | 'objectHeight';
 
-const UNIT_MAGNIFICATION_SOLUTION = createNoSolution(
+export const UNIT_MAGNIFICATION_SOLUTION = createNoSolution(
   'No lens gives this image',
   'An image of the same size is inverted, so its magnification is −1.',
 );

@@ -7,15 +7,31 @@ import {
 import { defineFormula } from '../../defineFormula';
 import { createThinLensDiagram } from '../../diagrams/lensDiagrams';
 import { getSignConvention, SIGN_CONVENTION } from '../../signConvention';
-import { createDistanceModel } from './distanceModel';
+import { createDistanceModel, createImageHeightModel } from './distanceModel';
 import { createMagnificationModel } from './magnificationModel';
+import { createPowerModel } from './powerModel';
+import { createProjectionModel } from './projectionModel';
 
 const QUANTITY = createQuantityChoice([
   { ...createQuantityOption('imageDistance', 'image distance'), createModel: createDistanceModel },
   {
-    ...createQuantityOption('magnification', 'magnification'),
+    id: 'magnification',
+    label: 'Magnification and object distance',
+    summary: 'Using m and u',
     createModel: createMagnificationModel,
   },
+  {
+    id: 'projection',
+    label: 'Magnification and image distance',
+    summary: 'Using m and v',
+    createModel: createProjectionModel,
+  },
+  {
+    ...createQuantityOption('imageHeight', 'image height'),
+    label: 'Object height, from the image’s',
+    createModel: createImageHeightModel,
+  },
+  { ...createQuantityOption('power', 'power'), createModel: createPowerModel },
 ]);
 
 export const thinLens = defineFormula({
@@ -23,7 +39,7 @@ export const thinLens = defineFormula({
   name: 'Thin lens',
   description: 'Image and magnification',
   keywords:
-    'convex concave converging diverging focal length object distance height real virtual camera projector magnifying glass screen',
+    'convex concave converging diverging focal length object distance height real virtual camera projector magnifying glass screen near point hypermetropia',
   choices: [SIGN_CONVENTION, QUANTITY, LENGTH_UNIT],
   example: {
     question: 'A candle 3 cm tall is 16 cm from a lens of focal length 10 cm. Where is its image?',

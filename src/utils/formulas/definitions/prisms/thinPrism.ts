@@ -33,6 +33,13 @@ const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'apexDeg' | 'devi
         formatTex`\frac{${deviationDeg}°}{${refractiveIndex}/${ambientIndex} − 1}`,
         context,
       ),
+    ambientIndex: ({ refractiveIndex, apexDeg, deviationDeg }, context) =>
+      createPositiveSolution(
+        (refractiveIndex * apexDeg) / (apexDeg + deviationDeg),
+        formatTex`n · \frac{A}{A + δ}`,
+        formatTex`${refractiveIndex} · \frac{${apexDeg}°}{${apexDeg}° + ${context.terms.deviationDeg}}`,
+        context,
+      ),
     refractiveIndex: ({ ambientIndex, apexDeg, deviationDeg }, context) =>
       createPositiveSolution(
         ambientIndex * (1 + deviationDeg / apexDeg),

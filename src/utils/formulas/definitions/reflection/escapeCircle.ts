@@ -47,6 +47,16 @@ function solveLength(
   return addCriticalAngle(criticalAngleDeg, expression, solve(criticalAngleDeg));
 }
 
+function solveIndex(
+  { depth, radius }: KnownValues<'depth' | 'radius'>,
+  { roundValue }: SolverContext,
+  solve: (criticalAngleDeg: number) => Solution,
+): Solution {
+  const criticalAngleDeg = roundValue(atan2Deg(radius, depth));
+  const expression = formatTex`\tan^{-1}(${radius} / ${depth})`;
+  return addCriticalAngle(criticalAngleDeg, expression, solve(criticalAngleDeg));
+}
+
 const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'depth' | 'radius'>({
   equation: formatTex`r = h · \tan θ_c`,
   getVariables(choices) {
@@ -60,20 +70,28 @@ const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'depth' | 'radius
   },
   getOutputs: choices => [
     CRITICAL_ANGLE,
+    { id: 'diameter', symbol: 'd', name: 'diameter', unit: getLengthUnit(choices) },
     { id: 'area', symbol: 'A', name: 'area', unit: getAreaUnit(choices) },
   ],
   solvers: {
-    refractiveIndex({ ambientIndex, depth, radius }, context) {
-      const criticalAngleDeg = context.roundValue(atan2Deg(radius, depth));
-      const solution = createDirectSolution(
-        ambientIndex / sinDeg(criticalAngleDeg),
-        formatTex`\frac{n_0}{\sin θ_c}`,
-        formatTex`${ambientIndex} / \sin ${criticalAngleDeg}°`,
-        context,
-      );
-      const expression = formatTex`\tan^{-1}(${radius} / ${depth})`;
-      return addCriticalAngle(criticalAngleDeg, expression, solution);
-    },
+    refractiveIndex: (values, context) =>
+      solveIndex(values, context, criticalAngleDeg =>
+        createDirectSolution(
+          values.ambientIndex / sinDeg(criticalAngleDeg),
+          formatTex`\frac{n_0}{\sin θ_c}`,
+          formatTex`${values.ambientIndex} / \sin ${criticalAngleDeg}°`,
+          context,
+        ),
+      ),
+    ambientIndex: (values, context) =>
+      solveIndex(values, context, criticalAngleDeg =>
+        createDirectSolution(
+          values.refractiveIndex * sinDeg(criticalAngleDeg),
+          formatTex`n · \sin θ_c`,
+          formatTex`${values.refractiveIndex} · \sin ${criticalAngleDeg}°`,
+          context,
+        ),
+      ),
     depth: (values, context) =>
       solveLength(values, context, criticalAngleDeg =>
         createDirectSolution(
@@ -96,9 +114,17 @@ const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'depth' | 'radius
   deriveOutputs({ radius }, { choices, terms }) {
     const area = Math.PI * radius ** 2;
     const result = markResult(area, getAreaUnit(choices));
+    const diameter = 2 * radius;
     return {
-      results: { area },
-      steps: [createStep('Area', `A = π · (${terms.radius})^2`, result)],
+      results: { diameter, area },
+      steps: [
+        createStep(
+          'Diameter',
+          `d = 2 · ${terms.radius}`,
+          markResult(diameter, getLengthUnit(choices)),
+        ),
+        createStep('Area', `A = π · (${terms.radius})^2`, result),
+      ],
     };
   },
 });
@@ -108,7 +134,7 @@ export const escapeCircle = defineFormula({
   name: 'Circle of escape',
   shortName: 'Escape',
   description: 'Above a lamp under water',
-  keywords: 'bulb light source pool tank radius area disc Snell’s window fish diver cone',
+  keywords: 'bulb light source pool tank radius diameter area disc Snell’s window fish diver cone',
   choices: [LENGTH_UNIT],
   example: {
     question: 'A lamp is 80 cm under water. What is the radius of the bright circle above it?',

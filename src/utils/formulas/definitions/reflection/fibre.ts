@@ -15,6 +15,7 @@ import {
   deriveAcceptance,
   deriveCriticalAngle,
   NUMERICAL_APERTURE,
+  solveAmbientIndex,
   solveAperture,
   solveCladdingIndex,
   solveCoreIndex,
@@ -46,6 +47,7 @@ const acceptanceModel = defineModel<IndexId | 'acceptanceDeg'>({
       solveFromAcceptance(values, context, numericalAperture =>
         solveCladdingIndex(values.coreIndex, numericalAperture, context),
       ),
+    ambientIndex: solveAmbientIndex,
     acceptanceDeg(values, context) {
       const solution = solveAperture(values, context);
       const { numericalAperture } = solution.results;

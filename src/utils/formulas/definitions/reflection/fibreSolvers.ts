@@ -71,6 +71,21 @@ export function solveCladdingIndex(
   );
 }
 
+export function solveAmbientIndex(
+  values: FibreIndices & KnownValues<'acceptanceDeg'>,
+  context: SolverContext,
+): Solution {
+  const aperture = solveAperture(values, context);
+  const { numericalAperture } = aperture.results;
+  if (numericalAperture === undefined) {
+    return aperture;
+  }
+  const ambientIndex = numericalAperture / sinDeg(values.acceptanceDeg);
+  const ratio = formatTex`n_0 = ${numericalAperture} / \sin ${values.acceptanceDeg}°`;
+  const step = createStep('Outside', ratio, markResult(ambientIndex));
+  return prependOutputs(aperture, { kind: 'solved', results: { ambientIndex }, steps: [step] });
+}
+
 /** Computes the aperture from the acceptance angle, and passes it to `solveIndex`. */
 export function solveFromAcceptance(
   { ambientIndex, acceptanceDeg }: KnownValues<'ambientIndex' | 'acceptanceDeg'>,

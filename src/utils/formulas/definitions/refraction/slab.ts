@@ -10,6 +10,7 @@ import {
   INCIDENCE_ANGLE,
   REFRACTION_ANGLE,
 } from '../../variables';
+import { solveSlabIncidence } from './slabIncidence';
 import { solveShift, solveSlabIndex, solveThickness, type SlabVariableId } from './slabSolvers';
 
 const model = defineModel<SlabVariableId>({
@@ -31,7 +32,12 @@ const model = defineModel<SlabVariableId>({
     ];
   },
   getOutputs: () => [REFRACTION_ANGLE],
-  solvers: { n2: solveSlabIndex, slabThickness: solveThickness, lateralShift: solveShift },
+  solvers: {
+    theta1: solveSlabIncidence,
+    n2: solveSlabIndex,
+    slabThickness: solveThickness,
+    lateralShift: solveShift,
+  },
 });
 
 export const slab = defineFormula({
