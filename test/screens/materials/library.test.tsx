@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { getAnnouncements } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import {
+  enableInstrument,
   openTab,
   pickMaterial,
   pressButton,
@@ -209,9 +210,7 @@ describe('an infrared material in the Lab', () => {
   });
 
   test('has no wavelength control', async () => {
-    await pressButton('Instruments');
-    await pressElement(screen.getByRole('switch', { name: 'Wavelength' }));
-    await pressButton('Close');
+    await enableInstrument('Wavelength');
 
     expect(screen.getByText(/the wavelength cannot be changed/)).toBeOnTheScreen();
     expect(screen.queryByTestId('lab-wavelength-input')).toBeNull();
