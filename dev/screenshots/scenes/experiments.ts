@@ -44,7 +44,6 @@ const EXPERIMENT_STATES: Record<string, ExperimentState> = {
     toolNames: ['Protractor', 'Waves', 'Partial reflection'],
   },
   'block-thin': { experimentId: 'block', values: { thicknessCm: '2' } },
-  'block-invalid': { experimentId: 'block', values: { thicknessCm: '99' } },
   'half-disc': { experimentId: 'halfDisc' },
   'half-disc-reflection': {
     experimentId: 'halfDisc',
@@ -62,14 +61,13 @@ const EXPERIMENT_STATES: Record<string, ExperimentState> = {
   fibre: { experimentId: 'fibre' },
   'fibre-leaking': { experimentId: 'fibre', values: { entryDeg: '70' } },
   'fibre-shallow': { experimentId: 'fibre', values: { entryDeg: '9' } },
-  'fibre-protractor': { experimentId: 'fibre', toolNames: ['Protractor'] },
+  'fibre-instruments': { experimentId: 'fibre', toolNames: ['Protractor', 'Waves'] },
   lens: { experimentId: 'lens' },
   'lens-concave': { experimentId: 'lens', optionName: 'Concave' },
   'lens-ruler': { experimentId: 'lens', values: { radiusCm: '20' }, toolNames: ['Ruler'] },
   'lens-air-in-water': { experimentId: 'lens', materials: { lens: 'air', surroundings: 'water' } },
   mirage: { experimentId: 'mirage' },
   'mirage-superior': { experimentId: 'mirage', values: { roadTemperatureC: '-10' } },
-  'mirage-uniform-air': { experimentId: 'mirage', values: { roadTemperatureC: '15' } },
   raindrop: { experimentId: 'raindrop' },
   'raindrop-secondary': {
     experimentId: 'raindrop',

@@ -37,12 +37,10 @@ const LAB_STATES: Record<string, LabState> = {
   reflection: { angle: '60', isSwapped: true },
   'invalid-angle': { angle: '95' },
   protractor: { angle: '30', instruments: ['Protractor'] },
-  wavefronts: { instruments: ['Waves'] },
+  waves: { instruments: ['Waves'] },
   polarization: { angle: '20', isSwapped: true, instruments: ['Polarisation'] },
   'angle-chart': { angle: '40', isSwapped: true, instruments: ['Angle chart'] },
   'reflectance-chart': { angle: '70', instruments: ['Reflectance chart'] },
-  'instruments-0': { angle: '0', instruments: ALL_INSTRUMENTS },
-  'instruments-45': { instruments: ALL_INSTRUMENTS },
   'instruments-89.9': { angle: '89.9', instruments: ALL_INSTRUMENTS },
   'instruments-reflection': { angle: '60', isSwapped: true, instruments: ALL_INSTRUMENTS },
 };
@@ -72,7 +70,7 @@ captureScene('lab-rays-only', async page => {
   await selectAnswerMode(page, 'Rays only');
 });
 
-captureScene('lab-options', async page => {
+captureScene('lab-more', async page => {
   await openLab(page, { instruments: OVERLAYS });
   await pressButton(page, 'More');
 });

@@ -27,10 +27,9 @@ async function openPrism(page: Page, state: PrismState = {}): Promise<void> {
 const PRISM_STATES: Record<string, PrismState> = {
   default: {},
   'no-bending': { values: { index: '1' } },
-  'partial-reflection': { values: { entry: '30' } },
+  'violet-reflected': { values: { entry: '30' } },
   'widest-apex': { values: { apex: '80', entry: '0' } },
   'grazing-entry': { values: { apex: '20', entry: '89' } },
-  'invalid-index': { values: { index: '0.8' } },
   diamond: { materialId: 'diamond' },
   'absorbs-blue': { materialId: 'gallium-phosphide', values: { apex: '25' } },
 };
@@ -63,11 +62,6 @@ captureScene('prism-opaque-material', async page => {
 captureScene('prism-question-only', async page => {
   await openPrism(page);
   await selectAnswerMode(page, 'Question only');
-});
-
-captureScene('prism-options', async page => {
-  await openPrism(page);
-  await pressButton(page, 'More');
 });
 
 captureScene('prism-presentation', async page => {

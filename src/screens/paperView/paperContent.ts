@@ -4,7 +4,11 @@ import type { AnswerMode } from '../../types/scene';
 import type { SimulationResult } from '../../types/simulationResult';
 import { solveForm } from '../../utils/formulas/form/readForm';
 import { filterAnswers } from '../../utils/scene/answers';
-import { changeSimulation, isControlActive } from '../../utils/simulations/definition/inputs';
+import {
+  changeSimulation,
+  isControlActive,
+  listSelectedOptions,
+} from '../../utils/simulations/definition/inputs';
 import { bindSlider } from '../../utils/simulations/definition/sliders';
 import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
 import { formatMediumWithIndex } from '../../utils/materials/media';
@@ -12,7 +16,7 @@ import { formatMediumWithIndex } from '../../utils/materials/media';
 type PaperSubject = RootStackParamList['PaperView'];
 
 export interface PaperContent extends Pick<SceneDrawing, 'description' | 'buildScene'> {
-  /** The media and the values of the sliders, which a drawing does not always label. */
+  /** The media, the choices and the values of the sliders, which a drawing does not always label. */
   givens: string[];
 }
 
@@ -25,16 +29,26 @@ function listKnownValues(
   { inputs, tracedMedia, readouts }: SimulationResult,
   precision: number,
 ): string[] {
-  const sliderTexts = getDefinition(simulationId).sliders.flatMap(slider => {
+  const { sliders, choices, mediumControls } = getDefinition(simulationId);
+  const sliderTexts = sliders.flatMap(slider => {
     const value = inputs.values[slider.key];
     if (typeof value !== 'number' || !isControlActive(slider, inputs.values)) {
       return [];
     }
     return [`${slider.label} ${bindSlider(slider, value, precision).valueText}`];
   });
-  const mediumTexts = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
+  const mediumTexts = Object.entries(tracedMedia).map(([key, medium]) => {
+    const role = mediumControls.find(control => control.key === key)?.label;
+    const text = formatMediumWithIndex(medium);
+    return role === undefined ? text : `${role}: ${text}`;
+  });
   const givenChips = readouts.filter(({ isChip, isGiven }) => isChip && isGiven);
-  return [...mediumTexts, ...givenChips.map(chip => chip.value), ...sliderTexts];
+  return [
+    ...new Set(mediumTexts),
+    ...listSelectedOptions(choices, inputs.values),
+    ...givenChips.map(chip => chip.value),
+    ...sliderTexts,
+  ];
 }
 
 export function createPaperContent(

@@ -26,7 +26,7 @@ describe('from the Lab', () => {
   });
 
   test('the indices are listed under the drawing', () => {
-    expect(screen.getByTestId('paper-givens')).toHaveTextContent(/Water.*n\s=\s1\.333/);
+    expect(screen.getByTestId('paper-givens')).toHaveTextContent(/Bottom: Water.*n\s=\s1\.333/);
   });
 
   test('Question only removes the refracted ray', async () => {

@@ -8,7 +8,7 @@ import { measureSegment } from '../../../src/utils/math/vectors';
 import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
 import { SIMULATIONS } from '../../../src/utils/simulations/registry/simulations';
 import { generateInputs } from './experiments/arbitraries';
-import { PHONE_VIEWPORT } from './experiments/support';
+import { PHONE_VIEWPORT, traceExperiment } from './experiments/support';
 
 const HIDING_MODES = ['rays', 'question'] as const;
 const PROPERTY_OPTIONS = { numRuns: 25 };
@@ -130,4 +130,10 @@ describe.each(SIMULATIONS)('$name', definition => {
 
     expect(elements).toEqual([]);
   });
+});
+
+test('a note says why a chart that is switched on is hidden', () => {
+  const { notes } = traceExperiment('prism', { showDeviationChart: true, answerMode: 'rays' });
+
+  expect(notes.map(note => note.message)).toEqual([expect.stringContaining('Show all')]);
 });

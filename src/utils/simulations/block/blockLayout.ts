@@ -9,7 +9,7 @@ const MIN_BLOCK_HEIGHT_EM = 1.9;
 
 function locateEntry(viewport: Viewport, hasHandle: boolean): Point {
   const { y, width, height } = computeContentArea(viewport);
-  return { x: width * 0.41, y: y + height * (hasHandle ? 0.37 : 0.3) };
+  return { x: width * (hasHandle ? 0.38 : 0.41), y: y + height * (hasHandle ? 0.37 : 0.3) };
 }
 
 /** A figure draws every thickness at one size. */

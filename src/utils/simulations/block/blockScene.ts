@@ -35,8 +35,12 @@ function drawAngles(
     return [];
   }
   const radius = computeArcRadius(viewport);
-  const outside = { tone: 'incidence', radius } as const;
-  const inside = { tone: 'refraction', radius: Math.min(radius, blockHeight * 0.8) } as const;
+  const outside = { tone: 'incidence', variant: 'name', radius } as const;
+  const inside = {
+    tone: 'refraction',
+    variant: 'name',
+    radius: Math.min(radius, blockHeight * 0.8),
+  } as const;
   const theta1 = `θ₁ ${formatInputAngle(model.values.incidenceDeg, precision)}`;
   const theta2 = `θ₂ ${formatAngle(entryHit.outgoingDeg, precision)}`;
   const entryParts = [
@@ -87,21 +91,19 @@ function drawShift(
   const start = movePoint(
     finalRay.origin,
     sourceDirection,
-    computeEdgeDistance(finalRay, viewport) * 0.55,
+    computeEdgeDistance(finalRay, viewport) * 0.3,
   );
   const distance = computeDotProduct(subtractPoints(start, origin), sourceDirection);
   const end = movePoint(origin, sourceDirection, distance);
   const pathHeadingDeg = computeHeading(sourceDirection);
   const rightTarget = { center: end, radius: 2, headingDeg: pathHeadingDeg - 90 };
   const leftTarget = { center: start, radius: 4, headingDeg: pathHeadingDeg + 90 };
-  // There is most space to the right of a steep path, and under a shallow one.
-  const targets = pathHeadingDeg > 55 ? [rightTarget, leftTarget] : [leftTarget, rightTarget];
   const text = `shift ${formatLength(exit.shiftCm)}`;
   return [
     { guides: [{ id: 'shift', start, end, tone: 'success', isDashed: false }] },
     drawLabelAround(
       { id: 'shift', text, hiddenText: 'shift = ?', tone: 'success', variant: 'name' },
-      targets,
+      [rightTarget, leftTarget],
       viewport,
     ),
   ];

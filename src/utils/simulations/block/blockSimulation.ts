@@ -10,7 +10,7 @@ import {
   WAVELENGTH_TOOL,
   WAVES_TOOL,
 } from '../definition/instrumentTools';
-import { INCIDENCE_RANGE, LENGTH_LIMITS } from '../definition/sliders';
+import { INCIDENCE_SLIDER, LENGTH_LIMITS } from '../definition/sliders';
 import { createAngleReadout, formatLength } from '../definition/readouts';
 import { computeDraggedBlockIncidence } from './blockLayout';
 import {
@@ -86,7 +86,7 @@ export const blockSimulation = defineSimulation<
     media: { above: AIR, block: CROWN_GLASS, below: AIR },
   },
   sliders: [
-    { key: 'incidenceDeg', label: 'Angle of incidence', unit: '°', range: INCIDENCE_RANGE },
+    INCIDENCE_SLIDER,
     {
       key: 'thicknessCm',
       label: 'Thickness',

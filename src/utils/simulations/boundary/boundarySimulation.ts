@@ -9,7 +9,7 @@ import {
   WAVES_TOOL,
 } from '../definition/instrumentTools';
 import { GRAZING_NOTE } from '../definition/readouts';
-import { INCIDENCE_RANGE } from '../definition/sliders';
+import { INCIDENCE_SLIDER } from '../definition/sliders';
 import { createBoundaryCharts } from './boundaryCharts';
 import { boundaryCodec } from './boundaryCodec';
 import { computeDraggedIncidence } from './boundaryLayout';
@@ -39,16 +39,7 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
       },
       media: { top: AIR, bottom: WATER },
     },
-    sliders: [
-      {
-        key: 'incidenceDeg',
-        label: 'Angle of incidence',
-        unit: '°',
-        range: INCIDENCE_RANGE,
-        limits: { min: 0, max: 90 },
-        testName: 'incidence',
-      },
-    ],
+    sliders: [{ ...INCIDENCE_SLIDER, limits: { min: 0, max: 90 }, testName: 'incidence' }],
     mediumControls: [
       { key: 'top', label: 'Top', sheetTitle: 'Top medium' },
       { key: 'bottom', label: 'Bottom', sheetTitle: 'Bottom medium' },

@@ -1,6 +1,6 @@
 import type { AnswerMode } from '../../../types/scene';
 import type { InstrumentValues } from '../../../types/simulation';
-import type { Readout } from '../../../types/simulationResult';
+import type { Readout, SimulationNote } from '../../../types/simulationResult';
 
 /** The options run from the most revealing to the least. */
 export const ANSWER_MODE_CHOICE = {
@@ -19,14 +19,23 @@ export function getStricterAnswerMode(first: AnswerMode, second: AnswerMode): An
   return ANSWER_MODES.indexOf(first) > ANSWER_MODES.indexOf(second) ? first : second;
 }
 
-/** An answer's tone and target would reveal it, and so would the number of answer chips. */
+export const HIDDEN_CHARTS_NOTE: SimulationNote = {
+  tone: 'info',
+  message: 'Charts and tables need Show all, in Answers.',
+};
+
+/** An answer's tone and target would reveal it. A chip shows no label, so its value includes one. */
+function maskReadout(readout: Readout): Readout {
+  const value = readout.isChip ? `${readout.label}: ?` : '?';
+  return { ...readout, value, tone: 'neutral', target: undefined };
+}
+
+/** The number of answer chips would reveal an answer, so at most one remains. */
 export function maskReadouts(readouts: readonly Readout[]): Readout[] {
   const firstChip = readouts.find(readout => readout.isChip);
   return readouts
     .filter(readout => !readout.isChip || readout.isGiven || readout === firstChip)
-    .map(readout =>
-      readout.isGiven ? readout : { ...readout, value: '?', tone: 'neutral', target: undefined },
-    );
+    .map(readout => (readout.isGiven ? readout : maskReadout(readout)));
 }
 
 /** Returns the line that replaces a simulation's suggestion, which may hint at an answer. */

@@ -13,7 +13,7 @@ import {
 import { mapValues } from '../../math/collections';
 import { snapDraggedValue } from '../../math/detents';
 import { createViewport } from '../../scene/viewport';
-import { maskReadouts } from './answers';
+import { HIDDEN_CHARTS_NOTE, maskReadouts } from './answers';
 import { applyWavelength } from './inputs';
 import { createNextSurfaceAction, createPauseAction } from './instrumentTools';
 
@@ -43,7 +43,12 @@ export function createResult<Values extends InputValues, MediumKey extends strin
   const model = config.traceModel(tracedInputs);
   const showsAnswers = inputs.values.answerMode === 'all';
   const readouts = config.formatReadouts(model, precision);
-  const notes = config.createNotes?.(model, precision) ?? [];
+  const notes = (config.createNotes?.(model, precision) ?? []).filter(
+    note => showsAnswers || note.isGiven,
+  );
+  const charts = config.createCharts?.(model, precision) ?? [];
+  const tables = config.createTables?.(model, precision) ?? [];
+  const hidesCharts = !showsAnswers && charts.length + tables.length > 0;
 
   function buildScene(viewport: Viewport, hasHandle: boolean): Scene {
     const scene = config.buildScene(model, { viewport, precision, hasHandle });
@@ -53,9 +58,9 @@ export function createResult<Values extends InputValues, MediumKey extends strin
   return {
     inputs,
     readouts: showsAnswers ? readouts : maskReadouts(readouts),
-    notes: notes.filter(note => showsAnswers || note.isGiven),
-    charts: showsAnswers ? (config.createCharts?.(model, precision) ?? []) : [],
-    tables: showsAnswers ? (config.createTables?.(model, precision) ?? []) : [],
+    notes: hidesCharts ? [HIDDEN_CHARTS_NOTE, ...notes] : notes,
+    charts: showsAnswers ? charts : [],
+    tables: showsAnswers ? tables : [],
     tracedMedia: tracedInputs.media,
     buildScene,
 

@@ -7,7 +7,7 @@ import type {
 } from '../../../types/simulationDefinition';
 import { joinWithAnd } from '../../text/text';
 import { createResult } from './createResult';
-import { changeInputs, isControlActive, pickAcceptedValues } from './inputs';
+import { changeInputs, isControlActive, listSelectedOptions, pickAcceptedValues } from './inputs';
 import {
   DEFAULT_INSTRUMENT_VALUES,
   PAUSE_TOOL,
@@ -40,9 +40,7 @@ export function defineSimulation<Values extends InputValues, MediumKey extends s
 
   function summarizeInputs(inputs: SimulationInputs, format: SummaryFormat): string[] {
     const mediumNames = new Set(Object.values(inputs.media).map(format.formatMedium));
-    const optionLabels = choices.map(
-      ({ key, options }) => options.find(({ value }) => value === inputs.values[key])?.label ?? '',
-    );
+    const optionLabels = listSelectedOptions(choices, inputs.values);
     const valueTexts = sliders
       .filter(slider => slider.unit !== '' && slider.toolKey === undefined)
       .filter(slider => isControlActive(slider, inputs.values))

@@ -5,7 +5,11 @@ import type {
   Simulation,
   SimulationInputs,
 } from '../../../types/simulation';
-import type { SimulationControls, ValueControl } from '../../../types/simulationControls';
+import type {
+  ChoiceControl,
+  SimulationControls,
+  ValueControl,
+} from '../../../types/simulationControls';
 import { computeShownIndex, isInfrared } from '../../materials/media';
 import { mapValues } from '../../math/collections';
 import { clampValue } from '../../math/rounding';
@@ -76,6 +80,16 @@ export function pickAcceptedValues(
 }
 
 /** A visible wavelength does not apply when an index is for infrared light. */
+/** Returns the label of the selected option of each of `choices` that is active. */
+export function listSelectedOptions(
+  choices: readonly ChoiceControl[],
+  values: InputValues,
+): string[] {
+  return choices
+    .filter(choice => isControlActive(choice, values))
+    .flatMap(({ key, options }) => options.find(({ value }) => value === values[key])?.label ?? []);
+}
+
 export function hasInfraredMedium(media: Record<string, Medium>): boolean {
   return Object.values(media).some(isInfrared);
 }

@@ -15,6 +15,13 @@ const MAX_DECIMAL_COUNT = 3;
 
 export const INCIDENCE_RANGE: SliderRange = { min: 0, max: 89.9, step: 0.1 };
 
+export const INCIDENCE_SLIDER: SliderControl<'incidenceDeg'> = {
+  key: 'incidenceDeg',
+  label: 'Angle of incidence',
+  unit: '°',
+  range: INCIDENCE_RANGE,
+};
+
 /** A length only scales a trace, so the Calculator may give one beyond its slider's range. */
 export const LENGTH_LIMITS: NumberRange = { min: 0, max: 1e12 };
 

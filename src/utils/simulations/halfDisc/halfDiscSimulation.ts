@@ -12,7 +12,7 @@ import {
   WAVES_TOOL,
 } from '../definition/instrumentTools';
 import { createAngleReadout, createTargetReadout, GRAZING_NOTE } from '../definition/readouts';
-import { INCIDENCE_RANGE } from '../definition/sliders';
+import { INCIDENCE_SLIDER } from '../definition/sliders';
 import {
   convertSourceAngle,
   traceHalfDisc,
@@ -85,15 +85,7 @@ export const halfDiscSimulation = defineSimulation<
     values: { side: 'flat', incidenceDeg: 40, showPartialReflection: true },
     media: { disc: ACRYLIC },
   },
-  sliders: [
-    {
-      key: 'incidenceDeg',
-      label: 'Angle of incidence',
-      unit: '°',
-      range: INCIDENCE_RANGE,
-      limits: { min: 0, max: 90 },
-    },
-  ],
+  sliders: [{ ...INCIDENCE_SLIDER, limits: { min: 0, max: 90 } }],
   choices: [
     {
       key: 'side',

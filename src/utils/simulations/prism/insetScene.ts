@@ -30,7 +30,7 @@ const PADDING_EM = 1.4;
 const FAN_OFFSET_EM = 0.4;
 const TITLE_CENTER_EM = 1.25;
 /** The title takes the first of these at which the exit face does not cross it. */
-const TITLE_LEFTS_EM = [1.5, 2.2, 4, 6, 8, 10, 12, 14];
+const TITLE_LEFTS_EM = [2.2, 4, 6, 8, 10, 12, 14];
 const MIN_GLASS_WIDTH_EM = 2;
 const WAVELENGTH_COLUMN_EM = 4.6;
 
@@ -54,7 +54,7 @@ function drawReflectionMessage(viewport: Viewport): ScenePart[] {
       : ({ text: 'Totally reflected', variant: 'name' } as const);
   const anchors = [{ x: width / 2, y: height / 2 + em * 0.8, alignment: 'center' }] as const;
   return [
-    drawTitle(['No rays leave the far face', 'At the far face'], width - 2 * em, viewport),
+    drawTitle(['No rays leave the far face', 'At the far face'], width - 3 * em, viewport),
     { labels: [{ ...content, id: 'message', answer: 'value', tone: 'danger', anchors }] },
   ];
 }
