@@ -64,7 +64,9 @@ function evaluateText(text: string, fieldUnit: string): ValidNumber {
   }
   const normalizedText = expandSexagesimalAngle(normalizeCharacters(text));
   const expression = EXPRESSION.exec(normalizedText)?.[0].trim() ?? '';
-  const typedUnit = normalizedText.slice(expression.length).trim();
+  // Books print an angle such as π/6 without its unit.
+  const isInRadians = fieldUnit === '°' && expression.includes('π');
+  const typedUnit = normalizedText.slice(expression.length).trim() || (isInRadians ? 'rad' : '');
   if (expression === '') {
     throw new NumberTextError('Enter a number', { isIncomplete: /^s(qr?)?$/i.test(typedUnit) });
   }
