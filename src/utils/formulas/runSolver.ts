@@ -87,9 +87,18 @@ function isDisplayedAlike(first: Solution, second: Solution): boolean {
  */
 export function runSolver(task: SolverTask): Solution {
   const exactSolution = solveWithRounding(task, value => value);
+  function solveWithDigits(significantDigitCount: number): Solution | undefined {
+    const roundValue: RoundValue = value => roundToSignificant(value, significantDigitCount);
+    const solution = solveWithRounding(task, roundValue);
+    // A step can round a result twice: 90.7648 to 90.765, and that to 90.77.
+    const reusedSolution = { ...solution, results: mapValues(solution.results, roundValue) };
+    return [solution, reusedSolution].every(candidate => isDisplayedAlike(candidate, exactSolution))
+      ? solution
+      : undefined;
+  }
   const roundedSolution = findShortestCandidate(
-    count => solveWithRounding(task, value => roundToSignificant(value, count)),
-    candidate => isDisplayedAlike(candidate, exactSolution),
+    solveWithDigits,
+    solution => solution !== undefined,
   );
   const { results, alternativeResults, textResults } = exactSolution;
   return { ...(roundedSolution ?? exactSolution), results, alternativeResults, textResults };

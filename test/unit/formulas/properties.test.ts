@@ -6,11 +6,13 @@ import { createExampleInputs } from '../../../src/utils/formulas/form/formValues
 import { FORMULA_TOPICS, FORMULAS } from '../../../src/utils/formulas/formulas';
 import {
   getKnownVariables,
+  getResultQuantities,
   getSolvableVariables,
   getVariables,
 } from '../../../src/utils/formulas/quantities';
 import { solveFormula } from '../../../src/utils/formulas/solveFormula';
 import { speakSolution } from '../../../src/utils/formulas/spokenText';
+import { formatResult } from '../../../src/utils/formulas/valueText';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { typesetNotation } from '../../../src/utils/text/notation/typesetNotation';
 import { generateDecimal } from '../../support/arbitraries';
@@ -136,6 +138,20 @@ describe.each(Object.values(FORMULAS))('$id', formula => {
         }
       }),
       { numRuns: 100 },
+    );
+  });
+
+  test('the steps highlight the unknown with the digits of its field', () => {
+    fc.assert(
+      fc.property(generateProblem(formula, TYPICAL_VALUES), inputs => {
+        const solution = solveFormula(inputs);
+        const result = solution?.results[getResultQuantities(inputs)[0]?.id ?? ''];
+        fc.pre(solution !== null && result !== undefined);
+        const [digits] = formatResult(result, '').split(' ');
+
+        expect(solution.steps.map(step => step.notation).join()).toContain(`\\result{${digits}`);
+      }),
+      { numRuns: 50, examples: [[createExampleInputs(formula.id)]] },
     );
   });
 
