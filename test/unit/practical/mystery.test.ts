@@ -8,6 +8,8 @@ import {
   pickMysteryMaterialId,
 } from '../../../src/utils/practical/mystery/mysteryRound';
 import { DEFAULT_METHOD } from '../../../src/utils/practical/practicals';
+import { createViewport } from '../../../src/utils/scene/viewport';
+import { traceSimulation } from '../../../src/utils/simulations/registry/simulations';
 import { createReadings } from '../../support/practicalFactories';
 
 describe('the random material', () => {
@@ -43,6 +45,17 @@ describe('the simulation of a silicon block', () => {
     expect(JSON.stringify(createMysterySimulation(round, true))).not.toMatch(
       /silicon|semiconductor|opaque/i,
     );
+  });
+
+  test('draws the block with a neutral tint', () => {
+    const viewport = createViewport({ width: 360, height: 320 }, 'standard');
+
+    const { bodies } = traceSimulation(createMysterySimulation(round, true)).buildScene(
+      viewport,
+      true,
+    );
+
+    expect(bodies.find(({ id }) => id === 'bottom')?.tint.isNeutral).toBe(true);
   });
 
   test('shows the material after an answer', () => {

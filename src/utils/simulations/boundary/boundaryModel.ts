@@ -36,8 +36,7 @@ export function traceBoundary(inputs: BoundaryInputs): BoundaryModel {
 }
 
 function createDiagramMedium(medium: Medium): DiagramMedium {
-  const { category, refractiveIndex } = medium;
-  return { category, refractiveIndex, label: getMediumLabel(medium) };
+  return { ...medium, label: getMediumLabel(medium) };
 }
 
 export function createBoundaryDiagram(

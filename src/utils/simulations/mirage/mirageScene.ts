@@ -17,7 +17,6 @@ import { TREE_DISTANCE_M, type MirageModel } from './mirageModel';
 import { drawMirageRays } from './mirageRays';
 import { drawTree, drawTreeImage } from './mirageTree';
 
-/** A body with no category is drawn gray. */
 const ROAD_TINT: MediumTint = { category: null, refractiveIndex: 1.2, isNeutral: true };
 /** Translucent strips reach from the road to these fractions of the layer, and add up to a gradient. */
 const STRIP_FRACTIONS = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875];
