@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRevealScroll } from '../hooks/useRevealScroll';
 import { useLeastHeight } from '../hooks/useLeastHeight';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { HEADER_HEIGHT, KEYBOARD_CLEARANCE, SPACING } from '../theme/tokens';
+import { CanvasKeyboardView } from './CanvasKeyboardView';
 import { ScrollPage } from './ScrollPage';
 import { TOOLBAR_HEIGHT } from './Toolbar';
 
@@ -75,15 +76,7 @@ export function SimulationLayout({
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
 
   return (
-    <KeyboardAvoidingView
-      // In portrait the keyboard would cover all the controls, so the whole layout moves up.
-      behavior="position"
-      automaticOffset
-      // The negative offset cancels the move. `enabled={false}` would keep it after a rotation.
-      keyboardVerticalOffset={isLandscape ? -height : KEYBOARD_CLEARANCE}
-      style={styles.container}
-      contentContainerStyle={isLandscape ? styles.row : styles.column}
-    >
+    <CanvasKeyboardView>
       <View style={isLandscape ? styles.sideCanvas : [styles.topCanvas, { minHeight }]}>
         {canvas}
       </View>
@@ -109,14 +102,12 @@ export function SimulationLayout({
           </View>
         </ScrollPage>
       </View>
-    </KeyboardAvoidingView>
+    </CanvasKeyboardView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
   column: { flex: 1 },
-  row: { flex: 1, flexDirection: 'row' },
   topCanvas: { flex: 1, paddingHorizontal: SPACING.md },
   sideCanvas: { flex: 1, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
   bottomControls: { flexShrink: 1 },

@@ -5,6 +5,7 @@ import { Toolbar, type ToolbarItem } from '../../../component/layout/Toolbar';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../../component/theme/tokens';
 import { AnswerModeControl } from './AnswerModeControl';
 import { MoreSheet } from './MoreSheet';
+import { useCommonTools } from './useCommonTools';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
 interface SimulationToolbarProps extends SimulationDraftProps {
@@ -23,8 +24,9 @@ export function SimulationToolbar({
   const isFocused = useIsFocused();
   const { values } = draft.committedValues.inputs;
   const [isMoreOpen, setIsMoreOpen] = useState(false);
-  const [areModesOpen, setAreModesOpen] = useState(false);
-  const hidesAnswers = values.answerMode !== 'all';
+  const { commonItems, areModesOpen } = useCommonTools(values.answerMode, () =>
+    setIsMoreOpen(true),
+  );
 
   const items: ToolbarItem[] = [
     ...draft.definition.tools
@@ -35,13 +37,7 @@ export function SimulationToolbar({
         isChecked: values[key] === true,
         onPress: () => draft.commitChanges({ values: { [key]: !values[key] } }),
       })),
-    {
-      icon: hidesAnswers ? 'eye-off-outline' : 'eye-outline',
-      label: 'Answers',
-      isChecked: areModesOpen || hidesAnswers,
-      onPress: () => setAreModesOpen(!areModesOpen),
-    },
-    { icon: 'tune-variant', label: 'More', onPress: () => setIsMoreOpen(true) },
+    ...commonItems,
     lastItem,
   ];
 
