@@ -69,8 +69,9 @@ export const simulationsSlice = createSlice({
         state.experimentId = payload.id;
       }
     },
+    /** A presented Bench has no starting value, so it is kept. */
     simulationReset(state, { payload: simulationId }: PayloadAction<string>) {
-      delete state.inputsById[simulationId];
+      state.inputsById[simulationId] = { ...state.inputsById[simulationId], values: {}, media: {} };
       state.loadCount += 1;
     },
   },
