@@ -32,6 +32,8 @@ export function MediumButton({
 }: MediumButtonProps): ReactElement {
   const styles = useStyles();
   const { isNarrow, isShort } = useWindowLayout();
+  // In a narrow column the name needs the width of the dot and the padding.
+  const isCompact = isNarrow || isShort;
   const summary = `${label}: ${mediumName}`;
   return (
     <Touchable
@@ -39,10 +41,9 @@ export function MediumButton({
       accessibilityHint="Opens the list of materials"
       testID={testID}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, isCompact && styles.compact]}
     >
-      {/* In a narrow column the name needs the dot's width. */}
-      {!isNarrow && !isShort && <ColorDot color={getCategoryColor(category)} />}
+      {!isCompact && <ColorDot color={getCategoryColor(category)} />}
       <View style={styles.text}>
         <View style={actionLabel === undefined && styles.wideLabel}>
           <AppText variant="caption" color="textMuted">
@@ -78,6 +79,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },
+  compact: { gap: 2, paddingLeft: SPACING.sm },
   text: { flex: 1 },
   // The label is above the chevron, so "Bottom (infrared)" can extend over it.
   wideLabel: { marginRight: -SPACING.xl },

@@ -1,13 +1,16 @@
 import type { Size, Viewport } from '../../types/geometry';
 import type { Scene, SceneLabel, SceneTone } from '../../types/scene';
+import { clampValue } from '../math/rounding';
 import { composeScene } from '../scene/composeScene';
 import { createPolylinePath } from '../scene/paths';
 import { getTickFraction, getTickValue } from './protractorTicks';
 
 /** The part of the protractor's scale that a magnifier shows. */
 export const MAGNIFIER_SPAN_DEG = 14;
-/** Holds a magnifier's name. */
-const MIN_WIDTH = 78;
+const MIN_FONT_SIZE = 13;
+/** Larger text, as a fraction of the canvas's shorter side, would make a magnifier cover the scale. */
+const MAX_FONT_FRACTION = 0.043;
+const NARROW_CANVAS_WIDTH = 320;
 
 // These positions are fractions of a magnifier's height.
 const NAME_Y = 0.21;
@@ -21,11 +24,15 @@ interface Reading {
   angleDeg: number;
 }
 
-export function computeMagnifierSize({ width, labelFontSize }: Viewport): Size {
-  return {
-    width: Math.round(Math.min(labelFontSize * 6.8, Math.max(MIN_WIDTH, width * 0.265))),
-    height: Math.round(labelFontSize * 4.2),
-  };
+export function computeMagnifierFontSize({ width, height, labelFontSize }: Viewport): number {
+  const fittedSize = Math.floor(Math.min(width, height) * MAX_FONT_FRACTION);
+  return clampValue(fittedSize, MIN_FONT_SIZE, labelFontSize);
+}
+
+export function computeMagnifierSize(viewport: Viewport): Size {
+  const em = computeMagnifierFontSize(viewport);
+  const widthEm = viewport.width < NARROW_CANVAS_WIDTH ? 6 : 6.8;
+  return { width: Math.round(em * widthEm), height: Math.round(em * 4.2) };
 }
 
 /** Draws the scale around `angleDeg`, straightened. The ray is the line at its center. */

@@ -8,7 +8,12 @@ import { drawDashedLine } from '../scene/annotations';
 import { composeScene } from '../scene/composeScene';
 import { listObstacles, measureObstruction, OBSTRUCTION } from '../scene/labelObstacles';
 import { createArcPath } from '../scene/paths';
-import { buildMagnifierScene, computeMagnifierSize, MAGNIFIER_SPAN_DEG } from './magnifier';
+import {
+  buildMagnifierScene,
+  computeMagnifierFontSize,
+  computeMagnifierSize,
+  MAGNIFIER_SPAN_DEG,
+} from './magnifier';
 
 const MAGNIFIER_MARGIN = 6;
 const TOP_LEFT_DEG = -135;
@@ -99,6 +104,7 @@ export function addReading(
   const inset = {
     id,
     frame: locateMagnifier(scene, scale.normalDeg + emptyTurnDeg, scale, size, viewport),
+    labelFontSize: computeMagnifierFontSize(viewport),
     scene: buildMagnifierScene({ name, tone, angleDeg }, size),
   };
   return composeScene([scene, ...drawCrossing(id, arm, tone, scale), { insets: [inset] }]);

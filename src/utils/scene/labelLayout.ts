@@ -53,7 +53,7 @@ function positionLabel(
 ): PositionedLabel | null {
   const { id, text, tone, variant, anchors, halfPlanes = [], maxWidth = Infinity } = label;
   const textSize = estimateLabelSize(text, variant, viewport);
-  const width = Math.min(textSize.width, maxWidth, viewport.width - 2 * GRID_MARGIN);
+  const width = Math.min(textSize.width, maxWidth, viewport.width - GRID_MARGIN);
   const size = { width, height: textSize.height };
 
   function evaluateAnchor(anchor: LabelAnchor): Candidate {
