@@ -35,7 +35,9 @@ const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
   const { icon, iconColor, textColor } = NOTE_STYLES[tone];
   return (
     <View accessible role="note" style={styles.note}>
-      <Icon name={icon} color={iconColor} size={LINE_HEIGHT} />
+      <View style={styles.icon}>
+        <Icon name={icon} color={iconColor} size={LINE_HEIGHT} />
+      </View>
       <AppText variant="caption" color={textColor} style={styles.message}>
         {message}
       </AppText>
@@ -78,5 +80,6 @@ export function SimulationNotes({
 const styles = StyleSheet.create({
   column: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   note: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
+  icon: { height: LINE_HEIGHT },
   message: { flex: 1 },
 });

@@ -20,11 +20,15 @@ import { ReadoutCard } from './ReadoutCard';
 import { computeNotesHeight, SimulationNotes } from './SimulationNotes';
 import { TableCards } from '../shared/simulation/TableCards';
 
-function getMinCanvasSize({ inputs, charts }: SimulationResult): 'small' | 'medium' | 'large' {
+function getMinCanvasSize({
+  inputs,
+  charts,
+  tables,
+}: SimulationResult): 'small' | 'medium' | 'large' {
   if (inputs.values.showProtractor) {
     return 'large';
   }
-  return charts.length > 0 ? 'small' : 'medium';
+  return charts.length + tables.length > 0 ? 'small' : 'medium';
 }
 
 interface SimulationScreenProps {
@@ -38,8 +42,8 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
   const { inputs, charts, tables } = draft.committedValues;
   const hasChart = charts.length > 0;
   const { isTablet } = useWindowLayout();
-  // On a phone, a chart takes the position of the readouts, so that it and the notes stay in view.
-  const areReadoutsLast = hasChart && !isTablet;
+  // On a phone, a chart or else a table takes the position of the readouts, so that it is in view.
+  const areReadoutsLast = (hasChart || tables.length > 0) && !isTablet;
   const taskStartCount = useAppSelector(selectTaskStartCount);
 
   return (
@@ -67,14 +71,14 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
         }
         results={
           <>
-            {hasChart && <ChartsCard draft={draft} />}
+            {hasChart ? <ChartsCard draft={draft} /> : <TableCards draft={draft} />}
             {!areReadoutsLast && <ReadoutCard draft={draft} />}
           </>
         }
         footer={
           <SimulationNotes key={`${charts.length} ${tables.length}`} draft={draft}>
             {areReadoutsLast && <ReadoutCard draft={draft} />}
-            {tables.length > 0 && <TableCards draft={draft} />}
+            {hasChart && <TableCards draft={draft} />}
           </SimulationNotes>
         }
         footerHeight={computeNotesHeight(draft.definition)}
