@@ -6,7 +6,8 @@ const HISTORY_ROW_ID = /^calculator-history-row-/;
 
 async function swipeNewestRow(page: Page, distance: number): Promise<void> {
   const row = page.getByTestId(HISTORY_ROW_ID).filter({ hasText: '48.59°' });
-  await row.scrollIntoViewIfNeeded();
+  // A trial tap scrolls to the row and waits until it is still and uncovered.
+  await row.tap({ trial: true });
   await dragTouch(page, String(await row.getAttribute('data-testid')), { x: -distance, y: 0 });
 }
 
