@@ -21,5 +21,13 @@ export const Icon = memo(function Icon({
   color = 'text',
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ lineHeight: size }}
+      aria-hidden
+    />
+  );
 });
