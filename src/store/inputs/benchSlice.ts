@@ -17,7 +17,7 @@ interface BenchState {
   /** One of the IDs above, or that of a gallery entry. */
   activeId: string;
   /** A gallery entry is here only once it has been changed. */
-  benchesById: Record<string, Bench>;
+  benchesById: Partial<Record<string, Bench>>;
   hasUnsavedLoadedBench: boolean;
   /** A loaded Bench that awaits confirmation, because it would replace unsaved changes. */
   pendingBench: Bench | null;
@@ -32,11 +32,12 @@ const initialState: BenchState = {
   isSnapping: true,
 };
 
+/** An invalid Bench is dropped, and the others are kept. */
 export const benchStateSchema: Schema<BenchState> = v.object({
   activeId: v.string(),
-  benchesById: v.record(v.string(), benchSchema),
+  benchesById: v.record(v.string(), v.fallback(v.optional(benchSchema), undefined)),
   hasUnsavedLoadedBench: v.boolean(),
-  pendingBench: v.nullable(benchSchema),
+  pendingBench: v.fallback(v.nullable(benchSchema), null),
   isSnapping: v.boolean(),
 });
 

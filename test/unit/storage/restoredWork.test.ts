@@ -64,6 +64,18 @@ test('a failed write of work is not reported', async () => {
   expect(selectFailedCollectionName(store.getState())).toBeNull();
 });
 
+test('an invalid Bench does not reset the other Benches', async () => {
+  const bench = createBenchmarkBench();
+  const store = await createHydratedStore(storage);
+  store.dispatch(benchEdited(bench));
+  await store.dispatch(flushChanges());
+  const storedWork = JSON.parse(storage.entries.get('work.bench')!);
+  storedWork.data.benchesById.periscope = { objects: 7 };
+  storage.entries.set('work.bench', JSON.stringify(storedWork));
+
+  expect((await createHydratedStore(storage)).getState().bench.benchesById).toEqual({ own: bench });
+});
+
 describe('a Bench that could not be read at the start', () => {
   const bench = createBenchmarkBench();
   let store: AppStore;
