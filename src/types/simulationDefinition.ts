@@ -67,8 +67,9 @@ export interface SimulationFunctions<Values, MediumKey extends string, Model> {
     ) => { [Key in keyof Values]?: Values[Key] | null }
   >;
   createNotes?(model: Model, precision: number): SimulationNote[];
-  createCharts?(model: Model, precision: number): SimulationChart[];
-  createTables?(model: Model, precision: number): SimulationTable[];
+  /** Each chart and table is under the key of the tool that shows it. */
+  charts?: Record<string, (model: Model, precision: number) => SimulationChart>;
+  tables?: Record<string, (model: Model, precision: number) => SimulationTable>;
   createActions?(inputs: SimulationInputs<Values, MediumKey>): SimulationAction[];
 }
 

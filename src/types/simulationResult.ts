@@ -78,6 +78,8 @@ export interface SimulationResult {
   notes: SimulationNote[];
   charts: SimulationChart[];
   tables: SimulationTable[];
+  /** Returns the buttons of the protractor and the waves. */
+  listInstrumentActions(): SimulationAction[];
   listActions(): SimulationAction[];
   /** Returns a sentence for screen readers. */
   describeScene(): string;

@@ -10,7 +10,10 @@ export const ActionLinks = memo(function ActionLinks({
   draft,
 }: SimulationDraftProps): ReactElement | null {
   const runAction = useRunAction(draft);
-  const actions = draft.committedValues.listActions().filter(action => !('simulation' in action));
+  const { listInstrumentActions, listActions } = draft.committedValues;
+  const actions = [...listInstrumentActions(), ...listActions()].filter(
+    action => !('simulation' in action),
+  );
   if (actions.length === 0) {
     return null;
   }

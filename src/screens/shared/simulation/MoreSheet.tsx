@@ -6,7 +6,6 @@ import { Divider } from '../../../component/layout/Divider';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { simulationReset } from '../../../store/inputs/simulationsSlice';
-import { PAUSE_TOOL } from '../../../utils/simulations/definition/instrumentTools';
 import { useAppNavigation } from '../useAppNavigation';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
@@ -18,7 +17,7 @@ interface MoreSheetProps extends SimulationDraftProps {
   onClose(): void;
 }
 
-/** A switch for each instrument, and the less common actions. `ActionLinks` pauses the waves. */
+/** A switch for each instrument, and the less common actions. */
 export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -38,18 +37,16 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
   return (
     <Sheet isVisible={isVisible} title="Instruments" onClose={onClose}>
       <View>
-        {tools
-          .filter(tool => tool !== PAUSE_TOOL)
-          .map(({ key, icon, label, description }) => (
-            <SwitchRow
-              key={key}
-              icon={icon}
-              label={label}
-              description={description}
-              value={inputs.values[key] === true}
-              onChange={value => draft.commitChanges({ values: { [key]: value } })}
-            />
-          ))}
+        {tools.map(({ key, icon, label, description }) => (
+          <SwitchRow
+            key={key}
+            icon={icon}
+            label={label}
+            description={description}
+            value={inputs.values[key] === true}
+            onChange={value => draft.commitChanges({ values: { [key]: value } })}
+          />
+        ))}
         <Divider />
         {listActions()
           .filter(action => 'simulation' in action)

@@ -41,7 +41,10 @@ export function createReflectanceData(
   };
 }
 
-function createRefractionChart({ result }: BoundaryModel, precision: number): SimulationChart {
+export function createRefractionChart(
+  { result }: BoundaryModel,
+  precision: number,
+): SimulationChart {
   const { n1, n2, incidenceDeg, refraction } = result;
   const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : null;
   const outcome = refractionDeg === null ? 'no refracted ray' : formatSpokenAngle(refractionDeg);
@@ -55,7 +58,7 @@ function createRefractionChart({ result }: BoundaryModel, precision: number): Si
   };
 }
 
-function createReflectanceChart({ values, result }: BoundaryModel): SimulationChart {
+export function createReflectanceChart({ values, result }: BoundaryModel): SimulationChart {
   const { n1, n2, incidenceDeg, reflectance } = result;
   return {
     title: 'Reflectance',
@@ -65,11 +68,4 @@ function createReflectanceChart({ values, result }: BoundaryModel): SimulationCh
     createData: () => createReflectanceData(n1, n2, values.polarization),
     marker: { x: incidenceDeg, y: 100 * reflectance },
   };
-}
-
-export function createBoundaryCharts(model: BoundaryModel, precision: number): SimulationChart[] {
-  return [
-    ...(model.values.showRefractionChart ? [createRefractionChart(model, precision)] : []),
-    ...(model.values.showReflectanceChart ? [createReflectanceChart(model)] : []),
-  ];
 }

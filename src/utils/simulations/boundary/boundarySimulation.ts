@@ -10,7 +10,7 @@ import {
 } from '../definition/instrumentTools';
 import { GRAZING_NOTE } from '../definition/readouts';
 import { INCIDENCE_SLIDER } from '../definition/sliders';
-import { createBoundaryCharts } from './boundaryCharts';
+import { createReflectanceChart, createRefractionChart } from './boundaryCharts';
 import { boundaryCodec } from './boundaryCodec';
 import { computeDraggedIncidence } from './boundaryLayout';
 import {
@@ -72,7 +72,10 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
     formatReadouts: formatBoundaryReadouts,
     createNotes: ({ result: { refraction } }) =>
       refraction.kind === 'refracted' && refraction.refractionDeg === 90 ? [GRAZING_NOTE] : [],
-    createCharts: createBoundaryCharts,
+    charts: {
+      showRefractionChart: createRefractionChart,
+      showReflectanceChart: createReflectanceChart,
+    },
     createActions: ({ media: { top, bottom } }) => [
       {
         label: 'Swap media',

@@ -12,6 +12,7 @@ import {
 } from '../../instruments/protractor';
 import { mapValues } from '../../math/collections';
 import { snapDraggedValue } from '../../math/detents';
+import { filterAnswers } from '../../scene/answers';
 import { createViewport } from '../../scene/viewport';
 import { HIDDEN_CHARTS_NOTE, maskReadouts } from './answers';
 import { applyWavelength } from './inputs';
@@ -32,6 +33,15 @@ function snapToSliders(
   });
 }
 
+function listEnabledFactories<Factory>(
+  factoriesByToolKey: Record<string, Factory> = {},
+  values: InputValues,
+): Factory[] {
+  return Object.entries(factoriesByToolKey).flatMap(([key, factory]) =>
+    values[key] ? [factory] : [],
+  );
+}
+
 /** Traces `inputs` once. Every view reads this result, so all of them hide the same answers. */
 export function createResult<Values extends InputValues, MediumKey extends string, Model>(
   config: SimulationConfig<Values, MediumKey, Model>,
@@ -46,35 +56,42 @@ export function createResult<Values extends InputValues, MediumKey extends strin
   const notes = (config.createNotes?.(model, precision) ?? []).filter(
     note => showsAnswers || note.isGiven,
   );
-  const charts = config.createCharts?.(model, precision) ?? [];
-  const tables = config.createTables?.(model, precision) ?? [];
-  const hidesCharts = !showsAnswers && charts.length + tables.length > 0;
+  const chartFactories = listEnabledFactories(config.charts, inputs.values);
+  const tableFactories = listEnabledFactories(config.tables, inputs.values);
+  const hidesCharts = !showsAnswers && chartFactories.length + tableFactories.length > 0;
 
   function buildScene(viewport: Viewport, hasHandle: boolean): Scene {
     const scene = config.buildScene(model, { viewport, precision, hasHandle });
     return applyInstruments(scene, tracedInputs.values, viewport);
   }
 
+  /** Only a hit that is in view is a position, and the scene decides what is in view. */
+  function countProtractorPositions(): number {
+    const viewport = NOMINAL_VIEWPORT;
+    const scene = config.buildScene(model, { viewport, precision, hasHandle: true });
+    return listProtractorPositions(filterAnswers(scene, inputs.values.answerMode), viewport).length;
+  }
+
   return {
     inputs,
     readouts: showsAnswers ? readouts : maskReadouts(readouts),
     notes: hidesCharts ? [HIDDEN_CHARTS_NOTE, ...notes] : notes,
-    charts: showsAnswers ? charts : [],
-    tables: showsAnswers ? tables : [],
+    charts: showsAnswers ? chartFactories.map(createChart => createChart(model, precision)) : [],
+    tables: showsAnswers ? tableFactories.map(createTable => createTable(model, precision)) : [],
     tracedMedia: tracedInputs.media,
     buildScene,
 
+    listInstrumentActions() {
+      const { showWaves, areWavesPaused, showProtractor, protractorIndex } = inputs.values;
+      const positionCount = showProtractor ? countProtractorPositions() : 0;
+      return [
+        ...(positionCount > 1 ? [createNextSurfaceAction(protractorIndex, positionCount)] : []),
+        ...(showWaves ? [createPauseAction(areWavesPaused)] : []),
+      ];
+    },
+
     listActions() {
       const actions = config.createActions?.(inputs) ?? [];
-      if (inputs.values.showWaves) {
-        actions.unshift(createPauseAction(inputs.values.areWavesPaused));
-      }
-      const positionCount = inputs.values.showProtractor
-        ? listProtractorPositions(buildScene(NOMINAL_VIEWPORT, true), NOMINAL_VIEWPORT).length
-        : 0;
-      if (positionCount > 1) {
-        actions.unshift(createNextSurfaceAction(inputs.values.protractorIndex, positionCount));
-      }
       return actions.filter(action => showsAnswers || !('calculatorInputs' in action));
     },
 

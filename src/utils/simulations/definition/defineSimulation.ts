@@ -10,7 +10,6 @@ import { createResult } from './createResult';
 import { changeInputs, isControlActive, listSelectedOptions, pickAcceptedValues } from './inputs';
 import {
   DEFAULT_INSTRUMENT_VALUES,
-  PAUSE_TOOL,
   POLARIZATION_CHOICE,
   WAVELENGTH_SLIDER,
 } from './instrumentTools';
@@ -25,7 +24,7 @@ export function defineSimulation<Values extends InputValues, MediumKey extends s
   const controls: SimulationControls = {
     sliders: [...sliders, WAVELENGTH_SLIDER],
     choices: [...choices, POLARIZATION_CHOICE],
-    tools: [...tools, PAUSE_TOOL],
+    tools,
     mediumControls,
   };
   const defaultInputs: SimulationInputs<Values, MediumKey> = {

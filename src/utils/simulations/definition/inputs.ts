@@ -15,7 +15,7 @@ import { mapValues } from '../../math/collections';
 import { clampValue } from '../../math/rounding';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { ANSWER_MODE_CHOICE } from './answers';
-import { PROTRACTOR_POSITION } from './instrumentTools';
+import { PROTRACTOR_POSITION, WAVES_PAUSE } from './instrumentTools';
 
 /** Returns `record` with the entries of `changes` whose keys it has. */
 function changeRecord<Value, Entries extends Record<string, Value>>(
@@ -57,7 +57,7 @@ export function pickAcceptedValues(
   { tools, sliders, choices }: SimulationControls,
 ): InputValues {
   const acceptedValues: InputValues = {};
-  for (const tool of tools) {
+  for (const tool of [...tools, WAVES_PAUSE]) {
     const value = values[tool.key];
     if (isControlActive(tool, acceptedValues) && typeof value === 'boolean') {
       acceptedValues[tool.key] = value;
@@ -79,7 +79,6 @@ export function pickAcceptedValues(
   return acceptedValues;
 }
 
-/** A visible wavelength does not apply when an index is for infrared light. */
 /** Returns the label of the selected option of each of `choices` that is active. */
 export function listSelectedOptions(
   choices: readonly ChoiceControl[],
@@ -90,6 +89,7 @@ export function listSelectedOptions(
     .flatMap(({ key, options }) => options.find(({ value }) => value === values[key])?.label ?? []);
 }
 
+/** A visible wavelength does not apply when an index is for infrared light. */
 export function hasInfraredMedium(media: Record<string, Medium>): boolean {
   return Object.values(media).some(isInfrared);
 }

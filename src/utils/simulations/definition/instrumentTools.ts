@@ -1,6 +1,11 @@
 // A simulation supports an instrument by listing its tool.
 import type { InstrumentValues } from '../../../types/simulation';
-import type { ChoiceControl, SliderControl, ToolControl } from '../../../types/simulationControls';
+import type {
+  ChoiceControl,
+  SliderControl,
+  ToolControl,
+  ValueControl,
+} from '../../../types/simulationControls';
 import type { SimulationAction } from '../../../types/simulationResult';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { SPECTRUM_RANGE_NM } from '../../optics/spectrum';
@@ -68,12 +73,11 @@ export const PROTRACTOR_POSITION: SliderControl<InstrumentKey> = {
   range: { min: 0, max: 99, step: 1 },
 };
 
-export const PAUSE_TOOL: ToolControl<InstrumentKey> = {
+/** This value is set by `createPauseAction`, so it has no switch. */
+export const WAVES_PAUSE: ValueControl<InstrumentKey> = {
   key: 'areWavesPaused',
   toolKey: WAVES_TOOL.key,
-  icon: 'pause',
   label: 'Pause waves',
-  description: 'Holds the crests still',
 };
 
 export const WAVELENGTH_SLIDER: SliderControl<InstrumentKey> = {
@@ -100,7 +104,7 @@ export const POLARIZATION_CHOICE: ChoiceControl<InstrumentKey> = {
 export function createPauseAction(areWavesPaused: boolean): SimulationAction {
   return {
     icon: areWavesPaused ? 'play' : 'pause',
-    label: areWavesPaused ? 'Play waves' : 'Pause waves',
+    label: areWavesPaused ? 'Play waves' : WAVES_PAUSE.label,
     changes: { values: { areWavesPaused: !areWavesPaused } },
   };
 }

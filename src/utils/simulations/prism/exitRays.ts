@@ -3,9 +3,10 @@ import type { ColoredSegment, ScenePart } from '../../../types/scene';
 import { movePoint, rotateVector } from '../../math/vectors';
 import type { PrismSpectrum, SpectralRay } from '../../optics/prismSpectrum';
 import { computeEdgeDistance } from '../../scene/canvasLayout';
+import { projectPoint } from '../../scene/projection';
 import { drawGlow } from '../../scene/rays';
 import { drawSpectrum } from '../../scene/spectrum';
-import { projectPrismPoint, type PrismDiagram } from './prismDiagram';
+import type { PrismDiagram } from './prismDiagram';
 
 /** A smaller spread reads as 0.00°, and is drawn as one undivided beam. */
 const MIN_VISIBLE_SPREAD_DEG = 0.005;
@@ -25,7 +26,7 @@ export function hasCoincidentColors({ spreadDeg }: PrismSpectrum): boolean {
  * on a common center line the last one drawn would hide the rest.
  */
 export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
-  const { spectrum, placement, beamColor } = diagram;
+  const { spectrum, projection, beamColor } = diagram;
   const { exitedRays } = spectrum;
   const [firstRay] = exitedRays;
   const lastRay = exitedRays[exitedRays.length - 1];
@@ -35,7 +36,7 @@ export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePa
 
   function createSegment({ trace, line }: SpectralRay, offset: number): ColoredSegment {
     const { direction } = trace.finalRay;
-    const origin = projectPrismPoint(trace.finalRay.origin, placement);
+    const origin = projectPoint(trace.finalRay.origin, projection);
     const start = movePoint(origin, rotateVector(direction, 90), offset * viewport.rayWidth);
     const length =
       computeEdgeDistance({ origin, direction }, viewport) + EDGE_OVERHANG * viewport.rayWidth;
@@ -45,7 +46,7 @@ export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePa
   const axis = createSegment(firstRay, 0);
   const glow = drawGlow('exit', axis.start, viewport, beamColor);
   if (hasCoincidentColors(spectrum)) {
-    const arrowDistance = placement.faceLength * 0.35;
+    const arrowDistance = projection.scale * 0.35;
     return [
       { rays: [{ ...axis, id: 'exit', color: beamColor, brightness: 1, arrowDistance }] },
       glow,

@@ -7,8 +7,9 @@ import { computeDistance, interpolatePoints, movePoint } from '../../math/vector
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
 import { clampValue } from '../../math/rounding';
-import { projectPrismPoint, type PrismDiagram, type PrismParameters } from './prismDiagram';
-import { computePrismLayout, computeMainPlacement, type PrismLayout } from './prismLayout';
+import { projectPoint } from '../../scene/projection';
+import type { PrismDiagram, PrismParameters } from './prismDiagram';
+import { computePrismLayout, computePrismProjection, type PrismLayout } from './prismLayout';
 import { buildPrismScene } from './prismScene';
 import { computeSourcePosition } from './prismSource';
 import { buildInsetScene } from './insetScene';
@@ -22,16 +23,16 @@ const MIN_FONT_SIZE = 13;
 
 /** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
 function drawInsetCallout(
-  { spectrum: { exitedRays }, placement }: PrismDiagram,
+  { spectrum: { exitedRays }, projection }: PrismDiagram,
   { mainArea, inset }: PrismLayout,
 ): ScenePart {
   const finalRay = exitedRays[Math.floor(exitedRays.length / 2)]?.trace.finalRay;
   if (finalRay === undefined) {
     return {};
   }
-  const radius = Math.round(placement.faceLength * RING_RADIUS_FRACTION);
+  const radius = Math.round(projection.scale * RING_RADIUS_FRACTION);
   const margin = radius + RING_MARGIN;
-  const origin = projectPrismPoint(finalRay.origin, placement);
+  const origin = projectPoint(finalRay.origin, projection);
   const availableDistance = computeDistanceToEdge(
     { origin, direction: finalRay.direction },
     { x: margin, y: margin },
@@ -40,7 +41,7 @@ function drawInsetCallout(
   if (availableDistance < 2 * radius) {
     return {};
   }
-  const distance = Math.min(availableDistance, placement.faceLength * 0.7);
+  const distance = Math.min(availableDistance, projection.scale * 0.7);
   const center = movePoint(origin, finalRay.direction, distance);
   const end = clampPoint(center, inset);
   const start = interpolatePoints(center, end, radius / computeDistance(center, end));
@@ -62,8 +63,8 @@ export function computeEntryPosition(
   viewport: Viewport,
   hasInset = true,
 ): Point {
-  const placement = computeMainPlacement(apexDeg, getMainArea(viewport, hasInset));
-  return projectPrismPoint(spectrum.red.entryPoint, placement);
+  const projection = computePrismProjection(apexDeg, getMainArea(viewport, hasInset));
+  return projectPoint(spectrum.red.entryPoint, projection);
 }
 
 function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
@@ -93,7 +94,7 @@ export function buildPrismCanvasScene(
     inputs,
     spectrum,
     precision,
-    placement: computeMainPlacement(inputs.apexDeg, mainArea),
+    projection: computePrismProjection(inputs.apexDeg, mainArea),
     beamColor: WHITE_LIGHT_COLOR,
     source: computeSourcePosition(inputs, entryPoint, mainArea),
   };

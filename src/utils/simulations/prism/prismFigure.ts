@@ -2,7 +2,8 @@ import type { Size, Viewport } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { Scene } from '../../../types/scene';
 import { cosDeg, sinDeg } from '../../math/angles';
-import type { PrismParameters, PrismPlacement } from './prismDiagram';
+import type { Projection } from '../../scene/projection';
+import type { PrismParameters } from './prismDiagram';
 import { buildPrismScene } from './prismScene';
 import { traceSpectrum } from '../../optics/prismSpectrum';
 import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
@@ -16,14 +17,14 @@ export function isMonochromatic({ cauchyB, refractiveIndex }: Medium): boolean {
   return cauchyB === 0 && refractiveIndex > 1;
 }
 
-function computePlacement(apexDeg: number, { width, height }: Size): PrismPlacement {
+function computeProjection(apexDeg: number, { width, height }: Size): Projection {
   const faceLength = Math.min(
     (height * HEIGHT_FRACTION) / cosDeg(apexDeg / 2),
     (width * WIDTH_FRACTION) / (2 * sinDeg(apexDeg / 2)),
   );
   // The prism is left of the center, which leaves more space for the spectrum.
   const apex = { x: width * 0.44, y: (height - faceLength * cosDeg(apexDeg / 2)) / 2 };
-  return { apex, faceLength };
+  return { origin: apex, scale: faceLength };
 }
 
 export function buildPrismFigure(
@@ -33,9 +34,9 @@ export function buildPrismFigure(
 ): Scene {
   const { medium, apexDeg } = inputs;
   const beamColor = isMonochromatic(medium) ? RAY_COLOR : WHITE_LIGHT_COLOR;
-  const placement = computePlacement(apexDeg, viewport);
+  const projection = computeProjection(apexDeg, viewport);
   return buildPrismScene(
-    { inputs, spectrum, placement, beamColor, precision: 1, source: null },
+    { inputs, spectrum, projection, beamColor, precision: 1, source: null },
     viewport,
   );
 }

@@ -8,7 +8,7 @@ import type { PrismDiagram } from './prismDiagram';
 const LINE_GAP = 6;
 
 export function createApexLabel(
-  { inputs: { apexDeg }, placement: { apex, faceLength } }: PrismDiagram,
+  { inputs: { apexDeg }, projection: { origin: apex, scale: faceLength } }: PrismDiagram,
   viewport: Viewport,
 ): SceneLabel {
   const text = formatInputAngle(apexDeg, 0);

@@ -1,7 +1,7 @@
 import type { Rectangle, Size, Viewport } from '../../../types/geometry';
 import { cosDeg } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
-import type { PrismPlacement } from './prismDiagram';
+import type { Projection } from '../../scene/projection';
 
 const PRISM_MARGIN = 7;
 /** The longest that a face grows, as a fraction of the main area's width. */
@@ -22,8 +22,11 @@ export function computePrismLayout({ width, height, labelFontSize: em }: Viewpor
 }
 
 /** The base and the length of the faces stay fixed while `apexDeg` changes. */
-export function computeMainPlacement(apexDeg: number, { width, height }: Size): PrismPlacement {
+export function computePrismProjection(apexDeg: number, { width, height }: Size): Projection {
   const faceLength = Math.max(1, Math.min(height - 2 * PRISM_MARGIN, width * MAX_FACE_FRACTION));
   const baseY = (height + faceLength * 0.93) / 2;
-  return { apex: { x: width * 0.47, y: baseY - faceLength * cosDeg(apexDeg / 2) }, faceLength };
+  return {
+    origin: { x: width * 0.47, y: baseY - faceLength * cosDeg(apexDeg / 2) },
+    scale: faceLength,
+  };
 }

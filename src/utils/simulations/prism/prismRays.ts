@@ -5,14 +5,14 @@ import type { SpectralRay } from '../../optics/prismSpectrum';
 import { SPECTRUM } from '../../optics/spectrum';
 import { markAnswer } from '../../scene/answers';
 import { createLightPath } from '../../scene/lightPath';
-import { projectTrace } from '../../scene/projection';
+import { projectPoint, projectTrace } from '../../scene/projection';
 import { drawGlow } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
 import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { tracePrism } from '../../optics/prism';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawExitRays } from './exitRays';
-import { computeSourceHeading, projectPrismPoint, type PrismDiagram } from './prismDiagram';
+import { computeSourceHeading, type PrismDiagram } from './prismDiagram';
 
 /** The brightness of a reflected ray after it next meets a face. */
 const LATER_PATH_BRIGHTNESS = 0.3;
@@ -20,19 +20,19 @@ const LATER_PATH_BRIGHTNESS = 0.3;
 const MIN_ARROW_BEAM_LENGTH = 64;
 
 function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay {
-  const { inputs, spectrum, placement, beamColor, source } = diagram;
-  const end = projectPrismPoint(spectrum.red.entryPoint, placement);
+  const { inputs, spectrum, projection, beamColor, source } = diagram;
+  const end = projectPoint(spectrum.red.entryPoint, projection);
   const start =
     source ?? getPolarPoint(end, computeSourceHeading(inputs), computeDiagonal(viewport));
   const length = computeDistance(start, end);
-  const arrowRadius = Math.min(length * 0.56, placement.faceLength * 0.45);
+  const arrowRadius = Math.min(length * 0.56, projection.scale * 0.45);
   const arrowDistance = length < MIN_ARROW_BEAM_LENGTH ? undefined : length - arrowRadius;
   return { id: 'beam', start, end, color: beamColor, brightness: 1, arrowDistance };
 }
 
 /** Returns the path of `ray` from the entry point onward. */
 function createPath({ trace }: SpectralRay, diagram: PrismDiagram, viewport: Viewport): Segment[] {
-  const points = trace.hits.map(hit => projectPrismPoint(hit.point, diagram.placement));
+  const points = trace.hits.map(hit => projectPoint(hit.point, diagram.projection));
   const segments = points.map((start, index) => ({
     start,
     end: points[index + 1] ?? movePoint(start, trace.finalRay.direction, computeDiagonal(viewport)),
@@ -69,10 +69,9 @@ function createInternalRays(diagram: PrismDiagram, viewport: Viewport): SceneRay
 
 /** The instruments use yellow, the nearest color to the wavelength for which an index is quoted. */
 function createYellowPath(source: Point, diagram: PrismDiagram, viewport: Viewport): ScenePart {
-  const { inputs, spectrum, placement, beamColor: color } = diagram;
+  const { inputs, spectrum, projection, beamColor: color } = diagram;
   const { trace, line, entryPoint } =
     spectrum.rays.find(ray => ray.line.name === 'yellow') ?? spectrum.red;
-  const projection = { origin: placement.apex, scale: placement.faceLength };
 
   function traceReflection(hitIndex: number): RayTrace {
     const index = computeIndexAtWavelength(inputs.medium, line.wavelengthNm);

@@ -5,23 +5,19 @@ import { createDirection, getPolarPoint } from '../../math/vectors';
 import { drawAngleLabel } from '../../scene/angleLabel';
 import { drawPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
+import { projectPoint } from '../../scene/projection';
 import { drawSource } from '../../scene/source';
 import { formatInputAngle } from '../../text/formatting';
-import {
-  computeNormalHeading,
-  computeSourceHeading,
-  projectPrismPoint,
-  type PrismDiagram,
-} from './prismDiagram';
+import { computeNormalHeading, computeSourceHeading, type PrismDiagram } from './prismDiagram';
 import { createApexLabel } from './prismLabels';
 import { drawPrismLight } from './prismRays';
 
-function createEntryArc({ inputs, spectrum, placement }: PrismDiagram): SceneArc {
+function createEntryArc({ inputs, spectrum, projection }: PrismDiagram): SceneArc {
   return {
     id: 'entry',
     tone: 'incidence',
-    center: projectPrismPoint(spectrum.red.entryPoint, placement),
-    radius: Math.round(placement.faceLength * 0.22),
+    center: projectPoint(spectrum.red.entryPoint, projection),
+    radius: Math.round(projection.scale * 0.22),
     startDeg: computeNormalHeading(inputs.apexDeg),
     sweepDeg: -inputs.entryDeg,
   };
@@ -38,10 +34,8 @@ function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
 }
 
 export function buildPrismScene(diagram: PrismDiagram, viewport: Viewport): Scene {
-  const { inputs, placement, source, beamColor, precision } = diagram;
-  const corners = getPrismVertices(inputs.apexDeg).map(vertex =>
-    projectPrismPoint(vertex, placement),
-  );
+  const { inputs, projection, source, beamColor, precision } = diagram;
+  const corners = getPrismVertices(inputs.apexDeg).map(vertex => projectPoint(vertex, projection));
   const arc = createEntryArc(diagram);
   const text = formatInputAngle(inputs.entryDeg, precision);
   const beamDirection = createDirection(computeSourceHeading(inputs) + 180);

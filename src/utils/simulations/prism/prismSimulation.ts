@@ -102,10 +102,8 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
   handles: { source: dragSource },
   formatReadouts: formatPrismReadouts,
   createNotes: createPrismNotes,
-  createCharts: (model, precision) =>
-    model.values.showDeviationChart ? [createDeviationChart(model, precision)] : [],
-  createTables: (model, precision) =>
-    model.values.showColorTable ? [createColorTable(model, precision)] : [],
+  charts: { showDeviationChart: createDeviationChart },
+  tables: { showColorTable: createColorTable },
   createActions: ({ values, media }) => [
     {
       icon: 'shape-outline',
