@@ -19,7 +19,7 @@ export interface SliderControl<Key = string> extends ValueControl<Key> {
   /** Follows the number, with its leading space if it has one. */
   unit: string;
   range: SliderRange;
-  /** The values that a set-up or a diagram may give. The default is `range`. */
+  /** The values that a set-up or a figure may give. The default is `range`. */
   limits?: NumberRange;
   /** The default is the user's angle precision. */
   decimalCount?: number;
@@ -33,8 +33,6 @@ export interface ChoiceControl<Key = string> extends ValueControl<Key> {
 
 export interface MediumControl<Key = string> extends Control<Key> {
   sheetTitle: string;
-  /** The picker appears only while loaded inputs have changed this medium's index. */
-  isHiddenAtDefault?: boolean;
   /** Returns why `material` cannot be picked, or null when it can. */
   getUnavailableReason?(material: Material): string | null;
 }

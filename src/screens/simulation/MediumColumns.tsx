@@ -32,11 +32,9 @@ function MediumReadouts({
 
 function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
   const { hasLargeText, isSmall, isShort } = useWindowLayout();
-  const { key, label, sheetTitle, isHiddenAtDefault, getUnavailableReason } = control;
-  const { sliders, testIDPrefix, createSimulation } = draft.definition;
+  const { key, label, sheetTitle, getUnavailableReason } = control;
+  const { sliders, testIDPrefix } = draft.definition;
   const medium = draft.committedValues.inputs.media[key];
-  const defaultMedium = createSimulation().inputs.media[key];
-  const isDefault = medium?.refractiveIndex === defaultMedium?.refractiveIndex;
   const hasSlider = sliders.some(slider => slider.key === key);
   const hasReadouts = draft.committedValues.readouts.some(readout => readout.mediumKey === key);
   const isIndexShown = hasSlider || hasReadouts || medium?.name === null;
@@ -44,7 +42,7 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
   const pickerIndex = useDraftSelector(draft, ({ tracedMedia }) =>
     isIndexShown ? undefined : tracedMedia[key]?.refractiveIndex,
   );
-  if (medium === undefined || (isHiddenAtDefault && isDefault)) {
+  if (medium === undefined) {
     return null;
   }
   // Where a slider sets the index, a material is an optional way to fill that slider in.
@@ -60,7 +58,7 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
       };
 
   return (
-    <View style={isHiddenAtDefault && styles.ownRow}>
+    <View>
       <MediumPicker
         {...pickerProps}
         sheetTitle={sheetTitle}
@@ -80,23 +78,15 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
 
 /** The picker of each medium, above the readouts that belong to that medium. */
 export function MediumColumns({ draft }: SimulationDraftProps): ReactElement {
-  const { mediumControls } = draft.definition;
-
-  function renderColumn(control: MediumControl): ReactElement {
-    return <MediumColumn key={control.key} draft={draft} control={control} />;
-  }
-
   return (
-    <>
-      {mediumControls.filter(control => control.isHiddenAtDefault).map(renderColumn)}
-      <Columns>
-        {mediumControls.filter(control => !control.isHiddenAtDefault).map(renderColumn)}
-      </Columns>
-    </>
+    <Columns>
+      {draft.definition.mediumControls.map(control => (
+        <MediumColumn key={control.key} draft={draft} control={control} />
+      ))}
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  ownRow: { marginBottom: 6 },
   readouts: { padding: 2 },
 });

@@ -61,11 +61,7 @@ test('a totally reflected beam is clipped to the upper medium', () => {
 });
 
 test('a beam that grazes the faces of a block ends just outside the canvas', () => {
-  const result = traceExperiment(
-    'block',
-    { incidenceDeg: 89.9, showWaves: true },
-    { above: 1, block: 1 },
-  );
+  const result = traceExperiment('block', { incidenceDeg: 89.9, showWaves: true }, { block: 1 });
 
   const lengths = result.buildScene(PHONE_VIEWPORT, true).waves.map(train => train.length);
 

@@ -43,7 +43,7 @@ export const LATERAL_SHIFT_FIGURE: LessonFigure = {
   computeContent(incidenceDeg, getMedium) {
     const inputs = {
       values: { incidenceDeg, thicknessCm: 10 },
-      media: { above: getMedium('air'), block: getMedium('crown-glass'), below: getMedium('air') },
+      media: { block: getMedium('crown-glass'), below: getMedium('air') },
     };
     const { exit } = traceBlock(inputs);
     const shift = formatLength(exit?.kind === 'parallel' ? exit.shiftCm : 0);

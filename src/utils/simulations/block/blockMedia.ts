@@ -8,6 +8,7 @@ import { markAnswer } from '../../scene/answers';
 import { drawRectangularBody, drawRegion } from '../../scene/bodies';
 import { createRowAnchors, drawRegionName } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
+import { AIR } from '../definition/defaultMedia';
 import { formatInputLength } from '../definition/readouts';
 import type { BlockModel } from './blockModel';
 
@@ -79,13 +80,7 @@ export function drawBlockMedia(
   // The traced block has no ends, so the drawn one continues off the canvas when the ray does.
   const isRayContained = trace.hits.every(hit => hit.point.x < width - inset);
   const area = { x: inset, y: topY, width: width - 2 * inset, height: projection.scale };
-
-  function drawName(key: keyof BlockModel['media'], rowYs: readonly number[]): ScenePart {
-    return drawRegionName(key, getMediumLabel(media[key]), rowYs, viewport, inset);
-  }
-
   return [
-    drawRegion('above', { x: 0, y: 0, width, height: bottomY }, media.above),
     drawRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
     drawRectangularBody('block', area, media.block),
     isRayContained
@@ -93,7 +88,13 @@ export function drawBlockMedia(
       : markAnswer('ray', drawRectangularBody('long-block', { ...area, width }, media.block)),
     ...drawThickness(values.thicknessCm, inset + labelFontSize * 0.8, projection, viewport),
     drawBlockName(media.block, inset, projection, viewport),
-    drawName('above', [topY - rowOffset]),
-    drawName('below', [bottomY + rowOffset, height - rowOffset]),
+    drawRegionName('above', getMediumLabel(AIR), [topY - rowOffset], viewport, inset),
+    drawRegionName(
+      'below',
+      getMediumLabel(media.below),
+      [bottomY + rowOffset, height - rowOffset],
+      viewport,
+      inset,
+    ),
   ];
 }

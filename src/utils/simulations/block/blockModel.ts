@@ -1,8 +1,10 @@
 import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { SliderRange } from '../../../types/simulation';
-import { computeAngleBetween, computeCrossProduct } from '../../math/vectors';
-import type { RayTrace } from '../../optics/traceRay';
+import { atan2Deg } from '../../math/angles';
+import { computeCrossProduct } from '../../math/vectors';
+import { AIR_INDEX } from '../../optics/snell';
+import { AIR } from '../definition/defaultMedia';
 import {
   aimRayAtOrigin,
   createHorizontalSurface,
@@ -12,55 +14,55 @@ import {
 
 export const THICKNESS_RANGE: SliderRange = { min: 2, max: 15, step: 0.1 };
 
+/** The light comes from air, so neither face can reflect it totally. */
 export interface BlockInputs {
   values: Record<'incidenceDeg' | 'thicknessCm', number>;
-  media: Record<'above' | 'block' | 'below', Medium>;
+  media: Record<'block' | 'below', Medium>;
 }
 
-/** The ray below the block. It is `parallel` to the incident ray between equal media. */
+/** The ray below the block. It is `parallel` to the incident ray in air. */
 export type BlockExit =
   | { kind: 'parallel'; exitDeg: number; shiftCm: number }
   | { kind: 'deviated'; exitDeg: number; deviationDeg: number };
 
 /** The light enters at the origin, and the unit of length is the block's thickness. */
-export interface BlockModel extends BlockInputs, TracedLight {
+export interface BlockLight extends TracedLight {
   sourceDirection: Point;
-  /** Null when the top face reflects all the light. */
-  insideDeg: number | null;
-  /** Null when no light passes the bottom face. */
-  exit: BlockExit | null;
 }
 
-function measureExit(
-  { values, media }: BlockInputs,
-  sourceDirection: Point,
-  trace: RayTrace,
-): BlockExit | null {
-  const hit = trace.hits[1];
-  if (hit?.kind !== 'refracted') {
-    return null;
-  }
-  if (media.above.refractiveIndex === media.below.refractiveIndex) {
-    const shift = Math.abs(computeCrossProduct(sourceDirection, hit.point));
-    return { kind: 'parallel', exitDeg: hit.outgoingDeg, shiftCm: shift * values.thicknessCm };
-  }
-  const deviationDeg = Math.abs(computeAngleBetween(sourceDirection, hit.outgoingDirection));
-  return { kind: 'deviated', exitDeg: hit.outgoingDeg, deviationDeg };
+export interface BlockModel extends BlockInputs, BlockLight {
+  insideDeg: number;
+  exit: BlockExit;
 }
 
-export function traceBlock(inputs: BlockInputs): BlockModel {
-  const { above, block, below } = inputs.media;
-  const sourceRay = aimRayAtOrigin(90 - inputs.values.incidenceDeg, 1);
+export function traceBlockLight(
+  incidenceDeg: number,
+  { above, block, below }: Record<'above' | 'block' | 'below', Medium>,
+): BlockLight {
+  const sourceRay = aimRayAtOrigin(90 - incidenceDeg, 1);
   const light = traceLight(sourceRay, [
     createHorizontalSurface('top', 0, above.refractiveIndex, block.refractiveIndex),
     createHorizontalSurface('bottom', 1, block.refractiveIndex, below.refractiveIndex),
   ]);
-  const [entryHit] = light.trace.hits;
-  return {
-    ...inputs,
-    ...light,
-    sourceDirection: sourceRay.direction,
-    insideDeg: entryHit?.kind === 'refracted' ? entryHit.outgoingDeg : null,
-    exit: measureExit(inputs, sourceRay.direction, light.trace),
-  };
+  return { ...light, sourceDirection: sourceRay.direction };
+}
+
+function measureExit(
+  { values, media }: BlockInputs,
+  { trace, sourceDirection }: BlockLight,
+): BlockExit {
+  const { origin, direction } = trace.finalRay;
+  const exitDeg = atan2Deg(direction.x, direction.y);
+  if (media.below.refractiveIndex !== AIR_INDEX) {
+    return { kind: 'deviated', exitDeg, deviationDeg: values.incidenceDeg - exitDeg };
+  }
+  const shiftCm = computeCrossProduct(sourceDirection, origin) * values.thicknessCm;
+  return { kind: 'parallel', exitDeg, shiftCm };
+}
+
+export function traceBlock(inputs: BlockInputs): BlockModel {
+  const light = traceBlockLight(inputs.values.incidenceDeg, { ...inputs.media, above: AIR });
+  const exitPoint = light.trace.finalRay.origin;
+  const insideDeg = atan2Deg(exitPoint.x, exitPoint.y);
+  return { ...inputs, ...light, insideDeg, exit: measureExit(inputs, light) };
 }

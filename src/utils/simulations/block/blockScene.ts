@@ -13,7 +13,7 @@ import {
 } from '../../scene/annotations';
 import { computeArcRadius, computeEdgeDistance, locateSource } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { drawBanner, drawLabelAround } from '../../scene/labels';
+import { drawLabelAround } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
 import { drawGlow, drawTrace } from '../../scene/rays';
 import { projectLight } from '../definition/modelGeometry';
@@ -85,7 +85,7 @@ function drawShift(
   { origin }: Projection,
   viewport: Viewport,
 ): ScenePart[] {
-  if (exit?.kind !== 'parallel') {
+  if (exit.kind !== 'parallel') {
     return [];
   }
   const start = movePoint(
@@ -116,13 +116,10 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
   const { trace, traceReflection } = projectLight(model, projection);
   const source = locateSource(entry, model.sourceDirection, options);
   const undeviatedEnd = movePoint(entry, model.sourceDirection, computeDiagonal(viewport) * 0.7);
-  const isReflected = trace.hits.some(hit => hit.kind === 'totalInternalReflection');
   const parts = [
     ...drawTrace('light', source, trace, viewport, { traceReflection }),
     drawGlow('entry', entry, viewport),
-    isReflected
-      ? drawBanner('Total internal reflection', 'danger', viewport)
-      : markAnswer('ray', drawDashedLine('undeviated', entry, undeviatedEnd)),
+    markAnswer('ray', drawDashedLine('undeviated', entry, undeviatedEnd)),
     ...drawAngles(model, trace, projection.scale, options),
     markAnswer('ray', ...drawShift(model, trace, projection, viewport)),
     ...drawBlockMedia(model, trace, projection, viewport),

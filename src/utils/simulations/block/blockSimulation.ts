@@ -10,7 +10,7 @@ import {
   WAVELENGTH_TOOL,
   WAVES_TOOL,
 } from '../definition/instrumentTools';
-import { INCIDENCE_SLIDER, LENGTH_LIMITS } from '../definition/sliders';
+import { INCIDENCE_SLIDER } from '../definition/sliders';
 import { createAngleReadout, formatLength } from '../definition/readouts';
 import { computeDraggedBlockIncidence } from './blockLayout';
 import {
@@ -22,18 +22,20 @@ import {
 } from './blockModel';
 import { buildBlockScene } from './blockScene';
 
-function formatExitReadout(exit: BlockExit | null, precision: number): Readout {
-  if (exit?.kind === 'deviated') {
+function formatExitReadout(exit: BlockExit, precision: number): Readout {
+  if (exit.kind === 'deviated') {
     return createAngleReadout(
       { id: 'deviation', label: 'Deviation', tone: 'neutral' },
       exit.deviationDeg,
       precision,
     );
   }
-  const shift = { id: 'shift', label: 'Sideways shift' };
-  return exit === null
-    ? { ...shift, value: 'No exit', tone: 'danger' }
-    : { ...shift, value: formatLength(exit.shiftCm), tone: 'success' };
+  return {
+    id: 'shift',
+    label: 'Sideways shift',
+    value: formatLength(exit.shiftCm),
+    tone: 'success',
+  };
 }
 
 function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Readout[] {
@@ -45,7 +47,7 @@ function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Rea
     ),
     createAngleReadout(
       { id: 'exit-angle', label: 'Exit angle', tone: 'incidence' },
-      exit?.exitDeg,
+      exit.exitDeg,
       precision,
     ),
     formatExitReadout(exit, precision),
@@ -53,19 +55,12 @@ function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Rea
 }
 
 function describeQuestion({ values, media }: BlockModel): string {
-  return `Light in ${describeMedium(media.above)} meets a block of ${describeMedium(media.block)} at ${formatSpokenAngle(values.incidenceDeg)}`;
+  return `Light in air meets a block of ${describeMedium(media.block)} at ${formatSpokenAngle(values.incidenceDeg)}`;
 }
 
 function describeOutcome(model: BlockModel): string {
   const { media, insideDeg, exit } = model;
-  const arrival = describeQuestion(model);
-  if (insideDeg === null) {
-    return `${arrival} and is totally reflected.`;
-  }
-  const passage = `${arrival}, crosses it at ${formatSpokenAngle(insideDeg)}`;
-  if (exit === null) {
-    return `${passage} and does not leave through the bottom face.`;
-  }
+  const passage = `${describeQuestion(model)}, crosses it at ${formatSpokenAngle(insideDeg)}`;
   const departure = `${passage} and leaves into ${describeMedium(media.below)} at ${formatSpokenAngle(exit.exitDeg)}`;
   return exit.kind === 'parallel'
     ? `${departure}, shifted sideways by ${expandUnits(formatLength(exit.shiftCm))}.`
@@ -83,7 +78,7 @@ export const blockSimulation = defineSimulation<
   suggestion: 'Make the block thicker. The shift grows, but does the exit angle change?',
   defaultInputs: {
     values: { incidenceDeg: 45, thicknessCm: 10 },
-    media: { above: AIR, block: CROWN_GLASS, below: AIR },
+    media: { block: CROWN_GLASS, below: AIR },
   },
   sliders: [
     INCIDENCE_SLIDER,
@@ -93,13 +88,11 @@ export const blockSimulation = defineSimulation<
       unit: ' cm',
       decimalCount: 1,
       range: THICKNESS_RANGE,
-      limits: LENGTH_LIMITS,
     },
   ],
   mediumControls: [
     { key: 'block', label: 'Block', sheetTitle: 'Block material' },
     { key: 'below', label: 'Below', sheetTitle: 'Medium below' },
-    { key: 'above', label: 'Above', sheetTitle: 'Medium above', isHiddenAtDefault: true },
   ],
   tools: [PROTRACTOR_TOOL, WAVES_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceBlock,

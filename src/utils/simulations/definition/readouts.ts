@@ -17,7 +17,7 @@ export function formatLength(lengthCm: number): string {
 }
 
 export function formatInputLength(lengthCm: number): string {
-  return `${formatDecimal(lengthCm, 0, lengthCm < 1 ? 6 : 2)} cm`;
+  return `${formatDecimal(lengthCm, 0, 2)} cm`;
 }
 
 /** Creates the readout of an angle, which reads "None" when `angleDeg` does not exist. */

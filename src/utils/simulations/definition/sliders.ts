@@ -1,10 +1,5 @@
 import type { Medium } from '../../../types/material';
-import type {
-  InputChanges,
-  NumberRange,
-  SimulationInputs,
-  SliderRange,
-} from '../../../types/simulation';
+import type { InputChanges, SimulationInputs, SliderRange } from '../../../types/simulation';
 import type { SliderControl } from '../../../types/simulationControls';
 import { createRangeRule, validateIndex, type NumberRule } from '../../forms/numberRules';
 import { createIndexMedium } from '../../materials/media';
@@ -21,9 +16,6 @@ export const INCIDENCE_SLIDER: SliderControl<'incidenceDeg'> = {
   unit: '°',
   range: INCIDENCE_RANGE,
 };
-
-/** A length only scales a trace, so the Calculator may give one beyond its slider's range. */
-export const LENGTH_LIMITS: NumberRange = { min: 0, max: 1e12 };
 
 /** What a slider shows of the inputs, and how it changes them. */
 interface SliderBinding {

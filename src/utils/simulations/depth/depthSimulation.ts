@@ -5,7 +5,6 @@ import { expandUnits } from '../../text/speech';
 import { WATER } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
 import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL } from '../definition/instrumentTools';
-import { LENGTH_LIMITS } from '../definition/sliders';
 import { createAngleReadout, formatInputLength, formatLength } from '../definition/readouts';
 import { computeDraggedViewingAngle } from './depthLayout';
 import {
@@ -77,14 +76,7 @@ export const depthSimulation = defineSimulation<
   defaultInputs: { values: { viewingDeg: 0, depthCm: 40 }, media: { liquid: WATER } },
   sliders: [
     { key: 'viewingDeg', label: 'Viewing angle', unit: '°', range: VIEWING_RANGE },
-    {
-      key: 'depthCm',
-      label: 'Real depth',
-      unit: ' cm',
-      decimalCount: 0,
-      range: DEPTH_RANGE,
-      limits: LENGTH_LIMITS,
-    },
+    { key: 'depthCm', label: 'Real depth', unit: ' cm', decimalCount: 0, range: DEPTH_RANGE },
   ],
   mediumControls: [{ key: 'liquid', label: 'Liquid', sheetTitle: 'Liquid' }],
   tools: [WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
