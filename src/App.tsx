@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { Button } from './component/controls/Button';
 import { DoubleTapOverlay } from './component/controls/DoubleTapOverlay';
 import { WindowKeyRowHost } from './component/keyboard/KeyRowHost';
 import { ThemedStatusBar } from './component/layout/ThemedStatusBar';
@@ -12,8 +13,8 @@ import { ThemeProvider } from './component/theme/ThemeProvider';
 import { LaunchFactSheet } from './screens/launchFact/LaunchFactSheet';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { useLinkSubscription } from './screens/openLink/incomingLinks';
-import { AppRecovery } from './screens/recovery/AppRecovery';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { DependenciesContext, useDependencies } from './screens/shared/DependenciesContext';
 import { StorageNoticeSheet } from './screens/storage/StorageNoticeSheet';
 import { useStorageLifecycle } from './screens/storage/useStorageLifecycle';
@@ -61,7 +62,9 @@ function ThemedApp({ isFirstMount }: { isFirstMount: boolean }): ReactElement {
       <ToastProvider>
         <ErrorBoundary
           renderFallback={remountChildren => (
-            <AppRecovery onRestart={() => restartContent(remountChildren)} />
+            <RecoveryScreen message="Your work and everything that you saved are safe.">
+              <Button label="Start again" onPress={() => restartContent(remountChildren)} />
+            </RecoveryScreen>
           )}
         >
           <AppContent isColdStart={isColdStart} />

@@ -1,5 +1,4 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { COLLECTION_NAMES } from '../utils/records/collections';
 import { benchSlice } from './inputs/benchSlice';
 import { calculatorSlice } from './inputs/calculatorSlice';
 import { currentPracticalSlice } from './inputs/currentPracticalSlice';
@@ -8,7 +7,7 @@ import { incomingLinkSlice } from './inputs/incomingLinkSlice';
 import { lessonTaskSlice } from './inputs/lessonTaskSlice';
 import { practiceRoundsSlice } from './inputs/practiceRoundsSlice';
 import { simulationsSlice } from './inputs/simulationsSlice';
-import { inputsReset, storageStatusSlice } from './persistence/storageStatusSlice';
+import { allKeysRemoved, storageStatusSlice } from './persistence/storageStatusSlice';
 import { calculationsSlice } from './records/calculationsSlice';
 import { customMaterialsSlice } from './records/customMaterialsSlice';
 import { lessonProgressSlice } from './records/lessonProgressSlice';
@@ -68,13 +67,8 @@ export function rootReducer(
     const { name } = action.payload;
     return { ...state, [name]: prependRecords(state[name], action.payload) };
   }
-  if (inputsReset.match(action)) {
-    const collections = Object.fromEntries(COLLECTION_NAMES.map(name => [name, state[name]]));
-    return {
-      ...reduceSlices(undefined, action),
-      ...collections,
-      storageStatus: state.storageStatus,
-    };
+  if (allKeysRemoved.match(action)) {
+    return { ...reduceSlices(undefined, action), storageStatus: state.storageStatus };
   }
   return state;
 }

@@ -34,11 +34,16 @@ export function useKeyRowInput(
 
   const insertText = useLatestCallback((text: string) => {
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };
+    const newValue = value.slice(0, start) + text + value.slice(end);
+    // The native input applies `maxLength` only to its own keys.
+    if (newValue.length > (inputProps.maxLength ?? Infinity)) {
+      return;
+    }
     const cursorIndex = Math.min(start, value.length) + text.length;
     // iOS sends no event for a selection that is set in code.
     selectionRef.current = { start: cursorIndex, end: cursorIndex };
     setControlledSelection(selectionRef.current);
-    onChangeText?.(value.slice(0, start) + text + value.slice(end));
+    onChangeText?.(newValue);
   });
 
   useEffect(() => {

@@ -76,7 +76,7 @@ export function MysteryMaterialScreen({
       />
       <NewRoundSheets
         isMenuOpen={openSheet === 'newRound'}
-        needsConfirmation={round !== null && round.answer === null && round.readings.length > 0}
+
         pickRandomMedium={pickRandomMedium}
         onStart={startRound}
         onCloseMenu={() => setOpenSheet(null)}

@@ -4,13 +4,14 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { Divider } from '../../component/layout/Divider';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { otherRoundResumed, selectMystery } from '../../store/inputs/mysterySlice';
 import type { Medium } from '../../types/material';
+import { hasUnansweredReadings } from '../../utils/practical/mystery/mysteryRound';
 import { MaterialPickerSheet } from '../shared/materialList/MaterialPickerSheet';
 
 interface NewRoundSheetsProps {
   isMenuOpen: boolean;
-  /** Asks before a new round replaces the readings. */
-  needsConfirmation: boolean;
   pickRandomMedium(): Medium;
   onStart(medium: Medium): void;
   onCloseMenu(): void;
@@ -19,14 +20,15 @@ interface NewRoundSheetsProps {
 /** The steps that start a round: the menu, the teacher's picker and the confirmation. */
 export function NewRoundSheets({
   isMenuOpen,
-  needsConfirmation,
   pickRandomMedium,
   onStart,
   onCloseMenu,
 }: NewRoundSheetsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { round, otherRounds } = useAppSelector(selectMystery);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pendingMedium, setPendingMedium] = useState<Medium | null>(null);
-  const requestRound = needsConfirmation ? setPendingMedium : onStart;
+  const requestRound = hasUnansweredReadings(round) ? setPendingMedium : onStart;
 
   function requestRandomRound(): void {
     onCloseMenu();
@@ -36,6 +38,11 @@ export function NewRoundSheets({
   function openPicker(): void {
     onCloseMenu();
     setIsPickerOpen(true);
+  }
+
+  function resumeOtherRound(): void {
+    onCloseMenu();
+    dispatch(otherRoundResumed());
   }
 
   function startPendingRound(): void {
@@ -62,6 +69,14 @@ export function NewRoundSheets({
             description="For teachers: pick any, then hand over"
             onPress={openPicker}
           />
+          {otherRounds.length > 0 && (
+            <ActionRow
+              icon="history"
+              label="Continue your other round"
+              description="The readings of both are kept"
+              onPress={resumeOtherRound}
+            />
+          )}
         </View>
       </Sheet>
       {/* No material is marked as selected, because that would reveal the hidden one. */}

@@ -17,8 +17,7 @@ import { PracticalScreen } from '../practical/PracticalScreen';
 import { PracticalListScreen } from '../practicalList/PracticalListScreen';
 import { PracticeRoundScreen } from '../practice/PracticeRoundScreen';
 import { PresentationScreen } from '../presentation/PresentationScreen';
-import { ErrorBoundary } from '../recovery/ErrorBoundary';
-import { ScreenRecovery } from '../recovery/ScreenRecovery';
+import { ScreenBoundary } from '../recovery/ScreenBoundary';
 import { SavedSetupsScreen } from '../savedSetups/SavedSetupsScreen';
 import { SequenceScreen } from '../sequence/SequenceScreen';
 import { SequencePresentationScreen } from '../sequencePresentation/SequencePresentationScreen';
@@ -36,11 +35,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
   transitionSpec: { open: TRANSITION, close: TRANSITION },
 };
 
-function renderScreenRecovery(remountChildren: () => void): ReactElement {
-  return <ScreenRecovery onRetry={remountChildren} />;
-}
-
-/** An error in the tabs passes on to the boundary in `App`. */
+/** Each tab has its own boundary. */
 function renderScreenLayout({
   route,
   children,
@@ -48,10 +43,7 @@ function renderScreenLayout({
   route: { name: string };
   children: ReactElement;
 }): ReactElement {
-  if (route.name === 'Tabs') {
-    return children;
-  }
-  return <ErrorBoundary renderFallback={renderScreenRecovery}>{children}</ErrorBoundary>;
+  return route.name === 'Tabs' ? children : <ScreenBoundary>{children}</ScreenBoundary>;
 }
 
 export function RootNavigator(): ReactElement {

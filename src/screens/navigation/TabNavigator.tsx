@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectResetCount } from '../../store/persistence/storageStatusSlice';
@@ -9,6 +9,7 @@ import { CalculatorScreen } from '../calculator/CalculatorScreen';
 import { LearnScreen } from '../learn/LearnScreen';
 import { MaterialsScreen } from '../materials/MaterialsScreen';
 import { useOpenIncomingLink } from '../openLink/incomingLinks';
+import { ScreenBoundary } from '../recovery/ScreenBoundary';
 import { LabScreen, PrismScreen } from '../simulation/SimulationScreen';
 import { TabBar } from './TabBar';
 
@@ -20,7 +21,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 /** Remounts `children` after "Delete all my data", which discards their typed text. */
 function ResetBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <Fragment key={useAppSelector(selectResetCount)}>{children}</Fragment>;
+  return <ScreenBoundary key={useAppSelector(selectResetCount)}>{children}</ScreenBoundary>;
 }
 
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {

@@ -12,8 +12,10 @@ import { simulationLoaded } from './simulationsSlice';
 export const OWN_BENCH_ID = 'own';
 /** The Bench that came last from a set-up, a link or the Prism. */
 export const LOADED_BENCH_ID = 'loaded';
+/** Starts the ID of a stored Bench that was read only after another had taken its ID. */
+export const RECOVERED_BENCH_ID_PREFIX = 'recovered-';
 
-interface BenchState {
+export interface BenchState {
   /** One of the IDs above, or that of a gallery entry. */
   activeId: string;
   /** A gallery entry is here only once it has been changed. */

@@ -62,6 +62,9 @@ export const practiceRoundsSlice = createSlice({
         response.outcome = result === 'correct' && !isFirstAttempt ? 'corrected' : result;
       }
     },
+    roundDiscarded(state) {
+      state.rounds.shift();
+    },
     nextProblemRequested(state) {
       const [round] = state.rounds;
       // The second tap of a double tap finds an open problem, and must not skip it.
@@ -80,7 +83,7 @@ export const practiceRoundsSlice = createSlice({
   },
 });
 
-export const { roundOpened, answerChanged, attemptMade, nextProblemRequested } =
+export const { roundOpened, answerChanged, attemptMade, roundDiscarded, nextProblemRequested } =
   practiceRoundsSlice.actions;
 export const {
   selectOpenRound,

@@ -25,7 +25,7 @@ export interface CollectionSync {
   commitAction(action: UnknownAction): Promise<boolean>;
   /** Makes the next save write the key even if the collection is unchanged. */
   invalidateKey(): void;
-  /** Empties the collection after its key was removed. */
+  /** Discards the stored data and the pending actions, after the key was removed. */
   resetCollection(): void;
 }
 
@@ -108,7 +108,6 @@ export function createCollectionSync(
       storedData = INITIAL_DATA[name];
       pendingActions = [];
       isKeyCurrent = true;
-      replayPendingActions(storedData);
     },
   };
 }

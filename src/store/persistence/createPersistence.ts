@@ -83,8 +83,8 @@ export function createPersistence(rawStorage: KeyValueStorage, store: PersistedS
       return false;
     }
     syncs.forEach(sync => sync.resetCollection());
-    workSync.resetWork();
     store.dispatch(allKeysRemoved());
+    workSync.resetWork();
     return true;
   }
 

@@ -6,9 +6,9 @@ import { rootReducer, slicesReplaced, type RootState } from '../rootReducer';
 import type { PersistedStore } from './createCollectionSync';
 import { mergeWork } from './mergeWork';
 import { RESTORED_SLICE_SCHEMAS } from './restoredSlices';
-import { inputsReset } from './storageStatusSlice';
+import { allKeysRemoved } from './storageStatusSlice';
 
-const INITIAL_STATE = rootReducer(undefined, inputsReset());
+const INITIAL_STATE = rootReducer(undefined, allKeysRemoved());
 
 /** Synchronizes the slices of unfinished work with their keys. A failure is not reported. */
 interface WorkSync {
@@ -18,7 +18,7 @@ interface WorkSync {
   saveWork(): Promise<void>;
   /** Makes the next save write every slice. */
   invalidateKeys(): void;
-  /** Resets the slices after their keys were removed. */
+  /** Treats the slices as stored, after `allKeysRemoved`. */
   resetWork(): void;
 }
 
@@ -68,7 +68,6 @@ export function createWorkSync(storage: KeyValueStorage, store: PersistedStore):
     },
     invalidateKeys: () => storedStates.clear(),
     resetWork() {
-      store.dispatch(inputsReset());
       unreadNames.clear();
       entries.forEach(([name]) => storedStates.set(name, store.getState()[name]));
     },

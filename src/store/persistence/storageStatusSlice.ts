@@ -10,7 +10,7 @@ interface StorageStatus {
   isNoticeOpen: boolean;
   /** The collection of a failed write that the user has not been told about. */
   failedCollectionName: CollectionName | null;
-  /** Increases with every `inputsReset`. */
+  /** Increases with every `allKeysRemoved`. */
   resetCount: number;
 }
 
@@ -49,12 +49,10 @@ export const storageStatusSlice = createSlice({
     writeFailureShown(state) {
       state.failedCollectionName = null;
     },
+    /** The root reducer also returns every other slice to its initial state. */
     allKeysRemoved(state) {
       state.problems = {};
       state.unsavedIds = {};
-    },
-    /** The root reducer also returns every slice that is not a collection to its initial state. */
-    inputsReset(state) {
       state.resetCount += 1;
     },
     storageNoticeToggled(state, { payload: isOpen }: PayloadAction<boolean>) {
@@ -80,7 +78,6 @@ export const {
   writeFailed,
   writeFailureShown,
   allKeysRemoved,
-  inputsReset,
   storageNoticeToggled,
 } = storageStatusSlice.actions;
 export const {

@@ -23,9 +23,13 @@ const formValuesSchema: Schema<FormValues> = v.object({
   media: v.record(v.string(), mediumSchema),
 });
 
+/** An invalid form is dropped, and the others are kept. */
 export const calculatorStateSchema: Schema<CalculatorState> = v.object({
   formulaId: v.picklist(FORMULA_IDS),
-  forms: v.record(v.picklist(FORMULA_IDS), v.pipe(formValuesSchema, v.check(hasSolvableUnknown))),
+  forms: v.record(
+    v.picklist(FORMULA_IDS),
+    v.fallback(v.optional(v.pipe(formValuesSchema, v.check(hasSolvableUnknown))), undefined),
+  ),
   rememberedChoices: textRecordSchema,
   loadCount: countSchema,
 });

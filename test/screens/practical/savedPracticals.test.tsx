@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createHydratedStore } from '../../support/hydratedStore';
+import { focusField } from '../../support/keyboard';
 import { createTestPractical } from '../../support/practicalFactories';
-import { restartApp } from '../../support/renderApp';
+import { launchApp, restartApp } from '../../support/renderApp';
+import { createSeededStorage } from '../../support/seededStorage';
 import { pressButton, selectExperiment, typeText } from '../../support/userActions';
 import { expectIndex, renderPractical } from './practicalActions';
 
@@ -12,6 +15,35 @@ test('half a reading in a first practical survives a restart', async () => {
   await selectExperiment('practical');
 
   expect(screen.getByTestId('reading-1-incidence')).toHaveDisplayValue('45');
+});
+
+test('readings typed while the open practical has not loaded do not replace it', async () => {
+  const storage = createSeededStorage({
+    practicals: [createTestPractical()],
+    settings: { showLaunchFact: false },
+  });
+  storage.entries.set('work.currentPractical', '{"version":2,"data":{"id":"glass-block"}}');
+  storage.faults.failReads = ['practicals'];
+  await launchApp({ storage });
+  await pressButton('Not now');
+  await selectExperiment('practical');
+  storage.faults.failReads = false;
+
+  await typeText('reading-1-incidence', '45');
+
+  expect(storage.entries.get('practicals')).toContain('My glass block');
+});
+
+test('a math key cannot make a reading too long to be loaded again', async () => {
+  const dependencies = await renderPractical();
+  await typeText('reading-1-incidence', '45');
+  await focusField('reading-1-refraction');
+  await typeText('reading-1-refraction', '1'.repeat(100));
+  await pressButton('Divide');
+
+  const { practicals } = (await createHydratedStore(dependencies.storage)).getState();
+
+  expect(practicals).toHaveLength(1);
 });
 
 describe('with one saved practical', () => {

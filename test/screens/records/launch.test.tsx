@@ -2,10 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../../src/App';
 import { createAppStore } from '../../../src/store/createAppStore';
-import { benchEdited } from '../../../src/store/inputs/benchSlice';
-import { createBenchmarkBench } from '../../support/benchFixtures';
 import { advanceTime, flushUpdates } from '../../support/deviceEvents';
-import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
 import { launchApp } from '../../support/renderApp';
@@ -77,7 +74,7 @@ test('a recreated activity does not show the launch fact again', async () => {
   expect(screen.queryByTestId('fact-text')).toBeNull();
 });
 
-test('work that was restored before a render error is not restored again', async () => {
+test('unfinished work outlasts a render error outside every screen', async () => {
   await launchApp({ storage });
   await typeText('lab-incidence-input', '30');
   screen.unmount();
@@ -86,18 +83,7 @@ test('work that was restored before a render error is not restored again', async
 
   await launchApp({ storage });
 
-  expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(/^45/);
-});
-
-test('an unsaved Bench outlasts a render error outside its screen', async () => {
-  const store = await createHydratedStore(storage);
-  store.dispatch(benchEdited(createBenchmarkBench()));
-  await restartStore(store, storage);
-
-  await launchWithError();
-  await flushUpdates();
-
-  expect((await createHydratedStore(storage)).getState().bench).toEqual(store.getState().bench);
+  expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(/^30/);
 });
 
 describe('with one corrupt key', () => {

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { benchEdited, selectActiveBench } from '../../../src/store/inputs/benchSlice';
 import * as tracing from '../../../src/utils/simulations/bench/model/traceBench';
+import { prismSimulation } from '../../../src/utils/simulations/prism/prismSimulation';
 import { createBenchmarkBench } from '../../support/benchFixtures';
 import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, selectExperiment, typeText } from '../../support/userActions';
+import { openTab, pressButton, selectExperiment, typeText } from '../../support/userActions';
 
 const BENCH = createBenchmarkBench();
 const { traceBench } = tracing;
+const { traceInputs: tracePrism } = prismSimulation;
 
 describe('when the Bench throws', () => {
   let storage: MemoryStorage;
@@ -48,5 +50,35 @@ describe('when the Bench throws', () => {
     await pressButton('Clear the Bench');
 
     expect(screen.getByTestId('bench-canvas')).toBeOnTheScreen();
+  });
+});
+
+describe('when the Prism throws', () => {
+  beforeEach(async () => {
+    jest.spyOn(prismSimulation, 'traceInputs').mockImplementation((inputs, precision) => {
+      if (inputs.values.apexDeg === 33) {
+        throw new Error('Injected failure of traceInputs');
+      }
+      return tracePrism(inputs, precision);
+    });
+    await renderApp();
+    await typeText('lab-incidence-input', '30');
+    await openTab('Prism');
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    await typeText('prism-apex-input', '33');
+    consoleError.mockRestore();
+  });
+
+  test('resetting the Prism shows it again', async () => {
+    await pressButton('Reset the Prism');
+
+    expect(screen.getByTestId('prism-apex-input')).toHaveDisplayValue(/^60/);
+  });
+
+  test('resetting the Prism keeps the inputs of the Lab', async () => {
+    await pressButton('Reset the Prism');
+    await openTab('Lab');
+
+    expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue(/^30/);
   });
 });

@@ -1,5 +1,5 @@
-import type { AppStore } from '../../../src/store/createAppStore';
-import { benchEdited, benchOpened } from '../../../src/store/inputs/benchSlice';
+import { benchEdited } from '../../../src/store/inputs/benchSlice';
+import { exampleLoaded } from '../../../src/store/inputs/calculatorSlice';
 import { practicalOpened } from '../../../src/store/inputs/currentPracticalSlice';
 import { WORK_WRITE_DELAY_MS } from '../../../src/store/persistence/createPersistence';
 import { deleteAllData, flushChanges } from '../../../src/store/persistence/persistenceThunks';
@@ -76,59 +76,26 @@ test('an invalid Bench does not reset the other Benches', async () => {
   expect((await createHydratedStore(storage)).getState().bench.benchesById).toEqual({ own: bench });
 });
 
-describe('a Bench that could not be read at the start', () => {
-  const bench = createBenchmarkBench();
-  let store: AppStore;
+test('an invalid Calculator form does not reset the other forms', async () => {
+  const store = await createHydratedStore(storage);
+  store.dispatch(exampleLoaded());
+  await store.dispatch(flushChanges());
+  const storedWork = JSON.parse(storage.entries.get('work.calculator')!);
+  storedWork.data.forms.slab = { texts: 7 };
+  storage.entries.set('work.calculator', JSON.stringify(storedWork));
 
-  beforeEach(async () => {
-    store = await createHydratedStore(storage);
-    store.dispatch(benchEdited(bench));
-    storage.faults.failReads = ['work.bench'];
-    store = await restartStore(store, storage);
-  });
+  const { calculator } = (await createHydratedStore(storage)).getState();
 
-  async function recoverStorage(): Promise<void> {
-    storage.faults.failReads = false;
-    await store.dispatch(flushChanges());
-    await jest.advanceTimersByTimeAsync(WORK_WRITE_DELAY_MS);
-  }
+  expect(calculator.forms).toEqual(store.getState().calculator.forms);
+});
 
-  test('is not overwritten by the next change', async () => {
-    const storedText = storage.entries.get('work.bench');
+test('work that a newer version stored is not overwritten', async () => {
+  const storedText = '{"version":99,"data":{"ids":[]}}';
+  storage.entries.set('work.currentPractical', storedText);
 
-    store.dispatch(benchOpened('periscope'));
-    await store.dispatch(flushChanges());
+  await restartStore(await createStoreWithWork(), storage);
 
-    expect(storage.entries.get('work.bench')).toBe(storedText);
-  });
-
-  test('returns when a read succeeds', async () => {
-    await recoverStorage();
-
-    expect(store.getState().bench.benchesById.own).toEqual(bench);
-  });
-
-  test('is stored together with a change that was made meanwhile', async () => {
-    store.dispatch(benchOpened('periscope'));
-
-    await recoverStorage();
-
-    expect((await createHydratedStore(storage)).getState().bench).toMatchObject({
-      activeId: 'periscope',
-      benchesById: { own: bench },
-    });
-  });
-
-  test('does not return when its read completes after all data was deleted', async () => {
-    const storedText = storage.entries.get('work.bench') ?? null;
-    storage.getItem = () => new Promise(resolve => setTimeout(() => resolve(storedText), 1000));
-    await store.dispatch(flushChanges());
-
-    await store.dispatch(deleteAllData());
-    await jest.advanceTimersByTimeAsync(1000);
-
-    expect(store.getState().bench.benchesById).toEqual({});
-  });
+  expect(storage.entries.get('work.currentPractical')).toBe(storedText);
 });
 
 test('deleting all data discards work whose write is scheduled', async () => {

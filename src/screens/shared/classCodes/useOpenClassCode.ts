@@ -3,6 +3,7 @@ import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { mysteryRoundStarted, selectMystery } from '../../../store/inputs/mysterySlice';
 import type { RootState } from '../../../store/rootReducer';
 import type { ClassCodeContent } from '../../../types/classCode';
+import { hasUnansweredReadings } from '../../../utils/practical/mystery/mysteryRound';
 import { getMysteryMedium } from '../../../utils/practice/classCodes/mysterySeed';
 import { useAppNavigation } from '../useAppNavigation';
 
@@ -19,11 +20,12 @@ function isMysteryOpen(state: RootState, seed: number): boolean {
 
 /** Returns whether opening `content` would discard the readings of an unanswered Mystery round. */
 export function useDiscardsReadings(content: ClassCodeContent): boolean {
-  return useAppSelector(state => {
-    const { round } = selectMystery(state);
-    const hasReadings = round?.answer === null && round.readings.length > 0;
-    return content.kind === 'mystery' && hasReadings && !isMysteryOpen(state, content.seed);
-  });
+  return useAppSelector(
+    state =>
+      content.kind === 'mystery' &&
+      hasUnansweredReadings(selectMystery(state).round) &&
+      !isMysteryOpen(state, content.seed),
+  );
 }
 
 /** Returns a function that starts or continues the round of a class code, and opens its screen. */

@@ -14,6 +14,10 @@ export function pickMysteryMaterialId(
   return candidateIds[Math.floor(randomValue * candidateIds.length)] ?? FAMILIAR_MATERIAL_IDS[0];
 }
 
+export function hasUnansweredReadings(round: MysteryRound | null): boolean {
+  return round?.answer === null && round.readings.length > 0;
+}
+
 /** Keeps only the index: a category's color or an infrared mark would identify the material. */
 function hideMedium({ refractiveIndex }: Medium): Medium {
   return { ...createIndexMedium(refractiveIndex), name: 'Unknown', isNeutral: true };
