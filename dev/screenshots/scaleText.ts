@@ -21,7 +21,7 @@ export function scaleText(fontScale: number): void {
     return fontScale;
   }
 
-  const elements = document.querySelectorAll<HTMLElement>('[class*="css-text"], input, textarea');
+  const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea');
   const sizes = Array.from(elements, element => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight, scale: getScale(element) };
