@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
 /**
  * FlashList otherwise scrolls to keep its first visible row in position after a search, an insertion
@@ -7,7 +9,7 @@ import type { ReactElement, Ref } from 'react';
  */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** A `FlashList` that keeps its scroll offset, and whose rows take a tap with the keyboard open. */
+/** A `FlashList` with the width and padding of a `ScrollPage`. */
 export function AppList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
@@ -15,7 +17,13 @@ export function AppList<Item>(
     <FlashList
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      style={READABLE_WIDTH_STYLE}
+      contentContainerStyle={styles.content}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
+});

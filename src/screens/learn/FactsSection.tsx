@@ -44,7 +44,6 @@ export function FactsSection(): ReactElement {
             <FactCard text={item.text} factNumber={allFacts.indexOf(item) + 1} />
           </>
         )}
-        contentContainerStyle={styles.list}
       />
     </>
   );
@@ -53,5 +52,4 @@ export function FactsSection(): ReactElement {
 const styles = StyleSheet.create({
   filterBar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.xs, marginBottom: SPACING.sm },
   filters: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg },
 });

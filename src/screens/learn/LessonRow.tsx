@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { Touchable } from '../../component/controls/Touchable';
+import { ThumbnailRow } from '../../component/layout/ThumbnailRow';
 import { Icon } from '../../component/text/Icon';
 import type { LessonEntry } from '../../store/lessonSelectors';
-import { ThumbnailRow } from '../shared/ThumbnailRow';
+import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 
 interface LessonRowProps extends LessonEntry {
   onOpen(lessonId: string): void;
@@ -14,21 +16,23 @@ export const LessonRow = memo(function LessonRow({
 }: LessonRowProps): ReactElement {
   const { id, order, title, subtitle, thumbnail } = lesson;
   return (
-    <ThumbnailRow
-      artwork={thumbnail}
-      title={title}
-      subtitle={subtitle}
-      accessory={
-        isRead ? (
-          <Icon name="check-circle" color="success" />
-        ) : (
-          <Icon name="circle-outline" color="border" />
-        )
-      }
+    <Touchable
       aria-label={`Lesson ${order}: ${title}, ${isRead ? 'read' : 'unread'}`}
       accessibilityHint={subtitle}
       testID={`lesson-row-${id}`}
       onPress={() => onOpen(id)}
-    />
+    >
+      <ThumbnailRow
+        thumbnail={<ArtworkThumbnail artwork={thumbnail} {...ROW_THUMBNAIL_SIZE} />}
+        title={title}
+        details={[subtitle]}
+        accessory={
+          <Icon
+            name={isRead ? 'check-circle' : 'circle-outline'}
+            color={isRead ? 'success' : 'border'}
+          />
+        }
+      />
+    </Touchable>
   );
 });

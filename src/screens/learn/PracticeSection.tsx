@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../component/layout/Divider';
+import { RowList } from '../../component/layout/RowList';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import { TOPIC_GROUPS } from '../../utils/practice/practiceTopics';
@@ -16,12 +16,11 @@ export function PracticeSection(): ReactElement {
       {Object.values(TOPIC_GROUPS).map(({ title, topics }) => (
         <View key={title}>
           <SectionHeading title={title} detail="Five problems a round" />
-          {topics.map((topic, index) => (
-            <Fragment key={topic.id}>
-              {index > 0 && <Divider />}
-              <TopicRow topic={topic} />
-            </Fragment>
-          ))}
+          <RowList>
+            {topics.map(topic => (
+              <TopicRow key={topic.id} topic={topic} />
+            ))}
+          </RowList>
         </View>
       ))}
     </ScrollPage>

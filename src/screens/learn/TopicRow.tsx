@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Touchable } from '../../component/controls/Touchable';
+import { ThumbnailRow } from '../../component/layout/ThumbnailRow';
 import { Icon } from '../../component/text/Icon';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../component/theme/tokens';
@@ -8,8 +10,8 @@ import { selectPracticeProgress } from '../../store/records/practiceProgressSlic
 import type { PracticeTopic } from '../../types/practice';
 import type { PracticeProgress } from '../../types/records';
 import { describeScore } from '../../utils/practice/practiceRound';
+import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { ThumbnailRow } from '../shared/ThumbnailRow';
 
 function ScoreBar({ correctCount, answerCount }: PracticeProgress): ReactElement {
   const styles = useStyles();
@@ -29,18 +31,21 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
   const { name } = topic;
   const detail = progress === undefined ? topic.summary : describeScore(progress);
   return (
-    <ThumbnailRow
-      artwork={topic.artwork}
-      title={name}
-      subtitle={detail}
-      accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
+    <Touchable
       aria-label={`${name}. ${detail}`}
       accessibilityHint="Opens a round of five problems"
       testID={`practice-topic-${topic.id}`}
       onPress={() => navigation.navigate('PracticeRound', { topicId: topic.id })}
     >
-      {progress !== undefined && <ScoreBar {...progress} />}
-    </ThumbnailRow>
+      <ThumbnailRow
+        thumbnail={<ArtworkThumbnail artwork={topic.artwork} {...ROW_THUMBNAIL_SIZE} />}
+        title={name}
+        details={[detail]}
+        accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
+      >
+        {progress !== undefined && <ScoreBar {...progress} />}
+      </ThumbnailRow>
+    </Touchable>
   );
 });
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { Notice } from '../../component/text/Notice';
 import { useAppStore } from '../../store/hooks';
 import { selectSimulation } from '../../store/inputs/simulationsSlice';
@@ -26,26 +25,24 @@ export function MaterialActions({ material }: { material: Material }): ReactElem
 
   return (
     <>
-      <Card padding="rows">
+      <RowCard>
         <ActionRow
           icon="format-vertical-align-top"
           label="Set as Lab top medium"
           onPress={() => setMedium(boundarySimulation, 'top')}
         />
-        <Divider />
         <ActionRow
           icon="format-vertical-align-bottom"
           label="Set as Lab bottom medium"
           onPress={() => setMedium(boundarySimulation, 'bottom')}
         />
-        <Divider />
         <ActionRow
           icon="triangle-outline"
           label="Set as prism material"
           disabled={prismUnavailableReason !== null}
           onPress={() => setMedium(prismSimulation, 'material')}
         />
-      </Card>
+      </RowCard>
       {prismUnavailableReason !== null && (
         <Notice
           tone="info"

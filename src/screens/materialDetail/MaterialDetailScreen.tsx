@@ -1,23 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { PillButton } from '../../component/controls/PillButton';
+import { useLastDefined } from '../../component/hooks/useLastDefined';
 import { Card } from '../../component/layout/Card';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
-import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Notice } from '../../component/text/Notice';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { customMaterialDeleted } from '../../store/records/customMaterialsSlice';
-import type { Material } from '../../types/material';
 import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
 import { isolateText } from '../../utils/text/text';
 import { ShareButton } from '../shared/sharing/ShareButton';
+import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { NotSavedMark } from '../shared/storage/NotSavedMark';
-import { useDeletion } from '../shared/storage/useDeletion';
 import { DispersionChart } from './DispersionChart';
 import { MaterialActions } from './MaterialActions';
 import { MaterialProperties } from './MaterialProperties';
@@ -28,32 +27,16 @@ export function MaterialDetailScreen({
   route,
 }: RootScreenProps<'MaterialDetail'>): ReactElement {
   const { materialId } = route.params;
-  const { deleteRecord, error, clearError } = useDeletion();
-  const storedMaterial = useAppSelector(state => selectMaterialsById(state).get(materialId));
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   // A deleted material stays visible while the screen closes.
-  const [deletedMaterial, setDeletedMaterial] = useState<Material>();
-  const material = storedMaterial ?? deletedMaterial;
+  const material = useLastDefined(
+    useAppSelector(state => selectMaterialsById(state).get(materialId)),
+  );
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   if (material === undefined) {
     throw new Error(`Unknown materialId "${materialId}"`);
   }
   const transmissionNotice = getTransmissionNotice(material);
   const isEditable = !isBuiltIn(material);
-
-  function closeConfirmation(): void {
-    setIsConfirmingDeletion(false);
-    clearError();
-  }
-
-  async function deleteMaterial(): Promise<void> {
-    setDeletedMaterial(material);
-    const isDeleted = await deleteRecord(customMaterialDeleted(materialId), 'Material deleted');
-    // The second tap of a double tap finds the screen closing.
-    if (isDeleted && navigation.isFocused()) {
-      closeConfirmation();
-      navigation.goBack();
-    }
-  }
 
   const actions = material.category === 'Custom' && (
     <>
@@ -88,14 +71,14 @@ export function MaterialDetailScreen({
           </Card>
         )}
       </ScrollPage>
-      <ConfirmSheet
+      <DeleteSheet
         isVisible={isConfirmingDeletion}
         title="Delete this material?"
         message={`“${isolateText(material.name)}” will be removed from your library. Saved set-ups that use it keep their numbers.`}
-        confirmLabel="Delete"
-        error={error}
-        onConfirm={deleteMaterial}
-        onCancel={closeConfirmation}
+        action={customMaterialDeleted(materialId)}
+        successMessage="Material deleted"
+        onDeleted={() => navigation.isFocused() && navigation.goBack()}
+        onClose={() => setIsConfirmingDeletion(false)}
       />
     </Screen>
   );

@@ -1,8 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
@@ -11,19 +10,16 @@ import { listMaterialProperties } from '../../utils/materials/materialProperties
 export function MaterialProperties({ material }: { material: Material }): ReactElement {
   const { hasLargeText } = useWindowLayout();
   return (
-    <Card padding="rows">
-      {listMaterialProperties(material).map(({ label, value }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <Divider />}
-          <View accessible style={[styles.property, !hasLargeText && styles.row]}>
-            <AppText color="textMuted" style={!hasLargeText && styles.label}>
-              {label}
-            </AppText>
-            <AppText style={!hasLargeText && styles.value}>{value}</AppText>
-          </View>
-        </Fragment>
+    <RowCard>
+      {listMaterialProperties(material).map(({ label, value }) => (
+        <View key={label} accessible style={[styles.property, !hasLargeText && styles.row]}>
+          <AppText color="textMuted" style={!hasLargeText && styles.label}>
+            {label}
+          </AppText>
+          <AppText style={!hasLargeText && styles.value}>{value}</AppText>
+        </View>
       ))}
-    </Card>
+    </RowCard>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Divider } from '../../component/layout/Divider';
+import { RowList } from '../../component/layout/RowList';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { Sheet } from '../../component/overlays/Sheet';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -55,14 +54,13 @@ export function NewRoundSheets({
   return (
     <>
       <Sheet isVisible={isMenuOpen} title="New round" onClose={onCloseMenu}>
-        <View>
+        <RowList>
           <ActionRow
             icon="dice-5-outline"
             label="Random material"
             description="The app hides a clear liquid or solid"
             onPress={requestRandomRound}
           />
-          <Divider />
           <ActionRow
             icon="school-outline"
             label="Choose a material"
@@ -77,7 +75,7 @@ export function NewRoundSheets({
               onPress={resumeOtherRound}
             />
           )}
-        </View>
+        </RowList>
       </Sheet>
       {/* No material is marked as selected, because that would reveal the hidden one. */}
       <MaterialPickerSheet

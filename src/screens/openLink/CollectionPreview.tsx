@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import type { ReactElement } from 'react';
+import { RowCard } from '../../component/layout/RowList';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import type { ListName, ListRecord } from '../../types/records';
 import type { SharedRecords } from '../../types/sharing';
@@ -35,14 +34,11 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
         title={capitalizeFirstLetter(title)}
         detail={list.length > rows.length ? `First ${rows.length} of ${list.length}` : undefined}
       />
-      <Card padding="rows">
-        {rows.map((record, index) => (
-          <Fragment key={record.id}>
-            {index > 0 && <Divider />}
-            <RecordPreview record={record} sharedMaterials={sharedMaterials} />
-          </Fragment>
+      <RowCard>
+        {rows.map(record => (
+          <RecordPreview key={record.id} record={record} sharedMaterials={sharedMaterials} />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }

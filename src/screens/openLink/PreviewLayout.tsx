@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { ErrorText } from '../../component/text/ErrorText';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 
 interface PreviewLayoutProps {
   confirmLabel: string;
@@ -24,7 +23,7 @@ export function PreviewLayout({
   return (
     <>
       <ScrollPage>{children}</ScrollPage>
-      <View style={styles.footer}>
+      <PageFooter>
         {error !== undefined && <ErrorText message={error} />}
         <Button
           label={confirmLabel}
@@ -32,11 +31,7 @@ export function PreviewLayout({
           testID="link-confirm"
           onPress={onConfirm}
         />
-      </View>
+      </PageFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { ...READABLE_WIDTH_STYLE, gap: SPACING.sm, padding: SPACING.md },
-});

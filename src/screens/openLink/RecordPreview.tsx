@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Thumbnail } from '../../component/canvas/Thumbnail';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { ThumbnailRow, type ThumbnailRowProps } from '../../component/layout/ThumbnailRow';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
-import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import type { CustomMaterial } from '../../types/material';
@@ -14,31 +13,16 @@ import { formatCount } from '../../utils/text/text';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useSetupSummary } from '../shared/useSetupSummary';
 
-interface PreviewRowProps {
-  name: string;
-  detail: string;
-  caption?: string;
-  thumbnail?: ReactNode;
-}
-
 interface RecordPreviewProps<Item = Extract<ListRecord, { name: string }>> {
   record: Item;
   /** The custom materials in the same link. */
   sharedMaterials: CustomMaterial[];
 }
 
-function PreviewRow({ name, detail, caption = '', thumbnail }: PreviewRowProps): ReactElement {
-  const { hasLargeText } = useWindowLayout();
+function PreviewRow(props: ThumbnailRowProps): ReactElement {
   return (
-    <View accessible style={styles.row}>
-      {!hasLargeText && thumbnail}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="footnote" color="textMuted">
-          {detail}
-        </AppText>
-        {caption !== '' && <AppText variant="footnote">{caption}</AppText>}
-      </View>
+    <View accessible>
+      <ThumbnailRow {...props} />
     </View>
   );
 }
@@ -52,11 +36,12 @@ export function SetupPreview({
   const { simulation, summary } = useSetupSummary(record, materialsById);
   return (
     <PreviewRow
-      name={record.name}
-      detail={summary}
-      caption={record.caption}
+      title={record.name}
+      details={[summary]}
       thumbnail={<Thumbnail simulation={simulation} {...ROW_THUMBNAIL_SIZE} />}
-    />
+    >
+      {Boolean(record.caption) && <AppText variant="footnote">{record.caption}</AppText>}
+    </PreviewRow>
   );
 }
 
@@ -67,8 +52,8 @@ export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): 
   if ('nD' in record) {
     return (
       <PreviewRow
-        name={record.name}
-        detail={`Refractive index ${formatIndex(record.nD)}`}
+        title={record.name}
+        details={[`Refractive index ${formatIndex(record.nD)}`]}
         thumbnail={<MaterialThumbnail category="Custom" refractiveIndex={record.nD} />}
       />
     );
@@ -77,10 +62,5 @@ export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): 
     'steps' in record
       ? formatCount(record.steps.length, 'step')
       : formatCount(record.readings.length, 'reading');
-  return <PreviewRow name={record.name} detail={detail} />;
+  return <PreviewRow title={record.name} details={[detail]} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  text: { flex: 1 },
-});

@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import type { ReactElement } from 'react';
+import { RowCard } from '../../component/layout/RowList';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import type { CustomMaterial } from '../../types/material';
 import type { Sequence } from '../../types/records';
@@ -17,17 +16,15 @@ export function SequencePreview({ sequence, sharedMaterials }: SequencePreviewPr
   return (
     <>
       <SectionHeading title={sequence.name} detail={formatCount(sequence.steps.length, 'step')} />
-      <Card padding="rows">
+      <RowCard>
         {sequence.steps.map(({ id, name, caption, setup }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Divider />}
-            <SetupPreview
-              record={{ ...setup, name: `${index + 1}. ${isolateText(name)}`, caption }}
-              sharedMaterials={sharedMaterials}
-            />
-          </Fragment>
+          <SetupPreview
+            key={id}
+            record={{ ...setup, name: `${index + 1}. ${isolateText(name)}`, caption }}
+            sharedMaterials={sharedMaterials}
+          />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }

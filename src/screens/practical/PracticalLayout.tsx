@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 
 interface PracticalLayoutProps {
   graph: ReactNode;
@@ -38,7 +38,7 @@ export function PracticalLayout({
           {hasLargeText && buttons}
           {!isWide && report}
         </ScrollPage>
-        {!hasLargeText && <View style={styles.footer}>{buttons}</View>}
+        {!hasLargeText && <PageFooter>{buttons}</PageFooter>}
       </View>
     </View>
   );
@@ -49,5 +49,4 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   sideColumn: { width: '50%', maxWidth: 390 },
   results: { maxWidth: '100%', paddingRight: 0 },
-  footer: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

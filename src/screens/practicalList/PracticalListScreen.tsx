@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { PillButton } from '../../component/controls/PillButton';
 import { AppList } from '../../component/layout/AppList';
 import { EmptyState } from '../../component/layout/EmptyState';
 import { Screen } from '../../component/layout/Screen';
-import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { Icon } from '../../component/text/Icon';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { practicalOpened } from '../../store/inputs/currentPracticalSlice';
 import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
@@ -17,8 +14,8 @@ import type { Practical } from '../../types/practical';
 import { MAX_PRACTICAL_COUNT } from '../../utils/practical/practicals';
 import { isolateText } from '../../utils/text/text';
 import { useDependencies } from '../shared/DependenciesContext';
+import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
-import { useDeletion } from '../shared/storage/useDeletion';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { PracticalRow } from './PracticalRow';
 
@@ -28,7 +25,6 @@ export function PracticalListScreen({
   const { generateId } = useDependencies();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const deletion = useDeletion();
   const practicals = useAppSelector(selectPracticals);
   const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'practicals'));
   // The selection outlasts its sheet, which shows the name while it closes.
@@ -41,7 +37,6 @@ export function PracticalListScreen({
   });
 
   const requestDeletion = useLatestCallback((practical: Practical) => {
-    deletion.clearError();
     setSelection(practical);
     setIsConfirming(true);
   });
@@ -53,12 +48,6 @@ export function PracticalListScreen({
       showToast(
         `You can keep up to ${MAX_PRACTICAL_COUNT} practicals. Delete one to start another.`,
       );
-    }
-  }
-
-  async function deleteSelection(): Promise<void> {
-    if (await deletion.deleteRecord(practicalDeleted(selection.id), 'Practical deleted')) {
-      setIsConfirming(false);
     }
   }
 
@@ -79,32 +68,24 @@ export function PracticalListScreen({
       hasReadableWidth
       onBack={navigation.goBack}
     >
-      <View style={styles.column}>
-        <AppList
-          data={practicals}
-          keyExtractor={practical => practical.id}
-          renderItem={({ item }) => (
-            <PracticalRow practical={item} onOpen={openPractical} onDelete={requestDeletion} />
-          )}
-          ListHeaderComponent={<StorageStatusCard collectionName="practicals" />}
-          ListEmptyComponent={isUnloaded ? null : emptyState}
-          contentContainerStyle={styles.list}
-        />
-      </View>
-      <ConfirmSheet
+      <AppList
+        data={practicals}
+        keyExtractor={practical => practical.id}
+        renderItem={({ item }) => (
+          <PracticalRow practical={item} onOpen={openPractical} onDelete={requestDeletion} />
+        )}
+        ListHeaderComponent={<StorageStatusCard collectionName="practicals" />}
+        ListEmptyComponent={isUnloaded ? null : emptyState}
+      />
+
+      <DeleteSheet
         isVisible={isConfirming}
         title="Delete this practical?"
         message={`“${isolateText(selection.name)}” and its readings will be removed from this device. This cannot be undone.`}
-        confirmLabel="Delete"
-        error={deletion.error}
-        onConfirm={deleteSelection}
-        onCancel={() => setIsConfirming(false)}
+        action={practicalDeleted(selection.id)}
+        successMessage="Practical deleted"
+        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
-});

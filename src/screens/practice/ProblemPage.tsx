@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
@@ -16,7 +17,6 @@ import { AutoScrollPage } from './AutoScrollPage';
 import { OutcomeIcons } from './OutcomeIcons';
 import { ProblemSolution } from './ProblemSolution';
 import { QuestionCard } from './QuestionCard';
-import { RoundFooter } from './RoundFooter';
 
 function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
   const position = describePosition(round.currentIndex);
@@ -71,13 +71,13 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
           )}
         </AutoScrollPage>
         {outcome !== null && (
-          <RoundFooter>
+          <PageFooter>
             <Button
               label={isLast ? 'See results' : 'Next problem'}
               trailingIcon="arrow-right"
               onPress={() => dispatch(nextProblemRequested())}
             />
-          </RoundFooter>
+          </PageFooter>
         )}
       </View>
     </View>

@@ -1,10 +1,10 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { Card } from '../../component/layout/Card';
 import { Columns } from '../../component/layout/Columns';
-import { Divider } from '../../component/layout/Divider';
+import { PageFooter } from '../../component/layout/PageFooter';
+import { RowCard } from '../../component/layout/RowList';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
@@ -15,7 +15,6 @@ import { preventUnitBreaks } from '../../utils/text/text';
 import { describeScore } from '../../utils/practice/practiceRound';
 import { OutcomeIcons } from './OutcomeIcons';
 import { OUTCOME_STYLES } from './outcomeStyles';
-import { RoundFooter } from './RoundFooter';
 
 interface SummaryRowProps {
   problem: PracticeProblem;
@@ -72,21 +71,18 @@ export function RoundSummary({
             {score}
           </AppText>
         </View>
-        <Card padding="rows">
+        <RowCard>
           {problems.map((problem, index) => (
-            <Fragment key={index}>
-              {index > 0 && <Divider />}
-              <SummaryRow problem={problem} outcome={round.responses[index]?.outcome} />
-            </Fragment>
+            <SummaryRow key={index} problem={problem} outcome={round.responses[index]?.outcome} />
           ))}
-        </Card>
+        </RowCard>
       </ScrollPage>
-      <RoundFooter>
+      <PageFooter>
         <Columns>
           <Button label="Done" variant="secondary" onPress={onClose} />
           {onRestart && <Button label="New round" onPress={onRestart} />}
         </Columns>
-      </RoundFooter>
+      </PageFooter>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { AppList } from '../../component/layout/AppList';
 import { Divider } from '../../component/layout/Divider';
 import { Notice } from '../../component/text/Notice';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
+import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
 import { selectSequences } from '../../store/records/sequencesSlice';
@@ -48,20 +48,15 @@ export function SequenceList({ renderRow, onCreate }: SequenceListProps): ReactE
     </View>
   );
   return (
-    <View style={styles.column}>
-      <AppList
-        data={sequences}
-        keyExtractor={sequence => sequence.id}
-        renderItem={renderRow}
-        ListHeaderComponent={sequences.length === 0 && !isUnloaded ? emptyState : header}
-        contentContainerStyle={styles.list}
-      />
-    </View>
+    <AppList
+      data={sequences}
+      keyExtractor={sequence => sequence.id}
+      renderItem={renderRow}
+      ListHeaderComponent={sequences.length === 0 && !isUnloaded ? emptyState : header}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
   header: { gap: SPACING.xs, marginHorizontal: SPACING.xs },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText } from '../../component/text/AppText';
 import type { Sequence } from '../../types/records';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
 import { formatCount } from '../../utils/text/text';
@@ -28,15 +27,10 @@ export function SequenceRow({ sequence, ...rowProps }: SequenceRowProps): ReactE
     <RecordRow
       simulation={firstStep === undefined ? null : restoreSetup(firstStep.setup)}
       title={name}
+      details={[countText, date]}
       aria-label={`${name}, ${countText}, ${date}${notSavedSuffix}`}
       {...rowProps}
     >
-      <AppText variant="footnote" color="textMuted">
-        {countText}
-      </AppText>
-      <AppText variant="footnote" color="textMuted">
-        {date}
-      </AppText>
       <NotSavedMark collectionName="sequences" recordId={id} />
     </RecordRow>
   );

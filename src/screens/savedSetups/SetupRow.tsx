@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { IconButton } from '../../component/controls/IconButton';
-import { AppText } from '../../component/text/AppText';
 import type { Setup } from '../../types/records';
 import { formatSpokenSummary } from '../../utils/records/setupSummary';
 import { RecordRow } from '../shared/setupList/RecordRow';
@@ -27,6 +26,7 @@ export const SetupRow = memo(function SetupRow({
     <RecordRow
       simulation={simulation}
       title={setup.name}
+      details={[summary, date]}
       aria-label={`${setup.name}, ${formatSpokenSummary(summary)}, ${date}${notSavedSuffix}`}
       accessibilityHint="Loads this set-up"
       testID={`setup-row-${setup.id}`}
@@ -41,12 +41,6 @@ export const SetupRow = memo(function SetupRow({
       }
       onPress={() => onLoad(setup)}
     >
-      <AppText variant="footnote" color="textMuted">
-        {summary}
-      </AppText>
-      <AppText variant="footnote" color="textMuted">
-        {date}
-      </AppText>
       <NotSavedMark collectionName="setups" recordId={setup.id} />
     </RecordRow>
   );

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { Button } from '../../component/controls/Button';
-import { Divider } from '../../component/layout/Divider';
-import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { RowList } from '../../component/layout/RowList';
 import { Sheet } from '../../component/overlays/Sheet';
 import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
@@ -11,7 +9,7 @@ import { hideSetupAnswers } from '../../utils/records/setupState';
 import { isolateText } from '../../utils/text/text';
 import { NameSheet } from '../shared/setupSaving/NameSheet';
 import { ShareSheet } from '../shared/sharing/ShareSheet';
-import { useDeletion } from '../shared/storage/useDeletion';
+import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useRestoreSetup } from '../shared/useRestoreSetup';
 import { AddToSequenceSheet } from './AddToSequenceSheet';
@@ -36,14 +34,12 @@ export function SetupSheets({
 }: SetupSheetsProps): ReactElement {
   const navigation = useAppNavigation();
   const restoreSetup = useRestoreSetup();
-  const { deleteRecord, error, clearError } = useDeletion();
   const simulation = restoreSetup(setup);
   // Answers that are hidden now are hidden in the link too, however the set-up was saved.
   const sharedSetup = hideSetupAnswers(setup, simulation.inputs.values.answerMode);
 
   function closeSheet(): void {
     onChangeSheet(null);
-    clearError();
   }
 
   function loadSetup(): void {
@@ -56,40 +52,30 @@ export function SetupSheets({
     navigation.navigate('PaperView', { simulation });
   }
 
-  async function deleteSetup(): Promise<void> {
-    if (await deleteRecord(setupDeleted(setup.id), 'Set-up deleted')) {
-      closeSheet();
-    }
-  }
-
   return (
     <>
       <Sheet isVisible={openSheet === 'menu'} title={setup.name} onClose={closeSheet}>
-        <View>
+        <RowList>
           <ActionRow icon="play-circle-outline" label="Load" onPress={loadSetup} />
-          <Divider />
           <ActionRow
             icon="export-variant"
             label="Share"
             testID="setup-share"
             onPress={() => onChangeSheet('share')}
           />
-          <Divider />
           <ActionRow
             icon="playlist-plus"
             label="Add to a sequence"
             onPress={() => onChangeSheet('addToSequence')}
           />
-          <Divider />
           <ActionRow icon="pencil-outline" label="Rename" onPress={() => onChangeSheet('rename')} />
-          <Divider />
           <ActionRow
             icon="trash-can-outline"
             label="Delete"
             isDestructive
             onPress={() => onChangeSheet('delete')}
           />
-        </View>
+        </RowList>
       </Sheet>
       <ShareSheet
         isVisible={openSheet === 'share'}
@@ -118,14 +104,13 @@ export function SetupSheets({
         createSaveAction={name => setupSaved({ ...setup, name })}
         onClose={closeSheet}
       />
-      <ConfirmSheet
+      <DeleteSheet
         isVisible={openSheet === 'delete'}
         title="Delete this set-up?"
         message={`“${isolateText(setup.name)}” will be removed from this device. This cannot be undone.`}
-        confirmLabel="Delete"
-        error={error}
-        onConfirm={deleteSetup}
-        onCancel={closeSheet}
+        action={setupDeleted(setup.id)}
+        successMessage="Set-up deleted"
+        onClose={closeSheet}
       />
     </>
   );

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
+import { useLastDefined } from '../../component/hooks/useLastDefined';
 import { Columns } from '../../component/layout/Columns';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { Screen } from '../../component/layout/Screen';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectSequence } from '../../store/records/sequencesSlice';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
@@ -17,13 +17,9 @@ export function SequenceScreen({
   route,
 }: RootScreenProps<'Sequence'>): ReactElement | null {
   const { sequenceId } = route.params;
-  const storedSequence = useAppSelector(state => selectSequence(state, sequenceId));
-  const [isAdding, setIsAdding] = useState(false);
   // A deleted sequence stays visible while the screen closes.
-  const [sequence, setSequence] = useState(storedSequence);
-  if (storedSequence !== undefined && storedSequence !== sequence) {
-    setSequence(storedSequence);
-  }
+  const sequence = useLastDefined(useAppSelector(state => selectSequence(state, sequenceId)));
+  const [isAdding, setIsAdding] = useState(false);
   if (sequence === undefined) {
     return null;
   }
@@ -42,7 +38,7 @@ export function SequenceScreen({
     >
       <StepList sequence={sequence} onAdd={() => setIsAdding(true)} onPresent={presentStep} />
       {sequence.steps.length > 0 && (
-        <View style={styles.footer}>
+        <PageFooter>
           <Columns>
             <Button
               label="Add set-ups"
@@ -52,13 +48,9 @@ export function SequenceScreen({
             />
             <Button label="Present" trailingIcon="play" onPress={() => presentStep(0)} />
           </Columns>
-        </View>
+        </PageFooter>
       )}
       <AddStepsSheet isVisible={isAdding} sequence={sequence} onClose={() => setIsAdding(false)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

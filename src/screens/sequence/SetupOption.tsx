@@ -27,6 +27,7 @@ export const SetupOption = memo(function SetupOption({
     <RecordRow
       simulation={simulation}
       title={setup.name}
+      details={[summary]}
       role="checkbox"
       aria-checked={isSelected}
       aria-label={`${setup.name}, ${isSelected ? `step ${stepNumber}` : formatSpokenSummary(summary)}`}
@@ -38,11 +39,7 @@ export const SetupOption = memo(function SetupOption({
         </View>
       }
       onPress={() => onToggle(setup)}
-    >
-      <AppText variant="footnote" color="textMuted">
-        {summary}
-      </AppText>
-    </RecordRow>
+    />
   );
 });
 

@@ -51,14 +51,12 @@ export const StepRow = memo(function StepRow({
     <RecordRow
       simulation={simulation}
       title={`${stepNumber}. ${isolateText(step.name)}`}
+      details={[details]}
       aria-label={`Step ${stepNumber}, ${step.name}, ${formatSpokenSummary(details)}, ${hasCaption ? step.caption : 'no caption'}`}
       accessibilityHint="Opens the options for this step"
       buttons={moveButtons}
       onPress={() => onOpenMenu(step)}
     >
-      <AppText variant="footnote" color="textMuted">
-        {details}
-      </AppText>
       <AppText variant="footnote" color={hasCaption ? 'text' : 'accentText'}>
         {hasCaption ? step.caption : 'Add a caption'}
       </AppText>

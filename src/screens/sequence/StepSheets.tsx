@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Divider } from '../../component/layout/Divider';
-import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
+import { RowList } from '../../component/layout/RowList';
 import { Sheet } from '../../component/overlays/Sheet';
 import { stepRemoved } from '../../store/records/sequencesSlice';
 import type { SequenceStep } from '../../types/records';
 import { getDefinition } from '../../utils/simulations/registry/simulations';
 import { isolateText } from '../../utils/text/text';
-import { useDeletion } from '../shared/storage/useDeletion';
+import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import { useOpenSimulation } from '../shared/useOpenSimulation';
 import { useRestoreSetup } from '../shared/useRestoreSetup';
 import { StepEditSheet } from './StepEditSheet';
@@ -33,11 +31,9 @@ export function StepSheets({
 }: StepSheetsProps): ReactElement {
   const openSimulation = useOpenSimulation();
   const restoreSetup = useRestoreSetup();
-  const { deleteRecord, error, clearError } = useDeletion();
 
   function closeSheet(): void {
     onChangeSheet(null);
-    clearError();
   }
 
   function presentStep(): void {
@@ -50,37 +46,28 @@ export function StepSheets({
     openSimulation(restoreSetup(step.setup));
   }
 
-  async function removeStep(): Promise<void> {
-    if (await deleteRecord(stepRemoved({ id: sequenceId, stepId: step.id }), 'Step removed')) {
-      closeSheet();
-    }
-  }
-
   return (
     <>
       <Sheet isVisible={openSheet === 'menu'} title={step.name} onClose={closeSheet}>
-        <View>
+        <RowList>
           <ActionRow
             icon="pencil-outline"
             label="Caption and answers"
             onPress={() => onChangeSheet('edit')}
           />
-          <Divider />
           <ActionRow icon="play-circle-outline" label="Present from here" onPress={presentStep} />
-          <Divider />
           <ActionRow
             icon="open-in-app"
             label={`Open in the ${getDefinition(step.setup.experimentId).screenName}`}
             onPress={loadStep}
           />
-          <Divider />
           <ActionRow
             icon="trash-can-outline"
             label="Remove"
             isDestructive
             onPress={() => onChangeSheet('remove')}
           />
-        </View>
+        </RowList>
       </Sheet>
       <StepEditSheet
         isVisible={openSheet === 'edit'}
@@ -88,14 +75,14 @@ export function StepSheets({
         step={step}
         onClose={closeSheet}
       />
-      <ConfirmSheet
+      <DeleteSheet
         isVisible={openSheet === 'remove'}
         title="Remove this step?"
         message={`“${isolateText(step.name)}” will be removed from this sequence. Your saved set-ups stay.`}
         confirmLabel="Remove"
-        error={error}
-        onConfirm={removeStep}
-        onCancel={closeSheet}
+        action={stepRemoved({ id: sequenceId, stepId: step.id })}
+        successMessage="Step removed"
+        onClose={closeSheet}
       />
     </>
   );

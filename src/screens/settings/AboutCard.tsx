@@ -1,10 +1,9 @@
-import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
 import { Thumbnail } from '../../component/canvas/Thumbnail';
 import { RowContent } from '../../component/controls/RowContent';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
@@ -40,7 +39,7 @@ const ABOUT_ROWS: ComponentProps<typeof RowContent>[] = [
 export function AboutCard(): ReactElement {
   const simulation = boundarySimulation.createSimulation({ values: { incidenceDeg: 55 } });
   return (
-    <Card padding="rows">
+    <RowCard>
       <View accessible style={styles.identity}>
         <Thumbnail width={LOGO_SIZE} height={LOGO_SIZE} simulation={simulation} />
         <View style={styles.name}>
@@ -51,14 +50,11 @@ export function AboutCard(): ReactElement {
         </View>
       </View>
       {ABOUT_ROWS.map(row => (
-        <Fragment key={row.label}>
-          <Divider />
-          <View accessible style={styles.row}>
-            <RowContent {...row} />
-          </View>
-        </Fragment>
+        <View key={row.label} accessible style={styles.row}>
+          <RowContent {...row} />
+        </View>
       ))}
-    </Card>
+    </RowCard>
   );
 }
 

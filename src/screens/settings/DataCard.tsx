@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { RowContent } from '../../component/controls/RowContent';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { useToast } from '../../component/overlays/ToastProvider';
 import type { RootState } from '../../store/createAppStore';
@@ -50,20 +49,18 @@ export function DataCard(): ReactElement {
   }
 
   return (
-    <Card padding="rows">
+    <RowCard>
       <RowContent
         icon="bookmark-multiple-outline"
         label="In your lists"
         description={recordCounts}
       />
-      <Divider />
       <ActionRow
         icon="cellphone-arrow-down"
         label="Move to a new phone"
         description="Send your records and progress as a link"
         onPress={() => navigation.navigate('Transfer')}
       />
-      <Divider />
       <ActionRow
         icon="trash-can-outline"
         label="Delete all my data"
@@ -79,6 +76,6 @@ export function DataCard(): ReactElement {
         onConfirm={deleteData}
         onCancel={closeConfirmation}
       />
-    </Card>
+    </RowCard>
   );
 }

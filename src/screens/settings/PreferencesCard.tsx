@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowContent } from '../../component/controls/RowContent';
 import { SegmentedControl, type SegmentOption } from '../../component/controls/SegmentedControl';
 import { SwitchRow } from '../../component/controls/SwitchRow';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/records/settingsSlice';
@@ -25,7 +24,7 @@ export function PreferencesCard(): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   return (
-    <Card padding="rows">
+    <RowCard>
       <View style={styles.choice}>
         <RowContent icon="theme-light-dark" label="Theme" />
         <SegmentedControl
@@ -35,7 +34,6 @@ export function PreferencesCard(): ReactElement {
           onChange={theme => dispatch(settingsChanged({ theme }))}
         />
       </View>
-      <Divider />
       <View style={styles.choice}>
         <RowContent
           icon="angle-acute"
@@ -49,7 +47,6 @@ export function PreferencesCard(): ReactElement {
           onChange={precision => dispatch(settingsChanged({ precision }))}
         />
       </View>
-      <Divider />
       <SwitchRow
         icon="lightbulb-on-outline"
         label="Launch fact"
@@ -57,7 +54,7 @@ export function PreferencesCard(): ReactElement {
         value={settings.showLaunchFact}
         onChange={showLaunchFact => dispatch(settingsChanged({ showLaunchFact }))}
       />
-    </Card>
+    </RowCard>
   );
 }
 

@@ -1,7 +1,6 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { ErrorText } from '../../component/text/ErrorText';
 import { Notice } from '../../component/text/Notice';
 import { formatLinkMessage } from '../../utils/sharing/sharedRecords';
@@ -25,22 +24,20 @@ export function PartList({ links }: { links: string[] }): ReactElement {
         message={`This is too much for one message, so it is in ${links.length} parts. Send each to your new phone, for example by email, and open them one at a time.`}
       />
       {error !== undefined && <ErrorText message={error} />}
-      <Card padding="rows">
+      <RowCard>
         {links.map((link, index) => {
           const partName = `part ${index + 1} of ${links.length}`;
           const isSent = sentLinks.includes(link);
           return (
-            <Fragment key={partName}>
-              {index > 0 && <Divider />}
-              <ActionRow
-                icon={isSent ? 'check-circle' : 'export-variant'}
-                label={`Send ${partName}${isSent ? ' again' : ''}`}
-                onPress={() => sendPart(link, partName)}
-              />
-            </Fragment>
+            <ActionRow
+              key={partName}
+              icon={isSent ? 'check-circle' : 'export-variant'}
+              label={`Send ${partName}${isSent ? ' again' : ''}`}
+              onPress={() => sendPart(link, partName)}
+            />
           );
         })}
-      </Card>
+      </RowCard>
     </>
   );
 }

@@ -71,6 +71,7 @@ describe('a Bench that could not be read at the start', () => {
 
   test('does not return when its read completes after all data was deleted', async () => {
     const storedText = storage.entries.get('work.bench') ?? null;
+    storage.faults.failReads = false;
     storage.getItem = () => new Promise(resolve => setTimeout(() => resolve(storedText), 1000));
     await store.dispatch(flushChanges());
 

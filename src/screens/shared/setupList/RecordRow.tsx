@@ -2,37 +2,34 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../../component/canvas/Thumbnail';
 import { Touchable } from '../../../component/controls/Touchable';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
-import { AppText } from '../../../component/text/AppText';
+import { ThumbnailRow, type ThumbnailRowProps } from '../../../component/layout/ThumbnailRow';
 import { Icon } from '../../../component/text/Icon';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
 import type { Simulation } from '../../../types/simulation';
 import { ROW_THUMBNAIL_SIZE } from '../ArtworkThumbnail';
 
-interface RecordRowProps extends Omit<ComponentProps<typeof Touchable>, 'style'> {
+interface RecordRowProps
+  extends
+    Omit<ComponentProps<typeof Touchable>, 'style' | 'children'>,
+    Omit<ThumbnailRowProps, 'thumbnail'> {
   /** Null for a sequence without steps. */
   simulation: Simulation | null;
-  title: string;
-  /** Shown at the end of the tappable area. */
-  accessory?: ReactNode;
   /** Shown after the tappable area. */
   buttons?: ReactNode;
-  /** Shown under `title`. */
-  children: ReactNode;
 }
 
-/** The row of a set-up, a sequence or a step. Its thumbnail is omitted at large text sizes. */
+/** The row of a set-up, a sequence or a step. */
 export function RecordRow({
   simulation,
   title,
+  details,
   accessory,
   buttons,
   children,
   ...touchableProps
 }: RecordRowProps): ReactElement {
   const styles = useStyles();
-  const { hasLargeText } = useWindowLayout();
   const thumbnail =
     simulation === null ? (
       <View style={styles.emptyThumbnail}>
@@ -44,12 +41,9 @@ export function RecordRow({
   return (
     <View style={styles.row}>
       <Touchable {...touchableProps} style={styles.content}>
-        {!hasLargeText && thumbnail}
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
+        <ThumbnailRow thumbnail={thumbnail} title={title} details={details} accessory={accessory}>
           {children}
-        </View>
-        {accessory}
+        </ThumbnailRow>
       </Touchable>
       {buttons}
     </View>
@@ -64,13 +58,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  content: { flex: 1 },
   emptyThumbnail: {
     ...ROW_THUMBNAIL_SIZE,
     alignItems: 'center',
@@ -78,5 +66,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceRaised,
   },
-  text: { flexShrink: 1, marginRight: 'auto' },
 }));

@@ -65,7 +65,6 @@ const SetupResults = memo(function SetupResults({
           onAction={onClearSearch}
         />
       }
-      contentContainerStyle={styles.list}
     />
   );
 });
@@ -94,5 +93,4 @@ export function SetupList({ renderRow }: SetupListProps): ReactElement {
 const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH_STYLE, flex: 1 },
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
 });

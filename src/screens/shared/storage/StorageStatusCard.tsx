@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ActionRow } from '../../../component/controls/ActionRow';
-import { Card } from '../../../component/layout/Card';
-import { Divider } from '../../../component/layout/Divider';
+import { RowCard } from '../../../component/layout/RowList';
 import { useToast } from '../../../component/overlays/ToastProvider';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { retrySaves } from '../../../store/persistence/persistenceThunks';
@@ -51,7 +50,7 @@ export function StorageStatusCard({
     return null;
   }
   return (
-    <Card padding="rows" style={style}>
+    <RowCard style={style}>
       {hasUnloadedData && (
         <ActionRow
           icon="alert-outline"
@@ -60,7 +59,6 @@ export function StorageStatusCard({
           onPress={() => dispatch(storageNoticeToggled(true))}
         />
       )}
-      {hasUnloadedData && hasUnsavedData && <Divider />}
       {hasUnsavedData && (
         <ActionRow
           icon="content-save-alert-outline"
@@ -69,6 +67,6 @@ export function StorageStatusCard({
           onPress={retrySaving}
         />
       )}
-    </Card>
+    </RowCard>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 
 /** Keeps `children` visible under a scrolling page. */
-export function RoundFooter({ children }: { children: ReactNode }): ReactElement {
+export function PageFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.footer}>
@@ -15,5 +15,10 @@ export function RoundFooter({ children }: { children: ReactNode }): ReactElement
 
 const useStyles = createThemedStyles(colors => ({
   footer: { borderTopWidth: 1, borderColor: colors.border },
-  content: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  content: {
+    ...READABLE_WIDTH_STYLE,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 }));
