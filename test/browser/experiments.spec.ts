@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { SIMULATIONS } from '../../src/utils/simulations/registry/simulations';
+import { listDefinitions } from '../../src/utils/simulations/registry/simulations';
 import { selectExperiment } from './experimentActions';
 import { dragTouch, openPreview } from './previewActions';
 
@@ -26,7 +26,7 @@ test('every experiment fits a 390×844 phone without scrolling', async ({ page }
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
 
-  for (const { id } of SIMULATIONS.filter(({ tile }) => tile !== undefined)) {
+  for (const { id } of listDefinitions().filter(({ tile }) => tile !== undefined)) {
     await selectExperiment(page, id);
 
     await expect(page.getByTestId('simulation-footer')).toBeInViewport({ ratio: 0.95 });

@@ -8,11 +8,9 @@ import {
 } from '../../store/inputs/simulationsSlice';
 import type { SimulationDefinition } from '../../types/simulationDefinition';
 import { changeSimulation } from '../../utils/simulations/definition/inputs';
-import { SIMULATIONS } from '../../utils/simulations/registry/simulations';
+import { listDefinitions } from '../../utils/simulations/registry/simulations';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { ACTIVITY_TILES } from './activityTiles';
-
-const GROUPS = [...new Set(SIMULATIONS.flatMap(({ tile }) => tile?.group ?? []))];
 
 /** The tiles of the Lab's picker, in groups. `onSelect` is called before a tile opens. */
 export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement {
@@ -20,6 +18,8 @@ export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement
   const navigation = useAppNavigation();
   const activeId = useAppSelector(selectExperimentId);
   const answerMode = useAppSelector(selectAnswerMode);
+  const definitions = listDefinitions();
+  const groups = [...new Set(definitions.flatMap(({ tile }) => tile?.group ?? []))];
 
   function renderExperiment({
     id,
@@ -65,9 +65,9 @@ export function ExperimentGrid({ onSelect }: { onSelect(): void }): ReactElement
   return (
     <>
       <TileGrid>{ACTIVITY_TILES.filter(tile => tile.isProminent).map(renderActivity)}</TileGrid>
-      {GROUPS.map(group => (
+      {groups.map(group => (
         <TileGrid key={group} title={group}>
-          {SIMULATIONS.filter(({ tile }) => tile?.group === group).map(renderExperiment)}
+          {definitions.filter(({ tile }) => tile?.group === group).map(renderExperiment)}
         </TileGrid>
       ))}
       <TileGrid title="Measure an index">

@@ -11,7 +11,7 @@ import {
   createInputRecordSchema,
   inputValuesSchema,
 } from '../../utils/simulations/definition/setupCodec';
-import { getDefinition, SIMULATIONS } from '../../utils/simulations/registry/simulations';
+import { findDefinition, getDefinition } from '../../utils/simulations/registry/simulations';
 
 interface SimulationsState {
   /** The ID of the simulation that the Lab shows. */
@@ -32,8 +32,9 @@ const initialState: SimulationsState = {
 };
 
 export const simulationsStateSchema: Schema<SimulationsState> = v.object({
-  experimentId: v.picklist(
-    SIMULATIONS.filter(({ screenName }) => screenName === 'Lab').map(({ id }) => id),
+  experimentId: v.pipe(
+    v.string(),
+    v.check(id => findDefinition(id)?.screenName === 'Lab'),
   ),
   answerMode: v.picklist(ANSWER_MODES),
   inputsById: createInputRecordSchema(

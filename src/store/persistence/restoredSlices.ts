@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Schema } from '../../utils/forms/valueSchemas';
 import { calculatorStateSchema } from '../../utils/formulas/problemSchemas';
 import { practiceStateSchema } from '../../utils/practice/practiceStateSchema';
@@ -16,5 +17,6 @@ export const RESTORED_SLICE_SCHEMAS: { [Name in keyof RootState]?: Schema<RootSt
   mystery: mysteryStateSchema,
   currentPractical: currentPracticalStateSchema,
   lessonTask: lessonTaskStateSchema,
-  practiceRounds: practiceStateSchema,
+  // This schema loads every Practice topic.
+  practiceRounds: v.lazy(() => practiceStateSchema),
 };

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SIMULATIONS } from '../simulations/registry/simulations';
+import { findDefinition } from '../simulations/registry/simulations';
 
 const valuesSchema = v.record(v.string(), v.number());
 const optionsSchema = v.fallback(v.record(v.string(), v.unknown()), {});
@@ -11,7 +11,7 @@ export function migrateVersion1Setup(record: Record<string, unknown>): Record<st
     return { ...record, experimentId: 'prism', values: options };
   }
   if (record.experimentId !== 'boundary') {
-    const definition = SIMULATIONS.find(({ id }) => id === record.experimentId);
+    const definition = findDefinition(record.experimentId);
     return definition?.migrateVersion1Values && v.is(valuesSchema, record.values)
       ? { ...record, values: definition.migrateVersion1Values(record.values) }
       : record;

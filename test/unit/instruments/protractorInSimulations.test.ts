@@ -1,13 +1,16 @@
 import { clampPoint } from '../../../src/utils/math/rectangles';
 import { computeDistance } from '../../../src/utils/math/vectors';
 import { createViewport } from '../../../src/utils/scene/viewport';
-import { SIMULATIONS, traceSimulation } from '../../../src/utils/simulations/registry/simulations';
+import {
+  listDefinitions,
+  traceSimulation,
+} from '../../../src/utils/simulations/registry/simulations';
 
 /** The canvas of a 360 pt phone while the protractor is on. */
 const VIEWPORT = createViewport({ width: 334, height: 308 }, 'standard');
 /** The empty space between the scale's numbers and its outer radius. */
 const NUMBER_MARGIN = 4;
-const DEFINITIONS = SIMULATIONS.filter(
+const DEFINITIONS = listDefinitions().filter(
   ({ tools, sliders }) =>
     tools.some(tool => tool.key === 'showProtractor') &&
     sliders.some(slider => slider.unit === '°'),

@@ -6,7 +6,7 @@ import { createIndexMedium } from '../../../src/utils/materials/media';
 import { mapValues } from '../../../src/utils/math/collections';
 import { measureSegment } from '../../../src/utils/math/vectors';
 import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
-import { SIMULATIONS } from '../../../src/utils/simulations/registry/simulations';
+import { listDefinitions } from '../../../src/utils/simulations/registry/simulations';
 import { generateInputs } from './experiments/arbitraries';
 import { PHONE_VIEWPORT, traceExperiment } from './experiments/support';
 
@@ -38,7 +38,7 @@ function listRayHeadings(result: SimulationResult): Set<string> {
   return new Set(rays.map(ray => (measureSegment(ray).headingDeg + 360).toFixed(4)));
 }
 
-describe.each(SIMULATIONS)('$name', definition => {
+describe.each(listDefinitions())('$name', definition => {
   function traceInMode(answerMode: AnswerMode, { values, media }: InputChanges = {}) {
     const tools = Object.fromEntries(definition.tools.map(tool => [tool.key, true]));
     const changes = { values: { ...tools, ...values, answerMode }, media };

@@ -2,14 +2,17 @@ import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import { boundarySimulation } from '../../../src/utils/simulations/boundary/boundarySimulation';
 import * as defaultMedia from '../../../src/utils/simulations/definition/defaultMedia';
 import { isControlActive } from '../../../src/utils/simulations/definition/inputs';
-import { SIMULATIONS, traceSimulation } from '../../../src/utils/simulations/registry/simulations';
+import {
+  listDefinitions,
+  traceSimulation,
+} from '../../../src/utils/simulations/registry/simulations';
 import { getReadouts, PHONE_VIEWPORT, traceExperiment } from './experiments/support';
 
 test.each(Object.values(defaultMedia))('the default medium $name equals its material', medium => {
   expect(medium).toEqual(getBuiltInMedium(String(medium.materialId)));
 });
 
-test.each(SIMULATIONS)('$name has at most two tools in its toolbar', ({ tools }) => {
+test.each(listDefinitions())('$name has at most two tools in its toolbar', ({ tools }) => {
   expect(tools.filter(tool => tool.isInToolbar).length).toBeLessThanOrEqual(2);
 });
 
@@ -61,7 +64,7 @@ describe('the wavelength', () => {
 });
 
 // The Bench starts empty.
-test.each(SIMULATIONS.filter(({ screenName }) => screenName !== 'Bench'))(
+test.each(listDefinitions().filter(({ screenName }) => screenName !== 'Bench'))(
   'every tool of $name changes what is shown',
   definition => {
     function serializeViews(key: string, isOn: boolean): string {

@@ -13,7 +13,7 @@ import { migrateRecord } from '../../../src/utils/records/migrations';
 import { setupSchema } from '../../../src/utils/records/schemas/setupSchema';
 import { restoreSimulation } from '../../../src/utils/records/setupState';
 import { blockSimulation } from '../../../src/utils/simulations/block/blockSimulation';
-import { SIMULATIONS } from '../../../src/utils/simulations/registry/simulations';
+import { listDefinitions } from '../../../src/utils/simulations/registry/simulations';
 import version1Data from '../../fixtures/storageVersion1.json';
 import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -30,7 +30,7 @@ function restoreVersion1Values(record: Record<string, unknown>) {
   return restoreSimulation(setup, MATERIALS_BY_ID).inputs.values;
 }
 
-test.each(SIMULATIONS)('a stored set-up of $name restores its inputs', definition => {
+test.each(listDefinitions())('a stored set-up of $name restores its inputs', definition => {
   fc.assert(
     fc.property(generateInputs(definition), inputs => {
       const simulation = JSON.parse(JSON.stringify(definition.createSimulation(inputs)));

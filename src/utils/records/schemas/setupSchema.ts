@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import type { Setup } from '../../../types/records';
 import { namedEntries, type Schema } from '../../forms/valueSchemas';
-import { SIMULATIONS } from '../../simulations/registry/simulations';
+import { findDefinition } from '../../simulations/registry/simulations';
 
 const identifiedSchema = v.object({ experimentId: v.string() });
 
 /** The definition that a record names supplies the schema of its state. */
 export const setupStateSchema = v.lazy(record => {
   const experimentId = v.is(identifiedSchema, record) ? record.experimentId : null;
-  return SIMULATIONS.find(({ id }) => id === experimentId)?.setupCodec.schema ?? v.never();
+  return findDefinition(experimentId)?.setupCodec.schema ?? v.never();
 });
 
 export const setupSchema: Schema<Setup> = v.intersect([v.object(namedEntries), setupStateSchema]);

@@ -14,24 +14,32 @@ import { mirageSimulation } from '../mirage/mirageSimulation';
 import { prismSimulation } from '../prism/prismSimulation';
 import { raindropSimulation } from '../raindrop/raindropSimulation';
 
-/** In the order of the Lab's picker. */
-export const SIMULATIONS: readonly SimulationDefinition[] = [
-  boundarySimulation,
-  blockSimulation,
-  halfDiscSimulation,
-  fibreSimulation,
-  lensSimulation,
-  imagesSimulation,
-  eyeSimulation,
-  depthSimulation,
-  raindropSimulation,
-  mirageSimulation,
-  prismSimulation,
-  benchSimulation,
-];
+/** In the order of the Lab's picker. Metro loads a module when its function is first called. */
+const LOADERS = new Map<unknown, () => SimulationDefinition>([
+  ['boundary', () => boundarySimulation],
+  ['block', () => blockSimulation],
+  ['halfDisc', () => halfDiscSimulation],
+  ['fibre', () => fibreSimulation],
+  ['lens', () => lensSimulation],
+  ['images', () => imagesSimulation],
+  ['eye', () => eyeSimulation],
+  ['depth', () => depthSimulation],
+  ['raindrop', () => raindropSimulation],
+  ['mirage', () => mirageSimulation],
+  ['prism', () => prismSimulation],
+  ['bench', () => benchSimulation],
+]);
+
+export function listDefinitions(): SimulationDefinition[] {
+  return [...LOADERS.values()].map(loadDefinition => loadDefinition());
+}
+
+export function findDefinition(simulationId: unknown): SimulationDefinition | undefined {
+  return LOADERS.get(simulationId)?.();
+}
 
 export function getDefinition(simulationId: string): SimulationDefinition {
-  const definition = SIMULATIONS.find(({ id }) => id === simulationId);
+  const definition = findDefinition(simulationId);
   if (definition === undefined) {
     throw new Error(`Unknown simulationId "${simulationId}"`);
   }
