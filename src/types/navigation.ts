@@ -5,6 +5,15 @@ export type TabName = 'Lab' | 'Prism' | 'Calculator' | 'Materials' | 'Learn';
 
 export type TabParamList = Record<TabName, undefined>;
 
+/** The optional fields restore the lesson as the reader left it. */
+export interface LessonParams {
+  lessonId: string;
+  /** The height of the lesson that is below the viewport. */
+  distanceFromEnd?: number;
+  /** The value of each slider that the reader has moved, by figure ID. */
+  figureValues?: Record<string, number>;
+}
+
 export type RootStackParamList = {
   Tabs: { screen: TabName } | undefined;
   Presentation: { simulationId: string };
@@ -20,8 +29,7 @@ export type RootStackParamList = {
   MaterialDetail: { materialId: string };
   /** `materialId` is null for a new material. */
   MaterialEditor: { materialId: string | null };
-  /** `distanceFromEnd` is the height of the lesson that starts below the viewport. */
-  Lesson: { lessonId: string; distanceFromEnd?: number };
+  Lesson: LessonParams;
   /** Without `seed`, the topic's unfinished round is continued, or a new one is started. */
   PracticeRound: { topicId: string; seed?: number };
   Settings: undefined;

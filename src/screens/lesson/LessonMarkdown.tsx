@@ -12,7 +12,6 @@ import { Divider } from '../../component/layout/Divider';
 import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
 import { SERIF_ITALIC_STYLE } from '../../component/theme/italicStyle';
 import { FONTS, SPACING } from '../../component/theme/tokens';
-import { getLessonFigure } from '../../utils/lessons/figures/lessonFigures';
 import { FormulaBlock } from './FormulaBlock';
 import { InteractiveFigure } from './InteractiveFigure';
 
@@ -29,7 +28,7 @@ function renderFence({
   sourceInfo,
 }: ASTNode & { sourceInfo?: string }): ReactElement {
   return sourceInfo === 'figure' ? (
-    <InteractiveFigure key={key} figure={getLessonFigure(content.trim())} />
+    <InteractiveFigure key={key} figureId={content.trim()} />
   ) : (
     <FormulaBlock key={key} notations={content.trim().split('\n')} />
   );

@@ -8,8 +8,8 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import { getLesson, getLessons } from '../../store/lessonSelectors';
 import { splitSections } from '../../utils/lessons/lessonText';
-import type { RootScreenProps } from '../shared/useAppNavigation';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { FollowUpCard } from './FollowUpCard';
 import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
 import { NextLessonLink } from './NextLessonLink';
@@ -66,7 +66,10 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
         ))}
         {isComplete && (
           <>
-            <TryItSection lesson={lesson} getDistanceFromEnd={getDistanceFromEnd} />
+            <TryItSection
+              lesson={lesson}
+              getReturnParams={() => ({ ...route.params, distanceFromEnd: getDistanceFromEnd() })}
+            />
             <FollowUpCard lesson={lesson} />
             <NextLessonLink
               lesson={lessons.find(next => next.order === order + 1)}

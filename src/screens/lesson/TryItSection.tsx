@@ -7,6 +7,7 @@ import { getBuiltInMedium } from '../../store/builtInMedia';
 import { useAppDispatch } from '../../store/hooks';
 import { CALCULATOR_TARGET_ID, taskStarted } from '../../store/inputs/lessonTaskSlice';
 import type { Lesson } from '../../types/lesson';
+import type { LessonParams } from '../../types/navigation';
 import { resolvePreset } from '../../utils/lessons/resolvePreset';
 import { useOpenCalculator } from '../shared/useOpenCalculator';
 import { useOpenSimulation } from '../shared/useOpenSimulation';
@@ -15,12 +16,13 @@ import { useMarkLessonRead } from './useMarkLessonRead';
 
 interface TryItSectionProps {
   lesson: Lesson;
-  getDistanceFromEnd(): number;
+  /** Returns the parameters that reopen the lesson as it is now. */
+  getReturnParams(): LessonParams;
 }
 
 export function TryItSection({
   lesson: { id: lessonId, tryIt },
-  getDistanceFromEnd,
+  getReturnParams,
 }: TryItSectionProps): ReactElement {
   const dispatch = useAppDispatch();
   const markLessonRead = useMarkLessonRead(lessonId);
@@ -36,7 +38,7 @@ export function TryItSection({
     }
     const targetId =
       tryIt.screen === 'Calculator' ? CALCULATOR_TARGET_ID : tryIt.preset.simulationId;
-    dispatch(taskStarted({ lessonId, targetId, distanceFromEnd: getDistanceFromEnd() }));
+    dispatch(taskStarted({ ...getReturnParams(), targetId }));
   }
 
   return (

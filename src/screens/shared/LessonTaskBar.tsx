@@ -28,10 +28,10 @@ export const LessonTaskBar = memo(function LessonTaskBar({
     return null;
   }
 
-  function returnToLesson({ lessonId, distanceFromEnd }: LessonTask): void {
+  function returnToLesson({ lessonId, distanceFromEnd, figureValues }: LessonTask): void {
     // The lesson's Back button then leads to the list of lessons.
     openTab('Learn');
-    navigation.navigate('Lesson', { lessonId, distanceFromEnd });
+    navigation.navigate('Lesson', { lessonId, distanceFromEnd, figureValues });
     dispatch(taskClosed());
   }
 

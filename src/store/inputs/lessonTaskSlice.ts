@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { LessonParams } from '../../types/navigation';
 import { countSchema, finiteNumberSchema, type Schema } from '../../utils/forms/valueSchemas';
 import { calculatorLoaded } from './calculatorSlice';
 import { simulationLoaded } from './simulationsSlice';
@@ -7,12 +8,9 @@ import { simulationLoaded } from './simulationsSlice';
 export const CALCULATOR_TARGET_ID = 'calculator';
 
 /** The "Try it" that the reader has left a lesson to do. */
-export interface LessonTask {
-  lessonId: string;
+export interface LessonTask extends LessonParams {
   /** The ID of the simulation that shows the task, or `CALCULATOR_TARGET_ID`. */
   targetId: string;
-  /** The height of the lesson that was below the viewport. */
-  distanceFromEnd: number;
 }
 
 interface LessonTaskState {
@@ -25,7 +23,12 @@ const initialState: LessonTaskState = { task: null, startCount: 0 };
 
 export const lessonTaskStateSchema: Schema<LessonTaskState> = v.object({
   task: v.nullable(
-    v.object({ lessonId: v.string(), targetId: v.string(), distanceFromEnd: finiteNumberSchema }),
+    v.object({
+      lessonId: v.string(),
+      targetId: v.string(),
+      distanceFromEnd: finiteNumberSchema,
+      figureValues: v.optional(v.record(v.string(), finiteNumberSchema)),
+    }),
   ),
   startCount: countSchema,
 });

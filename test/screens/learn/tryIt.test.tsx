@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { openTab, pressButton, pressElement, typeText } from '../../support/userActions';
+import { openTab, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
 
 async function pressTryIt(lessonId: string): Promise<void> {
   await pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
@@ -87,6 +87,16 @@ test('a second press plays waves that were paused', async () => {
   await pressButton('Try it');
 
   expect(screen.getByRole('button', { name: 'Pause waves' })).toBeOnTheScreen();
+});
+
+test('returning to the lesson restores the slider of its figure', async () => {
+  await pressElement(screen.getByTestId('lesson-row-refractive-index'));
+  await slideTo('figure-slider', 1);
+  await pressButton('Try it');
+
+  await pressButton('Back to the lesson');
+
+  expect(screen.getByRole('img', { name: /without bending/ })).toBeOnTheScreen();
 });
 
 describe('the task', () => {
