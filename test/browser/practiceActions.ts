@@ -10,15 +10,16 @@ export async function openPractice(page: Page): Promise<void> {
 
 export async function enterClassCode(page: Page, code: string): Promise<void> {
   await openPractice(page);
-  await pressButton(page, 'Enter a class code');
-  await page.getByTestId('class-code-input').fill(code);
-  await page.getByTestId('class-code-submit').click();
+  await pressButton(page, 'Open a link or code');
+  await page.getByTestId('link-input').fill(code);
+  await page.getByTestId('link-submit').click();
 }
 
 /** Opens the same round on every run. */
 export async function openRound(page: Page, topicId: string, seed = 0): Promise<void> {
   await enterClassCode(page, encodeClassCode({ kind: 'practice', topicId, seed }));
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByTestId('link-confirm').click();
+  await page.getByTestId('link-confirm').waitFor({ state: 'detached' });
 }
 
 export async function submitAnswer(page: Page, text: string): Promise<void> {

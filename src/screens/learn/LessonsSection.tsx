@@ -8,10 +8,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLessonEntries } from '../../store/lessonSelectors';
 import { SPECTRUM_ARTWORK } from '../../utils/lessons/facts/artwork';
 import { estimateReadingMinutes } from '../../utils/lessons/lessonText';
-import { useAppNavigation } from '../shared/useAppNavigation';
 import { NextStepCard } from '../shared/NextStepCard';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
-import { LessonProgressBar } from './LessonProgressBar';
+import { useAppNavigation } from '../shared/useAppNavigation';
 import { LessonRow } from './LessonRow';
 
 export function LessonsSection({ onPractice }: { onPractice(): void }): ReactElement {
@@ -45,7 +44,6 @@ export function LessonsSection({ onPractice }: { onPractice(): void }): ReactEle
         />
       )}
       <SectionHeading title="All lessons" detail={`${readCount} of ${entries.length} read`} />
-      <LessonProgressBar entries={entries} />
     </View>
   );
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
 import { Card } from '../../component/layout/Card';
 import { Divider } from '../../component/layout/Divider';
@@ -18,7 +18,6 @@ import { MIXED_ARTWORK } from '../../utils/practice/topics/topicArtwork';
 import { formatCount } from '../../utils/text/text';
 import { NextStepCard } from '../shared/NextStepCard';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { ClassCodeEntrySheet } from './ClassCodeEntrySheet';
 
 const MIXED_DESCRIPTION = 'Five problems on five topics';
 
@@ -30,7 +29,6 @@ export function PracticeShortcuts(): ReactElement {
   const featuredIndex = useAppSelector(state => selectRoundInProgress(state)?.currentIndex);
   const featuredTopicId = featuredRound?.topicId ?? MIXED_TOPIC_ID;
   const missedCount = useAppSelector(state => selectMissedTemplateIds(state).length);
-  const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
 
   function openRound(topicId: string, seed?: number): void {
     navigation.navigate('PracticeRound', { topicId, seed });
@@ -76,13 +74,12 @@ export function PracticeShortcuts(): ReactElement {
         />
         <Divider />
         <ActionRow
-          icon="account-multiple-outline"
-          label="Enter a class code"
+          icon="link-variant"
+          label="Open a link or code"
           description="Get the same problems as your class"
-          onPress={() => setIsCodeSheetOpen(true)}
+          onPress={() => navigation.navigate('OpenLink')}
         />
       </Card>
-      <ClassCodeEntrySheet isVisible={isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />
     </>
   );
 }

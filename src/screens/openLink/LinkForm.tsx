@@ -18,6 +18,7 @@ export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps)
   return (
     <ScrollPage>
       <TextField
+        autoFocus={text === ''}
         label="Link or class code"
         placeholder="Paste a link or a whole message, or type a code"
         multiline

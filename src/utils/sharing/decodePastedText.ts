@@ -17,7 +17,8 @@ const LINK_PROBLEM_MESSAGES: Record<LinkProblem, string> = {
   invalidContent: 'This link holds a value that is missing or out of range. Ask for it again.',
 };
 
-const NOT_FOUND_MESSAGE = 'Paste a link that starts with snellscope://, or type a class code.';
+const NOT_FOUND_MESSAGE =
+  'A class code has six letters and digits, and a link starts with snellscope://';
 
 /** Decodes the link in `text`, or else its class code. */
 export function decodePastedText(text: string): PastedContent {

@@ -4,23 +4,23 @@ import { CROWN_GLASS_SEED } from '../../support/practiceSeeds';
 import { pressButton, typeText } from '../../support/userActions';
 import { renderPractice } from './practiceActions';
 
-async function typeCode(code: string): Promise<void> {
-  await pressButton('Enter a class code');
-  await typeText('class-code-input', code);
+async function submitCode(code: string): Promise<void> {
+  await pressButton('Open a link or code');
+  await typeText('link-input', code);
+  await pressButton('Open');
 }
 
 beforeEach(() => renderPractice(0));
 
 test('a code opens its round', async () => {
-  await typeCode(encodeClassCode({ kind: 'practice', topicId: 'snell', seed: CROWN_GLASS_SEED }));
-  await pressButton('Open');
+  await submitCode(encodeClassCode({ kind: 'practice', topicId: 'snell', seed: CROWN_GLASS_SEED }));
+  await pressButton('Start');
 
   expect(screen.getByTestId('practice-question')).toHaveTextContent(/crown glass.*25°/);
 });
 
 test('a code from a newer release says so', async () => {
-  await typeCode(encodeClassCode({ kind: 'mystery', seed: 0 }, 20));
-  await pressButton('Open');
+  await submitCode(encodeClassCode({ kind: 'mystery', seed: 0 }, 20));
 
   expect(screen.getByText(/newer Snellscope/)).toBeOnTheScreen();
 });
@@ -39,15 +39,15 @@ describe('with a reading of a Mystery material', () => {
   });
 
   test('its own code keeps the reading', async () => {
-    await typeCode(currentCode);
-    await pressButton('Open');
+    await submitCode(currentCode);
+    await pressButton('Start');
 
     // The table shows sin 22°.
     expect(screen.getByText('0.375', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('another material’s code warns before it is opened', async () => {
-    await typeCode(encodeClassCode({ kind: 'mystery', seed: 0 }));
+    await submitCode(encodeClassCode({ kind: 'mystery', seed: 0 }));
 
     expect(screen.getByText(/discards the readings/)).toBeOnTheScreen();
   });
