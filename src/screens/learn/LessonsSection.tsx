@@ -54,12 +54,10 @@ export function LessonsSection({ onPractice }: { onPractice(): void }): ReactEle
       renderItem={({ item }) => <LessonRow {...item} onOpen={openLesson} />}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Divider}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
   header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 });

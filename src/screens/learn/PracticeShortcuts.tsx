@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectMissedTemplateIds,
@@ -43,28 +42,22 @@ export function PracticeShortcuts(): ReactElement {
         actionLabel={featuredRound === undefined ? 'Start' : 'Continue'}
         onPress={() => openRound(featuredTopicId, featuredRound?.seed)}
       />
-      <Card padding="rows">
+      <RowCard>
         {featuredTopicId !== MIXED_TOPIC_ID && (
-          <>
-            <ActionRow
-              icon="shuffle-variant"
-              label={getRoundTitle(MIXED_TOPIC_ID)}
-              description={MIXED_DESCRIPTION}
-              onPress={() => openRound(MIXED_TOPIC_ID)}
-            />
-            <Divider />
-          </>
+          <ActionRow
+            icon="shuffle-variant"
+            label={getRoundTitle(MIXED_TOPIC_ID)}
+            description={MIXED_DESCRIPTION}
+            onPress={() => openRound(MIXED_TOPIC_ID)}
+          />
         )}
         {missedCount > 0 && (
-          <>
-            <ActionRow
-              icon="restore"
-              label={getRoundTitle(REVIEW_TOPIC_ID)}
-              description={`${formatCount(missedCount, 'kind')} of problem to try again`}
-              onPress={() => openRound(REVIEW_TOPIC_ID)}
-            />
-            <Divider />
-          </>
+          <ActionRow
+            icon="restore"
+            label={getRoundTitle(REVIEW_TOPIC_ID)}
+            description={`${formatCount(missedCount, 'kind')} of problem to try again`}
+            onPress={() => openRound(REVIEW_TOPIC_ID)}
+          />
         )}
         <ActionRow
           icon="help-rhombus-outline"
@@ -72,14 +65,13 @@ export function PracticeShortcuts(): ReactElement {
           description="Take readings and name the sample"
           onPress={() => navigation.navigate('MysteryMaterial')}
         />
-        <Divider />
         <ActionRow
           icon="link-variant"
           label="Open a link or code"
           description="Get the same problems as your class"
           onPress={() => navigation.navigate('OpenLink')}
         />
-      </Card>
+      </RowCard>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { Card } from '../../component/layout/Card';
+import { RowCard } from '../../component/layout/RowList';
 import type { Lesson } from '../../types/lesson';
 import { findTopic } from '../../utils/practice/practiceTopics';
 import { PracticeLink } from '../shared/PracticeLink';
@@ -12,7 +12,7 @@ export function FollowUpCard({ lesson }: { lesson: Lesson }): ReactElement {
   const { calculatorExample, practiceTopicIds } = lesson;
   const topics = practiceTopicIds.flatMap(topicId => findTopic(topicId) ?? []);
   return (
-    <Card padding="rows">
+    <RowCard>
       {calculatorExample !== undefined && (
         <ActionRow
           icon="calculator-variant-outline"
@@ -24,6 +24,6 @@ export function FollowUpCard({ lesson }: { lesson: Lesson }): ReactElement {
       {topics.map(topic => (
         <PracticeLink key={topic.id} topic={topic} />
       ))}
-    </Card>
+    </RowCard>
   );
 }

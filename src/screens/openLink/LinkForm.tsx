@@ -3,8 +3,7 @@ import { Button } from '../../component/controls/Button';
 import { IconButton } from '../../component/controls/IconButton';
 import { RowContent } from '../../component/controls/RowContent';
 import { TextField } from '../../component/controls/TextField';
-import { Card } from '../../component/layout/Card';
-import { Divider } from '../../component/layout/Divider';
+import { RowCard } from '../../component/layout/RowList';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 
 interface LinkFormProps {
@@ -44,19 +43,18 @@ export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps)
         onSubmitEditing={onSubmit}
       />
       <Button label="Open" testID="link-submit" onPress={onSubmit} />
-      <Card padding="rows">
+      <RowCard>
         <RowContent
           icon="eye-outline"
           label="You see it first"
           description="Nothing is added until you confirm, and nothing of yours is replaced."
         />
-        <Divider />
         <RowContent
           icon="qrcode"
           label="Have a QR code?"
           description="Point your phone’s camera app at it."
         />
-      </Card>
+      </RowCard>
     </ScrollPage>
   );
 }
