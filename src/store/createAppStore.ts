@@ -9,8 +9,6 @@ import { createPersistence, type Persistence } from './persistence/createPersist
 import { createPersistenceMiddleware } from './persistence/createPersistenceMiddleware';
 import { rootReducer, type RootState } from './rootReducer';
 
-export type { RootState };
-
 export interface AppStore extends Store<RootState> {
   dispatch: ThunkDispatch<RootState, Persistence, UnknownAction>;
 }

@@ -28,7 +28,7 @@ type TryItTarget =
   | { screen: 'Calculator'; preset: CalculatorInputs };
 
 /** `prompt` tells the reader what opens. `task` says what to do there, and is shown there too. */
-export type TryIt = TryItTarget & { prompt: string; task: string };
+type TryIt = TryItTarget & { prompt: string; task: string };
 
 export interface Lesson {
   id: string;

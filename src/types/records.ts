@@ -97,7 +97,7 @@ export interface SnellCalculation extends RecordIdentity, Partial<FieldContents>
   tir: boolean;
 }
 
-export interface FormulaCalculation extends RecordIdentity, CalculatorInputs {
+interface FormulaCalculation extends RecordIdentity, CalculatorInputs {
   formulaId: Exclude<FormulaId, 'snell'>;
 }
 

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../text/Icon';
 import { RowContent } from './RowContent';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
-interface ActionRowProps {
+export interface ActionRowProps extends PressProps {
   icon: IconName;
   label: string;
   description?: string;
   isDestructive?: boolean;
-  disabled?: boolean;
-  testID?: string;
-  onPress(): void;
 }
 
 /** A row of a card or a menu that performs an action or opens a screen. */
@@ -19,18 +16,10 @@ export function ActionRow({
   label,
   description,
   isDestructive = false,
-  disabled,
-  testID,
-  onPress,
+  ...pressProps
 }: ActionRowProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={description}
-      disabled={disabled}
-      testID={testID}
-      onPress={onPress}
-    >
+    <Touchable aria-label={label} accessibilityHint={description} {...pressProps}>
       <RowContent icon={icon} label={label} description={description} isDestructive={isDestructive}>
         {!isDestructive && <Icon name="chevron-right" color="textMuted" size={20} />}
       </RowContent>

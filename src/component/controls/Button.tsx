@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../text/Icon';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SPACING } from '../theme/tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger';
 
@@ -15,35 +15,24 @@ const VARIANTS: Record<ButtonVariant, { background: ColorName; color: ColorName 
   danger: { background: 'danger', color: 'surface' },
 };
 
-interface ButtonProps {
+interface ButtonProps extends PressProps {
   label: string;
   variant?: ButtonVariant;
   trailingIcon?: IconName;
-  /** See `Touchable`. */
-  isRepeatable?: boolean;
-  disabled?: boolean;
-  testID?: string;
-  onPress(): void;
 }
 
 export function Button({
   label,
   variant = 'primary',
   trailingIcon,
-  isRepeatable,
-  disabled,
-  testID,
-  onPress,
+  ...pressProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, color } = VARIANTS[disabled ? 'secondary' : variant];
+  const { background, color } = VARIANTS[pressProps.disabled ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={label}
-      isRepeatable={isRepeatable}
-      disabled={disabled}
-      testID={testID}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       <AppText variant="bodyStrong" color={color} style={styles.label}>

@@ -4,19 +4,14 @@ import { Icon, type IconName } from '../text/Icon';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends PressProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
   color?: ColorName;
   isFilled?: boolean;
-  /** See `Touchable`. */
-  isRepeatable?: boolean;
-  disabled?: boolean;
-  testID?: string;
-  onPress(): void;
 }
 
 export const IconButton = memo(function IconButton({
@@ -24,22 +19,12 @@ export const IconButton = memo(function IconButton({
   label,
   color = 'text',
   isFilled = false,
-  isRepeatable,
-  disabled,
-  testID,
-  onPress,
+  ...pressProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = colors.surfaceRaised;
   return (
-    <Touchable
-      aria-label={label}
-      isRepeatable={isRepeatable}
-      disabled={disabled}
-      testID={testID}
-      onPress={onPress}
-      style={styles.centered}
-    >
+    <Touchable aria-label={label} {...pressProps} style={styles.centered}>
       <View style={[styles.centered, styles.circle, isFilled && { backgroundColor }]}>
         <Icon name={icon} size={isFilled ? 20 : 24} color={color} />
       </View>

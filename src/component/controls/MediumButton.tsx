@@ -8,17 +8,15 @@ import { Icon } from '../text/Icon';
 import { getCategoryColor } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
-interface MediumButtonProps {
+interface MediumButtonProps extends PressProps {
   /** The medium's role, such as "Top". */
   label: string;
   mediumName: string;
   category: MaterialCategory | null;
   /** Names the action at the end of the button, where it fits. */
   actionLabel?: string;
-  testID?: string;
-  onPress(): void;
 }
 
 /** Shows a medium and opens its picker. */
@@ -27,8 +25,7 @@ export function MediumButton({
   mediumName,
   category,
   actionLabel,
-  testID,
-  onPress,
+  ...pressProps
 }: MediumButtonProps): ReactElement {
   const styles = useStyles();
   const { isNarrow, isShort } = useWindowLayout();
@@ -39,8 +36,7 @@ export function MediumButton({
     <Touchable
       aria-label={actionLabel === undefined ? summary : `${actionLabel}. ${summary}`}
       accessibilityHint="Opens the list of materials"
-      testID={testID}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, isCompact && styles.compact]}
     >
       {!isCompact && <ColorDot color={getCategoryColor(category)} />}

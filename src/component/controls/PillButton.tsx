@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../text/Icon';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type PressProps } from './Touchable';
 
 type PillVariant = 'accent' | 'neutral' | 'selected' | 'link';
 
@@ -16,18 +16,13 @@ const VARIANTS: Record<PillVariant, { background?: ColorName; color: ColorName }
   link: { color: 'accentText' },
 };
 
-interface PillButtonProps {
+interface PillButtonProps extends PressProps {
   label: string;
   /** The accessible name, where `label` is abbreviated or needs its context. */
   spokenLabel?: string;
   variant?: PillVariant;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** See `Touchable`. */
-  isRepeatable?: boolean;
-  disabled?: boolean;
-  testID?: string;
-  onPress(): void;
 }
 
 /** A compact button: a header action, a picker's trigger, a filter chip or a text link. */
@@ -37,10 +32,7 @@ export function PillButton({
   variant = 'accent',
   icon,
   trailingIcon,
-  isRepeatable,
-  disabled,
-  testID,
-  onPress,
+  ...pressProps
 }: PillButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, color } = VARIANTS[variant];
@@ -48,10 +40,7 @@ export function PillButton({
     <Touchable
       aria-label={spokenLabel}
       aria-selected={variant === 'selected' || undefined}
-      isRepeatable={isRepeatable}
-      disabled={disabled}
-      testID={testID}
-      onPress={onPress}
+      {...pressProps}
       style={styles.target}
     >
       <View

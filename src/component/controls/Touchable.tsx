@@ -9,11 +9,17 @@ import {
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { guardPress } from './doubleTapGuard';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+/** The props that every button passes on to its `Touchable`. */
+export interface PressProps {
   /** For a control that is tapped several times in a row, such as + or Undo. A switch always is. */
   isRepeatable?: boolean;
-  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
+  testID?: string;
   onPress(): void;
+}
+
+interface TouchableProps extends PressProps, Omit<PressableProps, 'style' | keyof PressProps> {
+  style?: StyleProp<ViewStyle>;
 }
 
 /**

@@ -25,7 +25,7 @@ interface TypedNumberOptions {
   createUndo(): () => void;
 }
 
-export interface TypedNumber {
+interface TypedNumber {
   /** What the user typed, or null while the field shows the formatted value. */
   typedText: string | null;
   error: string | null;

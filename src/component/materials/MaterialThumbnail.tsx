@@ -11,17 +11,6 @@ const RAY_WIDTH = 2;
 const INCIDENCE_DEG = 60;
 const MEDIUM_OPACITY = 0.34;
 
-/** The part that a recycled row usually keeps. */
-const Backdrop = memo(function Backdrop({ category }: Pick<MediumTint, 'category'>): ReactElement {
-  const backgroundColor = applyOpacity(getCategoryColor(category), MEDIUM_OPACITY);
-  return (
-    <>
-      <View style={[styles.medium, { backgroundColor }]} />
-      <View style={[styles.ray, styles.incidentRay]} />
-    </>
-  );
-});
-
 /**
  * A ray that enters the medium from air. A search keystroke redraws every visible row, so this is
  * three plain views, which cost far less than the scene and the `Svg` of a `Thumbnail`.
@@ -30,10 +19,12 @@ export const MaterialThumbnail = memo(function MaterialThumbnail({
   category,
   refractiveIndex,
 }: MediumTint): ReactElement {
+  const backgroundColor = applyOpacity(getCategoryColor(category), MEDIUM_OPACITY);
   const refraction = refractRay(AIR_INDEX, refractiveIndex, INCIDENCE_DEG);
   return (
     <View style={styles.frame}>
-      <Backdrop category={category} />
+      <View style={[styles.medium, { backgroundColor }]} />
+      <View style={[styles.ray, styles.incidentRay]} />
       {refraction.kind === 'refracted' && (
         <View
           style={[styles.ray, { transform: [{ rotate: `${-refraction.refractionDeg}deg` }] }]}

@@ -15,30 +15,10 @@ interface StepListProps {
   resultColor?: ColorName;
 }
 
-interface StepHeadingProps extends Pick<Step, 'label'> {
+interface StepRowProps extends Step {
   stepNumber: number;
+  resultColor?: ColorName;
 }
-
-const StepHeading = memo(function StepHeading({
-  stepNumber,
-  label,
-}: StepHeadingProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessible aria-label={`Step ${stepNumber}: ${label}`} style={styles.heading}>
-      <View style={styles.badge}>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {stepNumber}
-        </AppText>
-      </View>
-      <AppText variant="caption" color="textMuted">
-        {label}
-      </AppText>
-    </View>
-  );
-});
-
-type StepRowProps = Step & StepHeadingProps & Pick<StepListProps, 'resultColor'>;
 
 const StepRow = memo(function StepRow({
   stepNumber,
@@ -50,7 +30,16 @@ const StepRow = memo(function StepRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.step}>
-      <StepHeading stepNumber={stepNumber} label={label} />
+      <View accessible aria-label={`Step ${stepNumber}: ${label}`} style={styles.heading}>
+        <View style={styles.badge}>
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {stepNumber}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textMuted">
+          {label}
+        </AppText>
+      </View>
       <View style={[styles.formula, { flexBasis: MIN_FORMULA_WIDTH * fontScale }]}>
         <Formula notation={notation} resultColor={resultColor} />
       </View>

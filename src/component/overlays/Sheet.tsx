@@ -12,19 +12,23 @@ import { MAX_BAR_FONT_SCALE, RADII, READABLE_WIDTH_STYLE, SPACING } from '../the
 import { SheetModal } from './SheetModal';
 import { useSheetQueue } from './SheetQueue';
 
-interface SheetProps {
+/** The props with which a parent opens and closes a sheet. */
+export interface VisibilityProps {
   isVisible: boolean;
+  /**
+   * Called for the close button, the backdrop, Android's back button and VoiceOver's escape, and
+   * when the sheet's screen loses the focus.
+   */
+  onClose(): void;
+}
+
+interface SheetProps extends VisibilityProps {
   /** A sheet without a title has no header, no close button and no padding. */
   title?: string;
   /** Fills the window's height. The children then scroll themselves, as a list does. */
   isFullHeight?: boolean;
   /** Stays visible under the scrolling children. */
   footer?: ReactNode;
-  /**
-   * Called for the close button, the backdrop, Android's back button and VoiceOver's escape, and
-   * when the sheet's screen loses the focus.
-   */
-  onClose(): void;
   /** Called when the sheet has finished closing. */
   onDismiss?(): void;
   /** Mounted while the sheet is open, so their state resets each time that it opens. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { NumberField } from '../../component/controls/NumberField';
-import { Sheet } from '../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
 import type { Reading } from '../../types/practical';
 import { analyzeReadings, listFittedMeasurements } from '../../utils/practical/analyzeReadings';
@@ -42,10 +42,7 @@ function AnswerForm({ readings, onSubmit }: AnswerFormProps): ReactElement {
   );
 }
 
-interface AnswerSheetProps extends AnswerFormProps {
-  isVisible: boolean;
-  onClose(): void;
-}
+type AnswerSheetProps = AnswerFormProps & VisibilityProps;
 
 export function AnswerSheet({
   isVisible,

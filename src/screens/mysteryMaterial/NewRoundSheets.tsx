@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ActionRow } from '../../component/controls/ActionRow';
-import { RowList } from '../../component/layout/RowList';
+import type { ActionRowProps } from '../../component/controls/ActionRow';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
-import { Sheet } from '../../component/overlays/Sheet';
+import { MenuSheet } from '../../component/overlays/MenuSheet';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { otherRoundResumed, selectMystery } from '../../store/inputs/mysterySlice';
 import type { Medium } from '../../types/material';
@@ -29,19 +28,27 @@ export function NewRoundSheets({
   const [pendingMedium, setPendingMedium] = useState<Medium | null>(null);
   const requestRound = hasUnansweredReadings(round) ? setPendingMedium : onStart;
 
-  function requestRandomRound(): void {
-    onCloseMenu();
-    requestRound(pickRandomMedium());
-  }
-
-  function openPicker(): void {
-    onCloseMenu();
-    setIsPickerOpen(true);
-  }
-
-  function resumeOtherRound(): void {
-    onCloseMenu();
-    dispatch(otherRoundResumed());
+  const menuItems: ActionRowProps[] = [
+    {
+      icon: 'dice-5-outline',
+      label: 'Random material',
+      description: 'The app hides a clear liquid or solid',
+      onPress: () => requestRound(pickRandomMedium()),
+    },
+    {
+      icon: 'school-outline',
+      label: 'Choose a material',
+      description: 'For teachers: pick any, then hand over',
+      onPress: () => setIsPickerOpen(true),
+    },
+  ];
+  if (otherRounds.length > 0) {
+    menuItems.push({
+      icon: 'history',
+      label: 'Continue your other round',
+      description: 'The readings of both are kept',
+      onPress: () => dispatch(otherRoundResumed()),
+    });
   }
 
   function startPendingRound(): void {
@@ -53,30 +60,7 @@ export function NewRoundSheets({
 
   return (
     <>
-      <Sheet isVisible={isMenuOpen} title="New round" onClose={onCloseMenu}>
-        <RowList>
-          <ActionRow
-            icon="dice-5-outline"
-            label="Random material"
-            description="The app hides a clear liquid or solid"
-            onPress={requestRandomRound}
-          />
-          <ActionRow
-            icon="school-outline"
-            label="Choose a material"
-            description="For teachers: pick any, then hand over"
-            onPress={openPicker}
-          />
-          {otherRounds.length > 0 && (
-            <ActionRow
-              icon="history"
-              label="Continue your other round"
-              description="The readings of both are kept"
-              onPress={resumeOtherRound}
-            />
-          )}
-        </RowList>
-      </Sheet>
+      <MenuSheet isVisible={isMenuOpen} title="New round" items={menuItems} onClose={onCloseMenu} />
       {/* No material is marked as selected, because that would reveal the hidden one. */}
       <MaterialPickerSheet
         isVisible={isPickerOpen}

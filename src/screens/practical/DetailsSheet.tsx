@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { Button } from '../../component/controls/Button';
 import { MediumButton } from '../../component/controls/MediumButton';
 import { TextField } from '../../component/controls/TextField';
-import { Sheet } from '../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import type { MeasurementMethod, Practical } from '../../types/practical';
 import { nameSchema } from '../../utils/forms/fieldSchemas';
 import { getMediumLabel } from '../../utils/materials/media';
@@ -52,11 +52,9 @@ function NameField({
   );
 }
 
-interface DetailsSheetProps {
-  isVisible: boolean;
+interface DetailsSheetProps extends VisibilityProps {
   practical: Practical;
   onChange(changes: Partial<Practical>): void;
-  onClose(): void;
 }
 
 export function DetailsSheet({

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../component/controls/Button';
 import { TextField } from '../../component/controls/TextField';
-import { Sheet } from '../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
 import type { MeasurementMethod, Reading } from '../../types/practical';
 import type { AngleColumns } from '../../utils/practical/paste/detectColumns';
@@ -11,13 +11,11 @@ import { formatCount } from '../../utils/text/text';
 import { ColumnChoices } from './ColumnChoices';
 import { PastePreview } from './PastePreview';
 
-interface PasteSheetProps {
-  isVisible: boolean;
+interface PasteSheetProps extends VisibilityProps {
   method: MeasurementMethod;
   /** How many more readings the table can hold. */
   availableCount: number;
   onAdd(readings: Reading[]): void;
-  onClose(): void;
 }
 
 /** Reads a pasted table and previews it. Closing the sheet keeps the text. */

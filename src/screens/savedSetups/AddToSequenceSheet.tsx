@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Sheet } from '../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { stepsAdded } from '../../store/records/sequencesSlice';
 import type { Sequence, Setup } from '../../types/records';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
@@ -8,11 +8,9 @@ import { useStoreChange } from '../shared/useStoreChange';
 import { SequenceList } from './SequenceList';
 import { SequenceRow } from './SequenceRow';
 
-interface AddToSequenceSheetProps {
-  isVisible: boolean;
+interface AddToSequenceSheetProps extends VisibilityProps {
   setup: Setup;
   onCreate(): void;
-  onClose(): void;
 }
 
 export function AddToSequenceSheet({

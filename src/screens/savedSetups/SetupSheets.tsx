@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActionRow } from '../../component/controls/ActionRow';
+import type { ActionRowProps } from '../../component/controls/ActionRow';
 import { Button } from '../../component/controls/Button';
-import { RowList } from '../../component/layout/RowList';
-import { Sheet } from '../../component/overlays/Sheet';
+import { MenuSheet } from '../../component/overlays/MenuSheet';
 import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
 import { hideSetupAnswers } from '../../utils/records/setupState';
@@ -38,13 +37,30 @@ export function SetupSheets({
   // Answers that are hidden now are hidden in the link too, however the set-up was saved.
   const sharedSetup = hideSetupAnswers(setup, simulation.inputs.values.answerMode);
 
+  const menuItems: ActionRowProps[] = [
+    { icon: 'play-circle-outline', label: 'Load', onPress: () => onLoad(setup) },
+    {
+      icon: 'export-variant',
+      label: 'Share',
+      testID: 'setup-share',
+      onPress: () => onChangeSheet('share'),
+    },
+    {
+      icon: 'playlist-plus',
+      label: 'Add to a sequence',
+      onPress: () => onChangeSheet('addToSequence'),
+    },
+    { icon: 'pencil-outline', label: 'Rename', onPress: () => onChangeSheet('rename') },
+    {
+      icon: 'trash-can-outline',
+      label: 'Delete',
+      isDestructive: true,
+      onPress: () => onChangeSheet('delete'),
+    },
+  ];
+
   function closeSheet(): void {
     onChangeSheet(null);
-  }
-
-  function loadSetup(): void {
-    closeSheet();
-    onLoad(setup);
   }
 
   function openPaperView(): void {
@@ -54,29 +70,12 @@ export function SetupSheets({
 
   return (
     <>
-      <Sheet isVisible={openSheet === 'menu'} title={setup.name} onClose={closeSheet}>
-        <RowList>
-          <ActionRow icon="play-circle-outline" label="Load" onPress={loadSetup} />
-          <ActionRow
-            icon="export-variant"
-            label="Share"
-            testID="setup-share"
-            onPress={() => onChangeSheet('share')}
-          />
-          <ActionRow
-            icon="playlist-plus"
-            label="Add to a sequence"
-            onPress={() => onChangeSheet('addToSequence')}
-          />
-          <ActionRow icon="pencil-outline" label="Rename" onPress={() => onChangeSheet('rename')} />
-          <ActionRow
-            icon="trash-can-outline"
-            label="Delete"
-            isDestructive
-            onPress={() => onChangeSheet('delete')}
-          />
-        </RowList>
-      </Sheet>
+      <MenuSheet
+        isVisible={openSheet === 'menu'}
+        title={setup.name}
+        items={menuItems}
+        onClose={closeSheet}
+      />
       <ShareSheet
         isVisible={openSheet === 'share'}
         name={setup.name}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../component/controls/Button';
-import { Sheet } from '../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { ErrorText } from '../../component/text/ErrorText';
 import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
@@ -16,10 +16,8 @@ import { SetupList } from '../shared/setupList/SetupList';
 import { useStoreChange } from '../shared/useStoreChange';
 import { SetupOption } from './SetupOption';
 
-interface AddStepsSheetProps {
-  isVisible: boolean;
+interface AddStepsSheetProps extends VisibilityProps {
   sequence: Sequence;
-  onClose(): void;
 }
 
 /** Appends set-ups to `sequence` in the order in which they are selected. */

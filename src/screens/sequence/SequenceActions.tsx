@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ActionRow } from '../../component/controls/ActionRow';
+import type { ActionRowProps } from '../../component/controls/ActionRow';
 import { IconButton } from '../../component/controls/IconButton';
-import { RowList } from '../../component/layout/RowList';
-import { Sheet } from '../../component/overlays/Sheet';
+import { MenuSheet } from '../../component/overlays/MenuSheet';
 import { useAppSelector } from '../../store/hooks';
 import { selectAnswerMode } from '../../store/inputs/simulationsSlice';
 import { sequenceDeleted, sequenceSaved } from '../../store/records/sequencesSlice';
@@ -19,6 +18,16 @@ export function SequenceActions({ sequence }: { sequence: Sequence }): ReactElem
   const navigation = useAppNavigation();
   const answerMode = useAppSelector(selectAnswerMode);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
+
+  const menuItems: ActionRowProps[] = [
+    { icon: 'pencil-outline', label: 'Rename', onPress: () => setOpenSheet('rename') },
+    {
+      icon: 'trash-can-outline',
+      label: 'Delete',
+      isDestructive: true,
+      onPress: () => setOpenSheet('delete'),
+    },
+  ];
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -37,17 +46,12 @@ export function SequenceActions({ sequence }: { sequence: Sequence }): ReactElem
         label="Sequence options"
         onPress={() => setOpenSheet('menu')}
       />
-      <Sheet isVisible={openSheet === 'menu'} title={sequence.name} onClose={closeSheet}>
-        <RowList>
-          <ActionRow icon="pencil-outline" label="Rename" onPress={() => setOpenSheet('rename')} />
-          <ActionRow
-            icon="trash-can-outline"
-            label="Delete"
-            isDestructive
-            onPress={() => setOpenSheet('delete')}
-          />
-        </RowList>
-      </Sheet>
+      <MenuSheet
+        isVisible={openSheet === 'menu'}
+        title={sequence.name}
+        items={menuItems}
+        onClose={closeSheet}
+      />
       <NameSheet
         isVisible={openSheet === 'rename'}
         title="Rename sequence"

@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 import { TextField } from '../../component/controls/TextField';
+import type { VisibilityProps } from '../../component/overlays/Sheet';
 import { CharacterCounter } from '../../component/text/CharacterCounter';
 import { stepEdited } from '../../store/records/sequencesSlice';
 import type { SequenceStep } from '../../types/records';
@@ -19,11 +20,9 @@ const validationSchema = object({
   ),
 });
 
-interface StepEditSheetProps {
-  isVisible: boolean;
+interface StepEditSheetProps extends VisibilityProps {
   sequenceId: string;
   step: SequenceStep;
-  onClose(): void;
 }
 
 export function StepEditSheet({

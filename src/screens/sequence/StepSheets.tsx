@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActionRow } from '../../component/controls/ActionRow';
-import { RowList } from '../../component/layout/RowList';
-import { Sheet } from '../../component/overlays/Sheet';
+import type { ActionRowProps } from '../../component/controls/ActionRow';
+import { MenuSheet } from '../../component/overlays/MenuSheet';
 import { stepRemoved } from '../../store/records/sequencesSlice';
 import type { SequenceStep } from '../../types/records';
 import { getDefinition } from '../../utils/simulations/registry/simulations';
@@ -32,43 +31,34 @@ export function StepSheets({
   const openSimulation = useOpenSimulation();
   const restoreSetup = useRestoreSetup();
 
+  const menuItems: ActionRowProps[] = [
+    { icon: 'pencil-outline', label: 'Caption and answers', onPress: () => onChangeSheet('edit') },
+    { icon: 'play-circle-outline', label: 'Present from here', onPress: onPresent },
+    {
+      icon: 'open-in-app',
+      label: `Open in the ${getDefinition(step.setup.experimentId).screenName}`,
+      onPress: () => openSimulation(restoreSetup(step.setup)),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: 'Remove',
+      isDestructive: true,
+      onPress: () => onChangeSheet('remove'),
+    },
+  ];
+
   function closeSheet(): void {
     onChangeSheet(null);
   }
 
-  function presentStep(): void {
-    closeSheet();
-    onPresent();
-  }
-
-  function loadStep(): void {
-    closeSheet();
-    openSimulation(restoreSetup(step.setup));
-  }
-
   return (
     <>
-      <Sheet isVisible={openSheet === 'menu'} title={step.name} onClose={closeSheet}>
-        <RowList>
-          <ActionRow
-            icon="pencil-outline"
-            label="Caption and answers"
-            onPress={() => onChangeSheet('edit')}
-          />
-          <ActionRow icon="play-circle-outline" label="Present from here" onPress={presentStep} />
-          <ActionRow
-            icon="open-in-app"
-            label={`Open in the ${getDefinition(step.setup.experimentId).screenName}`}
-            onPress={loadStep}
-          />
-          <ActionRow
-            icon="trash-can-outline"
-            label="Remove"
-            isDestructive
-            onPress={() => onChangeSheet('remove')}
-          />
-        </RowList>
-      </Sheet>
+      <MenuSheet
+        isVisible={openSheet === 'menu'}
+        title={step.name}
+        items={menuItems}
+        onClose={closeSheet}
+      />
       <StepEditSheet
         isVisible={openSheet === 'edit'}
         sequenceId={sequenceId}

@@ -3,10 +3,9 @@ import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectFailedCollectionName,
-  selectStorageProblems,
+  selectFailureMessage,
   writeFailureShown,
 } from '../../store/persistence/storageStatusSlice';
-import { describeWriteFailure } from '../../utils/records/storageProblems';
 
 /** Shows a toast whenever a change is not stored. */
 export function WriteFailureToast(): null {
@@ -14,7 +13,7 @@ export function WriteFailureToast(): null {
   const showToast = useToast();
   const message = useAppSelector(state => {
     const name = selectFailedCollectionName(state);
-    return name && describeWriteFailure('save', selectStorageProblems(state)[name]);
+    return name && selectFailureMessage(state, 'save', name);
   });
   useEffect(() => {
     if (message !== null) {

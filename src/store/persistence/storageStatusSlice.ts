@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CollectionName, StorageProblem, StorageProblems } from '../../types/records';
-import { isUnloaded } from '../../utils/records/storageProblems';
+import { describeWriteFailure, isUnloaded } from '../../utils/records/storageProblems';
 
 interface StorageStatus {
   isHydrated: boolean;
@@ -62,6 +62,8 @@ export const storageStatusSlice = createSlice({
   selectors: {
     selectIsHydrated: state => state.isHydrated,
     selectStorageProblems: state => state.problems,
+    selectFailureMessage: (state, operation: 'save' | 'delete', name: CollectionName) =>
+      describeWriteFailure(operation, state.problems[name]),
     selectHasUnloadedData: state => Object.values(state.problems).some(isUnloaded),
     selectIsCollectionUnloaded: (state, name: CollectionName) => isUnloaded(state.problems[name]),
     selectUnsavedIds: (state, name: CollectionName) => state.unsavedIds[name] ?? NO_IDS,
@@ -83,6 +85,7 @@ export const {
 export const {
   selectIsHydrated,
   selectStorageProblems,
+  selectFailureMessage,
   selectHasUnloadedData,
   selectIsCollectionUnloaded,
   selectUnsavedIds,

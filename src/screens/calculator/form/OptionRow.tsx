@@ -1,19 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../../../component/controls/Touchable';
+import { Touchable, type PressProps } from '../../../component/controls/Touchable';
 import { AppText } from '../../../component/text/AppText';
 import { Icon } from '../../../component/text/Icon';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACING } from '../../../component/theme/tokens';
 
-interface OptionRowProps {
+interface OptionRowProps extends PressProps {
   label: string;
   description?: string;
   isSelected: boolean;
   /** Shows `children` under the text instead of at the end of the row. */
   isStacked?: boolean;
-  testID?: string;
-  onPress(): void;
   children?: ReactNode;
 }
 
@@ -23,9 +21,8 @@ export function OptionRow({
   description,
   isSelected,
   isStacked = false,
-  testID,
-  onPress,
   children,
+  ...pressProps
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const accessory = <View aria-hidden>{children}</View>;
@@ -35,8 +32,7 @@ export function OptionRow({
       aria-label={label}
       aria-checked={isSelected}
       accessibilityHint={description}
-      testID={testID}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Icon

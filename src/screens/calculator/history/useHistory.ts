@@ -4,7 +4,7 @@ import { announceMessage } from '../../../component/hooks/useAnnouncement';
 import { useToast } from '../../../component/overlays/ToastProvider';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { commitChange } from '../../../store/persistence/persistenceThunks';
-import { selectStorageProblems } from '../../../store/persistence/storageStatusSlice';
+import { selectFailureMessage } from '../../../store/persistence/storageStatusSlice';
 import {
   calculationDeleted,
   calculationRestored,
@@ -13,7 +13,6 @@ import {
   type HistoryEntry,
 } from '../../../store/records/calculationsSlice';
 import type { Calculation } from '../../../types/records';
-import { describeWriteFailure } from '../../../utils/records/storageProblems';
 import { useStoreChange } from '../../shared/useStoreChange';
 
 interface History {
@@ -44,8 +43,7 @@ export function useHistory(): History {
   const deleteCalculation = useLatestCallback(async (calculation: Calculation) => {
     const entry = { calculation, index: calculations.indexOf(calculation) };
     if (!(await store.dispatch(commitChange(calculationDeleted(calculation.id))))) {
-      const problem = selectStorageProblems(store.getState()).calculations;
-      showToast(describeWriteFailure('delete', problem), 'top');
+      showToast(selectFailureMessage(store.getState(), 'delete', 'calculations'), 'top');
       return;
     }
     // A toast could cover the Undo button, whose row already confirms the deletion.

@@ -7,20 +7,14 @@ import { createThemedStyles } from '../../../component/theme/createThemedStyles'
 import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../../component/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCommonMaterials } from '../../../store/materialSelectors';
-import type { Material } from '../../../types/material';
-
-interface CommonMaterialsProps {
-  selectedMaterialId?: string | null;
-  getUnavailableReason?(material: Material): string | null;
-  onSelect(material: Material): void;
-}
+import type { MaterialSelection } from './MaterialRow';
 
 /** One tile for each of the media that most exercises use. */
 export function CommonMaterials({
   selectedMaterialId,
   getUnavailableReason,
   onSelect,
-}: CommonMaterialsProps): ReactElement {
+}: MaterialSelection): ReactElement {
   const styles = useStyles();
   const materials = useAppSelector(selectCommonMaterials);
   return (

@@ -1,31 +1,27 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
 import { READABLE_WIDTH_STYLE } from '../../../component/theme/tokens';
 import type { Material } from '../../../types/material';
 import { formatCount } from '../../../utils/text/text';
+import type { MaterialSelection } from './MaterialRow';
 import { SearchResults } from './SearchResults';
 import { SearchToolbar } from './SearchToolbar';
-import type { MaterialSearch } from './useMaterialSearch';
+import { useMaterialSearch, type MaterialSearch } from './useMaterialSearch';
 
-interface MaterialListProps {
-  search: MaterialSearch;
-  /** Memoize it: every row re-renders when its identity changes. */
-  renderRow: ListRenderItem<Material>;
-  /** Shown above the rows, and scrolls with them. */
-  header?: ReactNode;
+interface MaterialListProps extends MaterialSelection {
+  mode: 'browse' | 'pick';
+  /** The header scrolls with the rows. */
+  renderHeader(search: MaterialSearch): ReactNode;
   onAddMaterial?(): void;
 }
 
 /** The searchable list of the Materials tab and of the picker. */
-export function MaterialList({
-  search,
-  renderRow,
-  header,
-  onAddMaterial,
-}: MaterialListProps): ReactElement {
-  const { text, category, sortOrder, hasText, results } = search;
+export function MaterialList({ renderHeader, ...listProps }: MaterialListProps): ReactElement {
+  const search = useMaterialSearch();
+  const { typedText, text, changeText, ...resultProps } = search;
+  const { category, sortOrder, hasText, results } = search;
   const listRef = useRef<FlashListRef<Material>>(null);
   useAnnouncement(hasText ? `${formatCount(results.length, 'material')} found` : null);
   useLayoutEffect(() => {
@@ -35,23 +31,16 @@ export function MaterialList({
   return (
     <View style={styles.container}>
       <SearchToolbar
-        text={search.typedText}
+        text={typedText}
         category={category}
-        onChangeText={search.changeText}
+        onChangeText={changeText}
         onChangeCategory={search.changeCategory}
       />
       <SearchResults
-        results={results}
-        category={category}
-        sortOrder={sortOrder}
-        hasText={hasText}
+        {...listProps}
+        {...resultProps}
         listRef={listRef}
-        renderRow={renderRow}
-        header={header}
-        onCycleSortOrder={search.cycleSortOrder}
-        onChangeCategory={search.changeCategory}
-        onClearSearch={search.clearSearch}
-        onAddMaterial={onAddMaterial}
+        header={renderHeader(search)}
       />
     </View>
   );

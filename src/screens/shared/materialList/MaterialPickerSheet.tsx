@@ -1,92 +1,61 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
-import { Sheet } from '../../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../../component/overlays/Sheet';
 import type { Material, Medium } from '../../../types/material';
 import { createIndexMedium, createMaterialMedium } from '../../../utils/materials/media';
 import { CommonMaterials } from './CommonMaterials';
 import { IndexEntry } from './IndexEntry';
 import { IndexShortcut } from './IndexShortcut';
 import { MaterialList } from './MaterialList';
-import { MaterialRow } from './MaterialRow';
-import { useMaterialSearch } from './useMaterialSearch';
+import type { MaterialSelection } from './MaterialRow';
+import type { MaterialSearch } from './useMaterialSearch';
 
-interface MaterialPickerProps {
-  selectedMaterialId?: string | null;
+export interface MaterialPickerSheetProps
+  extends VisibilityProps, Omit<MaterialSelection, 'onSelect'> {
+  title: string;
   /** Offers "Enter an index". */
   allowsEnteredIndex?: boolean;
-  /** Returns why `material` cannot be picked here, or null when it can. */
-  getUnavailableReason?(material: Material): string | null;
+  /** `onClose` is called after it. */
   onPick(medium: Medium): void;
-}
-
-function MaterialPicker({
-  selectedMaterialId,
-  allowsEnteredIndex = false,
-  getUnavailableReason,
-  onPick,
-  onOpenIndexEntry,
-}: MaterialPickerProps & { onOpenIndexEntry(): void }): ReactElement {
-  const search = useMaterialSearch();
-  const { hasLargeText } = useWindowLayout();
-  const pickMaterial = useLatestCallback((material: Material) =>
-    onPick(createMaterialMedium(material)),
-  );
-  const renderRow = useCallback<ListRenderItem<Material>>(
-    ({ item }) => (
-      <MaterialRow
-        material={item}
-        mode="pick"
-        isSelected={item.id === selectedMaterialId}
-        unavailableReason={getUnavailableReason?.(item) ?? null}
-        hasLargeText={hasLargeText}
-        onSelect={pickMaterial}
-      />
-    ),
-    [selectedMaterialId, getUnavailableReason, hasLargeText, pickMaterial],
-  );
-
-  const shortcuts = (
-    <>
-      {!search.hasText && search.category === null && (
-        <CommonMaterials
-          selectedMaterialId={selectedMaterialId}
-          getUnavailableReason={getUnavailableReason}
-          onSelect={pickMaterial}
-        />
-      )}
-      {allowsEnteredIndex && (
-        <IndexShortcut
-          search={search}
-          onOpenEntry={onOpenIndexEntry}
-          onSelect={refractiveIndex => onPick(createIndexMedium(refractiveIndex))}
-        />
-      )}
-    </>
-  );
-  return <MaterialList search={search} renderRow={renderRow} header={shortcuts} />;
-}
-
-export interface MaterialPickerSheetProps extends MaterialPickerProps {
-  isVisible: boolean;
-  title: string;
-  /** Also called after `onPick`. */
-  onClose(): void;
 }
 
 export function MaterialPickerSheet({
   isVisible,
   title,
+  allowsEnteredIndex = false,
   onPick,
   onClose,
-  ...pickerProps
+  ...selection
 }: MaterialPickerSheetProps): ReactElement {
   const [isEnteringIndex, setIsEnteringIndex] = useState(false);
+  const pickMaterial = useLatestCallback((material: Material) =>
+    pickMedium(createMaterialMedium(material)),
+  );
 
-  function handlePick(medium: Medium): void {
+  function pickMedium(medium: Medium): void {
     onPick(medium);
     onClose();
+  }
+
+  function pickIndex(refractiveIndex: number): void {
+    pickMedium(createIndexMedium(refractiveIndex));
+  }
+
+  function renderShortcuts(search: MaterialSearch): ReactElement {
+    return (
+      <>
+        {!search.hasText && search.category === null && (
+          <CommonMaterials {...selection} onSelect={pickMaterial} />
+        )}
+        {allowsEnteredIndex && (
+          <IndexShortcut
+            search={search}
+            onOpenEntry={() => setIsEnteringIndex(true)}
+            onSelect={pickIndex}
+          />
+        )}
+      </>
+    );
   }
 
   return (
@@ -98,15 +67,13 @@ export function MaterialPickerSheet({
       onDismiss={() => setIsEnteringIndex(false)}
     >
       {isEnteringIndex ? (
-        <IndexEntry
-          onSubmit={refractiveIndex => handlePick(createIndexMedium(refractiveIndex))}
-          onCancel={() => setIsEnteringIndex(false)}
-        />
+        <IndexEntry onSubmit={pickIndex} onCancel={() => setIsEnteringIndex(false)} />
       ) : (
-        <MaterialPicker
-          {...pickerProps}
-          onPick={handlePick}
-          onOpenIndexEntry={() => setIsEnteringIndex(true)}
+        <MaterialList
+          {...selection}
+          mode="pick"
+          renderHeader={renderShortcuts}
+          onSelect={pickMaterial}
         />
       )}
     </Sheet>

@@ -12,6 +12,14 @@ import { hasInfraredIndex } from '../../../utils/materials/materialGroups';
 import { formatIndex } from '../../../utils/text/formatting';
 import { NotSavedMark, useNotSavedSuffix } from '../storage/NotSavedMark';
 
+/** What a list of materials does with its rows. */
+export interface MaterialSelection {
+  selectedMaterialId?: string | null;
+  /** Returns why `material` cannot be picked here, or null when it can. */
+  getUnavailableReason?(material: Material): string | null;
+  onSelect(material: Material): void;
+}
+
 interface MaterialRowProps {
   material: Material;
   /** In `browse` mode a row opens the material, and in `pick` mode it selects the material. */

@@ -1,32 +1,24 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { AppList } from '../../../component/layout/AppList';
 import { SPACING } from '../../../component/theme/tokens';
-import type { Material, MaterialCategory } from '../../../types/material';
+import type { Material } from '../../../types/material';
 import { EmptyMaterialList } from './EmptyMaterialList';
+import { MaterialRow, type MaterialSelection } from './MaterialRow';
 import { SortBar } from './SortBar';
 import type { MaterialSearch } from './useMaterialSearch';
 
 /** A keystroke also redraws the rows beyond the screen, so their number is kept small. */
 const DRAW_DISTANCE = 100;
 
-function getMaterialId(material: Material): string {
-  return material.id;
-}
-
-interface SearchResultsProps extends Pick<
-  MaterialSearch,
-  'results' | 'category' | 'sortOrder' | 'hasText'
-> {
+interface SearchResultsProps
+  extends MaterialSelection, Omit<MaterialSearch, 'typedText' | 'text' | 'changeText'> {
   listRef: Ref<FlashListRef<Material>>;
-  renderRow: ListRenderItem<Material>;
-  header?: ReactNode;
-  onCycleSortOrder(): void;
-  onChangeCategory(category: MaterialCategory | null): void;
-  onClearSearch(): void;
+  mode: 'browse' | 'pick';
+  header: ReactNode;
   onAddMaterial?(): void;
 }
 
@@ -36,38 +28,55 @@ export const SearchResults = memo(function SearchResults({
   category,
   sortOrder,
   hasText,
+  cycleSortOrder,
+  changeCategory,
+  clearSearch,
   listRef,
-  renderRow,
+  mode,
   header,
-  onCycleSortOrder,
-  onChangeCategory,
-  onClearSearch,
+  selectedMaterialId,
+  getUnavailableReason,
+  onSelect,
   onAddMaterial,
 }: SearchResultsProps): ReactElement {
-  const { isShort } = useWindowLayout();
+  const { isShort, hasLargeText } = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   // In landscape the keyboard leaves space for about one row, which the best match needs.
   const hasSortBar = results.length > 0 && !(isShort && isKeyboardVisible);
+  const renderRow = useCallback<ListRenderItem<Material>>(
+    ({ item }) => (
+      <MaterialRow
+        material={item}
+        mode={mode}
+        isSelected={item.id === selectedMaterialId}
+        unavailableReason={getUnavailableReason?.(item) ?? null}
+        hasLargeText={hasLargeText}
+        onSelect={onSelect}
+      />
+    ),
+    [mode, selectedMaterialId, getUnavailableReason, hasLargeText, onSelect],
+  );
+
   return (
     <AppList
       ref={listRef}
       data={results}
       renderItem={renderRow}
-      keyExtractor={getMaterialId}
+      keyExtractor={material => material.id}
       drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
           {header}
-          {hasSortBar && <SortBar sortOrder={sortOrder} onCycle={onCycleSortOrder} />}
+          {hasSortBar && <SortBar sortOrder={sortOrder} onCycle={cycleSortOrder} />}
         </>
       }
       ListEmptyComponent={
         <EmptyMaterialList
           category={category}
           hasText={hasText}
-          onClearCategory={() => onChangeCategory(null)}
-          onClearSearch={onClearSearch}
+          onClearCategory={() => changeCategory(null)}
+          onClearSearch={clearSearch}
           onAddMaterial={onAddMaterial}
         />
       }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Sheet } from '../../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../../component/overlays/Sheet';
 import { Notice } from '../../../component/text/Notice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCustomMaterials } from '../../../store/records/customMaterialsSlice';
@@ -18,10 +18,7 @@ export interface ShareContentProps {
   children?: ReactNode;
 }
 
-interface ShareSheetProps extends ShareContentProps {
-  isVisible: boolean;
-  onClose(): void;
-}
+type ShareSheetProps = ShareContentProps & VisibilityProps;
 
 function ShareContent({ name, records, children }: ShareContentProps): ReactElement {
   const customMaterials = useAppSelector(selectCustomMaterials);

@@ -1,15 +1,14 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../../component/overlays/ConfirmSheet';
+import type { VisibilityProps } from '../../../component/overlays/Sheet';
 import { useToast } from '../../../component/overlays/ToastProvider';
 import { useAppStore } from '../../../store/hooks';
 import { getCollectionName } from '../../../store/persistence/collectionActions';
 import { commitChange } from '../../../store/persistence/persistenceThunks';
-import { selectStorageProblems } from '../../../store/persistence/storageStatusSlice';
-import { describeWriteFailure } from '../../../utils/records/storageProblems';
+import { selectFailureMessage } from '../../../store/persistence/storageStatusSlice';
 
-interface DeleteSheetProps {
-  isVisible: boolean;
+interface DeleteSheetProps extends VisibilityProps {
   title: string;
   message: string;
   confirmLabel?: string;
@@ -17,7 +16,6 @@ interface DeleteSheetProps {
   action: UnknownAction;
   successMessage: string;
   onDeleted?(): void;
-  onClose(): void;
 }
 
 /** Asks, then deletes a record from storage and from memory. A failure changes nothing. */
@@ -45,8 +43,7 @@ export function DeleteSheet({
       onClose();
       onDeleted?.();
     } else {
-      const problems = selectStorageProblems(store.getState());
-      setError(describeWriteFailure('delete', problems[getCollectionName(action)]));
+      setError(selectFailureMessage(store.getState(), 'delete', getCollectionName(action)));
     }
   }
 

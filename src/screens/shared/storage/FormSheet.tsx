@@ -1,32 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../../component/controls/Button';
 import { Columns } from '../../../component/layout/Columns';
-import { Sheet } from '../../../component/overlays/Sheet';
+import { Sheet, type VisibilityProps } from '../../../component/overlays/Sheet';
 import { ErrorText } from '../../../component/text/ErrorText';
 import type { FormSave } from './useFormSave';
 
-interface FormSheetProps {
-  isVisible: boolean;
+interface FormSheetProps extends VisibilityProps {
   title: string;
   formSave: FormSave;
   onSubmit(): void;
   /** Returns the fields to their initial values. */
   onReset(): void;
-  onClose(): void;
   onDismiss?(): void;
   children: ReactNode;
 }
 
 /** A form in a sheet. Cancel discards the text and a failed save; other ways of closing keep both. */
 export function FormSheet({
-  isVisible,
-  title,
   formSave,
   onSubmit,
   onReset,
   onClose,
-  onDismiss,
   children,
+  ...sheetProps
 }: FormSheetProps): ReactElement {
   function closeSheet(): void {
     formSave.keepChanges();
@@ -40,7 +36,7 @@ export function FormSheet({
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={closeSheet} onDismiss={onDismiss}>
+    <Sheet {...sheetProps} onClose={closeSheet}>
       {children}
       {formSave.error !== undefined && <ErrorText message={formSave.error} />}
       <Columns>

@@ -4,11 +4,10 @@ import { useToast } from '../../../component/overlays/ToastProvider';
 import { useAppStore } from '../../../store/hooks';
 import { getCollectionName } from '../../../store/persistence/collectionActions';
 import { revertRecord, storeChange } from '../../../store/persistence/persistenceThunks';
-import { selectStorageProblems } from '../../../store/persistence/storageStatusSlice';
+import { selectFailureMessage } from '../../../store/persistence/storageStatusSlice';
 import type { RecordRevision } from '../../../store/records/listActions';
 import type { ListName, ListRecord, StoredData } from '../../../types/records';
 import { getRecordId } from '../../../utils/records/collections';
-import { describeWriteFailure } from '../../../utils/records/storageProblems';
 
 /** An action of a list collection that adds or changes the record `id`. */
 export type SaveAction = PayloadAction<{ id: string }>;
@@ -54,7 +53,7 @@ export function useFormSave(): FormSave {
       originalRef.current = null;
       showToast(successMessage);
     } else {
-      setError(describeWriteFailure('save', selectStorageProblems(store.getState())[name]));
+      setError(selectFailureMessage(store.getState(), 'save', name));
     }
     return isStored;
   }

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ActionRow, type ActionRowProps } from '../controls/ActionRow';
+import { RowList } from '../layout/RowList';
+import { Sheet, type VisibilityProps } from './Sheet';
+
+interface MenuSheetProps extends VisibilityProps {
+  title: string;
+  items: readonly ActionRowProps[];
+}
+
+/** A list of actions, each of which closes the sheet before it runs. */
+export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
+  function selectItem({ onPress }: ActionRowProps): void {
+    sheetProps.onClose();
+    onPress();
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <RowList>
+        {items.map(item => (
+          <ActionRow key={item.label} {...item} onPress={() => selectItem(item)} />
+        ))}
+      </RowList>
+    </Sheet>
+  );
+}
