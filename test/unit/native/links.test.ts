@@ -48,7 +48,8 @@ test('iOS registers the scheme', () => {
 
 test.each([
   ['cold', /launchOptions: connectionOptions\.urlContexts\.first\.map/],
-  ['warm', /openURLContexts [^}]*RCTLinkingManager\.application\(/],
+  ['warm', /openLinks\(urlContexts\)[^]*RCTLinkingManager\.application\(/],
+  ['reconnected', /openLinks\(connectionOptions\.urlContexts\)/],
 ])('the iOS scene passes the link of a %s start to React Native', (_description, pattern) => {
   expect(readCode(SCENE_DELEGATE_PATH)).toMatch(pattern);
 });

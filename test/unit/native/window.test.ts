@@ -13,7 +13,7 @@ describe('Android window', () => {
     expect(readManifestAttribute('activity', 'android:screenOrientation')).toBeNull();
   });
 
-  test.each(['orientation', 'screenSize', 'uiMode'])(
+  test.each(['navigation', 'orientation', 'screenSize', 'uiMode'])(
     'is not recreated when %s changes',
     changeName => {
       const handledChanges = readManifestAttribute('activity', 'android:configChanges')?.split('|');
