@@ -146,6 +146,8 @@ export interface SceneLabel extends SceneElement {
   isOptional?: boolean;
 }
 
+export type LabelContent = Omit<SceneLabel, 'anchors'>;
+
 /** A panel that covers part of the canvas. The coordinates of `scene` start at its corner. */
 export interface SceneInset extends SceneElement {
   frame: Rectangle;

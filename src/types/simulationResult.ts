@@ -61,12 +61,15 @@ export interface SimulationTable {
   rows: { name: string; detail: string; dotColor: string; cells: string[]; outcome?: string }[];
 }
 
-export interface DrawingOptions {
+export interface CanvasOptions {
   viewport: Viewport;
-  /** The number of decimals of the angle labels. */
-  precision: number;
   /** False for a figure or a thumbnail, whose light starts at the edge of the canvas. */
   hasHandle: boolean;
+}
+
+export interface DrawingOptions extends CanvasOptions {
+  /** The number of decimals of the angle labels. */
+  precision: number;
 }
 
 /** Every view of one trace, without the answers that the inputs hide. */

@@ -2,7 +2,7 @@ import type { Choices } from './calculator';
 import type { Step } from './formula';
 import type { SceneDrawing } from './lessonFigure';
 import type { Medium } from './material';
-import type { LabelVariant, SceneTone } from './scene';
+import type { LabelContent } from './scene';
 
 export interface SolutionNotice {
   tone: 'info' | 'warning' | 'danger';
@@ -35,16 +35,6 @@ export type Solution =
     })
   | (SolutionDetails & { kind: 'totalInternalReflection' | 'noSolution'; notice: SolutionNotice });
 
-/** The label of a quantity in a diagram. */
-export interface QuantityAnnotation {
-  id: string;
-  tone: SceneTone;
-  variant: LabelVariant;
-  text: string;
-  /** Replaces the `text` of a computed quantity while answers are hidden. */
-  hiddenText?: string;
-}
-
 export interface DiagramContext {
   choices: Choices;
   /** Every known and computed value. */
@@ -52,7 +42,7 @@ export interface DiagramContext {
   /** Returns the medium of the index `variableId`, or air when the formula has no such index. */
   getMedium(variableId: string): Medium;
   /** Labels a quantity in the form's unit and precision. `name` replaces its symbol. */
-  createAnnotation(quantityId: string, name?: string): QuantityAnnotation;
+  createAnnotation(quantityId: string, name?: string): LabelContent;
 }
 
 /** Returns undefined when there is nothing to draw, as for a ray that does not exist. */

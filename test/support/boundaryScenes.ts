@@ -1,12 +1,9 @@
 import type { Viewport } from '../../src/types/geometry';
 import type { Scene } from '../../src/types/scene';
-import {
-  applyInstruments,
-  type InstrumentSettings,
-} from '../../src/utils/instruments/applyInstruments';
-import { solveBoundary } from '../../src/utils/optics/boundary';
+import type { InstrumentValues } from '../../src/types/simulation';
+import { createIndexMedium } from '../../src/utils/materials/media';
 import { createViewport } from '../../src/utils/scene/viewport';
-import { buildBoundaryScene } from '../../src/utils/simulations/boundary/boundaryScene';
+import { boundarySimulation } from '../../src/utils/simulations/boundary/boundarySimulation';
 
 /** The Lab's canvas on a 360 pt phone. */
 export const PHONE_VIEWPORT = createViewport({ width: 334, height: 280 }, 'standard');
@@ -24,22 +21,20 @@ export const CANVAS_VIEWPORTS = [
 /** Returns the Lab's scene of one boundary, with `settings` applied. */
 export function buildTestScene(
   [n1, n2, incidenceDeg]: readonly number[],
-  settings: InstrumentSettings = {},
+  settings: Partial<InstrumentValues> = {},
   viewport: Viewport = PHONE_VIEWPORT,
 ): Scene {
-  const result = solveBoundary(n1, n2, incidenceDeg, settings.polarization);
-  const angleDeg = result.criticalAngleDeg;
-  const scene = buildBoundaryScene(
-    {
-      result,
-      top: { category: null, refractiveIndex: n1, label: 'Water' },
-      bottom: { category: null, refractiveIndex: n2, label: 'Crown glass' },
-      precision: 1,
-      marks: angleDeg === null ? [] : [{ name: 'critical', angleDeg, tone: 'danger' }],
-      hasSource: true,
-      hasReflectionBanner: true,
-    },
-    viewport,
-  );
-  return applyInstruments(scene, settings, viewport);
+  const media = {
+    top: { ...createIndexMedium(n1), name: 'Water', cauchyB: 0 },
+    bottom: { ...createIndexMedium(n2), name: 'Crown glass', cauchyB: 0 },
+  };
+  const values = {
+    incidenceDeg,
+    showPartialReflection: false,
+    showWavelength: true,
+    showPolarization: 'polarization' in settings,
+    ...settings,
+  };
+  const { inputs } = boundarySimulation.createSimulation({ values, media });
+  return boundarySimulation.traceInputs(inputs, 1).buildScene(viewport, true);
 }

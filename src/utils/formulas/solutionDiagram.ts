@@ -2,7 +2,8 @@ import type { CalculatorInputs } from '../../types/calculator';
 import type { Quantity } from '../../types/formula';
 import type { SceneDrawing } from '../../types/lessonFigure';
 import type { Medium } from '../../types/material';
-import type { DiagramContext, QuantityAnnotation, Solution } from '../../types/solution';
+import type { LabelContent } from '../../types/scene';
+import type { DiagramContext, Solution } from '../../types/solution';
 import { createIndexMedium, getMediumLabel } from '../materials/media';
 import { AIR_INDEX } from '../optics/snell';
 import { unmarkAnswerRays } from '../scene/answers';
@@ -56,7 +57,7 @@ function createDiagramContext(
     return formatIndex(value) + (medium.name === null ? '' : ` · ${getMediumLabel(medium)}`);
   }
 
-  function createAnnotation(id: string, name?: string): QuantityAnnotation {
+  function createAnnotation(id: string, name?: string): LabelContent {
     const quantity = getQuantity(id);
     const label = name ?? flattenSymbol(quantity.symbol);
     if (isGiven(id)) {

@@ -11,7 +11,7 @@ import {
   solveIndex,
 } from './snell';
 import type { Surface } from './surfaces';
-import { traceRay, type RayTrace } from './traceRay';
+import { endTrace, traceRay, type RayTrace } from './traceRay';
 
 /** The entry and at most four reflections. */
 const MAX_HIT_COUNT = 5;
@@ -42,16 +42,13 @@ type MinimumDeviation =
   // No entry angle lets a ray exit unless the apex angle is below `maxApexDeg`.
   | { kind: 'totalInternalReflection'; maxApexDeg: number };
 
-export type PrismVertices = [apex: Point, right: Point, left: Point];
+type PrismVertices = [apex: Point, right: Point, left: Point];
 
 export function getPrismVertices(apexDeg: number): PrismVertices {
   return [{ x: 0, y: 0 }, createDirection(90 - apexDeg / 2), createDirection(90 + apexDeg / 2)];
 }
 
-export function createPrismSurfaces(
-  [apex, right, left]: PrismVertices,
-  insideIndex: number,
-): Surface[] {
+function createPrismSurfaces([apex, right, left]: PrismVertices, insideIndex: number): Surface[] {
   const face = { kind: 'flat', insideIndex, outsideIndex: AIR_INDEX } as const;
   return [
     { ...face, id: 'first', start: left, end: apex },
@@ -72,7 +69,7 @@ export function computeEntryFraction(
 }
 
 /**
- * Traces one wavelength. `apexDeg` is in (0, 180) and `entryDeg` in [0, 90). The trace follows the
+ * Traces one wavelength. `apexDeg` is in (0, 180) and `entryDeg` in (-90, 90). The trace follows the
  * partial reflection at each hit of `partialReflectionIndexes`.
  */
 export function tracePrism(
@@ -86,14 +83,19 @@ export function tracePrism(
   const surfaces = createPrismSurfaces([apex, right, left], refractiveIndex);
   const entryPoint = scaleVector(left, entryFraction);
   const direction = createDirection(apexDeg / 2 - entryDeg);
-  const sourceRay = { origin: movePoint(entryPoint, direction, -1), direction };
-  const trace = traceRay(sourceRay, surfaces, {
-    maxHitCount: MAX_HIT_COUNT,
-    partialReflectionIndexes,
-  });
+  // A ray that grazes a face, before or after the prism, must not meet the vertex at its end.
+  const origin = movePoint(entryPoint, direction, -0.9 * entryFraction);
+  const trace = endTrace(
+    traceRay({ origin, direction }, surfaces, {
+      maxHitCount: MAX_HIT_COUNT,
+      partialReflectionIndexes,
+    }),
+    'escaped',
+    (hit, hitIndex) => hitIndex > 0 && hit.kind === 'refracted',
+  );
 
-  const [firstHit, secondHit] = trace.hits;
-  const firstRefractionDeg = firstHit?.outgoingDeg ?? entryDeg;
+  const secondHit = trace.hits[1];
+  const firstRefractionDeg = computeRefractionAngle(AIR_INDEX, refractiveIndex, entryDeg);
   const secondIncidenceDeg = apexDeg - firstRefractionDeg;
   const prismTrace = { entryPoint, trace, firstRefractionDeg, secondIncidenceDeg };
   if (secondHit?.surfaceId !== 'second') {

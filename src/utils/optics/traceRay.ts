@@ -156,3 +156,16 @@ export function traceRay(
   }
   return { kind: intersection === null ? 'escaped' : 'truncated', hits, finalRay: ray };
 }
+
+/** Ends `trace`, with the outcome `kind`, at the first hit that `isLastHit` accepts. */
+export function endTrace(
+  trace: RayTrace,
+  kind: RayTrace['kind'],
+  isLastHit: (hit: RayHit, hitIndex: number) => boolean,
+): RayTrace {
+  const hits = trace.hits.slice(0, trace.hits.findIndex(isLastHit) + 1);
+  const hit = hits.at(-1);
+  return hit
+    ? { kind, hits, finalRay: { origin: hit.point, direction: hit.outgoingDirection } }
+    : trace;
+}

@@ -1,5 +1,5 @@
 import type { Arc, Point, Size, Viewport } from '../../types/geometry';
-import type { HalfPlane, LabelAnchor, ScenePart } from '../../types/scene';
+import type { HalfPlane, LabelAnchor, LabelContent, ScenePart } from '../../types/scene';
 import {
   computeDotProduct,
   createDirection,
@@ -8,7 +8,6 @@ import {
   subtractPoints,
 } from '../math/vectors';
 import { cosDeg } from '../math/angles';
-import type { LabelContent } from './labels';
 import { estimateLabelSize } from './labelSize';
 
 /** Distances beyond the arc, between the arms of the angle. */

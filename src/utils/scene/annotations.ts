@@ -1,4 +1,4 @@
-import type { Point, Segment, Viewport } from '../../types/geometry';
+import type { Arc, Point, Segment, Viewport } from '../../types/geometry';
 import type { LabelVariant, SceneGuide, ScenePart, SceneTone } from '../../types/scene';
 import {
   computeAngleBetween,
@@ -26,7 +26,7 @@ export interface Annotation {
   variant?: LabelVariant;
 }
 
-interface AngleAnnotation extends Annotation {
+export interface AngleAnnotation extends Annotation {
   radius: number;
 }
 
@@ -73,19 +73,27 @@ export function drawNormal(
   return drawDashedLine(`normal-${surfaceId}`, start, movePoint(point, forwardNormal, halfLength));
 }
 
+/** Marks the angle of `arc`, which starts on a normal. */
+export function drawArc(
+  arc: Arc,
+  { id, tone, text, hiddenText, variant = 'value' }: Annotation,
+  viewport: Viewport,
+): ScenePart {
+  const arcs = [{ id, tone, ...arc }];
+  return text === undefined
+    ? { arcs }
+    : { arcs, ...drawAngleLabel({ id, text, hiddenText, tone, variant }, arc, viewport) };
+}
+
 export function drawAngle(
   { vertex, from, to }: AngleArms,
-  { id, tone, text, hiddenText, variant = 'value', radius }: AngleAnnotation,
+  annotation: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const startDeg = computeHeading(from);
   const sweepDeg = computeAngleBetween(from, to);
-  const arc = { id, tone, center: vertex, radius, startDeg, sweepDeg };
-  if (text === undefined) {
-    return { arcs: [arc] };
-  }
-  const content = { id, text, hiddenText, tone, variant };
-  return { arcs: [arc], ...drawAngleLabel(content, arc, viewport) };
+  const arc = { center: vertex, radius: annotation.radius, startDeg, sweepDeg };
+  return drawArc(arc, annotation, viewport);
 }
 
 /** Marks the angle between the normal and the ray that arrives at `hit` along `direction`. */

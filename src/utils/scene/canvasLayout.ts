@@ -1,4 +1,4 @@
-import type { DrawingOptions } from '../../types/simulationResult';
+import type { CanvasOptions } from '../../types/simulationResult';
 import type { Point, Rectangle, Size } from '../../types/geometry';
 import type { NumberRange } from '../../types/simulation';
 import { computeDistanceToEdge } from '../math/rectangles';
@@ -33,7 +33,7 @@ export function computeEdgeDistance(ray: Ray, { width, height }: Size): number {
 export function locateSource(
   target: Point,
   direction: Point,
-  { viewport, hasHandle }: DrawingOptions,
+  { viewport, hasHandle }: CanvasOptions,
 ): Point {
   const backward = scaleVector(direction, -1);
   const distance = hasHandle

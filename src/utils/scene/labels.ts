@@ -1,5 +1,5 @@
 import type { Point, Size, Viewport } from '../../types/geometry';
-import type { LabelAnchor, SceneLabel, ScenePart, SceneTone } from '../../types/scene';
+import type { LabelAnchor, LabelContent, ScenePart, SceneTone } from '../../types/scene';
 import { estimateLabelSize } from './labelSize';
 import {
   computeDotProduct,
@@ -23,8 +23,6 @@ const OFFSETS_EM = X_OFFSETS_EM.flatMap(x => Y_OFFSETS_EM.map(y => ({ x, y }))).
 );
 const LEVEL_OFFSETS_EM = OFFSETS_EM.filter(offset => Math.abs(offset.y) < 1);
 
-export type LabelContent = Omit<SceneLabel, 'anchors'>;
-
 export interface LabelTarget {
   center: Point;
   /** The distance from `center` to the near edge of the label. */
@@ -35,6 +33,14 @@ export interface LabelTarget {
   side?: Point;
   /** Keeps the label near the height of `center`, for a value on a vertical scale. */
   isLevel?: boolean;
+}
+
+export function createNameLabel(
+  id: string,
+  text: string,
+  tone: SceneTone = 'neutral',
+): LabelContent {
+  return { id, text, tone, variant: 'name' };
 }
 
 /** A generator, because a label rarely needs more than its first few anchors. */
@@ -100,9 +106,7 @@ export function drawRegionName(
 ): ScenePart {
   const anchors = createRowAnchors(rowYs, viewport, inset);
   const maxWidth = viewport.width * 0.4;
-  return {
-    labels: [{ id, text, tone: 'neutral', variant: 'name', maxWidth, anchors, isOptional: true }],
-  };
+  return { labels: [{ ...createNameLabel(id, text), maxWidth, anchors, isOptional: true }] };
 }
 
 /** States an outcome above the apparatus, or below it when that position is taken. */

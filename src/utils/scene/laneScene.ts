@@ -1,12 +1,11 @@
 import type { Segment, Viewport } from '../../types/geometry';
 import type { Medium } from '../../types/material';
-import type { Scene, SceneLabel, ScenePart, SceneRay } from '../../types/scene';
+import type { LabelContent, Scene, SceneLabel, ScenePart, SceneRay } from '../../types/scene';
 import { getMediumLabel } from '../materials/media';
 import { RAY_COLOR } from '../optics/spectrum';
 import { createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
 import { composeScene } from './composeScene';
-import type { LabelContent } from './labels';
 
 const MAX_TRACK_MARGIN = 18;
 const GLOW_RADIUS = 16;

@@ -22,7 +22,7 @@ export const DEFAULT_RAY_STYLE: RayStyle = { color: RAY_COLOR, brightness: 1, ha
 export const WHITE_RAY_STYLE: RayStyle = { ...DEFAULT_RAY_STYLE, color: WHITE_LIGHT_COLOR };
 export const NO_ARROW_STYLE: RayStyle = { ...DEFAULT_RAY_STYLE, hasArrow: false };
 
-function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolean {
+export function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolean {
   return visibleLength >= rayWidth * MIN_ARROW_LENGTH_RATIO;
 }
 

@@ -8,9 +8,10 @@ import { createDirection } from '../../math/vectors';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { markAnswer } from '../../scene/answers';
 import { DEFAULT_RAY_STYLE, drawOutgoingRay } from '../../scene/rays';
+import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
-import { buildBoundaryScene } from '../../simulations/boundary/boundaryScene';
-import { drawAngleMark } from './angleMarks';
+import { drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
+import { drawBoundary } from '../../simulations/boundary/boundaryScene';
 import { createDrawing, drawRowLabel, getBandRows } from './diagramParts';
 
 const POLARIZED_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.6 };
@@ -25,36 +26,21 @@ interface BoundaryProblem {
   isFromSurface?: boolean;
 }
 
-/** Returns the Lab's drawing of the boundary and the ray, without its marks and labels. */
-export function drawUnlabeledBoundary(
-  { result, tints: [top, bottom] }: Pick<BoundaryProblem, 'result' | 'tints'>,
-  viewport: Viewport,
-): ScenePart {
-  const media = { top: { ...top, label: '' }, bottom: { ...bottom, label: '' } };
-  return {
-    ...buildBoundaryScene({ result, ...media, precision: 0 }, viewport),
-    arcs: [],
-    labels: [],
-  };
-}
-
 function drawBoundaryProblem(
-  problem: BoundaryProblem,
+  { result, tints, mediumIds, incidenceId, isFromSurface }: BoundaryProblem,
   { values, createAnnotation }: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
-  const { result, mediumIds, incidenceId, isFromSurface } = problem;
   const { incidenceDeg, refraction } = result;
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
 
   function drawRayAngle(id: string, normalDeg: number, angleDeg: number): ScenePart {
-    const headings = [isFromSurface ? normalDeg - 90 : normalDeg, normalDeg - angleDeg] as const;
-    const annotation = createAnnotation(id);
-    return drawAngleMark({ vertex: center, headings, annotation, radius: arcRadius }, viewport);
+    const startDeg = isFromSurface ? normalDeg - 90 : normalDeg;
+    return drawBoundaryAngle(startDeg, normalDeg - angleDeg, createAnnotation(id), viewport);
   }
 
   return [
-    drawUnlabeledBoundary(problem, viewport),
+    drawBoundary(...tints, viewport),
+    drawBoundaryLight(result, { viewport, hasHandle: false }),
     drawRayAngle(incidenceId, UP_DEG, incidenceDeg),
     refraction.kind === 'refracted' && 'theta2' in values
       ? markAnswer('ray', drawRayAngle('theta2', DOWN_DEG, refraction.refractionDeg))
@@ -62,7 +48,7 @@ function drawBoundaryProblem(
     ...mediumIds.map((id, index) =>
       drawRowLabel(
         createAnnotation(id),
-        getBandRows(index * viewport.height, center.y, viewport),
+        getBandRows(index * viewport.height, viewport.height / 2, viewport),
         viewport,
       ),
     ),

@@ -1,148 +1,150 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { SceneLabel, ScenePart } from '../../../types/scene';
-import type { DiagramContext, DiagramFactory, QuantityAnnotation } from '../../../types/solution';
-import { interpolatePoints } from '../../math/vectors';
+import type { LabelContent, SceneLabel, ScenePart } from '../../../types/scene';
+import type { DiagramContext, DiagramFactory } from '../../../types/solution';
+import { sumValues } from '../../math/collections';
+import { interpolatePoints, movePoint } from '../../math/vectors';
 import { drawDimension, drawHorizontalLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { drawMarker } from '../../scene/apparatus';
 import { EDGE_MARGIN } from '../../scene/labels';
-import { drawRayPath } from '../../scene/rays';
+import { projectPoint } from '../../scene/projection';
+import { RIGHT } from '../../simulations/definition/modelGeometry';
+import type { DepthLayout } from '../../simulations/depth/depthLayout';
+import {
+  COIN_POSITION,
+  createLayerSurfaces,
+  traceCoinView,
+  type CoinView,
+} from '../../simulations/depth/depthModel';
+import { drawCoinRays } from '../../simulations/depth/depthScene';
 import { readLayers } from '../layers';
-import { createDrawing, drawLabeledBand, drawMediumBand } from './diagramParts';
+import { createDrawing, drawLabeledBand, drawMediumBand, omitText } from './diagramParts';
 
 // These are fractions of the canvas's height, from the observer's edge.
 const EYE_FRACTION = 0.1;
 const SURFACE_FRACTION = 0.23;
 const FARTHEST_FRACTION = 0.91;
-const MARKER_RADIUS_EM = 1;
+/** A smaller ratio of apparent to real depth is that of equal media, with rounding error. */
+const MIN_UPWARD_DEPTH_RATIO = 1 + 1e-6;
+/** The tracer would merge the two surfaces of a thinner layer, which shifts no ray visibly. */
+const MIN_LAYER_FRACTION = 1e-6;
 const ROW_HEIGHT_EM = 1.4;
 const LABEL_GAP = 9;
 /** A narrower canvas abbreviates the label of the apparent depth. */
 const MIN_UNABBREVIATED_WIDTH_EM = 27;
 
-interface DepthLayer {
+interface LabeledLayer {
   indexId: string;
   depth: number;
-  depthAnnotation: QuantityAnnotation;
+  depthLabel: LabelContent;
 }
 
-interface DepthLayout {
-  /** Returns the point `depth` beyond the surface, `column` marker widths right of the ray. */
-  locateDepth(depth: number, column?: number): Point;
-  eye: Point;
-  /** The y of the canvas's edges behind the observer and behind the object. */
-  nearY: number;
-  farY: number;
+/** `topY` and `bottomY` are fractions of the real depth. */
+type StackedLayer = LabeledLayer & Record<'topY' | 'bottomY' | 'refractiveIndex', number>;
+
+function stackLayers(
+  layers: readonly LabeledLayer[],
+  { getMedium }: DiagramContext,
+): StackedLayer[] {
+  const depths = layers.map(({ depth }) => depth);
+  return layers.map((layer, index) => ({
+    ...layer,
+    topY: sumValues(depths.slice(0, index)) / sumValues(depths),
+    bottomY: sumValues(depths.slice(0, index + 1)) / sumValues(depths),
+    refractiveIndex: getMedium(layer.indexId).refractiveIndex,
+  }));
 }
 
-/** An observer in the denser medium looks up. */
-function computeDepthLayout(
-  realDepth: number,
-  apparentDepth: number,
-  viewport: Viewport,
+/** An observer in the denser medium, whose image is beyond the object, looks up. */
+function computeLayout(
+  { imagePosition }: CoinView,
+  x: number,
+  { height, labelFontSize }: Viewport,
 ): DepthLayout {
-  const { width, height, labelFontSize } = viewport;
-  const [nearY, farY] = apparentDepth > realDepth ? [height, 0] : [0, height];
-  const x = width * 0.4;
-  function locateDepth(depth: number, column = 0): Point {
-    const depthFraction = depth / Math.max(realDepth, apparentDepth);
-    const fraction = SURFACE_FRACTION + depthFraction * (FARTHEST_FRACTION - SURFACE_FRACTION);
-    return {
-      x: x + column * 1.5 * MARKER_RADIUS_EM * labelFontSize,
-      y: nearY + fraction * (farY - nearY),
-    };
-  }
-  return { locateDepth, eye: { x, y: nearY + EYE_FRACTION * (farY - nearY) }, nearY, farY };
+  const [nearY, span] = imagePosition.y > MIN_UPWARD_DEPTH_RATIO ? [height, -height] : [0, height];
+  return {
+    origin: { x, y: nearY + SURFACE_FRACTION * span },
+    scale: ((FARTHEST_FRACTION - SURFACE_FRACTION) * span) / Math.max(1, imagePosition.y),
+    eye: { x, y: nearY + EYE_FRACTION * span },
+    eyeRadius: labelFontSize,
+  };
 }
 
-function drawLayers(
-  layers: readonly DepthLayer[],
-  { locateDepth, farY }: DepthLayout,
+/** Returns the point at the model's depth `y` on the scale to the left (-1) or right (1). */
+function locateOnScale(y: number, side: -1 | 1, layout: DepthLayout): Point {
+  return movePoint(projectPoint({ x: 0, y }, layout), RIGHT, side * 1.5 * layout.eyeRadius);
+}
+
+function drawLayer(
+  { indexId, depthLabel, topY, bottomY }: StackedLayer,
+  layout: DepthLayout,
   context: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
-  let topDepth = 0;
-  return layers.flatMap(({ indexId, depth, depthAnnotation }, index) => {
-    const start = locateDepth(topDepth, -1);
-    topDepth += depth;
-    const end = locateDepth(topDepth, -1);
-    const bandEndY = index === layers.length - 1 ? farY : end.y;
-    const annotations = [depthAnnotation, context.createAnnotation(indexId)];
-    const labels = annotations.map((annotation, rowIndex): SceneLabel => {
-      const y = (start.y + end.y) / 2 + (rowIndex - 0.5) * ROW_HEIGHT_EM * viewport.labelFontSize;
-      const maxWidth = annotation.tone === 'neutral' ? start.x - EDGE_MARGIN : undefined;
-      return {
-        ...annotation,
-        maxWidth,
-        anchors: [{ x: start.x - LABEL_GAP, y, alignment: 'right' }],
-        leaderTarget: interpolatePoints(start, end, 0.5),
-      };
-    });
+  const start = locateOnScale(topY, -1, layout);
+  const end = locateOnScale(bottomY, -1, layout);
+  const farY = layout.scale > 0 ? viewport.height : 0;
+  const leaderTarget = interpolatePoints(start, end, 0.5);
+  const labels = [depthLabel, context.createAnnotation(indexId)].map((label, row): SceneLabel => {
+    const y = leaderTarget.y + (row - 0.5) * ROW_HEIGHT_EM * viewport.labelFontSize;
+    const anchors = [{ x: start.x - LABEL_GAP, y, alignment: 'right' }] as const;
+    const maxWidth = label.tone === 'neutral' ? start.x - EDGE_MARGIN : undefined;
+    return { ...label, maxWidth, anchors, leaderTarget };
+  });
+  return [
+    drawMediumBand(indexId, [start.y, bottomY === 1 ? farY : end.y], context, viewport),
+    drawHorizontalLine(`${indexId}-surface`, start.y, viewport),
+    drawDimension({ start, end }, omitText(depthLabel), viewport),
+    { labels },
+  ];
+}
+
+function createDepthDrawing(
+  labeledLayers: readonly LabeledLayer[],
+  context: DiagramContext,
+): SceneDrawing {
+  const { values, createAnnotation } = context;
+  const description = 'An observer looks along the normal at an object and its image.';
+  return createDrawing(description, viewport => {
+    const layers = stackLayers(labeledLayers, context);
+    const tracedLayers = layers.filter(({ topY, bottomY }) => bottomY - topY > MIN_LAYER_FRACTION);
+    const view = traceCoinView(createLayerSurfaces(tracedLayers, values.observerIndex), 0);
+    const isNarrow = viewport.width < MIN_UNABBREVIATED_WIDTH_EM * viewport.labelFontSize;
+    const apparentLabel = createAnnotation('apparentDepth', isNarrow ? 'app.' : 'apparent');
+    // The side that has the framed result needs more space.
+    const x = viewport.width * (apparentLabel.variant === 'banner' ? 0.42 : 0.54);
+    const layout = computeLayout(view, x, viewport);
+    const { origin, scale, eye, eyeRadius: radius } = layout;
+    const start = locateOnScale(view.imagePosition.y, 1, layout);
+    const nearY = scale > 0 ? 0 : viewport.height;
     return [
-      drawMediumBand(indexId, [start.y, bandEndY], context, viewport),
-      drawHorizontalLine(`surface${index}`, start.y, viewport),
-      drawDimension({ start, end }, { ...depthAnnotation, text: undefined }, viewport),
-      { labels },
+      markAnswer(
+        'ray',
+        drawDimension({ start, end: locateOnScale(0, 1, layout) }, apparentLabel, viewport),
+        drawMarker('coinImage', projectPoint(view.imagePosition, layout), radius),
+        ...drawCoinRays(view, layout, viewport),
+      ),
+      ...layers.flatMap(layer => drawLayer(layer, layout, context, viewport)),
+      'observerIndex' in values
+        ? drawLabeledBand('observerIndex', [nearY, origin.y], context, viewport)
+        : {},
+      drawMarker('coin', projectPoint(COIN_POSITION, layout), radius),
+      drawMarker('eye', eye, radius),
     ];
   });
 }
 
-function createDepthDrawing(
-  layers: readonly DepthLayer[],
-  apparentDepth: number,
-  context: DiagramContext,
-): SceneDrawing {
-  const realDepth = layers.reduce((sum, { depth }) => sum + depth, 0);
-  return createDrawing(
-    'An observer looks along the normal at an object and its image.',
-    viewport => {
-      const layout = computeDepthLayout(realDepth, apparentDepth, viewport);
-      const { locateDepth, eye, nearY } = layout;
-      const radius = MARKER_RADIUS_EM * viewport.labelFontSize;
-      const name =
-        viewport.width / viewport.labelFontSize < MIN_UNABBREVIATED_WIDTH_EM ? 'app.' : 'apparent';
-      const apparentLine = { start: locateDepth(apparentDepth, 1), end: locateDepth(0, 1) };
-      return [
-        markAnswer(
-          'ray',
-          drawDimension(apparentLine, context.createAnnotation('apparentDepth', name), viewport),
-          drawMarker('coinImage', locateDepth(apparentDepth), radius),
-        ),
-        ...drawLayers(layers, layout, context, viewport),
-        'observerIndex' in context.values
-          ? drawLabeledBand('observerIndex', [nearY, locateDepth(0).y], context, viewport)
-          : {},
-        drawRayPath('sight', [locateDepth(realDepth), eye], viewport),
-        drawMarker('coin', locateDepth(realDepth), radius),
-        drawMarker('eye', eye, radius),
-      ];
-    },
-  );
-}
-
 export const createApparentDepthDiagram: DiagramFactory = context => {
-  const { realDepth: depth, apparentDepth } = context.values;
-  if (depth === undefined || apparentDepth === undefined) {
-    return undefined;
-  }
-  const depthAnnotation = context.createAnnotation('realDepth', 'real');
-  return createDepthDrawing(
-    [{ indexId: 'refractiveIndex', depth, depthAnnotation }],
-    apparentDepth,
-    context,
-  );
+  const depthLabel = context.createAnnotation('realDepth', 'real');
+  return createDepthDrawing([{ indexId: 'refractiveIndex', depth: 1, depthLabel }], context);
 };
 
 export const createLayeredDepthDiagram: DiagramFactory = context => {
-  const { apparentDepth, shift } = context.values;
-  if (apparentDepth === undefined || shift === undefined) {
-    return undefined;
-  }
   const layers = readLayers(context.values).map(({ layerNumber, depth }) => ({
     indexId: `n${layerNumber}`,
     depth,
-    depthAnnotation: context.createAnnotation(`depth${layerNumber}`),
+    depthLabel: context.createAnnotation(`depth${layerNumber}`),
   }));
-  return createDepthDrawing(layers, apparentDepth, context);
+  return createDepthDrawing(layers, context);
 };

@@ -1,17 +1,20 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { ScenePart } from '../../../types/scene';
-import type { DiagramContext, QuantityAnnotation } from '../../../types/solution';
-import { movePoint, scaleVector } from '../../math/vectors';
+import type { LabelAnchor, LabelContent, ScenePart } from '../../../types/scene';
+import type { DiagramContext } from '../../../types/solution';
+import { clampValue } from '../../math/rounding';
+import { getPolarPoint } from '../../math/vectors';
+import type { Annotation } from '../../scene/annotations';
 import { drawRegion } from '../../scene/bodies';
-import { computeEdgeDistance } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
 import { createRowAnchors } from '../../scene/labels';
-import { drawRayPath } from '../../scene/rays';
+import { estimateLabelSize } from '../../scene/labelSize';
 
 const MAX_ROW_LABEL_FRACTION = 0.46;
 /** The distances of the rows of a corner's labels from the top edge, or if negative the bottom. */
 const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6, -5, 4.2];
+const ARC_LABEL_MARGIN = 6;
+const ARC_LABEL_Y_OFFSETS_EM = [0, 0.5, -0.5, 1, -1, 2, -2, 3, -3, 4, -4, -5, -6, -7];
 
 /** `drawParts` lists first the parts whose labels matter most. */
 export function createDrawing(
@@ -23,7 +26,7 @@ export function createDrawing(
 
 /** Puts `annotation` at an end of the first free one of `rowYs`. Without `side`, right is first. */
 export function drawRowLabel(
-  annotation: QuantityAnnotation,
+  annotation: LabelContent,
   rowYs: readonly number[],
   viewport: Viewport,
   side?: 'left' | 'right',
@@ -83,10 +86,30 @@ export function drawLabeledBand(
   };
 }
 
-/** Draws light that comes from the canvas's edge along `direction` and ends at `target`. */
-export function drawIncidentRay(target: Point, direction: Point, viewport: Viewport): ScenePart {
-  const backward = scaleVector(direction, -1);
-  const length = computeEdgeDistance({ origin: target, direction: backward }, viewport);
-  const source = movePoint(target, backward, length + viewport.rayWidth);
-  return drawRayPath('incident', [source, target], viewport);
+/** Labels the one of `arcs` that has the ID of `content`, with a leader line from near `center`. */
+export function drawArcLabel(
+  { arcs = [] }: ScenePart,
+  content: LabelContent,
+  center: Point,
+  viewport: Viewport,
+): ScenePart {
+  const arc = arcs.find(({ id }) => id === content.id);
+  if (arc === undefined) {
+    return {};
+  }
+  const inset =
+    estimateLabelSize(content.text, content.variant, viewport).width / 2 + ARC_LABEL_MARGIN;
+  const anchors = ARC_LABEL_Y_OFFSETS_EM.map((offsetEm): LabelAnchor => ({
+    x: clampValue(center.x, inset, viewport.width - inset),
+    y: center.y + offsetEm * viewport.labelFontSize,
+    alignment: 'center',
+    hasLeader: true,
+  }));
+  const leaderTarget = getPolarPoint(arc.center, arc.startDeg + arc.sweepDeg / 2, arc.radius);
+  return { labels: [{ ...content, answer: arc.answer, anchors, leaderTarget }] };
+}
+
+/** Returns the annotation of a mark whose label is drawn separately. */
+export function omitText({ id, tone }: Annotation): Annotation {
+  return { id, tone };
 }

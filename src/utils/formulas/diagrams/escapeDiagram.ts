@@ -3,12 +3,17 @@ import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { atan2Deg, UP_DEG } from '../../math/angles';
 import { RAY_COLOR } from '../../optics/spectrum';
-import { drawDashedLine, drawDimension, drawHorizontalLine } from '../../scene/annotations';
+import {
+  drawArc,
+  drawDashedLine,
+  drawDimension,
+  drawHorizontalLine,
+} from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
+import { computeArcRadius } from '../../scene/canvasLayout';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
 import { drawRayPath } from '../../scene/rays';
-import { drawAngleMark } from './angleMarks';
 import { createDrawing, drawLabeledBand } from './diagramParts';
 
 // These are fractions of the canvas's height, or of its width for the radius.
@@ -37,8 +42,8 @@ function drawEscapeCone(
   const radiusLine = { start: { x: rightRim.x, y: radiusY }, end: { x: center.x, y: radiusY } };
   const depthLine = { start: { x: EDGE_MARGIN, y: lamp.y }, end: { x: EDGE_MARGIN, y: center.y } };
   const path = createPolygonPath([lamp, leftRim, rightRim]);
-  const annotation = createAnnotation('criticalAngleDeg');
-  const headings = [UP_DEG, UP_DEG + atan2Deg(radius, depth)] as const;
+  const sweepDeg = atan2Deg(radius, depth);
+  const arc = { center: lamp, radius: computeArcRadius(viewport), startDeg: UP_DEG, sweepDeg };
   return [
     markAnswer(
       'ray',
@@ -53,7 +58,7 @@ function drawEscapeCone(
     ),
     drawDimension(depthLine, createAnnotation('depth'), viewport),
     drawLabeledBand('refractiveIndex', [height, center.y], context, viewport),
-    markAnswer('ray', drawAngleMark({ vertex: lamp, headings, annotation }, viewport)),
+    markAnswer('ray', drawArc(arc, createAnnotation('criticalAngleDeg'), viewport)),
     drawLabeledBand('ambientIndex', [0, center.y], context, viewport),
     drawHorizontalLine('surface', center.y, viewport),
     drawDashedLine('normal', center, lamp),

@@ -1,108 +1,151 @@
-import type { Viewport } from '../../../types/geometry';
+import type { Arc, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
-import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import { createDirection, interpolatePoints } from '../../math/vectors';
-import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
+import { cosDeg, DOWN_DEG, sinDeg, UP_DEG } from '../../math/angles';
+import { clampValue } from '../../math/rounding';
+import { computeDistance, createDirection, getPolarPoint, movePoint } from '../../math/vectors';
+import { solveIndexFromMinimumDeviation } from '../../optics/prism';
+import { traceColors } from '../../optics/prismSpectrum';
+import { RAY_COLOR } from '../../optics/spectrum';
+import { drawArc, drawDashedLine, drawNormal } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { drawPolygonBody } from '../../scene/bodies';
 import { computeArcRadius } from '../../scene/canvasLayout';
 import { drawLabelAround } from '../../scene/labels';
-import { drawRayPath } from '../../scene/rays';
-import { drawAngleMark, drawAngleWithLeader, drawNormalAt } from './angleMarks';
-import { createDrawing, drawCornerLabels, drawIncidentRay, drawMediumBand } from './diagramParts';
-import { computePrismGeometry, type PrismAngles, type PrismGeometry } from './prismGeometry';
-import { drawExit, drawReflection } from './prismRays';
+import { projectPoint, projectTrace } from '../../scene/projection';
+import { intersectLines, LEFT } from '../../simulations/definition/modelGeometry';
+import { drawPrism } from '../../simulations/prism/drawPrism';
+import { computeSourceHeading, type PrismDiagram } from '../../simulations/prism/prismDiagram';
+import { computePrismFigureProjection } from '../../simulations/prism/prismLayout';
+import {
+  createDrawing,
+  drawArcLabel,
+  drawCornerLabels,
+  drawMediumBand,
+  omitText,
+} from './diagramParts';
 
-/** In radii of the entry angle's arc. */
-const ENTRY_LABEL_DISTANCE = 3.9;
+/** The tracer needs a ray to meet a face, not to run along it. */
+const MAX_INCIDENCE_DEG = 89.98;
+/** Below this deviation, the lines of the two rays cross far outside the canvas. */
+const MIN_DEVIATION_DEG = 1e-3;
+// These are multiples of an arc's usual radius.
+const DEVIATION_ARC_GAP = 2;
+const LABEL_OFFSET = { x: 4, y: 2.8 };
 
-function drawEntryAngle(
-  { apexDeg, entryDeg }: PrismAngles,
-  { entry }: PrismGeometry,
-  { createAnnotation }: DiagramContext,
-  viewport: Viewport,
-): ScenePart {
-  const normalDeg = 180 + apexDeg / 2;
-  const headings = [normalDeg, normalDeg - entryDeg] as const;
-  const mark = { vertex: entry, headings, annotation: createAnnotation('entryDeg') };
-  const labelPoint = { ...entry, x: entry.x - ENTRY_LABEL_DISTANCE * computeArcRadius(viewport) };
-  return drawAngleWithLeader(mark, labelPoint, viewport);
-}
-
-function drawPrism(
-  apexDeg: number,
-  { corners }: PrismGeometry,
-  { createAnnotation, getMedium }: DiagramContext,
+/** Marks the deviation, and the exit angle where the formula has one. */
+function drawExitAngles(
+  { spectrum, projection }: PrismDiagram,
+  { values, createAnnotation }: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
-  const [apex, right, left] = corners;
-  const annotation = createAnnotation('apexDeg');
-  const headings = [DOWN_DEG - apexDeg / 2, DOWN_DEG + apexDeg / 2] as const;
-  const base = { center: interpolatePoints(left, right, 0.5), radius: 0, headingDeg: UP_DEG };
+  const ray = spectrum.red;
+  const { hits, finalRay } = projectTrace(ray.trace, projection);
+  const [entryHit, exitHit] = hits;
+  if (entryHit === undefined || exitHit === undefined) {
+    return [];
+  }
+  const arcRadius = computeArcRadius(viewport);
+  const normal = drawNormal(exitHit, arcRadius * 1.9);
+  if (ray.kind !== 'exited') {
+    return [normal];
+  }
+  const exit = exitHit.point;
+
+  function drawQuantity(id: string, arc: Arc, side: -1 | 1): ScenePart[] {
+    if (!(id in values)) {
+      return [];
+    }
+    const mark = drawArc(arc, omitText(createAnnotation(id)), viewport);
+    const center = movePoint(exit, { ...LABEL_OFFSET, y: side * LABEL_OFFSET.y }, arcRadius);
+    return [mark, drawArcLabel(mark, createAnnotation(id), center, viewport)];
+  }
+
+  const startDeg = computeSourceHeading(spectrum) - 180;
+  const incidentRay = { origin: entryHit.point, direction: createDirection(startDeg) };
+  const isDeviated = Math.abs(ray.deviationDeg) > MIN_DEVIATION_DEG;
+  const center = (isDeviated ? intersectLines(incidentRay, finalRay) : null) ?? exit;
+  const radius = computeDistance(center, exit) + DEVIATION_ARC_GAP * arcRadius;
+  const exitArc = { center: exit, radius: arcRadius, startDeg: -spectrum.apexDeg / 2 };
   return [
-    drawPolygonBody('prism', corners, getMedium('refractiveIndex')),
-    { arcs: drawAngleMark({ vertex: apex, headings, annotation }, viewport).arcs },
-    drawLabelAround(annotation, { center: apex, radius: 0, headingDeg: -150 }, viewport),
-    drawLabelAround(
-      { ...createAnnotation('refractiveIndex'), maxWidth: viewport.width / 2 },
-      base,
-      viewport,
-    ),
+    normal,
+    drawDashedLine('undeviated', entryHit.point, getPolarPoint(center, startDeg, radius)),
+    drawDashedLine('exit-line', center, exit),
+    ...drawQuantity('deviationDeg', { center, radius, startDeg, sweepDeg: ray.deviationDeg }, -1),
+    ...drawQuantity('exitDeg', { ...exitArc, sweepDeg: ray.exitDeg }, 1),
   ];
 }
 
-/** Returns undefined for a ray that does not reach the second face. */
+function drawApexAndIndex(
+  { spectrum: { apexDeg }, projection }: PrismDiagram,
+  { createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart[] {
+  const apexLabel = createAnnotation('apexDeg');
+  const indexLabel = { ...createAnnotation('refractiveIndex'), maxWidth: viewport.width / 2 };
+  const apex = projection.origin;
+  const base = projectPoint({ x: 0, y: cosDeg(apexDeg / 2) }, projection);
+  const radius = computeArcRadius(viewport);
+  const arc = { center: apex, radius, startDeg: DOWN_DEG - apexDeg / 2, sweepDeg: apexDeg };
+  return [
+    drawArc(arc, omitText(apexLabel), viewport),
+    drawLabelAround(apexLabel, { center: apex, radius: 0, headingDeg: -150 }, viewport),
+    drawLabelAround(indexLabel, { center: base, radius: 0, headingDeg: UP_DEG }, viewport),
+  ];
+}
+
+/** `relativeIndex` is the prism's index over that of its surroundings. */
 function createPrismDrawing(
-  angles: PrismAngles,
+  relativeIndex: number,
+  apexDeg: number,
+  entryDeg: number,
   context: DiagramContext,
 ): SceneDrawing | undefined {
-  const { apexDeg, entryDeg, firstRefractionDeg, exitDeg } = angles;
-  if (apexDeg - firstRefractionDeg >= 90 || Math.abs(entryDeg) > 90) {
+  const { values, getMedium, createAnnotation } = context;
+  const tracedDeg = clampValue(entryDeg, -MAX_INCIDENCE_DEG, MAX_INCIDENCE_DEG);
+  // This factor keeps the direction that a clamped ray has inside the prism.
+  const indexFactor = tracedDeg === entryDeg ? 1 : sinDeg(tracedDeg) / sinDeg(entryDeg);
+  const spectrum = traceColors(() => relativeIndex * indexFactor, apexDeg, tracedDeg);
+  const { kind, secondIncidenceDeg } = spectrum.red;
+  if (kind === 'missesSecondFace' || secondIncidenceDeg > MAX_INCIDENCE_DEG) {
     return undefined;
   }
-  const outcome = exitDeg === undefined ? 'is totally reflected at' : 'leaves through';
+  const tint = getMedium('refractiveIndex');
+  const outcome = kind === 'exited' ? 'leaves through' : 'is totally reflected at';
   return createDrawing(`The ray enters the prism and ${outcome} its second face.`, viewport => {
-    const geometry = computePrismGeometry(angles, viewport);
-    const { entry, exit } = geometry;
+    const projection = computePrismFigureProjection(apexDeg, viewport);
+    const diagram = { spectrum, tint, projection, beamColor: RAY_COLOR, source: null };
+    const entryLabel = 'entryDeg' in values ? createAnnotation('entryDeg') : null;
+    const scene = drawPrism(diagram, entryLabel && omitText(entryLabel), viewport);
+    const entry = projectPoint(spectrum.red.entryPoint, projection);
+    const labelCenter = movePoint(entry, LEFT, LABEL_OFFSET.x * computeArcRadius(viewport));
     return [
       drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
-      drawIncidentRay(entry, createDirection(apexDeg / 2 - entryDeg), viewport),
-      markAnswer(
-        'ray',
-        drawRayPath('inner', [entry, exit], viewport),
-        ...(exitDeg === undefined
-          ? drawReflection(angles, geometry, context, viewport)
-          : drawExit({ ...angles, exitDeg }, geometry, context, viewport)),
-      ),
-      drawNormalAt('entryNormal', entry, apexDeg / 2, viewport),
-      markAnswer('ray', drawNormalAt('exitNormal', exit, -apexDeg / 2, viewport)),
-      'entryDeg' in context.values ? drawEntryAngle(angles, geometry, context, viewport) : {},
-      ...drawPrism(apexDeg, geometry, context, viewport),
+      scene,
+      markAnswer('ray', ...drawExitAngles(diagram, context, viewport)),
+      entryLabel === null ? {} : drawArcLabel(scene, entryLabel, labelCenter, viewport),
+      ...drawApexAndIndex(diagram, context, viewport),
       drawCornerLabels('left', ['ambientIndex'], context, viewport),
     ];
   });
 }
 
 export const createPrismDiagram: DiagramFactory = context => {
-  const { refractiveIndex, apexDeg, entryDeg, exitDeg } = context.values;
+  const { refractiveIndex, apexDeg, entryDeg } = context.values;
   if (refractiveIndex === undefined || apexDeg === undefined || entryDeg === undefined) {
     return undefined;
   }
-  const firstRefractionDeg = computeRefractionAngle(AIR_INDEX, refractiveIndex, entryDeg);
-  return createPrismDrawing({ apexDeg, entryDeg, firstRefractionDeg, exitDeg }, context);
+  return createPrismDrawing(refractiveIndex, apexDeg, entryDeg, context);
 };
 
-/** Draws the ray that crosses the prism symmetrically. */
+/** Draws the symmetric ray that has the solution's deviation, also where that is approximate. */
 export const createSymmetricPrismDiagram: DiagramFactory = context => {
   const { apexDeg, deviationDeg } = context.values;
   if (apexDeg === undefined || deviationDeg === undefined) {
     return undefined;
   }
-  const entryDeg = (apexDeg + deviationDeg) / 2;
-  return createPrismDrawing(
-    { apexDeg, entryDeg, firstRefractionDeg: apexDeg / 2, exitDeg: entryDeg },
-    context,
-  );
+  const relativeIndex = solveIndexFromMinimumDeviation(deviationDeg, apexDeg);
+  return relativeIndex === null || apexDeg >= 180
+    ? undefined
+    : createPrismDrawing(relativeIndex, apexDeg, (apexDeg + deviationDeg) / 2, context);
 };

@@ -1,20 +1,19 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { ScenePart } from '../../../types/scene';
-import type { DiagramContext, QuantityAnnotation } from '../../../types/solution';
+import type { LabelContent, ScenePart } from '../../../types/scene';
+import type { DiagramContext } from '../../../types/solution';
 import { UP_DEG } from '../../math/angles';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../../optics/spectrum';
 import { filterAnswers, markAnswer } from '../../scene/answers';
-import { composeScene } from '../../scene/composeScene';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { drawOutgoingRay } from '../../scene/rays';
+import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
-import { convertToTrace } from '../../simulations/boundary/boundaryRays';
+import { convertToTrace, drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
+import { drawBoundary } from '../../simulations/boundary/boundaryScene';
 import { AIR } from '../../simulations/definition/defaultMedia';
-import { drawAngleMark } from './angleMarks';
-import { drawUnlabeledBoundary } from './boundaryDiagrams';
 import { createDrawing, drawCornerLabels } from './diagramParts';
 
 /** The distances of the rows of red, violet and the spread below the boundary. */
@@ -30,7 +29,7 @@ function drawResults(
   { values, createAnnotation }: DiagramContext,
   { height, labelFontSize }: Viewport,
 ): ScenePart {
-  const annotations = outcomes.map(({ name }): QuantityAnnotation =>
+  const annotations = outcomes.map(({ name }): LabelContent =>
     `${name}AngleDeg` in values
       ? createAnnotation(`${name}AngleDeg`, name)
       : { id: name, text: `${name} reflected`, hiddenText: name, tone: 'danger', variant: 'name' },
@@ -43,15 +42,6 @@ function drawResults(
       const y = height / 2 + (ROW_OFFSETS_EM[index] ?? 0) * labelFontSize;
       return { ...annotation, anchors: [{ x: EDGE_MARGIN, y, alignment: 'left' }] };
     }),
-  };
-}
-
-function drawWhiteRay(boundary: ScenePart): ScenePart {
-  const scene = filterAnswers(composeScene([boundary]), 'question');
-  return {
-    ...scene,
-    rays: scene.rays.map(ray => ({ ...ray, color: WHITE_LIGHT_COLOR })),
-    markers: scene.markers.map(marker => ({ ...marker, color: WHITE_LIGHT_COLOR })),
   };
 }
 
@@ -71,20 +61,20 @@ export function createTwoColorDiagram(
   const red = solveColor(RED_LINE, redIndex);
   const outcomes = [red, solveColor(VIOLET_LINE, violetIndex)];
   const material = context.getMedium('redIndex');
-  const tints = isEntering ? ([AIR, material] as const) : ([material, AIR] as const);
 
   return createDrawing('White light splits into red and violet at the boundary.', viewport => {
-    const { center, arcRadius } = computeBoundaryLayout(viewport);
+    const { center } = computeBoundaryLayout(viewport);
     const outgoingRays = outcomes.map(({ name, color, result }) => {
       const style = { color, brightness: 1, isThin: true, hasArrow: false };
       return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
     });
-    const annotation = context.createAnnotation('theta1');
-    const headings = [UP_DEG, UP_DEG - theta1] as const;
+    const light = drawBoundaryLight(red.result, { viewport, hasHandle: false }, WHITE_LIGHT_COLOR);
     return [
+      isEntering ? drawBoundary(AIR, material, viewport) : drawBoundary(material, AIR, viewport),
       markAnswer('ray', drawResults(outcomes, context, viewport), ...outgoingRays),
-      drawWhiteRay(drawUnlabeledBoundary({ result: red.result, tints }, viewport)),
-      drawAngleMark({ vertex: center, headings, annotation, radius: arcRadius }, viewport),
+      // Only the incident ray is white.
+      filterAnswers(light, 'question'),
+      drawBoundaryAngle(UP_DEG, UP_DEG - theta1, context.createAnnotation('theta1'), viewport),
       drawCornerLabels('right', ['redIndex', 'violetIndex'], context, viewport),
     ];
   });

@@ -1,76 +1,55 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { RaySetup } from '../../../types/practice';
-import type { ScenePart } from '../../../types/scene';
-import { drawUnlabeledBoundary } from '../../formulas/diagrams/boundaryDiagrams';
+import type { ScenePart, SceneTone } from '../../../types/scene';
 import { createDrawing, getBandRows } from '../../formulas/diagrams/diagramParts';
 import { describeMedium, getMediumName } from '../../materials/media';
-import { movePoint, scaleVector } from '../../math/vectors';
-import { solveBoundary } from '../../optics/boundary';
-import { drawAngle } from '../../scene/annotations';
+import { DOWN_DEG, UP_DEG } from '../../math/angles';
+import { movePoint } from '../../math/vectors';
 import { drawRegionName } from '../../scene/labels';
 import { drawGlow, drawRayPath } from '../../scene/rays';
-import { computeSourceRadius, drawSource } from '../../scene/source';
-import { getCanvasCenter } from '../../scene/viewport';
+import { drawSource } from '../../scene/source';
+import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
+import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
+import { drawBoundary } from '../../simulations/boundary/boundaryScene';
 import { formatDecimal, formatSpokenAngle } from '../../text/formatting';
 import { computeNormalAngle, createRayDirection, isReflected } from './rayAngles';
 
-const ARC_RADIUS_FRACTION = 0.36;
-
 export function computeRayEnd(rayDeg: number, viewport: Viewport): Point {
-  const center = getCanvasCenter(viewport);
-  return movePoint(center, createRayDirection(rayDeg), computeSourceRadius(center));
+  const { center, sourceRadius } = computeBoundaryLayout(viewport);
+  return movePoint(center, createRayDirection(rayDeg), sourceRadius);
 }
 
-function drawMedia(
+function drawNormalAngle(rayDeg: number, tone: SceneTone, viewport: Viewport): ScenePart {
+  const angleDeg = computeNormalAngle(rayDeg);
+  const annotation = { id: tone, tone, text: `${formatDecimal(Math.abs(angleDeg), 0, 1)}°` };
+  return isReflected(rayDeg)
+    ? drawBoundaryAngle(UP_DEG, UP_DEG + angleDeg, annotation, viewport)
+    : drawBoundaryAngle(DOWN_DEG, DOWN_DEG - angleDeg, annotation, viewport);
+}
+
+/** Draws a set-up with an outgoing ray at `rayDeg`, whether or not light would go there. */
+export function drawRaySetup(
   { topMedium, bottomMedium, incidenceDeg }: RaySetup,
+  rayDeg: number,
   viewport: Viewport,
 ): ScenePart[] {
-  const result = solveBoundary(
-    topMedium.refractiveIndex,
-    bottomMedium.refractiveIndex,
-    incidenceDeg,
-  );
-  const { bodies, guides } = drawUnlabeledBoundary(
-    { result, tints: [topMedium, bottomMedium] },
-    viewport,
-  );
+  const { center } = computeBoundaryLayout(viewport);
+  const sourceDeg = incidenceDeg - 180;
+  const source = computeRayEnd(sourceDeg, viewport);
   const names = [topMedium, bottomMedium].map((medium, index) => {
-    const rowYs = getBandRows(index * viewport.height, viewport.height / 2, viewport);
+    const rowYs = getBandRows(index * viewport.height, center.y, viewport);
     return drawRegionName(`medium${index}`, getMediumName(medium), rowYs, viewport);
   });
-  return [{ bodies, guides }, ...names];
-}
-
-function drawNormalAngle(
-  rayDeg: number,
-  tone: 'incidence' | 'refraction',
-  viewport: Viewport,
-): ScenePart {
-  const vertex = getCanvasCenter(viewport);
-  const from = createRayDirection(isReflected(rayDeg) ? 180 : 0);
-  const text = `${formatDecimal(Math.abs(computeNormalAngle(rayDeg)), 0, 1)}°`;
-  const radius = computeSourceRadius(vertex) * ARC_RADIUS_FRACTION;
-  return drawAngle(
-    { vertex, from, to: createRayDirection(rayDeg) },
-    { id: tone, tone, text, radius },
-    viewport,
-  );
-}
-
-/** Draws `setup` with an outgoing ray at `rayDeg`, whether or not light would go there. */
-export function drawRaySetup(setup: RaySetup, rayDeg: number, viewport: Viewport): ScenePart[] {
-  const center = getCanvasCenter(viewport);
-  const sourceDeg = setup.incidenceDeg - 180;
-  const source = computeRayEnd(sourceDeg, viewport);
   return [
     drawNormalAngle(rayDeg, 'refraction', viewport),
     drawNormalAngle(sourceDeg, 'incidence', viewport),
-    ...drawMedia(setup, viewport),
+    drawBoundary(topMedium, bottomMedium, viewport),
+    ...names,
     drawRayPath('incident', [source, center], viewport),
     drawRayPath('outgoing', [center, computeRayEnd(rayDeg, viewport)], viewport),
     drawGlow('incidence', center, viewport),
-    { ...drawSource(source, scaleVector(createRayDirection(sourceDeg), -1)), handles: [] },
+    { ...drawSource(source, createRayDirection(incidenceDeg)), handles: [] },
   ];
 }
 

@@ -1,7 +1,10 @@
 import type { Artwork, IllustrationId } from '../../../types/lesson';
 import type { InputValues } from '../../../types/simulation';
-import { computeThinLensImage } from '../../optics/thinLens';
-import { buildImageScene, fitImageLayout } from '../../simulations/images/imageScene';
+import {
+  buildImageScene,
+  createImageModel,
+  fitImageLayout,
+} from '../../simulations/images/imageScene';
 
 export const MIXED_ARTWORK: Artwork = {
   kind: 'simulation',
@@ -19,11 +22,7 @@ export function createExperimentArtwork(simulationId: string, values?: InputValu
 }
 
 export function createLensArtwork(focalLength: number, objectDistance: number): Artwork {
-  const model = {
-    focalLength,
-    objectDistance,
-    image: computeThinLensImage(focalLength, objectDistance),
-  };
+  const model = createImageModel(focalLength, objectDistance);
   return {
     kind: 'scene',
     description: 'Rays from an object pass through a lens.',

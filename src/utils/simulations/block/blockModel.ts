@@ -1,4 +1,3 @@
-import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import type { SliderRange } from '../../../types/simulation';
 import { atan2Deg } from '../../math/angles';
@@ -25,31 +24,25 @@ export type BlockExit =
   | { kind: 'parallel'; exitDeg: number; shiftCm: number }
   | { kind: 'deviated'; exitDeg: number; deviationDeg: number };
 
-/** The light enters at the origin, and the unit of length is the block's thickness. */
-export interface BlockLight extends TracedLight {
-  sourceDirection: Point;
-}
-
-export interface BlockModel extends BlockInputs, BlockLight {
+export interface BlockModel extends BlockInputs, TracedLight {
   insideDeg: number;
   exit: BlockExit;
 }
 
+/** The light enters at the origin, and the unit of length is the block's thickness. */
 export function traceBlockLight(
   incidenceDeg: number,
   { above, block, below }: Record<'above' | 'block' | 'below', Medium>,
-): BlockLight {
-  const sourceRay = aimRayAtOrigin(90 - incidenceDeg, 1);
-  const light = traceLight(sourceRay, [
+): TracedLight {
+  return traceLight(aimRayAtOrigin(90 - incidenceDeg, 1), [
     createHorizontalSurface('top', 0, above.refractiveIndex, block.refractiveIndex),
     createHorizontalSurface('bottom', 1, block.refractiveIndex, below.refractiveIndex),
   ]);
-  return { ...light, sourceDirection: sourceRay.direction };
 }
 
 function measureExit(
   { values, media }: BlockInputs,
-  { trace, sourceDirection }: BlockLight,
+  { trace, sourceDirection }: TracedLight,
 ): BlockExit {
   const { origin, direction } = trace.finalRay;
   const exitDeg = atan2Deg(direction.x, direction.y);

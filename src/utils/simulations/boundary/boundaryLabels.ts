@@ -1,27 +1,33 @@
 import type { Viewport } from '../../../types/geometry';
+import type { Medium } from '../../../types/material';
 import type { LabelAnchor, ScenePart } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
+import { getMediumLabel } from '../../materials/media';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
-import { createDirection } from '../../math/vectors';
-import { drawAngle, drawRadialLine } from '../../scene/annotations';
+import type { BoundaryResult } from '../../optics/boundary';
+import { drawArc, drawRadialLine, type Annotation } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { createRowAnchors, EDGE_MARGIN } from '../../scene/labels';
+import { createNameLabel, createRowAnchors, EDGE_MARGIN } from '../../scene/labels';
 import { HANDLE_RADIUS } from '../../scene/source';
-import { formatAngle, formatInputAngle } from '../../text/formatting';
-import { formatTargetAngle } from '../definition/readouts';
-import type { NotableAngle, BoundaryDiagram } from './boundaryDiagram';
+import {
+  createIncidenceLabel,
+  createRefractionLabel,
+  formatTargetAngle,
+} from '../definition/readouts';
 import { computeBoundaryLayout } from './boundaryLayout';
+import type { NotableAngle } from './boundaryModel';
 
 const NORMAL_GAP = 6;
 
-export function drawIncidenceAngle(diagram: BoundaryDiagram, viewport: Viewport): ScenePart {
-  const { incidenceDeg } = diagram.result;
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
-  const text = `θ₁ ${formatInputAngle(incidenceDeg, diagram.precision)}`;
-  return drawAngle(
-    { vertex: center, from: createDirection(UP_DEG), to: createDirection(UP_DEG - incidenceDeg) },
-    { id: 'theta1', tone: 'incidence', text, radius: arcRadius },
-    viewport,
-  );
+/** Marks the angle at the point of incidence from the heading `startDeg` to `endDeg`. */
+export function drawBoundaryAngle(
+  startDeg: number,
+  endDeg: number,
+  annotation: Annotation,
+  viewport: Viewport,
+): ScenePart {
+  const { center, arcRadius: radius } = computeBoundaryLayout(viewport);
+  return drawArc({ center, radius, startDeg, sweepDeg: endDeg - startDeg }, annotation, viewport);
 }
 
 function drawReflectionBanner(viewport: Viewport): ScenePart {
@@ -36,38 +42,35 @@ function drawReflectionBanner(viewport: Viewport): ScenePart {
   };
 }
 
-/** Marks the angle of refraction, or states that there is none. */
-export function drawOutcome(diagram: BoundaryDiagram, viewport: Viewport): ScenePart {
-  const { refraction } = diagram.result;
+/** Marks the angle of incidence, and the angle of refraction or the lack of one. */
+export function drawRayAngles(
+  { incidenceDeg, refraction }: BoundaryResult,
+  { viewport, precision }: DrawingOptions,
+): ScenePart[] {
+  const incidenceLabel = createIncidenceLabel(incidenceDeg, precision);
+  const incidence = drawBoundaryAngle(UP_DEG, UP_DEG - incidenceDeg, incidenceLabel, viewport);
   if (refraction.kind !== 'refracted') {
-    return diagram.hasReflectionBanner ? drawReflectionBanner(viewport) : {};
+    return [incidence, drawReflectionBanner(viewport)];
   }
-  const { center, arcRadius } = computeBoundaryLayout(viewport);
-  const text = `θ₂ ${formatAngle(refraction.refractionDeg, diagram.precision)}`;
-  const to = createDirection(DOWN_DEG - refraction.refractionDeg);
-  const angle = drawAngle(
-    { vertex: center, from: createDirection(DOWN_DEG), to },
-    { id: 'theta2', tone: 'refraction', text, hiddenText: 'θ₂ = ?', radius: arcRadius },
-    viewport,
-  );
-  return markAnswer('ray', angle);
+  const label = createRefractionLabel(refraction.refractionDeg, precision);
+  const endDeg = DOWN_DEG - refraction.refractionDeg;
+  return [incidence, markAnswer('ray', drawBoundaryAngle(DOWN_DEG, endDeg, label, viewport))];
 }
 
 export function drawNotableAngle(
-  mark: NotableAngle,
-  { result, precision }: BoundaryDiagram,
-  viewport: Viewport,
+  { name: id, angleDeg, tone }: NotableAngle,
+  incidenceDeg: number,
+  { viewport, precision }: DrawingOptions,
 ): ScenePart {
-  const { name: id, angleDeg, tone } = mark;
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const target = { center, radius: sourceRadius * 1.05, headingDeg: UP_DEG - angleDeg };
-  const text = `${id} ${formatTargetAngle(angleDeg, result.incidenceDeg, precision)}`;
+  const text = `${id} ${formatTargetAngle(angleDeg, incidenceDeg, precision)}`;
   return markAnswer('value', drawRadialLine({ id, text, tone }, target, viewport));
 }
 
 export function drawMediumName(
-  diagram: BoundaryDiagram,
   side: 'top' | 'bottom',
+  medium: Medium,
   viewport: Viewport,
 ): ScenePart {
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
@@ -81,7 +84,7 @@ export function drawMediumName(
     { x: center.x - sourceRadius * 0.62, y, alignment: 'left' },
     ...createRowAnchors([center.y + sign * (center.y - inset - 4)], viewport),
   ];
-  const label = { id: side, text: diagram[side].label, tone: 'neutral', variant: 'name' } as const;
+  const label = createNameLabel(side, getMediumLabel(medium));
   const maxWidth = center.x - EDGE_MARGIN - NORMAL_GAP;
   return { labels: [{ ...label, anchors, maxWidth, isOptional: true }] };
 }

@@ -1,10 +1,6 @@
-import type { Medium } from '../../../types/material';
 import type { SimulationInputs } from '../../../types/simulation';
-import type { DrawingOptions } from '../../../types/simulationResult';
-import { getMediumLabel } from '../../materials/media';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { computeBrewsterAngle } from '../../optics/fresnel';
-import type { NotableAngle, BoundaryDiagram, DiagramMedium } from './boundaryDiagram';
 
 export type BoundaryValues = {
   incidenceDeg: number;
@@ -14,9 +10,15 @@ export type BoundaryValues = {
 
 export type BoundaryInputs = SimulationInputs<BoundaryValues, 'top' | 'bottom'>;
 
+/** An angle of incidence that is marked on the canvas and on the slider. */
+export interface NotableAngle {
+  angleDeg: number;
+  name: 'critical' | 'Brewster';
+  tone: 'danger' | 'success';
+}
+
 export interface BoundaryModel extends BoundaryInputs {
   result: BoundaryResult;
-  /** The angles that are marked on the canvas and on the slider. */
   marks: NotableAngle[];
 }
 
@@ -33,23 +35,4 @@ export function traceBoundary(inputs: BoundaryInputs): BoundaryModel {
     marks.push({ name: 'Brewster', angleDeg: computeBrewsterAngle(n1, n2), tone: 'success' });
   }
   return { ...inputs, result, marks };
-}
-
-function createDiagramMedium(medium: Medium): DiagramMedium {
-  return { ...medium, label: getMediumLabel(medium) };
-}
-
-export function createBoundaryDiagram(
-  { media, result, marks }: BoundaryModel,
-  { precision, hasHandle }: DrawingOptions,
-): BoundaryDiagram {
-  return {
-    result,
-    top: createDiagramMedium(media.top),
-    bottom: createDiagramMedium(media.bottom),
-    precision,
-    marks,
-    hasSource: hasHandle,
-    hasReflectionBanner: true,
-  };
 }

@@ -1,5 +1,6 @@
-import type { Point, Viewport } from '../../../types/geometry';
-import type { ScenePart } from '../../../types/scene';
+import type { Point } from '../../../types/geometry';
+import type { Scene } from '../../../types/scene';
+import type { CanvasOptions } from '../../../types/simulationResult';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { createDirection, movePoint } from '../../math/vectors';
 import type { BoundaryResult } from '../../optics/boundary';
@@ -9,7 +10,6 @@ import { composeScene } from '../../scene/composeScene';
 import { createLightPath } from '../../scene/lightPath';
 import { drawSource } from '../../scene/source';
 import { computeDiagonal } from '../../scene/viewport';
-import type { BoundaryDiagram } from './boundaryDiagram';
 import { computeBoundaryLayout } from './boundaryLayout';
 
 const MIN_REFRACTION_BRIGHTNESS = 0.5;
@@ -37,18 +37,18 @@ export function convertToTrace(result: BoundaryResult, point: Point): RayTrace {
 
 /** Draws the incident ray, and the refracted or the totally reflected one. */
 export function drawBoundaryLight(
-  { result, hasSource }: BoundaryDiagram,
-  viewport: Viewport,
-): ScenePart {
+  result: BoundaryResult,
+  { viewport, hasHandle }: CanvasOptions,
+  color = RAY_COLOR,
+): Scene {
   const { center, sourceRadius, arcRadius } = computeBoundaryLayout(viewport);
   const edgeDistance = computeDiagonal(viewport) / 2;
-  const incidentLength = hasSource ? sourceRadius : edgeDistance;
+  const incidentLength = hasHandle ? sourceRadius : edgeDistance;
   const arrowRadius = Math.max(arcRadius + 12, sourceRadius * 0.6);
   const direction = createDirection(DOWN_DEG - result.incidenceDeg);
   const source = movePoint(center, direction, -incidentLength);
   const trace = convertToTrace(result, center);
   const isRefracted = result.refraction.kind === 'refracted';
-  const color = RAY_COLOR;
 
   const incidentRay = {
     id: 'incident',
@@ -72,7 +72,7 @@ export function drawBoundaryLight(
   return composeScene([
     { rays: [incidentRay, outgoingRay] },
     { markers: [{ id: 'incidence', shape: 'glow', center, radius, color }] },
-    hasSource ? drawSource(source, direction) : {},
+    hasHandle ? drawSource(source, direction) : {},
     createLightPath(source, trace, viewport),
   ]);
 }

@@ -1,49 +1,45 @@
 import type { Viewport } from '../../../types/geometry';
-import type { Scene, SceneBody, ScenePart } from '../../../types/scene';
+import type { MediumTint, Scene, SceneBody, ScenePart } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
 import { drawDashedLine, drawHorizontalLine } from '../../scene/annotations';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
 import { getCanvasCenter } from '../../scene/viewport';
-import type { BoundaryDiagram } from './boundaryDiagram';
-import {
-  drawNotableAngle,
-  drawIncidenceAngle,
-  drawMediumName,
-  drawOutcome,
-} from './boundaryLabels';
+import { drawMediumName, drawNotableAngle, drawRayAngles } from './boundaryLabels';
+import type { BoundaryModel } from './boundaryModel';
 import { drawBoundaryLight } from './boundaryRays';
 import { composeScene } from '../../scene/composeScene';
 
 const NORMAL_MARGIN = 12;
 
-function createBodies({ top, bottom }: BoundaryDiagram, viewport: Viewport): SceneBody[] {
-  const topHalf = { x: 0, y: 0, width: viewport.width, height: viewport.height / 2 };
-  const topPath = createPolygonPath(getCorners(topHalf));
-  const bottomPath = createPolygonPath(getCorners({ ...topHalf, y: topHalf.height }));
-  return [
+/** Draws the two media, the surface between them and its normal. */
+export function drawBoundary(top: MediumTint, bottom: MediumTint, viewport: Viewport): ScenePart {
+  const { width, height } = viewport;
+  const { x, y } = getCanvasCenter(viewport);
+  const topPath = createPolygonPath(getCorners({ x: 0, y: 0, width, height: y }));
+  const bottomPath = createPolygonPath(getCorners({ x: 0, y, width, height: y }));
+  const bodies: SceneBody[] = [
     { id: 'top', path: topPath, tint: top, strongEdge: 'bottom', hasOutline: false },
     { id: 'bottom', path: bottomPath, tint: bottom, strongEdge: 'top', hasOutline: false },
   ];
-}
-
-function drawAxes(viewport: Viewport): ScenePart[] {
-  const { x, y } = getCanvasCenter(viewport);
-  return [
-    drawHorizontalLine('boundary', y, viewport),
-    drawDashedLine('normal', { x, y: NORMAL_MARGIN }, { x, y: viewport.height - NORMAL_MARGIN }),
-  ];
-}
-
-export function buildBoundaryScene(diagram: BoundaryDiagram, viewport: Viewport): Scene {
-  const { marks = [] } = diagram;
   return composeScene([
-    { bodies: createBodies(diagram, viewport) },
-    ...drawAxes(viewport),
-    drawBoundaryLight(diagram, viewport),
-    drawIncidenceAngle(diagram, viewport),
-    drawOutcome(diagram, viewport),
-    ...marks.map(mark => drawNotableAngle(mark, diagram, viewport)),
-    drawMediumName(diagram, 'top', viewport),
-    drawMediumName(diagram, 'bottom', viewport),
+    { bodies },
+    drawHorizontalLine('boundary', y, viewport),
+    drawDashedLine('normal', { x, y: NORMAL_MARGIN }, { x, y: height - NORMAL_MARGIN }),
+  ]);
+}
+
+export function buildBoundaryScene(
+  { media, result, marks }: BoundaryModel,
+  options: DrawingOptions,
+): Scene {
+  const { viewport } = options;
+  return composeScene([
+    drawBoundary(media.top, media.bottom, viewport),
+    drawBoundaryLight(result, options),
+    ...drawRayAngles(result, options),
+    ...marks.map(mark => drawNotableAngle(mark, result.incidenceDeg, options)),
+    drawMediumName('top', media.top, viewport),
+    drawMediumName('bottom', media.bottom, viewport),
   ]);
 }

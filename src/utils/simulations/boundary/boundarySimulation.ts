@@ -13,12 +13,7 @@ import { INCIDENCE_SLIDER } from '../definition/sliders';
 import { createReflectanceChart, createRefractionChart } from './boundaryCharts';
 import { boundaryCodec } from './boundaryCodec';
 import { computeDraggedIncidence } from './boundaryLayout';
-import {
-  createBoundaryDiagram,
-  traceBoundary,
-  type BoundaryModel,
-  type BoundaryValues,
-} from './boundaryModel';
+import { traceBoundary, type BoundaryModel, type BoundaryValues } from './boundaryModel';
 import { formatBoundaryReadouts } from './boundaryReadouts';
 import { buildBoundaryScene } from './boundaryScene';
 import { describeBoundaryOutcome, describeBoundaryQuestion } from './describeBoundary';
@@ -64,8 +59,7 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
       },
     ],
     traceModel: traceBoundary,
-    buildScene: (model, options) =>
-      buildBoundaryScene(createBoundaryDiagram(model, options), options.viewport),
+    buildScene: buildBoundaryScene,
     handles: {
       source: (point, viewport) => ({ incidenceDeg: computeDraggedIncidence(point, viewport) }),
     },

@@ -43,6 +43,7 @@ export function aimRayAtOrigin(headingDeg: number, distance: number): Ray {
 
 /** A trace, and the means to follow the light that its hits reflect. */
 export interface TracedLight {
+  sourceDirection: Point;
   trace: RayTrace;
   /** Traces the same ray, following the partial reflection at `hitIndex`. */
   traceReflection(hitIndex: number): RayTrace;
@@ -54,6 +55,7 @@ export function traceLight(
   maxHitCount?: number,
 ): TracedLight {
   return {
+    sourceDirection: sourceRay.direction,
     trace: traceRay(sourceRay, surfaces, { maxHitCount }),
     traceReflection: hitIndex =>
       traceRay(sourceRay, surfaces, { maxHitCount, partialReflectionIndexes: [hitIndex] }),
@@ -66,6 +68,7 @@ export function mapTraces(
   convertTrace: (trace: RayTrace) => RayTrace,
 ): TracedLight {
   return {
+    sourceDirection: light.sourceDirection,
     trace: convertTrace(light.trace),
     traceReflection: hitIndex => convertTrace(light.traceReflection(hitIndex)),
   };

@@ -1,5 +1,6 @@
 import type { Readout, SimulationNote } from '../../../types/simulationResult';
-import { formatAngle, formatDecimal, formatFixed } from '../../text/formatting';
+import type { Annotation } from '../../scene/annotations';
+import { formatAngle, formatDecimal, formatFixed, formatInputAngle } from '../../text/formatting';
 import { roundToDecimals, roundToSignificant } from '../../math/rounding';
 
 export const GRAZING_NOTE: SimulationNote = {
@@ -46,4 +47,17 @@ export function createTargetReadout(
   precision: number,
 ): Readout {
   return { ...readout, value: formatTargetAngle(readout.target.value, sliderDeg, precision) };
+}
+
+export function createIncidenceLabel(incidenceDeg: number, precision: number): Annotation {
+  return {
+    id: 'theta1',
+    tone: 'incidence',
+    text: `θ₁ ${formatInputAngle(incidenceDeg, precision)}`,
+  };
+}
+
+export function createRefractionLabel(refractionDeg: number, precision: number): Annotation {
+  const text = `θ₂ ${formatAngle(refractionDeg, precision)}`;
+  return { id: 'theta2', tone: 'refraction', text, hiddenText: 'θ₂ = ?' };
 }

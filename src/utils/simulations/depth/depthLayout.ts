@@ -16,6 +16,7 @@ const MAX_EXIT_FRACTION = 0.65;
 /** The eye is drawn around the handle, which forms its iris. */
 const MIN_HANDLE_EYE_RADIUS = 28;
 
+/** A negative `scale` puts the eye below the coin. */
 export interface DepthLayout extends Projection {
   eye: Point;
   eyeRadius: number;
@@ -63,10 +64,10 @@ export function computeDepthLayout(
 export function computeDraggedViewingAngle(
   point: Point,
   viewport: Viewport,
-  { values, media }: DepthModel,
+  { values, surfaces }: DepthModel,
 ): number {
   return bisectRange(VIEWING_RANGE, VIEWING_RANGE.step / 2, viewingDeg => {
-    const { finalRay } = traceCoinRay(media.liquid, viewingDeg);
+    const { finalRay } = traceCoinRay(surfaces, viewingDeg);
     const { origin, eye } = computeDepthLayout(finalRay, values.depthCm, viewport, true);
     return (
       atan2Deg(eye.x - origin.x, origin.y - eye.y) <

@@ -4,6 +4,7 @@ import type { SliderRange } from '../../../types/simulation';
 import { cosDeg } from '../../math/angles';
 import { scaleVector } from '../../math/vectors';
 import { AIR_INDEX } from '../../optics/snell';
+import type { FlatSurface } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
 import {
   aimRayAtOrigin,
@@ -25,20 +26,39 @@ export interface DepthInputs {
   media: Record<'liquid', Medium>;
 }
 
+/** A medium that reaches from `topY` down to the next layer, or past the coin. */
+interface DepthLayer {
+  topY: number;
+  refractiveIndex: number;
+}
+
 /** The surface above the coin is the origin, and the unit of length is the coin's depth. */
-export interface DepthModel extends DepthInputs {
+export interface CoinView {
   /** The ray from the coin to the middle of the eye. */
   centralTrace: RayTrace;
   /** The rays to the two sides of the eye. */
   edgeTraces: RayTrace[];
   imagePosition: Point;
+}
+
+export interface DepthModel extends DepthInputs, CoinView {
+  surfaces: FlatSurface[];
   apparentDepthCm: number;
 }
 
-/** Traces the ray from the coin that leaves the liquid at `viewingDeg`. */
-export function traceCoinRay(liquid: Medium, viewingDeg: number): RayTrace {
-  const surfaces = [createHorizontalSurface('surface', 0, AIR_INDEX, liquid.refractiveIndex)];
-  // Light paths are reversible, so a ray from the eye gives the direction in the liquid.
+export function createLayerSurfaces(
+  layers: readonly DepthLayer[],
+  observerIndex = AIR_INDEX,
+): FlatSurface[] {
+  return layers.map(({ topY, refractiveIndex }, index) => {
+    const aboveIndex = layers[index - 1]?.refractiveIndex ?? observerIndex;
+    return createHorizontalSurface('surface', topY, aboveIndex, refractiveIndex);
+  });
+}
+
+/** Traces the ray from the coin that reaches the observer at `viewingDeg`. */
+export function traceCoinRay(surfaces: readonly FlatSurface[], viewingDeg: number): RayTrace {
+  // Light paths are reversible, so a ray from the eye gives the direction at the coin.
   const { finalRay } = traceRay(aimRayAtOrigin(90 + viewingDeg, 1), surfaces);
   return traceRay(
     { origin: COIN_POSITION, direction: scaleVector(finalRay.direction, -1) },
@@ -46,27 +66,29 @@ export function traceCoinRay(liquid: Medium, viewingDeg: number): RayTrace {
   );
 }
 
-export function traceDepth(inputs: DepthInputs): DepthModel {
-  const { viewingDeg, depthCm } = inputs.values;
-
+export function traceCoinView(surfaces: readonly FlatSurface[], viewingDeg: number): CoinView {
   function traceOffsetRay(offsetDeg: number): RayTrace {
-    return traceCoinRay(inputs.media.liquid, viewingDeg + offsetDeg);
+    return traceCoinRay(surfaces, viewingDeg + offsetDeg);
   }
 
   // In an oblique view, rays that are far apart would not seem to start at one point.
   const { vertical, min } = DRAWN_SPREAD_DEG;
   const spreadDeg = Math.max(min, vertical * cosDeg(viewingDeg) ** 2);
   // The image is where two neighboring rays in the plane of the drawing seem to start.
-  const imagePosition =
-    intersectLines(
-      traceOffsetRay(-MEASURED_SPREAD_DEG).finalRay,
-      traceOffsetRay(MEASURED_SPREAD_DEG).finalRay,
-    ) ?? COIN_POSITION;
+  const imagePosition = intersectLines(
+    traceOffsetRay(-MEASURED_SPREAD_DEG).finalRay,
+    traceOffsetRay(MEASURED_SPREAD_DEG).finalRay,
+  );
   return {
-    ...inputs,
     centralTrace: traceOffsetRay(0),
     edgeTraces: [-spreadDeg, spreadDeg].map(traceOffsetRay),
-    imagePosition,
-    apparentDepthCm: imagePosition.y * depthCm,
+    imagePosition: imagePosition ?? COIN_POSITION,
   };
+}
+
+export function traceDepth(inputs: DepthInputs): DepthModel {
+  const { viewingDeg, depthCm } = inputs.values;
+  const surfaces = createLayerSurfaces([{ ...inputs.media.liquid, topY: 0 }]);
+  const view = traceCoinView(surfaces, viewingDeg);
+  return { ...inputs, ...view, surfaces, apparentDepthCm: view.imagePosition.y * depthCm };
 }

@@ -19,13 +19,20 @@ import { composeScene } from '../../scene/composeScene';
 import { drawLabelAround, drawRegionName } from '../../scene/labels';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
-import { drawRayPath, drawVirtualRay, NO_ARROW_STYLE } from '../../scene/rays';
+import {
+  DEFAULT_RAY_STYLE,
+  drawRayPath,
+  drawVirtualRay,
+  fitsArrow,
+  getHitPoints,
+  NO_ARROW_STYLE,
+} from '../../scene/rays';
 import { formatInputLength, formatLength } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { drawHandle } from '../../scene/source';
 import { formatInputAngle } from '../../text/formatting';
 import { computeDepthLayout, type DepthLayout } from './depthLayout';
-import { COIN_POSITION, type DepthModel } from './depthModel';
+import { COIN_POSITION, type CoinView, type DepthModel } from './depthModel';
 
 const SCALE_GAP = 10;
 /** The arc of a smaller viewing angle would lie between the two rays. */
@@ -59,24 +66,36 @@ function drawLiquid({ media }: DepthModel, surfaceY: number, viewport: Viewport)
   ];
 }
 
-function drawLight(
-  { edgeTraces, imagePosition }: DepthModel,
+/** Draws two rays from the coin to the eye, and their extensions back to the image. */
+export function drawCoinRays(
+  { edgeTraces, imagePosition }: CoinView,
+  layout: DepthLayout,
+  viewport: Viewport,
+): ScenePart[] {
+  return edgeTraces.flatMap((trace, index) => {
+    const { origin, direction } = trace.finalRay;
+    const points = [COIN_POSITION, ...getHitPoints(trace)].map(point =>
+      projectPoint(point, layout),
+    );
+    const exit = projectPoint(origin, layout);
+    const length = computeDistance(exit, layout.eye);
+    const end = movePoint(exit, direction, Math.sign(layout.scale) * length);
+    const liquidStyle = fitsArrow(length, viewport) ? NO_ARROW_STYLE : DEFAULT_RAY_STYLE;
+    return [
+      drawRayPath(`liquid-${index}`, points, viewport, liquidStyle),
+      drawRayPath(`air-${index}`, [exit, end], viewport),
+      drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
+    ];
+  });
+}
+
+function createLightPaths(
+  { edgeTraces }: CoinView,
   layout: DepthLayout,
   viewport: Viewport,
 ): ScenePart[] {
   const coin = projectPoint(COIN_POSITION, layout);
-
-  return edgeTraces.flatMap((trace, index) => {
-    const { finalRay } = trace;
-    const exit = projectPoint(finalRay.origin, layout);
-    const end = movePoint(exit, finalRay.direction, computeDistance(exit, layout.eye));
-    return [
-      drawRayPath(`liquid-${index}`, [coin, exit], viewport, NO_ARROW_STYLE),
-      drawRayPath(`air-${index}`, [exit, end], viewport),
-      drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
-      createLightPath(coin, projectTrace(trace, layout), viewport),
-    ];
-  });
+  return edgeTraces.map(trace => createLightPath(coin, projectTrace(trace, layout), viewport));
 }
 
 function drawViewingAngle(
@@ -152,8 +171,9 @@ export function buildDepthScene(model: DepthModel, options: DrawingOptions): Sce
     hiddenText: '?',
     tone: 'refraction',
   };
-  const parts: ScenePart[] = [
-    markAnswer('ray', ...drawLight(model, layout, viewport)),
+  return composeScene([
+    markAnswer('ray', ...drawCoinRays(model, layout, viewport)),
+    markAnswer('ray', ...createLightPaths(model, layout, viewport)),
     ...drawObject(coin, layout, viewport),
     model.media.liquid.refractiveIndex === AIR.refractiveIndex
       ? {}
@@ -161,6 +181,6 @@ export function buildDepthScene(model: DepthModel, options: DrawingOptions): Sce
     markAnswer('ray', ...drawViewingAngle(model, layout, options)),
     drawMarker('eye', layout.eye, layout.eyeRadius),
     ...drawLiquid(model, layout.origin.y, viewport),
-  ];
-  return composeScene([...parts, hasHandle ? drawHandle('source', layout.eye) : {}]);
+    hasHandle ? drawHandle('source', layout.eye) : {},
+  ]);
 }

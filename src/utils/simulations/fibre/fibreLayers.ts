@@ -1,6 +1,7 @@
 import type { Rectangle, Viewport } from '../../../types/geometry';
-import type { LabelAnchor, MediumTint, ScenePart } from '../../../types/scene';
+import type { LabelAnchor, LabelContent, MediumTint, ScenePart } from '../../../types/scene';
 import { drawRectangularBody } from '../../scene/bodies';
+import { EDGE_MARGIN } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
 import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
 
@@ -11,6 +12,7 @@ const NAME_FRACTIONS = [0.95, 0.88, 0.8, 0.65, 0.5, 0.35];
 
 export function drawFibreLayers(
   { media }: FibreModel,
+  labels: Record<'core' | 'cladding', LabelContent>,
   { origin, scale }: Projection,
   { width, labelFontSize }: Viewport,
 ): ScenePart[] {
@@ -19,7 +21,7 @@ export function drawFibreLayers(
   }
 
   /** A name that does not fit in its layer is outside the fibre, on the side of `offset`. */
-  function drawLayerName(text: string, offset: number): ScenePart {
+  function drawLayerName(label: LabelContent, offset: number): ScenePart {
     const anchors = NAME_FRACTIONS.flatMap(fraction =>
       [1, -1].map((side): LabelAnchor => ({
         x: origin.x + (width - origin.x) * fraction,
@@ -29,10 +31,8 @@ export function drawFibreLayers(
     );
     const leaderTarget = { x: width - labelFontSize * 3.2, y: origin.y + offset * scale };
     const outsideY = origin.y + Math.sign(offset) * (JACKET_RADIUS * scale + labelFontSize * 1.3);
-    anchors.push({ x: leaderTarget.x, y: outsideY, alignment: 'center', hasLeader: true });
-    return {
-      labels: [{ id: text, text, tone: 'neutral', variant: 'name', anchors, leaderTarget }],
-    };
+    anchors.push({ x: width - EDGE_MARGIN, y: outsideY, alignment: 'right', hasLeader: true });
+    return { labels: [{ ...label, anchors, leaderTarget }] };
   }
 
   const indexStep = media.core.refractiveIndex - media.cladding.refractiveIndex;
@@ -43,7 +43,7 @@ export function drawFibreLayers(
       isFaint: indexStep > 0,
     }),
     drawRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
-    drawLayerName('Cladding', -claddingOffset),
-    drawLayerName('Core', 0.42),
+    drawLayerName(labels.cladding, -claddingOffset),
+    drawLayerName(labels.core, 0.42),
   ];
 }

@@ -1,8 +1,8 @@
-import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
-import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
+import { tanDeg } from '../../math/angles';
+import { AIR_INDEX, computeCriticalAngle, computeRefractionAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
-import { traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
+import { endTrace, traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
 import {
   aimRayAtOrigin,
   createHorizontalSurface,
@@ -13,14 +13,13 @@ import {
 
 export const CLADDING_RADIUS = 2.2;
 const JACKET_ID = 'jacket';
-const MAX_HIT_COUNT = 18;
-/** A guided ray is at most 45° from the axis, so its trace is at least this long. */
-export const MIN_TRACED_LENGTH = 2 * (MAX_HIT_COUNT - 2);
+/** A guided ray is traced beyond this length. */
+export const MIN_TRACED_LENGTH = 32;
 /** Keeps the source between the walls, which are traced as unbounded. */
 const SOURCE_DISTANCE = 0.5;
 
 export interface FibreInputs {
-  /** `entryDeg` is between the axis and the ray in air. */
+  /** `entryDeg` is between the axis and the ray outside. */
   values: Record<'entryDeg', number>;
   media: Record<'core' | 'cladding', Medium>;
 }
@@ -33,21 +32,20 @@ export type FibreOutcome = 'axial' | 'guided' | 'grazing' | 'leaking';
  * The hits are the end face, then the wall. A leaking ray's last hit is the absorbing jacket.
  */
 export interface FibreModel extends FibreInputs, TracedLight {
-  sourceDirection: Point;
   outcome: FibreOutcome;
   /** Both are null when the cladding's index is not below the core's. */
   criticalAngleDeg: number | null;
   acceptanceDeg: number | null;
 }
 
-function createEndFace(coreIndex: number): Surface {
+function createEndFace(coreIndex: number, ambientIndex: number): Surface {
   return {
     kind: 'flat',
     id: 'end',
     start: { x: 0, y: 1 },
     end: { x: 0, y: -1 },
     insideIndex: coreIndex,
-    outsideIndex: AIR_INDEX,
+    outsideIndex: ambientIndex,
   };
 }
 
@@ -58,7 +56,7 @@ function traceAcceptanceAngle(endFace: Surface, criticalAngleDeg: number): numbe
 }
 
 function absorbAtJacket(trace: RayTrace): RayTrace {
-  return trace.hits.at(-1)?.surfaceId === JACKET_ID ? { ...trace, kind: 'absorbed' } : trace;
+  return endTrace(trace, 'absorbed', hit => hit.surfaceId === JACKET_ID);
 }
 
 function classifyOutcome(wallHit: RayHit | undefined): FibreOutcome {
@@ -71,10 +69,10 @@ function classifyOutcome(wallHit: RayHit | undefined): FibreOutcome {
   return wallHit.outgoingDeg === 90 ? 'grazing' : 'leaking';
 }
 
-export function traceFibre(inputs: FibreInputs): FibreModel {
+export function traceFibre(inputs: FibreInputs, ambientIndex = AIR_INDEX): FibreModel {
   const coreIndex = inputs.media.core.refractiveIndex;
   const claddingIndex = inputs.media.cladding.refractiveIndex;
-  const endFace = createEndFace(coreIndex);
+  const endFace = createEndFace(coreIndex, ambientIndex);
   const surfaces = [
     endFace,
     createHorizontalSurface('top-wall', -1, claddingIndex, coreIndex),
@@ -83,12 +81,14 @@ export function traceFibre(inputs: FibreInputs): FibreModel {
     createHorizontalSurface(JACKET_ID, CLADDING_RADIUS, claddingIndex, claddingIndex),
   ];
   const sourceRay = aimRayAtOrigin(inputs.values.entryDeg, SOURCE_DISTANCE);
-  const light = mapTraces(traceLight(sourceRay, surfaces, MAX_HIT_COUNT), absorbAtJacket);
+  const slope = tanDeg(computeRefractionAngle(ambientIndex, coreIndex, inputs.values.entryDeg));
+  // The end face, the wall, and the wall again after each crossing of the core's diameter.
+  const maxHitCount = 2 + Math.ceil((MIN_TRACED_LENGTH * slope) / 2);
+  const light = mapTraces(traceLight(sourceRay, surfaces, maxHitCount), absorbAtJacket);
   const criticalAngleDeg = computeCriticalAngle(coreIndex, claddingIndex);
   return {
     ...inputs,
     ...light,
-    sourceDirection: sourceRay.direction,
     outcome: classifyOutcome(light.trace.hits[1]),
     criticalAngleDeg,
     acceptanceDeg:

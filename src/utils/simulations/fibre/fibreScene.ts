@@ -1,19 +1,19 @@
 import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Point } from '../../../types/geometry';
 import type { Scene, ScenePart } from '../../../types/scene';
-import { computeSourceRadius, drawSource } from '../../scene/source';
+import { computeArcRadius } from '../../scene/canvasLayout';
+import { projectTrace } from '../../scene/projection';
+import { computeSourceRadius } from '../../scene/source';
 import { getPolarPoint } from '../../math/vectors';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
 import type { RayTrace } from '../../optics/traceRay';
-import { drawDashedLine, drawIncomingAngle, drawNormal } from '../../scene/annotations';
-import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
+import { drawDashedLine } from '../../scene/annotations';
 import { composeScene } from '../../scene/composeScene';
-import { drawBanner, drawLabelAround } from '../../scene/labels';
-import { drawGlow, drawTrace } from '../../scene/rays';
-import { projectLight } from '../definition/modelGeometry';
+import { createNameLabel, drawBanner, drawLabelAround } from '../../scene/labels';
+import { drawGlow } from '../../scene/rays';
 import { formatTargetAngle } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
-import { drawFibreLayers } from './fibreLayers';
+import { drawFibre, type FibreLabels } from './drawFibre';
 import { computeFibreProjection } from './fibreLayout';
 import type { FibreModel } from './fibreModel';
 
@@ -49,38 +49,20 @@ function drawAcceptanceCone(
   ];
 }
 
-function drawEntryAngle(
-  { values, sourceDirection }: FibreModel,
-  { hits: [hit] }: RayTrace,
-  { viewport, precision, hasHandle }: DrawingOptions,
-): ScenePart[] {
-  if (hit === undefined) {
-    return [];
-  }
-  const angle = { id: 'entry', tone: 'incidence' } as const;
-  const radius = Math.round(computeArcRadius(viewport) * 0.75);
-  // A figure's angle is often a computed one, whose extra digits are noise.
-  const text = hasHandle
-    ? formatInputAngle(values.entryDeg, precision)
-    : formatAngle(values.entryDeg, precision);
-  return [drawIncomingAngle(hit, sourceDirection, { ...angle, text, radius }, viewport)];
-}
-
-function drawWallAngle(
-  { hits: [entryHit, wallHit] }: RayTrace,
-  coreRadius: number,
+function createLabels(
+  { values, trace }: FibreModel,
   { viewport, precision }: DrawingOptions,
-): ScenePart[] {
-  if (entryHit === undefined || wallHit === undefined || wallHit.point.x > viewport.width) {
-    return [];
-  }
-  const angle = { id: 'wall', tone: 'refraction', hiddenText: '?' } as const;
-  const text = formatAngle(wallHit.incidenceDeg, precision);
-  const radius = Math.max(coreRadius * 0.85, viewport.labelFontSize);
-  return [
-    drawNormal(wallHit, radius * 1.35),
-    drawIncomingAngle(wallHit, entryHit.outgoingDirection, { ...angle, text, radius }, viewport),
-  ];
+): FibreLabels {
+  const radius = Math.round(computeArcRadius(viewport) * 0.75);
+  const entryText = formatInputAngle(values.entryDeg, precision);
+  const wallHit = trace.hits[1];
+  const wallText = wallHit && formatAngle(wallHit.incidenceDeg, precision);
+  return {
+    entry: { id: 'entry', tone: 'incidence', text: entryText, radius },
+    wall: { id: 'wall', tone: 'refraction', text: wallText, hiddenText: '?' },
+    core: createNameLabel('Core', 'Core'),
+    cladding: createNameLabel('Cladding', 'Cladding'),
+  };
 }
 
 function drawLeak(
@@ -98,19 +80,11 @@ function drawLeak(
 export function buildFibreScene(model: FibreModel, options: DrawingOptions): Scene {
   const { viewport, hasHandle } = options;
   const projection = computeFibreProjection(model, viewport, hasHandle);
-  const entry = projection.origin;
-  const { trace, traceReflection } = projectLight(model, projection);
-  const source = locateSource(entry, model.sourceDirection, options);
-  const coreWidth = 2 * projection.scale;
-  const parts = [
-    ...drawTrace('light', source, trace, viewport, { traceReflection, aperture: coreWidth }),
-    ...(model.outcome === 'leaking' ? drawLeak(trace, options) : []),
-    drawGlow('entry', entry, viewport),
-    drawDashedLine('axis', { x: 0, y: entry.y }, entry),
-    ...drawEntryAngle(model, trace, options),
-    markAnswer('ray', ...drawWallAngle(trace, projection.scale, options)),
-    markAnswer('value', ...drawAcceptanceCone(model, entry, options)),
-    ...drawFibreLayers(model, projection, viewport),
-  ];
-  return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);
+  return composeScene([
+    ...(model.outcome === 'leaking'
+      ? drawLeak(projectTrace(model.trace, projection), options)
+      : []),
+    drawFibre(model, createLabels(model, options), projection, options),
+    markAnswer('value', ...drawAcceptanceCone(model, projection.origin, options)),
+  ]);
 }

@@ -1,4 +1,3 @@
-import type { Point } from '../../../types/geometry';
 import type { Medium } from '../../../types/material';
 import { computeDistance, ORIGIN } from '../../math/vectors';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
@@ -25,7 +24,6 @@ export interface HalfDiscInputs {
 
 /** The middle of the flat face is the origin, and the unit of length is the disc's radius. */
 export interface HalfDiscModel extends HalfDiscInputs, TracedLight {
-  sourceDirection: Point;
   /** Null for light along the flat face. */
   centerHit: RayHit | null;
   /** Null from the flat side, where light enters the denser medium. */
@@ -59,7 +57,6 @@ export function traceHalfDisc(inputs: HalfDiscInputs): HalfDiscModel {
   return {
     ...inputs,
     ...light,
-    sourceDirection: sourceRay.direction,
     centerHit: centerHit ?? null,
     criticalAngleDeg: side === 'curved' ? computeCriticalAngle(discIndex, AIR_INDEX) : null,
   };

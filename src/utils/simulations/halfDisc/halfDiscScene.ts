@@ -7,7 +7,6 @@ import { createArcPath } from '../../scene/paths';
 import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
 import { createDirection } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
-import { formatAngle, formatInputAngle } from '../../text/formatting';
 import {
   drawIncomingAngle,
   drawNormal,
@@ -21,7 +20,11 @@ import { drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
 import { drawGlow, drawOutgoingRay, drawTrace } from '../../scene/rays';
 import { LEFT, projectLight, RIGHT } from '../definition/modelGeometry';
-import { formatTargetAngle } from '../definition/readouts';
+import {
+  createIncidenceLabel,
+  createRefractionLabel,
+  formatTargetAngle,
+} from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
 import { convertSourceAngle, type HalfDiscModel } from './halfDiscModel';
 
@@ -93,23 +96,14 @@ function drawAngles(
   }
   const hit = { ...centerHit, point: center };
   const radius = computeArcRadius(viewport);
-  const theta1 = `θ₁ ${formatInputAngle(values.incidenceDeg, precision)}`;
-  const theta2 = `θ₂ ${formatAngle(hit.outgoingDeg, precision)}`;
+  const incidence = { ...createIncidenceLabel(values.incidenceDeg, precision), radius };
+  const refraction = { ...createRefractionLabel(hit.outgoingDeg, precision), radius };
   const hasBanner = hasHandle && hit.kind === 'totalInternalReflection';
   return [
     hasBanner ? drawBanner('Total internal reflection', 'danger', viewport) : {},
     drawNormal(hit, radius * 1.5),
-    drawIncomingAngle(
-      hit,
-      sourceDirection,
-      { id: 'theta1', tone: 'incidence', text: theta1, radius },
-      viewport,
-    ),
-    drawRefractedAngle(
-      hit,
-      { id: 'theta2', tone: 'refraction', text: theta2, hiddenText: 'θ₂ = ?', radius },
-      viewport,
-    ),
+    drawIncomingAngle(hit, sourceDirection, incidence, viewport),
+    drawRefractedAngle(hit, refraction, viewport),
   ];
 }
 

@@ -2,8 +2,7 @@ import { describeMedium } from '../../materials/media';
 import { formatIndex, formatSpokenAngle } from '../../text/formatting';
 import type { SpectralRay } from '../../optics/prismSpectrum';
 import { AIR_INDEX } from '../../optics/snell';
-import { isMonochromatic } from './prismFigure';
-import type { PrismModel } from './prismModel';
+import { isMonochromatic, type PrismModel } from './prismModel';
 import { hasCoincidentColors } from './exitRays';
 
 function describeRay(ray: SpectralRay): string {

@@ -46,7 +46,7 @@ export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePa
   const axis = createSegment(firstRay, 0);
   const glow = drawGlow('exit', axis.start, viewport, beamColor);
   if (hasCoincidentColors(spectrum)) {
-    const arrowDistance = projection.scale * 0.35;
+    const arrowDistance = projection.scale * 0.5;
     return [
       { rays: [{ ...axis, id: 'exit', color: beamColor, brightness: 1, arrowDistance }] },
       glow,

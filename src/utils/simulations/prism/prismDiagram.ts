@@ -1,23 +1,15 @@
 import type { Point } from '../../../types/geometry';
-import type { Medium } from '../../../types/material';
+import type { MediumTint } from '../../../types/scene';
 import type { PrismSpectrum } from '../../optics/prismSpectrum';
 import type { Projection } from '../../scene/projection';
 
-export interface PrismParameters {
-  medium: Medium;
-  apexDeg: number;
-  entryDeg: number;
-}
-
 /** What a drawing of a prism shows. */
 export interface PrismDiagram {
-  inputs: PrismParameters;
+  tint: MediumTint;
   spectrum: PrismSpectrum;
   projection: Projection;
   /** The color of the light wherever its wavelengths have not separated. */
   beamColor: string;
-  /** The number of decimals of the angle labels. */
-  precision: number;
   /** The position of the handle. Without one, the beam comes from outside the canvas. */
   source: Point | null;
 }
@@ -28,6 +20,6 @@ export function computeNormalHeading(apexDeg: number): number {
 }
 
 /** Returns the heading from the entry point to the source. */
-export function computeSourceHeading({ apexDeg, entryDeg }: PrismParameters): number {
+export function computeSourceHeading({ apexDeg, entryDeg }: PrismSpectrum): number {
   return computeNormalHeading(apexDeg) - entryDeg;
 }

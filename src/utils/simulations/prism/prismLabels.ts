@@ -1,5 +1,6 @@
 import type { Viewport } from '../../../types/geometry';
 import type { LabelAnchor, SceneLabel } from '../../../types/scene';
+import { createNameLabel } from '../../scene/labels';
 import { formatInputAngle } from '../../text/formatting';
 import { cosDeg, tanDeg } from '../../math/angles';
 import { estimateLabelSize } from '../../scene/labelSize';
@@ -8,7 +9,7 @@ import type { PrismDiagram } from './prismDiagram';
 const LINE_GAP = 6;
 
 export function createApexLabel(
-  { inputs: { apexDeg }, projection: { origin: apex, scale: faceLength } }: PrismDiagram,
+  { spectrum: { apexDeg }, projection: { origin: apex, scale: faceLength } }: PrismDiagram,
   viewport: Viewport,
 ): SceneLabel {
   const text = formatInputAngle(apexDeg, 0);
@@ -28,5 +29,5 @@ export function createApexLabel(
   if (depth < prismHeight / 2) {
     anchors.unshift({ x: apex.x, y: apex.y + depth, alignment: 'center' });
   }
-  return { id: 'apex', text, tone: 'neutral', variant: 'name', anchors, leaderTarget: apex };
+  return { ...createNameLabel('apex', text), anchors, leaderTarget: apex };
 }

@@ -1,11 +1,13 @@
 import type { Rectangle, Size, Viewport } from '../../../types/geometry';
-import { cosDeg } from '../../math/angles';
+import { cosDeg, sinDeg } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
 import type { Projection } from '../../scene/projection';
 
 const PRISM_MARGIN = 7;
 /** The longest that a face grows, as a fraction of the main area's width. */
 const MAX_FACE_FRACTION = 0.54;
+/** The largest fractions of a figure's height and width that the prism covers. */
+const FIGURE_FRACTIONS = { height: 0.74, width: 0.56 };
 
 export interface PrismLayout {
   /** The area for the prism and the source. It starts at the canvas's top left corner. */
@@ -29,4 +31,13 @@ export function computePrismProjection(apexDeg: number, { width, height }: Size)
     origin: { x: width * 0.47, y: baseY - faceLength * cosDeg(apexDeg / 2) },
     scale: faceLength,
   };
+}
+
+export function computePrismFigureProjection(apexDeg: number, { width, height }: Size): Projection {
+  const scale = Math.min(
+    (height * FIGURE_FRACTIONS.height) / cosDeg(apexDeg / 2),
+    (width * FIGURE_FRACTIONS.width) / (2 * sinDeg(apexDeg / 2)),
+  );
+  // The prism is left of the center, which leaves more space for the exit rays.
+  return { origin: { x: width * 0.44, y: (height - scale * cosDeg(apexDeg / 2)) / 2 }, scale };
 }

@@ -1,3 +1,4 @@
+import type { Medium } from '../../../types/material';
 import type { SimulationInputs, SliderRange } from '../../../types/simulation';
 import { traceSpectrum, type PrismSpectrum } from '../../optics/prismSpectrum';
 
@@ -21,4 +22,9 @@ export interface PrismModel extends PrismInputs {
 export function tracePrismModel(inputs: PrismInputs): PrismModel {
   const { values, media } = inputs;
   return { ...inputs, spectrum: traceSpectrum(media.material, values.apexDeg, values.entryDeg) };
+}
+
+/** A medium without dispersion stands for one wavelength, unless it is a vacuum. */
+export function isMonochromatic({ cauchyB, refractiveIndex }: Medium): boolean {
+  return cauchyB === 0 && refractiveIndex > 1;
 }

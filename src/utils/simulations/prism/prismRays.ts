@@ -8,7 +8,6 @@ import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
 import { drawGlow } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
-import { computeIndexAtWavelength } from '../../optics/dispersion';
 import { tracePrism } from '../../optics/prism';
 import type { RayTrace } from '../../optics/traceRay';
 import { drawExitRays } from './exitRays';
@@ -20,10 +19,10 @@ const LATER_PATH_BRIGHTNESS = 0.3;
 const MIN_ARROW_BEAM_LENGTH = 64;
 
 function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay {
-  const { inputs, spectrum, projection, beamColor, source } = diagram;
+  const { spectrum, projection, beamColor, source } = diagram;
   const end = projectPoint(spectrum.red.entryPoint, projection);
   const start =
-    source ?? getPolarPoint(end, computeSourceHeading(inputs), computeDiagonal(viewport));
+    source ?? getPolarPoint(end, computeSourceHeading(spectrum), computeDiagonal(viewport));
   const length = computeDistance(start, end);
   const arrowRadius = Math.min(length * 0.56, projection.scale * 0.45);
   const arrowDistance = length < MIN_ARROW_BEAM_LENGTH ? undefined : length - arrowRadius;
@@ -69,14 +68,14 @@ function createInternalRays(diagram: PrismDiagram, viewport: Viewport): SceneRay
 
 /** The instruments use yellow, the nearest color to the wavelength for which an index is quoted. */
 function createYellowPath(source: Point, diagram: PrismDiagram, viewport: Viewport): ScenePart {
-  const { inputs, spectrum, projection, beamColor: color } = diagram;
-  const { trace, line, entryPoint } =
+  const { spectrum, projection, beamColor: color } = diagram;
+  const { trace, refractiveIndex, entryPoint } =
     spectrum.rays.find(ray => ray.line.name === 'yellow') ?? spectrum.red;
 
   function traceReflection(hitIndex: number): RayTrace {
-    const index = computeIndexAtWavelength(inputs.medium, line.wavelengthNm);
+    const { apexDeg, entryDeg } = spectrum;
     const entryFraction = Math.hypot(entryPoint.x, entryPoint.y);
-    const ray = tracePrism(index, inputs.apexDeg, inputs.entryDeg, entryFraction, [hitIndex]);
+    const ray = tracePrism(refractiveIndex, apexDeg, entryDeg, entryFraction, [hitIndex]);
     return projectTrace(ray.trace, projection);
   }
 

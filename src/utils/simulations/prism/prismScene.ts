@@ -1,50 +1,100 @@
 import type { Viewport } from '../../../types/geometry';
-import type { Scene, SceneArc, SceneGuide } from '../../../types/scene';
-import { getPrismVertices } from '../../optics/prism';
-import { createDirection, getPolarPoint } from '../../math/vectors';
-import { drawAngleLabel } from '../../scene/angleLabel';
-import { drawPolygonBody } from '../../scene/bodies';
+import type { Scene, ScenePart } from '../../../types/scene';
+import type { DrawingOptions } from '../../../types/simulationResult';
+import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
+import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
+import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
+import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
+import { clampValue } from '../../math/rounding';
 import { projectPoint } from '../../scene/projection';
-import { drawSource } from '../../scene/source';
 import { formatInputAngle } from '../../text/formatting';
-import { computeNormalHeading, computeSourceHeading, type PrismDiagram } from './prismDiagram';
+import { drawPrism } from './drawPrism';
+import type { PrismDiagram } from './prismDiagram';
 import { createApexLabel } from './prismLabels';
-import { drawPrismLight } from './prismRays';
+import {
+  computePrismFigureProjection,
+  computePrismLayout,
+  computePrismProjection,
+  type PrismLayout,
+} from './prismLayout';
+import { isMonochromatic, type PrismModel } from './prismModel';
+import { computeSourcePosition, getMainArea } from './prismSource';
+import { buildInsetScene } from './insetScene';
 
-function createEntryArc({ inputs, spectrum, projection }: PrismDiagram): SceneArc {
+const RING_COLOR = '#8793A8';
+const RING_RADIUS_FRACTION = 0.08;
+const RING_MARGIN = 6;
+/** A lower inset gets smaller text, which leaves space for the fan. */
+const MIN_INSET_HEIGHT_EM = 9;
+const MIN_FONT_SIZE = 13;
+
+/** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
+function drawInsetCallout(
+  { spectrum: { exitedRays }, projection }: PrismDiagram,
+  { mainArea, inset }: PrismLayout,
+): ScenePart {
+  const finalRay = exitedRays[Math.floor(exitedRays.length / 2)]?.trace.finalRay;
+  if (finalRay === undefined) {
+    return {};
+  }
+  const radius = Math.round(projection.scale * RING_RADIUS_FRACTION);
+  const margin = radius + RING_MARGIN;
+  const origin = projectPoint(finalRay.origin, projection);
+  const availableDistance = computeDistanceToEdge(
+    { origin, direction: finalRay.direction },
+    { x: margin, y: margin },
+    { x: mainArea.width - 2 * margin, y: mainArea.height - margin },
+  );
+  if (availableDistance < 2 * radius) {
+    return {};
+  }
+  const distance = Math.min(availableDistance, projection.scale * 0.7);
+  const center = movePoint(origin, finalRay.direction, distance);
+  const end = clampPoint(center, inset);
+  const start = interpolatePoints(center, end, radius / computeDistance(center, end));
   return {
-    id: 'entry',
-    tone: 'incidence',
-    center: projectPoint(spectrum.red.entryPoint, projection),
-    radius: Math.round(projection.scale * 0.22),
-    startDeg: computeNormalHeading(inputs.apexDeg),
-    sweepDeg: -inputs.entryDeg,
+    guides: [{ id: 'callout', start, end, tone: 'neutral', isDashed: false }],
+    markers: [{ id: 'callout', shape: 'ring', center, radius, color: RING_COLOR }],
   };
 }
 
-function createNormal({ center, radius, startDeg }: SceneArc): SceneGuide {
-  return {
-    id: 'normal',
-    start: getPolarPoint(center, startDeg, radius * 1.5),
-    end: getPolarPoint(center, startDeg, -radius * 0.6),
-    tone: 'neutral',
-    isDashed: true,
-  };
+function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
+  const layout = computePrismLayout(viewport);
+  const frame = layout.inset;
+  const labelFontSize = Math.floor(
+    clampValue(frame.height / MIN_INSET_HEIGHT_EM, MIN_FONT_SIZE, viewport.labelFontSize),
+  );
+  const insetViewport = { ...viewport, width: frame.width, height: frame.height, labelFontSize };
+  const scene = buildInsetScene(diagram.spectrum, diagram.tint, insetViewport);
+  return markAnswer('ray', drawInsetCallout(diagram, layout), {
+    insets: [{ id: 'spectrum', frame, labelFontSize, scene }],
+  });
 }
 
-export function buildPrismScene(diagram: PrismDiagram, viewport: Viewport): Scene {
-  const { inputs, projection, source, beamColor, precision } = diagram;
-  const corners = getPrismVertices(inputs.apexDeg).map(vertex => projectPoint(vertex, projection));
-  const arc = createEntryArc(diagram);
-  const text = formatInputAngle(inputs.entryDeg, precision);
-  const beamDirection = createDirection(computeSourceHeading(inputs) + 180);
-  return composeScene([
-    drawPolygonBody('prism', corners, inputs.medium),
-    { guides: [createNormal(arc)], arcs: [arc] },
-    ...drawPrismLight(diagram, viewport),
-    source === null ? {} : drawSource(source, beamDirection, beamColor),
-    drawAngleLabel({ id: 'entry', text, tone: 'incidence', variant: 'value' }, arc, viewport),
-    { labels: [createApexLabel(diagram, viewport)] },
-  ]);
+function drawLabeledPrism(diagram: PrismDiagram, precision: number, viewport: Viewport): Scene {
+  const text = formatInputAngle(diagram.spectrum.entryDeg, precision);
+  const scene = drawPrism(diagram, { id: 'entry', text, tone: 'incidence' }, viewport);
+  return { ...scene, labels: [...scene.labels, createApexLabel(diagram, viewport)] };
+}
+
+/** With its handle, the prism is above an inset that magnifies the spectrum. */
+export function buildPrismScene(
+  model: PrismModel,
+  { viewport, precision, hasHandle }: DrawingOptions,
+): Scene {
+  const { values, spectrum } = model;
+  const tint = model.media.material;
+  if (!hasHandle) {
+    const projection = computePrismFigureProjection(values.apexDeg, viewport);
+    const beamColor = isMonochromatic(tint) ? RAY_COLOR : WHITE_LIGHT_COLOR;
+    const figure = { spectrum, tint, projection, beamColor, source: null };
+    return drawLabeledPrism(figure, precision, viewport);
+  }
+  const mainArea = getMainArea(model, viewport);
+  const projection = computePrismProjection(values.apexDeg, mainArea);
+  const source = computeSourcePosition(spectrum, projection, mainArea);
+  const diagram = { spectrum, tint, projection, beamColor: WHITE_LIGHT_COLOR, source };
+  const scene = drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea });
+  return values.showProtractor ? scene : composeScene([scene, drawInset(diagram, viewport)]);
 }

@@ -1,6 +1,3 @@
-import type { Point, Viewport } from '../../../types/geometry';
-import type { Scene } from '../../../types/scene';
-import type { DrawingOptions } from '../../../types/simulationResult';
 import { getSpectrumUnavailableReason } from '../../materials/materialGroups';
 import { createIndexMedium } from '../../materials/media';
 import { formatInputAngle } from '../../text/formatting';
@@ -10,7 +7,6 @@ import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL } from '../definition/instrume
 import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';
-import { buildPrismFigure } from './prismFigure';
 import {
   DEFAULT_PRISM_INDEX,
   ENTRY_RANGE,
@@ -20,28 +16,8 @@ import {
 } from './prismModel';
 import { createPrismNotes } from './prismNotes';
 import { createColorTable, formatPrismReadouts } from './prismReadouts';
+import { buildPrismScene } from './prismScene';
 import { computeDraggedEntry } from './prismSource';
-import { buildPrismCanvasScene, computeEntryPosition } from './prismCanvasScene';
-
-/** The protractor's magnifiers replace the inset. */
-function buildScene(
-  { values: { apexDeg, entryDeg, showProtractor }, media, spectrum }: PrismModel,
-  { viewport, precision, hasHandle }: DrawingOptions,
-): Scene {
-  const parameters = { medium: media.material, apexDeg, entryDeg };
-  return hasHandle
-    ? buildPrismCanvasScene(parameters, spectrum, precision, viewport, !showProtractor)
-    : buildPrismFigure(parameters, viewport, spectrum);
-}
-
-function dragSource(
-  point: Point,
-  viewport: Viewport,
-  { values: { apexDeg, showProtractor }, spectrum }: PrismModel,
-): { entryDeg: number | null } {
-  const entryPoint = computeEntryPosition(apexDeg, spectrum, viewport, !showProtractor);
-  return { entryDeg: computeDraggedEntry(point, entryPoint, apexDeg) };
-}
 
 export const prismSimulation = defineSimulation<PrismValues, 'material', PrismModel>({
   id: 'prism',
@@ -98,8 +74,8 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
     PARTIAL_REFLECTION_TOOL,
   ],
   traceModel: tracePrismModel,
-  buildScene,
-  handles: { source: dragSource },
+  buildScene: buildPrismScene,
+  handles: { source: (...drag) => ({ entryDeg: computeDraggedEntry(...drag) }) },
   formatReadouts: formatPrismReadouts,
   createNotes: createPrismNotes,
   charts: { showDeviationChart: createDeviationChart },

@@ -1,19 +1,24 @@
-import type { Point, Size } from '../../../types/geometry';
+import type { Point, Size, Viewport } from '../../../types/geometry';
 import { computeDistanceToEdge } from '../../math/rectangles';
+import type { PrismSpectrum } from '../../optics/prismSpectrum';
+import { projectPoint, type Projection } from '../../scene/projection';
 import { computeSourceAngle, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
 import { createDirection, movePoint, rotateVector, subtractPoints } from '../../math/vectors';
-import { computeNormalHeading, computeSourceHeading, type PrismParameters } from './prismDiagram';
+import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
+import { computePrismLayout, computePrismProjection } from './prismLayout';
+import type { PrismModel } from './prismModel';
 
 /** The beam's length where it fits, as a fraction of the main area's width. */
 const BEAM_LENGTH_FRACTION = 0.3;
 
 /** Returns the handle's position. The beam is shortened so that the handle stays on `mainArea`. */
 export function computeSourcePosition(
-  inputs: PrismParameters,
-  entryPoint: Point,
+  spectrum: PrismSpectrum,
+  projection: Projection,
   mainArea: Size,
 ): Point {
-  const direction = createDirection(computeSourceHeading(inputs));
+  const entryPoint = projectPoint(spectrum.red.entryPoint, projection);
+  const direction = createDirection(computeSourceHeading(spectrum));
   const availableLength = computeDistanceToEdge(
     { origin: entryPoint, direction },
     { x: HANDLE_INSET.x, y: HANDLE_RADIUS },
@@ -23,11 +28,19 @@ export function computeSourcePosition(
   return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
 }
 
+/** The protractor's magnifiers replace the inset, and the prism then has the whole canvas. */
+export function getMainArea({ values }: PrismModel, viewport: Viewport): Size {
+  return values.showProtractor ? viewport : computePrismLayout(viewport).mainArea;
+}
+
 export function computeDraggedEntry(
   point: Point,
-  entryPoint: Point,
-  apexDeg: number,
+  viewport: Viewport,
+  model: PrismModel,
 ): number | null {
+  const { apexDeg, red } = model.spectrum;
+  const projection = computePrismProjection(apexDeg, getMainArea(model, viewport));
+  const entryPoint = projectPoint(red.entryPoint, projection);
   const offset = rotateVector(subtractPoints(point, entryPoint), -computeNormalHeading(apexDeg));
   return computeSourceAngle(-offset.y, offset.x);
 }

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { getBuiltInMedium } from '../../../../src/store/builtInMedia';
-import type { PrismParameters } from '../../../../src/utils/simulations/prism/prismDiagram';
 import { traceSpectrum } from '../../../../src/utils/optics/prismSpectrum';
 import {
   createDeviationData,
@@ -15,6 +14,7 @@ import {
   anyPrismInputs,
   createIndexPrism,
   traceInputs,
+  type PrismParameters,
 } from './prismSupport';
 
 describe('traceSpectrum', () => {

@@ -1,8 +1,16 @@
 import fc from 'fast-check';
-import type { PrismParameters } from '../../../../src/utils/simulations/prism/prismDiagram';
+import type { Medium } from '../../../../src/types/material';
+import type { SimulationResult } from '../../../../src/types/simulationResult';
 import { createIndexMedium } from '../../../../src/utils/materials/media';
 import { traceSpectrum, type PrismSpectrum } from '../../../../src/utils/optics/prismSpectrum';
+import { prismSimulation } from '../../../../src/utils/simulations/prism/prismSimulation';
 import { generateDecimal } from '../../../support/arbitraries';
+
+export interface PrismParameters {
+  medium: Medium;
+  apexDeg: number;
+  entryDeg: number;
+}
 
 export function createIndexPrism(
   refractiveIndex: number,
@@ -14,6 +22,11 @@ export function createIndexPrism(
 
 export function traceInputs({ medium, apexDeg, entryDeg }: PrismParameters): PrismSpectrum {
   return traceSpectrum(medium, apexDeg, entryDeg);
+}
+
+export function tracePrismSimulation({ medium, ...values }: PrismParameters): SimulationResult {
+  const { inputs } = prismSimulation.createSimulation({ values, media: { material: medium } });
+  return prismSimulation.traceInputs(inputs, 2);
 }
 
 /** Half of the indices are on the slider, and half are anything that can be typed. */
