@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FormulaId } from '../../../src/types/calculator';
-import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_IDS } from '../../../src/utils/formulas/formulas';
 import {
   fillFields,
   openCalculator,
@@ -31,7 +31,7 @@ for (const [name, texts] of Object.entries(SNELL_STATES)) {
   });
 }
 
-for (const { id } of Object.values(FORMULAS)) {
+for (const id of FORMULA_IDS) {
   captureScene(`calculator-example-${id}`, async page => {
     await openCalculator(page);
     await showExample(page, id);

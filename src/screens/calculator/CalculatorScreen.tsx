@@ -6,7 +6,7 @@ import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SPACING } from '../../component/theme/tokens';
 import { CALCULATOR_TARGET_ID } from '../../store/inputs/lessonTaskSlice';
-import { FORMULA_TOPICS } from '../../utils/formulas/formulas';
+import { FORMULA_TOPICS } from '../../utils/formulas/formulaTopics';
 import { LessonTaskBar } from '../shared/LessonTaskBar';
 import { CalculatorProvider } from './CalculatorProvider';
 import { CalculatorForm } from './form/CalculatorForm';

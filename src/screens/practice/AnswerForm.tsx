@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { answerChanged } from '../../store/inputs/practiceRoundsSlice';
 import type { CalculatedProblem, PracticeProblem } from '../../types/practice';
 import type { Answer, ProblemResponse } from '../../types/practiceRound';
-import { FORMULAS } from '../../utils/formulas/formulas';
+import { getFormula } from '../../utils/formulas/formulas';
 import { gradeAnswer } from '../../utils/practice/gradeAnswer';
 import { AnswerInput } from './answers/AnswerInput';
 import { ScrollTarget } from './AutoScrollPage';
@@ -24,7 +24,7 @@ function HintCard({ problem }: { problem: CalculatedProblem }): ReactElement {
     <Card>
       <AppText>{problem.hint}</AppText>
       <View style={styles.equation}>
-        <Formula notation={FORMULAS[problem.inputs.formulaId].equation} />
+        <Formula notation={getFormula(problem.inputs.formulaId).equation} />
       </View>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   CalculatorInputs,
   CalculatorState,
@@ -15,17 +15,19 @@ import {
   hasTypedText,
 } from '../../utils/formulas/form/formValues';
 
-const INITIAL_FORM = createEmptyForm(createExampleInputs('snell'));
-
 const initialState: CalculatorState = {
-  formulaId: INITIAL_FORM.formulaId,
+  formulaId: 'snell',
   forms: {},
   rememberedChoices: {},
   loadCount: 0,
 };
 
+const getInitialForm = lruMemoize((formulaId: FormulaId) =>
+  createEmptyForm(createExampleInputs(formulaId)),
+);
+
 function getForm({ forms, formulaId }: CalculatorState): FormValues {
-  return forms[formulaId] ?? INITIAL_FORM;
+  return forms[formulaId] ?? getInitialForm(formulaId);
 }
 
 function loadForm(state: CalculatorState, form: FormValues): void {

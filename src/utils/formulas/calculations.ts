@@ -4,7 +4,7 @@ import type { Solution } from '../../types/solution';
 import type { Calculation, RecordIdentity } from '../../types/records';
 import { getSelectedOption } from './choices';
 import { getAngleReference } from './definitions/refraction/snell';
-import { FORMULAS } from './formulas';
+import { getFormula } from './formulas';
 import { getKnownVariables } from './quantities';
 
 const SNELL_VARIABLE_IDS: readonly SnellVariableId[] = ['n1', 'theta1', 'n2', 'theta2'];
@@ -56,7 +56,7 @@ export function getCalculationInputs(calculation: Calculation): CalculatorInputs
 }
 
 export function isSameProblem(first: CalculatorInputs, second: CalculatorInputs): boolean {
-  const { choices = [] } = FORMULAS[first.formulaId];
+  const { choices = [] } = getFormula(first.formulaId);
   return (
     first.formulaId === second.formulaId &&
     first.solveFor === second.solveFor &&

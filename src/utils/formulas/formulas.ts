@@ -24,43 +24,35 @@ import { lightSpeed } from './definitions/waves/lightSpeed';
 import { travelTime } from './definitions/waves/travelTime';
 import { wavelength } from './definitions/waves/wavelength';
 
-export const FORMULAS: Record<FormulaId, FormulaDefinition> = {
-  apparentDepth,
-  brewster,
-  criticalAngle,
-  curvedSurface,
-  escapeCircle,
-  fibre,
-  frequency,
-  layeredDepth,
-  lensmaker,
-  lensPair,
-  lensPower,
-  lightSpeed,
-  minimumDeviation,
-  prism,
-  relativeIndex,
-  slab,
-  snell,
-  thinLens,
-  thinPrism,
-  travelTime,
-  twoWavelengthRefraction,
-  wavelength,
-  waveSpeeds,
+/** Metro loads a module when its function is first called. */
+const LOADERS: Record<FormulaId, () => FormulaDefinition> = {
+  apparentDepth: () => apparentDepth,
+  brewster: () => brewster,
+  criticalAngle: () => criticalAngle,
+  curvedSurface: () => curvedSurface,
+  escapeCircle: () => escapeCircle,
+  fibre: () => fibre,
+  frequency: () => frequency,
+  layeredDepth: () => layeredDepth,
+  lensmaker: () => lensmaker,
+  lensPair: () => lensPair,
+  lensPower: () => lensPower,
+  lightSpeed: () => lightSpeed,
+  minimumDeviation: () => minimumDeviation,
+  prism: () => prism,
+  relativeIndex: () => relativeIndex,
+  slab: () => slab,
+  snell: () => snell,
+  thinLens: () => thinLens,
+  thinPrism: () => thinPrism,
+  travelTime: () => travelTime,
+  twoWavelengthRefraction: () => twoWavelengthRefraction,
+  wavelength: () => wavelength,
+  waveSpeeds: () => waveSpeeds,
 };
 
-export interface FormulaTopic {
-  title: string;
-  formulas: readonly FormulaDefinition[];
-}
+export const FORMULA_IDS = Object.keys(LOADERS) as FormulaId[];
 
-/** The sections of the formula picker. */
-export const FORMULA_TOPICS: readonly FormulaTopic[] = [
-  { title: 'Refraction', formulas: [snell, relativeIndex, waveSpeeds, slab] },
-  { title: 'Reflection', formulas: [criticalAngle, escapeCircle, fibre, brewster] },
-  { title: 'Speed and waves', formulas: [lightSpeed, wavelength, frequency, travelTime] },
-  { title: 'Depth', formulas: [apparentDepth, layeredDepth] },
-  { title: 'Prisms', formulas: [prism, minimumDeviation, thinPrism, twoWavelengthRefraction] },
-  { title: 'Lenses', formulas: [thinLens, lensPower, lensPair, lensmaker, curvedSurface] },
-];
+export function getFormula(formulaId: FormulaId): FormulaDefinition {
+  return LOADERS[formulaId]();
+}

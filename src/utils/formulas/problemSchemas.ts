@@ -3,10 +3,8 @@ import * as v from 'valibot';
 import type { CalculatorState, FormValues } from '../../types/calculator';
 import { countSchema, nullableStringSchema, type Schema } from '../forms/valueSchemas';
 import { mediumSchema } from '../materials/mediumSchemas';
-import { FORMULAS } from './formulas';
+import { FORMULA_IDS } from './formulas';
 import { getSolvableVariables } from './quantities';
-
-export const FORMULA_IDS = Object.values(FORMULAS).map(({ id }) => id);
 
 const textRecordSchema = v.record(v.string(), v.string());
 

@@ -2,12 +2,12 @@
 import type { CalculatorInputs, ProblemSetting } from '../../types/calculator';
 import type { FormulaModel, Output, Quantity, Variable } from '../../types/formula';
 import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
-import { FORMULAS } from './formulas';
+import { getFormula } from './formulas';
 
 type FormulaSetting = Omit<ProblemSetting, 'solveFor'>;
 
 export function getModel({ formulaId, choices }: FormulaSetting): FormulaModel {
-  return FORMULAS[formulaId].getModel(choices);
+  return getFormula(formulaId).getModel(choices);
 }
 
 export function getVariables(setting: FormulaSetting): Variable[] {

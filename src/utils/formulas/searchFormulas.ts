@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../materials/searchIndex';
-import { FORMULA_TOPICS, type FormulaTopic } from './formulas';
+import { FORMULA_TOPICS, type FormulaTopic } from './formulaTopics';
 
 const MAX_QUERY_LENGTH = 100;
 const IGNORED_WORDS = new Set('a an and at for from in of the to equation find formula'.split(' '));

@@ -9,7 +9,7 @@ import { AIR_INDEX } from '../optics/snell';
 import { unmarkAnswerRays } from '../scene/answers';
 import { formatIndex } from '../text/formatting';
 import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
-import { FORMULAS } from './formulas';
+import { getFormula } from './formulas';
 import { getOutputs, getResultQuantities, getVariables } from './quantities';
 import { formatKnownValue, formatResult, isTerminatingDecimal } from './valueText';
 
@@ -83,7 +83,7 @@ export function createSolutionDiagram(
   createMedium: (refractiveIndex: number) => Medium,
 ): SceneDrawing | undefined {
   const context = createDiagramContext(inputs, solution, createMedium);
-  const drawing = FORMULAS[inputs.formulaId].createDiagram(context);
+  const drawing = getFormula(inputs.formulaId).createDiagram(context);
   return (
     drawing && {
       ...drawing,

@@ -3,7 +3,7 @@ import { getMediumLabel } from '../materials/media';
 import { expandUnits, speakUnit } from '../text/speech';
 import { isolateText, joinWithAnd } from '../text/text';
 import { getSelectedOption, QUANTITY_CHOICE_ID } from './choices';
-import { FORMULAS } from './formulas';
+import { getFormula } from './formulas';
 import {
   getKnownVariables,
   getMissingVariables,
@@ -41,7 +41,7 @@ function listKnownValues(inputs: CalculatorInputs, formatUnit: (unit: string) =>
 /** Leaves out the choices that the known values already show, and most defaults. */
 function listChoices(inputs: CalculatorInputs): string[] {
   const units = getKnownVariables(inputs).map(({ unit }) => unit);
-  return (FORMULAS[inputs.formulaId].choices ?? []).flatMap(choice => {
+  return (getFormula(inputs.formulaId).choices ?? []).flatMap(choice => {
     const option = getSelectedOption(choice, inputs.choices);
     const isEvident = choice.id === QUANTITY_CHOICE_ID || units.includes(option.id);
     const isListed = choice.isAlwaysShown || (!isEvident && option !== choice.defaultOption);
@@ -52,7 +52,7 @@ function listChoices(inputs: CalculatorInputs): string[] {
 /** Returns the texts of a row of the history. */
 export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
   function listTexts(formatUnit: (unit: string) => string): string[] {
-    const { name } = FORMULAS[inputs.formulaId];
+    const { name } = getFormula(inputs.formulaId);
     return [name, ...listKnownValues(inputs, formatUnit), ...listChoices(inputs)];
   }
 

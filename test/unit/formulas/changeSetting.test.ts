@@ -9,7 +9,7 @@ import {
   setFieldText,
 } from '../../../src/utils/formulas/form/formValues';
 import { solveForm } from '../../../src/utils/formulas/form/readForm';
-import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_IDS } from '../../../src/utils/formulas/formulas';
 import { getSolvableVariables } from '../../../src/utils/formulas/quantities';
 import { generateDecimal } from '../../support/arbitraries';
 import { createTypedForm, getVariable } from './problems';
@@ -49,7 +49,7 @@ describe('changing the unknown', () => {
     });
   });
 
-  test.each(Object.values(FORMULAS))('of the $id example gives each typed value back', ({ id }) => {
+  test.each(FORMULA_IDS)('of the %s example gives each typed value back', id => {
     const form = createFormValues(createExampleInputs(id));
     const knownIds = getSolvableVariables(form)
       .map(variable => variable.id)

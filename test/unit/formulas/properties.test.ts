@@ -3,7 +3,8 @@ import type { CalculatorInputs, Choices, ProblemSetting } from '../../../src/typ
 import type { FormulaDefinition, Variable } from '../../../src/types/formula';
 import type { Solution } from '../../../src/types/solution';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
-import { FORMULA_TOPICS, FORMULAS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_IDS, getFormula } from '../../../src/utils/formulas/formulas';
+import { FORMULA_TOPICS } from '../../../src/utils/formulas/formulaTopics';
 import {
   getKnownVariables,
   getResultQuantities,
@@ -98,7 +99,7 @@ function computeRelativeTolerance(statedNumber: string): number {
   return 0.5001 / Number(digits.padEnd(4, '0')) + 1e-9;
 }
 
-describe.each(Object.values(FORMULAS))('$id', formula => {
+describe.each(FORMULA_IDS.map(getFormula))('$id', formula => {
   test('no accepted values give NaN, Infinity or an exponent in a result, step or diagram', () => {
     const viewport = createViewport({ width: 364, height: 196 }, 'standard');
     fc.assert(
@@ -191,5 +192,5 @@ describe.each(Object.values(FORMULAS))('$id', formula => {
 test('every formula is in exactly one topic', () => {
   const topicIds = FORMULA_TOPICS.flatMap(({ formulas }) => formulas.map(({ id }) => id));
 
-  expect(topicIds.sort()).toEqual(Object.keys(FORMULAS).sort());
+  expect(topicIds.sort()).toEqual([...FORMULA_IDS].sort());
 });

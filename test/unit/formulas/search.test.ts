@@ -1,5 +1,5 @@
 import { BUILT_IN_MATERIALS } from '../../../src/api/builtInMaterials';
-import { FORMULA_TOPICS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_TOPICS } from '../../../src/utils/formulas/formulaTopics';
 import { findNearestMaterials } from '../../../src/utils/formulas/nearestMaterials';
 import { searchFormulas } from '../../../src/utils/formulas/searchFormulas';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readCollection } from '../../../src/api/storage/repository';
 import { INITIAL_DATA } from '../../../src/utils/records/collections';
-import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_IDS } from '../../../src/utils/formulas/formulas';
 import { createIndexMedium } from '../../../src/utils/materials/media';
 import storageVersion1 from '../../fixtures/storageVersion1.json';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -67,7 +67,7 @@ test('accepts any name, index and angle that the user can enter', async () => {
   );
 });
 
-test.each(Object.keys(FORMULAS).filter(formulaId => formulaId !== 'snell'))(
+test.each(FORMULA_IDS.filter(formulaId => formulaId !== 'snell'))(
   'accepts a calculation of the formula %s',
   async formulaId => {
     const data = [{ ...version1Calculations.data[1], formulaId, solveFor: 'n1' }];

@@ -6,7 +6,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { formCleared } from '../../../store/inputs/calculatorSlice';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { getFormula } from '../../../utils/formulas/formulas';
 import { getModel } from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useDeferredCalculatorValues } from '../CalculatorProvider';
 import { ChoicePicker } from './ChoicePicker';
@@ -29,7 +29,7 @@ function ClearButton(): ReactElement {
 
 export function CalculatorForm(): ReactElement {
   const { setting } = useCalculatorControls();
-  const { choices = [] } = FORMULAS[setting.formulaId];
+  const { choices = [] } = getFormula(setting.formulaId);
   const { note } = getModel(setting);
 
   function renderChoices(isAlwaysShown: boolean): ReactElement[] {

@@ -4,7 +4,7 @@ import { useWindowLayout, type WindowLayout } from '../../../component/hooks/use
 import { SPACING } from '../../../component/theme/tokens';
 import type { FormValues } from '../../../types/calculator';
 import { hasFieldText } from '../../../utils/formulas/form/readForm';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { getFormula } from '../../../utils/formulas/formulas';
 import { getKnownVariables, getOutputs, getVariables } from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
 import { ResultField } from './ResultField';
@@ -21,7 +21,7 @@ function needsFullWidth(
   const maxLength = HALF_WIDTH_TEXT_LENGTH[isNarrow || isShort ? 'compact' : 'regular'];
   return (
     hasLargeText ||
-    FORMULAS[form.formulaId].hasLongValues ||
+    getFormula(form.formulaId).hasLongValues ||
     getKnownVariables(form).some(({ id }) => (form.texts[id] ?? '').length > maxLength)
   );
 }

@@ -7,7 +7,7 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { formulaSelected } from '../../../store/inputs/calculatorSlice';
 import type { FormulaDefinition } from '../../../types/formula';
-import type { FormulaTopic } from '../../../utils/formulas/formulas';
+import type { FormulaTopic } from '../../../utils/formulas/formulaTopics';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { OptionRow } from './OptionRow';
 

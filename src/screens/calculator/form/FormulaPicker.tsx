@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { PillButton } from '../../../component/controls/PillButton';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Sheet } from '../../../component/overlays/Sheet';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { getFormula } from '../../../utils/formulas/formulas';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FormulaSearch } from './FormulaSearch';
 
@@ -10,7 +10,7 @@ export function FormulaPicker(): ReactElement {
   const { setting } = useCalculatorControls();
   const { isNarrow } = useWindowLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const { name: selectedName, shortName = selectedName } = FORMULAS[setting.formulaId];
+  const { name: selectedName, shortName = selectedName } = getFormula(setting.formulaId);
   return (
     <>
       <PillButton

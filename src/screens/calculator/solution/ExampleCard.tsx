@@ -10,7 +10,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { exampleLoaded } from '../../../store/inputs/calculatorSlice';
 import type { FormulaId } from '../../../types/calculator';
 import { createExampleInputs } from '../../../utils/formulas/form/formValues';
-import { FORMULAS } from '../../../utils/formulas/formulas';
+import { getFormula } from '../../../utils/formulas/formulas';
 import { solveFormula } from '../../../utils/formulas/solveFormula';
 
 const PICTURE_HEIGHTS = { phone: 104, tablet: 320 };
@@ -35,7 +35,7 @@ export const ExampleCard = memo(function ExampleCard({
         />
       )}
       <View style={styles.content}>
-        <AppText style={styles.question}>{FORMULAS[formulaId].example.question}</AppText>
+        <AppText style={styles.question}>{getFormula(formulaId).example.question}</AppText>
         <Button
           label="Try this example"
           variant="secondary"

@@ -10,7 +10,7 @@ import type { Medium } from '../../../types/material';
 import { computeShownIndex } from '../../materials/media';
 import { REFERENCE_WAVELENGTH_NM } from '../../optics/dispersion';
 import { formatIndex } from '../../text/formatting';
-import { FORMULAS } from '../formulas';
+import { getFormula } from '../formulas';
 import { getKnownVariables } from '../quantities';
 import { applySignConvention } from '../signConvention';
 import { formatInputValue, isTerminatingDecimal } from '../valueText';
@@ -34,7 +34,7 @@ export function createFormValues(inputs: CalculatorInputs): FormValues {
 
 /** Returns those of `rememberedChoices` that the formula has. */
 export function filterChoices(formulaId: FormulaId, rememberedChoices: Choices): Choices {
-  const choiceIds = (FORMULAS[formulaId].choices ?? []).map(({ id }) => id);
+  const choiceIds = (getFormula(formulaId).choices ?? []).map(({ id }) => id);
   return filterEntries(rememberedChoices, id => choiceIds.includes(id));
 }
 
@@ -42,7 +42,7 @@ export function createExampleInputs(
   formulaId: FormulaId,
   rememberedChoices: Choices = {},
 ): CalculatorInputs {
-  const { solveFor, values } = FORMULAS[formulaId].example;
+  const { solveFor, values } = getFormula(formulaId).example;
   const choices = filterChoices(formulaId, rememberedChoices);
   return { formulaId, solveFor, values: applySignConvention(values, choices), choices };
 }

@@ -2,7 +2,7 @@
 import type { Choices, FormValues } from '../../../types/calculator';
 import { parseNumber } from '../../text/parseDecimal';
 import { convertUnit } from '../../text/units';
-import { FORMULAS } from '../formulas';
+import { getFormula } from '../formulas';
 import { getKnownVariables } from '../quantities';
 
 /** Returns the distinct units typed in the fields of `fieldUnit`, with null for a bare number. */
@@ -17,7 +17,7 @@ function listTypedUnits(form: FormValues, fieldUnit: string): (string | null)[] 
 /** Replaces each default unit whose values are all typed in one other unit. */
 export function readUnitChoices(form: FormValues): Choices {
   const choices: Record<string, string> = {};
-  for (const { id, options, defaultOption } of FORMULAS[form.formulaId].choices ?? []) {
+  for (const { id, options, defaultOption } of getFormula(form.formulaId).choices ?? []) {
     const [typedUnit, ...otherUnits] = listTypedUnits(form, defaultOption.id);
     const option = options.find(candidate => candidate.id === typedUnit) ?? defaultOption;
     if (!(id in form.choices) && option !== defaultOption && otherUnits.length === 0) {

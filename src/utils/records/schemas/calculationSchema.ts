@@ -7,7 +7,7 @@ import {
   identityEntries,
   type Schema,
 } from '../../forms/valueSchemas';
-import { FORMULA_IDS } from '../../formulas/problemSchemas';
+import { FORMULA_IDS } from '../../formulas/formulas';
 import { mediumSchema } from '../../materials/mediumSchemas';
 import { MAX_NUMBER_TEXT_LENGTH } from '../../text/parseDecimal';
 
