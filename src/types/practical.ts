@@ -32,6 +32,6 @@ export interface MysteryRound {
   medium: Medium;
   incidenceDeg: number;
   readings: Reading[];
-  /** The index that the pupil entered. `medium` is hidden while this is null. */
+  /** The index that the user entered. `medium` is hidden while this is null. */
   answer: number | null;
 }

@@ -76,7 +76,7 @@ export interface SequenceStep {
   name: string;
   /** Empty when the step has none. */
   caption: string;
-  /** A copy, so that the step outlasts the set-up from which it was made. */
+  /** A copy, which a deletion of the saved set-up does not affect. */
   setup: SetupState;
 }
 

@@ -37,7 +37,7 @@ function useProgress(isVisible: boolean): Animated.Value {
 
 interface SheetModalProps {
   isVisible: boolean;
-  /** Fades the children in place of the slide. */
+  /** Fades the children instead of sliding them. */
   reducesMotion: boolean;
   onClose(): void;
   /** Called when another modal can present. */

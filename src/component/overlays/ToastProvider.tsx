@@ -31,13 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {/* A new key cancels the timers of the previous toast, which would hide this one early. */}
-      {toast !== null && (
-        <ToastMessage
-          key={toast.sequenceNumber}
-          message={toast.message}
-          position={toast.position}
-        />
-      )}
+      {toast !== null && <ToastMessage key={toast.sequenceNumber} {...toast} />}
     </ToastContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { SPACED_ROW_STYLE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface SectionHeadingProps {
@@ -25,13 +25,5 @@ export function SectionHeading({ title, detail }: SectionHeadingProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.sm,
-  },
+  row: { ...SPACED_ROW_STYLE, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
 });

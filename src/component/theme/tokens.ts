@@ -20,6 +20,15 @@ export const HEADER_HEIGHT = 54;
 /** A centered column of text or a list, whose width is limited on a tablet. */
 export const READABLE_WIDTH_STYLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
+/** A row whose items are spread between its ends, and wrap where they do not fit. */
+export const SPACED_ROW_STYLE = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: SPACING.sm,
+} as const;
+
 export const TRANSITION_DURATION_MS = 220;
 
 /** The font scale limit of text in a bar or a button row, which cannot scroll. */

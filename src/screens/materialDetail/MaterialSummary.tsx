@@ -6,7 +6,7 @@ import { StatisticRow } from '../../component/layout/StatisticRow';
 import { CategoryChip } from '../../component/materials/CategoryChip';
 import { AppText } from '../../component/text/AppText';
 import { Statistic } from '../../component/text/Statistic';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../component/theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { hasInfraredIndex } from '../../utils/materials/materialGroups';
 import { formatAngle, formatIndex, formatSpeed, SPEED_UNIT } from '../../utils/text/formatting';
@@ -69,14 +69,7 @@ export function MaterialSummary({ material }: { material: Material }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-  },
+  titleRow: { ...SPACED_ROW_STYLE, paddingHorizontal: SPACING.xs },
   title: { maxWidth: '100%' },
   description: { paddingHorizontal: SPACING.xs },
 });

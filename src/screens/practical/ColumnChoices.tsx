@@ -14,7 +14,7 @@ interface ColumnChoicesProps {
   onChange(columns: AngleColumns): void;
 }
 
-/** Asks which column holds each angle. Renders nothing for a table that leaves no doubt. */
+/** Asks which column holds each angle. Renders nothing when `detection` has no question. */
 export function ColumnChoices({ detection, onChange }: ColumnChoicesProps): ReactElement | null {
   const { candidates, columns, question } = detection;
   useAnnouncement(question);

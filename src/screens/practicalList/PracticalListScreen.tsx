@@ -27,7 +27,7 @@ export function PracticalListScreen({
   const showToast = useToast();
   const practicals = useAppSelector(selectPracticals);
   const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'practicals'));
-  // The selection outlasts its sheet, which shows the name while it closes.
+  // `selection` is never cleared, because the sheet shows its name while closing.
   const [selection, setSelection] = useState({ id: '', name: '' });
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -6,7 +6,7 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
-import { SPACING } from '../../component/theme/tokens';
+import { SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppDispatch } from '../../store/hooks';
 import { nextProblemRequested } from '../../store/inputs/practiceRoundsSlice';
 import type { PracticeProblem } from '../../types/practice';
@@ -85,13 +85,7 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
 }
 
 const styles = StyleSheet.create({
-  progress: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.xs,
-  },
+  progress: { ...SPACED_ROW_STYLE, paddingHorizontal: SPACING.xs },
   columns: { flex: 1, flexDirection: 'row' },
   questionColumn: { flex: 4 },
   questionContent: { paddingRight: 0 },

@@ -8,7 +8,7 @@ import { RowCard } from '../../component/layout/RowList';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { AppText } from '../../component/text/AppText';
 import { Icon } from '../../component/text/Icon';
-import { SPACING } from '../../component/theme/tokens';
+import { SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import type { PracticeProblem } from '../../types/practice';
 import type { PracticeRound, ProblemOutcome } from '../../types/practiceRound';
 import { preventUnitBreaks } from '../../utils/text/text';
@@ -27,7 +27,7 @@ function SummaryRow({ problem, outcome }: SummaryRowProps): ReactElement {
     <View accessible style={styles.row}>
       <Icon name={icon} color={color} />
       <View style={styles.rowText}>
-        <View style={styles.rowHeading}>
+        <View style={SPACED_ROW_STYLE}>
           <AppText variant="bodyStrong">{label}</AppText>
           <AppText variant="number" color="refractionAngle" style={styles.answer}>
             {preventUnitBreaks(problem.answerText)}
@@ -93,10 +93,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   rowText: { flex: 1, gap: SPACING.xs },
   answer: { flexShrink: 1 },
-  rowHeading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
 });

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Setup } from '../../types/records';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useOpenSimulation } from '../shared/useOpenSimulation';
@@ -9,14 +9,11 @@ export function useLoadSetup(): (setup: Setup) => void {
   const navigation = useAppNavigation();
   const openSimulation = useOpenSimulation();
   const restoreSetup = useRestoreSetup();
-  return useCallback(
-    setup => {
-      const isPresenting = navigation.getState().routes.some(({ name }) => name === 'Presentation');
-      openSimulation(restoreSetup(setup));
-      if (isPresenting) {
-        navigation.navigate('Presentation', { simulationId: setup.experimentId });
-      }
-    },
-    [navigation, openSimulation, restoreSetup],
-  );
+  return useLatestCallback((setup: Setup) => {
+    const isPresenting = navigation.getState().routes.some(({ name }) => name === 'Presentation');
+    openSimulation(restoreSetup(setup));
+    if (isPresenting) {
+      navigation.navigate('Presentation', { simulationId: setup.experimentId });
+    }
+  });
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { simulationLoaded } from '../../store/inputs/simulationsSlice';
 import type { Simulation } from '../../types/simulation';
@@ -11,17 +10,14 @@ export function useOpenSimulation(): (simulation: Simulation) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  return useCallback(
-    simulation => {
-      dispatch(simulationLoaded(simulation));
-      const { screenName } = getDefinition(simulation.id);
-      if (screenName === 'Bench') {
-        navigation.navigate('Tabs', undefined, { pop: true });
-        navigation.navigate('Bench');
-      } else {
-        openTab(screenName);
-      }
-    },
-    [dispatch, navigation, openTab],
-  );
+  return simulation => {
+    dispatch(simulationLoaded(simulation));
+    const { screenName } = getDefinition(simulation.id);
+    if (screenName === 'Bench') {
+      navigation.navigate('Tabs', undefined, { pop: true });
+      navigation.navigate('Bench');
+    } else {
+      openTab(screenName);
+    }
+  };
 }

@@ -1,12 +1,8 @@
-import { useCallback } from 'react';
 import type { TabName } from '../../types/navigation';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Returns a function that shows a tab and closes any screens above the tabs. */
 export function useOpenTab(): (tabName: TabName) => void {
   const navigation = useAppNavigation();
-  return useCallback(
-    tabName => navigation.navigate('Tabs', { screen: tabName }, { pop: true }),
-    [navigation],
-  );
+  return tabName => navigation.navigate('Tabs', { screen: tabName }, { pop: true });
 }

@@ -1,5 +1,4 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { useCallback } from 'react';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { useAppDispatch } from '../../store/hooks';
 import { storeChange } from '../../store/persistence/persistenceThunks';
@@ -13,14 +12,11 @@ type StoreChange = (action: UnknownAction, successMessage: string) => Promise<bo
 export function useStoreChange(): StoreChange {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  return useCallback(
-    async (action, successMessage) => {
-      const isStored = await dispatch(storeChange(action));
-      if (isStored) {
-        showToast(successMessage);
-      }
-      return isStored;
-    },
-    [dispatch, showToast],
-  );
+  return async (action, successMessage) => {
+    const isStored = await dispatch(storeChange(action));
+    if (isStored) {
+      showToast(successMessage);
+    }
+    return isStored;
+  };
 }

@@ -5,6 +5,7 @@ import type { Schema } from '../../utils/forms/valueSchemas';
 import { findGalleryEntry } from '../../utils/simulations/bench/gallery/gallery';
 import { benchSchema } from '../../utils/simulations/bench/model/benchSchema';
 import { EMPTY_BENCH } from '../../utils/simulations/bench/model/createBench';
+import { recordReverted } from '../records/listActions';
 import { setupSaved } from '../records/setupsSlice';
 import { simulationLoaded } from './simulationsSlice';
 
@@ -92,6 +93,11 @@ export const benchSlice = createSlice({
         if ('bench' in payload && payload.bench === original(state)?.benchesById[LOADED_BENCH_ID]) {
           state.hasUnsavedLoadedBench = false;
         }
+      })
+      .addCase(recordReverted, (state, { payload: { name, record } }) => {
+        // The new set-up whose save was canceled may have been the loaded Bench.
+        state.hasUnsavedLoadedBench ||=
+          name === 'setups' && record === undefined && state.activeId === LOADED_BENCH_ID;
       }),
   selectors: {
     selectBenchState: state => state,

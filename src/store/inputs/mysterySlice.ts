@@ -14,7 +14,7 @@ export interface MysteryState {
   /** Stored rounds that were read only after `round` had started. */
   otherRounds: MysteryRound[];
   roundCount: number;
-  /** The easier mode, in which the app reads θ2 for the pupil. */
+  /** θ2 is traced instead of typed. */
   isAssisted: boolean;
 }
 

@@ -1,4 +1,4 @@
-/** Returns `records` with `record` in place of the one with its ID, or else as the first. */
+/** Replaces the record that has the ID of `record`, or else prepends `record`. */
 export function upsertRecord<Item extends { id: string }>(
   records: readonly Item[],
   record: Item,

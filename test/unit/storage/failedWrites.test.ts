@@ -1,4 +1,6 @@
 import type { AppStore } from '../../../src/store/createAppStore';
+import { benchEdited, selectActiveBench } from '../../../src/store/inputs/benchSlice';
+import { simulationLoaded } from '../../../src/store/inputs/simulationsSlice';
 import {
   commitChange,
   deleteAllData,
@@ -10,8 +12,12 @@ import {
 import { selectUnsavedIds } from '../../../src/store/persistence/storageStatusSlice';
 import { settingsChanged } from '../../../src/store/records/settingsSlice';
 import { setupDeleted, setupSaved } from '../../../src/store/records/setupsSlice';
+import { createSetupState } from '../../../src/utils/records/setupState';
+import { benchSimulation } from '../../../src/utils/simulations/bench/benchSimulation';
+import { EMPTY_BENCH } from '../../../src/utils/simulations/bench/model/createBench';
+import { createBenchmarkBench } from '../../support/benchFixtures';
 import { createHydratedStore } from '../../support/hydratedStore';
-import type { MemoryStorage } from '../../support/memoryStorage';
+import { createMemoryStorage, type MemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
 import { createSeededStorage, getStoredCollection } from '../../support/seededStorage';
 
@@ -95,4 +101,22 @@ test('a setting that returns to its default before the settings load replaces th
   await store.dispatch(loadStoredData());
 
   expect(getStoredCollection(storage, 'settings')?.theme).toBe('system');
+});
+
+test('a changed Bench whose save was canceled is not replaced without a question', async () => {
+  const store = await createHydratedStore(createMemoryStorage());
+  const bench = createBenchmarkBench();
+  const setup = {
+    ...createSetup(),
+    ...createSetupState(benchSimulation.createSimulation({ bench })),
+  };
+  const loadEmptyBench = simulationLoaded(benchSimulation.createSimulation({ bench: EMPTY_BENCH }));
+  store.dispatch(loadEmptyBench);
+  store.dispatch(benchEdited(bench));
+  store.dispatch(setupSaved(setup));
+  await store.dispatch(revertRecord({ name: 'setups', id: setup.id, record: undefined }));
+
+  store.dispatch(loadEmptyBench);
+
+  expect(selectActiveBench(store.getState())).toEqual(bench);
 });

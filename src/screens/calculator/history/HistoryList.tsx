@@ -20,10 +20,6 @@ import { useHistory } from './useHistory';
 /** FlashList draws a window of rows and twice this distance, even while the form fills the window. */
 const DRAW_DISTANCE = 60;
 
-function getRowKey({ id }: Calculation): string {
-  return id;
-}
-
 /** The saved calculations, which scroll together with the `children` above them. */
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
@@ -48,7 +44,7 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={getRowKey}
+      keyExtractor={calculation => calculation.id}
       drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ScrollPage}
       contentContainerStyle={styles.content}

@@ -51,11 +51,11 @@ export function useHistory(): History {
     setDeletion({ entry, remainingCalculations: selectCalculations(store.getState()) });
   });
 
-  const undoDeletion = useLatestCallback(() => {
+  function undoDeletion(): void {
     if (deletedEntry !== undefined) {
       storeChange(calculationRestored(deletedEntry), 'Calculation restored');
     }
-  });
+  }
 
   const rows = useMemo(
     () => (deletedEntry ? insertCalculation(calculations, deletedEntry) : calculations),

@@ -8,14 +8,6 @@ import type { MaterialCategory } from '../../../types/material';
 import { boundarySimulation } from '../../../utils/simulations/boundary/boundarySimulation';
 import { createIndexMedium } from '../../../utils/materials/media';
 
-function CategoryDrawing({ category }: { category: MaterialCategory | null }): ReactElement {
-  const simulation = boundarySimulation.createSimulation({
-    values: { incidenceDeg: 55 },
-    media: { bottom: { ...createIndexMedium(1.5), category } },
-  });
-  return <Thumbnail width={132} height={88} simulation={simulation} />;
-}
-
 interface EmptyMaterialListProps {
   category: MaterialCategory | null;
   hasText: boolean;
@@ -34,7 +26,11 @@ export function EmptyMaterialList({
   onAddMaterial,
 }: EmptyMaterialListProps): ReactElement {
   const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'customMaterials'));
-  const drawing = <CategoryDrawing category={category} />;
+  const simulation = boundarySimulation.createSimulation({
+    values: { incidenceDeg: 55 },
+    media: { bottom: { ...createIndexMedium(1.5), category } },
+  });
+  const drawing = <Thumbnail width={132} height={88} simulation={simulation} />;
 
   if (hasText && category !== null) {
     return (

@@ -21,7 +21,7 @@ interface StorageStatusCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Says what has not loaded or is not stored, with a retry. Otherwise it renders nothing. */
+/** Lists the unloaded and the unsaved collections, with a retry. Renders nothing without any. */
 export function StorageStatusCard({
   collectionName,
   style,
