@@ -16,7 +16,7 @@ import { useTypedNumber } from './useTypedNumber';
 
 /** The width of the value at a font scale of 1. */
 const VALUE_WIDTH = 64;
-/** For a unit of several characters, such as "cm". */
+/** For a unit with letters, such as "cm". */
 const WIDE_VALUE_WIDTH = 79;
 
 interface SliderFieldProps extends SliderProps {
@@ -73,7 +73,7 @@ export function SliderField({
 
   const isInline = layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort;
   const labelText = hint === null ? label : `${label} ${hint}`;
-  const valueWidth = unit.length > 1 ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
+  const valueWidth = /[a-z]/i.test(unit) ? WIDE_VALUE_WIDTH : VALUE_WIDTH;
   const slider = (
     <Slider
       {...sliderProps}
@@ -87,7 +87,9 @@ export function SliderField({
   return (
     <View style={styles.field}>
       {error === null || isInline ? (
-        <AppText color="textMuted" style={isInline ? styles.inlineLabel : styles.stackedLabel}>
+        <AppText
+// The slider and the input have this name, so only a hint is worth a stop of its own.
+aria-hidden={hint === null} color="textMuted" style={isInline ? styles.inlineLabel : styles.stackedLabel}>
           {isInline ? (hint ?? label) : labelText}
         </AppText>
       ) : (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Readout } from '../../types/simulationResult';
+import { speakValue } from '../../utils/text/speech';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -25,11 +26,11 @@ export function ReadoutChips({ readouts, testIDPrefix }: ReadoutChipsProps): Rea
           key={id}
           variant="footnoteStrong"
           color={TONE_COLOR_NAMES[tone]}
-          aria-label={`${label}: ${value}`}
+          aria-label={speakValue(label, value)}
           testID={`${testIDPrefix}-${id}`}
           style={styles.chip}
         >
-          {value}
+          {value === '?' ? `${label}: ?` : value}
         </AppText>
       ))}
     </View>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Readout } from '../../types/simulationResult';
-import { expandUnits } from '../../utils/text/speech';
+import { speakValue } from '../../utils/text/speech';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
@@ -25,10 +25,10 @@ export const ReadoutRow = memo(function ReadoutRow({
   return (
     <View
       accessible
-      aria-label={expandUnits(`${label}: ${value} ${unit}`).trim()}
+      aria-label={speakValue(label, value, unit)}
       style={[styles.row, !isCompact && styles.padded]}
     >
-      <AppText variant={symbol ? 'symbol' : 'caption'} color="textMuted" style={styles.label}>
+      <AppText variant={symbol ? 'symbol' : 'caption'} color="textMuted" style={[styles.label, symbol !== undefined && styles.symbol]}>
         {symbol ?? label}
       </AppText>
       <AppText
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   padded: { paddingHorizontal: SPACING.xs },
   // A native text view would clip the subscript at a smaller line height, so the margin is negative.
   label: { flexGrow: 1, marginVertical: -2 },
+  symbol: { fontSize: 16 },
   value: { lineHeight: 20 },
   compactValue: { fontSize: 13 },
 });

@@ -2,7 +2,7 @@ import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { InputChanges } from '../../types/simulation';
 import type { Readout } from '../../types/simulationResult';
-import { expandUnits } from '../../utils/text/speech';
+import { speakValue } from '../../utils/text/speech';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../text/Icon';
 import { Statistic } from '../text/Statistic';
@@ -29,7 +29,7 @@ const TargetButton = memo(function TargetButton({
 }: TargetButtonProps): ReactElement {
   return (
     <Touchable
-      aria-label={expandUnits(`${statistic.label}: ${statistic.value}`)}
+      aria-label={speakValue(statistic.label, statistic.value)}
       accessibilityHint="Sets the slider to exactly this value"
       onPress={() => onChange({ values: { [targetKey]: targetValue } })}
       style={styles.button}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { expandUnits } from '../../utils/text/speech';
+import { speakValue } from '../../utils/text/speech';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -54,7 +54,7 @@ export const Statistic = memo(function Statistic({
   return (
     <View
       accessible={isAccessible}
-      aria-label={isAccessible ? expandUnits(`${label}: ${value}`) : undefined}
+      aria-label={isAccessible ? speakValue(label, value) : undefined}
     >
       <StatisticLabel label={label} dotColor={dotColor} labelVariant={labelVariant} />
       <AppText variant={variant} color={color} testID={valueTestID}>

@@ -7,6 +7,7 @@ const UNIT_PATTERNS: readonly [RegExp, string][] = [
   [/\bns\b/g, 'nanoseconds'],
   [/\bTHz\b/g, 'terahertz'],
   [/(\d) D\b/g, '$1 dioptres'],
+  [/(\d) m$/, '$1 metres'],
 ];
 
 /** Symbols that running text can also contain as variables or words. */
@@ -25,6 +26,11 @@ const STANDALONE_UNITS: Record<string, string> = {
 /** Replaces the unit symbols in `text` with words, which screen readers pronounce reliably. */
 export function expandUnits(text: string): string {
   return UNIT_PATTERNS.reduce((result, [symbol, words]) => result.replace(symbol, words), text);
+}
+
+/** Returns a labeled value in words. Screen readers skip the "?" of a hidden one. */
+export function speakValue(label: string, value: string, unit = ''): string {
+  return value === '?' ? `${label}: hidden` : expandUnits(`${label}: ${value} ${unit}`.trim());
 }
 
 /** Returns `unit` in words. Any other text is passed to `expandUnits`. */

@@ -24,10 +24,9 @@ export const HIDDEN_CHARTS_NOTE: SimulationNote = {
   message: 'Charts and tables need Show all, in Answers.',
 };
 
-/** An answer's tone and target would reveal it. A chip shows no label, so its value includes one. */
+/** An answer's tone and target would reveal it. */
 function maskReadout(readout: Readout): Readout {
-  const value = readout.isChip ? `${readout.label}: ?` : '?';
-  return { ...readout, value, tone: 'neutral', target: undefined };
+  return { ...readout, value: '?', tone: 'neutral', target: undefined };
 }
 
 /** The number of answer chips would reveal an answer, so at most one remains. */
