@@ -10,6 +10,10 @@ type ShapeProps = GlowProps & { palette: CanvasPalette };
 
 const SCREEN_ONLY_SHAPES: readonly SceneMarker['shape'][] = ['glow', 'halo', 'knob', 'rotate'];
 const COIN_ASPECT_RATIO = 0.3;
+const EYE_RADIUS = 28;
+/** The outline of an eye of radius `EYE_RADIUS` at the origin. */
+const EYE_PATH = 'M-25 1C-13 -17 13 -17 25 1C13 16 -13 16 -25 1Z';
+const IRIS_COLOR = '#3F8FC4';
 /** A clockwise arrow, for a marker of radius 16 at the origin. */
 const ROTATE_ICON_PATH = 'M6.5 0A6.5 6.5 0 1 1 3.2 -5.6M1.6 -9L4.8 -5L0.2 -2.8';
 
@@ -63,22 +67,16 @@ function CoinImage({ center, radius, color, palette }: ShapeProps): ReactElement
   );
 }
 
-function Eye({ center: { x, y }, radius, color, palette }: ShapeProps): ReactElement {
-  const lidHeight = radius * 1.15;
-  const outline = `M${x - radius} ${y}Q${x} ${y - lidHeight} ${x + radius} ${y}Q${x} ${y + lidHeight} ${x - radius} ${y}Z`;
+function Eye({ center: { x, y }, radius, palette }: ShapeProps): ReactElement {
+  const scale = radius / EYE_RADIUS;
+  const pupilColor = palette.isFlat ? palette.neutral : palette.background;
   return (
-    <>
-      <Path d={outline} fill={palette.neutral} />
-      <Circle
-        cx={x}
-        cy={y}
-        r={radius * 0.44}
-        fill={palette.background}
-        stroke={color}
-        strokeWidth={radius * 0.07}
-      />
-      <Circle cx={x} cy={y} r={radius * 0.16} fill={color} />
-    </>
+    <G transform={[scale, 0, 0, scale, x, y]}>
+      <Path d={EYE_PATH} fill="#F2F5FA" stroke={palette.neutral} strokeLinejoin="round" />
+      <Circle r={11} fill={palette.getLightColor(IRIS_COLOR)} stroke={pupilColor} />
+      <Circle r={5.5} fill={pupilColor} />
+      <Circle cx={3.6} cy={-3.8} r={2.2} fill="#FFFFFF" />
+    </G>
   );
 }
 

@@ -3,6 +3,7 @@ import type { LightSegment } from '../../types/instruments';
 import type { Scene } from '../../types/scene';
 import { computeDistance, computeDotProduct, computeHeading } from '../math/vectors';
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
+import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import { computeWavelengthInMedium } from '../optics/waves';
 import { computeEdgeDistance } from '../scene/canvasLayout';
 import { computeDiagonal } from '../scene/viewport';
@@ -18,15 +19,24 @@ const MIN_COSINE = 1e-3;
 /** The last beam continues this many widths past the canvas's edge, which it may meet obliquely. */
 const END_MARGIN_RATIO = 2;
 const MAX_TRAIN_COUNT = 6;
+const MIN_LAMP_WIDTH = 12;
 /** The period is proportional to the wavelength, so that every color has one speed in a vacuum. */
 const PERIOD_MS_PER_NM = 1.5;
 /** A new period restarts the animation, so a drag of the wavelength changes it in steps. */
 const PERIOD_STEP_MS = 50;
 
-/** Returns the segments up to the first one that starts another ray. */
-function getFirstRay(lightPath: Scene['lightPath']): Scene['lightPath'] {
-  const lastIndex = lightPath.findIndex(({ end }, index) => lightPath[index + 1]?.start !== end);
-  return lightPath.slice(0, lastIndex + 1);
+type LightPath = Scene['lightPath'];
+
+/** Returns the segments of each ray of `lightPath`. */
+function splitRays(lightPath: LightPath): LightPath[] {
+  const rays: LightPath[] = [];
+  lightPath.forEach((segment, index) => {
+    if (segment.start !== lightPath[index - 1]?.end) {
+      rays.push([]);
+    }
+    rays.at(-1)?.push(segment);
+  });
+  return rays;
 }
 
 function computeCosine(normal: Point, { direction }: LightSegment): number {
@@ -56,11 +66,10 @@ function computeForwardHeading(direction: Point, normal = direction): number {
 }
 
 /**
- * Widens the light path into a beam of crests. The phase is continuous along the path and each
- * medium divides the spacing by its index, so by Snell's law the crests join at every surface.
+ * Widens one ray into a beam of crests. The phase is 0 at the source and continuous along the ray.
+ * Each medium divides the spacing by its index, so by Snell's law the crests join at every surface.
  */
-export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport): Scene {
-  const segments = getFirstRay(scene.lightPath).slice(0, MAX_TRAIN_COUNT);
+function createTrains(segments: LightPath, wavelengthNm: number, viewport: Viewport): Scene['waves'] {
   const canvasSide = Math.min(viewport.width, viewport.height);
   const aperture = segments[0]?.aperture ?? Infinity;
   const fullWidth = Math.min(canvasSide * BEAM_WIDTH_FRACTION, aperture / MAX_FOOTPRINT_RATIO);
@@ -70,21 +79,21 @@ export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport)
   const pointsPerNm = (canvasSide * REFERENCE_SPACING_FRACTION) / REFERENCE_WAVELENGTH_NM;
   const periodMs = Math.round((wavelengthNm * PERIOD_MS_PER_NM) / PERIOD_STEP_MS) * PERIOD_STEP_MS;
 
-  // Cycles are counted from the first hit, where a drag leaves the crests in position.
   let cycleCount = 0;
-  const waves = segments.map((segment, index) => {
+  return segments.map((segment, index) => {
     const { id, start, direction, color, hit } = segment;
     const length =
       hit === null
         ? computeEdgeDistance({ origin: start, direction }, viewport) + END_MARGIN_RATIO * fullWidth
         : computeDistance(start, segment.end);
     const spacing = computeWavelengthInMedium(wavelengthNm, segment.refractiveIndex) * pointsPerNm;
-    const startCycleCount = index === 0 ? -length / spacing : cycleCount;
-    cycleCount = startCycleCount + length / spacing;
+    const startCycleCount = cycleCount;
+    cycleCount += length / spacing;
     return {
       id,
       start,
-      color,
+      // White light has no single wavelength, so the crests are those of its yellow part.
+      color: color === WHITE_LIGHT_COLOR ? RAY_COLOR : color,
       length: Math.min(length, maxLength),
       spacing,
       periodMs,
@@ -96,10 +105,16 @@ export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport)
       crestOffset: (Math.ceil(startCycleCount) - startCycleCount) * spacing,
     };
   });
-  const beamWidth = Math.ceil(beamWidths[0] ?? 0);
+}
+
+export function addWaves(scene: Scene, wavelengthNm: number, viewport: Viewport): Scene {
+  const waves = splitRays(scene.lightPath).flatMap(segments =>
+    createTrains(segments.slice(0, MAX_TRAIN_COUNT), wavelengthNm, viewport),
+  );
+  const beamWidth = Math.max(MIN_LAMP_WIDTH, Math.ceil(waves[0]?.beamWidth ?? 0));
   return {
     ...scene,
     waves,
-    lamps: scene.lamps.map(lamp => ({ ...lamp, kind: 'beam', beamWidth })),
+    lamps: scene.lamps.map(lamp => ({ beamWidth, ...lamp, kind: 'beam' })),
   };
 }

@@ -15,6 +15,7 @@ const FOCUS_MARGIN_CM = 1.5;
 const OPPOSITE_FRACTION = 0.23;
 /** A view of a farther focus would reduce the lens to a line. */
 const MAX_FRAMED_FOCUS_CM = 150;
+const MAX_DIMENSION_OFFSET_CM = 4.6;
 
 /** The axis is compressed to keep the focus in view, while the lens keeps its height. */
 export interface LensLayout extends AxisLayout {
@@ -39,7 +40,9 @@ export function computeLensLayout(model: LensModel, viewport: Viewport): LensLay
     fitAxisLayout(CENTERED_VIEW_CM, viewport).scale * 0.94,
     (layout.apertureRadius * 0.82) / LENS_HALF_HEIGHT_CM,
   );
-  return { ...layout, heightScale, scale: Math.min(layout.scale, heightScale) };
+  // On a tall canvas, the marked distance stays near the lens.
+  const dimensionY = Math.min(layout.dimensionY, layout.origin.y + heightScale * MAX_DIMENSION_OFFSET_CM);
+  return { ...layout, dimensionY, heightScale, scale: Math.min(layout.scale, heightScale) };
 }
 
 export function locateLensPoint({ x, y }: Point, layout: LensLayout): Point {
@@ -48,13 +51,20 @@ export function locateLensPoint({ x, y }: Point, layout: LensLayout): Point {
 
 /** The angles and normals of the hits stay those of the model. */
 export function projectLensTrace({ kind, hits, finalRay }: RayTrace, layout: LensLayout): RayTrace {
-  const { x, y } = finalRay.direction;
+  function projectDirection({ x, y }: Point): Point {
+    return createDirection(atan2Deg(y * layout.heightScale, x * layout.scale));
+  }
+
   return {
     kind,
-    hits: hits.map(hit => ({ ...hit, point: locateLensPoint(hit.point, layout) })),
+    hits: hits.map(hit => ({
+      ...hit,
+      point: locateLensPoint(hit.point, layout),
+      outgoingDirection: projectDirection(hit.outgoingDirection),
+    })),
     finalRay: {
       origin: locateLensPoint(finalRay.origin, layout),
-      direction: createDirection(atan2Deg(y * layout.heightScale, x * layout.scale)),
+      direction: projectDirection(finalRay.direction),
     },
   };
 }

@@ -19,6 +19,8 @@ import { locateLensPoint, projectLensTrace, type LensLayout } from './lensLayout
 import { BEAM_RADIUS_CM, findAxisCrossing, type LensModel } from './lensModel';
 
 const LAMP_X_EM = 1.6;
+/** At this aperture, the waves of neighboring rays join into one beam. */
+const WAVE_APERTURE_CM = 1.65;
 /** The arrowheads are next to the lamp, away from a virtual focus. */
 const ENTRY_RAY_STYLE = { ...DEFAULT_RAY_STYLE, arrowDistance: 18 };
 
@@ -73,7 +75,7 @@ function drawLensRay(
         : {},
       drawExtension(`${id}-virtual`, light.trace, layout, viewport),
     ),
-    createLightPath(source, trace, viewport, { traceReflection }),
+    createLightPath(source, trace, viewport, { traceReflection, aperture: WAVE_APERTURE_CM * layout.heightScale }),
   ];
 }
 

@@ -48,7 +48,8 @@ function drawLens(
 
 function drawExaggeration({ scale, heightScale }: LensLayout, viewport: Viewport): ScenePart {
   const factor = roundToSignificant(heightScale / scale, 2);
-  const anchors = createRowAnchors([viewport.labelFontSize * 2.9], viewport);
+  const { height, labelFontSize: em } = viewport;
+  const anchors = createRowAnchors([height - em * 1.1, em * 1.4], viewport);
   const label = {
     id: 'scale',
     text: `Heights ×${factor}`,

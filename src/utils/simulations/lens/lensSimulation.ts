@@ -5,7 +5,7 @@ import { expandUnits } from '../../text/speech';
 import { capitalizeFirstLetter } from '../../text/text';
 import { AIR, CROWN_GLASS } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
-import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL } from '../definition/instrumentTools';
+import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL, WAVES_TOOL } from '../definition/instrumentTools';
 import { formatLength } from '../definition/readouts';
 import { RULER_TOOL } from '../images/ruler';
 import { RADIUS_RANGE, traceLens, type LensModel, type LensValues } from './lensModel';
@@ -97,7 +97,7 @@ export const lensSimulation = defineSimulation<LensValues, keyof LensModel['medi
     { key: 'lens', label: 'Lens', sheetTitle: 'Lens material' },
     { key: 'surroundings', label: 'Outside', sheetTitle: 'Surrounding medium' },
   ],
-  tools: [RULER_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
+  tools: [RULER_TOOL, WAVES_TOOL, WAVELENGTH_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceLens,
   formatReadouts,
   describeQuestion,

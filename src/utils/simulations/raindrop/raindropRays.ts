@@ -24,6 +24,8 @@ const TRANSMITTED_RAY_STYLE = { ...THIN_RAY_STYLE, brightness: 0.2 };
 const MIN_SPREAD_DEG = 1e-9;
 /** The colors leave side by side within the beam's width, this many ray widths apart. */
 const COLOR_SPACING_RATIO = 0.4;
+/** Over this fraction of its radius, the drop's surface is nearly flat. */
+const WAVE_APERTURE_RATIO = 0.45;
 
 /** Returns the clockwise angle from the red exit ray to the violet one. */
 function measureSpread({ coloredRays }: RaindropModel): number {
@@ -103,7 +105,7 @@ export function drawSunlight(
       drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
     ),
     drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
-    createLightPath(source, trace, viewport, { color: WHITE_LIGHT_COLOR }),
+    createLightPath(source, trace, viewport, { color: WHITE_LIGHT_COLOR, aperture: projection.scale * WAVE_APERTURE_RATIO }),
     drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
   ];
 }

@@ -6,7 +6,7 @@ import { RED_LINE, VIOLET_LINE } from '../../optics/spectrum';
 import { capitalizeFirstLetter, formatCount } from '../../text/text';
 import { WATER } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
-import { PARTIAL_REFLECTION_TOOL } from '../definition/instrumentTools';
+import { PARTIAL_REFLECTION_TOOL, WAVES_TOOL } from '../definition/instrumentTools';
 import { createAngleReadout } from '../definition/readouts';
 import { traceRaindrop, type RaindropInputs, type RaindropModel } from './raindropModel';
 import { buildRaindropScene, computeDraggedEntryHeight } from './raindropScene';
@@ -85,7 +85,7 @@ export const raindropSimulation = defineSimulation<
       getUnavailableReason: getSpectrumUnavailableReason,
     },
   ],
-  tools: [PARTIAL_REFLECTION_TOOL],
+  tools: [WAVES_TOOL, PARTIAL_REFLECTION_TOOL],
   traceModel: traceRaindrop,
   formatReadouts,
   describeQuestion,
