@@ -89,6 +89,8 @@ export interface SimulationConfig<Values, MediumKey extends string, Model>
 /** What the screens know of a simulation. It has no `Model` type, so one screen serves all. */
 export interface SimulationDefinition<Values = InputValues, MediumKey extends string = string>
   extends SimulationIdentity, SimulationOptions<SimulationInputs>, SimulationControls {
+  /** False when no inputs give a note, so that no space is kept for one. */
+  hasNotes: boolean;
   /** Gives each missing input its default, and limits each value to what its control accepts. */
   createSimulation(
     changes?: InputChanges<Values, MediumKey>,

@@ -8,14 +8,20 @@ export async function selectExperiment(page: Page, experimentId: string): Promis
 }
 
 export async function toggleInstruments(page: Page, names: readonly string[]): Promise<void> {
-  await pressButton(page, 'More');
+  await page.getByRole('toolbar').waitFor();
   for (const name of names) {
-    await page.getByRole('dialog').getByRole('switch', { name, exact: true }).click();
+    const toggle = page.getByRole('switch', { name, exact: true });
+    if (await toggle.isVisible()) {
+      await toggle.click();
+    } else {
+      await pressButton(page, 'More');
+      await toggle.click();
+      await closeSheet(page);
+    }
   }
-  await closeSheet(page);
 }
 
 export async function selectAnswerMode(page: Page, name: string): Promise<void> {
-  await page.getByRole('switch', { name: 'Answers' }).click();
+  await page.getByTestId('tool-answers').click();
   await page.getByRole('radio', { name }).click();
 }

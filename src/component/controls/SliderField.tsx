@@ -88,8 +88,11 @@ export function SliderField({
     <View style={styles.field}>
       {error === null || isInline ? (
         <AppText
-// The slider and the input have this name, so only a hint is worth a stop of its own.
-aria-hidden={hint === null} color="textMuted" style={isInline ? styles.inlineLabel : styles.stackedLabel}>
+          // The slider and the input have this name, so only a hint is worth a stop of its own.
+          aria-hidden={hint === null}
+          color="textMuted"
+          style={isInline ? styles.inlineLabel : styles.stackedLabel}
+        >
           {isInline ? (hint ?? label) : labelText}
         </AppText>
       ) : (

@@ -12,8 +12,14 @@ export interface ToolbarItem {
   label: string;
   /** The accessible name, where `label` needs its context. */
   spokenLabel?: string;
+  /** Spoken after the name. */
+  hint?: string;
   /** Makes the item a switch. */
   isChecked?: boolean;
+  /** For an item that opens a row of options. */
+  isExpanded?: boolean;
+  /** By default, a checked item is highlighted. */
+  isHighlighted?: boolean;
   testID?: string;
   onPress(): void;
 }
@@ -22,16 +28,21 @@ function ToolbarButton({
   icon,
   label,
   spokenLabel = label,
+  hint,
   isChecked,
+  isExpanded,
+  isHighlighted = isChecked,
   testID,
   onPress,
 }: ToolbarItem): ReactElement {
-  const color = isChecked ? 'accentText' : 'textMuted';
+  const color = isHighlighted ? 'accentText' : 'textMuted';
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={spokenLabel}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
+      accessibilityHint={hint}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       testID={testID}
@@ -40,7 +51,7 @@ function ToolbarButton({
     >
       <Icon name={icon} color={color} size={20} />
       <AppText
-        variant={isChecked ? 'footnoteStrong' : 'caption'}
+        variant={isHighlighted ? 'footnoteStrong' : 'caption'}
         color={color}
         allowFontScaling={false}
         numberOfLines={1}

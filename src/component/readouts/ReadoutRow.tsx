@@ -28,7 +28,11 @@ export const ReadoutRow = memo(function ReadoutRow({
       aria-label={speakValue(label, value, unit)}
       style={[styles.row, !isCompact && styles.padded]}
     >
-      <AppText variant={symbol ? 'symbol' : 'caption'} color="textMuted" style={[styles.label, symbol !== undefined && styles.symbol]}>
+      <AppText
+        variant={symbol ? 'symbol' : 'caption'}
+        color="textMuted"
+        style={[styles.label, symbol !== undefined && styles.symbol]}
+      >
         {symbol ?? label}
       </AppText>
       <AppText

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { PillButton } from '../../component/controls/PillButton';
 import { Presentation } from '../shared/simulation/Presentation';
 import { useStoredSimulationDraft } from '../shared/simulation/useSimulationDraft';
 import type { RootScreenProps } from '../shared/useAppNavigation';
@@ -12,14 +11,14 @@ export function PresentationScreen({
     <Presentation
       draft={useStoredSimulationDraft(route.params.simulationId)}
       contentKey={route.params.simulationId}
-      actions={
-        <PillButton
-          variant="link"
-          icon="bookmark-multiple-outline"
-          label="Saved set-ups"
-          onPress={() => navigation.navigate('SavedSetups')}
-        />
-      }
+      navigationItems={[
+        {
+          icon: 'bookmark-multiple-outline',
+          label: 'Set-ups',
+          spokenLabel: 'Saved set-ups',
+          onPress: () => navigation.navigate('SavedSetups'),
+        },
+      ]}
     />
   );
 }

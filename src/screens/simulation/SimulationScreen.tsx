@@ -3,9 +3,10 @@ import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { SimulationLayout } from '../../component/layout/SimulationLayout';
 import { useAppSelector } from '../../store/hooks';
-import { selectTaskStartCount } from '../../store/inputs/lessonTaskSlice';
+import { selectLessonTask, selectTaskStartCount } from '../../store/inputs/lessonTaskSlice';
 import { selectExperimentId } from '../../store/inputs/simulationsSlice';
 import type { SimulationResult } from '../../types/simulationResult';
+import { getHiddenAnswersHint } from '../../utils/simulations/definition/answers';
 import { prismSimulation } from '../../utils/simulations/prism/prismSimulation';
 import { LessonTaskBar } from '../shared/LessonTaskBar';
 import { SetupActions } from '../shared/setupSaving/SetupActions';
@@ -17,7 +18,7 @@ import { useAppNavigation } from '../shared/useAppNavigation';
 import { ChartsCard } from '../shared/simulation/ChartsCard';
 import { ExperimentPicker } from './ExperimentPicker';
 import { ReadoutCard } from './ReadoutCard';
-import { computeNotesHeight, SimulationNotes } from './SimulationNotes';
+import { useNotesHeight, SimulationNotes } from '../shared/simulation/SimulationNotes';
 import { TableCards } from '../shared/simulation/TableCards';
 
 function getMinCanvasSize({
@@ -45,6 +46,9 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
   // On a phone, a chart or else a table takes the position of the readouts, so that it is in view.
   const areReadoutsLast = (hasChart || tables.length > 0) && !isTablet;
   const taskStartCount = useAppSelector(selectTaskStartCount);
+  const hasTask = useAppSelector(state => selectLessonTask(state, simulationId) !== null);
+  const suggestion = getHiddenAnswersHint(inputs.values) ?? draft.definition.suggestion;
+  const notesHeight = useNotesHeight(draft.definition);
 
   return (
     <Screen
@@ -61,12 +65,14 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
         toolbar={
           <SimulationToolbar
             draft={draft}
-            lastItem={{
-              icon: 'arrow-expand',
-              label: 'Present',
-              spokenLabel: 'Presentation mode',
-              onPress: () => navigation.navigate('Presentation', { simulationId }),
-            }}
+            navigationItems={[
+              {
+                icon: 'arrow-expand',
+                label: 'Present',
+                spokenLabel: 'Presentation mode',
+                onPress: () => navigation.navigate('Presentation', { simulationId }),
+              },
+            ]}
           />
         }
         results={
@@ -76,12 +82,16 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
           </>
         }
         footer={
-          <SimulationNotes key={`${charts.length} ${tables.length}`} draft={draft}>
+          <SimulationNotes
+            key={`${charts.length} ${tables.length}`}
+            draft={draft}
+            suggestion={hasTask ? undefined : suggestion}
+          >
             {areReadoutsLast && <ReadoutCard draft={draft} />}
             {hasChart && <TableCards draft={draft} />}
           </SimulationNotes>
         }
-        footerHeight={computeNotesHeight(draft.definition)}
+        footerHeight={notesHeight}
       >
         <SimulationFields draft={draft} />
       </SimulationLayout>

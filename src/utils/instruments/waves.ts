@@ -69,7 +69,11 @@ function computeForwardHeading(direction: Point, normal = direction): number {
  * Widens one ray into a beam of crests. The phase is 0 at the source and continuous along the ray.
  * Each medium divides the spacing by its index, so by Snell's law the crests join at every surface.
  */
-function createTrains(segments: LightPath, wavelengthNm: number, viewport: Viewport): Scene['waves'] {
+function createTrains(
+  segments: LightPath,
+  wavelengthNm: number,
+  viewport: Viewport,
+): Scene['waves'] {
   const canvasSide = Math.min(viewport.width, viewport.height);
   const aperture = segments[0]?.aperture ?? Infinity;
   const fullWidth = Math.min(canvasSide * BEAM_WIDTH_FRACTION, aperture / MAX_FOOTPRINT_RATIO);

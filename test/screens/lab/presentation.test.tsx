@@ -50,3 +50,12 @@ test('the presentation of the Prism has − and + for every slider', async () =>
 
   expect(screen.getAllByRole('button', { name: /^(Increase|Decrease) / })).toHaveLength(6);
 });
+
+test('the presentation of the Prism says why no ray exits', async () => {
+  await openTab('Prism');
+  await pressButton('Presentation mode');
+
+  await slideTo('presentation-entry-slider', 10);
+
+  expect(screen.getByRole('note')).toHaveTextContent(/does not exit through the second face/);
+});

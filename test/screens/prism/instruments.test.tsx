@@ -5,6 +5,7 @@ import {
   enableInstrument,
   openTab,
   pressButton,
+  pressElement,
   slideTo,
   typeText,
 } from '../../support/userActions';
@@ -43,7 +44,7 @@ describe('the color table', () => {
 });
 
 describe('the deviation chart', () => {
-  beforeEach(() => enableInstrument('Chart'));
+  beforeEach(() => pressElement(screen.getByTestId('tool-chart')));
 
   test('"Go to minimum deviation" gives 38.93° at an entry of 49.46°', async () => {
     await slideTo('prism-entry-slider', 70);

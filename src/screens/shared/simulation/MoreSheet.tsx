@@ -17,13 +17,14 @@ interface MoreSheetProps extends SimulationDraftProps {
   onClose(): void;
 }
 
-/** A switch for each instrument, and the less common actions. */
+/** The tools that are not in the toolbar, and the less common actions. */
 export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const runAction = useRunAction(draft);
   const { id, tools } = draft.definition;
   const { inputs, listActions } = draft.committedValues;
+  const listedTools = tools.filter(tool => !tool.isInToolbar);
 
   function resetStoredInputs(): void {
     dispatch(simulationReset(id));
@@ -35,9 +36,9 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
   }
 
   return (
-    <Sheet isVisible={isVisible} title="Instruments" onClose={onClose}>
+    <Sheet isVisible={isVisible} title="More" onClose={onClose}>
       <View>
-        {tools.map(({ key, icon, label, description }) => (
+        {listedTools.map(({ key, icon, label, description }) => (
           <SwitchRow
             key={key}
             icon={icon}
@@ -47,7 +48,7 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
             onChange={value => draft.commitChanges({ values: { [key]: value } })}
           />
         ))}
-        <Divider />
+        {listedTools.length > 0 && <Divider />}
         {listActions()
           .filter(action => 'simulation' in action)
           .map(action => (

@@ -3,6 +3,7 @@ import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SimulationLayout } from '../../../component/layout/SimulationLayout';
+import type { ToolbarItem } from '../../../component/layout/Toolbar';
 import { CANVAS_COLORS } from '../../../component/theme/colors';
 import { ThemeProvider } from '../../../component/theme/ThemeProvider';
 import { SPACING } from '../../../component/theme/tokens';
@@ -12,6 +13,7 @@ import { ChartsCard } from './ChartsCard';
 import { PresentationValues } from './PresentationValues';
 import { SimulationCanvas } from './SimulationCanvas';
 import { SimulationFields } from './SimulationFields';
+import { SimulationNotes } from './SimulationNotes';
 import { SimulationToolbar } from './SimulationToolbar';
 import { TableCards } from './TableCards';
 import type { SimulationDraftProps } from './useSimulationDraft';
@@ -19,8 +21,8 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 const TEST_ID_PREFIX = 'presentation';
 
 interface PresentationProps extends SimulationDraftProps {
-  /** Shown before the simulation's own actions. */
-  actions?: ReactNode;
+  /** Shown in the toolbar, before Leave. */
+  navigationItems?: readonly ToolbarItem[];
   /** A change remounts the canvas and the controls, but not `header` and `footer`. */
   contentKey: Key;
   header?: ReactNode;
@@ -32,17 +34,19 @@ interface PresentationProps extends SimulationDraftProps {
 /** A simulation that fills the screen, with its givens and results. It is dark in both themes. */
 export function Presentation({
   draft,
-  actions,
+  navigationItems = [],
   contentKey,
   header,
   footer,
   onReset,
 }: PresentationProps): ReactElement {
   const navigation = useAppNavigation();
-  // The labels of the presentation variant would cover a small canvas.
-  const { isSmall, isShort } = useWindowLayout();
+  const { isSmall, isShort, hasLargeText } = useWindowLayout();
   const hasChart = draft.committedValues.charts.length > 0;
   const values = <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />;
+  const notes = draft.definition.hasNotes && <SimulationNotes draft={draft} />;
+  // Where the notes would leave the canvas too little height, they scroll with the controls.
+  const areNotesFixed = !isSmall && !hasLargeText;
   return (
     <ThemeProvider preference="dark">
       {Platform.OS === 'android' && <StatusBar hidden />}
@@ -54,37 +58,44 @@ export function Presentation({
             <>
               <SimulationCanvas
                 draft={draft}
+                // The labels of the presentation variant would cover a small canvas.
                 variant={isSmall ? 'standard' : 'presentation'}
                 testIDPrefix={TEST_ID_PREFIX}
               />
+              {areNotesFixed && notes}
               {!isShort && values}
             </>
           }
           minCanvasSize={isSmall && header ? 'large' : 'largest'}
           results={hasChart ? <ChartsCard draft={draft} /> : undefined}
           revealsResults={hasChart}
-          footer={<TableCards draft={draft} />}
+          footer={
+            <>
+              {!areNotesFixed && notes}
+              <TableCards draft={draft} />
+            </>
+          }
           toolbar={
             <>
               {isShort && <View style={styles.sideValues}>{values}</View>}
               <SimulationToolbar
                 draft={draft}
-                lastItem={{
-                  icon: 'arrow-collapse',
-                  label: 'Leave',
-                  spokenLabel: 'Leave presentation',
-                  onPress: navigation.goBack,
-                }}
+                navigationItems={[
+                  ...navigationItems,
+                  {
+                    icon: 'arrow-collapse',
+                    label: 'Leave',
+                    spokenLabel: 'Leave presentation',
+                    onPress: navigation.goBack,
+                  },
+                ]}
                 onReset={onReset}
               />
             </>
           }
         >
           <SimulationFields draft={draft} hasStepButtons testIDPrefix={TEST_ID_PREFIX} />
-          <View style={styles.actions}>
-            {actions}
-            <ActionLinks draft={draft} />
-          </View>
+          <ActionLinks draft={draft} />
         </SimulationLayout>
         {footer}
       </SafeAreaView>
@@ -95,5 +106,4 @@ export function Presentation({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: CANVAS_COLORS.background },
   sideValues: { paddingHorizontal: SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

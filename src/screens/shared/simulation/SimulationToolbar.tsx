@@ -9,8 +9,8 @@ import { useCommonTools } from './useCommonTools';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
 interface SimulationToolbarProps extends SimulationDraftProps {
-  /** Enters or leaves presentation mode. */
-  lastItem: ToolbarItem;
+  /** Shown after the tools. */
+  navigationItems: readonly ToolbarItem[];
   /** See `MoreSheet`. */
   onReset?(): void;
 }
@@ -18,7 +18,7 @@ interface SimulationToolbarProps extends SimulationDraftProps {
 /** The tools of a simulation, and the row of answer modes that the Answers tool opens. */
 export function SimulationToolbar({
   draft,
-  lastItem,
+  navigationItems,
   onReset,
 }: SimulationToolbarProps): ReactElement {
   const isFocused = useIsFocused();
@@ -31,14 +31,15 @@ export function SimulationToolbar({
   const items: ToolbarItem[] = [
     ...draft.definition.tools
       .filter(tool => tool.isInToolbar)
-      .map(({ key, icon, label }) => ({
+      .map(({ key, icon, label, description }) => ({
         icon,
         label,
+        hint: description,
         isChecked: values[key] === true,
         onPress: () => draft.commitChanges({ values: { [key]: !values[key] } }),
       })),
     ...commonItems,
-    lastItem,
+    ...navigationItems,
   ];
 
   return (

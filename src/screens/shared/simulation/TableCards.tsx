@@ -13,7 +13,7 @@ import type { SimulationDraftProps } from './useSimulationDraft';
 type Row = SimulationTable['rows'][number];
 
 /** With less width for each column, times the font scale, a table scrolls sideways. */
-const MIN_COLUMN_WIDTH = 60;
+const MIN_COLUMN_WIDTH = 48;
 
 function describeRow(
   { name, detail, cells, outcome }: Row,
@@ -47,7 +47,7 @@ function TableRows({ draft, index }: SimulationDraftProps & { index: number }): 
     <View key={row.name} accessible aria-label={describeRow(row, columnNames)} style={styles.row}>
       <RowHeader name={row.name} detail={row.detail} dotColor={row.dotColor} />
       {row.cells.map((cell, columnIndex) => (
-        <AppText key={columnIndex} variant="footnote" style={styles.cell}>
+        <AppText key={columnIndex} variant="caption" style={styles.cell}>
           {cell}
         </AppText>
       ))}
@@ -69,7 +69,7 @@ export function TableCards({ draft }: SimulationDraftProps): ReactElement[] {
   return draft.committedValues.tables.map(({ title, caption, columnNames }, index) => {
     const width = (columnNames.length + 1) * MIN_COLUMN_WIDTH * fontScale;
     return (
-      <Card key={title}>
+      <Card key={title} style={styles.card}>
         <AppText variant="bodyStrong" role="heading">
           {title}
         </AppText>
@@ -78,7 +78,7 @@ export function TableCards({ draft }: SimulationDraftProps): ReactElement[] {
             <View aria-hidden style={[styles.row, styles.header]}>
               <View style={styles.rowHeader} />
               {columnNames.map(name => (
-                <AppText key={name} variant="caption" color="textMuted" style={styles.cell}>
+                <AppText key={name} variant="caption" color="textMuted" style={styles.columnName}>
                   {name}
                 </AppText>
               ))}
@@ -96,9 +96,12 @@ export function TableCards({ draft }: SimulationDraftProps): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.sm },
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACING.xs },
   header: { paddingTop: 0, paddingBottom: SPACING.xs },
-  rowHeader: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  rowHeader: { flex: 1.15, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // A long name extends into the space beside the name before it.
+  columnName: { flex: 1, textAlign: 'right', marginLeft: -SPACING.md },
 });

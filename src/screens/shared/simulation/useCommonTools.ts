@@ -17,7 +17,9 @@ export function useCommonTools(answerMode: AnswerMode, onOpenMore: () => void): 
       {
         icon: hidesAnswers ? 'eye-off-outline' : 'eye-outline',
         label: 'Answers',
-        isChecked: areModesOpen || hidesAnswers,
+        spokenLabel: hidesAnswers ? 'Answers, hidden' : 'Answers',
+        isExpanded: areModesOpen,
+        isHighlighted: areModesOpen || hidesAnswers,
         onPress: () => setAreModesOpen(!areModesOpen),
       },
       { icon: 'tune-variant', label: 'More', onPress: onOpenMore },

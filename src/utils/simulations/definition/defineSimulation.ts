@@ -58,6 +58,7 @@ export function defineSimulation<Values extends InputValues, MediumKey extends s
     summarizeInputs,
     ...config,
     ...controls,
+    hasNotes: config.createNotes !== undefined,
     createSimulation: (changes = {}) => ({ id, inputs: completeInputs(changes) }),
     traceInputs: (inputs, precision) => createResult(config, completeInputs(inputs), precision),
   };

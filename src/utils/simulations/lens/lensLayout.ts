@@ -41,7 +41,10 @@ export function computeLensLayout(model: LensModel, viewport: Viewport): LensLay
     (layout.apertureRadius * 0.82) / LENS_HALF_HEIGHT_CM,
   );
   // On a tall canvas, the marked distance stays near the lens.
-  const dimensionY = Math.min(layout.dimensionY, layout.origin.y + heightScale * MAX_DIMENSION_OFFSET_CM);
+  const dimensionY = Math.min(
+    layout.dimensionY,
+    layout.origin.y + heightScale * MAX_DIMENSION_OFFSET_CM,
+  );
   return { ...layout, dimensionY, heightScale, scale: Math.min(layout.scale, heightScale) };
 }
 

@@ -75,7 +75,10 @@ function drawLensRay(
         : {},
       drawExtension(`${id}-virtual`, light.trace, layout, viewport),
     ),
-    createLightPath(source, trace, viewport, { traceReflection, aperture: WAVE_APERTURE_CM * layout.heightScale }),
+    createLightPath(source, trace, viewport, {
+      traceReflection,
+      aperture: WAVE_APERTURE_CM * layout.heightScale,
+    }),
   ];
 }
 

@@ -5,7 +5,11 @@ import { expandUnits } from '../../text/speech';
 import { capitalizeFirstLetter } from '../../text/text';
 import { AIR, CROWN_GLASS } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
-import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL, WAVES_TOOL } from '../definition/instrumentTools';
+import {
+  PARTIAL_REFLECTION_TOOL,
+  WAVELENGTH_TOOL,
+  WAVES_TOOL,
+} from '../definition/instrumentTools';
 import { formatLength } from '../definition/readouts';
 import { RULER_TOOL } from '../images/ruler';
 import { RADIUS_RANGE, traceLens, type LensModel, type LensValues } from './lensModel';

@@ -105,7 +105,10 @@ export function drawSunlight(
       drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
     ),
     drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
-    createLightPath(source, trace, viewport, { color: WHITE_LIGHT_COLOR, aperture: projection.scale * WAVE_APERTURE_RATIO }),
+    createLightPath(source, trace, viewport, {
+      color: WHITE_LIGHT_COLOR,
+      aperture: projection.scale * WAVE_APERTURE_RATIO,
+    }),
     drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
   ];
 }
