@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openPreview, pressButton } from './previewActions';
+import { openPreview, pickMaterial, pressButton } from './previewActions';
 
 test('acceptance check 9: a saved set-up loads after a restart', async ({ page }) => {
   await openPreview(page);
@@ -11,6 +11,9 @@ test('acceptance check 9: a saved set-up loads after a restart', async ({ page }
   await page.getByText('Set-up saved').waitFor();
 
   await openPreview(page);
+  // A restart restores the last inputs, which must differ from those of the set-up.
+  await pickMaterial(page, 'lab-top-picker', 'diamond');
+  await page.getByTestId('lab-incidence-input').fill('10');
   await pressButton(page, 'Saved set-ups');
   await pressButton(page, /^Demo 1,/);
 

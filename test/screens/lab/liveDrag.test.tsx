@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { computeRefractionDeg } from '../../support/angles';
 import { renderApp } from '../../support/renderApp';
 import { measureTilt, readPathEnds } from '../../support/renderedPaths';
 import { fireSliderEvent, openTab, pressButton, selectExperiment } from '../../support/userActions';
 
 const WATER_INDEX = 1.333;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function readText(testID: string): string {
   return screen.getByTestId(testID).props.children;
@@ -29,18 +29,18 @@ function readFrame() {
 /** Applies Snell's law, from water into air, to the angle that the readout shows. */
 function computeExpectedFrame({ theta1 }: ReturnType<typeof readFrame>) {
   const incidenceDeg = parseFloat(theta1);
-  const sine = WATER_INDEX * Math.sin(incidenceDeg * RADIANS_PER_DEGREE);
-  const refractionDeg = Math.asin(sine) / RADIANS_PER_DEGREE;
+  const refractionDeg = computeRefractionDeg(WATER_INDEX, 1, incidenceDeg);
+  const isReflected = Number.isNaN(refractionDeg);
   const theta2 = `${refractionDeg.toFixed(1)}°`;
   return {
     theta1,
     field: theta1,
     theta1Label: `θ₁ ${theta1}`,
     incidentTiltDeg: expect.closeTo(incidenceDeg, 1),
-    theta2: sine > 1 ? 'None' : theta2,
-    theta2Label: sine > 1 ? undefined : `θ₂ ${theta2}`,
-    refractedTiltDeg: sine > 1 ? null : expect.closeTo(refractionDeg, 1),
-    hasBanner: sine > 1,
+    theta2: isReflected ? 'None' : theta2,
+    theta2Label: isReflected ? undefined : `θ₂ ${theta2}`,
+    refractedTiltDeg: isReflected ? null : expect.closeTo(refractionDeg, 1),
+    hasBanner: isReflected,
   };
 }
 

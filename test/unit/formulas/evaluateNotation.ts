@@ -1,13 +1,13 @@
-// A pocket calculator for the numeric steps of a solution. It shares no code with the solvers.
+// Evaluates the numeric steps of a solution. It shares no code with the solvers.
 
-const DEGREE = Math.PI / 180;
+import { RADIANS_PER_DEGREE } from '../../support/angles';
 
 const FUNCTIONS: Record<string, (argument: number) => number> = {
-  '\\sin': angleDeg => Math.sin(angleDeg * DEGREE),
-  '\\cos': angleDeg => Math.cos(angleDeg * DEGREE),
-  '\\tan': angleDeg => Math.tan(angleDeg * DEGREE),
-  '\\sin^{-1}': sine => Math.asin(sine) / DEGREE,
-  '\\tan^{-1}': tangent => Math.atan(tangent) / DEGREE,
+  '\\sin': angleDeg => Math.sin(angleDeg * RADIANS_PER_DEGREE),
+  '\\cos': angleDeg => Math.cos(angleDeg * RADIANS_PER_DEGREE),
+  '\\tan': angleDeg => Math.tan(angleDeg * RADIANS_PER_DEGREE),
+  '\\sin^{-1}': sine => Math.asin(sine) / RADIANS_PER_DEGREE,
+  '\\tan^{-1}': tangent => Math.atan(tangent) / RADIANS_PER_DEGREE,
   '\\sqrt': Math.sqrt,
   '\\result': value => value,
   '−': value => -value,

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import type { Point } from '../../../src/types/geometry';
 import type { WaveTrain } from '../../../src/types/instruments';
+import { RADIANS_PER_DEGREE } from '../../support/angles';
 import { indexArbitrary } from '../../support/arbitraries';
 import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
 import { traceExperiment } from '../simulations/experiments/support';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));
 
 function createTrains(values: readonly number[], wavelengthNm = 589): WaveTrain[] {

@@ -17,11 +17,7 @@ import {
   computeMinimumDeviation,
   solveIndexFromMinimumDeviation,
 } from '../../../src/utils/optics/prism';
-import {
-  computeCriticalAngle,
-  computeRefractionSine,
-  refractRay,
-} from '../../../src/utils/optics/snell';
+import { computeCriticalAngle, computeRefractionSine } from '../../../src/utils/optics/snell';
 import {
   computeLensPower,
   computeMagnification,
@@ -35,6 +31,7 @@ import {
   computeWavelengthInMedium,
   SPEED_OF_LIGHT,
 } from '../../../src/utils/optics/waves';
+import { computeRefractionDeg } from '../../support/angles';
 
 const water = getBuiltInMedium('water');
 const crownGlass = getBuiltInMedium('crown-glass');
@@ -44,11 +41,6 @@ const CROWN_INDEX = crownGlass.refractiveIndex;
 const DIAMOND_INDEX = getBuiltInMedium('diamond').refractiveIndex;
 const RED_INDEX = computeIndexAtWavelength(flintGlass, 700);
 const VIOLET_INDEX = computeIndexAtWavelength(flintGlass, 400);
-
-function refractFromAir(refractiveIndex: number, incidenceDeg: number): number {
-  const refraction = refractRay(1, refractiveIndex, incidenceDeg);
-  return refraction.kind === 'refracted' ? refraction.refractionDeg : NaN;
-}
 
 function computeEquilateralDeviation(refractiveIndex: number): number {
   const minimum = computeMinimumDeviation(refractiveIndex, 60);
@@ -106,10 +98,10 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
   ],
   'snells-law': [
     ['= [0.4223]', computeRefractionSine(1, CROWN_INDEX, 40)],
-    ['result{[25.0]', refractFromAir(CROWN_INDEX, 40)],
+    ['result{[25.0]', computeRefractionDeg(1, CROWN_INDEX, 40)],
     ['gives [26.3]', 40 / CROWN_INDEX],
     ['shortcut gives [52.6]', 80 / CROWN_INDEX],
-    ['true answer is [40.3]', refractFromAir(CROWN_INDEX, 80)],
+    ['true answer is [40.3]', computeRefractionDeg(1, CROWN_INDEX, 80)],
   ],
   'why-light-bends': [
     ['result{[488]', computeWavelengthInMedium(650, WATER_INDEX)],
@@ -122,7 +114,10 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
   ],
   'partial-reflection': [
     ['result{[53.1]', computeBrewsterAngle(1, WATER_INDEX)],
-    ['refracted ray at [36.9]', refractFromAir(WATER_INDEX, computeBrewsterAngle(1, WATER_INDEX))],
+    [
+      'refracted ray at [36.9]',
+      computeRefractionDeg(1, WATER_INDEX, computeBrewsterAngle(1, WATER_INDEX)),
+    ],
     ['Did you get [0.927]', toRadians(computeBrewsterAngle(1, WATER_INDEX))],
     ['[2.0]% for water', 100 * computeReflectance(1, WATER_INDEX, 0)],
     ['[4.3]% for crown glass', 100 * computeReflectance(1, CROWN_INDEX, 0)],
@@ -130,9 +125,12 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
   dispersion: [
     ['[1.612] for red', RED_INDEX],
     ['[1.651] for violet', VIOLET_INDEX],
-    ['= [32.5]', refractFromAir(RED_INDEX, 60)],
-    ['= [31.6]', refractFromAir(VIOLET_INDEX, 60)],
-    ['result{[0.9]', refractFromAir(RED_INDEX, 60) - refractFromAir(VIOLET_INDEX, 60)],
+    ['= [32.5]', computeRefractionDeg(1, RED_INDEX, 60)],
+    ['= [31.6]', computeRefractionDeg(1, VIOLET_INDEX, 60)],
+    [
+      'result{[0.9]',
+      computeRefractionDeg(1, RED_INDEX, 60) - computeRefractionDeg(1, VIOLET_INDEX, 60),
+    ],
   ],
   prisms: [
     ['prism, it is [39.1]', computeEquilateralDeviation(CROWN_INDEX)],
@@ -167,7 +165,7 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
     ['then need +[3.24] D', computePrescription(25, 100, SPECTACLE_DISTANCE_CM)],
   ],
   'rainbows-and-mirages': [
-    ['= [40.5]', refractFromAir(WATER_INDEX, 60)],
+    ['= [40.5]', computeRefractionDeg(1, WATER_INDEX, 60)],
     ['result{[42]', traceWaterDrop(60).referenceRay.returnDeg],
     ['get about [40]°', traceWaterDrop(50).referenceRay.returnDeg],
     ['° and [39]°', traceWaterDrop(70).referenceRay.returnDeg],
@@ -179,7 +177,7 @@ const CLAIMS_BY_LESSON_ID: Record<string, NumberClaim[]> = {
 describe.each(LESSONS)('$id', ({ id, body }) => {
   const claims = CLAIMS_BY_LESSON_ID[id] ?? [];
 
-  test.each(claims)('"%s" agrees with the optics core', (quotation, computedValue) => {
+  test.each(claims)('"%s" agrees with its computed value', (quotation, computedValue) => {
     const recomputedText = quotation.replace(/\[\d+\.?(\d*)\]/, (_, decimals: string) =>
       String(computedValue?.toFixed(decimals.length)),
     );

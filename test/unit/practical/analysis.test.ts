@@ -99,7 +99,7 @@ test.each(['0:0', '95:40', '30:', '30:abc', '-30:-19'])('the row %p does not cou
   );
 });
 
-test('the working shows the slope and its error to four decimals', () => {
+test('the steps show the slope and its error to four decimals', () => {
   const steps = createResultSteps(computeResult(READINGS_WITH_OUTLIER), DEFAULT_METHOD);
 
   expect(steps.at(-1)?.notation).toContain('(1.2637 ± 0.1627)');

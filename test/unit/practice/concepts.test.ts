@@ -2,17 +2,14 @@ import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import { asinDeg } from '../../../src/utils/math/angles';
 import { computeBrewsterAngle, computeReflectance } from '../../../src/utils/optics/fresnel';
 import { computeRainbowEntryHeight } from '../../../src/utils/optics/rainbow';
-import {
-  computeCriticalAngle,
-  computeRefractionSine,
-  refractRay,
-} from '../../../src/utils/optics/snell';
+import { computeCriticalAngle, computeRefractionSine } from '../../../src/utils/optics/snell';
 import { computeLensmakerFocus, computeThinLensImage } from '../../../src/utils/optics/thinLens';
 import { computeWavelengthInMedium } from '../../../src/utils/optics/waves';
 import { BOUNDARY_QUESTIONS } from '../../../src/utils/practice/concepts/boundaryQuestions';
 import { COLOR_QUESTIONS } from '../../../src/utils/practice/concepts/colorQuestions';
 import { LENS_QUESTIONS } from '../../../src/utils/practice/concepts/lensQuestions';
 import { REFLECTION_QUESTIONS } from '../../../src/utils/practice/concepts/reflectionQuestions';
+import { computeRefractionDeg } from '../../support/angles';
 import { generateRounds } from './practiceSupport';
 
 const QUESTIONS = {
@@ -24,11 +21,6 @@ const QUESTIONS = {
 const GLASS = 1.5;
 const WATER = getBuiltInMedium('water').refractiveIndex;
 const DIAMOND = getBuiltInMedium('diamond').refractiveIndex;
-
-function computeRefractionDeg(n1: number, n2: number, incidenceDeg: number): number {
-  const refraction = refractRay(n1, n2, incidenceDeg);
-  return refraction.kind === 'refracted' ? refraction.refractionDeg : NaN;
-}
 
 function computeSizeRatio(focalLength: number, objectDistance: number): number {
   const image = computeThinLensImage(focalLength, objectDistance);
@@ -52,12 +44,7 @@ const EXPECTED_NUMBERS: Record<string, (number | null)[]> = {
   doubledAngle: [GLASS, 30, computeRefractionDeg(1, GLASS, 30), computeRefractionDeg(1, GLASS, 60)],
   colorUnderWater: [650, computeWavelengthInMedium(650, WATER)],
   belowCriticalAngle: [GLASS, 30, GLASS_CRITICAL_DEG, 100 * computeReflectance(GLASS, 1, 30)],
-  reflectedDirection: [
-    55,
-    WATER_CRITICAL_DEG,
-    computeRefractionDeg(WATER, 1, WATER_CRITICAL_DEG ?? NaN),
-    90 - 55,
-  ],
+  reflectedDirection: [55, WATER_CRITICAL_DEG, 90, 90 - 55],
   diamondSparkle: [computeCriticalAngle(DIAMOND, 1)],
   criticalAngleInWater: [GLASS, GLASS_CRITICAL_DEG, computeCriticalAngle(GLASS, WATER)],
   periscopePrism: [
@@ -97,7 +84,7 @@ test('48 questions each have three wrong options with explanations of their own'
   expect(new Set(objections).size).toBe(48 * 3);
 });
 
-test('picking the longest option is right in under 40% of the questions', () => {
+test('picking the longest option is correct in under 40% of the questions', () => {
   const guessableQuestions = Object.values(QUESTIONS).filter(({ answer, misconceptions }) =>
     Object.keys(misconceptions).every(text => text.length < answer.length),
   );
@@ -105,7 +92,7 @@ test('picking the longest option is right in under 40% of the questions', () => 
   expect(guessableQuestions.length / 48).toBeLessThan(0.4);
 });
 
-test('no right option is over five characters longer than every wrong one', () => {
+test('no correct option is over five characters longer than every wrong one', () => {
   const guessableQuestions = Object.values(QUESTIONS).filter(({ answer, misconceptions }) =>
     Object.keys(misconceptions).every(text => answer.length - text.length > 5),
   );
@@ -113,7 +100,7 @@ test('no right option is over five characters longer than every wrong one', () =
   expect(guessableQuestions).toEqual([]);
 });
 
-test('the right option can have any position', () => {
+test('the correct option can have any index', () => {
   const optionIndices = generateRounds('lensConcepts', 10)
     .flat()
     .map(

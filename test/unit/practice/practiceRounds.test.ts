@@ -18,13 +18,13 @@ function reduceActions(...actions: UnknownAction[]): PracticeState {
   return actions.reduce(practiceRoundsSlice.reducer, practiceRoundsSlice.getInitialState());
 }
 
-test('a kind of problem stays missed when it is corrected at a later attempt', () => {
+test('a template stays missed when it is corrected at a later attempt', () => {
   expect(reduceActions(OPEN_SNELL, MISS_INDEX, SOLVE_INDEX).missedTemplateIds).toEqual([
     'snell/index',
   ]);
 });
 
-test('a kind of problem is no longer missed once it is right at a first attempt', () => {
+test('a template is no longer missed once it is correct at a first attempt', () => {
   const state = reduceActions(
     OPEN_SNELL,
     MISS_INDEX,
@@ -86,8 +86,8 @@ describe('restored state', () => {
     { definition: { topicId: 'holograms', seed: 1 } },
     { definition: { topicId: 'snell', seed: 1e30 } },
     { definition: { topicId: 'review', seed: 1, reviewTemplateIds: [] } },
-  ])('drops only the round with %j', damage => {
-    const rounds = [{ ...state.rounds[0], ...damage }, state.rounds[1]];
+  ])('drops only the round with %j', invalidFields => {
+    const rounds = [{ ...state.rounds[0], ...invalidFields }, state.rounds[1]];
 
     expect(v.parse(practiceStateSchema, { ...state, rounds }).rounds).toEqual([state.rounds[1]]);
   });

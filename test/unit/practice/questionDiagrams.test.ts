@@ -16,7 +16,7 @@ function listLabeledNumbers(problem: NumericProblem): number[] {
     .map(Number);
 }
 
-test('a picture has exactly one question mark', () => {
+test('a diagram has exactly one question mark', () => {
   expect(
     findViolations(
       problems,
@@ -25,7 +25,7 @@ test('a picture has exactly one question mark', () => {
   ).toEqual([]);
 });
 
-test('a picture labels every known value but the index of air', () => {
+test('a diagram labels every known value but the index of air', () => {
   expect(
     findViolations(problems, problem =>
       Object.values(problem.inputs.values).every(
@@ -35,7 +35,7 @@ test('a picture labels every known value but the index of air', () => {
   ).toEqual([]);
 });
 
-test('no label of a picture has a computed number within 0.5% of the answer', () => {
+test('no label of a diagram has a computed number within 0.5% of the answer', () => {
   expect(
     findViolations(problems, problem => {
       const knownValues = Object.values(problem.inputs.values).map(Math.abs);
@@ -48,7 +48,7 @@ test('no label of a picture has a computed number within 0.5% of the answer', ()
 });
 
 test.each(['snell', 'criticalAngle', 'brewster', 'minimumDeviation'])(
-  'a picture on %s has a normal',
+  'a diagram on %s has a normal',
   topicId => {
     const topicProblems = problems.filter(problem => problem.topicId === topicId);
 
@@ -60,7 +60,7 @@ test.each(['snell', 'criticalAngle', 'brewster', 'minimumDeviation'])(
   },
 );
 
-test('a picture of Brewster’s angle has a ray that leaves upward', () => {
+test('a diagram of Brewster’s angle has a ray that leaves upward', () => {
   const brewsterProblems = problems.filter(({ topicId }) => topicId === 'brewster');
 
   expect(

@@ -55,7 +55,7 @@ test.each([
   expect(joinNames(reduceSteps(stepMoved({ id, stepId, toIndex })))).toBe(expectedNames);
 });
 
-test('a step outlasts the deletion of its set-up', async () => {
+test('a step is kept when its set-up is deleted', async () => {
   const storage = createMemoryStorage();
   const store = await createHydratedStore(storage);
   store.dispatch(setupSaved(SETUP));

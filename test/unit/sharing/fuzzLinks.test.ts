@@ -9,6 +9,7 @@ import { decodeLink } from '../../../src/utils/sharing/decodeLink';
 import { decodePastedText } from '../../../src/utils/sharing/decodePastedText';
 import { traceSimulation } from '../../../src/utils/simulations/registry/simulations';
 import storageVersion2 from '../../fixtures/storageVersion2.json';
+import { serializeNonFinite } from '../../support/serializeNonFinite';
 
 const VIEWPORT = createViewport({ width: 366, height: 320 }, 'standard');
 
@@ -35,17 +36,6 @@ function replaceValue(content: object, valueIndex: number, replacement: unknown)
   );
 }
 
-function listNonFiniteKeys(value: unknown): string[] {
-  const keys: string[] = [];
-  JSON.stringify(value, (key, child) => {
-    if (typeof child === 'number' && !Number.isFinite(child)) {
-      keys.push(key);
-    }
-    return child;
-  });
-  return keys;
-}
-
 test('a record with any one value replaced is rejected, or can be drawn and summarized', () => {
   fc.assert(
     fc.property(contents, fc.nat(), replacements, (content, valueIndex, replacement) => {
@@ -59,8 +49,7 @@ test('a record with any one value replaced is rejected, or can be drawn and summ
         ...calculations.map(item => summarizeProblem(getCalculationInputs(item)).spokenSummary),
       ];
 
-      expect(listNonFiniteKeys(scenes)).toEqual([]);
-      expect(summaries.join()).not.toMatch(/NaN|Infinity/);
+      expect(serializeNonFinite([scenes, summaries])).not.toMatch(/NaN|Infinity/);
     }),
     { numRuns: 500 },
   );

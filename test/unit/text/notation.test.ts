@@ -67,7 +67,7 @@ test.each([
 });
 
 test.each(['\\unknown', '\\frac{1}', '\\sqrt{2', '(1', '1}'])(
-  'refuses the notation %s',
+  'rejects the notation %s',
   notation => {
     expect(() => parseNotation(notation)).toThrow(/notation/);
   },

@@ -70,3 +70,17 @@ test('in Question only, the block’s length does not depend on where the ray le
 
   expect(dense).toEqual(thin);
 });
+
+test.each([
+  [
+    'block',
+    'Light in air meets a block of crown glass at 45 degrees, crosses it at 27.7 degrees and leaves into air at 45 degrees, shifted sideways by 3.36 centimetres.',
+  ],
+  ['halfDisc', /flat face of a half disc of acrylic at 40 degrees, continues at 25.5 degrees/],
+  ['depth', /coin 40 centimetres deep in water .* appears 30.01 centimetres deep/],
+  ['fibre', /at 40 degrees and is guided by total internal reflection/],
+  ['lens', /convex lens of crown glass and meet at a real focus/],
+  ['raindrop', /The rainbow angle is 42.1 degrees/],
+])('the default scene of %s is described', (simulationId, expectedDescription) => {
+  expect(traceExperiment(simulationId, {}).describeScene()).toMatch(expectedDescription);
+});

@@ -1,5 +1,6 @@
 import type { Scene } from '../../../../src/types/scene';
 import type { InputValues } from '../../../../src/types/simulation';
+import { getSceneElement } from '../../../support/sceneElements';
 import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../experiments/support';
 
 /** The image is 30 cm beyond the lens. */
@@ -9,10 +10,6 @@ function buildScene(values: InputValues): Scene {
   return traceExperiment('images', values).buildScene(PHONE_VIEWPORT, true);
 }
 
-function findElement<Element extends { id: string }>(elements: Element[], id: string): Element {
-  return elements.find(element => element.id === id)!;
-}
-
 function listPictureStrokes(screenDistanceCm: number, isHalfCovered = false): Scene['shapes'] {
   const { insets } = buildScene({
     ...PROJECTOR,
@@ -20,7 +17,7 @@ function listPictureStrokes(screenDistanceCm: number, isHalfCovered = false): Sc
     screenDistanceCm,
     isHalfCovered,
   });
-  return findElement(insets, 'picture').scene.shapes;
+  return getSceneElement(insets, 'picture').scene.shapes;
 }
 
 describe('the readouts', () => {
@@ -40,7 +37,7 @@ describe('the readouts', () => {
   test('offer the image distance as the screen’s target', () => {
     const { readouts } = traceExperiment('images', { ...PROJECTOR, showScreen: true });
 
-    expect(findElement(readouts, 'image-distance').target).toEqual({
+    expect(getSceneElement(readouts, 'image-distance').target).toEqual({
       key: 'screenDistanceCm',
       value: expect.closeTo(30),
     });
@@ -72,7 +69,9 @@ describe('the screen', () => {
     const { rays, handles } = buildScene({ showScreen: true });
     const endXs = rays.filter(({ id }) => id.endsWith('-exit')).map(ray => ray.end.x);
 
-    expect(endXs).toEqual(Array(3).fill(expect.closeTo(findElement(handles, 'screen').center.x)));
+    expect(endXs).toEqual(
+      Array(3).fill(expect.closeTo(getSceneElement(handles, 'screen').center.x)),
+    );
   });
 
   test('shows one opaque stroke at the image', () => {
@@ -98,8 +97,8 @@ describe('covering half the lens', () => {
   test('halves the brightness of the image and keeps its shape', () => {
     const { shapes } = buildScene({ ...PROJECTOR, isHalfCovered: true });
 
-    expect(findElement(shapes, 'image')).toEqual({
-      ...findElement(buildScene(PROJECTOR).shapes, 'image'),
+    expect(getSceneElement(shapes, 'image')).toEqual({
+      ...getSceneElement(buildScene(PROJECTOR).shapes, 'image'),
       strokeOpacity: 0.5,
     });
   });
@@ -117,9 +116,9 @@ describe('covering half the lens', () => {
 
 describe('the framing', () => {
   test.each([9.999, 10.001])('has the object at %d cm where it is at F', objectDistanceCm => {
-    const { x, y } = findElement(buildScene({ objectDistanceCm: 10 }).handles, 'object').center;
+    const { x, y } = getSceneElement(buildScene({ objectDistanceCm: 10 }).handles, 'object').center;
 
-    expect(findElement(buildScene({ objectDistanceCm }).handles, 'object').center).toEqual({
+    expect(getSceneElement(buildScene({ objectDistanceCm }).handles, 'object').center).toEqual({
       x: expect.closeTo(x, 1),
       y: expect.closeTo(y, 1),
     });
@@ -132,7 +131,9 @@ describe('the framing', () => {
     [14, 'Image'],
     [80, 'Image'],
   ])('for an object at %d cm has the label "%s"', (objectDistanceCm, expectedText) => {
-    expect(findElement(buildScene({ objectDistanceCm }).labels, 'image').text).toBe(expectedText);
+    expect(getSceneElement(buildScene({ objectDistanceCm }).labels, 'image').text).toBe(
+      expectedText,
+    );
   });
 
   test.each([
@@ -148,7 +149,7 @@ describe('the framing', () => {
     );
     const { handles } = buildScene({ ...changes?.values, showScreen: true });
 
-    expect(Math.abs(findElement(handles, handleId).center.x - x)).toBeLessThan(1.5);
+    expect(Math.abs(getSceneElement(handles, handleId).center.x - x)).toBeLessThan(1.5);
   });
 });
 
@@ -156,7 +157,7 @@ test('the ruler reads the image distance', () => {
   const { labels, guides } = buildScene({ ...PROJECTOR, showRuler: true });
   const [anchor] = labels.filter(({ text }) => text === '30').at(-1)!.anchors;
 
-  expect(findElement(guides, 'image-reading').start.x).toBeCloseTo(anchor!.x);
+  expect(getSceneElement(guides, 'image-reading').start.x).toBeCloseTo(anchor!.x);
 });
 
 test('a diverging lens opens in the Calculator with a negative focal length', () => {
