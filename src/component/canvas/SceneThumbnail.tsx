@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size, Viewport } from '../../types/geometry';
 import type { Scene, SceneMarker } from '../../types/scene';
@@ -57,13 +57,15 @@ export function SceneThumbnail({
 }: SceneThumbnailProps): ReactElement {
   const [measuredSize, handleLayout] = useMeasuredSize();
   const size = width === undefined ? measuredSize : { width, height };
+  // Drawings are most of the cost of a list, so its text is shown first.
+  const isDrawn = useDeferredValue(size !== null, false);
   return (
     <View
       aria-hidden
       onLayout={width === undefined ? handleLayout : undefined}
       style={[styles.frame, isRounded && styles.rounded, { width, height }]}
     >
-      {size !== null && <ThumbnailDrawing size={size} buildScene={buildScene} />}
+      {isDrawn && size !== null && <ThumbnailDrawing size={size} buildScene={buildScene} />}
     </View>
   );
 }

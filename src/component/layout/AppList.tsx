@@ -9,6 +9,9 @@ import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
  */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** FlashList renders a window of rows and twice this distance, on opening and after each search. */
+const DRAW_DISTANCE = 80;
+
 /** A `FlashList` with the width and padding of a `ScrollPage`. */
 export function AppList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
@@ -16,6 +19,7 @@ export function AppList<Item>(
   return (
     <FlashList
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       style={READABLE_WIDTH_STYLE}
       contentContainerStyle={styles.content}

@@ -17,9 +17,6 @@ import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
 
-/** FlashList draws a window of rows and twice this distance, even while the form fills the window. */
-const DRAW_DISTANCE = 60;
-
 /** The saved calculations, which scroll together with the `children` above them. */
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
@@ -45,7 +42,6 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
       data={rows}
       renderItem={renderRow}
       keyExtractor={calculation => calculation.id}
-      drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ScrollPage}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}

@@ -11,9 +11,6 @@ import { MaterialRow, type MaterialSelection } from './MaterialRow';
 import { SortBar } from './SortBar';
 import type { MaterialSearch } from './useMaterialSearch';
 
-/** A keystroke also redraws the rows beyond the screen, so their number is kept small. */
-const DRAW_DISTANCE = 100;
-
 interface SearchResultsProps
   extends MaterialSelection, Omit<MaterialSearch, 'typedText' | 'text' | 'changeText'> {
   listRef: Ref<FlashListRef<Material>>;
@@ -63,7 +60,6 @@ export const SearchResults = memo(function SearchResults({
       data={results}
       renderItem={renderRow}
       keyExtractor={material => material.id}
-      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
