@@ -39,7 +39,7 @@ export interface Variable<Id extends string = string> extends Quantity<Id> {
   defaultValue?: number;
   /** The field may stay empty, unless the variable `partnerId` is given or is the unknown. */
   isOptional?: boolean;
-  partnerId?: Id;
+  partnerId?: string;
   /** Given for an index that is for one color, not for the tabulated wavelength. */
   wavelengthNm?: number;
   /** Returns the message for a `value` that is rejected, or null for one that is accepted. */
@@ -57,12 +57,12 @@ export type KnownValues<Id extends string, OptionalId extends string = never> = 
   Record<Exclude<Id, OptionalId>, number> & Partial<Record<OptionalId, number>>
 >;
 
-export interface SolverContext<KnownId extends string = never> {
+export interface SolverContext {
   choices: Choices;
   /** The main result. */
   unknown: Quantity;
-  /** The notation of each known value with its unit, in parentheses when it is negative. */
-  terms: Readonly<Record<KnownId, string>>;
+  /** The notation of each known value with its unit, by its symbol. */
+  terms: Readonly<Record<string, string>>;
   /**
    * Must be applied to each number that one step shows and a later step uses. It is the identity
    * in the run that gives the results, and rounds in the run that gives the steps.
@@ -74,7 +74,7 @@ export interface SolverContext<KnownId extends string = never> {
 
 export type Solver<KnownId extends string = string, OptionalId extends string = never> = (
   knownValues: KnownValues<KnownId, OptionalId>,
-  context: SolverContext<KnownId>,
+  context: SolverContext,
 ) => Solution;
 
 interface ModelFields<Id extends string, OptionalId extends Id> {
@@ -86,7 +86,7 @@ interface ModelFields<Id extends string, OptionalId extends Id> {
   /** Returns the quantities that are always computed. */
   getOutputs?(choices: Choices): Output[];
   /** Computes the outputs once the unknown, too, is in `values`. */
-  deriveOutputs?(values: KnownValues<Id, OptionalId>, context: SolverContext<Id>): DerivedOutputs;
+  deriveOutputs?(values: KnownValues<Id, OptionalId>, context: SolverContext): DerivedOutputs;
 }
 
 /** A model has either a solver for each possible unknown, or one solver for fixed outputs. */

@@ -10,9 +10,9 @@ const VISIBLE_CHARACTER = /[^\p{Z}\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA
 // Formik converts an empty field to undefined before validation, hence the `text = ''` defaults.
 
 /** Creates the schema of a text field that holds a number. Read the value with `parseDecimal`. */
-export function createNumberSchema(rule: NumberRule): StringSchema {
+export function createNumberSchema(rule: NumberRule, unit = ''): StringSchema {
   return string().test('number', (text = '', context) => {
-    const validation = validateNumberText(text, rule);
+    const validation = validateNumberText(text, rule, unit);
     return validation.kind === 'valid' || context.createError({ message: validation.message });
   });
 }

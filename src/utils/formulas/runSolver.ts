@@ -3,6 +3,7 @@ import type { FormulaModel, Quantity, Solver, SolverContext } from '../../types/
 import type { DerivedOutputs, QuantityValues, Solution } from '../../types/solution';
 import { mapValues } from '../math/collections';
 import { roundToSignificant } from '../math/rounding';
+import { getVacuumSpeed } from './choices';
 import { findShortestCandidate, isSameResult } from './intermediateValues';
 import { formatTerm, markIntermediateResult, markResult } from './steps';
 import { isTerminatingDecimal } from './valueText';
@@ -21,11 +22,12 @@ function createContext(
   { model, choices, unknown }: SolverTask,
   values: QuantityValues,
   roundValue: RoundValue,
-): SolverContext<string> {
-  const terms = model.getVariables(choices).flatMap(({ id, unit }) => {
+): SolverContext {
+  const terms = model.getVariables(choices).flatMap(({ id, symbol, unit }) => {
     const value = values[id];
-    return value === undefined ? [] : [[id, formatTerm(value, unit)] as const];
+    return value === undefined ? [] : [[symbol, formatTerm(value, unit)] as const];
   });
+  terms.push(['c', formatTerm(roundValue(getVacuumSpeed(choices)), 'm/s')]);
   function markUnknown(value: number): string {
     return model.deriveOutputs === undefined
       ? markResult(value, unknown.unit)

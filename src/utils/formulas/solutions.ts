@@ -1,19 +1,19 @@
 // The outcomes that several formulas share.
 import type { SolverContext, Step } from '../../types/formula';
 import type { DerivedOutputs, Solution } from '../../types/solution';
-import { createSteps } from './steps';
+import { createSteps, substituteValues } from './steps';
 
-/** Creates the solution of an unknown that one expression gives. The texts are notation. */
+/** Creates the solution of an unknown whose `value` is that of the notation `expression`. */
 export function createDirectSolution(
   value: number,
   expression: string,
-  substitution: string,
-  { unknown: { id, symbol }, markUnknown }: SolverContext,
+  context: SolverContext,
 ): Solution {
+  const { id, symbol } = context.unknown;
   const steps = createSteps(
     `${symbol} = ${expression}`,
-    substitution,
-    `${symbol} = ${markUnknown(value)}`,
+    substituteValues(expression, context),
+    `${symbol} = ${context.markUnknown(value)}`,
   );
   return { kind: 'solved', results: { [id]: value }, steps };
 }

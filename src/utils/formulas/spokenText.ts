@@ -5,8 +5,8 @@ import type { Solution } from '../../types/solution';
 import { speakNotation } from '../text/notation/speakNotation';
 import { expandUnits, speakUnit } from '../text/speech';
 import { getResultQuantities } from './quantities';
-import { formatQuantityResult } from './resultText';
 import { markResult } from './steps';
+import { formatQuantityResult } from './valueText';
 
 /** Returns "theta 1, incidence". */
 export function speakQuantity({ symbol, name }: Quantity): string {

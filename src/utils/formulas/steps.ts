@@ -1,7 +1,10 @@
-import type { Step } from '../../types/formula';
+import type { SolverContext, Step } from '../../types/formula';
 import { formatSignificant, RESULT_DIGIT_COUNT, splitExponent } from '../text/formatting';
 import { roundResult } from './intermediateValues';
 import { formatPlainValue, MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
+
+/** A command, `\text` with its argument, or a letter with its subscript. */
+const SYMBOL = /\\text\{[^}]*\}|\\[a-z]+|[A-Za-zα-ω](?:_(?:\{[^}]*\}|\w+))?/g;
 
 function formatPower(exponent: number): string {
   return exponent === 0 ? '' : ` × 10^{${exponent}}`;
@@ -35,6 +38,30 @@ export function formatQuantity(value: number, unit: string): string {
 /** Returns the notation of a value that follows an operator, in parentheses when negative. */
 export function formatTerm(value: number, unit: string): string {
   return value < 0 ? `(${formatQuantity(value, unit)})` : formatQuantity(value, unit);
+}
+
+/** Replaces each symbol of `notation` whose value is known: `n_2 / n_1` becomes `1.5 / 1.333`. */
+export function substituteValues(notation: string, { terms }: SolverContext): string {
+  return notation.replace(SYMBOL, (symbol: string, index: number) => {
+    const term = terms[symbol] ?? symbol;
+    // An exponent also applies to the unit or the power of ten that follows a space.
+    return notation[index + symbol.length] === '^' && term.includes(' ') ? `(${term})` : term;
+  });
+}
+
+/** Returns `context` with the value of an intermediate result, for `substituteValues`. */
+export function addTerm(
+  context: SolverContext,
+  symbol: string,
+  value: number,
+  unit = '',
+): SolverContext {
+  return { ...context, terms: { ...context.terms, [symbol]: formatTerm(value, unit) } };
+}
+
+/** Returns `expression` in symbols and then in numbers. */
+export function expandExpression(expression: string, context: SolverContext): string {
+  return `${expression} = ${substituteValues(expression, context)}`;
 }
 
 /** Returns the notation of a highlighted result, to 4 significant digits. */

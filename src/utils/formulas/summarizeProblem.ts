@@ -10,10 +10,9 @@ import {
   getPlainLabel,
   getResultQuantities,
 } from './quantities';
-import { formatQuantityResult } from './resultText';
 import { solveFormula } from './solveFormula';
 import { speakResult } from './spokenText';
-import { formatKnownValue } from './valueText';
+import { formatKnownValue, formatQuantityResult } from './valueText';
 
 interface ProblemSummary {
   /** The notation of the main result's symbol, or null when that result has no value. */

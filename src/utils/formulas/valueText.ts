@@ -1,3 +1,5 @@
+import type { Quantity } from '../../types/formula';
+import type { Solution } from '../../types/solution';
 import {
   appendUnit,
   formatSignificant,
@@ -47,4 +49,15 @@ export function formatKnownValue(value: number, unit: string): string {
   return isTerminatingDecimal(value)
     ? appendUnit(formatInputValue(value), unit)
     : formatResult(value, unit);
+}
+
+/** Returns "48.59°", "30.00° or 77.10°" or "At infinity", or undefined when there is no value. */
+export function formatQuantityResult(
+  { id, unit }: Quantity,
+  solution: Solution | null,
+  formatValue: (value: number, unit: string) => string = formatResult,
+): string | undefined {
+  const values = [solution?.results[id], solution?.alternativeResults?.[id]];
+  const texts = values.flatMap(value => (value === undefined ? [] : formatValue(value, unit)));
+  return texts.length > 0 ? texts.join(' or ') : solution?.textResults?.[id];
 }

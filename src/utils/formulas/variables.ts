@@ -1,3 +1,4 @@
+import type { Choices } from '../../types/calculator';
 import type { Quantity, Variable } from '../../types/formula';
 import {
   createRangeRule,
@@ -6,6 +7,7 @@ import {
   type NumberRule,
 } from '../forms/numberRules';
 import { AIR_INDEX } from '../optics/snell';
+import { getLengthUnit } from './choices';
 
 /** These limits keep every result finite, and hold the results of any realistic problem. */
 const MIN_MAGNITUDE = 1e-24;
@@ -62,6 +64,16 @@ export function createAngleVariable<Id extends string>(
   validate: NumberRule,
 ): Variable<Id> {
   return { id, symbol, name, unit: '°', kind: 'angle', validate };
+}
+
+/** Creates a quantity in the selected unit of length. */
+export function createLength<Id extends string>(
+  id: Id,
+  symbol: string,
+  name: string,
+  choices: Choices,
+): Quantity<Id> {
+  return { id, symbol, name, unit: getLengthUnit(choices) };
 }
 
 /** `subject` starts the error messages, here and in the next three functions. */

@@ -2,10 +2,10 @@ import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { Scene } from '../../../src/types/scene';
 import type { Solution } from '../../../src/types/solution';
 import { createExampleInputs } from '../../../src/utils/formulas/form/formValues';
-import { FORMULAS } from '../../../src/utils/formulas/formulas';
+import { FORMULA_IDS } from '../../../src/utils/formulas/formulas';
 import { getResultQuantities } from '../../../src/utils/formulas/quantities';
-import { formatQuantityResult } from '../../../src/utils/formulas/resultText';
 import { solveFormula } from '../../../src/utils/formulas/solveFormula';
+import { formatQuantityResult } from '../../../src/utils/formulas/valueText';
 import { measureSegment } from '../../../src/utils/math/vectors';
 import { RED_LINE } from '../../../src/utils/optics/spectrum';
 import { filterAnswers } from '../../../src/utils/scene/answers';
@@ -35,7 +35,7 @@ function getLabelTexts({ labels }: Scene): string[] {
   return labels.map(label => label.text);
 }
 
-describe.each(Object.values(FORMULAS))('the diagram of the $id example', ({ id }) => {
+describe.each(FORMULA_IDS)('the diagram of the %s example', id => {
   const inputs = createExampleInputs(id);
   const solution = solveFormula(inputs);
   const [result = ''] = getResultQuantities(inputs).map(quantity =>

@@ -2,8 +2,7 @@ import type { FormValues } from '../../../types/calculator';
 import type { Quantity } from '../../../types/formula';
 import type { Solution } from '../../../types/solution';
 import { convertUnit } from '../../text/units';
-import { formatQuantityResult } from '../resultText';
-import { formatResult } from '../valueText';
+import { formatQuantityResult, formatResult } from '../valueText';
 import { getResultUnits } from './typedUnits';
 
 /** Returns the text of a result, and the same in a second unit. `form` is the one that was solved. */

@@ -11,7 +11,7 @@ import {
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createApparentDepthDiagram } from '../../diagrams/depthDiagrams';
 import { createDirectSolution, createPositiveSolution } from '../../solutions';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createStep, formatTex, markResult, substituteValues } from '../../steps';
 import { createIndexVariable, REFRACTIVE_INDEX } from '../../variables';
 import { createApparentDepth, createDepth, createShift, deriveShift } from './depthQuantities';
 
@@ -37,28 +37,24 @@ const depthModel = defineModel<SharedId | 'apparentDepth'>({
       createDirectSolution(
         (observerIndex * realDepth) / apparentDepth,
         formatTex`\frac{n_0 · d_{real}}{d_{app}}`,
-        formatTex`${observerIndex} · ${context.terms.realDepth} / ${context.terms.apparentDepth}`,
         context,
       ),
     observerIndex: ({ refractiveIndex, realDepth, apparentDepth }, context) =>
       createDirectSolution(
         (refractiveIndex * apparentDepth) / realDepth,
         formatTex`\frac{n · d_{app}}{d_{real}}`,
-        formatTex`${refractiveIndex} · ${context.terms.apparentDepth} / ${context.terms.realDepth}`,
         context,
       ),
     realDepth: ({ refractiveIndex, observerIndex, apparentDepth }, context) =>
       createDirectSolution(
         apparentDepth * (refractiveIndex / observerIndex),
         formatTex`\frac{n · d_{app}}{n_0}`,
-        formatTex`${refractiveIndex} · ${context.terms.apparentDepth} / ${observerIndex}`,
         context,
       ),
     apparentDepth: ({ refractiveIndex, observerIndex, realDepth }, context) =>
       createDirectSolution(
         realDepth * (observerIndex / refractiveIndex),
         formatTex`\frac{n_0 · d_{real}}{n}`,
-        formatTex`${observerIndex} · ${context.terms.realDepth} / ${refractiveIndex}`,
         context,
       ),
   },
@@ -73,11 +69,9 @@ const shiftModel = defineModel<SharedId | 'shift'>({
   getOutputs: choices => [createApparentDepth(choices)],
   solvers: {
     refractiveIndex({ observerIndex, realDepth, shift }, context) {
-      const { terms } = context;
       return createPositiveSolution(
         (observerIndex * realDepth) / (realDepth - shift),
         formatTex`\frac{n_0 · d_{real}}{d_{real} − s}`,
-        formatTex`\frac{${observerIndex} · ${terms.realDepth}}{${terms.realDepth} − ${terms.shift}}`,
         context,
       );
     },
@@ -85,21 +79,19 @@ const shiftModel = defineModel<SharedId | 'shift'>({
       createPositiveSolution(
         shift / (1 - observerIndex / refractiveIndex),
         formatTex`\frac{s}{1 − n_0/n}`,
-        formatTex`\frac{${context.terms.shift}}{1 − ${observerIndex}/${refractiveIndex}}`,
         context,
       ),
     shift: ({ refractiveIndex, observerIndex, realDepth }, context) =>
       createDirectSolution(
         realDepth * (1 - observerIndex / refractiveIndex),
         formatTex`d_{real} · (1 − \frac{n_0}{n})`,
-        formatTex`${context.terms.realDepth} · (1 − ${observerIndex} / ${refractiveIndex})`,
         context,
       ),
   },
-  deriveOutputs({ realDepth, shift }, { terms, choices }) {
+  deriveOutputs({ realDepth, shift }, context) {
     const apparentDepth = realDepth - shift;
-    const result = markResult(apparentDepth, getLengthUnit(choices));
-    const step = createStep('Depth', `d_{app} = ${terms.realDepth} − ${terms.shift}`, result);
+    const result = markResult(apparentDepth, getLengthUnit(context.choices));
+    const step = createStep('Depth', substituteValues('d_{app} = d_{real} − s', context), result);
     return { results: { apparentDepth }, steps: [step] };
   },
 });

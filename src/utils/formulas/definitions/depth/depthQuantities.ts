@@ -5,7 +5,7 @@ import { sumValues } from '../../../math/collections';
 import { addWithCancellation } from '../../../math/rounding';
 import { getLengthUnit } from '../../choices';
 import { createStep, formatQuantity, markResult } from '../../steps';
-import { createMagnitudeVariable, createSignedVariable } from '../../variables';
+import { createLength, createMagnitudeVariable, createSignedVariable } from '../../variables';
 
 export function createDepth<Id extends string>(
   id: Id,
@@ -13,7 +13,7 @@ export function createDepth<Id extends string>(
   name: string,
   choices: Choices,
 ): Variable<Id> {
-  return createMagnitudeVariable({ id, symbol, name, unit: getLengthUnit(choices) }, 'Depth');
+  return createMagnitudeVariable(createLength(id, symbol, name, choices), 'Depth');
 }
 
 export function createApparentDepth(choices: Choices): Variable<'apparentDepth'> {
@@ -21,8 +21,7 @@ export function createApparentDepth(choices: Choices): Variable<'apparentDepth'>
 }
 
 export function createShift(choices: Choices): Variable<'shift'> {
-  const unit = getLengthUnit(choices);
-  return createSignedVariable({ id: 'shift', symbol: 's', name: 'shift', unit }, 'Shift');
+  return createSignedVariable(createLength('shift', 's', 'shift', choices), 'Shift');
 }
 
 export function deriveShift(

@@ -1,25 +1,18 @@
 import type { Choices } from '../../../../types/calculator';
-import type { SolverContext, Variable } from '../../../../types/formula';
-import type { Solution } from '../../../../types/solution';
+import type { KnownValues, Solver, Variable } from '../../../../types/formula';
+import { sumValues } from '../../../math/collections';
 import { addWithCancellation } from '../../../math/rounding';
-import { getLengthUnit, LENGTH_UNIT } from '../../choices';
+import { LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createLayeredDepthDiagram } from '../../diagrams/depthDiagrams';
 import { LAYER_NUMBERS, readLayers, type Layer, type LayerNumber } from '../../layers';
 import { createDirectSolution, createPositiveSolution } from '../../solutions';
-import { formatQuantity, formatTex } from '../../steps';
+import { formatTex } from '../../steps';
 import { createIndexVariable } from '../../variables';
 import { createApparentDepth, createDepth, createShift, deriveShift } from './depthQuantities';
 
 type LayerId = `n${LayerNumber}` | `depth${LayerNumber}`;
-type LayerValues = Partial<Record<LayerId, number>>;
-
-/** A length, with its notation in symbols and in numbers. */
-interface Expression {
-  value: number;
-  formula: string;
-  substitution: string;
-}
+type LayerSolver = Solver<LayerId | 'apparentDepth', LayerId>;
 
 function createLayerVariables(layerNumber: LayerNumber, choices: Choices): Variable<LayerId>[] {
   const indexId = `n${layerNumber}` as const;
@@ -39,66 +32,38 @@ function createLayerVariables(layerNumber: LayerNumber, choices: Choices): Varia
   ];
 }
 
-/** Returns the sum of the apparent depths of `layers`, whose terms are joined with `operator`. */
-function sumLayers(layers: readonly Layer[], operator: string, choices: Choices): Expression {
-  const unit = getLengthUnit(choices);
-  return {
-    value: layers.reduce((sum, { depth, refractiveIndex }) => sum + depth / refractiveIndex, 0),
-    formula: layers
-      .map(({ layerNumber }) => formatTex`\frac{d_${layerNumber}}{n_${layerNumber}}`)
-      .join(operator),
-    substitution: layers
-      .map(
-        layer => formatTex`\frac{${formatQuantity(layer.depth, unit)}}{${layer.refractiveIndex}}`,
-      )
-      .join(operator),
-  };
+/** Returns the sum of the apparent depths of `layers`, and the notation of each. */
+function sumLayers(layers: readonly Layer[]): [sum: number, notations: string[]] {
+  return [
+    sumValues(layers.map(({ depth, refractiveIndex }) => depth / refractiveIndex)),
+    layers.map(({ layerNumber }) => formatTex`\frac{d_${layerNumber}}{n_${layerNumber}}`),
+  ];
 }
 
 /** Returns the apparent depth of the one layer that `values` does not give in full. */
 function subtractOtherLayers(
-  values: LayerValues & { apparentDepth: number },
-  { choices, terms }: SolverContext<'apparentDepth'>,
-): Expression {
-  const layers = readLayers(values);
-  if (layers.length === 0) {
-    return { value: values.apparentDepth, formula: 'd_{app}', substitution: terms.apparentDepth };
-  }
-  const { value, formula, substitution } = sumLayers(layers, ' − ', choices);
-  return {
-    value: addWithCancellation(values.apparentDepth, -value),
-    formula: `(d_{app} − ${formula})`,
-    substitution: `(${terms.apparentDepth} − ${substitution})`,
-  };
+  values: KnownValues<'apparentDepth'>,
+): [depth: number, notation: string] {
+  const [sum, notations] = sumLayers(readLayers(values));
+  const notation = notations.length === 0 ? 'd_{app}' : `(d_{app} − ${notations.join(' − ')})`;
+  return [addWithCancellation(values.apparentDepth, -sum), notation];
 }
-
-type LayerSolver = (...solverArguments: Parameters<typeof subtractOtherLayers>) => Solution;
 
 // `partnerId` guarantees the other value of the unknown's layer, so the defaults below are unused.
 
 function createIndexSolver(layerNumber: LayerNumber): LayerSolver {
   return (values, context) => {
-    const depth = values[`depth${layerNumber}`] ?? 0;
-    const { value, formula, substitution } = subtractOtherLayers(values, context);
-    return createPositiveSolution(
-      depth / value,
-      `d_${layerNumber} / ${formula}`,
-      `${formatQuantity(depth, getLengthUnit(context.choices))} / ${substitution}`,
-      context,
-    );
+    const [apparentDepth, notation] = subtractOtherLayers(values);
+    const refractiveIndex = (values[`depth${layerNumber}`] ?? 0) / apparentDepth;
+    return createPositiveSolution(refractiveIndex, `d_${layerNumber} / ${notation}`, context);
   };
 }
 
 function createDepthSolver(layerNumber: LayerNumber): LayerSolver {
   return (values, context) => {
-    const refractiveIndex = values[`n${layerNumber}`] ?? 0;
-    const { value, formula, substitution } = subtractOtherLayers(values, context);
-    return createPositiveSolution(
-      refractiveIndex * value,
-      `n_${layerNumber} · ${formula}`,
-      formatTex`${refractiveIndex} · ${substitution}`,
-      context,
-    );
+    const [apparentDepth, notation] = subtractOtherLayers(values);
+    const depth = (values[`n${layerNumber}`] ?? 0) * apparentDepth;
+    return createPositiveSolution(depth, `n_${layerNumber} · ${notation}`, context);
   };
 }
 
@@ -116,12 +81,8 @@ const model = defineModel<LayerId | 'apparentDepth', LayerId>({
     n2: createIndexSolver(2),
     depth2: createDepthSolver(2),
     apparentDepth(values, context) {
-      const { value, formula, substitution } = sumLayers(
-        readLayers(values),
-        ' + ',
-        context.choices,
-      );
-      return createDirectSolution(value, formula, substitution, context);
+      const [sum, notations] = sumLayers(readLayers(values));
+      return createDirectSolution(sum, notations.join(' + '), context);
     },
   },
   deriveOutputs(values, context) {

@@ -1,10 +1,13 @@
-import type { FormulaModel } from '../../../../types/formula';
-import { computeMagnification } from '../../../optics/thinLens';
+import type { FormulaModel, KnownValues, Solver, SolverContext } from '../../../../types/formula';
+import type { Solution } from '../../../../types/solution';
+import { addWithCancellation } from '../../../math/rounding';
+import { computeMagnification, computeSurfaceImage } from '../../../optics/thinLens';
 import { LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createSurfaceDiagram } from '../../diagrams/surfaceDiagram';
 import { getSignConvention, SIGN_CONVENTION, type SignConvention } from '../../signConvention';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createNoSolution, createPositiveSolution } from '../../solutions';
+import { createStep, expandExpression, formatTex, markResult } from '../../steps';
 import { FIRST_INDEX, SECOND_INDEX } from '../../variables';
 import {
   createImageDistance,
@@ -13,18 +16,82 @@ import {
   IMAGE_NATURE,
   MAGNIFICATION,
 } from './lensQuantities';
-import { describeImage } from './lensSolutions';
 import {
-  solveImageDistance,
-  solveObjectDistance,
-  solveSurfaceIndex,
-  solveSurfaceRadius,
-  type SurfaceVariableId,
-} from './surfaceSolvers';
+  createImageSolution,
+  createObjectSolution,
+  createReciprocalSolution,
+  describeImage,
+  FLAT_SURFACE,
+  formatReciprocals,
+} from './lensSolutions';
 
-function createModel({ objectSign, plus, note }: SignConvention): FormulaModel {
+type SurfaceVariableId = 'n1' | 'n2' | 'radius' | 'objectDistance' | 'imageDistance';
+type SurfaceSolver<Unknown> = Solver<Exclude<SurfaceVariableId, Unknown>>;
+
+const SURFACE_POWER = formatTex`\frac{n_2 − n_1}{R}`;
+
+function formatVergences({ plus }: SignConvention): string {
+  return formatTex`\frac{n_2}{v} ${plus} \frac{n_1}{u}`;
+}
+
+const solveSurfaceImage: SurfaceSolver<'imageDistance'> = (values, context) => {
+  const { n1, n2, radius, objectDistance } = values;
+  const { objectSign, minus } = getSignConvention(context.choices);
+  const image = computeSurfaceImage(n1, n2, radius, objectSign * objectDistance);
+  const expression = formatTex`${SURFACE_POWER} ${minus} \frac{n_1}{u}`;
+  return createImageSolution(image, { expression, numerator: [n2, 'n_2'] }, context);
+};
+
+const solveSurfaceObject: SurfaceSolver<'objectDistance'> = (values, context) => {
+  const { n1, n2, radius, imageDistance } = values;
+  const { objectSign } = getSignConvention(context.choices);
+  const reversedImage = computeSurfaceImage(n2, n1, -radius, imageDistance);
+  const operands = [SURFACE_POWER, formatTex`\frac{n_2}{v}`];
+  const expression = (objectSign > 0 ? operands : operands.reverse()).join(' − ');
+  return createObjectSolution(reversedImage, { expression, numerator: [n1, 'n_1'] }, context);
+};
+
+const solveSurfaceRadius: SurfaceSolver<'radius'> = (values, context) => {
+  const { n1, n2, objectDistance, imageDistance } = values;
+  if (n1 === n2) {
+    return createNoSolution(
+      'The radius makes no difference',
+      'A surface between equal indices does not bend light.',
+    );
+  }
+  const convention = getSignConvention(context.choices);
+  const objectVergence = (convention.objectSign * n1) / objectDistance;
+  const power = addWithCancellation(n2 / imageDistance, objectVergence);
+  return createReciprocalSolution(
+    power === 0 ? null : (n2 - n1) / power,
+    { expression: formatVergences(convention), numerator: [n2 - n1, 'n_2 − n_1'] },
+    FLAT_SURFACE,
+    context,
+  );
+};
+
+/** Uses n₁·(1/R + 1/u) = n₂·(1/R − 1/v) for either index. `knownIndex` is the other one. */
+function solveSurfaceIndex(
+  knownIndex: number,
+  values: KnownValues<'radius' | 'objectDistance' | 'imageDistance'>,
+  context: SolverContext,
+): Solution {
+  const { objectSign, plus } = getSignConvention(context.choices);
+  const objectFactor = addWithCancellation(1 / values.radius, objectSign / values.objectDistance);
+  const imageFactor = addWithCancellation(1 / values.radius, -1 / values.imageDistance);
+  const objectNotation = formatReciprocals('R', plus, 'u');
+  const imageNotation = formatReciprocals('R', '−', 'v');
+  const [ratio, expression] =
+    context.unknown.id === 'n2'
+      ? [objectFactor / imageFactor, `n_1 · (${objectNotation}) / (${imageNotation})`]
+      : [imageFactor / objectFactor, `n_2 · (${imageNotation}) / (${objectNotation})`];
+  return createPositiveSolution(knownIndex * ratio, expression, context);
+}
+
+function createModel(convention: SignConvention): FormulaModel {
+  const { objectSign, note } = convention;
   return defineModel<SurfaceVariableId>({
-    equation: formatTex`\frac{n_2}{v} ${plus} \frac{n_1}{u} = \frac{n_2 − n_1}{R}`,
+    equation: `${formatVergences(convention)} = ${SURFACE_POWER}`,
     note: `${note}. R is positive when the surface bulges towards the object`,
     getVariables: choices => [
       { ...FIRST_INDEX, name: 'at the object' },
@@ -38,22 +105,17 @@ function createModel({ objectSign, plus, note }: SignConvention): FormulaModel {
       n1: (values, context) => solveSurfaceIndex(values.n2, values, context),
       n2: (values, context) => solveSurfaceIndex(values.n1, values, context),
       radius: solveSurfaceRadius,
-      objectDistance: solveObjectDistance,
-      imageDistance: solveImageDistance,
+      objectDistance: solveSurfaceObject,
+      imageDistance: solveSurfaceImage,
     },
     deriveOutputs({ n1, n2, objectDistance, imageDistance }, context) {
-      const { terms } = context;
       const magnification = computeMagnification(
         (objectSign * objectDistance) / n1,
         imageDistance / n2,
       );
       const sign = objectSign > 0 ? '−' : '';
-      const step = createStep(
-        'Scale',
-        formatTex`m = ${sign}\frac{n_1 · v}{n_2 · u}`,
-        formatTex`${sign}\frac{${n1} · ${terms.imageDistance}}{${n2} · ${terms.objectDistance}}`,
-        markResult(magnification),
-      );
+      const derivation = expandExpression(formatTex`${sign}\frac{n_1 · v}{n_2 · u}`, context);
+      const step = createStep('Scale', 'm', derivation, markResult(magnification));
       const description = describeImage({ imageDistance, magnification }, objectDistance, context);
       return { ...description, results: { magnification }, steps: [step] };
     },

@@ -9,18 +9,17 @@ import type {
 import type { DerivedOutputs } from '../../../../types/solution';
 import { getLengthUnit } from '../../choices';
 import { createStep, formatTerm, markResult } from '../../steps';
-import { createMagnitudeVariable } from '../../variables';
+import { createLength, createMagnitudeVariable } from '../../variables';
 import { IMAGE_NATURE } from './lensQuantities';
 import { describeImage } from './lensSolutions';
 
 export function createObjectHeight(choices: Choices): Variable<'objectHeight'> {
-  const unit = getLengthUnit(choices);
-  const quantity = { id: 'objectHeight', symbol: 'h', name: 'object height', unit } as const;
+  const quantity = createLength('objectHeight', 'h', 'object height', choices);
   return { ...createMagnitudeVariable(quantity, 'Height'), isOptional: true };
 }
 
 export function createImageHeight(choices: Choices): Quantity<'imageHeight'> {
-  return { id: 'imageHeight', symbol: 'h′', name: 'image height', unit: getLengthUnit(choices) };
+  return createLength('imageHeight', 'h′', 'image height', choices);
 }
 
 export function createImageOutputs(choices: Choices): Output[] {
@@ -32,7 +31,7 @@ type ImageId = 'objectDistance' | 'imageDistance' | 'magnification' | 'objectHei
 /** Gives the image's nature, and its height when the object's is known. */
 export function deriveImageOutputs(
   values: KnownValues<ImageId, 'objectHeight'>,
-  context: SolverContext<'objectHeight'>,
+  context: SolverContext,
 ): DerivedOutputs {
   const { objectDistance, magnification, objectHeight } = values;
   const description = describeImage(values, objectDistance, context);
@@ -40,11 +39,8 @@ export function deriveImageOutputs(
     return { ...description, results: {}, steps: [] };
   }
   const imageHeight = magnification * objectHeight;
-  const product = `h′ = ${formatTerm(magnification, '')} · ${context.terms.objectHeight}`;
-  const step = createStep(
-    'Height',
-    product,
-    markResult(imageHeight, getLengthUnit(context.choices)),
-  );
+  const unit = getLengthUnit(context.choices);
+  const product = `h′ = ${formatTerm(magnification, '')} · ${formatTerm(objectHeight, unit)}`;
+  const step = createStep('Height', product, markResult(imageHeight, unit));
   return { ...description, results: { imageHeight }, steps: [step] };
 }

@@ -1,7 +1,6 @@
 import type { Choices } from '../../../../types/calculator';
 import type { Quantity, Variable } from '../../../../types/formula';
-import { getLengthUnit } from '../../choices';
-import { createNonZeroVariable } from '../../variables';
+import { createLength, createNonNegativeVariable, createNonZeroVariable } from '../../variables';
 
 export const FOCAL_LENGTH_NOTE = 'In both conventions, a diverging lens is negative';
 
@@ -17,20 +16,17 @@ export const IMAGE_NATURE: Quantity = { id: 'nature', symbol: '', name: 'image',
 export const LENS_TYPE: Quantity = { id: 'lensType', symbol: '', name: 'lens', unit: '' };
 
 export function createFocalLength(choices: Choices): Variable<'focalLength'> {
-  const unit = getLengthUnit(choices);
-  const quantity = { id: 'focalLength', symbol: 'f', name: 'focal length', unit } as const;
+  const quantity = createLength('focalLength', 'f', 'focal length', choices);
   return createNonZeroVariable(quantity, 'Focal length');
 }
 
 export function createObjectDistance(choices: Choices): Variable<'objectDistance'> {
-  const unit = getLengthUnit(choices);
-  const quantity = { id: 'objectDistance', symbol: 'u', name: 'object distance', unit } as const;
+  const quantity = createLength('objectDistance', 'u', 'object distance', choices);
   return createNonZeroVariable(quantity, 'Distance');
 }
 
 export function createImageDistance(choices: Choices): Variable<'imageDistance'> {
-  const unit = getLengthUnit(choices);
-  const quantity = { id: 'imageDistance', symbol: 'v', name: 'image distance', unit } as const;
+  const quantity = createLength('imageDistance', 'v', 'image distance', choices);
   return createNonZeroVariable(quantity, 'Distance');
 }
 
@@ -40,5 +36,16 @@ export function createRadius<Id extends string>(
   name: string,
   choices: Choices,
 ): Variable<Id> {
-  return createNonZeroVariable({ id, symbol, name, unit: getLengthUnit(choices) }, 'Radius');
+  return createNonZeroVariable(createLength(id, symbol, name, choices), 'Radius');
+}
+
+export type PairId = 'focalLength1' | 'focalLength2' | 'separation';
+
+export function createPairVariables(choices: Choices): Variable<PairId>[] {
+  const separation = createLength('separation', 'd', 'separation', choices);
+  return [
+    { ...createFocalLength(choices), id: 'focalLength1', symbol: 'f_1', name: 'first lens' },
+    { ...createFocalLength(choices), id: 'focalLength2', symbol: 'f_2', name: 'second lens' },
+    { ...createNonNegativeVariable(separation, 'Separation'), defaultValue: 0 },
+  ];
 }

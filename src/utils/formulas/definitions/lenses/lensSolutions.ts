@@ -9,15 +9,12 @@ import {
 } from '../../../optics/thinLens';
 import { capitalizeFirstLetter } from '../../../text/text';
 import { getSignConvention } from '../../signConvention';
-import { createSteps, formatQuantity, formatTex } from '../../steps';
+import { createSteps, formatQuantity, formatTex, substituteValues } from '../../steps';
 
-/** An equation that gives `numerator` over the unknown. The texts are notation. */
+/** The notation `expression` equals `numerator`, by default 1, over the unknown. */
 interface ReciprocalEquation {
-  formula: string;
-  /** The right side of `formula`, in numbers. */
-  substitution: string;
-  /** 1 by default. */
-  numerator?: number;
+  expression: string;
+  numerator?: [value: number, notation: string];
 }
 
 /** The result in words, and its explanation, for an infinite unknown. */
@@ -60,18 +57,21 @@ export function createInfiniteSolution(
 /** `value` is the unknown, or null when it is infinite. */
 export function createReciprocalSolution(
   value: number | null,
-  { formula, substitution, numerator = 1 }: ReciprocalEquation,
+  { expression, numerator: [numerator, notation] = [1, '1'] }: ReciprocalEquation,
   infiniteOutcome: InfiniteOutcome,
-  { unknown: { id, symbol, unit }, roundValue, markUnknown }: SolverContext,
+  context: SolverContext,
 ): Solution {
+  const { id, symbol, unit } = context.unknown;
+  const formula = formatTex`\frac{${notation}}{${symbol}} = ${expression}`;
+  const substitution = substituteValues(expression, context);
   if (value === null) {
     const steps = createSteps(formula, `${substitution} = 0`, `${symbol} = ∞`);
     return { ...createInfiniteSolution(id, infiniteOutcome), steps };
   }
-  const reciprocal = roundValue(numerator / value);
+  const reciprocal = context.roundValue(numerator / value);
   const reciprocalTerm = formatQuantity(reciprocal, `${unit}⁻¹`);
   const result = numerator / reciprocal;
-  const inversion = formatTex`${symbol} = \frac{${numerator}}{${reciprocalTerm}} = ${markUnknown(result)}`;
+  const inversion = formatTex`${symbol} = \frac{${numerator}}{${reciprocalTerm}} = ${context.markUnknown(result)}`;
   const steps = createSteps(formula, `${substitution} = ${reciprocalTerm}`, inversion);
   return { kind: 'solved', results: { [id]: result }, steps };
 }

@@ -1,4 +1,4 @@
-import type { FormulaModel, KnownValues, SolverContext } from '../../../../types/formula';
+import type { FormulaModel, KnownValues } from '../../../../types/formula';
 import type { DerivedOutputs } from '../../../../types/solution';
 import { createChoice, getSelectedOption, LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
@@ -28,12 +28,8 @@ function deriveLensType({ focalLength }: KnownValues<'focalLength'>): DerivedOut
   return { results: {}, steps: [], textResults: describeLensType(focalLength) };
 }
 
-function readTwoFaces(
-  { radius1, radius2 }: KnownValues<'radius1' | 'radius2'>,
-  { terms }: SolverContext<'radius1' | 'radius2'>,
-): LensFaces {
-  const substitution = `(${formatReciprocals(terms.radius1, '−', terms.radius2)})`;
-  return { radius1, radius2, formula: TWO_CURVATURES, substitution };
+function readTwoFaces(values: KnownValues<'radius1' | 'radius2'>): LensFaces {
+  return { ...values, notation: TWO_CURVATURES };
 }
 
 const twoRadiiModel = defineModel<VariableId | 'radius2'>({
@@ -48,13 +44,12 @@ const twoRadiiModel = defineModel<VariableId | 'radius2'>({
   getOutputs: () => [LENS_TYPE],
   solvers: {
     refractiveIndex: (values, context) =>
-      solveLensIndex(values.ambientIndex, values, readTwoFaces(values, context), context),
+      solveLensIndex(values.ambientIndex, values, readTwoFaces(values), context),
     ambientIndex: (values, context) =>
-      solveLensIndex(values.refractiveIndex, values, readTwoFaces(values, context), context),
+      solveLensIndex(values.refractiveIndex, values, readTwoFaces(values), context),
     radius1: (values, context) => solveRadius(1, values.radius2, values, context),
     radius2: (values, context) => solveRadius(2, values.radius1, values, context),
-    focalLength: (values, context) =>
-      solveFocalLength(values, readTwoFaces(values, context), context),
+    focalLength: (values, context) => solveFocalLength(values, readTwoFaces(values), context),
   },
   deriveOutputs: deriveLensType,
 });
@@ -62,18 +57,14 @@ const twoRadiiModel = defineModel<VariableId | 'radius2'>({
 /** Creates the model of a lens whose second face has `curvatureRatio` times the first's curvature. */
 function createOneRadiusModel(curvatureRatio: -1 | 0): FormulaModel {
   const curvedFaceCount = 1 - curvatureRatio;
-  const formula = formatTex`\frac{${curvedFaceCount}}{R}`;
+  const notation = formatTex`\frac{${curvedFaceCount}}{R}`;
 
-  function readFaces(
-    { radius1 }: KnownValues<'radius1'>,
-    { terms }: SolverContext<'radius1'>,
-  ): LensFaces {
-    const substitution = formatTex`\frac{${curvedFaceCount}}{${terms.radius1}}`;
-    return { radius1, radius2: radius1 / curvatureRatio, formula, substitution };
+  function readFaces({ radius1 }: KnownValues<'radius1'>): LensFaces {
+    return { radius1, radius2: radius1 / curvatureRatio, notation };
   }
 
   return defineModel<VariableId>({
-    equation: formatTex`\frac{1}{f} = ${INDEX_FACTOR} · ${formula}`,
+    equation: formatTex`\frac{1}{f} = ${INDEX_FACTOR} · ${notation}`,
     note: 'In both conventions, R is positive for a convex lens and negative for a concave one',
     getVariables: choices => [
       ...INDICES,
@@ -83,22 +74,20 @@ function createOneRadiusModel(curvatureRatio: -1 | 0): FormulaModel {
     getOutputs: () => [LENS_TYPE],
     solvers: {
       refractiveIndex: (values, context) =>
-        solveLensIndex(values.ambientIndex, values, readFaces(values, context), context),
+        solveLensIndex(values.ambientIndex, values, readFaces(values), context),
       ambientIndex: (values, context) =>
-        solveLensIndex(values.refractiveIndex, values, readFaces(values, context), context),
+        solveLensIndex(values.refractiveIndex, values, readFaces(values), context),
       radius1(values, context) {
-        const [factor, factorNotation] = computeIndexFactor(values);
+        const factor = computeIndexFactor(values);
         return factor === 0
           ? MATCHED_INDEX_SOLUTION
           : createDirectSolution(
               curvedFaceCount * factor * values.focalLength,
               formatTex`${curvedFaceCount} · ${INDEX_FACTOR} · f`,
-              formatTex`${curvedFaceCount} · ${factorNotation} · ${context.terms.focalLength}`,
               context,
             );
       },
-      focalLength: (values, context) =>
-        solveFocalLength(values, readFaces(values, context), context),
+      focalLength: (values, context) => solveFocalLength(values, readFaces(values), context),
     },
     deriveOutputs: deriveLensType,
   });

@@ -4,7 +4,7 @@ import { getLengthUnit } from '../../choices';
 import { defineModel } from '../../defineFormula';
 import type { SignConvention } from '../../signConvention';
 import { createDirectSolution, createNoSolution, prependOutputs } from '../../solutions';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createStep, expandExpression, formatTex, markResult } from '../../steps';
 import { createImageOutputs, createObjectHeight, deriveImageOutputs } from './imageOutputs';
 import {
   createFocalLength,
@@ -27,11 +27,7 @@ export function createMagnificationModel({
   minus,
   note,
 }: SignConvention): FormulaModel {
-  /** Returns the notation of `objectSign` times m − 1, from that of m. */
-  function formatGrowth(magnification: string): string {
-    return objectSign > 0 ? `${magnification} − 1` : `1 − ${magnification}`;
-  }
-
+  const growth = objectSign > 0 ? 'm − 1' : '1 − m';
   return defineModel<VariableId, 'objectHeight'>({
     equation: formatTex`m = \frac{f}{f ${minus} u}`,
     note: `${note}. An inverted image has a negative m`,
@@ -48,8 +44,7 @@ export function createMagnificationModel({
           ? UNIT_MAGNIFICATION_SOLUTION
           : createDirectSolution(
               (objectSign * objectDistance * magnification) / (magnification - 1),
-              formatTex`u · \frac{m}{${formatGrowth('m')}}`,
-              formatTex`${context.terms.objectDistance} · \frac{${magnification}}{${formatGrowth(context.terms.magnification)}}`,
+              formatTex`u · \frac{m}{${growth}}`,
               context,
             ),
       objectDistance: ({ focalLength, magnification }, context) =>
@@ -57,12 +52,10 @@ export function createMagnificationModel({
           ? UNIT_MAGNIFICATION_SOLUTION
           : createDirectSolution(
               (objectSign * focalLength * (magnification - 1)) / magnification,
-              formatTex`f · \frac{${formatGrowth('m')}}{m}`,
-              formatTex`${context.terms.focalLength} · \frac{${formatGrowth(context.terms.magnification)}}{${magnification}}`,
+              formatTex`f · \frac{${growth}}{m}`,
               context,
             ),
       magnification({ focalLength, objectDistance }, context) {
-        const { terms } = context;
         const image = computeThinLensImage(focalLength, objectSign * objectDistance);
         if (image.kind === 'atInfinity') {
           const textResults = { magnification: 'Infinite', imageDistance: IMAGE_AT_INFINITY.text };
@@ -71,21 +64,15 @@ export function createMagnificationModel({
         return createDirectSolution(
           image.magnification,
           formatTex`\frac{f}{f ${minus} u}`,
-          formatTex`\frac{${terms.focalLength}}{${terms.focalLength} ${minus} ${terms.objectDistance}}`,
           context,
         );
       },
     },
     deriveOutputs(values, context) {
-      const { terms, choices } = context;
       const imageDistance = -objectSign * values.magnification * values.objectDistance;
-      const sign = objectSign > 0 ? '−' : '';
-      const step = createStep(
-        'Image',
-        `v = ${sign}m · u`,
-        `${sign}${terms.magnification} · ${terms.objectDistance}`,
-        markResult(imageDistance, getLengthUnit(choices)),
-      );
+      const derivation = expandExpression(objectSign > 0 ? '−m · u' : 'm · u', context);
+      const result = markResult(imageDistance, getLengthUnit(context.choices));
+      const step = createStep('Image', 'v', derivation, result);
       return prependOutputs(
         { results: { imageDistance }, steps: [step] },
         deriveImageOutputs({ ...values, imageDistance }, context),

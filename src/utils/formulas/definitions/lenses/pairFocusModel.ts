@@ -2,16 +2,23 @@ import type { KnownValues, SolverContext } from '../../../../types/formula';
 import type { Solution } from '../../../../types/solution';
 import { addWithCancellation } from '../../../math/rounding';
 import { computeLensPairFocus } from '../../../optics/thinLens';
-import { getLengthUnit, getSelectedOption, LENGTH_UNIT } from '../../choices';
+import { getSelectedOption, LENGTH_UNIT } from '../../choices';
 import { defineModel } from '../../defineFormula';
 import {
   createDirectSolution,
   createInconsistentSolution,
   createNoSolution,
 } from '../../solutions';
-import { formatTerm, formatTex } from '../../steps';
+import { formatTex } from '../../steps';
 import { convertToPower } from './lensPowerSteps';
-import { createFocalLength, FOCAL_LENGTH_NOTE, LENS_TYPE, POWER } from './lensQuantities';
+import {
+  createFocalLength,
+  createPairVariables,
+  FOCAL_LENGTH_NOTE,
+  LENS_TYPE,
+  POWER,
+  type PairId,
+} from './lensQuantities';
 import {
   createFocusSolution,
   createInfiniteSolution,
@@ -19,23 +26,16 @@ import {
   formatReciprocals,
   NO_FOCUS,
 } from './lensSolutions';
-import { createPairVariables, type PairId } from './pairQuantities';
 
-type CombinationId = 'focalLength' | 'separation';
-
-/** Returns the notation of 1/f. A `separation` of null is for lenses in contact. */
-function formatCombination(first: string, second: string, separation: string | null): string {
-  const sum = formatReciprocals(first, '+', second);
-  return separation === null ? sum : formatTex`${sum} − \frac{${separation}}{${first} · ${second}}`;
-}
+const CONTACT_POWER = formatReciprocals('f_1', '+', 'f_2');
+const SEPARATED_POWER = formatTex`${CONTACT_POWER} − \frac{d}{f_1 · f_2}`;
 
 function solveLens(
   otherSymbol: string,
   otherFocalLength: number,
-  { focalLength, separation }: KnownValues<CombinationId>,
-  context: SolverContext<CombinationId>,
+  { focalLength, separation }: KnownValues<'focalLength' | 'separation'>,
+  context: SolverContext,
 ): Solution {
-  const { terms, choices, unknown } = context;
   if (otherFocalLength === separation) {
     return createNoSolution(
       'This lens makes no difference',
@@ -43,19 +43,17 @@ function solveLens(
     );
   }
   if (otherFocalLength === focalLength) {
-    return createInfiniteSolution(unknown.id, NO_FOCUS);
+    return createInfiniteSolution(context.unknown.id, NO_FOCUS);
   }
-  const other = formatTerm(otherFocalLength, getLengthUnit(choices));
   return createDirectSolution(
     (focalLength * (otherFocalLength - separation)) / (otherFocalLength - focalLength),
     formatTex`f · \frac{${otherSymbol} − d}{${otherSymbol} − f}`,
-    formatTex`${terms.focalLength} · \frac{${other} − ${terms.separation}}{${other} − ${terms.focalLength}}`,
     context,
   );
 }
 
 export const pairFocusModel = defineModel<PairId | 'focalLength'>({
-  equation: formatTex`\frac{1}{f} = ${formatCombination('f_1', 'f_2', 'd')}`,
+  equation: formatTex`\frac{1}{f} = ${SEPARATED_POWER}`,
   note: `${FOCAL_LENGTH_NOTE}. For lenses in contact, d is 0`,
   getVariables: choices => [
     ...createPairVariables(choices),
@@ -66,29 +64,16 @@ export const pairFocusModel = defineModel<PairId | 'focalLength'>({
     focalLength1: (values, context) => solveLens('f_2', values.focalLength2, values, context),
     focalLength2: (values, context) => solveLens('f_1', values.focalLength1, values, context),
     separation({ focalLength1, focalLength2, focalLength }, context) {
-      const { focalLength1: first, focalLength2: second } = context.terms;
       const product = (focalLength1 * focalLength2) / focalLength;
       const separation = addWithCancellation(focalLength1 + focalLength2, -product);
       return separation < 0
         ? createInconsistentSolution()
-        : createDirectSolution(
-            separation,
-            formatTex`f_1 + f_2 − \frac{f_1 · f_2}{f}`,
-            formatTex`${first} + ${second} − \frac{${first} · ${second}}{${context.terms.focalLength}}`,
-            context,
-          );
+        : createDirectSolution(separation, formatTex`f_1 + f_2 − \frac{f_1 · f_2}{f}`, context);
     },
     focalLength({ focalLength1, focalLength2, separation }, context) {
-      const { terms } = context;
-      const isInContact = separation === 0;
       const focus = computeLensPairFocus(focalLength1, focalLength2, separation);
-      const formula = formatTex`\frac{1}{f} = ${formatCombination('f_1', 'f_2', isInContact ? null : 'd')}`;
-      const substitution = formatCombination(
-        terms.focalLength1,
-        terms.focalLength2,
-        isInContact ? null : terms.separation,
-      );
-      return createFocusSolution(focus, { formula, substitution }, context);
+      const expression = separation === 0 ? CONTACT_POWER : SEPARATED_POWER;
+      return createFocusSolution(focus, { expression }, context);
     },
   },
   deriveOutputs({ focalLength }, { choices }) {

@@ -12,15 +12,17 @@ import {
   formatTex,
   markIntermediateResult,
   markResult,
+  substituteValues,
 } from '../../steps';
 import {
   createImageDistance,
   createObjectDistance,
+  createPairVariables,
   IMAGE_NATURE,
   MAGNIFICATION,
+  type PairId,
 } from './lensQuantities';
 import { createImageSolution, describeImage, formatReciprocals } from './lensSolutions';
-import { createPairVariables, type PairId } from './pairQuantities';
 
 type KnownId = PairId | 'objectDistance';
 
@@ -32,20 +34,18 @@ interface IntermediateImage {
   steps: Step[];
 }
 
-function solveFirstLens(
-  values: KnownValues<KnownId>,
-  { terms, choices, roundValue, unknown: { unit } }: SolverContext<KnownId>,
-): IntermediateImage {
-  const { objectSign, minus } = getSignConvention(choices);
+function solveFirstLens(values: KnownValues<KnownId>, context: SolverContext): IntermediateImage {
+  const { unit } = context.unknown;
+  const { objectSign, minus } = getSignConvention(context.choices);
   const image = computeThinLensImage(values.focalLength1, objectSign * values.objectDistance);
-  const expression = `v_1 = 1 / (${formatReciprocals(terms.focalLength1, minus, terms.objectDistance)})`;
+  const expression = `v_1 = 1 / (${substituteValues(formatReciprocals('f_1', minus, 'u'), context)})`;
   if (image.kind === 'atInfinity') {
     const steps = [createStep('Lens 1', expression, '∞')];
     return { imageDistance: Infinity, objectDistance: Infinity, steps };
   }
-  const imageDistance = roundValue(image.imageDistance);
+  const imageDistance = context.roundValue(image.imageDistance);
   const objectDistance = objectSign * addWithCancellation(values.separation, -imageDistance);
-  const operands = [terms.separation, formatTerm(imageDistance, unit)];
+  const operands = [values.separation, imageDistance].map(length => formatTerm(length, unit));
   const difference = (objectSign > 0 ? operands : operands.reverse()).join(' − ');
   const steps = [
     createStep('Lens 1', expression, formatQuantity(imageDistance, unit)),
@@ -57,23 +57,21 @@ function solveFirstLens(
 function solveSecondLens(
   focalLength: number,
   objectDistance: number,
-  context: SolverContext<KnownId>,
+  context: SolverContext,
 ): Solution {
-  const { terms, choices, roundValue, unknown } = context;
-  const { objectSign, minus } = getSignConvention(choices);
+  const { roundValue, unknown } = context;
+  const { objectSign, minus } = getSignConvention(context.choices);
   if (objectDistance === 0) {
     const steps = [createStep('Solve', 'v = u_2', markResult(0, unknown.unit))];
     return { kind: 'solved', results: { imageDistance: 0 }, steps };
   }
   const objectTerm = objectDistance === Infinity ? '∞' : formatTerm(objectDistance, unknown.unit);
-  return createImageSolution(
-    computeThinLensImage(focalLength, objectSign * objectDistance),
-    {
-      formula: formatTex`\frac{1}{v} = ${formatReciprocals('f_2', minus, 'u_2')}`,
-      substitution: formatReciprocals(terms.focalLength2, minus, objectTerm),
-    },
-    { ...context, markUnknown: value => markIntermediateResult(roundValue(value), unknown.unit) },
-  );
+  const terms = { ...context.terms, u_2: objectTerm };
+  const markUnknown = (value: number): string =>
+    markIntermediateResult(roundValue(value), unknown.unit);
+  const image = computeThinLensImage(focalLength, objectSign * objectDistance);
+  const expression = formatReciprocals('f_2', minus, 'u_2');
+  return createImageSolution(image, { expression }, { ...context, terms, markUnknown });
 }
 
 /** Returns the magnification of the pair, and its notation in numbers. */

@@ -1,18 +1,12 @@
-import type { FormulaModel, KnownValues, Solver, SolverContext } from '../../../../types/formula';
+import type { FormulaModel, Solver, SolverContext } from '../../../../types/formula';
 import type { Solution } from '../../../../types/solution';
 import { getSelectedOption, LENGTH_UNIT } from '../../choices';
 import { defineModel } from '../../defineFormula';
 import type { SignConvention } from '../../signConvention';
 import { prependOutputs } from '../../solutions';
-import { formatTerm, formatTex, markIntermediateResult } from '../../steps';
-import {
-  deriveMagnification,
-  solveFocalLength,
-  solveImageDistance,
-  solveObjectDistance,
-  type DistanceId,
-} from './distanceSolvers';
-import { createImageOutputs, createObjectHeight, deriveImageOutputs } from './imageOutputs';
+import { addTerm, formatTex, markIntermediateResult } from '../../steps';
+import { deriveImage, DISTANCE_SOLVERS, type DistanceId } from './distanceModel';
+import { createImageOutputs, createObjectHeight } from './imageOutputs';
 import { convertToFocalLength, convertToPower } from './lensPowerSteps';
 import {
   createFocalLength,
@@ -23,23 +17,26 @@ import {
 } from './lensQuantities';
 import { formatReciprocals } from './lensSolutions';
 
-/** Converts the power, and passes the focal length and its notation to `solveDistance`. */
-function solveFromPower(
-  { power }: KnownValues<'power'>,
-  { choices, roundValue }: SolverContext,
-  solveDistance: (focalLength: number, term: string) => Solution,
+/** Adapts `solveDistance` to a given power, which a first step converts to the focal length. */
+function solveFromPower<Values extends { power: number }>(
+  solveDistance: (values: Values & { focalLength: number }, context: SolverContext) => Solution,
+  values: Values,
+  context: SolverContext,
 ): Solution {
-  const unit = getSelectedOption(LENGTH_UNIT, choices);
-  const [exactLength, step] = convertToFocalLength(power, unit, roundValue);
-  const focalLength = roundValue(exactLength);
-  const solution = solveDistance(focalLength, formatTerm(focalLength, unit.id));
+  const unit = getSelectedOption(LENGTH_UNIT, context.choices);
+  const [exactLength, step] = convertToFocalLength(values.power, unit, context.roundValue);
+  const focalLength = context.roundValue(exactLength);
+  const solution = solveDistance(
+    { ...values, focalLength },
+    addTerm(context, 'f', focalLength, unit.id),
+  );
   return prependOutputs({ results: { focalLength }, steps: [step] }, solution);
 }
 
 const solvePower: Solver<DistanceId> = (values, context) => {
   const { choices, roundValue } = context;
   const unit = getSelectedOption(LENGTH_UNIT, choices);
-  const focus = solveFocalLength(values, {
+  const focus = DISTANCE_SOLVERS.focalLength(values, {
     ...context,
     unknown: createFocalLength(choices),
     markUnknown: value => markIntermediateResult(roundValue(value), unit.id),
@@ -70,19 +67,10 @@ export function createPowerModel({ plus, note }: SignConvention): FormulaModel {
     solvers: {
       power: solvePower,
       objectDistance: (values, context) =>
-        solveFromPower(values, context, (focalLength, term) => {
-          const terms = { ...context.terms, focalLength: term };
-          return solveObjectDistance({ ...values, focalLength }, { ...context, terms });
-        }),
+        solveFromPower(DISTANCE_SOLVERS.objectDistance, values, context),
       imageDistance: (values, context) =>
-        solveFromPower(values, context, (focalLength, term) => {
-          const terms = { ...context.terms, focalLength: term };
-          return solveImageDistance({ ...values, focalLength }, { ...context, terms });
-        }),
+        solveFromPower(DISTANCE_SOLVERS.imageDistance, values, context),
     },
-    deriveOutputs: (values, context) =>
-      deriveMagnification(values, context, magnification =>
-        deriveImageOutputs({ ...values, magnification }, context),
-      ),
+    deriveOutputs: deriveImage,
   });
 }

@@ -4,7 +4,7 @@ import { getLengthUnit } from '../../choices';
 import { defineModel } from '../../defineFormula';
 import type { SignConvention } from '../../signConvention';
 import { createDirectSolution, prependOutputs } from '../../solutions';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createStep, expandExpression, formatTex, markResult } from '../../steps';
 import { createImageOutputs, createObjectHeight, deriveImageOutputs } from './imageOutputs';
 import {
   createFocalLength,
@@ -36,42 +36,27 @@ export function createProjectionModel({ objectSign, note }: SignConvention): For
           : createDirectSolution(
               imageDistance / (1 - magnification),
               formatTex`\frac{v}{1 − m}`,
-              formatTex`\frac{${context.terms.imageDistance}}{1 − ${context.terms.magnification}}`,
               context,
             ),
       imageDistance: ({ focalLength, magnification }, context) =>
         magnification === 1
           ? UNIT_MAGNIFICATION_SOLUTION
-          : createDirectSolution(
-              focalLength * (1 - magnification),
-              'f · (1 − m)',
-              `${context.terms.focalLength} · (1 − ${context.terms.magnification})`,
-              context,
-            ),
+          : createDirectSolution(focalLength * (1 - magnification), 'f · (1 − m)', context),
       magnification({ focalLength, imageDistance }, context) {
         const magnification = addWithCancellation(1, -imageDistance / focalLength);
         if (magnification === 0) {
           const textResults = { magnification: 'Zero', objectDistance: OBJECT_AT_INFINITY.text };
           return { ...createInfiniteSolution('magnification', OBJECT_AT_INFINITY), textResults };
         }
-        return createDirectSolution(
-          magnification,
-          formatTex`1 − \frac{v}{f}`,
-          formatTex`1 − \frac{${context.terms.imageDistance}}{${context.terms.focalLength}}`,
-          context,
-        );
+        return createDirectSolution(magnification, formatTex`1 − \frac{v}{f}`, context);
       },
     },
     deriveOutputs(values, context) {
-      const { terms, choices } = context;
       const objectDistance = (-objectSign * values.imageDistance) / values.magnification;
       const sign = objectSign > 0 ? '−' : '';
-      const step = createStep(
-        'Object',
-        formatTex`u = ${sign}\frac{v}{m}`,
-        formatTex`${sign}\frac{${terms.imageDistance}}{${terms.magnification}}`,
-        markResult(objectDistance, getLengthUnit(choices)),
-      );
+      const derivation = expandExpression(formatTex`${sign}\frac{v}{m}`, context);
+      const result = markResult(objectDistance, getLengthUnit(context.choices));
+      const step = createStep('Object', 'u', derivation, result);
       return prependOutputs(
         { results: { objectDistance }, steps: [step] },
         deriveImageOutputs({ ...values, objectDistance }, context),

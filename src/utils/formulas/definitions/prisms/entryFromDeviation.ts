@@ -8,7 +8,7 @@ import { computeMinimumDeviation } from '../../../optics/prism';
 import { AIR_INDEX } from '../../../optics/snell';
 import { isSameResult, removeAngleNoise } from '../../intermediateValues';
 import { createIndeterminateSolution, createNoSolution } from '../../solutions';
-import { createStep, formatTex } from '../../steps';
+import { createStep, formatTex, substituteValues } from '../../steps';
 import { formatResult } from '../../valueText';
 
 type KnownId = 'refractiveIndex' | 'apexDeg' | 'deviationDeg';
@@ -39,7 +39,7 @@ function solveWithoutBending({ deviationDeg }: KnownValues<KnownId>): Solution {
 
 export const solveEntryFromDeviation: Solver<KnownId> = (values, context) => {
   const { refractiveIndex, apexDeg, deviationDeg } = values;
-  const { terms, roundValue, markUnknown } = context;
+  const { roundValue, markUnknown } = context;
   if (refractiveIndex === AIR_INDEX) {
     return solveWithoutBending(values);
   }
@@ -48,7 +48,7 @@ export const solveEntryFromDeviation: Solver<KnownId> = (values, context) => {
     return createUnreachableDeviation('Every ray is totally reflected at the second face.');
   }
   const meanDeg = (apexDeg + deviationDeg) / 2;
-  const mean = formatTex`\frac{${apexDeg}° + ${terms.deviationDeg}}{2}`;
+  const mean = substituteValues(formatTex`\frac{A + δ}{2}`, context);
   if (isSameResult(deviationDeg, minimum.deviationDeg) && meanDeg <= 90) {
     const steps = [createStep('Solve', 'θ_{in}', mean, markUnknown(meanDeg))];
     return { kind: 'solved', results: { entryDeg: meanDeg }, steps, notice: MINIMUM_NOTICE };

@@ -6,7 +6,14 @@ import { defineFormula, defineModel } from '../../defineFormula';
 import { createPrismDiagram } from '../../diagrams/prismDiagrams';
 import { removeAngleNoise } from '../../intermediateValues';
 import { createInconsistentSolution, prependOutputs } from '../../solutions';
-import { createStep, formatTerm, formatTex, markIntermediateResult, markResult } from '../../steps';
+import {
+  createStep,
+  formatTerm,
+  formatTex,
+  markIntermediateResult,
+  markResult,
+  substituteValues,
+} from '../../steps';
 import {
   APEX_ANGLE,
   createAngleRule,
@@ -61,10 +68,10 @@ function deriveDeviation({
 
 function deriveExit(
   { apexDeg, entryDeg, deviationDeg }: KnownValues<'apexDeg' | 'entryDeg' | 'deviationDeg'>,
-  { terms }: SolverContext<'entryDeg'>,
+  context: SolverContext,
 ): DerivedOutputs & { results: { exitDeg: number } } {
   const exitDeg = removeAngleNoise(deviationDeg + apexDeg - entryDeg);
-  const sum = formatTex`θ_{out} = ${deviationDeg}° + ${apexDeg}° − ${terms.entryDeg}`;
+  const sum = substituteValues('θ_{out} = δ + A − θ_{in}', context);
   return {
     results: { exitDeg },
     steps: [createStep('Exit', sum, markIntermediateResult(exitDeg, '°'))],

@@ -17,7 +17,7 @@ import {
   createTotalReflection,
   prependOutputs,
 } from '../../solutions';
-import { createStep, formatTerm, formatTex } from '../../steps';
+import { addTerm, createStep, formatTerm, formatTex, substituteValues } from '../../steps';
 import { formatInputValue } from '../../valueText';
 
 /** A step's label, and the notation of the angles outside and inside a face. */
@@ -104,12 +104,9 @@ export function solveApex(
 ): Solution {
   const [firstDeg, firstStep] = solveInnerAngle(ENTRY_FACE, entryDeg, refractiveIndex, context);
   const [secondDeg, secondStep] = solveInnerAngle(EXIT_FACE, exitDeg, refractiveIndex, context);
-  const solution = createPositiveSolution(
-    removeAngleNoise(firstDeg + secondDeg),
-    'r_1 + r_2',
-    formatTex`${firstDeg}° + ${formatTerm(secondDeg, '°')}`,
-    context,
-  );
+  const apexDeg = removeAngleNoise(firstDeg + secondDeg);
+  const innerContext = addTerm(addTerm(context, 'r_1', firstDeg, '°'), 'r_2', secondDeg, '°');
+  const solution = createPositiveSolution(apexDeg, 'r_1 + r_2', innerContext);
   return prependOutputs({ steps: [firstStep, secondStep] }, solution);
 }
 
@@ -125,20 +122,14 @@ export function solvePrismIndex(
   if (component <= 0 || computeNormalComponent(exitDeg, entryDeg) <= 0) {
     return createInconsistentSolution();
   }
-  const entry = formatTerm(entryDeg, '°');
-  const exit = formatTerm(exitDeg, '°');
+  const definition = formatTex`\frac{\sin θ_{out} + \sin θ_{in} · \cos A}{\sin A}`;
+  const fullContext = addTerm(addTerm(context, 'θ_{out}', exitDeg, '°'), 'x', component);
   const steps = [
-    createStep('Define', formatTex`x = \frac{\sin θ_{out} + \sin θ_{in} · \cos A}{\sin A}`),
-    createStep(
-      'Substitute',
-      formatTex`\frac{\sin ${exit} + \sin ${entry} · \cos ${apexDeg}°}{\sin ${apexDeg}°} = ${component}`,
-    ),
+    createStep('Define', 'x', definition),
+    createStep('Substitute', substituteValues(`${definition} = x`, fullContext)),
   ];
-  const solution = createDirectSolution(
-    Math.hypot(component, sinDeg(entryDeg)),
-    formatTex`\sqrt{x^2 + (\sin θ_{in})^2}`,
-    formatTex`\sqrt{(${component})^2 + (\sin ${entry})^2}`,
-    context,
-  );
+  const refractiveIndex = Math.hypot(component, sinDeg(entryDeg));
+  const expression = formatTex`\sqrt{x^2 + (\sin θ_{in})^2}`;
+  const solution = createDirectSolution(refractiveIndex, expression, fullContext);
   return prependOutputs({ steps }, solution);
 }

@@ -4,7 +4,7 @@ import { createSymmetricPrismDiagram } from '../../diagrams/prismDiagrams';
 import { createDirectSolution, createPositiveSolution } from '../../solutions';
 import { formatTex } from '../../steps';
 import { AMBIENT_INDEX, APEX_ANGLE, DEVIATION, REFRACTIVE_INDEX } from '../../variables';
-import { findDeviationNotice } from './deviationNotice';
+import { findDeviationNotice } from './minimumDeviation';
 
 /** Up to this apex angle, the approximation is within 1% for an index of up to 1.6. */
 const MAX_THIN_APEX_DEG = 13;
@@ -30,28 +30,24 @@ const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'apexDeg' | 'devi
       createPositiveSolution(
         deviationDeg / (refractiveIndex / ambientIndex - 1),
         formatTex`\frac{δ}{n/n_0 − 1}`,
-        formatTex`\frac{${deviationDeg}°}{${refractiveIndex}/${ambientIndex} − 1}`,
         context,
       ),
     ambientIndex: ({ refractiveIndex, apexDeg, deviationDeg }, context) =>
       createPositiveSolution(
         (refractiveIndex * apexDeg) / (apexDeg + deviationDeg),
         formatTex`n · \frac{A}{A + δ}`,
-        formatTex`${refractiveIndex} · \frac{${apexDeg}°}{${apexDeg}° + ${context.terms.deviationDeg}}`,
         context,
       ),
     refractiveIndex: ({ ambientIndex, apexDeg, deviationDeg }, context) =>
       createPositiveSolution(
         ambientIndex * (1 + deviationDeg / apexDeg),
         formatTex`n_0 · (1 + \frac{δ}{A})`,
-        formatTex`${ambientIndex} · (1 + \frac{${deviationDeg}°}{${apexDeg}°})`,
         context,
       ),
     deviationDeg: ({ refractiveIndex, ambientIndex, apexDeg }, context) =>
       createDirectSolution(
         (refractiveIndex / ambientIndex - 1) * apexDeg,
         formatTex`(\frac{n}{n_0} − 1) · A`,
-        formatTex`(${refractiveIndex} / ${ambientIndex} − 1) · ${apexDeg}°`,
         context,
       ),
   },

@@ -21,19 +21,9 @@ const model = defineModel<'n1' | 'n2' | 'brewsterAngleDeg'>({
   ],
   solvers: {
     n1: ({ n2, brewsterAngleDeg }, context) =>
-      createDirectSolution(
-        n2 / tanDeg(brewsterAngleDeg),
-        formatTex`\frac{n_2}{\tan θ_B}`,
-        formatTex`${n2} / \tan ${brewsterAngleDeg}°`,
-        context,
-      ),
+      createDirectSolution(n2 / tanDeg(brewsterAngleDeg), formatTex`\frac{n_2}{\tan θ_B}`, context),
     n2: ({ n1, brewsterAngleDeg }, context) =>
-      createDirectSolution(
-        n1 * tanDeg(brewsterAngleDeg),
-        formatTex`n_1 · \tan θ_B`,
-        formatTex`${n1} · \tan ${brewsterAngleDeg}°`,
-        context,
-      ),
+      createDirectSolution(n1 * tanDeg(brewsterAngleDeg), formatTex`n_1 · \tan θ_B`, context),
     brewsterAngleDeg({ n1, n2 }, context) {
       if (n1 === n2) {
         return createNoSolution(
@@ -44,7 +34,6 @@ const model = defineModel<'n1' | 'n2' | 'brewsterAngleDeg'>({
       return createDirectSolution(
         computeBrewsterAngle(n1, n2),
         formatTex`\tan^{-1}(\frac{n_2}{n_1})`,
-        formatTex`\tan^{-1}(${n2} / ${n1})`,
         context,
       );
     },

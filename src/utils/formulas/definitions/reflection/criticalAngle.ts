@@ -13,19 +13,9 @@ const model = defineModel<'n1' | 'n2' | 'criticalAngleDeg'>({
   getOutputs: () => [{ id: 'fromSurfaceDeg', symbol: 'α_c', name: 'from surface', unit: '°' }],
   solvers: {
     n1: ({ n2, criticalAngleDeg }, context) =>
-      createDirectSolution(
-        n2 / sinDeg(criticalAngleDeg),
-        formatTex`\frac{n_2}{\sin θ_c}`,
-        formatTex`${n2} / \sin ${criticalAngleDeg}°`,
-        context,
-      ),
+      createDirectSolution(n2 / sinDeg(criticalAngleDeg), formatTex`\frac{n_2}{\sin θ_c}`, context),
     n2: ({ n1, criticalAngleDeg }, context) =>
-      createDirectSolution(
-        n1 * sinDeg(criticalAngleDeg),
-        formatTex`n_1 · \sin θ_c`,
-        formatTex`${n1} · \sin ${criticalAngleDeg}°`,
-        context,
-      ),
+      createDirectSolution(n1 * sinDeg(criticalAngleDeg), formatTex`n_1 · \sin θ_c`, context),
     criticalAngleDeg({ n1, n2 }, context) {
       const criticalAngleDeg = computeCriticalAngle(n1, n2);
       if (criticalAngleDeg === null) {
@@ -34,12 +24,7 @@ const model = defineModel<'n1' | 'n2' | 'criticalAngleDeg'>({
           'Light is totally reflected only on its way into a lower index, so n₁ must be above n₂.',
         );
       }
-      return createDirectSolution(
-        criticalAngleDeg,
-        formatTex`\sin^{-1}(\frac{n_2}{n_1})`,
-        formatTex`\sin^{-1}(${n2} / ${n1})`,
-        context,
-      );
+      return createDirectSolution(criticalAngleDeg, formatTex`\sin^{-1}(\frac{n_2}{n_1})`, context);
     },
   },
   deriveOutputs({ criticalAngleDeg }) {

@@ -7,9 +7,17 @@ import { getLengthUnit, LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createEscapeDiagram } from '../../diagrams/escapeDiagram';
 import { createDirectSolution, createNoSolution, prependOutputs } from '../../solutions';
-import { createStep, formatTex, markIntermediateResult, markResult } from '../../steps';
+import {
+  addTerm,
+  createStep,
+  formatTex,
+  markIntermediateResult,
+  markResult,
+  substituteValues,
+} from '../../steps';
 import {
   AMBIENT_INDEX,
+  createLength,
   createMagnitudeVariable,
   CRITICAL_ANGLE,
   REFRACTIVE_INDEX,
@@ -19,113 +27,94 @@ function getAreaUnit(choices: Choices): string {
   return `${getLengthUnit(choices)}²`;
 }
 
-/** Adds the critical angle, which `expression` gives, to a `solution` that follows from it. */
-function addCriticalAngle(
-  criticalAngleDeg: number,
-  expression: string,
-  solution: Solution,
+/** An unknown that follows from the critical angle, as notation and as a function. */
+type AngleExpression = [notation: string, computeValue: (criticalAngleDeg: number) => number];
+
+/** `exactDeg` is the value of the notation `angleNotation`. */
+function solveFromAngle(
+  exactDeg: number,
+  angleNotation: string,
+  [notation, computeValue]: AngleExpression,
+  context: SolverContext,
 ): Solution {
+  const criticalAngleDeg = context.roundValue(exactDeg);
   const result = markIntermediateResult(criticalAngleDeg, '°');
-  const step = createStep('Critical', 'θ_c', expression, result);
+  const step = createStep('Critical', 'θ_c', substituteValues(angleNotation, context), result);
+  const angleContext = addTerm(context, 'θ_c', criticalAngleDeg, '°');
+  const solution = createDirectSolution(computeValue(criticalAngleDeg), notation, angleContext);
   return prependOutputs({ results: { criticalAngleDeg }, steps: [step] }, solution);
 }
 
 function solveLength(
   { refractiveIndex, ambientIndex }: KnownValues<'refractiveIndex' | 'ambientIndex'>,
-  { roundValue }: SolverContext,
-  solve: (criticalAngleDeg: number) => Solution,
+  context: SolverContext,
+  ...expression: AngleExpression
 ): Solution {
-  const exactDeg = computeCriticalAngle(refractiveIndex, ambientIndex);
-  if (exactDeg === null) {
+  const angleDeg = computeCriticalAngle(refractiveIndex, ambientIndex);
+  if (angleDeg === null) {
     return createNoSolution(
       'Light escapes everywhere',
       'There is no critical angle, and so no circle, unless the liquid has a higher index than the medium above it.',
     );
   }
-  const criticalAngleDeg = roundValue(exactDeg);
-  const expression = formatTex`\sin^{-1}(${ambientIndex} / ${refractiveIndex})`;
-  return addCriticalAngle(criticalAngleDeg, expression, solve(criticalAngleDeg));
+  return solveFromAngle(angleDeg, formatTex`\sin^{-1}(n_0 / n)`, expression, context);
 }
 
 function solveIndex(
   { depth, radius }: KnownValues<'depth' | 'radius'>,
-  { roundValue }: SolverContext,
-  solve: (criticalAngleDeg: number) => Solution,
+  context: SolverContext,
+  ...expression: AngleExpression
 ): Solution {
-  const criticalAngleDeg = roundValue(atan2Deg(radius, depth));
-  const expression = formatTex`\tan^{-1}(${radius} / ${depth})`;
-  return addCriticalAngle(criticalAngleDeg, expression, solve(criticalAngleDeg));
+  return solveFromAngle(atan2Deg(radius, depth), formatTex`\tan^{-1}(r / h)`, expression, context);
 }
 
 const model = defineModel<'refractiveIndex' | 'ambientIndex' | 'depth' | 'radius'>({
   equation: formatTex`r = h · \tan θ_c`,
-  getVariables(choices) {
-    const unit = getLengthUnit(choices);
-    return [
-      { ...REFRACTIVE_INDEX, name: 'liquid' },
-      { ...AMBIENT_INDEX, name: 'above it' },
-      createMagnitudeVariable({ id: 'depth', symbol: 'h', name: 'depth of lamp', unit }, 'Depth'),
-      createMagnitudeVariable({ id: 'radius', symbol: 'r', name: 'radius', unit }, 'Radius'),
-    ];
-  },
+  getVariables: choices => [
+    { ...REFRACTIVE_INDEX, name: 'liquid' },
+    { ...AMBIENT_INDEX, name: 'above it' },
+    createMagnitudeVariable(createLength('depth', 'h', 'depth of lamp', choices), 'Depth'),
+    createMagnitudeVariable(createLength('radius', 'r', 'radius', choices), 'Radius'),
+  ],
   getOutputs: choices => [
     CRITICAL_ANGLE,
-    { id: 'diameter', symbol: 'd', name: 'diameter', unit: getLengthUnit(choices) },
+    createLength('diameter', 'd', 'diameter', choices),
     { id: 'area', symbol: 'A', name: 'area', unit: getAreaUnit(choices) },
   ],
   solvers: {
-    refractiveIndex: (values, context) =>
-      solveIndex(values, context, criticalAngleDeg =>
-        createDirectSolution(
-          values.ambientIndex / sinDeg(criticalAngleDeg),
-          formatTex`\frac{n_0}{\sin θ_c}`,
-          formatTex`${values.ambientIndex} / \sin ${criticalAngleDeg}°`,
-          context,
-        ),
+    refractiveIndex: ({ ambientIndex, ...lengths }, context) =>
+      solveIndex(
+        lengths,
+        context,
+        formatTex`\frac{n_0}{\sin θ_c}`,
+        angleDeg => ambientIndex / sinDeg(angleDeg),
       ),
-    ambientIndex: (values, context) =>
-      solveIndex(values, context, criticalAngleDeg =>
-        createDirectSolution(
-          values.refractiveIndex * sinDeg(criticalAngleDeg),
-          formatTex`n · \sin θ_c`,
-          formatTex`${values.refractiveIndex} · \sin ${criticalAngleDeg}°`,
-          context,
-        ),
+    ambientIndex: ({ refractiveIndex, ...lengths }, context) =>
+      solveIndex(
+        lengths,
+        context,
+        formatTex`n · \sin θ_c`,
+        angleDeg => refractiveIndex * sinDeg(angleDeg),
       ),
-    depth: (values, context) =>
-      solveLength(values, context, criticalAngleDeg =>
-        createDirectSolution(
-          values.radius / tanDeg(criticalAngleDeg),
-          formatTex`\frac{r}{\tan θ_c}`,
-          formatTex`${context.terms.radius} / \tan ${criticalAngleDeg}°`,
-          context,
-        ),
+    depth: ({ radius, ...indices }, context) =>
+      solveLength(
+        indices,
+        context,
+        formatTex`\frac{r}{\tan θ_c}`,
+        angleDeg => radius / tanDeg(angleDeg),
       ),
-    radius: (values, context) =>
-      solveLength(values, context, criticalAngleDeg =>
-        createDirectSolution(
-          values.depth * tanDeg(criticalAngleDeg),
-          formatTex`h · \tan θ_c`,
-          formatTex`${context.terms.depth} · \tan ${criticalAngleDeg}°`,
-          context,
-        ),
-      ),
+    radius: ({ depth, ...indices }, context) =>
+      solveLength(indices, context, formatTex`h · \tan θ_c`, angleDeg => depth * tanDeg(angleDeg)),
   },
-  deriveOutputs({ radius }, { choices, terms }) {
-    const area = Math.PI * radius ** 2;
-    const result = markResult(area, getAreaUnit(choices));
-    const diameter = 2 * radius;
-    return {
-      results: { diameter, area },
-      steps: [
-        createStep(
-          'Diameter',
-          `d = 2 · ${terms.radius}`,
-          markResult(diameter, getLengthUnit(choices)),
-        ),
-        createStep('Area', `A = π · (${terms.radius})^2`, result),
-      ],
-    };
+  deriveOutputs({ radius }, context) {
+    const results = { diameter: 2 * radius, area: Math.PI * radius ** 2 };
+    const diameter = markResult(results.diameter, getLengthUnit(context.choices));
+    const area = markResult(results.area, getAreaUnit(context.choices));
+    const steps = [
+      createStep('Diameter', substituteValues('d = 2 · r', context), diameter),
+      createStep('Area', substituteValues('A = π · r^2', context), area),
+    ];
+    return { results, steps };
   },
 });
 

@@ -40,13 +40,9 @@ const acceptanceModel = defineModel<IndexId | 'acceptanceDeg'>({
   getOutputs: () => [NUMERICAL_APERTURE, CRITICAL_ANGLE],
   solvers: {
     coreIndex: (values, context) =>
-      solveFromAcceptance(values, context, numericalAperture =>
-        solveCoreIndex(values.claddingIndex, numericalAperture, context),
-      ),
+      solveFromAcceptance(values, values.claddingIndex, solveCoreIndex, context),
     claddingIndex: (values, context) =>
-      solveFromAcceptance(values, context, numericalAperture =>
-        solveCladdingIndex(values.coreIndex, numericalAperture, context),
-      ),
+      solveFromAcceptance(values, values.coreIndex, solveCladdingIndex, context),
     ambientIndex: solveAmbientIndex,
     acceptanceDeg(values, context) {
       const solution = solveAperture(values, context);

@@ -3,7 +3,14 @@ import type { DerivedOutputs, Solution, SolutionNotice } from '../../../../types
 import { asinDeg, sinDeg } from '../../../math/angles';
 import { computeCriticalAngle } from '../../../optics/snell';
 import { createDirectSolution, createNoSolution, prependOutputs } from '../../solutions';
-import { createStep, formatTex, markIntermediateResult, markResult } from '../../steps';
+import {
+  addTerm,
+  createStep,
+  formatTex,
+  markIntermediateResult,
+  markResult,
+  substituteValues,
+} from '../../steps';
 
 type FibreIndices = KnownValues<'coreIndex' | 'claddingIndex'>;
 
@@ -34,7 +41,6 @@ export function solveAperture(
   return createDirectSolution(
     context.roundValue(Math.sqrt(coreIndex ** 2 - claddingIndex ** 2)),
     formatTex`\sqrt{n_1^2 − n_2^2}`,
-    formatTex`\sqrt{${coreIndex}^2 − ${claddingIndex}^2}`,
     { ...context, unknown: NUMERICAL_APERTURE, markUnknown: markIntermediateResult },
   );
 }
@@ -44,12 +50,8 @@ export function solveCoreIndex(
   numericalAperture: number,
   context: SolverContext,
 ): Solution {
-  return createDirectSolution(
-    Math.hypot(claddingIndex, numericalAperture),
-    formatTex`\sqrt{n_2^2 + \text{NA}^2}`,
-    formatTex`\sqrt{${claddingIndex}^2 + (${numericalAperture})^2}`,
-    context,
-  );
+  const coreIndex = Math.hypot(claddingIndex, numericalAperture);
+  return createDirectSolution(coreIndex, formatTex`\sqrt{n_2^2 + \text{NA}^2}`, context);
 }
 
 export function solveCladdingIndex(
@@ -63,12 +65,8 @@ export function solveCladdingIndex(
       'The numerical aperture is always below the index of the core.',
     );
   }
-  return createDirectSolution(
-    Math.sqrt(coreIndex ** 2 - numericalAperture ** 2),
-    formatTex`\sqrt{n_1^2 − \text{NA}^2}`,
-    formatTex`\sqrt{${coreIndex}^2 − (${numericalAperture})^2}`,
-    context,
-  );
+  const claddingIndex = Math.sqrt(coreIndex ** 2 - numericalAperture ** 2);
+  return createDirectSolution(claddingIndex, formatTex`\sqrt{n_1^2 − \text{NA}^2}`, context);
 }
 
 export function solveAmbientIndex(
@@ -86,19 +84,19 @@ export function solveAmbientIndex(
   return prependOutputs(aperture, { kind: 'solved', results: { ambientIndex }, steps: [step] });
 }
 
-/** Computes the aperture from the acceptance angle, and passes it to `solveIndex`. */
+/** Computes the aperture from the acceptance angle, and passes it to `solveIndex` with `knownIndex`. */
 export function solveFromAcceptance(
   { ambientIndex, acceptanceDeg }: KnownValues<'ambientIndex' | 'acceptanceDeg'>,
-  { roundValue }: SolverContext,
-  solveIndex: (numericalAperture: number) => Solution,
+  knownIndex: number,
+  solveIndex: typeof solveCoreIndex,
+  context: SolverContext,
 ): Solution {
-  const numericalAperture = roundValue(ambientIndex * sinDeg(acceptanceDeg));
-  const expression = formatTex`\text{NA} = ${ambientIndex} · \sin ${acceptanceDeg}°`;
+  const numericalAperture = context.roundValue(ambientIndex * sinDeg(acceptanceDeg));
+  const expression = substituteValues(formatTex`\text{NA} = n_0 · \sin θ_a`, context);
   const step = createStep('Aperture', expression, markIntermediateResult(numericalAperture));
-  return prependOutputs(
-    { results: { numericalAperture }, steps: [step] },
-    solveIndex(numericalAperture),
-  );
+  const apertureContext = addTerm(context, NUMERICAL_APERTURE.symbol, numericalAperture);
+  const solution = solveIndex(knownIndex, numericalAperture, apertureContext);
+  return prependOutputs({ results: { numericalAperture }, steps: [step] }, solution);
 }
 
 export function deriveAcceptance(numericalAperture: number, ambientIndex: number): DerivedOutputs {

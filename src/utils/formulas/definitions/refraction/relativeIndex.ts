@@ -25,21 +25,11 @@ const model = defineModel<'n1' | 'n2' | 'relativeIndex'>({
   getOutputs: () => [{ id: 'reverseIndex', symbol: 'n_12', name: 'the other way', unit: '' }],
   solvers: {
     n1: ({ n2, relativeIndex }, context) =>
-      createDirectSolution(
-        n2 / relativeIndex,
-        formatTex`\frac{n_2}{n_21}`,
-        formatTex`${n2} / ${relativeIndex}`,
-        context,
-      ),
+      createDirectSolution(n2 / relativeIndex, formatTex`\frac{n_2}{n_21}`, context),
     n2: ({ n1, relativeIndex }, context) =>
-      createDirectSolution(
-        relativeIndex * n1,
-        'n_21 · n_1',
-        formatTex`${relativeIndex} · ${n1}`,
-        context,
-      ),
+      createDirectSolution(relativeIndex * n1, 'n_21 · n_1', context),
     relativeIndex: ({ n1, n2 }, context) =>
-      createDirectSolution(n2 / n1, formatTex`\frac{n_2}{n_1}`, formatTex`${n2} / ${n1}`, context),
+      createDirectSolution(n2 / n1, formatTex`\frac{n_2}{n_1}`, context),
   },
   deriveOutputs({ n1, n2 }) {
     const reverseIndex = n1 / n2;

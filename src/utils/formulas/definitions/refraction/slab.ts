@@ -1,36 +1,33 @@
 import { AIR_INDEX } from '../../../optics/snell';
-import { getLengthUnit, LENGTH_UNIT } from '../../choices';
+import { LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createSlabDiagram } from '../../diagrams/slabDiagram';
-import { formatTex } from '../../steps';
 import {
   createIndexVariable,
+  createLength,
   createMagnitudeVariable,
   createNonNegativeVariable,
   INCIDENCE_ANGLE,
   REFRACTION_ANGLE,
 } from '../../variables';
 import { solveSlabIncidence } from './slabIncidence';
-import { solveShift, solveSlabIndex, solveThickness, type SlabVariableId } from './slabSolvers';
+import {
+  SHIFT_EXPRESSION,
+  solveShift,
+  solveSlabIndex,
+  solveThickness,
+  type SlabVariableId,
+} from './slabSolvers';
 
 const model = defineModel<SlabVariableId>({
-  equation: formatTex`s = t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`,
-  getVariables(choices) {
-    const unit = getLengthUnit(choices);
-    return [
-      { ...createIndexVariable('n1', 'n_1', 'surroundings'), defaultValue: AIR_INDEX },
-      INCIDENCE_ANGLE,
-      createIndexVariable('n2', 'n_2', 'block index'),
-      createMagnitudeVariable(
-        { id: 'slabThickness', symbol: 't', name: 'thickness', unit },
-        'Thickness',
-      ),
-      createNonNegativeVariable(
-        { id: 'lateralShift', symbol: 's', name: 'lateral shift', unit },
-        'Shift',
-      ),
-    ];
-  },
+  equation: `s = ${SHIFT_EXPRESSION}`,
+  getVariables: choices => [
+    { ...createIndexVariable('n1', 'n_1', 'surroundings'), defaultValue: AIR_INDEX },
+    INCIDENCE_ANGLE,
+    createIndexVariable('n2', 'n_2', 'block index'),
+    createMagnitudeVariable(createLength('slabThickness', 't', 'thickness', choices), 'Thickness'),
+    createNonNegativeVariable(createLength('lateralShift', 's', 'lateral shift', choices), 'Shift'),
+  ],
   getOutputs: () => [REFRACTION_ANGLE],
   solvers: {
     theta1: solveSlabIncidence,

@@ -4,17 +4,25 @@ import { bisectRange } from '../../../math/bisection';
 import { computeCriticalAngle, computeRefractionSine } from '../../../optics/snell';
 import { roundResult } from '../../intermediateValues';
 import { createIndeterminateSolution, createNoSolution } from '../../solutions';
-import { createStep, formatQuantity, formatTex, markIntermediateResult } from '../../steps';
+import {
+  addTerm,
+  createStep,
+  formatQuantity,
+  formatTex,
+  markIntermediateResult,
+  substituteValues,
+} from '../../steps';
 import { getLengthUnit } from '../../choices';
-import type { SlabVariableId } from './slabSolvers';
+import { SHIFT_EXPRESSION, type SlabVariableId } from './slabSolvers';
 
 const TOLERANCE_DEG = 1e-14;
 
 /** The shift rises with the angle of incidence, which has no formula and is found by bisection. */
 export const solveSlabIncidence: Solver<Exclude<SlabVariableId, 'theta1'>> = (
   { n1, n2, slabThickness, lateralShift },
-  { choices, terms, roundValue },
+  context,
 ) => {
+  const { choices, roundValue } = context;
   function computeInnerAngle(theta1: number): number {
     return asinDeg(Math.min(1, computeRefractionSine(n1, n2, theta1)));
   }
@@ -43,19 +51,14 @@ export const solveSlabIncidence: Solver<Exclude<SlabVariableId, 'theta1'>> = (
     ),
   );
   const theta2 = roundValue(computeInnerAngle(theta1));
+  const angleContext = addTerm(addTerm(context, 'θ_1', theta1, '°'), 'θ_2', theta2, '°');
+  const inside = formatTex`θ_2 = \sin^{-1}(${n1} · \sin ${theta1}° / ${n2})`;
+  const shift = formatQuantity(roundResult(computeShift(theta1, theta2)), getLengthUnit(choices));
   const steps = [
-    createStep('Formula', formatTex`s = t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`),
+    createStep('Formula', 's', SHIFT_EXPRESSION),
     createStep('By trial', 'θ_1', markIntermediateResult(theta1, '°')),
-    createStep(
-      'Inside',
-      formatTex`θ_2 = \sin^{-1}(${n1} · \sin ${theta1}° / ${n2})`,
-      markIntermediateResult(theta2, '°'),
-    ),
-    createStep(
-      'Check',
-      formatTex`s = ${terms.slabThickness} · \frac{\sin |${theta1}° − ${theta2}°|}{\cos ${theta2}°}`,
-      formatQuantity(roundResult(computeShift(theta1, theta2)), getLengthUnit(choices)),
-    ),
+    createStep('Inside', inside, markIntermediateResult(theta2, '°')),
+    createStep('Check', 's', substituteValues(SHIFT_EXPRESSION, angleContext), shift),
   ];
   return { kind: 'solved', results: { theta1, theta2 }, steps };
 };

@@ -9,13 +9,19 @@ import {
   createNoSolution,
   prependOutputs,
 } from '../../solutions';
-import { createStep, formatTex, markIntermediateResult } from '../../steps';
+import {
+  addTerm,
+  createStep,
+  formatTex,
+  markIntermediateResult,
+  substituteValues,
+} from '../../steps';
 import { solveRefraction } from './snellSolvers';
 
 export type SlabVariableId = 'n1' | 'theta1' | 'n2' | 'slabThickness' | 'lateralShift';
 type SlabSolver<Unknown> = Solver<Exclude<SlabVariableId, Unknown>>;
-type EntryId = 'n1' | 'theta1' | 'n2';
 
+export const SHIFT_EXPRESSION = formatTex`t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`;
 const UNBENT_RAY_MESSAGE = 'A ray that does not bend is not shifted, whatever the block.';
 
 const TWO_BLOCKS_NOTICE: SolutionNotice = {
@@ -25,11 +31,11 @@ const TWO_BLOCKS_NOTICE: SolutionNotice = {
     'A block of higher index than its surroundings shifts the ray to one side, and a block of lower index to the other. The diagram shows the first.',
 };
 
-/** Refracts the ray into the block, and passes its angle there to `solveCrossing`. */
+/** Refracts the ray into the block, and passes its shift per unit of thickness to `solveCrossing`. */
 function enterBlock(
-  values: KnownValues<EntryId>,
-  context: SolverContext<EntryId>,
-  solveCrossing: (theta2: number, bendSine: number, bendNotation: string) => Solution,
+  values: KnownValues<'n1' | 'theta1' | 'n2'>,
+  context: SolverContext,
+  solveCrossing: (shiftRatio: number, context: SolverContext) => Solution,
 ): Solution {
   const { roundValue } = context;
   const entry = solveRefraction(values, {
@@ -48,39 +54,29 @@ function enterBlock(
     );
   }
   const bendSine = sinDeg(Math.abs(removeAngleNoise(values.theta1 - theta2)));
-  const bendNotation = formatTex`\sin |${values.theta1}° − ${theta2}°|`;
-  const solution = solveCrossing(theta2, bendSine, bendNotation);
+  const solution = solveCrossing(bendSine / cosDeg(theta2), addTerm(context, 'θ_2', theta2, '°'));
   return prependOutputs({ results: { theta2 }, steps: entry.steps }, solution);
 }
 
 export const solveShift: SlabSolver<'lateralShift'> = (values, context) =>
-  enterBlock(values, context, (theta2, bendSine, bendNotation) =>
-    createDirectSolution(
-      (values.slabThickness * bendSine) / cosDeg(theta2),
-      formatTex`t · \frac{\sin |θ_1 − θ_2|}{\cos θ_2}`,
-      formatTex`${context.terms.slabThickness} · \frac{${bendNotation}}{\cos ${theta2}°}`,
-      context,
-    ),
+  enterBlock(values, context, (shiftRatio, blockContext) =>
+    createDirectSolution(values.slabThickness * shiftRatio, SHIFT_EXPRESSION, blockContext),
   );
 
 export const solveThickness: SlabSolver<'slabThickness'> = (values, context) =>
-  enterBlock(values, context, (theta2, bendSine, bendNotation) => {
+  enterBlock(values, context, (shiftRatio, blockContext) => {
     const { lateralShift } = values;
-    if (bendSine === 0 && lateralShift === 0) {
+    if (shiftRatio === 0 && lateralShift === 0) {
       return createIndeterminateSolution('Any thickness fits', UNBENT_RAY_MESSAGE);
     }
-    if (bendSine === 0 || lateralShift === 0) {
+    if (shiftRatio === 0 || lateralShift === 0) {
       return createNoSolution(
         'No thickness gives this shift',
         'A ray is shifted when it bends at the first face, and only then.',
       );
     }
-    return createDirectSolution(
-      (lateralShift * cosDeg(theta2)) / bendSine,
-      formatTex`s · \frac{\cos θ_2}{\sin |θ_1 − θ_2|}`,
-      formatTex`${context.terms.lateralShift} · \frac{\cos ${theta2}°}{${bendNotation}}`,
-      context,
-    );
+    const expression = formatTex`s · \frac{\cos θ_2}{\sin |θ_1 − θ_2|}`;
+    return createDirectSolution(lateralShift / shiftRatio, expression, blockContext);
   });
 
 /** `sign` is "−" for a block of higher index than its surroundings. Null when there is none. */
@@ -88,25 +84,18 @@ function solveBlockIndex(
   sign: '−' | '+',
   ...[{ n1, theta1, slabThickness, lateralShift }, context]: Parameters<SlabSolver<'n2'>>
 ): Solution | null {
-  const { terms, roundValue, markUnknown } = context;
+  const { roundValue, markUnknown } = context;
   const offset = lateralShift / (slabThickness * cosDeg(theta1));
   const theta2 = roundValue(atan2Deg(tanDeg(theta1) + (sign === '+' ? offset : -offset), 1));
   if (removeAngleNoise(theta2) <= 0) {
     return null;
   }
   const n2 = (n1 * sinDeg(theta1)) / sinDeg(theta2);
-  const offsetNotation = formatTex`\frac{${terms.lateralShift}}{${terms.slabThickness} · \cos ${theta1}°}`;
+  const angle = formatTex`θ_2 = \tan^{-1}(\tan θ_1 ${sign} \frac{s}{t · \cos θ_1})`;
+  const index = formatTex`n_2 = ${n1} · \sin ${theta1}° / \sin ${theta2}°`;
   const steps = [
-    createStep(
-      'Inside',
-      formatTex`θ_2 = \tan^{-1}(\tan ${theta1}° ${sign} ${offsetNotation})`,
-      markIntermediateResult(theta2, '°'),
-    ),
-    createStep(
-      'Solve',
-      formatTex`n_2 = ${n1} · \sin ${theta1}° / \sin ${theta2}°`,
-      markUnknown(n2),
-    ),
+    createStep('Inside', substituteValues(angle, context), markIntermediateResult(theta2, '°')),
+    createStep('Solve', index, markUnknown(n2)),
   ];
   return { kind: 'solved', results: { n2, theta2 }, steps };
 }

@@ -77,7 +77,6 @@ function solveSideIndex(
       return createDirectSolution(
         solution.refractiveIndex,
         formatTex`\frac{n_${otherSide} · \sin θ_${otherSide}}{\sin θ_${side}}`,
-        formatTex`${otherIndex} · \sin ${otherDeg}° / \sin ${ownDeg}°`,
         context,
       );
   }

@@ -2,7 +2,7 @@
 import type { Solver, Step } from '../../../../types/formula';
 import type { Solution } from '../../../../types/solution';
 import { removeAngleNoise } from '../../intermediateValues';
-import { createStep, formatTex, markIntermediateResult, markResult } from '../../steps';
+import { createStep, formatTerm, formatTex, markIntermediateResult, markResult } from '../../steps';
 
 export const SIDES = [1, 2];
 
@@ -32,12 +32,14 @@ export function convertSurfaceAngles<KnownId extends string>(
     const normalAngles: Record<string, number> = {};
     const results: Record<string, number> = {};
     const steps: Step[] = [];
+    const terms = { ...context.terms };
 
     for (const side of SIDES) {
       const surfaceDeg = surfaceValues[`theta${side}`];
       if (surfaceDeg !== undefined) {
         const normalDeg = computeComplement(surfaceDeg);
         normalAngles[`theta${side}`] = normalDeg;
+        terms[`θ_${side}`] = formatTerm(normalDeg, '°');
         results[`theta${side}FromNormal`] = normalDeg;
         steps.push(
           createStep('Convert', formatTex`θ_${side} = 90° − ${surfaceDeg}° = ${normalDeg}°`),
@@ -45,13 +47,9 @@ export function convertSurfaceAngles<KnownId extends string>(
       }
     }
 
-    const solution = solve(
-      { ...knownValues, ...normalAngles },
-      {
-        ...context,
-        markUnknown: value => markIntermediateResult(roundValue(value), context.unknown.unit),
-      },
-    );
+    const markUnknown = (value: number): string =>
+      markIntermediateResult(roundValue(value), context.unknown.unit);
+    const solution = solve({ ...knownValues, ...normalAngles }, { ...context, terms, markUnknown });
     steps.push(...solution.steps);
 
     for (const side of SIDES) {

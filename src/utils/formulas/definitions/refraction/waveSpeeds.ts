@@ -10,50 +10,32 @@ import {
   createIndeterminateSolution,
   createNoSolution,
 } from '../../solutions';
-import { createStep, formatQuantity, formatTex } from '../../steps';
+import { createStep, formatTex, substituteValues } from '../../steps';
 import { createMagnitudeVariable, INCIDENCE_ANGLE, REFRACTION_ANGLE } from '../../variables';
 
-/** The medium whose speed and angle are both given. */
-interface KnownMedium {
-  speed: number;
-  angleDeg: number;
-}
-
-const UNIT = 'm/s';
-
-function createSpeedVariable<Id extends string>(
-  id: Id,
-  symbol: string,
-  name: string,
-): Variable<Id> {
-  return createMagnitudeVariable({ id, symbol, name, unit: UNIT }, 'Speed');
+function createSpeed<Side extends 1 | 2>(side: Side, name: string): Variable<`speed${Side}`> {
+  const quantity = { id: `speed${side}`, symbol: `v_${side}`, name, unit: 'm/s' } as const;
+  return createMagnitudeVariable(quantity, 'Speed');
 }
 
 function solveAngle(
   side: 1 | 2,
   ownSpeed: number,
-  { speed, angleDeg }: KnownMedium,
+  otherSpeed: number,
+  otherDeg: number,
   context: SolverContext,
 ): Solution {
   const otherSide = 3 - side;
-  const details = createRefractionDetails(ownSpeed, speed, angleDeg, context);
+  const details = createRefractionDetails(ownSpeed, otherSpeed, otherDeg, context);
   const { refraction, sine, sineNotation } = details;
-  const ratio = formatTex`\frac{${formatQuantity(ownSpeed, UNIT)}}{${formatQuantity(speed, UNIT)}}`;
+  const expression = formatTex`\frac{v_${side}}{v_${otherSide}} · \sin θ_${otherSide}`;
   const steps = [
-    createStep(
-      'Formula',
-      formatTex`\sin θ_${side} = \frac{v_${side}}{v_${otherSide}} · \sin θ_${otherSide}`,
-    ),
-    createStep('Substitute', formatTex`${ratio} · \sin ${angleDeg}°`, sineNotation),
+    createStep('Formula', formatTex`\sin θ_${side}`, expression),
+    createStep('Substitute', substituteValues(expression, context), sineNotation),
   ];
   if (refraction.kind === 'totalInternalReflection') {
-    return explainMissingAngle(
-      side,
-      angleDeg,
-      refraction.criticalAngleDeg,
-      steps,
-      'sound or light',
-    );
+    const { criticalAngleDeg } = refraction;
+    return explainMissingAngle(side, otherDeg, criticalAngleDeg, steps, 'sound or light');
   }
   const { refractionDeg } = refraction;
   const inversion = formatTex`θ_${side} = \sin^{-1}(${sine})`;
@@ -67,11 +49,12 @@ function solveAngle(
 function solveSpeed(
   side: 1 | 2,
   ownDeg: number,
-  { speed, angleDeg }: KnownMedium,
+  otherSpeed: number,
+  otherDeg: number,
   context: SolverContext,
 ): Solution {
   const otherSide = 3 - side;
-  const solution = solveIndex(speed, ownDeg, angleDeg);
+  const solution = solveIndex(otherSpeed, ownDeg, otherDeg);
   switch (solution.kind) {
     case 'anyIndex':
       return createIndeterminateSolution(
@@ -87,7 +70,6 @@ function solveSpeed(
       return createDirectSolution(
         solution.refractiveIndex,
         formatTex`\frac{v_${otherSide} · \sin θ_${side}}{\sin θ_${otherSide}}`,
-        formatTex`${formatQuantity(speed, UNIT)} · \sin ${ownDeg}° / \sin ${angleDeg}°`,
         context,
       );
   }
@@ -97,20 +79,16 @@ const model = defineModel<'speed1' | 'theta1' | 'speed2' | 'theta2'>({
   equation: formatTex`\frac{\sin θ_1}{\sin θ_2} = \frac{v_1}{v_2}`,
   note: 'Angles are from the normal',
   getVariables: () => [
-    createSpeedVariable('speed1', 'v_1', 'first speed'),
+    createSpeed(1, 'first speed'),
     INCIDENCE_ANGLE,
-    createSpeedVariable('speed2', 'v_2', 'second speed'),
+    createSpeed(2, 'second speed'),
     REFRACTION_ANGLE,
   ],
   solvers: {
-    speed1: ({ theta1, speed2, theta2 }, context) =>
-      solveSpeed(1, theta1, { speed: speed2, angleDeg: theta2 }, context),
-    theta1: ({ speed1, speed2, theta2 }, context) =>
-      solveAngle(1, speed1, { speed: speed2, angleDeg: theta2 }, context),
-    speed2: ({ speed1, theta1, theta2 }, context) =>
-      solveSpeed(2, theta2, { speed: speed1, angleDeg: theta1 }, context),
-    theta2: ({ speed1, theta1, speed2 }, context) =>
-      solveAngle(2, speed2, { speed: speed1, angleDeg: theta1 }, context),
+    speed1: ({ theta1, speed2, theta2 }, context) => solveSpeed(1, theta1, speed2, theta2, context),
+    theta1: ({ speed1, speed2, theta2 }, context) => solveAngle(1, speed1, speed2, theta2, context),
+    speed2: ({ speed1, theta1, theta2 }, context) => solveSpeed(2, theta2, speed1, theta1, context),
+    theta2: ({ speed1, theta1, speed2 }, context) => solveAngle(2, speed2, speed1, theta1, context),
   },
 });
 

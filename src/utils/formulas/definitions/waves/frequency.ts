@@ -1,27 +1,19 @@
-import type { SolverContext } from '../../../../types/formula';
-import {
-  computeFrequency,
-  computeLightSpeed,
-  computeVacuumWavelength,
-  computeWavelengthInMedium,
-} from '../../../optics/waves';
-import { FREQUENCY_UNIT, getSelectedOption, VACUUM_SPEED } from '../../choices';
+import { computeLightSpeed } from '../../../optics/waves';
+import { FREQUENCY_UNIT, VACUUM_SPEED } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createFrequencyDiagram } from '../../diagrams/laneDiagrams';
 import { createDirectSolution } from '../../solutions';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createStep, formatTex, markResult, substituteValues } from '../../steps';
 import { REFRACTIVE_INDEX } from '../../variables';
-import { createSpeedIndexSolution } from './speedIndex';
 import {
+  convertToFrequency,
+  convertToWavelength,
   createFrequencyVariable,
   createInvisibleLightNotice,
+  createSpeedIndexSolution,
   createWavelengthVariable,
   readVacuumSpeed,
 } from './waveQuantities';
-
-function getHertzPerUnit({ choices }: SolverContext): number {
-  return getSelectedOption(FREQUENCY_UNIT, choices).siFactor;
-}
 
 const model = defineModel<'frequency' | 'refractiveIndex' | 'wavelengthNm'>({
   equation: formatTex`λ = \frac{c}{n · f}`,
@@ -34,39 +26,21 @@ const model = defineModel<'frequency' | 'refractiveIndex' | 'wavelengthNm'>({
   getOutputs: () => [{ id: 'speedMPerS', symbol: 'v', name: 'speed', unit: 'm/s' }],
   solvers: {
     frequency({ refractiveIndex, wavelengthNm }, context) {
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      return createDirectSolution(
-        computeFrequency(refractiveIndex * wavelengthNm, vacuumSpeed) / getHertzPerUnit(context),
-        formatTex`\frac{c}{n · λ}`,
-        formatTex`\frac{${vacuumSpeedTerm}}{${refractiveIndex} · ${context.terms.wavelengthNm}}`,
-        context,
-      );
+      const frequency = convertToFrequency(refractiveIndex * wavelengthNm, context);
+      return createDirectSolution(frequency, formatTex`\frac{c}{n · λ}`, context);
     },
     refractiveIndex({ frequency, wavelengthNm }, context) {
-      const { terms } = context;
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      return createSpeedIndexSolution(
-        computeVacuumWavelength(frequency * getHertzPerUnit(context), vacuumSpeed) / wavelengthNm,
-        formatTex`\frac{c}{f · λ}`,
-        formatTex`\frac{${vacuumSpeedTerm}}{${terms.frequency} · ${terms.wavelengthNm}}`,
-        context,
-      );
+      const refractiveIndex = convertToWavelength(frequency, context) / wavelengthNm;
+      return createSpeedIndexSolution(refractiveIndex, formatTex`\frac{c}{f · λ}`, context);
     },
     wavelengthNm({ frequency, refractiveIndex }, context) {
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      const vacuumNm = computeVacuumWavelength(frequency * getHertzPerUnit(context), vacuumSpeed);
-      return createDirectSolution(
-        computeWavelengthInMedium(vacuumNm, refractiveIndex),
-        formatTex`\frac{c}{n · f}`,
-        formatTex`\frac{${vacuumSpeedTerm}}{${refractiveIndex} · ${context.terms.frequency}}`,
-        context,
-      );
+      const wavelengthNm = convertToWavelength(frequency, context) / refractiveIndex;
+      return createDirectSolution(wavelengthNm, formatTex`\frac{c}{n · f}`, context);
     },
   },
   deriveOutputs({ refractiveIndex, wavelengthNm }, context) {
-    const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-    const speedMPerS = computeLightSpeed(refractiveIndex, vacuumSpeed);
-    const expression = formatTex`v = \frac{${vacuumSpeedTerm}}{${refractiveIndex}}`;
+    const speedMPerS = computeLightSpeed(refractiveIndex, readVacuumSpeed(context));
+    const expression = substituteValues(formatTex`v = \frac{c}{n}`, context);
     return {
       results: { speedMPerS },
       steps: [createStep('Speed', expression, markResult(speedMPerS, 'm/s'))],

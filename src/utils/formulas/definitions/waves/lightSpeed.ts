@@ -4,10 +4,9 @@ import { VACUUM_SPEED } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createSpeedDiagram } from '../../diagrams/laneDiagrams';
 import { createDirectSolution } from '../../solutions';
-import { formatTex, markResult } from '../../steps';
+import { addTerm, formatTex, markResult } from '../../steps';
 import { createMagnitudeVariable, REFRACTIVE_INDEX } from '../../variables';
-import { createSpeedIndexSolution } from './speedIndex';
-import { readVacuumSpeed } from './waveQuantities';
+import { createSpeedIndexSolution, readVacuumSpeed } from './waveQuantities';
 
 const model = defineModel<'refractiveIndex' | 'lightSpeed'>({
   equation: formatTex`v = \frac{c}{n}`,
@@ -21,23 +20,17 @@ const model = defineModel<'refractiveIndex' | 'lightSpeed'>({
   solvers: {
     refractiveIndex(knownValues, context) {
       const speedMPerS = knownValues.lightSpeed * SPEED_UNIT_FACTOR;
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
       return createSpeedIndexSolution(
-        vacuumSpeed / speedMPerS,
+        readVacuumSpeed(context) / speedMPerS,
         formatTex`\frac{c}{v}`,
-        formatTex`\frac{${vacuumSpeedTerm}}{${speedMPerS} \text{m/s}}`,
-        context,
+        addTerm(context, 'v', speedMPerS, 'm/s'),
       );
     },
     lightSpeed({ refractiveIndex }, context) {
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      const speedMPerS = computeLightSpeed(refractiveIndex, vacuumSpeed);
-      return createDirectSolution(
-        speedMPerS / SPEED_UNIT_FACTOR,
-        formatTex`\frac{c}{n}`,
-        formatTex`\frac{${vacuumSpeedTerm}}{${refractiveIndex}}`,
-        { ...context, markUnknown: () => markResult(speedMPerS, 'm/s') },
-      );
+      const speedMPerS = computeLightSpeed(refractiveIndex, readVacuumSpeed(context));
+      const siContext = { ...context, markUnknown: () => markResult(speedMPerS, 'm/s') };
+      const speed = speedMPerS / SPEED_UNIT_FACTOR;
+      return createDirectSolution(speed, formatTex`\frac{c}{n}`, siContext);
     },
   },
 });

@@ -1,4 +1,5 @@
 import type { Choice, SolverContext, Step } from '../../../../types/formula';
+import type { Solution } from '../../../../types/solution';
 import { computeLightSpeed } from '../../../optics/waves';
 import {
   getSelectedOption,
@@ -11,46 +12,43 @@ import { defineFormula, defineModel } from '../../defineFormula';
 import { createTravelTimeDiagram } from '../../diagrams/laneDiagrams';
 import { roundResult } from '../../intermediateValues';
 import { createDirectSolution, prependOutputs } from '../../solutions';
-import { createStep, formatQuantity, formatTex } from '../../steps';
+import { addTerm, createStep, formatQuantity, formatTex } from '../../steps';
 import { createMagnitudeVariable, REFRACTIVE_INDEX } from '../../variables';
-import { createSpeedIndexSolution } from './speedIndex';
-import { readVacuumSpeed } from './waveQuantities';
+import { createSpeedIndexSolution, readVacuumSpeed } from './waveQuantities';
 
 interface Dimension {
   choice: Choice<UnitOption>;
+  symbol: string;
   siUnit: string;
 }
 
-const LENGTH: Dimension = { choice: METER_LENGTH_UNIT, siUnit: 'm' };
-const TIME: Dimension = { choice: TIME_UNIT, siUnit: 's' };
+const LENGTH: Dimension = { choice: METER_LENGTH_UNIT, symbol: 'L', siUnit: 'm' };
+const TIME: Dimension = { choice: TIME_UNIT, symbol: 't', siUnit: 's' };
 
-/** Returns `value` in `siUnit`, and the conversion as a step unless it is in that unit already. */
+/** Returns `value` in `siUnit`, a context that substitutes it so, and any step of conversion. */
 function convertToSi(
   value: number,
-  { choice, siUnit }: Dimension,
-  { choices }: SolverContext,
-): [siValue: number, steps: Step[]] {
-  const unit = getSelectedOption(choice, choices);
-  const siValue = value * unit.siFactor;
-  const step = createStep(
-    'Convert',
-    formatQuantity(value, unit.id),
-    formatQuantity(siValue, siUnit),
-  );
-  return [siValue, unit.id === siUnit ? [] : [step]];
+  { choice, symbol, siUnit }: Dimension,
+  context: SolverContext,
+): { siValue: number; context: SolverContext; steps: Step[] } {
+  const { id: unit, siFactor } = getSelectedOption(choice, context.choices);
+  const siValue = value * siFactor;
+  const step = createStep('Convert', formatQuantity(value, unit), formatQuantity(siValue, siUnit));
+  const steps = unit === siUnit ? [] : [step];
+  return { siValue, context: addTerm(context, symbol, siValue, siUnit), steps };
 }
 
-/** Returns the unknown in its selected unit, and a context whose last step converts to it. */
-function convertFromSi(
+/** Like `createDirectSolution`, but the last step converts `siValue` to the selected unit. */
+function createConvertedSolution(
   siValue: number,
+  expression: string,
   { choice, siUnit }: Dimension,
   context: SolverContext,
-): [value: number, context: SolverContext] {
-  const unit = getSelectedOption(choice, context.choices);
-  function markUnknown(value: number): string {
-    return `${formatQuantity(roundResult(siValue), siUnit)} = ${context.markUnknown(value)}`;
-  }
-  return [siValue / unit.siFactor, unit.id === siUnit ? context : { ...context, markUnknown }];
+): Solution {
+  const { id: unit, siFactor } = getSelectedOption(choice, context.choices);
+  const prefix = unit === siUnit ? '' : `${formatQuantity(roundResult(siValue), siUnit)} = `;
+  const markUnknown = (value: number): string => prefix + context.markUnknown(value);
+  return createDirectSolution(siValue / siFactor, expression, { ...context, markUnknown });
 }
 
 const model = defineModel<'refractiveIndex' | 'pathLength' | 'travelTime'>({
@@ -72,42 +70,25 @@ const model = defineModel<'refractiveIndex' | 'pathLength' | 'travelTime'>({
   },
   solvers: {
     refractiveIndex({ pathLength, travelTime }, context) {
-      const [lengthM, lengthSteps] = convertToSi(pathLength, LENGTH, context);
-      const [timeS, timeSteps] = convertToSi(travelTime, TIME, context);
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      const solution = createSpeedIndexSolution(
-        (vacuumSpeed * timeS) / lengthM,
-        formatTex`\frac{c · t}{L}`,
-        formatTex`${vacuumSpeedTerm} · \frac{${timeS} \text{s}}{${lengthM} \text{m}}`,
-        context,
-      );
-      return prependOutputs({ steps: [...lengthSteps, ...timeSteps] }, solution);
+      const length = convertToSi(pathLength, LENGTH, context);
+      const time = convertToSi(travelTime, TIME, length.context);
+      const index = (readVacuumSpeed(context) * time.siValue) / length.siValue;
+      const solution = createSpeedIndexSolution(index, formatTex`c · \frac{t}{L}`, time.context);
+      return prependOutputs({ steps: [...length.steps, ...time.steps] }, solution);
     },
     pathLength({ refractiveIndex, travelTime }, context) {
-      const [timeS, steps] = convertToSi(travelTime, TIME, context);
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      const lengthM = computeLightSpeed(refractiveIndex, vacuumSpeed) * timeS;
-      const [pathLength, convertingContext] = convertFromSi(lengthM, LENGTH, context);
-      const solution = createDirectSolution(
-        pathLength,
-        formatTex`\frac{c · t}{n}`,
-        formatTex`${vacuumSpeedTerm} · \frac{${timeS} \text{s}}{${refractiveIndex}}`,
-        convertingContext,
-      );
-      return prependOutputs({ steps }, solution);
+      const time = convertToSi(travelTime, TIME, context);
+      const lengthM = computeLightSpeed(refractiveIndex, readVacuumSpeed(context)) * time.siValue;
+      const expression = formatTex`c · \frac{t}{n}`;
+      const solution = createConvertedSolution(lengthM, expression, LENGTH, time.context);
+      return prependOutputs({ steps: time.steps }, solution);
     },
     travelTime({ refractiveIndex, pathLength }, context) {
-      const [lengthM, steps] = convertToSi(pathLength, LENGTH, context);
-      const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-      const timeS = lengthM / computeLightSpeed(refractiveIndex, vacuumSpeed);
-      const [travelTime, convertingContext] = convertFromSi(timeS, TIME, context);
-      const solution = createDirectSolution(
-        travelTime,
-        formatTex`\frac{n · L}{c}`,
-        formatTex`\frac{${refractiveIndex} · ${lengthM} \text{m}}{${vacuumSpeedTerm}}`,
-        convertingContext,
-      );
-      return prependOutputs({ steps }, solution);
+      const length = convertToSi(pathLength, LENGTH, context);
+      const timeS = length.siValue / computeLightSpeed(refractiveIndex, readVacuumSpeed(context));
+      const expression = formatTex`\frac{n · L}{c}`;
+      const solution = createConvertedSolution(timeS, expression, TIME, length.context);
+      return prependOutputs({ steps: length.steps }, solution);
     },
   },
 });

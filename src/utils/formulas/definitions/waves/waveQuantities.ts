@@ -1,9 +1,26 @@
 import type { Choices } from '../../../../types/calculator';
 import type { SolverContext, Variable } from '../../../../types/formula';
-import type { SolutionNotice } from '../../../../types/solution';
-import { isVisibleWavelength, NM_PER_M, VISIBLE_RANGE_NM } from '../../../optics/waves';
-import { FREQUENCY_UNIT, getSelectedOption, getVacuumSpeed } from '../../choices';
-import { formatQuantity } from '../../steps';
+import type { Solution, SolutionNotice } from '../../../../types/solution';
+import { roundToSignificant } from '../../../math/rounding';
+import {
+  computeFrequency,
+  computeLightSpeed,
+  computeVacuumWavelength,
+  isVisibleWavelength,
+  NM_PER_M,
+  SPEED_OF_LIGHT,
+  VISIBLE_RANGE_NM,
+} from '../../../optics/waves';
+import { formatSpeed, SPEED_UNIT } from '../../../text/formatting';
+import {
+  FREQUENCY_UNIT,
+  getSelectedOption,
+  getVacuumSpeed,
+  TEXTBOOK_SPEED_OF_LIGHT,
+} from '../../choices';
+import { roundResult } from '../../intermediateValues';
+import { createDirectSolution, createNoSolution } from '../../solutions';
+import { createStep, markResult } from '../../steps';
 import { formatInputValue, formatResult } from '../../valueText';
 import { createMagnitudeRule, createMagnitudeVariable } from '../../variables';
 
@@ -43,10 +60,21 @@ export function createFrequencyVariable(choices: Choices): Variable<'frequency'>
   return createMagnitudeVariable(quantity, 'Frequency');
 }
 
-/** Returns the selected c in m/s, rounded for a step, and its notation. */
-export function readVacuumSpeed({ choices, roundValue }: SolverContext): [number, string] {
-  const vacuumSpeed = roundValue(getVacuumSpeed(choices));
-  return [vacuumSpeed, formatQuantity(vacuumSpeed, 'm/s')];
+/** Returns the selected c in m/s, with the digits that a step shows. */
+export function readVacuumSpeed({ choices, roundValue }: SolverContext): number {
+  return roundValue(getVacuumSpeed(choices));
+}
+
+/** Returns the frequency in the selected unit. */
+export function convertToFrequency(vacuumWavelengthNm: number, context: SolverContext): number {
+  const { siFactor } = getSelectedOption(FREQUENCY_UNIT, context.choices);
+  return computeFrequency(vacuumWavelengthNm, readVacuumSpeed(context)) / siFactor;
+}
+
+/** Returns the wavelength in a vacuum, in nm. `frequency` is in the selected unit. */
+export function convertToWavelength(frequency: number, context: SolverContext): number {
+  const { siFactor } = getSelectedOption(FREQUENCY_UNIT, context.choices);
+  return computeVacuumWavelength(frequency * siFactor, readVacuumSpeed(context));
 }
 
 /** Returns undefined for visible light. */
@@ -67,4 +95,36 @@ export function createInvisibleLightNotice(vacuumWavelengthNm: number): Solution
     title: 'Not visible light',
     message: sentences.join(' '),
   };
+}
+
+/** Creates the solution for an index that follows from a speed. A rounded c still gives 1.000. */
+export function createSpeedIndexSolution(
+  refractiveIndex: number,
+  expression: string,
+  context: SolverContext,
+): Solution {
+  const solution = createDirectSolution(refractiveIndex, expression, context);
+  if (roundResult(refractiveIndex) >= 1) {
+    return solution;
+  }
+  const vacuumSpeed = getVacuumSpeed(context.choices);
+  const vacuumSpeedText = `${formatSpeed(vacuumSpeed)}\u00A0${SPEED_UNIT}`;
+  const isRoundedVacuumSpeed =
+    roundToSignificant(computeLightSpeed(refractiveIndex), 3) === TEXTBOOK_SPEED_OF_LIGHT;
+  if (vacuumSpeed === SPEED_OF_LIGHT && isRoundedVacuumSpeed) {
+    return {
+      kind: 'solved',
+      results: { refractiveIndex: 1 },
+      steps: [...solution.steps, createStep('Vacuum', `n ≈ ${markResult(1)}`)],
+      notice: {
+        tone: 'info',
+        title: 'Taken as light in a vacuum',
+        message: `Textbooks round c up to 3.00. It is really ${vacuumSpeedText}, so the working comes out just under 1.`,
+      },
+    };
+  }
+  return createNoSolution(
+    'Faster than light in a vacuum',
+    `Light crosses no material faster than c, which is ${vacuumSpeedText}. Check the numbers and their units.`,
+  );
 }

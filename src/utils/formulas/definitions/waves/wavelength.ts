@@ -1,51 +1,15 @@
-import type { SolverContext } from '../../../../types/formula';
-import type { Solution } from '../../../../types/solution';
-import { computeFrequency, computeWavelengthInMedium } from '../../../optics/waves';
-import { FREQUENCY_UNIT, getSelectedOption, VACUUM_SPEED } from '../../choices';
+import { FREQUENCY_UNIT, VACUUM_SPEED } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createWavelengthDiagram } from '../../diagrams/laneDiagrams';
 import { createDirectSolution } from '../../solutions';
-import { createStep, formatTex, markResult } from '../../steps';
+import { createStep, expandExpression, formatTex, markResult } from '../../steps';
 import { FIRST_INDEX, SECOND_INDEX } from '../../variables';
 import {
+  convertToFrequency,
   createFrequencyVariable,
   createInvisibleLightNotice,
   createWavelengthVariable,
-  readVacuumSpeed,
 } from './waveQuantities';
-
-/** The medium whose index and wavelength are both given. `side` is their subscript. */
-interface KnownMedium {
-  side: 1 | 2;
-  refractiveIndex: number;
-  wavelengthNm: number;
-}
-
-function solveWavelength(
-  ownIndex: number,
-  { side, refractiveIndex, wavelengthNm }: KnownMedium,
-  context: SolverContext,
-): Solution {
-  return createDirectSolution(
-    computeWavelengthInMedium(refractiveIndex * wavelengthNm, ownIndex),
-    formatTex`\frac{n_${side} · λ_${side}}{n_${3 - side}}`,
-    formatTex`${refractiveIndex} · ${wavelengthNm} \text{nm} / ${ownIndex}`,
-    context,
-  );
-}
-
-function solveMediumIndex(
-  ownWavelengthNm: number,
-  { side, refractiveIndex, wavelengthNm }: KnownMedium,
-  context: SolverContext,
-): Solution {
-  return createDirectSolution(
-    (refractiveIndex * wavelengthNm) / ownWavelengthNm,
-    formatTex`\frac{n_${side} · λ_${side}}{λ_${3 - side}}`,
-    formatTex`${refractiveIndex} · ${wavelengthNm} \text{nm} / ${ownWavelengthNm} \text{nm}`,
-    context,
-  );
-}
 
 const model = defineModel<'n1' | 'wavelength1Nm' | 'n2' | 'wavelength2Nm'>({
   equation: 'n_1 · λ_1 = n_2 · λ_2',
@@ -58,25 +22,20 @@ const model = defineModel<'n1' | 'wavelength1Nm' | 'n2' | 'wavelength2Nm'>({
   ],
   getOutputs: choices => [createFrequencyVariable(choices)],
   solvers: {
-    n1: ({ wavelength1Nm, n2: refractiveIndex, wavelength2Nm: wavelengthNm }, context) =>
-      solveMediumIndex(wavelength1Nm, { side: 2, refractiveIndex, wavelengthNm }, context),
-    wavelength1Nm: ({ n1, n2: refractiveIndex, wavelength2Nm: wavelengthNm }, context) =>
-      solveWavelength(n1, { side: 2, refractiveIndex, wavelengthNm }, context),
-    n2: ({ wavelength2Nm, n1: refractiveIndex, wavelength1Nm: wavelengthNm }, context) =>
-      solveMediumIndex(wavelength2Nm, { side: 1, refractiveIndex, wavelengthNm }, context),
-    wavelength2Nm: ({ n2, n1: refractiveIndex, wavelength1Nm: wavelengthNm }, context) =>
-      solveWavelength(n2, { side: 1, refractiveIndex, wavelengthNm }, context),
+    n1: ({ wavelength1Nm: firstNm, n2, wavelength2Nm: secondNm }, context) =>
+      createDirectSolution((n2 * secondNm) / firstNm, formatTex`\frac{n_2 · λ_2}{λ_1}`, context),
+    wavelength1Nm: ({ n1, n2, wavelength2Nm }, context) =>
+      createDirectSolution((n2 * wavelength2Nm) / n1, formatTex`\frac{n_2 · λ_2}{n_1}`, context),
+    n2: ({ n1, wavelength1Nm: firstNm, wavelength2Nm: secondNm }, context) =>
+      createDirectSolution((n1 * firstNm) / secondNm, formatTex`\frac{n_1 · λ_1}{λ_2}`, context),
+    wavelength2Nm: ({ n1, wavelength1Nm, n2 }, context) =>
+      createDirectSolution((n1 * wavelength1Nm) / n2, formatTex`\frac{n_1 · λ_1}{n_2}`, context),
   },
   deriveOutputs({ n1, wavelength1Nm }, context) {
-    const unit = getSelectedOption(FREQUENCY_UNIT, context.choices);
-    const [vacuumSpeed, vacuumSpeedTerm] = readVacuumSpeed(context);
-    const frequency = computeFrequency(n1 * wavelength1Nm, vacuumSpeed) / unit.siFactor;
-    const step = createStep(
-      'Frequency',
-      formatTex`f = \frac{c}{n_1 · λ_1}`,
-      formatTex`\frac{${vacuumSpeedTerm}}{${n1} · ${context.terms.wavelength1Nm}}`,
-      markResult(frequency, unit.id),
-    );
+    const frequency = convertToFrequency(n1 * wavelength1Nm, context);
+    const derivation = expandExpression(formatTex`\frac{c}{n_1 · λ_1}`, context);
+    const { unit } = createFrequencyVariable(context.choices);
+    const step = createStep('Frequency', 'f', derivation, markResult(frequency, unit));
     const notice = createInvisibleLightNotice(n1 * wavelength1Nm);
     return { results: { frequency }, steps: [step], notice };
   },
