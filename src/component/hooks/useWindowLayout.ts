@@ -6,6 +6,7 @@ const NARROW_MAX_WIDTH = 360;
 const LARGE_FONT_SCALE = 1.3;
 
 export interface WindowLayout {
+  isLandscape: boolean;
   /** Landscape or a tablet, where two columns fit. */
   isWide: boolean;
   /** A tablet in either orientation, which has space for what a phone keeps in a sheet. */
@@ -23,6 +24,7 @@ export interface WindowLayout {
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
   return {
+    isLandscape: width > height,
     isWide: width > height || width >= TABLET_MIN_WIDTH,
     isTablet: Math.min(width, height) >= TABLET_MIN_WIDTH,
     isSmall: Math.min(width, height) < NARROW_MAX_WIDTH,

@@ -4,25 +4,8 @@ import { NumberField } from '../../component/controls/NumberField';
 import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { AppText } from '../../component/text/AppText';
 import type { Reading } from '../../types/practical';
-import { analyzeReadings, listFittedMeasurements } from '../../utils/practical/analyzeReadings';
-import { DEFAULT_METHOD } from '../../utils/practical/practicals';
-import { formatComputedValues } from '../../utils/practical/rowText';
+import { createSlopeHint } from '../../utils/practical/mystery/feedback';
 import { useIndexForm } from '../shared/useIndexForm';
-
-const METHOD_HINT = 'Divide sin θ₁ by sin θ₂.';
-
-/** Repeats one row of the table, which the sheet covers. */
-function formatHint(readings: readonly Reading[]): string {
-  const { measurements } = analyzeReadings(readings, DEFAULT_METHOD);
-  const [measurement] = listFittedMeasurements(measurements).sort(
-    (first, second) => second.incidenceDeg - first.incidenceDeg,
-  );
-  if (measurement === undefined) {
-    return METHOD_HINT;
-  }
-  const [incidenceSine, refractionSine] = formatComputedValues(measurement);
-  return `${METHOD_HINT} At your largest angle they are ${incidenceSine} and ${refractionSine}.`;
-}
 
 interface AnswerFormProps {
   readings: readonly Reading[];
@@ -35,7 +18,7 @@ function AnswerForm({ readings, onSubmit }: AnswerFormProps): ReactElement {
     <>
       <NumberField {...fieldProps} testID="mystery-answer-input" />
       <AppText variant="footnote" color="textMuted">
-        {formatHint(readings)}
+        {createSlopeHint(readings)}
       </AppText>
       <Button label="Reveal the material" onPress={submitForm} />
     </>

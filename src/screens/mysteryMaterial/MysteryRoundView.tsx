@@ -1,22 +1,24 @@
 import { useMemo, type ReactElement } from 'react';
-import { SimulationLayout } from '../../component/layout/SimulationLayout';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
+import { SwitchRow } from '../../component/controls/SwitchRow';
+import { Card } from '../../component/layout/Card';
 import { useAppDispatch } from '../../store/hooks';
-import { mysteryRoundChanged } from '../../store/inputs/mysterySlice';
+import { mysteryAssistanceToggled, mysteryRoundChanged } from '../../store/inputs/mysterySlice';
 import type { MysteryRound } from '../../types/practical';
 import { analyzeReadings } from '../../utils/practical/analyzeReadings';
 import { createMysterySimulation } from '../../utils/practical/mystery/mysteryRound';
 import { DEFAULT_METHOD } from '../../utils/practical/practicals';
+import { INCIDENCE_SLIDER } from '../../utils/simulations/definition/sliders';
+import { ReadingsTable } from '../shared/readings/ReadingsTable';
 import { useReadingsEditor } from '../shared/readings/useReadingsEditor';
 import { SimulationCanvas } from '../shared/simulation/SimulationCanvas';
-import { SimulationFields } from '../shared/simulation/SimulationFields';
+import { SimulationSlider } from '../shared/simulation/SimulationSlider';
 import { useSimulationDraft } from '../shared/simulation/useSimulationDraft';
+import { MysteryGraphCard } from './MysteryGraphCard';
+import { MysteryLayout } from './MysteryLayout';
 import { ReadingForm } from './ReadingForm';
-import { ReadingsSection } from './ReadingsSection';
 import { ResultCard } from './ResultCard';
 
-/** How much of the readings is in view under the controls in portrait. */
-const VISIBLE_READINGS_HEIGHT = { phone: 60, tablet: 360 };
+const ANGLE_SLIDER = { ...INCIDENCE_SLIDER, testName: 'incidence' };
 
 interface MysteryRoundViewProps {
   round: MysteryRound;
@@ -33,7 +35,6 @@ export function MysteryRoundView({
 }: MysteryRoundViewProps): ReactElement {
   const { medium, readings, answer } = round;
   const dispatch = useAppDispatch();
-  const { isTablet } = useWindowLayout();
   const simulation = useMemo(() => createMysterySimulation(round, isAssisted), [round, isAssisted]);
   const draft = useSimulationDraft(simulation, ({ inputs }) =>
     dispatch(mysteryRoundChanged({ incidenceDeg: Number(inputs.values.incidenceDeg) })),
@@ -42,26 +43,38 @@ export function MysteryRoundView({
     dispatch(mysteryRoundChanged({ readings: nextReadings })),
   );
   const analysis = useMemo(() => analyzeReadings(readings, DEFAULT_METHOD), [readings]);
+  const isRevealed = answer !== null;
 
+  const table = (
+    <>
+      {!isRevealed && (
+        <Card padding="rows">
+          <SwitchRow
+            icon="auto-fix"
+            label="Read θ₂ for me"
+            value={isAssisted}
+            onChange={value => dispatch(mysteryAssistanceToggled(value))}
+          />
+        </Card>
+      )}
+      <ReadingsTable editor={editor} analysis={analysis} hidesIndex={!isRevealed} />
+    </>
+  );
   return (
-    <SimulationLayout
-      canvas={<SimulationCanvas draft={draft} testIDPrefix="mystery" />}
-      footer={<ReadingsSection editor={editor} analysis={analysis} isRevealed={answer !== null} />}
-      footerHeight={VISIBLE_READINGS_HEIGHT[isTablet ? 'tablet' : 'phone']}
-    >
-      {answer === null ? (
-        <>
-          <SimulationFields draft={draft} testIDPrefix="mystery" />
+    <MysteryLayout canvas={<SimulationCanvas draft={draft} testIDPrefix="mystery" />} table={table}>
+      {isRevealed ? (
+        <ResultCard medium={medium} answer={answer} analysis={analysis} onNextRound={onNextRound} />
+      ) : (
+<>
+          <SimulationSlider draft={draft} control={ANGLE_SLIDER} layout="inline" testIDPrefix="mystery" />
           <ReadingForm
             round={round}
             isAssisted={isAssisted}
             onRecord={reading => editor.replaceReadings([...readings, reading])}
-            onEnterAnswer={onEnterAnswer}
           />
         </>
-      ) : (
-        <ResultCard medium={medium} answer={answer} analysis={analysis} onNextRound={onNextRound} />
       )}
-    </SimulationLayout>
+      <MysteryGraphCard analysis={analysis} isRevealed={isRevealed} onEnterAnswer={onEnterAnswer} />
+    </MysteryLayout>
   );
 }

@@ -2,14 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { NumberField } from '../../component/controls/NumberField';
-import { SwitchRow } from '../../component/controls/SwitchRow';
 import { announceMessage } from '../../component/hooks/useAnnouncement';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Columns } from '../../component/layout/Columns';
 import { useToast } from '../../component/overlays/ToastProvider';
-import { SPACING } from '../../component/theme/tokens';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { mysteryAssistanceToggled } from '../../store/inputs/mysterySlice';
+import { useAppSelector } from '../../store/hooks';
 import { selectPrecision } from '../../store/records/settingsSlice';
 import type { MysteryRound, Reading } from '../../types/practical';
 import { AIR_INDEX, computeRefractionAngle } from '../../utils/optics/snell';
@@ -24,7 +20,6 @@ interface ReadingFormProps {
   round: MysteryRound;
   isAssisted: boolean;
   onRecord(reading: Reading): void;
-  onEnterAnswer(): void;
 }
 
 /** Records θ2 at the current angle of incidence: as typed, or as traced when `isAssisted`. */
@@ -32,12 +27,9 @@ export function ReadingForm({
   round,
   isAssisted,
   onRecord,
-  onEnterAnswer,
 }: ReadingFormProps): ReactElement {
   const { medium, incidenceDeg, readings } = round;
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { isNarrow } = useWindowLayout();
   const precision = useAppSelector(selectPrecision);
   const [typedText, setTypedText] = useState<string | null>(null);
   const incidenceText = formatDecimal(incidenceDeg, 0, INCIDENCE_DECIMAL_COUNT);
@@ -73,11 +65,12 @@ export function ReadingForm({
   }
 
   return (
-    <>
+    <Columns>
       {!isAssisted && (
         <NumberField
           label="θ₂ on the protractor"
           unit="°"
+          placeholder="?"
           testID="mystery-refraction-input"
           value={refractionText}
           error={
@@ -87,31 +80,19 @@ export function ReadingForm({
           onSubmitEditing={recordReading}
         />
       )}
-      <View style={styles.buttons}>
-        <Columns>
-          <Button
-            label={isNarrow ? 'My answer' : 'Enter my answer'}
-            variant="secondary"
-            onPress={onEnterAnswer}
-          />
-          <Button
-            label={isRecorded ? 'Recorded' : 'Record reading'}
-            trailingIcon={isRecorded ? 'check' : undefined}
-            disabled={isRecorded}
-            onPress={recordReading}
-          />
-        </Columns>
+      <View style={styles.buttonFrame}>
+        <Button
+          label={isRecorded ? 'Recorded' : 'Record reading'}
+          trailingIcon={isRecorded ? 'check' : undefined}
+          disabled={isRecorded}
+          onPress={recordReading}
+        />
       </View>
-      <SwitchRow
-        icon="auto-fix"
-        label="Read θ₂ for me"
-        value={isAssisted}
-        onChange={value => dispatch(mysteryAssistanceToggled(value))}
-      />
-    </>
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginTop: SPACING.xs },
+  // As tall as the field, so that the easier mode, which has none, moves nothing under it.
+  buttonFrame: { minHeight: 62, justifyContent: 'center' },
 });

@@ -117,7 +117,7 @@ describe('a reading of ice at 30°', () => {
   test('has its sines repeated in the answer sheet', async () => {
     await pressButton('Enter my answer');
 
-    expect(screen.getByText(/0\.500 and 0\.381/)).toBeOnTheScreen();
+    expect(screen.getByText(/sin θ₁ = 0\.500 at sin θ₂ = 0\.381/)).toBeOnTheScreen();
   });
 
   test('is discarded without a confirmation after an answer', async () => {

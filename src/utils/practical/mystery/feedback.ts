@@ -1,8 +1,10 @@
+import type { Reading } from '../../../types/practical';
 import { sumValues } from '../../math/collections';
 import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
 import { formatAngle, formatFixed, formatInputAngle } from '../../text/formatting';
-import { listFittedMeasurements, type Analysis, type Measurement } from '../analyzeReadings';
+import { analyzeReadings, listFittedMeasurements, type Analysis, type Measurement } from '../analyzeReadings';
 import { computePercentDifference } from '../materialComparison';
+import { DEFAULT_METHOD } from '../practicals';
 
 const MAX_EXCELLENT_ERROR_PERCENT = 1;
 const MAX_CLOSE_ERROR_PERCENT = 5;
@@ -112,4 +114,14 @@ export function createFeedback(
     accuracy,
     message: createMessage(answer, actualIndex, accuracy, analysis),
   };
+}
+
+/** Gives the point of the line at the largest angle, for a pupil who cannot see the graph. */
+export function createSlopeHint(readings: readonly Reading[]): string {
+  const { measurements, result } = analyzeReadings(readings, DEFAULT_METHOD);
+  if (result === null) {
+    return 'You have no line yet, so this will be a guess.';
+  }
+  const x = Math.max(...listFittedMeasurements(measurements).map(({ sines }) => sines.x));
+  return `Your line reaches sin θ₁ = ${formatFixed(result.fit.slope * x, 3)} at sin θ₂ = ${formatFixed(x, 3)}. Divide the first by the second to get its slope.`;
 }
