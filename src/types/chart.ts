@@ -23,4 +23,6 @@ export interface ChartData {
   xAxis: ChartAxis;
   yAxis: ChartAxis;
   series: readonly ChartSeries[];
+  /** For a graph that values are read from. It also gets vertical grid lines. */
+  axisTitles?: { x: string; y: string };
 }

@@ -11,16 +11,18 @@ import { FONTS } from '../theme/tokens';
 const TICK_FONT_SIZE = 12;
 const TICK_CHARACTER_WIDTH = 7.5;
 const TICK_GAP = 10;
+const TITLE_HEIGHT = 16;
 const PLOT_MARGIN = { top: 12, right: 10, bottom: 24 };
 
-export function computePlotArea({ yAxis }: ChartData, { width, height }: Size): Rectangle {
+export function computePlotArea({ yAxis, axisTitles }: ChartData, { width, height }: Size): Rectangle {
   const characterCount = Math.max(...yAxis.ticks.map(tick => tick.label.length));
-  const x = (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
+  const titleSpace = axisTitles ? TITLE_HEIGHT : 0;
+  const x = titleSpace + (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
   return {
     x,
     y: PLOT_MARGIN.top,
     width: width - x - PLOT_MARGIN.right,
-    height: height - PLOT_MARGIN.top - PLOT_MARGIN.bottom,
+    height: height - PLOT_MARGIN.top - PLOT_MARGIN.bottom - titleSpace,
   };
 }
 
@@ -31,12 +33,14 @@ interface ChartPlotProps {
 
 /** The part of a chart that does not move: grid, ticks and series. */
 export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps): ReactElement {
-  const { xAxis, yAxis } = data;
+  const { xAxis, yAxis, axisTitles } = data;
   const { colors } = useTheme();
   const spectrumId = useId();
   const plotArea = computePlotArea(data, size);
   const plotRight = plotArea.x + plotArea.width;
+  const plotBottom = plotArea.y + plotArea.height;
   const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: TICK_FONT_SIZE };
+  const titleStyle = { ...tickStyle, fill: colors.text, fontFamily: FONTS.semiBold, textAnchor: 'middle' } as const;
 
   function getPosition(point: Point): Point {
     return projectChartPoint(point, data, plotArea);
@@ -94,19 +98,31 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
       })}
       {xAxis.ticks.map(({ value, label }) => {
         const isLast = value === xAxis.max;
-        const x = isLast ? size.width : getPosition({ x: value, y: yAxis.min }).x;
+        const { x } = getPosition({ x: value, y: yAxis.min });
         return (
-          <Text
-            key={value}
-            {...tickStyle}
-            x={x}
-            y={size.height - 4}
-            textAnchor={isLast ? 'end' : 'middle'}
-          >
-            {label}
-          </Text>
+          <Fragment key={value}>
+            {axisTitles && <Path d={`M${x} ${plotArea.y}V${plotBottom}`} stroke={colors.border} />}
+            <Text
+              {...tickStyle}
+              x={isLast ? size.width : x}
+              y={plotBottom + PLOT_MARGIN.bottom - 4}
+              textAnchor={isLast ? 'end' : 'middle'}
+            >
+              {label}
+            </Text>
+          </Fragment>
         );
       })}
+      {axisTitles && (
+        <>
+          <Text {...titleStyle} x={(plotArea.x + plotRight) / 2} y={size.height - 4}>
+            {axisTitles.x}
+          </Text>
+          <Text {...titleStyle} x={-(plotArea.y + plotBottom) / 2} y={TICK_FONT_SIZE} transform="rotate(-90)">
+            {axisTitles.y}
+          </Text>
+        </>
+      )}
       {data.series.map(renderSeries)}
     </Svg>
   );

@@ -59,7 +59,7 @@ export function GraphCard({ analysis }: { analysis: Analysis }): ReactElement {
       <View style={[styles.summary, !hasLargeText && styles.row]}>
         {analysis.result === null ? (
           <AppText color="textMuted" style={styles.shrinking}>
-            Type the angles you measured. The slope of their line is the refractive index.
+            Type your angles. The slope of their line is the refractive index.
           </AppText>
         ) : (
           <ResultSummary result={analysis.result} />

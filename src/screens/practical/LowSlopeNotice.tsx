@@ -1,14 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../component/controls/Button';
 import { Columns } from '../../component/layout/Columns';
 import { Notice } from '../../component/text/Notice';
 
 interface LowSlopeNoticeProps {
+  isSlopeLow: boolean;
   onSwapColumns(): void;
   onOpenMethod(): void;
 }
 
-export function LowSlopeNotice({ onSwapColumns, onOpenMethod }: LowSlopeNoticeProps): ReactElement {
+export function LowSlopeNotice({ isSlopeLow, onSwapColumns, onOpenMethod }: LowSlopeNoticeProps): ReactElement | null {
+  const isTyping = useKeyboardState(state => state.isVisible);
+  const [isShown, setIsShown] = useState(isSlopeLow);
+  // The notice is above the table, so a change during typing would move the focused cell.
+  if (!isTyping && isShown !== isSlopeLow) {
+    setIsShown(isSlopeLow);
+  }
+  if (!isShown) {
+    return null;
+  }
   return (
     <>
       <Notice

@@ -1,7 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { ActionRow } from '../../component/controls/ActionRow';
 import { Button } from '../../component/controls/Button';
 import { IconButton } from '../../component/controls/IconButton';
+import { Card } from '../../component/layout/Card';
 import { Columns } from '../../component/layout/Columns';
 import { Screen } from '../../component/layout/Screen';
 import { useToast } from '../../component/overlays/ToastProvider';
@@ -15,6 +17,7 @@ import {
   READING_LIMIT_MESSAGE,
   swapAngleColumns,
 } from '../../utils/practical/practicals';
+import { describeDirection } from '../../utils/practical/resultText';
 import { ReadingsTable } from '../shared/readings/ReadingsTable';
 import { useReadingsEditor } from '../shared/readings/useReadingsEditor';
 import { ShareButton } from '../shared/sharing/ShareButton';
@@ -24,7 +27,6 @@ import { ComparisonCard } from './ComparisonCard';
 import { DetailsSheet } from './DetailsSheet';
 import { GraphCard } from './GraphCard';
 import { LowSlopeNotice } from './LowSlopeNotice';
-import { MethodRow } from './MethodRow';
 import { PasteSheet } from './PasteSheet';
 import { PracticalLayout } from './PracticalLayout';
 import { ResultStepsCard } from './ResultStepsCard';
@@ -63,11 +65,6 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
   const headerButtons = (
     <>
       <IconButton
-        icon="pencil-outline"
-        label="Name and method"
-        onPress={() => setOpenSheet('details')}
-      />
-      <IconButton
         icon="format-list-bulleted"
         label="My practicals"
         onPress={() => navigation.navigate('PracticalList')}
@@ -80,17 +77,19 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
   const table = (
     <>
       <StorageStatusCard collectionName="practicals" />
-      {result !== null && result.fit.slope < 1 && (
-        <LowSlopeNotice
+      <LowSlopeNotice isSlopeLow={result !== null && result.fit.slope < 1}
           onSwapColumns={() => editor.replaceReadings(swapAngleColumns(readings))}
           onOpenMethod={() => setOpenSheet('details')}
         />
-      )}
-      <ReadingsTable
-        editor={editor}
-        analysis={analysis}
-        header={<MethodRow method={method} onPress={() => setOpenSheet('details')} />}
-      />
+      <ReadingsTable editor={editor} analysis={analysis} />
+      <Card padding="rows">
+        <ActionRow
+          icon="pencil-outline"
+          label="Name and method"
+          description={`${describeDirection(method)}, with angles from the ${method.angleReference}`}
+          onPress={() => setOpenSheet('details')}
+        />
+      </Card>
     </>
   );
   const report = reportResult !== null && (

@@ -7,6 +7,7 @@ import {
 } from '../forms/numberRules';
 import { sinDeg } from '../math/angles';
 import { fitLineThroughOrigin, type LineFit } from '../math/lineFit';
+import { memoizePerObject } from '../math/memoize';
 import { roundToDecimals } from '../math/rounding';
 import { findOutliers } from './outliers';
 
@@ -53,7 +54,7 @@ function parseAngleFromNormal(text: string, { angleReference }: MeasurementMetho
 }
 
 /** Returns null for a blank or invalid angle. Only `analyzeReadings` gives the status `outlier`. */
-export function measureReading(reading: Reading, method: MeasurementMethod): Measurement | null {
+function measureReading(reading: Reading, method: MeasurementMethod): Measurement | null {
   const incidenceDeg = parseAngleFromNormal(reading.incidenceText, method);
   const refractionDeg = parseAngleFromNormal(reading.refractionText, method);
   if (incidenceDeg === null || refractionDeg === null) {
@@ -73,6 +74,9 @@ export function measureReading(reading: Reading, method: MeasurementMethod): Mea
   };
 }
 
+/** A keystroke parses only the reading that it changes. */
+export const getMeasurement = memoizePerObject(measureReading);
+
 /** Returns the measurements that count in the fit. */
 export function listFittedMeasurements(measurements: Analysis['measurements']): Measurement[] {
   return measurements
@@ -81,7 +85,7 @@ export function listFittedMeasurements(measurements: Analysis['measurements']): 
 }
 
 export function analyzeReadings(readings: readonly Reading[], method: MeasurementMethod): Analysis {
-  const measurements = readings.map(reading => measureReading(reading, method));
+  const measurements = readings.map(reading => getMeasurement(reading, method));
   const points = listFittedMeasurements(measurements).map(({ sines }) => sines);
   const outliers = findOutliers(points);
   const fit = fitLineThroughOrigin(points);

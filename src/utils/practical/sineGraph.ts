@@ -1,10 +1,13 @@
-import type { ChartAxis } from '../../types/chart';
+import type { ChartData } from '../../types/chart';
 import type { Point } from '../../types/geometry';
+import type { MeasurementMethod } from '../../types/practical';
 import { asinDeg, sinDeg } from '../math/angles';
+import { memoizeLastCall } from '../math/memoize';
 import { clampValue } from '../math/rounding';
 import { createAxis } from '../scene/chart';
 import { formatCount } from '../text/text';
 import type { Analysis, Measurement } from './analyzeReadings';
+import { getAxisTitles } from './resultText';
 
 /** The axis grows with the readings only: a range fitted to a hidden index would reveal it. */
 const MIN_X_EXTENT = 0.6;
@@ -20,9 +23,9 @@ export interface GraphPoint {
 }
 
 /** All coordinates are sines. */
-export interface SineGraph {
-  xAxis: ChartAxis;
-  yAxis: ChartAxis;
+interface SineGraph {
+  /** Keeps its identity until the x axis grows, so that a keystroke does not redraw it. */
+  axes: ChartData;
   points: GraphPoint[];
   /** Where the best-fit line, which starts at the origin, leaves the plot. */
   lineEnd: Point | null;
@@ -32,6 +35,13 @@ function offsetSines({ x, y }: Point, offsetDeg: number): Point {
   const offsetSine = (sine: number): number => sinDeg(clampValue(asinDeg(sine) + offsetDeg, 0, 90));
   return { x: offsetSine(x), y: offsetSine(y) };
 }
+
+const getAxes = memoizeLastCall((xExtent: number, method: MeasurementMethod): ChartData => ({
+  xAxis: createAxis({ min: 0, max: xExtent }, xExtent > MAX_FINE_X_EXTENT ? 0.2 : 0.1),
+  yAxis: createAxis({ min: 0, max: 1 }, 0.2),
+  axisTitles: getAxisTitles(method),
+  series: [],
+}));
 
 export function createSineGraph({ measurements, method, result }: Analysis): SineGraph {
   const points = measurements
@@ -43,13 +53,12 @@ export function createSineGraph({ measurements, method, result }: Analysis): Sin
       status,
     }));
   const maxX = Math.max(MIN_X_EXTENT, ...points.map(({ max }) => max.x));
-  const xAxis = createAxis({ min: 0, max: maxX }, maxX > MAX_FINE_X_EXTENT ? 0.2 : 0.1);
-  const yAxis = createAxis({ min: 0, max: 1 }, 0.2);
+  const axes = getAxes(Math.ceil(maxX * 10) / 10, method);
   if (result === null) {
-    return { xAxis, yAxis, points, lineEnd: null };
+    return { axes, points, lineEnd: null };
   }
-  const endX = Math.min(xAxis.max, yAxis.max / result.fit.slope);
-  return { xAxis, yAxis, points, lineEnd: { x: endX, y: result.fit.slope * endX } };
+  const endX = Math.min(axes.xAxis.max, axes.yAxis.max / result.fit.slope);
+  return { axes, points, lineEnd: { x: endX, y: result.fit.slope * endX } };
 }
 
 /** Describes the graph for screen readers, without its slope, which Mystery material hides. */

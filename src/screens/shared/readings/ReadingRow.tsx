@@ -5,7 +5,7 @@ import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { SPACING } from '../../../component/theme/tokens';
 import type { AngleField, MeasurementMethod, Reading } from '../../../types/practical';
-import { measureReading } from '../../../utils/practical/analyzeReadings';
+import { getMeasurement } from '../../../utils/practical/analyzeReadings';
 import {
   ANGLE_SYMBOLS,
   findAngleError,
@@ -51,7 +51,7 @@ export const ReadingRow = memo(function ReadingRow({
   const [focusedField, setFocusedField] = useState<AngleField | null>(null);
   const rowNumber = rowIndex + 1;
   const isMenuOpen = menuState === 'open';
-  const measurement = measureReading(reading, method);
+  const measurement = getMeasurement(reading, method);
   const values = formatComputedValues(measurement).slice(0, valueCount);
   // A half-typed angle is usually far from the line.
   const isFlagged = isOutlier && focusedField === null;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../component/controls/IconButton';
 import { Card } from '../../../component/layout/Card';
@@ -21,8 +21,6 @@ interface ReadingsTableProps {
   analysis: Analysis;
   /** Leaves out the column of each reading's own index. */
   hidesIndex?: boolean;
-  /** Shown above the headings. */
-  header?: ReactNode;
 }
 
 /** The editable readings. It ends with a blank row, so that typing can continue without a tap. */
@@ -30,7 +28,6 @@ export function ReadingsTable({
   editor,
   analysis,
   hidesIndex = false,
-  header,
 }: ReadingsTableProps): ReactElement {
   const { readings, rowActions, canUndo, undoChange } = editor;
   const [menuRowIndex, setMenuRowIndex] = useState<number | null>(null);
@@ -40,7 +37,6 @@ export function ReadingsTable({
 
   return (
     <Card padding="none">
-      {header}
       <View style={styles.headings}>
         <TableLine
           values={valueHeadings}

@@ -1,26 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
-import type { ColorName } from '../../../component/theme/colors';
+import { Path } from 'react-native-svg';
+import { SvgLayer } from '../../../component/canvas/SvgLayer';
+import { ChartPlot, computePlotArea } from '../../../component/charts/ChartPlot';
 import { useTheme } from '../../../component/theme/ThemeProvider';
-import { FONTS } from '../../../component/theme/tokens';
 import type { Point, Size } from '../../../types/geometry';
+import { ORIGIN } from '../../../utils/math/vectors';
 import type { Analysis } from '../../../utils/practical/analyzeReadings';
-import { getAxisTitles } from '../../../utils/practical/resultText';
 import { createSineGraph, type GraphPoint } from '../../../utils/practical/sineGraph';
 import { projectChartPoint } from '../../../utils/scene/chart';
-import { createPolylinePath } from '../../../utils/scene/paths';
+import { createCirclePath, createPolylinePath } from '../../../utils/scene/paths';
 
-const FONT_SIZE = 12;
-const MARGIN = { top: 10, right: 12, bottom: 42, left: 46 };
-const POINT_RADIUS = 3;
+const POINT_RADIUS = 3.5;
+const OUTLIER_RING_RADIUS = 12;
 const CAP_HALF_LENGTH = 3;
-
-const POINT_COLORS: Record<GraphPoint['status'], { fill: ColorName; stroke: ColorName }> = {
-  fitted: { fill: 'accent', stroke: 'accentText' },
-  outlier: { fill: 'danger', stroke: 'danger' },
-  excluded: { fill: 'surface', stroke: 'textMuted' },
-  alongNormal: { fill: 'surface', stroke: 'textMuted' },
-};
 
 /** All three points are positions in the plot. */
 function createErrorBarPath(center: Point, min: Point, max: Point): string {
@@ -32,6 +24,7 @@ function createErrorBarPath(center: Point, min: Point, max: Point): string {
   return `M${min.x} ${center.y}H${max.x}M${center.x} ${min.y}V${max.y}${caps.join('')}`;
 }
 
+/** The axes, and over them the line, the error bars and the readings. */
 export const SineGraphPlot = memo(function SineGraphPlot({
   analysis,
   size,
@@ -40,96 +33,38 @@ export const SineGraphPlot = memo(function SineGraphPlot({
   size: Size;
 }): ReactElement {
   const { colors } = useTheme();
-  const { xAxis, yAxis, points, lineEnd } = createSineGraph(analysis);
-  const titles = getAxisTitles(analysis.method);
-  const right = size.width - MARGIN.right;
-  const bottom = size.height - MARGIN.bottom;
-  const plotArea = {
-    x: MARGIN.left,
-    y: MARGIN.top,
-    width: right - MARGIN.left,
-    height: bottom - MARGIN.top,
-  };
-  const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: FONT_SIZE };
-  const titleStyle = { fill: colors.text, fontFamily: FONTS.semiBold, fontSize: FONT_SIZE };
+  const { axes, points, lineEnd } = createSineGraph(analysis);
+  const plotArea = computePlotArea(axes, size);
 
   function getPosition(point: Point): Point {
-    return projectChartPoint(point, { xAxis, yAxis }, plotArea);
+    return projectChartPoint(point, axes, plotArea);
   }
 
-  const xTicks = xAxis.ticks.map(({ value, label }) => ({
-    label,
-    ...getPosition({ x: value, y: 0 }),
-  }));
-  const yTicks = yAxis.ticks.map(({ value, label }) => ({
-    label,
-    ...getPosition({ x: 0, y: value }),
-  }));
-  const gridPaths = [
-    ...xTicks.map(({ x, y }) => `M${x} ${y}V${MARGIN.top}`),
-    ...yTicks.map(({ x, y }) => `M${x} ${y}H${right}`),
-  ];
+  function createMarkersPath(radius: number, ...statuses: GraphPoint['status'][]): string {
+    return points
+      .filter(({ status }) => statuses.includes(status))
+      .map(({ center }) => createCirclePath(getPosition(center), radius))
+      .join('');
+  }
+
+  const linePoints = lineEnd ? [ORIGIN, lineEnd] : [];
   const errorBarPaths = points.map(({ center, min, max }) =>
     createErrorBarPath(getPosition(center), getPosition(min), getPosition(max)),
   );
-  const markers = points.map(({ center, status }) => ({ status, ...getPosition(center) }));
-
+  const paths = [
+    { d: createPolylinePath(linePoints.map(getPosition)), stroke: colors.refractionAngle, strokeWidth: 2 },
+    { d: errorBarPaths.join(''), stroke: colors.textMuted },
+    { d: createMarkersPath(POINT_RADIUS, 'excluded', 'alongNormal'), fill: colors.surface, stroke: colors.textMuted },
+    { d: createMarkersPath(POINT_RADIUS, 'fitted'), fill: colors.accent, stroke: colors.accentText },
+    { d: createMarkersPath(POINT_RADIUS, 'outlier'), fill: colors.danger },
+    { d: createMarkersPath(OUTLIER_RING_RADIUS, 'outlier'), stroke: colors.danger, strokeWidth: 1.5 },
+  ];
   return (
-    <Svg {...size}>
-      <Path d={gridPaths.join('')} stroke={colors.border} />
-      {xTicks.map(({ label, x, y }) => (
-        <Text key={label} {...tickStyle} x={x} y={y + 18} textAnchor="middle">
-          {label}
-        </Text>
-      ))}
-      {yTicks.map(({ label, x, y }) => (
-        <Text key={label} {...tickStyle} x={x - 7} y={y + FONT_SIZE / 3} textAnchor="end">
-          {label}
-        </Text>
-      ))}
-      <Text {...titleStyle} x={(MARGIN.left + right) / 2} y={size.height - 5} textAnchor="middle">
-        {titles.x}
-      </Text>
-      <Text
-        {...titleStyle}
-        x={-(MARGIN.top + bottom) / 2}
-        y={FONT_SIZE}
-        transform="rotate(-90)"
-        textAnchor="middle"
-      >
-        {titles.y}
-      </Text>
-      {lineEnd !== null && (
-        <Path
-          d={createPolylinePath([{ x: 0, y: 0 }, lineEnd].map(getPosition))}
-          stroke={colors.refractionAngle}
-          strokeWidth={2}
-        />
-      )}
-      {points.length > 0 && <Path d={errorBarPaths.join('')} stroke={colors.text} />}
-      {markers.map(({ x, y, status }, index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={POINT_RADIUS}
-          fill={colors[POINT_COLORS[status].fill]}
-          stroke={colors[POINT_COLORS[status].stroke]}
-        />
-      ))}
-      {markers
-        .filter(({ status }) => status === 'outlier')
-        .map(({ x, y }, index) => (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={12}
-            fill="none"
-            stroke={colors.danger}
-            strokeWidth={1.5}
-          />
-        ))}
-    </Svg>
+    <>
+      <ChartPlot data={axes} size={size} />
+      <SvgLayer size={size}>
+        {paths.map((path, index) => path.d !== '' && <Path key={index} fill="none" {...path} />)}
+      </SvgLayer>
+    </>
   );
 });
