@@ -14,7 +14,10 @@ const TICK_GAP = 10;
 const TITLE_HEIGHT = 16;
 const PLOT_MARGIN = { top: 12, right: 10, bottom: 24 };
 
-export function computePlotArea({ yAxis, axisTitles }: ChartData, { width, height }: Size): Rectangle {
+export function computePlotArea(
+  { yAxis, axisTitles }: ChartData,
+  { width, height }: Size,
+): Rectangle {
   const characterCount = Math.max(...yAxis.ticks.map(tick => tick.label.length));
   const titleSpace = axisTitles ? TITLE_HEIGHT : 0;
   const x = titleSpace + (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
@@ -40,7 +43,12 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
   const plotRight = plotArea.x + plotArea.width;
   const plotBottom = plotArea.y + plotArea.height;
   const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: TICK_FONT_SIZE };
-  const titleStyle = { ...tickStyle, fill: colors.text, fontFamily: FONTS.semiBold, textAnchor: 'middle' } as const;
+  const titleStyle = {
+    ...tickStyle,
+    fill: colors.text,
+    fontFamily: FONTS.semiBold,
+    textAnchor: 'middle',
+  } as const;
 
   function getPosition(point: Point): Point {
     return projectChartPoint(point, data, plotArea);
@@ -118,7 +126,12 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
           <Text {...titleStyle} x={(plotArea.x + plotRight) / 2} y={size.height - 4}>
             {axisTitles.x}
           </Text>
-          <Text {...titleStyle} x={-(plotArea.y + plotBottom) / 2} y={TICK_FONT_SIZE} transform="rotate(-90)">
+          <Text
+            {...titleStyle}
+            x={-(plotArea.y + plotBottom) / 2}
+            y={TICK_FONT_SIZE}
+            transform="rotate(-90)"
+          >
             {axisTitles.y}
           </Text>
         </>

@@ -40,7 +40,12 @@ export function MysteryGraphCard({
         </View>
         {!isRevealed && <PillButton label="Enter my answer" onPress={onEnterAnswer} />}
         {isRevealed && result !== null && (
-          <Statistic label="Your slope" value={formatIndexResult(result)} variant="number" color="refractionAngle" />
+          <Statistic
+            label="Your slope"
+            value={formatIndexResult(result)}
+            variant="number"
+            color="refractionAngle"
+          />
         )}
       </View>
       <SineGraphView analysis={analysis} height={GRAPH_HEIGHTS[isTablet ? 'tablet' : 'phone']} />

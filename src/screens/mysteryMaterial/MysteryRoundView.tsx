@@ -65,8 +65,13 @@ export function MysteryRoundView({
       {isRevealed ? (
         <ResultCard medium={medium} answer={answer} analysis={analysis} onNextRound={onNextRound} />
       ) : (
-<>
-          <SimulationSlider draft={draft} control={ANGLE_SLIDER} layout="inline" testIDPrefix="mystery" />
+        <>
+          <SimulationSlider
+            draft={draft}
+            control={ANGLE_SLIDER}
+            layout="inline"
+            testIDPrefix="mystery"
+          />
           <ReadingForm
             round={round}
             isAssisted={isAssisted}

@@ -23,11 +23,7 @@ interface ReadingFormProps {
 }
 
 /** Records θ2 at the current angle of incidence: as typed, or as traced when `isAssisted`. */
-export function ReadingForm({
-  round,
-  isAssisted,
-  onRecord,
-}: ReadingFormProps): ReactElement {
+export function ReadingForm({ round, isAssisted, onRecord }: ReadingFormProps): ReactElement {
   const { medium, incidenceDeg, readings } = round;
   const showToast = useToast();
   const precision = useAppSelector(selectPrecision);

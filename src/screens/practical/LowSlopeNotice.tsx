@@ -10,7 +10,11 @@ interface LowSlopeNoticeProps {
   onOpenMethod(): void;
 }
 
-export function LowSlopeNotice({ isSlopeLow, onSwapColumns, onOpenMethod }: LowSlopeNoticeProps): ReactElement | null {
+export function LowSlopeNotice({
+  isSlopeLow,
+  onSwapColumns,
+  onOpenMethod,
+}: LowSlopeNoticeProps): ReactElement | null {
   const isTyping = useKeyboardState(state => state.isVisible);
   const [isShown, setIsShown] = useState(isSlopeLow);
   // The notice is above the table, so a change during typing would move the focused cell.

@@ -77,10 +77,11 @@ function PracticalEditor({ practical }: { practical: Practical }): ReactElement 
   const table = (
     <>
       <StorageStatusCard collectionName="practicals" />
-      <LowSlopeNotice isSlopeLow={result !== null && result.fit.slope < 1}
-          onSwapColumns={() => editor.replaceReadings(swapAngleColumns(readings))}
-          onOpenMethod={() => setOpenSheet('details')}
-        />
+      <LowSlopeNotice
+        isSlopeLow={result !== null && result.fit.slope < 1}
+        onSwapColumns={() => editor.replaceReadings(swapAngleColumns(readings))}
+        onOpenMethod={() => setOpenSheet('details')}
+      />
       <ReadingsTable editor={editor} analysis={analysis} />
       <Card padding="rows">
         <ActionRow

@@ -52,12 +52,28 @@ export const SineGraphPlot = memo(function SineGraphPlot({
     createErrorBarPath(getPosition(center), getPosition(min), getPosition(max)),
   );
   const paths = [
-    { d: createPolylinePath(linePoints.map(getPosition)), stroke: colors.refractionAngle, strokeWidth: 2 },
+    {
+      d: createPolylinePath(linePoints.map(getPosition)),
+      stroke: colors.refractionAngle,
+      strokeWidth: 2,
+    },
     { d: errorBarPaths.join(''), stroke: colors.textMuted },
-    { d: createMarkersPath(POINT_RADIUS, 'excluded', 'alongNormal'), fill: colors.surface, stroke: colors.textMuted },
-    { d: createMarkersPath(POINT_RADIUS, 'fitted'), fill: colors.accent, stroke: colors.accentText },
+    {
+      d: createMarkersPath(POINT_RADIUS, 'excluded', 'alongNormal'),
+      fill: colors.surface,
+      stroke: colors.textMuted,
+    },
+    {
+      d: createMarkersPath(POINT_RADIUS, 'fitted'),
+      fill: colors.accent,
+      stroke: colors.accentText,
+    },
     { d: createMarkersPath(POINT_RADIUS, 'outlier'), fill: colors.danger },
-    { d: createMarkersPath(OUTLIER_RING_RADIUS, 'outlier'), stroke: colors.danger, strokeWidth: 1.5 },
+    {
+      d: createMarkersPath(OUTLIER_RING_RADIUS, 'outlier'),
+      stroke: colors.danger,
+      strokeWidth: 1.5,
+    },
   ];
   return (
     <>

@@ -2,7 +2,12 @@ import type { Reading } from '../../../types/practical';
 import { sumValues } from '../../math/collections';
 import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
 import { formatAngle, formatFixed, formatInputAngle } from '../../text/formatting';
-import { analyzeReadings, listFittedMeasurements, type Analysis, type Measurement } from '../analyzeReadings';
+import {
+  analyzeReadings,
+  listFittedMeasurements,
+  type Analysis,
+  type Measurement,
+} from '../analyzeReadings';
 import { computePercentDifference } from '../materialComparison';
 import { DEFAULT_METHOD } from '../practicals';
 
