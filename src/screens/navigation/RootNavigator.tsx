@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { screensEnabled } from 'react-native-screens';
 import { useReduceMotion } from '../../component/hooks/useReduceMotion';
 import { useTheme } from '../../component/theme/ThemeProvider';
-import { TRANSITION_DURATION_MS } from '../../component/theme/tokens';
+import { SPACING, TRANSITION_DURATION_MS } from '../../component/theme/tokens';
 import type { RootStackParamList } from '../../types/navigation';
 import { BenchScreen } from '../bench/BenchScreen';
 import { LessonScreen } from '../lesson/LessonScreen';
@@ -93,7 +93,12 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="MaterialDetail" getComponent={() => MaterialDetailScreen} />
         <Stack.Screen name="MaterialEditor" getComponent={() => MaterialEditorScreen} />
-        <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+        {/* The default back-swipe area of iOS covers the left end of a figure's slider. */}
+        <Stack.Screen
+          name="Lesson"
+          getComponent={() => LessonScreen}
+          options={{ gestureResponseDistance: SPACING.xl }}
+        />
         <Stack.Screen name="PracticeRound" getComponent={() => PracticeRoundScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
