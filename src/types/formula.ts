@@ -1,6 +1,4 @@
 import type { Choices, FormulaId } from './calculator';
-import type { SceneDrawing } from './lessonFigure';
-import type { Simulation } from './simulation';
 import type { DiagramFactory, DerivedOutputs, Solution } from './solution';
 
 export interface ChoiceOption {
@@ -50,8 +48,6 @@ export interface Step {
   label: string;
   notation: string;
 }
-
-export type Diagram = Simulation | SceneDrawing;
 
 export type KnownValues<Id extends string, OptionalId extends string = never> = Readonly<
   Record<Exclude<Id, OptionalId>, number> & Partial<Record<OptionalId, number>>

@@ -19,12 +19,13 @@ export interface ChartDrawing {
   legend: string;
   description: string;
   /** Must keep its identity between slider values, so that the plot is drawn once. */
-  createData(getMedium: MediumLookup): ChartData;
+  createData(): ChartData;
   marker: Point;
 }
 
-export type LessonDrawing =
-  { kind: 'simulation' | 'wavefronts'; simulation: Simulation } | SceneDrawing | ChartDrawing;
+export type Diagram = Simulation | SceneDrawing;
+
+export type LessonDrawing = Diagram | ChartDrawing;
 
 export interface FigureSlider extends SliderRange {
   label: string;
@@ -41,3 +42,6 @@ export interface LessonFigure {
     getMedium: MediumLookup,
   ): { drawing: LessonDrawing; caption: string };
 }
+
+/** By the ID in a lesson's `figure` fence. A factory loads its simulation only when it is called. */
+export type FigureFactories = Record<string, () => LessonFigure>;

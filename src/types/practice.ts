@@ -102,7 +102,6 @@ export interface ProblemSource {
   /** Returns a multiple of `step` in [`min`, `max`]. */
   pickNumber(min: number, max: number, step?: number): number;
   pickMedium(materialIds: readonly string[]): Medium;
-  air: Medium;
 }
 
 /** Templates by name. A template returns null when its random choices give no usable problem. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Diagram } from '../../types/formula';
-import type { SceneDrawing } from '../../types/lessonFigure';
+import type { Diagram, SceneDrawing } from '../../types/lessonFigure';
 import { convertToDrawing } from '../../utils/simulations/registry/figures';
 import { Canvas, useViewport } from './Canvas';
 import { SceneView } from './SceneView';

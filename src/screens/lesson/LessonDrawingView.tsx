@@ -4,7 +4,6 @@ import { ChartCard } from '../../component/charts/ChartCard';
 import { ChartMarker } from '../../component/charts/ChartMarker';
 import { PillButton } from '../../component/controls/PillButton';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
-import { getBuiltInMedium } from '../../store/builtInMedia';
 import type { ChartDrawing, LessonDrawing } from '../../types/lessonFigure';
 import type { Simulation } from '../../types/simulation';
 import { createPauseAction } from '../../utils/simulations/definition/instrumentTools';
@@ -36,7 +35,7 @@ function WaveFigure({
 }
 
 function Chart({ title, legend, description, createData, marker }: ChartDrawing): ReactElement {
-  const data = useMemo(() => createData(getBuiltInMedium), [createData]);
+  const data = useMemo(() => createData(), [createData]);
   return (
     <ChartCard title={title} caption={legend} description={description} data={data}>
       <ChartMarker {...marker} />
@@ -47,14 +46,11 @@ function Chart({ title, legend, description, createData, marker }: ChartDrawing)
 export function LessonDrawingView({ drawing }: { drawing: LessonDrawing }): ReactElement {
   const { isTablet } = useWindowLayout();
   const height = isTablet ? TABLET_CANVAS_HEIGHT : PHONE_CANVAS_HEIGHT;
-  switch (drawing.kind) {
-    case 'simulation':
-      return <Figure diagram={drawing.simulation} height={height} />;
-    case 'wavefronts':
-      return <WaveFigure simulation={drawing.simulation} height={height} />;
-    case 'scene':
-      return <Figure diagram={drawing} height={height} />;
-    case 'chart':
-      return <Chart {...drawing} />;
+  if ('createData' in drawing) {
+    return <Chart {...drawing} />;
   }
+  if ('inputs' in drawing && drawing.inputs.values.showWaves) {
+    return <WaveFigure simulation={drawing} height={height} />;
+  }
+  return <Figure diagram={drawing} height={height} />;
 }

@@ -2,13 +2,21 @@
 import type { Viewport } from '../../types/geometry';
 import type { Artwork, IllustrationId } from '../../types/lesson';
 import type { MediumLookup } from '../../types/lessonFigure';
-import type { Scene, SceneRay } from '../../types/scene';
+import type { Medium } from '../../types/material';
+import type { Scene } from '../../types/scene';
+import { createCrests } from '../scene/laneScene';
 import { boundarySimulation } from '../simulations/boundary/boundarySimulation';
+import {
+  AIR,
+  CROWN_GLASS,
+  FLINT_GLASS,
+  FUSED_SILICA,
+  WATER,
+} from '../simulations/definition/defaultMedia';
 import { buildFigureScene } from '../simulations/registry/figures';
-import { getPolarPoint, measureSegment } from '../math/vectors';
 import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
 import { prismSimulation } from '../simulations/prism/prismSimulation';
-import { buildRaceScene, MAX_TIME_NS, RACE_MATERIAL_IDS } from './figures/lightRaceFigure';
+import { buildRaceScene, MAX_TIME_NS, RACE_MEDIA } from './figures/lightRaceFigure';
 import { resolvePreset } from './resolvePreset';
 
 const FAN_ANGLES_DEG = [15, 42, 72];
@@ -18,43 +26,20 @@ const LASER_WAVELENGTH_NM = 650;
 const VACUUM_CREST_SPACING = 6;
 const CREST_HALF_LENGTH = 7;
 
-type SceneBuilder = (getMedium: MediumLookup, viewport: Viewport) => Scene;
-
-/** Draws a ray that passes from air into `materialId`. */
-function buildEntryScene(
-  materialId: string,
+function buildBoundaryFigure(
+  top: Medium,
+  bottom: Medium,
   incidenceDeg: number,
-  getMedium: MediumLookup,
   viewport: Viewport,
 ): Scene {
-  const simulation = boundarySimulation.createSimulation({
-    values: { incidenceDeg },
-    media: { bottom: getMedium(materialId) },
-  });
-  return buildFigureScene(simulation, viewport);
+  const inputs = { values: { incidenceDeg }, media: { top, bottom } };
+  return buildFigureScene(boundarySimulation.createSimulation(inputs), viewport);
 }
 
-/** Returns lines across `ray`, `spacing` apart. None touches either end of `ray`. */
-function createCrests(ray: SceneRay, spacing: number, halfLength: number): SceneRay[] {
-  const { length, headingDeg } = measureSegment(ray);
-  return Array.from({ length: Math.floor((length - 2 * halfLength) / spacing) + 1 }, (_, index) => {
-    const center = getPolarPoint(ray.start, headingDeg, halfLength + index * spacing);
-    return {
-      ...ray,
-      id: `${ray.id}-crest${index}`,
-      start: getPolarPoint(center, headingDeg - 90, halfLength),
-      end: getPolarPoint(center, headingDeg + 90, halfLength),
-      isThin: true,
-    };
-  });
-}
+const ILLUSTRATION_BUILDERS: Record<IllustrationId, (viewport: Viewport) => Scene> = {
+  lightRace: viewport => buildRaceScene(RACE_MEDIA, MAX_TIME_NS, viewport),
 
-const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
-  lightRace(getMedium, viewport) {
-    return buildRaceScene(RACE_MATERIAL_IDS.map(getMedium), MAX_TIME_NS, viewport);
-  },
-
-  lightPulses(getMedium, viewport) {
+  lightPulses(viewport) {
     const y = viewport.height / 2;
     const period = viewport.width / PULSE_COUNT;
     const rays = Array.from({ length: PULSE_COUNT }, (_, index) => ({
@@ -64,47 +49,36 @@ const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
       color: RAY_COLOR,
       brightness: 1,
     }));
-    return {
-      ...buildRaceScene(['air', 'fused-silica', 'air'].map(getMedium), MAX_TIME_NS, viewport),
-      rays,
-    };
+    return { ...buildRaceScene([AIR, FUSED_SILICA, AIR], MAX_TIME_NS, viewport), rays };
   },
 
-  rayFan(getMedium, viewport) {
-    const rays = FAN_ANGLES_DEG.flatMap(angleDeg =>
-      buildEntryScene('crown-glass', angleDeg, getMedium, viewport).rays.map(ray => ({
-        ...ray,
-        id: `${ray.id}${angleDeg}`,
-      })),
-    );
-    return { ...buildEntryScene('crown-glass', 0, getMedium, viewport), rays };
+  rayFan(viewport) {
+    const rays = FAN_ANGLES_DEG.flatMap(angleDeg => {
+      const scene = buildBoundaryFigure(AIR, CROWN_GLASS, angleDeg, viewport);
+      return scene.rays.map(ray => ({ ...ray, id: `${ray.id}${angleDeg}` }));
+    });
+    return { ...buildBoundaryFigure(AIR, CROWN_GLASS, 0, viewport), rays };
   },
 
-  wavefronts(getMedium, viewport) {
-    const scene = buildEntryScene('water', 45, getMedium, viewport);
-    const color = getWavelengthColor(LASER_WAVELENGTH_NM);
+  wavefronts(viewport) {
+    const scene = buildBoundaryFigure(AIR, WATER, 45, viewport);
+    const halfLength = CREST_HALF_LENGTH * viewport.rayWidth;
     const rays = scene.rays.flatMap(ray => {
-      const { refractiveIndex } = getMedium(ray.id === 'refracted' ? 'water' : 'air');
+      const { refractiveIndex } = ray.id === 'refracted' ? WATER : AIR;
       const spacing = (VACUUM_CREST_SPACING * viewport.rayWidth) / refractiveIndex;
-      const laserRay = { ...ray, color };
-      return [...createCrests(laserRay, spacing, CREST_HALF_LENGTH * viewport.rayWidth), laserRay];
+      const laserRay = { ...ray, color: getWavelengthColor(LASER_WAVELENGTH_NM) };
+      return [...createCrests(laserRay, spacing, halfLength, halfLength), laserRay];
     });
     return { ...scene, rays };
   },
 
   // The scene is taller than the viewport, which crops the empty lower medium.
-  totalReflection(getMedium, viewport) {
-    const simulation = boundarySimulation.createSimulation({
-      values: { incidenceDeg: 52 },
-      media: { top: getMedium('water'), bottom: getMedium('air') },
-    });
-    const tallViewport = { ...viewport, height: viewport.height * 1.45 };
-    return buildFigureScene(simulation, tallViewport);
-  },
+  totalReflection: viewport =>
+    buildBoundaryFigure(WATER, AIR, 52, { ...viewport, height: viewport.height * 1.45 }),
 
   // A thumbnail omits a faint ray, so the reflection is drawn at full brightness.
-  splitRay(getMedium, viewport) {
-    const scene = buildEntryScene('water', 53.1, getMedium, viewport);
+  splitRay(viewport) {
+    const scene = buildBoundaryFigure(AIR, WATER, 53.1, viewport);
     const rays = scene.rays.map(ray => ({
       ...ray,
       brightness: 1,
@@ -114,11 +88,9 @@ const ILLUSTRATION_BUILDERS: Record<IllustrationId, SceneBuilder> = {
   },
 
   // A medium without dispersion is drawn with one yellow ray.
-  minimumDeviation(getMedium, viewport) {
-    const simulation = prismSimulation.createSimulation({
-      values: { entryDeg: 54 },
-      media: { material: { ...getMedium('flint-glass'), cauchyB: 0 } },
-    });
+  minimumDeviation(viewport) {
+    const media = { material: { ...FLINT_GLASS, cauchyB: 0 } };
+    const simulation = prismSimulation.createSimulation({ values: { entryDeg: 54 }, media });
     return buildFigureScene(simulation, viewport);
   },
 };
@@ -130,7 +102,7 @@ export function buildArtworkScene(
 ): Scene {
   switch (artwork.kind) {
     case 'illustration':
-      return ILLUSTRATION_BUILDERS[artwork.illustrationId](getMedium, viewport);
+      return ILLUSTRATION_BUILDERS[artwork.illustrationId](viewport);
     case 'simulation':
       return buildFigureScene(resolvePreset(artwork, getMedium), viewport);
     case 'scene':

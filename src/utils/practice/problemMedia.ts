@@ -2,7 +2,8 @@ import type { Medium } from '../../types/material';
 import { describeMedium } from '../materials/media';
 import { formatIndex } from '../text/formatting';
 
-export const LIQUID_IDS = ['water', 'sea-water', 'ethanol', 'glycerol', 'olive-oil'];
+export const WATER_IDS = ['water', 'sea-water'];
+export const LIQUID_IDS = [...WATER_IDS, 'ethanol', 'glycerol', 'olive-oil'];
 export const GLASS_IDS = ['crown-glass', 'flint-glass', 'dense-flint-glass', 'fused-silica'];
 export const SOLID_IDS = [...GLASS_IDS, 'acrylic', 'polycarbonate', 'polystyrene'];
 export const GEM_IDS = ['diamond', 'sapphire', 'cubic-zirconia', 'spinel', 'quartz'];

@@ -27,6 +27,5 @@ export function createProblemSource(seed: number, getMedium: MediumLookup): Prob
     pickNumber: (min, max, step = 1) =>
       snapToRange(min + generateRandom() * (max - min), { min, max, step }),
     pickMedium: materialIds => getMedium(pickItem(materialIds)),
-    air: getMedium('air'),
   };
 }

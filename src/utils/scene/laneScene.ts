@@ -1,8 +1,11 @@
-import type { Segment, Viewport } from '../../types/geometry';
+import type { Rectangle, Segment, Size } from '../../types/geometry';
 import type { Medium } from '../../types/material';
-import type { LabelContent, Scene, SceneLabel, ScenePart, SceneRay } from '../../types/scene';
+import type { LabelContent, Scene, ScenePart, SceneRay } from '../../types/scene';
 import { getMediumLabel } from '../materials/media';
+import { roundToDecimals } from '../math/rounding';
+import { getPolarPoint, interpolatePoints, measureSegment } from '../math/vectors';
 import { RAY_COLOR } from '../optics/spectrum';
+import { createNameLabel } from './labels';
 import { createPolygonPath } from './paths';
 import { getCorners } from '../math/rectangles';
 import { composeScene } from './composeScene';
@@ -17,97 +20,67 @@ const CREST_HALF_LENGTH = 0.16;
 /** A horizontal band of one medium, with a ray from left to right. */
 export interface Lane {
   medium: Medium;
-  valueText: string;
-  /** These replace properties of the labels of the value and of the medium's name. */
-  valueLabel?: Partial<LabelContent>;
-  nameLabel?: Partial<LabelContent>;
-  /** The ray's length as a fraction of the track, in (0, 1]. */
-  lengthFraction: number;
-  /** The distance between wave crests as a fraction of the ray. Without it there are none. */
-  crestSpacingFraction?: number;
+  valueLabel: LabelContent;
+  /** The default is the name of `medium`. */
+  nameLabel?: LabelContent;
+  /** The ray's length as a fraction of the track, in (0, 1]. The default is 1. */
+  lengthFraction?: number;
+  /** The number of wavelengths in the ray. Without it, the ray is a pulse. */
+  waveCount?: number;
 }
 
-interface PositionedLane extends Lane, Segment {
-  id: string;
-  y: number;
-  height: number;
-}
-
-function createCrests(lane: PositionedLane, color: string): SceneRay[] {
-  const { id, start, end, height, crestSpacingFraction } = lane;
-  if (crestSpacingFraction === undefined) {
-    return [];
-  }
-  return Array.from({ length: Math.floor(1 / crestSpacingFraction) + 1 }, (_, index) => {
-    const x = start.x + index * crestSpacingFraction * (end.x - start.x);
-    return {
-      id: `${id}-crest${index}`,
-      start: { x, y: start.y - height * CREST_HALF_LENGTH },
-      end: { x, y: start.y + height * CREST_HALF_LENGTH },
-      color,
-      brightness: 1,
-      isThin: true,
-    };
+/** Returns lines across `ray`, `spacing` apart and at least `margin` from both of its ends. */
+export function createCrests(
+  ray: SceneRay,
+  spacing: number,
+  halfLength: number,
+  margin = 0,
+): SceneRay[] {
+  const { length, headingDeg } = measureSegment(ray);
+  const intervalCount = Math.floor(roundToDecimals((length - 2 * margin) / spacing, 6));
+  return Array.from({ length: intervalCount + 1 }, (_, index) => {
+    const center = getPolarPoint(ray.start, headingDeg, margin + index * spacing);
+    const start = getPolarPoint(center, headingDeg - 90, halfLength);
+    const end = getPolarPoint(center, headingDeg + 90, halfLength);
+    return { ...ray, id: `${ray.id}-crest${index}`, start, end, isThin: true };
   });
 }
 
-function createLabels(lane: PositionedLane, { width }: Viewport): SceneLabel[] {
-  const { id, medium, valueText, start } = lane;
-  const y = lane.y + lane.height * LABEL_POSITION;
-  return [
-    {
-      id: `${id}-value`,
-      text: valueText,
-      tone: 'incidence',
-      variant: 'value',
-      anchors: [{ x: width - start.x, y, alignment: 'right' }],
-      ...lane.valueLabel,
-    },
-    {
-      id,
-      text: getMediumLabel(medium),
-      tone: 'neutral',
-      variant: 'name',
-      maxWidth: width / 2 - start.x,
-      anchors: [{ x: start.x, y, alignment: 'left' }],
-      ...lane.nameLabel,
-    },
-  ];
+/** Returns the line at `y` along which the ray of a lane can run. */
+export function locateTrack(y: number, { width }: Size): Segment {
+  const margin = Math.min(MAX_TRACK_MARGIN, width / 10);
+  return { start: { x: margin, y }, end: { x: width - margin, y } };
+}
+
+function drawLane(id: string, lane: Lane, area: Rectangle, color: string): ScenePart {
+  const { medium, valueLabel, lengthFraction = 1, waveCount } = lane;
+  const { nameLabel = createNameLabel(id, getMediumLabel(medium)) } = lane;
+  const { start, end: trackEnd } = locateTrack(area.y + area.height * RAY_POSITION, area);
+  const end = interpolatePoints(start, trackEnd, lengthFraction);
+  const ray = { id, start, end, color, brightness: 1 };
+  const halfLength = area.height * CREST_HALF_LENGTH;
+  const crests = waveCount ? createCrests(ray, (end.x - start.x) / waveCount, halfLength) : [];
+  const path = createPolygonPath(getCorners(area));
+  const y = area.y + area.height * LABEL_POSITION;
+  const maxWidth = area.width / 2 - start.x;
+  return {
+    bodies: [{ id, path, tint: medium, strongEdge: 'bottom', hasOutline: false }],
+    rays: [...crests, ray],
+    // A glow marks the front of a pulse, which a continuous wave does not have.
+    markers: waveCount ? [] : [{ id, shape: 'glow', center: end, radius: GLOW_RADIUS, color }],
+    labels: [
+      { ...valueLabel, anchors: [{ x: trackEnd.x, y, alignment: 'right' }] },
+      { ...nameLabel, maxWidth, anchors: [{ x: start.x, y, alignment: 'left' }] },
+    ],
+  };
 }
 
 /** Draws `lanes` under each other, to compare the same light in several media. */
-export function buildLaneScene(
-  lanes: readonly Lane[],
-  viewport: Viewport,
-  color = RAY_COLOR,
-): Scene {
-  const { width } = viewport;
-  const height = viewport.height / lanes.length;
-  const margin = Math.min(MAX_TRACK_MARGIN, width / 10);
-  const positionedLanes = lanes.map((lane, index): PositionedLane => {
-    const y = index * height;
-    const start = { x: margin, y: y + height * RAY_POSITION };
-    const end = { ...start, x: margin + lane.lengthFraction * (width - 2 * margin) };
-    return { ...lane, id: `lane${index}`, y, height, start, end };
-  });
-
-  const part: ScenePart = {
-    bodies: positionedLanes.map(({ id, medium, y }) => ({
-      id,
-      path: createPolygonPath(getCorners({ x: 0, y, width, height })),
-      tint: medium,
-      strongEdge: 'bottom',
-      hasOutline: false,
-    })),
-    rays: positionedLanes.flatMap(lane => [
-      ...createCrests(lane, color),
-      { id: lane.id, start: lane.start, end: lane.end, color, brightness: 1 },
-    ]),
-    // A glow marks the front of a pulse, which a continuous wave does not have.
-    markers: positionedLanes
-      .filter(lane => lane.crestSpacingFraction === undefined)
-      .map(({ id, end }) => ({ id, shape: 'glow', center: end, radius: GLOW_RADIUS, color })),
-    labels: positionedLanes.flatMap(lane => createLabels(lane, viewport)),
-  };
-  return composeScene([part]);
+export function buildLaneScene(lanes: readonly Lane[], size: Size, color = RAY_COLOR): Scene {
+  const height = size.height / lanes.length;
+  return composeScene(
+    lanes.map((lane, index) =>
+      drawLane(`lane${index}`, lane, { x: 0, y: index * height, width: size.width, height }, color),
+    ),
+  );
 }

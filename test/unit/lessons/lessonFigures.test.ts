@@ -1,6 +1,5 @@
-import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import type { FigureSlider, LessonDrawing } from '../../../src/types/lessonFigure';
-import { buildFigureScene } from '../../../src/utils/simulations/registry/figures';
+import { convertToDrawing } from '../../../src/utils/simulations/registry/figures';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { getLessonFigure, LESSON_FIGURES } from '../../../src/utils/lessons/figures/lessonFigures';
 import { snapToRange } from '../../../src/utils/math/rounding';
@@ -17,25 +16,21 @@ function listSliderValues(slider: FigureSlider): number[] {
 }
 
 function computeGeometry(drawing: LessonDrawing): object {
-  switch (drawing.kind) {
-    case 'simulation':
-    case 'wavefronts':
-      return buildFigureScene(drawing.simulation, SMALL_VIEWPORT);
-    case 'scene':
-      return drawing.buildScene(SMALL_VIEWPORT);
-    case 'chart':
-      return drawing.marker;
-  }
+  return 'marker' in drawing
+    ? drawing.marker
+    : convertToDrawing(drawing).buildScene(SMALL_VIEWPORT);
 }
 
-describe.each(Object.entries(LESSON_FIGURES))('%s', (_figureId, { slider, computeContent }) => {
+describe.each(Object.keys(LESSON_FIGURES))('%s', figureId => {
+  const { slider, computeContent } = getLessonFigure(figureId);
+
   test('starts on a step of its slider', () => {
     expect(listSliderValues(slider)).toContain(slider.initialValue);
   });
 
   test('has finite geometry and caption values at every step', () => {
     for (const value of listSliderValues(slider)) {
-      const { drawing, caption } = computeContent(value, getBuiltInMedium);
+      const { drawing, caption } = computeContent(value);
       const geometryText = serializeNonFinite(computeGeometry(drawing));
 
       expect(caption + geometryText).not.toMatch(INVALID_VALUE);
@@ -74,7 +69,7 @@ test.each([
   ['raindrop', 86, '42.1°'],
   ['mirage', 40, 'sky on the ground'],
 ])('the caption of %s at %d contains "%s"', (figureId, value, expectedText) => {
-  const { caption } = getLessonFigure(figureId).computeContent(value, getBuiltInMedium);
+  const { caption } = getLessonFigure(figureId).computeContent(value);
 
   expect(caption).toContain(expectedText);
 });

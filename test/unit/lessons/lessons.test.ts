@@ -38,7 +38,7 @@ test('the lesson IDs are unique', () => {
 });
 
 test('each figure is used by exactly one fence', () => {
-  expect(listFenceLines(ALL_BODIES, 'figure')).toEqual(Object.keys(LESSON_FIGURES));
+  expect(listFenceLines(ALL_BODIES, 'figure').sort()).toEqual(Object.keys(LESSON_FIGURES).sort());
 });
 
 test.each([

@@ -1,8 +1,7 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
-import type { MediumTint, ScenePart } from '../../../types/scene';
+import type { LabelAnchor, MediumTint, ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
-import { INDEX_RANGE } from '../../forms/numberRules';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { createDirection } from '../../math/vectors';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
@@ -12,9 +11,12 @@ import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
 import { drawBoundary } from '../../simulations/boundary/boundaryScene';
+import { AIR } from '../../simulations/definition/defaultMedia';
 import { createDrawing, drawRowLabel, getBandRows } from './diagramParts';
 
 const POLARIZED_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.6 };
+/** A speed does not identify a material. */
+const UNKNOWN_TINT: MediumTint = { category: null, refractiveIndex: 1.5, isNeutral: true };
 
 interface BoundaryProblem {
   result: BoundaryResult;
@@ -32,10 +34,25 @@ function drawBoundaryProblem(
   viewport: Viewport,
 ): ScenePart[] {
   const { incidenceDeg, refraction } = result;
+  const { width, height } = viewport;
 
   function drawRayAngle(id: string, normalDeg: number, angleDeg: number): ScenePart {
     const startDeg = isFromSurface ? normalDeg - 90 : normalDeg;
-    return drawBoundaryAngle(startDeg, normalDeg - angleDeg, createAnnotation(id), viewport);
+    const angle = drawBoundaryAngle(startDeg, normalDeg - angleDeg, createAnnotation(id), viewport);
+    // A framed label that does not fit beside its arc stays in the same medium.
+    const side = Math.sign(normalDeg);
+    const x = width * (0.5 - side / 4);
+    const fallback: LabelAnchor = {
+      x,
+      y: height * (0.5 + side / 7),
+      alignment: 'center',
+      hasLeader: true,
+    };
+    const labels = angle.labels?.map(label => ({
+      ...label,
+      anchors: [fallback, ...label.anchors],
+    }));
+    return { ...angle, labels };
   }
 
   return [
@@ -48,7 +65,7 @@ function drawBoundaryProblem(
     ...mediumIds.map((id, index) =>
       drawRowLabel(
         createAnnotation(id),
-        getBandRows(index * viewport.height, viewport.height / 2, viewport),
+        getBandRows(index * height, height / 2, viewport),
         viewport,
       ),
     ),
@@ -125,13 +142,10 @@ export const createWaveSpeedsDiagram: DiagramFactory = context => {
     return undefined;
   }
   const fastestSpeed = Math.max(speed1, speed2);
-  function createTint(speed: number): MediumTint {
-    return { category: null, refractiveIndex: Math.min(fastestSpeed / speed, INDEX_RANGE.max) };
-  }
   return createBoundaryDrawing(
     {
       result: solveBoundary(fastestSpeed / speed1, fastestSpeed / speed2, theta1),
-      tints: [createTint(speed1), createTint(speed2)],
+      tints: [AIR, UNKNOWN_TINT],
       mediumIds: ['speed1', 'speed2'],
       incidenceId: 'theta1',
     },

@@ -10,7 +10,7 @@ import { composeScene } from '../../scene/composeScene';
 import { createRowAnchors } from '../../scene/labels';
 import { estimateLabelSize } from '../../scene/labelSize';
 
-const MAX_ROW_LABEL_FRACTION = 0.46;
+const MAX_ROW_LABEL_FRACTION = 0.56;
 /** The distances of the rows of a corner's labels from the top edge, or if negative the bottom. */
 const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6, -5, 4.2];
 const ARC_LABEL_MARGIN = 6;
@@ -49,7 +49,13 @@ export function drawCornerLabels(
   const { height, labelFontSize } = viewport;
   const rowYs = CORNER_ROWS_EM.map(rowEm => rowEm * labelFontSize + (rowEm < 0 ? height : 0));
   const annotations = quantityIds.filter(id => id in values).map(id => createAnnotation(id));
-  return composeScene(annotations.map(label => drawRowLabel(label, rowYs, viewport, side)));
+  return composeScene(
+    annotations.map(label => {
+      // The form also shows a secondary result.
+      const isOptional = label.hiddenText !== undefined && label.variant !== 'banner';
+      return drawRowLabel({ ...label, isOptional }, rowYs, viewport, side);
+    }),
+  );
 }
 
 /** Returns the y of the label rows just inside a band from `top` to `bottom`. */

@@ -1,10 +1,11 @@
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
-import { createIndexMedium } from '../../materials/media';
 import { getWavelengthColor } from '../../optics/spectrum';
 import { isVisibleWavelength } from '../../optics/waves';
 import { drawDimension } from '../../scene/annotations';
-import { buildLaneScene, type Lane } from '../../scene/laneScene';
+import { createNameLabel } from '../../scene/labels';
+import { buildLaneScene, locateTrack, type Lane } from '../../scene/laneScene';
+import { VACUUM } from '../../simulations/definition/defaultMedia';
 import { formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import { getSelectedOption, getVacuumSpeed, TIME_UNIT } from '../choices';
 import { formatResult } from '../valueText';
@@ -15,48 +16,33 @@ const MAX_WAVE_COUNT = 12;
 /** The space under the lanes for the dimension of their length. */
 const DIMENSION_HEIGHT_EM = 3.6;
 const INVISIBLE_LIGHT_COLOR = '#8A93A6';
-const VACUUM = { ...createIndexMedium(1), name: 'Vacuum' };
 
-type LaneContent = Omit<Lane, 'lengthFraction'>;
-
-function createMediumLane(indexId: string, valueId: string, context: DiagramContext): LaneContent {
+function createMediumLane(indexId: string, valueId: string, context: DiagramContext): Lane {
   const valueLabel = context.createAnnotation(valueId);
   const nameLabel = context.createAnnotation(indexId);
-  return { medium: context.getMedium(indexId), valueText: valueLabel.text, valueLabel, nameLabel };
+  return { medium: context.getMedium(indexId), valueLabel, nameLabel };
 }
 
-function listIndices(lanes: readonly LaneContent[]): number[] {
-  return lanes.map(({ medium }) => medium.refractiveIndex);
+function getIndex({ medium }: Lane): number {
+  return medium.refractiveIndex;
 }
 
 /** Shows how far light gets in each medium while it crosses the whole track in the fastest. */
-function createRaceDiagram(contents: readonly LaneContent[]): SceneDrawing {
-  const lanes = contents.map(lane => ({
-    ...lane,
-    lengthFraction: Math.min(...listIndices(contents)) / lane.medium.refractiveIndex,
-  }));
-  return {
-    kind: 'scene',
-    description: 'In the same time, light travels less far where the index is higher.',
-    buildScene: viewport => buildLaneScene(lanes, viewport),
-  };
+function createRaceDiagram(lanes: readonly Lane[]): SceneDrawing {
+  const minIndex = Math.min(...lanes.map(getIndex));
+  const raceLanes = lanes.map(lane => ({ ...lane, lengthFraction: minIndex / getIndex(lane) }));
+  const description = 'In the same time, light travels less far where the index is higher.';
+  return createDrawing(description, viewport => [buildLaneScene(raceLanes, viewport)]);
 }
 
-function createWaveDiagram(contents: readonly LaneContent[], vacuumNm: number): SceneDrawing {
-  const highestIndex = Math.max(...listIndices(contents));
-  const lanes = contents.map(lane => ({
-    ...lane,
-    lengthFraction: 1,
-    crestSpacingFraction: highestIndex / lane.medium.refractiveIndex / MAX_WAVE_COUNT,
-  }));
+function createWaveDiagram(lanes: readonly Lane[], vacuumNm: number): SceneDrawing {
+  const vacuumCount = MAX_WAVE_COUNT / Math.max(...lanes.map(getIndex));
+  const waveLanes = lanes.map(lane => ({ ...lane, waveCount: vacuumCount * getIndex(lane) }));
   const color = isVisibleWavelength(vacuumNm)
     ? getWavelengthColor(vacuumNm)
     : INVISIBLE_LIGHT_COLOR;
-  return {
-    kind: 'scene',
-    description: 'The crests of the wave are closer together where the index is higher.',
-    buildScene: viewport => buildLaneScene(lanes, viewport, color),
-  };
+  const description = 'The crests of the wave are closer together where the index is higher.';
+  return createDrawing(description, viewport => [buildLaneScene(waveLanes, viewport, color)]);
 }
 
 export const createRelativeIndexDiagram: DiagramFactory = context =>
@@ -66,9 +52,9 @@ export const createRelativeIndexDiagram: DiagramFactory = context =>
   ]);
 
 export const createSpeedDiagram: DiagramFactory = context => {
-  const valueText = `c = ${formatSpeed(getVacuumSpeed(context.choices))} ${SPEED_UNIT}`;
+  const text = `c = ${formatSpeed(getVacuumSpeed(context.choices))} ${SPEED_UNIT}`;
   return createRaceDiagram([
-    { medium: VACUUM, valueText, valueLabel: { variant: 'name' } },
+    { medium: VACUUM, valueLabel: createNameLabel('vacuumSpeed', text, 'incidence') },
     createMediumLane('refractiveIndex', 'lightSpeed', context),
   ]);
 };
@@ -79,30 +65,23 @@ export const createTravelTimeDiagram: DiagramFactory = context => {
     return undefined;
   }
   const unit = getSelectedOption(TIME_UNIT, context.choices).id;
-  const vacuumTime = formatResult(travelTime / refractiveIndex, unit);
-  const vacuumLabel = { tone: 'neutral', variant: 'name', hiddenText: '?' } as const;
-  const lanes = [
-    { medium: VACUUM, valueText: vacuumTime, valueLabel: vacuumLabel },
-    createMediumLane('refractiveIndex', 'travelTime', context),
-  ].map(lane => ({ ...lane, lengthFraction: 1 }));
-  return createDrawing(
-    'Light takes longer over the same length where the index is higher.',
-    viewport => {
-      const height = viewport.height - DIMENSION_HEIGHT_EM * viewport.labelFontSize;
-      const scene = buildLaneScene(lanes, { ...viewport, height });
-      const y = height + viewport.labelFontSize;
-      const dimensions = scene.rays
-        .slice(0, 1)
-        .map(({ start, end }) =>
-          drawDimension(
-            { start: { ...start, y }, end: { ...end, y } },
-            context.createAnnotation('pathLength'),
-            viewport,
-          ),
-        );
-      return [scene, ...dimensions];
-    },
+  const vacuumTime = createNameLabel(
+    'vacuumTime',
+    formatResult(travelTime / refractiveIndex, unit),
   );
+  const lanes = [
+    { medium: VACUUM, valueLabel: { ...vacuumTime, hiddenText: '?' } },
+    createMediumLane('refractiveIndex', 'travelTime', context),
+  ];
+  const description = 'Light takes longer over the same length where the index is higher.';
+  return createDrawing(description, viewport => {
+    const height = viewport.height - DIMENSION_HEIGHT_EM * viewport.labelFontSize;
+    const track = locateTrack(height + viewport.labelFontSize, viewport);
+    return [
+      buildLaneScene(lanes, { ...viewport, height }),
+      drawDimension(track, context.createAnnotation('pathLength'), viewport),
+    ];
+  });
 };
 
 export const createWavelengthDiagram: DiagramFactory = context => {
@@ -119,9 +98,8 @@ export const createFrequencyDiagram: DiagramFactory = context => {
   if (refractiveIndex === undefined || wavelengthNm === undefined) {
     return undefined;
   }
-  const frequencyLabel = context.createAnnotation('frequency');
   const lanes = [
-    { medium: VACUUM, valueText: frequencyLabel.text, valueLabel: frequencyLabel },
+    { medium: VACUUM, valueLabel: context.createAnnotation('frequency') },
     createMediumLane('refractiveIndex', 'wavelengthNm', context),
   ];
   return createWaveDiagram(lanes, refractiveIndex * wavelengthNm);

@@ -2,16 +2,15 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
-import { markAnswer } from '../../scene/answers';
+import type { FiniteImage } from '../../optics/thinLens';
 import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
 import {
   drawAxis,
-  drawAxisArrow,
-  drawAxisDistance,
   drawLens,
   getSymmetricBulges,
   LENS_THICKNESS_RATIO,
 } from '../../simulations/images/axisParts';
+import { drawObjectAndImage } from '../../simulations/images/imageScene';
 import {
   aimFromObject,
   drawParaxialRay,
@@ -21,7 +20,12 @@ import {
 import { getSelectedOption, LENGTH_UNIT } from '../choices';
 import { getSignConvention } from '../signConvention';
 import { createDrawing, drawCornerLabels } from './diagramParts';
-import { BEAM_WIDTH_FRACTION, describeRays, drawFocusedBeam } from './lensDiagrams';
+import {
+  BEAM_WIDTH_FRACTION,
+  createDistanceAnnotations,
+  describeRays,
+  drawFocusedBeam,
+} from './lensDiagrams';
 
 /** Lengths that differ by a larger factor do not fit one scale. */
 const MAX_LENGTH_RATIO = 1e4;
@@ -77,68 +81,32 @@ function createBeamDrawing(
 
 function drawImaging(
   lenses: LensPair,
-  {
-    objectDistance,
-    imageDistance,
-    magnification,
-  }: Record<'objectDistance' | 'imageDistance' | 'magnification', number>,
+  objectDistance: number,
+  image: FiniteImage,
   context: DiagramContext,
   viewport: Viewport,
 ): ScenePart[] {
   const separation = lenses[1].position;
-  const system = {
-    elements: lenses,
-    objectPosition: -objectDistance,
-    imagePosition: separation + imageDistance,
-  };
-  const layout = fitAxisLayout([system.objectPosition, separation, system.imagePosition], viewport);
+  const imagePosition = separation + image.imageDistance;
+  const system = { elements: lenses, objectPosition: -objectDistance, imagePosition };
+  const axisLayout = fitAxisLayout([-objectDistance, separation, imagePosition], viewport);
   // The heights, in object heights, at which the parallel and the central ray meet the first lens.
-  const aims = [1, 0];
-  const relativeHeights = aims.flatMap(aim =>
-    traceParaxialRay(aimFromObject(objectDistance, 1, aim), lenses).map(ray =>
-      Math.abs(ray.height),
-    ),
-  );
-  const height =
-    (layout.apertureRadius * MAX_HEIGHT_FRACTION) /
-    Math.max(Math.abs(magnification), ...relativeHeights);
-  const object = { position: system.objectPosition, height, isVirtual: objectDistance < 0 };
-  const image = {
-    position: system.imagePosition,
-    height: height * magnification,
-    isVirtual: imageDistance < 0,
-  };
-  const overlaps = image.position < 0 || object.isVirtual;
+  const entryHeights = [1, 0];
+  const relativeHeights = entryHeights
+    .flatMap(height => traceParaxialRay(aimFromObject(objectDistance, 1, height), lenses))
+    .map(ray => Math.abs(ray.height));
+  const maxRelativeHeight = Math.max(Math.abs(image.magnification), ...relativeHeights);
+  const objectHeight = (axisLayout.apertureRadius * MAX_HEIGHT_FRACTION) / maxRelativeHeight;
+  const layout = { ...axisLayout, objectHeight };
+  const annotations = createDistanceAnnotations(context);
   return [
     drawAxis(layout, viewport),
     ...drawLenses(lenses, layout),
-    ...aims.map(aim =>
-      drawParaxialRay(
-        `ray${aim}`,
-        aimFromObject(objectDistance, height, aim * height),
-        system,
-        layout,
-        viewport,
-      ),
-    ),
-    markAnswer(
-      'ray',
-      drawAxisDistance(
-        [separation, image.position],
-        context.createAnnotation('imageDistance'),
-        layout,
-        viewport,
-      ),
-      drawAxisArrow({ name: 'Image', ...image }, layout, viewport),
-    ),
-    drawAxisDistance(
-      [0, object.position],
-      context.createAnnotation('objectDistance'),
-      layout,
-      viewport,
-      overlaps,
-    ),
-    drawAxisArrow({ name: 'Object', ...object }, layout, viewport),
+    ...entryHeights.map(height => {
+      const ray = aimFromObject(objectDistance, objectHeight, height * objectHeight);
+      return drawParaxialRay(`ray${height}`, ray, system, layout, viewport);
+    }),
+    drawObjectAndImage({ objectDistance, image, separation }, annotations, layout, viewport),
     drawCornerLabels('left', ['focalLength1'], context, viewport),
     drawCornerLabels('right', ['focalLength2'], context, viewport),
   ];
@@ -161,8 +129,8 @@ export const createLensPairDiagram: DiagramFactory = context => {
     return focalLength === undefined ? undefined : createBeamDrawing(lenses, focalLength, context);
   }
   const { objectSign } = getSignConvention(context.choices);
-  const imaging = { objectDistance: objectSign * objectDistance, imageDistance, magnification };
-  return createDrawing(describeRays({ kind: 'finite', ...imaging }), viewport =>
-    drawImaging(lenses, imaging, context, viewport),
+  const image = { kind: 'finite', imageDistance, magnification } as const;
+  return createDrawing(describeRays(image), viewport =>
+    drawImaging(lenses, objectSign * objectDistance, image, context, viewport),
   );
 };

@@ -7,42 +7,43 @@ import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { AIR_INDEX } from '../../optics/snell';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../../optics/spectrum';
 import { filterAnswers, markAnswer } from '../../scene/answers';
-import { EDGE_MARGIN } from '../../scene/labels';
+import { composeScene } from '../../scene/composeScene';
+import { createNameLabel } from '../../scene/labels';
 import { drawOutgoingRay } from '../../scene/rays';
 import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { convertToTrace, drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
 import { drawBoundary } from '../../simulations/boundary/boundaryScene';
 import { AIR } from '../../simulations/definition/defaultMedia';
-import { createDrawing, drawCornerLabels } from './diagramParts';
+import { createDrawing, drawRowLabel } from './diagramParts';
 
-/** The distances of the rows of red, violet and the spread below the boundary. */
+/** The distances of the rows of red, violet and the spread below the top of a medium. */
 const ROW_OFFSETS_EM = [1.3, 2.8, 5.1];
 
 interface ColorOutcome extends SpectralLine {
   result: BoundaryResult;
 }
 
+function listRowYs(topY: number, { labelFontSize }: Viewport): number[] {
+  return ROW_OFFSETS_EM.map(offsetEm => topY + offsetEm * labelFontSize);
+}
+
 /** No ray reaches the lower left quadrant, where the results are listed. */
 function drawResults(
   outcomes: readonly ColorOutcome[],
   { values, createAnnotation }: DiagramContext,
-  { height, labelFontSize }: Viewport,
+  viewport: Viewport,
 ): ScenePart {
   const annotations = outcomes.map(({ name }): LabelContent =>
     `${name}AngleDeg` in values
       ? createAnnotation(`${name}AngleDeg`, name)
-      : { id: name, text: `${name} reflected`, hiddenText: name, tone: 'danger', variant: 'name' },
+      : { ...createNameLabel(name, `${name} reflected`, 'danger'), hiddenText: name },
   );
   if ('spreadDeg' in values) {
     annotations.push(createAnnotation('spreadDeg'));
   }
-  return {
-    labels: annotations.map((annotation, index) => {
-      const y = height / 2 + (ROW_OFFSETS_EM[index] ?? 0) * labelFontSize;
-      return { ...annotation, anchors: [{ x: EDGE_MARGIN, y, alignment: 'left' }] };
-    }),
-  };
+  const rowYs = listRowYs(viewport.height / 2, viewport);
+  return composeScene(annotations.map(label => drawRowLabel(label, rowYs, viewport, 'left')));
 }
 
 /** Draws red and violet at their true angles, which are usually less than a degree apart. */
@@ -68,6 +69,7 @@ export function createTwoColorDiagram(
       const style = { color, brightness: 1, isThin: true, hasArrow: false };
       return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
     });
+    const materialRowYs = listRowYs(isEntering ? center.y : 0, viewport);
     const light = drawBoundaryLight(red.result, { viewport, hasHandle: false }, WHITE_LIGHT_COLOR);
     return [
       isEntering ? drawBoundary(AIR, material, viewport) : drawBoundary(material, AIR, viewport),
@@ -75,7 +77,9 @@ export function createTwoColorDiagram(
       // Only the incident ray is white.
       filterAnswers(light, 'question'),
       drawBoundaryAngle(UP_DEG, UP_DEG - theta1, context.createAnnotation('theta1'), viewport),
-      drawCornerLabels('right', ['redIndex', 'violetIndex'], context, viewport),
+      ...['redIndex', 'violetIndex'].map(id =>
+        drawRowLabel(context.createAnnotation(id), materialRowYs, viewport, 'right'),
+      ),
     ];
   });
 }

@@ -1,8 +1,12 @@
-import type { FigureSlider, LessonFigure } from '../../../types/lessonFigure';
+import type { FigureFactories, FigureSlider } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
-import type { InputChanges, Simulation } from '../../../types/simulation';
-import { sinDeg } from '../../math/angles';
 import { createIndexMedium } from '../../materials/media';
+import { sinDeg } from '../../math/angles';
+import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
+import { computeFrequency, computeLightSpeed, computeWavelengthInMedium } from '../../optics/waves';
+import { traceBoundary, type BoundaryInputs } from '../../simulations/boundary/boundaryModel';
+import { boundarySimulation } from '../../simulations/boundary/boundarySimulation';
+import { AIR, WATER } from '../../simulations/definition/defaultMedia';
 import {
   formatAngle,
   formatFixed,
@@ -10,19 +14,7 @@ import {
   formatSpeed,
   SPEED_UNIT,
 } from '../../text/formatting';
-import type { BoundaryResult } from '../../optics/boundary';
-import { computeFrequency, computeLightSpeed, computeWavelengthInMedium } from '../../optics/waves';
-import { traceBoundary, type BoundaryValues } from '../../simulations/boundary/boundaryModel';
-import { boundarySimulation } from '../../simulations/boundary/boundarySimulation';
-
-export const INCIDENCE_SLIDER: FigureSlider = {
-  label: 'Angle of incidence',
-  unit: '°',
-  min: 0,
-  max: 85,
-  step: 1,
-  initialValue: 60,
-};
+import { createSimulationFigure } from './simulationFigure';
 
 const INDEX_SLIDER: FigureSlider = {
   label: 'Index of the lower medium',
@@ -38,79 +30,58 @@ function createGlassMedium(refractiveIndex: number): Medium {
   return { ...createIndexMedium(refractiveIndex), category: 'Glass' };
 }
 
-function traceFigure(
-  changes: InputChanges<BoundaryValues>,
-): BoundaryResult & { simulation: Simulation; refractionDeg: number } {
-  const simulation = boundarySimulation.createSimulation(changes);
-  const { result } = traceBoundary(simulation.inputs);
-  const { refraction } = result;
-  const refractionDeg = refraction.kind === 'refracted' ? refraction.refractionDeg : 90;
-  return { ...result, simulation, refractionDeg };
+function describeSineRatio({ values: { incidenceDeg } }: BoundaryInputs): string {
+  const refractionDeg = computeRefractionAngle(AIR_INDEX, WATER.refractiveIndex, incidenceDeg);
+  const angleRatio = formatFixed(incidenceDeg / refractionDeg, 3);
+  const sineRatio = formatFixed(sinDeg(incidenceDeg) / sinDeg(refractionDeg), 3);
+  return `Move the slider. The ratio of the two angles, now ${angleRatio}, keeps changing. The ratio of their sines stays at ${sineRatio}, the index of water.`;
 }
 
-export const INDEX_AND_BEND_FIGURE: LessonFigure = {
-  slider: INDEX_SLIDER,
-  computeContent(refractiveIndex) {
-    const { simulation, incidenceDeg, refractionDeg } = traceFigure({
-      values: { incidenceDeg: 60 },
-      media: { bottom: createGlassMedium(refractiveIndex) },
-    });
-    const speed = formatSpeed(computeLightSpeed(refractiveIndex));
-    const deviation = formatAngle(incidenceDeg - refractionDeg, 1);
-    return {
-      drawing: { kind: 'simulation', simulation },
-      caption: `Below the surface, light travels at ${speed} ${SPEED_UNIT}. The ray turns by ${deviation}.`,
-    };
-  },
-};
+function describeEscape(inputs: BoundaryInputs): string {
+  const { refraction, reflectance } = traceBoundary(inputs).result;
+  return refraction.kind === 'refracted'
+    ? `${formatPercent(1 - reflectance)} of the light escapes into the air, at ${formatAngle(refraction.refractionDeg, 1)} to the normal. The rest is reflected.`
+    : 'No light escapes into the air. All of it is reflected back into the water.';
+}
 
-export const SINE_RATIO_FIGURE: LessonFigure = {
-  slider: { ...INCIDENCE_SLIDER, min: 5 },
-  computeContent(incidenceDeg) {
-    const { simulation, refractionDeg } = traceFigure({ values: { incidenceDeg } });
-    const angleRatio = formatFixed(incidenceDeg / refractionDeg, 3);
-    const sineRatio = formatFixed(sinDeg(incidenceDeg) / sinDeg(refractionDeg), 3);
-    return {
-      drawing: { kind: 'simulation', simulation },
-      caption: `Move the slider. The ratio of the two angles, now ${angleRatio}, keeps changing. The ratio of their sines stays at ${sineRatio}, the index of water.`,
-    };
-  },
-};
-
-export const WAVEFRONTS_FIGURE: LessonFigure = {
-  slider: INDEX_SLIDER,
-  computeContent(refractiveIndex) {
-    const { simulation } = traceFigure({
-      values: { showWaves: true, showPartialReflection: false },
-      media: { bottom: createGlassMedium(refractiveIndex) },
-    });
-    const { wavelengthNm } = simulation.inputs.values;
-    const lowerWavelength = formatFixed(
-      computeWavelengthInMedium(wavelengthNm, refractiveIndex),
-      0,
-    );
-    const frequency = formatFixed(computeFrequency(wavelengthNm) / 1e12, 0);
-    return {
-      drawing: { kind: 'wavefronts', simulation },
-      caption: `The crests are ${wavelengthNm} nm apart above the surface and ${lowerWavelength} nm apart below it. On both sides, ${frequency} trillion of them pass each second.`,
-    };
-  },
-};
-
-export const CRITICAL_ANGLE_FIGURE: LessonFigure = {
-  slider: { ...INCIDENCE_SLIDER, min: 20, max: 70, step: 0.5, initialValue: 40 },
-  computeContent(incidenceDeg, getMedium) {
-    const media = { top: getMedium('water'), bottom: getMedium('air') };
-    const { simulation, refraction, reflectance } = traceFigure({
-      values: { incidenceDeg },
-      media,
-    });
-    return {
-      drawing: { kind: 'simulation', simulation },
-      caption:
-        refraction.kind === 'refracted'
-          ? `${formatPercent(1 - reflectance)} of the light escapes into the air, at ${formatAngle(refraction.refractionDeg, 1)} to the normal. The rest is reflected.`
-          : 'No light escapes into the air. All of it is reflected back into the water.',
-    };
-  },
+export const BOUNDARY_FIGURES: FigureFactories = {
+  indexAndBend: () => ({
+    slider: INDEX_SLIDER,
+    computeContent(refractiveIndex) {
+      const incidenceDeg = 60;
+      const media = { bottom: createGlassMedium(refractiveIndex) };
+      const refractionDeg = computeRefractionAngle(AIR_INDEX, refractiveIndex, incidenceDeg);
+      const speed = formatSpeed(computeLightSpeed(refractiveIndex));
+      return {
+        drawing: boundarySimulation.createSimulation({ values: { incidenceDeg }, media }),
+        caption: `Below the surface, light travels at ${speed} ${SPEED_UNIT}. The ray turns by ${formatAngle(incidenceDeg - refractionDeg, 1)}.`,
+      };
+    },
+  }),
+  sineRatio: () =>
+    createSimulationFigure(boundarySimulation, {
+      slider: { key: 'incidenceDeg', min: 5, max: 85, step: 1 },
+      inputs: { values: { incidenceDeg: 60 }, media: { top: AIR, bottom: WATER } },
+      createCaption: describeSineRatio,
+    }),
+  wavefronts: () => ({
+    slider: INDEX_SLIDER,
+    computeContent(refractiveIndex) {
+      const drawing = boundarySimulation.createSimulation({
+        values: { showWaves: true, showPartialReflection: false },
+        media: { bottom: createGlassMedium(refractiveIndex) },
+      });
+      const { wavelengthNm } = drawing.inputs.values;
+      const lowerNm = formatFixed(computeWavelengthInMedium(wavelengthNm, refractiveIndex), 0);
+      const frequency = formatFixed(computeFrequency(wavelengthNm) / 1e12, 0);
+      const caption = `The crests are ${wavelengthNm} nm apart above the surface and ${lowerNm} nm apart below it. On both sides, ${frequency} trillion of them pass each second.`;
+      return { drawing, caption };
+    },
+  }),
+  criticalAngle: () =>
+    createSimulationFigure(boundarySimulation, {
+      slider: { key: 'incidenceDeg', min: 20, max: 70, step: 0.5 },
+      inputs: { values: { incidenceDeg: 40 }, media: { top: WATER, bottom: AIR } },
+      createCaption: describeEscape,
+    }),
 };

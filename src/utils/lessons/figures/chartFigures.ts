@@ -1,6 +1,7 @@
 import type { ChartData } from '../../../types/chart';
-import type { LessonFigure, MediumLookup } from '../../../types/lessonFigure';
+import type { LessonFigure } from '../../../types/lessonFigure';
 import { createReflectanceData } from '../../simulations/boundary/boundaryCharts';
+import { FLINT_GLASS, WATER } from '../../simulations/definition/defaultMedia';
 import { WAVELENGTH_SLIDER } from '../../simulations/definition/instrumentTools';
 import { createAxis, fitAxis, sampleCurve } from '../../scene/chart';
 import { formatFixed, formatPercent, formatSpeed, SPEED_UNIT } from '../../text/formatting';
@@ -8,10 +9,9 @@ import { computeIndexAtWavelength, REFERENCE_WAVELENGTH_NM } from '../../optics/
 import { computeReflectance } from '../../optics/fresnel';
 import { AIR_INDEX } from '../../optics/snell';
 import { computeLightSpeed } from '../../optics/waves';
-import { INCIDENCE_SLIDER } from './boundaryFigures';
 
-function createPolarizationChart(getMedium: MediumLookup): ChartData {
-  const { refractiveIndex } = getMedium('water');
+function createPolarizationChart(): ChartData {
+  const { refractiveIndex } = WATER;
   const sChart = createReflectanceData(AIR_INDEX, refractiveIndex, 's');
   const pChart = createReflectanceData(AIR_INDEX, refractiveIndex, 'p');
   const sSeries = sChart.series.map(
@@ -21,9 +21,9 @@ function createPolarizationChart(getMedium: MediumLookup): ChartData {
 }
 
 export const REFLECTANCE_FIGURE: LessonFigure = {
-  slider: { ...INCIDENCE_SLIDER, max: 89, initialValue: 75 },
-  computeContent(incidenceDeg, getMedium) {
-    const { refractiveIndex } = getMedium('water');
+  slider: { label: 'Angle of incidence', unit: '°', min: 0, max: 89, step: 1, initialValue: 75 },
+  computeContent(incidenceDeg) {
+    const { refractiveIndex } = WATER;
     const sReflectance = computeReflectance(AIR_INDEX, refractiveIndex, incidenceDeg, 's');
     const pReflectance = computeReflectance(AIR_INDEX, refractiveIndex, incidenceDeg, 'p');
     return {
@@ -41,10 +41,9 @@ export const REFLECTANCE_FIGURE: LessonFigure = {
   },
 };
 
-function createFlintIndexChart(getMedium: MediumLookup): ChartData {
-  const medium = getMedium('flint-glass');
+function createFlintIndexChart(): ChartData {
   const points = sampleCurve(WAVELENGTH_SLIDER.range, wavelengthNm =>
-    computeIndexAtWavelength(medium, wavelengthNm),
+    computeIndexAtWavelength(FLINT_GLASS, wavelengthNm),
   );
   const indices = points.map(point => point.y);
   return {
@@ -61,8 +60,8 @@ export const DISPERSION_CURVE_FIGURE: LessonFigure = {
     unit: ' nm',
     initialValue: REFERENCE_WAVELENGTH_NM,
   },
-  computeContent(wavelengthNm, getMedium) {
-    const refractiveIndex = computeIndexAtWavelength(getMedium('flint-glass'), wavelengthNm);
+  computeContent(wavelengthNm) {
+    const refractiveIndex = computeIndexAtWavelength(FLINT_GLASS, wavelengthNm);
     const speed = formatSpeed(computeLightSpeed(refractiveIndex));
     return {
       drawing: {

@@ -1,17 +1,21 @@
-import type { LessonDrawing, LessonFigure } from '../../../types/lessonFigure';
-import type { InputChanges } from '../../../types/simulation';
-import { traceBlock } from '../../simulations/block/blockModel';
+import type { FigureFactories } from '../../../types/lessonFigure';
+import { traceBlock, type BlockInputs } from '../../simulations/block/blockModel';
+import { blockSimulation } from '../../simulations/block/blockSimulation';
+import { CROWN_GLASS, FLINT_GLASS, SF11_GLASS } from '../../simulations/definition/defaultMedia';
 import { traceDepth } from '../../simulations/depth/depthModel';
+import { depthSimulation } from '../../simulations/depth/depthSimulation';
 import { traceFibre, type FibreOutcome } from '../../simulations/fibre/fibreModel';
-import { traceLens } from '../../simulations/lens/lensModel';
+import { fibreSimulation } from '../../simulations/fibre/fibreSimulation';
 import { describeView } from '../../simulations/mirage/describeMirage';
-import { TEMPERATURE_RANGE, traceMirage } from '../../simulations/mirage/mirageModel';
+import { traceMirage } from '../../simulations/mirage/mirageModel';
 import { mirageSimulation } from '../../simulations/mirage/mirageSimulation';
+import { tracePrismModel, type PrismInputs } from '../../simulations/prism/prismModel';
+import { prismSimulation } from '../../simulations/prism/prismSimulation';
 import { traceRaindrop } from '../../simulations/raindrop/raindropModel';
 import { formatInputLength, formatLength } from '../../simulations/definition/readouts';
-import { getDefinition } from '../../simulations/registry/simulations';
+import { raindropSimulation } from '../../simulations/raindrop/raindropSimulation';
 import { formatAngle } from '../../text/formatting';
-import { INCIDENCE_SLIDER } from './boundaryFigures';
+import { createSimulationFigure } from './simulationFigure';
 
 const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
   axial: 'The ray runs straight down the middle and never meets the wall.',
@@ -21,114 +25,81 @@ const FIBRE_CAPTIONS: Record<FibreOutcome, string> = {
   leaking: 'The ray meets the wall at less than the critical angle and leaks into the cladding.',
 };
 
-function createDrawing(simulationId: string, inputs: InputChanges): LessonDrawing {
-  return { kind: 'simulation', simulation: getDefinition(simulationId).createSimulation(inputs) };
+function describeShift(inputs: BlockInputs): string {
+  const { exit } = traceBlock(inputs);
+  const shift = formatLength(exit.kind === 'parallel' ? exit.shiftCm : 0);
+  return `This block is ${formatInputLength(inputs.values.thicknessCm)} thick. The ray comes out ${shift} to the side of its original path.`;
 }
 
-export const APPARENT_DEPTH_FIGURE: LessonFigure = {
-  slider: { label: 'Viewing angle', unit: '°', min: 0, max: 60, step: 1, initialValue: 30 },
-  computeContent(viewingDeg, getMedium) {
-    const inputs = { values: { viewingDeg, depthCm: 40 }, media: { liquid: getMedium('water') } };
-    const realDepth = formatInputLength(inputs.values.depthCm);
-    const apparentDepth = formatLength(traceDepth(inputs).apparentDepthCm);
-    return {
-      drawing: createDrawing('depth', inputs),
-      caption: `The coin lies ${realDepth} down, but the dashed lines meet at a depth of only ${apparentDepth}.`,
-    };
-  },
-};
+function describeSpread(inputs: PrismInputs): string {
+  const { spreadDeg } = tracePrismModel(inputs).spectrum;
+  return spreadDeg === null
+    ? 'Violet is totally reflected inside the prism.'
+    : `Red and violet leave ${formatAngle(spreadDeg, 1)} apart. This is extra dense flint, a glass with very strong dispersion.`;
+}
 
-export const LATERAL_SHIFT_FIGURE: LessonFigure = {
-  slider: { ...INCIDENCE_SLIDER, max: 80, initialValue: 50 },
-  computeContent(incidenceDeg, getMedium) {
-    const inputs = {
-      values: { incidenceDeg, thicknessCm: 10 },
-      media: { block: getMedium('crown-glass'), below: getMedium('air') },
-    };
-    const { exit } = traceBlock(inputs);
-    const shift = formatLength(exit?.kind === 'parallel' ? exit.shiftCm : 0);
-    return {
-      drawing: createDrawing('block', inputs),
-      caption: `This block is ${formatInputLength(inputs.values.thicknessCm)} thick. The ray comes out ${shift} to the side of its original path.`,
-    };
-  },
-};
+function describeDeviation(inputs: PrismInputs): string {
+  const ray = tracePrismModel(inputs).spectrum.red;
+  return ray.kind === 'exited'
+    ? `The ray leaves at ${formatAngle(ray.exitDeg, 1)}, so the deviation is ${formatAngle(ray.deviationDeg, 1)}. How small can you make it?`
+    : 'The ray is totally reflected, so it does not leave through the second face.';
+}
 
-export const FIBRE_FIGURE: LessonFigure = {
-  slider: { label: 'Entry angle', unit: '°', min: 0, max: 60, step: 1, initialValue: 30 },
-  computeContent(entryDeg, getMedium) {
-    const media = { core: getMedium('flint-glass'), cladding: getMedium('crown-glass') };
-    const inputs = { values: { entryDeg }, media };
-    return {
-      drawing: createDrawing('fibre', inputs),
-      caption: FIBRE_CAPTIONS[traceFibre(inputs).outcome],
-    };
-  },
-};
-
-function createLensFigure(
-  faces: 'convex' | 'concave',
-  describeFocus: (distance: string) => string,
-): LessonFigure {
-  return {
+export const EXPERIMENT_FIGURES: FigureFactories = {
+  spectrum: () =>
+    createSimulationFigure(prismSimulation, {
+      slider: { key: 'apexDeg', label: 'Angle at the top of the prism', max: 60 },
+      inputs: { values: { apexDeg: 60, entryDeg: 60 }, media: { material: SF11_GLASS } },
+      createCaption: describeSpread,
+    }),
+  prismDeviation: () =>
+    createSimulationFigure(prismSimulation, {
+      slider: { key: 'entryDeg', min: 25, max: 80, step: 0.5 },
+      // A medium without dispersion is drawn with one yellow ray.
+      inputs: { values: { entryDeg: 35 }, media: { material: { ...CROWN_GLASS, cauchyB: 0 } } },
+      createCaption: describeDeviation,
+    }),
+  apparentDepth: () =>
+    createSimulationFigure(depthSimulation, {
+      slider: { key: 'viewingDeg', max: 60, step: 1 },
+      inputs: { values: { viewingDeg: 30, depthCm: 40 } },
+      createCaption: inputs =>
+        `The coin lies ${formatInputLength(inputs.values.depthCm)} down, but the dashed lines meet at a depth of only ${formatLength(traceDepth(inputs).apparentDepthCm)}.`,
+    }),
+  lateralShift: () =>
+    createSimulationFigure(blockSimulation, {
+      slider: { key: 'incidenceDeg', max: 80, step: 1 },
+      inputs: { values: { incidenceDeg: 50, thicknessCm: 10 } },
+      createCaption: describeShift,
+    }),
+  fibre: () =>
+    createSimulationFigure(fibreSimulation, {
+      slider: { key: 'entryDeg', max: 60, step: 1 },
+      inputs: { values: { entryDeg: 30 }, media: { core: FLINT_GLASS, cladding: CROWN_GLASS } },
+      createCaption: inputs => FIBRE_CAPTIONS[traceFibre(inputs).outcome],
+    }),
+  raindrop: () => ({
     slider: {
-      label: 'Radius of each face',
-      unit: ' cm',
-      min: 5,
-      max: 20,
+      label: 'From the middle to the edge',
+      unit: '%',
+      min: 0,
+      max: 99,
       step: 1,
-      initialValue: 7,
+      initialValue: 70,
     },
-    computeContent(radiusCm, getMedium) {
-      const media = { lens: getMedium('crown-glass'), surroundings: getMedium('air') };
-      const inputs = { values: { faces, radiusCm }, media };
-      const focalLengthCm = traceLens(inputs).focus?.focalLengthCm ?? 0;
-      return {
-        drawing: createDrawing('lens', inputs),
-        caption: describeFocus(formatLength(Math.abs(focalLengthCm))),
-      };
+    computeContent(percent) {
+      const drawing = raindropSimulation.createSimulation({
+        values: { entryHeight: percent / 100 },
+      });
+      const { returnDeg } = traceRaindrop(drawing.inputs).referenceRay;
+      const caption = `Yellow light comes back at ${formatAngle(returnDeg, 1)}. What is the largest angle that you can reach?`;
+      return { drawing, caption };
     },
-  };
-}
-
-export const CONVEX_LENS_FIGURE = createLensFigure(
-  'convex',
-  distance => `Convex: the focal length is ${distance}. Slide right to flatten the lens.`,
-);
-
-export const CONCAVE_LENS_FIGURE = createLensFigure(
-  'concave',
-  distance =>
-    `Concave: the rays seem to spread from a virtual focus ${distance} in front of the lens.`,
-);
-
-export const RAINDROP_FIGURE: LessonFigure = {
-  slider: {
-    label: 'From the middle to the edge',
-    unit: '%',
-    min: 0,
-    max: 99,
-    step: 1,
-    initialValue: 70,
-  },
-  computeContent(entryHeightPercent, getMedium) {
-    const values = { entryHeight: entryHeightPercent / 100, reflectionCount: 1 };
-    const inputs = { values, media: { drop: getMedium('water') } };
-    const { returnDeg } = traceRaindrop(inputs).referenceRay;
-    return {
-      drawing: createDrawing('raindrop', inputs),
-      caption: `Yellow light comes back at ${formatAngle(returnDeg, 1)}. What is the largest angle that you can reach?`,
-    };
-  },
-};
-
-export const MIRAGE_FIGURE: LessonFigure = {
-  slider: { ...TEMPERATURE_RANGE, label: 'Road temperature', unit: ' °C', initialValue: 38 },
-  computeContent(roadTemperatureC) {
-    const simulation = mirageSimulation.createSimulation({ values: { roadTemperatureC } });
-    return {
-      drawing: { kind: 'simulation', simulation },
-      caption: describeView(traceMirage(simulation.inputs)),
-    };
-  },
+  }),
+  mirage: () =>
+    createSimulationFigure(mirageSimulation, {
+      slider: { key: 'roadTemperatureC' },
+      inputs: { values: { roadTemperatureC: 38 } },
+      createCaption: inputs => describeView(traceMirage(inputs)),
+    }),
 };

@@ -2,14 +2,15 @@ import type { Viewport } from '../../../types/geometry';
 import type { LessonFigure } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
 import type { Scene } from '../../../types/scene';
-import { buildLaneScene } from '../../scene/laneScene';
+import { buildLaneScene, type Lane } from '../../scene/laneScene';
 import { describeMedium } from '../../materials/media';
+import { CROWN_GLASS, DIAMOND, VACUUM, WATER } from '../../simulations/definition/defaultMedia';
 import { formatFixed } from '../../text/formatting';
 import { computeLightSpeed } from '../../optics/waves';
 import { expandUnits } from '../../text/speech';
 import { joinWithAnd } from '../../text/text';
 
-export const RACE_MATERIAL_IDS = ['vacuum', 'water', 'crown-glass', 'diamond'];
+export const RACE_MEDIA = [VACUUM, WATER, CROWN_GLASS, DIAMOND];
 export const MAX_TIME_NS = 1;
 
 function computeDistanceCm(refractiveIndex: number, timeNs: number): number {
@@ -26,9 +27,14 @@ export function buildRaceScene(
   timeNs: number,
   viewport: Viewport,
 ): Scene {
-  const lanes = media.map(medium => ({
+  const lanes = media.map((medium, index): Lane => ({
     medium,
-    valueText: formatDistance(medium, timeNs),
+    valueLabel: {
+      id: `distance${index}`,
+      text: formatDistance(medium, timeNs),
+      tone: 'incidence',
+      variant: 'value',
+    },
     lengthFraction:
       computeDistanceCm(medium.refractiveIndex, timeNs) / computeDistanceCm(1, MAX_TIME_NS),
   }));
@@ -44,20 +50,17 @@ export const LIGHT_RACE_FIGURE: LessonFigure = {
     step: 0.01,
     initialValue: 0.7,
   },
-  computeContent(timeNs, getMedium) {
-    const media = RACE_MATERIAL_IDS.map(getMedium);
-    const distances = media.map(
+  computeContent(timeNs) {
+    const distances = RACE_MEDIA.map(
       medium => `${formatDistance(medium, timeNs)} in ${describeMedium(medium)}`,
     );
-    const vacuumDistance = formatDistance(getMedium('vacuum'), timeNs);
-    const diamondDistance = formatDistance(getMedium('diamond'), timeNs);
     return {
       drawing: {
         kind: 'scene',
         description: expandUnits(`Light has travelled ${joinWithAnd(distances)}.`),
-        buildScene: viewport => buildRaceScene(media, timeNs, viewport),
+        buildScene: viewport => buildRaceScene(RACE_MEDIA, timeNs, viewport),
       },
-      caption: `Slide to run the clock. While light crosses ${vacuumDistance} of empty space, it gets through only ${diamondDistance} of diamond.`,
+      caption: `Slide to run the clock. While light crosses ${formatDistance(VACUUM, timeNs)} of empty space, it gets through only ${formatDistance(DIAMOND, timeNs)} of diamond.`,
     };
   },
 };

@@ -9,6 +9,7 @@ import { createIndexMedium } from '../../materials/media';
 import { mapValues } from '../../math/collections';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
+import { AIR } from '../../simulations/definition/defaultMedia';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import {
   describePrecision,
@@ -27,7 +28,7 @@ export interface ProblemStatement extends Pick<NumericProblem, 'question' | 'hin
   /** A convention that the answer must follow. */
   convention?: string;
   /** The materials that `question` names. */
-  media: Medium[];
+  media?: Medium[];
 }
 
 /** Returns null when its random choices give no solvable problem. */
@@ -60,16 +61,12 @@ function getDiagramMedium(media: readonly Medium[], refractiveIndex: number): Me
 }
 
 /** Returns null when `statement` has no plain solution, or cannot be graded unambiguously. */
-function solveStatement(
-  formulaId: FormulaId,
-  statement: ProblemStatement,
-  air: Medium,
-): NumericProblem | null {
+function solveStatement(formulaId: FormulaId, statement: ProblemStatement): NumericProblem | null {
   const { question, hint, unknownId, values, choices = {}, convention = [], mistakes } = statement;
   const solveFor = findUnknownId({ formulaId, values, choices });
   const inputs: CalculatorInputs = { formulaId, solveFor, values, choices };
   const solution = solveFormula(inputs, refractiveIndex =>
-    getDiagramMedium([...statement.media, air], refractiveIndex),
+    getDiagramMedium([...(statement.media ?? []), AIR], refractiveIndex),
   );
   const unknown = getResultQuantities(inputs).find(({ id }) => id === unknownId);
   const answer = solution?.results[unknownId];
@@ -102,6 +99,6 @@ export function createNumericTemplates(
 ): ProblemTemplates {
   return mapValues(templates, createStatement => source => {
     const statement = createStatement(source);
-    return statement && solveStatement(formulaId, statement, source.air);
+    return statement && solveStatement(formulaId, statement);
   });
 }

@@ -6,7 +6,7 @@ import { filterAnswers } from '../../scene/answers';
 function highlightUnknown(labels: readonly SceneLabel[], unknownId: string): SceneLabel[] {
   const unknownLabels = labels
     .filter(({ id }) => id === unknownId)
-    .map((label): SceneLabel => ({ ...label, variant: 'banner' }));
+    .map((label): SceneLabel => ({ ...label, variant: 'banner', isOptional: false }));
   const knownLabels = labels.filter(({ hiddenText }) => !hiddenText?.includes('?'));
   // Earlier labels are laid out first.
   return [...unknownLabels, ...knownLabels];

@@ -4,7 +4,7 @@ import { asinDeg } from '../../math/angles';
 import { formatIndex } from '../../text/formatting';
 import { roundToDecimals } from '../../math/rounding';
 import { listRadiansMistakes, defineMistake, createInverseSineMistake } from '../numeric/mistakes';
-import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { createNumericTemplates } from '../numeric/numericTemplates';
 import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
 const createCriticalAngleMistake = defineMistake(
@@ -43,51 +43,47 @@ function pickFibre({ pickMedium, pickNumber }: ProblemSource): Fibre {
   };
 }
 
-const createAcceptanceAngleProblem: NumericTemplate = source => {
-  const { description, values, media } = pickFibre(source);
-  const { coreIndex, claddingIndex } = values;
-  const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
-  const squaredAperture = coreIndex ** 2 - claddingIndex ** 2;
-  return {
-    question: source.pickItem([
-      `${description} Find its acceptance angle in air, measured from the axis.`,
-      `${description} Up to what angle from the axis can light enter from the air and still be guided?`,
-    ]),
-    hint: 'Find the numerical aperture from the two indices. In air, it is the sine of the acceptance angle.',
-    unknownId: 'acceptanceDeg',
-    values,
-    media,
-    mistakes: [
-      createCriticalAngleMistake(criticalAngleDeg),
-      createInternalAngleMistake(90 - criticalAngleDeg),
-      createSquareRootMistake(asinDeg(squaredAperture)),
-      createSquaringMistake(asinDeg(Math.sqrt(coreIndex - claddingIndex))),
-      createInverseSineMistake(Math.sqrt(squaredAperture)),
-      ...listRadiansMistakes(Math.asin(Math.sqrt(squaredAperture))),
-    ],
-  };
-};
-
-const createNumericalApertureProblem: NumericTemplate = source => {
-  const { description, values, media } = pickFibre(source);
-  const { coreIndex, claddingIndex } = values;
-  return {
-    question: source.pickItem([
-      `${description} What is its numerical aperture?`,
-      `${description} Find the numerical aperture that its data sheet should give.`,
-    ]),
-    hint: 'The numerical aperture depends only on the two indices. Square each one, subtract, then take the square root.',
-    unknownId: 'numericalAperture',
-    values,
-    media,
-    mistakes: [
-      createSquareRootMistake(coreIndex ** 2 - claddingIndex ** 2),
-      createSquaringMistake(Math.sqrt(coreIndex - claddingIndex)),
-    ],
-  };
-};
-
 export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
-  acceptanceAngle: createAcceptanceAngleProblem,
-  numericalAperture: createNumericalApertureProblem,
+  acceptanceAngle(source) {
+    const { description, values, media } = pickFibre(source);
+    const { coreIndex, claddingIndex } = values;
+    const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
+    const squaredAperture = coreIndex ** 2 - claddingIndex ** 2;
+    return {
+      question: source.pickItem([
+        `${description} Find its acceptance angle in air, measured from the axis.`,
+        `${description} Up to what angle from the axis can light enter from the air and still be guided?`,
+      ]),
+      hint: 'Find the numerical aperture from the two indices. In air, it is the sine of the acceptance angle.',
+      unknownId: 'acceptanceDeg',
+      values,
+      media,
+      mistakes: [
+        createCriticalAngleMistake(criticalAngleDeg),
+        createInternalAngleMistake(90 - criticalAngleDeg),
+        createSquareRootMistake(asinDeg(squaredAperture)),
+        createSquaringMistake(asinDeg(Math.sqrt(coreIndex - claddingIndex))),
+        createInverseSineMistake(Math.sqrt(squaredAperture)),
+        ...listRadiansMistakes(Math.asin(Math.sqrt(squaredAperture))),
+      ],
+    };
+  },
+  numericalAperture(source) {
+    const { description, values, media } = pickFibre(source);
+    const { coreIndex, claddingIndex } = values;
+    return {
+      question: source.pickItem([
+        `${description} What is its numerical aperture?`,
+        `${description} Find the numerical aperture that its data sheet should give.`,
+      ]),
+      hint: 'The numerical aperture depends only on the two indices. Square each one, subtract, then take the square root.',
+      unknownId: 'numericalAperture',
+      values,
+      media,
+      mistakes: [
+        createSquareRootMistake(coreIndex ** 2 - claddingIndex ** 2),
+        createSquaringMistake(Math.sqrt(coreIndex - claddingIndex)),
+      ],
+    };
+  },
 });

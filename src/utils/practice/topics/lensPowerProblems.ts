@@ -8,7 +8,6 @@ const CM_PER_M = 100;
 const SHARED_FIELDS = {
   choices: { lengthUnit: 'cm' },
   convention: 'Converging is positive, and diverging is negative.',
-  media: [],
 };
 
 const createSignMistake = defineMistake(

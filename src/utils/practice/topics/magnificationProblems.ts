@@ -55,7 +55,6 @@ function createMagnificationProblem(values: LensValues): ProblemStatement | null
     unknownId: 'magnification',
     values,
     convention: CONVENTION,
-    media: [],
     mistakes: listMistakes(image.magnification),
   };
 }
@@ -71,7 +70,6 @@ function createHeightProblem(values: LensValues, objectHeight: number): ProblemS
     unknownId: 'imageHeight',
     values: { ...values, objectHeight },
     convention: CONVENTION,
-    media: [],
     mistakes: [
       ...listMistakes(image.magnification, objectHeight),
       createMissingHeightMistake(image.magnification),

@@ -9,7 +9,7 @@ import {
   createInvertedIndexMistake,
   createInverseSineMistake,
 } from '../numeric/mistakes';
-import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { createNumericTemplates } from '../numeric/numericTemplates';
 import { describeWithIndex, SOLID_IDS } from '../problemMedia';
 
 const createThinPrismMistake = defineMistake(
@@ -32,58 +32,53 @@ const createHalvingMistake = defineMistake(
   'Each face takes half of the apex angle and half of the deviation. The halves are inside the sines, so they do not cancel.',
 );
 
-const createDeviationProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
-  const medium = pickMedium(SOLID_IDS);
-  const { refractiveIndex } = medium;
-  const apexDeg = pickNumber(30, 60, 5);
-  const entryDeg = asinDeg(refractiveIndex * sinDeg(apexDeg / 2));
-  return {
-    question: pickItem([
-      `A prism of ${describeWithIndex(medium)} has an apex angle of ${apexDeg}°. Find its angle of minimum deviation in air.`,
-      `Sodium light passes symmetrically through a prism of ${describeWithIndex(medium)} whose faces meet at ${apexDeg}°. Through what angle is the ray turned in all?`,
-    ]),
-    hint: 'Inside the prism, the ray meets each face at half the apex angle. Use Snell’s law to find the angle outside, then add the bends at both faces.',
-    unknownId: 'deviationDeg',
-    values: { refractiveIndex, apexDeg, ambientIndex: AIR_INDEX },
-    media: [medium],
-    mistakes: [
-      createThinPrismMistake((refractiveIndex - 1) * apexDeg),
-      createInverseSineMistake(sinDeg(entryDeg)),
-      createEntryAngleMistake(entryDeg),
-      createSingleFaceMistake(entryDeg - apexDeg / 2),
-      ...listRadiansMistakes(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
-    ],
-  };
-};
-
-const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium, pickNumber }) => {
-  const apexDeg = pickNumber(30, 60, 5);
-  const minimum = computeMinimumDeviation(pickMedium(SOLID_IDS).refractiveIndex, apexDeg);
-  if (minimum.kind !== 'exited') {
-    return null;
-  }
-  const deviationDeg = roundToDecimals(minimum.deviationDeg, 1);
-  const deviation = formatAngle(deviationDeg, 1);
-  const sumDeg = apexDeg + deviationDeg;
-  return {
-    question: pickItem([
-      `On a spectrometer, a prism with an apex angle of ${apexDeg}° gives a minimum deviation of ${deviation}. Find its refractive index.`,
-      `A student slowly turns a prism with an apex angle of ${apexDeg}° in a beam. The least that the beam is bent is ${deviation}. What is the prism’s refractive index?`,
-    ]),
-    hint: 'At minimum deviation, the angle outside each face is (A + δ)/2 and the angle inside is A/2. Apply Snell’s law to one face.',
-    unknownId: 'refractiveIndex',
-    values: { deviationDeg, apexDeg, ambientIndex: AIR_INDEX },
-    media: [],
-    mistakes: [
-      createThinPrismMistake(sumDeg / apexDeg),
-      createHalvingMistake(sinDeg(sumDeg) / sinDeg(apexDeg)),
-      createInvertedIndexMistake(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
-      ...listRadiansMistakes(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
-    ],
-  };
-};
-
 export const MINIMUM_DEVIATION_TEMPLATES = createNumericTemplates('minimumDeviation', {
-  deviation: createDeviationProblem,
-  index: createIndexProblem,
+  deviation({ pickItem, pickMedium, pickNumber }) {
+    const medium = pickMedium(SOLID_IDS);
+    const { refractiveIndex } = medium;
+    const apexDeg = pickNumber(30, 60, 5);
+    const entryDeg = asinDeg(refractiveIndex * sinDeg(apexDeg / 2));
+    return {
+      question: pickItem([
+        `A prism of ${describeWithIndex(medium)} has an apex angle of ${apexDeg}°. Find its angle of minimum deviation in air.`,
+        `Sodium light passes symmetrically through a prism of ${describeWithIndex(medium)} whose faces meet at ${apexDeg}°. Through what angle is the ray turned in all?`,
+      ]),
+      hint: 'Inside the prism, the ray meets each face at half the apex angle. Use Snell’s law to find the angle outside, then add the bends at both faces.',
+      unknownId: 'deviationDeg',
+      values: { refractiveIndex, apexDeg, ambientIndex: AIR_INDEX },
+      media: [medium],
+      mistakes: [
+        createThinPrismMistake((refractiveIndex - 1) * apexDeg),
+        createInverseSineMistake(sinDeg(entryDeg)),
+        createEntryAngleMistake(entryDeg),
+        createSingleFaceMistake(entryDeg - apexDeg / 2),
+        ...listRadiansMistakes(2 * Math.asin(refractiveIndex * Math.sin(apexDeg / 2)) - apexDeg),
+      ],
+    };
+  },
+  index({ pickItem, pickMedium, pickNumber }) {
+    const apexDeg = pickNumber(30, 60, 5);
+    const minimum = computeMinimumDeviation(pickMedium(SOLID_IDS).refractiveIndex, apexDeg);
+    if (minimum.kind !== 'exited') {
+      return null;
+    }
+    const deviationDeg = roundToDecimals(minimum.deviationDeg, 1);
+    const deviation = formatAngle(deviationDeg, 1);
+    const sumDeg = apexDeg + deviationDeg;
+    return {
+      question: pickItem([
+        `On a spectrometer, a prism with an apex angle of ${apexDeg}° gives a minimum deviation of ${deviation}. Find its refractive index.`,
+        `A student slowly turns a prism with an apex angle of ${apexDeg}° in a beam. The least that the beam is bent is ${deviation}. What is the prism’s refractive index?`,
+      ]),
+      hint: 'At minimum deviation, the angle outside each face is (A + δ)/2 and the angle inside is A/2. Apply Snell’s law to one face.',
+      unknownId: 'refractiveIndex',
+      values: { deviationDeg, apexDeg, ambientIndex: AIR_INDEX },
+      mistakes: [
+        createThinPrismMistake(sumDeg / apexDeg),
+        createHalvingMistake(sinDeg(sumDeg) / sinDeg(apexDeg)),
+        createInvertedIndexMistake(sinDeg(apexDeg / 2) / sinDeg(sumDeg / 2)),
+        ...listRadiansMistakes(Math.sin(sumDeg / 2) / Math.sin(apexDeg / 2)),
+      ],
+    };
+  },
 });

@@ -3,6 +3,7 @@ import type { Medium } from '../../../types/material';
 import type { ProblemTemplates, RayProblem, RaySetup } from '../../../types/practice';
 import { solveFormula } from '../../formulas/solveFormula';
 import { computeCriticalAngle, refractRay } from '../../optics/snell';
+import { AIR } from '../../simulations/definition/defaultMedia';
 import { formatAngle } from '../../text/formatting';
 import { createRayDiagram } from '../drawing/rayDiagram';
 import { RAY_TOLERANCE_DEG } from '../drawing/gradeRay';
@@ -77,19 +78,19 @@ export function createRayProblem(
 }
 
 export const RAY_TEMPLATES: ProblemTemplates = {
-  fromAir: ({ air, pickMedium, pickNumber }) =>
-    createRayProblem(air, pickMedium(MATERIAL_IDS), pickNumber(30, 70, 5)),
-  intoAir: ({ air, pickMedium, pickNumber }) =>
-    createRayProblem(pickMedium([...LIQUID_IDS, ...SOLID_IDS]), air, pickNumber(20, 35, 5)),
+  fromAir: ({ pickMedium, pickNumber }) =>
+    createRayProblem(AIR, pickMedium(MATERIAL_IDS), pickNumber(30, 70, 5)),
+  intoAir: ({ pickMedium, pickNumber }) =>
+    createRayProblem(pickMedium([...LIQUID_IDS, ...SOLID_IDS]), AIR, pickNumber(20, 35, 5)),
   intoHigherIndex: ({ pickMedium, pickNumber }) =>
     createRayProblem(pickMedium(LIQUID_IDS), pickMedium(GEM_IDS), pickNumber(40, 70, 5)),
   intoLowerIndex: ({ pickMedium, pickNumber }) =>
     createRayProblem(pickMedium(SOLID_IDS), pickMedium(LIQUID_IDS), pickNumber(35, 50, 5)),
-  totalReflection({ air, pickMedium, pickNumber }) {
+  totalReflection({ pickMedium, pickNumber }) {
     const medium = pickMedium(MATERIAL_IDS);
-    const criticalAngleDeg = computeCriticalAngle(medium.refractiveIndex, air.refractiveIndex);
+    const criticalAngleDeg = computeCriticalAngle(medium.refractiveIndex, AIR.refractiveIndex);
     return criticalAngleDeg === null
       ? null
-      : createRayProblem(medium, air, Math.ceil(criticalAngleDeg) + pickNumber(4, 20));
+      : createRayProblem(medium, AIR, Math.ceil(criticalAngleDeg) + pickNumber(4, 20));
   },
 };

@@ -1,7 +1,7 @@
 import { AIR_INDEX } from '../../optics/snell';
 import { computeWavelengthInMedium } from '../../optics/waves';
 import { defineMistake, createInvertedIndexMistake } from '../numeric/mistakes';
-import { createNumericTemplates, type NumericTemplate } from '../numeric/numericTemplates';
+import { createNumericTemplates } from '../numeric/numericTemplates';
 import { describeWithIndex, LIQUID_IDS, MATERIAL_IDS, SOLID_IDS } from '../problemMedia';
 
 const LIGHT_SOURCES = [
@@ -26,72 +26,61 @@ const createAirIndexMistake = defineMistake(
   'The wavelength given is the one in the liquid, not in air, so both indices are needed.',
 );
 
-const createWavelengthFromAirProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
-  const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
-  const medium = pickMedium(MATERIAL_IDS);
-  const n2 = medium.refractiveIndex;
-  return {
-    question: pickItem([
-      `Light from ${name} has a wavelength of ${wavelengthNm} nm in air. What is its wavelength in ${describeWithIndex(medium)}?`,
-      `The ${wavelengthNm} nm beam of ${name} passes from air into ${describeWithIndex(medium)}. How far apart are its crests there?`,
-    ]),
-    hint: 'The frequency does not change, so the wavelength shrinks by the same factor as the speed.',
-    unknownId: 'wavelength2Nm',
-    values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, n2 },
-    media: [medium],
-    mistakes: [
-      createInvertedRatioMistake(wavelengthNm * n2),
-      createConstantWavelengthMistake(wavelengthNm),
-    ],
-  };
-};
-
-const createWavelengthBetweenMaterialsProblem: NumericTemplate = ({
-  pickItem,
-  pickMedium,
-  pickNumber,
-}) => {
-  const liquid = pickMedium(LIQUID_IDS);
-  const solid = pickMedium(SOLID_IDS);
-  const n1 = liquid.refractiveIndex;
-  const n2 = solid.refractiveIndex;
-  const wavelength1Nm = pickNumber(380, 460, 5);
-  return {
-    question: pickItem([
-      `A beam has a wavelength of ${wavelength1Nm} nm in ${describeWithIndex(liquid)}. It then enters ${describeWithIndex(solid)}. Find its new wavelength.`,
-      `In a tank of ${describeWithIndex(liquid)}, the crests of a light wave are ${wavelength1Nm} nm apart. How far apart are they in its wall of ${describeWithIndex(solid)}?`,
-    ]),
-    hint: 'Index times wavelength is the same in every medium: it is the wavelength in a vacuum.',
-    unknownId: 'wavelength2Nm',
-    values: { n1, wavelength1Nm, n2 },
-    media: [liquid, solid],
-    mistakes: [
-      createInvertedRatioMistake((wavelength1Nm * n2) / n1),
-      createConstantWavelengthMistake(wavelength1Nm),
-      createAirIndexMistake(wavelength1Nm / n2),
-    ],
-  };
-};
-
-const createIndexProblem: NumericTemplate = ({ pickItem, pickMedium }) => {
-  const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
-  const { refractiveIndex } = pickMedium(MATERIAL_IDS);
-  const wavelength2Nm = Math.round(computeWavelengthInMedium(wavelengthNm, refractiveIndex));
-  return {
-    question: pickItem([
-      `Light from ${name} has a wavelength of ${wavelengthNm} nm in air and ${wavelength2Nm} nm inside a sample. Find the sample’s refractive index.`,
-      `What refractive index would shorten light of ${wavelengthNm} nm in air to ${wavelength2Nm} nm?`,
-    ]),
-    hint: 'The index is the factor by which the wavelength shrinks.',
-    unknownId: 'n2',
-    values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, wavelength2Nm },
-    media: [],
-    mistakes: [createInvertedIndexMistake(wavelength2Nm / wavelengthNm)],
-  };
-};
-
 export const WAVELENGTH_TEMPLATES = createNumericTemplates('wavelength', {
-  wavelengthFromAir: createWavelengthFromAirProblem,
-  wavelengthBetweenMaterials: createWavelengthBetweenMaterialsProblem,
-  index: createIndexProblem,
+  wavelengthFromAir({ pickItem, pickMedium }) {
+    const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
+    const medium = pickMedium(MATERIAL_IDS);
+    const n2 = medium.refractiveIndex;
+    return {
+      question: pickItem([
+        `Light from ${name} has a wavelength of ${wavelengthNm} nm in air. What is its wavelength in ${describeWithIndex(medium)}?`,
+        `The ${wavelengthNm} nm beam of ${name} passes from air into ${describeWithIndex(medium)}. How far apart are its crests there?`,
+      ]),
+      hint: 'The frequency does not change, so the wavelength shrinks by the same factor as the speed.',
+      unknownId: 'wavelength2Nm',
+      values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, n2 },
+      media: [medium],
+      mistakes: [
+        createInvertedRatioMistake(wavelengthNm * n2),
+        createConstantWavelengthMistake(wavelengthNm),
+      ],
+    };
+  },
+  wavelengthBetweenMaterials({ pickItem, pickMedium, pickNumber }) {
+    const liquid = pickMedium(LIQUID_IDS);
+    const solid = pickMedium(SOLID_IDS);
+    const n1 = liquid.refractiveIndex;
+    const n2 = solid.refractiveIndex;
+    const wavelength1Nm = pickNumber(380, 460, 5);
+    return {
+      question: pickItem([
+        `A beam has a wavelength of ${wavelength1Nm} nm in ${describeWithIndex(liquid)}. It then enters ${describeWithIndex(solid)}. Find its new wavelength.`,
+        `In a tank of ${describeWithIndex(liquid)}, the crests of a light wave are ${wavelength1Nm} nm apart. How far apart are they in its wall of ${describeWithIndex(solid)}?`,
+      ]),
+      hint: 'Index times wavelength is the same in every medium: it is the wavelength in a vacuum.',
+      unknownId: 'wavelength2Nm',
+      values: { n1, wavelength1Nm, n2 },
+      media: [liquid, solid],
+      mistakes: [
+        createInvertedRatioMistake((wavelength1Nm * n2) / n1),
+        createConstantWavelengthMistake(wavelength1Nm),
+        createAirIndexMistake(wavelength1Nm / n2),
+      ],
+    };
+  },
+  index({ pickItem, pickMedium }) {
+    const { name, wavelengthNm } = pickItem(LIGHT_SOURCES);
+    const { refractiveIndex } = pickMedium(MATERIAL_IDS);
+    const wavelength2Nm = Math.round(computeWavelengthInMedium(wavelengthNm, refractiveIndex));
+    return {
+      question: pickItem([
+        `Light from ${name} has a wavelength of ${wavelengthNm} nm in air and ${wavelength2Nm} nm inside a sample. Find the sample’s refractive index.`,
+        `What refractive index would shorten light of ${wavelengthNm} nm in air to ${wavelength2Nm} nm?`,
+      ]),
+      hint: 'The index is the factor by which the wavelength shrinks.',
+      unknownId: 'n2',
+      values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, wavelength2Nm },
+      mistakes: [createInvertedIndexMistake(wavelength2Nm / wavelengthNm)],
+    };
+  },
 });

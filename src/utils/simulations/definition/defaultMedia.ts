@@ -11,6 +11,7 @@ function createMedium(
   return { materialId, name, category, refractiveIndex, cauchyB, transmissionClass: 'visible' };
 }
 
+export const VACUUM = createMedium('vacuum', 'Vacuum', 'Gas', 1, 0);
 export const AIR = createMedium('air', 'Air', 'Gas', 1, 0);
 export const WATER = createMedium('water', 'Water', 'Liquid', 1.333, 0.003059);
 export const ACRYLIC = createMedium('acrylic', 'Acrylic', 'Polymer', 1.491, 0.004495);

@@ -29,6 +29,8 @@ export interface ImageModel {
   indexRatio?: number;
   objectDistance: number;
   image: ParaxialImage;
+  /** The position of a second lens, from which the image distance is then measured. */
+  separation?: number;
   /** The fraction of the lens's light that reaches the image: 1 by default. */
   imageBrightness?: number;
 }
@@ -117,15 +119,17 @@ export function drawPrincipalRays(
 
 /** Draws the object and the image, and marks their distances. */
 export function drawObjectAndImage(
-  { objectDistance, image, imageBrightness }: ImageModel,
+  { objectDistance, image, imageBrightness, separation = 0 }: Omit<ImageModel, 'focalLength'>,
   annotations: DistanceAnnotations,
   layout: ImageLayout,
   viewport: Viewport,
 ): ScenePart {
-  function drawDistance(position: number, annotation?: Annotation, isRaised = false): ScenePart {
-    return annotation
-      ? drawAxisDistance([0, position], annotation, layout, viewport, isRaised)
-      : {};
+  function drawDistance(
+    span: [number, number],
+    annotation?: Annotation,
+    isRaised = false,
+  ): ScenePart {
+    return annotation ? drawAxisDistance(span, annotation, layout, viewport, isRaised) : {};
   }
 
   const height = layout.objectHeight;
@@ -133,16 +137,16 @@ export function drawObjectAndImage(
   const objectArrow = drawAxisArrow({ name: 'Object', ...object }, layout, viewport);
   if (image.kind === 'atInfinity') {
     return composeScene([
-      drawDistance(object.position, annotations.objectDistance),
+      drawDistance([0, object.position], annotations.objectDistance),
       objectArrow,
       drawBanner('Image at infinity', 'refraction', viewport),
     ]);
   }
-  const { imageDistance: position, magnification } = image;
+  const position = separation + image.imageDistance;
   const imageArrow = {
     position,
-    height: height * magnification,
-    isVirtual: position < 0,
+    height: height * image.magnification,
+    isVirtual: image.imageDistance < 0,
     opacity: imageBrightness,
   };
   // Only the lower row has space for a framed label.
@@ -151,9 +155,9 @@ export function drawObjectAndImage(
   return composeScene([
     markAnswer(
       'ray',
-      drawDistance(position, annotations.imageDistance, overlaps && isObjectFramed),
+      drawDistance([separation, position], annotations.imageDistance, overlaps && isObjectFramed),
     ),
-    drawDistance(object.position, annotations.objectDistance, overlaps && !isObjectFramed),
+    drawDistance([0, object.position], annotations.objectDistance, overlaps && !isObjectFramed),
     objectArrow,
     markAnswer('ray', drawAxisArrow({ name: 'Image', ...imageArrow }, layout, viewport)),
   ]);

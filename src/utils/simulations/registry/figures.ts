@@ -1,7 +1,6 @@
 // A figure is a simulation drawn without handles.
-import type { Diagram } from '../../../types/formula';
 import type { Viewport } from '../../../types/geometry';
-import type { SceneDrawing } from '../../../types/lessonFigure';
+import type { Diagram, SceneDrawing } from '../../../types/lessonFigure';
 import type { Scene } from '../../../types/scene';
 import type { Simulation } from '../../../types/simulation';
 import { traceSimulation } from './simulations';
