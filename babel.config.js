@@ -1,13 +1,22 @@
 const PRESET = 'module:@react-native/babel-preset';
 
-/** Metro loads a module at its first use. With this, a test likewise loads only its own screens. */
-const LAZY_IMPORTS_OVERRIDE = {
-  test: './src',
-  presets: [[PRESET, { lazyImportExportTransform: () => true }]],
+const JEST_OVERRIDE = {
+  exclude: './test',
+  presets: [
+    [
+      PRESET,
+      {
+        // Loads a module at its first use, as Metro's inline requires do.
+        lazyImportExportTransform: () => true,
+        // Keeps class syntax, whose ES5 form is slow to construct.
+        unstable_transformProfile: 'hermes-stable',
+      },
+    ],
+  ],
 };
 
 module.exports = api => ({
   presets: [PRESET],
   plugins: ['react-native-worklets/plugin'],
-  overrides: api.env('test') ? [LAZY_IMPORTS_OVERRIDE] : [],
+  overrides: api.env('test') ? [JEST_OVERRIDE] : [],
 });

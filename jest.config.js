@@ -1,5 +1,10 @@
+/** Packages that publish Flow, TypeScript, JSX or ES modules. */
 const UNTRANSPILED_PACKAGES = [
-  '@?react-native',
+  'react-native/',
+  '@react-native/',
+  '@react-native-vector-icons/material-design-icons',
+  'react-native-(animatable|easy-toast|markdown-display|modal|reanimated|worklets)/',
+  'react-native-[^/]+/(jest|src)',
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs',
@@ -19,6 +24,7 @@ function createScreenProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
+    sandboxInjectedGlobals: ['Math'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
@@ -29,13 +35,12 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a cold run also waits for Babel to transform the libraries.
   testTimeout: 120000,
-  // A worker's exit time grows with its memory, and Jest allows it 500 ms. With `--expose-gc`,
-  // `logHeapUsage` collects garbage after each file. The limit bounds the 10-20 MB that each retains.
-  logHeapUsage: true,
-  workerIdleMemoryLimit: '250MB',
+  // By default Jest reserves one core for its main process, which is idle.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'unit',
+      sandboxInjectedGlobals: ['Math'],
       setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },

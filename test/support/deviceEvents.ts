@@ -1,5 +1,5 @@
 // Simulations of what a phone does: time, layout, rotation, font scale and the back button.
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import type { Component } from 'react';
 import {
   AccessibilityInfo,
@@ -7,8 +7,11 @@ import {
   Dimensions,
   Modal,
   Platform,
+  View,
+  type LayoutChangeEvent,
   type ModalProps,
   type ScaledSize,
+  type ViewProps,
 } from 'react-native';
 
 export const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 2, fontScale: 1 };
@@ -18,20 +21,15 @@ const TIMER_STEP_MS = 250;
 /** Enough for one sheet to close and the next to open, and shorter than a toast. */
 const TIMER_STEP_COUNT = 4;
 
-const measuredDrawings = new WeakSet<object>();
-
-/** Gives each new canvas and chart its size, as the native layout pass would. */
-function layOutDrawings(): void {
-  const drawings = screen.UNSAFE_root.findAll(
-    node => node.props.role === 'img' && node.props.onLayout !== undefined,
-  );
-  for (const { props } of drawings) {
-    if (!measuredDrawings.has(props.onLayout)) {
-      measuredDrawings.add(props.onLayout);
-      props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...CANVAS_SIZE } } });
-    }
+/** Gives a canvas or chart its size when it mounts, as the native layout pass would. */
+function layOutDrawing(this: Component<ViewProps>): void {
+  if (this.props.role === 'img') {
+    const event = { nativeEvent: { layout: { x: 0, y: 0, ...CANVAS_SIZE } } };
+    this.props.onLayout?.(event as LayoutChangeEvent);
   }
 }
+
+View.prototype.componentDidMount = layOutDrawing;
 
 // The spy lists the modals that have rendered. Searching the tree for them is far slower.
 const modalRenderSpy = jest.spyOn(Modal.prototype, 'render');
@@ -52,7 +50,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Advances one second, so that storage, transitions, announcements and layout complete. */
+/** Advances one second, so that storage, transitions and announcements complete. */
 export async function flushUpdates(): Promise<void> {
   for (let stepIndex = 0; stepIndex < TIMER_STEP_COUNT; stepIndex++) {
     await advanceTime(TIMER_STEP_MS);
@@ -60,7 +58,6 @@ export async function flushUpdates(): Promise<void> {
       act(dismissHiddenModals);
     }
   }
-  await act(async () => layOutDrawings());
 }
 
 export function setWindow(metrics: Partial<ScaledSize>): void {

@@ -1,28 +1,41 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { createAppStore } from '../../src/store/createAppStore';
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import { settingsChanged } from '../../src/store/records/settingsSlice';
 import type { AppDependencies } from '../../src/types/dependencies';
+import type { TabName } from '../../src/types/navigation';
 import { flushUpdates, PHONE_WINDOW, setWindow } from './deviceEvents';
+import { createHydratedStore } from './hydratedStore';
 import { createTestDependencies } from './testDependencies';
 
-/** Starts the app cold. The launch card stays open. */
-export async function launchApp(overrides?: Partial<AppDependencies>): Promise<AppDependencies> {
-  const dependencies = createTestDependencies(overrides);
+async function mountApp(dependencies: AppDependencies, store: AppStore): Promise<AppDependencies> {
   setWindow(PHONE_WINDOW);
-  render(<App dependencies={dependencies} store={createAppStore(dependencies.storage)} />);
+  render(<App dependencies={dependencies} store={store} />);
   await flushUpdates();
   return dependencies;
 }
 
-/** Starts the app cold and closes the launch card, which a stored setting can hide. */
+/** Starts the app cold. The launch card stays open. */
+export function launchApp(overrides?: Partial<AppDependencies>): Promise<AppDependencies> {
+  const dependencies = createTestDependencies(overrides);
+  return mountApp(dependencies, createAppStore(dependencies.storage));
+}
+
+/** Mounts the app on a store that is already hydrated, which skips the launch card. */
 export async function renderApp(overrides?: Partial<AppDependencies>): Promise<AppDependencies> {
-  const dependencies = await launchApp(overrides);
-  const closeButton = screen.queryByTestId('fact-close');
-  if (closeButton !== null) {
-    fireEvent.press(closeButton);
-    await flushUpdates();
-  }
-  return dependencies;
+  const dependencies = createTestDependencies(overrides);
+  return mountApp(dependencies, await createHydratedStore(dependencies.storage));
+}
+
+/** Like `renderApp`, but starts in the tab `lastTab`. */
+export async function renderTab(
+  lastTab: TabName,
+  overrides?: Partial<AppDependencies>,
+): Promise<AppDependencies> {
+  const dependencies = createTestDependencies(overrides);
+  const store = await createHydratedStore(dependencies.storage);
+  store.dispatch(settingsChanged({ lastTab }));
+  return mountApp(dependencies, store);
 }
 
 /** Quits the app and starts it again on the same storage. */

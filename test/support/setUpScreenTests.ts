@@ -9,10 +9,19 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mock creates six `jest.fn` for each native view, and a scene has hundreds of views.
+jest.mock('react-native/Libraries/ReactNative/requireNativeComponent', () => ({
+  __esModule: true,
+  default: (viewName: string) => viewName,
+}));
+
 // React Native's mock of TextInput lacks this method.
 TextInput.prototype.setSelection = jest.fn();
 
 jest.useFakeTimers();
+
+// React captures a stack for every element, and Jest raises Node's default of 10 frames to 100.
+Error.stackTraceLimit = 10;
 
 // The stack navigator and the modal library trigger this React Native warning in every test file.
 const printWarning = console.warn;
