@@ -4,6 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { focusField } from '../support/keyboard';
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressElement, selectExperiment, typeText } from '../support/userActions';
+import { saveSetup } from './records/recordActions';
 
 const ANGLE_INPUT = 'lab-incidence-input';
 
@@ -30,9 +31,7 @@ test('incomplete text shows its error only after the field is left', async () =>
 });
 
 test('loading a set-up with the current angle discards rejected text', async () => {
-  await pressButton('Save set-up');
-  await typeText('setup-name-input', 'Same angle');
-  await pressButton('Save');
+  await saveSetup('Same angle');
   await typeText(ANGLE_INPUT, '95');
 
   await pressButton('Saved set-ups');

@@ -1,21 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { AppDependencies } from '../../../src/types/dependencies';
 import { advanceTime, getAnnouncements } from '../../support/deviceEvents';
-import { renderApp, restartApp } from '../../support/renderApp';
-import {
-  openTab,
-  pressButton,
-  pressElement,
-  selectOption,
-  typeText,
-} from '../../support/userActions';
+import { renderTab, restartApp } from '../../support/renderApp';
+import { pressButton, pressElement, selectOption, typeText } from '../../support/userActions';
 import { fillFields, getField, getResult, selectFormula, selectUnknown } from './calculatorActions';
 
 let dependencies: AppDependencies;
 
 beforeEach(async () => {
-  dependencies = await renderApp();
-  await openTab('Calculator');
+  dependencies = await renderTab('Calculator');
 });
 
 test('the picker’s search leaves only the matching formulas', async () => {

@@ -5,8 +5,6 @@ import { renderApp } from '../../support/renderApp';
 import { openTab, pressButton, selectAnswerMode, selectOption } from '../../support/userActions';
 import { fillFields, GLASS_TO_AIR } from '../calculator/calculatorActions';
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
 function queryPaper(testID: string) {
   return within(screen.getByTestId('paper-canvas')).queryByTestId(testID);
 }
@@ -41,12 +39,14 @@ describe('from the Lab', () => {
     expect(screen.getAllByRole('button')).toEqual([screen.getByLabelText('Show controls')]);
   });
 
-  testOnAndroid('the back button shows hidden controls again', async () => {
-    await pressButton('Hide controls');
-    await pressAndroidBack();
+  if (Platform.OS === 'android') {
+    test('the back button shows hidden controls again', async () => {
+      await pressButton('Hide controls');
+      await pressAndroidBack();
 
-    expect(screen.getByRole('button', { name: 'Hide controls' })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Hide controls' })).toBeOnTheScreen();
+    });
+  }
 });
 
 test('an answer that the Lab hides stays hidden', async () => {

@@ -1,6 +1,7 @@
 // These tests read the path data that reaches the native SVG views.
 import { render, screen } from '@testing-library/react-native';
 import { Canvas, useViewport } from '../../../src/component/canvas/Canvas';
+import { MemoPath } from '../../../src/component/canvas/MemoPath';
 import { SceneView } from '../../../src/component/canvas/SceneView';
 import { buildTestScene } from '../../support/boundaryScenes';
 import { flushUpdates } from '../../support/deviceEvents';
@@ -96,4 +97,13 @@ test('a totally reflected ray leaves upward at its angle of incidence', async ()
   await renderBoundary(1.333, 1, 60);
 
   expect(measureTilt(...readPathEnds('ray-reflected'))).toBeCloseTo(120, 1);
+});
+
+test('a dashed path that becomes solid gets a new native view', () => {
+  render(<MemoPath testID="arrow" d="M0 0V20" strokeDasharray="4 5" />);
+  const dashedView = screen.getByTestId('arrow');
+
+  screen.rerender(<MemoPath testID="arrow" d="M0 0V20" />);
+
+  expect(screen.getByTestId('arrow') === dashedView).toBe(false);
 });

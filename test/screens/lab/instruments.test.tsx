@@ -10,6 +10,8 @@ import {
   typeText,
 } from '../../support/userActions';
 
+const PARTIAL_REFLECTION_ID = 'ray-reflection0-0';
+
 beforeEach(() => renderApp());
 
 test('the toolbar shows the protractor', async () => {
@@ -33,59 +35,57 @@ describe('wavelength', () => {
   });
 });
 
-describe('wavefronts', () => {
-  describe('animation', () => {
-    let isRunning: boolean;
-    let timingSpy: jest.SpyInstance;
+describe('the wave animation', () => {
+  let isRunning: boolean;
+  let timingSpy: jest.SpyInstance;
 
-    function showWavefronts(): Promise<void> {
-      return pressElement(screen.getByRole('switch', { name: 'Waves' }));
-    }
+  function showWavefronts(): Promise<void> {
+    return pressElement(screen.getByRole('switch', { name: 'Waves' }));
+  }
 
-    beforeEach(() => {
-      const createTiming = Animated.timing;
-      const waveAnimation = {
-        start: () => (isRunning = true),
-        stop: () => (isRunning = false),
-        reset: jest.fn(),
-      };
-      isRunning = false;
-      // Only the waves run for more than a second.
-      timingSpy = jest
-        .spyOn(Animated, 'timing')
-        .mockImplementation((value, config) =>
-          Number(config.duration) > 1000 ? waveAnimation : createTiming(value, config),
-        );
-    });
-    afterEach(() => timingSpy.mockRestore());
+  beforeEach(() => {
+    const createTiming = Animated.timing;
+    const waveAnimation = {
+      start: () => (isRunning = true),
+      stop: () => (isRunning = false),
+      reset: jest.fn(),
+    };
+    isRunning = false;
+    // Only the waves run for more than a second.
+    timingSpy = jest
+      .spyOn(Animated, 'timing')
+      .mockImplementation((value, config) =>
+        Number(config.duration) > 1000 ? waveAnimation : createTiming(value, config),
+      );
+  });
+  afterEach(() => timingSpy.mockRestore());
 
-    test('runs on the native driver', async () => {
-      await showWavefronts();
+  test('runs on the native driver', async () => {
+    await showWavefronts();
 
-      expect(isRunning).toBe(true);
-      expect(timingSpy.mock.lastCall[1]).toMatchObject({ useNativeDriver: true });
-    });
+    expect(isRunning).toBe(true);
+    expect(timingSpy.mock.lastCall[1]).toMatchObject({ useNativeDriver: true });
+  });
 
-    test('stops when paused', async () => {
-      await showWavefronts();
-      await pressButton('Pause waves');
+  test('stops when paused', async () => {
+    await showWavefronts();
+    await pressButton('Pause waves');
 
-      expect(isRunning).toBe(false);
-    });
+    expect(isRunning).toBe(false);
+  });
 
-    test('stops off screen', async () => {
-      await showWavefronts();
-      await openTab('Calculator');
+  test('stops off screen', async () => {
+    await showWavefronts();
+    await openTab('Calculator');
 
-      expect(isRunning).toBe(false);
-    });
+    expect(isRunning).toBe(false);
+  });
 
-    test('is still under Reduce Motion', async () => {
-      jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
-      await showWavefronts();
+  test('does not run under Reduce Motion', async () => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+    await showWavefronts();
 
-      expect(isRunning).toBe(false);
-    });
+    expect(isRunning).toBe(false);
   });
 });
 
@@ -101,7 +101,7 @@ describe('polarisation', () => {
     await pressButton(/^Brewster’s angle/);
 
     expect(screen.getByTestId('lab-reflectance')).toHaveTextContent(/^0(\.0)?%$/);
-    expect(screen.queryByTestId('ray-reflected')).toBeNull();
+    expect(screen.queryByTestId(PARTIAL_REFLECTION_ID)).toBeNull();
   });
 });
 
@@ -120,11 +120,15 @@ test('the angle chart shows the value at its marker', async () => {
   expect(screen.getByText('θ₂ = 32.0°')).toBeOnTheScreen();
 });
 
+test('the partial reflection is drawn by default', () => {
+  expect(screen.getByTestId(PARTIAL_REFLECTION_ID)).toBeOnTheScreen();
+});
+
 describe('with the partial reflection hidden', () => {
   beforeEach(() => enableInstrument('Partial reflection'));
 
   test('no reflected ray is drawn', () => {
-    expect(screen.queryByTestId('ray-reflected')).toBeNull();
+    expect(screen.queryByTestId(PARTIAL_REFLECTION_ID)).toBeNull();
   });
 
   test('a totally reflected ray is still drawn', async () => {

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../support/renderApp';
-import { createSeededStorage } from '../../support/seededStorage';
+import { renderTab } from '../../support/renderApp';
 import { pressButton, pressElement, typeText } from '../../support/userActions';
 
 async function openLesson(lessonId: string): Promise<void> {
-  await renderApp({
-    storage: createSeededStorage({ settings: { lastTab: 'Learn', showLaunchFact: false } }),
-  });
+  await renderTab('Learn');
   await pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
 }
 

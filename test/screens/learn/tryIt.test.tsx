@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, restartApp } from '../../support/renderApp';
-import { createSeededStorage } from '../../support/seededStorage';
+import { renderApp, renderTab, restartApp } from '../../support/renderApp';
 import { openTab, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
 
 async function pressTryIt(lessonId: string): Promise<void> {
@@ -11,9 +10,7 @@ async function pressTryIt(lessonId: string): Promise<void> {
 let dependencies: Awaited<ReturnType<typeof renderApp>>;
 
 beforeEach(async () => {
-  dependencies = await renderApp({
-    storage: createSeededStorage({ settings: { lastTab: 'Learn', showLaunchFact: false } }),
-  });
+  dependencies = await renderTab('Learn');
 });
 
 test.each([

@@ -1,35 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import type { CustomMaterial } from '../../../src/types/material';
-import { getAnnouncements, pressAndroidBack } from '../../support/deviceEvents';
 import type { MemoryStorage } from '../../support/memoryStorage';
 import { createCustomMaterial } from '../../support/recordFactories';
-import { renderApp } from '../../support/renderApp';
-import { createSeededStorage, getStoredCollection } from '../../support/seededStorage';
+import { renderTab } from '../../support/renderApp';
+import { getStoredCollection } from '../../support/seededStorage';
 import { TEST_DATE } from '../../support/testDependencies';
-import {
-  openTab,
-  pickMaterial,
-  pressButton,
-  pressElement,
-  typeText,
-} from '../../support/userActions';
+import { openTab, pickMaterial, pressButton, typeText } from '../../support/userActions';
+import { openCustomCategory, typeNewResin } from './materialActions';
 
 const RESIN_ROW_NAME = 'Test resin, Custom, index 1.560';
-
-async function openCustomCategory(customMaterials: CustomMaterial[] = []): Promise<MemoryStorage> {
-  const storage = createSeededStorage({ customMaterials });
-  await renderApp({ storage });
-  await openTab('Materials');
-  await pressElement(screen.getByLabelText('Custom'));
-  return storage;
-}
-
-async function typeNewResin(): Promise<void> {
-  await pressButton('Add material');
-  await typeText('material-name-input', 'Test resin');
-  await typeText('material-index-input', '1.56');
-}
 
 async function searchLabPicker(text: string): Promise<void> {
   await openTab('Lab');
@@ -77,98 +56,13 @@ describe('acceptance check 8: a new custom material', () => {
 });
 
 test('the list shows a new material whatever was searched for before', async () => {
-  await renderApp();
-  await openTab('Materials');
+  await renderTab('Materials');
   await typeText('materials-search', 'water');
 
   await typeNewResin();
   await pressButton('Save material');
 
   expect(screen.getByRole('button', { name: RESIN_ROW_NAME })).toBeOnTheScreen();
-});
-
-describe('an empty editor', () => {
-  beforeEach(async () => {
-    await openCustomCategory();
-    await pressButton('Add material');
-  });
-
-  test('shows the fixed category', () => {
-    expect(screen.getByLabelText('Category: Custom')).toBeOnTheScreen();
-  });
-
-  test('shows an error while the user types, and none for untouched fields', async () => {
-    await typeText('material-index-input', '0.8');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/n ≥ 1 for real media/);
-  });
-
-  test('names the missing fields on save', async () => {
-    await pressButton('Save material');
-
-    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
-    expect(screen.getByText('Enter a number')).toBeOnTheScreen();
-  });
-
-  test('closes without a confirmation', async () => {
-    await pressButton('Back');
-
-    expect(screen.getByTestId('materials-search')).toBeOnTheScreen();
-  });
-});
-
-describe('a typed material', () => {
-  let storage: MemoryStorage;
-  beforeEach(async () => {
-    storage = await openCustomCategory();
-    await typeNewResin();
-  });
-
-  test('is stored once after a double tap', async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Save material' }));
-    await pressButton('Save material');
-
-    expect(getStoredCollection(storage, 'customMaterials')).toHaveLength(1);
-  });
-
-  test('is not reported as saved when the write fails', async () => {
-    storage.faults.failWrites = true;
-    await pressButton('Save material');
-
-    expect(screen.getByText('Could not save. Try again')).toBeOnTheScreen();
-    expect(getAnnouncements()).not.toContain('Material saved');
-  });
-
-  test('is stored once after a failed write and a retry', async () => {
-    storage.faults.failWrites = true;
-    await pressButton('Save material');
-    storage.faults.failWrites = false;
-    await pressButton('Save material');
-
-    expect(getStoredCollection(storage, 'customMaterials')).toHaveLength(1);
-  });
-
-  test('stays in the editor after "Keep editing"', async () => {
-    await pressButton('Back');
-    await pressButton('Keep editing');
-
-    expect(screen.getByTestId('material-name-input')).toHaveDisplayValue('Test resin');
-  });
-
-  test('is not saved after "Discard"', async () => {
-    await pressButton('Back');
-    await pressButton('Discard');
-
-    expect(screen.getByText(/^No custom materials yet/)).toBeOnTheScreen();
-  });
-
-  if (Platform.OS === 'android') {
-    test('requires a confirmation on a simulated back button', async () => {
-      await pressAndroidBack();
-
-      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-    });
-  }
 });
 
 describe('a stored material', () => {

@@ -23,7 +23,7 @@ describe('a table with an outlier', () => {
     expectIndex('1.469 ± 0.004');
   });
 
-  test('gets a deleted reading back from Undo', async () => {
+  test('restores a deleted reading on Undo', async () => {
     await pressButton('Options for reading 5');
     await pressButton('Delete reading 5');
     expectIndex('1.469 ± 0.004');

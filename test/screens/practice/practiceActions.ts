@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { AppDependencies } from '../../../src/types/dependencies';
 import { ROUND_SEED_COUNT } from '../../../src/utils/practice/generateProblems';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 import {
   openTab,
   pressButton,
@@ -17,8 +17,10 @@ export async function openPractice(): Promise<void> {
 
 /** Opens the Practice list in an app whose every new round has `seed`. */
 export async function renderPractice(seed: number): Promise<AppDependencies> {
-  const dependencies = await renderApp({ generateRandom: () => (seed + 0.5) / ROUND_SEED_COUNT });
-  await openPractice();
+  const dependencies = await renderTab('Learn', {
+    generateRandom: () => (seed + 0.5) / ROUND_SEED_COUNT,
+  });
+  await selectOption('Practice');
   return dependencies;
 }
 

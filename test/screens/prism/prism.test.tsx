@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getAnnouncements, setWindow } from '../../support/deviceEvents';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 import {
   dragHandle,
-  openTab,
   pickMaterial,
   pressButton,
   pressElement,
@@ -16,8 +15,7 @@ function pickPrismMaterial(materialId: string): Promise<void> {
 }
 
 beforeEach(async () => {
-  await renderApp();
-  await openTab('Prism');
+  await renderTab('Prism');
 });
 
 describe('a fresh install', () => {

@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import { App } from '../../../src/App';
 import { createAppStore } from '../../../src/store/createAppStore';
 import { advanceTime, flushUpdates } from '../../support/deviceEvents';
@@ -180,4 +180,15 @@ describe('when a component throws', () => {
 
     expect(screen.getByText('Demo 1')).toBeOnTheScreen();
   });
+});
+
+test('only iOS waits for the native dismissal of a sheet before it opens the next', async () => {
+  const expectedFactCount = Platform.OS === 'ios' ? 0 : 1;
+  await launchApp({ storage: createMemoryStorage({ setups: '{' }) });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await advanceTime(500);
+  await advanceTime(500);
+
+  expect(screen.queryAllByTestId('fact-text')).toHaveLength(expectedFactCount);
 });

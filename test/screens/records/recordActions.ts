@@ -13,6 +13,12 @@ export async function openSettings(): Promise<void> {
   await pressButton('Settings');
 }
 
+export async function deleteAllData(): Promise<void> {
+  await openSettings();
+  await pressButton('Delete all my data');
+  await pressButton('Delete all');
+}
+
 export function getStoredNames(storage: MemoryStorage): string[] {
   return (getStoredCollection(storage, 'setups') ?? []).map(setup => setup.name);
 }

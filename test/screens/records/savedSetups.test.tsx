@@ -9,9 +9,15 @@ import {
   createLargeData,
   createSetup,
 } from '../../support/recordFactories';
-import { renderApp, restartApp } from '../../support/renderApp';
+import { renderApp, renderTab, restartApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { openTab, pressButton, pressElement, typeText } from '../../support/userActions';
+import {
+  openTab,
+  pressButton,
+  pressElement,
+  selectExperiment,
+  typeText,
+} from '../../support/userActions';
 import { getStoredNames, saveSetup } from './recordActions';
 
 async function loadSetup(name: string): Promise<void> {
@@ -19,12 +25,16 @@ async function loadSetup(name: string): Promise<void> {
   await pressButton(new RegExp(`^${name},`));
 }
 
+// A restart restores the last inputs, so each test changes them between saving and loading.
 describe('after a restart', () => {
   test('acceptance check 9: a Lab set-up loads the same angle and media', async () => {
     const dependencies = await renderApp();
     await pressButton('Swap media');
     await typeText('lab-incidence-input', '30');
     await saveSetup('Demo 1');
+    await pressButton('Swap media');
+    await typeText('lab-incidence-input', '10');
+
     await restartApp(dependencies);
 
     await loadSetup('Demo 1');
@@ -38,6 +48,7 @@ describe('after a restart', () => {
     const dependencies = await renderApp();
     await pressElement(screen.getByRole('switch', { name: 'Protractor' }));
     await saveSetup('Measuring');
+    await pressElement(screen.getByRole('switch', { name: 'Protractor' }));
     await restartApp(dependencies);
 
     await loadSetup('Measuring');
@@ -47,9 +58,9 @@ describe('after a restart', () => {
 
   test('a traced experiment opens with its media', async () => {
     const dependencies = await renderApp();
-    await pressElement(screen.getByTestId('lab-experiment-picker'));
-    await pressElement(screen.getByTestId('lab-experiment-depth'));
+    await selectExperiment('depth');
     await saveSetup('Pool');
+    await selectExperiment('boundary');
     await restartApp(dependencies);
 
     await loadSetup('Pool');
@@ -62,6 +73,7 @@ describe('after a restart', () => {
     await openTab('Prism');
     await typeText('prism-apex-input', '45');
     await saveSetup('Narrow');
+    await typeText('prism-apex-input', '70');
     await openTab('Lab');
     await restartApp(dependencies);
 
@@ -202,4 +214,25 @@ test('the 2,001st set-up is rejected', async () => {
 
   expect(screen.getByText(/^You can keep up to 2000 set-ups/)).toBeOnTheScreen();
   expect(screen.queryByTestId('setup-name-input')).toBeNull();
+});
+
+describe('a Prism set-up that is loaded from the presentation mode of the Lab', () => {
+  beforeEach(async () => {
+    await renderTab('Prism');
+    await saveSetup('Spectrum');
+    await openTab('Lab');
+    await pressButton('Presentation mode');
+    await pressButton('Saved set-ups');
+    await pressButton(/^Spectrum,/);
+  });
+
+  test('opens in presentation mode', () => {
+    expect(screen.getByTestId('presentation-canvas')).toHaveAccessibleName(/^White light/);
+  });
+
+  test('is in the Prism after presentation mode is left', async () => {
+    await pressButton('Leave presentation');
+
+    expect(screen.getByTestId('prism-canvas')).toBeOnTheScreen();
+  });
 });

@@ -8,7 +8,7 @@ import { boundarySimulation } from '../../../src/utils/simulations/boundary/boun
 import { flushUpdates } from '../../support/deviceEvents';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
-import { renderApp } from '../../support/renderApp';
+import { launchApp, renderApp } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
 import { pressButton, pressElement, selectAnswerMode, typeText } from '../../support/userActions';
 import { getStoredNames, openSettings } from './recordActions';
@@ -102,12 +102,14 @@ test('a class code starts its round', async () => {
 });
 
 test('the link of a cold start opens its preview', async () => {
-  await renderApp({
+  await launchApp({
     subscribeToLinks(onLink) {
       onLink(LINK);
       return () => {};
     },
   });
+
+  await pressTestID('fact-close');
 
   expect(screen.getByText('This link holds 1 set-up.')).toBeOnTheScreen();
 });
