@@ -42,8 +42,6 @@ export interface SceneShape extends SceneElement {
   strokeWidth?: number;
   strokeOpacity?: number;
   isDashed?: boolean;
-  /** Draws the shape under the bodies, in the layer that a drag of the light does not redraw. */
-  isBackdrop?: boolean;
 }
 
 /** A construction line, such as a normal. */

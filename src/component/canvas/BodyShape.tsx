@@ -39,7 +39,7 @@ const BodyGradient = memo(function BodyGradient({
   );
 });
 
-export function BodyShape({
+export const BodyShape = memo(function BodyShape({
   body: { id, path, tint, strongEdge, hasOutline, isFaint, isSelected },
   viewport: { rayWidth },
   palette,
@@ -83,4 +83,4 @@ export function BodyShape({
       )}
     </>
   );
-}
+});

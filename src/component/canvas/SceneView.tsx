@@ -23,10 +23,9 @@ interface SceneLayersProps extends DrawingProps {
 
 function SceneLayers({ scene, areWavesPaused = true, ...drawing }: SceneLayersProps): ReactElement {
   const labels = layOutLabels(scene, drawing.viewport);
-  const backdrops = scene.shapes.filter(shape => shape.isBackdrop);
   return (
     <>
-      <StillLayer backdrops={backdrops} bodies={scene.bodies} {...drawing} />
+      <StillLayer bodies={scene.bodies} {...drawing} />
       {scene.waves.length > 0 && (
         <Waves trains={scene.waves} isPaused={areWavesPaused} palette={drawing.palette} />
       )}

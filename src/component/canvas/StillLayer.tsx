@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import type { SceneBody, SceneShape } from '../../types/scene';
+import type { SceneBody } from '../../types/scene';
 import { getTintIndex } from '../theme/colors';
-import { renderShape } from './annotationShapes';
 import { BodyShape } from './BodyShape';
 import type { DrawingProps } from './palettes';
 import { SvgLayer } from './SvgLayer';
 
 interface StillLayerProps extends DrawingProps {
-  backdrops: readonly SceneShape[];
   bodies: readonly SceneBody[];
 }
 
@@ -28,24 +26,20 @@ function hasSameContent(previous: StillLayerProps, next: StillLayerProps): boole
     previous.viewport === next.viewport &&
     previous.palette === next.palette &&
     previous.bodies.length === next.bodies.length &&
-    previous.backdrops.length === next.backdrops.length &&
-    previous.bodies.every((body, index) => isSameBody(body, next.bodies[index])) &&
-    previous.backdrops.every(({ path }, index) => path === next.backdrops[index]?.path)
+    previous.bodies.every((body, index) => isSameBody(body, next.bodies[index]))
   );
 }
 
 /** The media, in their own `Svg`, because Android rasterizes all of an `Svg` on any change. */
 export const StillLayer = memo(function StillLayer({
-  backdrops,
   bodies,
   ...drawing
 }: StillLayerProps): ReactElement | null {
-  if (backdrops.length + bodies.length === 0) {
+  if (bodies.length === 0) {
     return null;
   }
   return (
     <SvgLayer size={drawing.viewport}>
-      {backdrops.map(shape => renderShape(shape, drawing))}
       {bodies.map(body => (
         <BodyShape key={body.id} body={body} {...drawing} />
       ))}

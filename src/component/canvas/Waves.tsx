@@ -1,5 +1,5 @@
 // The crests are images that native transforms clip, stretch and move, so no frame redraws an Svg.
-import { memo, useId, type ReactElement } from 'react';
+import { memo, useId, useMemo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Point } from '../../types/geometry';
@@ -13,8 +13,8 @@ const IMAGE_SPACING = 6;
 const IMAGE_HEIGHT = 16;
 /** A new crest count redraws the image, so a drag changes it in steps. */
 const CREST_COUNT_STEP = 16;
-/** The opacity over one wavelength, from a crest. */
-const CREST_PROFILE = [0.52, 0.26, 0.03, 0.26];
+/** The opacity over one wavelength, from trough to trough. */
+const CREST_PROFILE = [0.03, 0.52, 0.03];
 
 /** A coordinate system: its origin, and the heading of its x axis. */
 interface Frame {
@@ -30,27 +30,34 @@ interface CrestsProps {
   phase: WavePhase;
 }
 
+/** One gradient fills every crest, so a new color does not re-render them. */
+const CrestRow = memo(function CrestRow(props: { count: number; fill: string }): ReactElement[] {
+  return Array.from({ length: props.count }, (_, index) => (
+    <Rect
+      key={index}
+      x={(index - 0.5) * IMAGE_SPACING}
+      width={IMAGE_SPACING}
+      height={IMAGE_HEIGHT}
+      fill={props.fill}
+    />
+  ));
+});
+
 const Crests = memo(function Crests({ crestCount, color, phase }: CrestsProps): ReactElement {
   const gradientId = useId();
   const size = { width: crestCount * IMAGE_SPACING, height: IMAGE_HEIGHT };
-  const stopCount = crestCount * CREST_PROFILE.length;
-  const transform = [{ translateX: Animated.multiply(phase, IMAGE_SPACING) }];
+  const translateX = useMemo(() => Animated.multiply(phase, IMAGE_SPACING), [phase]);
   return (
-    <Animated.View style={{ ...size, transform }}>
+    <Animated.View style={{ ...size, transform: [{ translateX }] }}>
       <Svg {...size}>
         <Defs>
           <LinearGradient id={gradientId}>
-            {Array.from({ length: stopCount + 1 }, (_, index) => (
-              <Stop
-                key={index}
-                offset={index / stopCount}
-                stopColor={color}
-                stopOpacity={CREST_PROFILE[index % CREST_PROFILE.length]}
-              />
+            {CREST_PROFILE.map((opacity, index) => (
+              <Stop key={index} offset={index / 2} stopColor={color} stopOpacity={opacity} />
             ))}
           </LinearGradient>
         </Defs>
-        <Rect {...size} fill={`url(#${gradientId})`} />
+        <CrestRow count={crestCount} fill={`url(#${gradientId})`} />
       </Svg>
     </Animated.View>
   );

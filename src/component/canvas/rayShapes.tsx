@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { SceneRay } from '../../types/scene';
 import { mixColors } from '../../utils/math/colors';
-import { joinRays, type RayStroke } from '../../utils/scene/rayStrokes';
+import { hasGlow, joinGlows, joinRays, type RayGlow, type RayStroke } from '../../utils/scene/rayStrokes';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';
 
@@ -14,49 +14,52 @@ const GLOW_LAYERS = [
   { name: 'glow', width: 2.2, opacity: 0.27 },
 ];
 
-/** The glow of a fainter ray would be invisible. */
-const MIN_GLOW_BRIGHTNESS = 0.35;
 /** Converts power to opacity, so that a tenth of the light is still visible. */
 const OPACITY_EXPONENT = 0.5;
 
-function renderStroke(stroke: RayStroke, { viewport, palette }: DrawingProps): ReactElement[] {
-  const { id, path, arrowPath, brightness, isThin } = stroke;
+function renderGlow(glow: RayGlow, index: number, { viewport }: DrawingProps): ReactElement[] {
+  return GLOW_LAYERS.map(({ name, width, opacity }) => (
+    <MemoPath
+      key={`${name}-${index}`}
+      d={glow.path}
+      fill="none"
+      stroke={glow.color}
+      strokeWidth={viewport.rayWidth * width}
+      strokeOpacity={glow.brightness ** OPACITY_EXPONENT * opacity}
+      strokeLinejoin="round"
+    />
+  ));
+}
+
+function renderStroke(stroke: RayStroke, { viewport, palette }: DrawingProps): ReactNode[] {
+  const { id, path, arrowPath, brightness } = stroke;
   const color = palette.getLightColor(stroke.color);
   const opacity = brightness ** OPACITY_EXPONENT;
-
-  function renderLine(name: string, lineColor: string, width: number, alpha: number): ReactElement {
-    return (
-      <MemoPath
-        key={`${name}-${id}`}
-        testID={`${name}-${id}`}
-        d={path}
-        fill="none"
-        stroke={lineColor}
-        strokeWidth={viewport.rayWidth * width}
-        strokeOpacity={opacity * alpha}
-        strokeLinejoin="round"
-      />
-    );
-  }
-
+  const isCore = hasGlow(stroke) && !palette.isFlat;
   const thinWidth = stroke.isSpectral && palette.isFlat ? HAIRLINE_WIDTH : THIN_WIDTH;
-  const elements =
-    isThin || palette.isFlat || brightness < MIN_GLOW_BRIGHTNESS
-      ? [renderLine('ray', color, thinWidth, 1)]
-      : [
-          ...GLOW_LAYERS.map(layer => renderLine(layer.name, color, layer.width, layer.opacity)),
-          renderLine('ray', mixColors(color, '#FFFFFF', 0.35), 1, 1),
-        ];
-  if (arrowPath !== '') {
-    elements.push(
-      <MemoPath key={`arrow-${id}`} d={arrowPath} fill={color} fillOpacity={opacity} />,
-    );
-  }
-  return elements;
+  return [
+    <MemoPath
+      key={`ray-${id}`}
+      testID={`ray-${id}`}
+      d={path}
+      fill="none"
+      stroke={isCore ? mixColors(color, '#FFFFFF', 0.35) : color}
+      strokeWidth={viewport.rayWidth * (isCore ? 1 : thinWidth)}
+      strokeOpacity={opacity}
+      strokeLinejoin="round"
+    />,
+    arrowPath !== '' && (
+      <MemoPath key={`arrow-${id}`} d={arrowPath} fill={color} fillOpacity={opacity} />
+    ),
+  ];
 }
 
 /** A ray is a bright core over two wider translucent strokes, or a single stroke when thin. */
-export function renderRays(rays: readonly SceneRay[], drawing: DrawingProps): ReactElement[] {
+export function renderRays(rays: readonly SceneRay[], drawing: DrawingProps): ReactNode[] {
   const strokes = joinRays(rays, drawing.viewport.rayWidth * ARROW_LENGTH);
-  return strokes.flatMap(stroke => renderStroke(stroke, drawing));
+  const glows = drawing.palette.isFlat ? [] : joinGlows(strokes);
+  return [
+    ...glows.flatMap((glow, index) => renderGlow(glow, index, drawing)),
+    ...strokes.flatMap(stroke => renderStroke(stroke, drawing)),
+  ];
 }

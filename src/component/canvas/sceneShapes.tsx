@@ -15,7 +15,7 @@ export function renderMovingShapes(scene: Scene, drawing: DrawingProps): ReactEl
       {scene.arcs.map(arc => renderArc(arc, drawing))}
       {scene.bands.flatMap(band => renderBand(band, drawing))}
       {renderRays(scene.rays, drawing)}
-      {scene.shapes.map(shape => !shape.isBackdrop && renderShape(shape, drawing))}
+      {scene.shapes.map(shape => renderShape(shape, drawing))}
       {scene.markers.map(({ id, shape, center, radius, color }) => (
         <MarkerShape key={id} {...{ shape, radius, color }} {...center} palette={drawing.palette} />
       ))}

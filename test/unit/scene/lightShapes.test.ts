@@ -1,5 +1,5 @@
 import { sliceBand } from '../../../src/utils/scene/bandSlices';
-import { joinRays } from '../../../src/utils/scene/rayStrokes';
+import { joinGlows, joinRays } from '../../../src/utils/scene/rayStrokes';
 
 const [A, B, C] = [
   { x: 0, y: 0 },
@@ -26,6 +26,23 @@ describe('joinRays', () => {
     const [{ arrowPath }] = joinRays([{ ...first, arrowDistance: 50 }], 10);
 
     expect(arrowPath).toBe('M55.00 0.00L45.00 4.20L47.50 0.00L45.00 -4.20Z');
+  });
+});
+
+describe('joinGlows', () => {
+  const first = { ...STYLE, id: 'first', path: 'M0 0L1 0', arrowPath: '' };
+  const second = { ...first, id: 'second', path: 'M1 0L2 2' };
+
+  test.each([
+    ['a similar brightness', { brightness: 0.96 }, ['M0 0L1 0M1 0L2 2']],
+    ['half the brightness', { brightness: 0.5 }, ['M0 0L1 0', 'M1 0L2 2']],
+    ['another color', { color: '#0000FF' }, ['M0 0L1 0', 'M1 0L2 2']],
+    ['a tenth of the brightness', { brightness: 0.1 }, ['M0 0L1 0']],
+    ['a thin line', { isThin: true }, ['M0 0L1 0']],
+  ])('returns the glow paths when the second stroke has %s', (_, style, expectedPaths) => {
+    const glows = joinGlows([first, { ...second, ...style }]);
+
+    expect(glows.map(glow => glow.path)).toEqual(expectedPaths);
   });
 });
 
