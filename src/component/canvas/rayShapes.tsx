@@ -1,7 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { SceneRay } from '../../types/scene';
 import { mixColors } from '../../utils/math/colors';
-import { hasGlow, joinGlows, joinRays, type RayGlow, type RayStroke } from '../../utils/scene/rayStrokes';
+import {
+  hasGlow,
+  joinGlows,
+  joinRays,
+  type RayGlow,
+  type RayStroke,
+} from '../../utils/scene/rayStrokes';
 import { MemoPath } from './MemoPath';
 import type { DrawingProps } from './palettes';
 

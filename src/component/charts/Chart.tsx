@@ -11,7 +11,7 @@ import { ChartPlot, computePlotArea } from './ChartPlot';
 export interface ChartProps {
   title: string;
   /** Shown beside the title: the value at the marker, for example. */
-  detail?: string;
+  detail?: ReactNode;
   /** What the chart shows, in a sentence for screen readers. */
   description: string;
   /** Memoize it: the plot is redrawn when its identity changes. */

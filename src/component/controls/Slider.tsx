@@ -5,9 +5,11 @@ import useLatestCallback from 'use-latest-callback';
 import type { SliderRange } from '../../types/simulation';
 import { clampValue, snapToRange } from '../../utils/math/rounding';
 import { expandUnits } from '../../utils/text/speech';
-import type { ColorName } from '../theme/colors';
+import type { DraftSource } from '../hooks/useDraft';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { DraftValue } from './DraftValue';
+import { SliderMarks, type SliderMark } from './SliderMarks';
 
 const THUMB_SIZE = 24;
 /** The distance from each end of the native view to the thumb's center at that end. */
@@ -19,54 +21,50 @@ const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // The library builds an array of one entry per step on every render.
 const MemoizedNativeSlider = memo(NativeSlider);
 
-export interface SliderMark {
-  value: number;
-  color: ColorName;
-}
-
-export interface SliderProps {
+export interface SliderProps<Values> {
   label: string;
-  /** May be outside `range`: only the thumb is clamped. */
-  value: number;
-  /** `value` as the user reads it, with its unit. */
-  valueText: string;
+  draft: DraftSource<Values>;
   range: SliderRange;
-  marks?: readonly SliderMark[];
   testID?: string;
+  /** The result may be outside `range`: only the thumb is clamped. */
+  selectValue(values: Values): number;
+  selectMarks?(values: Values): SliderMark[];
+  /** Returns `value` as the user reads it, with its unit. */
+  formatValue(value: number): string;
   /** Called on every move of the thumb. */
   onPreview(value: number): void;
   onCommit(value: number): void;
 }
 
-export function Slider({
+/** A slider for one number of `draft`. A drag re-renders only its thumb and its marks. */
+export function Slider<Values>({
   label,
-  value,
-  valueText,
+  draft,
   range,
-  marks = [],
   testID,
+  selectValue,
+  selectMarks,
+  formatValue,
   onPreview,
   onCommit,
-}: SliderProps): ReactElement {
+}: SliderProps<Values>): ReactElement {
   const { colors } = useTheme();
-  // The native view moves its own thumb during a slide, so its `value` prop is held constant.
-  const [slideStartValue, setSlideStartValue] = useState<number | null>(null);
+  const [isSliding, setIsSliding] = useState(false);
+  const value = selectValue(draft.committedValues);
 
-  const handleSlidingStart = useLatestCallback(() => setSlideStartValue(value));
+  const handleSlidingStart = useLatestCallback(() => setIsSliding(true));
   const handleValueChange = useLatestCallback((nativeValue: number) => {
-    if (Platform.OS === 'android' && slideStartValue === null) {
+    if (Platform.OS === 'android' && !isSliding) {
       // An arrow key of a hardware keyboard sends a change with no start or completion event.
       onCommit(snapToRange(nativeValue, range));
       return;
     }
-    if (slideStartValue === null) {
-      // iOS can report a completed slide in mid-drag, so a change also starts one.
-      setSlideStartValue(value);
-    }
+    // iOS can report a completed slide in mid-drag, so a change also starts one.
+    setIsSliding(true);
     onPreview(snapToRange(nativeValue, range));
   });
   const handleSlidingComplete = useLatestCallback((nativeValue: number) => {
-    setSlideStartValue(null);
+    setIsSliding(false);
     onCommit(snapToRange(nativeValue, range));
   });
 
@@ -76,32 +74,15 @@ export function Slider({
     onCommit(snapToRange(value + sign * adjustment, range));
   }
 
-  return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={expandUnits(valueText)}
-      accessibilityActions={ADJUSTMENT_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={styles.container}
-    >
-      {marks.length > 0 && (
-        <View style={styles.markTrack}>
-          {marks.map(mark => {
-            const percent = (100 * (mark.value - range.min)) / (range.max - range.min);
-            const markStyle = { left: `${percent}%`, backgroundColor: colors[mark.color] } as const;
-            return <View key={mark.color} style={[styles.mark, markStyle]} />;
-          })}
-        </View>
-      )}
+  function renderNativeSlider(thumbValue: number): ReactElement {
+    return (
       <MemoizedNativeSlider
         accessible={false}
         accessibilityRole="none"
         importantForAccessibility="no"
         testID={testID}
         // The library drops a value of 0, which in a signed range can leave the thumb at the minimum.
-        value={clampValue(slideStartValue ?? value, range.min, range.max) || Number.EPSILON}
+        value={clampValue(thumbValue, range.min, range.max) || Number.EPSILON}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}
@@ -115,6 +96,28 @@ export function Slider({
         onSlidingComplete={handleSlidingComplete}
         style={styles.slider}
       />
+    );
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={expandUnits(formatValue(value))}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={styles.container}
+    >
+      {selectMarks !== undefined && (
+        <View style={styles.markTrack}>
+          <SliderMarks draft={draft} range={range} selectMarks={selectMarks} />
+        </View>
+      )}
+      {/* The native view moves its own thumb during a slide, so its value is held constant. */}
+      <DraftValue draft={draft} selectValue={isSliding ? () => value : selectValue}>
+        {renderNativeSlider}
+      </DraftValue>
     </View>
   );
 }
@@ -130,5 +133,4 @@ const styles = StyleSheet.create({
     flexDirection: Platform.select({ android: 'row', default: 'column' }),
   },
   markTrack: { flex: 1, justifyContent: 'center', marginHorizontal: TRACK_INSET },
-  mark: { position: 'absolute', width: 2, height: 16, marginLeft: -1, borderRadius: 1 },
 });

@@ -1,15 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import type { NumberRule } from '../../utils/forms/numberRules';
 import { snapDraggedValue } from '../../utils/math/detents';
 import { snapToRange } from '../../utils/math/rounding';
+import { useDraftSelector } from '../hooks/useDraft';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { ErrorText } from '../text/ErrorText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONTS, SPACING } from '../theme/tokens';
 import { AppTextInput, DECIMAL_INPUT_PROPS } from './AppTextInput';
+import { DraftText } from './DraftValue';
 import { IconButton } from './IconButton';
 import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
@@ -19,8 +20,8 @@ const VALUE_WIDTH = 64;
 /** For a unit with letters, such as "cm". */
 const WIDE_VALUE_WIDTH = 79;
 
-interface SliderFieldProps extends SliderProps {
-  /** The unit at the end of `valueText`, without a space. Typed text may end with it. */
+interface SliderFieldProps<Values> extends SliderProps<Values> {
+  /** The unit that `formatValue` appends, without a space. Typed text may end with it. */
   unit: string;
   /** Validates a typed value. */
   rule: NumberRule;
@@ -30,24 +31,15 @@ interface SliderFieldProps extends SliderProps {
   testID: string;
   /**
    * Returns a function that restores the current state when typed text becomes invalid. Needed
-   * where `onCommit` changes more than `value`. The default commits the current `value` again.
+   * where `onCommit` changes more than the value. The default commits the current value again.
    */
   createUndo?(): () => void;
   /** Called instead of `onCommit` for each valid keystroke. */
   onType?(value: number): void;
 }
 
-const InputBackground = memo(function InputBackground({
-  isInvalid,
-}: {
-  isInvalid: boolean;
-}): ReactElement {
-  const styles = useStyles();
-  return <View style={[styles.inputBackground, isInvalid && styles.invalid]} />;
-});
-
 /** A slider with a text field for an exact value. A slider of degrees has detents. */
-export function SliderField({
+export function SliderField<Values>({
   unit,
   rule,
   layout = 'stacked',
@@ -55,21 +47,22 @@ export function SliderField({
   createUndo,
   onType,
   ...sliderProps
-}: SliderFieldProps): ReactElement {
-  const { label, value, valueText, range, onPreview } = sliderProps;
-  const onCommit = useLatestCallback(sliderProps.onCommit);
+}: SliderFieldProps<Values>): ReactElement {
+  const { label, draft, range, selectValue, formatValue, onPreview, onCommit } = sliderProps;
+  const value = selectValue(draft.committedValues);
+  const isDragged = useDraftSelector(draft, values => selectValue(values) !== value);
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { hasLargeText, isTablet, isNarrow, isShort } = useWindowLayout();
-  const { typedText, error, hint, handleChangeText, handleBlur } = useTypedNumber({
+  const typedNumber = useTypedNumber({
     value,
     unit,
     rule,
     onCommit: onType ?? onCommit,
     createUndo: createUndo ?? (() => () => onCommit(value)),
   });
-  const decreaseValue = useLatestCallback(() => onCommit(snapToRange(value - range.step, range)));
-  const increaseValue = useLatestCallback(() => onCommit(snapToRange(value + range.step, range)));
+  const error = isDragged ? null : typedNumber.error;
+  const hint = isDragged ? null : typedNumber.hint;
 
   const isInline = layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort;
   const labelText = hint === null ? label : `${label} ${hint}`;
@@ -83,7 +76,6 @@ export function SliderField({
     />
   );
 
-  // Each `View` here renders on every move of a drag, so one wrapping row serves both layouts.
   return (
     <View style={styles.field}>
       {error === null || isInline ? (
@@ -102,17 +94,29 @@ export function SliderField({
       )}
       {isInline && slider}
       <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm, marginRight: SPACING.xs }}>
-        <InputBackground isInvalid={error !== null} />
+        {/* A `TextInput` takes a second commit and a native command for each new value. */}
+        <View style={[styles.inputBackground, error !== null && styles.invalid]}>
+          {isDragged && (
+            <AppText
+              variant="heading"
+              numberOfLines={1}
+              testID={`${testID}-value`}
+              style={styles.value}
+            >
+              <DraftText draft={draft} selectText={values => formatValue(selectValue(values))} />
+            </AppText>
+          )}
+        </View>
         <AppTextInput
           {...DECIMAL_INPUT_PROPS}
           // Safe only at a fixed size: Android also selects all when a focused input is laid out.
           selectTextOnFocus
           aria-label={`${label}, exact value`}
           testID={`${testID}-input`}
-          value={typedText ?? valueText}
-          onChangeText={handleChangeText}
-          onBlur={handleBlur}
-          style={styles.input}
+          value={typedNumber.typedText ?? formatValue(value)}
+          onChangeText={typedNumber.handleChangeText}
+          onBlur={typedNumber.handleBlur}
+          style={[styles.value, styles.input, isDragged && styles.hidden]}
         />
       </View>
       {isInline && error !== null && (
@@ -127,8 +131,8 @@ export function SliderField({
             label={`Decrease ${label.toLowerCase()}`}
             isFilled
             isRepeatable
-            disabled={value <= range.min}
-            onPress={decreaseValue}
+            disabled={value <= range.min && !isDragged}
+            onPress={() => onCommit(snapToRange(value - range.step, range))}
           />
           {slider}
           <IconButton
@@ -136,8 +140,8 @@ export function SliderField({
             label={`Increase ${label.toLowerCase()}`}
             isFilled
             isRepeatable
-            disabled={value >= range.max}
-            onPress={increaseValue}
+            disabled={value >= range.max && !isDragged}
+            onPress={() => onCommit(snapToRange(value + range.step, range))}
           />
         </View>
       )}
@@ -158,13 +162,14 @@ const useStyles = createThemedStyles(colors => ({
     bottom: 6,
     left: 0,
     right: 0,
+    justifyContent: 'center',
     borderRadius: 10,
     backgroundColor: colors.surfaceRaised,
   },
   invalid: { borderWidth: 1, borderColor: colors.danger },
-  input: {
-    position: 'relative',
-    paddingVertical: SPACING.sm,
+  input: { position: 'relative', paddingVertical: SPACING.sm },
+  hidden: { opacity: 0 },
+  value: {
     textAlign: 'center',
     fontFamily: FONTS.semiBold,
     fontSize: 17,

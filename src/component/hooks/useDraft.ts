@@ -1,12 +1,16 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-/** Committed values, and the uncommitted changes of the drag in progress. */
-export interface Draft<Values, Changes = Partial<Values>> {
+/** The part of a `Draft` that its readers need. */
+export interface DraftSource<Values> {
   committedValues: Values;
   /** Returns `committedValues` with the previewed changes. */
   getValues(): Values;
   subscribe(listener: () => void): () => void;
+}
+
+/** Committed values, and the uncommitted changes of the drag in progress. */
+export interface Draft<Values, Changes = Partial<Values>> extends DraftSource<Values> {
   /** Re-renders only the components that read the draft with a hook below. */
   previewChanges(changes: Changes): void;
   /** Ends the drag. It commits `changes`, or else the changes that were last previewed. */
@@ -54,13 +58,13 @@ export function useDraft<Values, Changes = Partial<Values>>(
 }
 
 /** Returns the values of `draft` and re-renders on every move of a drag. */
-export function useDraftValues<Values, Changes>(draft: Draft<Values, Changes>): Values {
+export function useDraftValues<Values>(draft: DraftSource<Values>): Values {
   return useSyncExternalStore(draft.subscribe, draft.getValues);
 }
 
 /** Re-renders only on the moves that change the identity of the selected value. */
-export function useDraftSelector<Values, Changes, Selection>(
-  draft: Draft<Values, Changes>,
+export function useDraftSelector<Values, Selection>(
+  draft: DraftSource<Values>,
   selectValue: (values: Values) => Selection,
 ): Selection {
   return useSyncExternalStore(draft.subscribe, () => selectValue(draft.getValues()));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Slider } from '../../component/controls/Slider';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { useDraft, useDraftValues } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
@@ -15,22 +16,33 @@ import { preventUnitBreaks } from '../../utils/text/text';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { LessonDrawingView } from './LessonDrawingView';
 
+function replaceValue(_: number, newValue: number): number {
+  return newValue;
+}
+
 /** A drawing, its slider and its caption. A slide re-renders nothing else until its release. */
 export function InteractiveFigure({ figureId }: { figureId: string }): ReactElement {
   const navigation = useNavigation<RootScreenProps<'Lesson'>['navigation']>();
   const { figureValues } = useRoute<RootScreenProps<'Lesson'>['route']>().params;
   const { isShort } = useWindowLayout();
   const { slider, computeContent } = getLessonFigure(figureId);
-  const [selectedValue, setSelectedValue] = useState<number | null>(null);
-  const initialValue = figureValues?.[figureId] ?? slider.initialValue;
-  const value = selectedValue ?? clampValue(initialValue, slider.min, slider.max);
-  const valueText = formatFixed(value, countDecimals(slider.step)) + slider.unit;
+  const committedValue = clampValue(
+    figureValues?.[figureId] ?? slider.initialValue,
+    slider.min,
+    slider.max,
+  );
+  const [initialValue] = useState(committedValue);
+  const draft = useDraft(
+    committedValue,
+    newValue => navigation.setParams({ figureValues: { ...figureValues, [figureId]: newValue } }),
+    replaceValue,
+  );
+  const value = useDraftValues(draft);
   const { drawing, caption } = computeContent(value, getBuiltInMedium);
-  useAnnouncement(selectedValue === null ? null : expandUnits(caption));
+  useAnnouncement(value === initialValue ? null : expandUnits(caption));
 
-  function commitValue(newValue: number): void {
-    setSelectedValue(newValue);
-    navigation.setParams({ figureValues: { ...figureValues, [figureId]: newValue } });
+  function formatValue(sliderValue: number): string {
+    return formatFixed(sliderValue, countDecimals(slider.step)) + slider.unit;
   }
 
   return (
@@ -44,17 +56,18 @@ export function InteractiveFigure({ figureId }: { figureId: string }): ReactElem
             {slider.label}
           </AppText>
           <AppText variant="number" color="accentText">
-            {valueText}
+            {formatValue(value)}
           </AppText>
         </View>
         <Slider
           label={slider.label}
-          value={value}
-          valueText={valueText}
+          draft={draft}
+          selectValue={draftValue => draftValue}
+          formatValue={formatValue}
           range={slider}
           testID="figure-slider"
-          onPreview={setSelectedValue}
-          onCommit={commitValue}
+          onPreview={draft.previewChanges}
+          onCommit={draft.commitChanges}
         />
         <AppText
           color="textMuted"

@@ -9,7 +9,7 @@ import {
   isControlActive,
   listSelectedOptions,
 } from '../../utils/simulations/definition/inputs';
-import { bindSlider } from '../../utils/simulations/definition/sliders';
+import { formatSliderValue } from '../../utils/simulations/definition/sliders';
 import { getDefinition, traceSimulation } from '../../utils/simulations/registry/simulations';
 import { formatMediumWithIndex } from '../../utils/materials/media';
 
@@ -35,7 +35,7 @@ function listKnownValues(
     if (typeof value !== 'number' || !isControlActive(slider, inputs.values)) {
       return [];
     }
-    return [`${slider.label} ${bindSlider(slider, value, precision).valueText}`];
+    return [`${slider.label} ${formatSliderValue(slider, inputs, precision)}`];
   });
   const mediumTexts = Object.entries(tracedMedia).map(([key, medium]) => {
     const role = mediumControls.find(control => control.key === key)?.label;

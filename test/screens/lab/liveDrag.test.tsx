@@ -1,14 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { computeRefractionDeg } from '../../support/angles';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { renderApp } from '../../support/renderApp';
 import { measureTilt, readPathEnds } from '../../support/renderedPaths';
 import { fireSliderEvent, openTab, pressButton, selectExperiment } from '../../support/userActions';
 
 const WATER_INDEX = 1.333;
 
+function joinText(node: ReactTestInstance | string): string {
+  return typeof node === 'string' ? node : node.children.map(joinText).join('');
+}
+
 function readText(testID: string): string {
-  return screen.getByTestId(testID).props.children;
+  return joinText(screen.getByTestId(testID));
 }
 
 /** Returns what the readout, the field, the labels and the rays each say at this moment. */
@@ -16,7 +21,7 @@ function readFrame() {
   const hasRefractedRay = screen.queryByTestId('ray-refracted') !== null;
   return {
     theta1: readText('lab-theta1'),
-    field: screen.getByTestId('lab-incidence-input').props.value,
+    field: readText('lab-incidence-value'),
     theta1Label: screen.getByText(/^θ₁ \d/).props.children,
     incidentTiltDeg: measureTilt(...readPathEnds('ray-incident')),
     theta2: readText('lab-theta2'),
@@ -73,6 +78,23 @@ describe('from water into air, with no time between moves', () => {
 
     expect(frames.map(frame => frame.hasBanner)).toEqual([false, true, true, false]);
     expect(frames).toEqual(frames.map(computeExpectedFrame));
+  });
+});
+
+describe('during a slide', () => {
+  beforeEach(() => {
+    fireSliderEvent('lab-incidence-slider', 'SlidingStart', 45);
+    fireSliderEvent('lab-incidence-slider', 'ValueChange', 32);
+  });
+
+  test('the input, which has the committed value, is hidden', () => {
+    expect(screen.getByTestId('lab-incidence-input')).not.toBeVisible();
+  });
+
+  test('a release shows the input with the new value', () => {
+    fireSliderEvent('lab-incidence-slider', 'SlidingComplete', 32);
+
+    expect(screen.getByDisplayValue('32.0°')).toBeVisible();
   });
 });
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SliderField } from '../../../component/controls/SliderField';
 import type { Draft } from '../../../component/hooks/useDraft';
 import type { Answer } from '../../../types/practiceRound';
@@ -11,9 +11,9 @@ interface AnswerSliderProps {
   /** Follows the number directly: "°", " cm". */
   unit: string;
   range: SliderRange;
-  value: number;
   draft: Draft<Answer>;
   testID: string;
+  selectValue(answer: Answer): number;
   createAnswer(value: number): Answer;
 }
 
@@ -23,14 +23,13 @@ export function AnswerSlider({
   createAnswer,
   ...sliderProps
 }: AnswerSliderProps): ReactElement {
-  const { label, range, value } = sliderProps;
-  const rule = useMemo(() => createRangeRule(label, range, unit), [label, range, unit]);
   return (
     <SliderField
       {...sliderProps}
       unit={unit.trim()}
-      valueText={formatDecimal(value, 0, 1) + unit}
-      rule={rule}
+      draft={draft}
+      formatValue={value => formatDecimal(value, 0, 1) + unit}
+      rule={createRangeRule(sliderProps.label, sliderProps.range, unit)}
       onPreview={newValue => draft.previewChanges(createAnswer(newValue))}
       onCommit={newValue => draft.commitChanges(createAnswer(newValue))}
     />

@@ -41,7 +41,7 @@ export function ImageControls({ problem, draft }: ImageControlsProps): ReactElem
         label="Distance from the lens"
         unit=" cm"
         range={distanceRange}
-        value={Math.abs(distanceCm)}
+        selectValue={answer => Math.abs(getDrawnImage(problem, answer).distanceCm)}
         draft={draft}
         testID="practice-image-distance"
         createAnswer={lengthCm => createAnswer(Math.sign(distanceCm) * lengthCm, heightCm)}
@@ -56,7 +56,7 @@ export function ImageControls({ problem, draft }: ImageControlsProps): ReactElem
         label="Height"
         unit=" cm"
         range={HEIGHT_RANGE}
-        value={Math.abs(heightCm)}
+        selectValue={answer => Math.abs(getDrawnImage(problem, answer).heightCm)}
         draft={draft}
         testID="practice-image-height"
         createAnswer={lengthCm => createAnswer(distanceCm, Math.sign(heightCm) * lengthCm)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../../component/controls/SegmentedControl';
-import { useDraftValues, type Draft } from '../../../component/hooks/useDraft';
+import { useDraftSelector, type Draft } from '../../../component/hooks/useDraft';
 import type { RayProblem } from '../../../types/practice';
 import type { Answer } from '../../../types/practiceRound';
 import { getDrawnRay } from '../../../utils/practice/drawing/drawings';
@@ -29,22 +29,29 @@ interface RayControlsProps {
 }
 
 export function RayControls({ problem, draft }: RayControlsProps): ReactElement {
-  const rayDeg = getDrawnRay(problem, useDraftValues(draft));
-  const path = isReflected(rayDeg) ? 'reflected' : 'refracted';
-  const angleDeg = Math.abs(computeNormalAngle(rayDeg));
+  const path = useDraftSelector(draft, answer =>
+    isReflected(getDrawnRay(problem, answer)) ? 'reflected' : 'refracted',
+  );
+
+  function selectAngle(answer: Answer): number {
+    return Math.abs(computeNormalAngle(getDrawnRay(problem, answer)));
+  }
+
   return (
     <>
       <SegmentedControl
         label="What happens to the ray"
         options={PATH_OPTIONS}
         value={path}
-        onChange={newPath => draft.commitChanges(createAnswer(newPath, angleDeg))}
+        onChange={newPath =>
+          draft.commitChanges(createAnswer(newPath, selectAngle(draft.committedValues)))
+        }
       />
       <AnswerSlider
         label="Angle to the normal"
         unit="°"
         range={ANGLE_RANGE}
-        value={angleDeg}
+        selectValue={selectAngle}
         draft={draft}
         testID="practice-ray-angle"
         createAnswer={newAngleDeg => createAnswer(path, newAngleDeg)}

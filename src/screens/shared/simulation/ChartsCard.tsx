@@ -1,60 +1,67 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chart } from '../../../component/charts/Chart';
 import { ChartMarker } from '../../../component/charts/ChartMarker';
+import { DraftText, DraftValue } from '../../../component/controls/DraftValue';
 import { PillButton } from '../../../component/controls/PillButton';
-import { useDraftValues } from '../../../component/hooks/useDraft';
+import { useDraftSelector } from '../../../component/hooks/useDraft';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { AppText } from '../../../component/text/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../component/theme/tokens';
-import type { SimulationAction, SimulationChart } from '../../../types/simulationResult';
+import type { SimulationChart, SimulationResult } from '../../../types/simulationResult';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
-const ChartAction = memo(function ChartAction({
-  draft,
-  action,
-}: SimulationDraftProps & { action: SimulationAction }): ReactElement {
-  const runAction = useRunAction(draft);
-  return (
-    <PillButton
-      variant="link"
-      icon={action.icon}
-      label={action.label}
-      onPress={() => runAction(action)}
-    />
-  );
-});
-
-interface ChartViewProps {
+interface ChartViewProps extends SimulationDraftProps {
+  /** As last committed. */
   chart: SimulationChart;
   /** The chart shares its row, so its header has no space for the detail. */
   isHalfWidth: boolean;
   isCompact: boolean;
-  action: ReactElement | undefined;
 }
 
-function ChartView({ chart, isHalfWidth, isCompact, action }: ChartViewProps): ReactElement {
+function ChartView({ draft, chart, isHalfWidth, isCompact }: ChartViewProps): ReactElement {
+  const { title, description, caption, action } = chart;
+  const runAction = useRunAction(draft);
+
+  function selectChart({ charts }: SimulationResult): SimulationChart {
+    return charts.find(other => other.title === title) ?? chart;
+  }
+
+  const dataKey = useDraftSelector(draft, result => selectChart(result).dataKey);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `dataKey` stands for what `createData` reads
-  const data = useMemo(chart.createData, [chart.dataKey]);
+  const data = useMemo(selectChart(draft.getValues()).createData, [dataKey]);
   return (
     <View style={isHalfWidth && styles.column}>
       <Chart
-        title={chart.title}
-        detail={isHalfWidth ? undefined : chart.detail}
-        description={chart.description}
+        title={title}
+        detail={
+          !isHalfWidth && (
+            <DraftText draft={draft} selectText={result => selectChart(result).detail} />
+          )
+        }
+        description={description}
         data={data}
         isCompact={isCompact}
       >
-        {chart.marker !== null && <ChartMarker {...chart.marker} />}
+        <DraftValue draft={draft} selectValue={result => selectChart(result).marker}>
+          {marker => marker !== null && <ChartMarker {...marker} />}
+        </DraftValue>
       </Chart>
-      {chart.caption !== undefined && (
+      {caption !== undefined && (
         <View style={styles.footer}>
           <AppText variant="caption" color="textMuted" style={styles.caption}>
-            {chart.caption}
+            <DraftText draft={draft} selectText={result => selectChart(result).caption} />
           </AppText>
-          {action}
+          {action !== undefined && (
+            <PillButton
+              variant="link"
+              icon={action.icon}
+              label={action.label}
+              onPress={() => runAction(action)}
+            />
+          )}
         </View>
       )}
     </View>
@@ -63,22 +70,19 @@ function ChartView({ chart, isHalfWidth, isCompact, action }: ChartViewProps): R
 
 export function ChartsCard({ draft }: SimulationDraftProps): ReactElement {
   const { isTablet, isNarrow, isShort } = useWindowLayout();
-  const { charts } = useDraftValues(draft);
+  const { charts } = draft.committedValues;
   const isHalfWidth = charts.length === 2 && !isNarrow && !isShort;
   return (
     <Card padding="rows" style={[styles.card, isHalfWidth && styles.row]}>
-      {charts.map((chart, index) => {
-        const action = draft.committedValues.charts[index]?.action;
-        return (
-          <ChartView
-            key={chart.title}
-            chart={chart}
-            isHalfWidth={isHalfWidth}
-            isCompact={!isTablet}
-            action={action && <ChartAction draft={draft} action={action} />}
-          />
-        );
-      })}
+      {charts.map(chart => (
+        <ChartView
+          key={chart.title}
+          draft={draft}
+          chart={chart}
+          isHalfWidth={isHalfWidth}
+          isCompact={!isTablet}
+        />
+      ))}
     </Card>
   );
 }

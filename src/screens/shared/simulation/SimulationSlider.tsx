@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { SliderField } from '../../../component/controls/SliderField';
-import { useDraftSelector } from '../../../component/hooks/useDraft';
+import type { SliderMark } from '../../../component/controls/SliderMarks';
 import { TONE_COLOR_NAMES } from '../../../component/readouts/toneColorNames';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPrecision } from '../../../store/records/settingsSlice';
 import type { SliderControl } from '../../../types/simulationControls';
+import type { SimulationResult } from '../../../types/simulationResult';
 import {
   bindSlider,
-  getSliderInput,
+  getSliderValue,
   roundToShownDigits,
 } from '../../../utils/simulations/definition/sliders';
 import type { SimulationDraftProps } from './useSimulationDraft';
@@ -26,23 +27,28 @@ export function SimulationSlider({
 }: SimulationSliderProps): ReactElement {
   const { key, label, unit, range, testName = key } = control;
   const precision = useAppSelector(selectPrecision);
-  const input = useDraftSelector(draft, result => getSliderInput(control, result.inputs));
-  // A slider without marks does not re-render while another one is dragged.
-  const markingReadouts = useDraftSelector(draft, ({ readouts }) =>
-    readouts.some(({ target }) => target?.key === key) ? readouts : null,
-  );
-  const marks = (markingReadouts ?? []).flatMap(({ target, tone }) =>
-    target?.key === key ? [{ value: target.value, color: TONE_COLOR_NAMES[tone] }] : [],
-  );
-  const { value, valueText, rule, createChanges, undoChanges } = bindSlider(
+  const { formatValue, rule, createChanges, undoChanges } = bindSlider(
     control,
-    input,
+    draft.committedValues.inputs,
     precision,
   );
 
+  function selectMarks({ readouts }: SimulationResult): SliderMark[] {
+    return readouts.flatMap(({ target, tone }) =>
+      target?.key === key ? [{ value: target.value, color: TONE_COLOR_NAMES[tone] }] : [],
+    );
+  }
+
   // The field stands for a marked value by its shown digits: a typed 48.607 is the critical angle.
-  const fieldValue = marks.some(mark => mark.value === value) ? roundToShownDigits(value) : value;
+  function selectFieldValue(result: SimulationResult): number {
+    const value = getSliderValue(control, result.inputs);
+    return selectMarks(result).some(mark => mark.value === value)
+      ? roundToShownDigits(value)
+      : value;
+  }
+
   function commitFieldValue(nextValue: number): void {
+    const marks = selectMarks(draft.committedValues);
     const typedMark = marks.find(mark => roundToShownDigits(mark.value) === nextValue);
     draft.commitChanges(createChanges(typedMark?.value ?? nextValue));
   }
@@ -50,11 +56,12 @@ export function SimulationSlider({
   return (
     <SliderField
       label={label}
-      value={fieldValue}
-      valueText={valueText}
+      draft={draft}
+      selectValue={selectFieldValue}
+      selectMarks={selectMarks}
+      formatValue={formatValue}
       unit={unit.trim()}
       range={range}
-      marks={marks}
       rule={rule}
       layout={layout}
       testID={`${testIDPrefix}-${testName}`}

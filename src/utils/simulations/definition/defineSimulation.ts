@@ -14,7 +14,7 @@ import {
   WAVELENGTH_SLIDER,
 } from './instrumentTools';
 import { createExperimentCodec } from './setupCodec';
-import { bindSlider, getSliderInput } from './sliders';
+import { formatSliderValue } from './sliders';
 
 /** Completes `config` with its defaults and with the controls of the shared instruments. */
 export function defineSimulation<Values extends InputValues, MediumKey extends string, Model>(
@@ -43,9 +43,7 @@ export function defineSimulation<Values extends InputValues, MediumKey extends s
     const valueTexts = sliders
       .filter(slider => slider.unit !== '' && slider.toolKey === undefined)
       .filter(slider => isControlActive(slider, inputs.values))
-      .map(
-        slider => bindSlider(slider, getSliderInput(slider, inputs), format.precision).valueText,
-      );
+      .map(slider => formatSliderValue(slider, inputs, format.precision));
     return ['Lab', name, joinWithAnd([...mediumNames]), ...optionLabels, ...valueTexts].filter(
       part => part !== '',
     );

@@ -1,4 +1,3 @@
-import type { Medium } from '../../../types/material';
 import type { InputChanges, SimulationInputs, SliderRange } from '../../../types/simulation';
 import type { SliderControl } from '../../../types/simulationControls';
 import { createRangeRule, validateIndex, type NumberRule } from '../../forms/numberRules';
@@ -19,44 +18,51 @@ export const INCIDENCE_SLIDER: SliderControl<'incidenceDeg'> = {
 
 /** What a slider shows of the inputs, and how it changes them. */
 interface SliderBinding {
-  value: number;
-  valueText: string;
   rule: NumberRule;
+  formatValue(value: number): string;
   createChanges(value: number): InputChanges;
   /** The changes that restore the present state. An index alone would not restore a material. */
   undoChanges: InputChanges;
 }
 
-/** Returns the number that a slider sets, or the medium whose index it sets. */
-export function getSliderInput(
+/** Returns the number that a slider sets: a value, or the index of a medium. */
+export function getSliderValue(
   { key }: SliderControl,
   { values, media }: SimulationInputs,
-): number | Medium {
-  return media[key] ?? Number(values[key]);
+): number {
+  return media[key]?.refractiveIndex ?? Number(values[key]);
 }
 
 export function bindSlider(
-  { key, label, unit, range, decimalCount }: SliderControl,
-  input: number | Medium,
+  control: SliderControl,
+  inputs: SimulationInputs,
   precision: number,
 ): SliderBinding {
-  if (typeof input !== 'number') {
+  const { key, label, unit, range, decimalCount = precision } = control;
+  const medium = inputs.media[key];
+  if (medium !== undefined) {
     return {
-      value: input.refractiveIndex,
-      valueText: formatIndex(input.refractiveIndex),
+      formatValue: formatIndex,
       rule: validateIndex,
       createChanges: refractiveIndex => ({ media: { [key]: createIndexMedium(refractiveIndex) } }),
-      undoChanges: { media: { [key]: input } },
+      undoChanges: { media: { [key]: medium } },
     };
   }
   return {
-    value: input,
-    valueText: formatDecimal(input, decimalCount ?? precision, MAX_DECIMAL_COUNT) + unit,
+    formatValue: value => formatDecimal(value, decimalCount, MAX_DECIMAL_COUNT) + unit,
     // "Angle of incidence" becomes "Angle", so that the message fits where the label is.
     rule: value => createRangeRule(label.replace(/ of .*/, ''), range, unit)(value),
     createChanges: value => ({ values: { [key]: value } }),
-    undoChanges: { values: { [key]: input } },
+    undoChanges: { values: { [key]: getSliderValue(control, inputs) } },
   };
+}
+
+export function formatSliderValue(
+  control: SliderControl,
+  inputs: SimulationInputs,
+  precision: number,
+): string {
+  return bindSlider(control, inputs, precision).formatValue(getSliderValue(control, inputs));
 }
 
 /** Returns the number that a slider's field shows for `value`: 48.607 for 48.6066. */
