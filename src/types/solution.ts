@@ -39,6 +39,8 @@ export interface DiagramContext {
   choices: Choices;
   /** Every known and computed value. */
   values: QuantityValues;
+  /** Returns a value that every solution with a diagram has. */
+  getValue(quantityId: string): number;
   /** Returns the medium of the index `variableId`, or air when the formula has no such index. */
   getMedium(variableId: string): Medium;
   /** Labels a quantity in the form's unit and precision. `name` replaces its symbol. */

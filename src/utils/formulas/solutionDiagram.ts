@@ -73,7 +73,8 @@ function createDiagramContext(
     };
   }
 
-  return { choices: inputs.choices, values, getMedium, createAnnotation };
+  const getValue = (quantityId: string): number => getQuantity(quantityId).value;
+  return { choices: inputs.choices, values, getValue, getMedium, createAnnotation };
 }
 
 /** `inputs.values` holds exactly the known values, defaults included. */

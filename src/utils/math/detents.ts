@@ -2,7 +2,7 @@ import type { SliderControl } from '../../types/simulationControls';
 import { snapToRange } from './rounding';
 
 const DETENT_SPACING_DEG = 5;
-/** More than a finger's move of one point, on a slider or on a canvas. */
+/** More than the change from a drag of one point, on a slider or on a canvas. */
 const DETENT_RADIUS_DEG = 0.45;
 
 /** Rounds a dragged `value` to its step. An angle near a multiple of 5° becomes that multiple. */

@@ -1,4 +1,5 @@
 import type { Point, Rectangle, Segment } from '../../types/geometry';
+import { sumValues } from './collections';
 import { clampValue } from './rounding';
 import {
   computeCrossProduct,
@@ -18,10 +19,7 @@ export function listEdges(vertices: readonly Point[]): Segment[] {
 
 /** The result is positive when `vertices` are clockwise on the screen. */
 export function computeSignedArea(vertices: readonly Point[]): number {
-  return listEdges(vertices).reduce(
-    (area, { start, end }) => area + computeCrossProduct(start, end) / 2,
-    0,
-  );
+  return sumValues(listEdges(vertices).map(edge => computeCrossProduct(edge.start, edge.end))) / 2;
 }
 
 /** `points` must not be empty. */

@@ -1,5 +1,6 @@
 import type { Step } from '../../types/formula';
 import type { MeasurementMethod } from '../../types/practical';
+import { createStep, formatTex } from '../formulas/steps';
 import { describeMedium } from '../materials/media';
 import { clampValue, countSignificantDecimals } from '../math/rounding';
 import { formatFixed, formatIndex, formatSignificant } from '../text/formatting';
@@ -49,10 +50,8 @@ export function createResultSteps(result: IndexResult, method: MeasurementMethod
   const productSum = formatSignificant(fit.productSum, SUM_DIGIT_COUNT);
   const squareSum = formatSignificant(fit.squareSum, SUM_DIGIT_COUNT);
   const slope = formatFixed(fit.slope, FULL_DECIMAL_COUNT);
-  const slopeStep = {
-    label: 'Slope',
-    notation: `m = \\frac{Σxy}{Σx^2} = \\frac{${productSum}}{${squareSum}} = ${slope}`,
-  };
+  const ratio = formatTex`\frac{Σxy}{Σx^2} = \frac{${productSum}}{${squareSum}}`;
+  const slopeStep = createStep('Slope', 'm', ratio, slope);
 
   function createIndexStep(slopeNotation: string): Step {
     const otherIndex = formatIndex(method.otherMedium.refractiveIndex);
@@ -65,9 +64,7 @@ export function createResultSteps(result: IndexResult, method: MeasurementMethod
   }
   const standardError = formatFixed(fit.standardError, FULL_DECIMAL_COUNT);
   const variance = `\\frac{${formatSignificant(fit.residualSquareSum)}}{${fit.pointCount - 1} × ${squareSum}}`;
-  const errorStep = {
-    label: 'Its error',
-    notation: `Δm = \\sqrt{\\frac{Σ(y - mx)^2}{(N - 1) Σx^2}} = \\sqrt{${variance}} = ${standardError}`,
-  };
+  const root = formatTex`\sqrt{\frac{Σ(y - mx)^2}{(N - 1) Σx^2}} = \sqrt{${variance}}`;
+  const errorStep = createStep('Its error', 'Δm', root, standardError);
   return [slopeStep, errorStep, createIndexStep(`(${slope} ± ${standardError})`)];
 }

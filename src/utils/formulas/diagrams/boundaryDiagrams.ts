@@ -72,23 +72,14 @@ function drawBoundaryProblem(
   ];
 }
 
-/** Returns undefined when an index or `incidenceDeg` has no value. */
 function readIndexProblem(
-  { values, getMedium }: DiagramContext,
+  { getValue, getMedium }: DiagramContext,
   incidenceId: string,
-  incidenceDeg = values[incidenceId],
-): BoundaryProblem | undefined {
-  const { n1, n2 } = values;
-  if (n1 === undefined || n2 === undefined || incidenceDeg === undefined) {
-    return undefined;
-  }
+  incidenceDeg = getValue(incidenceId),
+): BoundaryProblem {
+  const result = solveBoundary(getValue('n1'), getValue('n2'), incidenceDeg);
   const tints = [getMedium('n1'), getMedium('n2')] as const;
-  return {
-    result: solveBoundary(n1, n2, incidenceDeg),
-    tints,
-    mediumIds: ['n1', 'n2'],
-    incidenceId,
-  };
+  return { result, tints, mediumIds: ['n1', 'n2'], incidenceId };
 }
 
 function describeRay({ incidenceDeg, refraction }: BoundaryResult): string {
@@ -111,23 +102,22 @@ function createBoundaryDrawing(problem: BoundaryProblem, context: DiagramContext
   );
 }
 
+/** θ₁ has no value when no ray gives the known θ₂. */
 export const createSnellDiagram: DiagramFactory = context => {
-  const { theta1FromNormal } = context.values;
+  const { theta1, theta1FromNormal } = context.values;
+  if (theta1 === undefined) {
+    return undefined;
+  }
   const problem = readIndexProblem(context, 'theta1', theta1FromNormal);
   const isFromSurface = theta1FromNormal !== undefined;
-  return problem && createBoundaryDrawing({ ...problem, isFromSurface }, context);
+  return createBoundaryDrawing({ ...problem, isFromSurface }, context);
 };
 
-export const createCriticalAngleDiagram: DiagramFactory = context => {
-  const problem = readIndexProblem(context, 'criticalAngleDeg');
-  return problem && createBoundaryDrawing(problem, context);
-};
+export const createCriticalAngleDiagram: DiagramFactory = context =>
+  createBoundaryDrawing(readIndexProblem(context, 'criticalAngleDeg'), context);
 
 export const createBrewsterDiagram: DiagramFactory = context => {
   const problem = readIndexProblem(context, 'brewsterAngleDeg');
-  if (problem === undefined) {
-    return undefined;
-  }
   const direction = createDirection(UP_DEG + problem.result.incidenceDeg);
   return createDrawing('The reflected and the refracted ray are at right angles.', viewport => {
     const ray = { origin: computeBoundaryLayout(viewport).center, direction };
@@ -141,14 +131,12 @@ export const createWaveSpeedsDiagram: DiagramFactory = context => {
   if (speed1 === undefined || speed2 === undefined || theta1 === undefined) {
     return undefined;
   }
-  const fastestSpeed = Math.max(speed1, speed2);
-  return createBoundaryDrawing(
-    {
-      result: solveBoundary(fastestSpeed / speed1, fastestSpeed / speed2, theta1),
-      tints: [AIR, UNKNOWN_TINT],
-      mediumIds: ['speed1', 'speed2'],
-      incidenceId: 'theta1',
-    },
-    context,
-  );
+  const problem: BoundaryProblem = {
+    // An index is inversely proportional to a speed.
+    result: solveBoundary(speed2, speed1, theta1),
+    tints: [AIR, UNKNOWN_TINT],
+    mediumIds: ['speed1', 'speed2'],
+    incidenceId: 'theta1',
+  };
+  return createBoundaryDrawing(problem, context);
 };

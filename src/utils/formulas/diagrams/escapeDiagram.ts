@@ -22,13 +22,10 @@ const MAX_DEPTH_FRACTION = 0.54;
 const MAX_RADIUS_FRACTION = 0.3;
 const CONE_OPACITY = 0.14;
 
-function drawEscapeCone(
-  depth: number,
-  radius: number,
-  context: DiagramContext,
-  viewport: Viewport,
-): ScenePart[] {
-  const { createAnnotation } = context;
+function drawEscapeCone(context: DiagramContext, viewport: Viewport): ScenePart[] {
+  const { getValue, createAnnotation } = context;
+  const depth = getValue('depth');
+  const radius = getValue('radius');
   const { width, height, labelFontSize } = viewport;
   const scale = Math.min(
     (height * MAX_DEPTH_FRACTION) / depth,
@@ -68,12 +65,7 @@ function drawEscapeCone(
   ];
 }
 
-export const createEscapeDiagram: DiagramFactory = context => {
-  const { depth, radius } = context.values;
-  if (depth === undefined || radius === undefined) {
-    return undefined;
-  }
-  return createDrawing('Light from the lamp escapes only inside a cone.', viewport =>
-    drawEscapeCone(depth, radius, context, viewport),
+export const createEscapeDiagram: DiagramFactory = context =>
+  createDrawing('Light from the lamp escapes only inside a cone.', viewport =>
+    drawEscapeCone(context, viewport),
   );
-};

@@ -19,16 +19,13 @@ const MIN_CORE_RADIUS_EM = 1.7;
 const LABEL_ROW_EM = 1.6;
 
 export const createFibreDiagram: DiagramFactory = context => {
-  const { values, getMedium, createAnnotation } = context;
-  const { acceptanceDeg, ambientIndex } = values;
-  if (acceptanceDeg === undefined) {
-    return undefined;
-  }
+  const { getValue, getMedium, createAnnotation } = context;
+  const acceptanceDeg = getValue('acceptanceDeg');
   const media = { core: getMedium('coreIndex'), cladding: getMedium('claddingIndex') };
   const inputs = { values: { entryDeg: acceptanceDeg * ENTRY_FRACTION }, media };
   return createDrawing('A ray at the acceptance angle is just kept inside the core.', viewport => {
     const { width, height, labelFontSize } = viewport;
-    const model = traceFibre(inputs, ambientIndex);
+    const model = traceFibre(inputs, getValue('ambientIndex'));
     const { origin, scale } = computeFibreProjection(model, viewport, false);
     const projection = { origin, scale: Math.max(scale, MIN_CORE_RADIUS_EM * labelFontSize) };
     const acceptance = createAnnotation('acceptanceDeg');

@@ -60,17 +60,11 @@ export const createSpeedDiagram: DiagramFactory = context => {
 };
 
 export const createTravelTimeDiagram: DiagramFactory = context => {
-  const { refractiveIndex, travelTime } = context.values;
-  if (refractiveIndex === undefined || travelTime === undefined) {
-    return undefined;
-  }
   const unit = getSelectedOption(TIME_UNIT, context.choices).id;
-  const vacuumTime = createNameLabel(
-    'vacuumTime',
-    formatResult(travelTime / refractiveIndex, unit),
-  );
+  const vacuumTime = context.getValue('travelTime') / context.getValue('refractiveIndex');
+  const vacuumLabel = createNameLabel('vacuumTime', formatResult(vacuumTime, unit));
   const lanes = [
-    { medium: VACUUM, valueLabel: { ...vacuumTime, hiddenText: '?' } },
+    { medium: VACUUM, valueLabel: { ...vacuumLabel, hiddenText: '?' } },
     createMediumLane('refractiveIndex', 'travelTime', context),
   ];
   const description = 'Light takes longer over the same length where the index is higher.';
@@ -85,22 +79,15 @@ export const createTravelTimeDiagram: DiagramFactory = context => {
 };
 
 export const createWavelengthDiagram: DiagramFactory = context => {
-  const { n1, wavelength1Nm } = context.values;
-  if (n1 === undefined || wavelength1Nm === undefined) {
-    return undefined;
-  }
   const lanes = [1, 2].map(side => createMediumLane(`n${side}`, `wavelength${side}Nm`, context));
-  return createWaveDiagram(lanes, n1 * wavelength1Nm);
+  return createWaveDiagram(lanes, context.getValue('n1') * context.getValue('wavelength1Nm'));
 };
 
 export const createFrequencyDiagram: DiagramFactory = context => {
-  const { refractiveIndex, wavelengthNm } = context.values;
-  if (refractiveIndex === undefined || wavelengthNm === undefined) {
-    return undefined;
-  }
   const lanes = [
     { medium: VACUUM, valueLabel: context.createAnnotation('frequency') },
     createMediumLane('refractiveIndex', 'wavelengthNm', context),
   ];
-  return createWaveDiagram(lanes, refractiveIndex * wavelengthNm);
+  const vacuumNm = context.getValue('refractiveIndex') * context.getValue('wavelengthNm');
+  return createWaveDiagram(lanes, vacuumNm);
 };

@@ -6,12 +6,9 @@ import { createSnellDiagram } from './boundaryDiagrams';
 import { createDrawing, drawMediumBand, drawRowLabel, getBandRows } from './diagramParts';
 
 export const createSlabDiagram: DiagramFactory = context => {
-  const { values, getMedium, createAnnotation } = context;
-  if (values.theta1 === undefined) {
-    return undefined;
-  }
+  const { getValue, getMedium, createAnnotation } = context;
   const media = { above: getMedium('n1'), block: getMedium('n2'), below: getMedium('n1') };
-  const light = traceBlockLight(values.theta1, media);
+  const light = traceBlockLight(getValue('theta1'), media);
   if (light.trace.hits.length < 2) {
     // The ray is reflected by the first face, or grazes it.
     return createSnellDiagram(context);

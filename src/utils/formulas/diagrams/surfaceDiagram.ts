@@ -40,15 +40,12 @@ function drawSecondMedium(
 }
 
 export const createSurfaceDiagram: DiagramFactory = context => {
-  const { n1, n2, radius, objectDistance: signedDistance } = context.values;
-  if (
-    n1 === undefined ||
-    n2 === undefined ||
-    radius === undefined ||
-    signedDistance === undefined
-  ) {
+  const { radius, objectDistance: signedDistance } = context.values;
+  if (radius === undefined || signedDistance === undefined) {
     return undefined;
   }
+  const n1 = context.getValue('n1');
+  const n2 = context.getValue('n2');
   const objectDistance = getSignConvention(context.choices).objectSign * signedDistance;
   const model: ImageModel = {
     focalLength: (n2 * radius) / (n2 - n1),

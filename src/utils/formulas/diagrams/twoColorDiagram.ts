@@ -9,7 +9,7 @@ import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../
 import { filterAnswers, markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
 import { createNameLabel } from '../../scene/labels';
-import { drawOutgoingRay } from '../../scene/rays';
+import { drawOutgoingRay, NO_ARROW_STYLE } from '../../scene/rays';
 import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
 import { convertToTrace, drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
@@ -19,22 +19,15 @@ import { createDrawing, drawRowLabel } from './diagramParts';
 
 /** The distances of the rows of red, violet and the spread below the top of a medium. */
 const ROW_OFFSETS_EM = [1.3, 2.8, 5.1];
-
-interface ColorOutcome extends SpectralLine {
-  result: BoundaryResult;
-}
+const LINES = [RED_LINE, VIOLET_LINE];
 
 function listRowYs(topY: number, { labelFontSize }: Viewport): number[] {
   return ROW_OFFSETS_EM.map(offsetEm => topY + offsetEm * labelFontSize);
 }
 
 /** No ray reaches the lower left quadrant, where the results are listed. */
-function drawResults(
-  outcomes: readonly ColorOutcome[],
-  { values, createAnnotation }: DiagramContext,
-  viewport: Viewport,
-): ScenePart {
-  const annotations = outcomes.map(({ name }): LabelContent =>
+function drawResults({ values, createAnnotation }: DiagramContext, viewport: Viewport): ScenePart {
+  const annotations = LINES.map(({ name }): LabelContent =>
     `${name}AngleDeg` in values
       ? createAnnotation(`${name}AngleDeg`, name)
       : { ...createNameLabel(name, `${name} reflected`, 'danger'), hiddenText: name },
@@ -47,33 +40,30 @@ function drawResults(
 }
 
 /** Draws red and violet at their true angles, which are usually less than a degree apart. */
-export function createTwoColorDiagram(
-  context: DiagramContext,
-  isEntering: boolean,
-): SceneDrawing | undefined {
-  const { theta1, redIndex, violetIndex } = context.values;
-  if (theta1 === undefined || redIndex === undefined || violetIndex === undefined) {
-    return undefined;
-  }
-  const solveColor = (line: SpectralLine, materialIndex: number): ColorOutcome => {
+export function createTwoColorDiagram(context: DiagramContext, isEntering: boolean): SceneDrawing {
+  const theta1 = context.getValue('theta1');
+
+  function solveColor({ name }: SpectralLine): BoundaryResult {
+    const materialIndex = context.getValue(`${name}Index`);
     const [n1, n2] = isEntering ? [AIR_INDEX, materialIndex] : [materialIndex, AIR_INDEX];
-    return { ...line, result: solveBoundary(n1, n2, theta1) };
-  };
-  const red = solveColor(RED_LINE, redIndex);
-  const outcomes = [red, solveColor(VIOLET_LINE, violetIndex)];
+    return solveBoundary(n1, n2, theta1);
+  }
+
   const material = context.getMedium('redIndex');
 
   return createDrawing('White light splits into red and violet at the boundary.', viewport => {
     const { center } = computeBoundaryLayout(viewport);
-    const outgoingRays = outcomes.map(({ name, color, result }) => {
-      const style = { color, brightness: 1, isThin: true, hasArrow: false };
-      return drawOutgoingRay(name, convertToTrace(result, center).finalRay, viewport, style);
+    const outgoingRays = LINES.map(line => {
+      const { finalRay } = convertToTrace(solveColor(line), center);
+      const style = { ...NO_ARROW_STYLE, color: line.color, isThin: true };
+      return drawOutgoingRay(line.name, finalRay, viewport, style);
     });
     const materialRowYs = listRowYs(isEntering ? center.y : 0, viewport);
-    const light = drawBoundaryLight(red.result, { viewport, hasHandle: false }, WHITE_LIGHT_COLOR);
+    const options = { viewport, hasHandle: false };
+    const light = drawBoundaryLight(solveColor(RED_LINE), options, WHITE_LIGHT_COLOR);
     return [
       isEntering ? drawBoundary(AIR, material, viewport) : drawBoundary(material, AIR, viewport),
-      markAnswer('ray', drawResults(outcomes, context, viewport), ...outgoingRays),
+      markAnswer('ray', drawResults(context, viewport), ...outgoingRays),
       // Only the incident ray is white.
       filterAnswers(light, 'question'),
       drawBoundaryAngle(UP_DEG, UP_DEG - theta1, context.createAnnotation('theta1'), viewport),

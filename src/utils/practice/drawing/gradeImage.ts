@@ -2,7 +2,7 @@ import type { Diagnosis, ImagePlacement, ImageProblem } from '../../../types/pra
 import type { AnswerResult } from '../../../types/practiceRound';
 
 const RELATIVE_TOLERANCE = 0.1;
-// These keep a small image near the lens within the accuracy of a finger.
+// These keep a small image near the lens within the accuracy of a touch.
 const MIN_DISTANCE_TOLERANCE_FOCAL_LENGTHS = 0.12;
 const MIN_HEIGHT_TOLERANCE_CM = 0.35;
 

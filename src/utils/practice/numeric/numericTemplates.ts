@@ -27,12 +27,10 @@ export interface ProblemStatement extends Pick<NumericProblem, 'question' | 'hin
   choices?: CalculatorInputs['choices'];
   /** A convention that the answer must follow. */
   convention?: string;
-  /** The materials that `question` names. */
-  media?: Medium[];
 }
 
 /** Returns null when its random choices give no solvable problem. */
-export type NumericTemplate = (source: ProblemSource) => ProblemStatement | null;
+type NumericTemplate = (source: ProblemSource) => ProblemStatement | null;
 
 /** Returns a sentence for each constant that the solution uses and the question omits. */
 function listConstants({ formulaId, values }: CalculatorInputs): string[] {
@@ -61,12 +59,16 @@ function getDiagramMedium(media: readonly Medium[], refractiveIndex: number): Me
 }
 
 /** Returns null when `statement` has no plain solution, or cannot be graded unambiguously. */
-function solveStatement(formulaId: FormulaId, statement: ProblemStatement): NumericProblem | null {
+function solveStatement(
+  formulaId: FormulaId,
+  statement: ProblemStatement,
+  media: readonly Medium[],
+): NumericProblem | null {
   const { question, hint, unknownId, values, choices = {}, convention = [], mistakes } = statement;
   const solveFor = findUnknownId({ formulaId, values, choices });
   const inputs: CalculatorInputs = { formulaId, solveFor, values, choices };
   const solution = solveFormula(inputs, refractiveIndex =>
-    getDiagramMedium([...(statement.media ?? []), AIR], refractiveIndex),
+    getDiagramMedium(media, refractiveIndex),
   );
   const unknown = getResultQuantities(inputs).find(({ id }) => id === unknownId);
   const answer = solution?.results[unknownId];
@@ -98,7 +100,13 @@ export function createNumericTemplates(
   templates: Record<string, NumericTemplate>,
 ): ProblemTemplates {
   return mapValues(templates, createStatement => source => {
-    const statement = createStatement(source);
-    return statement && solveStatement(formulaId, statement);
+    const pickedMedia = [AIR];
+    function pickMedium(materialIds: readonly string[]): Medium {
+      const medium = source.pickMedium(materialIds);
+      pickedMedia.push(medium);
+      return medium;
+    }
+    const statement = createStatement({ ...source, pickMedium });
+    return statement && solveStatement(formulaId, statement, pickedMedia);
   });
 }

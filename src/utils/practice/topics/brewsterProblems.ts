@@ -46,7 +46,6 @@ export const BREWSTER_TEMPLATES = createNumericTemplates('brewster', {
       hint: 'This is Brewster’s angle, at which the reflected and refracted rays are perpendicular. The light starts in air.',
       unknownId: 'brewsterAngleDeg',
       values: { n1: AIR_INDEX, n2: medium.refractiveIndex },
-      media: [medium],
       mistakes: listAngleMistakes(AIR_INDEX, medium.refractiveIndex),
     };
   },
@@ -61,7 +60,6 @@ export const BREWSTER_TEMPLATES = createNumericTemplates('brewster', {
       hint: 'The light starts in the liquid, so the liquid’s index is n₁.',
       unknownId: 'brewsterAngleDeg',
       values: { n1: liquid.refractiveIndex, n2: glass.refractiveIndex },
-      media: [liquid, glass],
       mistakes: listAngleMistakes(liquid.refractiveIndex, glass.refractiveIndex),
     };
   },

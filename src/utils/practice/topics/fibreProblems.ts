@@ -1,4 +1,3 @@
-import type { Medium } from '../../../types/material';
 import type { ProblemSource } from '../../../types/practice';
 import { asinDeg } from '../../math/angles';
 import { formatIndex } from '../../text/formatting';
@@ -28,7 +27,6 @@ const createSquaringMistake = defineMistake(
 );
 
 interface Fibre {
-  media: Medium[];
   description: string;
   values: { coreIndex: number; claddingIndex: number };
 }
@@ -37,7 +35,6 @@ function pickFibre({ pickMedium, pickNumber }: ProblemSource): Fibre {
   const core = pickMedium(SOLID_IDS);
   const claddingIndex = roundToDecimals(core.refractiveIndex - pickNumber(0.02, 0.09, 0.01), 2);
   return {
-    media: [core],
     description: `An optical fibre has a core of ${describeWithIndex(core)} and a cladding of index ${formatIndex(claddingIndex)}.`,
     values: { coreIndex: core.refractiveIndex, claddingIndex },
   };
@@ -45,7 +42,7 @@ function pickFibre({ pickMedium, pickNumber }: ProblemSource): Fibre {
 
 export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
   acceptanceAngle(source) {
-    const { description, values, media } = pickFibre(source);
+    const { description, values } = pickFibre(source);
     const { coreIndex, claddingIndex } = values;
     const criticalAngleDeg = asinDeg(claddingIndex / coreIndex);
     const squaredAperture = coreIndex ** 2 - claddingIndex ** 2;
@@ -57,7 +54,6 @@ export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
       hint: 'Find the numerical aperture from the two indices. In air, it is the sine of the acceptance angle.',
       unknownId: 'acceptanceDeg',
       values,
-      media,
       mistakes: [
         createCriticalAngleMistake(criticalAngleDeg),
         createInternalAngleMistake(90 - criticalAngleDeg),
@@ -69,7 +65,7 @@ export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
     };
   },
   numericalAperture(source) {
-    const { description, values, media } = pickFibre(source);
+    const { description, values } = pickFibre(source);
     const { coreIndex, claddingIndex } = values;
     return {
       question: source.pickItem([
@@ -79,7 +75,6 @@ export const FIBRE_TEMPLATES = createNumericTemplates('fibre', {
       hint: 'The numerical aperture depends only on the two indices. Square each one, subtract, then take the square root.',
       unknownId: 'numericalAperture',
       values,
-      media,
       mistakes: [
         createSquareRootMistake(coreIndex ** 2 - claddingIndex ** 2),
         createSquaringMistake(Math.sqrt(coreIndex - claddingIndex)),

@@ -12,7 +12,7 @@ import { HEIGHT_RANGE } from '../drawing/imageLayout';
 import type { CalculatorInputs } from '../../../types/calculator';
 import { describeLens } from './thinLensProblems';
 
-/** The tip of a shorter image is too near the axis to be placed with a finger. */
+/** The tip of a shorter image is too near the axis to be positioned by touch. */
 const MIN_IMAGE_HEIGHT_CM = 1.6;
 /** An image at the end of the range could not be drawn too tall. */
 const MAX_IMAGE_HEIGHT_CM = 0.87 * HEIGHT_RANGE.max;

@@ -31,7 +31,6 @@ export const LIGHT_SPEED_TEMPLATES = createNumericTemplates('lightSpeed', {
       hint: 'The index says how many times slower light is in the material than in a vacuum.',
       unknownId: 'lightSpeed',
       values: { refractiveIndex },
-      media: [medium],
       mistakes: [
         createMultiplicationMistake(VACUUM_SPEED * refractiveIndex),
         createVacuumSpeedMistake(VACUUM_SPEED),

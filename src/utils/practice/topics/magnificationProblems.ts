@@ -1,5 +1,9 @@
 import type { KnownMistake, ProblemSource } from '../../../types/practice';
-import { computeThinLensImage } from '../../optics/thinLens';
+import {
+  computeMagnification,
+  computeThinLensImage,
+  getImageDistance,
+} from '../../optics/thinLens';
 import { defineMistake } from '../numeric/mistakes';
 import { createNumericTemplates, type ProblemStatement } from '../numeric/numericTemplates';
 import { describeLens } from './thinLensProblems';
@@ -36,7 +40,13 @@ function pickConvergingLens(
   };
 }
 
-function listMistakes(magnification: number, objectHeight = 1): KnownMistake[] {
+function computeLensMagnification({ focalLength, objectDistance }: LensValues): number {
+  const image = computeThinLensImage(focalLength, objectDistance);
+  return computeMagnification(objectDistance, getImageDistance(image));
+}
+
+function listMistakes(values: LensValues, objectHeight = 1): KnownMistake[] {
+  const magnification = computeLensMagnification(values);
   return [
     createSignMistake(-magnification * objectHeight),
     createInvertedRatioMistake(objectHeight / magnification),
@@ -44,26 +54,18 @@ function listMistakes(magnification: number, objectHeight = 1): KnownMistake[] {
   ];
 }
 
-function createMagnificationProblem(values: LensValues): ProblemStatement | null {
-  const image = computeThinLensImage(values.focalLength, values.objectDistance);
-  if (image.kind !== 'finite') {
-    return null;
-  }
+function createMagnificationProblem(values: LensValues): ProblemStatement {
   return {
     question: `An object is ${values.objectDistance} cm from ${describeLens(values.focalLength)}. Find the magnification.`,
     hint: 'Find the image distance v first. The magnification is −v/u.',
     unknownId: 'magnification',
     values,
     convention: CONVENTION,
-    mistakes: listMistakes(image.magnification),
+    mistakes: listMistakes(values),
   };
 }
 
-function createHeightProblem(values: LensValues, objectHeight: number): ProblemStatement | null {
-  const image = computeThinLensImage(values.focalLength, values.objectDistance);
-  if (image.kind !== 'finite') {
-    return null;
-  }
+function createHeightProblem(values: LensValues, objectHeight: number): ProblemStatement {
   return {
     question: `A flame ${objectHeight} cm tall is ${values.objectDistance} cm from ${describeLens(values.focalLength)}. Find the height of its image.`,
     hint: 'Find the image distance v, then multiply the object’s height by the magnification, −v/u.',
@@ -71,8 +73,8 @@ function createHeightProblem(values: LensValues, objectHeight: number): ProblemS
     values: { ...values, objectHeight },
     convention: CONVENTION,
     mistakes: [
-      ...listMistakes(image.magnification, objectHeight),
-      createMissingHeightMistake(image.magnification),
+      ...listMistakes(values, objectHeight),
+      createMissingHeightMistake(computeLensMagnification(values)),
     ],
   };
 }

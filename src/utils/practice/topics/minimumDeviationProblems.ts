@@ -46,7 +46,6 @@ export const MINIMUM_DEVIATION_TEMPLATES = createNumericTemplates('minimumDeviat
       hint: 'Inside the prism, the ray meets each face at half the apex angle. Use Snell’s law to find the angle outside, then add the bends at both faces.',
       unknownId: 'deviationDeg',
       values: { refractiveIndex, apexDeg, ambientIndex: AIR_INDEX },
-      media: [medium],
       mistakes: [
         createThinPrismMistake((refractiveIndex - 1) * apexDeg),
         createInverseSineMistake(sinDeg(entryDeg)),

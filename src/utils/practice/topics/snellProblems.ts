@@ -52,7 +52,6 @@ export const SNELL_TEMPLATES = createNumericTemplates('snell', {
       hint: 'The light slows down, so it bends towards the normal. Find sin θ₂ first, then take the inverse sine.',
       unknownId: 'theta2',
       values: { n1: AIR_INDEX, theta1, n2: medium.refractiveIndex },
-      media: [medium],
       mistakes: listAngleMistakes(AIR_INDEX, medium.refractiveIndex, theta1),
     };
   },
@@ -68,7 +67,6 @@ export const SNELL_TEMPLATES = createNumericTemplates('snell', {
       hint: `The light starts in the ${describeMedium(solid)}, so that index is n₁. Neither medium is air, so both indices stay in the equation.`,
       unknownId: 'theta2',
       values: { n1: solid.refractiveIndex, theta1, n2: liquid.refractiveIndex },
-      media: [solid, liquid],
       mistakes: listAngleMistakes(solid.refractiveIndex, liquid.refractiveIndex, theta1),
     };
   },
@@ -83,7 +81,6 @@ export const SNELL_TEMPLATES = createNumericTemplates('snell', {
       hint: 'You know the angle in the water, which is θ₂. The angle in the air must be larger.',
       unknownId: 'theta1',
       values: { n1: AIR_INDEX, n2: water.refractiveIndex, theta2 },
-      media: [water],
       mistakes: listAngleMistakes(water.refractiveIndex, AIR_INDEX, theta2),
     };
   },

@@ -1,3 +1,4 @@
+import type { KnownMistake } from '../../../types/practice';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
 import { defineMistake } from '../numeric/mistakes';
 import { createNumericTemplates } from '../numeric/numericTemplates';
@@ -16,12 +17,16 @@ const createMissingIndexMistake = defineMistake(
   'That would be right in a vacuum. Find the speed in the material first.',
 );
 
+function listTimeMistakes(pathLength: number, refractiveIndex: number): KnownMistake[] {
+  const time = pathLength / VACUUM_SPEED;
+  return [createMultiplicationMistake(time / refractiveIndex), createMissingIndexMistake(time)];
+}
+
 export const TRAVEL_TIME_TEMPLATES = createNumericTemplates('travelTime', {
   timeInWater({ pickItem, pickMedium, pickNumber }) {
     const water = pickMedium(WATER_IDS);
     const { refractiveIndex } = water;
     const pathLength = pickNumber(5, 50);
-    const vacuumTime = pathLength / VACUUM_SPEED;
     return {
       question: pickItem([
         `Two divers are ${pathLength} m apart in ${describeWithIndex(water)}. How many nanoseconds does light from one diver’s torch take to reach the other?`,
@@ -30,18 +35,13 @@ export const TRAVEL_TIME_TEMPLATES = createNumericTemplates('travelTime', {
       hint: 'Find the speed in the water, then divide the distance by it. A nanosecond is 10⁻⁹ s.',
       unknownId: 'travelTime',
       values: { refractiveIndex, pathLength },
-      media: [water],
-      mistakes: [
-        createMultiplicationMistake(vacuumTime / refractiveIndex),
-        createMissingIndexMistake(vacuumTime),
-      ],
+      mistakes: listTimeMistakes(pathLength, refractiveIndex),
     };
   },
   timeInFibre({ pickItem, pickMedium, pickNumber }) {
     const glass = pickMedium(['fused-silica']);
     const { refractiveIndex } = glass;
     const pathLength = pickNumber(4, 90, 2);
-    const vacuumTime = pathLength / VACUUM_SPEED;
     return {
       question: pickItem([
         `Two towns are linked by ${pathLength} km of optical fibre made of ${describeWithIndex(glass)}. How many microseconds does light take to travel along its axis?`,
@@ -51,11 +51,7 @@ export const TRAVEL_TIME_TEMPLATES = createNumericTemplates('travelTime', {
       unknownId: 'travelTime',
       values: { refractiveIndex, pathLength },
       choices: { lengthUnit: 'km', timeUnit: 'µs' },
-      media: [glass],
-      mistakes: [
-        createMultiplicationMistake(vacuumTime / refractiveIndex),
-        createMissingIndexMistake(vacuumTime),
-      ],
+      mistakes: listTimeMistakes(pathLength, refractiveIndex),
     };
   },
   distance({ pickItem, pickMedium, pickNumber }) {
@@ -71,7 +67,6 @@ export const TRAVEL_TIME_TEMPLATES = createNumericTemplates('travelTime', {
       hint: 'Distance is speed times time, with the speed in the material. A nanosecond is 10⁻⁹ s.',
       unknownId: 'pathLength',
       values: { refractiveIndex, travelTime },
-      media: [medium],
       mistakes: [
         createMultiplicationMistake(vacuumDistance * refractiveIndex),
         createMissingIndexMistake(vacuumDistance),

@@ -39,7 +39,6 @@ export const WAVELENGTH_TEMPLATES = createNumericTemplates('wavelength', {
       hint: 'The frequency does not change, so the wavelength shrinks by the same factor as the speed.',
       unknownId: 'wavelength2Nm',
       values: { n1: AIR_INDEX, wavelength1Nm: wavelengthNm, n2 },
-      media: [medium],
       mistakes: [
         createInvertedRatioMistake(wavelengthNm * n2),
         createConstantWavelengthMistake(wavelengthNm),
@@ -60,7 +59,6 @@ export const WAVELENGTH_TEMPLATES = createNumericTemplates('wavelength', {
       hint: 'Index times wavelength is the same in every medium: it is the wavelength in a vacuum.',
       unknownId: 'wavelength2Nm',
       values: { n1, wavelength1Nm, n2 },
-      media: [liquid, solid],
       mistakes: [
         createInvertedRatioMistake((wavelength1Nm * n2) / n1),
         createConstantWavelengthMistake(wavelength1Nm),
