@@ -49,7 +49,7 @@ interface SimulationOptions<Inputs> {
 }
 
 /** `Model` holds the traced rays, from which every other function reads its values. */
-export interface SimulationFunctions<Values, MediumKey extends string, Model> {
+interface SimulationFunctions<Values, MediumKey extends string, Model> {
   /** The media of `inputs` have their indices at the selected wavelength. */
   traceModel(inputs: SimulationInputs<Values, MediumKey>): Model;
   buildScene(model: Model, options: DrawingOptions): Scene;

@@ -4,7 +4,7 @@ import { Button } from '../../component/controls/Button';
 import type { AppStore } from '../../store/createAppStore';
 import { useAppStore } from '../../store/hooks';
 import { benchEdited } from '../../store/inputs/benchSlice';
-import { formCleared } from '../../store/inputs/calculatorSlice';
+import { formCleared, formulaSelected } from '../../store/inputs/calculatorSlice';
 import { mysteryRoundDiscarded } from '../../store/inputs/mysterySlice';
 import { roundDiscarded } from '../../store/inputs/practiceRoundsSlice';
 import {
@@ -33,7 +33,13 @@ const RESETS_BY_ROUTE: Partial<
     label: 'Reset the Prism',
     resetWork: ({ dispatch }) => dispatch(simulationReset(prismSimulation.id)),
   },
-  Calculator: { label: 'Clear this problem', resetWork: ({ dispatch }) => dispatch(formCleared()) },
+  Calculator: {
+    label: 'Clear this problem',
+    resetWork({ dispatch }) {
+      dispatch(formCleared());
+      dispatch(formulaSelected('snell'));
+    },
+  },
   Bench: {
     label: 'Clear the Bench',
     resetWork: ({ dispatch }) => dispatch(benchEdited(EMPTY_BENCH)),

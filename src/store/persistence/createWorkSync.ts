@@ -10,7 +10,7 @@ import { allKeysRemoved } from './storageStatusSlice';
 
 const INITIAL_STATE = rootReducer(undefined, allKeysRemoved());
 
-/** Synchronizes the slices of unfinished work with their keys. A failure is not reported. */
+/** Synchronizes the slices of unfinished work with their keys. A failure is retried, not reported. */
 interface WorkSync {
   /** Reads the keys that have not been read. A slice that is absent or invalid stays as it is. */
   restoreWork(): Promise<void>;
