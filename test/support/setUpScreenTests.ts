@@ -18,6 +18,9 @@ jest.mock('react-native/Libraries/ReactNative/requireNativeComponent', () => ({
 // React Native's mock of TextInput lacks this method.
 TextInput.prototype.setSelection = jest.fn();
 
+// React times every fiber, and the preset's `jest.fn` would record each call.
+performance.now = Date.now;
+
 jest.useFakeTimers();
 
 // React captures a stack for every element, and Jest raises Node's default of 10 frames to 100.
