@@ -13,13 +13,13 @@ const MAX_FONT_FRACTION = 0.043;
 const NARROW_CANVAS_WIDTH = 320;
 
 // These positions are fractions of a magnifier's height.
-const NAME_Y = 0.21;
+const TITLE_Y = 0.22;
 const TICK_START_Y = 0.4;
 const TICK_END_Y = 0.65;
 const NUMBER_Y = 0.8;
 
 interface Reading {
-  name: string;
+  title: Pick<SceneLabel, 'id' | 'text' | 'variant'>;
   tone: SceneTone;
   angleDeg: number;
 }
@@ -36,7 +36,7 @@ export function computeMagnifierSize(viewport: Viewport): Size {
 }
 
 /** Draws the scale around `angleDeg`, straightened. The ray is the line at its center. */
-export function buildMagnifierScene({ name, tone, angleDeg }: Reading, size: Size): Scene {
+export function buildMagnifierScene({ title, tone, angleDeg }: Reading, size: Size): Scene {
   const { width, height } = size;
 
   function createTickPath(x: number, lengthFraction: number): string {
@@ -49,7 +49,7 @@ export function buildMagnifierScene({ name, tone, angleDeg }: Reading, size: Siz
     return { id, text, tone: 'neutral', variant: 'caption', anchors, isOptional: true };
   }
 
-  const labels = [{ ...createCaption('name', name, width / 2, NAME_Y), tone }];
+  const labels = [{ ...createCaption(title.id, title.text, width / 2, TITLE_Y), variant: title.variant, tone }];
   let tickPath = '';
   const firstTickDeg = Math.ceil(angleDeg - MAGNIFIER_SPAN_DEG / 2);
   for (let tickDeg = firstTickDeg; tickDeg < firstTickDeg + MAGNIFIER_SPAN_DEG; tickDeg += 1) {

@@ -6,7 +6,7 @@ import { WHITE_LIGHT_COLOR } from '../optics/spectrum';
 import { composeScene } from '../scene/composeScene';
 import { clampValue } from '../math/rounding';
 import { isOnCanvas } from '../scene/viewport';
-import { addReading } from './protractorReading';
+import { addReading, marksArm } from './protractorReading';
 
 export const PROTRACTOR_HANDLE_ID = 'protractor';
 
@@ -21,6 +21,8 @@ const NUMBER_BAND_EM = 1.65;
 const TICK_BAND_EM = 0.95;
 const TARGET_RADIUS_EM = 0.6;
 const MAX_NAME_WIDTH_EM = 6;
+/** A smaller inner radius has no space for labels between the rays. */
+const MIN_LABELED_RADIUS_EM = 8;
 
 /** A new radius redraws the scale, so a drag changes it in steps. */
 const RADIUS_STEP = 4;
@@ -101,7 +103,10 @@ function shortenName(label: SceneLabel, { labelFontSize }: Viewport): SceneLabel
     : { ...label, maxWidth: Math.min(maxWidth, labelFontSize * MAX_NAME_WIDTH_EM) };
 }
 
-/** Centers a protractor on one point of the light path. Past the last position, it uses that. */
+/**
+ * Centers a protractor on one point of the light path. Past the last position, it uses that. Beside
+ * a small scale, only the measured angles are marked, and their labels are on the magnifiers.
+ */
 export function addProtractor(scene: Scene, positionIndex: number, viewport: Viewport): Scene {
   const positions = listProtractorPositions(scene, viewport);
   const incoming = positions[Math.min(positionIndex, positions.length - 1)];
@@ -110,16 +115,24 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
   }
   const normal = incoming.hit.forwardNormal;
   const scale = fitScale(incoming.end, normal, scene, viewport);
-  const sceneWithScale = composeScene([
-    { ...scene, labels: scene.labels.map(label => lowerPriority(shortenName(label, viewport))) },
-    { protractors: [{ ...scale, id: 'protractor' }] },
-    ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
-  ]);
-
   const outgoing = scene.lightPath.find(segment => segment.start === incoming.end);
   const arms = [
     { ...incoming, direction: scaleVector(incoming.direction, -1), isIncoming: true },
     ...(outgoing === undefined ? [] : [{ ...outgoing, isIncoming: false }]),
   ];
-  return arms.reduce((result, arm) => addReading(result, arm, scale, viewport), sceneWithScale);
+  const measuredArcs = arms.map(arm => scene.arcs.find(arc => marksArm(arc, scale.center, arm)));
+  const isSmall = scale.innerRadius < viewport.labelFontSize * MIN_LABELED_RADIUS_EM;
+  const arcs = scene.arcs.filter(arc => !isSmall || measuredArcs.includes(arc));
+  const removedLabels = scene.labels.filter(({ id }) => isSmall && scene.arcs.some(arc => arc.id === id));
+  const labels = scene.labels
+    .filter(label => !removedLabels.includes(label))
+    .map(label => lowerPriority(shortenName(label, viewport)));
+  const sceneWithScale = composeScene([
+    { ...scene, arcs, labels, protractors: [{ ...scale, id: 'protractor' }] },
+    ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
+  ]);
+  return arms.reduce((result, arm, index) => {
+    const label = removedLabels.find(({ id }) => id === measuredArcs[index]?.id);
+    return addReading(result, arm, label, scale, viewport);
+  }, sceneWithScale);
 }

@@ -1,6 +1,6 @@
-import type { Point, Rectangle, Segment, Size, Viewport } from '../../types/geometry';
+import type { Arc, Point, Rectangle, Segment, Size, Viewport } from '../../types/geometry';
 import type { ProtractorScale } from '../../types/instruments';
-import type { Scene, ScenePart, SceneTone } from '../../types/scene';
+import type { Scene, SceneLabel, ScenePart, SceneTone } from '../../types/scene';
 import { normalizeAngle } from '../math/angles';
 import { getCorners } from '../math/rectangles';
 import { computeDistance, computeHeading, movePoint } from '../math/vectors';
@@ -17,10 +17,8 @@ import {
 
 const MAGNIFIER_MARGIN = 6;
 const TOP_LEFT_DEG = -135;
-/** On a long canvas, the magnifiers stay within this many radii of the scale's center. */
-const MAX_MAGNIFIER_DISTANCE_RATIO = 2.6;
-/** A grazing ray is this near to 90° after rounding. */
-const GRAZING_TOLERANCE_DEG = 1e-6;
+/** Angles that differ by less are equal, apart from rounding. */
+const TOLERANCE_DEG = 1e-6;
 
 /** A ray that meets the center of a protractor. */
 interface ProtractorArm extends Segment {
@@ -33,11 +31,12 @@ interface ProtractorArm extends Segment {
 function locateMagnifier(
   scene: Scene,
   headingDeg: number,
-  { center, outerRadius }: ProtractorScale,
+  { center }: ProtractorScale,
   size: Size,
   viewport: Viewport,
 ): Rectangle {
-  const reach = outerRadius * MAX_MAGNIFIER_DISTANCE_RATIO;
+  // On a long canvas, the magnifiers stay near the scale.
+  const reach = Math.min(viewport.width, viewport.height);
   const x = Math.max(MAGNIFIER_MARGIN, center.x - reach);
   const y = Math.max(MAGNIFIER_MARGIN, center.y - reach);
   const width = Math.min(viewport.width - MAGNIFIER_MARGIN, center.x + reach) - size.width - x;
@@ -83,17 +82,25 @@ function drawCrossing(
   ];
 }
 
-/** Adds a magnified view of the part of `scale` that `arm` crosses. */
+/** Tells whether `arc` marks the angle between a normal at `vertex` and `arm`. */
+export function marksArm({ center, startDeg, sweepDeg }: Arc, vertex: Point, arm: ProtractorArm): boolean {
+  const offsetDeg = normalizeAngle(startDeg + sweepDeg - computeHeading(arm.direction));
+  return computeDistance(center, vertex) < 1 && Math.abs(offsetDeg) < TOLERANCE_DEG;
+}
+
+/** Adds a magnified view of the part of `scale` that `arm` crosses. `label` replaces its title. */
 export function addReading(
   scene: Scene,
   arm: ProtractorArm,
+  label: SceneLabel | undefined,
   scale: ProtractorScale,
   viewport: Viewport,
 ): Scene {
   const turnDeg = normalizeAngle(computeHeading(arm.direction) - scale.normalDeg);
-  const isRefracted = !arm.isIncoming && Math.abs(turnDeg) < 90 + GRAZING_TOLERANCE_DEG;
+  const isRefracted = !arm.isIncoming && Math.abs(turnDeg) < 90 + TOLERANCE_DEG;
   const outgoingName = isRefracted ? 'Refraction' : 'Reflection';
-  const name = arm.isIncoming ? 'Incidence' : outgoingName;
+  const text = arm.isIncoming ? 'Incidence' : outgoingName;
+  const title = label ? ({ ...label, variant: 'name' } as const) : ({ id: 'title', text, variant: 'caption' } as const);
   const tone = isRefracted ? 'refraction' : 'incidence';
   const angleDeg = isRefracted ? Math.abs(turnDeg) : 180 - Math.abs(turnDeg);
 
@@ -105,7 +112,7 @@ export function addReading(
     id,
     frame: locateMagnifier(scene, scale.normalDeg + emptyTurnDeg, scale, size, viewport),
     labelFontSize: computeMagnifierFontSize(viewport),
-    scene: buildMagnifierScene({ name, tone, angleDeg }, size),
+    scene: buildMagnifierScene({ title, tone, angleDeg }, size),
   };
   return composeScene([scene, ...drawCrossing(id, arm, tone, scale), { insets: [inset] }]);
 }

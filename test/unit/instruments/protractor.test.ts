@@ -82,6 +82,18 @@ test('on a 360 pt phone the numbers count in tens from the normal', () => {
   expect(values.slice(0, 12)).toEqual([0, 10, 20, 30, 40, 50, 60, 70, 80, 90, 80, 70]);
 });
 
+test.each([
+  ['all', ['θ₁ 48.607°', 'θ₂ 30.0°']],
+  ['rays', ['θ₁ 48.607°', 'θ₂ = ?']],
+] as const)('with answers %s, the magnifiers of a small scale are titled %j', (answerMode, titles) => {
+  const viewport = { ...PHONE_VIEWPORT, width: 294, height: 248 };
+  const { insets } = buildTestScene([1, 1.5, 48.607], { ...SETTINGS, answerMode }, viewport);
+
+  const firstLabels = insets.map(({ scene, frame }) => layOutScene(scene, { ...viewport, ...frame }).labels[0]);
+
+  expect(firstLabels.map(label => label.text)).toEqual(titles);
+});
+
 describe('on a ray with two hits', () => {
   test('a point near the second hit selects it', () => {
     expect(findProtractorIndex(buildSlabScene(), { x: 180, y: 150 }, PHONE_VIEWPORT)).toBe(1);

@@ -4,6 +4,7 @@ import type { WaveTrain } from '../../../src/types/instruments';
 import { RADIANS_PER_DEGREE } from '../../support/angles';
 import { indexArbitrary } from '../../support/arbitraries';
 import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
+import { getSceneElement } from '../../support/sceneElements';
 import { traceExperiment } from '../simulations/experiments/support';
 
 const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));
@@ -67,4 +68,16 @@ test('a beam that grazes the faces of a block ends just outside the canvas', () 
 
   expect(Math.max(...lengths)).toBeGreaterThan(PHONE_VIEWPORT.width);
   expect(Math.max(...lengths)).toBeLessThan(2 * PHONE_VIEWPORT.width);
+});
+
+test('the waves of a lens’s rays arrive at its focus in phase', () => {
+  const { waves, guides } = traceExperiment('lens', { showWaves: true }).buildScene(PHONE_VIEWPORT, true);
+  const focus = getSceneElement(guides, 'focus-reading').end;
+
+  const cycleCounts = waves.filter(train => train.id === 'segment2').map(train => countCycles(train, focus));
+
+  expect(cycleCounts).toHaveLength(5);
+  for (const cycleCount of cycleCounts) {
+    expect(Math.cos(2 * Math.PI * (cycleCount - cycleCounts[0]))).toBeGreaterThan(0.9);
+  }
 });

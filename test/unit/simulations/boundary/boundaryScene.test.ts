@@ -52,8 +52,11 @@ describe.each(CANVAS_VIEWPORTS)('on a canvas of $width×$height', viewport => {
       return scenes.flatMap(scene => (isCorrect(scene) ? [] : [scene.name])).join(' ');
     }
 
-    test('θ₁ is labeled in the quadrant of the incident ray', () => {
-      const failures = listFailures(({ labels }) => {
+    test('θ₁ is labeled on its magnifier, or in the quadrant of the incident ray', () => {
+      const failures = listFailures(({ labels, insets }) => {
+        if (insets[0]?.scene.labels[0]?.id === 'theta1') {
+          return true;
+        }
         const { x, y, width, height } = getSceneElement(labels, 'theta1').frame;
         return x + width <= viewport.width / 2 && y + height <= viewport.height / 2;
       });
