@@ -109,13 +109,18 @@ export function drawRegionName(
   return { labels: [{ ...createNameLabel(id, text), maxWidth, anchors, isOptional: true }] };
 }
 
-/** States an outcome above the apparatus, or below it when that position is taken. */
-export function drawBanner(text: string, tone: SceneTone, viewport: Viewport): ScenePart {
+/** Returns the rows above and below the apparatus. */
+function listBannerRowYs(viewport: Viewport): number[] {
   const inset = viewport.labelFontSize * 1.9;
-  const area = computeContentArea(viewport);
-  const anchors = [area.y + inset, area.y + area.height - inset].flatMap((y): LabelAnchor[] => [
+  const { y, height } = computeContentArea(viewport);
+  return [y + inset, y + height - inset];
+}
+
+/** States an outcome on the first free one of `rowYs`. */
+export function drawBanner(text: string, tone: SceneTone, viewport: Viewport, rowYs = listBannerRowYs(viewport)): ScenePart {
+  const anchors = rowYs.flatMap((y): LabelAnchor[] => [
     { x: viewport.width / 2, y, alignment: 'center' },
-    { x: viewport.width - EDGE_MARGIN, y, alignment: 'right' },
+    ...createRowAnchors([y], viewport),
   ]);
   return { labels: [{ id: 'banner', text, tone, variant: 'banner', anchors, answer: 'value' }] };
 }

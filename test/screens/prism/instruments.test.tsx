@@ -70,7 +70,7 @@ describe('the deviation chart', () => {
   test('explains when no ray can exit', async () => {
     await typeText('prism-index-input', '2.417');
 
-    expect(screen.getByText(/No ray of 589.nm can exit/)).toBeOnTheScreen();
+    expect(screen.getByText(/No ray of 589.nm exits/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Go to minimum deviation' })).toBeNull();
   });
 });

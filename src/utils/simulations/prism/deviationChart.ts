@@ -50,7 +50,7 @@ export function findMinimumDeviationTarget(
     const limit = formatAngle(minimum.maxApexDeg, MINIMUM_DECIMAL_COUNT);
     return {
       entryDeg: null,
-      explanation: `No ray of ${wavelength} can exit, whatever the entry angle. The apex angle must be below ${limit}, which is twice the critical angle.`,
+      explanation: `No ray of ${wavelength} exits unless the apex angle is below ${limit}, twice the critical angle.`,
     };
   }
   if (minimum.deviationDeg === 0) {
@@ -60,7 +60,7 @@ export function findMinimumDeviationTarget(
   }
   const entryDeg = roundToDecimals(minimum.entryDeg, MINIMUM_DECIMAL_COUNT);
   const deviation = formatAngle(minimum.deviationDeg, MINIMUM_DECIMAL_COUNT);
-  const statement = `Least deviation of ${wavelength}: ${deviation}, entering at ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
+  const statement = `Minimum for ${wavelength}: ${deviation}, entering at ${formatAngle(entryDeg, MINIMUM_DECIMAL_COUNT)}`;
   return entryDeg > ENTRY_RANGE.max
     ? { entryDeg: null, explanation: `${statement}, which is past the end of the slider.` }
     : { entryDeg, explanation: `${statement}.` };

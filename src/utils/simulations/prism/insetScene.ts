@@ -30,7 +30,7 @@ const PADDING_EM = 1.4;
 const FAN_OFFSET_EM = 0.4;
 const TITLE_CENTER_EM = 1.25;
 /** The title takes the first of these at which the exit face does not cross it. */
-const TITLE_LEFTS_EM = [2.2, 4, 6, 8, 10, 12, 14];
+const TITLE_LEFTS_EM = [2.2, 1, 4, 6, 8, 10, 12, 14];
 const MIN_GLASS_WIDTH_EM = 2;
 const WAVELENGTH_COLUMN_EM = 4.6;
 
@@ -43,20 +43,6 @@ function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewpor
   const y = em * TITLE_CENTER_EM;
   const anchors = TITLE_LEFTS_EM.map(left => ({ x: em * left, y, alignment: 'left' }) as const);
   return { labels: [{ id: 'title', text, tone: 'neutral', variant: 'name', anchors }] };
-}
-
-function drawReflectionMessage(viewport: Viewport): ScenePart[] {
-  const { width, height, labelFontSize: em } = viewport;
-  const banner = { text: 'Total internal reflection', variant: 'banner' } as const;
-  const content =
-    estimateLabelSize(banner.text, banner.variant, viewport).width < width - em
-      ? banner
-      : ({ text: 'Totally reflected', variant: 'name' } as const);
-  const anchors = [{ x: width / 2, y: height / 2 + em * 0.8, alignment: 'center' }] as const;
-  return [
-    drawTitle(['No rays leave the far face', 'At the far face'], width - 3 * em, viewport),
-    { labels: [{ ...content, id: 'message', answer: 'value', tone: 'danger', anchors }] },
-  ];
 }
 
 /** Draws the last of the glass, and the beam inside it up to `exit`. */
@@ -124,15 +110,16 @@ function drawFan(
   const titles =
     magnification === 1
       ? ['Exit rays, true angles', 'True angles']
-      : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`];
+      : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`, `×${magnification}`];
   const isFanBelowTitle = rays.every(ray => ray.end.y > em * 2 * TITLE_CENTER_EM);
+  const widthAfterFace = isFanBelowTitle ? length : length * 0.8;
   return [
     ...drawExitFace(start, tint, viewport),
     { bands: [{ id: 'inset', edges: rays, brightness: 0.6 }] },
     { rays: rays.map(highlightRay) },
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },
-    drawTitle(titles, (isFanBelowTitle ? endX : start.x + length * 0.7) - em * 2.2, viewport),
+    drawTitle(titles, Math.max(start.x - em * 2, widthAfterFace), viewport),
   ];
 }
 
@@ -143,9 +130,6 @@ export function buildInsetScene(
   viewport: Viewport,
 ): Scene {
   const { width, height, labelFontSize: em } = viewport;
-  if (spectrum.exitedRays.length === 0) {
-    return composeScene(drawReflectionMessage(viewport));
-  }
   if (!hasCoincidentColors(spectrum)) {
     return composeScene(drawFan(spectrum.exitedRays, tint, viewport));
   }

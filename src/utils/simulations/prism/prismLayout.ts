@@ -4,6 +4,7 @@ import { clampValue } from '../../math/rounding';
 import type { Projection } from '../../scene/projection';
 
 const PRISM_MARGIN = 7;
+const INSET_MARGIN = 6;
 /** The longest that a face grows, as a fraction of the main area's width. */
 const MAX_FACE_FRACTION = 0.54;
 /** The largest fractions of a figure's height and width that the prism covers. */
@@ -20,7 +21,7 @@ export function computePrismLayout({ width, height, labelFontSize: em }: Viewpor
   const spareHeight = height - width * MAX_FACE_FRACTION - 6 * PRISM_MARGIN;
   const maxHeight = Math.min(width * 0.5, height * 0.42);
   const y = height - clampValue(Math.max(height * 0.37, spareHeight), em * 5.7, maxHeight);
-  return { mainArea: { width, height: y }, inset: { x: 0, y, width, height: height - y } };
+  return { mainArea: { width, height: y }, inset: { x: INSET_MARGIN, y, width: width - 2 * INSET_MARGIN, height: height - y - INSET_MARGIN } };
 }
 
 /** The base and the length of the faces stay fixed while `apexDeg` changes. */

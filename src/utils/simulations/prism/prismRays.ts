@@ -4,6 +4,7 @@ import { computeDistance, getPolarPoint, movePoint } from '../../math/vectors';
 import type { SpectralRay } from '../../optics/prismSpectrum';
 import { SPECTRUM } from '../../optics/spectrum';
 import { markAnswer } from '../../scene/answers';
+import { computeEdgeDistance } from '../../scene/canvasLayout';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
 import { drawGlow } from '../../scene/rays';
@@ -17,6 +18,8 @@ import { computeSourceHeading, type PrismDiagram } from './prismDiagram';
 const LATER_PATH_BRIGHTNESS = 0.3;
 /** On a shorter beam, the arrowhead would touch the lamp. */
 const MIN_ARROW_BEAM_LENGTH = 64;
+/** In a fan of fewer ray widths, violet is drawn last and would hide the other colors. */
+const MIN_FAN_WIDTH = 3;
 
 function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay {
   const { spectrum, projection, beamColor, source } = diagram;
@@ -31,11 +34,9 @@ function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay 
 
 /** Returns the path of `ray` from the entry point onward. */
 function createPath({ trace }: SpectralRay, diagram: PrismDiagram, viewport: Viewport): Segment[] {
-  const points = trace.hits.map(hit => projectPoint(hit.point, diagram.projection));
-  const segments = points.map((start, index) => ({
-    start,
-    end: points[index + 1] ?? movePoint(start, trace.finalRay.direction, computeDiagonal(viewport)),
-  }));
+  const { hits, finalRay } = projectTrace(trace, diagram.projection);
+  const end = movePoint(finalRay.origin, finalRay.direction, computeEdgeDistance(finalRay, viewport));
+  const segments = hits.map((hit, index) => ({ start: hit.point, end: hits[index + 1]?.point ?? end }));
   return trace.kind === 'escaped' ? segments : segments.slice(0, -1);
 }
 
@@ -59,7 +60,7 @@ function createInternalRays(diagram: PrismDiagram, viewport: Viewport): SceneRay
     const isOneBeam =
       first !== undefined &&
       rays.length === SPECTRUM.length &&
-      rays.every(ray => computeDistance(ray.end, first.end) < viewport.rayWidth);
+      rays.every(ray => computeDistance(ray.end, first.end) < viewport.rayWidth * MIN_FAN_WIDTH);
     return isOneBeam
       ? [{ ...first, id: `segment${index}`, color: diagram.beamColor, isThin: false }]
       : rays;

@@ -3,6 +3,7 @@ import type { PrismRay } from '../../optics/prism';
 import type { SpectralRay } from '../../optics/prismSpectrum';
 import { formatAngle } from '../../text/formatting';
 import { capitalizeFirstLetter } from '../../text/text';
+import { createAngleReadout } from '../definition/readouts';
 import type { PrismModel } from './prismModel';
 
 export function formatDeviation(ray: PrismRay, precision: number): string {
@@ -18,8 +19,8 @@ export function formatPrismReadouts({ spectrum }: PrismModel, precision: number)
     tone: ray.kind === 'exited' ? 'neutral' : 'danger',
     dotColor: ray.line.color,
   }));
-  const spread = spreadDeg === null ? '—' : formatAngle(spreadDeg, precision);
-  return [...deviations, { id: 'spread', label: 'Spread', value: spread, tone: 'neutral' }];
+  const spread = { id: 'spread', label: 'Spread', tone: 'neutral' } as const;
+  return [...deviations, createAngleReadout(spread, spreadDeg, precision)];
 }
 
 function createColorRow(ray: SpectralRay, precision: number): SimulationTable['rows'][number] {

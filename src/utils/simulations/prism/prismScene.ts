@@ -6,6 +6,7 @@ import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
+import { drawBanner } from '../../scene/labels';
 import { clampValue } from '../../math/rounding';
 import { projectPoint } from '../../scene/projection';
 import { formatInputAngle } from '../../text/formatting';
@@ -28,6 +29,8 @@ const RING_MARGIN = 6;
 /** A lower inset gets smaller text, which leaves space for the fan. */
 const MIN_INSET_HEIGHT_EM = 9;
 const MIN_FONT_SIZE = 13;
+/** A narrower canvas has no space for a long banner beside a ray. */
+const NARROW_WIDTH_EM = 25;
 
 /** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
 function drawInsetCallout(
@@ -72,6 +75,14 @@ function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
   });
 }
 
+/** Replaces the inset, which would cover the light that leaves by the base. */
+function drawReflectionBanner(viewport: Viewport): ScenePart {
+  const { y, height } = computePrismLayout(viewport).inset;
+  const isNarrow = viewport.width < viewport.labelFontSize * NARROW_WIDTH_EM;
+  const text = isNarrow ? 'Reflected' : 'Total internal reflection';
+  return drawBanner(text, 'danger', viewport, [y + height * 0.6]);
+}
+
 function drawLabeledPrism(diagram: PrismDiagram, precision: number, viewport: Viewport): Scene {
   const text = formatInputAngle(diagram.spectrum.entryDeg, precision);
   const scene = drawPrism(diagram, { id: 'entry', text, tone: 'incidence' }, viewport);
@@ -95,6 +106,12 @@ export function buildPrismScene(
   const projection = computePrismProjection(values.apexDeg, mainArea);
   const source = computeSourcePosition(spectrum, projection, mainArea);
   const diagram = { spectrum, tint, projection, beamColor: WHITE_LIGHT_COLOR, source };
-  const scene = drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea });
-  return values.showProtractor ? scene : composeScene([scene, drawInset(diagram, viewport)]);
+  if (values.showProtractor) {
+    return drawLabeledPrism(diagram, precision, viewport);
+  }
+  return composeScene(
+    spectrum.exitedRays.length === 0
+      ? [drawLabeledPrism(diagram, precision, viewport), drawReflectionBanner(viewport)]
+      : [drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea }), drawInset(diagram, viewport)],
+  );
 }

@@ -3,7 +3,7 @@ import { createIndexMedium } from '../../materials/media';
 import { formatInputAngle } from '../../text/formatting';
 import { createPrismBench } from '../bench/prismBench';
 import { defineSimulation } from '../definition/defineSimulation';
-import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL } from '../definition/instrumentTools';
+import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL, WAVES_TOOL } from '../definition/instrumentTools';
 import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';
@@ -71,6 +71,7 @@ export const prismSimulation = defineSimulation<PrismValues, 'material', PrismMo
       label: 'Angles by colour',
       description: 'Both faces, exit and deviation for all seven',
     },
+    { ...WAVES_TOOL, isInToolbar: false },
     PARTIAL_REFLECTION_TOOL,
   ],
   traceModel: tracePrismModel,

@@ -10,6 +10,7 @@ import type { PrismModel } from './prismModel';
 
 /** The beam's length where it fits, as a fraction of the main area's width. */
 const BEAM_LENGTH_FRACTION = 0.3;
+const PROTRACTOR_ZOOM = 1.2;
 
 /** Returns the handle's position. The beam is shortened so that the handle stays on `mainArea`. */
 export function computeSourcePosition(
@@ -28,9 +29,13 @@ export function computeSourcePosition(
   return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
 }
 
-/** The protractor's magnifiers replace the inset, and the prism then has the whole canvas. */
+/** A question has no inset. Nor has the protractor, for which the view zooms in on the first face. */
 export function getMainArea({ values }: PrismModel, viewport: Viewport): Size {
-  return values.showProtractor ? viewport : computePrismLayout(viewport).mainArea;
+  const { width, height } = viewport;
+  if (values.showProtractor) {
+    return { width: width * PROTRACTOR_ZOOM, height };
+  }
+  return values.answerMode === 'question' ? { width, height } : computePrismLayout(viewport).mainArea;
 }
 
 export function computeDraggedEntry(
