@@ -36,6 +36,7 @@ export function SimulationTile({
   onPress,
 }: SimulationTileProps): ReactElement {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   return (
     <Touchable
       aria-label={`${name}: ${summary}`}
@@ -45,7 +46,7 @@ export function SimulationTile({
     >
       <View style={styles.picture}>
         <Thumbnail
-          height={isProminent ? PROMINENT_HEIGHT : THUMBNAIL_HEIGHT}
+          height={isProminent && !isShort ? PROMINENT_HEIGHT : THUMBNAIL_HEIGHT}
           simulation={simulation}
         />
         <View style={[styles.frame, isSelected && styles.selectedFrame]}>

@@ -43,8 +43,9 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
   const { inputs, charts, tables } = draft.committedValues;
   const hasChart = charts.length > 0;
   const { isTablet } = useWindowLayout();
-  // On a phone, a chart or else a table takes the position of the readouts, so that it is in view.
-  const areReadoutsLast = (hasChart || tables.length > 0) && !isTablet;
+  // A chart or else a table takes the position of the readouts, so that it is in view.
+  const areReadoutsMoved = hasChart || tables.length > 0;
+  const readouts = <ReadoutCard draft={draft} />;
   const taskStartCount = useAppSelector(selectTaskStartCount);
   const hasTask = useAppSelector(state => selectLessonTask(state, simulationId) !== null);
   const suggestion = getHiddenAnswersHint(inputs.values) ?? draft.definition.suggestion;
@@ -78,7 +79,7 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
         results={
           <>
             {hasChart ? <ChartsCard draft={draft} /> : <TableCards draft={draft} />}
-            {!areReadoutsLast && <ReadoutCard draft={draft} />}
+            {!areReadoutsMoved && readouts}
           </>
         }
         footer={
@@ -87,13 +88,14 @@ function SimulationScreen({ simulationId, titleAccessory }: SimulationScreenProp
             draft={draft}
             suggestion={hasTask ? undefined : suggestion}
           >
-            {areReadoutsLast && <ReadoutCard draft={draft} />}
+            {areReadoutsMoved && !isTablet && readouts}
             {hasChart && <TableCards draft={draft} />}
           </SimulationNotes>
         }
         footerHeight={notesHeight}
       >
         <SimulationFields draft={draft} />
+        {areReadoutsMoved && isTablet && readouts}
       </SimulationLayout>
     </Screen>
   );

@@ -49,7 +49,9 @@ export function buildMagnifierScene({ title, tone, angleDeg }: Reading, size: Si
     return { id, text, tone: 'neutral', variant: 'caption', anchors, isOptional: true };
   }
 
-  const labels = [{ ...createCaption(title.id, title.text, width / 2, TITLE_Y), variant: title.variant, tone }];
+  const labels = [
+    { ...createCaption(title.id, title.text, width / 2, TITLE_Y), variant: title.variant, tone },
+  ];
   let tickPath = '';
   const firstTickDeg = Math.ceil(angleDeg - MAGNIFIER_SPAN_DEG / 2);
   for (let tickDeg = firstTickDeg; tickDeg < firstTickDeg + MAGNIFIER_SPAN_DEG; tickDeg += 1) {

@@ -123,7 +123,9 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
   const measuredArcs = arms.map(arm => scene.arcs.find(arc => marksArm(arc, scale.center, arm)));
   const isSmall = scale.innerRadius < viewport.labelFontSize * MIN_LABELED_RADIUS_EM;
   const arcs = scene.arcs.filter(arc => !isSmall || measuredArcs.includes(arc));
-  const removedLabels = scene.labels.filter(({ id }) => isSmall && scene.arcs.some(arc => arc.id === id));
+  const removedLabels = scene.labels.filter(
+    ({ id }) => isSmall && scene.arcs.some(arc => arc.id === id),
+  );
   const labels = scene.labels
     .filter(label => !removedLabels.includes(label))
     .map(label => lowerPriority(shortenName(label, viewport)));

@@ -83,7 +83,11 @@ function drawCrossing(
 }
 
 /** Tells whether `arc` marks the angle between a normal at `vertex` and `arm`. */
-export function marksArm({ center, startDeg, sweepDeg }: Arc, vertex: Point, arm: ProtractorArm): boolean {
+export function marksArm(
+  { center, startDeg, sweepDeg }: Arc,
+  vertex: Point,
+  arm: ProtractorArm,
+): boolean {
   const offsetDeg = normalizeAngle(startDeg + sweepDeg - computeHeading(arm.direction));
   return computeDistance(center, vertex) < 1 && Math.abs(offsetDeg) < TOLERANCE_DEG;
 }
@@ -100,7 +104,9 @@ export function addReading(
   const isRefracted = !arm.isIncoming && Math.abs(turnDeg) < 90 + TOLERANCE_DEG;
   const outgoingName = isRefracted ? 'Refraction' : 'Reflection';
   const text = arm.isIncoming ? 'Incidence' : outgoingName;
-  const title = label ? ({ ...label, variant: 'name' } as const) : ({ id: 'title', text, variant: 'caption' } as const);
+  const title = label
+    ? ({ ...label, variant: 'name' } as const)
+    : ({ id: 'title', text, variant: 'caption' } as const);
   const tone = isRefracted ? 'refraction' : 'incidence';
   const angleDeg = isRefracted ? Math.abs(turnDeg) : 180 - Math.abs(turnDeg);
 

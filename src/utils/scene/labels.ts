@@ -117,7 +117,12 @@ function listBannerRowYs(viewport: Viewport): number[] {
 }
 
 /** States an outcome on the first free one of `rowYs`. */
-export function drawBanner(text: string, tone: SceneTone, viewport: Viewport, rowYs = listBannerRowYs(viewport)): ScenePart {
+export function drawBanner(
+  text: string,
+  tone: SceneTone,
+  viewport: Viewport,
+  rowYs = listBannerRowYs(viewport),
+): ScenePart {
   const anchors = rowYs.flatMap((y): LabelAnchor[] => [
     { x: viewport.width / 2, y, alignment: 'center' },
     ...createRowAnchors([y], viewport),

@@ -85,14 +85,19 @@ test('on a 360 pt phone the numbers count in tens from the normal', () => {
 test.each([
   ['all', ['θ₁ 48.607°', 'θ₂ 30.0°']],
   ['rays', ['θ₁ 48.607°', 'θ₂ = ?']],
-] as const)('with answers %s, the magnifiers of a small scale are titled %j', (answerMode, titles) => {
-  const viewport = { ...PHONE_VIEWPORT, width: 294, height: 248 };
-  const { insets } = buildTestScene([1, 1.5, 48.607], { ...SETTINGS, answerMode }, viewport);
+] as const)(
+  'with answers %s, the magnifiers of a small scale are titled %j',
+  (answerMode, titles) => {
+    const viewport = { ...PHONE_VIEWPORT, width: 294, height: 248 };
+    const { insets } = buildTestScene([1, 1.5, 48.607], { ...SETTINGS, answerMode }, viewport);
 
-  const firstLabels = insets.map(({ scene, frame }) => layOutScene(scene, { ...viewport, ...frame }).labels[0]);
+    const firstLabels = insets.map(
+      ({ scene, frame }) => layOutScene(scene, { ...viewport, ...frame }).labels[0],
+    );
 
-  expect(firstLabels.map(label => label.text)).toEqual(titles);
-});
+    expect(firstLabels.map(label => label.text)).toEqual(titles);
+  },
+);
 
 describe('on a ray with two hits', () => {
   test('a point near the second hit selects it', () => {

@@ -71,10 +71,15 @@ test('a beam that grazes the faces of a block ends just outside the canvas', () 
 });
 
 test('the waves of a lens’s rays arrive at its focus in phase', () => {
-  const { waves, guides } = traceExperiment('lens', { showWaves: true }).buildScene(PHONE_VIEWPORT, true);
+  const { waves, guides } = traceExperiment('lens', { showWaves: true }).buildScene(
+    PHONE_VIEWPORT,
+    true,
+  );
   const focus = getSceneElement(guides, 'focus-reading').end;
 
-  const cycleCounts = waves.filter(train => train.id === 'segment2').map(train => countCycles(train, focus));
+  const cycleCounts = waves
+    .filter(train => train.id === 'segment2')
+    .map(train => countCycles(train, focus));
 
   expect(cycleCounts).toHaveLength(5);
   for (const cycleCount of cycleCounts) {

@@ -33,7 +33,7 @@ function ChartView({ draft, chart, isHalfWidth, isCompact }: ChartViewProps): Re
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `dataKey` stands for what `createData` reads
   const data = useMemo(selectChart(draft.getValues()).createData, [dataKey]);
   return (
-    <View style={isHalfWidth && styles.column}>
+    <View style={isHalfWidth ? styles.column : styles.fill}>
       <Chart
         title={title}
         detail={
@@ -88,9 +88,10 @@ export function ChartsCard({ draft }: SimulationDraftProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 2 },
+  card: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 2 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
+  fill: { flexGrow: 1 },
   footer: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -41,7 +41,7 @@ export function Presentation({
   onReset,
 }: PresentationProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isSmall, isShort, hasLargeText } = useWindowLayout();
+  const { isSmall, isShort, isTablet, hasLargeText } = useWindowLayout();
   const hasChart = draft.committedValues.charts.length > 0;
   const values = <PresentationValues draft={draft} testIDPrefix={TEST_ID_PREFIX} />;
   const notes = draft.definition.hasNotes && <SimulationNotes draft={draft} />;
@@ -63,11 +63,16 @@ export function Presentation({
                 testIDPrefix={TEST_ID_PREFIX}
               />
               {areNotesFixed && notes}
-              {!isShort && values}
+              {!isShort && !isTablet && values}
             </>
           }
           minCanvasSize={isSmall && header ? 'large' : 'largest'}
-          results={hasChart ? <ChartsCard draft={draft} /> : undefined}
+          results={
+            <>
+              {isTablet && values}
+              {hasChart && <ChartsCard draft={draft} />}
+            </>
+          }
           revealsResults={hasChart}
           footer={
             <>

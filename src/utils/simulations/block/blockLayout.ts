@@ -10,7 +10,7 @@ const MIN_BLOCK_HEIGHT_EM = 1.9;
 
 function locateEntry(viewport: Viewport): Point {
   const { y, width, height } = computeContentArea(viewport);
-  return { x: width * 0.38, y: y + height * 0.37 };
+  return { x: width * 0.42, y: y + height * 0.42 };
 }
 
 export function computeBlockProjection(thicknessCm: number, viewport: Viewport): Projection {
@@ -19,7 +19,7 @@ export function computeBlockProjection(thicknessCm: number, viewport: Viewport):
   const fraction = computeRangeFraction(thicknessCm, THICKNESS_RANGE);
   return {
     origin: locateEntry(viewport),
-    scale: minHeight + (height * 0.4 - minHeight) * fraction,
+    scale: minHeight + (height * 0.36 - minHeight) * fraction,
   };
 }
 

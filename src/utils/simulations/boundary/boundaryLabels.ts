@@ -33,7 +33,7 @@ export function drawBoundaryAngle(
 function drawReflectionBanner(viewport: Viewport): ScenePart {
   const { center } = computeBoundaryLayout(viewport);
   const underHandleY = center.y + HANDLE_RADIUS + viewport.labelFontSize * 1.3;
-  const anchors = [center.y * 1.42, underHandleY, center.y + viewport.labelFontSize * 1.5].map(
+  const anchors = [center.y * 1.34, underHandleY, center.y + viewport.labelFontSize * 1.5].map(
     (y): LabelAnchor => ({ x: center.x, y, alignment: 'center' }),
   );
   const text = 'Total internal reflection';

@@ -15,6 +15,8 @@ const EYE_LENS_OFFSET = -0.66;
 const SPECTACLES_OFFSET = -1.55;
 const NEAREST_OBJECT_OFFSET = -2.1;
 const CANVAS_EDGE_OFFSET = 1.62;
+/** Below the center. */
+const MAX_DIMENSION_OFFSET = 1.4;
 
 /** The limit of the image's distance from the retina, as a multiple of the eyeball's radius. */
 const MAX_IMAGE_SHIFT = { front: 1.05, behind: 0.56 };
@@ -64,7 +66,7 @@ export function computeEyeLayout({ values, focusErrorD }: EyeModel, viewport: Vi
     objectX: nearestObjectX + (farthestObjectX - nearestObjectX) * distanceFraction,
     nearestObjectX,
     farthestObjectX,
-    dimensionY,
+    dimensionY: Math.min(dimensionY, center.y + radius * MAX_DIMENSION_OFFSET),
   };
 }
 

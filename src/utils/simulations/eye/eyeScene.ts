@@ -31,11 +31,15 @@ const LETTER_E_LINES = [
 const LETTER_HEIGHT = 0.56;
 const BLUR_PER_DIOPTER = 0.17;
 
-const MAX_PANEL_HEIGHT_EM = 7.4;
+const MAX_PANEL_HEIGHT_EM = 11;
 
 /** Shows a letter of an optician's chart as the eye sees it. */
 function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Viewport): ScenePart {
-  const height = Math.min(MAX_PANEL_HEIGHT_EM * viewport.labelFontSize, center.y * 0.62);
+  const height = Math.min(
+    MAX_PANEL_HEIGHT_EM * viewport.labelFontSize,
+    center.y * 0.62,
+    viewport.width * 0.27,
+  );
   return drawPictureInset(
     {
       caption: 'Eye sees',

@@ -34,7 +34,7 @@ function createEyeSlider(
 export const eyeSimulation = defineSimulation<EyeValues, never, EyeModel>({
   id: 'eye',
   name: 'Eye',
-  tile: { group: 'Lenses', summary: 'Sight and spectacles' },
+  tile: { group: 'Lenses', summary: 'Correct its sight' },
   defaultInputs: {
     values: {
       eyeKind: 'shortSighted',
@@ -92,7 +92,7 @@ export const eyeSimulation = defineSimulation<EyeValues, never, EyeModel>({
   tools: [
     {
       key: 'isEyeAdjustable',
-      icon: 'eye-settings-outline',
+      icon: 'arrow-expand-horizontal',
       label: 'Eyesight',
       description: 'Sets how near or far the unaided eye can see',
       isInToolbar: true,

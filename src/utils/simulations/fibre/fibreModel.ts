@@ -11,7 +11,7 @@ import {
   type TracedLight,
 } from '../definition/modelGeometry';
 
-export const CLADDING_RADIUS = 2.2;
+export const CLADDING_RADIUS = 2.8;
 const JACKET_ID = 'jacket';
 /** A guided ray is traced beyond this length. */
 export const MIN_TRACED_LENGTH = 32;

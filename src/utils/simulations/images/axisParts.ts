@@ -1,6 +1,6 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { LabelAnchor, MediumTint, ScenePart, SceneTone } from '../../../types/scene';
-import { UP_DEG } from '../../math/angles';
+import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
 import { movePoint } from '../../math/vectors';
 import { drawDimension, drawHorizontalLine, type Annotation } from '../../scene/annotations';
@@ -14,6 +14,7 @@ import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
 /** Half the greatest thickness of a lens, as a fraction of its half height. */
 export const LENS_THICKNESS_RATIO = 0.11;
 const RAISED_ROW_EM = 0.7;
+const LABEL_SPACE_EM = 2;
 const WAIST_FRACTION = 0.2;
 const POINT_LABEL_OFFSETS_EM = [0, -0.6, 0.6, -1.2, 1.2].flatMap(x =>
   [1.1, -1.1].map(y => ({ x, y })),
@@ -113,7 +114,13 @@ export function drawAxisArrow(
     );
   }
   const end = locateOnAxis(layout, position, height);
-  const target = { center: height > 0 ? end : start, radius: 0, headingDeg: UP_DEG };
+  const [top, bottom] = height > 0 ? [end, start] : [start, end];
+  const fitsAbove = top.y > LABEL_SPACE_EM * viewport.labelFontSize;
+  const target = {
+    center: fitsAbove ? top : bottom,
+    radius: 0,
+    headingDeg: fitsAbove ? UP_DEG : DOWN_DEG,
+  };
   const arrow = drawArrow(id, { start, end }, content.tone, viewport, isVirtual);
   const shapes = arrow.shapes?.map(shape => ({
     ...shape,

@@ -68,7 +68,7 @@ function convertCurvature(curvature: number): InputValues {
 export const lensSimulation = defineSimulation<LensValues, keyof LensModel['media'], LensModel>({
   id: 'lens',
   name: 'Lens',
-  tile: { group: 'Lenses', summary: 'Bring rays to a focus' },
+  tile: { group: 'Lenses', summary: 'Find its focus' },
   suggestion:
     'Put the lens in water, then make it of air. Does a convex lens always bring rays together?',
   defaultInputs: {

@@ -110,7 +110,11 @@ function drawFan(
   const titles =
     magnification === 1
       ? ['Exit rays, true angles', 'True angles']
-      : [`Exit rays, magnified ×${magnification}`, `Magnified ×${magnification}`, `×${magnification}`];
+      : [
+          `Exit rays, magnified ×${magnification}`,
+          `Magnified ×${magnification}`,
+          `×${magnification}`,
+        ];
   const isFanBelowTitle = rays.every(ray => ray.end.y > em * 2 * TITLE_CENTER_EM);
   const widthAfterFace = isFanBelowTitle ? length : length * 0.8;
   return [

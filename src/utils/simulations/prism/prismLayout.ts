@@ -21,7 +21,15 @@ export function computePrismLayout({ width, height, labelFontSize: em }: Viewpor
   const spareHeight = height - width * MAX_FACE_FRACTION - 6 * PRISM_MARGIN;
   const maxHeight = Math.min(width * 0.5, height * 0.42);
   const y = height - clampValue(Math.max(height * 0.37, spareHeight), em * 5.7, maxHeight);
-  return { mainArea: { width, height: y }, inset: { x: INSET_MARGIN, y, width: width - 2 * INSET_MARGIN, height: height - y - INSET_MARGIN } };
+  return {
+    mainArea: { width, height: y },
+    inset: {
+      x: INSET_MARGIN,
+      y,
+      width: width - 2 * INSET_MARGIN,
+      height: height - y - INSET_MARGIN,
+    },
+  };
 }
 
 /** The base and the length of the faces stay fixed while `apexDeg` changes. */

@@ -35,8 +35,15 @@ function createIncidentRay(diagram: PrismDiagram, viewport: Viewport): SceneRay 
 /** Returns the path of `ray` from the entry point onward. */
 function createPath({ trace }: SpectralRay, diagram: PrismDiagram, viewport: Viewport): Segment[] {
   const { hits, finalRay } = projectTrace(trace, diagram.projection);
-  const end = movePoint(finalRay.origin, finalRay.direction, computeEdgeDistance(finalRay, viewport));
-  const segments = hits.map((hit, index) => ({ start: hit.point, end: hits[index + 1]?.point ?? end }));
+  const end = movePoint(
+    finalRay.origin,
+    finalRay.direction,
+    computeEdgeDistance(finalRay, viewport),
+  );
+  const segments = hits.map((hit, index) => ({
+    start: hit.point,
+    end: hits[index + 1]?.point ?? end,
+  }));
   return trace.kind === 'escaped' ? segments : segments.slice(0, -1);
 }
 

@@ -112,6 +112,9 @@ export function buildPrismScene(
   return composeScene(
     spectrum.exitedRays.length === 0
       ? [drawLabeledPrism(diagram, precision, viewport), drawReflectionBanner(viewport)]
-      : [drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea }), drawInset(diagram, viewport)],
+      : [
+          drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea }),
+          drawInset(diagram, viewport),
+        ],
   );
 }

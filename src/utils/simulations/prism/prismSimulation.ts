@@ -3,7 +3,11 @@ import { createIndexMedium } from '../../materials/media';
 import { formatInputAngle } from '../../text/formatting';
 import { createPrismBench } from '../bench/prismBench';
 import { defineSimulation } from '../definition/defineSimulation';
-import { PARTIAL_REFLECTION_TOOL, PROTRACTOR_TOOL, WAVES_TOOL } from '../definition/instrumentTools';
+import {
+  PARTIAL_REFLECTION_TOOL,
+  PROTRACTOR_TOOL,
+  WAVES_TOOL,
+} from '../definition/instrumentTools';
 import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';

@@ -35,7 +35,9 @@ export function getMainArea({ values }: PrismModel, viewport: Viewport): Size {
   if (values.showProtractor) {
     return { width: width * PROTRACTOR_ZOOM, height };
   }
-  return values.answerMode === 'question' ? { width, height } : computePrismLayout(viewport).mainArea;
+  return values.answerMode === 'question'
+    ? { width, height }
+    : computePrismLayout(viewport).mainArea;
 }
 
 export function computeDraggedEntry(

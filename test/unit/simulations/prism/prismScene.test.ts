@@ -58,7 +58,7 @@ function assertForAnyInputs(predicate: (inputs: PrismParameters) => boolean | vo
 
 describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport) => {
   test('all coordinates are finite', () => {
-    assertForAnyInputs(inputs => hasFiniteCoordinates(buildCanvasScene(inputs, viewport))    );
+    assertForAnyInputs(inputs => hasFiniteCoordinates(buildCanvasScene(inputs, viewport)));
   });
 
   test('the handle is in the main area and clear of the back-swipe edge', () => {
@@ -99,7 +99,8 @@ describe.each(VIEWPORTS)('on %s, over the range of every control', (_, viewport)
       const { labels, rays, insets } = buildCanvasScene(inputs, viewport);
       return !labels.some(
         ({ frame }) =>
-          rays.some(ray => crossesRectangle(ray, frame)) || insets.some(inset => overlapsRectangle(inset.frame, frame)),
+          rays.some(ray => crossesRectangle(ray, frame)) ||
+          insets.some(inset => overlapsRectangle(inset.frame, frame)),
       );
     });
   });
@@ -165,7 +166,10 @@ describe('the inset', () => {
   test('is replaced by a banner when no color exits', () => {
     const viewport = createViewport({ width: 364, height: 314 }, 'standard');
 
-    const { insets, labels } = tracePrismSimulation(createIndexPrism(2.4, 60, 50)).buildScene(viewport, true);
+    const { insets, labels } = tracePrismSimulation(createIndexPrism(2.4, 60, 50)).buildScene(
+      viewport,
+      true,
+    );
 
     expect(insets).toEqual([]);
     expect(labels.at(-1)?.text).toBe('Total internal reflection');
