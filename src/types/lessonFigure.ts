@@ -37,10 +37,7 @@ export interface FigureSlider extends SliderRange {
 /** A figure in a lesson: one slider, and the drawing and caption that follow from its value. */
 export interface LessonFigure {
   slider: FigureSlider;
-  computeContent(
-    value: number,
-    getMedium: MediumLookup,
-  ): { drawing: LessonDrawing; caption: string };
+  computeContent(value: number): { drawing: LessonDrawing; caption: string };
 }
 
 /** By the ID in a lesson's `figure` fence. A factory loads its simulation only when it is called. */

@@ -7,7 +7,6 @@ import { useDraft, useDraftValues } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
-import { getBuiltInMedium } from '../../store/builtInMedia';
 import { getLessonFigure } from '../../utils/lessons/figures/lessonFigures';
 import { clampValue, countDecimals } from '../../utils/math/rounding';
 import { formatFixed } from '../../utils/text/formatting';
@@ -38,7 +37,7 @@ export function InteractiveFigure({ figureId }: { figureId: string }): ReactElem
     replaceValue,
   );
   const value = useDraftValues(draft);
-  const { drawing, caption } = computeContent(value, getBuiltInMedium);
+  const { drawing, caption } = computeContent(value);
   useAnnouncement(value === initialValue ? null : expandUnits(caption));
 
   function formatValue(sliderValue: number): string {
