@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Slider } from '../../component/controls/Slider';
@@ -24,7 +24,7 @@ export function InteractiveFigure({ figureId }: { figureId: string }): ReactElem
   const navigation = useNavigation<RootScreenProps<'Lesson'>['navigation']>();
   const { figureValues } = useRoute<RootScreenProps<'Lesson'>['route']>().params;
   const { isShort } = useWindowLayout();
-  const { slider, computeContent } = getLessonFigure(figureId);
+  const { slider, computeContent } = useMemo(() => getLessonFigure(figureId), [figureId]);
   const committedValue = clampValue(
     figureValues?.[figureId] ?? slider.initialValue,
     slider.min,

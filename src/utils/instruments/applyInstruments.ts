@@ -1,6 +1,6 @@
 import type { Viewport } from '../../types/geometry';
-import type { AnswerMode, Scene } from '../../types/scene';
-import type { Polarization } from '../../types/simulation';
+import type { Scene } from '../../types/scene';
+import type { InstrumentValues } from '../../types/simulation';
 import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
 import { composeScene } from '../scene/composeScene';
@@ -8,17 +8,6 @@ import { filterAnswers } from '../scene/answers';
 import { drawPartialReflections } from './partialReflections';
 import { addProtractor } from './protractor';
 import { addWaves } from './waves';
-
-export interface InstrumentSettings {
-  answerMode?: AnswerMode;
-  showProtractor?: boolean;
-  /** The protractor's position, counted along the light path. */
-  protractorIndex?: number;
-  showWaves?: boolean;
-  showPartialReflection?: boolean;
-  wavelengthNm?: number;
-  polarization?: Polarization;
-}
 
 /** Gives the color of `wavelengthNm` to all light whose wavelength the scene did not specify. */
 function colorLight(scene: Scene, wavelengthNm: number): Scene {
@@ -55,11 +44,11 @@ function compactScene(scene: Scene): Scene {
  */
 export function applyInstruments(
   scene: Scene,
-  settings: InstrumentSettings,
+  settings: InstrumentValues,
   viewport: Viewport,
 ): Scene {
-  const { wavelengthNm = REFERENCE_WAVELENGTH_NM, polarization = 'unpolarized' } = settings;
-  let result = filterAnswers(scene, settings.answerMode ?? 'all');
+  const { wavelengthNm, polarization } = settings;
+  let result = filterAnswers(scene, settings.answerMode);
   if (wavelengthNm !== REFERENCE_WAVELENGTH_NM) {
     result = colorLight(result, wavelengthNm);
   }
@@ -67,7 +56,7 @@ export function applyInstruments(
     result = addWaves(result, wavelengthNm, viewport);
   }
   if (settings.showProtractor) {
-    result = addProtractor(result, settings.protractorIndex ?? 0, viewport);
+    result = addProtractor(result, settings.protractorIndex, viewport);
   }
   if (settings.showPartialReflection) {
     result = composeScene([

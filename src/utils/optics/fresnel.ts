@@ -1,6 +1,7 @@
 import type { Polarization } from '../../types/simulation';
 import { atan2Deg, cosDeg } from '../math/angles';
 import { refractRay } from './snell';
+import type { RayHit } from './traceRay';
 
 /** Returns the reflected fraction of the incident power, in [0, 1], by the Fresnel equations. */
 export function computeReflectance(
@@ -19,6 +20,11 @@ export function computeReflectance(
   const p = ((n2 * cos1 - n1 * cos2) / (n2 * cos1 + n1 * cos2)) ** 2;
   const reflectanceByPolarization = { s, p, unpolarized: (s + p) / 2 };
   return reflectanceByPolarization[polarization];
+}
+
+/** Returns the fraction of unpolarized light that the surface of `hit` reflects. */
+export function computeSurfaceReflectance(hit: RayHit): number {
+  return computeReflectance(hit.incidentIndex, hit.transmittedIndex, hit.incidenceDeg);
 }
 
 /** Returns the angle of incidence at which no p-polarized light is reflected. */

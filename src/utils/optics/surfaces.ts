@@ -1,5 +1,5 @@
 import type { Arc, Point, Segment } from '../../types/geometry';
-import { createArcFace, createFlatFace } from './faces';
+import { createArcFace, createFlatFace, type Face } from './faces';
 import { createOpticalSystem, type OpticalElement, type OpticalSystem } from './opticalSystem';
 import { AIR_INDEX } from './snell';
 
@@ -25,11 +25,22 @@ interface CurvedSurface extends SurfaceMedia, Arc {
   kind: 'curved';
 }
 
-export type Surface = FlatSurface | CurvedSurface;
+export type Surface = FlatSurface | CurvedSurface | (SurfaceMedia & { kind: 'face'; face: Face });
+
+function createFace(surface: Surface): Face {
+  switch (surface.kind) {
+    case 'flat':
+      return createFlatFace(surface);
+    case 'curved':
+      return createArcFace(surface);
+    case 'face':
+      return surface.face;
+  }
+}
 
 function createSurfaceElement(surface: Surface): OpticalElement {
   const { id, insideIndex, outsideIndex } = surface;
-  const face = surface.kind === 'flat' ? createFlatFace(surface) : createArcFace(surface);
+  const face = createFace(surface);
   return {
     kind: 'surface',
     id,

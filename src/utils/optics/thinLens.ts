@@ -34,15 +34,20 @@ export function computeMagnification(objectDistance: number, imageDistance: numb
   return -imageDistance / objectDistance;
 }
 
-/** Solves 1/u + 1/v = 1/f for v. The equation is symmetric, so passing v as u solves for u. */
-export function computeThinLensImage(focalLength: number, objectDistance: number): ParaxialImage {
-  const vergence = addWithCancellation(1 / focalLength, -1 / objectDistance);
+/** Solves n1/u + n2/v = `power` for v. */
+function solveImage(power: number, objectDistance: number, n1: number, n2: number): ParaxialImage {
+  const vergence = addWithCancellation(power, -n1 / objectDistance);
   if (vergence === 0) {
     return { kind: 'atInfinity' };
   }
-  const imageDistance = 1 / vergence;
-  const magnification = computeMagnification(objectDistance, imageDistance);
+  const imageDistance = n2 / vergence;
+  const magnification = computeMagnification(objectDistance / n1, imageDistance / n2);
   return { kind: 'finite', imageDistance, magnification };
+}
+
+/** Solves 1/u + 1/v = 1/f for v. The equation is symmetric, so passing v as u solves for u. */
+export function computeThinLensImage(focalLength: number, objectDistance: number): ParaxialImage {
+  return solveImage(1 / focalLength, objectDistance, 1, 1);
 }
 
 /** Returns `Infinity` for an image at infinity. */
@@ -101,11 +106,5 @@ export function computeSurfaceImage(
   radius: number,
   objectDistance: number,
 ): ParaxialImage {
-  const vergence = addWithCancellation((n2 - n1) / radius, -n1 / objectDistance);
-  if (vergence === 0) {
-    return { kind: 'atInfinity' };
-  }
-  const imageDistance = n2 / vergence;
-  const magnification = computeMagnification(objectDistance / n1, imageDistance / n2);
-  return { kind: 'finite', imageDistance, magnification };
+  return solveImage((n2 - n1) / radius, objectDistance, n1, n2);
 }

@@ -9,7 +9,7 @@ import {
   scaleVector,
 } from '../math/vectors';
 import type { RayHit } from '../optics/traceRay';
-import { drawLabelAround, type LabelTarget } from './labels';
+import { createNameLabel, drawLabelAround, type LabelTarget } from './labels';
 import { drawAngleLabel } from './angleLabel';
 import { markAnswer } from './answers';
 
@@ -61,7 +61,7 @@ export function drawRadialLine(
   const { center, headingDeg, radius } = target;
   return {
     ...drawDashedLine(id, center, getPolarPoint(center, headingDeg, radius), tone),
-    ...drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport),
+    ...drawLabelAround(createNameLabel(id, text, tone), target, viewport),
   };
 }
 

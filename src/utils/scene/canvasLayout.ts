@@ -1,9 +1,7 @@
-import type { CanvasOptions } from '../../types/simulationResult';
-import type { Point, Rectangle, Size } from '../../types/geometry';
+import type { Rectangle, Size } from '../../types/geometry';
 import type { NumberRange } from '../../types/simulation';
 import { computeDistanceToEdge } from '../math/rectangles';
-import { computeSourceRadius } from './source';
-import { movePoint, ORIGIN, scaleVector } from '../math/vectors';
+import { ORIGIN } from '../math/vectors';
 import { clampValue } from '../math/rounding';
 import type { Ray } from '../optics/surfaces';
 
@@ -27,18 +25,4 @@ export function computeRangeFraction(value: number, { min, max }: NumberRange): 
 /** Returns the distance after which `ray` has left the canvas for good. */
 export function computeEdgeDistance(ray: Ray, { width, height }: Size): number {
   return Math.max(0, computeDistanceToEdge(ray, ORIGIN, { x: width, y: height }));
-}
-
-/** Returns where light that reaches `target` along `direction` starts: at the handle or the edge. */
-export function locateSource(
-  target: Point,
-  direction: Point,
-  { viewport, hasHandle }: CanvasOptions,
-): Point {
-  const backward = scaleVector(direction, -1);
-  const distance = hasHandle
-    ? computeSourceRadius(target)
-    : computeEdgeDistance({ origin: target, direction: backward }, viewport) +
-      viewport.rayWidth * 3;
-  return movePoint(target, backward, distance);
 }

@@ -1,5 +1,11 @@
 import type { Point, Size, Viewport } from '../../types/geometry';
-import type { LabelAnchor, LabelContent, ScenePart, SceneTone } from '../../types/scene';
+import type {
+  LabelAnchor,
+  LabelContent,
+  SceneLabel,
+  ScenePart,
+  SceneTone,
+} from '../../types/scene';
 import { estimateLabelSize } from './labelSize';
 import {
   computeDotProduct,
@@ -41,6 +47,10 @@ export function createNameLabel(
   tone: SceneTone = 'neutral',
 ): LabelContent {
   return { id, text, tone, variant: 'name' };
+}
+
+export function createCaption(id: string, text: string, anchors: LabelAnchor[]): SceneLabel {
+  return { id, text, tone: 'neutral', variant: 'caption', anchors };
 }
 
 /** A generator, because a label rarely needs more than its first few anchors. */

@@ -1,5 +1,6 @@
 import type { Point } from '../../types/geometry';
 import { movePoint } from '../math/vectors';
+import type { Ray } from '../optics/surfaces';
 import type { RayTrace } from '../optics/traceRay';
 
 const STEPS_PER_POINT = 1e6;
@@ -21,10 +22,14 @@ export function projectPoint(point: Point, { origin, scale }: Projection): Point
   };
 }
 
+export function projectRay({ origin, direction }: Ray, projection: Projection): Ray {
+  return { origin: projectPoint(origin, projection), direction };
+}
+
 export function projectTrace({ kind, hits, finalRay }: RayTrace, projection: Projection): RayTrace {
   return {
     kind,
     hits: hits.map(hit => ({ ...hit, point: projectPoint(hit.point, projection) })),
-    finalRay: { ...finalRay, origin: projectPoint(finalRay.origin, projection) },
+    finalRay: projectRay(finalRay, projection),
   };
 }

@@ -1,7 +1,7 @@
-import type { InstrumentSettings } from '../../../src/utils/instruments/applyInstruments';
+import type { InstrumentValues } from '../../../src/types/simulation';
 import { buildTestScene } from '../../support/boundaryScenes';
 
-function listReflections(values: number[], settings: InstrumentSettings = {}) {
+function listReflections(values: number[], settings: Partial<InstrumentValues> = {}) {
   const { rays } = buildTestScene(values, { showPartialReflection: true, ...settings });
   return rays.filter(ray => ray.id.startsWith('reflection'));
 }
@@ -15,7 +15,7 @@ describe('a partial reflection', () => {
     expect(listReflections([1, 1.5, 5])[0].brightness).toBe(0.1);
   });
 
-  test.each<[string, number[], InstrumentSettings]>([
+  test.each<[string, number[], Partial<InstrumentValues>]>([
     ['along the normal', [1, 1.5, 0], {}],
     ['between equal media', [1.5, 1.5, 40], {}],
     ['for p light at Brewster’s angle', [1, Math.sqrt(3), 60], { polarization: 'p' }],

@@ -6,6 +6,7 @@ import { computeDistance, createDirection } from '../../../src/utils/math/vector
 import { traceRay } from '../../../src/utils/optics/traceRay';
 import { composeScene } from '../../../src/utils/scene/composeScene';
 import { drawTrace } from '../../../src/utils/scene/rays';
+import { DEFAULT_INSTRUMENT_VALUES } from '../../../src/utils/simulations/definition/instrumentTools';
 import { createHorizontalSurface } from '../../../src/utils/simulations/definition/modelGeometry';
 import { buildTestScene, CANVAS_VIEWPORTS, PHONE_VIEWPORT } from '../../support/boundaryScenes';
 import { getSceneElement, layOutScene } from '../../support/sceneElements';
@@ -107,7 +108,7 @@ describe('on a ray with two hits', () => {
   test('the second position reads the angle inside the glass', () => {
     const scene = applyInstruments(
       buildSlabScene(),
-      { ...SETTINGS, protractorIndex: 1 },
+      { ...DEFAULT_INSTRUMENT_VALUES, ...SETTINGS, protractorIndex: 1 },
       PHONE_VIEWPORT,
     );
 
@@ -115,7 +116,12 @@ describe('on a ray with two hits', () => {
   });
 
   test('a question returns the protractor to the first hit', () => {
-    const settings = { ...SETTINGS, protractorIndex: 1, answerMode: 'question' } as const;
+    const settings = {
+      ...DEFAULT_INSTRUMENT_VALUES,
+      ...SETTINGS,
+      protractorIndex: 1,
+      answerMode: 'question',
+    } as const;
 
     const [{ center }] = applyInstruments(buildSlabScene(), settings, PHONE_VIEWPORT).protractors;
 

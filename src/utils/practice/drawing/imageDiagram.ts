@@ -4,6 +4,7 @@ import type { ImagePlacement, LensSetup } from '../../../types/practice';
 import type { ScenePart } from '../../../types/scene';
 import { createDrawing, drawRowLabel } from '../../formulas/diagrams/diagramParts';
 import { createDirection, measureSegment } from '../../math/vectors';
+import { createNameLabel } from '../../scene/labels';
 import { drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
 import { drawAxisArrow, type AxisArrow } from '../../simulations/images/axisParts';
 import { drawThinLens } from '../../simulations/images/imageScene';
@@ -25,12 +26,7 @@ function drawMeasurements(
   const texts = [`Distance ${formatLength(distanceCm)}`, `Height ${formatLength(heightCm)}`];
   return texts.map((text, index) => {
     const rowY = viewport.height - (texts.length - index) * ROW_HEIGHT_EM * viewport.labelFontSize;
-    const content = {
-      id: `measurement${index}`,
-      text,
-      tone: 'refraction',
-      variant: 'name',
-    } as const;
+    const content = createNameLabel(`measurement${index}`, text, 'refraction');
     return drawRowLabel(content, [rowY], viewport, 'left');
   });
 }

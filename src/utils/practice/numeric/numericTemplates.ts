@@ -1,7 +1,9 @@
 import type { CalculatorInputs, FormulaId } from '../../../types/calculator';
 import type { Step } from '../../../types/formula';
+import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { Medium } from '../../../types/material';
 import type { NumericProblem, ProblemSource, ProblemTemplates } from '../../../types/practice';
+import type { SceneLabel } from '../../../types/scene';
 import { findUnknownId, getResultQuantities } from '../../formulas/quantities';
 import { solveFormula } from '../../formulas/solveFormula';
 import { markResult } from '../../formulas/steps';
@@ -9,6 +11,7 @@ import { createIndexMedium } from '../../materials/media';
 import { mapValues } from '../../math/collections';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPEED_OF_LIGHT } from '../../optics/waves';
+import { filterAnswers } from '../../scene/answers';
 import { AIR } from '../../simulations/definition/defaultMedia';
 import { formatIndex, formatSpeed, SPEED_UNIT } from '../../text/formatting';
 import {
@@ -17,7 +20,6 @@ import {
   hasDoubleRoundingError,
   isWithinTolerance,
 } from './precision';
-import { createQuestionDiagram } from './questionDiagram';
 
 /** A numeric problem before it is solved. */
 export interface ProblemStatement extends Pick<NumericProblem, 'question' | 'hint' | 'mistakes'> {
@@ -56,6 +58,28 @@ function acceptsMistake({ answer, unknown, mistakes }: NumericProblem): boolean 
 function getDiagramMedium(media: readonly Medium[], refractiveIndex: number): Medium {
   const medium = media.find(candidate => candidate.refractiveIndex === refractiveIndex);
   return { ...createIndexMedium(refractiveIndex), category: medium?.category ?? null };
+}
+
+/** Frames the label of `unknownId`, and removes those of the other results. */
+function highlightUnknown(labels: readonly SceneLabel[], unknownId: string): SceneLabel[] {
+  const unknownLabels = labels
+    .filter(({ id }) => id === unknownId)
+    .map((label): SceneLabel => ({ ...label, variant: 'banner', isOptional: false }));
+  const knownLabels = labels.filter(({ hiddenText }) => !hiddenText?.includes('?'));
+  // Earlier labels are laid out first.
+  return [...unknownLabels, ...knownLabels];
+}
+
+/** Returns the Calculator's diagram with one question mark, at `unknownId`, and no result. */
+function createQuestionDiagram({ buildScene }: SceneDrawing, unknownId: string): SceneDrawing {
+  return {
+    kind: 'scene',
+    description: 'A diagram of the question, with a question mark at the unknown.',
+    buildScene(viewport) {
+      const scene = buildScene(viewport);
+      return filterAnswers({ ...scene, labels: highlightUnknown(scene.labels, unknownId) }, 'rays');
+    },
+  };
 }
 
 /** Returns null when `statement` has no plain solution, or cannot be graded unambiguously. */

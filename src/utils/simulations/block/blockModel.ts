@@ -4,12 +4,8 @@ import { atan2Deg } from '../../math/angles';
 import { computeCrossProduct } from '../../math/vectors';
 import { AIR_INDEX } from '../../optics/snell';
 import { AIR } from '../definition/defaultMedia';
-import {
-  aimRayAtOrigin,
-  createHorizontalSurface,
-  traceLight,
-  type TracedLight,
-} from '../definition/modelGeometry';
+import { aimRayAtOrigin, createHorizontalSurface } from '../definition/modelGeometry';
+import { traceLight, type TracedLight } from '../definition/tracedLight';
 
 export const THICKNESS_RANGE: SliderRange = { min: 2, max: 15, step: 0.1 };
 

@@ -11,7 +11,7 @@ import {
   WAVES_TOOL,
 } from '../definition/instrumentTools';
 import { INCIDENCE_SLIDER } from '../definition/sliders';
-import { createAngleReadout, formatLength } from '../definition/readouts';
+import { createAngleReadout, createReadout, formatLength } from '../definition/readouts';
 import { computeDraggedBlockIncidence } from './blockLayout';
 import {
   THICKNESS_RANGE,
@@ -30,12 +30,7 @@ function formatExitReadout(exit: BlockExit, precision: number): Readout {
       precision,
     );
   }
-  return {
-    id: 'shift',
-    label: 'Sideways shift',
-    value: formatLength(exit.shiftCm),
-    tone: 'success',
-  };
+  return createReadout('shift', 'Sideways shift', formatLength(exit.shiftCm), 'success');
 }
 
 function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Readout[] {

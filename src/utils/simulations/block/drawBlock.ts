@@ -12,13 +12,11 @@ import {
   type Annotation,
 } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { computeArcRadius, computeEdgeDistance, locateSource } from '../../scene/canvasLayout';
+import { computeArcRadius, computeEdgeDistance } from '../../scene/canvasLayout';
 import { drawLabelAround } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
-import { drawGlow, drawTrace } from '../../scene/rays';
-import { drawSource } from '../../scene/source';
 import { computeDiagonal } from '../../scene/viewport';
-import { projectLight, type TracedLight } from '../definition/modelGeometry';
+import { drawAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
 import { drawBlockBody, drawBlockName, drawThickness } from './blockMedia';
 
 /** The labels of the angles at both faces, of the lengths and of the block's material. */
@@ -94,21 +92,18 @@ export function drawBlock(
   projection: Projection,
   options: CanvasOptions,
 ): ScenePart[] {
-  const { viewport, hasHandle } = options;
+  const { viewport } = options;
   const entry = projection.origin;
   const light = projectLight(modelLight, projection);
-  const { trace, traceReflection, sourceDirection } = light;
-  const source = locateSource(entry, sourceDirection, options);
+  const { trace, sourceDirection } = light;
   const undeviatedEnd = movePoint(entry, sourceDirection, computeDiagonal(viewport) * 0.7);
   return [
-    ...drawTrace('light', source, trace, viewport, { traceReflection }),
-    drawGlow('entry', entry, viewport),
+    ...drawAimedLight(light, entry, options),
     markAnswer('ray', drawDashedLine('undeviated', entry, undeviatedEnd)),
     ...drawAngles(light, labels, projection.scale, viewport),
     drawThickness(labels.thickness, projection, viewport),
     drawShift(trace, labels, entry, viewport),
     ...drawBlockBody(tint, trace, projection, viewport),
     drawBlockName(labels.material, projection, viewport),
-    hasHandle ? drawSource(source, sourceDirection) : {},
   ];
 }

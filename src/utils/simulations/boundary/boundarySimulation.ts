@@ -1,4 +1,5 @@
-import { formatInputAngle } from '../../text/formatting';
+import { describeMedium } from '../../materials/media';
+import { formatInputAngle, formatSpokenAngle } from '../../text/formatting';
 import { AIR, WATER } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
 import {
@@ -16,7 +17,26 @@ import { computeDraggedIncidence } from './boundaryLayout';
 import { traceBoundary, type BoundaryModel, type BoundaryValues } from './boundaryModel';
 import { formatBoundaryReadouts } from './boundaryReadouts';
 import { buildBoundaryScene } from './boundaryScene';
-import { describeBoundaryOutcome, describeBoundaryQuestion } from './describeBoundary';
+
+function describeQuestion({ values, media }: BoundaryModel): string {
+  return `Light in ${describeMedium(media.top)} meets ${describeMedium(media.bottom)} at ${formatSpokenAngle(values.incidenceDeg)}`;
+}
+
+function describeOutcome(model: BoundaryModel): string {
+  const { n1, n2, incidenceDeg, refraction } = model.result;
+  const { top, bottom } = model.media;
+  if (refraction.kind === 'totalInternalReflection') {
+    const criticalAngle = formatSpokenAngle(refraction.criticalAngleDeg);
+    return `${describeQuestion(model)}, past the critical angle of ${criticalAngle}, and is totally reflected.`;
+  }
+  const passage = `Light passes from ${describeMedium(top)} into ${describeMedium(bottom)} at ${formatSpokenAngle(incidenceDeg)}`;
+  if (n1 === n2 || incidenceDeg === 0) {
+    return `${passage} without bending.`;
+  }
+  const direction = n2 > n1 ? 'towards' : 'away from';
+  const refractionAngle = formatSpokenAngle(refraction.refractionDeg);
+  return `${passage} and bends ${direction} the normal, to ${refractionAngle}.`;
+}
 
 export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bottom', BoundaryModel>(
   {
@@ -77,8 +97,8 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
         changes: { media: { top: bottom, bottom: top } },
       },
     ],
-    describeQuestion: describeBoundaryQuestion,
-    describeOutcome: describeBoundaryOutcome,
+    describeQuestion,
+    describeOutcome,
     setupCodec: boundaryCodec,
     summarizeInputs: ({ values, media }, { formatMedium, precision }) => [
       'Lab',

@@ -6,9 +6,7 @@ import {
   ORIGIN,
   subtractPoints,
 } from '../../math/vectors';
-import type { FlatSurface, Ray, Surface } from '../../optics/surfaces';
-import { traceRay, type RayTrace } from '../../optics/traceRay';
-import { projectTrace, type Projection } from '../../scene/projection';
+import type { FlatSurface, Ray } from '../../optics/surfaces';
 
 export const RIGHT: Point = { x: 1, y: 0 };
 export const LEFT: Point = { x: -1, y: 0 };
@@ -39,43 +37,6 @@ export function createHorizontalSurface(
 export function aimRayAtOrigin(headingDeg: number, distance: number): Ray {
   const direction = createDirection(headingDeg);
   return { origin: movePoint(ORIGIN, direction, -distance), direction };
-}
-
-/** A trace, and the means to follow the light that its hits reflect. */
-export interface TracedLight {
-  sourceDirection: Point;
-  trace: RayTrace;
-  /** Traces the same ray, following the partial reflection at `hitIndex`. */
-  traceReflection(hitIndex: number): RayTrace;
-}
-
-export function traceLight(
-  sourceRay: Ray,
-  surfaces: readonly Surface[],
-  maxHitCount?: number,
-): TracedLight {
-  return {
-    sourceDirection: sourceRay.direction,
-    trace: traceRay(sourceRay, surfaces, { maxHitCount }),
-    traceReflection: hitIndex =>
-      traceRay(sourceRay, surfaces, { maxHitCount, partialReflectionIndexes: [hitIndex] }),
-  };
-}
-
-/** Applies `convertTrace` to the trace of `light` and to each of its reflections. */
-export function mapTraces(
-  light: TracedLight,
-  convertTrace: (trace: RayTrace) => RayTrace,
-): TracedLight {
-  return {
-    sourceDirection: light.sourceDirection,
-    trace: convertTrace(light.trace),
-    traceReflection: hitIndex => convertTrace(light.traceReflection(hitIndex)),
-  };
-}
-
-export function projectLight(light: TracedLight, projection: Projection): TracedLight {
-  return mapTraces(light, trace => projectTrace(trace, projection));
 }
 
 /** Returns where the lines of two rays cross, ahead or behind. Returns null for parallel rays. */

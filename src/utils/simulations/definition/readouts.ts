@@ -1,3 +1,4 @@
+import type { SceneTone } from '../../../types/scene';
 import type { Readout, SimulationNote } from '../../../types/simulationResult';
 import type { Annotation } from '../../scene/annotations';
 import { formatAngle, formatDecimal, formatFixed, formatInputAngle } from '../../text/formatting';
@@ -19,6 +20,15 @@ export function formatLength(lengthCm: number): string {
 
 export function formatInputLength(lengthCm: number): string {
   return `${formatDecimal(lengthCm, 0, 2)} cm`;
+}
+
+export function createReadout(
+  id: string,
+  label: string,
+  value: string,
+  tone: SceneTone = 'neutral',
+): Readout {
+  return { id, label, value, tone };
 }
 
 /** Creates the readout of an angle, which reads "None" when `angleDeg` does not exist. */

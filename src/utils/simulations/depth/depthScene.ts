@@ -16,7 +16,7 @@ import {
 import { drawRegion } from '../../scene/bodies';
 import { computeArcRadius, computeContentArea } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround, drawRegionName } from '../../scene/labels';
+import { createNameLabel, drawLabelAround, drawRegionName } from '../../scene/labels';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
 import {
@@ -142,7 +142,7 @@ function drawObject(
       viewport,
     ),
     drawLabelAround(
-      { id: shape, text: name, tone, variant: 'name' },
+      createNameLabel(shape, name, tone),
       { center, radius: radius * 0.4, headingDeg: nameHeadingDeg },
       viewport,
     ),

@@ -5,7 +5,12 @@ import { expandUnits } from '../../text/speech';
 import { WATER } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
 import { PARTIAL_REFLECTION_TOOL, WAVELENGTH_TOOL } from '../definition/instrumentTools';
-import { createAngleReadout, formatInputLength, formatLength } from '../definition/readouts';
+import {
+  createAngleReadout,
+  createReadout,
+  formatInputLength,
+  formatLength,
+} from '../definition/readouts';
 import { computeDraggedViewingAngle } from './depthLayout';
 import {
   DEPTH_RANGE,
@@ -21,18 +26,8 @@ function formatReadouts(
   precision: number,
 ): Readout[] {
   return [
-    {
-      id: 'apparent-depth',
-      label: 'Apparent depth',
-      value: formatLength(apparentDepthCm),
-      tone: 'refraction',
-    },
-    {
-      id: 'depth-ratio',
-      label: 'Depth ratio',
-      value: formatFixed(1 / imagePosition.y, 3),
-      tone: 'neutral',
-    },
+    createReadout('apparent-depth', 'Apparent depth', formatLength(apparentDepthCm), 'refraction'),
+    createReadout('depth-ratio', 'Depth ratio', formatFixed(1 / imagePosition.y, 3)),
     createAngleReadout(
       { id: 'liquid-angle', label: 'Ray in liquid', tone: 'incidence' },
       centralTrace.hits[0]?.incidenceDeg,
@@ -86,9 +81,5 @@ export const depthSimulation = defineSimulation<
   describeQuestion,
   describeOutcome,
   buildScene: buildDepthScene,
-  handles: {
-    source: (point, viewport, model) => ({
-      viewingDeg: computeDraggedViewingAngle(point, viewport, model),
-    }),
-  },
+  handles: { source: (...drag) => ({ viewingDeg: computeDraggedViewingAngle(...drag) }) },
 });

@@ -2,7 +2,7 @@ import type { Readout, SimulationNote } from '../../../types/simulationResult';
 import { formatFixed } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { capitalizeFirstLetter } from '../../text/text';
-import { formatInputLength } from '../definition/readouts';
+import { createReadout, formatInputLength } from '../definition/readouts';
 import { formatDistance, formatLensPower } from '../images/lensFormatting';
 import { EYE_NAMES, type EyeModel } from './eyeModel';
 import { RETINA_DISTANCE_CM } from './eyeOptics';
@@ -28,35 +28,18 @@ function describeImagePosition({ focusErrorD }: EyeModel): string {
 
 export function formatEyeReadouts(model: EyeModel): Readout[] {
   const { eyePowerD, focusErrorD, sharpRange } = model;
-  const tone = 'neutral';
+  const nearPoint = sharpRange ? formatDistance(sharpRange.nearPointCm) : 'None';
+  const farPoint = sharpRange ? formatDistance(sharpRange.farPointCm) : 'None';
+  const sharpness = capitalizeFirstLetter(describeSharpness(model));
+  const chips = [
+    createReadout('sharpness', 'View', sharpness, focusErrorD === 0 ? 'success' : 'danger'),
+    createReadout('image-position', 'Position', `Image ${describeImagePosition(model)}`),
+  ];
   return [
-    { id: 'eye-power', label: 'Eye’s power', value: `${formatFixed(eyePowerD, 1)} D`, tone },
-    {
-      id: 'near-point',
-      label: 'Near point',
-      value: sharpRange ? formatDistance(sharpRange.nearPointCm) : 'None',
-      tone,
-    },
-    {
-      id: 'far-point',
-      label: 'Far point',
-      value: sharpRange ? formatDistance(sharpRange.farPointCm) : 'None',
-      tone,
-    },
-    {
-      id: 'sharpness',
-      label: 'View',
-      value: capitalizeFirstLetter(describeSharpness(model)),
-      tone: focusErrorD === 0 ? 'success' : 'danger',
-      isChip: true,
-    },
-    {
-      id: 'image-position',
-      label: 'Position',
-      value: `Image ${describeImagePosition(model)}`,
-      tone,
-      isChip: true,
-    },
+    createReadout('eye-power', 'Eye’s power', `${formatFixed(eyePowerD, 1)} D`),
+    createReadout('near-point', 'Near point', nearPoint),
+    createReadout('far-point', 'Far point', farPoint),
+    ...chips.map(chip => ({ ...chip, isChip: true })),
   ];
 }
 

@@ -5,7 +5,7 @@ import { createChords } from '../../math/chords';
 import { movePoint } from '../../math/vectors';
 import { drawBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawLabelAround } from '../../scene/labels';
 import { createArcPath, createPolylinePath, formatPoint } from '../../scene/paths';
 import { drawLens, GLASS_TINT } from '../images/axisParts';
 import { formatLensPower } from '../images/lensFormatting';
@@ -69,7 +69,7 @@ export function drawEyeball(
   };
   const bulge = 2.2 + 2.4 * Math.tanh(accommodationD / 4);
   const strokeWidth = viewport.rayWidth * 1.6;
-  const content = { id: 'retina', text: 'Retina', tone: 'danger', variant: 'name' } as const;
+  const content = createNameLabel('retina', 'Retina', 'danger');
   return composeScene([
     drawBody('eyeball', outline, EYEBALL_TINT, { isFaint: true }),
     drawLens(
@@ -115,7 +115,7 @@ export function drawCorrectiveLens(
       ? drawContactLens(layout)
       : drawLens('spectacles', center, [bulge, bulge], { apertureRadius }),
     drawLabelAround(
-      { id: 'lens-power', text, tone: 'neutral', variant: 'name' },
+      createNameLabel('lens-power', text),
       { center, radius: apertureRadius, headingDeg: UP_DEG },
       viewport,
     ),

@@ -4,11 +4,15 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { drawDimension } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { createRowAnchors, drawLabelAround } from '../../scene/labels';
+import {
+  createCaption,
+  createNameLabel,
+  createRowAnchors,
+  drawLabelAround,
+} from '../../scene/labels';
 import { createCirclePath } from '../../scene/paths';
 import { formatInputLength } from '../definition/readouts';
-import { drawAxis } from '../images/axisParts';
-import { drawHaloHandle } from '../images/haloHandle';
+import { drawAxis, drawHaloHandle } from '../images/axisParts';
 import { drawPictureInset, INSET_MARGIN } from '../images/pictureInset';
 import { computeEyeLayout, type EyeLayout } from './eyeLayout';
 import type { EyeModel } from './eyeModel';
@@ -65,7 +69,7 @@ function drawNamedPoint(
   const target = { center, radius: 3 * radius, headingDeg: 90 };
   return {
     shapes: [{ id, path: createCirclePath(center, radius), tone, fillOpacity: 1 }],
-    ...drawLabelAround({ id, text, tone, variant: 'name' }, target, viewport),
+    ...drawLabelAround(createNameLabel(id, text, tone), target, viewport),
   };
 }
 
@@ -83,9 +87,7 @@ function drawObjectDistance(
       { id: 'object-distance', tone: 'success', text },
       viewport,
     ),
-    {
-      labels: [{ id: 'scale', text: 'Not to scale', tone: 'neutral', variant: 'caption', anchors }],
-    },
+    { labels: [createCaption('scale', 'Not to scale', anchors)] },
   ]);
 }
 

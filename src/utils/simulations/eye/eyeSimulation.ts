@@ -111,9 +111,7 @@ export const eyeSimulation = defineSimulation<EyeValues, never, EyeModel>({
   describeQuestion: describeEyeQuestion,
   describeOutcome: describeEyeOutcome,
   buildScene: buildEyeScene,
-  handles: {
-    object: (...drag) => ({ objectDistanceCm: computeDraggedViewingDistance(...drag) }),
-  },
+  handles: { object: (...drag) => ({ objectDistanceCm: computeDraggedViewingDistance(...drag) }) },
 
   summarizeInputs: ({ values }) => [
     'Lab',

@@ -1,5 +1,5 @@
-import type { Viewport } from '../../../types/geometry';
-import type { LabelContent, Scene, ScenePart } from '../../../types/scene';
+import type { Rectangle, Viewport } from '../../../types/geometry';
+import type { LabelAnchor, LabelContent, MediumTint, Scene, ScenePart } from '../../../types/scene';
 import type { CanvasOptions } from '../../../types/simulationResult';
 import {
   drawDashedLine,
@@ -9,14 +9,17 @@ import {
   type Annotation,
 } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { locateSource } from '../../scene/canvasLayout';
+import { drawRectangularBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
+import { EDGE_MARGIN } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
-import { drawGlow, drawTrace } from '../../scene/rays';
-import { drawSource } from '../../scene/source';
-import { projectLight, type TracedLight } from '../definition/modelGeometry';
-import { drawFibreLayers } from './fibreLayers';
-import type { FibreModel } from './fibreModel';
+import { drawAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
+import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
+
+const JACKET_RADIUS = CLADDING_RADIUS + 0.2;
+const JACKET_TINT: MediumTint = { category: null, refractiveIndex: 2, isNeutral: true };
+/** Positions for a layer's name, as fractions of the visible length of the fibre. */
+const NAME_FRACTIONS = [0.95, 0.88, 0.8, 0.65, 0.5, 0.35];
 
 /** The labels of the angles at the end face and at the wall, and of the two materials. */
 export interface FibreLabels {
@@ -24,6 +27,44 @@ export interface FibreLabels {
   wall: Annotation;
   core: LabelContent;
   cladding: LabelContent;
+}
+
+function drawFibreLayers(
+  { media }: FibreModel,
+  labels: FibreLabels,
+  { origin, scale }: Projection,
+  { width, labelFontSize }: Viewport,
+): ScenePart[] {
+  function computeLayerArea(radius: number): Rectangle {
+    return { x: origin.x, y: origin.y - radius * scale, width, height: 2 * radius * scale };
+  }
+
+  /** A name that does not fit in its layer is outside the fibre, on the side of `offset`. */
+  function drawLayerName(label: LabelContent, offset: number): ScenePart {
+    const anchors = NAME_FRACTIONS.flatMap(fraction =>
+      [1, -1].map((side): LabelAnchor => ({
+        x: origin.x + (width - origin.x) * fraction,
+        y: origin.y + side * offset * scale,
+        alignment: 'right',
+      })),
+    );
+    const leaderTarget = { x: width - labelFontSize * 3.2, y: origin.y + offset * scale };
+    const outsideY = origin.y + Math.sign(offset) * (JACKET_RADIUS * scale + labelFontSize * 1.3);
+    anchors.push({ x: width - EDGE_MARGIN, y: outsideY, alignment: 'right', hasLeader: true });
+    return { labels: [{ ...label, anchors, leaderTarget }] };
+  }
+
+  const indexStep = media.core.refractiveIndex - media.cladding.refractiveIndex;
+  const claddingOffset = (1 + CLADDING_RADIUS) / 2;
+  return [
+    drawRectangularBody('jacket', computeLayerArea(JACKET_RADIUS), JACKET_TINT),
+    drawRectangularBody('cladding', computeLayerArea(CLADDING_RADIUS), media.cladding, {
+      isFaint: indexStep > 0,
+    }),
+    drawRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
+    drawLayerName(labels.cladding, -claddingOffset),
+    drawLayerName(labels.core, 0.42),
+  ];
 }
 
 function drawAngles(
@@ -51,17 +92,13 @@ export function drawFibre(
   projection: Projection,
   options: CanvasOptions,
 ): Scene {
-  const { viewport, hasHandle } = options;
+  const { viewport } = options;
   const { origin: entry, scale: coreRadius } = projection;
   const light = projectLight(model, projection);
-  const { trace, traceReflection, sourceDirection } = light;
-  const source = locateSource(entry, sourceDirection, options);
   return composeScene([
-    ...drawTrace('light', source, trace, viewport, { traceReflection, aperture: 2 * coreRadius }),
-    drawGlow('entry', entry, viewport),
+    ...drawAimedLight(light, entry, options, { aperture: 2 * coreRadius }),
     drawDashedLine('axis', { x: 0, y: entry.y }, entry),
     ...drawAngles(light, labels, coreRadius, viewport),
     ...drawFibreLayers(model, labels, projection, viewport),
-    hasHandle ? drawSource(source, sourceDirection) : {},
   ]);
 }

@@ -3,13 +3,8 @@ import { tanDeg } from '../../math/angles';
 import { AIR_INDEX, computeCriticalAngle, computeRefractionAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import { endTrace, traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
-import {
-  aimRayAtOrigin,
-  createHorizontalSurface,
-  mapTraces,
-  traceLight,
-  type TracedLight,
-} from '../definition/modelGeometry';
+import { aimRayAtOrigin, createHorizontalSurface } from '../definition/modelGeometry';
+import { mapTraces, traceLight, type TracedLight } from '../definition/tracedLight';
 
 export const CLADDING_RADIUS = 2.8;
 const JACKET_ID = 'jacket';

@@ -42,7 +42,7 @@ function drawAcceptanceCone(
     drawDashedLine('cone-lower', center, lowerEnd, 'success'),
     drawDashedLine('cone-upper', center, getPolarPoint(center, -startDeg, radius), 'success'),
     drawLabelAround(
-      { id: 'cone', text, tone: 'success', variant: 'name' },
+      createNameLabel('cone', text, 'success'),
       { center: lowerEnd, radius: 0, headingDeg: 95 },
       viewport,
     ),

@@ -3,13 +3,8 @@ import { computeDistance, ORIGIN } from '../../math/vectors';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import type { RayHit } from '../../optics/traceRay';
-import {
-  aimRayAtOrigin,
-  LEFT,
-  RIGHT,
-  traceLight,
-  type TracedLight,
-} from '../definition/modelGeometry';
+import { aimRayAtOrigin, LEFT, RIGHT } from '../definition/modelGeometry';
+import { traceLight, type TracedLight } from '../definition/tracedLight';
 
 const CENTER_TOLERANCE = 1e-3;
 

@@ -14,18 +14,19 @@ import {
   drawRefractedAngle,
 } from '../../scene/annotations';
 import { drawBody } from '../../scene/bodies';
-import { computeArcRadius, locateSource } from '../../scene/canvasLayout';
+import { computeArcRadius } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { drawBanner, drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawBanner, drawLabelAround } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
-import { drawGlow, drawOutgoingRay, drawTrace } from '../../scene/rays';
-import { LEFT, projectLight, RIGHT } from '../definition/modelGeometry';
+import { drawOutgoingRay } from '../../scene/rays';
+import { LEFT, RIGHT } from '../definition/modelGeometry';
 import {
   createIncidenceLabel,
   createRefractionLabel,
   formatTargetAngle,
 } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
+import { drawAimedLight, locateSource, projectLight } from '../definition/tracedLight';
 import { convertSourceAngle, type HalfDiscModel } from './halfDiscModel';
 
 /** Separates the lamp's handle from that of a protractor on the curved face. */
@@ -61,7 +62,7 @@ function drawDisc(
     drawBody('disc', `${createArcPath(arc)}Z`, media.disc),
     { outlines: [flatFace, ...createChords(arc)] },
     drawLabelAround(
-      { id: 'disc', text, tone: 'neutral', variant: 'name', maxWidth: viewport.width * 0.42 },
+      { ...createNameLabel('disc', text), maxWidth: viewport.width * 0.42 },
       { ...arc, headingDeg: 40 },
       viewport,
     ),
@@ -70,20 +71,18 @@ function drawDisc(
 
 function drawLight(
   model: HalfDiscModel,
-  source: Point,
   projection: Projection,
-  viewport: Viewport,
+  options: DrawingOptions,
 ): ScenePart[] {
   const { centerHit, sourceDirection: direction } = model;
   if (centerHit === null) {
-    return [drawOutgoingRay('light', { origin: source, direction }, viewport)];
+    const origin = locateSource(projection.origin, direction, options);
+    const ray = drawOutgoingRay('light', { origin, direction }, options.viewport);
+    return options.hasHandle ? [ray, drawSource(origin, direction)] : [ray];
   }
-  const { trace, traceReflection } = projectLight(model, projection);
+  const light = projectLight(model, projection);
   const mainHitIndex = model.trace.hits.indexOf(centerHit);
-  return [
-    ...drawTrace('light', source, trace, viewport, { traceReflection, mainHitIndex }),
-    drawGlow('center', projection.origin, viewport),
-  ];
+  return drawAimedLight(light, projection.origin, options, { mainHitIndex });
 }
 
 function drawAngles(
@@ -128,12 +127,10 @@ function drawCriticalAngle(
 export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions): Scene {
   const { viewport, hasHandle } = options;
   const projection = computeProjection(viewport, hasHandle);
-  const source = locateSource(projection.origin, model.sourceDirection, options);
-  const parts = [
-    ...drawLight(model, source, projection, viewport),
+  return composeScene([
+    ...drawLight(model, projection, options),
     markAnswer('value', ...drawCriticalAngle(model, projection, options)),
     ...drawAngles(model, projection.origin, options),
     ...drawDisc(model, projection, viewport),
-  ];
-  return composeScene([...parts, hasHandle ? drawSource(source, model.sourceDirection) : {}]);
+  ]);
 }

@@ -1,7 +1,7 @@
 import type { Readout } from '../../../types/simulationResult';
 import { describeMedium } from '../../materials/media';
 import { normalizeAngle } from '../../math/angles';
-import { computeReflectance } from '../../optics/fresnel';
+import { computeSurfaceReflectance } from '../../optics/fresnel';
 import { formatPercent, formatSpokenAngle } from '../../text/formatting';
 import { ACRYLIC } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
@@ -11,7 +11,12 @@ import {
   WAVELENGTH_TOOL,
   WAVES_TOOL,
 } from '../definition/instrumentTools';
-import { createAngleReadout, createTargetReadout, GRAZING_NOTE } from '../definition/readouts';
+import {
+  createAngleReadout,
+  createReadout,
+  createTargetReadout,
+  GRAZING_NOTE,
+} from '../definition/readouts';
 import { INCIDENCE_SLIDER } from '../definition/sliders';
 import {
   convertSourceAngle,
@@ -25,23 +30,15 @@ function formatReadouts(
   { values, centerHit, criticalAngleDeg }: HalfDiscModel,
   precision: number,
 ): Readout[] {
-  const isReflected = centerHit?.kind !== 'refracted';
-  const reflectance = isReflected
-    ? 1
-    : computeReflectance(
-        centerHit.incidentIndex,
-        centerHit.transmittedIndex,
-        centerHit.incidenceDeg,
-        'unpolarized',
-      );
+  const reflectance = centerHit === null ? 1 : computeSurfaceReflectance(centerHit);
   const critical = { id: 'critical-angle', label: 'Critical angle', tone: 'danger' } as const;
   return [
     createAngleReadout(
       { id: 'refraction', label: 'Refraction', tone: 'refraction' },
-      isReflected ? null : centerHit.outgoingDeg,
+      centerHit?.kind === 'refracted' ? centerHit.outgoingDeg : null,
       precision,
     ),
-    { id: 'reflectance', label: 'Reflected', value: formatPercent(reflectance), tone: 'neutral' },
+    createReadout('reflectance', 'Reflected', formatPercent(reflectance)),
     criticalAngleDeg === null
       ? createAngleReadout(critical, null, precision)
       : createTargetReadout(

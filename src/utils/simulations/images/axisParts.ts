@@ -7,9 +7,13 @@ import { drawDimension, drawHorizontalLine, type Annotation } from '../../scene/
 import { drawArrow, drawDot } from '../../scene/apparatus';
 import { drawBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { createNameLabel, drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
 import { formatPoint } from '../../scene/paths';
+import { drawHandle } from '../../scene/source';
 import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
+
+const HALO_RADIUS = 17;
+const HALO_COLORS = { object: '#5BDB97', screen: '#C3CCDB' };
 
 /** Half the greatest thickness of a lens, as a fraction of its half height. */
 export const LENS_THICKNESS_RATIO = 0.11;
@@ -86,7 +90,7 @@ export function drawAxisPoint(
   if (!isInView(center, viewport)) {
     return {};
   }
-  const content = { id, text, tone: 'neutral', variant: 'name', isOptional: true } as const;
+  const content = { ...createNameLabel(id, text), isOptional: true };
   const anchors = POINT_LABEL_OFFSETS_EM.map((offset): LabelAnchor => ({
     ...movePoint(center, offset, viewport.labelFontSize),
     alignment: 'center',
@@ -101,7 +105,7 @@ export function drawAxisArrow(
   viewport: Viewport,
 ): ScenePart {
   const id = name.toLowerCase();
-  const content = { id, text: name, tone: ARROW_TONES[name], variant: 'name' } as const;
+  const content = createNameLabel(id, name, ARROW_TONES[name]);
   const start = locateOnAxis(layout, position);
   if (!isInView(start, viewport)) {
     const isLeft = start.x < 0;
@@ -147,4 +151,12 @@ export function drawAxisDistance(
   // The label is below the lower row and above the upper one.
   const segment = isRaised ? { start: right, end: left } : { start: left, end: right };
   return drawDimension(segment, annotation, viewport);
+}
+
+/** Draws a handle, and the disc that shows that its part can be dragged. */
+export function drawHaloHandle(id: keyof typeof HALO_COLORS, center: Point): ScenePart {
+  return {
+    markers: [{ id, shape: 'halo', center, radius: HALO_RADIUS, color: HALO_COLORS[id] }],
+    ...drawHandle(id, center),
+  };
 }

@@ -3,7 +3,7 @@ import { classifyImage, computeLensPower, getImageDistance } from '../../optics/
 import { formatSignificant } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { capitalizeFirstLetter, joinWithAnd } from '../../text/text';
-import { formatInputLength } from '../definition/readouts';
+import { createReadout, formatInputLength } from '../definition/readouts';
 import type { ImageModel } from './imageScene';
 import { SCREEN_DISTANCE_RANGE, type ImagesModel, type ScreenPicture } from './imagesModel';
 import { formatDistance, formatLensPower } from './lensFormatting';
@@ -44,12 +44,7 @@ export function formatImagesReadouts(model: ImagesModel): Readout[] {
           : 'None',
       tone: 'neutral',
     },
-    {
-      id: 'power',
-      label: 'Power',
-      value: formatLensPower(computeLensPower(focalLength / 100)),
-      tone: 'neutral',
-    },
+    createReadout('power', 'Power', formatLensPower(computeLensPower(focalLength / 100))),
     ...createNatureChips(model),
   ];
 }

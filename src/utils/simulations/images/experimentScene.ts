@@ -5,10 +5,10 @@ import { getImageDistance } from '../../optics/thinLens';
 import { markAnswer } from '../../scene/answers';
 import { drawScreen } from '../../scene/apparatus';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawLabelAround } from '../../scene/labels';
 import { formatInputLength } from '../definition/readouts';
 import { locateOnAxis } from './axisLayout';
-import { drawHaloHandle } from './haloHandle';
+import { drawHaloHandle } from './axisParts';
 import {
   drawObjectAndImage,
   drawThinLens,
@@ -43,7 +43,7 @@ function drawCard(layout: ImageLayout, viewport: Viewport): ScenePart {
   const radius = viewport.rayWidth * 2;
   const start = locateOnAxis(layout, 0, layout.apertureRadius);
   const center = { ...start, y: start.y + viewport.labelFontSize / 2 };
-  const content = { id: 'card', text: 'Card', tone: 'danger', variant: 'name' } as const;
+  const content = createNameLabel('card', 'Card', 'danger');
   return composeScene([
     drawScreen('card', { start, end: locateOnAxis(layout, 0, radius) }, viewport, content.tone),
     drawLabelAround(content, { center, radius, headingDeg: 0 }, viewport),

@@ -1,7 +1,8 @@
 import type { Point, Rectangle, Viewport } from '../../../types/geometry';
-import type { SceneLabel, ScenePart, SceneShape, SceneTone } from '../../../types/scene';
+import type { ScenePart, SceneShape, SceneTone } from '../../../types/scene';
 import { movePoint } from '../../math/vectors';
 import { composeScene } from '../../scene/composeScene';
+import { createCaption } from '../../scene/labels';
 import { createPolylinePath } from '../../scene/paths';
 
 /** The distance of the panel from the edges of the canvas. */
@@ -72,13 +73,8 @@ export function drawPictureInset(
     picture.blurDiameter * areaHeight,
     picture,
   );
-  const caption: SceneLabel = {
-    id: 'picture',
-    text: picture.caption,
-    tone: 'neutral',
-    variant: 'caption',
-    anchors: [{ x: center.x, y: captionHeight * 0.62, alignment: 'center' }],
-  };
+  const anchor = { x: center.x, y: captionHeight * 0.62, alignment: 'center' } as const;
+  const caption = createCaption('picture', picture.caption, [anchor]);
   const scene = composeScene([{ shapes, labels: [caption] }]);
   return { insets: [{ id: 'picture', frame, scene, answer: 'ray' }] };
 }

@@ -4,9 +4,9 @@ import type { ScenePart } from '../../../types/scene';
 import { clampValue } from '../../math/rounding';
 import { drawScreen } from '../../scene/apparatus';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawLabelAround } from '../../scene/labels';
 import { locateOnAxis, type AxisLayout } from './axisLayout';
-import { drawHaloHandle } from './haloHandle';
+import { drawHaloHandle } from './axisParts';
 import type { ScreenPicture } from './imagesModel';
 import { drawPictureInset } from './pictureInset';
 
@@ -47,7 +47,7 @@ export function drawMovableScreen(
     headingDeg,
     isLevel: true,
   }));
-  const content = { id: 'screen', text: 'Screen', tone: 'neutral', variant: 'name' } as const;
+  const content = createNameLabel('screen', 'Screen');
   const handleCenter = locateOnAxis(layout, distanceCm, apertureRadius * 0.55);
   return composeScene([
     drawScreen('screen', { start, end }, { ...viewport, rayWidth: viewport.rayWidth / 2 }),

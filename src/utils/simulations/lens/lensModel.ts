@@ -1,10 +1,10 @@
 import type { Point } from '../../../types/geometry';
-import type { Medium } from '../../../types/material';
 import type { SimulationInputs, SliderRange } from '../../../types/simulation';
 import { ORIGIN } from '../../math/vectors';
 import type { Surface } from '../../optics/surfaces';
 import type { RayTrace } from '../../optics/traceRay';
-import { intersectLines, RIGHT, traceLight, type TracedLight } from '../definition/modelGeometry';
+import { intersectLines, RIGHT } from '../definition/modelGeometry';
+import { traceLight, type TracedLight } from '../definition/tracedLight';
 import { computeLensShape, createLensSurfaces, type LensShape } from './lensShape';
 
 export const RADIUS_RANGE: SliderRange = { min: 5, max: 40, step: 0.1 };
@@ -15,11 +15,14 @@ const RAY_HEIGHTS_CM = [-1, -0.5, 0, 0.5, 1].map(fraction => fraction * BEAM_RAD
 const PARAXIAL_HEIGHT_CM = 1e-3;
 const SOURCE_X_CM = -3;
 
-export interface LensInputs {
-  /** `radiusCm` is the positive radius of both faces. A flat lens ignores it. */
-  values: { faces: 'convex' | 'flat' | 'concave'; radiusCm: number };
-  media: Record<'lens' | 'surroundings', Medium>;
-}
+export type LensValues = {
+  faces: 'convex' | 'flat' | 'concave';
+  /** The positive radius of both faces. A flat lens ignores it. */
+  radiusCm: number;
+  showRuler: boolean;
+};
+
+type LensInputs = SimulationInputs<LensValues, 'lens' | 'surroundings'>;
 
 export interface LensFocus {
   kind: 'real' | 'virtual';
@@ -28,16 +31,12 @@ export interface LensFocus {
   focalLengthCm: number;
 }
 
-interface LensTrace {
+export interface LensModel extends LensInputs {
   shape: LensShape;
   rays: TracedLight[];
   /** Null when parallel rays stay parallel. */
   focus: LensFocus | null;
 }
-
-export type LensValues = LensInputs['values'] & { showRuler: boolean };
-
-export type LensModel = SimulationInputs<LensValues, keyof LensInputs['media']> & LensTrace;
 
 function traceParallelRay(heightCm: number, surfaces: readonly Surface[]): TracedLight {
   return traceLight({ origin: { x: SOURCE_X_CM, y: heightCm }, direction: RIGHT }, surfaces);
@@ -59,7 +58,7 @@ function traceFocus(surfaces: readonly Surface[]): LensFocus | null {
   return { kind: focalLengthCm > 0 ? 'real' : 'virtual', position, focalLengthCm };
 }
 
-export function traceLens<Inputs extends LensInputs>(inputs: Inputs): Inputs & LensTrace {
+export function traceLens(inputs: LensInputs): LensModel {
   const { faces, radiusCm } = inputs.values;
   const { lens, surroundings } = inputs.media;
   const shape = computeLensShape({ convex: radiusCm, flat: null, concave: -radiusCm }[faces]);

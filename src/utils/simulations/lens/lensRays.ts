@@ -3,7 +3,7 @@ import type { ScenePart } from '../../../types/scene';
 import type { DrawingOptions } from '../../../types/simulationResult';
 import { computeDistance, movePoint } from '../../math/vectors';
 import { RAY_COLOR } from '../../optics/spectrum';
-import type { RayTrace } from '../../optics/traceRay';
+import { endTrace, type RayTrace } from '../../optics/traceRay';
 import { markAnswer } from '../../scene/answers';
 import { createLightPath } from '../../scene/lightPath';
 import {
@@ -14,7 +14,7 @@ import {
   getHitPoints,
   NO_ARROW_STYLE,
 } from '../../scene/rays';
-import { mapTraces, type TracedLight } from '../definition/modelGeometry';
+import { mapTraces, type TracedLight } from '../definition/tracedLight';
 import { locateLensPoint, projectLensTrace, type LensLayout } from './lensLayout';
 import { BEAM_RADIUS_CM, findAxisCrossing, type LensModel } from './lensModel';
 
@@ -26,10 +26,7 @@ const ENTRY_RAY_STYLE = { ...DEFAULT_RAY_STYLE, arrowDistance: 18 };
 
 /** A lens's rim is ground and blackened, so a ray that reflects onto it ends there. */
 function absorbAtRim(trace: RayTrace): RayTrace {
-  const rimIndex = trace.hits.findIndex(hit => hit.surfaceId === 'rim');
-  return rimIndex < 0
-    ? trace
-    : { ...trace, kind: 'absorbed', hits: trace.hits.slice(0, rimIndex + 1) };
+  return endTrace(trace, 'absorbed', hit => hit.surfaceId === 'rim');
 }
 
 /** Extends a diverging ray backward to the axis. `trace` is in the model's coordinates. */

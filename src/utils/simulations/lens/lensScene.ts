@@ -6,7 +6,13 @@ import { roundToSignificant } from '../../math/rounding';
 import { markAnswer } from '../../scene/answers';
 import { drawBody, drawRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { createRowAnchors, drawLabelAround, drawRegionName } from '../../scene/labels';
+import {
+  createCaption,
+  createNameLabel,
+  createRowAnchors,
+  drawLabelAround,
+  drawRegionName,
+} from '../../scene/labels';
 import { formatPoint } from '../../scene/paths';
 import { formatLength } from '../definition/readouts';
 import { drawRuler } from '../images/ruler';
@@ -39,7 +45,7 @@ function drawLens(
   return [
     { ...drawBody('lens', `M${faces.join('L')}Z`, media.lens), outlines: chords },
     drawLabelAround(
-      { id: 'thickness', text, tone: 'neutral', variant: 'name' },
+      createNameLabel('thickness', text),
       { center: top, radius: 0, headingDeg: -90 },
       viewport,
     ),
@@ -50,13 +56,7 @@ function drawExaggeration({ scale, heightScale }: LensLayout, viewport: Viewport
   const factor = roundToSignificant(heightScale / scale, 2);
   const { height, labelFontSize: em } = viewport;
   const anchors = createRowAnchors([height - em * 1.1, em * 1.4], viewport);
-  const label = {
-    id: 'scale',
-    text: `Heights ×${factor}`,
-    tone: 'neutral',
-    variant: 'caption',
-  } as const;
-  return factor > 1 ? { labels: [{ ...label, anchors }] } : {};
+  return factor > 1 ? { labels: [createCaption('scale', `Heights ×${factor}`, anchors)] } : {};
 }
 
 export function buildLensScene(model: LensModel, options: DrawingOptions): Scene {

@@ -1,11 +1,13 @@
 // A symmetric lens, centered on the origin with its axis along x. Lengths are in centimeters.
-import { asinDeg } from '../../math/angles';
 import { computeSagitta } from '../../optics/faces';
 import type { Surface } from '../../optics/surfaces';
+import { createLensFaces } from '../bench/model/lensGeometry';
 
 export const LENS_HALF_HEIGHT_CM = 3;
 /** At the rim of a convex lens, and at the middle of a concave one. */
 const MIN_HALF_THICKNESS_CM = 0.12;
+/** In the order of `createLensFaces`. */
+const FACE_IDS = ['front', 'rim', 'back', 'rim'];
 
 export interface LensShape {
   /** The radius of both faces: positive when convex, negative when concave and null when flat. */
@@ -24,40 +26,19 @@ export function computeLensShape(radiusCm: number | null): LensShape {
 }
 
 export function createLensSurfaces(
-  { radiusCm, centerHalfThicknessCm, rimHalfThicknessCm }: LensShape,
-  lensIndex: number,
-  surroundingIndex: number,
+  { radiusCm, centerHalfThicknessCm }: LensShape,
+  insideIndex: number,
+  outsideIndex: number,
 ): Surface[] {
-  const lensInside = { insideIndex: lensIndex, outsideIndex: surroundingIndex };
-  const lensOutside = { insideIndex: surroundingIndex, outsideIndex: lensIndex };
-
-  /** `side` is 1 for the top rim and the right face, and -1 for their opposites. */
-  function createRimAndFace(side: number): Surface[] {
-    const x = side * rimHalfThicknessCm;
-    const y = -side * LENS_HALF_HEIGHT_CM;
-    const id = side > 0 ? 'back' : 'front';
-    const rim: Surface = {
-      ...lensInside,
-      kind: 'flat',
-      id: 'rim',
-      start: { x: -x, y },
-      end: { x, y },
-    };
-    if (radiusCm === null) {
-      return [rim, { ...lensInside, kind: 'flat', id, start: { x, y }, end: { x, y: -y } }];
-    }
-    const halfSweepDeg = asinDeg(LENS_HALF_HEIGHT_CM / Math.abs(radiusCm));
-    const face: Surface = {
-      ...(radiusCm > 0 ? lensInside : lensOutside),
-      kind: 'curved',
-      id,
-      center: { x: side * (centerHalfThicknessCm - radiusCm), y: 0 },
-      radius: Math.abs(radiusCm),
-      startDeg: (side * radiusCm > 0 ? 0 : 180) - halfSweepDeg,
-      sweepDeg: 2 * halfSweepDeg,
-    };
-    return [rim, face];
-  }
-
-  return [-1, 1].flatMap(createRimAndFace);
+  const size = { diameter: 2 * LENS_HALF_HEIGHT_CM, thickness: 2 * centerHalfThicknessCm };
+  const faces = createLensFaces({
+    kind: 'lens',
+    ...size,
+    frontRadius: radiusCm,
+    backRadius: radiusCm,
+  });
+  return faces.map((face, index) => {
+    const id = FACE_IDS[index] ?? 'rim';
+    return { kind: 'face', id, face, insideIndex, outsideIndex };
+  });
 }

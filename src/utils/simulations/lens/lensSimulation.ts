@@ -10,7 +10,7 @@ import {
   WAVELENGTH_TOOL,
   WAVES_TOOL,
 } from '../definition/instrumentTools';
-import { formatLength } from '../definition/readouts';
+import { createReadout, formatLength } from '../definition/readouts';
 import { RULER_TOOL } from '../images/ruler';
 import { RADIUS_RANGE, traceLens, type LensModel, type LensValues } from './lensModel';
 import { buildLensScene } from './lensScene';
@@ -20,18 +20,13 @@ const MAX_RADIUS_CM = 200_000;
 
 function formatReadouts({ focus, shape }: LensModel): Readout[] {
   return [
-    {
-      id: 'focal-length',
-      label: 'Focal length',
-      value: focus === null ? 'Infinite' : formatLength(focus.focalLengthCm),
-      tone: 'refraction',
-    },
-    {
-      id: 'focus',
-      label: 'Focus',
-      value: capitalizeFirstLetter(focus?.kind ?? 'none'),
-      tone: 'neutral',
-    },
+    createReadout(
+      'focal-length',
+      'Focal length',
+      focus === null ? 'Infinite' : formatLength(focus.focalLengthCm),
+      'refraction',
+    ),
+    createReadout('focus', 'Focus', capitalizeFirstLetter(focus?.kind ?? 'none')),
     {
       id: 'thickness',
       label: 'Thickness',

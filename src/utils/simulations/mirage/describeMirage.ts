@@ -4,7 +4,7 @@ import { AMBIENT_TEMPERATURE_C, computeAirIndex } from '../../optics/mirage';
 import { formatDecimal, formatFixed } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { capitalizeFirstLetter } from '../../text/text';
-import { createAngleReadout } from '../definition/readouts';
+import { createAngleReadout, createReadout } from '../definition/readouts';
 import { TREE_DISTANCE_M, type MirageImage, type MirageModel } from './mirageModel';
 
 /** Every angle is under 1°, so the user's precision would leave one digit or none. */
@@ -27,12 +27,11 @@ export function formatMirageReadouts({ values, layer, image }: MirageModel): Rea
       value: capitalizeFirstLetter(image?.kind ?? 'none'),
       tone: image === null ? 'neutral' : 'refraction',
     },
-    {
-      id: 'road-index',
-      label: 'Index at road',
-      value: formatFixed(computeAirIndex(values.roadTemperatureC), 6),
-      tone: 'neutral',
-    },
+    createReadout(
+      'road-index',
+      'Index at road',
+      formatFixed(computeAirIndex(values.roadTemperatureC), 6),
+    ),
     createAngleReadout(
       { id: 'max-angle', label: 'Turns up to', tone: 'incidence' },
       layer.maxSlope === 0 ? null : atan2Deg(layer.maxSlope, 1),

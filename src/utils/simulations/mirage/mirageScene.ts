@@ -8,7 +8,14 @@ import { markAnswer } from '../../scene/answers';
 import { drawMarker } from '../../scene/apparatus';
 import { drawRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { createRowAnchors, drawLabelAround, drawRegionName, EDGE_MARGIN } from '../../scene/labels';
+import {
+  createCaption,
+  createNameLabel,
+  createRowAnchors,
+  drawLabelAround,
+  drawRegionName,
+  EDGE_MARGIN,
+} from '../../scene/labels';
 import { createPolygonPath, createPolylinePath } from '../../scene/paths';
 import { drawHandle } from '../../scene/source';
 import { formatTemperature } from './describeMirage';
@@ -59,7 +66,7 @@ function drawAir(
   }));
   return [
     ambientName,
-    { shapes, labels: [{ id: 'road-air', text, tone, variant: 'name', anchors }] },
+    { shapes, labels: [{ ...createNameLabel('road-air', text, tone), anchors }] },
   ];
 }
 
@@ -72,7 +79,7 @@ function drawRoad({ values }: MirageModel, layout: MirageLayout, viewport: Viewp
   return [
     drawRegion('road', { x: 0, y, width, height: height - y }, ROAD_TINT),
     { outlines: [{ start: { x: 0, y }, end: { x: width, y } }] },
-    { labels: [{ id: 'scale', text, tone: 'neutral', variant: 'caption', anchors }] },
+    { labels: [createCaption('scale', text, anchors)] },
   ];
 }
 

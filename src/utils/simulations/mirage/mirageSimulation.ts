@@ -44,9 +44,5 @@ export const mirageSimulation = defineSimulation<MirageValues, never, MirageMode
   describeQuestion: describeMirageQuestion,
   describeOutcome: model => `${describeMirageQuestion(model)}. ${describeView(model)}`,
   buildScene: buildMirageScene,
-  handles: {
-    eye: (point, viewport, model) => ({
-      eyeHeightM: computeDraggedEyeHeight(point, viewport, model),
-    }),
-  },
+  handles: { eye: (...drag) => ({ eyeHeightM: computeDraggedEyeHeight(...drag) }) },
 });

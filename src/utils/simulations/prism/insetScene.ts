@@ -13,6 +13,7 @@ import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectru
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { drawPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
+import { createCaption, createNameLabel } from '../../scene/labels';
 import { estimateLabelSize } from '../../scene/labelSize';
 import { drawGlow, drawRayPath, WHITE_RAY_STYLE } from '../../scene/rays';
 import { mixColors } from '../../math/colors';
@@ -42,7 +43,7 @@ function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewpor
   );
   const y = em * TITLE_CENTER_EM;
   const anchors = TITLE_LEFTS_EM.map(left => ({ x: em * left, y, alignment: 'left' }) as const);
-  return { labels: [{ id: 'title', text, tone: 'neutral', variant: 'name', anchors }] };
+  return { labels: [{ ...createNameLabel('title', text), anchors }] };
 }
 
 /** Draws the last of the glass, and the beam inside it up to `exit`. */
@@ -97,15 +98,8 @@ function drawFan(
     return { ...line, id: `inset-${line.name}`, start, end: { x: endX, y: start.y + offset } };
   });
   const labels = rays.map(({ id, wavelengthNm, end }): SceneLabel => {
-    const anchors = [{ x: endX + em * 0.5, y: end.y, alignment: 'left' }] as const;
-    return {
-      id,
-      text: `${wavelengthNm} nm`,
-      tone: 'neutral',
-      variant: 'caption',
-      anchors,
-      isOptional: true,
-    };
+    const anchor = { x: endX + em * 0.5, y: end.y, alignment: 'left' } as const;
+    return { ...createCaption(id, `${wavelengthNm} nm`, [anchor]), isOptional: true };
   });
   const titles =
     magnification === 1

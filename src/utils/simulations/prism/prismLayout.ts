@@ -1,8 +1,17 @@
-import type { Rectangle, Size, Viewport } from '../../../types/geometry';
+import type { Point, Rectangle, Size, Viewport } from '../../../types/geometry';
 import { cosDeg, sinDeg } from '../../math/angles';
+import { computeDistanceToEdge } from '../../math/rectangles';
 import { clampValue } from '../../math/rounding';
-import type { Projection } from '../../scene/projection';
+import { createDirection, movePoint, rotateVector, subtractPoints } from '../../math/vectors';
+import type { PrismSpectrum } from '../../optics/prismSpectrum';
+import { projectPoint, type Projection } from '../../scene/projection';
+import { computeSourceAngle, HANDLE_INSET, HANDLE_RADIUS } from '../../scene/source';
+import { computeNormalHeading, computeSourceHeading } from './prismDiagram';
+import type { PrismModel } from './prismModel';
 
+/** The beam's length where it fits, as a fraction of the main area's width. */
+const BEAM_LENGTH_FRACTION = 0.3;
+const PROTRACTOR_ZOOM = 1.2;
 const PRISM_MARGIN = 7;
 const INSET_MARGIN = 6;
 /** The longest that a face grows, as a fraction of the main area's width. */
@@ -49,4 +58,44 @@ export function computePrismFigureProjection(apexDeg: number, { width, height }:
   );
   // The prism is left of the center, which leaves more space for the exit rays.
   return { origin: { x: width * 0.44, y: (height - scale * cosDeg(apexDeg / 2)) / 2 }, scale };
+}
+
+/** Returns the handle's position. The beam is shortened so that the handle stays on `mainArea`. */
+export function computeSourcePosition(
+  spectrum: PrismSpectrum,
+  projection: Projection,
+  mainArea: Size,
+): Point {
+  const entryPoint = projectPoint(spectrum.red.entryPoint, projection);
+  const direction = createDirection(computeSourceHeading(spectrum));
+  const availableLength = computeDistanceToEdge(
+    { origin: entryPoint, direction },
+    { x: HANDLE_INSET.x, y: HANDLE_RADIUS },
+    { x: mainArea.width, y: mainArea.height - HANDLE_RADIUS },
+  );
+  const length = Math.min(availableLength, mainArea.width * BEAM_LENGTH_FRACTION);
+  return movePoint(entryPoint, direction, Math.max(HANDLE_RADIUS, length));
+}
+
+/** A question has no inset. Nor has the protractor, for which the view zooms in on the first face. */
+export function getMainArea({ values }: PrismModel, viewport: Viewport): Size {
+  const { width, height } = viewport;
+  if (values.showProtractor) {
+    return { width: width * PROTRACTOR_ZOOM, height };
+  }
+  return values.answerMode === 'question'
+    ? { width, height }
+    : computePrismLayout(viewport).mainArea;
+}
+
+export function computeDraggedEntry(
+  point: Point,
+  viewport: Viewport,
+  model: PrismModel,
+): number | null {
+  const { apexDeg, red } = model.spectrum;
+  const projection = computePrismProjection(apexDeg, getMainArea(model, viewport));
+  const entryPoint = projectPoint(red.entryPoint, projection);
+  const offset = rotateVector(subtractPoints(point, entryPoint), -computeNormalHeading(apexDeg));
+  return computeSourceAngle(-offset.y, offset.x);
 }

@@ -1,28 +1,31 @@
 import type { Viewport } from '../../../types/geometry';
-import type { Scene, ScenePart } from '../../../types/scene';
+import type { LabelAnchor, Scene, SceneLabel, ScenePart } from '../../../types/scene';
 import type { DrawingOptions } from '../../../types/simulationResult';
+import { cosDeg, tanDeg } from '../../math/angles';
 import { RAY_COLOR, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { drawBanner } from '../../scene/labels';
+import { createNameLabel, drawBanner } from '../../scene/labels';
 import { clampValue } from '../../math/rounding';
+import { estimateLabelSize } from '../../scene/labelSize';
 import { projectPoint } from '../../scene/projection';
 import { formatInputAngle } from '../../text/formatting';
 import { drawPrism } from './drawPrism';
 import type { PrismDiagram } from './prismDiagram';
-import { createApexLabel } from './prismLabels';
 import {
   computePrismFigureProjection,
   computePrismLayout,
   computePrismProjection,
+  computeSourcePosition,
+  getMainArea,
   type PrismLayout,
 } from './prismLayout';
 import { isMonochromatic, type PrismModel } from './prismModel';
-import { computeSourcePosition, getMainArea } from './prismSource';
 import { buildInsetScene } from './insetScene';
 
+const LINE_GAP = 6;
 const RING_COLOR = '#8793A8';
 const RING_RADIUS_FRACTION = 0.08;
 const RING_MARGIN = 6;
@@ -81,6 +84,30 @@ function drawReflectionBanner(viewport: Viewport): ScenePart {
   const isNarrow = viewport.width < viewport.labelFontSize * NARROW_WIDTH_EM;
   const text = isNarrow ? 'Reflected' : 'Total internal reflection';
   return drawBanner(text, 'danger', viewport, [y + height * 0.6]);
+}
+
+function createApexLabel(
+  { spectrum: { apexDeg }, projection: { origin: apex, scale: faceLength } }: PrismDiagram,
+  viewport: Viewport,
+): SceneLabel {
+  const text = formatInputAngle(apexDeg, 0);
+  const { width, height } = estimateLabelSize(text, 'name', viewport);
+  const prismHeight = faceLength * cosDeg(apexDeg / 2);
+  const clearance = viewport.rayWidth + 1;
+  // The depth below the apex at which the prism is as wide as the label.
+  const depth = (width / 2 + clearance) / tanDeg(apexDeg / 2) + height / 2 + clearance;
+  const sideOffset = height * tanDeg(apexDeg / 2) + LINE_GAP + clearance;
+  const anchors: LabelAnchor[] = [
+    { x: apex.x + sideOffset, y: apex.y + height / 3, alignment: 'left' },
+    { x: apex.x, y: apex.y - height / 2 - clearance, alignment: 'center' },
+    { x: apex.x - sideOffset, y: apex.y + height / 3, alignment: 'right' },
+    { x: apex.x + sideOffset + width, y: apex.y + height / 3, alignment: 'left' },
+    { x: apex.x, y: apex.y + prismHeight - height / 2 - clearance, alignment: 'center' },
+  ];
+  if (depth < prismHeight / 2) {
+    anchors.unshift({ x: apex.x, y: apex.y + depth, alignment: 'center' });
+  }
+  return { ...createNameLabel('apex', text), anchors, leaderTarget: apex };
 }
 
 function drawLabeledPrism(diagram: PrismDiagram, precision: number, viewport: Viewport): Scene {

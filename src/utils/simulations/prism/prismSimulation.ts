@@ -11,6 +11,7 @@ import {
 import { describePrismOutcome, describePrismQuestion } from './describePrism';
 import { createDeviationChart } from './deviationChart';
 import { prismCodec } from './prismCodec';
+import { computeDraggedEntry } from './prismLayout';
 import {
   DEFAULT_PRISM_INDEX,
   ENTRY_RANGE,
@@ -21,7 +22,6 @@ import {
 import { createPrismNotes } from './prismNotes';
 import { createColorTable, formatPrismReadouts } from './prismReadouts';
 import { buildPrismScene } from './prismScene';
-import { computeDraggedEntry } from './prismSource';
 
 export const prismSimulation = defineSimulation<PrismValues, 'material', PrismModel>({
   id: 'prism',

@@ -1,9 +1,9 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
-import { computeAngleBetween, movePoint, rotateVector } from '../../math/vectors';
+import { computeAngleBetween } from '../../math/vectors';
 import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { createLightPath } from '../../scene/lightPath';
-import { projectPoint, projectTrace, type Projection } from '../../scene/projection';
+import { projectRay, projectTrace, type Projection } from '../../scene/projection';
 import {
   drawGlow,
   drawOutgoingRay,
@@ -12,8 +12,7 @@ import {
   WHITE_RAY_STYLE,
 } from '../../scene/rays';
 import { markAnswer } from '../../scene/answers';
-import { drawSpectrum } from '../../scene/spectrum';
-import { computeDiagonal } from '../../scene/viewport';
+import { drawExitSpectrum } from '../../scene/spectrum';
 import type { RaindropModel } from './raindropModel';
 import { drawSpectrumInset } from './spectrumInset';
 
@@ -22,8 +21,6 @@ const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
 const TRANSMITTED_RAY_STYLE = { ...THIN_RAY_STYLE, brightness: 0.2 };
 /** A smaller angle between red and violet is a rounding error. */
 const MIN_SPREAD_DEG = 1e-9;
-/** The colors leave side by side within the beam's width, this many ray widths apart. */
-const COLOR_SPACING_RATIO = 0.4;
 /** Over this fraction of its radius, the drop's surface is nearly flat. */
 const WAVE_APERTURE_RATIO = 0.45;
 
@@ -33,23 +30,6 @@ function measureSpread({ coloredRays }: RaindropModel): number {
     ray => ray?.trace.finalRay.direction,
   );
   return red === undefined || violet === undefined ? 0 : computeAngleBetween(red, violet);
-}
-
-/** The colors leave side by side across the beam's width, each in its traced direction. */
-function drawExitSpectrum(
-  { coloredRays }: RaindropModel,
-  spreadDeg: number,
-  projection: Projection,
-  viewport: Viewport,
-): ScenePart {
-  const colors = coloredRays.map(({ line, trace }, index) => {
-    const { origin, direction } = projectTrace(trace, projection).finalRay;
-    const offset = (index - (coloredRays.length - 1) / 2) * COLOR_SPACING_RATIO * viewport.rayWidth;
-    const start = movePoint(origin, rotateVector(direction, 90 * Math.sign(spreadDeg)), offset);
-    const end = movePoint(start, direction, computeDiagonal(viewport));
-    return { id: `${line.name}-exit`, start, end, color: line.color };
-  });
-  return drawSpectrum('exit', colors, viewport);
 }
 
 /** Inside the drop the colors still overlap, so only red and violet show, at the beam's edges. */
@@ -68,17 +48,6 @@ function drawInnerFringes(
     );
 }
 
-function drawTransmittedRays(
-  { transmittedRays }: RaindropModel,
-  projection: Projection,
-  viewport: Viewport,
-): ScenePart[] {
-  return transmittedRays.map(({ origin, direction }, index) => {
-    const ray = { origin: projectPoint(origin, projection), direction };
-    return drawOutgoingRay(`transmitted${index}`, ray, viewport, TRANSMITTED_RAY_STYLE);
-  });
-}
-
 export function drawSunlight(
   model: RaindropModel,
   source: Point,
@@ -94,14 +63,19 @@ export function drawSunlight(
       ? [drawOutgoingRay('white-exit', trace.finalRay, viewport, THIN_RAY_STYLE)]
       : [
           ...drawInnerFringes(model, projection, viewport),
-          drawExitSpectrum(model, spreadDeg, projection, viewport),
+          drawExitSpectrum(model.coloredRays, projection, viewport, Math.sign(spreadDeg)),
           ...drawSpectrumInset(model, viewport),
         ];
+  const transmittedParts = model.transmittedRays
+    .map(ray => projectRay(ray, projection))
+    .map((ray, index) =>
+      drawOutgoingRay(`transmitted${index}`, ray, viewport, TRANSMITTED_RAY_STYLE),
+    );
   return [
     markAnswer(
       'ray',
       ...exitParts,
-      ...drawTransmittedRays(model, projection, viewport),
+      ...transmittedParts,
       drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
     ),
     drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),

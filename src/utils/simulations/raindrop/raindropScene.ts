@@ -13,7 +13,7 @@ import {
   computeEdgeDistance,
 } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawLabelAround } from '../../scene/labels';
 import { projectTrace, type Projection } from '../../scene/projection';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
 import { drawSource, HANDLE_INSET } from '../../scene/source';
@@ -83,15 +83,11 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
     y: entry.y,
   };
   const text = getMediumLabel(model.media.drop);
-  const parts = [
+  return composeScene([
     drawCircularBody('drop', center, radius, model.media.drop),
     markAnswer('ray', ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options)),
     ...drawSunlight(model, source, projection, viewport),
-    drawLabelAround(
-      { id: 'drop', text, tone: 'neutral', variant: 'name' },
-      { center, radius, headingDeg: -65 },
-      viewport,
-    ),
-  ];
-  return composeScene([...parts, hasHandle ? drawSource(source, RIGHT, WHITE_LIGHT_COLOR) : {}]);
+    drawLabelAround(createNameLabel('drop', text), { center, radius, headingDeg: -65 }, viewport),
+    hasHandle ? drawSource(source, RIGHT, WHITE_LIGHT_COLOR) : {},
+  ]);
 }

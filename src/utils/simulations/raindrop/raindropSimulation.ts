@@ -91,9 +91,5 @@ export const raindropSimulation = defineSimulation<
   describeQuestion,
   describeOutcome,
   buildScene: buildRaindropScene,
-  handles: {
-    source: (point, viewport, model) => ({
-      entryHeight: computeDraggedEntryHeight(point, viewport, model),
-    }),
-  },
+  handles: { source: (...drag) => ({ entryHeight: computeDraggedEntryHeight(...drag) }) },
 });

@@ -5,7 +5,7 @@ import { computeAngleBetween, computeHeading, getPolarPoint } from '../../math/v
 import { AIR } from '../definition/defaultMedia';
 import { drawCircularBody } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
-import { drawLabelAround } from '../../scene/labels';
+import { createNameLabel, drawLabelAround } from '../../scene/labels';
 import { drawSpectrum } from '../../scene/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
 
@@ -59,7 +59,7 @@ export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): Sce
     drawCircularBody('inset', center, radius, AIR),
     drawSpectrum('inset', colors, viewport),
     drawLabelAround(
-      { id: 'inset', text, tone: 'neutral', variant: 'name' },
+      createNameLabel('inset', text),
       { center, radius, headingDeg: center.x > area.width / 2 ? 150 : -20 },
       viewport,
     ),
