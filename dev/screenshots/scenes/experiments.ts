@@ -65,10 +65,13 @@ const EXPERIMENT_STATES: Record<string, ExperimentState> = {
   lens: { experimentId: 'lens' },
   'lens-concave': { experimentId: 'lens', optionName: 'Concave' },
   'lens-ruler': { experimentId: 'lens', values: { radiusCm: '20' }, toolNames: ['Ruler'] },
+  'lens-waves': { experimentId: 'lens', toolNames: ['Waves'] },
+  'lens-flat': { experimentId: 'lens', optionName: 'Flat' },
   'lens-air-in-water': { experimentId: 'lens', materials: { lens: 'air', surroundings: 'water' } },
   mirage: { experimentId: 'mirage' },
   'mirage-superior': { experimentId: 'mirage', values: { roadTemperatureC: '-10' } },
   raindrop: { experimentId: 'raindrop' },
+  'raindrop-waves': { experimentId: 'raindrop', toolNames: ['Waves'] },
   'raindrop-secondary': {
     experimentId: 'raindrop',
     values: { entryHeight: '0.95' },
@@ -83,6 +86,12 @@ for (const [name, state] of Object.entries(EXPERIMENT_STATES)) {
 captureScene('experiment-picker', async page => {
   await openPreview(page);
   await page.getByTestId('lab-experiment-picker').click();
+});
+
+captureScene('experiment-picker-end', async page => {
+  await openPreview(page);
+  await page.getByTestId('lab-experiment-picker').click();
+  return page.getByTestId('lab-experiment-mystery');
 });
 
 captureScene('experiment-presentation', async page => {

@@ -9,12 +9,14 @@ async function openPaperView(page: Page): Promise<void> {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-captureScene('paper-block', async page => {
-  await openPreview(page);
-  await selectExperiment(page, 'block');
-  await openPaperView(page);
-  await page.getByRole('radio', { name: 'Rays only' }).click();
-});
+for (const experimentId of ['block', 'images', 'mirage']) {
+  captureScene(`paper-${experimentId}`, async page => {
+    await openPreview(page);
+    await selectExperiment(page, experimentId);
+    await openPaperView(page);
+    await page.getByRole('radio', { name: 'Rays only' }).click();
+  });
+}
 
 captureScene('paper-hidden-controls', async page => {
   await openPreview(page);

@@ -30,6 +30,8 @@ const PRISM_STATES: Record<string, PrismState> = {
   'violet-reflected': { values: { entry: '30' } },
   'widest-apex': { values: { apex: '80', entry: '0' } },
   'grazing-entry': { values: { apex: '20', entry: '89' } },
+  protractor: { instruments: ['Protractor'] },
+  waves: { instruments: ['Waves'] },
   diamond: { materialId: 'diamond' },
   'absorbs-blue': { materialId: 'gallium-phosphide', values: { apex: '25' } },
 };
@@ -66,5 +68,15 @@ captureScene('prism-question-only', async page => {
 
 captureScene('prism-presentation', async page => {
   await openPrism(page);
+  await pressButton(page, 'Presentation mode');
+});
+
+captureScene('prism-presentation-reflected', async page => {
+  await openPrism(page, { values: { entry: '10' } });
+  await pressButton(page, 'Presentation mode');
+});
+
+captureScene('prism-presentation-chart', async page => {
+  await openPrism(page, { instruments: ['Chart'] });
   await pressButton(page, 'Presentation mode');
 });

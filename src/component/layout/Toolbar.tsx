@@ -66,7 +66,7 @@ function ToolbarButton({
 /** A row of labeled tools beside a canvas. Like the tab bar, it has a fixed text size. */
 export function Toolbar({ items }: { items: readonly ToolbarItem[] }): ReactElement {
   return (
-    <View role="toolbar" style={styles.toolbar}>
+    <View role="toolbar" aria-label="Tools" style={styles.toolbar}>
       {items.map(item => (
         <ToolbarButton key={item.label} {...item} />
       ))}
