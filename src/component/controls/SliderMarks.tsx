@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SliderRange } from '../../types/simulation';
 import { useDraftValues, type DraftSource } from '../hooks/useDraft';
@@ -9,11 +9,6 @@ export interface SliderMark {
   value: number;
   color: ColorName;
 }
-
-const Tick = memo(function Tick(props: { percent: number; color: ColorName }): ReactElement {
-  const backgroundColor = useTheme().colors[props.color];
-  return <View style={[styles.tick, { left: `${props.percent}%`, backgroundColor }]} />;
-});
 
 interface SliderMarksProps<Values> {
   draft: DraftSource<Values>;
@@ -27,9 +22,12 @@ export function SliderMarks<Values>({
   range: { min, max },
   selectMarks,
 }: SliderMarksProps<Values>): ReactElement[] {
-  return selectMarks(useDraftValues(draft)).map(({ value, color }) => (
-    <Tick key={color} percent={(100 * (value - min)) / (max - min)} color={color} />
-  ));
+  const { colors } = useTheme();
+  const marks = selectMarks(useDraftValues(draft, values => JSON.stringify(selectMarks(values))));
+  return marks.map(({ value, color }) => {
+    const left = `${(100 * (value - min)) / (max - min)}%` as const;
+    return <View key={color} style={[styles.tick, { left, backgroundColor: colors[color] }]} />;
+  });
 }
 
 const styles = StyleSheet.create({

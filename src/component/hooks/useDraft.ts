@@ -57,15 +57,19 @@ export function useDraft<Values, Changes = Partial<Values>>(
   }, [committedValues, handleCommit, applyChanges]);
 }
 
-/** Returns the values of `draft` and re-renders on every move of a drag. */
-export function useDraftValues<Values>(draft: DraftSource<Values>): Values {
-  return useSyncExternalStore(draft.subscribe, draft.getValues);
-}
-
 /** Re-renders only on the moves that change the identity of the selected value. */
 export function useDraftSelector<Values, Selection>(
   draft: DraftSource<Values>,
   selectValue: (values: Values) => Selection,
 ): Selection {
   return useSyncExternalStore(draft.subscribe, () => selectValue(draft.getValues()));
+}
+
+/** Returns the values of `draft`. It re-renders on every move, or on those that change `selectKey`. */
+export function useDraftValues<Values>(
+  draft: DraftSource<Values>,
+  selectKey: (values: Values) => unknown = values => values,
+): Values {
+  useDraftSelector(draft, selectKey);
+  return draft.getValues();
 }

@@ -1,22 +1,23 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Readout } from '../../types/simulationResult';
 import { speakValue } from '../../utils/text/speech';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
+import type { DisplayedReadout } from './useReadouts';
 
-interface ReadoutRowProps extends Readout {
+interface ReadoutRowProps extends DisplayedReadout {
   isCompact: boolean;
   testIDPrefix: string;
 }
 
 /** A readout on one line: its symbol or label, then its value. */
-export const ReadoutRow = memo(function ReadoutRow({
+export function ReadoutRow({
   id,
   label,
   symbol,
   value,
+  valueContent,
   unit = '',
   tone,
   isCompact,
@@ -41,7 +42,7 @@ export const ReadoutRow = memo(function ReadoutRow({
         testID={`${testIDPrefix}-${id}`}
         style={[styles.value, isCompact && styles.compactValue]}
       >
-        {value}
+        {valueContent}
       </AppText>
       {unit !== '' && (
         <AppText variant="caption" color="textMuted">
@@ -50,7 +51,7 @@ export const ReadoutRow = memo(function ReadoutRow({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -1,13 +1,13 @@
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { InputChanges } from '../../types/simulation';
-import type { Readout } from '../../types/simulationResult';
 import { speakValue } from '../../utils/text/speech';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../text/Icon';
 import { Statistic } from '../text/Statistic';
 import { SPACING } from '../theme/tokens';
 import { TONE_COLOR_NAMES } from './toneColorNames';
+import type { DisplayedReadout } from './useReadouts';
 
 const TEXT_VARIANTS = {
   small: { variant: 'number', labelVariant: 'caption' },
@@ -15,66 +15,47 @@ const TEXT_VARIANTS = {
   large: { variant: 'numberLarge', labelVariant: 'bodyMedium' },
 } as const;
 
-interface TargetButtonProps extends ComponentProps<typeof Statistic> {
-  targetKey: string;
-  targetValue: number;
-  onChange(changes: InputChanges): void;
-}
-
-const TargetButton = memo(function TargetButton({
-  targetKey,
-  targetValue,
-  onChange,
-  ...statistic
-}: TargetButtonProps): ReactElement {
-  return (
-    <Touchable
-      aria-label={speakValue(statistic.label, statistic.value)}
-      accessibilityHint="Sets the slider to exactly this value"
-      onPress={() => onChange({ values: { [targetKey]: targetValue } })}
-      style={styles.button}
-    >
-      <Statistic {...statistic} isAccessible={false} />
-      <Icon name="target" color={statistic.color} size={18} />
-    </Touchable>
-  );
-});
-
 interface ReadoutStatisticsProps {
-  readouts: readonly Readout[];
+  readouts: readonly DisplayedReadout[];
   size: keyof typeof TEXT_VARIANTS;
   testIDPrefix: string;
   /** Called for a tap on a readout that has a target. */
   onChange(changes: InputChanges): void;
 }
 
-/** Each readout as a value under its label. Only those whose text changed re-render. */
+/** Each readout as a value under its label. */
 export function ReadoutStatistics({
   readouts,
   size,
   testIDPrefix,
   onChange,
 }: ReadoutStatisticsProps): ReactElement[] {
-  return readouts.map(({ id, label, value, tone, dotColor, target }) => {
+  return readouts.map(({ id, label, value, valueContent, tone, dotColor, target }) => {
     const color = TONE_COLOR_NAMES[tone];
-    const props = {
-      label,
-      value,
-      dotColor,
-      ...TEXT_VARIANTS[size],
-      color,
-      valueTestID: `${testIDPrefix}-${id}`,
-    };
-    return target === undefined ? (
-      <Statistic key={id} {...props} />
-    ) : (
-      <TargetButton
+    const statistic = (
+      <Statistic
         key={id}
-        {...props}
-        targetKey={target.key}
-        targetValue={target.value}
-        onChange={onChange}
-      />
+        {...{ label, value, dotColor, color }}
+        {...TEXT_VARIANTS[size]}
+        isAccessible={target === undefined}
+        valueTestID={`${testIDPrefix}-${id}`}
+      >
+        {valueContent}
+      </Statistic>
+    );
+    return target === undefined ? (
+      statistic
+    ) : (
+      <Touchable
+        key={id}
+        aria-label={speakValue(label, value)}
+        accessibilityHint="Sets the slider to exactly this value"
+        onPress={() => onChange({ values: { [target.key]: target.value } })}
+        style={styles.button}
+      >
+        {statistic}
+        <Icon name="target" color={color} size={18} />
+      </Touchable>
     );
   });
 }

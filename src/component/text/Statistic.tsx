@@ -6,29 +6,11 @@ import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 
-interface StatisticLabelProps {
+interface StatisticProps {
   label: string;
   /** A `#RRGGBB` color for a dot before the label. */
   dotColor?: string;
   labelVariant?: 'caption' | 'bodyMedium';
-}
-
-const StatisticLabel = memo(function StatisticLabel({
-  label,
-  dotColor,
-  labelVariant = 'caption',
-}: StatisticLabelProps): ReactElement {
-  return (
-    <View style={styles.label}>
-      {dotColor !== undefined && <ColorDot color={dotColor} />}
-      <AppText variant={labelVariant} color="textMuted">
-        {label}
-      </AppText>
-    </View>
-  );
-});
-
-interface StatisticProps extends StatisticLabelProps {
   value: string;
   variant?: 'number' | 'numberLarge';
   color?: ColorName;
@@ -43,7 +25,7 @@ interface StatisticProps extends StatisticLabelProps {
 export const Statistic = memo(function Statistic({
   label,
   dotColor,
-  labelVariant,
+  labelVariant = 'caption',
   value,
   variant = 'numberLarge',
   color,
@@ -56,7 +38,12 @@ export const Statistic = memo(function Statistic({
       accessible={isAccessible}
       aria-label={isAccessible ? speakValue(label, value) : undefined}
     >
-      <StatisticLabel label={label} dotColor={dotColor} labelVariant={labelVariant} />
+      <View style={styles.label}>
+        {dotColor !== undefined && <ColorDot color={dotColor} />}
+        <AppText variant={labelVariant} color="textMuted">
+          {label}
+        </AppText>
+      </View>
       <AppText variant={variant} color={color} testID={valueTestID}>
         {children}
       </AppText>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftSelector, useDraftValues } from '../../component/hooks/useDraft';
+import { useDraftSelector } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Columns } from '../../component/layout/Columns';
 import { ReadoutRow } from '../../component/readouts/ReadoutRow';
+import { useReadouts } from '../../component/readouts/useReadouts';
 import type { MediumControl } from '../../types/simulationControls';
 import { formatIndex } from '../../utils/text/formatting';
 import { MediumPicker } from '../shared/materialList/MediumPicker';
@@ -18,8 +19,8 @@ function MediumReadouts({
   control,
   isCompact,
 }: MediumProps & { isCompact: boolean }): ReactElement[] {
-  return useDraftValues(draft)
-    .readouts.filter(readout => readout.mediumKey === control.key)
+  return useReadouts(draft)
+    .filter(readout => readout.mediumKey === control.key)
     .map(readout => (
       <ReadoutRow
         key={readout.id}

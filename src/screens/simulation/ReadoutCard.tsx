@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDraftValues } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { ReadoutChips } from '../../component/readouts/ReadoutChips';
 import { ReadoutStatistics } from '../../component/readouts/ReadoutStatistics';
+import { useReadouts } from '../../component/readouts/useReadouts';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../component/theme/tokens';
 import { ActionLinks } from '../shared/simulation/ActionLinks';
@@ -15,7 +15,7 @@ function Results({
   draft,
   isCompact,
 }: SimulationDraftProps & { isCompact: boolean }): ReactElement {
-  const { readouts } = useDraftValues(draft);
+  const readouts = useReadouts(draft);
   const { testIDPrefix } = draft.definition;
   return (
     <>

@@ -4,7 +4,7 @@ import { Chart } from '../../../component/charts/Chart';
 import { ChartMarker } from '../../../component/charts/ChartMarker';
 import { DraftText, DraftValue } from '../../../component/controls/DraftValue';
 import { PillButton } from '../../../component/controls/PillButton';
-import { useDraftSelector } from '../../../component/hooks/useDraft';
+import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
 import { AppText } from '../../../component/text/AppText';
@@ -29,9 +29,11 @@ function ChartView({ draft, chart, isHalfWidth, isCompact }: ChartViewProps): Re
     return charts.find(other => other.title === title) ?? chart;
   }
 
-  const dataKey = useDraftSelector(draft, result => selectChart(result).dataKey);
+  const { dataKey, createData } = selectChart(
+    useDraftValues(draft, result => selectChart(result).dataKey),
+  );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `dataKey` stands for what `createData` reads
-  const data = useMemo(selectChart(draft.getValues()).createData, [dataKey]);
+  const data = useMemo(createData, [dataKey]);
   return (
     <View style={isHalfWidth ? styles.column : styles.fill}>
       <Chart

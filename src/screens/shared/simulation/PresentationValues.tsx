@@ -4,6 +4,7 @@ import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { ReadoutChips } from '../../../component/readouts/ReadoutChips';
 import { ReadoutStatistics } from '../../../component/readouts/ReadoutStatistics';
+import { useReadouts } from '../../../component/readouts/useReadouts';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Readout } from '../../../types/simulationResult';
@@ -15,23 +16,28 @@ function isResult({ isGiven, isChip, mediumKey, isPrimary }: Readout): boolean {
   return isPrimary ?? (!isGiven && !isChip && mediumKey === undefined);
 }
 
+function MediumNames({ draft }: SimulationDraftProps): ReactElement[] {
+  const { tracedMedia } = useDraftValues(draft);
+  const names = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
+  return [...names].map((name, index) => (
+    <AppText key={index} variant="heading" allowFontScaling={false}>
+      {name}
+    </AppText>
+  ));
+}
+
 /** The media and the results of a simulation, in text that is legible from a distance. */
 export function PresentationValues({
   draft,
   testIDPrefix,
 }: SimulationDraftProps & { testIDPrefix: string }): ReactElement {
-  const { tracedMedia, readouts } = useDraftValues(draft);
+  const readouts = useReadouts(draft);
   const { isNarrow, isShort, hasLargeText } = useWindowLayout();
   const unscaledSize = isNarrow || isShort ? 'medium' : 'large';
-  const givens = new Set(Object.values(tracedMedia).map(formatMediumWithIndex));
   return (
     <View style={styles.values}>
       <View style={styles.row}>
-        {[...givens].map((text, index) => (
-          <AppText key={index} variant="heading" allowFontScaling={false}>
-            {text}
-          </AppText>
-        ))}
+        <MediumNames draft={draft} />
       </View>
       <View style={styles.row}>
         <ReadoutStatistics

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftValues } from '../../../component/hooks/useDraft';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
@@ -32,7 +32,7 @@ interface NoteProps {
   message: string;
 }
 
-const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
+function Note({ tone, message }: NoteProps): ReactElement {
   const { icon, iconColor, textColor } = NOTE_STYLES[tone];
   const variant = useNoteVariant();
   return (
@@ -43,7 +43,7 @@ const Note = memo(function Note({ tone, message }: NoteProps): ReactElement {
       </AppText>
     </View>
   );
-});
+}
 
 interface NotesProps extends SimulationDraftProps {
   /** Shown while there is no note. */
@@ -51,7 +51,7 @@ interface NotesProps extends SimulationDraftProps {
 }
 
 function Notes({ draft, suggestion }: NotesProps): ReactNode {
-  const { notes } = useDraftValues(draft);
+  const { notes } = useDraftValues(draft, result => JSON.stringify(result.notes));
   if (notes.length === 0 && suggestion !== undefined) {
     return <Note tone="suggestion" message={suggestion} />;
   }
