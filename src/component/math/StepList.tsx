@@ -9,6 +9,8 @@ import { Formula } from './Formula';
 
 /** With less available space than this beside its label, a formula goes under it. */
 const MIN_FORMULA_WIDTH = 200;
+/** A fraction cannot wrap, and at a larger font scale the longest ones are wider than a phone. */
+const MAX_FONT_SCALE = 1.6;
 
 interface StepListProps {
   steps: readonly Step[];
@@ -41,7 +43,7 @@ const StepRow = memo(function StepRow({
         </AppText>
       </View>
       <View style={[styles.formula, { flexBasis: MIN_FORMULA_WIDTH * fontScale }]}>
-        <Formula notation={notation} resultColor={resultColor} />
+        <Formula notation={notation} resultColor={resultColor} maxFontScale={MAX_FONT_SCALE} />
       </View>
     </View>
   );

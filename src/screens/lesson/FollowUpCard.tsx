@@ -3,11 +3,12 @@ import { ActionRow } from '../../component/controls/ActionRow';
 import { RowCard } from '../../component/layout/RowList';
 import type { Lesson } from '../../types/lesson';
 import { findTopic } from '../../utils/practice/practiceTopics';
-import { PracticeLink } from '../shared/PracticeLink';
+import { useAppNavigation } from '../shared/useAppNavigation';
 import { useOpenCalculator } from '../shared/useOpenCalculator';
 
 /** Leads from a lesson to its worked example in the Calculator, and to its Practice topics. */
 export function FollowUpCard({ lesson }: { lesson: Lesson }): ReactElement {
+  const navigation = useAppNavigation();
   const openCalculator = useOpenCalculator();
   const { calculatorExample, practiceTopicIds } = lesson;
   const topics = practiceTopicIds.flatMap(topicId => findTopic(topicId) ?? []);
@@ -22,7 +23,13 @@ export function FollowUpCard({ lesson }: { lesson: Lesson }): ReactElement {
         />
       )}
       {topics.map(topic => (
-        <PracticeLink key={topic.id} topic={topic} />
+        <ActionRow
+          key={topic.id}
+          icon="pencil-outline"
+          label={`Practise: ${topic.name}`}
+          description={topic.summary}
+          onPress={() => navigation.navigate('PracticeRound', { topicId: topic.id })}
+        />
       ))}
     </RowCard>
   );

@@ -1,17 +1,28 @@
 // Which quantities a problem gives, and which it computes.
-import type { CalculatorInputs, ProblemSetting } from '../../types/calculator';
+import type { CalculatorInputs, Choices, FormulaId, ProblemSetting } from '../../types/calculator';
 import type { FormulaModel, Output, Quantity, Variable } from '../../types/formula';
+import { memoizePerObject } from '../math/memoize';
 import { convertToPlainSymbol } from '../text/notation/scriptGlyphs';
 import { getFormula } from './formulas';
 
 type FormulaSetting = Omit<ProblemSetting, 'solveFor'>;
 
+/** One keystroke reads these many times, and React compares the variables by identity. */
+const createModelParts = memoizePerObject((choices: Choices, formulaId: FormulaId) => {
+  const model = getFormula(formulaId).getModel(choices);
+  return { model, variables: model.getVariables(choices), outputs: model.getOutputs?.(choices) };
+});
+
 export function getModel({ formulaId, choices }: FormulaSetting): FormulaModel {
-  return getFormula(formulaId).getModel(choices);
+  return createModelParts(choices, formulaId).model;
 }
 
-export function getVariables(setting: FormulaSetting): Variable[] {
-  return getModel(setting).getVariables(setting.choices);
+export function getVariables({ formulaId, choices }: FormulaSetting): readonly Variable[] {
+  return createModelParts(choices, formulaId).variables;
+}
+
+export function getOutputs({ formulaId, choices }: FormulaSetting): readonly Output[] {
+  return createModelParts(choices, formulaId).outputs ?? [];
 }
 
 export function getKnownVariables(setting: ProblemSetting): Variable[] {
@@ -46,10 +57,6 @@ export function findUnknownId(inputs: Omit<CalculatorInputs, 'solveFor'>): strin
       !(id in inputs.values) && defaultValue === undefined && !isOptional,
   );
   return unknown?.id ?? null;
-}
-
-export function getOutputs(setting: FormulaSetting): Output[] {
-  return getModel(setting).getOutputs?.(setting.choices) ?? [];
 }
 
 /** Returns the computed quantities. The first is the main result. */

@@ -5,6 +5,7 @@ import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { formCleared } from '../../../store/inputs/calculatorSlice';
+import type { Choice } from '../../../types/formula';
 import { hasTypedText } from '../../../utils/formulas/form/formValues';
 import { getFormula } from '../../../utils/formulas/formulas';
 import { getModel } from '../../../utils/formulas/quantities';
@@ -27,30 +28,34 @@ function ClearButton(): ReactElement {
   );
 }
 
+function renderChoice(choice: Choice): ReactElement {
+  return <ChoicePicker key={choice.id} choice={choice} />;
+}
+
 export function CalculatorForm(): ReactElement {
   const { setting } = useCalculatorControls();
   const { choices = [] } = getFormula(setting.formulaId);
   const { note } = getModel(setting);
-
-  function renderChoices(isAlwaysShown: boolean): ReactElement[] {
-    return choices
-      .filter(choice => Boolean(choice.isAlwaysShown) === isAlwaysShown)
-      .map(choice => <ChoicePicker key={choice.id} choice={choice} />);
-  }
+  const leadingChoices = choices.filter(choice => choice.isAlwaysShown);
+  const trailingChoices = choices.filter(choice => !choice.isAlwaysShown);
+  // The note shares the row of Clear unless pickers do.
+  const noteStyle = trailingChoices.length === 0 ? styles.inlineNote : styles.fullNote;
 
   return (
     <View key={setting.formulaId} style={styles.form}>
-      {renderChoices(true)}
+      {leadingChoices.map(renderChoice)}
       <UnknownSelector />
       <FieldGrid />
-      {note !== undefined && (
-        <AppText variant="footnote" color="textMuted" style={styles.note}>
-          {note}
-        </AppText>
-      )}
-      <View style={styles.actions}>
-        <View style={styles.choices}>{renderChoices(false)}</View>
-        <ClearButton />
+      <View style={styles.footer}>
+        {note !== undefined && (
+          <AppText variant="footnote" color="textMuted" style={noteStyle}>
+            {note}
+          </AppText>
+        )}
+        {trailingChoices.map(renderChoice)}
+        <View style={styles.clear}>
+          <ClearButton />
+        </View>
       </View>
     </View>
   );
@@ -58,14 +63,15 @@ export function CalculatorForm(): ReactElement {
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.sm },
-  // The touch targets of the pills are taller than the pills.
-  actions: { flexDirection: 'row', alignItems: 'flex-start', marginVertical: -SPACING.xs },
-  note: { paddingHorizontal: SPACING.xs },
-  choices: {
-    flex: 1,
-    alignSelf: 'center',
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: SPACING.sm,
+    // The touch targets of the pills are taller than the pills.
+    marginVertical: -SPACING.xs,
   },
+  inlineNote: { flex: 1, padding: SPACING.xs },
+  fullNote: { width: '100%', padding: SPACING.xs },
+  clear: { marginLeft: 'auto' },
 });

@@ -1,26 +1,31 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout, type WindowLayout } from '../../../component/hooks/useWindowLayout';
 import { SPACING } from '../../../component/theme/tokens';
 import type { FormValues } from '../../../types/calculator';
 import { hasFieldText } from '../../../utils/formulas/form/readForm';
 import { getFormula } from '../../../utils/formulas/formulas';
-import { getKnownVariables, getOutputs, getVariables } from '../../../utils/formulas/quantities';
+import { getKnownVariables, getOutputs, getResultQuantities, getVariables } from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
-import { ResultField } from './ResultField';
+import { OutputList, ResultField } from './ResultField';
 import { VariableField } from './VariableField';
 
-/** The number of characters that a field of half width shows. */
-const HALF_WIDTH_TEXT_LENGTH = { compact: 5, regular: 7 };
+/** Returns the number of characters that a field of half width shows. */
+function getHalfWidthTextLength({ isTablet, isNarrow, isShort }: WindowLayout): number {
+  if (isTablet) {
+    return 16;
+  }
+  return isNarrow || isShort ? 5 : 7;
+}
 
 /** A clipped number reads as a different number, so a long one puts the fields in one column. */
 function needsFullWidth(
   form: FormValues,
-  { hasLargeText, isNarrow, isShort }: WindowLayout,
+  layout: WindowLayout,
 ): boolean {
-  const maxLength = HALF_WIDTH_TEXT_LENGTH[isNarrow || isShort ? 'compact' : 'regular'];
+  const maxLength = getHalfWidthTextLength(layout);
   return (
-    hasLargeText ||
+    layout.hasLargeText ||
     getFormula(form.formulaId).hasLongValues ||
     getKnownVariables(form).some(({ id }) => (form.texts[id] ?? '').length > maxLength)
   );
@@ -29,19 +34,20 @@ function needsFullWidth(
 export function FieldGrid(): ReactElement {
   const { form, errors } = useCalculatorValues();
   const { setting } = useCalculatorControls();
-  // With stable variables, a keystroke re-renders only its own `VariableField`.
-  const variables = useMemo(() => getVariables(setting), [setting]);
-  const unknown = getVariables(form).find(({ id }) => id === form.solveFor);
-  const outputs = getOutputs(form).filter(
-    ({ requiredVariableId: id }) => id === undefined || hasFieldText(form, id),
-  );
+  const [mainResult] = getResultQuantities(form);
+  const outputs = getOutputs(form)
+    .filter(({ id }) => id !== mainResult?.id)
+    .filter(({ requiredVariableId: id }) => id === undefined || hasFieldText(form, id));
   const cellStyle = needsFullWidth(form, useWindowLayout()) ? styles.fullCell : styles.halfCell;
+  const resultField = mainResult && (
+    <ResultField key={mainResult.id} quantity={mainResult} style={cellStyle} />
+  );
 
   return (
     <View style={styles.grid}>
-      {variables.map(variable =>
-        variable.id === unknown?.id ? (
-          <ResultField key={variable.id} quantity={unknown} style={cellStyle} />
+      {getVariables(setting).map(variable =>
+        variable.id === setting.solveFor ? (
+          resultField
         ) : (
           <VariableField
             key={variable.id}
@@ -53,9 +59,8 @@ export function FieldGrid(): ReactElement {
           />
         ),
       )}
-      {outputs.map(output => (
-        <ResultField key={output.id} quantity={output} style={cellStyle} />
-      ))}
+      {setting.solveFor === null && resultField}
+      {outputs.length > 0 && <OutputList outputs={outputs} />}
     </View>
   );
 }

@@ -1,16 +1,45 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../component/controls/SearchField';
+import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { EmptyState } from '../../../component/layout/EmptyState';
+import { Formula } from '../../../component/math/Formula';
+import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
 import { Icon } from '../../../component/text/Icon';
 import { SPACING } from '../../../component/theme/tokens';
+import { useAppDispatch } from '../../../store/hooks';
+import { formulaSelected } from '../../../store/inputs/calculatorSlice';
+import type { FormulaDefinition } from '../../../types/formula';
 import { searchFormulas } from '../../../utils/formulas/searchFormulas';
-import { FormulaList } from './FormulaList';
+import { useCalculatorControls } from '../CalculatorProvider';
+import { OptionRow } from './OptionRow';
 
 /** The content of the formula picker's sheet. */
 export function FormulaSearch({ onSelect }: { onSelect(): void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { setting } = useCalculatorControls();
+  const { isNarrow } = useWindowLayout();
   const [query, setQuery] = useState('');
   const topics = searchFormulas(query);
+
+  function renderRow({ id, name, description, equation }: FormulaDefinition): ReactElement {
+    return (
+      <OptionRow
+        key={id}
+        label={name}
+        description={description}
+        isSelected={id === setting.formulaId}
+        testID={`calculator-formula-${id}`}
+        onPress={() => {
+          dispatch(formulaSelected(id));
+          onSelect();
+        }}
+      >
+        {!isNarrow && <Formula notation={equation} size={TEXT_VARIANTS.footnote.fontSize} />}
+      </OptionRow>
+    );
+  }
+
   return (
     <>
       <View style={styles.search}>
@@ -28,7 +57,16 @@ export function FormulaSearch({ onSelect }: { onSelect(): void }): ReactElement 
         contentContainerStyle={styles.list}
       >
         {topics.length > 0 ? (
-          <FormulaList topics={topics} testID="calculator-formula" onSelect={onSelect} />
+          <View role="radiogroup" aria-label="Formulas">
+            {topics.map(({ title, formulas }) => (
+              <View key={title}>
+                <AppText variant="footnoteStrong" color="textMuted" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                {formulas.map(renderRow)}
+              </View>
+            ))}
+          </View>
         ) : (
           <EmptyState
             drawing={<Icon name="function-variant" color="textMuted" size={48} />}
@@ -44,5 +82,6 @@ export function FormulaSearch({ onSelect }: { onSelect(): void }): ReactElement 
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  title: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -10,8 +10,7 @@ interface OptionRowProps extends PressProps {
   label: string;
   description?: string;
   isSelected: boolean;
-  /** Shows `children` under the text instead of at the end of the row. */
-  isStacked?: boolean;
+  /** Shown at the end of the row. */
   children?: ReactNode;
 }
 
@@ -20,12 +19,10 @@ export function OptionRow({
   label,
   description,
   isSelected,
-  isStacked = false,
   children,
   ...pressProps
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
-  const accessory = <View aria-hidden>{children}</View>;
   return (
     <Touchable
       role="radio"
@@ -47,9 +44,8 @@ export function OptionRow({
             {description}
           </AppText>
         )}
-        {isStacked && accessory}
       </View>
-      {!isStacked && accessory}
+      <View aria-hidden>{children}</View>
     </Touchable>
   );
 }

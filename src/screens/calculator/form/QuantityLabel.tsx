@@ -4,6 +4,7 @@ import { Formula } from '../../../component/math/Formula';
 import { AppText, TEXT_VARIANTS } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Quantity } from '../../../types/formula';
+import { capitalizeFirstLetter } from '../../../utils/text/text';
 
 /** A typeset symbol and a name. The field around it carries the accessible name. */
 export const QuantityLabel = memo(function QuantityLabel({
@@ -19,7 +20,7 @@ export const QuantityLabel = memo(function QuantityLabel({
         </View>
       )}
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
-        {name}
+        {symbol === '' ? capitalizeFirstLetter(name) : name}
       </AppText>
     </View>
   );

@@ -2,65 +2,82 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
-import { RADII, SPACING } from '../../../component/theme/tokens';
+import { RADII, SPACED_ROW_STYLE, SPACING } from '../../../component/theme/tokens';
 import type { Quantity } from '../../../types/formula';
 import { formatFormResult } from '../../../utils/formulas/form/formatFormResult';
-import { getResultQuantities } from '../../../utils/formulas/quantities';
 import { speakResult } from '../../../utils/formulas/spokenText';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
+
+function useResultTexts(quantity: Quantity) {
+  const { form, solution } = useCalculatorValues();
+  const { text, conversion } = formatFormResult(form, quantity, solution);
+  return {
+    text: text ?? (solution === null ? '?' : 'None'),
+    color: text === undefined ? 'textMuted' : 'text',
+    conversion,
+    spokenText: speakResult(quantity, solution),
+  } as const;
+}
 
 interface ResultFieldProps {
   quantity: Quantity;
   style: ViewStyle;
 }
 
+/** The main result, in the shape of a field. */
 export function ResultField({ quantity, style }: ResultFieldProps): ReactElement {
   const styles = useStyles();
-  const { form, solution } = useCalculatorValues();
-  const { id, symbol } = quantity;
-  const isMainResult = getResultQuantities(form)[0]?.id === id;
-  const specialName = isMainResult && solution?.kind === 'solved' ? solution.resultName : undefined;
-  const name = specialName ?? quantity.name;
-  const { text, conversion } = formatFormResult(form, quantity, solution);
-  const placeholder = solution === null ? '?' : 'None';
-
+  const { solution } = useCalculatorValues();
+  const name = (solution?.kind === 'solved' && solution.resultName) || quantity.name;
+  const { text, color, conversion, spokenText } = useResultTexts({ ...quantity, name });
   return (
-    <View style={style}>
-      <View
-        accessible
-        aria-label={speakResult({ ...quantity, name }, solution)}
-        accessibilityHint={conversion && `${text} = ${conversion}`}
-        style={[styles.frame, isMainResult && styles.main]}
-      >
-        <QuantityLabel symbol={symbol} name={name} />
-        <AppText
-          variant={symbol === '' ? 'bodyStrong' : 'numberLarge'}
-          color={text === undefined ? 'textMuted' : 'text'}
-          testID={isMainResult ? 'calculator-result' : `calculator-result-${id}`}
-        >
-          {text ?? placeholder}
+    <View accessible role="group" aria-label={spokenText} style={[styles.frame, styles.field, style]}>
+      <QuantityLabel symbol={quantity.symbol} name={name} />
+      <AppText variant="numberLarge" color={color} testID="calculator-result">
+        {text}
+      </AppText>
+      {conversion !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          = {conversion}
         </AppText>
-        {conversion !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            = {conversion}
-          </AppText>
-        )}
-      </View>
+      )}
+    </View>
+  );
+}
+
+function OutputRow({ quantity }: { quantity: Quantity }): ReactElement {
+  const { text, color, conversion, spokenText } = useResultTexts(quantity);
+  return (
+    <View accessible role="group" aria-label={spokenText} style={SPACED_ROW_STYLE}>
+      <QuantityLabel symbol={quantity.symbol} name={quantity.name} />
+      <AppText variant="bodyStrong" color={color} testID={`calculator-result-${quantity.id}`}>
+        {conversion === undefined ? text : `${text} = ${conversion}`}
+      </AppText>
+    </View>
+  );
+}
+
+/** The results that follow from the main one. */
+export function OutputList({ outputs }: { outputs: readonly Quantity[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.list]}>
+      {outputs.map(output => (
+        <OutputRow key={output.id} quantity={output} />
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
-    minHeight: 62,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    gap: SPACING.xs / 2,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: colors.accentSurface,
     backgroundColor: colors.accentSurface,
   },
-  main: { borderColor: colors.accent },
+  field: { minHeight: 62, alignSelf: 'flex-start', gap: 2, borderColor: colors.accent },
+  list: { width: '100%', gap: SPACING.xs, borderColor: colors.accentSurface },
 }));

@@ -44,7 +44,7 @@ export const VariableField = memo(function VariableField({
   style,
 }: VariableFieldProps): ReactElement {
   const { updateForm } = useCalculatorControls();
-  const { id, symbol, name, wavelengthNm } = variable;
+  const { id, symbol, name, isOptional, wavelengthNm } = variable;
 
   function changeText(changedText: string): void {
     updateForm(current => setFieldText(current, id, changedText));
@@ -60,9 +60,18 @@ export const VariableField = memo(function VariableField({
     <View style={style}>
       <NumberField
         unit={variable.unit}
-        label={speakVariable(variable)}
-        labelContent={<QuantityLabel symbol={symbol} name={name} />}
-        placeholder={variable.isOptional ? 'Optional' : undefined}
+        label={speakVariable(variable) + (isOptional ? ', optional' : '')}
+        labelContent={
+          <>
+            <QuantityLabel symbol={symbol} name={name} />
+            {/* A placeholder has the value's large font, which a narrow field clips. */}
+            {isOptional && !text && (
+              <AppText variant="footnote" color="textMuted" style={styles.optional}>
+                Optional
+              </AppText>
+            )}
+          </>
+        }
         accessory={renderAccessory(variable, text, medium)}
         value={text ?? ''}
         error={error}
@@ -82,5 +91,6 @@ export const VariableField = memo(function VariableField({
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.md },
+  optional: { marginTop: SPACING.sm },
   material: { marginTop: SPACING.xs },
 });

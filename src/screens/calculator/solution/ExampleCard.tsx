@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SceneThumbnail } from '../../../component/canvas/SceneThumbnail';
 import { Button } from '../../../component/controls/Button';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { Card } from '../../../component/layout/Card';
@@ -9,11 +8,20 @@ import { SPACING } from '../../../component/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { exampleLoaded } from '../../../store/inputs/calculatorSlice';
 import type { FormulaId } from '../../../types/calculator';
+import type { SceneDrawing } from '../../../types/lessonFigure';
 import { createExampleInputs } from '../../../utils/formulas/form/formValues';
 import { getFormula } from '../../../utils/formulas/formulas';
 import { solveFormula } from '../../../utils/formulas/solveFormula';
+import { filterAnswers } from '../../../utils/scene/answers';
+import { CardFigure } from './CardFigure';
 
-const PICTURE_HEIGHTS = { phone: 104, tablet: 320 };
+function hideResults(diagram: SceneDrawing): SceneDrawing {
+  return {
+    ...diagram,
+    description: 'A diagram of the example.',
+    buildScene: viewport => filterAnswers(diagram.buildScene(viewport), 'rays'),
+  };
+}
 
 /** The selected formula's example problem, which one tap loads. */
 export const ExampleCard = memo(function ExampleCard({
@@ -22,18 +30,12 @@ export const ExampleCard = memo(function ExampleCard({
   formulaId: FormulaId;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const { isTablet, isShort, isNarrow } = useWindowLayout();
+  const { isShort, isNarrow } = useWindowLayout();
   const inputs = createExampleInputs(formulaId);
   const diagram = isShort || isNarrow ? undefined : solveFormula(inputs)?.diagram;
   return (
     <Card padding="none">
-      {diagram !== undefined && (
-        <SceneThumbnail
-          buildScene={diagram.buildScene}
-          height={PICTURE_HEIGHTS[isTablet ? 'tablet' : 'phone']}
-          isRounded={false}
-        />
-      )}
+      {diagram !== undefined && <CardFigure diagram={hideResults(diagram)} />}
       <View style={styles.content}>
         <AppText style={styles.question}>{getFormula(formulaId).example.question}</AppText>
         <Button

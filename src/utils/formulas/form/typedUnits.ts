@@ -1,16 +1,24 @@
 // The units in which a problem is solved and its results are shown.
 import type { Choices, FormValues } from '../../../types/calculator';
+import { memoizePerObject } from '../../math/memoize';
 import { parseNumber } from '../../text/parseDecimal';
 import { convertUnit } from '../../text/units';
 import { getFormula } from '../formulas';
 import { getKnownVariables } from '../quantities';
 
+/** Each unit choice and each result reads these. */
+const parseFields = memoizePerObject((form: FormValues) =>
+  getKnownVariables(form).map(({ id, unit }) => ({
+    unit,
+    ...parseNumber(form.texts[id] ?? '', unit),
+  })),
+);
+
 /** Returns the distinct units typed in the fields of `fieldUnit`, with null for a bare number. */
 function listTypedUnits(form: FormValues, fieldUnit: string): (string | null)[] {
-  const typedUnits = getKnownVariables(form)
-    .filter(({ unit }) => unit === fieldUnit)
-    .map(({ id }) => parseNumber(form.texts[id] ?? '', fieldUnit))
-    .flatMap(parsedNumber => (parsedNumber.kind === 'valid' ? [parsedNumber.typedUnit] : []));
+  const typedUnits = parseFields(form).flatMap(field =>
+    field.unit === fieldUnit && field.kind === 'valid' ? [field.typedUnit] : [],
+  );
   return [...new Set(typedUnits)];
 }
 
@@ -29,7 +37,10 @@ export function readUnitChoices(form: FormValues): Choices {
 
 /** Returns the form that is solved. None of its texts changes its meaning. */
 export function selectTypedUnits(form: FormValues): FormValues {
-  return { ...form, choices: { ...form.choices, ...readUnitChoices(form) } };
+  const unitChoices = readUnitChoices(form);
+  return Object.keys(unitChoices).length === 0
+    ? form
+    : { ...form, choices: { ...form.choices, ...unitChoices } };
 }
 
 /**
