@@ -7,6 +7,9 @@ const MAX_LINE_COUNT = 3 * MAX_READING_COUNT;
 /** Two rows with at least this many numbers each are a table on its side. */
 const MIN_TRANSPOSED_NUMBER_COUNT = 4;
 const BULLET = /^[-–*•] /;
+/** A spreadsheet quotes a cell that contains a line break. A lone quote is a ditto mark. */
+const QUOTED_CELL = /(?:^|[\t,;])"[^"\s,;][^"\t]*"(?=$|[\t,;])/gm;
+const LINE_BREAKS = /\r\n?|\n/g;
 const SUMMARY_LABEL = /^\W*(grand )?(mean|average|avg|(sub)?total|sum)\b/i;
 
 export interface Table {
@@ -104,7 +107,8 @@ function listNumericRows(rows: readonly Row[]): Row[] {
 export function parseTable(text: string): ParsedTable {
   const lines = text
     .slice(0, MAX_TEXT_LENGTH)
-    .split(/\r\n?|\n/)
+    .replace(QUOTED_CELL, cell => cell.replace(LINE_BREAKS, ' '))
+    .split(LINE_BREAKS)
     .map((lineText, index) => ({ label: `Line ${index + 1}`, text: lineText.replace(BULLET, '') }))
     .filter(hasContent);
   if (text.length > MAX_TEXT_LENGTH || lines.length > MAX_LINE_COUNT) {

@@ -30,12 +30,16 @@ const MESSAGE_SEPARATORS = /(?:(?:\s[-–—/]|[,;])(?=\s)|-+>|[\s:=→()])+/g;
 const DETACHED_DEGREE_UNIT = /(\d) (?:[°º˚]|deg(?:rees?|s)?\b)/gi;
 /** A date or a range, which the number parser would evaluate. */
 const DATE_OR_RANGE = /\d ?[-–—/] ?\d/;
+const FULL_DATE = /\d{4}[-/]\d+[-/]\d|\d[-/]\d+[-/]\d{4}/;
 
 function createCell(text: string): Cell {
   return { text, value: DATE_OR_RANGE.test(text) ? null : parseDecimal(text, '°') };
 }
 
 function splitLine(text: string, delimiter: string): Cell[] {
+  if (FULL_DATE.exec(text)?.[0].includes(delimiter)) {
+    return [createCell(text)];
+  }
   const delimitedText =
     delimiter === ' '
       ? text.replace(MESSAGE_SEPARATORS, ' ').replace(DETACHED_DEGREE_UNIT, '$1°').trim()
