@@ -20,6 +20,8 @@ export type FormulaId =
   | 'thinPrism'
   | 'twoWavelengthRefraction'
   | 'thinLens'
+  | 'magnification'
+  | 'lensAndScreen'
   | 'lensPower'
   | 'lensPair'
   | 'lensmaker'

@@ -55,6 +55,8 @@ for (const [name, query] of Object.entries({ search: 'fish', 'search-empty': 'ze
 const LENS_STATES: Record<string, Record<string, string>> = {
   'virtual-image': { focalLength: '10', objectDistance: '−6', objectHeight: '2' },
   'image-at-infinity': { focalLength: '10', objectDistance: '−10' },
+  'object-at-infinity': { focalLength: '10', objectDistance: '∞' },
+  'lens-empty': {},
   'virtual-object': { focalLength: '20', objectDistance: '12' },
 };
 
@@ -82,6 +84,13 @@ captureScene('calculator-spectacles', async page => {
   await selectChoice(page, 'quantity', 'Power');
   await page.getByTestId('calculator-solve-power').click();
   await fillFields(page, { objectDistance: '25 cm', imageDistance: '−1 m' });
+});
+
+captureScene('calculator-two-positions', async page => {
+  await openCalculator(page);
+  await selectFormula(page, 'lensAndScreen');
+  await page.getByTestId('calculator-solve-objectDistance').click();
+  await fillFields(page, { screenDistance: '78', focalLength: '14' });
 });
 
 captureScene('calculator-typed-units', async page => {

@@ -5,6 +5,7 @@ import type { Calculation, RecordIdentity } from '../../types/records';
 import { getSelectedOption } from './choices';
 import { getAngleReference } from './definitions/refraction/snell';
 import { getFormula } from './formulas';
+import { isInfinite } from './infinity';
 import { getKnownVariables } from './quantities';
 
 const SNELL_VARIABLE_IDS: readonly SnellVariableId[] = ['n1', 'theta1', 'n2', 'theta2'];
@@ -16,7 +17,9 @@ export function createCalculation(
 ): Calculation {
   const { formulaId, values, texts, media } = inputs;
   if (formulaId !== 'snell') {
-    return { ...identity, ...inputs, formulaId };
+    // JSON has no `Infinity`, so `getCalculationInputs` restores it from `texts`.
+    const finiteEntries = Object.entries(values).filter(([, value]) => Number.isFinite(value));
+    return { ...identity, ...inputs, formulaId, values: Object.fromEntries(finiteEntries) };
   }
   const solveFor = SNELL_VARIABLE_IDS.find(id => id === inputs.solveFor);
   if (solveFor === undefined) {
@@ -41,8 +44,11 @@ export function createCalculation(
 export function getCalculationInputs(calculation: Calculation): CalculatorInputs {
   const { formulaId, solveFor, texts, media } = calculation;
   if (calculation.formulaId !== 'snell') {
-    const { values, choices } = calculation;
-    return { formulaId, solveFor, values, choices, texts, media };
+    const infiniteEntries = getKnownVariables(calculation)
+      .filter(variable => isInfinite(variable, texts))
+      .map(({ id }) => [id, Infinity] as const);
+    const values = { ...calculation.values, ...Object.fromEntries(infiniteEntries) };
+    return { formulaId, solveFor, values, choices: calculation.choices, texts, media };
   }
   const values: CalculatorInputs['values'] = {};
   for (const id of SNELL_VARIABLE_IDS) {

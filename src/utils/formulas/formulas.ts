@@ -3,9 +3,11 @@ import type { FormulaDefinition } from '../../types/formula';
 import { apparentDepth } from './definitions/depth/apparentDepth';
 import { layeredDepth } from './definitions/depth/layeredDepth';
 import { curvedSurface } from './definitions/lenses/curvedSurface';
+import { lensAndScreen } from './definitions/lenses/lensAndScreen';
 import { lensmaker } from './definitions/lenses/lensmaker';
 import { lensPair } from './definitions/lenses/lensPair';
 import { lensPower } from './definitions/lenses/lensPower';
+import { magnification } from './definitions/lenses/magnification';
 import { thinLens } from './definitions/lenses/thinLens';
 import { minimumDeviation } from './definitions/prisms/minimumDeviation';
 import { prism } from './definitions/prisms/prism';
@@ -34,10 +36,12 @@ const LOADERS: Record<FormulaId, () => FormulaDefinition> = {
   fibre: () => fibre,
   frequency: () => frequency,
   layeredDepth: () => layeredDepth,
+  lensAndScreen: () => lensAndScreen,
   lensmaker: () => lensmaker,
   lensPair: () => lensPair,
   lensPower: () => lensPower,
   lightSpeed: () => lightSpeed,
+  magnification: () => magnification,
   minimumDeviation: () => minimumDeviation,
   prism: () => prism,
   relativeIndex: () => relativeIndex,

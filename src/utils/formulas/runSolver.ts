@@ -45,7 +45,8 @@ function solveWithRounding(task: SolverTask, roundValue: RoundValue): Solution {
 
   function deriveOutputs(results: QuantityValues = {}): DerivedOutputs | undefined {
     const result = results[unknown.id];
-    if (result === undefined) {
+    // An object or an image at infinity has no magnification, height or orientation.
+    if (result === undefined || Object.values(knownValues).includes(Infinity)) {
       return undefined;
     }
     const values = { ...knownValues, [unknown.id]: roundValue(result) };

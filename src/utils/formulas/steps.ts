@@ -1,10 +1,11 @@
 import type { SolverContext, Step } from '../../types/formula';
 import { formatSignificant, RESULT_DIGIT_COUNT, splitExponent } from '../text/formatting';
+import { INFINITY_SIGN } from './infinity';
 import { roundResult } from './intermediateValues';
 import { formatPlainValue, MAX_SIGNIFICANT_DIGIT_COUNT } from './valueText';
 
-/** A command, `\text` with its argument, or a letter with its subscript. */
-const SYMBOL = /\\text\{[^}]*\}|\\[a-z]+|[A-Za-zα-ω](?:_(?:\{[^}]*\}|\w+))?/g;
+/** A command, `\text` with its argument, or a letter with its prime or subscript. */
+const SYMBOL = /\\text\{[^}]*\}|\\[a-z]+|[A-Za-zα-ω]′?(?:_(?:\{[^}]*\}|\w+))?/g;
 
 function formatPower(exponent: number): string {
   return exponent === 0 ? '' : ` × 10^{${exponent}}`;
@@ -32,7 +33,7 @@ function formatUnit(unit: string): string {
 
 /** Returns the notation of `value`, with all its digits, and of `unit`. */
 export function formatQuantity(value: number, unit: string): string {
-  return formatOperand(value) + formatUnit(unit);
+  return value === Infinity ? INFINITY_SIGN : formatOperand(value) + formatUnit(unit);
 }
 
 /** Returns the notation of a value that follows an operator, in parentheses when negative. */

@@ -7,6 +7,7 @@ import {
   splitExponent,
 } from '../text/formatting';
 import { convertToScriptGlyphs } from '../text/notation/scriptGlyphs';
+import { INFINITY_SIGN } from './infinity';
 
 /** The most significant digits that a value keeps free of binary representation error. */
 export const MAX_SIGNIFICANT_DIGIT_COUNT = 13;
@@ -46,6 +47,9 @@ export function formatResult(value: number, unit: string): string {
 
 /** Formats a known value with its typed digits, or like a result when it was an expression. */
 export function formatKnownValue(value: number, unit: string): string {
+  if (value === Infinity) {
+    return INFINITY_SIGN;
+  }
   return isTerminatingDecimal(value)
     ? appendUnit(formatInputValue(value), unit)
     : formatResult(value, unit);

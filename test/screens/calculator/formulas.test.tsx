@@ -50,6 +50,13 @@ describe('the thin lens', () => {
     expect(getResult()).toHaveTextContent('At infinity');
   });
 
+  test('puts the image of an object at infinity at the focus', async () => {
+    await fillFields({ focalLength: '10' });
+    await pressButton('Set to infinity: object distance');
+
+    expect(getResult()).toHaveTextContent('10.00 cm');
+  });
+
   test('loads its example in the selected sign convention', async () => {
     await selectOption('Cartesian');
     await pressButton('Try this example');

@@ -1,30 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { IconButton } from '../../../component/controls/IconButton';
 import { NumberField } from '../../../component/controls/NumberField';
 import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
 import { isUnitShown } from '../../../utils/forms/numberHint';
+import { acceptsInfinity, INFINITY_SIGN } from '../../../utils/formulas/infinity';
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/materials/media';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
-
-function renderAccessory(variable: Variable, text = '', medium?: Medium): ReactElement | undefined {
-  if (variable.kind === 'index') {
-    return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
-  }
-  const { unit } = variable;
-  // The degree sign is the field's suffix instead.
-  return unit === '°' || unit === '' || isUnitShown(text, unit) ? undefined : (
-    <AppText aria-hidden variant="footnote" color="textMuted" style={styles.inset}>
-      {unit}
-    </AppText>
-  );
-}
 
 interface VariableFieldProps {
   variable: Variable;
@@ -44,7 +33,7 @@ export const VariableField = memo(function VariableField({
   style,
 }: VariableFieldProps): ReactElement {
   const { updateForm } = useCalculatorControls();
-  const { id, symbol, name, isOptional, wavelengthNm } = variable;
+  const { id, symbol, name, unit, isOptional, wavelengthNm } = variable;
 
   function changeText(changedText: string): void {
     updateForm(current => setFieldText(current, id, changedText));
@@ -56,10 +45,35 @@ export const VariableField = memo(function VariableField({
     }
   }
 
+  function renderAccessory(): ReactElement | undefined {
+    if (variable.kind === 'index') {
+      return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
+    }
+    // The degree sign is the field's suffix instead.
+    if (unit === '°' || unit === '' || text === INFINITY_SIGN || isUnitShown(text ?? '', unit)) {
+      return undefined;
+    }
+    return (
+      <View style={styles.accessory}>
+        {acceptsInfinity(variable) && !text && (
+          <IconButton
+            icon="infinity"
+            label={`Set to infinity: ${name}`}
+            color="accentText"
+            onPress={() => changeText(INFINITY_SIGN)}
+          />
+        )}
+        <AppText aria-hidden variant="footnote" color="textMuted">
+          {unit}
+        </AppText>
+      </View>
+    );
+  }
+
   return (
     <View style={style}>
       <NumberField
-        unit={variable.unit}
+        unit={unit}
         label={speakVariable(variable) + (isOptional ? ', optional' : '')}
         labelContent={
           <>
@@ -72,7 +86,7 @@ export const VariableField = memo(function VariableField({
             )}
           </>
         }
-        accessory={renderAccessory(variable, text, medium)}
+        accessory={renderAccessory()}
         value={text ?? ''}
         error={error}
         testID={`calculator-input-${id}`}
@@ -80,7 +94,7 @@ export const VariableField = memo(function VariableField({
         onBlur={markTouched}
       />
       {medium !== undefined && (
-        <AppText variant="caption" color="textMuted" style={[styles.inset, styles.material]}>
+        <AppText variant="caption" color="textMuted" style={styles.material}>
           {getMediumLabel(medium)}
           {wavelengthNm !== undefined && ` at ${wavelengthNm} nm`}
         </AppText>
@@ -90,7 +104,7 @@ export const VariableField = memo(function VariableField({
 });
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: SPACING.md },
+  accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   optional: { marginTop: SPACING.sm },
-  material: { marginTop: SPACING.xs },
+  material: { marginTop: SPACING.xs, paddingHorizontal: SPACING.md },
 });

@@ -61,7 +61,7 @@ export const createThinLensDiagram: DiagramFactory = context => {
       fitImageLayout(model, viewport),
       viewport,
     ),
-    drawCornerLabels('left', ['objectHeight'], context, viewport),
+    drawCornerLabels('left', ['objectHeight', 'screenDistance', 'lensShift'], context, viewport),
     drawCornerLabels('right', ['focalLength', 'magnification', 'imageHeight'], context, viewport),
   ]);
 };

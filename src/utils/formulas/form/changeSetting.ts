@@ -2,6 +2,7 @@ import type { FormValues, ProblemSetting } from '../../../types/calculator';
 import type { QuantityValues } from '../../../types/solution';
 import { countSignificantDecimals, roundToSignificant } from '../../math/rounding';
 import { appendUnit } from '../../text/formatting';
+import { acceptsInfinity, INFINITY_SIGN } from '../infinity';
 import { findShortestCandidate, isSameResult } from '../intermediateValues';
 import { getKnownVariables, getSolvableVariables, getVariables } from '../quantities';
 import { solveFormula } from '../solveFormula';
@@ -49,16 +50,20 @@ function roundForField(
  * before it was hidden, or else its result, or else its default.
  */
 function fillRevealedFields(form: FormValues, changedForm: FormValues): FormValues {
-  const results = solveForm(form)?.results ?? {};
+  const { results = {}, textResults = {} } = solveForm(form) ?? {};
   const values = { ...results, ...readInputs(form).values };
   const texts = { ...createEmptyForm(changedForm).texts, ...changedForm.texts };
   const setting = { ...changedForm, choices: { ...changedForm.choices, ...readUnitChoices(form) } };
   const fieldUnits = getKnownVariables(changedForm).map(({ unit }) => unit);
-  for (const { id, unit } of getKnownVariables(setting)) {
+  const emptyVariables = getKnownVariables(setting).filter(({ id }) => !changedForm.texts[id]);
+  for (const variable of emptyVariables) {
+    const { id, unit } = variable;
     const result = results[id];
-    if (result !== undefined && !changedForm.texts[id]) {
+    if (result !== undefined) {
       const text = formatInputValue(roundForField(id, result, setting, values));
       texts[id] = fieldUnits.includes(unit) ? text : appendUnit(text, unit);
+    } else if (acceptsInfinity(variable) && id in textResults) {
+      texts[id] = INFINITY_SIGN;
     }
   }
   return { ...changedForm, texts };

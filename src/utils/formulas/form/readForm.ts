@@ -2,6 +2,7 @@ import type { CalculatorInputs, FormValues } from '../../../types/calculator';
 import type { Variable } from '../../../types/formula';
 import type { Solution } from '../../../types/solution';
 import { validateNumberText, type NumberValidation } from '../../forms/numberRules';
+import { isInfinite } from '../infinity';
 import { getKnownVariables, isVariableRequired } from '../quantities';
 import { solveFormula } from '../solveFormula';
 import { removeHiddenFields } from './formValues';
@@ -23,6 +24,8 @@ export function readInputs(typedForm: FormValues): CalculatorInputs {
     const validation = validateFieldText(form.texts[variable.id] ?? '', variable);
     if (validation.kind === 'valid') {
       values[variable.id] = validation.value;
+    } else if (isInfinite(variable, form.texts)) {
+      values[variable.id] = Infinity;
     }
   }
   return { ...removeHiddenFields(form), values };

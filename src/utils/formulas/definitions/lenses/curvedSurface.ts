@@ -5,6 +5,7 @@ import { computeMagnification, computeSurfaceImage } from '../../../optics/thinL
 import { LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createSurfaceDiagram } from '../../diagrams/surfaceDiagram';
+import { allowInfinity } from '../../infinity';
 import { getSignConvention, SIGN_CONVENTION, type SignConvention } from '../../signConvention';
 import { createNoSolution, createPositiveSolution } from '../../solutions';
 import { createStep, expandExpression, formatTex, markResult } from '../../steps';
@@ -97,8 +98,8 @@ function createModel(convention: SignConvention): FormulaModel {
       { ...FIRST_INDEX, name: 'at the object' },
       { ...SECOND_INDEX, name: 'beyond' },
       createRadius('radius', 'R', 'radius', choices),
-      createObjectDistance(choices),
-      createImageDistance(choices),
+      allowInfinity(createObjectDistance(choices)),
+      allowInfinity(createImageDistance(choices)),
     ],
     getOutputs: () => [MAGNIFICATION, IMAGE_NATURE],
     solvers: {
@@ -137,5 +138,6 @@ export const curvedSurface = defineFormula({
     values: { n1: 1, n2: 1.5, radius: 2, objectDistance: 8 },
   },
   getModel: choices => createModel(getSignConvention(choices)),
-  createDiagram: createSurfaceDiagram,
+  createDiagram: context =>
+    context.values.objectDistance === Infinity ? undefined : createSurfaceDiagram(context),
 });

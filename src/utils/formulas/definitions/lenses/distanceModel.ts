@@ -7,6 +7,7 @@ import {
 } from '../../../optics/thinLens';
 import { getLengthUnit } from '../../choices';
 import { defineModel } from '../../defineFormula';
+import { allowInfinity } from '../../infinity';
 import { getSignConvention, type SignConvention } from '../../signConvention';
 import { prependOutputs } from '../../solutions';
 import {
@@ -105,9 +106,9 @@ export function createDistanceModel(convention: SignConvention): FormulaModel {
     ...describeEquation(convention),
     getVariables: choices => [
       createFocalLength(choices),
-      createObjectDistance(choices),
+      allowInfinity(createObjectDistance(choices)),
       createObjectHeight(choices),
-      createImageDistance(choices),
+      allowInfinity(createImageDistance(choices)),
     ],
     getOutputs: choices => [MAGNIFICATION, ...createImageOutputs(choices)],
     solvers: DISTANCE_SOLVERS,

@@ -8,6 +8,7 @@ import {
   type ParaxialImage,
 } from '../../../optics/thinLens';
 import { capitalizeFirstLetter } from '../../../text/text';
+import { isSameResult, roundUntil } from '../../intermediateValues';
 import { getSignConvention } from '../../signConvention';
 import { createSteps, formatQuantity, formatTex, substituteValues } from '../../steps';
 
@@ -68,12 +69,16 @@ export function createReciprocalSolution(
     const steps = createSteps(formula, `${substitution} = 0`, `${symbol} = ∞`);
     return { ...createInfiniteSolution(id, infiniteOutcome), steps };
   }
-  const reciprocal = context.roundValue(numerator / value);
+  const { roundValue, markUnknown } = context;
+  // With too few digits in the reciprocal, a later step would use 59.999 for an exact 60.
+  const reciprocal = roundUntil(numerator / value, candidate => {
+    const quotient = numerator / candidate;
+    return roundValue(quotient) === roundValue(value) && isSameResult(quotient, value);
+  });
   const reciprocalTerm = formatQuantity(reciprocal, `${unit}⁻¹`);
-  const result = numerator / reciprocal;
-  const inversion = formatTex`${symbol} = \frac{${numerator}}{${reciprocalTerm}} = ${context.markUnknown(result)}`;
+  const inversion = formatTex`${symbol} = \frac{${numerator}}{${reciprocalTerm}} = ${markUnknown(value)}`;
   const steps = createSteps(formula, `${substitution} = ${reciprocalTerm}`, inversion);
-  return { kind: 'solved', results: { [id]: result }, steps };
+  return { kind: 'solved', results: { [id]: value }, steps };
 }
 
 export function createImageSolution(

@@ -2,6 +2,7 @@ import type { FormulaModel, Solver, SolverContext } from '../../../../types/form
 import type { Solution } from '../../../../types/solution';
 import { getSelectedOption, LENGTH_UNIT } from '../../choices';
 import { defineModel } from '../../defineFormula';
+import { allowInfinity } from '../../infinity';
 import type { SignConvention } from '../../signConvention';
 import { prependOutputs } from '../../solutions';
 import { addTerm, formatTex, markIntermediateResult } from '../../steps';
@@ -55,9 +56,9 @@ export function createPowerModel({ plus, note }: SignConvention): FormulaModel {
     note: `${note}. A diverging lens has a negative P`,
     getVariables: choices => [
       POWER,
-      createObjectDistance(choices),
+      allowInfinity(createObjectDistance(choices)),
       createObjectHeight(choices),
-      createImageDistance(choices),
+      allowInfinity(createImageDistance(choices)),
     ],
     getOutputs: choices => [
       createFocalLength(choices),

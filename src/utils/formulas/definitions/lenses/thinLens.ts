@@ -5,7 +5,7 @@ import {
   LENGTH_UNIT,
 } from '../../choices';
 import { defineFormula } from '../../defineFormula';
-import { createThinLensDiagram } from '../../diagrams/lensDiagrams';
+import { createFocusDiagram, createThinLensDiagram } from '../../diagrams/lensDiagrams';
 import { getSignConvention, SIGN_CONVENTION } from '../../signConvention';
 import { createDistanceModel, createImageHeightModel } from './distanceModel';
 import { createMagnificationModel } from './magnificationModel';
@@ -39,7 +39,7 @@ export const thinLens = defineFormula({
   name: 'Thin lens',
   description: 'Image and magnification',
   keywords:
-    'convex concave converging diverging focal length object distance height real virtual camera projector magnifying glass screen near point hypermetropia',
+    'convex concave converging diverging focal length object distance height real virtual camera projector magnifying glass screen near far point hypermetropia myopia distant infinity',
   choices: [SIGN_CONVENTION, QUANTITY, LENGTH_UNIT],
   example: {
     question: 'A candle 3 cm tall is 16 cm from a lens of focal length 10 cm. Where is its image?',
@@ -47,5 +47,8 @@ export const thinLens = defineFormula({
     values: { focalLength: 10, objectDistance: 16, objectHeight: 3 },
   },
   getModel: choices => getSelectedOption(QUANTITY, choices).createModel(getSignConvention(choices)),
-  createDiagram: createThinLensDiagram,
+  createDiagram: context =>
+    context.values.objectDistance === Infinity
+      ? createFocusDiagram(context)
+      : createThinLensDiagram(context),
 });
