@@ -18,5 +18,13 @@ export const FORMULA_TOPICS: readonly FormulaTopic[] = [
   createTopic('Speed and waves', ['lightSpeed', 'wavelength', 'frequency', 'travelTime']),
   createTopic('Depth', ['apparentDepth', 'layeredDepth']),
   createTopic('Prisms', ['prism', 'minimumDeviation', 'thinPrism', 'twoWavelengthRefraction']),
-  createTopic('Lenses', ['thinLens', 'magnification', 'lensAndScreen', 'lensPower', 'lensPair', 'lensmaker', 'curvedSurface']),
+  createTopic('Lenses', [
+    'thinLens',
+    'magnification',
+    'lensAndScreen',
+    'lensPower',
+    'lensPair',
+    'lensmaker',
+    'curvedSurface',
+  ]),
 ];

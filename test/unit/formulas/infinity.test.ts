@@ -20,7 +20,11 @@ test('a distant object is substituted as ∞', () => {
 
 test('a stored calculation keeps its infinite distance', () => {
   const identity = { id: 'a', createdAt: '2026-01-01T00:00:00.000Z' };
-  const record = createCalculation(readInputs(DISTANT_OBJECT), solveForm(DISTANT_OBJECT)!, identity);
+  const record = createCalculation(
+    readInputs(DISTANT_OBJECT),
+    solveForm(DISTANT_OBJECT)!,
+    identity,
+  );
 
   const storedRecord = v.parse(calculationSchema, JSON.parse(JSON.stringify(record)));
 
@@ -31,7 +35,10 @@ test('a stored calculation keeps its infinite distance', () => {
 });
 
 test('an image at infinity becomes ∞ when the unknown changes', () => {
-  const form = createTypedForm('thinLens', 'imageDistance', { focalLength: '10', objectDistance: '10' });
+  const form = createTypedForm('thinLens', 'imageDistance', {
+    focalLength: '10',
+    objectDistance: '10',
+  });
 
   expect(changeUnknown(form, 'focalLength').texts.imageDistance).toBe('∞');
 });
@@ -47,18 +54,32 @@ describe.each([
   ['8', '∞'],
   ['−∞', '∞'],
 ])('u = %s and v = %s', (objectDistance, imageDistance) => {
-  const texts = { objectDistance, imageDistance, objectHeight: '2', n1: '1', n2: '1.5', radius: '3' };
+  const texts = {
+    objectDistance,
+    imageDistance,
+    objectHeight: '2',
+    n1: '1',
+    n2: '1.5',
+    radius: '3',
+  };
 
   test.each([
     ['thinLens', 'focalLength', {}],
     ['thinLens', 'power', { quantity: 'power' }],
     ['curvedSurface', 'radius', {}],
     ['curvedSurface', 'n2', {}],
-  ] as const)('%s gives %s, its steps and its diagram in finite numbers', (formulaId, solveFor, choices) => {
-    const solution = solveForm(createTypedForm(formulaId, solveFor, texts, choices));
-    const scene = solution?.diagram?.buildScene(createViewport({ width: 364, height: 196 }, 'standard'));
+  ] as const)(
+    '%s gives %s, its steps and its diagram in finite numbers',
+    (formulaId, solveFor, choices) => {
+      const solution = solveForm(createTypedForm(formulaId, solveFor, texts, choices));
+      const scene = solution?.diagram?.buildScene(
+        createViewport({ width: 364, height: 196 }, 'standard'),
+      );
 
-    expect(solution?.kind).toBe('solved');
-    expect(serializeNonFinite([solution?.results, solution?.steps, scene])).not.toMatch(/NaN|Infinity/);
-  });
+      expect(solution?.kind).toBe('solved');
+      expect(serializeNonFinite([solution?.results, solution?.steps, scene])).not.toMatch(
+        /NaN|Infinity/,
+      );
+    },
+  );
 });

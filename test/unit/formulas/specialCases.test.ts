@@ -119,3 +119,12 @@ test.each([
 ])('the result %d with the unit "%s" reads %s', (value, unit, expectedText) => {
   expect(formatResult(value, unit)).toBe(expectedText);
 });
+
+test('an exact focal length is exact in the step that uses it', () => {
+  const { steps } = solveProblem('lensPair', 'focalLength', {
+    focalLength1: 20,
+    focalLength2: -30,
+  });
+
+  expect(steps.at(-1)?.notation).toContain('{60 \\text{cm}}');
+});

@@ -35,6 +35,14 @@ test.each([
   expect(formatMainResult(form)).toEqual({ text, conversion });
 });
 
+test('the time to the Moon is shown in seconds', () => {
+  const texts = { refractiveIndex: '1', pathLength: '384,000 km' };
+
+  expect(formatMainResult(createTypedForm('travelTime', 'travelTime', texts))?.text).toBe(
+    '1.281 s',
+  );
+});
+
 test('a depth typed in meters has its steps in meters', () => {
   expect(solveForm(BIRD_FORM)?.steps[2]?.notation).toContain('16.00 \\text{m}');
 });

@@ -38,24 +38,24 @@ export function CalculatorForm(): ReactElement {
   const { note } = getModel(setting);
   const leadingChoices = choices.filter(choice => choice.isAlwaysShown);
   const trailingChoices = choices.filter(choice => !choice.isAlwaysShown);
-  // The note shares the row of Clear unless pickers do.
-  const noteStyle = trailingChoices.length === 0 ? styles.inlineNote : styles.fullNote;
+  const hasPickers = trailingChoices.length > 0;
+  const noteText = note !== undefined && (
+    <AppText variant="footnote" color="textMuted" style={styles.note}>
+      {note}.
+    </AppText>
+  );
 
   return (
     <View key={setting.formulaId} style={styles.form}>
       {leadingChoices.map(renderChoice)}
       <UnknownSelector />
       <FieldGrid />
+      {hasPickers && noteText}
       <View style={styles.footer}>
-        {note !== undefined && (
-          <AppText variant="footnote" color="textMuted" style={noteStyle}>
-            {note}
-          </AppText>
-        )}
-        {trailingChoices.map(renderChoice)}
-        <View style={styles.clear}>
-          <ClearButton />
+        <View style={styles.footerStart}>
+          {hasPickers ? trailingChoices.map(renderChoice) : noteText}
         </View>
+        <ClearButton />
       </View>
     </View>
   );
@@ -63,15 +63,14 @@ export function CalculatorForm(): ReactElement {
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.sm },
-  footer: {
+  note: { flexShrink: 1, paddingHorizontal: SPACING.xs },
+  // The touch targets of the pills are taller than the pills.
+  footer: { flexDirection: 'row', alignItems: 'flex-start', marginVertical: -SPACING.xs },
+  footerStart: {
+    flex: 1,
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     columnGap: SPACING.sm,
-    // The touch targets of the pills are taller than the pills.
-    marginVertical: -SPACING.xs,
   },
-  inlineNote: { flex: 1, padding: SPACING.xs },
-  fullNote: { width: '100%', padding: SPACING.xs },
-  clear: { marginLeft: 'auto' },
 });

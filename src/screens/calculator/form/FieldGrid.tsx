@@ -5,7 +5,12 @@ import { SPACING } from '../../../component/theme/tokens';
 import type { FormValues } from '../../../types/calculator';
 import { hasFieldText } from '../../../utils/formulas/form/readForm';
 import { getFormula } from '../../../utils/formulas/formulas';
-import { getKnownVariables, getOutputs, getResultQuantities, getVariables } from '../../../utils/formulas/quantities';
+import {
+  getKnownVariables,
+  getOutputs,
+  getResultQuantities,
+  getVariables,
+} from '../../../utils/formulas/quantities';
 import { useCalculatorControls, useCalculatorValues } from '../CalculatorProvider';
 import { OutputList, ResultField } from './ResultField';
 import { VariableField } from './VariableField';
@@ -19,10 +24,7 @@ function getHalfWidthTextLength({ isTablet, isNarrow, isShort }: WindowLayout): 
 }
 
 /** A clipped number reads as a different number, so a long one puts the fields in one column. */
-function needsFullWidth(
-  form: FormValues,
-  layout: WindowLayout,
-): boolean {
+function needsFullWidth(form: FormValues, layout: WindowLayout): boolean {
   const maxLength = getHalfWidthTextLength(layout);
   return (
     layout.hasLargeText ||

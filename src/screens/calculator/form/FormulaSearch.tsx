@@ -60,7 +60,12 @@ export function FormulaSearch({ onSelect }: { onSelect(): void }): ReactElement 
           <View role="radiogroup" aria-label="Formulas">
             {topics.map(({ title, formulas }) => (
               <View key={title}>
-                <AppText variant="footnoteStrong" color="textMuted" role="heading" style={styles.title}>
+                <AppText
+                  variant="footnoteStrong"
+                  color="textMuted"
+                  role="heading"
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 {formulas.map(renderRow)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
+import type { ColorName } from '../../../component/theme/colors';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
 import { RADII, SPACED_ROW_STYLE, SPACING } from '../../../component/theme/tokens';
 import type { Quantity } from '../../../types/formula';
@@ -9,15 +10,24 @@ import { speakResult } from '../../../utils/formulas/spokenText';
 import { useCalculatorValues } from '../CalculatorProvider';
 import { QuantityLabel } from './QuantityLabel';
 
-function useResultTexts(quantity: Quantity) {
+interface ResultTexts {
+  text: string;
+  color: ColorName;
+  /** The same value in a second unit. */
+  conversion?: string;
+  spokenText: string;
+}
+
+/** `absentText` stands for a quantity that has no value in the solution. */
+function useResultTexts(quantity: Quantity, absentText: string): ResultTexts {
   const { form, solution } = useCalculatorValues();
   const { text, conversion } = formatFormResult(form, quantity, solution);
   return {
-    text: text ?? (solution === null ? '?' : 'None'),
+    text: text ?? (solution === null ? '?' : absentText),
     color: text === undefined ? 'textMuted' : 'text',
     conversion,
     spokenText: speakResult(quantity, solution),
-  } as const;
+  };
 }
 
 interface ResultFieldProps {
@@ -30,9 +40,14 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
   const styles = useStyles();
   const { solution } = useCalculatorValues();
   const name = (solution?.kind === 'solved' && solution.resultName) || quantity.name;
-  const { text, color, conversion, spokenText } = useResultTexts({ ...quantity, name });
+  const { text, color, conversion, spokenText } = useResultTexts({ ...quantity, name }, 'None');
   return (
-    <View accessible role="group" aria-label={spokenText} style={[styles.frame, styles.field, style]}>
+    <View
+      accessible
+      role="group"
+      aria-label={spokenText}
+      style={[styles.frame, styles.field, style]}
+    >
       <QuantityLabel symbol={quantity.symbol} name={name} />
       <AppText variant="numberLarge" color={color} testID="calculator-result">
         {text}
@@ -47,7 +62,7 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
 }
 
 function OutputRow({ quantity }: { quantity: Quantity }): ReactElement {
-  const { text, color, conversion, spokenText } = useResultTexts(quantity);
+  const { text, color, conversion, spokenText } = useResultTexts(quantity, '—');
   return (
     <View accessible role="group" aria-label={spokenText} style={SPACED_ROW_STYLE}>
       <QuantityLabel symbol={quantity.symbol} name={quantity.name} />

@@ -32,7 +32,12 @@ export function UnknownSelector(): ReactElement | null {
   const options = getSolvableVariables(setting).map(createOption);
   return (
     <View style={styles.row}>
-      <AppText aria-hidden color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <AppText
+        aria-hidden
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         Solve for
       </AppText>
       <View style={[styles.control, { flexBasis: options.length * MIN_TOUCH_SIZE }]}>

@@ -105,6 +105,6 @@ export const VariableField = memo(function VariableField({
 
 const styles = StyleSheet.create({
   accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
-  optional: { marginTop: SPACING.sm },
+  optional: { marginTop: 6 },
   material: { marginTop: SPACING.xs, paddingHorizontal: SPACING.md },
 });

@@ -6,6 +6,9 @@ import { convertUnit } from '../../text/units';
 import { getFormula } from '../formulas';
 import { getKnownVariables } from '../quantities';
 
+/** A longer time needs a power of ten in nanoseconds, and none in seconds. */
+const MAX_READABLE_NANOSECONDS = 1e6;
+
 /** Each unit choice and each result reads these. */
 const parseFields = memoizePerObject((form: FormValues) =>
   getKnownVariables(form).map(({ id, unit }) => ({
@@ -52,6 +55,9 @@ export function getResultUnits(
   value: number,
   unit: string,
 ): [mainUnit: string, secondUnit?: string] {
+  if (unit === 'ns' && value >= MAX_READABLE_NANOSECONDS) {
+    return ['s', unit];
+  }
   const typedUnits = listTypedUnits(form, unit);
   const otherUnit = typedUnits
     .filter(typedUnit => typedUnit !== null)

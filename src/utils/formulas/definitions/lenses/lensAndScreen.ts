@@ -19,7 +19,13 @@ import {
   createObjectDistance,
   MAGNIFICATION,
 } from './lensQuantities';
-import { deriveDistances, deriveImageDistance, solveLensShift, solveObjectDistance, type CommonId } from './lensPositions';
+import {
+  deriveDistances,
+  deriveImageDistance,
+  solveLensShift,
+  solveObjectDistance,
+  type CommonId,
+} from './lensPositions';
 
 function createCommonVariables(choices: Choices): Variable<CommonId>[] {
   const screenDistance = createLength('screenDistance', 'D', 'object to screen', choices);
@@ -82,7 +88,12 @@ const shiftModel = defineModel<CommonId | 'lensShift'>({
     lensShift: solveLensShift,
   },
   deriveOutputs: ({ screenDistance, lensShift }, context) =>
-    deriveDistances(screenDistance, (screenDistance - lensShift) / 2, formatTex`\frac{D − d}{2}`, context),
+    deriveDistances(
+      screenDistance,
+      (screenDistance - lensShift) / 2,
+      formatTex`\frac{D − d}{2}`,
+      context,
+    ),
 });
 
 const magnificationModel = defineModel<CommonId | 'magnification'>({
@@ -108,7 +119,12 @@ const magnificationModel = defineModel<CommonId | 'magnification'>({
       ),
   },
   deriveOutputs: ({ screenDistance, magnification }, context) =>
-    deriveDistances(screenDistance, screenDistance / (1 + magnification), formatTex`\frac{D}{1 + m}`, context),
+    deriveDistances(
+      screenDistance,
+      screenDistance / (1 + magnification),
+      formatTex`\frac{D}{1 + m}`,
+      context,
+    ),
 });
 
 const QUANTITY = createQuantityChoice([

@@ -3,8 +3,22 @@ import type { KnownValues, SolverContext } from '../../../../types/formula';
 import type { DerivedOutputs, Solution } from '../../../../types/solution';
 import { addWithCancellation } from '../../../math/rounding';
 import { getLengthUnit } from '../../choices';
-import { createDirectSolution, createInconsistentSolution, createNoSolution, prependOutputs } from '../../solutions';
-import { addTerm, createStep, expandExpression, formatQuantity, formatTex, markIntermediateResult, markResult } from '../../steps';
+import {
+  createDirectSolution,
+  createInconsistentSolution,
+  createNoSolution,
+  prependOutputs,
+} from '../../solutions';
+import {
+  addTerm,
+  createStep,
+  expandExpression,
+  formatQuantity,
+  formatTex,
+  markIntermediateResult,
+  markResult,
+  substituteValues,
+} from '../../steps';
 
 export type CommonId = 'screenDistance' | 'focalLength';
 
@@ -25,7 +39,10 @@ export function solveLensShift(values: KnownValues<CommonId>, context: SolverCon
   return lensShift === null ? NO_IMAGE : createDirectSolution(lensShift, SHIFT, context);
 }
 
-export function solveObjectDistance(values: KnownValues<CommonId>, context: SolverContext): Solution {
+export function solveObjectDistance(
+  values: KnownValues<CommonId>,
+  context: SolverContext,
+): Solution {
   const exactShift = computeLensShift(values);
   if (exactShift === null) {
     return NO_IMAGE;
@@ -39,15 +56,17 @@ export function solveObjectDistance(values: KnownValues<CommonId>, context: Solv
   }
   function formatPosition(operator: string, distance: number): string {
     const expression = formatTex`\frac{D ${operator} d}{2}`;
-    const derivation = expandExpression(expression, addTerm(context, 'd', shift, unit));
-    return `u = ${derivation} = ${context.markUnknown(distance)}`;
+    const substitution = substituteValues(expression, addTerm(context, 'd', shift, unit));
+    return `${substitution} = ${context.markUnknown(distance)}`;
   }
   return {
     kind: 'solved',
     results: { objectDistance: near },
     alternativeResults: shift === 0 ? undefined : { objectDistance: far },
     steps: [
-      createStep('Shift', 'd', expandExpression(SHIFT, context), formatQuantity(shift, unit)),
+      createStep('Shift', 'd', SHIFT),
+      createStep('Substitute', substituteValues(SHIFT, context), formatQuantity(shift, unit)),
+      createStep('Formula', formatTex`u = \frac{D ± d}{2}`),
       createStep('Either', formatPosition('−', near)),
       createStep('Or', formatPosition('+', far)),
     ],

@@ -18,7 +18,11 @@ const model = defineModel<'objectHeight' | 'imageHeight' | 'magnification'>({
   ],
   solvers: {
     objectHeight: (values, context) =>
-      createDirectSolution(values.imageHeight / values.magnification, formatTex`\frac{h′}{m}`, context),
+      createDirectSolution(
+        values.imageHeight / values.magnification,
+        formatTex`\frac{h′}{m}`,
+        context,
+      ),
     imageHeight: (values, context) =>
       createDirectSolution(values.magnification * values.objectHeight, 'm · h', context),
     magnification: (values, context) =>

@@ -26,7 +26,10 @@ const model = defineModel<SlabVariableId>({
     INCIDENCE_ANGLE,
     createIndexVariable('n2', 'n_2', 'block index'),
     createMagnitudeVariable(createLength('slabThickness', 't', 'thickness', choices), 'Thickness'),
-    createNonNegativeVariable(createLength('lateralShift', 's', 'lateral shift', choices), 'Shift'),
+    createNonNegativeVariable(
+      createLength('lateralShift', 's', 'sideways shift', choices),
+      'Shift',
+    ),
   ],
   getOutputs: () => [REFRACTION_ANGLE],
   solvers: {
