@@ -1,10 +1,5 @@
-/** Packages that publish Flow, TypeScript, JSX or ES modules. */
 const UNTRANSPILED_PACKAGES = [
-  'react-native/',
-  '@react-native/',
-  '@react-native-vector-icons/material-design-icons',
-  'react-native-(animatable|easy-toast|markdown-display|modal|reanimated|worklets)/',
-  'react-native-[^/]+/(jest|src)',
+  '@?react-native',
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs',
@@ -12,6 +7,9 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'standard-navigation',
 ];
+
+/** Access to a global is slow inside Jest's sandbox, and the ray tracer calls `Math` constantly. */
+const sandboxInjectedGlobals = ['Math'];
 
 function createScreenProject(platform) {
   return {
@@ -24,11 +22,11 @@ function createScreenProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    sandboxInjectedGlobals: ['Math'],
+    sandboxInjectedGlobals,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, '/lib/commonjs/.+\\.js$'],
   };
 }
 
@@ -40,7 +38,7 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
-      sandboxInjectedGlobals: ['Math'],
+      sandboxInjectedGlobals,
       setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
