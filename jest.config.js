@@ -26,7 +26,10 @@ function createScreenProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, '/lib/commonjs/.+\\.js$'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/lib/commonjs/.+\\.js$',
+    ],
   };
 }
 

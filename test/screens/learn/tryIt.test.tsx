@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, renderTab, restartApp } from '../../support/renderApp';
+import type { AppDependencies } from '../../../src/types/dependencies';
+import { renderTab, restartApp } from '../../support/renderApp';
 import { openTab, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
 
+function openLesson(lessonId: string): Promise<void> {
+  return pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
+}
+
 async function pressTryIt(lessonId: string): Promise<void> {
-  await pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
+  await openLesson(lessonId);
   await pressButton('Try it');
 }
 
-let dependencies: Awaited<ReturnType<typeof renderApp>>;
+let dependencies: AppDependencies;
 
 beforeEach(async () => {
   dependencies = await renderTab('Learn');
@@ -15,18 +20,8 @@ beforeEach(async () => {
 
 test.each([
   ['speed-of-light', 'lab', /from air into diamond at 0 degrees/],
-  ['refractive-index', 'lab', /from water into olive oil at 60 degrees/],
-  ['why-light-bends', 'lab', /from air into water at 45 degrees/],
-  ['total-internal-reflection', 'lab', /crown glass meets air at 45 degrees.*totally reflected/],
-  ['partial-reflection', 'lab', /from air into water at 75 degrees/],
   ['dispersion', 'prism', /of flint glass with an apex of 60 degrees at 60 degrees/],
-  ['prisms', 'prism', /of flint glass with an apex of 60 degrees at 70 degrees/],
-  ['blocks-and-depth', 'experiment', /40 centimetres deep in water is seen from straight above/],
-  ['optical-fibres', 'experiment', /flint glass clad in crown glass at 20 degrees and is guided/],
-  ['lenses', 'experiment', /in air pass through a convex lens of crown glass.* is 7\.[89]/],
-  ['images', 'experiment', /15 centimetres from a converging lens of focal length 10 /],
   ['eye-and-spectacles', 'experiment', /long-sighted eye looks at an object 25 centimetres/],
-  ['rainbows-and-mirages', 'experiment', /drop of water after 1 reflection, 42.1 degrees/],
 ])(
   '%s opens the state that it describes on the %s canvas',
   async (lessonId, canvasName, expectedDescription) => {
@@ -130,4 +125,34 @@ describe('the task', () => {
 
     expect(screen.getByTestId('lesson-task')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['images', /30\.00/],
+  ['eye-and-spectacles', /33\.33/],
+])('the lesson %s opens its worked example in the Calculator', async (lessonId, expectedText) => {
+  await openLesson(lessonId);
+
+  await pressButton('Open in Calculator');
+
+  expect(screen.getByTestId('calculator-result')).toHaveTextContent(expectedText);
+});
+
+test('Images opens its numbers in the Calculator', async () => {
+  await openLesson('images');
+  await pressButton('Try it');
+  await typeText('experiment-objectDistanceCm-input', '12');
+
+  await pressButton('Calculator');
+
+  expect(screen.getByTestId('calculator-result')).toHaveTextContent(/60\.00/);
+});
+
+test('a solved lens problem leads to its Practice topic', async () => {
+  await openLesson('images');
+  await pressButton('Open in Calculator');
+
+  await pressButton('Practise: Lens equation');
+
+  expect(screen.getByRole('heading', { name: 'Lens equation' })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { traceBlock } from '../../../../src/utils/simulations/block/blockModel';
 import { AIR } from '../../../../src/utils/simulations/definition/defaultMedia';
+import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { buildPhoneScene, getReadouts, RADIANS_PER_DEGREE, traceExperiment } from './support';
+import { buildPhoneScene, getReadouts, traceExperiment } from './support';
 
 test('a 10 cm block of index 1.5 shifts a ray at 45° by 3.29 cm', () => {
   const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 10 }, { block: 1.5 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MIN_TRACED_LENGTH, traceFibre } from '../../../../src/utils/simulations/fibre/fibreModel';
+import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { getSceneElement } from '../../../support/sceneElements';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
 import {
@@ -7,7 +8,6 @@ import {
   getReadouts,
   getTargetValue,
   PHONE_VIEWPORT,
-  RADIANS_PER_DEGREE,
   traceExperiment,
 } from './support';
 

@@ -4,8 +4,9 @@ import {
   traceRaindrop,
   type RaindropModel,
 } from '../../../../src/utils/simulations/raindrop/raindropModel';
+import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts, RADIANS_PER_DEGREE } from './support';
+import { getReadouts } from './support';
 
 function traceWaterDrop(entryHeight: number, reflectionCount: number): RaindropModel {
   return traceRaindrop({ values: { entryHeight, reflectionCount }, media: { drop: WATER } });

@@ -14,8 +14,6 @@ import {
 import { createSetup } from '../../../support/recordFactories';
 import { layOutScene } from '../../../support/sceneElements';
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
 export const PHONE_VIEWPORT = createViewport({ width: 364, height: 306 }, 'standard');
 
 /** Traces a simulation whose media are given as indices. A missing key has its default. */
