@@ -1,3 +1,5 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 const PRESET = 'module:@react-native/babel-preset';
 
 const JEST_OVERRIDE = {
@@ -16,7 +18,8 @@ const JEST_OVERRIDE = {
 };
 
 module.exports = api => ({
-  presets: [PRESET],
+  // Without the version, Babel assumes 7.0 and copies every newer helper into each module.
+  presets: [[PRESET, { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: ['react-native-worklets/plugin'],
   overrides: api.env('test') ? [JEST_OVERRIDE] : [],
 });
