@@ -21,6 +21,7 @@ for (const [state, text] of [
 
 for (const [state, scenario] of [
   ['list', 'sample'],
+  ['list-empty', 'default'],
   ['list-full', 'large'],
 ] as const) {
   captureScene(`sequence-${state}`, async page => {
@@ -29,12 +30,26 @@ for (const [state, scenario] of [
   });
 }
 
-captureScene('sequence-first', async page => {
-  await openPreview(page, 'benches');
+captureScene('sequence-choice', async page => {
+  await openPreview(page, 'sample');
   await pressButton(page, 'Saved set-ups');
-  await pressButton(page, 'Options for Ten bodies');
+  await pressButton(page, 'Options for Demo 1');
   await pressButton(page, 'Add to a sequence');
-  await page.getByText(/^No sequences yet/).waitFor();
+  await page.getByText('New sequence').waitFor();
+});
+
+captureScene('sequence-empty', async page => {
+  await openPreview(page);
+  await openSequences(page);
+  await pressButton(page, 'New sequence');
+  await page.getByTestId('setup-name-input').fill('Refraction for Year 10, the second group');
+  await pressButton(page, 'Save');
+  await page.getByText(/^No steps yet/).waitFor();
+});
+
+captureScene('sequence-step-menu', async page => {
+  await openSampleSequence(page);
+  await pressButton(page, /^Step 2,/);
 });
 
 captureScene('sequence-steps', openSampleSequence);
@@ -47,8 +62,7 @@ captureScene('sequence-add-steps', async page => {
 
 captureScene('sequence-caption', async page => {
   await openSampleSequence(page);
-  await pressButton(page, /^Step 2,/);
-  await pressButton(page, 'Caption and answers');
+  await pressButton(page, /^Caption and answers of step 2/);
   await page.getByTestId('step-caption-input').waitFor();
 });
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/tokens';
@@ -31,7 +32,7 @@ export function ThumbnailRow({
         <AppText variant="bodyStrong">{title}</AppText>
         {details.map((detail, index) => (
           <AppText key={index} variant="footnote" color="textMuted">
-            {detail}
+            {preventUnitBreaks(detail)}
           </AppText>
         ))}
         {children}

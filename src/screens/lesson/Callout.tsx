@@ -32,7 +32,7 @@ export function Callout({ kind, children }: CalloutProps): ReactElement {
     <View style={[styles.panel, tint]}>
       <View style={styles.header}>
         <Icon name={icon} color={color} size={18} />
-        <AppText variant="footnoteStrong" color={color} style={styles.label}>
+        <AppText variant="footnoteStrong" role="heading" color={color} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { AppText } from '../../component/text/AppText';
 import { Notice } from '../../component/text/Notice';
-import { SPACING } from '../../component/theme/tokens';
 import type { ClassCodeContent } from '../../types/classCode';
 import type { Artwork } from '../../types/lesson';
 import { describeClassCode } from '../../utils/practice/classCodes/classCode';
 import { findTopic } from '../../utils/practice/practiceTopics';
-import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import { useDiscardsReadings, useOpenClassCode } from '../shared/classCodes/useOpenClassCode';
+import { NextStepCard } from '../shared/NextStepCard';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { PreviewLayout } from './PreviewLayout';
 
-const DRAWING_SIZE = { width: 208, height: 140 };
 /** For a round without a topic. It does not depend on the code, so it reveals no material. */
 const DEFAULT_ARTWORK: Artwork = { kind: 'illustration', illustrationId: 'rayFan' };
 
@@ -34,22 +29,16 @@ export function ClassCodePreview({ content }: { content: ClassCodeContent }): Re
   }
 
   return (
-    <PreviewLayout confirmLabel="Start" onConfirm={startRound}>
+    <>
       {discardsReadings && <Notice tone="warning" message={DISCARD_WARNING} />}
-      <View style={styles.summary}>
-        <ArtworkThumbnail artwork={topic?.artwork ?? DEFAULT_ARTWORK} {...DRAWING_SIZE} />
-        <AppText variant="title" role="heading" style={styles.text}>
-          {title}
-        </AppText>
-        <AppText color="textMuted" style={styles.text}>
-          Everyone with this code gets the same {subject}.
-        </AppText>
-      </View>
-    </PreviewLayout>
+      <NextStepCard
+        artwork={topic?.artwork ?? DEFAULT_ARTWORK}
+        overline={`The same ${subject} as your class`}
+        title={title}
+        actionLabel="Start"
+        testID="link-confirm"
+        onPress={startRound}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  text: { textAlign: 'center' },
-});

@@ -11,9 +11,17 @@ interface LinkFormProps {
   error: string | undefined;
   onChangeText(text: string): void;
   onSubmit(): void;
+  /** Replaces the button once `text` has been read as a class code. */
+  preview: ReactElement | null;
 }
 
-export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps): ReactElement {
+export function LinkForm({
+  text,
+  error,
+  onChangeText,
+  onSubmit,
+  preview,
+}: LinkFormProps): ReactElement {
   return (
     <ScrollPage>
       <TextField
@@ -33,7 +41,7 @@ export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps)
         accessory={
           <IconButton
             icon="close-circle"
-            label="Clear"
+            label="Clear text"
             color="textMuted"
             disabled={text === ''}
             onPress={() => onChangeText('')}
@@ -42,7 +50,7 @@ export function LinkForm({ text, error, onChangeText, onSubmit }: LinkFormProps)
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
       />
-      <Button label="Open" testID="link-submit" onPress={onSubmit} />
+      {preview ?? <Button label="Open" testID="link-submit" onPress={onSubmit} />}
       <RowCard>
         <RowContent
           icon="eye-outline"

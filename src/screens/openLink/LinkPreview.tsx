@@ -1,10 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Figure } from '../../component/canvas/Figure';
+import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { useToast } from '../../component/overlays/ToastProvider';
 import { AppText } from '../../component/text/AppText';
+import { ErrorText } from '../../component/text/ErrorText';
 import { Notice } from '../../component/text/Notice';
+import { SectionHeading } from '../../component/text/SectionHeading';
+import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
   importRecords,
@@ -14,13 +20,15 @@ import {
 import type { LinkContent } from '../../types/sharing';
 import { listImportNotices } from '../../utils/sharing/importNotices';
 import { describeRecords, listCollectionNames } from '../../utils/sharing/sharedRecords';
+import { RecordCounts } from '../shared/sharing/RecordCounts';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { useRestoreSetup } from '../shared/useRestoreSetup';
 import { CollectionPreview } from './CollectionPreview';
-import { PreviewLayout } from './PreviewLayout';
 import { useShowRecords } from './useShowRecords';
 
 const FIGURE_HEIGHT = 240;
+/** The counts of more collections are shown as a table. */
+const MAX_SENTENCE_COLLECTION_COUNT = 2;
 
 interface LinkPreviewProps {
   content: LinkContent;
@@ -39,6 +47,8 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
   const [status, setStatus] = useState<'idle' | 'importing' | 'failed'>('idle');
   const hasNewRecords = listCollectionNames(plan.newRecords).length > 0;
   const hasExcessRecords = listCollectionNames(plan.excessRecords).length > 0;
+  // Reversed, so that the materials follow the records that use them.
+  const names = listCollectionNames(records).reverse();
   const subject = part === null ? 'This link' : `Part ${part.number} of ${part.count}`;
   const summary = `${subject} holds ${describeRecords(records)}.`;
   useAnnouncement(summary);
@@ -61,24 +71,36 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
   const addLabel = hasExcessRecords ? 'Add what fits' : 'Add to this phone';
   const idleLabel = hasNewRecords ? addLabel : 'Continue';
   return (
-    <PreviewLayout
-      confirmLabel={status === 'importing' && hasNewRecords ? 'Adding…' : idleLabel}
-      disabled={status === 'importing'}
-      error={status === 'failed' ? 'Could not save. Try again' : undefined}
-      onConfirm={confirmImport}
-    >
-      {onlySetup && <Figure diagram={restoreSetup(onlySetup)} height={FIGURE_HEIGHT} />}
-      <AppText color="textMuted">{summary}</AppText>
-      {listImportNotices(plan).map(notice => (
-        <Notice key={notice.message} {...notice} />
-      ))}
-      {/* Reversed, so that the materials follow the records that use them. */}
-      {listCollectionNames(records)
-        .reverse()
-        .map(name => (
+    <>
+      <ScrollPage>
+        {onlySetup && <Figure diagram={restoreSetup(onlySetup)} height={FIGURE_HEIGHT} />}
+        {names.length > MAX_SENTENCE_COLLECTION_COUNT ? (
+          <>
+            <SectionHeading title={`${subject} holds`} />
+            <RecordCounts records={records} />
+          </>
+        ) : (
+          <AppText color="textMuted" style={styles.summary}>
+            {summary}
+          </AppText>
+        )}
+        {listImportNotices(plan).map(notice => (
+          <Notice key={notice.message} {...notice} />
+        ))}
+        {names.map(name => (
           <CollectionPreview key={name} name={name} records={records} />
         ))}
-    </PreviewLayout>
+      </ScrollPage>
+      <PageFooter>
+        {status === 'failed' && <ErrorText message="Could not save. Try again" />}
+        <Button
+          label={status === 'importing' && hasNewRecords ? 'Adding…' : idleLabel}
+          disabled={status === 'importing'}
+          testID="link-confirm"
+          onPress={confirmImport}
+        />
+      </PageFooter>
+    </>
   );
 }
 
@@ -94,3 +116,7 @@ export function LinkPreview(props: LinkPreviewProps): ReactElement {
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.xs },
+});

@@ -24,18 +24,19 @@ export function OpenLinkScreen({ navigation, route }: RootScreenProps<'OpenLink'
 
   return (
     <Screen title="Open a link or code" hasReadableWidth onBack={navigation.goBack}>
-      {(result === null || result.kind === 'invalid') && (
+      {result?.kind === 'link' ? (
+        <LinkPreview content={result.content} onNextPart={() => changeText('')} />
+      ) : (
         <LinkForm
           text={text}
-          error={result?.message}
+          error={result?.kind === 'invalid' ? result.message : undefined}
+          preview={
+            result?.kind === 'classCode' ? <ClassCodePreview content={result.content} /> : null
+          }
           onChangeText={changeText}
           onSubmit={submitText}
         />
       )}
-      {result?.kind === 'link' && (
-        <LinkPreview content={result.content} onNextPart={() => changeText('')} />
-      )}
-      {result?.kind === 'classCode' && <ClassCodePreview content={result.content} />}
     </Screen>
   );
 }

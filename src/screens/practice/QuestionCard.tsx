@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../component/canvas/Figure';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
@@ -19,12 +20,13 @@ export const QuestionCard = memo(function QuestionCard({
   problem,
   showsAnswer,
 }: QuestionCardProps): ReactElement {
+  const { isSmall } = useWindowLayout();
   const heights = useDiagramHeights();
   return (
     <Card padding="none">
       <View style={styles.text}>
         <AppText
-          variant="reading"
+          variant={isSmall ? 'body' : 'reading'}
           aria-label={expandUnits(problem.question)}
           testID="practice-question"
         >

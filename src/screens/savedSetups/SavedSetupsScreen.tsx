@@ -5,9 +5,6 @@ import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
-import { selectSequences } from '../../store/records/sequencesSlice';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { SequencesSection } from './SequencesSection';
 import { SetupsSection } from './SetupsSection';
@@ -22,9 +19,6 @@ const SECTION_OPTIONS = [
 export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>): ReactElement {
   const { isNarrow, hasLargeText } = useWindowLayout();
   const [section, setSection] = useState<Section>('setups');
-  const mayHaveSequences = useAppSelector(
-    state => selectSequences(state).length > 0 || selectIsCollectionUnloaded(state, 'sequences'),
-  );
 
   const openLinkButton = (
     <PillButton
@@ -42,16 +36,14 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
       actions={openLinkButton}
       onBack={navigation.goBack}
     >
-      {(mayHaveSequences || section === 'sequences') && (
-        <View style={styles.sections}>
-          <SegmentedControl<Section>
-            label="List"
-            options={SECTION_OPTIONS}
-            value={section}
-            onChange={setSection}
-          />
-        </View>
-      )}
+      <View style={styles.sections}>
+        <SegmentedControl<Section>
+          label="List"
+          options={SECTION_OPTIONS}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
       {section === 'setups' ? <SetupsSection /> : <SequencesSection />}
     </Screen>
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import type { ActionRowProps } from '../../component/controls/ActionRow';
 import { Button } from '../../component/controls/Button';
 import { MenuSheet } from '../../component/overlays/MenuSheet';
+import { useAppSelector } from '../../store/hooks';
+import { selectSequences } from '../../store/records/sequencesSlice';
 import { setupDeleted, setupSaved } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
 import { hideSetupAnswers } from '../../utils/records/setupState';
@@ -21,24 +23,18 @@ interface SetupSheetsProps {
   setup: Setup;
   openSheet: SetupSheetName | null;
   onChangeSheet(sheetName: SetupSheetName | null): void;
-  onLoad(setup: Setup): void;
 }
 
 /** The menu of a saved set-up and the sheets that it leads to. */
-export function SetupSheets({
-  setup,
-  openSheet,
-  onChangeSheet,
-  onLoad,
-}: SetupSheetsProps): ReactElement {
+export function SetupSheets({ setup, openSheet, onChangeSheet }: SetupSheetsProps): ReactElement {
   const navigation = useAppNavigation();
   const restoreSetup = useRestoreSetup();
+  const hasSequences = useAppSelector(state => selectSequences(state).length > 0);
   const simulation = restoreSetup(setup);
   // Answers that are hidden now are hidden in the link too, however the set-up was saved.
   const sharedSetup = hideSetupAnswers(setup, simulation.inputs.values.answerMode);
 
   const menuItems: ActionRowProps[] = [
-    { icon: 'play-circle-outline', label: 'Load', onPress: () => onLoad(setup) },
     {
       icon: 'export-variant',
       label: 'Share',
@@ -48,7 +44,7 @@ export function SetupSheets({
     {
       icon: 'playlist-plus',
       label: 'Add to a sequence',
-      onPress: () => onChangeSheet('addToSequence'),
+      onPress: () => onChangeSheet(hasSequences ? 'addToSequence' : 'newSequence'),
     },
     { icon: 'pencil-outline', label: 'Rename', onPress: () => onChangeSheet('rename') },
     {

@@ -1,5 +1,5 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useAppSelector } from '../../store/hooks';
 import { selectSetups } from '../../store/records/setupsSlice';
 import type { Setup } from '../../types/records';
@@ -34,7 +34,6 @@ export function SetupsSection(): ReactElement {
           setup={selectedSetup}
           openSheet={openSheet}
           onChangeSheet={setOpenSheet}
-          onLoad={loadSetup}
         />
       )}
     </>

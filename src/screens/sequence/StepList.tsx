@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { announceMessage } from '../../component/hooks/useAnnouncement';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { Notice } from '../../component/text/Notice';
-import { SectionHeading } from '../../component/text/SectionHeading';
 import { useAppDispatch } from '../../store/hooks';
 import { stepMoved } from '../../store/records/sequencesSlice';
 import type { Sequence, SequenceStep } from '../../types/records';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
 import { EmptyList } from '../shared/setupList/EmptyList';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
-import { StepRow } from './StepRow';
+import { StepCard } from './StepCard';
 import { StepSheets, type StepSheetName } from './StepSheets';
 
 const LIMIT_MESSAGE = `A sequence holds up to ${MAX_STEP_COUNT} steps. Remove one to add another.`;
@@ -32,9 +30,9 @@ export function StepList({
   const [selectedStep, setSelectedStep] = useState<SequenceStep | null>(null);
   const [openSheet, setOpenSheet] = useState<StepSheetName | null>(null);
 
-  const openMenu = useLatestCallback((step: SequenceStep) => {
+  const openStepSheet = useLatestCallback((step: SequenceStep, sheetName: StepSheetName) => {
     setSelectedStep(step);
-    setOpenSheet('menu');
+    setOpenSheet(sheetName);
   });
 
   const moveStep = useLatestCallback((step: SequenceStep, toIndex: number) => {
@@ -47,28 +45,24 @@ export function StepList({
       <ScrollPage>
         <StorageStatusCard collectionName="sequences" />
         {steps.length >= MAX_STEP_COUNT && <Notice tone="info" message={LIMIT_MESSAGE} />}
-        {steps.length === 0 ? (
+        {steps.length === 0 && (
           <EmptyList
             illustrationId="rayFan"
             message="No steps yet. Add saved set-ups in the order that you will show them."
             actionLabel="Add set-ups"
             onAction={onAdd}
           />
-        ) : (
-          <View>
-            <SectionHeading title="Steps" detail={`${steps.length} of ${MAX_STEP_COUNT}`} />
-            {steps.map((step, index) => (
-              <StepRow
-                key={step.id}
-                step={step}
-                index={index}
-                isLast={index === steps.length - 1}
-                onOpenMenu={openMenu}
-                onMove={moveStep}
-              />
-            ))}
-          </View>
         )}
+        {steps.map((step, index) => (
+          <StepCard
+            key={step.id}
+            step={step}
+            index={index}
+            isLast={index === steps.length - 1}
+            onOpenSheet={openStepSheet}
+            onMove={moveStep}
+          />
+        ))}
       </ScrollPage>
       {selectedStep !== null && (
         <StepSheets

@@ -20,7 +20,7 @@ interface StepSheetsProps {
   onPresent(): void;
 }
 
-/** The menu of a step and the sheets that it leads to. */
+/** The menu, the editor and the removal confirmation of a step. */
 export function StepSheets({
   sequenceId,
   step,
@@ -32,7 +32,6 @@ export function StepSheets({
   const restoreSetup = useRestoreSetup();
 
   const menuItems: ActionRowProps[] = [
-    { icon: 'pencil-outline', label: 'Caption and answers', onPress: () => onChangeSheet('edit') },
     { icon: 'play-circle-outline', label: 'Present from here', onPress: onPresent },
     {
       icon: 'open-in-app',

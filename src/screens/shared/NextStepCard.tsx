@@ -18,6 +18,7 @@ interface NextStepCardProps {
   overline: string;
   title: string;
   actionLabel: string;
+  testID?: string;
   onPress(): void;
 }
 
@@ -27,6 +28,7 @@ export function NextStepCard({
   overline,
   title,
   actionLabel,
+  testID,
   onPress,
 }: NextStepCardProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +36,11 @@ export function NextStepCard({
   const isHorizontal = isShort && !hasLargeText;
   const artworkSize = isHorizontal ? SIDE_ARTWORK_SIZE : ARTWORK_SIZE;
   return (
-    <Touchable aria-label={`${overline}. ${title}. ${actionLabel}`} onPress={onPress}>
+    <Touchable
+      aria-label={`${overline.replaceAll(' ·', ',')}. ${title}. ${actionLabel}`}
+      testID={testID}
+      onPress={onPress}
+    >
       <Card padding="none" style={isHorizontal && styles.row}>
         <ArtworkThumbnail artwork={artwork} isRounded={false} {...artworkSize} />
         <View style={[styles.content, !hasLargeText && styles.row]}>

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { RowContent } from '../../component/controls/RowContent';
-import { Card } from '../../component/layout/Card';
+import { RowCard } from '../../component/layout/RowList';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import { useAppSelector } from '../../store/hooks';
-import {
-  describeRecords,
-  listCollectionNames,
-  pickAllRecords,
-} from '../../utils/sharing/sharedRecords';
+import { listCollectionNames, pickAllRecords } from '../../utils/sharing/sharedRecords';
+import { EmptyList } from '../shared/setupList/EmptyList';
+import { RecordCounts } from '../shared/sharing/RecordCounts';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { TransferLinks } from './TransferLinks';
@@ -19,34 +16,37 @@ import { TransferLinks } from './TransferLinks';
 export function TransferScreen({ navigation }: RootScreenProps<'Transfer'>): ReactElement {
   const records = useAppSelector(pickAllRecords, shallowEqual);
   const hasRecords = listCollectionNames(records).length > 0;
+  function openLinkScreen(): void {
+    navigation.replace('OpenLink');
+  }
+
   return (
     <Screen title="Move to a new phone" hasReadableWidth onBack={navigation.goBack}>
       <ScrollPage>
         <StorageStatusCard />
-        <SectionHeading title="On your old phone" />
-        <Card padding="rows">
-          <RowContent
-            icon="cellphone-arrow-down"
-            label={
-              hasRecords ? 'Send your records and progress' : 'Nothing to send from this phone'
-            }
-            description={
-              hasRecords
-                ? describeRecords(records)
-                : 'Open this page on the phone that has your set-ups, materials and progress.'
-            }
+        {hasRecords ? (
+          <>
+            <SectionHeading title="From this phone" detail="Settings are not sent" />
+            <RecordCounts records={records} />
+            <TransferLinks records={records} />
+            <SectionHeading title="To this phone" />
+            <RowCard>
+              <ActionRow
+                icon="link-variant"
+                label="Open a link or code"
+                description="Adds to what is here already"
+                onPress={openLinkScreen}
+              />
+            </RowCard>
+          </>
+        ) : (
+          <EmptyList
+            illustrationId="lightPulses"
+            message="Nothing to send from this phone. Send the link from this page on your old phone, then open it here."
+            actionLabel="Open a link or code"
+            onAction={openLinkScreen}
           />
-        </Card>
-        {hasRecords && <TransferLinks records={records} />}
-        <SectionHeading title="On your new phone" />
-        <Card padding="rows">
-          <ActionRow
-            icon="link-variant"
-            label="Open a link or code"
-            description="What it holds is added to what is there already."
-            onPress={() => navigation.replace('OpenLink')}
-          />
-        </Card>
+        )}
       </ScrollPage>
     </Screen>
   );

@@ -27,7 +27,7 @@ export function OptionList({
         <Touchable
           key={text}
           role="radio"
-          aria-label={expandUnits(text)}
+          aria-label={expandUnits(isRejected && index === selectedIndex ? `Wrong: ${text}` : text)}
           aria-checked={index === selectedIndex}
           testID={`practice-option-${index}`}
           onPress={() => onSelect(index)}
