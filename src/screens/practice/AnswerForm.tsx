@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../component/controls/Button';
+import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Card } from '../../component/layout/Card';
 import { Formula } from '../../component/math/Formula';
 import { AppText } from '../../component/text/AppText';
+import { ErrorText } from '../../component/text/ErrorText';
 import { SPACING } from '../../component/theme/tokens';
-import { useAppDispatch } from '../../store/hooks';
-import { answerChanged } from '../../store/inputs/practiceRoundsSlice';
 import type { CalculatedProblem, PracticeProblem } from '../../types/practice';
-import type { Answer, ProblemResponse } from '../../types/practiceRound';
+import type { ProblemResponse } from '../../types/practiceRound';
 import { getFormula } from '../../utils/formulas/formulas';
 import { gradeAnswer } from '../../utils/practice/gradeAnswer';
-import { AnswerInput } from './answers/AnswerInput';
+import { DrawingInput } from './answers/DrawingInput';
+import { NumberAnswer } from './answers/NumberAnswer';
+import { OptionList } from './answers/OptionList';
 import { ScrollTarget } from './AutoScrollPage';
 import { DiagnosisList } from './DiagnosisList';
-import { useRecordAttempt } from './useRecordAttempt';
+import type { AnswerFormState } from './useAnswerForm';
 
 function HintCard({ problem }: { problem: CalculatedProblem }): ReactElement {
   useAnnouncement(problem.hint);
@@ -33,44 +33,43 @@ function HintCard({ problem }: { problem: CalculatedProblem }): ReactElement {
 interface AnswerFormProps {
   problem: PracticeProblem;
   response: ProblemResponse;
+  form: AnswerFormState;
 }
 
-export function AnswerForm({ problem, response }: AnswerFormProps): ReactElement {
+export function AnswerForm({ problem, response, form }: AnswerFormProps): ReactElement {
   const { answer, isChecked, attemptCount } = response;
-  const dispatch = useAppDispatch();
-  const recordAttempt = useRecordAttempt(problem);
-  const [error, setError] = useState<string>();
+  const { error, changeAnswer, checkAnswer, revealSolution } = form;
   const [isHintShown, setIsHintShown] = useState(false);
   const checkedResult = isChecked ? gradeAnswer(problem, answer) : null;
   const hasHint = problem.kind !== 'concept';
 
-  function handleChange(changes: Answer): void {
-    setError(undefined);
-    dispatch(answerChanged(changes));
-  }
-
-  function handleSubmit(): void {
-    const result = gradeAnswer(problem, answer);
-    if (result.kind === 'invalid') {
-      setError(result.message);
-      return;
-    }
-    // The keyboard would cover the feedback.
-    Keyboard.dismiss();
-    recordAttempt(result.kind);
-  }
-
   return (
     <>
-      <AnswerInput
-        problem={problem}
-        answer={answer}
-        error={error}
-        isRejected={checkedResult?.kind === 'wrong'}
-        onChange={handleChange}
-        onSubmit={handleSubmit}
-      />
-      <Button label="Check answer" onPress={handleSubmit} />
+      {problem.kind === 'numeric' && (
+        <NumberAnswer
+          unit={problem.unknown.unit}
+          text={answer.text ?? ''}
+          error={error}
+          onChangeText={text => changeAnswer({ text })}
+          onSubmit={checkAnswer}
+        />
+      )}
+      {problem.kind === 'concept' && (
+        <OptionList
+          options={problem.options}
+          selectedIndex={answer.optionIndex}
+          isRejected={checkedResult?.kind === 'wrong'}
+          onSelect={optionIndex => changeAnswer({ optionIndex })}
+        />
+      )}
+      {(problem.kind === 'ray' || problem.kind === 'image') && (
+        <DrawingInput problem={problem} answer={answer} onChange={changeAnswer} />
+      )}
+      {problem.kind !== 'numeric' && error !== undefined && (
+        <ScrollTarget>
+          <ErrorText message={error} />
+        </ScrollTarget>
+      )}
       {checkedResult?.kind === 'wrong' && (
         <ScrollTarget key={attemptCount}>
           <DiagnosisList diagnoses={checkedResult.diagnoses} />
@@ -89,7 +88,7 @@ export function AnswerForm({ problem, response }: AnswerFormProps): ReactElement
           variant="link"
           icon="eye-outline"
           label="Show solution"
-          onPress={() => recordAttempt('revealed')}
+          onPress={revealSolution}
         />
       </View>
       {hasHint && isHintShown && (

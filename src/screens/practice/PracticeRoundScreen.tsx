@@ -18,7 +18,7 @@ export function PracticeRoundScreen({
   const { topicId, seed } = route.params;
   const { round, problems, startNewRound } = usePracticeRound(topicId, seed);
   const hasMistakes = useAppSelector(state => selectMissedTemplateIds(state).length > 0);
-  const { isShort } = useWindowLayout();
+  const { isShort, isNarrow } = useWindowLayout();
   // A review round depends on one student's mistakes, so it has no class code.
   const isReview = topicId === REVIEW_TOPIC_ID;
   const problem = round && problems[round.currentIndex];
@@ -27,6 +27,7 @@ export function PracticeRoundScreen({
     <ClassCodeButton
       code={encodeClassCode({ kind: 'practice', ...round.definition })}
       subject="these five problems"
+      hasLabel={!isNarrow}
     />
   );
   return (

@@ -1,35 +1,23 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../component/canvas/Figure';
 import { Button } from '../../component/controls/Button';
-import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
-import { AppText } from '../../component/text/AppText';
-import { SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppDispatch } from '../../store/hooks';
 import { nextProblemRequested } from '../../store/inputs/practiceRoundsSlice';
 import type { PracticeProblem } from '../../types/practice';
 import type { PracticeRound, ProblemResponse } from '../../types/practiceRound';
-import { describePosition } from '../../utils/practice/practiceRound';
 import { AnswerForm } from './AnswerForm';
 import { AutoScrollPage } from './AutoScrollPage';
-import { OutcomeIcons } from './OutcomeIcons';
 import { ProblemSolution } from './ProblemSolution';
-import { QuestionCard } from './QuestionCard';
+import { Question } from './Question';
+import { useAnswerForm } from './useAnswerForm';
+import { useDiagramHeights } from './useDiagramHeights';
 
-function RoundProgress({ round }: { round: PracticeRound }): ReactElement {
-  const position = describePosition(round.currentIndex);
-  useAnnouncement(position);
-  return (
-    <View style={styles.progress}>
-      <AppText variant="title" role="heading">
-        {position}
-      </AppText>
-      <OutcomeIcons round={round} iconSize={18} />
-    </View>
-  );
-}
+// Every key of a typed answer re-renders the page.
+const QuestionFigure = memo(Figure);
 
 interface ProblemPageProps {
   round: PracticeRound;
@@ -45,12 +33,9 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
   const isSideBySide = isShort && !hasLargeText;
   const isLast = round.currentIndex === round.responses.length - 1;
   const { outcome } = response;
-  const question = (
-    <>
-      <RoundProgress round={round} />
-      <QuestionCard problem={problem} showsAnswer={outcome !== null} />
-    </>
-  );
+  const form = useAnswerForm(problem, response);
+  const heights = useDiagramHeights();
+  const question = <Question round={round} problem={problem} />;
 
   return (
     <View style={styles.columns}>
@@ -64,12 +49,23 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
       <View style={styles.answerColumn}>
         <AutoScrollPage>
           {!isSideBySide && question}
+          {problem.kind === 'numeric' && (
+            <QuestionFigure
+              diagram={outcome === null ? problem.questionDiagram : problem.solutionDiagram}
+              height={heights.question}
+            />
+          )}
           {outcome === null ? (
-            <AnswerForm problem={problem} response={response} />
+            <AnswerForm problem={problem} response={response} form={form} />
           ) : (
             <ProblemSolution problem={problem} outcome={outcome} />
           )}
         </AutoScrollPage>
+        {outcome === null && problem.kind !== 'numeric' && (
+          <PageFooter>
+            <Button label="Check answer" onPress={form.checkAnswer} />
+          </PageFooter>
+        )}
         {outcome !== null && (
           <PageFooter>
             <Button
@@ -85,7 +81,6 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
 }
 
 const styles = StyleSheet.create({
-  progress: { ...SPACED_ROW_STYLE, paddingHorizontal: SPACING.xs },
   columns: { flex: 1, flexDirection: 'row' },
   questionColumn: { flex: 4 },
   questionContent: { paddingRight: 0 },

@@ -6,7 +6,6 @@ import { SectionHeading } from '../../component/text/SectionHeading';
 import type { PracticeProblem } from '../../types/practice';
 import type { ProblemOutcome } from '../../types/practiceRound';
 import { expandUnits } from '../../utils/text/speech';
-import { preventUnitBreaks } from '../../utils/text/text';
 import { OptionCard } from './answers/OptionCard';
 import { ScrollTarget } from './AutoScrollPage';
 import { useDiagramHeights } from './useDiagramHeights';
@@ -25,7 +24,7 @@ function OutcomeNotice({ problem, outcome }: ProblemSolutionProps): ReactElement
       <Notice
         tone={outcome === 'revealed' ? 'info' : 'success'}
         title={title}
-        message={preventUnitBreaks(problem.explanation)}
+        message={problem.explanation}
       />
     </ScrollTarget>
   );

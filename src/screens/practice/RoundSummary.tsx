@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Columns } from '../../component/layout/Columns';
 import { PageFooter } from '../../component/layout/PageFooter';
 import { RowCard } from '../../component/layout/RowList';
@@ -11,8 +12,9 @@ import { Icon } from '../../component/text/Icon';
 import { SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import type { PracticeProblem } from '../../types/practice';
 import type { PracticeRound, ProblemOutcome } from '../../types/practiceRound';
-import { preventUnitBreaks } from '../../utils/text/text';
 import { describeScore } from '../../utils/practice/practiceRound';
+import { expandUnits } from '../../utils/text/speech';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { OutcomeIcons } from './OutcomeIcons';
 import { OUTCOME_STYLES } from './outcomeStyles';
 
@@ -24,7 +26,11 @@ interface SummaryRowProps {
 function SummaryRow({ problem, outcome }: SummaryRowProps): ReactElement {
   const { label, icon, color } = OUTCOME_STYLES[outcome ?? 'open'];
   return (
-    <View accessible style={styles.row}>
+    <View
+      accessible
+      aria-label={expandUnits(`${label}. ${problem.question} Answer: ${problem.answerText}`)}
+      style={styles.row}
+    >
       <Icon name={icon} color={color} />
       <View style={styles.rowText}>
         <View style={SPACED_ROW_STYLE}>
@@ -55,6 +61,7 @@ export function RoundSummary({
   onRestart,
   onClose,
 }: RoundSummaryProps): ReactElement {
+  const { isShort } = useWindowLayout();
   const correctCount = round.responses.filter(({ outcome }) => outcome === 'correct').length;
   const score = describeScore({ correctCount, answerCount: problems.length });
   const title = correctCount === problems.length ? 'Full marks' : 'Round complete';
@@ -62,8 +69,8 @@ export function RoundSummary({
   return (
     <>
       <ScrollPage>
-        <View style={styles.heading}>
-          <OutcomeIcons round={round} iconSize={40} />
+        <View style={[styles.heading, isShort && SPACED_ROW_STYLE]}>
+          <OutcomeIcons round={round} iconSize={isShort ? 28 : 40} />
           <AppText variant="titleLarge" role="heading" style={styles.title}>
             {title}
           </AppText>
@@ -88,8 +95,8 @@ export function RoundSummary({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', paddingVertical: SPACING.sm },
-  title: { marginTop: SPACING.sm, textAlign: 'center' },
+  heading: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  title: { textAlign: 'center' },
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   rowText: { flex: 1, gap: SPACING.xs },
   answer: { flexShrink: 1 },

@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { clampValue } from '../../utils/math/rounding';
 
 interface DiagramHeights {
@@ -10,10 +9,9 @@ interface DiagramHeights {
 }
 
 export function useDiagramHeights(): DiagramHeights {
-  const { isTablet } = useWindowLayout();
   const { height } = useWindowDimensions();
   return {
-    question: isTablet ? 300 : 190,
+    question: clampValue(Math.round(height * 0.4) - 120, 176, 400),
     drawing: clampValue(Math.round(height * 0.36), 230, 440),
   };
 }

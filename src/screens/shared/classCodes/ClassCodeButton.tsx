@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../component/controls/IconButton';
+import { PillButton } from '../../../component/controls/PillButton';
 import { Sheet } from '../../../component/overlays/Sheet';
 import { AppText } from '../../../component/text/AppText';
 import { CANVAS_COLORS, DARK_COLORS } from '../../../component/theme/colors';
@@ -13,17 +14,20 @@ interface ClassCodeButtonProps {
   code: string;
   /** What the code gives: "these five problems". */
   subject: string;
+  /** Shows the button's name beside its icon, where the header has space. */
+  hasLabel?: boolean;
 }
 
 /** A header action that shows `code` to a class. */
-export function ClassCodeButton({ code, subject }: ClassCodeButtonProps): ReactElement {
+export function ClassCodeButton({ code, subject, hasLabel }: ClassCodeButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const HeaderButton = hasLabel ? PillButton : IconButton;
   const { width } = useWindowDimensions();
   const panelWidth = Math.min(width, READABLE_WIDTH_STYLE.maxWidth) - 2 * SPACING.lg;
   const fontSize = Math.floor(panelWidth / MAX_CODE_WIDTH_EM);
   return (
     <>
-      <IconButton
+      <HeaderButton
         icon="account-multiple-outline"
         label="Class code"
         testID="class-code-show"
