@@ -64,6 +64,15 @@ export const SCENARIOS: Record<string, Scenario> = {
       storage: { ...storage, getItem: () => new Promise(() => {}) },
     }),
   },
+  // Opening a Practice round or Mystery material throws.
+  'screen-crash': {
+    createEntries: () => serializeSeedData({ settings: { showLaunchFact: false } }),
+    createFaults: () => ({
+      generateRandom() {
+        throw new Error('Injected failure of generateRandom');
+      },
+    }),
+  },
   // An effect throws once after each page load.
   crash: {
     createEntries: createSampleEntries,

@@ -74,6 +74,11 @@ captureScene('practice-place-image', async page => {
   return page.getByTestId('practice-canvas');
 });
 
+captureScene('practice-drawing-solution', async page => {
+  await openRound(page, 'placeImage');
+  await pressButton(page, 'Show solution');
+});
+
 captureScene('practice-concept', async page => {
   await openRound(page, 'lensConcepts');
   await page.getByTestId('practice-option-0').click();

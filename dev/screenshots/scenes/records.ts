@@ -117,3 +117,11 @@ captureScene('storage-crash', async page => {
   // The unmounted web navigator leaves the page fixed at its last height.
   await page.evaluate(() => document.body.style.setProperty('height', '100%'));
 });
+
+captureScene('storage-screen-crash', async page => {
+  await launchPreview(page, 'screen-crash');
+  await page.getByTestId('tab-learn').click();
+  await page.getByRole('radio', { name: 'Practice' }).click();
+  await page.getByTestId('practice-topic-snell').click();
+  await page.getByText('Something went wrong').waitFor();
+});

@@ -15,6 +15,8 @@ captureScene('sharing-sheet', async page => {
 });
 
 for (const [state, scenario, text] of [
+  ['empty', 'default', ''],
+  ['material', 'default', createLink({ customMaterials: customMaterials?.slice(0, 1) }) ?? ''],
   ['incomplete', 'default', SAMPLE_LINK.slice(0, 600)],
   ['preview', 'default', SAMPLE_LINK],
   ['setup', 'default', createLink({ setups: [createSetup()] }) ?? ''],

@@ -82,7 +82,9 @@ export function TextField({
             styles.input,
             inputProps.multiline ? styles.multiline : styles.singleLine,
             // Several lines can scroll, and would pass under the label.
-            inputProps.multiline ? { marginTop: paddingTop } : { paddingTop },
+            inputProps.multiline
+              ? { marginTop: paddingTop, minHeight: 108 * fontScale }
+              : { paddingTop },
           ]}
           onFocus={event => {
             setIsFocused(true);
@@ -101,7 +103,11 @@ export function TextField({
           {valueHint}
         </AppText>
       )}
-      {error !== undefined && <ErrorText message={error} />}
+      {error !== undefined && (
+        <View style={styles.hint}>
+          <ErrorText message={error} />
+        </View>
+      )}
     </View>
   );
 }
@@ -126,7 +132,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   singleLine: { ...VALUE_FONT, minHeight: 60 },
-  multiline: { minHeight: 108, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   suffixRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,6 +14,7 @@ export interface PressProps {
   /** For a control that is tapped several times in a row, such as + or Undo. A switch always is. */
   isRepeatable?: boolean;
   disabled?: boolean;
+  accessibilityHint?: string;
   testID?: string;
   onPress(): void;
 }

@@ -11,6 +11,8 @@ interface ScreenProps {
   title: string;
   /** Shown directly after the title. */
   titleAccessory?: ReactNode;
+  /** A control that selects the content. It is under the header, or in it in a short window. */
+  sectionControl?: ReactNode;
   /** Shown at the end of the header. */
   actions?: ReactNode;
   /** Given for a screen above the tabs, which has a back button and a small title. */
@@ -24,6 +26,7 @@ interface ScreenProps {
 export function Screen({
   title,
   titleAccessory,
+  sectionControl,
   actions,
   onBack,
   hasReadableWidth = false,
@@ -40,6 +43,10 @@ export function Screen({
     paddingLeft: isTab && isShort ? 0 : insets.left,
     paddingBottom: isTab && !isShort ? 0 : insets.bottom,
   };
+
+  const sections = sectionControl && (
+    <View style={[styles.sections, !isShort && styles.ownRow]}>{sectionControl}</View>
+  );
 
   return (
     <View style={[styles.screen, safeArea]}>
@@ -60,9 +67,13 @@ export function Screen({
         >
           {title}
         </AppText>
-        <View style={styles.titleAccessory}>{titleAccessory}</View>
+        <View style={styles.titleAccessory}>
+          {titleAccessory}
+          {isShort && sections}
+        </View>
         <View style={styles.actions}>{actions}</View>
       </View>
+      {!isShort && sections}
       {children}
     </View>
   );
@@ -81,5 +92,7 @@ const useStyles = createThemedStyles(colors => ({
   tabTitle: { flexShrink: 0, marginRight: SPACING.sm },
   stackTitle: { flexShrink: 1 },
   titleAccessory: { flex: 1, flexDirection: 'row' },
+  sections: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.md },
+  ownRow: { paddingBottom: SPACING.sm },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -24,6 +24,7 @@ export function ScrollPage({
 const styles = StyleSheet.create({
   content: {
     ...READABLE_WIDTH_STYLE,
+    flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.xl,

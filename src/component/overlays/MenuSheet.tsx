@@ -18,8 +18,8 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
   return (
     <Sheet {...sheetProps}>
       <RowList>
-        {items.map(item => (
-          <ActionRow key={item.label} {...item} onPress={() => selectItem(item)} />
+        {items.map((item, index) => (
+          <ActionRow key={index} {...item} onPress={() => selectItem(item)} />
         ))}
       </RowList>
     </Sheet>

@@ -1,6 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
@@ -118,7 +118,7 @@ export function Sheet({
                 {children}
               </ScrollView>
             )}
-            {footer !== undefined && <View style={styles.section}>{footer}</View>}
+            {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
           </InlineKeyRowHost>
         </View>
       </KeyboardAvoidingView>
@@ -150,5 +150,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.sm,
   },
   title: { flex: 1 },
+  footer: { paddingTop: SPACING.sm },
   section: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

@@ -33,6 +33,9 @@ export const TEXT_VARIANTS = StyleSheet.create({
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** At a larger scale, a long word of a title is wider than a phone. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 const useColorStyles = createThemedStyles(colors =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
@@ -49,5 +52,11 @@ export const AppText = memo(function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
-  return <Text style={[TEXT_VARIANTS[variant], colorStyles[color], style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={variant.startsWith('title') ? MAX_TITLE_FONT_SCALE : undefined}
+      style={[TEXT_VARIANTS[variant], colorStyles[color], style]}
+      {...textProps}
+    />
+  );
 });

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { countCodePoints } from '../../utils/text/text';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface CharacterCounterProps {
-  length: number;
+  text: string;
   maxLength: number;
 }
 
 /** The accessory of a text field with a limit. */
-export function CharacterCounter({ length, maxLength }: CharacterCounterProps): ReactElement {
+export function CharacterCounter({ text, maxLength }: CharacterCounterProps): ReactElement {
+  const length = countCodePoints(text.trim());
   return (
     <AppText
       variant="caption"
       color={length > maxLength ? 'danger' : 'textMuted'}
       aria-label={`${length} of ${maxLength} characters`}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.counter}
     >
       {length}/{maxLength}

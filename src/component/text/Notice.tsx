@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity } from '../../utils/math/colors';
+import { preventUnitBreaks } from '../../utils/text/text';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SPACING } from '../theme/tokens';
@@ -38,7 +39,9 @@ export function Notice({ tone, title, message }: NoticeProps): ReactElement {
             {title}
           </AppText>
         )}
-        <AppText variant={title === undefined ? 'footnote' : 'body'}>{message}</AppText>
+        <AppText variant={title === undefined ? 'footnote' : 'body'}>
+          {preventUnitBreaks(message)}
+        </AppText>
       </View>
     </View>
   );

@@ -12,9 +12,6 @@ import { preventUnitBreaks } from '../../utils/text/text';
 import { PrismArtwork } from './PrismArtwork';
 import { useLaunchFact } from './useLaunchFact';
 
-/** The text is already a display size, and the longest fact must fit a phone's window. */
-const MAX_FACT_FONT_SCALE = 1.5;
-
 function FactSheet(): ReactElement {
   const { isWide } = useWindowLayout();
   const [isVisible, setIsVisible] = useState(true);
@@ -42,12 +39,7 @@ function FactSheet(): ReactElement {
         <AppText variant="footnoteStrong" color="accentText" role="heading">
           Did you know?
         </AppText>
-        <AppText
-          variant="title"
-          maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}
-          testID="fact-text"
-          style={[styles.fact, { minHeight }]}
-        >
+        <AppText variant="title" testID="fact-text" style={[styles.fact, { minHeight }]}>
           {preventUnitBreaks(fact.text)}
         </AppText>
       </View>
@@ -67,7 +59,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
   },
   fact: { fontFamily: FONTS.serif },
 });

@@ -11,14 +11,6 @@ import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 
 const ARTWORK_SIZE = { width: 104, height: 72 };
 
-const TOPIC_TITLES: Record<FactTopic, string> = {
-  Sky: 'In the sky',
-  Materials: 'Water and glass',
-  Life: 'Living things',
-  History: 'Discoveries',
-  Technology: 'Light at work',
-};
-
 export const FactTopicHeader = memo(function FactTopicHeader({
   topic,
 }: {
@@ -31,7 +23,7 @@ export const FactTopicHeader = memo(function FactTopicHeader({
       {!hasLargeText && <ArtworkThumbnail artwork={TOPIC_ARTWORK[topic]} {...ARTWORK_SIZE} />}
       <View style={styles.text}>
         <AppText variant="title" role="heading">
-          {TOPIC_TITLES[topic]}
+          {topic}
         </AppText>
         <AppText variant="footnote" color="textMuted">
           {formatCount(factCount, 'fact')}

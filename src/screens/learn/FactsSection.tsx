@@ -1,41 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { PillButton } from '../../component/controls/PillButton';
+import { FilterChips } from '../../component/controls/FilterChips';
 import { AppList } from '../../component/layout/AppList';
-import { SPACING } from '../../component/theme/tokens';
 import { getFacts } from '../../store/factSelectors';
 import type { FactTopic } from '../../types/fact';
 import { FactCard } from './FactCard';
 import { FactTopicHeader } from './FactTopicHeader';
 
-type TopicFilter = FactTopic | 'All';
-
 export function FactsSection(): ReactElement {
-  const [selectedFilter, setSelectedFilter] = useState<TopicFilter>('All');
+  const [topic, setTopic] = useState<FactTopic | null>(null);
   const allFacts = getFacts();
-  const filters: TopicFilter[] = ['All', ...new Set(allFacts.map(fact => fact.topic))];
-  const facts = allFacts.filter(fact => selectedFilter === 'All' || fact.topic === selectedFilter);
+  const topics = [...new Set(allFacts.map(fact => fact.topic))];
+  const facts = allFacts.filter(fact => topic === null || fact.topic === topic);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.filterBar}
-        contentContainerStyle={styles.filters}
-      >
-        {filters.map(filter => (
-          <PillButton
-            key={filter}
-            label={filter === 'All' ? `All ${allFacts.length}` : filter}
-            spokenLabel={`${filter} facts`}
-            variant={filter === selectedFilter ? 'selected' : 'neutral'}
-            onPress={() => setSelectedFilter(filter)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips<FactTopic> options={topics} value={topic} onChange={setTopic} />
       {/* The key returns the list to its top when the filter changes. */}
       <AppList
-        key={selectedFilter}
+        key={topic}
         data={facts}
         keyExtractor={fact => fact.id}
         renderItem={({ item, index }) => (
@@ -48,8 +29,3 @@ export function FactsSection(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filterBar: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.xs, marginBottom: SPACING.sm },
-  filters: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-});

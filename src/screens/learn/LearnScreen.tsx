@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../component/controls/IconButton';
 import { SegmentedControl, type SegmentOption } from '../../component/controls/SegmentedControl';
 import { Screen } from '../../component/layout/Screen';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { PracticeSection } from './PracticeSection';
 import { FactsSection } from './FactsSection';
 import { LessonsSection } from './LessonsSection';
+import { PracticeSection } from './PracticeSection';
 
 type SectionId = 'lessons' | 'practice' | 'facts';
 
@@ -24,6 +22,14 @@ export function LearnScreen(): ReactElement {
     <Screen
       title="Learn"
       hasReadableWidth
+      sectionControl={
+        <SegmentedControl<SectionId>
+          label="Section"
+          options={SECTION_OPTIONS}
+          value={sectionId}
+          onChange={setSectionId}
+        />
+      }
       actions={
         <IconButton
           icon="cog-outline"
@@ -32,24 +38,9 @@ export function LearnScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.column}>
-        <View style={styles.sectionControl}>
-          <SegmentedControl<SectionId>
-            label="Section"
-            options={SECTION_OPTIONS}
-            value={sectionId}
-            onChange={setSectionId}
-          />
-        </View>
-        {sectionId === 'lessons' && <LessonsSection onPractice={() => setSectionId('practice')} />}
-        {sectionId === 'practice' && <PracticeSection />}
-        {sectionId === 'facts' && <FactsSection />}
-      </View>
+      {sectionId === 'lessons' && <LessonsSection onPractice={() => setSectionId('practice')} />}
+      {sectionId === 'practice' && <PracticeSection />}
+      {sectionId === 'facts' && <FactsSection />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  sectionControl: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-});

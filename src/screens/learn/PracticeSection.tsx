@@ -15,7 +15,7 @@ export function PracticeSection(): ReactElement {
       <PracticeShortcuts />
       {Object.values(TOPIC_GROUPS).map(({ title, topics }) => (
         <View key={title}>
-          <SectionHeading title={title} detail="Five problems a round" />
+          <SectionHeading title={title} />
           <RowList>
             {topics.map(topic => (
               <TopicRow key={topic.id} topic={topic} />

@@ -1,27 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../component/controls/Touchable';
+import { ProgressBar } from '../../component/layout/ProgressBar';
 import { ThumbnailRow } from '../../component/layout/ThumbnailRow';
 import { Icon } from '../../component/text/Icon';
-import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { RADII, SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { selectPracticeProgress } from '../../store/records/practiceProgressSlice';
 import type { PracticeTopic } from '../../types/practice';
-import type { PracticeProgress } from '../../types/records';
 import { describeScore } from '../../utils/practice/practiceRound';
 import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
 import { useAppNavigation } from '../shared/useAppNavigation';
-
-function ScoreBar({ correctCount, answerCount }: PracticeProgress): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.bar}>
-      <View style={[styles.barFill, { flex: correctCount }]} />
-      <View style={{ flex: answerCount - correctCount }} />
-    </View>
-  );
-}
 
 export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic }): ReactElement {
   const navigation = useAppNavigation();
@@ -43,19 +31,19 @@ export const TopicRow = memo(function TopicRow({ topic }: { topic: PracticeTopic
         details={[detail]}
         accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
       >
-        {progress !== undefined && <ScoreBar {...progress} />}
+        {progress !== undefined && (
+          <View style={styles.score}>
+            <ProgressBar
+              fraction={progress.correctCount / Math.max(1, progress.answerCount)}
+              color="success"
+            />
+          </View>
+        )}
       </ThumbnailRow>
     </Touchable>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  bar: {
-    height: 4,
-    flexDirection: 'row',
-    marginTop: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.border,
-  },
-  barFill: { borderRadius: RADII.pill, backgroundColor: colors.success },
-}));
+const styles = StyleSheet.create({
+  score: { width: 140 },
+});

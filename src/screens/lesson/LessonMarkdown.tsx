@@ -12,6 +12,7 @@ import { Divider } from '../../component/layout/Divider';
 import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
 import { SERIF_ITALIC_STYLE } from '../../component/theme/italicStyle';
 import { FONTS, SPACING } from '../../component/theme/tokens';
+import { preventUnitBreaks } from '../../utils/text/text';
 import { FormulaBlock } from './FormulaBlock';
 import { InteractiveFigure } from './InteractiveFigure';
 
@@ -47,7 +48,7 @@ const RULES: RenderRules = {
       {children}
     </AppText>
   ),
-  text: ({ content }) => content,
+  text: ({ content }) => preventUnitBreaks(content),
   strong: ({ key }, children) => (
     <Text key={key} style={styles.keyTerm}>
       {children}

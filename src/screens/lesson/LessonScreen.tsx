@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Card } from '../../component/layout/Card';
@@ -11,7 +11,7 @@ import { splitSections } from '../../utils/lessons/lessonText';
 import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { FollowUpCard } from './FollowUpCard';
-import { LessonSectionView, MAX_HEADING_FONT_SCALE } from './LessonSectionView';
+import { LessonSectionView } from './LessonSectionView';
 import { NextLessonLink } from './NextLessonLink';
 import { TryItSection } from './TryItSection';
 import { useIsTransitionOver } from './useIsTransitionOver';
@@ -35,10 +35,6 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
     distanceFromEnd,
     isComplete ? markLessonRead : undefined,
   );
-  useLayoutEffect(() => {
-    // The default back-swipe area of iOS covers the left end of a figure's slider.
-    navigation.setOptions({ gestureResponseDistance: SPACING.xl });
-  }, [navigation]);
 
   return (
     <Screen
@@ -53,11 +49,7 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
               <ArtworkThumbnail artwork={thumbnail} height={ARTWORK_HEIGHT} isRounded={false} />
             </Card>
           )}
-          <AppText
-            variant="titleLarge"
-            role="heading"
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          >
+          <AppText variant="titleLarge" role="heading">
             {title}
           </AppText>
         </View>

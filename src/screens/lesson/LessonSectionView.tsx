@@ -6,9 +6,6 @@ import type { LessonSection } from '../../utils/lessons/lessonText';
 import { Callout } from './Callout';
 import { LessonMarkdown } from './LessonMarkdown';
 
-/** At a larger scale, a long word of a heading is wider than a phone. */
-export const MAX_HEADING_FONT_SCALE = 1.7;
-
 export const LessonSectionView = memo(function LessonSectionView({
   kind,
   title,
@@ -17,7 +14,7 @@ export const LessonSectionView = memo(function LessonSectionView({
   const content = (
     <View style={styles.section}>
       {title !== null && (
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
+        <AppText variant="title" role="heading">
           {title}
         </AppText>
       )}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { Touchable } from '../../component/controls/Touchable';
-import { Card } from '../../component/layout/Card';
-import { AppText } from '../../component/text/AppText';
+import { RowCard } from '../../component/layout/RowList';
+import { ThumbnailRow } from '../../component/layout/ThumbnailRow';
 import { Icon } from '../../component/text/Icon';
-import { SPACING } from '../../component/theme/tokens';
 import type { Lesson } from '../../types/lesson';
-import { useAppNavigation } from '../shared/useAppNavigation';
 import { ArtworkThumbnail, ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
+import { useAppNavigation } from '../shared/useAppNavigation';
 
 interface NextLessonLinkProps {
   lesson: Lesson | undefined;
@@ -34,21 +32,14 @@ export function NextLessonLink({ lesson, onLeave }: NextLessonLinkProps): ReactE
   }
   return (
     <Touchable aria-label={`Next lesson: ${lesson.title}`} onPress={leaveLesson}>
-      <Card style={styles.card}>
-        <ArtworkThumbnail artwork={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />
-        <View style={styles.text}>
-          <AppText variant="caption" color="textMuted">
-            Next lesson
-          </AppText>
-          <AppText variant="heading">{lesson.title}</AppText>
-        </View>
-        <Icon name="chevron-right" color="textMuted" />
-      </Card>
+      <RowCard>
+        <ThumbnailRow
+          thumbnail={<ArtworkThumbnail artwork={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />}
+          title={`Next: ${lesson.title}`}
+          details={[lesson.subtitle]}
+          accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
+        />
+      </RowCard>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
-});

@@ -10,13 +10,14 @@ import { SectionHeading } from '../../component/text/SectionHeading';
 import { useAppSelector } from '../../store/hooks';
 import { selectMaterialsById } from '../../store/materialSelectors';
 import { customMaterialDeleted } from '../../store/records/customMaterialsSlice';
-import { hasInfraredIndex, isBuiltIn } from '../../utils/materials/materialGroups';
+import { isBuiltIn } from '../../utils/materials/materialGroups';
 import { getTransmissionNotice } from '../../utils/materials/materialProperties';
+import { hasDispersionChart } from '../../utils/scene/dispersionChart';
 import { isolateText } from '../../utils/text/text';
 import { ShareButton } from '../shared/sharing/ShareButton';
 import { DeleteSheet } from '../shared/storage/DeleteSheet';
-import type { RootScreenProps } from '../shared/useAppNavigation';
 import { NotSavedMark } from '../shared/storage/NotSavedMark';
+import type { RootScreenProps } from '../shared/useAppNavigation';
 import { DispersionChart } from './DispersionChart';
 import { MaterialActions } from './MaterialActions';
 import { MaterialProperties } from './MaterialProperties';
@@ -55,7 +56,7 @@ export function MaterialDetailScreen({
         <NotSavedMark collectionName="customMaterials" recordId={materialId} />
         <MaterialSummary material={material} />
         {transmissionNotice !== null && <Notice tone="warning" {...transmissionNotice} />}
-        {!hasInfraredIndex(material) && <DispersionChart material={material} />}
+        {hasDispersionChart(material) && <DispersionChart material={material} />}
         <SectionHeading title="Use this material" />
         <MaterialActions material={material} />
         <SectionHeading title="Details" />

@@ -6,13 +6,19 @@ import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
 import type { Material } from '../../types/material';
 import { listMaterialProperties } from '../../utils/materials/materialProperties';
+import { expandUnits } from '../../utils/text/speech';
 
 export function MaterialProperties({ material }: { material: Material }): ReactElement {
   const { hasLargeText } = useWindowLayout();
   return (
     <RowCard>
       {listMaterialProperties(material).map(({ label, value }) => (
-        <View key={label} accessible style={[styles.property, !hasLargeText && styles.row]}>
+        <View
+          key={label}
+          accessible
+          aria-label={expandUnits(`${label}: ${value}`)}
+          style={[styles.property, !hasLargeText && styles.row]}
+        >
           <AppText color="textMuted" style={!hasLargeText && styles.label}>
             {label}
           </AppText>

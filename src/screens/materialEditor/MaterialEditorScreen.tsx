@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '../../component/controls/Button';
 import { PillButton } from '../../component/controls/PillButton';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
-import { AppText } from '../../component/text/AppText';
-import { Notice } from '../../component/text/Notice';
+import { useToast } from '../../component/overlays/ToastProvider';
+import { materialFormSchema } from '../../utils/materials/materialForm';
 import { MAX_CUSTOM_MATERIAL_COUNT } from '../../utils/records/recordLimits';
+import { EmptyList } from '../shared/EmptyList';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 import { MaterialFields } from './MaterialFields';
@@ -19,6 +19,7 @@ export function MaterialEditorScreen({
   const { materialId } = route.params;
   const { form, hasUnsavedEdits, isAtLimit, isStored, discardChanges } =
     useMaterialEditor(materialId);
+  const showToast = useToast();
   const leaveConfirmation = useLeaveConfirmation(hasUnsavedEdits);
   // In an effect, because the leave confirmation stays active until the render after the save.
   useEffect(() => {
@@ -26,6 +27,14 @@ export function MaterialEditorScreen({
       navigation.goBack();
     }
   }, [isStored, navigation]);
+
+  async function saveMaterial(): Promise<void> {
+    await form.submitForm();
+    // The field with the error can be out of view.
+    if (!materialFormSchema.isValidSync(form.values)) {
+      showToast('Correct the marked fields to save');
+    }
+  }
 
   function discardAndLeave(): void {
     discardChanges();
@@ -36,28 +45,30 @@ export function MaterialEditorScreen({
     <Screen
       title={materialId === null ? 'Add material' : 'Edit material'}
       hasReadableWidth
-      actions={!isAtLimit && <PillButton label="Save" onPress={form.submitForm} />}
+      actions={
+        !isAtLimit && (
+          <PillButton
+            icon="check"
+            label="Save"
+            spokenLabel="Save material"
+            onPress={saveMaterial}
+          />
+        )
+      }
       onBack={navigation.goBack}
     >
       {isAtLimit ? (
         <ScrollPage>
-          <Notice
-            tone="warning"
-            title="Your library is full"
-            message={`You can keep up to ${MAX_CUSTOM_MATERIAL_COUNT} custom materials. Delete one to add another.`}
+          <EmptyList
+            illustrationId="totalReflection"
+            message={`Your library is full. You can keep up to ${MAX_CUSTOM_MATERIAL_COUNT} custom materials. Delete one to add another.`}
+            actionLabel="Back to materials"
+            onAction={navigation.goBack}
           />
-          <Button label="Back to materials" variant="secondary" onPress={navigation.goBack} />
         </ScrollPage>
       ) : (
         <ScrollPage>
           <MaterialFields form={form} />
-          <Button label="Save material" onPress={form.submitForm} />
-          {/* On a small screen, the field with the error can be out of view. */}
-          {form.submitCount > 0 && !form.isValid && (
-            <AppText variant="footnote" color="danger">
-              Correct the marked fields to save.
-            </AppText>
-          )}
         </ScrollPage>
       )}
       <ConfirmSheet

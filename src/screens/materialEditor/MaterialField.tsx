@@ -1,6 +1,6 @@
-import type { FormikProps } from 'formik';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FormikProps } from 'formik';
 import { NumberField } from '../../component/controls/NumberField';
 import { TextField } from '../../component/controls/TextField';
 import { AppText } from '../../component/text/AppText';
@@ -11,7 +11,7 @@ interface MaterialFieldProps extends ComponentProps<typeof TextField> {
   form: FormikProps<MaterialFormValues>;
   name: keyof MaterialFormValues;
   /** Shown under the field until an error replaces it. */
-  hint: string;
+  hint?: string;
   isNumeric?: boolean;
 }
 
@@ -34,8 +34,8 @@ export function MaterialField({
         onChangeText={form.handleChange(name)}
         onBlur={() => form.setFieldTouched(name)}
       />
-      {error === undefined && (
-        <AppText variant="footnote" color="textMuted">
+      {hint !== undefined && error === undefined && (
+        <AppText variant="footnote" color="textMuted" style={styles.hint}>
           {hint}
         </AppText>
       )}
@@ -45,4 +45,5 @@ export function MaterialField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  hint: { paddingHorizontal: SPACING.md },
 });

@@ -1,9 +1,10 @@
-import type { FormikProps } from 'formik';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import type { FormikProps } from 'formik';
 import { CategoryChip } from '../../component/materials/CategoryChip';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
+import { CharacterCounter } from '../../component/text/CharacterCounter';
 import { SPACING } from '../../component/theme/tokens';
 import { MAX_NAME_LENGTH } from '../../utils/forms/fieldSchemas';
 import { INDEX_RANGE, validateIndex, validateNumberText } from '../../utils/forms/numberRules';
@@ -14,23 +15,20 @@ import {
 } from '../../utils/materials/materialForm';
 import {
   DEFAULT_CAUCHY_B,
-  GAS_INDEX_LIMIT,
+  getDefaultCauchyB,
   REFERENCE_WAVELENGTH_NM,
 } from '../../utils/optics/dispersion';
-import { countCodePoints } from '../../utils/text/text';
 import { MaterialField } from './MaterialField';
 
 const INDEX_HINT = `From ${INDEX_RANGE.min} to ${INDEX_RANGE.max}, for yellow light of ${REFERENCE_WAVELENGTH_NM} nm.`;
-const CAUCHY_B_HINT = `How far the colours spread, from ${CAUCHY_B_RANGE.min} to ${CAUCHY_B_RANGE.max}. Leave it blank for ${DEFAULT_CAUCHY_B}, as in ordinary glass, or for 0 if the index is below ${GAS_INDEX_LIMIT}.`;
-
-function formatCharacterCount(text: string, maxLength: number): string {
-  return `${countCodePoints(text.trim())} of ${maxLength} characters`;
-}
+const CAUCHY_B_HINT = `How far the colours spread, from ${CAUCHY_B_RANGE.min} to ${CAUCHY_B_RANGE.max}.`;
 
 export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues> }): ReactElement {
   const { values } = form;
   const indexInputRef = useRef<TextInput>(null);
   const typedIndex = validateNumberText(values.nD, validateIndex);
+  const defaultCauchyB =
+    typedIndex.kind === 'valid' ? getDefaultCauchyB(typedIndex.value) : DEFAULT_CAUCHY_B;
   const thumbnail = typedIndex.kind === 'valid' && (
     <View style={styles.thumbnail}>
       <MaterialThumbnail category="Custom" refractiveIndex={typedIndex.value} />
@@ -43,7 +41,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         form={form}
         name="name"
         label="Name"
-        hint={formatCharacterCount(values.name, MAX_NAME_LENGTH)}
+        accessory={<CharacterCounter text={values.name} maxLength={MAX_NAME_LENGTH} />}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => indexInputRef.current?.focus()}
@@ -64,7 +62,7 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         form={form}
         name="cauchyB"
         label="Dispersion (B), optional"
-        hint={CAUCHY_B_HINT}
+        hint={`${CAUCHY_B_HINT} Leave it blank for ${defaultCauchyB}.`}
         accessory={
           <AppText color="textMuted" style={styles.unit}>
             µm²
@@ -76,7 +74,9 @@ export function MaterialFields({ form }: { form: FormikProps<MaterialFormValues>
         form={form}
         name="description"
         label="Description, optional"
-        hint={formatCharacterCount(values.description, MAX_DESCRIPTION_LENGTH)}
+        accessory={
+          <CharacterCounter text={values.description} maxLength={MAX_DESCRIPTION_LENGTH} />
+        }
         multiline
         testID="material-description-input"
       />
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
   },
 });

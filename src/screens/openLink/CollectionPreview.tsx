@@ -5,7 +5,7 @@ import type { ListName, ListRecord } from '../../types/records';
 import type { SharedRecords } from '../../types/sharing';
 import { LIST_COLLECTIONS } from '../../utils/records/collections';
 import { capitalizeFirstLetter } from '../../utils/text/text';
-import { RecordPreview } from './RecordPreview';
+import { RecordPreview, SetupFigure } from './RecordPreview';
 import { SequencePreview } from './SequencePreview';
 
 const MAX_ROW_COUNT = 8;
@@ -26,6 +26,9 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
   const onlyRecord = list.length === 1 ? rows[0] : undefined;
   if (onlyRecord !== undefined && 'steps' in onlyRecord && onlyRecord.steps.length > 0) {
     return <SequencePreview sequence={onlyRecord} sharedMaterials={sharedMaterials} />;
+  }
+  if (onlyRecord !== undefined && 'experimentId' in onlyRecord) {
+    return <SetupFigure record={onlyRecord} sharedMaterials={sharedMaterials} />;
   }
   const title = `${LIST_COLLECTIONS[name].recordLabel}${list.length === 1 ? '' : 's'}`;
   return (

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Figure } from '../../component/canvas/Figure';
 import { Button } from '../../component/controls/Button';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { PageFooter } from '../../component/layout/PageFooter';
@@ -10,25 +8,29 @@ import { AppText } from '../../component/text/AppText';
 import { ErrorText } from '../../component/text/ErrorText';
 import { Notice } from '../../component/text/Notice';
 import { SectionHeading } from '../../component/text/SectionHeading';
-import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import {
   importRecords,
   selectCanImport,
   selectImportPlan,
 } from '../../store/records/importRecords';
-import type { LinkContent } from '../../types/sharing';
+import type { LinkContent, SharedRecords } from '../../types/sharing';
 import { listImportNotices } from '../../utils/sharing/importNotices';
-import { describeRecords, listCollectionNames } from '../../utils/sharing/sharedRecords';
+import {
+  describeRecords,
+  listCollectionNames,
+  listEntries,
+} from '../../utils/sharing/sharedRecords';
 import { RecordCounts } from '../shared/sharing/RecordCounts';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
-import { useRestoreSetup } from '../shared/useRestoreSetup';
 import { CollectionPreview } from './CollectionPreview';
 import { useShowRecords } from './useShowRecords';
 
-const FIGURE_HEIGHT = 240;
-/** The counts of more collections are shown as a table. */
-const MAX_SENTENCE_COLLECTION_COUNT = 2;
+/** Returns whether `records` is one named record, with the custom materials that it uses. */
+function isSingleItem(records: SharedRecords): boolean {
+  const entries = listEntries(records).filter(({ name }) => name !== 'customMaterials');
+  return entries.length <= 1 && entries.every(({ record }) => 'name' in record);
+}
 
 interface LinkPreviewProps {
   content: LinkContent;
@@ -40,8 +42,6 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
   const store = useAppStore();
   const showToast = useToast();
   const showRecords = useShowRecords();
-  const restoreSetup = useRestoreSetup();
-  const onlySetup = records.setups?.length === 1 ? records.setups[0] : undefined;
   // The plan is fixed, so that the preview does not change while its records are being added.
   const [plan] = useState(() => selectImportPlan(store.getState(), records));
   const [status, setStatus] = useState<'idle' | 'importing' | 'failed'>('idle');
@@ -73,20 +73,15 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
   return (
     <>
       <ScrollPage>
-        {onlySetup && <Figure diagram={restoreSetup(onlySetup)} height={FIGURE_HEIGHT} />}
-        {names.length > MAX_SENTENCE_COLLECTION_COUNT ? (
+        {listImportNotices(plan).map(notice => (
+          <Notice key={notice.message} {...notice} />
+        ))}
+        {(part !== null || !isSingleItem(records)) && (
           <>
             <SectionHeading title={`${subject} holds`} />
             <RecordCounts records={records} />
           </>
-        ) : (
-          <AppText color="textMuted" style={styles.summary}>
-            {summary}
-          </AppText>
         )}
-        {listImportNotices(plan).map(notice => (
-          <Notice key={notice.message} {...notice} />
-        ))}
         {names.map(name => (
           <CollectionPreview key={name} name={name} records={records} />
         ))}
@@ -116,7 +111,3 @@ export function LinkPreview(props: LinkPreviewProps): ReactElement {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { paddingHorizontal: SPACING.xs },
-});

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Figure } from '../../component/canvas/Figure';
 import { Thumbnail } from '../../component/canvas/Thumbnail';
+import { Card } from '../../component/layout/Card';
 import { ThumbnailRow, type ThumbnailRowProps } from '../../component/layout/ThumbnailRow';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
-import { useAppSelector } from '../../store/hooks';
-import { selectMaterialsById } from '../../store/materialSelectors';
+import { SPACING } from '../../component/theme/tokens';
 import type { CustomMaterial } from '../../types/material';
-import type { ListRecord, SetupState } from '../../types/records';
+import type { ListRecord, Setup, SetupState } from '../../types/records';
+import { formatSpokenSummary } from '../../utils/records/setupSummary';
 import { formatIndex } from '../../utils/text/formatting';
 import { formatCount } from '../../utils/text/text';
 import { ROW_THUMBNAIL_SIZE } from '../shared/ArtworkThumbnail';
@@ -19,10 +21,16 @@ interface RecordPreviewProps<Item = Extract<ListRecord, { name: string }>> {
   sharedMaterials: CustomMaterial[];
 }
 
-function PreviewRow(props: ThumbnailRowProps): ReactElement {
+function PreviewRow({
+  caption,
+  ...rowProps
+}: ThumbnailRowProps & { caption?: string }): ReactElement {
+  const spokenParts = [rowProps.title, ...rowProps.details.map(formatSpokenSummary), caption];
   return (
-    <View accessible>
-      <ThumbnailRow {...props} />
+    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')}>
+      <ThumbnailRow {...rowProps}>
+        {Boolean(caption) && <AppText variant="footnote">{caption}</AppText>}
+      </ThumbnailRow>
     </View>
   );
 }
@@ -31,17 +39,33 @@ export function SetupPreview({
   record,
   sharedMaterials,
 }: RecordPreviewProps<SetupState & { name: string; caption?: string }>): ReactElement {
-  const materialsById = new Map(useAppSelector(selectMaterialsById));
-  sharedMaterials.forEach(material => materialsById.set(material.id, material));
-  const { simulation, summary } = useSetupSummary(record, materialsById);
+  const { simulation, summary } = useSetupSummary(record, sharedMaterials);
   return (
     <PreviewRow
       title={record.name}
       details={[summary]}
       thumbnail={<Thumbnail simulation={simulation} {...ROW_THUMBNAIL_SIZE} />}
-    >
-      {Boolean(record.caption) && <AppText variant="footnote">{record.caption}</AppText>}
-    </PreviewRow>
+      caption={record.caption}
+    />
+  );
+}
+
+/** The only set-up of a link, with a full-size drawing. */
+export function SetupFigure({ record, sharedMaterials }: RecordPreviewProps<Setup>): ReactElement {
+  const { height } = useWindowDimensions();
+  const { simulation, summary } = useSetupSummary(record, sharedMaterials);
+  return (
+    <Card padding="none">
+      <View style={styles.title}>
+        <AppText variant="title" role="heading">
+          {record.name}
+        </AppText>
+        <AppText color="textMuted" aria-label={formatSpokenSummary(summary)}>
+          {summary}
+        </AppText>
+      </View>
+      <Figure diagram={simulation} height={height / 2} isRounded={false} />
+    </Card>
   );
 }
 
@@ -64,3 +88,7 @@ export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): 
       : formatCount(record.readings.length, 'reading');
   return <PreviewRow title={record.name} details={[detail]} />;
 }
+
+const styles = StyleSheet.create({
+  title: { padding: SPACING.md },
+});

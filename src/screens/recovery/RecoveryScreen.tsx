@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { createThemedStyles } from '../../component/theme/createThemedStyles';
 import { SPACING } from '../../component/theme/tokens';
@@ -19,11 +20,12 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ message, children }: RecoveryScreenProps): ReactElement {
   const styles = useStyles();
+  const { isShort } = useWindowLayout();
   useAnnouncement(TITLE);
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <ArtworkThumbnail artwork={ARTWORK} height={140} />
+        {!isShort && <ArtworkThumbnail artwork={ARTWORK} height={140} />}
         <AppText variant="title" role="heading" style={styles.text}>
           {TITLE}
         </AppText>

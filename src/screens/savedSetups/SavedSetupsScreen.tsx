@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../component/controls/PillButton';
 import { SegmentedControl } from '../../component/controls/SegmentedControl';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
-import { READABLE_WIDTH_STYLE, SPACING } from '../../component/theme/tokens';
 import type { RootScreenProps } from '../shared/useAppNavigation';
 import { SequencesSection } from './SequencesSection';
 import { SetupsSection } from './SetupsSection';
@@ -33,22 +31,18 @@ export function SavedSetupsScreen({ navigation }: RootScreenProps<'SavedSetups'>
     <Screen
       title="Saved set-ups"
       hasReadableWidth
-      actions={openLinkButton}
-      onBack={navigation.goBack}
-    >
-      <View style={styles.sections}>
+      sectionControl={
         <SegmentedControl<Section>
           label="List"
           options={SECTION_OPTIONS}
           value={section}
           onChange={setSection}
         />
-      </View>
+      }
+      actions={openLinkButton}
+      onBack={navigation.goBack}
+    >
       {section === 'setups' ? <SetupsSection /> : <SequencesSection />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { ...READABLE_WIDTH_STYLE, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

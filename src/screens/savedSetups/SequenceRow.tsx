@@ -1,27 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../component/controls/IconButton';
 import type { Sequence } from '../../types/records';
-import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
 import { formatCount } from '../../utils/text/text';
 import { RecordRow } from '../shared/setupList/RecordRow';
 import { NotSavedMark, useNotSavedSuffix } from '../shared/storage/NotSavedMark';
+import { useAppNavigation } from '../shared/useAppNavigation';
 import { useRecordDate } from '../shared/useRecordDate';
 import { useRestoreSetup } from '../shared/useRestoreSetup';
 
-interface SequenceRowProps {
-  sequence: Sequence;
-  buttons?: ReactNode;
-  disabled?: boolean;
-  onPress(): void;
-}
-
-export function SequenceRow({ sequence, ...rowProps }: SequenceRowProps): ReactElement {
+export function SequenceRow({ sequence }: { sequence: Sequence }): ReactElement {
   const { id, name, steps, createdAt } = sequence;
+  const navigation = useAppNavigation();
   const restoreSetup = useRestoreSetup();
   const notSavedSuffix = useNotSavedSuffix('sequences', id);
   const date = useRecordDate(createdAt);
   const [firstStep] = steps;
-  const countText =
-    formatCount(steps.length, 'step') + (steps.length === MAX_STEP_COUNT ? ' (full)' : '');
+  const countText = formatCount(steps.length, 'step');
 
   return (
     <RecordRow
@@ -29,7 +23,18 @@ export function SequenceRow({ sequence, ...rowProps }: SequenceRowProps): ReactE
       title={name}
       details={[countText, date]}
       aria-label={`${name}, ${countText}, ${date}${notSavedSuffix}`}
-      {...rowProps}
+      buttons={
+        <IconButton
+          icon="play"
+          label={`Present ${name}`}
+          isFilled
+          disabled={steps.length === 0}
+          onPress={() =>
+            navigation.navigate('SequencePresentation', { sequenceId: id, stepIndex: 0 })
+          }
+        />
+      }
+      onPress={() => navigation.navigate('Sequence', { sequenceId: id })}
     >
       <NotSavedMark collectionName="sequences" recordId={id} />
     </RecordRow>

@@ -1,41 +1,69 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../component/controls/IconButton';
-import type { Sequence } from '../../types/records';
-import { useAppNavigation } from '../shared/useAppNavigation';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/controls/Button';
+import { AppList } from '../../component/layout/AppList';
+import { ScrollPage } from '../../component/layout/ScrollPage';
+import { Notice } from '../../component/text/Notice';
+import { SPACING } from '../../component/theme/tokens';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
+import { selectSequences } from '../../store/records/sequencesSlice';
+import { MAX_SEQUENCE_COUNT } from '../../utils/records/recordLimits';
+import { EmptyList } from '../shared/EmptyList';
+import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { NewSequenceSheet } from './NewSequenceSheet';
-import { SequenceList } from './SequenceList';
 import { SequenceRow } from './SequenceRow';
 
-export function SequencesSection(): ReactElement {
-  const navigation = useAppNavigation();
-  const [isCreating, setIsCreating] = useState(false);
+const LIMIT_MESSAGE = `You can keep up to ${MAX_SEQUENCE_COUNT} sequences. Delete one to start another.`;
 
-  function renderRow({ item: sequence }: ListRenderItemInfo<Sequence>): ReactElement {
-    const sequenceId = sequence.id;
+/** The sequences, under the action that creates one. */
+function SequenceList({ onCreate }: { onCreate(): void }): ReactElement {
+  const sequences = useAppSelector(selectSequences);
+  const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'sequences'));
+
+  if (sequences.length === 0 && !isUnloaded) {
     return (
-      <SequenceRow
-        sequence={sequence}
-        buttons={
-          <IconButton
-            icon="play"
-            label={`Present ${sequence.name}`}
-            isFilled
-            disabled={sequence.steps.length === 0}
-            onPress={() =>
-              navigation.navigate('SequencePresentation', { sequenceId, stepIndex: 0 })
-            }
-          />
-        }
-        onPress={() => navigation.navigate('Sequence', { sequenceId })}
-      />
+      <ScrollPage>
+        <EmptyList
+          illustrationId="rayFan"
+          message="No sequences yet. Put set-ups in order, then step through them in class."
+          actionLabel="New sequence"
+          onAction={onCreate}
+        />
+      </ScrollPage>
     );
   }
 
+  const header = (
+    <View style={styles.header}>
+      <StorageStatusCard collectionName="sequences" />
+      {sequences.length < MAX_SEQUENCE_COUNT ? (
+        <Button label="New sequence" variant="secondary" trailingIcon="plus" onPress={onCreate} />
+      ) : (
+        <Notice tone="info" message={LIMIT_MESSAGE} />
+      )}
+    </View>
+  );
+  return (
+    <AppList
+      data={sequences}
+      keyExtractor={sequence => sequence.id}
+      renderItem={({ item }) => <SequenceRow sequence={item} />}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+export function SequencesSection(): ReactElement {
+  const [isCreating, setIsCreating] = useState(false);
   return (
     <>
-      <SequenceList renderRow={renderRow} onCreate={() => setIsCreating(true)} />
+      <SequenceList onCreate={() => setIsCreating(true)} />
       <NewSequenceSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../component/controls/Button';
 import { Sheet, type VisibilityProps } from '../../component/overlays/Sheet';
 import { ErrorText } from '../../component/text/ErrorText';
-import { SPACING } from '../../component/theme/tokens';
 import { useAppSelector } from '../../store/hooks';
 import { stepsAdded } from '../../store/records/sequencesSlice';
 import { selectSetups } from '../../store/records/setupsSlice';
@@ -55,14 +53,14 @@ export function AddStepsSheet({ isVisible, sequence, onClose }: AddStepsSheetPro
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <>
       {isOverLimit && <ErrorText message={`A sequence holds up to ${MAX_STEP_COUNT} steps`} />}
       <Button
         label={selection.length === 0 ? 'Tap set-ups in order' : `Add ${countText}`}
         disabled={selection.length === 0}
         onPress={addSteps}
       />
-    </View>
+    </>
   );
   return (
     <Sheet
@@ -84,7 +82,3 @@ export function AddStepsSheet({ isVisible, sequence, onClose }: AddStepsSheetPro
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});

@@ -1,5 +1,5 @@
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
+import { useFormik } from 'formik';
 import { object, string } from 'yup';
 import { TextField } from '../../component/controls/TextField';
 import type { VisibilityProps } from '../../component/overlays/Sheet';
@@ -9,7 +9,6 @@ import type { SequenceStep } from '../../types/records';
 import { MAX_CAPTION_LENGTH } from '../../utils/records/recordLimits';
 import { isValidCaption, normalizeCaption } from '../../utils/records/sequences';
 import { getSetupAnswerMode, setSetupAnswerMode } from '../../utils/records/setupState';
-import { countCodePoints } from '../../utils/text/text';
 import { AnswerModeControl } from '../shared/simulation/AnswerModeControl';
 import { FormSheet } from '../shared/storage/FormSheet';
 import { useFormSave } from '../shared/storage/useFormSave';
@@ -49,7 +48,6 @@ export function StepEditSheet({
       }
     },
   });
-  const captionLength = countCodePoints(normalizeCaption(form.values.caption));
 
   return (
     <FormSheet
@@ -62,7 +60,7 @@ export function StepEditSheet({
     >
       <TextField
         autoFocus
-        label="Caption (optional)"
+        label="Caption, optional"
         placeholder="A question or a point for the class"
         multiline
         returnKeyType="done"
@@ -70,7 +68,12 @@ export function StepEditSheet({
         testID="step-caption-input"
         value={form.values.caption}
         error={form.errors.caption}
-        accessory={<CharacterCounter length={captionLength} maxLength={MAX_CAPTION_LENGTH} />}
+        accessory={
+          <CharacterCounter
+            text={normalizeCaption(form.values.caption)}
+            maxLength={MAX_CAPTION_LENGTH}
+          />
+        }
         onChangeText={form.handleChange('caption')}
       />
       <AnswerModeControl

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { stepMoved } from '../../store/records/sequencesSlice';
 import type { Sequence, SequenceStep } from '../../types/records';
 import { MAX_STEP_COUNT } from '../../utils/records/recordLimits';
-import { EmptyList } from '../shared/setupList/EmptyList';
+import { EmptyList } from '../shared/EmptyList';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import { StepCard } from './StepCard';
 import { StepSheets, type StepSheetName } from './StepSheets';

@@ -1,28 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ActionRow } from '../../component/controls/ActionRow';
-import { RowContent } from '../../component/controls/RowContent';
 import { RowCard } from '../../component/layout/RowList';
 import { ConfirmSheet } from '../../component/overlays/ConfirmSheet';
 import { useToast } from '../../component/overlays/ToastProvider';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { deleteAllData } from '../../store/persistence/persistenceThunks';
-import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
-import type { RootState } from '../../store/rootReducer';
-import { LIST_COLLECTIONS } from '../../utils/records/collections';
-import { capitalizeFirstLetter, formatCount, joinWithAnd } from '../../utils/text/text';
 import { useAppNavigation } from '../shared/useAppNavigation';
-
-const COUNTED_NAMES = ['setups', 'customMaterials', 'calculations'] as const;
-
-function selectRecordCounts(state: RootState): string {
-  const counts = COUNTED_NAMES.map(name => {
-    const { label, recordLabel } = LIST_COLLECTIONS[name];
-    return selectIsCollectionUnloaded(state, name)
-      ? `${label} (not loaded)`
-      : formatCount(state[name].length, recordLabel);
-  });
-  return capitalizeFirstLetter(joinWithAnd(counts));
-}
 
 export function DataCard(): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,7 +13,6 @@ export function DataCard(): ReactElement {
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const recordCounts = useAppSelector(selectRecordCounts);
 
   function closeConfirmation(): void {
     setIsConfirming(false);
@@ -50,11 +32,6 @@ export function DataCard(): ReactElement {
 
   return (
     <RowCard>
-      <RowContent
-        icon="bookmark-multiple-outline"
-        label="In your lists"
-        description={recordCounts}
-      />
       <ActionRow
         icon="cellphone-arrow-down"
         label="Move to a new phone"

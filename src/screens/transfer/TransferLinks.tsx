@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ProgressBar } from '../../component/layout/ProgressBar';
 import { AppText } from '../../component/text/AppText';
 import { Notice } from '../../component/text/Notice';
-import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { RADII, SPACING } from '../../component/theme/tokens';
 import type { SharedRecords } from '../../types/sharing';
 import { formatLinkMessage } from '../../utils/sharing/sharedRecords';
 import { SharedLink } from '../shared/sharing/SharedLink';
@@ -13,7 +12,6 @@ import { useTransferLinks } from './useTransferLinks';
 const PROGRESS_LABEL = 'Preparing your data';
 
 function PreparationProgress({ fraction }: { fraction: number }): ReactElement {
-  const styles = useStyles();
   const percentage = Math.round(100 * fraction);
   return (
     <View
@@ -23,14 +21,11 @@ function PreparationProgress({ fraction }: { fraction: number }): ReactElement {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={styles.progress}
     >
       <AppText color="textMuted">
         {PROGRESS_LABEL}… {percentage}%
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percentage}%` }]} />
-      </View>
+      <ProgressBar fraction={fraction} color="accent" />
     </View>
   );
 }
@@ -54,9 +49,3 @@ export function TransferLinks({ records }: { records: SharedRecords }): ReactEle
   }
   return <PartList links={state.links} />;
 }
-
-const useStyles = createThemedStyles(colors => ({
-  progress: { gap: SPACING.sm, padding: SPACING.xs },
-  track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised },
-  fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
-}));

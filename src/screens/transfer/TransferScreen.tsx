@@ -7,7 +7,7 @@ import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SectionHeading } from '../../component/text/SectionHeading';
 import { useAppSelector } from '../../store/hooks';
 import { listCollectionNames, pickAllRecords } from '../../utils/sharing/sharedRecords';
-import { EmptyList } from '../shared/setupList/EmptyList';
+import { EmptyList } from '../shared/EmptyList';
 import { RecordCounts } from '../shared/sharing/RecordCounts';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import type { RootScreenProps } from '../shared/useAppNavigation';

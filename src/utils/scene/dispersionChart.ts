@@ -1,20 +1,20 @@
 import type { ChartAxis, ChartData, ChartSeries } from '../../types/chart';
 import type { Material } from '../../types/material';
 import type { NumberRange } from '../../types/simulation';
-import { createAxis, fitAxis, sampleCurve } from './chart';
+import { hasInfraredIndex, isBuiltIn } from '../materials/materialGroups';
 import { createMaterialMedium } from '../materials/media';
-import { formatFixed } from '../text/formatting';
 import { countDecimals } from '../math/rounding';
 import { computeIndexAtWavelength, DEFAULT_CAUCHY_B } from '../optics/dispersion';
 import { RED_LINE, SPECTRUM_RANGE_NM, VIOLET_LINE } from '../optics/spectrum';
-import { isBuiltIn } from '../materials/materialGroups';
+import { formatFixed } from '../text/formatting';
+import { createAxis, fitAxis, sampleCurve } from './chart';
 
 /** Resolves the dispersion of a gas. */
 const MIN_INDEX_STEP = 1e-6;
-const CONSTANT_INDEX_STEP = 0.001;
 
-function hasConstantIndex({ nD, cauchyB }: Material): boolean {
-  return nD === 1 || cauchyB === 0;
+/** Returns false where the chart would be a flat line, or no visible light passes. */
+export function hasDispersionChart(material: Material): boolean {
+  return material.nD > 1 && material.cauchyB > 0 && !hasInfraredIndex(material);
 }
 
 function computeIndex(material: Material, wavelengthNm: number): number {
@@ -53,15 +53,11 @@ export function createDispersionChart(material: Material): ChartData {
     points: sampleCurve(range, wavelengthNm => computeIndex(material, wavelengthNm)),
   }));
   const indices = series.flatMap(({ points }) => points.map(point => point.y));
-  const minStep = hasConstantIndex(material) ? CONSTANT_INDEX_STEP : MIN_INDEX_STEP;
-  return { xAxis: createWavelengthAxis(), yAxis: fitAxis(indices, minStep), series };
+  return { xAxis: createWavelengthAxis(), yAxis: fitAxis(indices, MIN_INDEX_STEP), series };
 }
 
 /** Says how far the curve can be trusted. */
 export function describeDispersionBasis(material: Material): string {
-  if (hasConstantIndex(material)) {
-    return 'The same index is used for every colour.';
-  }
   if (!isBuiltIn(material)) {
     return material.cauchyB === DEFAULT_CAUCHY_B
       ? 'An estimate that uses the dispersion of ordinary glass.'

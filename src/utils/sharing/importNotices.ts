@@ -25,11 +25,11 @@ export function listImportNotices(plan: ImportPlan): ImportNotice[] {
     });
   }
   if (listCollectionNames(existingRecords).length > 0) {
+    const isComplete = listCollectionNames(newRecords).length === 0 && limits.length === 0;
     notices.push({
       tone: 'info',
-      title:
-        listCollectionNames(newRecords).length === 0 ? 'Nothing to add' : 'Partly here already',
-      message: `You already have ${describeRecords(existingRecords)} from this link.`,
+      title: isComplete ? 'Nothing to add' : 'Partly here already',
+      message: `You already have ${isComplete ? 'everything' : describeRecords(existingRecords)} from this link.`,
     });
   }
   if (copyCount > 0) {

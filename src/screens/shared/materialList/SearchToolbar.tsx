@@ -1,12 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FilterChips } from '../../../component/controls/FilterChips';
+import { SearchField } from '../../../component/controls/SearchField';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
 import { ErrorText } from '../../../component/text/ErrorText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { MaterialCategory } from '../../../types/material';
+import { MATERIAL_CATEGORIES } from '../../../utils/materials/materialGroups';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../../utils/materials/searchMaterials';
-import { CategoryFilter } from './CategoryFilter';
-import { SearchField } from '../../../component/controls/SearchField';
+
+const CategoryChips = memo(FilterChips<MaterialCategory>);
 
 interface SearchToolbarProps {
   text: string;
@@ -37,7 +40,7 @@ export const SearchToolbar = memo(function SearchToolbar({
         )}
       </View>
       <View style={isShort && styles.sideFilter}>
-        <CategoryFilter selectedCategory={category} onChange={onChangeCategory} />
+        <CategoryChips options={MATERIAL_CATEGORIES} value={category} onChange={onChangeCategory} />
       </View>
     </View>
   );

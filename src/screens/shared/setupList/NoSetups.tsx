@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ScrollPage } from '../../../component/layout/ScrollPage';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectIsCollectionUnloaded,
   storageNoticeToggled,
 } from '../../../store/persistence/storageStatusSlice';
+import { EmptyList } from '../EmptyList';
 import { useOpenTab } from '../useOpenTab';
-import { EmptyList } from './EmptyList';
 
 /** `onLeave` is called before the action opens another screen or sheet. */
 export function NoSetups({ onLeave }: { onLeave?(): void }): ReactElement {
@@ -26,7 +25,7 @@ export function NoSetups({ onLeave }: { onLeave?(): void }): ReactElement {
   }
 
   return (
-    <ScrollPage contentContainerStyle={styles.page}>
+    <ScrollPage>
       {areSetupsUnloaded ? (
         <EmptyList
           illustrationId="totalReflection"
@@ -45,7 +44,3 @@ export function NoSetups({ onLeave }: { onLeave?(): void }): ReactElement {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -1,4 +1,3 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   memo,
   useCallback,
@@ -9,6 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { SearchField } from '../../../component/controls/SearchField';
 import { useAnnouncement } from '../../../component/hooks/useAnnouncement';
 import { useDeferredText } from '../../../component/hooks/useDeferredText';
@@ -20,8 +20,8 @@ import { selectSetups } from '../../../store/records/setupsSlice';
 import type { Setup } from '../../../types/records';
 import { searchSetups } from '../../../utils/records/searchSetups';
 import { formatCount } from '../../../utils/text/text';
+import { EmptyList } from '../EmptyList';
 import { StorageStatusCard } from '../storage/StorageStatusCard';
-import { EmptyList } from './EmptyList';
 
 interface SetupListProps {
   renderRow: ListRenderItem<Setup>;
@@ -92,5 +92,5 @@ export function SetupList({ renderRow }: SetupListProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH_STYLE, flex: 1 },
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,5 @@
-import { useFormik } from 'formik';
 import { useRef, type ReactElement } from 'react';
+import { useFormik } from 'formik';
 import { object } from 'yup';
 import { TextField } from '../../../component/controls/TextField';
 import type { VisibilityProps } from '../../../component/overlays/Sheet';
@@ -74,7 +74,7 @@ export function NameSheet({
         submitBehavior="submit"
         value={form.values.name}
         error={form.submitCount > 0 || nameLength > MAX_NAME_LENGTH ? form.errors.name : undefined}
-        accessory={<CharacterCounter length={nameLength} maxLength={MAX_NAME_LENGTH} />}
+        accessory={<CharacterCounter text={form.values.name} maxLength={MAX_NAME_LENGTH} />}
         onChangeText={form.handleChange('name')}
         onSubmitEditing={form.submitForm}
       />

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { EmptyState } from '../../../component/layout/EmptyState';
-import type { IllustrationId } from '../../../types/lesson';
-import { ArtworkThumbnail } from '../ArtworkThumbnail';
+import { EmptyState } from '../../component/layout/EmptyState';
+import type { IllustrationId } from '../../types/lesson';
+import { ArtworkThumbnail } from './ArtworkThumbnail';
 
 const DRAWING_SIZE = { width: 176, height: 120 };
 
