@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { READABLE_WIDTH_STYLE, SPACING } from '../theme/tokens';
 import { PillButton } from './PillButton';
 
 interface FilterChipsProps<Value> {
@@ -50,6 +50,6 @@ export function FilterChips<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
+  bar: { ...READABLE_WIDTH_STYLE, flexGrow: 0, flexShrink: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

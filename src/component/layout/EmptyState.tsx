@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   row: { flexDirection: 'row' },
-  text: { alignItems: 'center', gap: SPACING.lg },
+  text: { flexShrink: 1, alignItems: 'center', gap: SPACING.lg },
   message: { maxWidth: 280, textAlign: 'center' },
 });

@@ -61,7 +61,7 @@ export function Screen({
         <AppText
           role="heading"
           variant={isTab ? 'titleLarge' : 'heading'}
-          numberOfLines={1}
+          numberOfLines={isTab ? 1 : 2}
           maxFontSizeMultiplier={isTab ? 1 : MAX_BAR_FONT_SCALE}
           style={isTab ? styles.tabTitle : styles.stackTitle}
         >
@@ -82,7 +82,7 @@ export function Screen({
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
-    height: HEADER_HEIGHT,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,

@@ -3,8 +3,7 @@ import { useAnnouncement } from '../../component/hooks/useAnnouncement';
 import { Notice } from '../../component/text/Notice';
 import type { ClassCodeContent } from '../../types/classCode';
 import type { Artwork } from '../../types/lesson';
-import { describeClassCode } from '../../utils/practice/classCodes/classCode';
-import { findTopic } from '../../utils/practice/practiceTopics';
+import { findTopic, getRoundTitle } from '../../utils/practice/practiceTopics';
 import { useDiscardsReadings, useOpenClassCode } from '../shared/classCodes/useOpenClassCode';
 import { NextStepCard } from '../shared/NextStepCard';
 import { useAppNavigation } from '../shared/useAppNavigation';
@@ -17,7 +16,7 @@ const DISCARD_WARNING = 'Starting discards the readings of your unfinished Myste
 export function ClassCodePreview({ content }: { content: ClassCodeContent }): ReactElement {
   const navigation = useAppNavigation();
   const openClassCode = useOpenClassCode();
-  const title = describeClassCode(content);
+  const title = content.kind === 'practice' ? getRoundTitle(content.topicId) : 'Mystery material';
   const topic = content.kind === 'practice' ? findTopic(content.topicId) : undefined;
   const subject = content.kind === 'practice' ? 'five problems' : 'hidden material';
   const discardsReadings = useDiscardsReadings(content);
@@ -33,7 +32,7 @@ export function ClassCodePreview({ content }: { content: ClassCodeContent }): Re
       {discardsReadings && <Notice tone="warning" message={DISCARD_WARNING} />}
       <NextStepCard
         artwork={topic?.artwork ?? DEFAULT_ARTWORK}
-        overline={`The same ${subject} as your class`}
+        overline={`Your class’s ${subject}`}
         title={title}
         actionLabel="Start"
         testID="link-confirm"

@@ -4,8 +4,10 @@ import { SectionHeading } from '../../component/text/SectionHeading';
 import type { ListName, ListRecord } from '../../types/records';
 import type { SharedRecords } from '../../types/sharing';
 import { LIST_COLLECTIONS } from '../../utils/records/collections';
+import { listEntries } from '../../utils/sharing/sharedRecords';
 import { capitalizeFirstLetter } from '../../utils/text/text';
-import { RecordPreview, SetupFigure } from './RecordPreview';
+import { MaterialCard, SetupCard } from './figureCards';
+import { RecordPreview } from './RecordPreview';
 import { SequencePreview } from './SequencePreview';
 
 const MAX_ROW_COUNT = 8;
@@ -28,7 +30,10 @@ export function CollectionPreview({ name, records }: CollectionPreviewProps): Re
     return <SequencePreview sequence={onlyRecord} sharedMaterials={sharedMaterials} />;
   }
   if (onlyRecord !== undefined && 'experimentId' in onlyRecord) {
-    return <SetupFigure record={onlyRecord} sharedMaterials={sharedMaterials} />;
+    return <SetupCard setup={onlyRecord} sharedMaterials={sharedMaterials} />;
+  }
+  if (onlyRecord !== undefined && 'nD' in onlyRecord && listEntries(records).length === 1) {
+    return <MaterialCard material={onlyRecord} />;
   }
   const title = `${LIST_COLLECTIONS[name].recordLabel}${list.length === 1 ? '' : 's'}`;
   return (

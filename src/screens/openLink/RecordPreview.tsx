@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Figure } from '../../component/canvas/Figure';
+import { View } from 'react-native';
 import { Thumbnail } from '../../component/canvas/Thumbnail';
-import { Card } from '../../component/layout/Card';
 import { ThumbnailRow, type ThumbnailRowProps } from '../../component/layout/ThumbnailRow';
 import { MaterialThumbnail } from '../../component/materials/MaterialThumbnail';
 import { AppText } from '../../component/text/AppText';
-import { SPACING } from '../../component/theme/tokens';
 import type { CustomMaterial } from '../../types/material';
-import type { ListRecord, Setup, SetupState } from '../../types/records';
+import type { ListRecord, SetupState } from '../../types/records';
 import { formatSpokenSummary } from '../../utils/records/setupSummary';
 import { formatIndex } from '../../utils/text/formatting';
 import { formatCount } from '../../utils/text/text';
@@ -50,25 +47,6 @@ export function SetupPreview({
   );
 }
 
-/** The only set-up of a link, with a full-size drawing. */
-export function SetupFigure({ record, sharedMaterials }: RecordPreviewProps<Setup>): ReactElement {
-  const { height } = useWindowDimensions();
-  const { simulation, summary } = useSetupSummary(record, sharedMaterials);
-  return (
-    <Card padding="none">
-      <View style={styles.title}>
-        <AppText variant="title" role="heading">
-          {record.name}
-        </AppText>
-        <AppText color="textMuted" aria-label={formatSpokenSummary(summary)}>
-          {summary}
-        </AppText>
-      </View>
-      <Figure diagram={simulation} height={height / 2} isRounded={false} />
-    </Card>
-  );
-}
-
 export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): ReactElement {
   if ('experimentId' in record) {
     return <SetupPreview record={record} sharedMaterials={sharedMaterials} />;
@@ -88,7 +66,3 @@ export function RecordPreview({ record, sharedMaterials }: RecordPreviewProps): 
       : formatCount(record.readings.length, 'reading');
   return <PreviewRow title={record.name} details={[detail]} />;
 }
-
-const styles = StyleSheet.create({
-  title: { padding: SPACING.md },
-});

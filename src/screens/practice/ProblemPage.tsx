@@ -41,9 +41,7 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
     <View style={styles.columns}>
       {isSideBySide && (
         <View style={styles.questionColumn}>
-          <ScrollPage enabled={false} contentContainerStyle={styles.questionContent}>
-            {question}
-          </ScrollPage>
+          <ScrollPage enabled={false}>{question}</ScrollPage>
         </View>
       )}
       <View style={styles.answerColumn}>
@@ -83,6 +81,5 @@ export function ProblemPage({ round, problem, response }: ProblemPageProps): Rea
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   questionColumn: { flex: 4 },
-  questionContent: { paddingRight: 0 },
   answerColumn: { flex: 5 },
 });

@@ -53,6 +53,6 @@ export function Question({
 }
 
 const styles = StyleSheet.create({
-  question: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  question: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   tabletText: { fontSize: 21, lineHeight: 32 },
 });

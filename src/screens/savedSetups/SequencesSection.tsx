@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { AppList } from '../../component/layout/AppList';
+import { PageFooter } from '../../component/layout/PageFooter';
 import { ScrollPage } from '../../component/layout/ScrollPage';
-import { Notice } from '../../component/text/Notice';
-import { SPACING } from '../../component/theme/tokens';
+import { AppText } from '../../component/text/AppText';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
 import { selectSequences } from '../../store/records/sequencesSlice';
@@ -16,7 +15,7 @@ import { SequenceRow } from './SequenceRow';
 
 const LIMIT_MESSAGE = `You can keep up to ${MAX_SEQUENCE_COUNT} sequences. Delete one to start another.`;
 
-/** The sequences, under the action that creates one. */
+/** The sequences, above the action that creates one. */
 function SequenceList({ onCreate }: { onCreate(): void }): ReactElement {
   const sequences = useAppSelector(selectSequences);
   const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'sequences'));
@@ -34,23 +33,24 @@ function SequenceList({ onCreate }: { onCreate(): void }): ReactElement {
     );
   }
 
-  const header = (
-    <View style={styles.header}>
-      <StorageStatusCard collectionName="sequences" />
-      {sequences.length < MAX_SEQUENCE_COUNT ? (
-        <Button label="New sequence" variant="secondary" trailingIcon="plus" onPress={onCreate} />
-      ) : (
-        <Notice tone="info" message={LIMIT_MESSAGE} />
-      )}
-    </View>
-  );
   return (
-    <AppList
-      data={sequences}
-      keyExtractor={sequence => sequence.id}
-      renderItem={({ item }) => <SequenceRow sequence={item} />}
-      ListHeaderComponent={header}
-    />
+    <>
+      <AppList
+        data={sequences}
+        keyExtractor={sequence => sequence.id}
+        renderItem={({ item }) => <SequenceRow sequence={item} />}
+        ListHeaderComponent={<StorageStatusCard collectionName="sequences" />}
+      />
+      <PageFooter>
+        {sequences.length < MAX_SEQUENCE_COUNT ? (
+          <Button label="New sequence" onPress={onCreate} />
+        ) : (
+          <AppText variant="footnote" color="textMuted">
+            {LIMIT_MESSAGE}
+          </AppText>
+        )}
+      </PageFooter>
+    </>
   );
 }
 
@@ -63,7 +63,3 @@ export function SequencesSection(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-});

@@ -42,7 +42,7 @@ export function TransferScreen({ navigation }: RootScreenProps<'Transfer'>): Rea
         ) : (
           <EmptyList
             illustrationId="lightPulses"
-            message="Nothing to send from this phone. Send the link from this page on your old phone, then open it here."
+            message="Nothing to send yet. If this is your new phone, send the link from your old one and open it here."
             actionLabel="Open a link or code"
             onAction={openLinkScreen}
           />

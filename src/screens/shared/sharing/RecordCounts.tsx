@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../component/layout/Card';
 import { Statistic } from '../../../component/text/Statistic';
 import { SPACING } from '../../../component/theme/tokens';
@@ -9,14 +8,16 @@ import { LIST_COLLECTIONS } from '../../../utils/records/collections';
 import { listCollectionNames } from '../../../utils/sharing/sharedRecords';
 import { capitalizeFirstLetter } from '../../../utils/text/text';
 
+/** Fits the longest label, and three columns on a phone. */
+const COLUMN_WIDTH = 112;
+
 /** The number of records in each collection of `records`. */
 export function RecordCounts({ records }: { records: SharedRecords }): ReactElement {
-  const { isWide, hasLargeText } = useWindowLayout();
-  const columnCount = (isWide ? 4 : 2) / (hasLargeText ? 2 : 1);
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.grid}>
       {listCollectionNames(records).map(name => (
-        <View key={name} style={{ width: `${100 / columnCount}%` }}>
+        <View key={name} style={{ width: COLUMN_WIDTH * fontScale }}>
           <Statistic
             label={capitalizeFirstLetter(`${LIST_COLLECTIONS[name].recordLabel}s`)}
             value={String(records[name]?.length)}
@@ -33,6 +34,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: 0,
     rowGap: SPACING.md,
-    padding: SPACING.lg,
   },
 });

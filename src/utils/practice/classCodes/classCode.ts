@@ -1,7 +1,6 @@
-// docs/practice.md describes the format.
 import type { ClassCodeContent, DecodedClassCode } from '../../../types/classCode';
 import { GENERATOR_VERSION, ROUND_SEED_COUNT } from '../generateProblems';
-import { getRoundTitle, SEEDED_TOPIC_IDS } from '../practiceTopics';
+import { SEEDED_TOPIC_IDS } from '../practiceTopics';
 import {
   CODE_BASE,
   CODE_LENGTH,
@@ -11,6 +10,8 @@ import {
   removeSeparators,
 } from './codeDigits';
 import { MYSTERY_SEED_COUNT } from './mysterySeed';
+
+// docs/practice.md describes the format.
 
 /** The version digit and the check digit leave four digits for the payload. */
 const PAYLOAD_COUNT = CODE_BASE ** (CODE_LENGTH - 2);
@@ -64,10 +65,4 @@ export function findClassCode(text: string): string | null {
   }
   const candidates: string[] = text.match(CODE_PATTERN) ?? [];
   return candidates.find(code => decodeClassCode(code).kind === 'valid') ?? candidates[0] ?? null;
-}
-
-export function describeClassCode(content: ClassCodeContent): string {
-  return content.kind === 'mystery'
-    ? 'Mystery material'
-    : `Practice: ${getRoundTitle(content.topicId)}`;
 }
