@@ -47,3 +47,8 @@ captureScene('mystery-discard', async page => {
   await pressButton(page, 'New round');
   await pressButton(page, 'Random material');
 });
+
+captureScene('mystery-invalid', async page => {
+  await openMystery(page);
+  await page.getByTestId('mystery-refraction-input').fill('95');
+});

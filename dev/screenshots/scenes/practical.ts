@@ -46,3 +46,8 @@ captureScene('practical-list', async page => {
   await openPractical(page, ACRYLIC_ANGLES);
   await pressButton(page, 'My practicals');
 });
+
+captureScene('practical-list-empty', async page => {
+  await openPractical(page);
+  await pressButton(page, 'My practicals');
+});

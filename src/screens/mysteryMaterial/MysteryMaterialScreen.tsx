@@ -65,7 +65,7 @@ export function MysteryMaterialScreen({
           round={round}
           isAssisted={isAssisted}
           onEnterAnswer={() => setOpenSheet('answer')}
-          onNextRound={() => setOpenSheet('newRound')}
+          onNextRound={() => startRound(pickRandomMedium())}
         />
       )}
       <AnswerSheet
@@ -76,7 +76,6 @@ export function MysteryMaterialScreen({
       />
       <NewRoundSheets
         isMenuOpen={openSheet === 'newRound'}
-
         pickRandomMedium={pickRandomMedium}
         onStart={startRound}
         onCloseMenu={() => setOpenSheet(null)}

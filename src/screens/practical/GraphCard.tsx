@@ -18,6 +18,8 @@ const TABLET_GRAPH_HEIGHT = 430;
 const GRAPH_HEIGHT_FRACTION = 0.3;
 /** Above this, the result cannot distinguish even water from glass. */
 const MAX_CONCLUSIVE_UNCERTAINTY = 0.05;
+/** With more characters in the index and the material, the count of readings does not fit. */
+const MAX_SUMMARY_LENGTH = 21;
 
 function ResultSummary({ result }: { result: IndexResult }): ReactElement {
   const { isNarrow } = useWindowLayout();
@@ -26,6 +28,7 @@ function ResultSummary({ result }: { result: IndexResult }): ReactElement {
     materials.length > 1 && (result.uncertainty ?? 0) > MAX_CONCLUSIVE_UNCERTAINTY;
   const matchText = isInconclusive ? 'Several' : (materials[0]?.name ?? 'No match');
   const indexText = formatIndexResult(result);
+  const fitsCount = !isNarrow && indexText.length + matchText.length <= MAX_SUMMARY_LENGTH;
   useAnnouncement(`Refractive index ${indexText}`);
   return (
     <>
@@ -35,7 +38,7 @@ function ResultSummary({ result }: { result: IndexResult }): ReactElement {
         color="refractionAngle"
         valueTestID="practical-index"
       />
-      {!isNarrow && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
+      {fitsCount && <Statistic label="Readings" value={String(result.fit.pointCount)} />}
       <View accessible style={styles.shrinking}>
         <AppText variant="caption" color="textMuted">
           Close to

@@ -61,7 +61,7 @@ export function PasteSheet({
   return (
     <Sheet isVisible={isVisible} title="Paste a table" footer={confirmButton} onClose={onClose}>
       <TextField
-        label="Text from a spreadsheet or a message"
+        label="Pasted text"
         testID="practical-paste-input"
         multiline
         numberOfLines={5}
@@ -78,8 +78,7 @@ export function PasteSheet({
         </>
       ) : (
         <AppText variant="footnote" color="textMuted">
-          Touch and hold the box, then tap Paste. Each line needs an angle of incidence and an angle
-          of refraction. Headings and other columns can stay.
+          Copy your angles from a spreadsheet or a message, then touch and hold the box to paste them. Headings and other columns can stay.
         </AppText>
       )}
     </Sheet>

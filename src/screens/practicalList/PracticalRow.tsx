@@ -1,14 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../../component/controls/IconButton';
-import { Touchable } from '../../component/controls/Touchable';
-import { AppText } from '../../component/text/AppText';
-import { createThemedStyles } from '../../component/theme/createThemedStyles';
-import { SPACING } from '../../component/theme/tokens';
 import type { Practical } from '../../types/practical';
+import { createIndexMedium } from '../../utils/materials/media';
+import { AIR_INDEX } from '../../utils/optics/snell';
 import { analyzeReadings } from '../../utils/practical/analyzeReadings';
 import { formatIndexResult } from '../../utils/practical/resultText';
+import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
 import { formatCount } from '../../utils/text/text';
+import { RecordRow } from '../shared/setupList/RecordRow';
 import { NotSavedMark, useNotSavedSuffix } from '../shared/storage/NotSavedMark';
 import { useRecordDate } from '../shared/useRecordDate';
 
@@ -24,46 +23,31 @@ export const PracticalRow = memo(function PracticalRow({
   onDelete,
 }: PracticalRowProps): ReactElement {
   const { id, name, readings, method, createdAt } = practical;
-  const styles = useStyles();
   const date = useRecordDate(createdAt);
   const notSavedSuffix = useNotSavedSuffix('practicals', id);
   const { result } = analyzeReadings(readings, method);
   const resultText = result === null ? 'No result yet' : `n = ${formatIndexResult(result)}`;
-  const details = [formatCount(readings.length, 'reading'), date];
-
+  const countText = formatCount(readings.length, 'reading');
+  const details = [resultText, `${countText} · ${date}`];
+  const drawnIndex = Math.max(AIR_INDEX, result?.refractiveIndex ?? AIR_INDEX);
+  const deleteButton = (
+    <IconButton
+      icon="trash-can-outline"
+      label={`Delete ${name}`}
+      color="textMuted"
+      onPress={() => onDelete(practical)}
+    />
+  );
   return (
-    <View style={styles.row}>
-      <Touchable
-        aria-label={[name, resultText, ...details].join(', ') + notSavedSuffix}
-        onPress={() => onOpen(id)}
-        style={styles.content}
-      >
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="number" color={result === null ? 'textMuted' : 'refractionAngle'}>
-          {resultText}
-        </AppText>
-        <AppText variant="footnote" color="textMuted">
-          {details.join(' · ')}
-        </AppText>
-        <NotSavedMark collectionName="practicals" recordId={id} />
-      </Touchable>
-      <IconButton
-        icon="trash-can-outline"
-        label={`Delete ${name}`}
-        color="textMuted"
-        onPress={() => onDelete(practical)}
-      />
-    </View>
+    <RecordRow
+      aria-label={[name, resultText, countText, date].join(', ') + notSavedSuffix}
+      simulation={boundarySimulation.createSimulation({ media: { bottom: createIndexMedium(drawnIndex) } })}
+      title={name}
+      details={details}
+      buttons={deleteButton}
+      onPress={() => onOpen(id)}
+    >
+      <NotSavedMark collectionName="practicals" recordId={id} />
+    </RecordRow>
   );
 });
-
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: SPACING.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  content: { flex: 1, paddingVertical: SPACING.md },
-}));

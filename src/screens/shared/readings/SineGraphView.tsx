@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '../../../component/hooks/useMeasuredSize';
 import type { Analysis } from '../../../utils/practical/analyzeReadings';
@@ -10,10 +10,8 @@ interface SineGraphViewProps {
   height: number;
 }
 
-/** The graph of the sines. It is redrawn after the frame of the keystroke that changed it. */
 export function SineGraphView({ analysis, height }: SineGraphViewProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const deferredAnalysis = useDeferredValue(analysis);
   return (
     <View
       accessible
@@ -23,7 +21,7 @@ export function SineGraphView({ analysis, height }: SineGraphViewProps): ReactEl
       style={{ height }}
     >
       <View style={styles.plot}>
-        {size !== null && <SineGraphPlot analysis={deferredAnalysis} size={size} />}
+        {size !== null && <SineGraphPlot analysis={analysis} size={size} />}
       </View>
     </View>
   );

@@ -28,12 +28,13 @@ export function createMysterySimulation(
   isAssisted: boolean,
 ): Simulation {
   const isRevealed = answer !== null;
+  const showsAngles = isAssisted || isRevealed;
   return boundarySimulation.createSimulation({
     values: {
       incidenceDeg,
-      showProtractor: true,
+      showProtractor: !showsAngles,
       showPartialReflection: false,
-      answerMode: isAssisted || isRevealed ? 'all' : 'rays',
+      answerMode: showsAngles ? 'all' : 'rays',
     },
     media: { bottom: isRevealed ? medium : hideMedium(medium) },
   });
