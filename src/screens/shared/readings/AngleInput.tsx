@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import {
   AppTextInput,
   DECIMAL_INPUT_PROPS,
@@ -13,6 +13,7 @@ import { useDraftText } from './useDraftText';
 
 /** A number that leaves space for a degree sign in the narrowest cell. */
 const SHORT_NUMBER = /^\d[\d.,]{0,3}$/;
+const LINE_HEIGHT = 20;
 const DEGREE_SIGN_WIDTH = 7;
 
 interface AngleInputProps extends AppTextInputProps {
@@ -25,7 +26,7 @@ interface AngleInputProps extends AppTextInputProps {
   onNext(): void;
 }
 
-/** A table cell for an angle. The return key moves on, as the key row's Next does. */
+/** Fills a cell of `TableLine`. The return key moves on, as the key row's Next does. */
 export function AngleInput({
   value,
   isFocused,
@@ -40,19 +41,21 @@ export function AngleInput({
   const { text, changeText, commitText } = useDraftText(value, onChangeText);
   const hasDegreeSign = SHORT_NUMBER.test(text);
   return (
-    <View>
+    <>
       <View
         aria-hidden
-        style={[styles.background, isFocused && styles.focused, isInvalid && styles.invalid]}
+        style={[
+          styles.background,
+          { height: LINE_HEIGHT * Math.max(1, fontScale) + 2 * SPACING.sm },
+          isFocused && styles.focused,
+          isInvalid && styles.invalid,
+        ]}
       >
         {hasDegreeSign && (
-          // An invisible copy of the centered value moves the degree sign to the value's end.
-          <>
-            <AppText style={[styles.text, styles.invisible]}>{text}</AppText>
-            <AppText color={isExcluded ? 'textMuted' : 'text'} style={styles.text}>
-              °
-            </AppText>
-          </>
+          <AppText color={isExcluded ? 'textMuted' : 'text'} style={styles.text}>
+            {/* A copy of the value in the background's color moves the degree sign to its end. */}
+            <Text style={styles.copy}>{text}</Text>°
+          </AppText>
         )}
       </View>
       <AppTextInput
@@ -74,19 +77,13 @@ export function AngleInput({
           hasDegreeSign && { paddingRight: DEGREE_SIGN_WIDTH * fontScale },
         ]}
       />
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   background: {
-    position: 'absolute',
-    top: SPACING.xs,
-    bottom: SPACING.xs,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
+    marginVertical: SPACING.xs,
     justifyContent: 'center',
     borderRadius: 10,
     borderWidth: 1,
@@ -95,8 +92,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.danger },
-  text: { fontFamily: FONTS.semiBold, fontSize: 15 },
-  invisible: { opacity: 0 },
-  input: { position: 'relative', paddingVertical: SPACING.sm, textAlign: 'center' },
+  text: { fontFamily: FONTS.semiBold, fontSize: 15, textAlign: 'center' },
+  copy: { color: colors.surfaceRaised },
+  // Its text does not affect its size, so a keystroke does not lay out the table again.
+  input: { position: 'absolute', width: '100%', height: '100%' },
   excluded: { color: colors.textMuted, textDecorationLine: 'line-through' },
 }));
