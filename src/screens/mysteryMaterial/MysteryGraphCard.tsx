@@ -11,7 +11,7 @@ import { formatIndexResult } from '../../utils/practical/resultText';
 import { formatCount } from '../../utils/text/text';
 import { SineGraphView } from '../shared/readings/SineGraphView';
 
-const GRAPH_HEIGHTS = { phone: 176, tablet: 320 };
+const GRAPH_HEIGHTS = { phone: 160, tablet: 320 };
 
 interface MysteryGraphCardProps {
   analysis: Analysis;

@@ -5,7 +5,7 @@ import { ScrollPage } from '../../component/layout/ScrollPage';
 import { SPACING } from '../../component/theme/tokens';
 
 /** As fractions of the window's height. */
-const CANVAS_HEIGHTS = { phone: 0.345, tablet: 0.43 };
+const CANVAS_HEIGHTS = { phone: 0.335, tablet: 0.43 };
 const MIN_CANVAS_HEIGHT = 230;
 
 interface MysteryLayoutProps {

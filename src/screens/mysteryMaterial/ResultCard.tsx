@@ -47,7 +47,7 @@ export function ResultCard({
   useAnnouncement(`The material was ${name}, index ${indexText}. Your error is ${errorText}.`);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.identity}>
         <MaterialThumbnail category={medium.category} refractiveIndex={medium.refractiveIndex} />
         <View accessible role="heading" style={styles.name}>
@@ -76,7 +76,6 @@ export function ResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1 },
 });

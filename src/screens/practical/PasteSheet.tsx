@@ -78,7 +78,8 @@ export function PasteSheet({
         </>
       ) : (
         <AppText variant="footnote" color="textMuted">
-          Copy your angles from a spreadsheet or a message, then touch and hold the box to paste them. Headings and other columns can stay.
+          Copy your angles from a spreadsheet or a message, then touch and hold the box to paste
+          them. Headings and other columns can stay.
         </AppText>
       )}
     </Sheet>

@@ -41,7 +41,9 @@ export const PracticalRow = memo(function PracticalRow({
   return (
     <RecordRow
       aria-label={[name, resultText, countText, date].join(', ') + notSavedSuffix}
-      simulation={boundarySimulation.createSimulation({ media: { bottom: createIndexMedium(drawnIndex) } })}
+      simulation={boundarySimulation.createSimulation({
+        media: { bottom: createIndexMedium(drawnIndex) },
+      })}
       title={name}
       details={details}
       buttons={deleteButton}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { focusField, setKeyboardHeight } from '../../support/keyboard';
 import {
   createReadings,
   createTestPractical,
@@ -11,6 +12,8 @@ async function pasteText(text: string): Promise<void> {
   await pressElement(screen.getByTestId('practical-paste'));
   await typeText('practical-paste-input', text);
 }
+
+afterEach(() => setKeyboardHeight(0));
 
 describe('a table with an outlier', () => {
   beforeEach(() => renderPractical(createTestPractical({ readings: READINGS_WITH_OUTLIER })));
@@ -57,6 +60,16 @@ test('a slope below 1 leads to the choice of direction', async () => {
   await pressButton('Done');
 
   expectIndex('1.414');
+});
+
+test('a slope that falls below 1 in mid-number does not move the focused cell', async () => {
+  await renderPractical(createTestPractical({ readings: createReadings('30:20') }));
+  await focusField('reading-1-incidence');
+
+  await typeText('reading-1-incidence', '3');
+
+  expectIndex('0.153');
+  expect(screen.queryByText('The slope is below 1')).toBeNull();
 });
 
 test('a material that fits shows its percentage difference', async () => {

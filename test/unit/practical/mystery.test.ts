@@ -87,6 +87,7 @@ describe('the feedback for an index of 1.5', () => {
     ['a misread angle', 1.19, '50:40', 'you read 40°, but the ray was at 30.7°'],
     ['an angle from the surface', 1.21, '70:51', 'Measure from the normal'],
     ['small angles', 1.42, '10:7', 'small angles magnify small errors'],
+    ['a rounded slope', 1.4, '10:7', 'Give at least two decimal places'],
     ['a guess', 1.7, '0:0', 'this was a guess'],
   ])('identifies %s', (_cause, answer, pairsText, expectedText) => {
     expect(gradeAnswer(answer, pairsText).message).toContain(expectedText);

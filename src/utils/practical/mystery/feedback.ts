@@ -1,5 +1,6 @@
 import type { Reading } from '../../../types/practical';
 import { sumValues } from '../../math/collections';
+import { roundToDecimals } from '../../math/rounding';
 import { AIR_INDEX, computeRefractionAngle } from '../../optics/snell';
 import { formatAngle, formatFixed, formatInputAngle } from '../../text/formatting';
 import {
@@ -67,8 +68,15 @@ function diagnoseReadings(measurements: readonly Measurement[], actualIndex: num
     : 'No reading is far out, but small angles magnify small errors. Take some above 50°.';
 }
 
-/** Explains why `answer` differs from the slope of the line through `measurements`. */
-function diagnoseCalculation(answer: number, measurements: readonly Measurement[]): string {
+/** Explains why `answer` differs from the `slope` of the line through `measurements`. */
+function diagnoseCalculation(
+  answer: number,
+  slope: number,
+  measurements: readonly Measurement[],
+): string {
+  if (answer === roundToDecimals(slope, 1)) {
+    return 'Your answer rounds it too far. Give at least two decimal places.';
+  }
   if (measurements.some(({ refractiveIndex }) => matchesValue(answer, refractiveIndex))) {
     return 'Your answer matches a single reading. The line uses all of them.';
   }
@@ -101,7 +109,9 @@ function createMessage(
   const followsLine = matchesValue(answer, result.refractiveIndex);
   return [
     slopeText,
-    ...(followsLine ? [] : [diagnoseCalculation(answer, fittedMeasurements)]),
+    ...(followsLine
+      ? []
+      : [diagnoseCalculation(answer, result.refractiveIndex, fittedMeasurements)]),
     ...(isLineAccurate && !followsLine ? [] : [diagnoseReadings(fittedMeasurements, actualIndex)]),
   ].join(' ');
 }
