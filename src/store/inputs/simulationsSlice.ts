@@ -2,15 +2,12 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import * as v from 'valibot';
 import type { AnswerMode } from '../../types/scene';
 import type { InputChanges, Simulation } from '../../types/simulation';
-import { countSchema, type Schema } from '../../utils/forms/valueSchemas';
+import { countSchema, createEntriesSchema, type Schema } from '../../utils/forms/valueSchemas';
 import { mediumSchema } from '../../utils/materials/mediumSchemas';
 import { boundarySimulation } from '../../utils/simulations/boundary/boundarySimulation';
 import { ANSWER_MODES } from '../../utils/simulations/definition/answers';
 import { changeSimulation } from '../../utils/simulations/definition/inputs';
-import {
-  createInputRecordSchema,
-  inputValuesSchema,
-} from '../../utils/simulations/definition/setupCodec';
+import { inputValuesSchema } from '../../utils/simulations/definition/setupCodec';
 import { findDefinition, getDefinition } from '../../utils/simulations/registry/simulations';
 
 interface SimulationsState {
@@ -37,8 +34,8 @@ export const simulationsStateSchema: Schema<SimulationsState> = v.object({
     v.check(id => findDefinition(id)?.screenName === 'Lab'),
   ),
   answerMode: v.picklist(ANSWER_MODES),
-  inputsById: createInputRecordSchema(
-    v.object({ values: inputValuesSchema, media: createInputRecordSchema(mediumSchema) }),
+  inputsById: createEntriesSchema(
+    v.object({ values: inputValuesSchema, media: createEntriesSchema(mediumSchema) }),
   ),
   loadCount: countSchema,
 });

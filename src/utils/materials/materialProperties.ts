@@ -7,12 +7,12 @@ import { hasInfraredIndex, isBuiltIn } from './materialGroups';
 /** Enough for the four significant figures of helium's B. */
 const MAX_CAUCHY_B_DECIMAL_COUNT = 11;
 
-export interface MaterialProperty {
+interface MaterialProperty {
   label: string;
   value: string;
 }
 
-export interface TransmissionNotice {
+interface TransmissionNotice {
   title: string;
   message: string;
 }

@@ -69,7 +69,7 @@ export function rotateVector(vector: Point, angleDeg: number): Point {
   return { x: vector.x * cosine - vector.y * sine, y: vector.x * sine + vector.y * cosine };
 }
 
-export interface SegmentMeasures {
+interface SegmentMeasures {
   midpoint: Point;
   length: number;
   headingDeg: number;

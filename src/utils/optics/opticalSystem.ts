@@ -32,7 +32,7 @@ interface IdealLens extends ElementGeometry {
 export type OpticalElement =
   | OpticalBody
   | IdealLens
-  // An open face that states the media on its two sides.
+  // See `Surface`.
   | (ElementGeometry & { kind: 'surface'; insideIndex: number; outsideIndex: number })
   // Both act on either side.
   | (ElementGeometry & { kind: 'mirror' | 'screen' });

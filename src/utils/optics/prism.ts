@@ -3,6 +3,7 @@
 import type { Point } from '../../types/geometry';
 import { cosDeg } from '../math/angles';
 import { computeAngleBetween, createDirection, movePoint, scaleVector } from '../math/vectors';
+import { createFlatFace } from './faces';
 import {
   AIR_INDEX,
   computeCriticalAngle,
@@ -49,11 +50,11 @@ export function getPrismVertices(apexDeg: number): PrismVertices {
 }
 
 function createPrismSurfaces([apex, right, left]: PrismVertices, insideIndex: number): Surface[] {
-  const face = { kind: 'flat', insideIndex, outsideIndex: AIR_INDEX } as const;
+  const media = { insideIndex, outsideIndex: AIR_INDEX };
   return [
-    { ...face, id: 'first', start: left, end: apex },
-    { ...face, id: 'second', start: apex, end: right },
-    { ...face, id: 'base', start: right, end: left },
+    { id: 'first', face: createFlatFace({ start: left, end: apex }), ...media },
+    { id: 'second', face: createFlatFace({ start: apex, end: right }), ...media },
+    { id: 'base', face: createFlatFace({ start: right, end: left }), ...media },
   ];
 }
 
@@ -116,9 +117,8 @@ export function tracePrism(
 export function computeMinimumDeviation(
   refractiveIndex: number,
   apexDeg: number,
-  ambientIndex = AIR_INDEX,
 ): MinimumDeviation {
-  const refraction = refractRay(refractiveIndex, ambientIndex, apexDeg / 2);
+  const refraction = refractRay(refractiveIndex, AIR_INDEX, apexDeg / 2);
   if (refraction.kind === 'totalInternalReflection') {
     return { kind: 'totalInternalReflection', maxApexDeg: 2 * refraction.criticalAngleDeg };
   }
@@ -130,10 +130,9 @@ export function computeMinimumDeviation(
 export function solveIndexFromMinimumDeviation(
   deviationDeg: number,
   apexDeg: number,
-  ambientIndex = AIR_INDEX,
 ): number | null {
   const entryDeg = (apexDeg + deviationDeg) / 2;
-  const solution = solveIndex(ambientIndex, entryDeg, apexDeg / 2);
+  const solution = solveIndex(AIR_INDEX, entryDeg, apexDeg / 2);
   const isPossible = solution.kind === 'solved' && entryDeg > 0 && entryDeg <= 90;
   return isPossible ? solution.refractiveIndex : null;
 }

@@ -18,7 +18,7 @@ export type ParaxialImage = FiniteImage | { kind: 'atInfinity' };
 /** An `afocal` system leaves parallel rays parallel. */
 export type Focus = { kind: 'finite'; focalLength: number } | { kind: 'afocal' };
 
-export interface ImageNature {
+interface ImageNature {
   type: 'real' | 'virtual';
   orientation: 'upright' | 'inverted';
   size: 'magnified' | 'diminished' | 'same size';

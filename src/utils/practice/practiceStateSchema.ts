@@ -7,13 +7,13 @@ import { REVIEW_TOPIC_ID, SEEDED_TOPIC_IDS, TEMPLATES } from './practiceTopics';
 const MAX_LENGTH_CM = 100;
 
 const TEMPLATE_IDS = TEMPLATES.map(template => template.id);
-const lengthSchema = createRangeSchema(-MAX_LENGTH_CM, MAX_LENGTH_CM);
+const lengthSchema = createRangeSchema({ min: -MAX_LENGTH_CM, max: MAX_LENGTH_CM });
 const seedSchema = v.pipe(countSchema, v.ltValue(ROUND_SEED_COUNT));
 
 const answerSchema: Schema<Answer> = v.object({
   text: v.optional(v.string()),
   optionIndex: v.optional(countSchema),
-  rayDeg: v.optional(createRangeSchema(-180, 180)),
+  rayDeg: v.optional(createRangeSchema({ min: -180, max: 180 })),
   image: v.optional(v.object({ distanceCm: lengthSchema, heightCm: lengthSchema })),
 });
 

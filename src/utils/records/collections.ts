@@ -12,11 +12,14 @@ import {
 } from './recordLimits';
 import { calculationSchema } from './schemas/calculationSchema';
 import { customMaterialSchema } from './schemas/customMaterialSchema';
-import { lessonProgressSchema, practiceProgressSchema } from './schemas/progressSchemas';
+import {
+  lessonProgressSchema,
+  practiceProgressSchema,
+  solvedChallengeSchema,
+} from './schemas/progressSchemas';
 import { sequenceSchema } from './schemas/sequenceSchema';
 import { settingsSchema } from './schemas/settingsSchema';
 import { setupSchema } from './schemas/setupSchema';
-import { solvedChallengeSchema } from './schemas/solvedChallengeSchema';
 
 interface ListCollection<Item> {
   /** Follows "your" in a message. */

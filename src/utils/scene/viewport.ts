@@ -1,6 +1,6 @@
 import type { Point, Rectangle, Size, Viewport } from '../../types/geometry';
 
-export type CanvasVariant = 'thumbnail' | 'standard' | 'presentation';
+type CanvasVariant = 'thumbnail' | 'standard' | 'presentation';
 
 /** `largeMinArea`, in square points, is more than the variant's canvas has on any phone. */
 const METRICS_BY_VARIANT = {

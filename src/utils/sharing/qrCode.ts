@@ -6,7 +6,7 @@ export const MAX_QR_TEXT_LENGTH = 1003;
 /** The blank margin that the QR standard requires. */
 const QUIET_ZONE_MODULE_COUNT = 4;
 
-export interface QrDrawing {
+interface QrDrawing {
   /** The side of the drawing in modules, which are its unit. */
   size: number;
   /** SVG path data of the dark modules. */

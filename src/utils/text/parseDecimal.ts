@@ -15,8 +15,7 @@ interface ValidNumber {
   isPlain: boolean;
 }
 
-export type ParsedNumber =
-  ValidNumber | { kind: 'invalid'; message: string; isIncomplete: boolean };
+type ParsedNumber = ValidNumber | { kind: 'invalid'; message: string; isIncomplete: boolean };
 
 export const MAX_NUMBER_TEXT_LENGTH = 100;
 

@@ -3,7 +3,7 @@ import { SPEED_UNIT, SPEED_UNIT_FACTOR } from './formatting';
 
 type Dimension = 'angle' | 'length' | 'time' | 'speed' | 'frequency' | 'inverseLength';
 
-export interface Unit {
+interface Unit {
   symbol: string;
   dimension: Dimension;
   /** The unit's size in the dimension's base unit. */

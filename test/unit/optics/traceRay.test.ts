@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type { Point } from '../../../src/types/geometry';
 import { createDirection, getPolarPoint } from '../../../src/utils/math/vectors';
+import { createArcFace, createFlatFace } from '../../../src/utils/optics/faces';
 import type { Surface } from '../../../src/utils/optics/surfaces';
 import { traceRay } from '../../../src/utils/optics/traceRay';
 import { generateDecimal, indexArbitrary } from '../../support/arbitraries';
@@ -11,10 +12,8 @@ const RIGHT = { x: 1, y: 0 };
 /** `corners` are clockwise on the screen. */
 function createPolygon(corners: Point[], insideIndex: number): Surface[] {
   return corners.map((start, index) => ({
-    kind: 'flat',
     id: `edge${index}`,
-    start,
-    end: corners[(index + 1) % corners.length],
+    face: createFlatFace({ start, end: corners[(index + 1) % corners.length] }),
     insideIndex,
     outsideIndex: 1,
   }));
@@ -26,7 +25,7 @@ function createUnitSquare(insideIndex: number): Surface[] {
 
 function createUnitArc(insideIndex: number, startDeg = 0, sweepDeg = 360): Surface[] {
   const arc = { center: ORIGIN, radius: 1, startDeg, sweepDeg };
-  return [{ kind: 'curved', id: 'arc', ...arc, insideIndex, outsideIndex: 1 }];
+  return [{ id: 'arc', face: createArcFace(arc), insideIndex, outsideIndex: 1 }];
 }
 
 describe('flat surfaces', () => {

@@ -21,7 +21,7 @@ export interface Table {
   headingRow: Row | undefined;
 }
 
-export type ParsedTable = Table | { kind: 'invalid'; message: string };
+type ParsedTable = Table | { kind: 'invalid'; message: string };
 
 export function isSummaryRow(row: Row): boolean {
   return SUMMARY_LABEL.test(row.text);

@@ -18,7 +18,7 @@ export interface Row extends Line {
   cells: Cell[];
 }
 
-export interface SplitTable {
+interface SplitTable {
   delimiter: string;
   rows: Row[];
 }

@@ -1,7 +1,7 @@
 import type { ConceptProblem, ProblemSource, ProblemTemplates } from '../../../types/practice';
 import { mapValues } from '../../math/collections';
 
-export interface ConceptQuestion {
+interface ConceptQuestion {
   question: string;
   answer: string;
   explanation: string;

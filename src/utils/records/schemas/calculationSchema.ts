@@ -2,23 +2,16 @@ import * as v from 'valibot';
 import type { Calculation } from '../../../types/records';
 import { isValidName } from '../../forms/fieldSchemas';
 import {
+  createEntriesSchema,
   finiteNumberSchema,
   flagSchema,
+  identifierSchema,
   identityEntries,
   type Schema,
 } from '../../forms/valueSchemas';
 import { FORMULA_IDS } from '../../formulas/formulas';
 import { mediumSchema } from '../../materials/mediumSchemas';
 import { MAX_NUMBER_TEXT_LENGTH } from '../../text/parseDecimal';
-
-/** More than the variables or choices of any formula. */
-const MAX_ENTRY_COUNT = 20;
-
-const identifierSchema = v.pipe(v.string(), v.maxLength(50));
-
-function createEntriesSchema<Value>(valueSchema: Schema<Value>): Schema<Record<string, Value>> {
-  return v.pipe(v.record(identifierSchema, valueSchema), v.maxEntries(MAX_ENTRY_COUNT));
-}
 
 const nullableNumberSchema = v.nullish(finiteNumberSchema, null);
 

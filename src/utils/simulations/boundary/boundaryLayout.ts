@@ -3,7 +3,7 @@ import { clampValue } from '../../math/rounding';
 import { computeSourceAngle, computeSourceRadius } from '../../scene/source';
 import { getCanvasCenter } from '../../scene/viewport';
 
-export interface BoundaryLayout {
+interface BoundaryLayout {
   /** The point of incidence. */
   center: Point;
   /** The distance of the source, and of the protractor's scale, from `center`. */

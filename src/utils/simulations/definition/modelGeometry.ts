@@ -6,7 +6,8 @@ import {
   ORIGIN,
   subtractPoints,
 } from '../../math/vectors';
-import type { FlatSurface, Ray } from '../../optics/surfaces';
+import { createFlatFace } from '../../optics/faces';
+import type { Surface, Ray } from '../../optics/surfaces';
 
 export const RIGHT: Point = { x: 1, y: 0 };
 export const LEFT: Point = { x: -1, y: 0 };
@@ -22,15 +23,10 @@ export function createHorizontalSurface(
   y: number,
   aboveIndex: number,
   belowIndex: number,
-): FlatSurface {
-  return {
-    kind: 'flat',
-    id,
-    start: { x: -UNBOUNDED_HALF_LENGTH, y },
-    end: { x: UNBOUNDED_HALF_LENGTH, y },
-    outsideIndex: aboveIndex,
-    insideIndex: belowIndex,
-  };
+): Surface {
+  const start = { x: -UNBOUNDED_HALF_LENGTH, y };
+  const face = createFlatFace({ start, end: { x: UNBOUNDED_HALF_LENGTH, y } });
+  return { id, face, outsideIndex: aboveIndex, insideIndex: belowIndex };
 }
 
 /** Creates a ray with the heading `headingDeg` that reaches the origin after `distance`. */

@@ -3,22 +3,17 @@ import type { Medium, MediumSnapshot } from '../../../types/material';
 import type { ExperimentSetupState } from '../../../types/records';
 import type { SimulationInputs } from '../../../types/simulation';
 import type { SetupCodec } from '../../../types/simulationDefinition';
-import { finiteNumberSchema, type Schema } from '../../forms/valueSchemas';
+import {
+  createEntriesSchema,
+  finiteNumberSchema,
+  identifierSchema,
+} from '../../forms/valueSchemas';
 import { mediumSnapshotSchema } from '../../materials/mediumSchemas';
 import { mapValues } from '../../math/collections';
 
-const MAX_ENTRY_COUNT = 50;
-const identifierSchema = v.pipe(v.string(), v.maxLength(50));
-
-export function createInputRecordSchema<Value>(
-  valueSchema: Schema<Value>,
-): Schema<Record<string, Value>> {
-  return v.pipe(v.record(identifierSchema, valueSchema), v.maxEntries(MAX_ENTRY_COUNT));
-}
-
 /** It has no ranges, because `createSimulation` limits every value to its control's. */
 export const inputValuesSchema = v.optional(
-  createInputRecordSchema(v.union([v.boolean(), finiteNumberSchema, identifierSchema])),
+  createEntriesSchema(v.union([v.boolean(), finiteNumberSchema, identifierSchema])),
   {},
 );
 
@@ -34,7 +29,7 @@ export function createExperimentCodec(
       type: v.literal('lab'),
       experimentId: v.literal(experimentId),
       values: inputValuesSchema,
-      media: v.optional(createInputRecordSchema(mediumSnapshotSchema), {}),
+      media: v.optional(createEntriesSchema(mediumSnapshotSchema), {}),
     }),
     encode: ({ values, media }) => ({
       type: 'lab',

@@ -4,7 +4,7 @@ import type { SliderRange } from '../../../types/simulation';
 import { cosDeg } from '../../math/angles';
 import { scaleVector } from '../../math/vectors';
 import { AIR_INDEX } from '../../optics/snell';
-import type { FlatSurface } from '../../optics/surfaces';
+import type { Surface } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
 import {
   aimRayAtOrigin,
@@ -42,14 +42,14 @@ export interface CoinView {
 }
 
 export interface DepthModel extends DepthInputs, CoinView {
-  surfaces: FlatSurface[];
+  surfaces: Surface[];
   apparentDepthCm: number;
 }
 
 export function createLayerSurfaces(
   layers: readonly DepthLayer[],
   observerIndex = AIR_INDEX,
-): FlatSurface[] {
+): Surface[] {
   return layers.map(({ topY, refractiveIndex }, index) => {
     const aboveIndex = layers[index - 1]?.refractiveIndex ?? observerIndex;
     return createHorizontalSurface('surface', topY, aboveIndex, refractiveIndex);
@@ -57,7 +57,7 @@ export function createLayerSurfaces(
 }
 
 /** Traces the ray from the coin that reaches the observer at `viewingDeg`. */
-export function traceCoinRay(surfaces: readonly FlatSurface[], viewingDeg: number): RayTrace {
+export function traceCoinRay(surfaces: readonly Surface[], viewingDeg: number): RayTrace {
   // Light paths are reversible, so a ray from the eye gives the direction at the coin.
   const { finalRay } = traceRay(aimRayAtOrigin(90 + viewingDeg, 1), surfaces);
   return traceRay(
@@ -66,7 +66,7 @@ export function traceCoinRay(surfaces: readonly FlatSurface[], viewingDeg: numbe
   );
 }
 
-export function traceCoinView(surfaces: readonly FlatSurface[], viewingDeg: number): CoinView {
+export function traceCoinView(surfaces: readonly Surface[], viewingDeg: number): CoinView {
   function traceOffsetRay(offsetDeg: number): RayTrace {
     return traceCoinRay(surfaces, viewingDeg + offsetDeg);
   }

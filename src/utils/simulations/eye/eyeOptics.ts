@@ -17,7 +17,7 @@ export interface Eye {
 }
 
 /** A thin lens `distanceCm` in front of the eye. */
-export interface CorrectiveLens {
+interface CorrectiveLens {
   powerD: number;
   distanceCm: number;
 }

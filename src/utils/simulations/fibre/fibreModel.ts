@@ -1,5 +1,6 @@
 import type { Medium } from '../../../types/material';
 import { tanDeg } from '../../math/angles';
+import { createFlatFace } from '../../optics/faces';
 import { AIR_INDEX, computeCriticalAngle, computeRefractionAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import { endTrace, traceRay, type RayHit, type RayTrace } from '../../optics/traceRay';
@@ -34,14 +35,8 @@ export interface FibreModel extends FibreInputs, TracedLight {
 }
 
 function createEndFace(coreIndex: number, ambientIndex: number): Surface {
-  return {
-    kind: 'flat',
-    id: 'end',
-    start: { x: 0, y: 1 },
-    end: { x: 0, y: -1 },
-    insideIndex: coreIndex,
-    outsideIndex: ambientIndex,
-  };
+  const face = createFlatFace({ start: { x: 0, y: 1 }, end: { x: 0, y: -1 } });
+  return { id: 'end', face, insideIndex: coreIndex, outsideIndex: ambientIndex };
 }
 
 /** Traces the steepest guided ray backward through the end face. If it cannot leave, every ray is guided. */

@@ -1,5 +1,6 @@
 import type { Medium } from '../../../types/material';
 import { computeDistance, ORIGIN } from '../../math/vectors';
+import { createArcFace, createFlatFace } from '../../optics/faces';
 import { AIR_INDEX, computeCriticalAngle } from '../../optics/snell';
 import type { Surface } from '../../optics/surfaces';
 import type { RayHit } from '../../optics/traceRay';
@@ -7,9 +8,11 @@ import { aimRayAtOrigin, LEFT, RIGHT } from '../definition/modelGeometry';
 import { traceLight, type TracedLight } from '../definition/tracedLight';
 
 const CENTER_TOLERANCE = 1e-3;
+const FLAT_FACE = createFlatFace({ start: LEFT, end: RIGHT });
+const CURVED_FACE = createArcFace({ center: ORIGIN, radius: 1, startDeg: 0, sweepDeg: 180 });
 
 /** The side of the disc on which the lamp stands. */
-export type DiscSide = 'flat' | 'curved';
+type DiscSide = 'flat' | 'curved';
 
 export interface HalfDiscInputs {
   /** `incidenceDeg` is at the flat face, which light from the curved side meets from inside. */
@@ -28,16 +31,8 @@ export interface HalfDiscModel extends HalfDiscInputs, TracedLight {
 function createSurfaces(discIndex: number): Surface[] {
   const media = { insideIndex: discIndex, outsideIndex: AIR_INDEX };
   return [
-    { ...media, kind: 'flat', id: 'flat', start: LEFT, end: RIGHT },
-    {
-      ...media,
-      kind: 'curved',
-      id: 'curved',
-      center: ORIGIN,
-      radius: 1,
-      startDeg: 0,
-      sweepDeg: 180,
-    },
+    { id: 'flat', face: FLAT_FACE, ...media },
+    { id: 'curved', face: CURVED_FACE, ...media },
   ];
 }
 

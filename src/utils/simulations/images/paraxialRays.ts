@@ -18,7 +18,7 @@ export interface ParaxialElement {
 }
 
 /** A ray at `position`. `height` is in points, and `slope` in points per unit of length. */
-export interface ParaxialRay {
+interface ParaxialRay {
   position: number;
   height: number;
   slope: number;

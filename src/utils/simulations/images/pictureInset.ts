@@ -14,7 +14,7 @@ const LINE_WIDTH_RATIO = 0.17;
 const CAPTION_HEIGHT_EM = 1.5;
 const MIN_PANEL_WIDTH_EM = 5.6;
 
-export interface Picture {
+interface Picture {
   caption: string;
   /** Polylines in a unit square that is centered on the origin. */
   lines: readonly (readonly Point[])[];

@@ -24,7 +24,7 @@ export type LensValues = {
 
 type LensInputs = SimulationInputs<LensValues, 'lens' | 'surroundings'>;
 
-export interface LensFocus {
+interface LensFocus {
   kind: 'real' | 'virtual';
   position: Point;
   /** Measured from the second principal plane. It is negative for a virtual focus. */

@@ -37,8 +37,10 @@ export function createLensSurfaces(
     frontRadius: radiusCm,
     backRadius: radiusCm,
   });
-  return faces.map((face, index) => {
-    const id = FACE_IDS[index] ?? 'rim';
-    return { kind: 'face', id, face, insideIndex, outsideIndex };
-  });
+  return faces.map((face, index) => ({
+    id: FACE_IDS[index] ?? 'rim',
+    face,
+    insideIndex,
+    outsideIndex,
+  }));
 }

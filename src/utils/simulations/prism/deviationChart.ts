@@ -34,7 +34,7 @@ export function createDeviationData(refractiveIndex: number, apexDeg: number): C
   };
 }
 
-export interface MinimumDeviationTarget {
+interface MinimumDeviationTarget {
   /** The entry angle to set, or null when no entry angle in range gives a minimum. */
   entryDeg: number | null;
   explanation: string;

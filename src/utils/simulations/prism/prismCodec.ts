@@ -19,7 +19,7 @@ export const prismCodec: SetupCodec<PrismInputs, PrismSetupState> = {
     materialName: nullableStringSchema,
     nD: storedIndexSchema,
     cauchyB: finiteNumberSchema,
-    apexDeg: createRangeSchema(1, 90),
+    apexDeg: createRangeSchema({ min: 1, max: 90 }),
     entryDeg: storedAngleSchema,
     values: inputValuesSchema,
   }),

@@ -1,12 +1,15 @@
 import type { Medium } from '../../../types/material';
 import { computeAngleBetween, ORIGIN } from '../../math/vectors';
 import { computeIndexAtWavelength } from '../../optics/dispersion';
+import { createArcFace } from '../../optics/faces';
 import { computeRainbowEntryHeight } from '../../optics/rainbow';
 import { AIR_INDEX } from '../../optics/snell';
 import { SPECTRUM, type SpectralLine } from '../../optics/spectrum';
-import type { Ray, Surface } from '../../optics/surfaces';
+import type { Ray } from '../../optics/surfaces';
 import { traceRay, type RayTrace } from '../../optics/traceRay';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
+
+const DROP_FACE = createArcFace({ center: ORIGIN, radius: 1, startDeg: 0, sweepDeg: 360 });
 
 export interface RaindropInputs {
   /** `entryHeight` is the ray's distance from the drop's axis, as a fraction of the radius. */
@@ -40,16 +43,7 @@ export function getEntrySide(reflectionCount: number): number {
 }
 
 function traceDropRay(dropIndex: number, entryY: number, reflectionCount: number): DropRay {
-  const drop: Surface = {
-    kind: 'curved',
-    id: 'drop',
-    center: ORIGIN,
-    radius: 1,
-    startDeg: 0,
-    sweepDeg: 360,
-    insideIndex: dropIndex,
-    outsideIndex: AIR_INDEX,
-  };
+  const drop = { id: 'drop', face: DROP_FACE, insideIndex: dropIndex, outsideIndex: AIR_INDEX };
   const origin = { x: -2, y: entryY };
   // Nothing reflects between equal media.
   const partialReflectionIndexes = dropIndex === AIR_INDEX ? [] : [1, 2].slice(0, reflectionCount);
