@@ -1,6 +1,6 @@
 import type { Readout } from '../../../types/simulationResult';
 import { describeMedium } from '../../materials/media';
-import { formatSpokenAngle } from '../../text/formatting';
+import { formatAngle, formatSpokenAngle } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { AIR, CROWN_GLASS } from '../definition/defaultMedia';
 import { defineSimulation } from '../definition/defineSimulation';
@@ -11,7 +11,7 @@ import {
   WAVES_TOOL,
 } from '../definition/instrumentTools';
 import { INCIDENCE_SLIDER } from '../definition/sliders';
-import { createAngleReadout, createReadout, formatLength } from '../definition/readouts';
+import { createReadout, formatLength } from '../definition/readouts';
 import { computeDraggedBlockIncidence } from './blockLayout';
 import {
   THICKNESS_RANGE,
@@ -24,27 +24,15 @@ import { buildBlockScene } from './blockScene';
 
 function formatExitReadout(exit: BlockExit, precision: number): Readout {
   if (exit.kind === 'deviated') {
-    return createAngleReadout(
-      { id: 'deviation', label: 'Deviation', tone: 'neutral' },
-      exit.deviationDeg,
-      precision,
-    );
+    return createReadout('deviation', 'Deviation', formatAngle(exit.deviationDeg, precision));
   }
   return createReadout('shift', 'Sideways shift', formatLength(exit.shiftCm), 'success');
 }
 
 function formatReadouts({ insideDeg, exit }: BlockModel, precision: number): Readout[] {
   return [
-    createAngleReadout(
-      { id: 'inside-angle', label: 'Angle inside', tone: 'refraction' },
-      insideDeg,
-      precision,
-    ),
-    createAngleReadout(
-      { id: 'exit-angle', label: 'Exit angle', tone: 'incidence' },
-      exit.exitDeg,
-      precision,
-    ),
+    createReadout('inside-angle', 'Angle inside', formatAngle(insideDeg, precision), 'refraction'),
+    createReadout('exit-angle', 'Exit angle', formatAngle(exit.exitDeg, precision), 'incidence'),
     formatExitReadout(exit, precision),
   ];
 }

@@ -19,6 +19,7 @@ import { buildLensScene } from './lensScene';
 const MAX_RADIUS_CM = 200_000;
 
 function formatReadouts({ focus, shape }: LensModel): Readout[] {
+  const thickness = formatLength(2 * shape.centerHalfThicknessCm);
   return [
     createReadout(
       'focal-length',
@@ -27,13 +28,7 @@ function formatReadouts({ focus, shape }: LensModel): Readout[] {
       'refraction',
     ),
     createReadout('focus', 'Focus', capitalizeFirstLetter(focus?.kind ?? 'none')),
-    {
-      id: 'thickness',
-      label: 'Thickness',
-      value: formatLength(2 * shape.centerHalfThicknessCm),
-      tone: 'neutral',
-      isGiven: true,
-    },
+    { ...createReadout('thickness', 'Thickness', thickness), isGiven: true },
   ];
 }
 

@@ -161,7 +161,7 @@ describe('createDeviationData', () => {
 
 describe('findMinimumDeviationTarget', () => {
   test.each([
-    [2.417, 60, 'The apex angle must be below 48.88°'],
+    [2.417, 60, 'unless the apex angle is below 48.88°'],
     [1, 60, '0° at every entry angle'],
     [2, 60, 'past the end of the slider'],
   ])('explains why %d at %d° has no entry angle to go to', (refractiveIndex, apexDeg, reason) => {
