@@ -45,7 +45,11 @@ export function drawBlockName(
 ): ScenePart {
   const { width } = viewport;
   const inset = width * INSET_FRACTION;
-  const anchors = createRowAnchors(listInnerRowYs(projection, viewport), viewport, inset);
+  const anchors = createRowAnchors(
+    listInnerRowYs(projection, viewport),
+    viewport,
+    inset + LABEL_GAP / 2,
+  );
   const leaderTarget = { x: width - 3 * inset, y: projection.origin.y + projection.scale / 2 };
   return { labels: [{ ...label, anchors, leaderTarget, maxWidth: width * 0.4 }] };
 }

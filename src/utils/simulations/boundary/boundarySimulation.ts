@@ -43,7 +43,7 @@ export const boundarySimulation = defineSimulation<BoundaryValues, 'top' | 'bott
     id: 'boundary',
     name: 'Boundary',
     tile: { group: 'Surfaces', summary: 'One surface, two media' },
-    suggestion: 'Swap the media. Can the light always cross?',
+    suggestion: 'Can light always cross? Try it both ways.',
     testIDPrefix: 'lab',
     defaultInputs: {
       values: {

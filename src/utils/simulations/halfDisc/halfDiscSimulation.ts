@@ -77,7 +77,7 @@ export const halfDiscSimulation = defineSimulation<
   id: 'halfDisc',
   name: 'Half disc',
   tile: { group: 'Surfaces', summary: 'Find the critical angle' },
-  suggestion: 'Drag the lamp round to the curved side. When does light stop leaving the flat face?',
+  suggestion: 'With the lamp on the curved side, when does light stop leaving the flat face?',
   defaultInputs: {
     values: { side: 'flat', incidenceDeg: 40, showPartialReflection: true },
     media: { disc: ACRYLIC },

@@ -6,6 +6,8 @@ const SIDE_MARGIN_FRACTION = 0.11;
 const TOP_MARGIN_EM = 0.8;
 const DIMENSION_ROW_EM = 3.3;
 const DIMENSION_GAP_EM = 0.6;
+/** A thumbnail has no labels, so its margins are smaller. */
+const MAX_THUMBNAIL_HEIGHT = 100;
 
 /** Maps positions on an optical axis to the canvas. Heights are not to the same scale. */
 export interface AxisLayout {
@@ -22,7 +24,7 @@ export interface AxisLayout {
 /** Shows position 0 and all of `positions`, of which at least one is not 0. */
 export function fitAxisLayout(positions: readonly number[], viewport: Viewport): AxisLayout {
   const { y, width, height } = computeContentArea(viewport);
-  const em = Math.min(viewport.labelFontSize, height / 12);
+  const em = Math.min(viewport.labelFontSize, height / (height > MAX_THUMBNAIL_HEIGHT ? 12 : 36));
   const start = Math.min(0, ...positions);
   const scale = (width * (1 - 2 * SIDE_MARGIN_FRACTION)) / (Math.max(0, ...positions) - start);
   const dimensionY = y + height - DIMENSION_ROW_EM * em;
