@@ -1,6 +1,7 @@
 import { createAppStore } from '../../../src/store/createAppStore';
 import { experimentSelected } from '../../../src/store/inputs/simulationsSlice';
 import {
+  commitChange,
   deleteAllData,
   loadStoredData,
   storeChange,
@@ -11,7 +12,7 @@ import { customMaterialSaved } from '../../../src/store/records/customMaterialsS
 import { lessonRead } from '../../../src/store/records/lessonProgressSlice';
 import { practiceAnswered } from '../../../src/store/records/practiceProgressSlice';
 import { settingsChanged } from '../../../src/store/records/settingsSlice';
-import { setupSaved } from '../../../src/store/records/setupsSlice';
+import { setupDeleted, setupSaved } from '../../../src/store/records/setupsSlice';
 import { INITIAL_DATA } from '../../../src/utils/records/collections';
 import { createHydratedStore } from '../../support/hydratedStore';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -70,6 +71,18 @@ describe('writing', () => {
     await store.dispatch(storeChange(setupSaved(NEW_SETUP)));
 
     expect(getStoredCollection(storage, 'setups')).toEqual([NEW_SETUP, OLD_SETUP]);
+  });
+
+  test('a save during the write of a deletion is kept', async () => {
+    const storage = createSeededStorage({ setups: [OLD_SETUP] });
+    const store = await createHydratedStore(storage);
+    storage.faults.delayMs = 20;
+    store.dispatch(commitChange(setupDeleted('old')));
+    await new Promise(setImmediate);
+
+    await store.dispatch(storeChange(setupSaved(NEW_SETUP)));
+
+    expect(getStoredCollection(storage, 'setups')).toEqual([NEW_SETUP]);
   });
 
   test('the 51st calculation drops the oldest', async () => {

@@ -114,6 +114,14 @@ test('a second backup keeps the first', async () => {
   });
 });
 
+test('text that already has a backup is not backed up again', async () => {
+  const storage = createMemoryStorage({ setups: '{', 'setups.backup.1': '{' });
+
+  await readCollection(storage, 'setups');
+
+  expect([...storage.entries.keys()]).toEqual(['setups', 'setups.backup.1']);
+});
+
 test('corrupt text whose backup fails counts as unreadable', async () => {
   const storage = createMemoryStorage({ setups: '{' });
   storage.faults.failWrites = true;

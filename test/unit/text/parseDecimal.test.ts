@@ -85,6 +85,7 @@ test.each([
   ['2.25 × 10⁸ m/s', SPEED_UNIT, 2.25],
   ['2.25 × 10⁸ m s⁻¹', SPEED_UNIT, 2.25],
   ['197,000,000', SPEED_UNIT, 1.97],
+  ['6e7', SPEED_UNIT, 0.6],
   ['225,000 km/s', SPEED_UNIT, 2.25],
 ])('converts %p in a field of %p to %d', (text, unit, expectedValue) => {
   expect(parseDecimal(text, unit)).toBeCloseTo(expectedValue, 9);
@@ -127,6 +128,10 @@ test.each(['4/', '√', '−', '.', '2×10^', '2×10^−', '3e', 'sq', 'sqrt(2',
     expect(parseNumber(text, 'cm')).toMatchObject({ kind: 'invalid', isIncomplete: true });
   },
 );
+
+test('accepts text of exactly 100 characters', () => {
+  expect(parseDecimal('1.5'.padEnd(100, '0'))).toBe(1.5);
+});
 
 test('rejects over-long text by its length, before it is normalized', () => {
   expect(parseNumber(`1${' '.repeat(40000)}x`)).toMatchObject({
