@@ -35,7 +35,13 @@ export function ConfirmSheet({
     </Columns>
   );
   return (
-    <Sheet isVisible={isVisible} title={title} footer={buttons} onClose={onCancel}>
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      hasCloseButton={false}
+      footer={buttons}
+      onClose={onCancel}
+    >
       <AppText color="textMuted">{message}</AppText>
       {error !== undefined && <ErrorText message={error} />}
     </Sheet>

@@ -27,6 +27,8 @@ interface SheetProps extends VisibilityProps {
   title?: string;
   /** Fills the window's height. The children then scroll themselves, as a list does. */
   isFullHeight?: boolean;
+  /** False where `footer` has a button that closes the sheet. */
+  hasCloseButton?: boolean;
   /** Stays visible under the scrolling children. */
   footer?: ReactNode;
   /** Called when the sheet has finished closing. */
@@ -40,6 +42,7 @@ export function Sheet({
   isVisible,
   title,
   isFullHeight = false,
+  hasCloseButton = true,
   footer,
   onClose,
   onDismiss,
@@ -104,7 +107,9 @@ export function Sheet({
                 >
                   {title}
                 </AppText>
-                <IconButton icon="close" label="Close" isFilled onPress={onClose} />
+                {hasCloseButton && (
+                  <IconButton icon="close" label="Close" isFilled onPress={onClose} />
+                )}
               </View>
             )}
             {isFullHeight ? (
@@ -149,7 +154,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   footer: { paddingTop: SPACING.sm },
   section: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

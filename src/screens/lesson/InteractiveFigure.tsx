@@ -1,15 +1,17 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { Slider } from '../../component/controls/Slider';
+import { SliderField } from '../../component/controls/SliderField';
 import { useAnnouncement } from '../../component/hooks/useAnnouncement';
-import { useDraft, useDraftValues } from '../../component/hooks/useDraft';
+import { useDraft, useDraftValues, type Draft } from '../../component/hooks/useDraft';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { AppText } from '../../component/text/AppText';
 import { SPACING } from '../../component/theme/tokens';
+import type { LessonFigure } from '../../types/lessonFigure';
+import { createRangeRule } from '../../utils/forms/numberRules';
 import { getLessonFigure } from '../../utils/lessons/figures/lessonFigures';
 import { clampValue, countDecimals } from '../../utils/math/rounding';
-import { formatFixed } from '../../utils/text/formatting';
+import { formatDecimal } from '../../utils/text/formatting';
 import { expandUnits } from '../../utils/text/speech';
 import { preventUnitBreaks } from '../../utils/text/text';
 import type { RootScreenProps } from '../shared/useAppNavigation';
@@ -18,6 +20,32 @@ import { LessonDrawingView } from './LessonDrawingView';
 function replaceValue(_: number, newValue: number): number {
   return newValue;
 }
+
+interface FigureSliderProps {
+  slider: LessonFigure['slider'];
+  draft: Draft<number, number>;
+}
+
+const FigureSlider = memo(function FigureSlider({
+  slider,
+  draft,
+}: FigureSliderProps): ReactElement {
+  const { label, unit, step } = slider;
+  return (
+    <SliderField
+      label={label}
+      unit={unit.trim()}
+      range={slider}
+      rule={createRangeRule('The value', slider, unit)}
+      draft={draft}
+      selectValue={value => value}
+      formatValue={value => formatDecimal(value, countDecimals(step), 3) + unit}
+      testID="figure"
+      onPreview={draft.previewChanges}
+      onCommit={draft.commitChanges}
+    />
+  );
+});
 
 /** A drawing, its slider and its caption. A slide re-renders nothing else until its release. */
 export function InteractiveFigure({ figureId }: { figureId: string }): ReactElement {
@@ -40,40 +68,14 @@ export function InteractiveFigure({ figureId }: { figureId: string }): ReactElem
   const { drawing, caption } = computeContent(value);
   useAnnouncement(value === initialValue ? null : expandUnits(caption));
 
-  function formatValue(sliderValue: number): string {
-    return formatFixed(sliderValue, countDecimals(slider.step)) + slider.unit;
-  }
-
   return (
     <View testID="lesson-figure" style={[styles.figure, isShort && styles.row]}>
       <View style={isShort && styles.drawingColumn}>
         <LessonDrawingView drawing={drawing} />
       </View>
-      <View style={[styles.controls, isShort && styles.controlsColumn]}>
-        <View aria-hidden style={styles.sliderHeader}>
-          <AppText variant="bodyMedium" style={styles.sliderLabel}>
-            {slider.label}
-          </AppText>
-          <AppText variant="number" color="accentText">
-            {formatValue(value)}
-          </AppText>
-        </View>
-        <Slider
-          label={slider.label}
-          draft={draft}
-          selectValue={draftValue => draftValue}
-          formatValue={formatValue}
-          range={slider}
-          testID="figure-slider"
-          onPreview={draft.previewChanges}
-          onCommit={draft.commitChanges}
-        />
-        <AppText
-          color="textMuted"
-          aria-label={expandUnits(caption)}
-          testID="figure-caption"
-          style={styles.caption}
-        >
+      <View style={isShort && styles.controlsColumn}>
+        <FigureSlider slider={slider} draft={draft} />
+        <AppText color="textMuted" aria-label={expandUnits(caption)} style={styles.caption}>
           {preventUnitBreaks(caption)}
         </AppText>
       </View>
@@ -82,12 +84,9 @@ export function InteractiveFigure({ figureId }: { figureId: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  figure: { gap: SPACING.md },
+  figure: { rowGap: SPACING.xs, columnGap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   drawingColumn: { flex: 3 },
   controlsColumn: { flex: 2 },
-  controls: { paddingHorizontal: SPACING.sm },
-  sliderHeader: { flexDirection: 'row', gap: SPACING.md },
-  sliderLabel: { flex: 1 },
-  caption: { fontVariant: ['tabular-nums'] },
+  caption: { paddingHorizontal: SPACING.xs },
 });

@@ -62,7 +62,7 @@ function ImportPreview({ content: { records, part }, onNextPart }: LinkPreviewPr
       onNextPart();
     } else {
       if (hasNewRecords) {
-        showToast(`Added ${describeRecords(plan.newRecords)}`);
+        showToast('Added to this phone');
       }
       showRecords({ ...plan.existingRecords, ...plan.newRecords });
     }

@@ -6,7 +6,7 @@ import { Card } from '../../component/layout/Card';
 import { Formula } from '../../component/math/Formula';
 import { AppText } from '../../component/text/AppText';
 import { ErrorText } from '../../component/text/ErrorText';
-import { SPACING } from '../../component/theme/tokens';
+import { SPACED_ROW_STYLE, SPACING } from '../../component/theme/tokens';
 import type { CalculatedProblem, PracticeProblem } from '../../types/practice';
 import type { ProblemResponse } from '../../types/practiceRound';
 import { getFormula } from '../../utils/formulas/formulas';
@@ -75,7 +75,7 @@ export function AnswerForm({ problem, response, form }: AnswerFormProps): ReactE
           <DiagnosisList diagnoses={checkedResult.diagnoses} />
         </ScrollTarget>
       )}
-      <View style={styles.helpButtons}>
+      <View style={SPACED_ROW_STYLE}>
         {hasHint && (
           <PillButton
             variant="link"
@@ -101,6 +101,5 @@ export function AnswerForm({ problem, response, form }: AnswerFormProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  helpButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   equation: { alignItems: 'center', paddingVertical: SPACING.xs },
 });

@@ -74,6 +74,7 @@ export function StorageNoticeSheet(): ReactElement {
     <Sheet
       isVisible={isOpen}
       title="Your saved data"
+      hasCloseButton={false}
       footer={<StorageNoticeActions onClose={closeNotice} />}
       onClose={closeNotice}
     >
