@@ -27,20 +27,10 @@ function AnswerForm({ readings, onSubmit }: AnswerFormProps): ReactElement {
 
 type AnswerSheetProps = AnswerFormProps & VisibilityProps;
 
-export function AnswerSheet({
-  isVisible,
-  readings,
-  onSubmit,
-  onClose,
-}: AnswerSheetProps): ReactElement {
-  function handleSubmit(refractiveIndex: number): void {
-    onSubmit(refractiveIndex);
-    onClose();
-  }
-
+export function AnswerSheet({ readings, onSubmit, ...visibility }: AnswerSheetProps): ReactElement {
   return (
-    <Sheet isVisible={isVisible} title="Your answer" onClose={onClose}>
-      <AnswerForm readings={readings} onSubmit={handleSubmit} />
+    <Sheet {...visibility} title="Your answer">
+      <AnswerForm readings={readings} onSubmit={onSubmit} />
     </Sheet>
   );
 }

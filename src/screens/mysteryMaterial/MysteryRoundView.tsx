@@ -18,7 +18,8 @@ import { MysteryLayout } from './MysteryLayout';
 import { ReadingForm } from './ReadingForm';
 import { ResultCard } from './ResultCard';
 
-const ANGLE_SLIDER = { ...INCIDENCE_SLIDER, testName: 'incidence' };
+/** A real lamp is set on a whole degree of the protractor. */
+const ANGLE_SLIDER = { ...INCIDENCE_SLIDER, range: { min: 0, max: 89, step: 1 }, testName: 'incidence' };
 
 interface MysteryRoundViewProps {
   round: MysteryRound;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActionRow } from '../../../component/controls/ActionRow';
+import type { ActionRowProps } from '../../../component/controls/ActionRow';
 import { SwitchRow } from '../../../component/controls/SwitchRow';
-import { Divider } from '../../../component/layout/Divider';
-import { Sheet } from '../../../component/overlays/Sheet';
+import { MenuSheet } from '../../../component/overlays/MenuSheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { simulationReset } from '../../../store/inputs/simulationsSlice';
-import { useAppNavigation } from '../useAppNavigation';
+import { usePaperViewItem } from './usePaperViewItem';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
@@ -20,60 +18,31 @@ interface MoreSheetProps extends SimulationDraftProps {
 /** The tools that are not in the toolbar, and the less common actions. */
 export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const runAction = useRunAction(draft);
   const { id, tools } = draft.definition;
   const { inputs, listActions } = draft.committedValues;
-  const listedTools = tools.filter(tool => !tool.isInToolbar);
-
-  function resetStoredInputs(): void {
-    dispatch(simulationReset(id));
-  }
-
-  function closeAndRun(callback: () => void): void {
-    onClose();
-    callback();
-  }
-
+  const items: ActionRowProps[] = [
+    ...listActions()
+      .filter(action => 'simulation' in action)
+      .map(action => ({ icon: action.icon, label: action.label, onPress: () => runAction(action) })),
+    usePaperViewItem({ id, inputs }),
+    {
+      icon: 'restore',
+      label: 'Reset',
+      description: 'Returns to the starting values',
+      onPress: onReset ?? (() => dispatch(simulationReset(id))),
+    },
+  ];
   return (
-    <Sheet isVisible={isVisible} title="More" onClose={onClose}>
-      <View>
-        {listedTools.map(({ key, icon, label, description }) => (
-          <SwitchRow
-            key={key}
-            icon={icon}
-            label={label}
-            description={description}
-            value={inputs.values[key] === true}
-            onChange={value => draft.commitChanges({ values: { [key]: value } })}
-          />
-        ))}
-        {listedTools.length > 0 && <Divider />}
-        {listActions()
-          .filter(action => 'simulation' in action)
-          .map(action => (
-            <ActionRow
-              key={action.label}
-              icon={action.icon}
-              label={action.label}
-              onPress={() => closeAndRun(() => runAction(action))}
-            />
-          ))}
-        <ActionRow
-          icon="file-outline"
-          label="Paper view"
-          description="Dark lines on white, for a worksheet"
-          onPress={() =>
-            closeAndRun(() => navigation.navigate('PaperView', { simulation: { id, inputs } }))
-          }
+    <MenuSheet isVisible={isVisible} title="More" items={items} onClose={onClose}>
+      {tools.filter(tool => !tool.isInToolbar).map(({ key, ...tool }) => (
+        <SwitchRow
+          key={key}
+          {...tool}
+          value={inputs.values[key] === true}
+          onChange={value => draft.commitChanges({ values: { [key]: value } })}
         />
-        <ActionRow
-          icon="restore"
-          label="Reset"
-          description="Returns to the starting values"
-          onPress={() => closeAndRun(onReset ?? resetStoredInputs)}
-        />
-      </View>
-    </Sheet>
+      ))}
+    </MenuSheet>
   );
 }
