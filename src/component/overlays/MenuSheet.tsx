@@ -20,7 +20,7 @@ export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): R
   return (
     <Sheet {...sheetProps}>
       <RowList>
-{children}
+        {children}
         {items.map((item, index) => (
           <ActionRow key={index} {...item} onPress={() => selectItem(item)} />
         ))}

@@ -71,7 +71,10 @@ export function MysteryMaterialScreen({
       <AnswerSheet
         isVisible={openSheet === 'answer'}
         readings={round?.readings ?? []}
-        onSubmit={answer => { dispatch(mysteryRoundChanged({ answer })); setOpenSheet(null); }}
+        onSubmit={answer => {
+          dispatch(mysteryRoundChanged({ answer }));
+          setOpenSheet(null);
+        }}
         onClose={() => setOpenSheet(null)}
       />
       <NewRoundSheets

@@ -19,7 +19,11 @@ import { ReadingForm } from './ReadingForm';
 import { ResultCard } from './ResultCard';
 
 /** A real lamp is set on a whole degree of the protractor. */
-const ANGLE_SLIDER = { ...INCIDENCE_SLIDER, range: { min: 0, max: 89, step: 1 }, testName: 'incidence' };
+const ANGLE_SLIDER = {
+  ...INCIDENCE_SLIDER,
+  range: { min: 0, max: 89, step: 1 },
+  testName: 'incidence',
+};
 
 interface MysteryRoundViewProps {
   round: MysteryRound;

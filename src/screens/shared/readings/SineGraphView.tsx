@@ -8,7 +8,11 @@ import { useTheme } from '../../../component/theme/ThemeProvider';
 import type { Point, Size } from '../../../types/geometry';
 import { ORIGIN } from '../../../utils/math/vectors';
 import type { Analysis } from '../../../utils/practical/analyzeReadings';
-import { createSineGraph, describeSineGraph, type GraphPoint } from '../../../utils/practical/sineGraph';
+import {
+  createSineGraph,
+  describeSineGraph,
+  type GraphPoint,
+} from '../../../utils/practical/sineGraph';
 import { projectChartPoint } from '../../../utils/scene/chart';
 import { createCirclePath, createPolylinePath } from '../../../utils/scene/paths';
 
@@ -96,9 +100,7 @@ export function SineGraphView({ analysis, height }: SineGraphViewProps): ReactEl
       onLayout={handleLayout}
       style={{ height }}
     >
-      <View style={styles.plot}>
-        {size !== null && <Plot analysis={analysis} size={size} />}
-      </View>
+      <View style={styles.plot}>{size !== null && <Plot analysis={analysis} size={size} />}</View>
     </View>
   );
 }

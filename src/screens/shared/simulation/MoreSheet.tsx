@@ -24,7 +24,11 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
   const items: ActionRowProps[] = [
     ...listActions()
       .filter(action => 'simulation' in action)
-      .map(action => ({ icon: action.icon, label: action.label, onPress: () => runAction(action) })),
+      .map(action => ({
+        icon: action.icon,
+        label: action.label,
+        onPress: () => runAction(action),
+      })),
     usePaperViewItem({ id, inputs }),
     {
       icon: 'restore',
@@ -35,14 +39,16 @@ export function MoreSheet({ draft, isVisible, onReset, onClose }: MoreSheetProps
   ];
   return (
     <MenuSheet isVisible={isVisible} title="More" items={items} onClose={onClose}>
-      {tools.filter(tool => !tool.isInToolbar).map(({ key, ...tool }) => (
-        <SwitchRow
-          key={key}
-          {...tool}
-          value={inputs.values[key] === true}
-          onChange={value => draft.commitChanges({ values: { [key]: value } })}
-        />
-      ))}
+      {tools
+        .filter(tool => !tool.isInToolbar)
+        .map(({ key, ...tool }) => (
+          <SwitchRow
+            key={key}
+            {...tool}
+            value={inputs.values[key] === true}
+            onChange={value => draft.commitChanges({ values: { [key]: value } })}
+          />
+        ))}
     </MenuSheet>
   );
 }
