@@ -6,7 +6,8 @@ import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/tokens';
 import { ProjectionContext } from './ChartMarker';
-import { ChartPlot, computePlotArea } from './ChartPlot';
+import { computePlotArea } from './ChartAxes';
+import { ChartPlot } from './ChartPlot';
 
 export interface ChartProps {
   title: string;

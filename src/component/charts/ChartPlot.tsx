@@ -1,61 +1,28 @@
-import { Fragment, memo, useId, type ReactElement } from 'react';
-import Svg, { Defs, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import { memo, useId, type ReactElement } from 'react';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { ChartData, ChartSeries } from '../../types/chart';
-import type { Point, Rectangle, Size } from '../../types/geometry';
+import type { Size } from '../../types/geometry';
 import { projectChartPoint } from '../../utils/scene/chart';
 import { createPolylinePath } from '../../utils/scene/paths';
 import { SPECTRUM } from '../../utils/optics/spectrum';
 import { useTheme } from '../theme/ThemeProvider';
-import { FONTS } from '../theme/tokens';
-
-const TICK_FONT_SIZE = 12;
-const TICK_CHARACTER_WIDTH = 7.5;
-const TICK_GAP = 10;
-const TITLE_HEIGHT = 16;
-const PLOT_MARGIN = { top: 12, right: 10, bottom: 24 };
-
-export function computePlotArea(
-  { yAxis, axisTitles }: ChartData,
-  { width, height }: Size,
-): Rectangle {
-  const characterCount = Math.max(...yAxis.ticks.map(tick => tick.label.length));
-  const titleSpace = axisTitles ? TITLE_HEIGHT : 0;
-  const x = titleSpace + (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
-  return {
-    x,
-    y: PLOT_MARGIN.top,
-    width: width - x - PLOT_MARGIN.right,
-    height: height - PLOT_MARGIN.top - PLOT_MARGIN.bottom - titleSpace,
-  };
-}
+import { ChartAxes, computePlotArea } from './ChartAxes';
 
 interface ChartPlotProps {
   data: ChartData;
   size: Size;
 }
 
-/** The part of a chart that does not move: grid, ticks and series. */
+/** The axes and the series of a chart. */
 export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps): ReactElement {
   const { xAxis, yAxis, axisTitles } = data;
   const { colors } = useTheme();
   const spectrumId = useId();
   const plotArea = computePlotArea(data, size);
   const plotRight = plotArea.x + plotArea.width;
-  const plotBottom = plotArea.y + plotArea.height;
-  const tickStyle = { fill: colors.textMuted, fontFamily: FONTS.medium, fontSize: TICK_FONT_SIZE };
-  const titleStyle = {
-    ...tickStyle,
-    fill: colors.text,
-    fontFamily: FONTS.semiBold,
-    textAnchor: 'middle',
-  } as const;
-
-  function getPosition(point: Point): Point {
-    return projectChartPoint(point, data, plotArea);
-  }
 
   function renderSeries({ id, points, color, style }: ChartSeries): ReactElement {
-    const positions = points.map(getPosition);
+    const positions = points.map(point => projectChartPoint(point, data, plotArea));
     const stroke = color === 'spectrum' ? `url(#${spectrumId})` : colors[color];
     return (
       <Path
@@ -93,49 +60,7 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
           </LinearGradient>
         </Defs>
       )}
-      {yAxis.ticks.map(({ value, label }) => {
-        const { x, y } = getPosition({ x: xAxis.min, y: value });
-        return (
-          <Fragment key={value}>
-            <Path d={`M${x} ${y}H${plotRight}`} stroke={colors.border} />
-            <Text {...tickStyle} x={x - TICK_GAP} y={y + TICK_FONT_SIZE / 3} textAnchor="end">
-              {label}
-            </Text>
-          </Fragment>
-        );
-      })}
-      {xAxis.ticks.map(({ value, label }) => {
-        const isLast = value === xAxis.max;
-        const { x } = getPosition({ x: value, y: yAxis.min });
-        return (
-          <Fragment key={value}>
-            {axisTitles && <Path d={`M${x} ${plotArea.y}V${plotBottom}`} stroke={colors.border} />}
-            <Text
-              {...tickStyle}
-              x={isLast ? size.width : x}
-              y={plotBottom + PLOT_MARGIN.bottom - 4}
-              textAnchor={isLast ? 'end' : 'middle'}
-            >
-              {label}
-            </Text>
-          </Fragment>
-        );
-      })}
-      {axisTitles && (
-        <>
-          <Text {...titleStyle} x={(plotArea.x + plotRight) / 2} y={size.height - 4}>
-            {axisTitles.x}
-          </Text>
-          <Text
-            {...titleStyle}
-            x={-(plotArea.y + plotBottom) / 2}
-            y={TICK_FONT_SIZE}
-            transform="rotate(-90)"
-          >
-            {axisTitles.y}
-          </Text>
-        </>
-      )}
+<ChartAxes xAxis={xAxis} yAxis={yAxis} axisTitles={axisTitles} size={size} />
       {data.series.map(renderSeries)}
     </Svg>
   );
