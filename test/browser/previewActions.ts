@@ -32,6 +32,11 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Waits for the end of a sheet's slide. On a stalled frame, Playwright takes it to be stable. */
+export async function waitForSheet(page: Page): Promise<void> {
+  await page.locator('[data-testid="sheet-slide"][style*="translateY(0px)"]').waitFor();
+}
+
 export async function closeSheet(page: Page): Promise<void> {
   await pressButton(page, 'Close');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -45,6 +50,7 @@ export async function pickMaterial(
   searchText = materialId.replaceAll('-', ' '),
 ): Promise<void> {
   await page.getByTestId(pickerTestID).click();
+  await waitForSheet(page);
   const sheet = page.getByRole('dialog');
   await sheet.getByTestId('materials-search').fill(searchText);
   await sheet.getByTestId(`material-row-${materialId}`).click();

@@ -14,10 +14,7 @@ const PLOT_MARGIN = { top: 12, right: 10, bottom: 24 };
 
 type Axes = Omit<ChartData, 'series'>;
 
-export function computePlotArea(
-  { yAxis, axisTitles }: Axes,
-  { width, height }: Size,
-): Rectangle {
+export function computePlotArea({ yAxis, axisTitles }: Axes, { width, height }: Size): Rectangle {
   const characterCount = Math.max(...yAxis.ticks.map(tick => tick.label.length));
   const titleSpace = axisTitles ? TITLE_HEIGHT : 0;
   const x = titleSpace + (characterCount + 0.5) * TICK_CHARACTER_WIDTH + TICK_GAP;
@@ -30,7 +27,10 @@ export function computePlotArea(
 }
 
 /** The grid, ticks and titles. They do not re-render while a drag changes only the series. */
-export const ChartAxes = memo(function ChartAxes({ size, ...axes }: Axes & { size: Size }): ReactElement {
+export const ChartAxes = memo(function ChartAxes({
+  size,
+  ...axes
+}: Axes & { size: Size }): ReactElement {
   const { xAxis, yAxis, axisTitles } = axes;
   const { colors } = useTheme();
   const plotArea = computePlotArea(axes, size);
@@ -49,7 +49,7 @@ export const ChartAxes = memo(function ChartAxes({ size, ...axes }: Axes & { siz
   }
 
   return (
- <>
+    <>
       {yAxis.ticks.map(({ value, label }) => {
         const { x, y } = getPosition({ x: xAxis.min, y: value });
         return (
@@ -93,6 +93,6 @@ export const ChartAxes = memo(function ChartAxes({ size, ...axes }: Axes & { siz
           </Text>
         </>
       )}
-</>
+    </>
   );
 });

@@ -60,7 +60,7 @@ export const ChartPlot = memo(function ChartPlot({ data, size }: ChartPlotProps)
           </LinearGradient>
         </Defs>
       )}
-<ChartAxes xAxis={xAxis} yAxis={yAxis} axisTitles={axisTitles} size={size} />
+      <ChartAxes xAxis={xAxis} yAxis={yAxis} axisTitles={axisTitles} size={size} />
       {data.series.map(renderSeries)}
     </Svg>
   );
