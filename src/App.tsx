@@ -81,9 +81,19 @@ function ThemedApp({ isFirstMount }: { isFirstMount: boolean }): ReactElement {
 function HydratedApp(): ReactElement | null {
   const isHydrated = useAppSelector(selectIsHydrated);
   const [isFirstMount] = useState(!isHydrated);
+  // Above `SafeAreaProvider`, so that storage is read while that waits for its insets.
   useStorageLifecycle();
   useLinkSubscription();
-  return isHydrated ? <ThemedApp isFirstMount={isFirstMount} /> : null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        {/* Preloading can show the iOS keyboard over the launch screen. */}
+        <KeyboardProvider preload={false}>
+          {isHydrated && <ThemedApp isFirstMount={isFirstMount} />}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
 
 interface AppProps {
@@ -96,14 +106,7 @@ export function App({ dependencies, store }: AppProps): ReactElement {
   return (
     <DependenciesContext value={dependencies}>
       <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            {/* Preloading can show the iOS keyboard over the launch screen. */}
-            <KeyboardProvider preload={false}>
-              <HydratedApp />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <HydratedApp />
       </StoreProvider>
     </DependenciesContext>
   );
