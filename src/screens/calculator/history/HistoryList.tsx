@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppList } from '../../../component/layout/AppList';
 import { Divider } from '../../../component/layout/Divider';
@@ -17,11 +17,15 @@ import { DeletedRow } from './DeletedRow';
 import { HistoryRow } from './HistoryRow';
 import { useHistory } from './useHistory';
 
+/** FlashList would render a whole window of rows, even while the form fills the window. */
+const INITIAL_ROW_COUNT = 4;
+
 /** The saved calculations, which scroll together with the `children` above them. */
 export function HistoryList({ children }: { children: ReactNode }): ReactElement {
   const { savedCount, rows, deletedId, deleteCalculation, undoDeletion } = useHistory();
   const loadCount = useAppSelector(selectCalculatorLoadCount);
   const isUnloaded = useAppSelector(state => selectIsCollectionUnloaded(state, 'calculations'));
+  const [showsAllRows, setShowsAllRows] = useState(false);
   const listRef = useRef<FlashListRef<Calculation>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -39,9 +43,12 @@ export function HistoryList({ children }: { children: ReactNode }): ReactElement
   return (
     <AppList
       ref={listRef}
-      data={rows}
+      data={showsAllRows ? rows : rows.slice(0, INITIAL_ROW_COUNT)}
       renderItem={renderRow}
       keyExtractor={calculation => calculation.id}
+      onScroll={() => setShowsAllRows(true)}
+      onEndReached={() => setShowsAllRows(true)}
+      onEndReachedThreshold={0.1}
       renderScrollComponent={ScrollPage}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}
