@@ -89,8 +89,12 @@ export function CalculatorProvider({ children }: { children: ReactNode }): React
     }
   }, [deferredForm, store]);
 
+  const shownLoadCount = useRef(loadCount);
   const showLoadedForm = useEffectEvent(() => {
-    formik.setValues(selectCalculatorForm(store.getState()));
+    if (shownLoadCount.current !== loadCount) {
+      shownLoadCount.current = loadCount;
+      formik.setValues(selectCalculatorForm(store.getState()));
+    }
   });
   useLayoutEffect(() => showLoadedForm(), [loadCount]);
 

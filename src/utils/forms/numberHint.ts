@@ -22,7 +22,8 @@ export function createNumberHint(text: string, unit = ''): string | null {
   if (parsedNumber.kind === 'invalid' || parsedNumber.isPlain) {
     return null;
   }
-  return `= ${appendUnit(formatHintValue(parsedNumber.value), unit.trim())}`;
+  const valueText = formatHintValue(parsedNumber.value);
+  return valueText === text.replace(/\s/g, '') ? null : `= ${appendUnit(valueText, unit.trim())}`;
 }
 
 /** Whether `text` is invalid only because the user has not finished it, as in "4/". */

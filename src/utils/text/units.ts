@@ -85,6 +85,14 @@ export function findUnit(text: string): Unit | undefined {
   return UNITS.find(unit => unit.spellings.includes(spelling));
 }
 
+/** Returns the symbols of the units that have the dimension of `symbol` and a different size. */
+export function listOtherUnits(symbol: string): string[] {
+  const { dimension, factor } = findUnit(symbol) ?? {};
+  return UNITS.filter(unit => unit.dimension === dimension && unit.factor !== factor).map(
+    unit => unit.symbol,
+  );
+}
+
 /** Whether more characters can make `text` a unit that converts to `targetUnit`. */
 export function isUnitPrefix(text: string, targetUnit: string): boolean {
   const dimension = findUnit(targetUnit)?.dimension;

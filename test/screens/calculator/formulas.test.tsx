@@ -57,6 +57,14 @@ describe('the thin lens', () => {
     expect(getResult()).toHaveTextContent('10.00 cm');
   });
 
+  test('takes one value in another unit without typed letters', async () => {
+    await fillFields({ focalLength: '10', objectDistance: '0.15' });
+    await pressButton('Change unit: object distance');
+    await pressButton('m');
+
+    expect(getResult()).toHaveTextContent('30.00 cm');
+  });
+
   test('loads its example in the selected sign convention', async () => {
     await selectOption('Cartesian');
     await pressButton('Try this example');

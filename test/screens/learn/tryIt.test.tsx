@@ -152,7 +152,7 @@ test('a solved lens problem leads to its Practice topic', async () => {
   await openLesson('images');
   await pressButton('Open in Calculator');
 
-  await pressButton('Practise: Lens equation');
+  await pressButton('Practise: Thin lens');
 
-  expect(screen.getByRole('heading', { name: 'Lens equation' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Thin lens' })).toBeOnTheScreen();
 });

@@ -15,3 +15,7 @@ test.each([
 test.each(['1,5', '30°', '45 degrees', '4/', ''])('the angle %p has no hint', text => {
   expect(createNumberHint(text, '°')).toBeNull();
 });
+
+test('a hint does not repeat the text', () => {
+  expect(createNumberHint('5 × 10¹⁴', 'Hz')).toBeNull();
+});

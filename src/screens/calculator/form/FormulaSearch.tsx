@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../component/controls/SearchField';
 import { useWindowLayout } from '../../../component/hooks/useWindowLayout';
@@ -14,13 +14,16 @@ import { searchFormulas } from '../../../utils/formulas/searchFormulas';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { OptionRow } from './OptionRow';
 
+/** The other topics mount after the sheet's first frame. */
+const INITIAL_TOPIC_COUNT = 2;
+
 /** The content of the formula picker's sheet. */
 export function FormulaSearch({ onSelect }: { onSelect(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const { setting } = useCalculatorControls();
   const { isNarrow } = useWindowLayout();
   const [query, setQuery] = useState('');
-  const topics = searchFormulas(query);
+  const topics = searchFormulas(query).slice(0, useDeferredValue(Infinity, INITIAL_TOPIC_COUNT));
 
   function renderRow({ id, name, description, equation }: FormulaDefinition): ReactElement {
     return (

@@ -11,9 +11,12 @@ import { acceptsInfinity, INFINITY_SIGN } from '../../../utils/formulas/infinity
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/materials/media';
+import { parseDecimal } from '../../../utils/text/parseDecimal';
+import { listOtherUnits } from '../../../utils/text/units';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
 import { QuantityLabel } from './QuantityLabel';
+import { UnitButton } from './UnitButton';
 
 interface VariableFieldProps {
   variable: Variable;
@@ -52,6 +55,9 @@ export const VariableField = memo(function VariableField({
     // The degree sign is the field's suffix instead.
     if (unit === '°' || unit === '' || text === INFINITY_SIGN || isUnitShown(text ?? '', unit)) {
       return undefined;
+    }
+    if (parseDecimal(text ?? '', unit) !== null && listOtherUnits(unit).length > 0) {
+      return <UnitButton variable={variable} />;
     }
     return (
       <View style={styles.accessory}>

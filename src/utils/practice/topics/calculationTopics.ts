@@ -83,7 +83,7 @@ export const CALCULATION_TOPICS: readonly PracticeTopic[] = [
   },
   {
     id: 'thinLens',
-    name: 'Lens equation',
+    name: 'Thin lens',
     summary: 'Where the image forms',
     templates: THIN_LENS_TEMPLATES,
     artwork: createLensArtwork(10, 20),
