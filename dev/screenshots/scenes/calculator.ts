@@ -154,6 +154,12 @@ captureScene('calculator-units', async page => {
   await page.getByTestId('calculator-choice-timeUnit').click();
 });
 
+captureScene('calculator-value-unit', async page => {
+  await openCalculator(page);
+  await showExample(page, 'thinLens');
+  await pressButton(page, 'Change unit: focal length');
+});
+
 captureScene('calculator-no-solution', async page => {
   await openCalculator(page);
   await selectFormula(page, 'lightSpeed');

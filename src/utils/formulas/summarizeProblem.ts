@@ -14,6 +14,8 @@ import { solveFormula } from './solveFormula';
 import { speakResult } from './spokenText';
 import { formatKnownValue, formatQuantityResult } from './valueText';
 
+const SPACE_BEFORE_UNIT = /(\d) (?=\p{L})/gu;
+
 interface ProblemSummary {
   /** The notation of the main result's symbol, or null when that result has no value. */
   symbol: string | null;
@@ -58,7 +60,9 @@ export function summarizeProblem(inputs: CalculatorInputs): ProblemSummary {
   const solution = solveFormula(inputs);
   const [quantity] = getResultQuantities(inputs);
   const result = quantity && formatQuantityResult(quantity, solution);
-  const knownValues = listTexts(unit => unit).join(' · ');
+  const knownValues = listTexts(unit => unit)
+    .join(' · ')
+    .replace(SPACE_BEFORE_UNIT, '$1\u00A0');
   const spokenValues = expandUnits(listTexts(speakUnit).join(', '));
   if (quantity === undefined || solution === null || result === undefined) {
     const outcome = solution?.notice?.title ?? 'No result';

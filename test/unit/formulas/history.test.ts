@@ -94,7 +94,7 @@ describe('a saved calculation', () => {
 
     expect(summarizeProblem(await saveAndLoad(form))).toMatchObject({
       outcome: 'is at infinity',
-      knownValues: 'Thin lens · f 10 cm · u 10 cm · Real is positive',
+      knownValues: 'Thin lens · f 10\u00A0cm · u 10\u00A0cm · Real is positive',
     });
   });
 });

@@ -29,6 +29,7 @@ test('a search without a match leaves no topic', () => {
 });
 
 test.each([
+  [1.5, 'crown-glass'],
   [1.51, 'crown-glass'],
   [1.33, 'water'],
   [1.31, 'ice'],

@@ -44,6 +44,7 @@ export function ChoicePicker({ choice }: { choice: Choice }): ReactElement {
     <>
       <PillButton
         label={selectedOption.summary}
+        accessibilityHint={choice.title}
         variant="neutral"
         trailingIcon="chevron-down"
         testID={`calculator-choice-${choice.id}`}

@@ -1,10 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../component/controls/PillButton';
+import { Touchable } from '../../../component/controls/Touchable';
 import { Sheet } from '../../../component/overlays/Sheet';
+import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
+import { speakUnit } from '../../../utils/text/speech';
 import { listOtherUnits } from '../../../utils/text/units';
 import { useCalculatorControls } from '../CalculatorProvider';
 
@@ -32,16 +35,30 @@ export const UnitButton = memo(function UnitButton({
 
   return (
     <>
-      <PillButton
-        variant="link"
-        label={unit}
-        spokenLabel={`Change unit: ${name}`}
+      <Touchable
+        aria-label={`Change unit: ${name}`}
         onPress={() => setIsOpen(true)}
-      />
-      <Sheet isVisible={isOpen} title="This value is in" onClose={() => setIsOpen(false)} onDismiss={appendSelectedUnit}>
+        style={styles.button}
+      >
+        <AppText variant="footnoteStrong" color="accentText">
+          {unit}
+        </AppText>
+      </Touchable>
+      <Sheet
+        isVisible={isOpen}
+        title="Unit of this value"
+        onClose={() => setIsOpen(false)}
+        onDismiss={appendSelectedUnit}
+      >
         <View style={styles.units}>
           {listOtherUnits(unit).map(otherUnit => (
-            <PillButton key={otherUnit} variant="neutral" label={otherUnit} onPress={() => selectUnit(otherUnit)} />
+            <PillButton
+              key={otherUnit}
+              variant="neutral"
+              label={otherUnit}
+              accessibilityHint={speakUnit(otherUnit)}
+              onPress={() => selectUnit(otherUnit)}
+            />
           ))}
         </View>
       </Sheet>
@@ -50,5 +67,6 @@ export const UnitButton = memo(function UnitButton({
 });
 
 const styles = StyleSheet.create({
+  button: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: SPACING.md },
   units: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });
