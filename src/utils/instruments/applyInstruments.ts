@@ -5,7 +5,7 @@ import { REFERENCE_WAVELENGTH_NM } from '../optics/dispersion';
 import { getWavelengthColor, RAY_COLOR } from '../optics/spectrum';
 import { composeScene } from '../scene/composeScene';
 import { filterAnswers } from '../scene/answers';
-import { drawPartialReflections } from './partialReflections';
+import { createPartialReflections } from './partialReflections';
 import { addProtractor } from './protractor';
 import { addWaves } from './waves';
 
@@ -60,7 +60,7 @@ export function applyInstruments(
   }
   if (settings.showPartialReflection) {
     result = composeScene([
-      drawPartialReflections(result.lightPath, polarization, viewport),
+      createPartialReflections(result.lightPath, polarization, viewport),
       result,
     ]);
   }

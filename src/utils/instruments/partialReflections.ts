@@ -3,7 +3,7 @@ import type { LightSegment } from '../../types/instruments';
 import type { ScenePart } from '../../types/scene';
 import type { Polarization } from '../../types/simulation';
 import { computeReflectance } from '../optics/fresnel';
-import { drawRayPath } from '../scene/rays';
+import { createRayPath } from '../scene/rays';
 import { composeScene } from '../scene/composeScene';
 
 /** A weaker reflection is still drawn this bright, so that it is visible. */
@@ -12,7 +12,7 @@ const MIN_REFLECTION_BRIGHTNESS = 0.1;
 const ZERO_POWER = 1e-24;
 
 /** Draws the share of the light that each surface reflects, by the Fresnel equations. */
-export function drawPartialReflections(
+export function createPartialReflections(
   lightPath: readonly LightSegment[],
   polarization: Polarization,
   viewport: Viewport,
@@ -36,7 +36,7 @@ export function drawPartialReflections(
     }
     const brightness = Math.max(MIN_REFLECTION_BRIGHTNESS, reflectedPower);
     const style = { color, brightness, hasArrow: false };
-    return drawRayPath(`reflection${index}`, hit.traceReflection(), viewport, style);
+    return createRayPath(`reflection${index}`, hit.traceReflection(), viewport, style);
   });
   return composeScene(parts);
 }

@@ -77,7 +77,7 @@ function fitScale(
 }
 
 /** Marks every position, so that a tap or a drag can move the protractor there. */
-function drawTargets(positions: readonly PathSegment[], viewport: Viewport): ScenePart[] {
+function createTargetParts(positions: readonly PathSegment[], viewport: Viewport): ScenePart[] {
   const radius = viewport.labelFontSize * TARGET_RADIUS_EM;
   return positions.map(({ end: center }, index) => {
     const id = `${PROTRACTOR_HANDLE_ID}-${index}`;
@@ -131,7 +131,7 @@ export function addProtractor(scene: Scene, positionIndex: number, viewport: Vie
     .map(label => lowerPriority(shortenName(label, viewport)));
   const sceneWithScale = composeScene([
     { ...scene, arcs, labels, protractors: [{ ...scale, id: 'protractor' }] },
-    ...(positions.length > 1 ? drawTargets(positions, viewport) : []),
+    ...(positions.length > 1 ? createTargetParts(positions, viewport) : []),
   ]);
   return arms.reduce((result, arm, index) => {
     const label = removedLabels.find(({ id }) => id === measuredArcs[index]?.id);

@@ -4,7 +4,7 @@ import type { Scene, SceneLabel, ScenePart, SceneTone } from '../../types/scene'
 import { normalizeAngle } from '../math/angles';
 import { getCorners } from '../math/rectangles';
 import { computeDistance, computeHeading, movePoint } from '../math/vectors';
-import { drawDashedLine } from '../scene/annotations';
+import { createDashedLine } from '../scene/annotations';
 import { composeScene } from '../scene/composeScene';
 import { listObstacles, measureObstruction, OBSTRUCTION } from '../scene/labelObstacles';
 import { createArcPath } from '../scene/paths';
@@ -60,7 +60,7 @@ function locateMagnifier(
 }
 
 /** Marks where `arm` crosses the scale, and extends a ray that ends before it. */
-function drawCrossing(
+function createCrossingParts(
   id: string,
   arm: ProtractorArm,
   tone: SceneTone,
@@ -78,7 +78,7 @@ function drawCrossing(
   });
   return [
     { shapes: [{ id, path, tone, strokeWidth: 2 }] },
-    length < tickRadius ? drawDashedLine(id, rayEnd, crossing, tone) : {},
+    length < tickRadius ? createDashedLine(id, rayEnd, crossing, tone) : {},
   ];
 }
 
@@ -120,5 +120,5 @@ export function addReading(
     labelFontSize: computeMagnifierFontSize(viewport),
     scene: buildMagnifierScene({ title, tone, angleDeg }, size),
   };
-  return composeScene([scene, ...drawCrossing(id, arm, tone, scale), { insets: [inset] }]);
+  return composeScene([scene, ...createCrossingParts(id, arm, tone, scale), { insets: [inset] }]);
 }

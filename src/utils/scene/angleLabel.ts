@@ -68,7 +68,7 @@ function* generateAnchors(arc: Arc, size: Size, em: number): Generator<LabelAnch
  * Labels `arc`, which starts on a normal. The label stays on the arc's side of the normal and of
  * the surface. It is between the arms where it fits, and otherwise has a leader line to the arc.
  */
-export function drawAngleLabel(content: LabelContent, arc: Arc, viewport: Viewport): ScenePart {
+export function createAngleLabel(content: LabelContent, arc: Arc, viewport: Viewport): ScenePart {
   const { center, radius, startDeg, sweepDeg } = arc;
   const size = estimateLabelSize(content.text, content.variant, viewport);
   const anchors = { [Symbol.iterator]: () => generateAnchors(arc, size, viewport.labelFontSize) };

@@ -9,8 +9,8 @@ import {
   scaleVector,
 } from '../math/vectors';
 import type { RayHit } from '../optics/traceRay';
-import { createNameLabel, drawLabelAround, type LabelTarget } from './labels';
-import { drawAngleLabel } from './angleLabel';
+import { createLabelAround, createNameLabel, type LabelTarget } from './labels';
+import { createAngleLabel } from './angleLabel';
 import { markAnswer } from './answers';
 
 const TICK_HALF_LENGTH = 4;
@@ -37,7 +37,7 @@ interface AngleArms {
   to: Point;
 }
 
-export function drawDashedLine(
+export function createDashedLine(
   id: string,
   start: Point,
   end: Point,
@@ -47,34 +47,38 @@ export function drawDashedLine(
 }
 
 /** Draws a surface or an axis across the whole canvas. */
-export function drawHorizontalLine(id: string, y: number, { width }: Viewport): ScenePart {
+export function createHorizontalLine(id: string, y: number, { width }: Viewport): ScenePart {
   const line = { start: { x: 0, y }, end: { x: width, y } };
   return { guides: [{ id, ...line, tone: 'neutral', isDashed: false }] };
 }
 
 /** Draws a dashed radius of `target`, such as that of a critical angle, and names its outer end. */
-export function drawRadialLine(
+export function createRadialLine(
   { id, text, tone }: Required<Pick<Annotation, 'id' | 'text' | 'tone'>>,
   target: LabelTarget,
   viewport: Viewport,
 ): ScenePart {
   const { center, headingDeg, radius } = target;
   return {
-    ...drawDashedLine(id, center, getPolarPoint(center, headingDeg, radius), tone),
-    ...drawLabelAround(createNameLabel(id, text, tone), target, viewport),
+    ...createDashedLine(id, center, getPolarPoint(center, headingDeg, radius), tone),
+    ...createLabelAround(createNameLabel(id, text, tone), target, viewport),
   };
 }
 
-export function drawNormal(
+export function createNormalLine(
   { surfaceId, point, forwardNormal }: RayHit,
   halfLength: number,
 ): ScenePart {
   const start = movePoint(point, forwardNormal, -halfLength);
-  return drawDashedLine(`normal-${surfaceId}`, start, movePoint(point, forwardNormal, halfLength));
+  return createDashedLine(
+    `normal-${surfaceId}`,
+    start,
+    movePoint(point, forwardNormal, halfLength),
+  );
 }
 
 /** Marks the angle of `arc`, which starts on a normal. */
-export function drawArc(
+export function createArcMark(
   arc: Arc,
   { id, tone, text, hiddenText, variant = 'value' }: Annotation,
   viewport: Viewport,
@@ -82,10 +86,10 @@ export function drawArc(
   const arcs = [{ id, tone, ...arc }];
   return text === undefined
     ? { arcs }
-    : { arcs, ...drawAngleLabel({ id, text, hiddenText, tone, variant }, arc, viewport) };
+    : { arcs, ...createAngleLabel({ id, text, hiddenText, tone, variant }, arc, viewport) };
 }
 
-export function drawAngle(
+export function createAngleMark(
   { vertex, from, to }: AngleArms,
   annotation: AngleAnnotation,
   viewport: Viewport,
@@ -93,18 +97,18 @@ export function drawAngle(
   const startDeg = computeHeading(from);
   const sweepDeg = computeAngleBetween(from, to);
   const arc = { center: vertex, radius: annotation.radius, startDeg, sweepDeg };
-  return drawArc(arc, annotation, viewport);
+  return createArcMark(arc, annotation, viewport);
 }
 
 /** Marks the angle between the normal and the ray that arrives at `hit` along `direction`. */
-export function drawIncomingAngle(
+export function createIncidenceMark(
   hit: RayHit,
   direction: Point,
   annotation: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const from = scaleVector(hit.forwardNormal, -1);
-  return drawAngle(
+  return createAngleMark(
     { vertex: hit.point, from, to: scaleVector(direction, -1) },
     annotation,
     viewport,
@@ -112,17 +116,19 @@ export function drawIncomingAngle(
 }
 
 /** Marks the angle of refraction at `hit`, as an answer. A reflected ray has none. */
-export function drawRefractedAngle(
+export function createRefractionMark(
   hit: RayHit,
   annotation: AngleAnnotation,
   viewport: Viewport,
 ): ScenePart {
   const arms = { vertex: hit.point, from: hit.forwardNormal, to: hit.outgoingDirection };
-  return hit.kind === 'refracted' ? markAnswer('ray', drawAngle(arms, annotation, viewport)) : {};
+  return hit.kind === 'refracted'
+    ? markAnswer('ray', createAngleMark(arms, annotation, viewport))
+    : {};
 }
 
 /** Draws a measured length. Its label prefers the right of start → end on the screen. */
-export function drawDimension(
+export function createDimension(
   segment: Segment,
   { id, tone, text, hiddenText, variant = 'name' }: Annotation,
   viewport: Viewport,
@@ -143,5 +149,5 @@ export function drawDimension(
   }
   const target = { center: midpoint, radius: TICK_HALF_LENGTH, headingDeg: headingDeg + 90 };
   const content = { id, text, hiddenText, tone, variant };
-  return { guides, ...drawLabelAround(content, target, viewport) };
+  return { guides, ...createLabelAround(content, target, viewport) };
 }

@@ -16,7 +16,7 @@ const DOT_RADIUS = 1.5;
 const MAX_HATCH_COUNT = 120;
 
 /** Draws an object or an image from its foot at `start` to its tip at `end`. */
-export function drawArrow(
+export function createArrow(
   id: string,
   segment: Segment,
   tone: SceneTone,
@@ -39,7 +39,7 @@ export function drawArrow(
 }
 
 /** Draws a mirror, with hatching to the right of start → end on the screen. */
-export function drawMirror(
+export function createMirrorPart(
   id: string,
   segment: Segment,
   { rayWidth }: Viewport,
@@ -62,7 +62,7 @@ export function drawMirror(
   };
 }
 
-export function drawScreen(
+export function createScreenPart(
   id: string,
   segment: Segment,
   { rayWidth }: Viewport,
@@ -76,12 +76,16 @@ export function drawScreen(
 }
 
 /** Marks a point of a construction, such as a focus. */
-export function drawDot(id: string, center: Point, { rayWidth }: Viewport): ScenePart {
+export function createDot(id: string, center: Point, { rayWidth }: Viewport): ScenePart {
   const path = createCirclePath(center, rayWidth * DOT_RADIUS);
   return { shapes: [{ id, path, tone: 'neutral', fillOpacity: 1 }] };
 }
 
 /** Draws the only eye, coin or image of a coin in a scene. */
-export function drawMarker(shape: SceneMarker['shape'], center: Point, radius: number): ScenePart {
+export function createMarker(
+  shape: SceneMarker['shape'],
+  center: Point,
+  radius: number,
+): ScenePart {
   return { markers: [{ id: shape, shape, center, radius, color: RAY_COLOR }] };
 }

@@ -9,7 +9,7 @@ import { AIR_INDEX } from '../optics/snell';
 type BodyStyle = Pick<SceneBody, 'isFaint'>;
 
 /** Fills `area` with a medium that has no edge of its own, such as the surroundings. */
-export function drawRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
+export function createRegion(id: string, area: Rectangle, tint: MediumTint): ScenePart {
   if (tint.refractiveIndex === AIR_INDEX) {
     // Air has the canvas's own color.
     return {};
@@ -19,34 +19,42 @@ export function drawRegion(id: string, area: Rectangle, tint: MediumTint): Scene
 }
 
 /** Draws an outlined body from SVG path data. */
-export function drawBody(id: string, path: string, tint: MediumTint, style?: BodyStyle): ScenePart {
+export function createBody(
+  id: string,
+  path: string,
+  tint: MediumTint,
+  style?: BodyStyle,
+): ScenePart {
   return { bodies: [{ id, path, tint, strongEdge: 'top', hasOutline: true, ...style }] };
 }
 
-export function drawPolygonBody(
+export function createPolygonBody(
   id: string,
   corners: readonly Point[],
   tint: MediumTint,
   style?: BodyStyle,
 ): ScenePart {
-  return { ...drawBody(id, createPolygonPath(corners), tint, style), outlines: listEdges(corners) };
+  return {
+    ...createBody(id, createPolygonPath(corners), tint, style),
+    outlines: listEdges(corners),
+  };
 }
 
-export function drawRectangularBody(
+export function createRectangularBody(
   id: string,
   area: Rectangle,
   tint: MediumTint,
   style?: BodyStyle,
 ): ScenePart {
-  return drawPolygonBody(id, getCorners(area), tint, style);
+  return createPolygonBody(id, getCorners(area), tint, style);
 }
 
-export function drawCircularBody(
+export function createCircularBody(
   id: string,
   center: Point,
   radius: number,
   tint: MediumTint,
 ): ScenePart {
   const outlines = createChords({ center, radius, startDeg: 0, sweepDeg: 360 });
-  return { ...drawBody(id, createCirclePath(center, radius), tint), outlines };
+  return { ...createBody(id, createCirclePath(center, radius), tint), outlines };
 }

@@ -78,7 +78,7 @@ function* generateAnchors(
 }
 
 /** Puts a label at the free position nearest to a target. Later `targets` are fallbacks. */
-export function drawLabelAround(
+export function createLabelAround(
   content: LabelContent,
   targets: LabelTarget | LabelTarget[],
   viewport: Viewport,
@@ -107,7 +107,7 @@ export function createRowAnchors(
 }
 
 /** Names a horizontal region at its right or left end, on the first free one of `rowYs`. */
-export function drawRegionName(
+export function createRegionName(
   id: string,
   text: string,
   rowYs: readonly number[],
@@ -127,7 +127,7 @@ function listBannerRowYs(viewport: Viewport): number[] {
 }
 
 /** States an outcome on the first free one of `rowYs`. */
-export function drawBanner(
+export function createBanner(
   text: string,
   tone: SceneTone,
   viewport: Viewport,

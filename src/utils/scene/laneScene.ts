@@ -52,7 +52,7 @@ export function locateTrack(y: number, { width }: Size): Segment {
   return { start: { x: margin, y }, end: { x: width - margin, y } };
 }
 
-function drawLane(id: string, lane: Lane, area: Rectangle, color: string): ScenePart {
+function createLanePart(id: string, lane: Lane, area: Rectangle, color: string): ScenePart {
   const { medium, valueLabel, lengthFraction = 1, waveCount } = lane;
   const { nameLabel = createNameLabel(id, getMediumLabel(medium)) } = lane;
   const { start, end: trackEnd } = locateTrack(area.y + area.height * RAY_POSITION, area);
@@ -80,7 +80,12 @@ export function buildLaneScene(lanes: readonly Lane[], size: Size, color = RAY_C
   const height = size.height / lanes.length;
   return composeScene(
     lanes.map((lane, index) =>
-      drawLane(`lane${index}`, lane, { x: 0, y: index * height, width: size.width, height }, color),
+      createLanePart(
+        `lane${index}`,
+        lane,
+        { x: 0, y: index * height, width: size.width, height },
+        color,
+      ),
     ),
   );
 }

@@ -27,7 +27,7 @@ export function fitsArrow(visibleLength: number, { rayWidth }: Viewport): boolea
 }
 
 /** Draws light through `points`, with an arrowhead on the first segment. */
-export function drawRayPath(
+export function createRayPath(
   id: string,
   points: readonly Point[],
   viewport: Viewport,
@@ -48,7 +48,7 @@ export function drawRayPath(
 }
 
 /** Draws `ray` from its origin until it has left the canvas. */
-export function drawOutgoingRay(
+export function createOutgoingRay(
   id: string,
   ray: Ray,
   viewport: Viewport,
@@ -68,7 +68,7 @@ export function drawOutgoingRay(
  * Draws all of `trace`, which is in canvas coordinates and starts at `source`, with its
  * `lightPath`. Everything after the main hit is an answer.
  */
-export function drawTrace(
+export function createTraceParts(
   id: string,
   source: Point,
   trace: RayTrace,
@@ -78,11 +78,11 @@ export function drawTrace(
   const hitPoints = getHitPoints(trace);
   const { mainHitIndex = 0 } = options;
   return [
-    drawRayPath(id, [source, ...hitPoints.slice(mainHitIndex, mainHitIndex + 1)], viewport),
+    createRayPath(id, [source, ...hitPoints.slice(mainHitIndex, mainHitIndex + 1)], viewport),
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, hitPoints.slice(mainHitIndex), viewport, NO_ARROW_STYLE),
-      trace.kind === 'escaped' ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
+      createRayPath(`${id}-inner`, hitPoints.slice(mainHitIndex), viewport, NO_ARROW_STYLE),
+      trace.kind === 'escaped' ? createOutgoingRay(`${id}-exit`, trace.finalRay, viewport) : {},
     ),
     createLightPath(source, trace, viewport, options),
   ];
@@ -93,11 +93,11 @@ export function getHitPoints({ hits }: RayTrace): Point[] {
 }
 
 /** Draws the backward extension of a ray, from `start` to where the light seems to come from. */
-export function drawVirtualRay(id: string, start: Point, end: Point): ScenePart {
+export function createVirtualRay(id: string, start: Point, end: Point): ScenePart {
   return { guides: [{ id, start, end, tone: 'refraction', isDashed: true, isVirtualRay: true }] };
 }
 
-export function drawGlow(
+export function createGlow(
   id: string,
   center: Point,
   viewport: Viewport,

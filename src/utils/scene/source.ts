@@ -17,16 +17,16 @@ export function computeLampScale({ rayWidth }: Viewport): number {
   return Math.sqrt(rayWidth / REFERENCE_RAY_WIDTH);
 }
 
-export function drawHandle(id: string, center: Point): ScenePart {
+export function createHandlePart(id: string, center: Point): ScenePart {
   return { handles: [{ id, center }] };
 }
 
 /** Draws a lamp that points along the unit vector `direction`, with the handle `source` on it. */
-export function drawSource(center: Point, direction: Point, color = RAY_COLOR): ScenePart {
+export function createSourceLamp(center: Point, direction: Point, color = RAY_COLOR): ScenePart {
   const position = movePoint(center, direction, APERTURE_OFFSET);
   return {
     lamps: [{ id: 'source', kind: 'ray', position, headingDeg: computeHeading(direction), color }],
-    ...drawHandle('source', center),
+    ...createHandlePart('source', center),
   };
 }
 

@@ -16,7 +16,7 @@ const COLOR_SPACING_RATIO = 0.42;
 const EDGE_OVERHANG_RATIO = 16;
 
 /** Draws a ray for each color, in spectral order, over a continuous band that joins them. */
-export function drawSpectrum(
+export function createSpectrumPart(
   id: string,
   colors: (SceneElement & ColoredSegment)[],
   { rayWidth }: Viewport,
@@ -43,7 +43,7 @@ export function createOffsetSegment(ray: Ray, offset: number, viewport: Viewport
  * because on a common center line the last one drawn would hide the rest. `side` is −1 when the
  * later colors turn counterclockwise from the first.
  */
-export function drawExitSpectrum(
+export function createExitSpectrum(
   colors: readonly { line: SpectralLine; trace: RayTrace }[],
   projection: Projection,
   viewport: Viewport,
@@ -54,5 +54,5 @@ export function drawExitSpectrum(
     const segment = createOffsetSegment(projectRay(trace.finalRay, projection), offset, viewport);
     return { ...segment, id: `exit-${line.name}`, color: line.color };
   });
-  return drawSpectrum('exit', segments, viewport);
+  return createSpectrumPart('exit', segments, viewport);
 }

@@ -5,7 +5,7 @@ import { createTickPath, listScaleNumbers } from '../../../src/utils/instruments
 import { computeDistance, createDirection } from '../../../src/utils/math/vectors';
 import { traceRay } from '../../../src/utils/optics/traceRay';
 import { composeScene } from '../../../src/utils/scene/composeScene';
-import { drawTrace } from '../../../src/utils/scene/rays';
+import { createTraceParts } from '../../../src/utils/scene/rays';
 import { DEFAULT_INSTRUMENT_VALUES } from '../../../src/utils/simulations/definition/instrumentTools';
 import { createHorizontalSurface } from '../../../src/utils/simulations/definition/modelGeometry';
 import { buildTestScene, CANVAS_VIEWPORTS, PHONE_VIEWPORT } from '../../support/boundaryScenes';
@@ -21,7 +21,7 @@ function buildSlabScene(): Scene {
     createHorizontalSurface('bottom', 160, 1.5, 1),
   ];
   const trace = traceRay({ origin: source, direction: createDirection(45) }, surfaces);
-  return composeScene(drawTrace('light', source, trace, PHONE_VIEWPORT));
+  return composeScene(createTraceParts('light', source, trace, PHONE_VIEWPORT));
 }
 
 /** Reads a magnifier as a pupil does: from a printed number, counting ticks to the pointer. */

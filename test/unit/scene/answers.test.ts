@@ -1,13 +1,13 @@
 import type { AnswerMode, SceneLabel, ScenePart } from '../../../src/types/scene';
-import { drawDashedLine } from '../../../src/utils/scene/annotations';
+import { createDashedLine } from '../../../src/utils/scene/annotations';
 import { filterAnswers, markAnswer } from '../../../src/utils/scene/answers';
 import { composeScene } from '../../../src/utils/scene/composeScene';
 
-function drawLine(id: string): ScenePart {
-  return drawDashedLine(id, { x: 0, y: 0 }, { x: 1, y: 1 });
+function createLinePart(id: string): ScenePart {
+  return createDashedLine(id, { x: 0, y: 0 }, { x: 1, y: 1 });
 }
 
-function drawLabel(text: string, hiddenText?: string): ScenePart {
+function createLabelPart(text: string, hiddenText?: string): ScenePart {
   const label: SceneLabel = {
     id: text,
     text,
@@ -25,8 +25,8 @@ test.each<[AnswerMode, string[]]>([
   ['question', ['given']],
 ])('mode %s keeps %j', (mode, expectedIds) => {
   const scene = composeScene([
-    drawLine('given'),
-    markAnswer('ray', drawLine('ray'), markAnswer('value', drawLine('value'))),
+    createLinePart('given'),
+    markAnswer('ray', createLinePart('ray'), markAnswer('value', createLinePart('value'))),
   ]);
 
   expect(filterAnswers(scene, mode).guides.map(guide => guide.id)).toEqual(expectedIds);
@@ -38,8 +38,8 @@ test.each<[AnswerMode, string[]]>([
   ['question', ['n = ?']],
 ])('mode %s shows the labels %j', (mode, expectedTexts) => {
   const scene = composeScene([
-    drawLabel('n = 1.5', 'n = ?'),
-    markAnswer('ray', drawLabel('θ₂ 22°', 'θ₂ = ?')),
+    createLabelPart('n = 1.5', 'n = ?'),
+    markAnswer('ray', createLabelPart('θ₂ 22°', 'θ₂ = ?')),
   ]);
 
   expect(filterAnswers(scene, mode).labels.map(label => label.text)).toEqual(expectedTexts);
@@ -50,7 +50,7 @@ test('answers are hidden inside an inset', () => {
   const inset = {
     id: 'inset',
     frame,
-    scene: composeScene([markAnswer('value', drawLine('value'))]),
+    scene: composeScene([markAnswer('value', createLinePart('value'))]),
   };
 
   const { insets } = filterAnswers(composeScene([{ insets: [inset] }]), 'rays');

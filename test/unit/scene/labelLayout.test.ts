@@ -1,10 +1,10 @@
 import type { SceneLabel, ScenePart } from '../../../src/types/scene';
 import { getCorners } from '../../../src/utils/math/rectangles';
 import { createDirection } from '../../../src/utils/math/vectors';
-import { drawAngle, drawDashedLine } from '../../../src/utils/scene/annotations';
+import { createAngleMark, createDashedLine } from '../../../src/utils/scene/annotations';
 import { composeScene } from '../../../src/utils/scene/composeScene';
 import { layOutLabels } from '../../../src/utils/scene/labelLayout';
-import { drawOutgoingRay, drawRayPath } from '../../../src/utils/scene/rays';
+import { createOutgoingRay, createRayPath } from '../../../src/utils/scene/rays';
 import { createViewport } from '../../../src/utils/scene/viewport';
 
 const VIEWPORT = createViewport({ width: 360, height: 360 }, 'standard');
@@ -18,7 +18,7 @@ const LABEL: SceneLabel = {
   anchors: [{ ...CENTER, alignment: 'center' }],
   leaderTarget: CENTER,
 };
-const RAY = drawRayPath('ray', [LEFT, RIGHT], VIEWPORT);
+const RAY = createRayPath('ray', [LEFT, RIGHT], VIEWPORT);
 
 function layOutParts(...parts: ScenePart[]) {
   return layOutLabels(composeScene(parts), VIEWPORT);
@@ -32,8 +32,8 @@ function layOutAngle(normalDeg: number, sweepDeg: number) {
   };
   const annotation = { id: 'angle', tone: 'incidence', text: 'θ₁ 45.0°', radius: 50 } as const;
   return layOutParts(
-    drawOutgoingRay('ray', { origin: CENTER, direction: arms.to }, VIEWPORT),
-    drawAngle(arms, annotation, VIEWPORT),
+    createOutgoingRay('ray', { origin: CENTER, direction: arms.to }, VIEWPORT),
+    createAngleMark(arms, annotation, VIEWPORT),
   )[0];
 }
 
@@ -48,7 +48,7 @@ test('an optional label whose only anchor is on a ray is omitted', () => {
 });
 
 test('a label hides a construction line with its background', () => {
-  const [label] = layOutParts(drawDashedLine('normal', LEFT, RIGHT), { labels: [LABEL] });
+  const [label] = layOutParts(createDashedLine('normal', LEFT, RIGHT), { labels: [LABEL] });
 
   expect(label).toMatchObject({ hasBackground: true, leader: null });
 });

@@ -6,13 +6,13 @@ import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { createDirection } from '../../math/vectors';
 import { solveBoundary, type BoundaryResult } from '../../optics/boundary';
 import { markAnswer } from '../../scene/answers';
-import { DEFAULT_RAY_STYLE, drawOutgoingRay } from '../../scene/rays';
-import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
+import { createOutgoingRay, DEFAULT_RAY_STYLE } from '../../scene/rays';
+import { createBoundaryArc } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
-import { drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
-import { drawBoundary } from '../../simulations/boundary/boundaryScene';
+import { createBoundaryLight } from '../../simulations/boundary/boundaryRays';
+import { createBoundaryPart } from '../../simulations/boundary/boundaryScene';
 import { AIR } from '../../simulations/definition/defaultMedia';
-import { createDrawing, drawRowLabel, getBandRows } from './diagramParts';
+import { createDrawing, createRowLabel, getBandRows } from './diagramParts';
 
 const POLARIZED_RAY_STYLE = { ...DEFAULT_RAY_STYLE, brightness: 0.6 };
 /** A speed does not identify a material. */
@@ -28,7 +28,7 @@ interface BoundaryProblem {
   isFromSurface?: boolean;
 }
 
-function drawBoundaryProblem(
+function createBoundaryProblemParts(
   { result, tints, mediumIds, incidenceId, isFromSurface }: BoundaryProblem,
   { values, createAnnotation }: DiagramContext,
   viewport: Viewport,
@@ -36,9 +36,9 @@ function drawBoundaryProblem(
   const { incidenceDeg, refraction } = result;
   const { width, height } = viewport;
 
-  function drawRayAngle(id: string, normalDeg: number, angleDeg: number): ScenePart {
+  function createRayAngleMark(id: string, normalDeg: number, angleDeg: number): ScenePart {
     const startDeg = isFromSurface ? normalDeg - 90 : normalDeg;
-    const angle = drawBoundaryAngle(startDeg, normalDeg - angleDeg, createAnnotation(id), viewport);
+    const angle = createBoundaryArc(startDeg, normalDeg - angleDeg, createAnnotation(id), viewport);
     // A framed label that does not fit beside its arc stays in the same medium.
     const side = Math.sign(normalDeg);
     const x = width * (0.5 - side / 4);
@@ -56,14 +56,14 @@ function drawBoundaryProblem(
   }
 
   return [
-    drawBoundary(...tints, viewport),
-    drawBoundaryLight(result, { viewport, hasHandle: false }),
-    drawRayAngle(incidenceId, UP_DEG, incidenceDeg),
+    createBoundaryPart(...tints, viewport),
+    createBoundaryLight(result, { viewport, hasHandle: false }),
+    createRayAngleMark(incidenceId, UP_DEG, incidenceDeg),
     refraction.kind === 'refracted' && 'theta2' in values
-      ? markAnswer('ray', drawRayAngle('theta2', DOWN_DEG, refraction.refractionDeg))
+      ? markAnswer('ray', createRayAngleMark('theta2', DOWN_DEG, refraction.refractionDeg))
       : {},
     ...mediumIds.map((id, index) =>
-      drawRowLabel(
+      createRowLabel(
         createAnnotation(id),
         getBandRows(index * height, height / 2, viewport),
         viewport,
@@ -98,7 +98,7 @@ function describeRay({ incidenceDeg, refraction }: BoundaryResult): string {
 
 function createBoundaryDrawing(problem: BoundaryProblem, context: DiagramContext): SceneDrawing {
   return createDrawing(describeRay(problem.result), viewport =>
-    drawBoundaryProblem(problem, context, viewport),
+    createBoundaryProblemParts(problem, context, viewport),
   );
 }
 
@@ -121,8 +121,11 @@ export const createBrewsterDiagram: DiagramFactory = context => {
   const direction = createDirection(UP_DEG + problem.result.incidenceDeg);
   return createDrawing('The reflected and the refracted ray are at right angles.', viewport => {
     const ray = { origin: computeBoundaryLayout(viewport).center, direction };
-    const reflection = drawOutgoingRay('reflected', ray, viewport, POLARIZED_RAY_STYLE);
-    return [...drawBoundaryProblem(problem, context, viewport), markAnswer('ray', reflection)];
+    const reflection = createOutgoingRay('reflected', ray, viewport, POLARIZED_RAY_STYLE);
+    return [
+      ...createBoundaryProblemParts(problem, context, viewport),
+      markAnswer('ray', reflection),
+    ];
   });
 };
 

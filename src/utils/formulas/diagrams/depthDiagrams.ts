@@ -4,9 +4,9 @@ import type { LabelContent, SceneLabel, ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { sumValues } from '../../math/collections';
 import { interpolatePoints, movePoint } from '../../math/vectors';
-import { drawDimension, drawHorizontalLine } from '../../scene/annotations';
+import { createDimension, createHorizontalLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { drawMarker } from '../../scene/apparatus';
+import { createMarker } from '../../scene/apparatus';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { projectPoint } from '../../scene/projection';
 import { RIGHT } from '../../simulations/definition/modelGeometry';
@@ -17,9 +17,9 @@ import {
   traceCoinView,
   type CoinView,
 } from '../../simulations/depth/depthModel';
-import { drawCoinRays } from '../../simulations/depth/depthScene';
+import { createCoinRays } from '../../simulations/depth/depthScene';
 import { readLayers } from '../layers';
-import { createDrawing, drawLabeledBand, drawMediumBand, omitText } from './diagramParts';
+import { createDrawing, createLabeledBand, createMediumBand, omitText } from './diagramParts';
 
 // These are fractions of the canvas's height, from the observer's edge.
 const EYE_FRACTION = 0.1;
@@ -76,7 +76,7 @@ function locateOnScale(y: number, side: -1 | 1, layout: DepthLayout): Point {
   return movePoint(projectPoint({ x: 0, y }, layout), RIGHT, side * 1.5 * layout.eyeRadius);
 }
 
-function drawLayer(
+function createLayerParts(
   { indexId, depthLabel, topY, bottomY }: StackedLayer,
   layout: DepthLayout,
   context: DiagramContext,
@@ -93,9 +93,9 @@ function drawLayer(
     return { ...label, maxWidth, anchors, leaderTarget };
   });
   return [
-    drawMediumBand(indexId, [start.y, bottomY === 1 ? farY : end.y], context, viewport),
-    drawHorizontalLine(`${indexId}-surface`, start.y, viewport),
-    drawDimension({ start, end }, omitText(depthLabel), viewport),
+    createMediumBand(indexId, [start.y, bottomY === 1 ? farY : end.y], context, viewport),
+    createHorizontalLine(`${indexId}-surface`, start.y, viewport),
+    createDimension({ start, end }, omitText(depthLabel), viewport),
     { labels },
   ];
 }
@@ -121,16 +121,16 @@ function createDepthDrawing(
     return [
       markAnswer(
         'ray',
-        drawDimension({ start, end: locateOnScale(0, 1, layout) }, apparentLabel, viewport),
-        drawMarker('coinImage', projectPoint(view.imagePosition, layout), radius),
-        ...drawCoinRays(view, layout, viewport),
+        createDimension({ start, end: locateOnScale(0, 1, layout) }, apparentLabel, viewport),
+        createMarker('coinImage', projectPoint(view.imagePosition, layout), radius),
+        ...createCoinRays(view, layout, viewport),
       ),
-      ...layers.flatMap(layer => drawLayer(layer, layout, context, viewport)),
+      ...layers.flatMap(layer => createLayerParts(layer, layout, context, viewport)),
       'observerIndex' in values
-        ? drawLabeledBand('observerIndex', [nearY, origin.y], context, viewport)
+        ? createLabeledBand('observerIndex', [nearY, origin.y], context, viewport)
         : {},
-      drawMarker('coin', projectPoint(COIN_POSITION, layout), radius),
-      drawMarker('eye', eye, radius),
+      createMarker('coin', projectPoint(COIN_POSITION, layout), radius),
+      createMarker('eye', eye, radius),
     ];
   });
 }

@@ -5,7 +5,7 @@ import type { DiagramContext } from '../../../types/solution';
 import { clampValue } from '../../math/rounding';
 import { getPolarPoint } from '../../math/vectors';
 import type { Annotation } from '../../scene/annotations';
-import { drawRegion } from '../../scene/bodies';
+import { createRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { createRowAnchors } from '../../scene/labels';
 import { estimateLabelSize } from '../../scene/labelSize';
@@ -16,16 +16,20 @@ const CORNER_ROWS_EM = [1.2, 1.6, 2.7, -1.2, -1.6, -5, 4.2];
 const ARC_LABEL_MARGIN = 6;
 const ARC_LABEL_Y_OFFSETS_EM = [0, 0.5, -0.5, 1, -1, 2, -2, 3, -3, 4, -4, -5, -6, -7];
 
-/** `drawParts` lists first the parts whose labels matter most. */
+/** `createParts` lists first the parts whose labels matter most. */
 export function createDrawing(
   description: string,
-  drawParts: (viewport: Viewport) => ScenePart[],
+  createParts: (viewport: Viewport) => ScenePart[],
 ): SceneDrawing {
-  return { kind: 'scene', description, buildScene: viewport => composeScene(drawParts(viewport)) };
+  return {
+    kind: 'scene',
+    description,
+    buildScene: viewport => composeScene(createParts(viewport)),
+  };
 }
 
 /** Puts `annotation` at an end of the first free one of `rowYs`. Without `side`, right is first. */
-export function drawRowLabel(
+export function createRowLabel(
   annotation: LabelContent,
   rowYs: readonly number[],
   viewport: Viewport,
@@ -40,7 +44,7 @@ export function drawRowLabel(
 }
 
 /** Labels, in the corners on `side`, those of `quantityIds` that have a value. */
-export function drawCornerLabels(
+export function createCornerLabels(
   side: 'left' | 'right',
   quantityIds: readonly string[],
   { values, createAnnotation }: DiagramContext,
@@ -53,7 +57,7 @@ export function drawCornerLabels(
     annotations.map(label => {
       // The form also shows a secondary result.
       const isOptional = label.hiddenText !== undefined && label.variant !== 'banner';
-      return drawRowLabel({ ...label, isOptional }, rowYs, viewport, side);
+      return createRowLabel({ ...label, isOptional }, rowYs, viewport, side);
     }),
   );
 }
@@ -65,26 +69,26 @@ export function getBandRows(top: number, bottom: number, { labelFontSize }: View
 }
 
 /** Fills the canvas's width from `top` to `bottom` with the medium of the index `variableId`. */
-export function drawMediumBand(
+export function createMediumBand(
   variableId: string,
   [top, bottom]: readonly [number, number],
   { getMedium }: DiagramContext,
   { width }: Viewport,
 ): ScenePart {
   const area = { x: 0, y: Math.min(top, bottom), width, height: Math.abs(bottom - top) };
-  return drawRegion(variableId, area, getMedium(variableId));
+  return createRegion(variableId, area, getMedium(variableId));
 }
 
-/** Like `drawMediumBand`, with the index as a label that prefers the `top` edge. */
-export function drawLabeledBand(
+/** Like `createMediumBand`, with the index as a label that prefers the `top` edge. */
+export function createLabeledBand(
   variableId: string,
   edges: readonly [top: number, bottom: number],
   context: DiagramContext,
   viewport: Viewport,
 ): ScenePart {
   return {
-    ...drawMediumBand(variableId, edges, context, viewport),
-    ...drawRowLabel(
+    ...createMediumBand(variableId, edges, context, viewport),
+    ...createRowLabel(
       context.createAnnotation(variableId),
       getBandRows(...edges, viewport),
       viewport,
@@ -93,7 +97,7 @@ export function drawLabeledBand(
 }
 
 /** Labels the one of `arcs` that has the ID of `content`, with a leader line from near `center`. */
-export function drawArcLabel(
+export function createArcLabel(
   { arcs = [] }: ScenePart,
   content: LabelContent,
   center: Point,

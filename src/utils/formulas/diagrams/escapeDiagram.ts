@@ -4,17 +4,17 @@ import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { atan2Deg, UP_DEG } from '../../math/angles';
 import { RAY_COLOR } from '../../optics/spectrum';
 import {
-  drawArc,
-  drawDashedLine,
-  drawDimension,
-  drawHorizontalLine,
+  createArcMark,
+  createDashedLine,
+  createDimension,
+  createHorizontalLine,
 } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { computeArcRadius } from '../../scene/canvasLayout';
 import { EDGE_MARGIN } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
-import { drawRayPath } from '../../scene/rays';
-import { createDrawing, drawLabeledBand } from './diagramParts';
+import { createRayPath } from '../../scene/rays';
+import { createDrawing, createLabeledBand } from './diagramParts';
 
 // These are fractions of the canvas's height, or of its width for the radius.
 const SURFACE_FRACTION = 0.32;
@@ -22,7 +22,7 @@ const MAX_DEPTH_FRACTION = 0.54;
 const MAX_RADIUS_FRACTION = 0.3;
 const CONE_OPACITY = 0.14;
 
-function drawEscapeCone(context: DiagramContext, viewport: Viewport): ScenePart[] {
+function createEscapeCone(context: DiagramContext, viewport: Viewport): ScenePart[] {
   const { getValue, createAnnotation } = context;
   const depth = getValue('depth');
   const radius = getValue('radius');
@@ -49,16 +49,16 @@ function drawEscapeCone(context: DiagramContext, viewport: Viewport): ScenePart[
           { id: 'cone', path, tone: 'incidence', fillOpacity: CONE_OPACITY, strokeOpacity: 0 },
         ],
       },
-      drawRayPath('left', [lamp, leftRim, { x: 0, y: center.y }], viewport),
-      drawRayPath('right', [lamp, rightRim, { x: width, y: center.y }], viewport),
-      drawDimension(radiusLine, createAnnotation('radius'), viewport),
+      createRayPath('left', [lamp, leftRim, { x: 0, y: center.y }], viewport),
+      createRayPath('right', [lamp, rightRim, { x: width, y: center.y }], viewport),
+      createDimension(radiusLine, createAnnotation('radius'), viewport),
     ),
-    drawDimension(depthLine, createAnnotation('depth'), viewport),
-    drawLabeledBand('refractiveIndex', [height, center.y], context, viewport),
-    markAnswer('ray', drawArc(arc, createAnnotation('criticalAngleDeg'), viewport)),
-    drawLabeledBand('ambientIndex', [0, center.y], context, viewport),
-    drawHorizontalLine('surface', center.y, viewport),
-    drawDashedLine('normal', center, lamp),
+    createDimension(depthLine, createAnnotation('depth'), viewport),
+    createLabeledBand('refractiveIndex', [height, center.y], context, viewport),
+    markAnswer('ray', createArcMark(arc, createAnnotation('criticalAngleDeg'), viewport)),
+    createLabeledBand('ambientIndex', [0, center.y], context, viewport),
+    createHorizontalLine('surface', center.y, viewport),
+    createDashedLine('normal', center, lamp),
     {
       lamps: [{ id: 'lamp', kind: 'point', position: lamp, headingDeg: UP_DEG, color: RAY_COLOR }],
     },
@@ -67,5 +67,5 @@ function drawEscapeCone(context: DiagramContext, viewport: Viewport): ScenePart[
 
 export const createEscapeDiagram: DiagramFactory = context =>
   createDrawing('Light from the lamp escapes only inside a cone.', viewport =>
-    drawEscapeCone(context, viewport),
+    createEscapeCone(context, viewport),
   );

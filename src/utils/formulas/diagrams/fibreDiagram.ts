@@ -1,14 +1,14 @@
 import type { LabelAnchor } from '../../../types/scene';
 import type { DiagramFactory } from '../../../types/solution';
 import { EDGE_MARGIN } from '../../scene/labels';
-import { drawFibre } from '../../simulations/fibre/drawFibre';
+import { createFibrePart } from '../../simulations/fibre/fibreParts';
 import { computeFibreProjection } from '../../simulations/fibre/fibreLayout';
 import { traceFibre } from '../../simulations/fibre/fibreModel';
 import {
+  createArcLabel,
   createDrawing,
-  drawArcLabel,
-  drawMediumBand,
-  drawRowLabel,
+  createMediumBand,
+  createRowLabel,
   omitText,
 } from './diagramParts';
 
@@ -36,7 +36,7 @@ export const createFibreDiagram: DiagramFactory = context => {
       core: createAnnotation('coreIndex'),
       cladding: createAnnotation('claddingIndex'),
     };
-    const scene = drawFibre(model, labels, projection, { viewport, hasHandle: false });
+    const scene = createFibrePart(model, labels, projection, { viewport, hasHandle: false });
     const topY = LABEL_ROW_EM * labelFontSize;
     const y = height - topY;
     // A steep ray crosses the top left corner.
@@ -46,12 +46,12 @@ export const createFibreDiagram: DiagramFactory = context => {
       alignment: 'left',
     }));
     return [
-      drawMediumBand('ambientIndex', [0, height], context, viewport),
-      drawArcLabel(scene, acceptance, { x: origin.x / 2, y }, viewport),
+      createMediumBand('ambientIndex', [0, height], context, viewport),
+      createArcLabel(scene, acceptance, { x: origin.x / 2, y }, viewport),
       // A fibre that accepts every ray has none that meets the cladding at the critical angle.
-      acceptanceDeg < 90 ? drawArcLabel(scene, critical, { x: width * 0.47, y }, viewport) : {},
+      acceptanceDeg < 90 ? createArcLabel(scene, critical, { x: width * 0.47, y }, viewport) : {},
       scene,
-      drawRowLabel(createAnnotation('numericalAperture'), [topY], viewport, 'right'),
+      createRowLabel(createAnnotation('numericalAperture'), [topY], viewport, 'right'),
       { labels: [{ ...createAnnotation('ambientIndex'), anchors }] },
     ];
   });

@@ -1,8 +1,8 @@
 import type { DiagramFactory } from '../../../types/solution';
-import { drawDimension } from '../../scene/annotations';
+import { createDimension } from '../../scene/annotations';
 import { fitAxisLayout, locateOnAxis } from '../../simulations/images/axisLayout';
-import { drawAxis, drawAxisArrow } from '../../simulations/images/axisParts';
-import { createDrawing, drawCornerLabels } from './diagramParts';
+import { createAxisArrow, createAxisLine } from '../../simulations/images/axisParts';
+import { createCornerLabels, createDrawing } from './diagramParts';
 
 // These are multiples of the label size.
 const TOP_MARGIN_EM = 3.5;
@@ -33,12 +33,12 @@ export const createHeightsDiagram: DiagramFactory = context => {
       end: locateOnAxis(layout, DIMENSION_OFFSET_EM, Math.max(0, imageHeight)),
     };
     return [
-      drawAxis(layout, viewport),
-      drawDimension(objectSpan, context.createAnnotation('objectHeight'), viewport),
-      drawDimension(imageSpan, context.createAnnotation('imageHeight'), viewport),
-      drawAxisArrow({ name: 'Object', ...object }, layout, viewport),
-      drawAxisArrow({ name: 'Image', ...image }, layout, viewport),
-      drawCornerLabels('left', ['magnification'], context, viewport),
+      createAxisLine(layout, viewport),
+      createDimension(objectSpan, context.createAnnotation('objectHeight'), viewport),
+      createDimension(imageSpan, context.createAnnotation('imageHeight'), viewport),
+      createAxisArrow({ name: 'Object', ...object }, layout, viewport),
+      createAxisArrow({ name: 'Image', ...image }, layout, viewport),
+      createCornerLabels('left', ['magnification'], context, viewport),
     ];
   });
 };

@@ -2,7 +2,7 @@ import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { getWavelengthColor } from '../../optics/spectrum';
 import { isVisibleWavelength } from '../../optics/waves';
-import { drawDimension } from '../../scene/annotations';
+import { createDimension } from '../../scene/annotations';
 import { createNameLabel } from '../../scene/labels';
 import { buildLaneScene, locateTrack, type Lane } from '../../scene/laneScene';
 import { VACUUM } from '../../simulations/definition/defaultMedia';
@@ -73,7 +73,7 @@ export const createTravelTimeDiagram: DiagramFactory = context => {
     const track = locateTrack(height + viewport.labelFontSize, viewport);
     return [
       buildLaneScene(lanes, { ...viewport, height }),
-      drawDimension(track, context.createAnnotation('pathLength'), viewport),
+      createDimension(track, context.createAnnotation('pathLength'), viewport),
     ];
   });
 };

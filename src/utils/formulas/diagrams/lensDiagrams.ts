@@ -6,10 +6,10 @@ import { type ParaxialImage } from '../../optics/thinLens';
 import { markAnswer } from '../../scene/answers';
 import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
 import {
-  drawAxis,
-  drawAxisDistance,
-  drawAxisPoint,
-  drawLens,
+  createAxisDimension,
+  createAxisLine,
+  createAxisPoint,
+  createLensPart,
   getSymmetricBulges,
 } from '../../simulations/images/axisParts';
 import {
@@ -18,9 +18,9 @@ import {
   fitImageLayout,
   type DistanceAnnotations,
 } from '../../simulations/images/imageScene';
-import { drawParaxialRay, type ParaxialElement } from '../../simulations/images/paraxialRays';
+import { createParaxialRayPart, type ParaxialElement } from '../../simulations/images/paraxialRays';
 import { getSignConvention } from '../signConvention';
-import { createDrawing, drawCornerLabels, drawMediumBand } from './diagramParts';
+import { createCornerLabels, createDrawing, createMediumBand } from './diagramParts';
 
 /** The heights of the rays of a parallel beam, as fractions of its half width. */
 const BEAM_HEIGHTS = [-1, -0.5, 0.5, 1];
@@ -61,8 +61,8 @@ export const createThinLensDiagram: DiagramFactory = context => {
       fitImageLayout(model, viewport),
       viewport,
     ),
-    drawCornerLabels('left', ['objectHeight', 'screenDistance', 'lensShift'], context, viewport),
-    drawCornerLabels('right', ['focalLength', 'magnification', 'imageHeight'], context, viewport),
+    createCornerLabels('left', ['objectHeight', 'screenDistance', 'lensShift'], context, viewport),
+    createCornerLabels('right', ['focalLength', 'magnification', 'imageHeight'], context, viewport),
   ]);
 };
 
@@ -74,7 +74,7 @@ interface FocusedBeam {
   beamRadius: number;
 }
 
-export function drawFocusedBeam(
+export function createFocusedBeam(
   { elements, focalLength, focusPosition, beamRadius }: FocusedBeam,
   layout: AxisLayout,
   { createAnnotation }: DiagramContext,
@@ -83,13 +83,13 @@ export function drawFocusedBeam(
   const system = { elements, objectPosition: -Infinity, imagePosition: focusPosition };
   const span = [focusPosition - focalLength, focusPosition] as const;
   return [
-    drawAxis(layout, viewport),
+    createAxisLine(layout, viewport),
     ...BEAM_HEIGHTS.map((fraction, index) => {
       const ray = { position: 0, height: fraction * beamRadius, slope: 0 };
-      return drawParaxialRay(`ray${index}`, ray, system, layout, viewport);
+      return createParaxialRayPart(`ray${index}`, ray, system, layout, viewport);
     }),
-    drawAxisDistance(span, createAnnotation('focalLength'), layout, viewport),
-    markAnswer('ray', drawAxisPoint('focus', 'F', locateOnAxis(layout, focusPosition), viewport)),
+    createAxisDimension(span, createAnnotation('focalLength'), layout, viewport),
+    markAnswer('ray', createAxisPoint('focus', 'F', locateOnAxis(layout, focusPosition), viewport)),
   ];
 }
 
@@ -102,7 +102,7 @@ function describeBeam(focalLength: number): string {
 function createFocusDrawing(
   focalLength: number,
   context: DiagramContext,
-  drawMedia: (layout: AxisLayout, viewport: Viewport) => ScenePart[],
+  createMediaPart: (layout: AxisLayout, viewport: Viewport) => ScenePart[],
 ): SceneDrawing {
   return createDrawing(describeBeam(focalLength), viewport => {
     const layout = fitAxisLayout([focalLength, -LEAD_FRACTION * focalLength], viewport);
@@ -112,7 +112,10 @@ function createFocusDrawing(
       focusPosition: focalLength,
       beamRadius: layout.apertureRadius * BEAM_WIDTH_FRACTION,
     };
-    return [...drawFocusedBeam(beam, layout, context, viewport), ...drawMedia(layout, viewport)];
+    return [
+      ...createFocusedBeam(beam, layout, context, viewport),
+      ...createMediaPart(layout, viewport),
+    ];
   });
 }
 
@@ -122,8 +125,8 @@ export const createFocusDiagram: DiagramFactory = context => {
     return undefined;
   }
   return createFocusDrawing(focalLength, context, (layout, viewport) => [
-    drawLens('lens', layout.origin, getSymmetricBulges(focalLength), layout),
-    drawCornerLabels('left', ['power'], context, viewport),
+    createLensPart('lens', layout.origin, getSymmetricBulges(focalLength), layout),
+    createCornerLabels('left', ['power'], context, viewport),
   ]);
 };
 
@@ -140,9 +143,9 @@ export function createLensmakerDiagram(
   const shortestRadius = Math.min(Math.abs(radius1), Math.abs(radius2));
   const bulges = [shortestRadius / radius1, -shortestRadius / radius2] as const;
   return createFocusDrawing(focalLength, context, (layout, viewport) => [
-    drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
-    drawLens('lens', layout.origin, bulges, layout, context.getMedium('refractiveIndex')),
-    drawCornerLabels('left', ['radius1', 'ambientIndex'], context, viewport),
-    drawCornerLabels('right', ['radius2', 'refractiveIndex'], context, viewport),
+    createMediumBand('ambientIndex', [0, viewport.height], context, viewport),
+    createLensPart('lens', layout.origin, bulges, layout, context.getMedium('refractiveIndex')),
+    createCornerLabels('left', ['radius1', 'ambientIndex'], context, viewport),
+    createCornerLabels('right', ['radius2', 'refractiveIndex'], context, viewport),
   ]);
 }

@@ -5,26 +5,26 @@ import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import type { FiniteImage } from '../../optics/thinLens';
 import { fitAxisLayout, locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
 import {
-  drawAxis,
-  drawLens,
+  createAxisLine,
+  createLensPart,
   getSymmetricBulges,
   LENS_THICKNESS_RATIO,
 } from '../../simulations/images/axisParts';
-import { drawObjectAndImage } from '../../simulations/images/imageScene';
+import { createObjectAndImage } from '../../simulations/images/imageScene';
 import {
   aimFromObject,
-  drawParaxialRay,
+  createParaxialRayPart,
   traceParaxialRay,
   type ParaxialElement,
 } from '../../simulations/images/paraxialRays';
 import { getSelectedOption, LENGTH_UNIT } from '../choices';
 import { getSignConvention } from '../signConvention';
-import { createDrawing, drawCornerLabels } from './diagramParts';
+import { createCornerLabels, createDrawing } from './diagramParts';
 import {
   BEAM_WIDTH_FRACTION,
   createDistanceAnnotations,
+  createFocusedBeam,
   describeRays,
-  drawFocusedBeam,
 } from './lensDiagrams';
 
 /** Lengths that differ by a larger factor do not fit one scale. */
@@ -45,13 +45,13 @@ function readLenses({ values, choices }: DiagramContext): LensPair {
 }
 
 /** Lenses in contact are drawn side by side. */
-function drawLenses(lenses: LensPair, layout: AxisLayout): ScenePart[] {
+function createLensPairParts(lenses: LensPair, layout: AxisLayout): ScenePart[] {
   const halfGap = (lenses[1].position * layout.scale) / 2;
   const offset = Math.max(0, layout.apertureRadius * LENS_THICKNESS_RATIO - halfGap);
   return lenses.map(({ position, focalLength }, index) => {
     const { x, y } = locateOnAxis(layout, position);
     const center = { x: x + (index === 0 ? -offset : offset), y };
-    return drawLens(`lens${index}`, center, getSymmetricBulges(1 / focalLength), layout);
+    return createLensPart(`lens${index}`, center, getSymmetricBulges(1 / focalLength), layout);
   });
 }
 
@@ -71,15 +71,15 @@ function createBeamDrawing(
       (layout.apertureRadius * BEAM_WIDTH_FRACTION) / Math.max(1, Math.abs(widthRatio));
     const beam = { elements: lenses, focalLength, focusPosition, beamRadius };
     return [
-      ...drawFocusedBeam(beam, layout, context, viewport),
-      ...drawLenses(lenses, layout),
-      drawCornerLabels('left', ['focalLength1', 'power1', 'power'], context, viewport),
-      drawCornerLabels('right', ['focalLength2', 'power2'], context, viewport),
+      ...createFocusedBeam(beam, layout, context, viewport),
+      ...createLensPairParts(lenses, layout),
+      createCornerLabels('left', ['focalLength1', 'power1', 'power'], context, viewport),
+      createCornerLabels('right', ['focalLength2', 'power2'], context, viewport),
     ];
   });
 }
 
-function drawImaging(
+function createImagingParts(
   lenses: LensPair,
   objectDistance: number,
   image: FiniteImage,
@@ -100,15 +100,15 @@ function drawImaging(
   const layout = { ...axisLayout, objectHeight };
   const annotations = createDistanceAnnotations(context);
   return [
-    drawAxis(layout, viewport),
-    ...drawLenses(lenses, layout),
+    createAxisLine(layout, viewport),
+    ...createLensPairParts(lenses, layout),
     ...entryHeights.map(height => {
       const ray = aimFromObject(objectDistance, objectHeight, height * objectHeight);
-      return drawParaxialRay(`ray${height}`, ray, system, layout, viewport);
+      return createParaxialRayPart(`ray${height}`, ray, system, layout, viewport);
     }),
-    drawObjectAndImage({ objectDistance, image, separation }, annotations, layout, viewport),
-    drawCornerLabels('left', ['focalLength1'], context, viewport),
-    drawCornerLabels('right', ['focalLength2'], context, viewport),
+    createObjectAndImage({ objectDistance, image, separation }, annotations, layout, viewport),
+    createCornerLabels('left', ['focalLength1'], context, viewport),
+    createCornerLabels('right', ['focalLength2'], context, viewport),
   ];
 }
 
@@ -131,6 +131,6 @@ export const createLensPairDiagram: DiagramFactory = context => {
   const { objectSign } = getSignConvention(context.choices);
   const image = { kind: 'finite', imageDistance, magnification } as const;
   return createDrawing(describeRays(image), viewport =>
-    drawImaging(lenses, objectSign * objectDistance, image, context, viewport),
+    createImagingParts(lenses, objectSign * objectDistance, image, context, viewport),
   );
 };

@@ -8,20 +8,20 @@ import { computeDistance, createDirection, getPolarPoint, movePoint } from '../.
 import { solveIndexFromMinimumDeviation } from '../../optics/prism';
 import { traceColors } from '../../optics/prismSpectrum';
 import { RAY_COLOR } from '../../optics/spectrum';
-import { drawArc, drawDashedLine, drawNormal } from '../../scene/annotations';
+import { createArcMark, createDashedLine, createNormalLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { computeArcRadius } from '../../scene/canvasLayout';
-import { drawLabelAround } from '../../scene/labels';
+import { createLabelAround } from '../../scene/labels';
 import { projectPoint, projectTrace } from '../../scene/projection';
 import { intersectLines, LEFT } from '../../simulations/definition/modelGeometry';
-import { drawPrism } from '../../simulations/prism/drawPrism';
+import { createPrismPart } from '../../simulations/prism/prismParts';
 import { computeSourceHeading, type PrismDiagram } from '../../simulations/prism/prismDiagram';
 import { computePrismFigureProjection } from '../../simulations/prism/prismLayout';
 import {
+  createArcLabel,
+  createCornerLabels,
   createDrawing,
-  drawArcLabel,
-  drawCornerLabels,
-  drawMediumBand,
+  createMediumBand,
   omitText,
 } from './diagramParts';
 
@@ -34,7 +34,7 @@ const DEVIATION_ARC_GAP = 2;
 const LABEL_OFFSET = { x: 4, y: 2.8 };
 
 /** Marks the deviation, and the exit angle where the formula has one. */
-function drawExitAngles(
+function createExitAngleMarks(
   { spectrum, projection }: PrismDiagram,
   { values, createAnnotation }: DiagramContext,
   viewport: Viewport,
@@ -46,19 +46,19 @@ function drawExitAngles(
     return [];
   }
   const arcRadius = computeArcRadius(viewport);
-  const normal = drawNormal(exitHit, arcRadius * 1.9);
+  const normal = createNormalLine(exitHit, arcRadius * 1.9);
   if (ray.kind !== 'exited') {
     return [normal];
   }
   const exit = exitHit.point;
 
-  function drawQuantity(id: string, arc: Arc, side: -1 | 1): ScenePart[] {
+  function createQuantityParts(id: string, arc: Arc, side: -1 | 1): ScenePart[] {
     if (!(id in values)) {
       return [];
     }
-    const mark = drawArc(arc, omitText(createAnnotation(id)), viewport);
+    const mark = createArcMark(arc, omitText(createAnnotation(id)), viewport);
     const center = movePoint(exit, { ...LABEL_OFFSET, y: side * LABEL_OFFSET.y }, arcRadius);
-    return [mark, drawArcLabel(mark, createAnnotation(id), center, viewport)];
+    return [mark, createArcLabel(mark, createAnnotation(id), center, viewport)];
   }
 
   const startDeg = computeSourceHeading(spectrum) - 180;
@@ -69,14 +69,18 @@ function drawExitAngles(
   const exitArc = { center: exit, radius: arcRadius, startDeg: -spectrum.apexDeg / 2 };
   return [
     normal,
-    drawDashedLine('undeviated', entryHit.point, getPolarPoint(center, startDeg, radius)),
-    drawDashedLine('exit-line', center, exit),
-    ...drawQuantity('deviationDeg', { center, radius, startDeg, sweepDeg: ray.deviationDeg }, -1),
-    ...drawQuantity('exitDeg', { ...exitArc, sweepDeg: ray.exitDeg }, 1),
+    createDashedLine('undeviated', entryHit.point, getPolarPoint(center, startDeg, radius)),
+    createDashedLine('exit-line', center, exit),
+    ...createQuantityParts(
+      'deviationDeg',
+      { center, radius, startDeg, sweepDeg: ray.deviationDeg },
+      -1,
+    ),
+    ...createQuantityParts('exitDeg', { ...exitArc, sweepDeg: ray.exitDeg }, 1),
   ];
 }
 
-function drawApexAndIndex(
+function createApexAndIndex(
   { spectrum: { apexDeg }, projection }: PrismDiagram,
   { createAnnotation }: DiagramContext,
   viewport: Viewport,
@@ -88,9 +92,9 @@ function drawApexAndIndex(
   const radius = computeArcRadius(viewport);
   const arc = { center: apex, radius, startDeg: DOWN_DEG - apexDeg / 2, sweepDeg: apexDeg };
   return [
-    drawArc(arc, omitText(apexLabel), viewport),
-    drawLabelAround(apexLabel, { center: apex, radius: 0, headingDeg: -150 }, viewport),
-    drawLabelAround(indexLabel, { center: base, radius: 0, headingDeg: UP_DEG }, viewport),
+    createArcMark(arc, omitText(apexLabel), viewport),
+    createLabelAround(apexLabel, { center: apex, radius: 0, headingDeg: -150 }, viewport),
+    createLabelAround(indexLabel, { center: base, radius: 0, headingDeg: UP_DEG }, viewport),
   ];
 }
 
@@ -116,16 +120,16 @@ function createPrismDrawing(
     const projection = computePrismFigureProjection(apexDeg, viewport);
     const diagram = { spectrum, tint, projection, beamColor: RAY_COLOR, source: null };
     const entryLabel = 'entryDeg' in values ? createAnnotation('entryDeg') : null;
-    const scene = drawPrism(diagram, entryLabel && omitText(entryLabel), viewport);
+    const scene = createPrismPart(diagram, entryLabel && omitText(entryLabel), viewport);
     const entry = projectPoint(spectrum.red.entryPoint, projection);
     const labelCenter = movePoint(entry, LEFT, LABEL_OFFSET.x * computeArcRadius(viewport));
     return [
-      drawMediumBand('ambientIndex', [0, viewport.height], context, viewport),
+      createMediumBand('ambientIndex', [0, viewport.height], context, viewport),
       scene,
-      markAnswer('ray', ...drawExitAngles(diagram, context, viewport)),
-      entryLabel === null ? {} : drawArcLabel(scene, entryLabel, labelCenter, viewport),
-      ...drawApexAndIndex(diagram, context, viewport),
-      drawCornerLabels('left', ['ambientIndex'], context, viewport),
+      markAnswer('ray', ...createExitAngleMarks(diagram, context, viewport)),
+      entryLabel === null ? {} : createArcLabel(scene, entryLabel, labelCenter, viewport),
+      ...createApexAndIndex(diagram, context, viewport),
+      createCornerLabels('left', ['ambientIndex'], context, viewport),
     ];
   });
 }

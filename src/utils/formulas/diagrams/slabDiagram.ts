@@ -1,9 +1,9 @@
 import type { DiagramFactory } from '../../../types/solution';
 import { computeBlockFigureProjection } from '../../simulations/block/blockLayout';
 import { traceBlockLight } from '../../simulations/block/blockModel';
-import { drawBlock, type BlockLabels } from '../../simulations/block/drawBlock';
+import { createBlockParts, type BlockLabels } from '../../simulations/block/blockParts';
 import { createSnellDiagram } from './boundaryDiagrams';
-import { createDrawing, drawMediumBand, drawRowLabel, getBandRows } from './diagramParts';
+import { createDrawing, createMediumBand, createRowLabel, getBandRows } from './diagramParts';
 
 export const createSlabDiagram: DiagramFactory = context => {
   const { getValue, getMedium, createAnnotation } = context;
@@ -25,9 +25,9 @@ export const createSlabDiagram: DiagramFactory = context => {
       material: createAnnotation('n2'),
     };
     return [
-      drawMediumBand('n1', [0, height], context, viewport),
-      ...drawBlock(light, media.block, labels, projection, { viewport, hasHandle: false }),
-      drawRowLabel(createAnnotation('n1'), getBandRows(0, height, viewport), viewport),
+      createMediumBand('n1', [0, height], context, viewport),
+      ...createBlockParts(light, media.block, labels, projection, { viewport, hasHandle: false }),
+      createRowLabel(createAnnotation('n1'), getBandRows(0, height, viewport), viewport),
     ];
   });
 };

@@ -2,24 +2,24 @@ import type { Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import type { DiagramContext, DiagramFactory } from '../../../types/solution';
 import { computeSurfaceImage } from '../../optics/thinLens';
-import { drawBody } from '../../scene/bodies';
+import { createBody } from '../../scene/bodies';
 import { createPolylinePath, formatPoint } from '../../scene/paths';
 import { locateOnAxis, type AxisLayout } from '../../simulations/images/axisLayout';
-import { drawAxis, drawAxisPoint } from '../../simulations/images/axisParts';
+import { createAxisLine, createAxisPoint } from '../../simulations/images/axisParts';
 import {
-  drawObjectAndImage,
-  drawPrincipalRays,
+  createObjectAndImage,
+  createPrincipalRays,
   fitImageLayout,
   type ImageModel,
 } from '../../simulations/images/imageScene';
 import { getSignConvention } from '../signConvention';
-import { createDrawing, drawCornerLabels, drawMediumBand } from './diagramParts';
+import { createCornerLabels, createDrawing, createMediumBand } from './diagramParts';
 import { createDistanceAnnotations, describeRays } from './lensDiagrams';
 
 /** The rays bend in the plane of the vertex, so the curve is only a shallow sign of the shape. */
 const SAG_FRACTION = 0.08;
 
-function drawSecondMedium(
+function createSecondMediumPart(
   radius: number,
   { origin }: AxisLayout,
   { getMedium }: DiagramContext,
@@ -36,7 +36,7 @@ function drawSecondMedium(
     bottom,
   ]);
   const face = `Q${formatPoint({ x: origin.x - sag, y: origin.y })} ${formatPoint(top)}Z`;
-  return drawBody('n2', sides + face, getMedium('n2'));
+  return createBody('n2', sides + face, getMedium('n2'));
 }
 
 export const createSurfaceDiagram: DiagramFactory = context => {
@@ -56,14 +56,14 @@ export const createSurfaceDiagram: DiagramFactory = context => {
   return createDrawing(describeRays(model.image), viewport => {
     const layout = fitImageLayout(model, viewport, [radius, -radius]);
     return [
-      drawMediumBand('n1', [0, viewport.height], context, viewport),
-      drawSecondMedium(radius, layout, context, viewport),
-      drawAxis(layout, viewport),
-      drawPrincipalRays(model, layout, viewport),
-      drawObjectAndImage(model, createDistanceAnnotations(context), layout, viewport),
-      drawAxisPoint('center', 'C', locateOnAxis(layout, radius), viewport),
-      drawCornerLabels('left', ['n1'], context, viewport),
-      drawCornerLabels('right', ['n2', 'radius'], context, viewport),
+      createMediumBand('n1', [0, viewport.height], context, viewport),
+      createSecondMediumPart(radius, layout, context, viewport),
+      createAxisLine(layout, viewport),
+      createPrincipalRays(model, layout, viewport),
+      createObjectAndImage(model, createDistanceAnnotations(context), layout, viewport),
+      createAxisPoint('center', 'C', locateOnAxis(layout, radius), viewport),
+      createCornerLabels('left', ['n1'], context, viewport),
+      createCornerLabels('right', ['n2', 'radius'], context, viewport),
     ];
   });
 };

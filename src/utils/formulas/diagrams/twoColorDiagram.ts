@@ -9,13 +9,13 @@ import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR, type SpectralLine } from '../
 import { filterAnswers, markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
 import { createNameLabel } from '../../scene/labels';
-import { drawOutgoingRay, NO_ARROW_STYLE } from '../../scene/rays';
-import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
+import { createOutgoingRay, NO_ARROW_STYLE } from '../../scene/rays';
+import { createBoundaryArc } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
-import { convertToTrace, drawBoundaryLight } from '../../simulations/boundary/boundaryRays';
-import { drawBoundary } from '../../simulations/boundary/boundaryScene';
+import { convertToTrace, createBoundaryLight } from '../../simulations/boundary/boundaryRays';
+import { createBoundaryPart } from '../../simulations/boundary/boundaryScene';
 import { AIR } from '../../simulations/definition/defaultMedia';
-import { createDrawing, drawRowLabel } from './diagramParts';
+import { createDrawing, createRowLabel } from './diagramParts';
 
 /** The distances of the rows of red, violet and the spread below the top of a medium. */
 const ROW_OFFSETS_EM = [1.3, 2.8, 5.1];
@@ -26,7 +26,10 @@ function listRowYs(topY: number, { labelFontSize }: Viewport): number[] {
 }
 
 /** No ray reaches the lower left quadrant, where the results are listed. */
-function drawResults({ values, createAnnotation }: DiagramContext, viewport: Viewport): ScenePart {
+function createResultLabels(
+  { values, createAnnotation }: DiagramContext,
+  viewport: Viewport,
+): ScenePart {
   const annotations = LINES.map(({ name }): LabelContent =>
     `${name}AngleDeg` in values
       ? createAnnotation(`${name}AngleDeg`, name)
@@ -36,7 +39,7 @@ function drawResults({ values, createAnnotation }: DiagramContext, viewport: Vie
     annotations.push(createAnnotation('spreadDeg'));
   }
   const rowYs = listRowYs(viewport.height / 2, viewport);
-  return composeScene(annotations.map(label => drawRowLabel(label, rowYs, viewport, 'left')));
+  return composeScene(annotations.map(label => createRowLabel(label, rowYs, viewport, 'left')));
 }
 
 /** Draws red and violet at their true angles, which are usually less than a degree apart. */
@@ -56,19 +59,21 @@ export function createTwoColorDiagram(context: DiagramContext, isEntering: boole
     const outgoingRays = LINES.map(line => {
       const { finalRay } = convertToTrace(solveColor(line), center);
       const style = { ...NO_ARROW_STYLE, color: line.color, isThin: true };
-      return drawOutgoingRay(line.name, finalRay, viewport, style);
+      return createOutgoingRay(line.name, finalRay, viewport, style);
     });
     const materialRowYs = listRowYs(isEntering ? center.y : 0, viewport);
     const options = { viewport, hasHandle: false };
-    const light = drawBoundaryLight(solveColor(RED_LINE), options, WHITE_LIGHT_COLOR);
+    const light = createBoundaryLight(solveColor(RED_LINE), options, WHITE_LIGHT_COLOR);
     return [
-      isEntering ? drawBoundary(AIR, material, viewport) : drawBoundary(material, AIR, viewport),
-      markAnswer('ray', drawResults(context, viewport), ...outgoingRays),
+      isEntering
+        ? createBoundaryPart(AIR, material, viewport)
+        : createBoundaryPart(material, AIR, viewport),
+      markAnswer('ray', createResultLabels(context, viewport), ...outgoingRays),
       // Only the incident ray is white.
       filterAnswers(light, 'question'),
-      drawBoundaryAngle(UP_DEG, UP_DEG - theta1, context.createAnnotation('theta1'), viewport),
+      createBoundaryArc(UP_DEG, UP_DEG - theta1, context.createAnnotation('theta1'), viewport),
       ...['redIndex', 'violetIndex'].map(id =>
-        drawRowLabel(context.createAnnotation(id), materialRowYs, viewport, 'right'),
+        createRowLabel(context.createAnnotation(id), materialRowYs, viewport, 'right'),
       ),
     ];
   });

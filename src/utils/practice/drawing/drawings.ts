@@ -5,12 +5,12 @@ import type { Scene, ScenePart } from '../../../types/scene';
 import { subtractPoints } from '../../math/vectors';
 import { RAY_COLOR } from '../../optics/spectrum';
 import { composeScene } from '../../scene/composeScene';
-import { drawHandle, HANDLE_RADIUS } from '../../scene/source';
+import { createHandlePart, HANDLE_RADIUS } from '../../scene/source';
 import { getCanvasCenter } from '../../scene/viewport';
-import { describeImage, drawLensSetup } from './imageDiagram';
+import { createLensSetupParts, describeImage } from './imageDiagram';
 import { computePlacement, createAxisLayout, locateTip } from './imageLayout';
 import { computeRayAngle } from './rayAngles';
-import { computeRayEnd, describeRay, drawRaySetup } from './rayDiagram';
+import { computeRayEnd, createRaySetupParts, describeRay } from './rayDiagram';
 
 export type DrawingProblem = RayProblem | ImageProblem;
 
@@ -27,14 +27,14 @@ export function getDrawnImage(
   return image ?? { distanceCm: 1.5 * Math.abs(focalLengthCm), heightCm: objectHeightCm };
 }
 
-function drawAnswerHandle(center: Point): ScenePart {
+function createAnswerHandle(center: Point): ScenePart {
   const marker = { center, color: RAY_COLOR };
   return {
     markers: [
       { ...marker, id: 'halo', shape: 'halo', radius: HANDLE_RADIUS },
       { ...marker, id: 'ring', shape: 'ring', radius: HANDLE_RADIUS * 0.7 },
     ],
-    ...drawHandle('handle', center),
+    ...createHandlePart('handle', center),
   };
 }
 
@@ -45,12 +45,12 @@ export function buildDrawingScene(
 ): Scene {
   if (problem.kind === 'ray') {
     const rayDeg = getDrawnRay(problem, answer);
-    const handle = drawAnswerHandle(computeRayEnd(rayDeg, viewport));
-    return composeScene([...drawRaySetup(problem, rayDeg, viewport), handle]);
+    const handle = createAnswerHandle(computeRayEnd(rayDeg, viewport));
+    return composeScene([...createRaySetupParts(problem, rayDeg, viewport), handle]);
   }
   const image = getDrawnImage(problem, answer);
-  const handle = drawAnswerHandle(locateTip(image, createAxisLayout(problem, viewport)));
-  return composeScene([...drawLensSetup(problem, image, viewport), handle]);
+  const handle = createAnswerHandle(locateTip(image, createAxisLayout(problem, viewport)));
+  return composeScene([...createLensSetupParts(problem, image, viewport), handle]);
 }
 
 /** Returns the answer whose handle is nearest to `point`. */

@@ -2,12 +2,12 @@ import type { Viewport } from '../../../types/geometry';
 import type { SceneDrawing } from '../../../types/lessonFigure';
 import type { ImagePlacement, LensSetup } from '../../../types/practice';
 import type { ScenePart } from '../../../types/scene';
-import { createDrawing, drawRowLabel } from '../../formulas/diagrams/diagramParts';
+import { createDrawing, createRowLabel } from '../../formulas/diagrams/diagramParts';
 import { createDirection, measureSegment } from '../../math/vectors';
 import { createNameLabel } from '../../scene/labels';
-import { drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
-import { drawAxisArrow, type AxisArrow } from '../../simulations/images/axisParts';
-import { drawThinLens } from '../../simulations/images/imageScene';
+import { createOutgoingRay, createRayPath, createVirtualRay } from '../../scene/rays';
+import { createAxisArrow, type AxisArrow } from '../../simulations/images/axisParts';
+import { createThinLensPart } from '../../simulations/images/imageScene';
 import { formatDecimal } from '../../text/formatting';
 import { expandUnits } from '../../text/speech';
 import { computeHeightScale, createAxisLayout, locateTip } from './imageLayout';
@@ -19,7 +19,7 @@ function formatLength(lengthCm: number): string {
 }
 
 /** States the size and position of `image`, for a student who has calculated them. */
-function drawMeasurements(
+function createMeasurementParts(
   { distanceCm, heightCm }: ImagePlacement,
   viewport: Viewport,
 ): ScenePart[] {
@@ -27,7 +27,7 @@ function drawMeasurements(
   return texts.map((text, index) => {
     const rowY = viewport.height - (texts.length - index) * ROW_HEIGHT_EM * viewport.labelFontSize;
     const content = createNameLabel(`measurement${index}`, text, 'refraction');
-    return drawRowLabel(content, [rowY], viewport, 'left');
+    return createRowLabel(content, [rowY], viewport, 'left');
   });
 }
 
@@ -35,7 +35,7 @@ function drawMeasurements(
  * Draws `setup` with `image`, whether or not the lens would form it. Two rays from the object are
  * turned toward its tip, so that a wrong image visibly breaks the rule of one of them.
  */
-export function drawLensSetup(
+export function createLensSetupParts(
   setup: LensSetup,
   image: ImagePlacement,
   viewport: Viewport,
@@ -46,30 +46,33 @@ export function drawLensSetup(
   const imageTip = locateTip(image, layout);
   const isVirtual = image.distanceCm < 0;
 
-  function drawRay(id: string, heightCm: number): ScenePart[] {
+  function createRayParts(id: string, heightCm: number): ScenePart[] {
     const origin = locateTip({ distanceCm: 0, heightCm }, layout);
     const { headingDeg } = measureSegment({ start: origin, end: imageTip });
     const direction = createDirection(isVirtual ? headingDeg + 180 : headingDeg);
     return [
-      drawRayPath(id, [objectTip, origin], viewport),
-      drawOutgoingRay(`${id}-exit`, { origin, direction }, viewport),
-      isVirtual ? drawVirtualRay(id, origin, imageTip) : {},
+      createRayPath(id, [objectTip, origin], viewport),
+      createOutgoingRay(`${id}-exit`, { origin, direction }, viewport),
+      isVirtual ? createVirtualRay(id, origin, imageTip) : {},
     ];
   }
 
-  function drawArrow(name: AxisArrow['name'], { distanceCm, heightCm }: ImagePlacement): ScenePart {
+  function createArrow(
+    name: AxisArrow['name'],
+    { distanceCm, heightCm }: ImagePlacement,
+  ): ScenePart {
     const height = heightCm * computeHeightScale(layout);
     const arrow = { name, position: distanceCm, height, isVirtual: isVirtual && name === 'Image' };
-    return drawAxisArrow(arrow, layout, viewport);
+    return createAxisArrow(arrow, layout, viewport);
   }
 
   return [
-    drawThinLens(setup.focalLengthCm, layout, viewport),
-    ...drawRay('parallel', setup.objectHeightCm),
-    ...drawRay('central', 0),
-    drawArrow('Object', object),
-    drawArrow('Image', image),
-    ...drawMeasurements(image, viewport),
+    createThinLensPart(setup.focalLengthCm, layout, viewport),
+    ...createRayParts('parallel', setup.objectHeightCm),
+    ...createRayParts('central', 0),
+    createArrow('Object', object),
+    createArrow('Image', image),
+    ...createMeasurementParts(image, viewport),
   ];
 }
 
@@ -85,5 +88,7 @@ export function describeImage(image: ImagePlacement): string {
 }
 
 export function createImageDiagram(setup: LensSetup, image: ImagePlacement): SceneDrawing {
-  return createDrawing(describeImage(image), viewport => drawLensSetup(setup, image, viewport));
+  return createDrawing(describeImage(image), viewport =>
+    createLensSetupParts(setup, image, viewport),
+  );
 }

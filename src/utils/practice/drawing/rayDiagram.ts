@@ -6,12 +6,12 @@ import { createDrawing, getBandRows } from '../../formulas/diagrams/diagramParts
 import { describeMedium, getMediumName } from '../../materials/media';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { movePoint } from '../../math/vectors';
-import { drawRegionName } from '../../scene/labels';
-import { drawGlow, drawRayPath } from '../../scene/rays';
-import { drawSource } from '../../scene/source';
-import { drawBoundaryAngle } from '../../simulations/boundary/boundaryLabels';
+import { createRegionName } from '../../scene/labels';
+import { createGlow, createRayPath } from '../../scene/rays';
+import { createSourceLamp } from '../../scene/source';
+import { createBoundaryArc } from '../../simulations/boundary/boundaryLabels';
 import { computeBoundaryLayout } from '../../simulations/boundary/boundaryLayout';
-import { drawBoundary } from '../../simulations/boundary/boundaryScene';
+import { createBoundaryPart } from '../../simulations/boundary/boundaryScene';
 import { formatDecimal, formatSpokenAngle } from '../../text/formatting';
 import { computeNormalAngle, createRayDirection, isReflected } from './rayAngles';
 
@@ -20,16 +20,16 @@ export function computeRayEnd(rayDeg: number, viewport: Viewport): Point {
   return movePoint(center, createRayDirection(rayDeg), sourceRadius);
 }
 
-function drawNormalAngle(rayDeg: number, tone: SceneTone, viewport: Viewport): ScenePart {
+function createNormalAngleMark(rayDeg: number, tone: SceneTone, viewport: Viewport): ScenePart {
   const angleDeg = computeNormalAngle(rayDeg);
   const annotation = { id: tone, tone, text: `${formatDecimal(Math.abs(angleDeg), 0, 1)}°` };
   return isReflected(rayDeg)
-    ? drawBoundaryAngle(UP_DEG, UP_DEG + angleDeg, annotation, viewport)
-    : drawBoundaryAngle(DOWN_DEG, DOWN_DEG - angleDeg, annotation, viewport);
+    ? createBoundaryArc(UP_DEG, UP_DEG + angleDeg, annotation, viewport)
+    : createBoundaryArc(DOWN_DEG, DOWN_DEG - angleDeg, annotation, viewport);
 }
 
 /** Draws a set-up with an outgoing ray at `rayDeg`, whether or not light would go there. */
-export function drawRaySetup(
+export function createRaySetupParts(
   { topMedium, bottomMedium, incidenceDeg }: RaySetup,
   rayDeg: number,
   viewport: Viewport,
@@ -39,17 +39,17 @@ export function drawRaySetup(
   const source = computeRayEnd(sourceDeg, viewport);
   const names = [topMedium, bottomMedium].map((medium, index) => {
     const rowYs = getBandRows(index * viewport.height, center.y, viewport);
-    return drawRegionName(`medium${index}`, getMediumName(medium), rowYs, viewport);
+    return createRegionName(`medium${index}`, getMediumName(medium), rowYs, viewport);
   });
   return [
-    drawNormalAngle(rayDeg, 'refraction', viewport),
-    drawNormalAngle(sourceDeg, 'incidence', viewport),
-    drawBoundary(topMedium, bottomMedium, viewport),
+    createNormalAngleMark(rayDeg, 'refraction', viewport),
+    createNormalAngleMark(sourceDeg, 'incidence', viewport),
+    createBoundaryPart(topMedium, bottomMedium, viewport),
     ...names,
-    drawRayPath('incident', [source, center], viewport),
-    drawRayPath('outgoing', [center, computeRayEnd(rayDeg, viewport)], viewport),
-    drawGlow('incidence', center, viewport),
-    { ...drawSource(source, createRayDirection(incidenceDeg)), handles: [] },
+    createRayPath('incident', [source, center], viewport),
+    createRayPath('outgoing', [center, computeRayEnd(rayDeg, viewport)], viewport),
+    createGlow('incidence', center, viewport),
+    { ...createSourceLamp(source, createRayDirection(incidenceDeg)), handles: [] },
   ];
 }
 
@@ -64,6 +64,6 @@ export function describeRay(
 
 export function createRayDiagram(setup: RaySetup, rayDeg: number): SceneDrawing {
   return createDrawing(describeRay(setup, rayDeg), viewport =>
-    drawRaySetup(setup, rayDeg, viewport),
+    createRaySetupParts(setup, rayDeg, viewport),
   );
 }

@@ -1,9 +1,9 @@
 import type { Viewport } from '../../../types/geometry';
 import type { LabelAnchor, LabelContent, MediumTint, ScenePart } from '../../../types/scene';
 import type { RayTrace } from '../../optics/traceRay';
-import { drawDimension } from '../../scene/annotations';
+import { createDimension } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { drawRectangularBody } from '../../scene/bodies';
+import { createRectangularBody } from '../../scene/bodies';
 import { createRowAnchors } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
 
@@ -19,7 +19,7 @@ function listInnerRowYs({ origin, scale }: Projection, { labelFontSize }: Viewpo
   return [faceOffset, scale - faceOffset, scale / 2].map(depth => origin.y + depth);
 }
 
-export function drawThickness(
+export function createThicknessMark(
   label: LabelContent,
   projection: Projection,
   viewport: Viewport,
@@ -33,12 +33,12 @@ export function drawThickness(
     ...[1, 2].map(row => line.end.y + row * ROW_OFFSET_EM * viewport.labelFontSize),
   ];
   const anchors = rowYs.map((y): LabelAnchor => ({ x: x + LABEL_GAP, y, alignment: 'left' }));
-  const dimension = drawDimension(line, { id: label.id, tone: label.tone }, viewport);
+  const dimension = createDimension(line, { id: label.id, tone: label.tone }, viewport);
   return { ...dimension, labels: [{ ...label, anchors, leaderTarget: line.end }] };
 }
 
 /** Where lines leave no space inside the block, the name moves out and gets a leader line. */
-export function drawBlockName(
+export function createBlockName(
   label: LabelContent,
   projection: Projection,
   viewport: Viewport,
@@ -55,7 +55,7 @@ export function drawBlockName(
 }
 
 /** The traced block has no ends, so the drawn one continues off the canvas when `trace` does. */
-export function drawBlockBody(
+export function createBlockBody(
   tint: MediumTint,
   trace: RayTrace,
   { origin, scale }: Projection,
@@ -63,8 +63,8 @@ export function drawBlockBody(
 ): ScenePart[] {
   const inset = width * INSET_FRACTION;
   const area = { x: inset, y: origin.y, width: width - 2 * inset, height: scale };
-  const block = drawRectangularBody('block', area, tint);
+  const block = createRectangularBody('block', area, tint);
   return trace.hits.every(hit => hit.point.x < width - inset)
     ? [block]
-    : [block, markAnswer('ray', drawRectangularBody('long-block', { ...area, width }, tint))];
+    : [block, markAnswer('ray', createRectangularBody('long-block', { ...area, width }, tint))];
 }

@@ -1,10 +1,10 @@
 import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Scene } from '../../../types/scene';
 import { getMediumLabel } from '../../materials/media';
-import { drawRegion } from '../../scene/bodies';
+import { createRegion } from '../../scene/bodies';
 import { formatAngle } from '../../text/formatting';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawRegionName } from '../../scene/labels';
+import { createNameLabel, createRegionName } from '../../scene/labels';
 import { AIR } from '../definition/defaultMedia';
 import {
   createIncidenceLabel,
@@ -15,7 +15,7 @@ import {
 import { computeBlockFigureProjection, computeBlockProjection } from './blockLayout';
 import { INSET_FRACTION, ROW_OFFSET_EM } from './blockMedia';
 import type { BlockModel } from './blockModel';
-import { drawBlock, type BlockLabels } from './drawBlock';
+import { createBlockParts, type BlockLabels } from './blockParts';
 
 function createLabels(
   { values, media, insideDeg, exit }: BlockModel,
@@ -49,9 +49,9 @@ export function buildBlockScene(model: BlockModel, options: DrawingOptions): Sce
   const rowOffset = labelFontSize * ROW_OFFSET_EM;
   const belowRowYs = [bottomY + rowOffset, height - rowOffset];
   return composeScene([
-    drawRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
-    ...drawBlock(model, media.block, createLabels(model, precision), projection, options),
-    drawRegionName('above', getMediumLabel(AIR), [topY - rowOffset], viewport, inset),
-    drawRegionName('below', getMediumLabel(media.below), belowRowYs, viewport, inset),
+    createRegion('below', { x: 0, y: bottomY, width, height: height - bottomY }, media.below),
+    ...createBlockParts(model, media.block, createLabels(model, precision), projection, options),
+    createRegionName('above', getMediumLabel(AIR), [topY - rowOffset], viewport, inset),
+    createRegionName('below', getMediumLabel(media.below), belowRowYs, viewport, inset),
   ]);
 }

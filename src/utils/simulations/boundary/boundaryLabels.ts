@@ -5,7 +5,7 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { getMediumLabel } from '../../materials/media';
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import type { BoundaryResult } from '../../optics/boundary';
-import { drawArc, drawRadialLine, type Annotation } from '../../scene/annotations';
+import { createArcMark, createRadialLine, type Annotation } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { createNameLabel, createRowAnchors, EDGE_MARGIN } from '../../scene/labels';
 import { HANDLE_RADIUS } from '../../scene/source';
@@ -20,17 +20,21 @@ import type { NotableAngle } from './boundaryModel';
 const NORMAL_GAP = 6;
 
 /** Marks the angle at the point of incidence from the heading `startDeg` to `endDeg`. */
-export function drawBoundaryAngle(
+export function createBoundaryArc(
   startDeg: number,
   endDeg: number,
   annotation: Annotation,
   viewport: Viewport,
 ): ScenePart {
   const { center, arcRadius: radius } = computeBoundaryLayout(viewport);
-  return drawArc({ center, radius, startDeg, sweepDeg: endDeg - startDeg }, annotation, viewport);
+  return createArcMark(
+    { center, radius, startDeg, sweepDeg: endDeg - startDeg },
+    annotation,
+    viewport,
+  );
 }
 
-function drawReflectionBanner(viewport: Viewport): ScenePart {
+function createReflectionBanner(viewport: Viewport): ScenePart {
   const { center } = computeBoundaryLayout(viewport);
   const underHandleY = center.y + HANDLE_RADIUS + viewport.labelFontSize * 1.3;
   const anchors = [center.y * 1.34, underHandleY, center.y + viewport.labelFontSize * 1.5].map(
@@ -43,21 +47,21 @@ function drawReflectionBanner(viewport: Viewport): ScenePart {
 }
 
 /** Marks the angle of incidence, and the angle of refraction or the lack of one. */
-export function drawRayAngles(
+export function createRayAngleMarks(
   { incidenceDeg, refraction }: BoundaryResult,
   { viewport, precision }: DrawingOptions,
 ): ScenePart[] {
   const incidenceLabel = createIncidenceLabel(incidenceDeg, precision);
-  const incidence = drawBoundaryAngle(UP_DEG, UP_DEG - incidenceDeg, incidenceLabel, viewport);
+  const incidence = createBoundaryArc(UP_DEG, UP_DEG - incidenceDeg, incidenceLabel, viewport);
   if (refraction.kind !== 'refracted') {
-    return [incidence, drawReflectionBanner(viewport)];
+    return [incidence, createReflectionBanner(viewport)];
   }
   const label = createRefractionLabel(refraction.refractionDeg, precision);
   const endDeg = DOWN_DEG - refraction.refractionDeg;
-  return [incidence, markAnswer('ray', drawBoundaryAngle(DOWN_DEG, endDeg, label, viewport))];
+  return [incidence, markAnswer('ray', createBoundaryArc(DOWN_DEG, endDeg, label, viewport))];
 }
 
-export function drawNotableAngle(
+export function createNotableAngleLine(
   { name: id, angleDeg, tone }: NotableAngle,
   incidenceDeg: number,
   { viewport, precision }: DrawingOptions,
@@ -65,10 +69,10 @@ export function drawNotableAngle(
   const { center, sourceRadius } = computeBoundaryLayout(viewport);
   const target = { center, radius: sourceRadius * 1.05, headingDeg: UP_DEG - angleDeg };
   const text = `${id} ${formatTargetAngle(angleDeg, incidenceDeg, precision)}`;
-  return markAnswer('value', drawRadialLine({ id, text, tone }, target, viewport));
+  return markAnswer('value', createRadialLine({ id, text, tone }, target, viewport));
 }
 
-export function drawMediumName(
+export function createMediumName(
   side: 'top' | 'bottom',
   medium: Medium,
   viewport: Viewport,

@@ -8,7 +8,7 @@ import { RAY_COLOR } from '../../optics/spectrum';
 import type { RayTrace } from '../../optics/traceRay';
 import { composeScene } from '../../scene/composeScene';
 import { createLightPath } from '../../scene/lightPath';
-import { drawSource } from '../../scene/source';
+import { createSourceLamp } from '../../scene/source';
 import { computeDiagonal } from '../../scene/viewport';
 import { computeBoundaryLayout } from './boundaryLayout';
 
@@ -36,7 +36,7 @@ export function convertToTrace(result: BoundaryResult, point: Point): RayTrace {
 }
 
 /** Draws the incident ray, and the refracted or the totally reflected one. */
-export function drawBoundaryLight(
+export function createBoundaryLight(
   result: BoundaryResult,
   { viewport, hasHandle }: CanvasOptions,
   color = RAY_COLOR,
@@ -72,7 +72,7 @@ export function drawBoundaryLight(
   return composeScene([
     { rays: [incidentRay, outgoingRay] },
     { markers: [{ id: 'incidence', shape: 'glow', center, radius, color }] },
-    hasHandle ? drawSource(source, direction) : {},
+    hasHandle ? createSourceLamp(source, direction) : {},
     createLightPath(source, trace, viewport),
   ]);
 }

@@ -1,19 +1,23 @@
 import type { Viewport } from '../../../types/geometry';
 import type { MediumTint, Scene, SceneBody, ScenePart } from '../../../types/scene';
 import type { DrawingOptions } from '../../../types/simulationResult';
-import { drawDashedLine, drawHorizontalLine } from '../../scene/annotations';
+import { createDashedLine, createHorizontalLine } from '../../scene/annotations';
 import { createPolygonPath } from '../../scene/paths';
 import { getCorners } from '../../math/rectangles';
 import { getCanvasCenter } from '../../scene/viewport';
-import { drawMediumName, drawNotableAngle, drawRayAngles } from './boundaryLabels';
+import { createMediumName, createNotableAngleLine, createRayAngleMarks } from './boundaryLabels';
 import type { BoundaryModel } from './boundaryModel';
-import { drawBoundaryLight } from './boundaryRays';
+import { createBoundaryLight } from './boundaryRays';
 import { composeScene } from '../../scene/composeScene';
 
 const NORMAL_MARGIN = 12;
 
 /** Draws the two media, the surface between them and its normal. */
-export function drawBoundary(top: MediumTint, bottom: MediumTint, viewport: Viewport): ScenePart {
+export function createBoundaryPart(
+  top: MediumTint,
+  bottom: MediumTint,
+  viewport: Viewport,
+): ScenePart {
   const { width, height } = viewport;
   const { x, y } = getCanvasCenter(viewport);
   const topPath = createPolygonPath(getCorners({ x: 0, y: 0, width, height: y }));
@@ -24,8 +28,8 @@ export function drawBoundary(top: MediumTint, bottom: MediumTint, viewport: View
   ];
   return composeScene([
     { bodies },
-    drawHorizontalLine('boundary', y, viewport),
-    drawDashedLine('normal', { x, y: NORMAL_MARGIN }, { x, y: height - NORMAL_MARGIN }),
+    createHorizontalLine('boundary', y, viewport),
+    createDashedLine('normal', { x, y: NORMAL_MARGIN }, { x, y: height - NORMAL_MARGIN }),
   ]);
 }
 
@@ -35,11 +39,11 @@ export function buildBoundaryScene(
 ): Scene {
   const { viewport } = options;
   return composeScene([
-    drawBoundary(media.top, media.bottom, viewport),
-    drawBoundaryLight(result, options),
-    ...drawRayAngles(result, options),
-    ...marks.map(mark => drawNotableAngle(mark, result.incidenceDeg, options)),
-    drawMediumName('top', media.top, viewport),
-    drawMediumName('bottom', media.bottom, viewport),
+    createBoundaryPart(media.top, media.bottom, viewport),
+    createBoundaryLight(result, options),
+    ...createRayAngleMarks(result, options),
+    ...marks.map(mark => createNotableAngleLine(mark, result.incidenceDeg, options)),
+    createMediumName('top', media.top, viewport),
+    createMediumName('bottom', media.bottom, viewport),
   ]);
 }

@@ -7,8 +7,8 @@ import { traceRay, type RayTrace } from '../../optics/traceRay';
 import { computeEdgeDistance } from '../../scene/canvasLayout';
 import type { LightPathOptions } from '../../scene/lightPath';
 import { projectTrace, type Projection } from '../../scene/projection';
-import { drawGlow, drawTrace } from '../../scene/rays';
-import { computeSourceRadius, drawSource } from '../../scene/source';
+import { createGlow, createTraceParts } from '../../scene/rays';
+import { computeSourceRadius, createSourceLamp } from '../../scene/source';
 
 /** A trace, and the means to follow the light that its hits reflect. */
 export interface TracedLight {
@@ -62,7 +62,7 @@ export function locateSource(
 }
 
 /** Draws `light`, which is in canvas coordinates, from its lamp or the edge to a glow at `target`. */
-export function drawAimedLight(
+export function createAimedLight(
   { sourceDirection, trace, traceReflection }: TracedLight,
   target: Point,
   options: CanvasOptions,
@@ -71,8 +71,8 @@ export function drawAimedLight(
   const { viewport, hasHandle } = options;
   const source = locateSource(target, sourceDirection, options);
   return [
-    ...drawTrace('light', source, trace, viewport, { ...pathOptions, traceReflection }),
-    drawGlow('entry', target, viewport),
-    hasHandle ? drawSource(source, sourceDirection) : {},
+    ...createTraceParts('light', source, trace, viewport, { ...pathOptions, traceReflection }),
+    createGlow('entry', target, viewport),
+    hasHandle ? createSourceLamp(source, sourceDirection) : {},
   ];
 }

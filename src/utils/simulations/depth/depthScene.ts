@@ -4,32 +4,32 @@ import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
 import { computeDistance, movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { clampValue } from '../../math/rounding';
-import { drawMarker } from '../../scene/apparatus';
+import { createMarker } from '../../scene/apparatus';
 import { AIR } from '../definition/defaultMedia';
 import {
-  drawDashedLine,
-  drawDimension,
-  drawHorizontalLine,
-  drawNormal,
-  drawRefractedAngle,
+  createDashedLine,
+  createDimension,
+  createHorizontalLine,
+  createNormalLine,
+  createRefractionMark,
 } from '../../scene/annotations';
-import { drawRegion } from '../../scene/bodies';
+import { createRegion } from '../../scene/bodies';
 import { computeArcRadius, computeContentArea } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawLabelAround, drawRegionName } from '../../scene/labels';
+import { createLabelAround, createNameLabel, createRegionName } from '../../scene/labels';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
 import {
+  createRayPath,
+  createVirtualRay,
   DEFAULT_RAY_STYLE,
-  drawRayPath,
-  drawVirtualRay,
   fitsArrow,
   getHitPoints,
   NO_ARROW_STYLE,
 } from '../../scene/rays';
 import { formatInputLength, formatLength } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
-import { drawHandle } from '../../scene/source';
+import { createHandlePart } from '../../scene/source';
 import { formatInputAngle } from '../../text/formatting';
 import { computeDepthLayout, type DepthLayout } from './depthLayout';
 import { COIN_POSITION, type CoinView, type DepthModel } from './depthModel';
@@ -50,24 +50,28 @@ interface DepthObject {
   tone: SceneTone;
 }
 
-function drawLiquid({ media }: DepthModel, surfaceY: number, viewport: Viewport): ScenePart[] {
+function createLiquidParts(
+  { media }: DepthModel,
+  surfaceY: number,
+  viewport: Viewport,
+): ScenePart[] {
   const { width, height } = viewport;
   const rowOffset = viewport.labelFontSize * 1.15;
   return [
-    drawRegion('liquid', { x: 0, y: surfaceY, width, height: height - surfaceY }, media.liquid),
-    drawHorizontalLine('surface', surfaceY, viewport),
-    drawRegionName(
+    createRegion('liquid', { x: 0, y: surfaceY, width, height: height - surfaceY }, media.liquid),
+    createHorizontalLine('surface', surfaceY, viewport),
+    createRegionName(
       'liquid',
       getMediumLabel(media.liquid),
       [surfaceY + rowOffset, height - rowOffset],
       viewport,
     ),
-    drawRegionName('air', getMediumLabel(AIR), [surfaceY - rowOffset], viewport),
+    createRegionName('air', getMediumLabel(AIR), [surfaceY - rowOffset], viewport),
   ];
 }
 
 /** Draws two rays from the coin to the eye, and their extensions back to the image. */
-export function drawCoinRays(
+export function createCoinRays(
   { edgeTraces, imagePosition }: CoinView,
   layout: DepthLayout,
   viewport: Viewport,
@@ -82,9 +86,9 @@ export function drawCoinRays(
     const end = movePoint(exit, direction, Math.sign(layout.scale) * length);
     const liquidStyle = fitsArrow(length, viewport) ? NO_ARROW_STYLE : DEFAULT_RAY_STYLE;
     return [
-      drawRayPath(`liquid-${index}`, points, viewport, liquidStyle),
-      drawRayPath(`air-${index}`, [exit, end], viewport),
-      drawVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
+      createRayPath(`liquid-${index}`, points, viewport, liquidStyle),
+      createRayPath(`air-${index}`, [exit, end], viewport),
+      createVirtualRay(`sight-line-${index}`, exit, projectPoint(imagePosition, layout)),
     ];
   });
 }
@@ -98,7 +102,7 @@ function createLightPaths(
   return edgeTraces.map(trace => createLightPath(coin, projectTrace(trace, layout), viewport));
 }
 
-function drawViewingAngle(
+function createViewingAngleMark(
   { values, centralTrace }: DepthModel,
   layout: DepthLayout,
   { viewport, precision }: DrawingOptions,
@@ -110,11 +114,11 @@ function drawViewingAngle(
   const radius = computeArcRadius(viewport);
   const text = formatInputAngle(values.viewingDeg, precision);
   const angle = { id: 'viewing', tone: 'refraction', variant: 'name', text, radius } as const;
-  return [drawNormal(hit, radius * 1.3), drawRefractedAngle(hit, angle, viewport)];
+  return [createNormalLine(hit, radius * 1.3), createRefractionMark(hit, angle, viewport)];
 }
 
 /** Draws `object` with its name, and its depth on a scale to the left. */
-function drawObject(
+function createObjectParts(
   { shape, name, position, nameHeadingDeg, depthText, hiddenText, tone }: DepthObject,
   layout: DepthLayout,
   viewport: Viewport,
@@ -129,10 +133,10 @@ function drawObject(
   const scaleLine = { start: { x: scalePoint.x, y: layout.origin.y }, end: scalePoint };
   const depthId = `${shape}-depth`;
   return [
-    drawMarker(shape, center, radius),
-    drawDimension(scaleLine, { id: depthId, tone }, viewport),
-    drawDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
-    drawLabelAround(
+    createMarker(shape, center, radius),
+    createDimension(scaleLine, { id: depthId, tone }, viewport),
+    createDashedLine(`${shape}-level`, scalePoint, { x: center.x - radius, y: center.y }),
+    createLabelAround(
       { id: depthId, text: depthText, hiddenText, tone, variant: 'value' },
       [
         { center: scalePoint, radius: 4, headingDeg: 180, isLevel: true },
@@ -141,7 +145,7 @@ function drawObject(
       ],
       viewport,
     ),
-    drawLabelAround(
+    createLabelAround(
       createNameLabel(shape, name, tone),
       { center, radius: radius * 0.4, headingDeg: nameHeadingDeg },
       viewport,
@@ -172,15 +176,15 @@ export function buildDepthScene(model: DepthModel, options: DrawingOptions): Sce
     tone: 'refraction',
   };
   return composeScene([
-    markAnswer('ray', ...drawCoinRays(model, layout, viewport)),
+    markAnswer('ray', ...createCoinRays(model, layout, viewport)),
     markAnswer('ray', ...createLightPaths(model, layout, viewport)),
-    ...drawObject(coin, layout, viewport),
+    ...createObjectParts(coin, layout, viewport),
     model.media.liquid.refractiveIndex === AIR.refractiveIndex
       ? {}
-      : markAnswer('ray', ...drawObject(image, layout, viewport)),
-    markAnswer('ray', ...drawViewingAngle(model, layout, options)),
-    drawMarker('eye', layout.eye, layout.eyeRadius),
-    ...drawLiquid(model, layout.origin.y, viewport),
-    hasHandle ? drawHandle('source', layout.eye) : {},
+      : markAnswer('ray', ...createObjectParts(image, layout, viewport)),
+    markAnswer('ray', ...createViewingAngleMark(model, layout, options)),
+    createMarker('eye', layout.eye, layout.eyeRadius),
+    ...createLiquidParts(model, layout.origin.y, viewport),
+    hasHandle ? createHandlePart('source', layout.eye) : {},
   ]);
 }

@@ -3,11 +3,11 @@ import type { MediumTint, ScenePart } from '../../../types/scene';
 import { UP_DEG } from '../../math/angles';
 import { createChords } from '../../math/chords';
 import { movePoint } from '../../math/vectors';
-import { drawBody } from '../../scene/bodies';
+import { createBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawLabelAround } from '../../scene/labels';
+import { createLabelAround, createNameLabel } from '../../scene/labels';
 import { createArcPath, createPolylinePath, formatPoint } from '../../scene/paths';
-import { drawLens, GLASS_TINT } from '../images/axisParts';
+import { createLensPart, GLASS_TINT } from '../images/axisParts';
 import { formatLensPower } from '../images/lensFormatting';
 import { CORNEA_OFFSET, type EyeLayout } from './eyeLayout';
 import type { EyeModel } from './eyeModel';
@@ -44,7 +44,7 @@ function formatCorneaEdge(layout: EyeLayout, side: 1 | -1): string {
 }
 
 /** Draws the eye in section. Its lens is fatter as it accommodates. */
-export function drawEyeball(
+export function createEyeball(
   { accommodationD }: EyeModel,
   layout: EyeLayout,
   viewport: Viewport,
@@ -71,8 +71,8 @@ export function drawEyeball(
   const strokeWidth = viewport.rayWidth * 1.6;
   const content = createNameLabel('retina', 'Retina', 'danger');
   return composeScene([
-    drawBody('eyeball', outline, EYEBALL_TINT, { isFaint: true }),
-    drawLens(
+    createBody('eyeball', outline, EYEBALL_TINT, { isFaint: true }),
+    createLensPart(
       'eye-lens',
       { x: eyeLensX, y: center.y },
       [bulge, bulge],
@@ -86,21 +86,21 @@ export function drawEyeball(
       ],
       outlines: createChords({ center, radius, startDeg: 0, sweepDeg: 360 }),
     },
-    drawLabelAround(content, { center, radius, headingDeg: -50 }, viewport),
+    createLabelAround(content, { center, radius, headingDeg: -50 }, viewport),
   ]);
 }
 
-function drawContactLens(layout: EyeLayout): ScenePart {
+function createContactLens(layout: EyeLayout): ScenePart {
   const path = [
     `M${formatCorneaEdge(layout, -1)}`,
     createCorneaCurve(layout, CORNEA_OFFSET - CONTACT_LENS_THICKNESS, 1),
     `${createCorneaCurve(layout, CORNEA_OFFSET, -1)}Z`,
   ].join('');
-  return drawBody('contact-lens', path, GLASS_TINT);
+  return createBody('contact-lens', path, GLASS_TINT);
 }
 
 /** Draws the spectacle lens or the contact lens, and names its power. */
-export function drawCorrectiveLens(
+export function createCorrectiveLensPart(
   { values }: EyeModel,
   layout: EyeLayout,
   viewport: Viewport,
@@ -112,9 +112,9 @@ export function drawCorrectiveLens(
   const text = `Lens ${formatLensPower(lensPowerD)}`;
   return composeScene([
     isContactLens
-      ? drawContactLens(layout)
-      : drawLens('spectacles', center, [bulge, bulge], { apertureRadius }),
-    drawLabelAround(
+      ? createContactLens(layout)
+      : createLensPart('spectacles', center, [bulge, bulge], { apertureRadius }),
+    createLabelAround(
       createNameLabel('lens-power', text),
       { center, radius: apertureRadius, headingDeg: UP_DEG },
       viewport,

@@ -3,7 +3,12 @@ import type { ScenePart } from '../../../types/scene';
 import { computeDirection, computeDotProduct, movePoint, subtractPoints } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay, NO_ARROW_STYLE } from '../../scene/rays';
+import {
+  createRayPath,
+  createVirtualRay,
+  DEFAULT_RAY_STYLE,
+  NO_ARROW_STYLE,
+} from '../../scene/rays';
 import type { EyeLayout } from './eyeLayout';
 import type { EyeModel } from './eyeModel';
 
@@ -22,7 +27,7 @@ function findRetinaPoint(start: Point, end: Point, { center, radius }: EyeLayout
 }
 
 /** Draws the two rays from the middle of the object that just pass through the pupil. */
-export function drawEyeRays(
+export function createEyeRays(
   { values, focusErrorD }: EyeModel,
   layout: EyeLayout,
   viewport: Viewport,
@@ -41,14 +46,14 @@ export function drawEyeRays(
       const lensPoint = { x: eyeLensX, y: center.y + height };
       const retinaPoint = findRetinaPoint(lensPoint, image, layout);
       return [
-        drawRayPath(id, [object, entry], viewport, {
+        createRayPath(id, [object, entry], viewport, {
           ...DEFAULT_RAY_STYLE,
           arrowDistance: 0.75 * (entry.x - objectX),
         }),
         markAnswer(
           'ray',
-          drawRayPath(`${id}-inner`, [entry, lensPoint, retinaPoint], viewport, NO_ARROW_STYLE),
-          focusErrorD < 0 ? drawVirtualRay(`${id}-virtual`, retinaPoint, image) : {},
+          createRayPath(`${id}-inner`, [entry, lensPoint, retinaPoint], viewport, NO_ARROW_STYLE),
+          focusErrorD < 0 ? createVirtualRay(`${id}-virtual`, retinaPoint, image) : {},
         ),
       ];
     }),

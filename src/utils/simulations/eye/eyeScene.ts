@@ -1,23 +1,23 @@
 import type { Point, Viewport } from '../../../types/geometry';
 import type { Scene, ScenePart, SceneTone } from '../../../types/scene';
 import type { DrawingOptions } from '../../../types/simulationResult';
-import { drawDimension } from '../../scene/annotations';
+import { createDimension } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
 import {
   createCaption,
+  createLabelAround,
   createNameLabel,
   createRowAnchors,
-  drawLabelAround,
 } from '../../scene/labels';
 import { createCirclePath } from '../../scene/paths';
 import { formatInputLength } from '../definition/readouts';
-import { drawAxis, drawHaloHandle } from '../images/axisParts';
-import { drawPictureInset, INSET_MARGIN } from '../images/pictureInset';
+import { createAxisLine, createHaloHandle } from '../images/axisParts';
+import { createPictureInset, INSET_MARGIN } from '../images/pictureInset';
 import { computeEyeLayout, type EyeLayout } from './eyeLayout';
 import type { EyeModel } from './eyeModel';
-import { drawCorrectiveLens, drawEyeball } from './eyeParts';
-import { drawEyeRays } from './eyeRays';
+import { createCorrectiveLensPart, createEyeball } from './eyeParts';
+import { createEyeRays } from './eyeRays';
 
 const LETTER_E_LINES = [
   [
@@ -38,13 +38,17 @@ const BLUR_PER_DIOPTER = 0.17;
 const MAX_PANEL_HEIGHT_EM = 11;
 
 /** Shows a letter of an optician's chart as the eye sees it. */
-function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Viewport): ScenePart {
+function createViewPart(
+  { focusErrorD }: EyeModel,
+  { center }: EyeLayout,
+  viewport: Viewport,
+): ScenePart {
   const height = Math.min(
     MAX_PANEL_HEIGHT_EM * viewport.labelFontSize,
     center.y * 0.62,
     viewport.width * 0.27,
   );
-  return drawPictureInset(
+  return createPictureInset(
     {
       caption: 'Eye sees',
       lines: LETTER_E_LINES,
@@ -58,7 +62,7 @@ function drawView({ focusErrorD }: EyeModel, { center }: EyeLayout, viewport: Vi
   );
 }
 
-function drawNamedPoint(
+function createNamedPoint(
   text: string,
   center: Point,
   tone: SceneTone,
@@ -69,11 +73,11 @@ function drawNamedPoint(
   const target = { center, radius: 3 * radius, headingDeg: 90 };
   return {
     shapes: [{ id, path: createCirclePath(center, radius), tone, fillOpacity: 1 }],
-    ...drawLabelAround(createNameLabel(id, text, tone), target, viewport),
+    ...createLabelAround(createNameLabel(id, text, tone), target, viewport),
   };
 }
 
-function drawObjectDistance(
+function createDistanceMark(
   { values }: EyeModel,
   layout: EyeLayout,
   viewport: Viewport,
@@ -82,7 +86,7 @@ function drawObjectDistance(
   const text = formatInputLength(values.objectDistanceCm);
   const anchors = createRowAnchors([y + 1.4 * viewport.labelFontSize], viewport);
   return composeScene([
-    drawDimension(
+    createDimension(
       { start: { x: objectX, y }, end: { x: eyeLensX, y } },
       { id: 'object-distance', tone: 'success', text },
       viewport,
@@ -98,14 +102,14 @@ export function buildEyeScene(model: EyeModel, { viewport, hasHandle }: DrawingO
   // In the Lab, a lens of no power shows what the slider will change.
   const hasLens = hasHandle || model.values.lensPowerD !== 0;
   return composeScene([
-    drawAxis({ origin: layout.center }, viewport),
-    drawEyeRays(model, layout, viewport),
-    drawObjectDistance(model, layout, viewport),
-    drawEyeball(model, layout, viewport),
-    hasLens ? drawCorrectiveLens(model, layout, viewport) : {},
-    drawNamedPoint('Object', object, 'success', viewport),
-    markAnswer('ray', drawNamedPoint('Image', image, 'refraction', viewport)),
-    drawView(model, layout, viewport),
-    hasHandle ? drawHaloHandle('object', object) : {},
+    createAxisLine({ origin: layout.center }, viewport),
+    createEyeRays(model, layout, viewport),
+    createDistanceMark(model, layout, viewport),
+    createEyeball(model, layout, viewport),
+    hasLens ? createCorrectiveLensPart(model, layout, viewport) : {},
+    createNamedPoint('Object', object, 'success', viewport),
+    markAnswer('ray', createNamedPoint('Image', image, 'refraction', viewport)),
+    createViewPart(model, layout, viewport),
+    hasHandle ? createHaloHandle('object', object) : {},
   ]);
 }

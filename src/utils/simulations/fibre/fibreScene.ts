@@ -7,13 +7,13 @@ import { computeSourceRadius } from '../../scene/source';
 import { getPolarPoint } from '../../math/vectors';
 import { formatAngle, formatInputAngle } from '../../text/formatting';
 import type { RayTrace } from '../../optics/traceRay';
-import { drawDashedLine } from '../../scene/annotations';
+import { createDashedLine } from '../../scene/annotations';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawBanner, drawLabelAround } from '../../scene/labels';
-import { drawGlow } from '../../scene/rays';
+import { createBanner, createLabelAround, createNameLabel } from '../../scene/labels';
+import { createGlow } from '../../scene/rays';
 import { formatTargetAngle } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
-import { drawFibre, type FibreLabels } from './drawFibre';
+import { createFibrePart, type FibreLabels } from './fibreParts';
 import { computeFibreProjection } from './fibreLayout';
 import type { FibreModel } from './fibreModel';
 
@@ -21,7 +21,7 @@ function computeConeRadius(center: Point, hasHandle: boolean): number {
   return hasHandle ? computeSourceRadius(center) : Math.min(center.x, center.y) * 0.72;
 }
 
-function drawAcceptanceCone(
+function createAcceptanceCone(
   { values, acceptanceDeg }: FibreModel,
   center: Point,
   { viewport, precision, hasHandle }: DrawingOptions,
@@ -39,9 +39,9 @@ function drawAcceptanceCone(
         { id: 'cone', tone: 'success', center, radius, startDeg, sweepDeg: 2 * acceptanceDeg },
       ],
     },
-    drawDashedLine('cone-lower', center, lowerEnd, 'success'),
-    drawDashedLine('cone-upper', center, getPolarPoint(center, -startDeg, radius), 'success'),
-    drawLabelAround(
+    createDashedLine('cone-lower', center, lowerEnd, 'success'),
+    createDashedLine('cone-upper', center, getPolarPoint(center, -startDeg, radius), 'success'),
+    createLabelAround(
       createNameLabel('cone', text, 'success'),
       { center: lowerEnd, radius: 0, headingDeg: 95 },
       viewport,
@@ -65,15 +65,15 @@ function createLabels(
   };
 }
 
-function drawLeak(
+function createLeakParts(
   { hits, finalRay }: RayTrace,
   { viewport, hasHandle }: DrawingOptions,
 ): ScenePart[] {
   const isInView = (hits[1]?.point.x ?? 0) < viewport.width;
   const text = isInView ? 'Light leaks out' : 'Light leaks out further along';
   return [
-    markAnswer('ray', drawGlow('jacket', finalRay.origin, viewport)),
-    hasHandle ? drawBanner(text, 'incidence', viewport) : {},
+    markAnswer('ray', createGlow('jacket', finalRay.origin, viewport)),
+    hasHandle ? createBanner(text, 'incidence', viewport) : {},
   ];
 }
 
@@ -82,9 +82,9 @@ export function buildFibreScene(model: FibreModel, options: DrawingOptions): Sce
   const projection = computeFibreProjection(model, viewport, hasHandle);
   return composeScene([
     ...(model.outcome === 'leaking'
-      ? drawLeak(projectTrace(model.trace, projection), options)
+      ? createLeakParts(projectTrace(model.trace, projection), options)
       : []),
-    drawFibre(model, createLabels(model, options), projection, options),
-    markAnswer('value', ...drawAcceptanceCone(model, projection.origin, options)),
+    createFibrePart(model, createLabels(model, options), projection, options),
+    markAnswer('value', ...createAcceptanceCone(model, projection.origin, options)),
   ]);
 }

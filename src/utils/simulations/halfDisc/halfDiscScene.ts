@@ -4,21 +4,21 @@ import type { Scene, ScenePart } from '../../../types/scene';
 import { atan2Deg, DOWN_DEG } from '../../math/angles';
 import { createChords } from '../../math/chords';
 import { createArcPath } from '../../scene/paths';
-import { computeSourceRadius, drawSource, HANDLE_RADIUS } from '../../scene/source';
+import { computeSourceRadius, createSourceLamp, HANDLE_RADIUS } from '../../scene/source';
 import { createDirection } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import {
-  drawIncomingAngle,
-  drawNormal,
-  drawRadialLine,
-  drawRefractedAngle,
+  createIncidenceMark,
+  createNormalLine,
+  createRadialLine,
+  createRefractionMark,
 } from '../../scene/annotations';
-import { drawBody } from '../../scene/bodies';
+import { createBody } from '../../scene/bodies';
 import { computeArcRadius } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawBanner, drawLabelAround } from '../../scene/labels';
+import { createBanner, createLabelAround, createNameLabel } from '../../scene/labels';
 import { projectPoint, type Projection } from '../../scene/projection';
-import { drawOutgoingRay } from '../../scene/rays';
+import { createOutgoingRay } from '../../scene/rays';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
 import {
   createIncidenceLabel,
@@ -26,7 +26,7 @@ import {
   formatTargetAngle,
 } from '../definition/readouts';
 import { markAnswer } from '../../scene/answers';
-import { drawAimedLight, locateSource, projectLight } from '../definition/tracedLight';
+import { createAimedLight, locateSource, projectLight } from '../definition/tracedLight';
 import { convertSourceAngle, type HalfDiscModel } from './halfDiscModel';
 
 /** Separates the lamp's handle from that of a protractor on the curved face. */
@@ -50,7 +50,7 @@ export function computeDraggedSource(point: Point, viewport: Viewport): HalfDisc
   return convertSourceAngle(atan2Deg(Math.max(0, origin.x - point.x), origin.y - point.y));
 }
 
-function drawDisc(
+function createDiscParts(
   { media }: HalfDiscModel,
   projection: Projection,
   viewport: Viewport,
@@ -59,9 +59,9 @@ function drawDisc(
   const flatFace = { start: projectPoint(LEFT, projection), end: projectPoint(RIGHT, projection) };
   const text = getMediumLabel(media.disc);
   return [
-    drawBody('disc', `${createArcPath(arc)}Z`, media.disc),
+    createBody('disc', `${createArcPath(arc)}Z`, media.disc),
     { outlines: [flatFace, ...createChords(arc)] },
-    drawLabelAround(
+    createLabelAround(
       { ...createNameLabel('disc', text), maxWidth: viewport.width * 0.42 },
       { ...arc, headingDeg: 40 },
       viewport,
@@ -69,7 +69,7 @@ function drawDisc(
   ];
 }
 
-function drawLight(
+function createLightParts(
   model: HalfDiscModel,
   projection: Projection,
   options: DrawingOptions,
@@ -77,15 +77,15 @@ function drawLight(
   const { centerHit, sourceDirection: direction } = model;
   if (centerHit === null) {
     const origin = locateSource(projection.origin, direction, options);
-    const ray = drawOutgoingRay('light', { origin, direction }, options.viewport);
-    return options.hasHandle ? [ray, drawSource(origin, direction)] : [ray];
+    const ray = createOutgoingRay('light', { origin, direction }, options.viewport);
+    return options.hasHandle ? [ray, createSourceLamp(origin, direction)] : [ray];
   }
   const light = projectLight(model, projection);
   const mainHitIndex = model.trace.hits.indexOf(centerHit);
-  return drawAimedLight(light, projection.origin, options, { mainHitIndex });
+  return createAimedLight(light, projection.origin, options, { mainHitIndex });
 }
 
-function drawAngles(
+function createAngleMarks(
   { values, centerHit, sourceDirection }: HalfDiscModel,
   center: Point,
   { viewport, precision, hasHandle }: DrawingOptions,
@@ -99,14 +99,14 @@ function drawAngles(
   const refraction = { ...createRefractionLabel(hit.outgoingDeg, precision), radius };
   const hasBanner = hasHandle && hit.kind === 'totalInternalReflection';
   return [
-    hasBanner ? drawBanner('Total internal reflection', 'danger', viewport) : {},
-    drawNormal(hit, radius * 1.5),
-    drawIncomingAngle(hit, sourceDirection, incidence, viewport),
-    drawRefractedAngle(hit, refraction, viewport),
+    hasBanner ? createBanner('Total internal reflection', 'danger', viewport) : {},
+    createNormalLine(hit, radius * 1.5),
+    createIncidenceMark(hit, sourceDirection, incidence, viewport),
+    createRefractionMark(hit, refraction, viewport),
   ];
 }
 
-function drawCriticalAngle(
+function createCriticalAngleLine(
   { values, criticalAngleDeg }: HalfDiscModel,
   { origin, scale }: Projection,
   { viewport, precision }: DrawingOptions,
@@ -121,16 +121,16 @@ function drawCriticalAngle(
     side: createDirection(DOWN_DEG),
   };
   const text = `critical ${formatTargetAngle(criticalAngleDeg, values.incidenceDeg, precision)}`;
-  return [drawRadialLine({ id: 'critical', text, tone: 'danger' }, target, viewport)];
+  return [createRadialLine({ id: 'critical', text, tone: 'danger' }, target, viewport)];
 }
 
 export function buildHalfDiscScene(model: HalfDiscModel, options: DrawingOptions): Scene {
   const { viewport, hasHandle } = options;
   const projection = computeProjection(viewport, hasHandle);
   return composeScene([
-    ...drawLight(model, projection, options),
-    markAnswer('value', ...drawCriticalAngle(model, projection, options)),
-    ...drawAngles(model, projection.origin, options),
-    ...drawDisc(model, projection, viewport),
+    ...createLightParts(model, projection, options),
+    markAnswer('value', ...createCriticalAngleLine(model, projection, options)),
+    ...createAngleMarks(model, projection.origin, options),
+    ...createDiscParts(model, projection, viewport),
   ]);
 }

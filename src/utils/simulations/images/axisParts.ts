@@ -3,13 +3,13 @@ import type { LabelAnchor, MediumTint, ScenePart, SceneTone } from '../../../typ
 import { DOWN_DEG, UP_DEG } from '../../math/angles';
 import { clampValue } from '../../math/rounding';
 import { movePoint } from '../../math/vectors';
-import { drawDimension, drawHorizontalLine, type Annotation } from '../../scene/annotations';
-import { drawArrow, drawDot } from '../../scene/apparatus';
-import { drawBody } from '../../scene/bodies';
+import { createDimension, createHorizontalLine, type Annotation } from '../../scene/annotations';
+import { createArrow, createDot } from '../../scene/apparatus';
+import { createBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawLabelAround, EDGE_MARGIN } from '../../scene/labels';
+import { createLabelAround, createNameLabel, EDGE_MARGIN } from '../../scene/labels';
 import { formatPoint } from '../../scene/paths';
-import { drawHandle } from '../../scene/source';
+import { createHandlePart } from '../../scene/source';
 import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
 
 const HALO_RADIUS = 17;
@@ -40,15 +40,18 @@ const ARROW_TONES: Record<AxisArrow['name'], SceneTone> = {
   Image: 'refraction',
 };
 
-export function drawAxis({ origin }: Pick<AxisLayout, 'origin'>, viewport: Viewport): ScenePart {
-  return drawHorizontalLine('axis', origin.y, viewport);
+export function createAxisLine(
+  { origin }: Pick<AxisLayout, 'origin'>,
+  viewport: Viewport,
+): ScenePart {
+  return createHorizontalLine('axis', origin.y, viewport);
 }
 
 /**
  * Draws a lens at `center`. Each of `bulges` is for one face: 1 for a convex one, 0 for a flat one
  * and -1 for a concave one, or a fraction of that for the weaker face.
  */
-export function drawLens(
+export function createLensPart(
   id: string,
   center: Point,
   [leftBulge, rightBulge]: readonly [number, number],
@@ -72,7 +75,7 @@ export function drawLens(
     start: { x, y: center.y - apertureRadius },
     end: { x, y: center.y + apertureRadius },
   }));
-  return { ...drawBody(id, path, tint), outlines };
+  return { ...createBody(id, path, tint), outlines };
 }
 
 /** Returns the `bulges` of a symmetric lens whose focal length or power is `signedValue`. */
@@ -81,7 +84,7 @@ export function getSymmetricBulges(signedValue: number): [number, number] {
 }
 
 /** Marks and names a point on the axis, such as a focus, when it is in view. */
-export function drawAxisPoint(
+export function createAxisPoint(
   id: string,
   text: string,
   center: Point,
@@ -95,11 +98,11 @@ export function drawAxisPoint(
     ...movePoint(center, offset, viewport.labelFontSize),
     alignment: 'center',
   }));
-  return { ...drawDot(id, center, viewport), labels: [{ ...content, anchors }] };
+  return { ...createDot(id, center, viewport), labels: [{ ...content, anchors }] };
 }
 
 /** Draws an object or an image, or points to it from the edge when it is out of view. */
-export function drawAxisArrow(
+export function createAxisArrow(
   { name, position, height, isVirtual, opacity = 1 }: AxisArrow,
   layout: AxisLayout,
   viewport: Viewport,
@@ -111,7 +114,7 @@ export function drawAxisArrow(
     const isLeft = start.x < 0;
     const center = { x: isLeft ? 0 : viewport.width, y: start.y - viewport.labelFontSize };
     const target = { center, radius: EDGE_MARGIN / 2, headingDeg: isLeft ? 0 : 180 };
-    return drawLabelAround(
+    return createLabelAround(
       { ...content, text: isLeft ? `← ${name}` : `${name} →` },
       target,
       viewport,
@@ -125,17 +128,17 @@ export function drawAxisArrow(
     radius: 0,
     headingDeg: fitsAbove ? UP_DEG : DOWN_DEG,
   };
-  const arrow = drawArrow(id, { start, end }, content.tone, viewport, isVirtual);
+  const arrow = createArrow(id, { start, end }, content.tone, viewport, isVirtual);
   const shapes = arrow.shapes?.map(shape => ({
     ...shape,
     strokeOpacity: opacity,
     fillOpacity: shape.fillOpacity && opacity,
   }));
-  return composeScene([{ ...arrow, shapes }, drawLabelAround(content, target, viewport)]);
+  return composeScene([{ ...arrow, shapes }, createLabelAround(content, target, viewport)]);
 }
 
 /** Marks the distance between two positions. A mark that `isRaised` can overlap another. */
-export function drawAxisDistance(
+export function createAxisDimension(
   positions: readonly [number, number],
   annotation: Annotation,
   layout: AxisLayout,
@@ -150,13 +153,13 @@ export function drawAxisDistance(
   const right = { x: Math.max(...xs), y };
   // The label is below the lower row and above the upper one.
   const segment = isRaised ? { start: right, end: left } : { start: left, end: right };
-  return drawDimension(segment, annotation, viewport);
+  return createDimension(segment, annotation, viewport);
 }
 
 /** Draws a handle, and the disc that shows that its part can be dragged. */
-export function drawHaloHandle(id: keyof typeof HALO_COLORS, center: Point): ScenePart {
+export function createHaloHandle(id: keyof typeof HALO_COLORS, center: Point): ScenePart {
   return {
     markers: [{ id, shape: 'halo', center, radius: HALO_RADIUS, color: HALO_COLORS[id] }],
-    ...drawHandle(id, center),
+    ...createHandlePart(id, center),
   };
 }

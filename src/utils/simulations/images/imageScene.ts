@@ -5,17 +5,17 @@ import { computeThinLensImage, getImageDistance, type ParaxialImage } from '../.
 import type { Annotation } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { drawBanner } from '../../scene/labels';
+import { createBanner } from '../../scene/labels';
 import { fitAxisLayout, locateOnAxis, type AxisLayout } from './axisLayout';
 import {
-  drawAxis,
-  drawAxisArrow,
-  drawAxisDistance,
-  drawAxisPoint,
-  drawLens,
+  createAxisArrow,
+  createAxisDimension,
+  createAxisLine,
+  createAxisPoint,
+  createLensPart,
   getSymmetricBulges,
 } from './axisParts';
-import { aimFromObject, drawParaxialRay, type ParaxialSystem } from './paraxialRays';
+import { aimFromObject, createParaxialRayPart, type ParaxialSystem } from './paraxialRays';
 
 /** A distance is left out of view when it is this many times the second longest. */
 const MAX_DISTANCE_RATIO = 5;
@@ -103,7 +103,7 @@ export function listPrincipalRays(
   ].filter(({ height }) => Math.abs(height) <= apertureRadius);
 }
 
-export function drawPrincipalRays(
+export function createPrincipalRays(
   model: ImageModel,
   layout: ImageLayout,
   viewport: Viewport,
@@ -112,34 +112,34 @@ export function drawPrincipalRays(
   return composeScene(
     listPrincipalRays(model, layout).map(({ id, height }) => {
       const incidentRay = aimFromObject(model.objectDistance, layout.objectHeight, height);
-      return drawParaxialRay(id, incidentRay, system, layout, viewport);
+      return createParaxialRayPart(id, incidentRay, system, layout, viewport);
     }),
   );
 }
 
 /** Draws the object and the image, and marks their distances. */
-export function drawObjectAndImage(
+export function createObjectAndImage(
   { objectDistance, image, imageBrightness, separation = 0 }: Omit<ImageModel, 'focalLength'>,
   annotations: DistanceAnnotations,
   layout: ImageLayout,
   viewport: Viewport,
 ): ScenePart {
-  function drawDistance(
+  function createDistanceMark(
     span: [number, number],
     annotation?: Annotation,
     isRaised = false,
   ): ScenePart {
-    return annotation ? drawAxisDistance(span, annotation, layout, viewport, isRaised) : {};
+    return annotation ? createAxisDimension(span, annotation, layout, viewport, isRaised) : {};
   }
 
   const height = layout.objectHeight;
   const object = { position: -objectDistance, height, isVirtual: objectDistance < 0 };
-  const objectArrow = drawAxisArrow({ name: 'Object', ...object }, layout, viewport);
+  const objectArrow = createAxisArrow({ name: 'Object', ...object }, layout, viewport);
   if (image.kind === 'atInfinity') {
     return composeScene([
-      drawDistance([0, object.position], annotations.objectDistance),
+      createDistanceMark([0, object.position], annotations.objectDistance),
       objectArrow,
-      drawBanner('Image at infinity', 'refraction', viewport),
+      createBanner('Image at infinity', 'refraction', viewport),
     ]);
   }
   const position = separation + image.imageDistance;
@@ -155,31 +155,39 @@ export function drawObjectAndImage(
   return composeScene([
     markAnswer(
       'ray',
-      drawDistance([separation, position], annotations.imageDistance, overlaps && isObjectFramed),
+      createDistanceMark(
+        [separation, position],
+        annotations.imageDistance,
+        overlaps && isObjectFramed,
+      ),
     ),
-    drawDistance([0, object.position], annotations.objectDistance, overlaps && !isObjectFramed),
+    createDistanceMark(
+      [0, object.position],
+      annotations.objectDistance,
+      overlaps && !isObjectFramed,
+    ),
     objectArrow,
-    markAnswer('ray', drawAxisArrow({ name: 'Image', ...imageArrow }, layout, viewport)),
+    markAnswer('ray', createAxisArrow({ name: 'Image', ...imageArrow }, layout, viewport)),
   ]);
 }
 
 /** Draws the axis, the lens, and F and 2F on both sides. */
-export function drawThinLens(
+export function createThinLensPart(
   focalLength: number,
   layout: AxisLayout,
   viewport: Viewport,
 ): ScenePart {
   const foci = [-1, 1, -2, 2].map(multiple => {
     const center = locateOnAxis(layout, multiple * Math.abs(focalLength));
-    return drawAxisPoint(
+    return createAxisPoint(
       `focus${multiple}`,
       Math.abs(multiple) === 1 ? 'F' : '2F',
       center,
       viewport,
     );
   });
-  const lens = drawLens('lens', layout.origin, getSymmetricBulges(focalLength), layout);
-  return composeScene([drawAxis(layout, viewport), lens, ...foci]);
+  const lens = createLensPart('lens', layout.origin, getSymmetricBulges(focalLength), layout);
+  return composeScene([createAxisLine(layout, viewport), lens, ...foci]);
 }
 
 export function buildImageScene(
@@ -189,8 +197,8 @@ export function buildImageScene(
   viewport: Viewport,
 ): Scene {
   return composeScene([
-    drawPrincipalRays(model, layout, viewport),
-    drawObjectAndImage(model, annotations, layout, viewport),
-    drawThinLens(model.focalLength, layout, viewport),
+    createPrincipalRays(model, layout, viewport),
+    createObjectAndImage(model, annotations, layout, viewport),
+    createThinLensPart(model.focalLength, layout, viewport),
   ]);
 }

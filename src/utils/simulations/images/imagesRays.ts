@@ -1,15 +1,20 @@
 import type { Viewport } from '../../../types/geometry';
 import type { ScenePart, SceneRay } from '../../../types/scene';
 import { interpolatePoints } from '../../math/vectors';
-import { drawDashedLine } from '../../scene/annotations';
+import { createDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
 import { createPolygonPath } from '../../scene/paths';
-import { DEFAULT_RAY_STYLE, drawRayPath } from '../../scene/rays';
+import { createRayPath, DEFAULT_RAY_STYLE } from '../../scene/rays';
 import { locateOnAxis } from './axisLayout';
 import { createImageSystem, listPrincipalRays, type ImageLayout, type LensRay } from './imageScene';
 import type { ImagesModel } from './imagesModel';
-import { aimFromObject, computeHeight, drawParaxialRay, traceParaxialRay } from './paraxialRays';
+import {
+  aimFromObject,
+  computeHeight,
+  createParaxialRayPart,
+  traceParaxialRay,
+} from './paraxialRays';
 
 /** The half width of the cone at the lens, as a fraction of the lens's half height. */
 const CONE_RADIUS = 0.94;
@@ -28,7 +33,7 @@ function listConeRays({ apertureRadius }: ImageLayout): LensRay[] {
 }
 
 /** Shades the light from the object's tip that passes through the lens. */
-function drawConeFill(model: ImagesModel, layout: ImageLayout, { width }: Viewport): ScenePart {
+function createConeFill(model: ImagesModel, layout: ImageLayout, { width }: Viewport): ScenePart {
   const { objectDistance, values } = model;
   const radius = layout.apertureRadius * CONE_RADIUS;
   const endPosition = model.screen?.distanceCm ?? (width - layout.origin.x) / layout.scale;
@@ -53,7 +58,7 @@ function drawConeFill(model: ImagesModel, layout: ImageLayout, { width }: Viewpo
 }
 
 /** Extends a principal ray to the focus that defines it, where the ray itself does not pass there. */
-function drawFocusGuide(
+function createFocusGuide(
   { id, height }: LensRay,
   model: ImagesModel,
   layout: ImageLayout,
@@ -67,7 +72,7 @@ function drawFocusGuide(
       focalLength > 0
         ? locateOnAxis(layout, -objectDistance, layout.objectHeight)
         : locateOnAxis(layout, 0, height);
-    return drawDashedLine('focal-focus', start, locateOnAxis(layout, -focalLength));
+    return createDashedLine('focal-focus', start, locateOnAxis(layout, -focalLength));
   }
   const imageTip = locateOnAxis(
     layout,
@@ -75,7 +80,7 @@ function drawFocusGuide(
     layout.objectHeight * image.magnification,
   );
   return id === 'parallel' && focalLength < 0
-    ? drawDashedLine('parallel-focus', imageTip, locateOnAxis(layout, focalLength))
+    ? createDashedLine('parallel-focus', imageTip, locateOnAxis(layout, focalLength))
     : {};
 }
 
@@ -92,7 +97,7 @@ function stopAtScreen(ray: SceneRay, screenX: number): SceneRay[] {
 }
 
 /** Draws the principal rays or the cone. A card stops those that meet the upper half of the lens. */
-export function drawImagesRays(
+export function createImagesRays(
   model: ImagesModel,
   layout: ImageLayout,
   viewport: Viewport,
@@ -102,21 +107,21 @@ export function drawImagesRays(
   const tip = locateOnAxis(layout, -objectDistance, layout.objectHeight);
   const style = values.showCone ? CONE_RAY_STYLE : DEFAULT_RAY_STYLE;
 
-  function drawRay({ id, height }: LensRay): ScenePart[] {
+  function createRayParts({ id, height }: LensRay): ScenePart[] {
     if (values.isHalfCovered && height > 0) {
-      return [drawRayPath(id, [tip, locateOnAxis(layout, 0, height)], viewport, style)];
+      return [createRayPath(id, [tip, locateOnAxis(layout, 0, height)], viewport, style)];
     }
     const incidentRay = aimFromObject(objectDistance, layout.objectHeight, height);
     return [
-      drawParaxialRay(id, incidentRay, system, layout, viewport, style),
-      markAnswer('ray', drawFocusGuide({ id, height }, model, layout)),
+      createParaxialRayPart(id, incidentRay, system, layout, viewport, style),
+      markAnswer('ray', createFocusGuide({ id, height }, model, layout)),
     ];
   }
 
   const rays = values.showCone ? listConeRays(layout) : listPrincipalRays(model, layout);
   const scene = composeScene([
-    values.showCone || values.isHalfCovered ? drawConeFill(model, layout, viewport) : {},
-    ...rays.flatMap(drawRay),
+    values.showCone || values.isHalfCovered ? createConeFill(model, layout, viewport) : {},
+    ...rays.flatMap(createRayParts),
   ]);
   const screenX = locateOnAxis(layout, model.screen?.distanceCm ?? Infinity).x;
   return { ...scene, rays: scene.rays.flatMap(ray => stopAtScreen(ray, screenX)) };

@@ -2,10 +2,15 @@ import type { Point, Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import { clampValue } from '../../math/rounding';
 import { normalizeVector } from '../../math/vectors';
-import { drawDashedLine } from '../../scene/annotations';
+import { createDashedLine } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { DEFAULT_RAY_STYLE, drawOutgoingRay, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import {
+  createOutgoingRay,
+  createRayPath,
+  createVirtualRay,
+  DEFAULT_RAY_STYLE,
+} from '../../scene/rays';
 import { locateOnAxis, type AxisLayout } from './axisLayout';
 
 /** A thin lens or a curved surface, which bends a ray in the plane at `position`. */
@@ -55,7 +60,7 @@ export function traceParaxialRay(
  * Draws `incidentRay`, which is given at position 0, from the object through `elements`. A virtual
  * object or image gets a dashed extension. All that follows the first element is an answer.
  */
-export function drawParaxialRay(
+export function createParaxialRayPart(
   id: string,
   incidentRay: ParaxialRay,
   { elements, objectPosition, imagePosition }: ParaxialSystem,
@@ -82,16 +87,16 @@ export function drawParaxialRay(
   const innerPoints = rays.map(ray => locateInView(ray, ray.position));
   const plainStyle = { ...style, hasArrow: false };
   return composeScene([
-    drawRayPath(id, [source, entry], viewport, style),
+    createRayPath(id, [source, entry], viewport, style),
     objectPosition > 0
-      ? drawDashedLine(`${id}-object`, entry, locateInView(incidentRay, objectPosition))
+      ? createDashedLine(`${id}-object`, entry, locateInView(incidentRay, objectPosition))
       : {},
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, innerPoints, viewport, plainStyle),
-      drawOutgoingRay(`${id}-exit`, { origin: exit, direction }, viewport, plainStyle),
+      createRayPath(`${id}-inner`, innerPoints, viewport, plainStyle),
+      createOutgoingRay(`${id}-exit`, { origin: exit, direction }, viewport, plainStyle),
       imagePosition < exitRay.position
-        ? drawVirtualRay(`${id}-virtual`, exit, locateInView(exitRay, imagePosition))
+        ? createVirtualRay(`${id}-virtual`, exit, locateInView(exitRay, imagePosition))
         : {},
     ),
   ]);

@@ -53,7 +53,7 @@ function createBlurredStrokes(
 }
 
 /** Draws a panel at the left edge that shows `picture` face on. It is an answer. */
-export function drawPictureInset(
+export function createPictureInset(
   picture: Picture,
   row: Pick<Rectangle, 'y' | 'height'>,
   viewport: Viewport,

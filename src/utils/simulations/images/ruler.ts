@@ -1,7 +1,7 @@
 import type { Viewport } from '../../../types/geometry';
 import type { SceneLabel, ScenePart, SceneTone } from '../../../types/scene';
 import type { ToolControl } from '../../../types/simulationControls';
-import { drawDashedLine } from '../../scene/annotations';
+import { createDashedLine } from '../../scene/annotations';
 import { createPolylinePath } from '../../scene/paths';
 import { isInView, locateOnAxis, type AxisLayout } from './axisLayout';
 
@@ -32,7 +32,7 @@ function getTickLengthEm(tickIndex: number, ticksPerNumber: number): number {
 }
 
 /** Draws a ruler in cm that reads outward from position 0 in both directions. */
-export function drawRuler(layout: AxisLayout, { width, labelFontSize: em }: Viewport): ScenePart {
+export function createRuler(layout: AxisLayout, { width, labelFontSize: em }: Viewport): ScenePart {
   const { origin, scale, dimensionY: y } = layout;
   const { tickCm, ticksPerNumber } =
     GRADUATIONS.find(
@@ -70,7 +70,7 @@ export function drawRuler(layout: AxisLayout, { width, labelFontSize: em }: View
 }
 
 /** Joins `position` on the axis to its reading on the ruler. */
-export function drawRulerGuide(
+export function createRulerGuide(
   id: string,
   position: number,
   tone: SceneTone,
@@ -79,5 +79,5 @@ export function drawRulerGuide(
 ): ScenePart {
   const start = locateOnAxis(layout, position);
   const end = { x: start.x, y: layout.dimensionY };
-  return isInView(start, viewport) ? drawDashedLine(`${id}-reading`, end, start, tone) : {};
+  return isInView(start, viewport) ? createDashedLine(`${id}-reading`, end, start, tone) : {};
 }

@@ -2,13 +2,13 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import type { Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
 import { clampValue } from '../../math/rounding';
-import { drawScreen } from '../../scene/apparatus';
+import { createScreenPart } from '../../scene/apparatus';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawLabelAround } from '../../scene/labels';
+import { createLabelAround, createNameLabel } from '../../scene/labels';
 import { locateOnAxis, type AxisLayout } from './axisLayout';
-import { drawHaloHandle } from './axisParts';
+import { createHaloHandle } from './axisParts';
 import type { ScreenPicture } from './imagesModel';
-import { drawPictureInset } from './pictureInset';
+import { createPictureInset } from './pictureInset';
 
 const INVERTED_ARROW_LINES = [
   [
@@ -32,7 +32,7 @@ const MAX_PICTURE_HEIGHT = 0.72;
 const PANEL_HEIGHT_RATIO = 0.78;
 
 /** Draws the screen from the side, with the handle `screen`. */
-export function drawMovableScreen(
+export function createMovableScreen(
   { distanceCm }: ScreenPicture,
   layout: AxisLayout,
   { viewport, hasHandle }: DrawingOptions,
@@ -50,21 +50,21 @@ export function drawMovableScreen(
   const content = createNameLabel('screen', 'Screen');
   const handleCenter = locateOnAxis(layout, distanceCm, apertureRadius * 0.55);
   return composeScene([
-    drawScreen('screen', { start, end }, { ...viewport, rayWidth: viewport.rayWidth / 2 }),
-    drawLabelAround(content, targets, viewport),
-    hasHandle ? drawHaloHandle('screen', handleCenter) : {},
+    createScreenPart('screen', { start, end }, { ...viewport, rayWidth: viewport.rayWidth / 2 }),
+    createLabelAround(content, targets, viewport),
+    hasHandle ? createHaloHandle('screen', handleCenter) : {},
   ]);
 }
 
 /** Draws the screen face on, in the corner under the object, where no ray passes. */
-export function drawScreenPicture(
+export function createScreenPicturePart(
   { sizeRatio, blurRatio }: ScreenPicture,
   brightness: number,
   { origin, apertureRadius }: AxisLayout,
   viewport: Viewport,
 ): ScenePart {
   const height = apertureRadius * PANEL_HEIGHT_RATIO;
-  return drawPictureInset(
+  return createPictureInset(
     {
       caption: 'On screen',
       lines: INVERTED_ARROW_LINES,

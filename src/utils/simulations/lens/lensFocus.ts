@@ -1,16 +1,16 @@
 import type { Viewport } from '../../../types/geometry';
 import type { ScenePart } from '../../../types/scene';
-import { drawDot } from '../../scene/apparatus';
-import { drawLabelAround } from '../../scene/labels';
+import { createDot } from '../../scene/apparatus';
+import { createLabelAround } from '../../scene/labels';
 import { formatLength } from '../definition/readouts';
 import { isInView, locateOnAxis } from '../images/axisLayout';
-import { drawAxisDistance } from '../images/axisParts';
-import { drawRulerGuide } from '../images/ruler';
+import { createAxisDimension } from '../images/axisParts';
+import { createRulerGuide } from '../images/ruler';
 import type { LensLayout } from './lensLayout';
 import { BEAM_RADIUS_CM, type LensModel } from './lensModel';
 
 /** Marks the focus and the focal length, or points toward a focus that is off the canvas. */
-export function drawFocus(
+export function createFocusParts(
   { focus, values }: LensModel,
   layout: LensLayout,
   viewport: Viewport,
@@ -26,7 +26,7 @@ export function drawFocus(
     const [text, headingDeg] = center.x < 0 ? [`← ${name}`, 180] : [`${name} →`, 0];
     const foot = locateOnAxis(layout, 0, -layout.apertureRadius * 0.8);
     const target = { center: foot, radius: layout.heightScale, headingDeg };
-    return [drawLabelAround({ ...label, text }, target, viewport)];
+    return [createLabelAround({ ...label, text }, target, viewport)];
   }
   const text = `f = ${formatLength(focalLengthCm)}`;
   const dimension = { id: 'focal-length', tone: 'refraction', text, hiddenText: 'f = ?' } as const;
@@ -34,15 +34,15 @@ export function drawFocus(
   const clearanceCm = kind === 'real' ? BEAM_RADIUS_CM / 2 : BEAM_RADIUS_CM;
   const target = { center, radius: clearanceCm * layout.heightScale, headingDeg: -90 };
   return [
-    drawDot('focus', center, viewport),
-    drawRulerGuide('focus', position.x, 'refraction', layout, viewport),
-    drawAxisDistance(
+    createDot('focus', center, viewport),
+    createRulerGuide('focus', position.x, 'refraction', layout, viewport),
+    createAxisDimension(
       [position.x - focalLengthCm, position.x],
       dimension,
       layout,
       viewport,
       values.showRuler,
     ),
-    drawLabelAround({ ...label, text: name }, target, viewport),
+    createLabelAround({ ...label, text: name }, target, viewport),
   ];
 }

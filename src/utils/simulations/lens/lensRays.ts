@@ -7,10 +7,10 @@ import { endTrace, type RayTrace } from '../../optics/traceRay';
 import { markAnswer } from '../../scene/answers';
 import { createLightPath } from '../../scene/lightPath';
 import {
+  createOutgoingRay,
+  createRayPath,
+  createVirtualRay,
   DEFAULT_RAY_STYLE,
-  drawOutgoingRay,
-  drawRayPath,
-  drawVirtualRay,
   getHitPoints,
   NO_ARROW_STYLE,
 } from '../../scene/rays';
@@ -30,7 +30,7 @@ function absorbAtRim(trace: RayTrace): RayTrace {
 }
 
 /** Extends a diverging ray backward to the axis. `trace` is in the model's coordinates. */
-function drawExtension(
+function createExtension(
   id: string,
   trace: RayTrace,
   layout: LensLayout,
@@ -46,10 +46,10 @@ function drawExtension(
     computeDistance(origin, locateLensPoint(crossing, layout)),
     viewport.width,
   );
-  return drawVirtualRay(id, origin, movePoint(origin, direction, -length));
+  return createVirtualRay(id, origin, movePoint(origin, direction, -length));
 }
 
-function drawLensRay(
+function createLensRayParts(
   id: string,
   light: TracedLight,
   sourceX: number,
@@ -63,14 +63,14 @@ function drawLensRay(
   const [entry = trace.finalRay.origin] = hitPoints;
   const source = { x: sourceX, y: entry.y };
   return [
-    drawRayPath(id, [source, entry], viewport, ENTRY_RAY_STYLE),
+    createRayPath(id, [source, entry], viewport, ENTRY_RAY_STYLE),
     markAnswer(
       'ray',
-      drawRayPath(`${id}-inner`, hitPoints, viewport, NO_ARROW_STYLE),
+      createRayPath(`${id}-inner`, hitPoints, viewport, NO_ARROW_STYLE),
       trace.kind === 'escaped'
-        ? drawOutgoingRay(`${id}-exit`, trace.finalRay, viewport, NO_ARROW_STYLE)
+        ? createOutgoingRay(`${id}-exit`, trace.finalRay, viewport, NO_ARROW_STYLE)
         : {},
-      drawExtension(`${id}-virtual`, light.trace, layout, viewport),
+      createExtension(`${id}-virtual`, light.trace, layout, viewport),
     ),
     createLightPath(source, trace, viewport, {
       traceReflection,
@@ -79,7 +79,7 @@ function drawLensRay(
   ];
 }
 
-export function drawBeam(
+export function createBeamParts(
   { rays }: LensModel,
   layout: LensLayout,
   { viewport, hasHandle }: DrawingOptions,
@@ -96,7 +96,7 @@ export function drawBeam(
   } as const;
   return [
     ...rays.flatMap((light, index) =>
-      drawLensRay(`light-${index}`, light, position.x, layout, viewport),
+      createLensRayParts(`light-${index}`, light, position.x, layout, viewport),
     ),
     hasHandle ? { lamps: [lamp] } : {},
   ];

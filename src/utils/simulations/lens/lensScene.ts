@@ -4,25 +4,25 @@ import type { DrawingOptions } from '../../../types/simulationResult';
 import { getMediumLabel } from '../../materials/media';
 import { roundToSignificant } from '../../math/rounding';
 import { markAnswer } from '../../scene/answers';
-import { drawBody, drawRegion } from '../../scene/bodies';
+import { createBody, createRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import {
   createCaption,
+  createLabelAround,
   createNameLabel,
+  createRegionName,
   createRowAnchors,
-  drawLabelAround,
-  drawRegionName,
 } from '../../scene/labels';
 import { formatPoint } from '../../scene/paths';
 import { formatLength } from '../definition/readouts';
-import { drawRuler } from '../images/ruler';
-import { drawFocus } from './lensFocus';
+import { createRuler } from '../images/ruler';
+import { createFocusParts } from './lensFocus';
 import { computeLensLayout, locateLensPoint, type LensLayout } from './lensLayout';
 import type { LensModel } from './lensModel';
-import { drawBeam } from './lensRays';
+import { createBeamParts } from './lensRays';
 import { LENS_HALF_HEIGHT_CM } from './lensShape';
 
-function drawLens(
+function createLensParts(
   { shape, media }: LensModel,
   layout: LensLayout,
   viewport: Viewport,
@@ -43,8 +43,8 @@ function drawLens(
   const top = locateLensPoint({ x: 0, y: -LENS_HALF_HEIGHT_CM }, layout);
   const text = `${formatLength(2 * centerHalfThicknessCm)} thick`;
   return [
-    { ...drawBody('lens', `M${faces.join('L')}Z`, media.lens), outlines: chords },
-    drawLabelAround(
+    { ...createBody('lens', `M${faces.join('L')}Z`, media.lens), outlines: chords },
+    createLabelAround(
       createNameLabel('thickness', text),
       { center: top, radius: 0, headingDeg: -90 },
       viewport,
@@ -52,7 +52,7 @@ function drawLens(
   ];
 }
 
-function drawExaggeration({ scale, heightScale }: LensLayout, viewport: Viewport): ScenePart {
+function createScaleCaption({ scale, heightScale }: LensLayout, viewport: Viewport): ScenePart {
   const factor = roundToSignificant(heightScale / scale, 2);
   const { height, labelFontSize: em } = viewport;
   const anchors = createRowAnchors([height - em * 1.1, em * 1.4], viewport);
@@ -65,12 +65,12 @@ export function buildLensScene(model: LensModel, options: DrawingOptions): Scene
   const { surroundings } = model.media;
   const layout = computeLensLayout(model, viewport);
   return composeScene([
-    drawRegion('surroundings', { x: 0, y: 0, width, height }, surroundings),
-    ...drawBeam(model, layout, options),
-    markAnswer('ray', ...drawFocus(model, layout, viewport)),
-    ...drawLens(model, layout, viewport),
-    model.values.showRuler ? drawRuler(layout, viewport) : {},
-    drawRegionName('surroundings', getMediumLabel(surroundings), [labelFontSize * 1.4], viewport),
-    drawExaggeration(layout, viewport),
+    createRegion('surroundings', { x: 0, y: 0, width, height }, surroundings),
+    ...createBeamParts(model, layout, options),
+    markAnswer('ray', ...createFocusParts(model, layout, viewport)),
+    ...createLensParts(model, layout, viewport),
+    model.values.showRuler ? createRuler(layout, viewport) : {},
+    createRegionName('surroundings', getMediumLabel(surroundings), [labelFontSize * 1.4], viewport),
+    createScaleCaption(layout, viewport),
   ]);
 }

@@ -3,7 +3,7 @@ import type { ScenePart } from '../../../types/scene';
 import { clampValue } from '../../math/rounding';
 import { interpolatePoints } from '../../math/vectors';
 import { computeRayHeight, type AirLayer, type AirRay } from '../../optics/mirage';
-import { DEFAULT_RAY_STYLE, drawRayPath, drawVirtualRay } from '../../scene/rays';
+import { createRayPath, createVirtualRay, DEFAULT_RAY_STYLE } from '../../scene/rays';
 import { locateInAir, type MirageLayout } from './mirageLayout';
 import {
   aimRayAtEye,
@@ -44,14 +44,14 @@ function listRayPoints(
   return [...points.slice(0, endIndex), end];
 }
 
-function drawImageRay(
+function createImageRayParts(
   model: MirageModel,
   heightM: number,
   layout: MirageLayout,
   viewport: Viewport,
 ): ScenePart[] {
   const points = listRayPoints(model.layer, aimRayAtEye(model, heightM), TREE_DISTANCE_M, layout);
-  const { rays = [] } = drawRayPath('turned', points, viewport);
+  const { rays = [] } = createRayPath('turned', points, viewport);
   const image = locateInAir(layout, 0, computeApparentHeight(model, heightM));
   return [
     {
@@ -60,12 +60,12 @@ function drawImageRay(
         arrowDistance: ARROW_SEGMENT_INDEXES.includes(index) ? 0 : undefined,
       })),
     },
-    drawVirtualRay('sight-line', layout.eye, image),
+    createVirtualRay('sight-line', layout.eye, image),
   ];
 }
 
 /** Draws the light of one point: the point of the crown farthest from the layer that has an image. */
-export function drawMirageRays(
+export function createMirageRays(
   model: MirageModel,
   layout: MirageLayout,
   viewport: Viewport,
@@ -77,9 +77,9 @@ export function drawMirageRays(
   return [
     ...FAN_SLOPES.map((slope, index) => {
       const points = listRayPoints(layer, { startHeightM, slope }, FAN_LENGTH_M, layout);
-      return drawRayPath(`fan${index}`, points, viewport, FAN_STYLE);
+      return createRayPath(`fan${index}`, points, viewport, FAN_STYLE);
     }),
-    drawRayPath('direct', [start, layout.eye], viewport, DIRECT_STYLE),
-    ...(image === null ? [] : drawImageRay(model, startHeightM, layout, viewport)),
+    createRayPath('direct', [start, layout.eye], viewport, DIRECT_STYLE),
+    ...(image === null ? [] : createImageRayParts(model, startHeightM, layout, viewport)),
   ];
 }

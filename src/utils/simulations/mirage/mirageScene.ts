@@ -5,24 +5,24 @@ import { getCorners } from '../../math/rectangles';
 import { roundToSignificant } from '../../math/rounding';
 import { AMBIENT_TEMPERATURE_C, LAYER_THICKNESS_M } from '../../optics/mirage';
 import { markAnswer } from '../../scene/answers';
-import { drawMarker } from '../../scene/apparatus';
-import { drawRegion } from '../../scene/bodies';
+import { createMarker } from '../../scene/apparatus';
+import { createRegion } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import {
   createCaption,
+  createLabelAround,
   createNameLabel,
+  createRegionName,
   createRowAnchors,
-  drawLabelAround,
-  drawRegionName,
   EDGE_MARGIN,
 } from '../../scene/labels';
 import { createPolygonPath, createPolylinePath } from '../../scene/paths';
-import { drawHandle } from '../../scene/source';
+import { createHandlePart } from '../../scene/source';
 import { formatTemperature } from './describeMirage';
 import { computeMirageLayout, locateInAir, type MirageLayout } from './mirageLayout';
 import { TREE_DISTANCE_M, type MirageModel } from './mirageModel';
-import { drawMirageRays } from './mirageRays';
-import { drawTree, drawTreeImage } from './mirageTree';
+import { createMirageRays } from './mirageRays';
+import { createTreeImage, createTreeParts } from './mirageTree';
 
 const ROAD_TINT: MediumTint = { category: null, refractiveIndex: 1.2, isNeutral: true };
 /** Translucent strips reach from the road to these fractions of the layer, and add up to a gradient. */
@@ -32,7 +32,7 @@ const EYE_RADIUS_M = 0.42;
 const MAX_EYE_RADIUS = 30;
 
 /** Tints the air that is hotter or colder than the ambient air, and names both. */
-function drawAir(
+function createAirParts(
   { layer, values: { roadTemperatureC } }: MirageModel,
   layout: MirageLayout,
   viewport: Viewport,
@@ -41,7 +41,7 @@ function drawAir(
   const roadY = layout.treeFoot.y;
   const excessC = roadTemperatureC - AMBIENT_TEMPERATURE_C;
   const ambientText = `Air, ${formatTemperature(AMBIENT_TEMPERATURE_C)}`;
-  const ambientName = drawRegionName(
+  const ambientName = createRegionName(
     'ambient-air',
     ambientText,
     [em * 1.6, em * 3.2, em * 4.8],
@@ -70,21 +70,25 @@ function drawAir(
   ];
 }
 
-function drawRoad({ values }: MirageModel, layout: MirageLayout, viewport: Viewport): ScenePart[] {
+function createRoadParts(
+  { values }: MirageModel,
+  layout: MirageLayout,
+  viewport: Viewport,
+): ScenePart[] {
   const { width, height, labelFontSize: em } = viewport;
   const { y } = layout.treeFoot;
   const exaggeration = roundToSignificant(layout.heightScale / layout.distanceScale, 2);
   const text = `${TREE_DISTANCE_M} m of road at ${formatTemperature(values.roadTemperatureC)}, heights ×${exaggeration}`;
   const anchors = createRowAnchors([height - em * 1.1], viewport);
   return [
-    drawRegion('road', { x: 0, y, width, height: height - y }, ROAD_TINT),
+    createRegion('road', { x: 0, y, width, height: height - y }, ROAD_TINT),
     { outlines: [{ start: { x: 0, y }, end: { x: width, y } }] },
     { labels: [createCaption('scale', text, anchors)] },
   ];
 }
 
 /** Marks the part of the road in whose direction the eye receives turned light. */
-function drawWetRoad(
+function createWetRoad(
   { wetDistanceM }: MirageModel,
   layout: MirageLayout,
   viewport: Viewport,
@@ -98,7 +102,7 @@ function drawWetRoad(
   const text = `Looks wet from ${Math.round(wetDistanceM)} m`;
   return [
     { shapes: [{ ...style, path, strokeWidth: viewport.rayWidth * 1.4, strokeOpacity: 0.6 }] },
-    drawLabelAround(
+    createLabelAround(
       { ...style, text, hiddenText: 'Looks wet', variant: 'name' },
       { center: nearEdge, radius: 2, headingDeg: 90 },
       viewport,
@@ -113,16 +117,16 @@ export function buildMirageScene(
   const layout = computeMirageLayout(model, viewport);
   const radius = Math.min(MAX_EYE_RADIUS, EYE_RADIUS_M * layout.heightScale);
   return composeScene([
-    ...drawRoad(model, layout, viewport),
-    ...drawAir(model, layout, viewport),
+    ...createRoadParts(model, layout, viewport),
+    ...createAirParts(model, layout, viewport),
     markAnswer(
       'ray',
-      ...drawMirageRays(model, layout, viewport),
-      ...drawTreeImage(model, layout, viewport),
-      ...drawWetRoad(model, layout, viewport),
+      ...createMirageRays(model, layout, viewport),
+      ...createTreeImage(model, layout, viewport),
+      ...createWetRoad(model, layout, viewport),
     ),
-    ...drawTree(layout, viewport),
-    drawMarker('eye', layout.eye, radius),
-    hasHandle ? drawHandle('eye', layout.eye) : {},
+    ...createTreeParts(layout, viewport),
+    createMarker('eye', layout.eye, radius),
+    hasHandle ? createHandlePart('eye', layout.eye) : {},
   ]);
 }

@@ -4,7 +4,7 @@ import type { NumberRange } from '../../../types/simulation';
 import { clampValue } from '../../math/rounding';
 import { ORIGIN } from '../../math/vectors';
 import { computeRangeFraction } from '../../scene/canvasLayout';
-import { drawLabelAround } from '../../scene/labels';
+import { createLabelAround } from '../../scene/labels';
 import { createPolygonPath } from '../../scene/paths';
 import { locateInAir, type MirageLayout } from './mirageLayout';
 import { computeApparentHeight, TREE_HEIGHT_M, type MirageModel } from './mirageModel';
@@ -33,7 +33,7 @@ function listProfilePoints(range: NumberRange): Point[] {
 }
 
 /** Widths have the scale of heights, so that the tree keeps its shape. */
-function drawProfile(
+function createProfilePart(
   profile: readonly Point[],
   style: Omit<SceneShape, 'path'>,
   { treeFoot, heightScale }: MirageLayout,
@@ -49,13 +49,13 @@ function drawProfile(
   };
 }
 
-export function drawTree(layout: MirageLayout, viewport: Viewport): ScenePart[] {
+export function createTreeParts(layout: MirageLayout, viewport: Viewport): ScenePart[] {
   const style = { id: 'tree', tone: 'success' } as const;
   const profile = listProfilePoints({ min: 0, max: TREE_HEIGHT_M });
   const target = { center: locateInAir(layout, 0, TREE_HEIGHT_M), radius: 2, headingDeg: -60 };
   return [
-    drawProfile(profile, { ...style, fillOpacity: 0.85 }, layout),
-    drawLabelAround(
+    createProfilePart(profile, { ...style, fillOpacity: 0.85 }, layout),
+    createLabelAround(
       { ...style, text: `${TREE_HEIGHT_M} m tree`, variant: 'name' },
       target,
       viewport,
@@ -63,7 +63,7 @@ export function drawTree(layout: MirageLayout, viewport: Viewport): ScenePart[] 
   ];
 }
 
-export function drawTreeImage(
+export function createTreeImage(
   model: MirageModel,
   layout: MirageLayout,
   viewport: Viewport,
@@ -83,7 +83,7 @@ export function drawTreeImage(
   const center = { x, y: Math.max(y, viewport.labelFontSize * 1.6) };
   const target = { center, radius: tip.x * layout.heightScale + 2, headingDeg: 0 };
   return [
-    drawProfile(profile, { ...style, fillOpacity: 0.3 }, layout),
-    drawLabelAround({ ...style, text: 'Image', variant: 'name' }, target, viewport),
+    createProfilePart(profile, { ...style, fillOpacity: 0.3 }, layout),
+    createLabelAround({ ...style, text: 'Image', variant: 'name' }, target, viewport),
   ];
 }

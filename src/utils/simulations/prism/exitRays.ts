@@ -2,8 +2,8 @@ import type { Viewport } from '../../../types/geometry';
 import type { ColoredSegment, ScenePart } from '../../../types/scene';
 import type { PrismSpectrum, SpectralRay } from '../../optics/prismSpectrum';
 import { projectRay } from '../../scene/projection';
-import { drawGlow } from '../../scene/rays';
-import { createOffsetSegment, drawExitSpectrum } from '../../scene/spectrum';
+import { createGlow } from '../../scene/rays';
+import { createExitSpectrum, createOffsetSegment } from '../../scene/spectrum';
 import type { PrismDiagram } from './prismDiagram';
 
 /** A smaller spread reads as 0.00°, and is drawn as one undivided beam. */
@@ -15,7 +15,7 @@ export function hasCoincidentColors({ spreadDeg }: PrismSpectrum): boolean {
   return spreadDeg !== null && spreadDeg < MIN_VISIBLE_SPREAD_DEG;
 }
 
-export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
+export function createExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
   const { spectrum, projection, beamColor } = diagram;
   const { exitedRays } = spectrum;
   const [firstRay] = exitedRays;
@@ -30,7 +30,7 @@ export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePa
   }
 
   const axis = createSegment(firstRay, 0);
-  const glow = drawGlow('exit', axis.start, viewport, beamColor);
+  const glow = createGlow('exit', axis.start, viewport, beamColor);
   if (hasCoincidentColors(spectrum)) {
     const arrowDistance = projection.scale * 0.5;
     return [
@@ -44,7 +44,7 @@ export function drawExitRays(diagram: PrismDiagram, viewport: Viewport): ScenePa
   ];
   return [
     { bands: [{ id: 'halo', edges: haloEdges, brightness: 0.16 }] },
-    drawExitSpectrum(exitedRays, projection, viewport),
+    createExitSpectrum(exitedRays, projection, viewport),
     glow,
   ];
 }

@@ -11,11 +11,11 @@ import type {
 import { tanDeg } from '../../math/angles';
 import type { ExitedSpectralRay, PrismSpectrum } from '../../optics/prismSpectrum';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
-import { drawPolygonBody } from '../../scene/bodies';
+import { createPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { createCaption, createNameLabel } from '../../scene/labels';
 import { estimateLabelSize } from '../../scene/labelSize';
-import { drawGlow, drawRayPath, WHITE_RAY_STYLE } from '../../scene/rays';
+import { createGlow, createRayPath, WHITE_RAY_STYLE } from '../../scene/rays';
 import { mixColors } from '../../math/colors';
 import { hasCoincidentColors } from './exitRays';
 
@@ -36,7 +36,7 @@ const MIN_GLASS_WIDTH_EM = 2;
 const WAVELENGTH_COLUMN_EM = 4.6;
 
 /** Draws the first of `texts` that fits in `maxWidth`, or the last. */
-function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewport): ScenePart {
+function createTitle(texts: readonly string[], maxWidth: number, viewport: Viewport): ScenePart {
   const em = viewport.labelFontSize;
   const text = texts.reduce((chosen, shorter) =>
     estimateLabelSize(chosen, 'name', viewport).width <= maxWidth ? chosen : shorter,
@@ -47,7 +47,7 @@ function drawTitle(texts: readonly string[], maxWidth: number, viewport: Viewpor
 }
 
 /** Draws the last of the glass, and the beam inside it up to `exit`. */
-function drawExitFace(exit: Point, tint: MediumTint, viewport: Viewport): ScenePart[] {
+function createExitFace(exit: Point, tint: MediumTint, viewport: Viewport): ScenePart[] {
   const margin = viewport.labelFontSize;
   const corners = [-margin, viewport.height + margin].map(y => ({
     x: exit.x + (y - exit.y) * FACE_SLOPE,
@@ -55,9 +55,9 @@ function drawExitFace(exit: Point, tint: MediumTint, viewport: Viewport): SceneP
   }));
   const leftCorners = corners.map(({ y }) => ({ x: -viewport.height, y })).reverse();
   return [
-    drawPolygonBody('glass', [...corners, ...leftCorners], tint),
-    drawRayPath('beam', [{ x: 0, y: exit.y }, exit], viewport, WHITE_RAY_STYLE),
-    drawGlow('exit', exit, viewport, WHITE_LIGHT_COLOR),
+    createPolygonBody('glass', [...corners, ...leftCorners], tint),
+    createRayPath('beam', [{ x: 0, y: exit.y }, exit], viewport, WHITE_RAY_STYLE),
+    createGlow('exit', exit, viewport, WHITE_LIGHT_COLOR),
   ];
 }
 
@@ -73,7 +73,7 @@ function highlightRay({ id, start, end, color }: SceneElement & ColoredSegment):
   };
 }
 
-function drawFan(
+function createFan(
   exitedRays: readonly ExitedSpectralRay[],
   tint: MediumTint,
   viewport: Viewport,
@@ -112,12 +112,12 @@ function drawFan(
   const isFanBelowTitle = rays.every(ray => ray.end.y > em * 2 * TITLE_CENTER_EM);
   const widthAfterFace = isFanBelowTitle ? length : length * 0.8;
   return [
-    ...drawExitFace(start, tint, viewport),
+    ...createExitFace(start, tint, viewport),
     { bands: [{ id: 'inset', edges: rays, brightness: 0.6 }] },
     { rays: rays.map(highlightRay) },
     // The outermost rays are labeled first.
     { labels: [...labels.slice(-1), ...labels.slice(0, -1)] },
-    drawTitle(titles, Math.max(start.x - em * 2, widthAfterFace), viewport),
+    createTitle(titles, Math.max(start.x - em * 2, widthAfterFace), viewport),
   ];
 }
 
@@ -129,12 +129,12 @@ export function buildInsetScene(
 ): Scene {
   const { width, height, labelFontSize: em } = viewport;
   if (!hasCoincidentColors(spectrum)) {
-    return composeScene(drawFan(spectrum.exitedRays, tint, viewport));
+    return composeScene(createFan(spectrum.exitedRays, tint, viewport));
   }
   const exit = { x: em * MIN_GLASS_WIDTH_EM, y: (height + em * TITLE_CENTER_EM) / 2 };
   return composeScene([
-    ...drawExitFace(exit, tint, viewport),
-    drawRayPath('inset', [exit, { ...exit, x: width }], viewport, WHITE_RAY_STYLE),
-    drawTitle(['Exit rays coincide'], width, viewport),
+    ...createExitFace(exit, tint, viewport),
+    createRayPath('inset', [exit, { ...exit, x: width }], viewport, WHITE_RAY_STYLE),
+    createTitle(['Exit rays coincide'], width, viewport),
   ]);
 }

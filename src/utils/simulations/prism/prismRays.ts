@@ -7,11 +7,11 @@ import { markAnswer } from '../../scene/answers';
 import { computeEdgeDistance } from '../../scene/canvasLayout';
 import { createLightPath } from '../../scene/lightPath';
 import { projectPoint, projectTrace } from '../../scene/projection';
-import { drawGlow } from '../../scene/rays';
+import { createGlow } from '../../scene/rays';
 import { computeDiagonal } from '../../scene/viewport';
 import { tracePrism } from '../../optics/prism';
 import type { RayTrace } from '../../optics/traceRay';
-import { drawExitRays } from './exitRays';
+import { createExitRays } from './exitRays';
 import { computeSourceHeading, type PrismDiagram } from './prismDiagram';
 
 /** The brightness of a reflected ray after it next meets a face. */
@@ -93,15 +93,15 @@ function createYellowPath(source: Point, diagram: PrismDiagram, viewport: Viewpo
   });
 }
 
-export function drawPrismLight(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
+export function createPrismLight(diagram: PrismDiagram, viewport: Viewport): ScenePart[] {
   const beam = createIncidentRay(diagram, viewport);
   return [
     { rays: [beam] },
-    drawGlow('entry', beam.end, viewport, diagram.beamColor),
+    createGlow('entry', beam.end, viewport, diagram.beamColor),
     markAnswer(
       'ray',
       { rays: createInternalRays(diagram, viewport) },
-      ...drawExitRays(diagram, viewport),
+      ...createExitRays(diagram, viewport),
     ),
     createYellowPath(beam.start, diagram, viewport),
   ];

@@ -7,12 +7,12 @@ import { clampPoint, computeDistanceToEdge } from '../../math/rectangles';
 import { computeDistance, interpolatePoints, movePoint } from '../../math/vectors';
 import { markAnswer } from '../../scene/answers';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawBanner } from '../../scene/labels';
+import { createBanner, createNameLabel } from '../../scene/labels';
 import { clampValue } from '../../math/rounding';
 import { estimateLabelSize } from '../../scene/labelSize';
 import { projectPoint } from '../../scene/projection';
 import { formatInputAngle } from '../../text/formatting';
-import { drawPrism } from './drawPrism';
+import { createPrismPart } from './prismParts';
 import type { PrismDiagram } from './prismDiagram';
 import {
   computePrismFigureProjection,
@@ -36,7 +36,7 @@ const MIN_FONT_SIZE = 13;
 const NARROW_WIDTH_EM = 25;
 
 /** Draws a ring around the exit rays and a line from it to the inset, where they fit. */
-function drawInsetCallout(
+function createInsetCallout(
   { spectrum: { exitedRays }, projection }: PrismDiagram,
   { mainArea, inset }: PrismLayout,
 ): ScenePart {
@@ -65,7 +65,7 @@ function drawInsetCallout(
   };
 }
 
-function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
+function createInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
   const layout = computePrismLayout(viewport);
   const frame = layout.inset;
   const labelFontSize = Math.floor(
@@ -73,17 +73,17 @@ function drawInset(diagram: PrismDiagram, viewport: Viewport): ScenePart {
   );
   const insetViewport = { ...viewport, width: frame.width, height: frame.height, labelFontSize };
   const scene = buildInsetScene(diagram.spectrum, diagram.tint, insetViewport);
-  return markAnswer('ray', drawInsetCallout(diagram, layout), {
+  return markAnswer('ray', createInsetCallout(diagram, layout), {
     insets: [{ id: 'spectrum', frame, labelFontSize, scene }],
   });
 }
 
 /** Replaces the inset, which would cover the light that leaves by the base. */
-function drawReflectionBanner(viewport: Viewport): ScenePart {
+function createReflectionBanner(viewport: Viewport): ScenePart {
   const { y, height } = computePrismLayout(viewport).inset;
   const isNarrow = viewport.width < viewport.labelFontSize * NARROW_WIDTH_EM;
   const text = isNarrow ? 'Reflected' : 'Total internal reflection';
-  return drawBanner(text, 'danger', viewport, [y + height * 0.6]);
+  return createBanner(text, 'danger', viewport, [y + height * 0.6]);
 }
 
 function createApexLabel(
@@ -110,9 +110,9 @@ function createApexLabel(
   return { ...createNameLabel('apex', text), anchors, leaderTarget: apex };
 }
 
-function drawLabeledPrism(diagram: PrismDiagram, precision: number, viewport: Viewport): Scene {
+function createLabeledPrism(diagram: PrismDiagram, precision: number, viewport: Viewport): Scene {
   const text = formatInputAngle(diagram.spectrum.entryDeg, precision);
-  const scene = drawPrism(diagram, { id: 'entry', text, tone: 'incidence' }, viewport);
+  const scene = createPrismPart(diagram, { id: 'entry', text, tone: 'incidence' }, viewport);
   return { ...scene, labels: [...scene.labels, createApexLabel(diagram, viewport)] };
 }
 
@@ -127,21 +127,21 @@ export function buildPrismScene(
     const projection = computePrismFigureProjection(values.apexDeg, viewport);
     const beamColor = isMonochromatic(tint) ? RAY_COLOR : WHITE_LIGHT_COLOR;
     const figure = { spectrum, tint, projection, beamColor, source: null };
-    return drawLabeledPrism(figure, precision, viewport);
+    return createLabeledPrism(figure, precision, viewport);
   }
   const mainArea = getMainArea(model, viewport);
   const projection = computePrismProjection(values.apexDeg, mainArea);
   const source = computeSourcePosition(spectrum, projection, mainArea);
   const diagram = { spectrum, tint, projection, beamColor: WHITE_LIGHT_COLOR, source };
   if (values.showProtractor) {
-    return drawLabeledPrism(diagram, precision, viewport);
+    return createLabeledPrism(diagram, precision, viewport);
   }
   return composeScene(
     spectrum.exitedRays.length === 0
-      ? [drawLabeledPrism(diagram, precision, viewport), drawReflectionBanner(viewport)]
+      ? [createLabeledPrism(diagram, precision, viewport), createReflectionBanner(viewport)]
       : [
-          drawLabeledPrism(diagram, precision, { ...viewport, ...mainArea }),
-          drawInset(diagram, viewport),
+          createLabeledPrism(diagram, precision, { ...viewport, ...mainArea }),
+          createInset(diagram, viewport),
         ],
   );
 }

@@ -5,16 +5,16 @@ import { RED_LINE, VIOLET_LINE, WHITE_LIGHT_COLOR } from '../../optics/spectrum'
 import { createLightPath } from '../../scene/lightPath';
 import { projectRay, projectTrace, type Projection } from '../../scene/projection';
 import {
-  drawGlow,
-  drawOutgoingRay,
-  drawRayPath,
+  createGlow,
+  createOutgoingRay,
+  createRayPath,
   getHitPoints,
   WHITE_RAY_STYLE,
 } from '../../scene/rays';
 import { markAnswer } from '../../scene/answers';
-import { drawExitSpectrum } from '../../scene/spectrum';
+import { createExitSpectrum } from '../../scene/spectrum';
 import type { RaindropModel } from './raindropModel';
-import { drawSpectrumInset } from './spectrumInset';
+import { createSpectrumInset } from './spectrumInset';
 
 const THIN_RAY_STYLE = { ...WHITE_RAY_STYLE, isThin: true, hasArrow: false };
 /** This light is not part of the rainbow, so it is drawn fainter than it is. */
@@ -33,7 +33,7 @@ function measureSpread({ coloredRays }: RaindropModel): number {
 }
 
 /** Inside the drop the colors still overlap, so only red and violet show, at the beam's edges. */
-function drawInnerFringes(
+function createInnerFringes(
   { coloredRays }: RaindropModel,
   projection: Projection,
   viewport: Viewport,
@@ -41,14 +41,14 @@ function drawInnerFringes(
   return coloredRays
     .filter(({ line }) => line === RED_LINE || line === VIOLET_LINE)
     .map(({ line: { name, color }, trace }) =>
-      drawRayPath(name, getHitPoints(projectTrace(trace, projection)), viewport, {
+      createRayPath(name, getHitPoints(projectTrace(trace, projection)), viewport, {
         ...THIN_RAY_STYLE,
         color,
       }),
     );
 }
 
-export function drawSunlight(
+export function createSunlight(
   model: RaindropModel,
   source: Point,
   projection: Projection,
@@ -60,29 +60,29 @@ export function drawSunlight(
   const spreadDeg = measureSpread(model);
   const exitParts =
     Math.abs(spreadDeg) < MIN_SPREAD_DEG
-      ? [drawOutgoingRay('white-exit', trace.finalRay, viewport, THIN_RAY_STYLE)]
+      ? [createOutgoingRay('white-exit', trace.finalRay, viewport, THIN_RAY_STYLE)]
       : [
-          ...drawInnerFringes(model, projection, viewport),
-          drawExitSpectrum(model.coloredRays, projection, viewport, Math.sign(spreadDeg)),
-          ...drawSpectrumInset(model, viewport),
+          ...createInnerFringes(model, projection, viewport),
+          createExitSpectrum(model.coloredRays, projection, viewport, Math.sign(spreadDeg)),
+          ...createSpectrumInset(model, viewport),
         ];
   const transmittedParts = model.transmittedRays
     .map(ray => projectRay(ray, projection))
     .map((ray, index) =>
-      drawOutgoingRay(`transmitted${index}`, ray, viewport, TRANSMITTED_RAY_STYLE),
+      createOutgoingRay(`transmitted${index}`, ray, viewport, TRANSMITTED_RAY_STYLE),
     );
   return [
     markAnswer(
       'ray',
       ...exitParts,
       ...transmittedParts,
-      drawRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
+      createRayPath('white', hitPoints, viewport, THIN_RAY_STYLE),
     ),
-    drawRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
+    createRayPath('sunlight', [source, entry], viewport, WHITE_RAY_STYLE),
     createLightPath(source, trace, viewport, {
       color: WHITE_LIGHT_COLOR,
       aperture: projection.scale * WAVE_APERTURE_RATIO,
     }),
-    drawGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
+    createGlow('entry', entry, viewport, WHITE_LIGHT_COLOR),
   ];
 }

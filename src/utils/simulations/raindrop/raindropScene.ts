@@ -5,22 +5,22 @@ import { movePoint } from '../../math/vectors';
 import { getMediumLabel } from '../../materials/media';
 import { formatAngle } from '../../text/formatting';
 import type { Ray } from '../../optics/surfaces';
-import { drawAngle, drawDashedLine } from '../../scene/annotations';
-import { drawCircularBody } from '../../scene/bodies';
+import { createAngleMark, createDashedLine } from '../../scene/annotations';
+import { createCircularBody } from '../../scene/bodies';
 import {
   computeArcRadius,
   computeContentArea,
   computeEdgeDistance,
 } from '../../scene/canvasLayout';
 import { composeScene } from '../../scene/composeScene';
-import { createNameLabel, drawLabelAround } from '../../scene/labels';
+import { createLabelAround, createNameLabel } from '../../scene/labels';
 import { projectTrace, type Projection } from '../../scene/projection';
 import { LEFT, RIGHT } from '../definition/modelGeometry';
-import { drawSource, HANDLE_INSET } from '../../scene/source';
+import { createSourceLamp, HANDLE_INSET } from '../../scene/source';
 import { markAnswer } from '../../scene/answers';
 import { WHITE_LIGHT_COLOR } from '../../optics/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
-import { drawSunlight } from './raindropRays';
+import { createSunlight } from './raindropRays';
 
 function computeProjection(viewport: Viewport): Projection {
   const { y, width, height } = computeContentArea(viewport);
@@ -39,7 +39,7 @@ export function computeDraggedEntryHeight(
 }
 
 /** Marks the angle between `exitRay` and a line parallel to the sunlight. */
-function drawReturnAngle(
+function createReturnAngleMark(
   exitRay: Ray,
   returnDeg: number,
   { viewport, precision }: DrawingOptions,
@@ -54,13 +54,13 @@ function drawReturnAngle(
   const radius = Math.min(fullRadius, (viewport.width - vertex.x) * 0.8);
   const text = formatAngle(returnDeg, precision);
   return [
-    drawDashedLine('sunward', vertex, movePoint(vertex, LEFT, radius * 2)),
-    drawAngle(
+    createDashedLine('sunward', vertex, movePoint(vertex, LEFT, radius * 2)),
+    createAngleMark(
       { vertex, from: LEFT, to: exitRay.direction },
       { id: 'return', tone: 'refraction', radius },
       viewport,
     ),
-    drawLabelAround(
+    createLabelAround(
       { id: 'return', text, hiddenText: '?', tone: 'refraction', variant: 'value' },
       {
         center: vertex,
@@ -84,10 +84,10 @@ export function buildRaindropScene(model: RaindropModel, options: DrawingOptions
   };
   const text = getMediumLabel(model.media.drop);
   return composeScene([
-    drawCircularBody('drop', center, radius, model.media.drop),
-    markAnswer('ray', ...drawReturnAngle(finalRay, model.referenceRay.returnDeg, options)),
-    ...drawSunlight(model, source, projection, viewport),
-    drawLabelAround(createNameLabel('drop', text), { center, radius, headingDeg: -65 }, viewport),
-    hasHandle ? drawSource(source, RIGHT, WHITE_LIGHT_COLOR) : {},
+    createCircularBody('drop', center, radius, model.media.drop),
+    markAnswer('ray', ...createReturnAngleMark(finalRay, model.referenceRay.returnDeg, options)),
+    ...createSunlight(model, source, projection, viewport),
+    createLabelAround(createNameLabel('drop', text), { center, radius, headingDeg: -65 }, viewport),
+    hasHandle ? createSourceLamp(source, RIGHT, WHITE_LIGHT_COLOR) : {},
   ]);
 }

@@ -3,10 +3,10 @@ import type { ScenePart } from '../../../types/scene';
 import { cosDeg } from '../../math/angles';
 import { computeAngleBetween, computeHeading, getPolarPoint } from '../../math/vectors';
 import { AIR } from '../definition/defaultMedia';
-import { drawCircularBody } from '../../scene/bodies';
+import { createCircularBody } from '../../scene/bodies';
 import { computeContentArea } from '../../scene/canvasLayout';
-import { createNameLabel, drawLabelAround } from '../../scene/labels';
-import { drawSpectrum } from '../../scene/spectrum';
+import { createLabelAround, createNameLabel } from '../../scene/labels';
+import { createSpectrumPart } from '../../scene/spectrum';
 import { getEntrySide, type RaindropModel } from './raindropModel';
 
 const MAGNIFICATIONS = [20, 10, 5, 2];
@@ -30,7 +30,7 @@ function locateInset(
 }
 
 /** Draws the exit rays in a circle, with the angles between them magnified by a stated factor. */
-export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): ScenePart[] {
+export function createSpectrumInset(model: RaindropModel, viewport: Viewport): ScenePart[] {
   const { referenceRay, coloredRays } = model;
   const area = computeContentArea(viewport);
   const radius = Math.min(area.height * 0.135, area.width * 0.125);
@@ -56,9 +56,9 @@ export function drawSpectrumInset(model: RaindropModel, viewport: Viewport): Sce
   });
   const text = `×${magnification}`;
   return [
-    drawCircularBody('inset', center, radius, AIR),
-    drawSpectrum('inset', colors, viewport),
-    drawLabelAround(
+    createCircularBody('inset', center, radius, AIR),
+    createSpectrumPart('inset', colors, viewport),
+    createLabelAround(
       createNameLabel('inset', text),
       { center, radius, headingDeg: center.x > area.width / 2 ? 150 : -20 },
       viewport,

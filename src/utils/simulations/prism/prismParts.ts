@@ -2,16 +2,16 @@ import type { Viewport } from '../../../types/geometry';
 import type { Scene } from '../../../types/scene';
 import { createDirection, getPolarPoint } from '../../math/vectors';
 import { getPrismVertices } from '../../optics/prism';
-import { drawArc, drawDashedLine, type Annotation } from '../../scene/annotations';
-import { drawPolygonBody } from '../../scene/bodies';
+import { createArcMark, createDashedLine, type Annotation } from '../../scene/annotations';
+import { createPolygonBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { projectPoint } from '../../scene/projection';
-import { drawSource } from '../../scene/source';
+import { createSourceLamp } from '../../scene/source';
 import { computeNormalHeading, computeSourceHeading, type PrismDiagram } from './prismDiagram';
-import { drawPrismLight } from './prismRays';
+import { createPrismLight } from './prismRays';
 
 /** Draws the prism and its light. The entry angle is marked only with an `entryLabel`. */
-export function drawPrism(
+export function createPrismPart(
   diagram: PrismDiagram,
   entryLabel: Annotation | null,
   viewport: Viewport,
@@ -27,10 +27,10 @@ export function drawPrism(
   const normalStart = getPolarPoint(center, startDeg, radius * 1.5);
   const beamDirection = createDirection(computeSourceHeading(spectrum) + 180);
   return composeScene([
-    drawPolygonBody('prism', corners, tint),
-    drawDashedLine('normal', normalStart, getPolarPoint(center, startDeg, -radius * 0.6)),
-    ...drawPrismLight(diagram, viewport),
-    source === null ? {} : drawSource(source, beamDirection, beamColor),
-    entryLabel === null ? {} : drawArc(arc, entryLabel, viewport),
+    createPolygonBody('prism', corners, tint),
+    createDashedLine('normal', normalStart, getPolarPoint(center, startDeg, -radius * 0.6)),
+    ...createPrismLight(diagram, viewport),
+    source === null ? {} : createSourceLamp(source, beamDirection, beamColor),
+    entryLabel === null ? {} : createArcMark(arc, entryLabel, viewport),
   ]);
 }

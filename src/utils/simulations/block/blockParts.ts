@@ -4,20 +4,20 @@ import type { CanvasOptions } from '../../../types/simulationResult';
 import { computeDotProduct, computeHeading, movePoint, subtractPoints } from '../../math/vectors';
 import type { RayTrace } from '../../optics/traceRay';
 import {
-  drawDashedLine,
-  drawDimension,
-  drawIncomingAngle,
-  drawNormal,
-  drawRefractedAngle,
+  createDashedLine,
+  createDimension,
+  createIncidenceMark,
+  createNormalLine,
+  createRefractionMark,
   type Annotation,
 } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
 import { computeArcRadius, computeEdgeDistance } from '../../scene/canvasLayout';
-import { drawLabelAround } from '../../scene/labels';
+import { createLabelAround } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
 import { computeDiagonal } from '../../scene/viewport';
-import { drawAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
-import { drawBlockBody, drawBlockName, drawThickness } from './blockMedia';
+import { createAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
+import { createBlockBody, createBlockName, createThicknessMark } from './blockMedia';
 
 /** The labels of the angles at both faces, of the lengths and of the block's material. */
 export interface BlockLabels {
@@ -30,7 +30,7 @@ export interface BlockLabels {
   material: LabelContent;
 }
 
-function drawAngles(
+function createAngleMarks(
   { trace, sourceDirection }: TracedLight,
   labels: BlockLabels,
   blockHeight: number,
@@ -46,20 +46,20 @@ function drawAngles(
   const inside = { variant: 'name', ...labels.inside, radius: innerRadius } as const;
   const bottom = { id: 'theta2-bottom', tone: inside.tone, radius: innerRadius };
   return [
-    drawNormal(entryHit, radius * 1.6),
-    drawIncomingAngle(entryHit, sourceDirection, incidence, viewport),
-    drawRefractedAngle(entryHit, inside, viewport),
+    createNormalLine(entryHit, radius * 1.6),
+    createIncidenceMark(entryHit, sourceDirection, incidence, viewport),
+    createRefractionMark(entryHit, inside, viewport),
     markAnswer(
       'ray',
-      drawNormal(exitHit, radius * 1.3),
-      drawIncomingAngle(exitHit, entryHit.outgoingDirection, bottom, viewport),
-      drawRefractedAngle(exitHit, { variant: 'name', ...labels.exit, radius }, viewport),
+      createNormalLine(exitHit, radius * 1.3),
+      createIncidenceMark(exitHit, entryHit.outgoingDirection, bottom, viewport),
+      createRefractionMark(exitHit, { variant: 'name', ...labels.exit, radius }, viewport),
     ),
   ];
 }
 
 /** Measures the gap between the exit ray and the undeviated path, at right angles to both. */
-function drawShift(
+function createShiftMark(
   { finalRay }: RayTrace,
   { shift, exit }: BlockLabels,
   entry: Point,
@@ -79,13 +79,13 @@ function drawShift(
   const targets = exit.text === undefined ? [leftTarget, rightTarget] : [rightTarget, leftTarget];
   return markAnswer(
     'ray',
-    drawDimension({ start, end }, { id: shift.id, tone: shift.tone }, viewport),
-    drawLabelAround(shift, targets, viewport),
+    createDimension({ start, end }, { id: shift.id, tone: shift.tone }, viewport),
+    createLabelAround(shift, targets, viewport),
   );
 }
 
 /** Draws the result of `traceBlockLight`, without the media around the block. */
-export function drawBlock(
+export function createBlockParts(
   modelLight: TracedLight,
   tint: MediumTint,
   labels: BlockLabels,
@@ -98,12 +98,12 @@ export function drawBlock(
   const { trace, sourceDirection } = light;
   const undeviatedEnd = movePoint(entry, sourceDirection, computeDiagonal(viewport) * 0.7);
   return [
-    ...drawAimedLight(light, entry, options),
-    markAnswer('ray', drawDashedLine('undeviated', entry, undeviatedEnd)),
-    ...drawAngles(light, labels, projection.scale, viewport),
-    drawThickness(labels.thickness, projection, viewport),
-    drawShift(trace, labels, entry, viewport),
-    ...drawBlockBody(tint, trace, projection, viewport),
-    drawBlockName(labels.material, projection, viewport),
+    ...createAimedLight(light, entry, options),
+    markAnswer('ray', createDashedLine('undeviated', entry, undeviatedEnd)),
+    ...createAngleMarks(light, labels, projection.scale, viewport),
+    createThicknessMark(labels.thickness, projection, viewport),
+    createShiftMark(trace, labels, entry, viewport),
+    ...createBlockBody(tint, trace, projection, viewport),
+    createBlockName(labels.material, projection, viewport),
   ];
 }

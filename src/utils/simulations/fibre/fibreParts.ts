@@ -2,18 +2,18 @@ import type { Rectangle, Viewport } from '../../../types/geometry';
 import type { LabelAnchor, LabelContent, MediumTint, Scene, ScenePart } from '../../../types/scene';
 import type { CanvasOptions } from '../../../types/simulationResult';
 import {
-  drawDashedLine,
-  drawIncomingAngle,
-  drawNormal,
+  createDashedLine,
+  createIncidenceMark,
+  createNormalLine,
   type AngleAnnotation,
   type Annotation,
 } from '../../scene/annotations';
 import { markAnswer } from '../../scene/answers';
-import { drawRectangularBody } from '../../scene/bodies';
+import { createRectangularBody } from '../../scene/bodies';
 import { composeScene } from '../../scene/composeScene';
 import { EDGE_MARGIN } from '../../scene/labels';
 import type { Projection } from '../../scene/projection';
-import { drawAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
+import { createAimedLight, projectLight, type TracedLight } from '../definition/tracedLight';
 import { CLADDING_RADIUS, type FibreModel } from './fibreModel';
 
 const JACKET_RADIUS = CLADDING_RADIUS + 0.2;
@@ -29,7 +29,7 @@ export interface FibreLabels {
   cladding: LabelContent;
 }
 
-function drawFibreLayers(
+function createFibreLayers(
   { media }: FibreModel,
   labels: FibreLabels,
   { origin, scale }: Projection,
@@ -40,7 +40,7 @@ function drawFibreLayers(
   }
 
   /** A name that does not fit in its layer is outside the fibre, on the side of `offset`. */
-  function drawLayerName(label: LabelContent, offset: number): ScenePart {
+  function createLayerName(label: LabelContent, offset: number): ScenePart {
     const anchors = NAME_FRACTIONS.flatMap(fraction =>
       [1, -1].map((side): LabelAnchor => ({
         x: origin.x + (width - origin.x) * fraction,
@@ -57,17 +57,17 @@ function drawFibreLayers(
   const indexStep = media.core.refractiveIndex - media.cladding.refractiveIndex;
   const claddingOffset = (1 + CLADDING_RADIUS) / 2;
   return [
-    drawRectangularBody('jacket', computeLayerArea(JACKET_RADIUS), JACKET_TINT),
-    drawRectangularBody('cladding', computeLayerArea(CLADDING_RADIUS), media.cladding, {
+    createRectangularBody('jacket', computeLayerArea(JACKET_RADIUS), JACKET_TINT),
+    createRectangularBody('cladding', computeLayerArea(CLADDING_RADIUS), media.cladding, {
       isFaint: indexStep > 0,
     }),
-    drawRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
-    drawLayerName(labels.cladding, -claddingOffset),
-    drawLayerName(labels.core, 0.42),
+    createRectangularBody('core', computeLayerArea(1), media.core, { isFaint: indexStep < 0 }),
+    createLayerName(labels.cladding, -claddingOffset),
+    createLayerName(labels.core, 0.42),
   ];
 }
 
-function drawAngles(
+function createAngleMarks(
   { trace, sourceDirection }: TracedLight,
   labels: FibreLabels,
   coreRadius: number,
@@ -77,16 +77,16 @@ function drawAngles(
   if (entryHit === undefined) {
     return [];
   }
-  const entryAngle = drawIncomingAngle(entryHit, sourceDirection, labels.entry, viewport);
+  const entryAngle = createIncidenceMark(entryHit, sourceDirection, labels.entry, viewport);
   if (wallHit === undefined || wallHit.point.x > viewport.width) {
     return [entryAngle];
   }
   const wall = { ...labels.wall, radius: Math.max(coreRadius * 0.85, viewport.labelFontSize) };
-  const wallAngle = drawIncomingAngle(wallHit, entryHit.outgoingDirection, wall, viewport);
-  return [entryAngle, markAnswer('ray', drawNormal(wallHit, wall.radius * 1.35), wallAngle)];
+  const wallAngle = createIncidenceMark(wallHit, entryHit.outgoingDirection, wall, viewport);
+  return [entryAngle, markAnswer('ray', createNormalLine(wallHit, wall.radius * 1.35), wallAngle)];
 }
 
-export function drawFibre(
+export function createFibrePart(
   model: FibreModel,
   labels: FibreLabels,
   projection: Projection,
@@ -96,9 +96,9 @@ export function drawFibre(
   const { origin: entry, scale: coreRadius } = projection;
   const light = projectLight(model, projection);
   return composeScene([
-    ...drawAimedLight(light, entry, options, { aperture: 2 * coreRadius }),
-    drawDashedLine('axis', { x: 0, y: entry.y }, entry),
-    ...drawAngles(light, labels, coreRadius, viewport),
-    ...drawFibreLayers(model, labels, projection, viewport),
+    ...createAimedLight(light, entry, options, { aperture: 2 * coreRadius }),
+    createDashedLine('axis', { x: 0, y: entry.y }, entry),
+    ...createAngleMarks(light, labels, coreRadius, viewport),
+    ...createFibreLayers(model, labels, projection, viewport),
   ]);
 }
