@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type AccessibilityProps, type ViewStyle } from 'react-native';
 import { AppText } from '../../../component/text/AppText';
 import type { ColorName } from '../../../component/theme/colors';
 import { createThemedStyles } from '../../../component/theme/createThemedStyles';
@@ -15,7 +15,7 @@ interface ResultTexts {
   color: ColorName;
   /** The same value in a second unit. */
   conversion?: string;
-  spokenText: string;
+  accessibilityProps: AccessibilityProps;
 }
 
 /** `absentText` stands for a quantity that has no value in the solution. */
@@ -26,7 +26,12 @@ function useResultTexts(quantity: Quantity, absentText: string): ResultTexts {
     text: text ?? (solution === null ? '?' : absentText),
     color: text === undefined ? 'textMuted' : 'text',
     conversion,
-    spokenText: speakResult(quantity, solution),
+    accessibilityProps: {
+      accessible: true,
+      role: 'group',
+      'aria-label': speakResult(quantity, solution),
+      accessibilityHint: conversion && `${text} = ${conversion}`,
+    },
   };
 }
 
@@ -40,14 +45,12 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
   const styles = useStyles();
   const { solution } = useCalculatorValues();
   const name = (solution?.kind === 'solved' && solution.resultName) || quantity.name;
-  const { text, color, conversion, spokenText } = useResultTexts({ ...quantity, name }, 'None');
+  const { text, color, conversion, accessibilityProps } = useResultTexts(
+    { ...quantity, name },
+    'None',
+  );
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={spokenText}
-      style={[styles.frame, styles.field, style]}
-    >
+    <View {...accessibilityProps} style={[styles.frame, styles.field, style]}>
       <QuantityLabel symbol={quantity.symbol} name={name} />
       <AppText variant="numberLarge" color={color} testID="calculator-result">
         {text}
@@ -62,9 +65,9 @@ export function ResultField({ quantity, style }: ResultFieldProps): ReactElement
 }
 
 function OutputRow({ quantity }: { quantity: Quantity }): ReactElement {
-  const { text, color, conversion, spokenText } = useResultTexts(quantity, '—');
+  const { text, color, conversion, accessibilityProps } = useResultTexts(quantity, '—');
   return (
-    <View accessible role="group" aria-label={spokenText} style={SPACED_ROW_STYLE}>
+    <View {...accessibilityProps} style={SPACED_ROW_STYLE}>
       <QuantityLabel symbol={quantity.symbol} name={quantity.name} />
       <AppText variant="bodyStrong" color={color} testID={`calculator-result-${quantity.id}`}>
         {conversion === undefined ? text : `${text} = ${conversion}`}
