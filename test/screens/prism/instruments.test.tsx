@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import {
-  enableInstrument,
-  openTab,
-  pressButton,
-  pressElement,
-  slideTo,
-  typeText,
-} from '../../support/userActions';
+import { enableInstrument, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
 
 beforeEach(async () => {
-  await renderApp({ storage: createSeededStorage({ settings: { precision: 2 } }) });
-  await openTab('Prism');
+  await renderTab('Prism', { storage: createSeededStorage({ settings: { precision: 2 } }) });
 });
 
 test('no instrument is on at first', () => {

@@ -6,16 +6,17 @@ import {
   tracePrism,
 } from '../../../../src/utils/optics/prism';
 import rayTracerCases from '../../../fixtures/rayTracerCases.json';
+import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { anyApexDeg, anyEntryDeg, anyIndex } from './prismSupport';
 
-const DEGREE = Math.PI / 180;
+
 
 /** Returns the sine of the exit angle by the textbook formula, which needs no tracing. */
 function computeExitSine(refractiveIndex: number, apexDeg: number, entryDeg: number): number {
-  const entrySine = Math.sin(entryDeg * DEGREE);
+  const entrySine = Math.sin(entryDeg * RADIANS_PER_DEGREE);
   return (
-    Math.sin(apexDeg * DEGREE) * Math.sqrt(refractiveIndex ** 2 - entrySine ** 2) -
-    Math.cos(apexDeg * DEGREE) * entrySine
+    Math.sin(apexDeg * RADIANS_PER_DEGREE) * Math.sqrt(refractiveIndex ** 2 - entrySine ** 2) -
+    Math.cos(apexDeg * RADIANS_PER_DEGREE) * entrySine
   );
 }
 
@@ -36,7 +37,7 @@ describe('tracePrism', () => {
       fc.property(anyIndex, anyApexDeg, anyEntryDeg, (refractiveIndex, apexDeg, entryDeg) => {
         const exitSine = computeExitSine(refractiveIndex, apexDeg, entryDeg);
         fc.pre(exitSine < 1 - 1e-9);
-        const exitDeg = Math.asin(exitSine) / DEGREE;
+        const exitDeg = Math.asin(exitSine) / RADIANS_PER_DEGREE;
 
         expect(tracePrism(refractiveIndex, apexDeg, entryDeg)).toMatchObject({
           exitDeg: expect.closeTo(exitDeg, 8),

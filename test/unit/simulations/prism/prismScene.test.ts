@@ -44,8 +44,7 @@ function buildInset(inputs: PrismParameters, viewport = PHONE) {
 }
 
 function measureHeading({ rays }: Scene, rayId: string): number {
-  const ray = rays.find(candidate => candidate.id === rayId);
-  return ray === undefined ? NaN : measureSegment(ray).headingDeg;
+  return measureSegment(getSceneElement(rays, rayId)).headingDeg;
 }
 
 function hasFiniteCoordinates(scene: Scene): boolean {
