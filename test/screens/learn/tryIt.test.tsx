@@ -1,10 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { LESSONS } from '../../../src/api/lessons';
 import type { AppDependencies } from '../../../src/types/dependencies';
+import { flushUpdates } from '../../support/deviceEvents';
 import { renderTab, restartApp } from '../../support/renderApp';
 import { openTab, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
 
-function openLesson(lessonId: string): Promise<void> {
-  return pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
+/** The height that FlashList's Jest setup gives every row. */
+const ROW_HEIGHT = 100;
+
+/** Scrolls to the lesson first, because the list mounts only the rows near its viewport. */
+async function openLesson(lessonId: string): Promise<void> {
+  const y = ROW_HEIGHT * LESSONS.findIndex(({ id }) => id === lessonId);
+  const [mountedRow] = screen.getAllByTestId(/^lesson-row-/);
+  fireEvent.scroll(mountedRow, { nativeEvent: { contentOffset: { x: 0, y } } });
+  await flushUpdates();
+  await pressElement(screen.getByTestId(`lesson-row-${lessonId}`));
 }
 
 async function pressTryIt(lessonId: string): Promise<void> {
@@ -139,8 +149,7 @@ test.each([
 });
 
 test('Images opens its numbers in the Calculator', async () => {
-  await openLesson('images');
-  await pressButton('Try it');
+  await pressTryIt('images');
   await typeText('experiment-objectDistanceCm-input', '12');
 
   await pressButton('Calculator');
