@@ -8,8 +8,8 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-/** Access to a global is slow inside Jest's sandbox, and the ray tracer calls `Math` constantly. */
-const sandboxInjectedGlobals = ['Math'];
+/** Access to a global is slow inside Jest's sandbox, and React and the tracer use these most. */
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object'];
 
 function createScreenProject(platform) {
   return {
