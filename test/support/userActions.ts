@@ -62,7 +62,7 @@ export async function pickMaterial(
   await pressElement(screen.getByTestId(`material-row-${materialId}`));
 }
 
-export async function enableInstrument(name: string): Promise<void> {
+export async function toggleInstrument(name: string): Promise<void> {
   await pressButton('More');
   await pressElement(within(screen.getByTestId('sheet-area')).getByRole('switch', { name }));
   await pressButton('Close');

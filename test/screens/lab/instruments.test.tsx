@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { renderApp } from '../../support/renderApp';
 import {
-  enableInstrument,
   openTab,
   pressButton,
   pressElement,
   selectOption,
+  toggleInstrument,
   typeText,
 } from '../../support/userActions';
 
@@ -21,7 +21,7 @@ test('the toolbar shows the protractor', async () => {
 });
 
 describe('wavelength', () => {
-  beforeEach(() => enableInstrument('Wavelength'));
+  beforeEach(() => toggleInstrument('Wavelength'));
 
   test.each([
     ['660', '46.5°'],
@@ -90,7 +90,7 @@ describe('the wave animation', () => {
 });
 
 describe('polarisation', () => {
-  beforeEach(() => enableInstrument('Polarisation'));
+  beforeEach(() => toggleInstrument('Polarisation'));
 
   test('Brewster’s angle from air to water reads 53.1°', () => {
     expect(screen.getByTestId('lab-brewster-angle')).toHaveTextContent('53.1°');
@@ -109,13 +109,13 @@ test.each([
   ['Angle chart', /45 degrees gives 32 degrees/],
   ['Reflectance chart', /45 degrees gives 2\.8%/],
 ])('the %s describes its marker', async (instrumentName, expectedDescription) => {
-  await enableInstrument(instrumentName);
+  await toggleInstrument(instrumentName);
 
   expect(screen.getByRole('img', { name: expectedDescription })).toBeOnTheScreen();
 });
 
 test('the angle chart shows the value at its marker', async () => {
-  await enableInstrument('Angle chart');
+  await toggleInstrument('Angle chart');
 
   expect(screen.getByText('θ₂ = 32.0°')).toBeOnTheScreen();
 });
@@ -125,7 +125,7 @@ test('the partial reflection is drawn by default', () => {
 });
 
 describe('with the partial reflection hidden', () => {
-  beforeEach(() => enableInstrument('Partial reflection'));
+  beforeEach(() => toggleInstrument('Partial reflection'));
 
   test('no reflected ray is drawn', () => {
     expect(screen.queryByTestId(PARTIAL_REFLECTION_ID)).toBeNull();

@@ -2,10 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 import { getAnnouncements } from '../../support/deviceEvents';
 import { renderApp, renderTab } from '../../support/renderApp';
 import {
-  enableInstrument,
   pickMaterial,
   pressButton,
   pressElement,
+  toggleInstrument,
   typeText,
 } from '../../support/userActions';
 
@@ -204,7 +204,7 @@ describe('an infrared material in the Lab', () => {
   });
 
   test('has no wavelength control', async () => {
-    await enableInstrument('Wavelength');
+    await toggleInstrument('Wavelength');
 
     expect(screen.getByText(/the wavelength cannot be changed/)).toBeOnTheScreen();
     expect(screen.queryByTestId('lab-wavelength-input')).toBeNull();

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { renderTab } from '../../support/renderApp';
 import { createSeededStorage } from '../../support/seededStorage';
-import { enableInstrument, pressButton, pressElement, slideTo, typeText } from '../../support/userActions';
+import {
+  pressButton,
+  pressElement,
+  slideTo,
+  toggleInstrument,
+  typeText,
+} from '../../support/userActions';
 
 beforeEach(async () => {
   await renderTab('Prism', { storage: createSeededStorage({ settings: { precision: 2 } }) });
@@ -13,7 +19,7 @@ test('no instrument is on at first', () => {
 });
 
 describe('the color table', () => {
-  beforeEach(() => enableInstrument('Angles by colour'));
+  beforeEach(() => toggleInstrument('Angles by colour'));
 
   test('has a row for each of the seven colors', () => {
     expect(screen.getAllByLabelText(/nanometres\. Face 1/)).toHaveLength(7);

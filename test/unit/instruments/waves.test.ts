@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE } from '../../support/angles';
 import { indexArbitrary } from '../../support/arbitraries';
 import { buildTestScene, PHONE_VIEWPORT } from '../../support/boundaryScenes';
 import { getSceneElement } from '../../support/sceneElements';
-import { traceExperiment } from '../simulations/experiments/support';
+import { traceExperiment } from '../../support/simulationResults';
 
 const anyCase = fc.tuple(indexArbitrary, indexArbitrary, fc.integer({ min: 0, max: 89 }));
 

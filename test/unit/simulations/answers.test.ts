@@ -7,8 +7,8 @@ import { mapValues } from '../../../src/utils/math/collections';
 import { measureSegment } from '../../../src/utils/math/vectors';
 import { summarizeSimulation } from '../../../src/utils/records/setupSummary';
 import { listDefinitions } from '../../../src/utils/simulations/registry/simulations';
-import { generateInputs } from './experiments/arbitraries';
-import { PHONE_VIEWPORT, traceExperiment } from './experiments/support';
+import { generateInputs } from '../../support/simulationArbitraries';
+import { PHONE_VIEWPORT, traceExperiment } from '../../support/simulationResults';
 
 const HIDING_MODES = ['rays', 'question'] as const;
 const PROPERTY_OPTIONS = { numRuns: 25 };

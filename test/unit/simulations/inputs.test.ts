@@ -6,7 +6,7 @@ import {
   listDefinitions,
   traceSimulation,
 } from '../../../src/utils/simulations/registry/simulations';
-import { getReadouts, PHONE_VIEWPORT, traceExperiment } from './experiments/support';
+import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../../support/simulationResults';
 
 test.each(Object.values(defaultMedia))('the default medium $name equals its material', medium => {
   expect(medium).toEqual(getBuiltInMedium(String(medium.materialId)));

@@ -18,7 +18,7 @@ import version1Data from '../../fixtures/storageVersion1.json';
 import { createHydratedStore, restartStore } from '../../support/hydratedStore';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { createSetup } from '../../support/recordFactories';
-import { generateInputs } from './experiments/arbitraries';
+import { generateInputs } from '../../support/simulationArbitraries';
 
 const MATERIALS_BY_ID = new Map(BUILT_IN_MATERIALS.map(material => [material.id, material]));
 const THIN_BLOCK = blockSimulation.createSimulation({

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
-import { getReadouts, traceExperiment } from '../experiments/support';
+import { getReadouts, traceExperiment } from '../../../support/simulationResults';
 
 const GLASS_OVER_AIR = { top: 1.522, bottom: 1 };
 const CRITICAL_ANGLE_DEG = Math.asin(1 / 1.522) / RADIANS_PER_DEGREE;

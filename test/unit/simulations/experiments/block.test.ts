@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { traceBlock } from '../../../../src/utils/simulations/block/blockModel';
 import { AIR } from '../../../../src/utils/simulations/definition/defaultMedia';
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { buildPhoneScene, getReadouts, traceExperiment } from './support';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
+import { buildPhoneScene, getReadouts, traceExperiment } from '../../../support/simulationResults';
 
 test('a 10 cm block of index 1.5 shifts a ray at 45° by 3.29 cm', () => {
   const readouts = getReadouts('block', { incidenceDeg: 45, thicknessCm: 10 }, { block: 1.5 });

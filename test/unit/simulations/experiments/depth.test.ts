@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { traceDepth, VIEWING_RANGE } from '../../../../src/utils/simulations/depth/depthModel';
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts, traceExperiment } from './support';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
+import { getReadouts, traceExperiment } from '../../../support/simulationResults';
 
 test('a coin 40 cm deep in index 1.33 appears 30.08 cm deep from above', () => {
   const readouts = getReadouts('depth', { viewingDeg: 0, depthCm: 40 }, { liquid: 1.33 });

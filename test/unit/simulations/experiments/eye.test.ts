@@ -5,7 +5,7 @@ import {
   focusEye,
 } from '../../../../src/utils/simulations/eye/eyeOptics';
 import { generateDecimal } from '../../../support/arbitraries';
-import { getReadouts, PHONE_VIEWPORT, traceExperiment } from './support';
+import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../../../support/simulationResults';
 
 const NO_LENS = { powerD: 0, distanceCm: 0 };
 const SHORT_SIGHTED = { eyeKind: 'shortSighted', isEyeAdjustable: true };

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { MIN_TRACED_LENGTH, traceFibre } from '../../../../src/utils/simulations/fibre/fibreModel';
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { getSceneElement } from '../../../support/sceneElements';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
 import {
   buildPhoneScene,
   getReadouts,
   getTargetValue,
   PHONE_VIEWPORT,
   traceExperiment,
-} from './support';
+} from '../../../support/simulationResults';
 
 const FIBRE = { core: 1.68, cladding: 1.44 };
 

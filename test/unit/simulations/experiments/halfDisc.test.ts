@@ -4,7 +4,7 @@ import { createViewport } from '../../../../src/utils/scene/viewport';
 import { traceHalfDisc } from '../../../../src/utils/simulations/halfDisc/halfDiscModel';
 import { halfDiscSimulation } from '../../../../src/utils/simulations/halfDisc/halfDiscSimulation';
 import { getSceneElement, layOutScene } from '../../../support/sceneElements';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
 import {
   buildPhoneScene,
   getReadouts,
@@ -12,7 +12,7 @@ import {
   PHONE_VIEWPORT,
   restoreVersion1Values,
   traceExperiment,
-} from './support';
+} from '../../../support/simulationResults';
 
 const DISC = { disc: 1.49 };
 const CENTER = { x: PHONE_VIEWPORT.width / 2, y: PHONE_VIEWPORT.height / 2 };

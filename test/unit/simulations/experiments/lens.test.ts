@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { RADIUS_RANGE, traceLens } from '../../../../src/utils/simulations/lens/lensModel';
 import { getSceneElement } from '../../../support/sceneElements';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { buildPhoneScene, getReadouts, PHONE_VIEWPORT, restoreVersion1Values } from './support';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
+import {
+  buildPhoneScene,
+  getReadouts,
+  PHONE_VIEWPORT,
+  restoreVersion1Values,
+} from '../../../support/simulationResults';
 
 const ANY_LENS = fc
   .record({

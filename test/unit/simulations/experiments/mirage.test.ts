@@ -12,8 +12,8 @@ import {
 } from '../../../../src/utils/simulations/mirage/mirageModel';
 import { mirageSimulation } from '../../../../src/utils/simulations/mirage/mirageSimulation';
 import { getSceneElement } from '../../../support/sceneElements';
-import { generateValue } from './arbitraries';
-import { buildPhoneScene, getReadouts } from './support';
+import { generateValue } from '../../../support/simulationArbitraries';
+import { buildPhoneScene, getReadouts } from '../../../support/simulationResults';
 
 /** Integrates the ray equation h″ = dn/dh in steps of 1 cm, from 2 m above a road at 45 °C. */
 function integrateRayHeight(downwardSlope: number, distanceM: number): number {

@@ -5,8 +5,8 @@ import {
   type RaindropModel,
 } from '../../../../src/utils/simulations/raindrop/raindropModel';
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
-import { ANY_MEDIUM, generateValue } from './arbitraries';
-import { getReadouts } from './support';
+import { ANY_MEDIUM, generateValue } from '../../../support/simulationArbitraries';
+import { getReadouts } from '../../../support/simulationResults';
 
 function traceWaterDrop(entryHeight: number, reflectionCount: number): RaindropModel {
   return traceRaindrop({ values: { entryHeight, reflectionCount }, media: { drop: WATER } });

@@ -1,7 +1,11 @@
 import type { InputValues } from '../../../../src/types/simulation';
 import { createViewport } from '../../../../src/utils/scene/viewport';
 import { getSceneElement } from '../../../support/sceneElements';
-import { buildPhoneScene, PHONE_VIEWPORT, traceExperiment } from './support';
+import {
+  buildPhoneScene,
+  PHONE_VIEWPORT,
+  traceExperiment,
+} from '../../../support/simulationResults';
 
 test('the real depth is labeled at the level of the coin', () => {
   const { labels, markers } = buildPhoneScene('depth', { depthCm: 60, viewingDeg: 0 });

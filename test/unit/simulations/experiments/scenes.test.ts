@@ -16,7 +16,7 @@ import { createViewport } from '../../../../src/utils/scene/viewport';
 import { serializeNonFinite } from '../../../support/serializeNonFinite';
 import { HANDLE_RADIUS } from '../../../../src/utils/scene/source';
 import { layOutScene } from '../../../support/sceneElements';
-import { generateInputs } from './arbitraries';
+import { generateInputs } from '../../../support/simulationArbitraries';
 
 const LAB_VIEWPORTS = [
   createViewport({ width: 366, height: 308 }, 'standard'),

@@ -1,7 +1,7 @@
 import type { Scene } from '../../../../src/types/scene';
 import type { InputValues } from '../../../../src/types/simulation';
 import { getSceneElement } from '../../../support/sceneElements';
-import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../experiments/support';
+import { getReadouts, PHONE_VIEWPORT, traceExperiment } from '../../../support/simulationResults';
 
 /** The image is 30 cm beyond the lens. */
 const PROJECTOR = { focalLengthCm: 10, objectDistanceCm: 15 };

@@ -9,8 +9,6 @@ import rayTracerCases from '../../../fixtures/rayTracerCases.json';
 import { RADIANS_PER_DEGREE } from '../../../support/angles';
 import { anyApexDeg, anyEntryDeg, anyIndex } from './prismSupport';
 
-
-
 /** Returns the sine of the exit angle by the textbook formula, which needs no tracing. */
 function computeExitSine(refractiveIndex: number, apexDeg: number, entryDeg: number): number {
   const entrySine = Math.sin(entryDeg * RADIANS_PER_DEGREE);

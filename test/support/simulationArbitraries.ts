@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { BUILT_IN_MATERIALS } from '../../../../src/api/builtInMaterials';
-import type { InputChanges, InputValue, NumberRange } from '../../../../src/types/simulation';
-import type { SimulationControls } from '../../../../src/types/simulationControls';
-import { createIndexMedium, createMaterialMedium } from '../../../../src/utils/materials/media';
-import { generateDecimal } from '../../../support/arbitraries';
+import { BUILT_IN_MATERIALS } from '../../src/api/builtInMaterials';
+import type { InputChanges, InputValue, NumberRange } from '../../src/types/simulation';
+import type { SimulationControls } from '../../src/types/simulationControls';
+import { createIndexMedium, createMaterialMedium } from '../../src/utils/materials/media';
+import { generateDecimal } from './arbitraries';
 
 /** Generates the ends and quarter points of `range`, and any value with three decimals. */
 export function generateValue({ min, max }: NumberRange): fc.Arbitrary<number> {

@@ -1,18 +1,15 @@
 import * as v from 'valibot';
-import type { InputValues } from '../../../../src/types/simulation';
-import type { SimulationResult } from '../../../../src/types/simulationResult';
-import { createIndexMedium } from '../../../../src/utils/materials/media';
-import { mapValues } from '../../../../src/utils/math/collections';
-import { migrateRecord } from '../../../../src/utils/records/migrations';
-import { setupSchema } from '../../../../src/utils/records/schemas/setupSchema';
-import { restoreSimulation } from '../../../../src/utils/records/setupState';
-import { createViewport } from '../../../../src/utils/scene/viewport';
-import {
-  getDefinition,
-  traceSimulation,
-} from '../../../../src/utils/simulations/registry/simulations';
-import { createSetup } from '../../../support/recordFactories';
-import { layOutScene } from '../../../support/sceneElements';
+import type { InputValues } from '../../src/types/simulation';
+import type { SimulationResult } from '../../src/types/simulationResult';
+import { createIndexMedium } from '../../src/utils/materials/media';
+import { mapValues } from '../../src/utils/math/collections';
+import { migrateRecord } from '../../src/utils/records/migrations';
+import { setupSchema } from '../../src/utils/records/schemas/setupSchema';
+import { restoreSimulation } from '../../src/utils/records/setupState';
+import { createViewport } from '../../src/utils/scene/viewport';
+import { getDefinition, traceSimulation } from '../../src/utils/simulations/registry/simulations';
+import { createSetup } from './recordFactories';
+import { layOutScene } from './sceneElements';
 
 export const PHONE_VIEWPORT = createViewport({ width: 364, height: 306 }, 'standard');
 
