@@ -16,7 +16,7 @@ interface SimulationTileProps {
   name: string;
   summary: string;
   simulation: Simulation;
-  /** Drawn in the bottom left corner of the thumbnail. */
+  /** Drawn in the top right corner of the thumbnail. */
   icon?: IconName;
   /** Makes the thumbnail taller. */
   isProminent?: boolean;
@@ -50,7 +50,7 @@ export function SimulationTile({
           simulation={simulation}
         />
         <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-          {icon !== undefined && <Icon name={icon} color="accent" size={26} />}
+          {icon !== undefined && <Icon name={icon} color="accent" size={20} />}
         </View>
       </View>
       <AppText variant="bodyStrong">{name}</AppText>
@@ -100,14 +100,14 @@ const useStyles = createThemedStyles(colors => ({
     rowGap: SPACING.md,
     marginHorizontal: -SPACING.xs,
   },
-  tile: { paddingHorizontal: SPACING.xs },
+  tile: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   picture: { marginBottom: SPACING.xs },
   frame: {
     position: 'absolute',
     inset: 0,
-    justifyContent: 'flex-end',
-    alignItems: 'flex-start',
-    padding: SPACING.sm,
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,

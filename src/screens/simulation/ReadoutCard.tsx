@@ -33,7 +33,7 @@ function Results({
 /** The media of a simulation, its readouts and its actions. */
 export function ReadoutCard({ draft }: SimulationDraftProps): ReactElement {
   const styles = useStyles();
-  const { isNarrow, isShort, hasLargeText } = useWindowLayout();
+  const { isNarrow, isShort, isTablet, hasLargeText } = useWindowLayout();
   const hasMediumRows = draft.committedValues.readouts.some(
     ({ mediumKey }) => mediumKey !== undefined,
   );
@@ -46,6 +46,7 @@ export function ReadoutCard({ draft }: SimulationDraftProps): ReactElement {
         style={[
           styles.results,
           hasMediumRows ? styles.divided : styles.padded,
+          isTablet && !hasMediumRows && styles.spaced,
           hasLargeText && styles.column,
         ]}
       >
@@ -67,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
     marginHorizontal: 6,
   },
+  spaced: { columnGap: SPACING.xl },
   padded: { paddingVertical: SPACING.sm },
   column: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: SPACING.xs },
   divided: { borderTopWidth: 1, borderColor: colors.border },

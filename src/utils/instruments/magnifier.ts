@@ -32,7 +32,9 @@ export function computeMagnifierFontSize({ width, height, labelFontSize }: Viewp
 export function computeMagnifierSize(viewport: Viewport): Size {
   const em = computeMagnifierFontSize(viewport);
   const widthEm = viewport.width < NARROW_CANVAS_WIDTH ? 6 : 6.8;
-  return { width: Math.round(em * widthEm), height: Math.round(em * 4.2) };
+  // A label keeps one ray width from each edge.
+  const height = em * 3.5 + viewport.rayWidth * 4;
+  return { width: Math.round(em * widthEm), height: Math.ceil(height) };
 }
 
 /** Draws the scale around `angleDeg`, straightened. The ray is the line at its center. */

@@ -70,6 +70,21 @@ describe.each(CANVAS_VIEWPORTS)('on a canvas of $width×$height', viewport => {
     expect(computeDistance(scale.center, lamp.position)).toBeGreaterThan(scale.outerRadius);
   });
 
+  test('each magnifier shows its title and its numbers', () => {
+    const { insets } = buildTestScene([1, 1.5, 48.607], SETTINGS, viewport);
+
+    const labelIds = insets.map(({ scene, frame, labelFontSize = 0 }) =>
+      layOutScene(scene, { ...viewport, ...frame, labelFontSize })
+        .labels.map(({ id }) => id)
+        .join(' '),
+    );
+
+    expect(labelIds).toEqual([
+      expect.stringMatching(/^(theta1|title) .*tick50/),
+      expect.stringMatching(/^(theta2|title) .*tick30/),
+    ]);
+  });
+
   test('the scale has a tick for every degree', () => {
     expect(createTickPath(scale).match(/M/g)).toHaveLength(360);
   });

@@ -73,7 +73,7 @@ function ChartView({ draft, chart, isHalfWidth, isCompact }: ChartViewProps): Re
 export function ChartsCard({ draft }: SimulationDraftProps): ReactElement {
   const { isTablet, isNarrow, isShort } = useWindowLayout();
   const { charts } = draft.committedValues;
-  const isHalfWidth = charts.length === 2 && !isNarrow && !isShort;
+  const isHalfWidth = charts.length === 2 && !isNarrow && !isShort && !isTablet;
   return (
     <Card padding="rows" style={[styles.card, isHalfWidth && styles.row]}>
       {charts.map(chart => (

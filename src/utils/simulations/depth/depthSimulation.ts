@@ -65,7 +65,7 @@ export const depthSimulation = defineSimulation<
 >({
   id: 'depth',
   name: 'Depth',
-  tile: { group: 'In nature', summary: 'Why pools look shallow' },
+  tile: { group: 'In nature', summary: 'A coin in a pool' },
   suggestion:
     'From straight above, real ÷ apparent depth is the index. Drag the eye aside: does that still hold?',
   defaultInputs: { values: { viewingDeg: 0, depthCm: 40 }, media: { liquid: WATER } },

@@ -10,7 +10,7 @@ const MAX_WALL_FRACTION = 0.4;
 const MIN_ZOOM = 0.25;
 
 function locateEntry({ width, height }: Viewport, hasHandle: boolean): Point {
-  return { x: width * (hasHandle ? 0.38 : 0.28), y: height / 2 };
+  return { x: width * (hasHandle ? 0.38 : 0.31), y: height / 2 };
 }
 
 /**
@@ -24,7 +24,7 @@ export function computeFibreProjection(
 ): Projection {
   const { width, height } = computeContentArea(viewport);
   const origin = locateEntry(viewport, hasHandle);
-  const maxScale = Math.max(Math.min(height * 0.125, width * 0.08), width / MIN_TRACED_LENGTH);
+  const maxScale = Math.max(Math.min(height * 0.125, width * 0.075), width / MIN_TRACED_LENGTH);
   const wallX = trace.hits[1]?.point.x ?? Infinity;
   const scale = ((width - origin.x) * MAX_WALL_FRACTION) / wallX;
   return { origin, scale: clampValue(scale, maxScale * MIN_ZOOM, maxScale) };

@@ -18,6 +18,8 @@ import { computeSourceHeading, type PrismDiagram } from './prismDiagram';
 const LATER_PATH_BRIGHTNESS = 0.3;
 /** On a shorter beam, the arrowhead would touch the lamp. */
 const MIN_ARROW_BEAM_LENGTH = 64;
+/** The most of a face that the waves cover. */
+const WAVE_APERTURE_FRACTION = 0.34;
 /** In a fan of fewer ray widths, violet is drawn last and would hide the other colors. */
 const MIN_FAN_WIDTH = 3;
 
@@ -90,6 +92,7 @@ function createYellowPath(source: Point, diagram: PrismDiagram, viewport: Viewpo
   return createLightPath(source, projectTrace(trace, projection), viewport, {
     color,
     traceReflection,
+    aperture: projection.scale * WAVE_APERTURE_FRACTION,
   });
 }
 
