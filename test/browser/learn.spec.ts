@@ -69,7 +69,7 @@ test('scrolling to the end of a lesson marks it as read', async ({ page }) => {
   await page.getByTestId('tab-learn').click();
   await pressButton(page, /^Up next/);
 
-  await page.getByText('Next lesson').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Next lesson/ }).scrollIntoViewIfNeeded();
 
   await expect(page.getByText('1 of 14 read')).toBeAttached();
 });

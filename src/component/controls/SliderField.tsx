@@ -10,7 +10,7 @@ import { ErrorText } from '../text/ErrorText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { FONTS, SPACING } from '../theme/tokens';
 import { AppTextInput, DECIMAL_INPUT_PROPS } from './AppTextInput';
-import { DraftText } from './DraftValue';
+import { DraftValue } from './DraftValue';
 import { IconButton } from './IconButton';
 import { Slider, type SliderProps } from './Slider';
 import { useTypedNumber } from './useTypedNumber';
@@ -19,6 +19,7 @@ import { useTypedNumber } from './useTypedNumber';
 const VALUE_WIDTH = 64;
 /** For a unit with letters, such as "cm". */
 const WIDE_VALUE_WIDTH = 79;
+const NO_TYPING = { typedText: null, error: null, hint: null };
 
 interface SliderFieldProps<Values> extends SliderProps<Values> {
   /** The unit that `formatValue` appends, without a space. Typed text may end with it. */
@@ -61,8 +62,7 @@ export function SliderField<Values>({
     onCommit: onType ?? onCommit,
     createUndo: createUndo ?? (() => () => onCommit(value)),
   });
-  const error = isDragged ? null : typedNumber.error;
-  const hint = isDragged ? null : typedNumber.hint;
+  const { typedText, error, hint } = isDragged ? NO_TYPING : typedNumber;
 
   const isInline = layout === 'inline' && !hasLargeText && !isTablet && !isNarrow && !isShort;
   const labelText = hint === null ? label : `${label} ${hint}`;
@@ -94,30 +94,22 @@ export function SliderField<Values>({
       )}
       {isInline && slider}
       <View style={{ width: valueWidth * fontScale + 2 * SPACING.sm, marginRight: SPACING.xs }}>
-        {/* A `TextInput` takes a second commit and a native command for each new value. */}
-        <View style={[styles.inputBackground, error !== null && styles.invalid]}>
-          {isDragged && (
-            <AppText
-              variant="heading"
-              numberOfLines={1}
-              testID={`${testID}-value`}
-              style={styles.value}
-            >
-              <DraftText draft={draft} selectText={values => formatValue(selectValue(values))} />
-            </AppText>
+        <View style={[styles.inputBackground, error !== null && styles.invalid]} />
+        <DraftValue draft={draft} selectValue={selectValue}>
+          {draftValue => (
+            <AppTextInput
+              {...DECIMAL_INPUT_PROPS}
+              // Safe only at a fixed size: Android also selects all when a focused input is laid out.
+              selectTextOnFocus
+              aria-label={`${label}, exact value`}
+              testID={`${testID}-input`}
+              value={typedText ?? formatValue(draftValue)}
+              onChangeText={typedNumber.handleChangeText}
+              onBlur={typedNumber.handleBlur}
+              style={styles.input}
+            />
           )}
-        </View>
-        <AppTextInput
-          {...DECIMAL_INPUT_PROPS}
-          // Safe only at a fixed size: Android also selects all when a focused input is laid out.
-          selectTextOnFocus
-          aria-label={`${label}, exact value`}
-          testID={`${testID}-input`}
-          value={typedNumber.typedText ?? formatValue(value)}
-          onChangeText={typedNumber.handleChangeText}
-          onBlur={typedNumber.handleBlur}
-          style={[styles.value, styles.input, isDragged && styles.hidden]}
-        />
+        </DraftValue>
       </View>
       {isInline && error !== null && (
         <View style={styles.line}>
@@ -162,14 +154,13 @@ const useStyles = createThemedStyles(colors => ({
     bottom: 6,
     left: 0,
     right: 0,
-    justifyContent: 'center',
     borderRadius: 10,
     backgroundColor: colors.surfaceRaised,
   },
   invalid: { borderWidth: 1, borderColor: colors.danger },
-  input: { position: 'relative', paddingVertical: SPACING.sm },
-  hidden: { opacity: 0 },
-  value: {
+  input: {
+    position: 'relative',
+    paddingVertical: SPACING.sm,
     textAlign: 'center',
     fontFamily: FONTS.semiBold,
     fontSize: 17,

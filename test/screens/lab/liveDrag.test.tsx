@@ -4,7 +4,13 @@ import { computeRefractionDeg } from '../../support/angles';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { renderApp } from '../../support/renderApp';
 import { measureTilt, readPathEnds } from '../../support/renderedPaths';
-import { fireSliderEvent, openTab, pressButton, selectExperiment } from '../../support/userActions';
+import {
+  fireSliderEvent,
+  openTab,
+  pressButton,
+  selectExperiment,
+  typeText,
+} from '../../support/userActions';
 
 const WATER_INDEX = 1.333;
 
@@ -21,7 +27,7 @@ function readFrame() {
   const hasRefractedRay = screen.queryByTestId('ray-refracted') !== null;
   return {
     theta1: readText('lab-theta1'),
-    field: readText('lab-incidence-value'),
+    field: screen.getByTestId('lab-incidence-input').props.value,
     theta1Label: screen.getByText(/^θ₁ \d/).props.children,
     incidentTiltDeg: measureTilt(...readPathEnds('ray-incident')),
     theta2: readText('lab-theta2'),
@@ -81,21 +87,13 @@ describe('from water into air, with no time between moves', () => {
   });
 });
 
-describe('during a slide', () => {
-  beforeEach(() => {
-    fireSliderEvent('lab-incidence-slider', 'SlidingStart', 45);
-    fireSliderEvent('lab-incidence-slider', 'ValueChange', 32);
-  });
+test('a slide replaces invalid text in the field before it ends', async () => {
+  await typeText('lab-incidence-input', '95');
+  fireSliderEvent('lab-incidence-slider', 'SlidingStart', 45);
 
-  test('the input, which has the committed value, is hidden', () => {
-    expect(screen.getByTestId('lab-incidence-input')).not.toBeVisible();
-  });
+  fireSliderEvent('lab-incidence-slider', 'ValueChange', 32);
 
-  test('a release shows the input with the new value', () => {
-    fireSliderEvent('lab-incidence-slider', 'SlidingComplete', 32);
-
-    expect(screen.getByDisplayValue('32.0°')).toBeVisible();
-  });
+  expect(screen.getByTestId('lab-incidence-input')).toHaveDisplayValue('32.0°');
 });
 
 test('the side of the half disc follows a drag of the lamp before it ends', async () => {
