@@ -15,12 +15,14 @@ function isSameBody(first: SceneBody, second: SceneBody | undefined): boolean {
     first.tint.category === second.tint.category &&
     first.tint.isNeutral === second.tint.isNeutral &&
     getTintIndex(first.tint) === getTintIndex(second.tint) &&
+    first.strongEdge === second.strongEdge &&
+    first.hasOutline === second.hasOutline &&
     first.isFaint === second.isFaint &&
     first.isSelected === second.isSelected
   );
 }
 
-/** Every move builds a new scene, so the elements are compared by what a control can change. */
+/** Every move builds a new scene, so the bodies are compared by what is drawn of them. */
 function hasSameContent(previous: StillLayerProps, next: StillLayerProps): boolean {
   return (
     previous.viewport === next.viewport &&
