@@ -7,7 +7,7 @@ export const REFERENCE_WAVELENGTH_NM = 589;
 export const DEFAULT_CAUCHY_B = 0.0042;
 
 /** An index below this is a gas's. `DEFAULT_CAUCHY_B` would raise 1.0003 to 1.0144 at 400 nm. */
-export const GAS_INDEX_LIMIT = 1.01;
+const GAS_INDEX_LIMIT = 1.01;
 
 /** Returns the Cauchy coefficient B, in µm², of an index that is given without one. */
 export function getDefaultCauchyB(refractiveIndex: number): number {

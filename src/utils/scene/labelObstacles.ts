@@ -26,7 +26,7 @@ const MARKER_ASPECT_RATIOS: Partial<Record<SceneMarker['shape'], number>> = {
   eye: 0.6,
 };
 
-/** What lies under a frame, by ascending harm. A label may hide a line with its background. */
+/** What lies under a frame, by ascending severity. A label may hide a line with its background. */
 export const OBSTRUCTION = { none: 0, line: 1, protractor: 2, wrongSide: 3, ray: 4, blocked: 5 };
 
 export interface Obstacles {
