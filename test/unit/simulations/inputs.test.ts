@@ -37,7 +37,7 @@ test('a medium without a control is dropped', () => {
 });
 
 test('an instrument that the simulation lacks stays off', () => {
-  expect(traceExperiment('prism', { showWaves: true }).inputs.values.showWaves).toBe(false);
+  expect(traceExperiment('depth', { showWaves: true }).inputs.values.showWaves).toBe(false);
 });
 
 describe('the wavelength', () => {
