@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Columns } from '../../component/layout/Columns';
@@ -8,12 +8,16 @@ import { AppText, TEXT_VARIANTS } from '../../component/text/AppText';
 import { FONTS, SPACING } from '../../component/theme/tokens';
 import { useAppStore } from '../../store/hooks';
 import { selectSettings } from '../../store/records/settingsSlice';
+import { SPECTRUM_ARTWORK } from '../../utils/lessons/facts/artwork';
 import { preventUnitBreaks } from '../../utils/text/text';
-import { PrismArtwork } from './PrismArtwork';
+import { ArtworkThumbnail } from '../shared/ArtworkThumbnail';
 import { useLaunchFact } from './useLaunchFact';
+
+const MAX_ARTWORK_HEIGHT = 240;
 
 function FactSheet(): ReactElement {
   const { isWide } = useWindowLayout();
+  const artworkHeight = Math.min(MAX_ARTWORK_HEIGHT, Math.round(useWindowDimensions().height / 4));
   const [isVisible, setIsVisible] = useState(true);
   const { fact, showNextFact } = useLaunchFact();
   // Reserves the lines of the longest fact, so that the sheet keeps its height between facts.
@@ -34,7 +38,7 @@ function FactSheet(): ReactElement {
         </Columns>
       }
     >
-      <PrismArtwork />
+      <ArtworkThumbnail artwork={SPECTRUM_ARTWORK} height={artworkHeight} isRounded={false} />
       <View style={styles.content}>
         <AppText variant="footnoteStrong" color="accentText" role="heading">
           Did you know?

@@ -1,6 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { clampValue } from '../../utils/math/rounding';
 
+/** The header, the footer and a margin. A drawing must fit between them. */
+const BARS_HEIGHT = 128;
+
 interface DiagramHeights {
   /** The picture under a question's text. */
   question: number;
@@ -12,6 +15,6 @@ export function useDiagramHeights(): DiagramHeights {
   const { height } = useWindowDimensions();
   return {
     question: clampValue(Math.round(height * 0.4) - 120, 176, 400),
-    drawing: clampValue(Math.round(height * 0.36), 230, 440),
+    drawing: Math.min(clampValue(Math.round(height * 0.4), 230, 480), height - BARS_HEIGHT),
   };
 }

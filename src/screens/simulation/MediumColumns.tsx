@@ -59,21 +59,20 @@ function MediumColumn({ draft, control }: MediumProps): ReactElement | null {
       };
 
   return (
-    <View>
-      <MediumPicker
-        {...pickerProps}
-        sheetTitle={sheetTitle}
-        medium={medium}
-        getUnavailableReason={getUnavailableReason}
-        testID={`${testIDPrefix}-${key}-picker`}
-        onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
-      />
+    <MediumPicker
+      {...pickerProps}
+      sheetTitle={sheetTitle}
+      medium={medium}
+      getUnavailableReason={getUnavailableReason}
+      testID={`${testIDPrefix}-${key}-picker`}
+      onPick={pickedMedium => draft.commitChanges({ media: { [key]: pickedMedium } })}
+    >
       {hasReadouts && (
         <View style={styles.readouts}>
           <MediumReadouts draft={draft} control={control} isCompact={isSmall || isShort} />
         </View>
       )}
-    </View>
+    </MediumPicker>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MediumButton } from '../../../component/controls/MediumButton';
 import { PillButton } from '../../../component/controls/PillButton';
@@ -28,6 +28,8 @@ interface MediumPickerProps extends PickOptions {
   mediumName?: string;
   actionLabel?: string;
   testID?: string;
+  /** Shown under the button. */
+  children?: ReactNode;
 }
 
 /** Returns the current values of `medium`'s material if it has been edited, and otherwise null. */
@@ -57,6 +59,7 @@ export function MediumPicker({
   mediumName = getMediumName(medium),
   actionLabel,
   testID,
+  children,
   ...pickOptions
 }: MediumPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -72,6 +75,7 @@ export function MediumPicker({
         testID={testID}
         onPress={() => setIsOpen(true)}
       />
+      {children}
       {updatedMedium !== null && (
         <PillButton
           label={formatUpdateLabel(medium, updatedMedium)}
