@@ -35,8 +35,8 @@ export function NextLessonLink({ lesson, onLeave }: NextLessonLinkProps): ReactE
       <RowCard>
         <ThumbnailRow
           thumbnail={<ArtworkThumbnail artwork={lesson.thumbnail} {...ROW_THUMBNAIL_SIZE} />}
-          title={`Next: ${lesson.title}`}
-          details={[lesson.subtitle]}
+          title="Next lesson"
+          details={[lesson.title]}
           accessory={<Icon name="chevron-right" color="textMuted" size={20} />}
         />
       </RowCard>

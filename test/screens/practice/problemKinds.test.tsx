@@ -50,3 +50,11 @@ test('a misconception gets its own explanation', async () => {
     screen.getByText(/^The image does not pass through the lens like a slide/),
   ).toBeOnTheScreen();
 });
+
+test('a rejected option is spoken as wrong', async () => {
+  await openTopic('lensConcepts');
+  await selectOption('The top half of the image goes');
+  await pressButton('Check answer');
+
+  expect(screen.getByRole('radio', { name: /^Wrong: The top half/ })).toBeChecked();
+});

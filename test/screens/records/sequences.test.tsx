@@ -63,6 +63,18 @@ describe('without a sequence', () => {
   });
 });
 
+test('the menu of a set-up appends it to a sequence', async () => {
+  storage = createSeededStorage({ setups: [BENCH], sequences: [createSequence([SHOWN])] });
+  await renderApp({ storage });
+  await pressButton('Saved set-ups');
+  await pressButton('Options for Spectrum');
+  await pressButton('Add to a sequence');
+
+  await pressButton('Lesson 1');
+
+  expect(getStoredSteps()).toMatchObject([{ name: 'Shown' }, { name: 'Spectrum' }]);
+});
+
 describe('the editor', () => {
   test('adds set-ups in the order of their selection', async () => {
     await openSequence([]);

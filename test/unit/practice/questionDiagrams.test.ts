@@ -3,7 +3,8 @@ import type { Scene } from '../../../src/types/scene';
 import { createViewport } from '../../../src/utils/scene/viewport';
 import { findViolations, generateNumericProblems } from './practiceSupport';
 
-const VIEWPORT = createViewport({ width: 364, height: 190 }, 'standard');
+/** The diagram's size on the smallest phone. */
+const VIEWPORT = createViewport({ width: 294, height: 174 }, 'standard');
 const problems = generateNumericProblems(2);
 
 function buildScene({ questionDiagram }: NumericProblem): Scene {
