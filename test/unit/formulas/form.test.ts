@@ -1,3 +1,5 @@
+import type { Variable } from '../../../src/types/formula';
+import { validateNumberText, type NumberValidation } from '../../../src/utils/forms/numberRules';
 import { getBuiltInMedium } from '../../../src/store/builtInMedia';
 import {
   createExampleInputs,
@@ -5,8 +7,12 @@ import {
   fillFromMaterial,
   setFieldText,
 } from '../../../src/utils/formulas/form/formValues';
-import { solveForm, validateFieldText } from '../../../src/utils/formulas/form/readForm';
+import { solveForm } from '../../../src/utils/formulas/form/readForm';
 import { createTypedForm, getVariable } from './problems';
+
+function validateFieldText(text: string, { unit, validate }: Variable): NumberValidation {
+  return validateNumberText(text, validate, unit);
+}
 
 describe('the fields of Snell’s law', () => {
   test('acceptance check 5: an index of 0.8 gives no solution', () => {

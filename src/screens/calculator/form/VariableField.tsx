@@ -6,12 +6,11 @@ import { AppText } from '../../../component/text/AppText';
 import { SPACING } from '../../../component/theme/tokens';
 import type { Variable } from '../../../types/formula';
 import type { Medium } from '../../../types/material';
-import { isUnitShown } from '../../../utils/forms/numberHint';
 import { acceptsInfinity, INFINITY_SIGN } from '../../../utils/formulas/infinity';
 import { speakVariable } from '../../../utils/formulas/spokenText';
 import { setFieldText } from '../../../utils/formulas/form/formValues';
 import { getMediumLabel } from '../../../utils/materials/media';
-import { parseDecimal } from '../../../utils/text/parseDecimal';
+import { parseNumber } from '../../../utils/text/parseDecimal';
 import { listOtherUnits } from '../../../utils/text/units';
 import { useCalculatorControls } from '../CalculatorProvider';
 import { FillFromMaterialButton } from './FillFromMaterialButton';
@@ -52,11 +51,13 @@ export const VariableField = memo(function VariableField({
     if (variable.kind === 'index') {
       return <FillFromMaterialButton variable={variable} selectedMaterialId={medium?.materialId} />;
     }
+    const parsedNumber = parseNumber(text ?? '', unit);
+    const hasTypedUnit = parsedNumber.kind === 'valid' && parsedNumber.typedUnit !== null;
     // The degree sign is the field's suffix instead.
-    if (unit === '°' || unit === '' || text === INFINITY_SIGN || isUnitShown(text ?? '', unit)) {
+    if (unit === '°' || unit === '' || text === INFINITY_SIGN || hasTypedUnit) {
       return undefined;
     }
-    if (parseDecimal(text ?? '', unit) !== null && listOtherUnits(unit).length > 0) {
+    if (parsedNumber.kind === 'valid' && listOtherUnits(unit).length > 0) {
       return <UnitButton variable={variable} />;
     }
     return (

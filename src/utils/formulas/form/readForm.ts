@@ -1,16 +1,11 @@
 import type { CalculatorInputs, FormValues } from '../../../types/calculator';
 import type { Variable } from '../../../types/formula';
 import type { Solution } from '../../../types/solution';
-import { validateNumberText, type NumberValidation } from '../../forms/numberRules';
 import { isInfinite } from '../infinity';
 import { getKnownVariables, isVariableRequired } from '../quantities';
 import { solveFormula } from '../solveFormula';
 import { removeHiddenFields } from './formValues';
-import { selectTypedUnits } from './typedUnits';
-
-export function validateFieldText(text: string, { unit, validate }: Variable): NumberValidation {
-  return validateNumberText(text, validate, unit);
-}
+import { parseFields, selectTypedUnits } from './typedUnits';
 
 export function hasFieldText(form: FormValues, variableId: string): boolean {
   return (form.texts[variableId] ?? '').trim() !== '';
@@ -20,10 +15,9 @@ export function hasFieldText(form: FormValues, variableId: string): boolean {
 export function readInputs(typedForm: FormValues): CalculatorInputs {
   const form = selectTypedUnits(typedForm);
   const values: CalculatorInputs['values'] = {};
-  for (const variable of getKnownVariables(form)) {
-    const validation = validateFieldText(form.texts[variable.id] ?? '', variable);
-    if (validation.kind === 'valid') {
-      values[variable.id] = validation.value;
+  for (const { variable, parsedNumber } of parseFields(form)) {
+    if (parsedNumber.kind === 'valid' && variable.validate(parsedNumber.value) === null) {
+      values[variable.id] = parsedNumber.value;
     } else if (isInfinite(variable, form.texts)) {
       values[variable.id] = Infinity;
     }

@@ -9,18 +9,18 @@ import { getKnownVariables } from '../quantities';
 /** A longer time needs a power of ten in nanoseconds, and none in seconds. */
 const MAX_READABLE_NANOSECONDS = 1e6;
 
-/** Each unit choice and each result reads these. */
-const parseFields = memoizePerObject((form: FormValues) =>
-  getKnownVariables(form).map(({ id, unit }) => ({
-    unit,
-    ...parseNumber(form.texts[id] ?? '', unit),
+/** Parses the known fields once for a form's values, its unit choices and each result's unit. */
+export const parseFields = memoizePerObject((form: FormValues) =>
+  getKnownVariables(form).map(variable => ({
+    variable,
+    parsedNumber: parseNumber(form.texts[variable.id] ?? '', variable.unit),
   })),
 );
 
 /** Returns the distinct units typed in the fields of `fieldUnit`, with null for a bare number. */
 function listTypedUnits(form: FormValues, fieldUnit: string): (string | null)[] {
-  const typedUnits = parseFields(form).flatMap(field =>
-    field.unit === fieldUnit && field.kind === 'valid' ? [field.typedUnit] : [],
+  const typedUnits = parseFields(form).flatMap(({ variable, parsedNumber }) =>
+    variable.unit === fieldUnit && parsedNumber.kind === 'valid' ? [parsedNumber.typedUnit] : [],
   );
   return [...new Set(typedUnits)];
 }
