@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { PillButton } from '../../component/controls/PillButton';
 import { AppList } from '../../component/layout/AppList';
-import { EmptyState } from '../../component/layout/EmptyState';
 import { Screen } from '../../component/layout/Screen';
 import { useToast } from '../../component/overlays/ToastProvider';
-import { Icon } from '../../component/text/Icon';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { practicalOpened } from '../../store/inputs/currentPracticalSlice';
 import { selectIsCollectionUnloaded } from '../../store/persistence/storageStatusSlice';
@@ -14,6 +12,7 @@ import type { Practical } from '../../types/practical';
 import { MAX_PRACTICAL_COUNT } from '../../utils/practical/practicals';
 import { isolateText } from '../../utils/text/text';
 import { useDependencies } from '../shared/DependenciesContext';
+import { EmptyList } from '../shared/EmptyList';
 import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import { StorageStatusCard } from '../shared/storage/StorageStatusCard';
 import type { RootScreenProps } from '../shared/useAppNavigation';
@@ -52,8 +51,8 @@ export function PracticalListScreen({
   }
 
   const emptyState = (
-    <EmptyState
-      drawing={<Icon name="chart-scatter-plot" size={64} color="accentText" />}
+    <EmptyList
+      illustrationId="rayFan"
       message="Each practical is saved here as you type its readings."
       actionLabel="Start a practical"
       onAction={startPractical}
