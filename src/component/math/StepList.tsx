@@ -10,7 +10,7 @@ import { Formula } from './Formula';
 /** With less available space than this beside its label, a formula goes under it. */
 const MIN_FORMULA_WIDTH = 200;
 /** A fraction cannot wrap, and at a larger font scale the longest ones are wider than a phone. */
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.5;
 
 interface StepListProps {
   steps: readonly Step[];

@@ -8,7 +8,7 @@ import { computeMinimumDeviation } from '../../../optics/prism';
 import { AIR_INDEX } from '../../../optics/snell';
 import { isSameResult, removeAngleNoise } from '../../intermediateValues';
 import { createIndeterminateSolution, createNoSolution } from '../../solutions';
-import { createStep, formatTex, substituteValues } from '../../steps';
+import { addTerm, createStep, formatTex, substituteValues } from '../../steps';
 import { formatResult } from '../../valueText';
 
 type KnownId = 'refractiveIndex' | 'apexDeg' | 'deviationDeg';
@@ -69,7 +69,10 @@ export const solveEntryFromDeviation: Solver<KnownId> = (values, context) => {
     return createUnreachableDeviation('Even a ray that grazes a face is turned by less.');
   }
 
-  const ratio = formatTex`\frac{${sineRatio}^2 − ${refractiveIndex}^2}{${sineRatio}^2 − (${cosineRatio})^2}`;
+  const ratio = substituteValues(
+    formatTex`\frac{a^2 − n^2}{a^2 − b^2}`,
+    addTerm(addTerm(context, 'a', sineRatio), 'b', cosineRatio),
+  );
   const steps = [
     createStep('Mean', formatTex`θ_m = \frac{A + δ}{2}`, mean, formatTex`${meanDeg}°`),
     createStep('Sines', formatTex`a = \frac{\sin ${meanDeg}°}{\sin(${apexDeg}°/2)} = ${sineRatio}`),
