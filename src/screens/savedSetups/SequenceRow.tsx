@@ -3,6 +3,7 @@ import { IconButton } from '../../component/controls/IconButton';
 import type { Sequence } from '../../types/records';
 import { formatCount } from '../../utils/text/text';
 import { RecordRow } from '../shared/setupList/RecordRow';
+import { ShareSequenceButton } from '../shared/sharing/ShareSequenceButton';
 import { NotSavedMark, useNotSavedSuffix } from '../shared/storage/NotSavedMark';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useRecordDate } from '../shared/useRecordDate';
@@ -24,15 +25,18 @@ export function SequenceRow({ sequence }: { sequence: Sequence }): ReactElement 
       details={[countText, date]}
       aria-label={`${name}, ${countText}, ${date}${notSavedSuffix}`}
       buttons={
-        <IconButton
-          icon="play"
-          label={`Present ${name}`}
-          isFilled
-          disabled={steps.length === 0}
-          onPress={() =>
-            navigation.navigate('SequencePresentation', { sequenceId: id, stepIndex: 0 })
-          }
-        />
+        <>
+          <ShareSequenceButton sequence={sequence} label={`Share ${name}`} />
+          <IconButton
+            icon="play"
+            label={`Present ${name}`}
+            isFilled
+            disabled={steps.length === 0}
+            onPress={() =>
+              navigation.navigate('SequencePresentation', { sequenceId: id, stepIndex: 0 })
+            }
+          />
+        </>
       }
       onPress={() => navigation.navigate('Sequence', { sequenceId: id })}
     >

@@ -2,21 +2,17 @@ import { useState, type ReactElement } from 'react';
 import type { ActionRowProps } from '../../component/controls/ActionRow';
 import { IconButton } from '../../component/controls/IconButton';
 import { MenuSheet } from '../../component/overlays/MenuSheet';
-import { useAppSelector } from '../../store/hooks';
-import { selectAnswerMode } from '../../store/inputs/simulationsSlice';
 import { sequenceDeleted, sequenceSaved } from '../../store/records/sequencesSlice';
 import type { Sequence } from '../../types/records';
-import { hideSequenceAnswers } from '../../utils/records/sequences';
 import { isolateText } from '../../utils/text/text';
 import { NameSheet } from '../shared/setupSaving/NameSheet';
-import { ShareButton } from '../shared/sharing/ShareButton';
+import { ShareSequenceButton } from '../shared/sharing/ShareSequenceButton';
 import { DeleteSheet } from '../shared/storage/DeleteSheet';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
 /** The header buttons of a sequence and the sheets that they lead to. */
 export function SequenceActions({ sequence }: { sequence: Sequence }): ReactElement {
   const navigation = useAppNavigation();
-  const answerMode = useAppSelector(selectAnswerMode);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
 
   const menuItems: ActionRowProps[] = [
@@ -35,12 +31,7 @@ export function SequenceActions({ sequence }: { sequence: Sequence }): ReactElem
 
   return (
     <>
-      {sequence.steps.length > 0 && (
-        <ShareButton
-          name={sequence.name}
-          records={{ sequences: [hideSequenceAnswers(sequence, answerMode)] }}
-        />
-      )}
+      <ShareSequenceButton sequence={sequence} />
       <IconButton
         icon="dots-vertical"
         label="Sequence options"

@@ -75,6 +75,16 @@ test('the menu of a set-up appends it to a sequence', async () => {
   expect(getStoredSteps()).toMatchObject([{ name: 'Shown' }, { name: 'Spectrum' }]);
 });
 
+test('a sequence can be shared from its row', async () => {
+  await renderApp({ storage: createSeededStorage({ sequences: [createSequence([SHOWN])] }) });
+  await pressButton('Saved set-ups');
+  await selectOption('Sequences');
+
+  await pressButton('Share Lesson 1');
+
+  expect(screen.getByTestId('share-link')).toHaveTextContent(/^snellscope:/);
+});
+
 describe('the editor', () => {
   test('adds set-ups in the order of their selection', async () => {
     await openSequence([]);
