@@ -38,6 +38,10 @@ test.each<[string, Problem]>([
     'The object is at infinity',
     ['thinLens', 'objectDistance', { focalLength: 10, imageDistance: 10 }],
   ],
+  [
+    'The signs do not agree',
+    ['magnification', 'objectHeight', { imageHeight: 6, magnification: -2 }],
+  ],
   ['There is no focus', ['lensPair', 'focalLength', { focalLength1: 20, focalLength2: -20 }]],
   [
     'The surface is flat',

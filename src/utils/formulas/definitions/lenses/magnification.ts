@@ -1,13 +1,17 @@
 import { LENGTH_UNIT } from '../../choices';
 import { defineFormula, defineModel } from '../../defineFormula';
 import { createHeightsDiagram } from '../../diagrams/heightsDiagram';
-import { createDirectSolution } from '../../solutions';
+import { createDirectSolution, createNoSolution } from '../../solutions';
 import { formatTex } from '../../steps';
 import { createNonZeroVariable } from '../../variables';
 import { createImageHeight, createObjectHeight } from './imageOutputs';
 import { MAGNIFICATION } from './lensQuantities';
 
 const HEIGHT_RATIO = formatTex`\frac{h′}{h}`;
+const OPPOSITE_SIGNS_SOLUTION = createNoSolution(
+  'The signs do not agree',
+  'An upright image has a positive height and magnification. For an inverted one, both are negative.',
+);
 
 const model = defineModel<'objectHeight' | 'imageHeight' | 'magnification'>({
   equation: `m = ${HEIGHT_RATIO}`,
@@ -17,12 +21,12 @@ const model = defineModel<'objectHeight' | 'imageHeight' | 'magnification'>({
     MAGNIFICATION,
   ],
   solvers: {
-    objectHeight: (values, context) =>
-      createDirectSolution(
-        values.imageHeight / values.magnification,
-        formatTex`\frac{h′}{m}`,
-        context,
-      ),
+    objectHeight(values, context) {
+      const objectHeight = values.imageHeight / values.magnification;
+      return objectHeight < 0
+        ? OPPOSITE_SIGNS_SOLUTION
+        : createDirectSolution(objectHeight, formatTex`\frac{h′}{m}`, context);
+    },
     imageHeight: (values, context) =>
       createDirectSolution(values.magnification * values.objectHeight, 'm · h', context),
     magnification: (values, context) =>
