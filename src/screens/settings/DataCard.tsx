@@ -31,19 +31,21 @@ export function DataCard(): ReactElement {
   }
 
   return (
-    <RowCard>
-      <ActionRow
-        icon="cellphone-arrow-down"
-        label="Move to a new phone"
-        description="Send your records and progress as a link"
-        onPress={() => navigation.navigate('Transfer')}
-      />
-      <ActionRow
-        icon="trash-can-outline"
-        label="Delete all my data"
-        isDestructive
-        onPress={() => setIsConfirming(true)}
-      />
+    <>
+      <RowCard>
+        <ActionRow
+          icon="cellphone-arrow-down"
+          label="Move to a new phone"
+          description="Send your records and progress as a link"
+          onPress={() => navigation.navigate('Transfer')}
+        />
+        <ActionRow
+          icon="trash-can-outline"
+          label="Delete all my data"
+          isDestructive
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowCard>
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all your data?"
@@ -53,6 +55,6 @@ export function DataCard(): ReactElement {
         onConfirm={deleteData}
         onCancel={closeConfirmation}
       />
-    </RowCard>
+    </>
   );
 }
