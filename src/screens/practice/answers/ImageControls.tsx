@@ -27,7 +27,12 @@ function createAnswer(distanceCm: number, heightCm: number): Answer {
 }
 
 export function ImageControls({ problem, draft }: ImageControlsProps): ReactElement {
-  const { distanceCm, heightCm } = getDrawnImage(problem, useDraftValues(draft));
+  function selectSigns(answer: Answer): string {
+    const image = getDrawnImage(problem, answer);
+    return [image.distanceCm, image.heightCm].map(Math.sign).join();
+  }
+
+  const { distanceCm, heightCm } = getDrawnImage(problem, useDraftValues(draft, selectSigns));
   const distanceRange = useMemo(() => createDistanceRange(problem), [problem]);
   return (
     <>
