@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { KEYBOARD_CLEARANCE } from '../theme/tokens';
 
 /**
@@ -8,8 +9,8 @@ import { KEYBOARD_CLEARANCE } from '../theme/tokens';
  * which would cover all the controls. In landscape they are a row, and the controls scroll instead.
  */
 export function CanvasKeyboardView({ children }: { children: ReactNode }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { height } = useWindowDimensions();
+  const { isLandscape } = useWindowLayout();
   return (
     <KeyboardAvoidingView
       behavior="position"

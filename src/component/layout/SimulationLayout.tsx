@@ -57,7 +57,7 @@ export function SimulationLayout({
   footer,
   footerHeight = SPACING.sm,
 }: SimulationLayoutProps): ReactElement {
-  const { isTablet, isSmall } = useWindowLayout();
+  const { isLandscape, isTablet, isSmall } = useWindowLayout();
   const { width, height, fontScale } = useWindowDimensions();
   const maxHeight = useHeightAboveKeyboard();
   // A control, an error or a note that appears scrolls the page, and moves nothing above it.
@@ -69,7 +69,6 @@ export function SimulationLayout({
   const scrollProps = useRevealScroll(revealsResults ? revealedY : undefined);
   const controlsHeight =
     contentHeight && contentHeight + footerHeight + (toolbar ? TOOLBAR_HEIGHT : 0);
-  const isLandscape = width > height;
   const hasTwoColumns = isTablet && !isLandscape && results !== undefined;
   const { points, windowFraction } = MIN_CANVAS_HEIGHTS[minCanvasSize];
   const minHeight = Math.min(height * windowFraction, isTablet ? Infinity : points);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowLayout } from '../../component/hooks/useWindowLayout';
 import { Screen } from '../../component/layout/Screen';
 import { ScrollPage } from '../../component/layout/ScrollPage';
 import { CALCULATOR_TARGET_ID } from '../../store/inputs/lessonTaskSlice';
@@ -17,8 +18,9 @@ import { SolutionNoticeCard } from './solution/SolutionNoticeCard';
 const TWO_COLUMN_MIN_WIDTH = 740;
 
 export function CalculatorScreen(): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width > height && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const { isLandscape } = useWindowLayout();
+  const hasTwoColumns = isLandscape && width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   const solutionDetails = (
     <>
       <SolutionNoticeCard />

@@ -2,6 +2,7 @@ import type { Size, Viewport } from '../../types/geometry';
 import type { Scene, SceneLabel, SceneTone } from '../../types/scene';
 import { clampValue } from '../math/rounding';
 import { composeScene } from '../scene/composeScene';
+import { createCaption } from '../scene/labels';
 import { createPolylinePath } from '../scene/paths';
 import { getTickFraction, getTickValue } from './protractorTicks';
 
@@ -46,13 +47,13 @@ export function buildMagnifierScene({ title, tone, angleDeg }: Reading, size: Si
     return createPolylinePath([TICK_START_Y, endY].map(y => ({ x, y: y * height })));
   }
 
-  function createCaption(id: string, text: string, x: number, y: number): SceneLabel {
-    const anchors = [{ x, y: y * height, alignment: 'center' }] as const;
-    return { id, text, tone: 'neutral', variant: 'caption', anchors, isOptional: true };
+  function createLabel(id: string, text: string, x: number, y: number): SceneLabel {
+    const anchor = { x, y: y * height, alignment: 'center' } as const;
+    return { ...createCaption(id, text, [anchor]), isOptional: true };
   }
 
   const labels = [
-    { ...createCaption(title.id, title.text, width / 2, TITLE_Y), variant: title.variant, tone },
+    { ...createLabel(title.id, title.text, width / 2, TITLE_Y), variant: title.variant, tone },
   ];
   let tickPath = '';
   const firstTickDeg = Math.ceil(angleDeg - MAGNIFIER_SPAN_DEG / 2);
@@ -60,7 +61,7 @@ export function buildMagnifierScene({ title, tone, angleDeg }: Reading, size: Si
     const x = width * (0.5 + (tickDeg - angleDeg) / MAGNIFIER_SPAN_DEG);
     tickPath += createTickPath(x, getTickFraction(tickDeg));
     if (tickDeg % 5 === 0) {
-      labels.push(createCaption(`tick${tickDeg}`, String(getTickValue(tickDeg)), x, NUMBER_Y));
+      labels.push(createLabel(`tick${tickDeg}`, String(getTickValue(tickDeg)), x, NUMBER_Y));
     }
   }
   return composeScene([

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import type { ActionRowProps } from '../../../component/controls/ActionRow';
 import { SwitchRow } from '../../../component/controls/SwitchRow';
 import { MenuSheet } from '../../../component/overlays/MenuSheet';
+import type { VisibilityProps } from '../../../component/overlays/Sheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { simulationReset } from '../../../store/inputs/simulationsSlice';
 import { usePaperViewItem } from './usePaperViewItem';
 import { useRunAction } from './useRunAction';
 import type { SimulationDraftProps } from './useSimulationDraft';
 
-interface MoreSheetProps extends SimulationDraftProps {
-  isVisible: boolean;
+interface MoreSheetProps extends SimulationDraftProps, VisibilityProps {
   /** Replaces the reset of the store's inputs, for a draft whose inputs are held elsewhere. */
   onReset?(): void;
-  onClose(): void;
 }
 
 /** The tools that are not in the toolbar, and the less common actions. */
