@@ -10,7 +10,7 @@ import { CANVAS_COLORS } from '../theme/colors';
 const TARGET_SIZE = 52;
 
 export interface DragHandlers {
-  /** `point` is where the finger has taken the handle's center, in canvas coordinates. */
+  /** `point` is the dragged position of the handle's center, in canvas coordinates. */
   onDragMove(handleId: string, point: Point): void;
   onDragEnd(): void;
 }

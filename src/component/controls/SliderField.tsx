@@ -80,7 +80,7 @@ export function SliderField<Values>({
     <View style={styles.field}>
       {error === null || isInline ? (
         <AppText
-          // The slider and the input have this name, so only a hint is worth a stop of its own.
+          // `label` is already the accessible name of the slider and the input.
           aria-hidden={hint === null}
           color="textMuted"
           style={isInline ? styles.inlineLabel : styles.stackedLabel}

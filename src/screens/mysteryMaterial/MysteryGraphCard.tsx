@@ -15,7 +15,7 @@ const GRAPH_HEIGHTS = { phone: 160, tablet: 320 };
 
 interface MysteryGraphCardProps {
   analysis: Analysis;
-  /** Until then, finding the slope is the pupil's task. */
+  /** While false, the slope is hidden, because it is the answer. */
   isRevealed: boolean;
   onEnterAnswer(): void;
 }

@@ -89,6 +89,6 @@ export function ReadingForm({ round, isAssisted, onRecord }: ReadingFormProps): 
 }
 
 const styles = StyleSheet.create({
-  // As tall as the field, so that the easier mode, which has none, moves nothing under it.
+  // The field's height, so that `isAssisted`, which removes the field, causes no layout shift.
   buttonFrame: { minHeight: 62, justifyContent: 'center' },
 });

@@ -131,7 +131,7 @@ export function createFeedback(
   };
 }
 
-/** Gives the point of the line at the largest angle, for a pupil who cannot see the graph. */
+/** States the fitted line's point at the largest angle, as a text alternative to the graph. */
 export function createSlopeHint(readings: readonly Reading[]): string {
   const { measurements, result } = analyzeReadings(readings, DEFAULT_METHOD);
   if (result === null) {
