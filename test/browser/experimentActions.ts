@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
-import { closeSheet, pressButton, waitForSheet } from './previewActions';
+import { closeSheet, pressButton } from './previewActions';
 
 export async function selectExperiment(page: Page, experimentId: string): Promise<void> {
   await page.getByTestId('lab-experiment-picker').click();
-  await waitForSheet(page);
   await page.getByTestId(`lab-experiment-${experimentId}`).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
@@ -16,7 +15,6 @@ export async function toggleInstruments(page: Page, names: readonly string[]): P
       await toggle.click();
     } else {
       await pressButton(page, 'More');
-      await waitForSheet(page);
       await toggle.click();
       await closeSheet(page);
     }

@@ -2,8 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 import type { Point } from '../../src/types/geometry';
 import { movePoint } from '../../src/utils/math/vectors';
 
+const SLIDING_SHEET_SELECTOR = '[data-testid="sheet-slide"]:not([style*="translateY(0px)"])';
+
 /** Opens the preview with the stored data of `scenario`. The launch card stays open. */
 export async function launchPreview(page: Page, scenario?: string): Promise<void> {
+  // Actions wait for a slide to end. On a stalled frame, Playwright would take the sheet as stable.
+  await page.addLocatorHandler(page.locator(SLIDING_SHEET_SELECTOR).first(), async () => {});
   await page.goto(scenario === undefined ? '/preview' : `/preview?scenario=${scenario}`);
   await page.getByTestId('tab-lab').waitFor();
 }
@@ -32,11 +36,6 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-/** Waits for the end of a sheet's slide. On a stalled frame, Playwright takes it to be stable. */
-export async function waitForSheet(page: Page): Promise<void> {
-  await page.locator('[data-testid="sheet-slide"][style*="translateY(0px)"]').waitFor();
-}
-
 export async function closeSheet(page: Page): Promise<void> {
   await pressButton(page, 'Close');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -50,7 +49,6 @@ export async function pickMaterial(
   searchText = materialId.replaceAll('-', ' '),
 ): Promise<void> {
   await page.getByTestId(pickerTestID).click();
-  await waitForSheet(page);
   const sheet = page.getByRole('dialog');
   await sheet.getByTestId('materials-search').fill(searchText);
   await sheet.getByTestId(`material-row-${materialId}`).click();

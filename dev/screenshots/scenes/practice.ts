@@ -63,7 +63,7 @@ captureScene('practice-solution', async page => {
 
 captureScene('practice-draw-ray', async page => {
   await openRound(page, 'drawRay');
-  await dragTouch(page, 'practice-handle', { x: -40, y: 20 });
+  await dragTouch(page, 'practice-handle', { x: -65, y: 20 });
   await pressButton(page, 'Check answer');
   return page.getByTestId('practice-canvas');
 });
