@@ -18,6 +18,20 @@ test('a screen at four focal lengths gives one position', () => {
   });
 });
 
+test('the steps for a single position offer no alternative', () => {
+  const values = { screenDistance: 80, focalLength: 20 };
+
+  const { steps } = solveProblem('lensAndScreen', 'objectDistance', values);
+
+  expect(steps.map(step => step.label)).toEqual([
+    'Shift',
+    'Substitute',
+    'Formula',
+    'Solve',
+    'Image',
+  ]);
+});
+
 test('a screen within four focal lengths gives no position', () => {
   const values = { screenDistance: 79, focalLength: 20 };
 

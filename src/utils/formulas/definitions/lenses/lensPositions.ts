@@ -59,6 +59,13 @@ export function solveObjectDistance(
     const substitution = substituteValues(expression, addTerm(context, 'd', shift, unit));
     return `${substitution} = ${context.markUnknown(distance)}`;
   }
+  const positionSteps =
+    shift === 0
+      ? [createStep('Solve', formatPosition('±', near))]
+      : [
+          createStep('Either', formatPosition('−', near)),
+          createStep('Or', formatPosition('+', far)),
+        ];
   return {
     kind: 'solved',
     results: { objectDistance: near },
@@ -67,8 +74,7 @@ export function solveObjectDistance(
       createStep('Shift', 'd', SHIFT),
       createStep('Substitute', substituteValues(SHIFT, context), formatQuantity(shift, unit)),
       createStep('Formula', formatTex`u = \frac{D ± d}{2}`),
-      createStep('Either', formatPosition('−', near)),
-      createStep('Or', formatPosition('+', far)),
+      ...positionSteps,
     ],
   };
 }
