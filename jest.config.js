@@ -38,6 +38,8 @@ module.exports = {
   testTimeout: 120000,
   // By default Jest reserves one core for its main process, which is idle.
   maxWorkers: '100%',
+  // V8 retains finished files' contexts. Freeing a larger heap outlasts a worker's 500 ms to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       displayName: 'unit',
